@@ -1,0 +1,69 @@
+import { WEEKDAYS } from '../records'
+import type { Day, Weekday } from '../records'
+
+const DAY_MS = 86_400_000
+
+/** Days are counted on a calendar with no timezone, so a clock change can't double or skip one. */
+function dayNumber(day: Day): number {
+  return Date.UTC(+day.slice(0, 4), +day.slice(5, 7) - 1, +day.slice(8, 10)) / DAY_MS
+}
+
+const twoDigits = (value: number): string => (value < 10 ? `0${value}` : `${value}`)
+
+export function addDays(day: Day, count: number): Day {
+  const date = new Date((dayNumber(day) + count) * DAY_MS)
+  return `${date.getUTCFullYear()}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`
+}
+
+/** Negative when `to` is the earlier day. */
+export function daysBetween(from: Day, to: Day): number {
+  return dayNumber(to) - dayNumber(from)
+}
+
+/** 0 for Monday to 6 for Sunday. */
+export function weekdayIndex(day: Day): number {
+  return (((dayNumber(day) + 3) % 7) + 7) % 7
+}
+
+export function weekdayOf(day: Day): Weekday {
+  return WEEKDAYS[weekdayIndex(day)] as Weekday
+}
+
+export function mondayOf(day: Day): Day {
+  return addDays(day, -weekdayIndex(day))
+}
+
+export function weeksBetween(from: Day, to: Day): number {
+  return daysBetween(mondayOf(from), mondayOf(to)) / 7
+}
+
+export function sevenDaysFrom(first: Day): Day[] {
+  return WEEKDAYS.map((_, offset) => addDays(first, offset))
+}
+
+/** The first day that an athlete's state holds: six whole weeks before the current one. */
+export function windowStart(today: Day): Day {
+  return addDays(mondayOf(today), -42)
+}
+
+export const WEEKDAY_NAMES: Record<Weekday, string> = {
+  mon: 'Monday',
+  tue: 'Tuesday',
+  wed: 'Wednesday',
+  thu: 'Thursday',
+  fri: 'Friday',
+  sat: 'Saturday',
+  sun: 'Sunday',
+}
+
+const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ')
+
+/** "6 Jan" */
+export function formatDate(day: Day): string {
+  return `${+day.slice(8, 10)} ${MONTHS[+day.slice(5, 7) - 1]}`
+}
+
+/** "Wed 6 Jan" */
+export function formatDay(day: Day): string {
+  return `${WEEKDAY_NAMES[weekdayOf(day)].slice(0, 3)} ${formatDate(day)}`
+}

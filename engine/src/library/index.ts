@@ -1,0 +1,4 @@
+export * from './catalogue'
+export * from './limits'
+export * from './measure'
+export * from './paces'

@@ -1,0 +1,3 @@
+export * from './reductions'
+export * from './replan'
+export * from './sessions'

@@ -1,0 +1,3 @@
+export * from './efforts'
+export * from './forecast'
+export * from './goalPace'

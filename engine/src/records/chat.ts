@@ -1,0 +1,57 @@
+import { z } from 'zod'
+import { daySchema, idSchema, instantSchema } from './basics'
+import { performanceSchema, targetTimeSchema } from './goal'
+import { episodeSchema } from './health'
+
+export const LONGEST_MESSAGE = 2000
+
+export const proposedChangeSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('targetTime'), targetTimeSec: targetTimeSchema.nullable() }),
+  z.object({ type: z.literal('result'), ...performanceSchema.shape, date: daySchema }),
+  z.object({ type: z.literal('dayOff'), dates: z.array(daySchema) }),
+  z.object({ type: z.literal('travel'), dates: z.array(daySchema) }),
+  z.object({ type: z.literal('move'), sessionId: idSchema, date: daySchema }),
+  z.object({ type: z.literal('swap'), sessionId: idSchema, templateId: idSchema, durationMin: z.number() }),
+  z.object({
+    type: z.literal('episode'),
+    kind: episodeSchema.shape.kind,
+    start: daySchema,
+    symptoms: z.array(z.string()),
+  }),
+])
+export type ProposedChange = z.infer<typeof proposedChangeSchema>
+
+export const messageSchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  role: z.enum(['user', 'coach']),
+  text: z.string(),
+  createdAt: instantSchema,
+  proposedChange: proposedChangeSchema.nullable(),
+  /** A fingerprint of what the proposal was made against, to tell when the plan has outdated it. */
+  proposedAgainst: z.string().nullable(),
+  applied: z.boolean(),
+  dismissed: z.boolean(),
+  /** Readable without premium: safety advice is never behind the paywall. */
+  isFree: z.boolean(),
+  /** Replies that the athlete can tap. */
+  chips: z.array(z.string()),
+  /** The time under discussion, which a follow-up such as "ok, do it" refers to. */
+  discussedSec: z.number().nullable(),
+})
+export type ChatMessage = z.infer<typeof messageSchema>
+
+type MessageCore = Pick<ChatMessage, 'id' | 'userId' | 'role' | 'text' | 'createdAt'>
+
+export function newMessage(fields: MessageCore & Partial<ChatMessage>): ChatMessage {
+  return {
+    proposedChange: null,
+    proposedAgainst: null,
+    applied: false,
+    dismissed: false,
+    isFree: false,
+    chips: [],
+    discussedSec: null,
+    ...fields,
+  }
+}

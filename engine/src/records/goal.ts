@@ -1,0 +1,88 @@
+import { z } from 'zod'
+import { daySchema, distanceSchema, idSchema, instantSchema, wholeNumber } from './basics'
+
+export const LONGEST_EFFORT_SEC = 48 * 3600
+
+export const targetTimeSchema = z
+  .number({ error: 'The target must be a time in seconds.' })
+  .int({ error: 'The target must be a whole number of seconds.' })
+  .positive({ error: 'The target must be more than zero.' })
+  .max(LONGEST_EFFORT_SEC, { error: 'The target can be 48 hours at most.' })
+
+export const legSchema = z.enum(['swim', 't1', 'bike', 't2', 'run'])
+export type Leg = z.infer<typeof legSchema>
+
+/** Leg times that a triathlete has fixed. The other legs share the rest of the target. */
+export const pinnedLegsSchema = z.partialRecord(z.enum(['swim', 'bike', 'run']), targetTimeSchema)
+export type PinnedLegs = z.infer<typeof pinnedLegsSchema>
+
+export const verdictSchema = z.enum(['comfortable', 'realistic', 'ambitious', 'unrealistic'])
+export type Verdict = z.infer<typeof verdictSchema>
+
+export const courseNameSchema = z.string().trim().max(100, 'A race name can have 100 characters at most.')
+export const courseElevationSchema = wholeNumber('Elevation gain', 0, 10000, 'metres')
+
+export const goalSchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  type: z.enum(['race', 'offseason'], { error: 'A goal is a race or off-season.' }),
+  distance: distanceSchema,
+  /** The day on which training for this goal began. Phases, deloads and waves count from its week. */
+  startedOn: daySchema,
+  raceDate: daySchema.nullable(),
+  courseName: courseNameSchema.nullable(),
+  courseElevationM: courseElevationSchema.nullable(),
+  targetTimeSec: targetTimeSchema.nullable(),
+  pinnedLegs: pinnedLegsSchema,
+  /** The verdict that the athlete last heard, so that the coach speaks only when it changes. */
+  verdict: verdictSchema.nullable(),
+  status: z.enum(['active', 'done', 'archived']),
+})
+export type Goal = z.infer<typeof goalSchema>
+
+export const targetSourceSchema = z.enum(['race_control', 'chat', 'undo'])
+
+export const targetChangeSchema = z.object({
+  id: idSchema,
+  goalId: idSchema,
+  at: instantSchema,
+  day: daySchema,
+  fromSec: targetTimeSchema.nullable(),
+  toSec: targetTimeSchema.nullable(),
+  fromPinnedLegs: pinnedLegsSchema,
+  source: targetSourceSchema,
+})
+export type TargetChange = z.infer<typeof targetChangeSchema>
+
+export const performanceSchema = z.object({
+  distanceM: z
+    .number({ error: 'A result needs its distance in metres.' })
+    .refine((m) => m >= 1000 && m <= 100_000, 'A result must be over 1 to 100 km.'),
+  timeSec: wholeNumber("A result's time", 1, LONGEST_EFFORT_SEC, 'seconds'),
+})
+export type Performance = z.infer<typeof performanceSchema>
+
+/** A timed run. Results are stated by the athlete or come from a test; a `run` is a recorded activity. */
+export const effortSchema = performanceSchema.extend({
+  id: idSchema,
+  date: daySchema,
+  source: z.enum(['onboarding', 'entered', 'test', 'run']),
+})
+export type Effort = z.infer<typeof effortSchema>
+
+export const legTimeSchema = z.object({ leg: legSchema, timeSec: z.number() })
+export type LegTime = z.infer<typeof legTimeSchema>
+
+export const forecastSchema = z.object({
+  goalId: idSchema,
+  computedAt: instantSchema,
+  predictedSec: z.number(),
+  lowSec: z.number(),
+  highSec: z.number(),
+  /** The formula's time, corrected by how real runners finish. */
+  likelySec: z.number(),
+  isProvisional: z.boolean(),
+  basis: effortSchema.nullable(),
+  legs: z.array(legTimeSchema).nullable(),
+})
+export type Forecast = z.infer<typeof forecastSchema>

@@ -1,0 +1,139 @@
+import { z } from 'zod'
+import { connectionSchema, entitlementSchema } from './account'
+import { daySchema, distanceSchema, idSchema, instantSchema, wholeNumber } from './basics'
+import type { Day, Instant } from './basics'
+import { messageSchema } from './chat'
+import { goalSchema, performanceSchema, pinnedLegsSchema, targetSourceSchema } from './goal'
+import { checkinSchema, episodeSchema } from './health'
+import { profileFieldsSchema } from './profile'
+import { activitySchema, rpeSchema } from './training'
+
+const minutes = wholeNumber('The duration', 1, 2880, 'minutes')
+
+const newGoal = goalSchema
+  .pick({ type: true, raceDate: true, courseName: true, courseElevationM: true, targetTimeSec: true })
+  .extend({ distance: distanceSchema })
+  .partial()
+  .required({ type: true })
+
+const onSession = z.object({
+  sessionId: idSchema,
+  /** The session as the athlete saw it, so that the write still lands if it was replaced meanwhile. */
+  seen: z.object({ date: daySchema, templateId: idSchema, durationMin: minutes }).optional(),
+})
+
+const onDay = z.object({ date: daySchema })
+const onEpisode = z.object({ episodeId: idSchema })
+const onMessage = z.object({ messageId: idSchema })
+const nothing = z.object({})
+const symptom = z.string().trim().max(500, 'A symptom can have 500 characters at most.')
+
+/** Writes that the app applies at once and queues. */
+export const QUEUED_PAYLOADS = {
+  onboarded: z.object({
+    profile: profileFieldsSchema
+      .partial()
+      .extend(
+        profileFieldsSchema.pick({ sport: true, weeklyHours: true, availability: true, timezone: true })
+          .shape,
+      ),
+    goal: newGoal,
+    recentResult: performanceSchema.nullish(),
+  }),
+  profileChanged: profileFieldsSchema.partial(),
+  favouriteAdded: z.object({ familyId: idSchema }),
+  favouriteRemoved: z.object({ familyId: idSchema }),
+  goalStarted: newGoal,
+  raceEdited: newGoal.pick({ raceDate: true, courseName: true, courseElevationM: true }),
+  targetChanged: z.object({
+    targetTimeSec: goalSchema.shape.targetTimeSec,
+    pinnedLegs: pinnedLegsSchema.optional(),
+    source: targetSourceSchema.optional(),
+  }),
+  resultAdded: performanceSchema.extend({ date: daySchema.optional() }),
+  resultCorrected: performanceSchema.extend({ resultId: idSchema, date: daySchema.optional() }),
+  resultRemoved: z.object({ resultId: idSchema }),
+  weekRecalculated: nothing,
+  sessionAdded: z.object({ templateId: idSchema, date: daySchema, durationMin: minutes.optional() }),
+  sessionDeleted: onSession,
+  sessionDone: onSession.extend({
+    durationMin: minutes,
+    rpe: rpeSchema,
+    distanceM: z.number().positive('The distance must be more than zero.').max(1_000_000).nullish(),
+    /** What a test session measured. */
+    test: z
+      .object({
+        run: performanceSchema.optional(),
+        ftpW: profileFieldsSchema.shape.ftpW.unwrap().optional(),
+        cssSecPer100m: profileFieldsSchema.shape.cssSecPer100m.unwrap().optional(),
+      })
+      .optional(),
+  }),
+  sessionSkipped: onSession,
+  sessionReopened: onSession,
+  sessionMoved: onSession.extend({ date: daySchema }),
+  /** Also fits a session to other minutes, when `templateId` is its own. */
+  sessionSwapped: onSession.extend({ templateId: idSchema, durationMin: minutes.optional() }),
+  swapUndone: onSession,
+  activityDeleted: z.object({ activityId: idSchema }),
+  checkedIn: checkinSchema
+    .pick({ date: true, feeling: true, hrvMs: true, sleepMin: true })
+    .partial({ hrvMs: true, sleepMin: true }),
+  dayOffTaken: onDay,
+  dayOffUndone: onDay,
+  travelMarked: onDay,
+  travelUnmarked: onDay,
+  episodeStarted: z.object({
+    kind: episodeSchema.shape.kind,
+    start: daySchema.optional(),
+    symptoms: z.union([z.array(symptom).max(40), symptom]).nullish(),
+  }),
+  episodeEnded: onEpisode.extend({
+    end: daySchema.optional(),
+    availableMinutes: episodeSchema.shape.availableMinutes.optional(),
+  }),
+  episodeCleared: onEpisode,
+  episodeRemoved: onEpisode,
+}
+
+/** Writes that only the server makes, in answer to a call that needs it or on its own schedule. */
+export const SERVER_PAYLOADS = {
+  timePassed: nothing,
+  sessionsPushed: z.object({ sessionIds: z.array(idSchema) }),
+  activitiesImported: z.object({
+    activities: z.array(
+      activitySchema.pick({
+        externalId: true,
+        sport: true,
+        start: true,
+        date: true,
+        durationSec: true,
+        distanceM: true,
+        avgHr: true,
+      }),
+    ),
+    connectionId: idSchema.optional(),
+  }),
+  messagesPosted: z.object({ messages: z.array(messageSchema) }),
+  proposalApplied: onMessage,
+  proposalDismissed: onMessage,
+  connectionAdded: connectionSchema.pick({ provider: true }).extend({ expiresAt: instantSchema }),
+  connectionRevoked: z.object({ connectionId: idSchema }),
+  entitlementChanged: entitlementSchema.omit({ userId: true }),
+}
+
+export const PAYLOADS = { ...QUEUED_PAYLOADS, ...SERVER_PAYLOADS }
+
+export type WriteType = keyof typeof PAYLOADS
+export type QueuedWriteType = keyof typeof QUEUED_PAYLOADS
+export type Payload<Type extends WriteType> = z.output<(typeof PAYLOADS)[Type]>
+
+/** One change to an athlete's data. A record that it creates takes its id. */
+export interface Write<Type extends WriteType = WriteType> {
+  id: string
+  /** When the athlete made it, and on which of their days. */
+  at: Instant
+  day: Day
+  type: Type
+  payload: Payload<Type>
+}

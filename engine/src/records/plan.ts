@@ -1,0 +1,102 @@
+import { z } from 'zod'
+import { daySchema, idSchema, sportSchema, zoneSchema } from './basics'
+import { stepSchema } from './template'
+
+export const phaseSchema = z.enum(['base', 'build', 'peak', 'taper', 'race', 'recovery', 'offseason'])
+export type Phase = z.infer<typeof phaseSchema>
+
+export const PHASE_NAMES: Record<Phase, string> = {
+  base: 'Base',
+  build: 'Build',
+  peak: 'Peak',
+  taper: 'Taper',
+  race: 'Race week',
+  recovery: 'Recovery',
+  offseason: 'Off-season',
+}
+
+export const weekSchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  weekStart: daySchema,
+  isDeload: z.boolean(),
+  /** The sum of the week's sessions that are neither removed nor paused; in an outline, the expected size. */
+  plannedMinutes: z.number(),
+  status: z.enum(['draft', 'active', 'past']),
+  /** A week after next: it has a phase and a size, and no sessions from the coach yet. */
+  isOutline: z.boolean(),
+  phase: phaseSchema,
+  /** The size of a normal week at this point, before any deload or taper. */
+  normalMinutes: z.number(),
+  /** One sentence on why the week has its size. */
+  reason: z.string(),
+})
+export type PlanWeek = z.infer<typeof weekSchema>
+
+export const prescriptionSchema = z.object({ templateId: idSchema, durationMin: z.number() })
+export type Prescription = z.infer<typeof prescriptionSchema>
+
+export const reductionSchema = z.object({
+  cause: z.enum(['dayOff', 'episode', 'return', 'travel', 'exhausted', 'readiness', 'cycle']),
+  note: z.string(),
+})
+export type Reduction = z.infer<typeof reductionSchema>
+
+/** The `templateId` of the race itself, which the library does not hold. */
+export const RACE_TEMPLATE_ID = 'race'
+
+export const sessionSchema = z.object({
+  id: idSchema,
+  weekId: idSchema,
+  date: daySchema,
+  /** What the coach or the athlete chose. The fields below it are this with the day's reductions applied. */
+  prescribed: prescriptionSchema,
+  templateId: idSchema,
+  sport: sportSchema,
+  name: z.string(),
+  zone: zoneSchema,
+  durationMin: z.number(),
+  intensityScale: z.number(),
+  status: z.enum(['planned', 'done', 'skipped', 'removed', 'paused']),
+  reduction: reductionSchema.nullable(),
+  isRace: z.boolean(),
+  /** `return` marks a session that exists only while a return to training needs it. */
+  origin: z.enum(['coach', 'athlete', 'return']),
+  /** Moved, swapped or added by the athlete, so a recalculation keeps it. */
+  isPinned: z.boolean(),
+  /** What a swap replaced, for undoing it. */
+  swappedFrom: prescriptionSchema.extend({ why: z.string(), isPinned: z.boolean() }).nullable(),
+  /** Shared by the ride and the run of a brick. */
+  brickId: idSchema.nullable(),
+  why: z.string(),
+  pushedToWatch: z.boolean(),
+  /** A fingerprint of the steps that were sent, to tell when they need sending again. */
+  pushedSteps: z.string().nullable(),
+  /** The personal steps as they stood on completion. Null while the session is open. */
+  steps: z.array(stepSchema).nullable(),
+})
+export type PlannedSession = z.infer<typeof sessionSchema>
+
+/** Done and skipped sessions are the athlete's record: nothing but the athlete changes them. */
+export function isFinished(session: PlannedSession): boolean {
+  return session.status === 'done' || session.status === 'skipped'
+}
+
+/** Whether a session's minutes belong in its week's total. */
+export function countsAsPlanned(session: PlannedSession): boolean {
+  return session.status !== 'removed' && session.status !== 'paused'
+}
+
+export const familyLevelSchema = z.object({ level: z.number(), changedOn: daySchema })
+
+/** What the planner remembers of weeks that have left the state's window. */
+export const progressSchema = z.object({
+  /** The day of onboarding. */
+  startedOn: daySchema.nullable(),
+  /** Levels as they stood on `levelsUntil`; later sessions are still in the window and count on top. */
+  levels: z.record(z.string(), familyLevelSchema),
+  levelsUntil: daySchema.nullable(),
+  /** The last normal week before the window, and the minutes that counted as done in it. */
+  reference: z.object({ weekStart: daySchema, minutes: z.number() }).nullable(),
+})
+export type Progress = z.infer<typeof progressSchema>

@@ -1,0 +1,88 @@
+import { z } from 'zod'
+import { daySchema, equipmentSchema, idSchema, instantSchema, WEEKDAYS, wholeNumber } from './basics'
+import type { Equipment } from './basics'
+
+export const userSchema = z.object({
+  id: idSchema,
+  email: z.string(),
+  createdAt: instantSchema,
+  disclaimerAcceptedAt: instantSchema,
+  deletionRequestedAt: instantSchema.nullable(),
+})
+export type User = z.infer<typeof userSchema>
+
+export const SHORTEST_TRAINING_DAY_MIN = 15
+
+/** Minutes free on each weekday. A missing weekday has none. */
+export const availabilitySchema = z
+  .partialRecord(z.enum(WEEKDAYS), wholeNumber("A day's training time", 0, 1440, 'minutes'))
+  .refine(
+    (days) => Object.values(days).some((minutes) => minutes >= SHORTEST_TRAINING_DAY_MIN),
+    `Choose at least one available day with ${SHORTEST_TRAINING_DAY_MIN} minutes or more.`,
+  )
+export type Availability = z.infer<typeof availabilitySchema>
+
+export const PLAN_MODES = ['linear', 'block', 'polarized', 'pyramidal'] as const
+export type PlanMode = (typeof PLAN_MODES)[number]
+
+export const profileFieldsSchema = z.object({
+  sport: z.enum(['run', 'tri'], { error: 'Choose running or triathlon.' }),
+  weeklyHours: wholeNumber('Weekly hours', 3, 20),
+  availability: availabilitySchema,
+  /** An IANA name. The server checks that it exists. */
+  timezone: z.string({ error: 'A timezone is needed, such as Europe/Paris.' }).trim().min(1).max(64),
+  planMode: z.enum(PLAN_MODES, { error: `Choose a plan mode: ${PLAN_MODES.join(', ')}.` }),
+  deloadEvery: wholeNumber('The deload rhythm', 3, 6, 'weeks'),
+  cycleTracking: z.boolean(),
+  lastPeriodStart: daySchema.nullable(),
+  cycleLength: wholeNumber('Cycle length', 21, 40, 'days').nullable(),
+  reducePremenstrual: z.boolean(),
+  thresholdPaceSecPerKm: wholeNumber('Threshold pace', 150, 1200, 'seconds per km').nullable(),
+  ftpW: wholeNumber('FTP', 40, 600, 'watts').nullable(),
+  cssSecPer100m: wholeNumber('Swim threshold pace', 50, 360, 'seconds per 100 m').nullable(),
+  /** For display and input only: every stored figure is metric. */
+  units: z.enum(['metric', 'imperial']),
+  pool: z.enum(['25m', '50m', '25yd']),
+  trainingMonths: wholeNumber('Months of training', 0, 1000).nullable(),
+  longestRunMin: wholeNumber('Your longest recent run', 0, 600, 'minutes').nullable(),
+  equipment: z.array(equipmentSchema).max(30),
+  weightKg: z
+    .number({ error: 'Weight must be a number.' })
+    .refine((kg) => kg >= 30 && kg <= 250, 'Weight must be from 30 to 250 kg (66 to 551 lb).')
+    .nullable(),
+  bikeKind: z.enum(['road', 'clip_ons', 'triathlon']).nullable(),
+})
+export type ProfileFields = z.infer<typeof profileFieldsSchema>
+
+export const profileSchema = profileFieldsSchema.extend({
+  userId: idSchema,
+  /** Ids of session families. */
+  favourites: z.array(idSchema),
+})
+export type Profile = z.infer<typeof profileSchema>
+export type Units = Profile['units']
+export type Pool = Profile['pool']
+
+export const PROFILE_DEFAULTS: Omit<ProfileFields, 'sport' | 'weeklyHours' | 'availability' | 'timezone'> = {
+  planMode: 'pyramidal',
+  deloadEvery: 4,
+  cycleTracking: false,
+  lastPeriodStart: null,
+  cycleLength: null,
+  reducePremenstrual: false,
+  thresholdPaceSecPerKm: null,
+  ftpW: null,
+  cssSecPer100m: null,
+  units: 'metric',
+  pool: '25m',
+  trainingMonths: null,
+  longestRunMin: null,
+  equipment: [],
+  weightKg: null,
+  bikeKind: null,
+}
+
+/** What the plan may use. A triathlete has a bike and a pool without saying so. */
+export function equipmentOf(profile: Profile): Equipment[] {
+  return profile.sport === 'tri' ? [...profile.equipment, 'bike', 'pool'] : profile.equipment
+}

@@ -1,0 +1,86 @@
+import { z } from 'zod'
+import { connectionSchema, entitlementSchema } from './account'
+import { daySchema, idSchema, instantSchema } from './basics'
+import type { Day, Instant } from './basics'
+import { messageSchema } from './chat'
+import { effortSchema, forecastSchema, goalSchema, targetChangeSchema } from './goal'
+import type { Goal } from './goal'
+import { checkinSchema, episodeSchema, markedDaySchema } from './health'
+import { progressSchema, sessionSchema, weekSchema } from './plan'
+import { profileSchema, userSchema } from './profile'
+import type { Profile, User } from './profile'
+import { activitySchema, analysisSchema } from './training'
+
+/** The engine's whole input, on the phone and on the server: the last six weeks and the future. */
+export const stateSchema = z.object({
+  /** Set by the server, which raises it with every write. */
+  revision: z.number(),
+  /** Set by the server: the ids of the latest writes that this state includes. */
+  writeIds: z.array(idSchema),
+  /** The day that the derived values were worked out for. */
+  asOf: daySchema.nullable(),
+  /** When the athlete last wrote each record, for last-write-wins. A deletion keeps its stamp. */
+  stamps: z.record(z.string(), instantSchema),
+  user: userSchema,
+  profile: profileSchema.nullable(),
+  goal: goalSchema.nullable(),
+  forecast: forecastSchema.nullable(),
+  consistency: z.number().nullable(),
+  entitlement: entitlementSchema,
+  progress: progressSchema,
+  /** The latest results, and the best recorded runs of the last 90 days. */
+  efforts: z.array(effortSchema),
+  targetChanges: z.array(targetChangeSchema),
+  weeks: z.array(weekSchema),
+  sessions: z.array(sessionSchema),
+  activities: z.array(activitySchema),
+  analyses: z.array(analysisSchema),
+  checkins: z.array(checkinSchema),
+  episodes: z.array(episodeSchema),
+  daysOff: z.array(markedDaySchema),
+  travelDays: z.array(markedDaySchema),
+  messages: z.array(messageSchema),
+  connections: z.array(connectionSchema),
+})
+export type AthleteState = z.infer<typeof stateSchema>
+
+/** The state of an athlete who has finished onboarding. */
+export type OnboardedState = AthleteState & { profile: Profile; goal: Goal }
+
+export function isOnboarded(state: AthleteState): state is OnboardedState {
+  return state.profile !== null && state.goal !== null
+}
+
+/** The present, for whoever runs the engine. */
+export interface Clock {
+  now: Instant
+  today: Day
+}
+
+export function emptyState(user: User): AthleteState {
+  return {
+    revision: 0,
+    writeIds: [],
+    asOf: null,
+    stamps: {},
+    user,
+    profile: null,
+    goal: null,
+    forecast: null,
+    consistency: null,
+    entitlement: { userId: user.id, premium: false, expiresAt: null },
+    progress: { startedOn: null, levels: {}, levelsUntil: null, reference: null },
+    efforts: [],
+    targetChanges: [],
+    weeks: [],
+    sessions: [],
+    activities: [],
+    analyses: [],
+    checkins: [],
+    episodes: [],
+    daysOff: [],
+    travelDays: [],
+    messages: [],
+    connections: [],
+  }
+}

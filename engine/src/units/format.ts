@@ -1,0 +1,51 @@
+import type { Pool, Units } from '../records'
+
+export const METRES_PER_MILE = 1609.344
+export const METRES_PER_YARD = 0.9144
+export const METRES_PER_FOOT = 0.3048
+export const KG_PER_POUND = 0.45359237
+
+/** Metres in the athlete's kilometre or mile. */
+export function unitMetres(units: Units): number {
+  return units === 'imperial' ? METRES_PER_MILE : 1000
+}
+
+export function unitName(units: Units): 'mi' | 'km' {
+  return units === 'imperial' ? 'mi' : 'km'
+}
+
+/** "3:45:00" or "22:30". Rounds first, so 359.6 s reads 6:00. */
+export function formatTime(sec: number): string {
+  const whole = Math.round(sec)
+  const [hours, minutes] = [Math.floor(whole / 3600), Math.floor(whole / 60) % 60]
+  const seconds = String(whole % 60).padStart(2, '0')
+  return hours > 0 ? `${hours}:${String(minutes).padStart(2, '0')}:${seconds}` : `${minutes}:${seconds}`
+}
+
+/** "45 min", "2 h" or "1 h 30 min". */
+export function formatMinutes(minutes: number): string {
+  const whole = Math.round(minutes)
+  if (whole < 60) return `${whole} min`
+  return `${Math.floor(whole / 60)} h${whole % 60 ? ` ${whole % 60} min` : ''}`
+}
+
+/** "5:00/km" or "8:03/mi". */
+export function formatPace(secPerKm: number, units: Units): string {
+  return `${formatTime((secPerKm * unitMetres(units)) / 1000)}/${unitName(units)}`
+}
+
+/** "1:50/100 m", or per 100 yd in a yard pool. */
+export function formatSwimPace(secPer100m: number, pool: Pool): string {
+  return pool === '25yd'
+    ? `${formatTime(secPer100m * METRES_PER_YARD)}/100 yd`
+    : `${formatTime(secPer100m)}/100 m`
+}
+
+/** "21.1 km" or "13.1 mi". */
+export function formatDistance(metres: number, units: Units): string {
+  return `${Number((metres / unitMetres(units)).toFixed(1))} ${unitName(units)}`
+}
+
+export function formatElevation(metres: number, units: Units): string {
+  return units === 'imperial' ? `${Math.round(metres / METRES_PER_FOOT)} ft` : `${Math.round(metres)} m`
+}

@@ -1,0 +1,84 @@
+import { parseOrRefuse, PAYLOADS } from '../records'
+import type { AthleteState, Clock, Write, WriteType } from '../records'
+import { connectionAdded, connectionRevoked, entitlementChanged } from './account'
+import { activitiesImported, activityDeleted } from './activities'
+import { messagesPosted, proposalApplied, proposalDismissed } from './chat'
+import { sessionDone, sessionReopened, sessionSkipped } from './completions'
+import type { Handler } from './context'
+import { checkedIn, dayOffTaken, dayOffUndone, travelMarked, travelUnmarked } from './days'
+import { episodeCleared, episodeEnded, episodeRemoved, episodeStarted } from './episodes'
+import { goalStarted, raceEdited, weekRecalculated } from './goals'
+import { favouriteAdded, favouriteRemoved, onboarded, profileChanged } from './profile'
+import { resultAdded, resultCorrected, resultRemoved } from './results'
+import {
+  sessionAdded,
+  sessionDeleted,
+  sessionMoved,
+  sessionsPushed,
+  sessionSwapped,
+  swapUndone,
+} from './sessions'
+import { advance, settle } from './settle'
+import { targetChanged } from './target'
+
+const HANDLERS: { [Type in WriteType]: Handler<Type> } = {
+  onboarded,
+  profileChanged,
+  favouriteAdded,
+  favouriteRemoved,
+  goalStarted,
+  raceEdited,
+  targetChanged,
+  resultAdded,
+  resultCorrected,
+  resultRemoved,
+  weekRecalculated,
+  sessionAdded,
+  sessionDeleted,
+  sessionDone,
+  sessionSkipped,
+  sessionReopened,
+  sessionMoved,
+  sessionSwapped,
+  swapUndone,
+  sessionsPushed,
+  activitiesImported,
+  activityDeleted,
+  checkedIn,
+  dayOffTaken,
+  dayOffUndone,
+  travelMarked,
+  travelUnmarked,
+  episodeStarted,
+  episodeEnded,
+  episodeCleared,
+  episodeRemoved,
+  messagesPosted,
+  proposalApplied,
+  proposalDismissed,
+  connectionAdded,
+  connectionRevoked,
+  entitlementChanged,
+  timePassed: (state) => state,
+}
+
+/**
+ * The one way in which an athlete's data changes, on the phone and on the server. It throws a `Refusal`
+ * and changes nothing when the write breaks a rule. Records that it leaves alone keep their identity.
+ */
+export function applyWrite<Type extends WriteType>(
+  state: AthleteState,
+  write: Write<Type>,
+  clock: Clock,
+): AthleteState {
+  const payload = parseOrRefuse(PAYLOADS[write.type], write.payload) as Write<Type>['payload']
+  const context = {
+    ...clock,
+    writeId: write.id,
+    at: write.at < clock.now ? write.at : clock.now,
+    day: write.day < clock.today ? write.day : clock.today,
+  }
+  const current = advance(state, clock)
+  const changed = HANDLERS[write.type](current, payload, context)
+  return changed === current ? current : settle(changed, clock)
+}

@@ -1,0 +1,8 @@
+// PENDING(chat)
+import type { Handler } from './context'
+
+export const messagesPosted: Handler<'messagesPosted'> = (state) => state
+
+export const proposalApplied: Handler<'proposalApplied'> = (state) => state
+
+export const proposalDismissed: Handler<'proposalDismissed'> = (state) => state

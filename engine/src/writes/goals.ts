@@ -1,0 +1,82 @@
+import { addDays } from '../calendar'
+import { replan } from '../planning'
+import { isTriathlon, Refusal } from '../records'
+import type { AthleteState, Day, Goal, OnboardedState, Payload } from '../records'
+import { ifLatest, requireOnboarded } from './context'
+import type { Handler, WriteContext } from './context'
+
+const FURTHEST_RACE_DAYS = 731
+
+function checkRaceDate(raceDate: Day | null | undefined, day: Day, field: string): Day {
+  if (!raceDate) throw new Refusal('Choose the date of your race.', 'invalid', field)
+  if (raceDate < day)
+    throw new Refusal('The race date is in the past. Choose a day to come.', 'invalid', field)
+  if (raceDate > addDays(day, FURTHEST_RACE_DAYS)) {
+    throw new Refusal(
+      'The race date is over two years away. Choose off-season until it is nearer.',
+      'invalid',
+      field,
+    )
+  }
+  return raceDate
+}
+
+export function newGoal(
+  state: AthleteState,
+  fields: Payload<'goalStarted'>,
+  context: WriteContext,
+  prefix = '',
+): Goal {
+  const isRace = fields.type === 'race'
+  const distance = fields.distance ?? (isRace ? undefined : state.goal?.distance)
+  if (!distance) throw new Refusal('Choose a distance.', 'invalid', `${prefix}distance`)
+  return {
+    id: context.writeId,
+    userId: state.user.id,
+    type: fields.type,
+    distance,
+    startedOn: context.today,
+    raceDate: isRace ? checkRaceDate(fields.raceDate, context.day, `${prefix}raceDate`) : null,
+    courseName: (isRace && fields.courseName) || null,
+    courseElevationM: isRace ? (fields.courseElevationM ?? null) : null,
+    targetTimeSec: isRace ? (fields.targetTimeSec ?? null) : null,
+    pinnedLegs: {},
+    verdict: null,
+    status: 'active',
+  }
+}
+
+export function startGoal(state: OnboardedState, goal: Goal, today: Day): OnboardedState {
+  const sport = isTriathlon(goal.distance) ? 'tri' : 'run'
+  return replan({ ...state, goal, profile: { ...state.profile, sport } }, today)
+}
+
+export const goalStarted: Handler<'goalStarted'> = (unchecked, payload, context) => {
+  const goal = newGoal(requireOnboarded(unchecked), payload, context)
+  return ifLatest(requireOnboarded(unchecked), 'goal', context, (state) =>
+    startGoal(state, goal, context.today),
+  )
+}
+
+export const raceEdited: Handler<'raceEdited'> = (unchecked, payload, context) => {
+  let state = requireOnboarded(unchecked)
+  if (state.goal.type !== 'race' || state.goal.status !== 'active') {
+    throw new Refusal('There is no race to edit. Set a race goal first.', 'conflict')
+  }
+  const before = state.goal.raceDate
+  if (payload.raceDate !== undefined && payload.raceDate !== before) {
+    checkRaceDate(payload.raceDate, context.day, 'raceDate')
+  }
+  for (const field of ['raceDate', 'courseName', 'courseElevationM'] as const) {
+    const value = payload[field] === '' ? null : payload[field]
+    if (value === undefined) continue
+    state = ifLatest(state, `race:${field}`, context, (old) => ({
+      ...old,
+      goal: { ...old.goal, [field]: value },
+    }))
+  }
+  return state.goal.raceDate === before ? state : replan(state, context.today)
+}
+
+export const weekRecalculated: Handler<'weekRecalculated'> = (state, _payload, context) =>
+  replan(requireOnboarded(state), context.today)

@@ -1,0 +1,4 @@
+export * from './apply'
+export * from './routes'
+export * from './settle'
+export * from './window'

@@ -1,0 +1,106 @@
+import { replan } from '../planning'
+import { putResult } from '../race'
+import { isTriathlon, PROFILE_DEFAULTS, Refusal } from '../records'
+import type { Day, OnboardedState, Payload, Profile, ProfileFields } from '../records'
+import { FAMILIES } from '../library'
+import { ifLatest, isSuperseded, requireOnboarded, stamp } from './context'
+import type { Handler } from './context'
+import { newGoal, startGoal } from './goals'
+
+/** The fields that the planner never reads. A change to any other plans the open sessions again. */
+const OUTSIDE_THE_PLAN: (keyof ProfileFields)[] = [
+  'timezone',
+  'units',
+  'cycleTracking',
+  'lastPeriodStart',
+  'cycleLength',
+  'reducePremenstrual',
+  'weightKg',
+  'bikeKind',
+]
+
+function checkCycle(profile: Profile, day: Day, prefix: string): void {
+  if (profile.lastPeriodStart !== null && profile.lastPeriodStart > day) {
+    throw new Refusal('Your last period cannot start in the future.', 'invalid', `${prefix}lastPeriodStart`)
+  }
+  if (profile.cycleTracking && profile.lastPeriodStart === null) {
+    throw new Refusal(
+      'Cycle tracking needs the day your last period started.',
+      'invalid',
+      `${prefix}lastPeriodStart`,
+    )
+  }
+}
+
+function given<Fields extends object>(fields: Fields): Fields {
+  return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)) as Fields
+}
+
+function withCycleLength(profile: Profile): Profile {
+  return profile.cycleTracking && profile.cycleLength === null ? { ...profile, cycleLength: 28 } : profile
+}
+
+export const onboarded: Handler<'onboarded'> = (state, payload, context) => {
+  const favourites = state.profile?.favourites ?? []
+  const profile = withCycleLength({
+    ...PROFILE_DEFAULTS,
+    ...given(payload.profile),
+    userId: state.user.id,
+    favourites,
+  })
+  checkCycle(profile, context.day, 'profile.')
+  const goal = newGoal(state, payload.goal, context, 'goal.')
+  if (isTriathlon(goal.distance) !== (profile.sport === 'tri')) {
+    const wanted = profile.sport === 'tri' ? 'triathlon' : 'running'
+    throw new Refusal(`Choose a ${wanted} distance, or change your sport.`, 'invalid', 'goal.distance')
+  }
+  return ifLatest(state, 'goal', context, () => {
+    const progress = { ...state.progress, startedOn: state.progress.startedOn ?? context.today }
+    let next: OnboardedState = { ...state, profile, goal: state.goal ?? goal, progress }
+    if (payload.recentResult) {
+      next = putResult(next, {
+        ...payload.recentResult,
+        id: context.writeId,
+        date: context.day,
+        source: 'onboarding',
+      })
+    }
+    const thresholdPaceSecPerKm = profile.thresholdPaceSecPerKm ?? next.profile.thresholdPaceSecPerKm
+    return startGoal({ ...next, profile: { ...next.profile, thresholdPaceSecPerKm } }, goal, context.today)
+  })
+}
+
+/** Each field is its own record for last-write-wins, so two devices can change different settings. */
+export const profileChanged: Handler<'profileChanged'> = (unchecked, payload, context) => {
+  let state = requireOnboarded(unchecked)
+  if (payload.sport && (payload.sport === 'tri') !== isTriathlon(state.goal.distance)) {
+    throw new Refusal('To change your sport, set a new goal in that sport.', 'invalid', 'sport')
+  }
+  const fields = (Object.keys(given(payload)) as (keyof Payload<'profileChanged'>)[]).filter(
+    (field) => !isSuperseded(state, `profile:${field}`, context),
+  )
+  const profile = withCycleLength({
+    ...state.profile,
+    ...Object.fromEntries(fields.map((field) => [field, payload[field]])),
+  })
+  checkCycle(profile, context.today, '')
+  for (const field of fields) state = stamp(state, `profile:${field}`, context)
+  state = { ...state, profile }
+  return fields.every((field) => OUTSIDE_THE_PLAN.includes(field)) ? state : replan(state, context.today)
+}
+
+function favouriteWrite(isFavourite: boolean): Handler<'favouriteAdded'> & Handler<'favouriteRemoved'> {
+  return (unchecked, { familyId }, context) => {
+    if (!FAMILIES.has(familyId)) throw new Refusal('The library has no such session family.', 'missing')
+    return ifLatest(requireOnboarded(unchecked), `favourite:${familyId}`, context, (state) => {
+      const others = state.profile.favourites.filter((id) => id !== familyId)
+      return {
+        ...state,
+        profile: { ...state.profile, favourites: isFavourite ? [...others, familyId] : others },
+      }
+    })
+  }
+}
+
+export const favouriteAdded = favouriteWrite(true)
+export const favouriteRemoved = favouriteWrite(false)

@@ -1,0 +1,37 @@
+import { analyse } from '../athlete'
+import { mondayOf } from '../calendar'
+import { replan } from '../planning'
+import { dropEffort, isImpossible } from '../race'
+import { dropRecords, putRecords } from '../records'
+import type { Activity, Day, OnboardedState, PlannedSession } from '../records'
+import { sessionSteps } from '../workout'
+
+export function reopened(session: PlannedSession): PlannedSession {
+  return { ...session, status: 'planned', steps: null }
+}
+
+/** Stores an activity, finishes the session that it matches, and analyses it. */
+export function recordActivity(state: OnboardedState, fields: Omit<Activity, 'isFlagged'>): OnboardedState {
+  const activity = { ...fields, isFlagged: isImpossible(fields) }
+  const session = state.sessions.find(({ id }) => id === activity.matchedSessionId)
+  let next = putRecords(state, 'activities', activity)
+  if (session)
+    next = putRecords(next, 'sessions', { ...session, status: 'done', steps: sessionSteps(state, session) })
+  return putRecords(next, 'analyses', analyse(next, activity))
+}
+
+/** Removes an activity with its analysis and its part in the forecast, and reopens its session. */
+export function forgetActivity(state: OnboardedState, activity: Activity): OnboardedState {
+  const session = state.sessions.find(({ id }) => id === activity.matchedSessionId)
+  let next = dropRecords(state, 'activities', ({ id }) => id === activity.id)
+  next = dropEffort(
+    dropRecords(next, 'analyses', ({ activityId }) => activityId === activity.id),
+    activity.id,
+  )
+  return session ? putRecords(next, 'sessions', reopened(session)) : next
+}
+
+/** Training that is recorded or removed after its week has closed changes what the open sessions rest on. */
+export function replanIfLate(state: OnboardedState, dates: Day[], today: Day): OnboardedState {
+  return dates.some((date) => date < mondayOf(today)) ? replan(state, today) : state
+}

@@ -1,0 +1,4 @@
+// PENDING(race)
+import type { Handler } from './context'
+
+export const targetChanged: Handler<'targetChanged'> = (state) => state

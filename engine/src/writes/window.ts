@@ -1,0 +1,49 @@
+import { addDays, windowStart } from '../calendar'
+import { COLLECTION_NAMES, COLLECTIONS, dropRecords, isSame } from '../records'
+import type { AthleteState, CollectionName, Day, RecordOf } from '../records'
+
+export const MESSAGES_IN_STATE = 60
+
+/** Drops what has left the window. The server keeps those records; they are only no longer sent. */
+export function trimState(state: AthleteState, today: Day): AthleteState {
+  const first = windowStart(today)
+  let trimmed = dropRecords(state, 'weeks', (week) => week.weekStart < first)
+  for (const name of ['sessions', 'activities', 'analyses', 'checkins', 'daysOff', 'travelDays'] as const) {
+    trimmed = dropRecords(trimmed, name, (item) => item.date < first)
+  }
+  trimmed = dropRecords(trimmed, 'episodes', ({ recoveredOn }) => recoveredOn !== null && recoveredOn < first)
+  if (trimmed.messages.length > MESSAGES_IN_STATE) {
+    trimmed = { ...trimmed, messages: trimmed.messages.slice(-MESSAGES_IN_STATE) }
+  }
+  // A stamp keyed by a day goes with that day's records. The others are few, and stay.
+  const isOld = (key: string): boolean => (/\d{4}-\d\d-\d\d/.exec(key)?.[0] ?? today) < oldestStampDay
+  const oldestStampDay = addDays(first, -14)
+  if (!Object.keys(trimmed.stamps).some(isOld)) return trimmed
+  return {
+    ...trimmed,
+    stamps: Object.fromEntries(Object.entries(trimmed.stamps).filter(([key]) => !isOld(key))),
+  }
+}
+
+export type Changes = { [Name in CollectionName]?: { put: RecordOf<Name>[]; removedKeys: string[] } }
+
+function changesIn<Name extends CollectionName>(
+  name: Name,
+  before: RecordOf<Name>[],
+  after: RecordOf<Name>[],
+): { put: RecordOf<Name>[]; removedKeys: string[] } {
+  const { key } = COLLECTIONS[name]
+  const unseen = new Map(before.map((item) => [key(item), item]))
+  const put = after.filter((item) => {
+    const old = unseen.get(key(item))
+    unseen.delete(key(item))
+    return !isSame(old, item)
+  })
+  return { put, removedKeys: [...unseen.keys()] }
+}
+
+/** The records of each collection that a write added, changed or removed. Call it before `trimState`. */
+export function changedRecords(before: AthleteState, after: AthleteState): Changes {
+  const touched = COLLECTION_NAMES.filter((name) => before[name] !== after[name])
+  return Object.fromEntries(touched.map((name) => [name, changesIn(name, before[name], after[name])]))
+}
