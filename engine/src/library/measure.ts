@@ -1,6 +1,7 @@
-// PENDING(content)
 import type { SessionTemplate, Sport, Step } from '../records'
+import { cachedByPaces } from './cache'
 import type { Paces } from './paces'
+import { flattenSteps, isSprint, stepSeconds, totalSeconds } from './steps'
 
 export interface Measure {
   totalSec: number
@@ -11,12 +12,35 @@ export interface Measure {
   isHard: boolean
 }
 
+const HARD_ZONE_3_SEC = 20 * 60
+
 /** Times steps at the athlete's zone paces, or at the default paces where a threshold is unknown. */
-export function measureSteps(_steps: Step[], _sport: Sport, _paces: Paces): Measure {
-  return { totalSec: 0, midSec: 0, highSec: 0, isHard: false }
+export function measureSteps(steps: Step[], sport: Sport, paces: Paces): Measure {
+  const totalSec = Math.round(totalSeconds(steps, sport, paces))
+  if (sport === 'strength' || sport === 'mobility') return { totalSec, midSec: 0, highSec: 0, isHard: false }
+  let [midSec, highSec, steadySec, workZone, isHard] = [0, 0, 0, 0, false]
+  for (const step of flattenSteps(steps)) {
+    if (step.kind === 'work') workZone = isSprint(step) ? 0 : step.zone
+    else if (step.kind === 'warmup' || step.kind === 'cooldown') workZone = 0
+    if (workZone < 3) continue
+    const sec = stepSeconds(step, sport, paces)
+    if (workZone === 5) highSec += sec
+    else midSec += sec
+    if (workZone > 3) isHard = true
+    else if (step.kind === 'work') steadySec += sec
+  }
+  return {
+    totalSec,
+    midSec: Math.round(midSec),
+    highSec: Math.round(highSec),
+    isHard: isHard || steadySec >= HARD_ZONE_3_SEC,
+  }
 }
 
-/** `measureSteps` of a whole template, cached. */
-export function measureTemplate(template: SessionTemplate, paces: Paces): Measure {
-  return measureSteps(template.steps, template.sport, paces)
-}
+/** `measureSteps` of a whole template, cached. Only this one knows that an opener is not hard. */
+export const measureTemplate: (template: SessionTemplate, paces: Paces) => Measure = cachedByPaces(
+  (template, paces) => {
+    const measure = measureSteps(template.steps, template.sport, paces)
+    return template.role === 'opener' ? { ...measure, isHard: false } : measure
+  },
+)

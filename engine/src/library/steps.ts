@@ -1,0 +1,61 @@
+import type { RepeatStep, SingleStep, Sport, Step } from '../records'
+import { METRES_PER_YARD } from '../units'
+import { DEFAULT_PACES } from './paces'
+import type { Paces } from './paces'
+import { RUN_ZONES, SWIM_ZONES } from './zones'
+import type { Band } from './zones'
+
+export const SECONDS_PER_REP = 3
+/** Drills and kicking are slower than whole-stroke swimming at the same effort. */
+const DRILL_SLOWDOWN = 1.3
+const BIKE_METRES_PER_SEC = 7.5
+const LONGEST_SPRINT_SEC = 20
+const LONGEST_SWIM_SPRINT_M = 25
+
+const middle = ([low, high]: Band) => (low + high) / 2
+
+export function isRepeat(step: Step): step is RepeatStep {
+  return 'repeat' in step
+}
+
+/** Every single step in the order in which it is done, with repeats written out. */
+export function flattenSteps(steps: readonly Step[], into: SingleStep[] = []): SingleStep[] {
+  for (const step of steps) {
+    if (isRepeat(step)) for (let round = 0; round < step.repeat; round++) flattenSteps(step.steps, into)
+    else into.push(step)
+  }
+  return into
+}
+
+/** A stride or sprint: so short that it trains form and power without tiring. */
+export function isSprint(step: SingleStep): boolean {
+  if (step.kind !== 'work' || step.zone < 4 || !step.byEffort) return false
+  return step.sec === undefined
+    ? (step.m ?? Infinity) <= LONGEST_SWIM_SPRINT_M
+    : step.sec <= LONGEST_SPRINT_SEC
+}
+
+function secondsPerMetre(step: SingleStep, sport: Sport, paces: Paces): number {
+  if (sport === 'bike') return 1 / BIKE_METRES_PER_SEC
+  if (sport === 'swim') {
+    const per100 = (paces.cssSecPer100m ?? DEFAULT_PACES.cssSecPer100m) + middle(SWIM_ZONES[step.zone])
+    const drill = step.byEffort && step.exercise ? DRILL_SLOWDOWN : 1
+    return (per100 / 100) * drill * (paces.pool === '25yd' ? METRES_PER_YARD : 1)
+  }
+  const threshold = paces.thresholdPaceSecPerKm ?? DEFAULT_PACES.thresholdPaceSecPerKm
+  return threshold / 10 / middle(step.percent ?? RUN_ZONES[step.zone])
+}
+
+/** Seconds of a step or a whole repeat, at mid-zone pace. A swim's `m` counts as yards in a yard pool. */
+export function stepSeconds(step: Step, sport: Sport, paces: Paces): number {
+  if (isRepeat(step)) return step.repeat * totalSeconds(step.steps, sport, paces)
+  if (step.sec !== undefined) return step.sec
+  if (step.m !== undefined) return step.m * secondsPerMetre(step, step.sport ?? sport, paces)
+  return (step.reps ?? 0) * SECONDS_PER_REP
+}
+
+export function totalSeconds(steps: readonly Step[], sport: Sport, paces: Paces): number {
+  let total = 0
+  for (const step of steps) total += stepSeconds(step, sport, paces)
+  return total
+}
