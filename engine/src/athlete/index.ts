@@ -1,3 +1,7 @@
 export * from './analysis'
 export * from './consistency'
+export * from './cycle'
+export * from './episodes'
 export * from './readiness'
+export * from './symptoms'
+export * from './todaysChange'

@@ -28,6 +28,10 @@ export const episodeSchema = z.object({
   clearedOn: daySchema.nullable(),
   /** The stage that today falls in, 1 to 4; 0 before the return has begun. */
   returnStep: z.number(),
+  /** The first day of each stage reached, kept because the check-ins that unlocked it leave the window. */
+  stageStarts: z.array(daySchema),
+  /** A normal training day when the episode ended, which the stages are shares of. */
+  normalDayMin: z.number().nullable(),
   /** The first day of normal training again. Null until the last stage is passed. */
   recoveredOn: daySchema.nullable(),
   availableMinutes: wholeNumber('Available time', 5, 1440, 'minutes').nullable(),

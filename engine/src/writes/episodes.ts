@@ -1,10 +1,91 @@
-// PENDING(adapt)
+import { normalDayMinutes, redFlagsIn } from '../athlete'
+import { addDays, formatDay } from '../calendar'
+import { applyReductions, replan } from '../planning'
+import { dropRecords, putRecords, Refusal } from '../records'
+import type { AthleteState, Day, HealthEpisode, OnboardedState } from '../records'
+import { ifLatest, requireOnboarded } from './context'
 import type { Handler } from './context'
 
-export const episodeStarted: Handler<'episodeStarted'> = (state) => state
+const OLDEST_START_DAYS = 366
+const MOST_SYMPTOMS = 60
 
-export const episodeEnded: Handler<'episodeEnded'> = (state) => state
+function findEpisode(state: AthleteState, episodeId: string): HealthEpisode {
+  const episode = state.episodes.find(({ id }) => id === episodeId)
+  if (!episode) throw new Refusal('That sickness or injury is no longer on record.', 'missing')
+  return episode
+}
 
-export const episodeCleared: Handler<'episodeCleared'> = (state) => state
+/** The planner reads stages and paused sessions, so they are derived before it runs. */
+function replanned(state: OnboardedState, today: Day): OnboardedState {
+  return replan(applyReductions(state, today), today)
+}
 
-export const episodeRemoved: Handler<'episodeRemoved'> = (state) => state
+/** Reporting again while the plan is paused adds to that episode, so that a new red flag is never lost. */
+export const episodeStarted: Handler<'episodeStarted'> = (unchecked, payload, context) => {
+  const state = requireOnboarded(unchecked)
+  const start = payload.start ?? context.day
+  if (start > context.day)
+    throw new Refusal('A sickness or injury cannot start in the future.', 'invalid', 'start')
+  if (start < addDays(context.day, -OLDEST_START_DAYS)) {
+    throw new Refusal('That start date is over a year ago. Choose a later day.', 'invalid', 'start')
+  }
+  const open = state.episodes.find(({ end }) => end === null)
+  const reported = [payload.symptoms ?? []].flat().filter(Boolean)
+  const symptoms = [...new Set([...(open?.symptoms ?? []), ...reported])]
+  if (symptoms.length > MOST_SYMPTOMS) {
+    throw new Refusal(`An episode can list ${MOST_SYMPTOMS} symptoms at most.`, 'invalid', 'symptoms')
+  }
+  const episode: HealthEpisode = {
+    id: open?.id ?? context.writeId,
+    userId: state.user.id,
+    kind: payload.kind,
+    start: open && open.start < start ? open.start : start,
+    end: null,
+    symptoms,
+    clearedOn: redFlagsIn(reported).length > 0 ? null : (open?.clearedOn ?? null),
+    returnStep: 0,
+    stageStarts: [],
+    normalDayMin: null,
+    recoveredOn: null,
+    availableMinutes: null,
+  }
+  return replanned(putRecords(state, 'episodes', episode), context.today)
+}
+
+/** Also changes the available minutes of a return that is under way. */
+export const episodeEnded: Handler<'episodeEnded'> = (unchecked, payload, context) => {
+  const episode = findEpisode(unchecked, payload.episodeId)
+  if (episode.recoveredOn !== null)
+    throw new Refusal('You have already finished this return to training.', 'conflict')
+  const end = payload.end ?? episode.end ?? context.day
+  if (end < episode.start) {
+    throw new Refusal(`It cannot end before it started, on ${formatDay(episode.start)}.`, 'invalid', 'end')
+  }
+  if (end > context.today)
+    throw new Refusal('It cannot end in the future. End it once you feel well.', 'invalid', 'end')
+  return ifLatest(requireOnboarded(unchecked), `episode:${episode.start}:${episode.id}`, context, (state) => {
+    const availableMinutes =
+      payload.availableMinutes === undefined ? episode.availableMinutes : payload.availableMinutes
+    const normalDayMin = episode.normalDayMin ?? normalDayMinutes(state, context.today)
+    return replanned(
+      putRecords(state, 'episodes', { ...episode, end, availableMinutes, normalDayMin }),
+      context.today,
+    )
+  })
+}
+
+export const episodeCleared: Handler<'episodeCleared'> = (unchecked, { episodeId }, context) => {
+  const state = requireOnboarded(unchecked)
+  const episode = findEpisode(state, episodeId)
+  if (episode.clearedOn !== null || redFlagsIn(episode.symptoms).length === 0) return state
+  return replanned(putRecords(state, 'episodes', { ...episode, clearedOn: context.day }), context.today)
+}
+
+/** For an episode that was entered by mistake: the plan is as if it had never been. */
+export const episodeRemoved: Handler<'episodeRemoved'> = (unchecked, { episodeId }, context) => {
+  const episode = findEpisode(unchecked, episodeId)
+  return replanned(
+    dropRecords(requireOnboarded(unchecked), 'episodes', (other) => other === episode),
+    context.today,
+  )
+}

@@ -7,7 +7,7 @@ import type { AthleteState, Clock } from '../records'
 /** Works out everything that follows from the facts. Settling twice changes nothing more. */
 export function settle(state: AthleteState, clock: Clock): AthleteState {
   if (!isOnboarded(state)) return state
-  const reduced = totalWeeks(applyReductions(withReadiness(state), clock.today))
+  const reduced = totalWeeks(applyReductions(withReadiness(state, clock.today), clock.today))
   return { ...withForecast(withConsistency(reduced, clock.today), clock), asOf: clock.today }
 }
 

@@ -1,7 +1,123 @@
-// PENDING(adapt)
-import type { Day, OnboardedState } from '../../records'
+import { isEasedForCycle, returnStart, withReturnStages } from '../../athlete'
+import { isFinished, sortRecords } from '../../records'
+import type {
+  DailyCheckin,
+  Day,
+  HealthEpisode,
+  OnboardedState,
+  PlannedSession,
+  Reduction,
+} from '../../records'
+import { isUnreduced, keptIfSame, removed, restored } from './outcome'
+import { returnDays, returning, returnSession } from './returning'
+import type { ReturnDay } from './returning'
+import { scaled, scaleOf } from './scales'
+import { travelling } from './travel'
 
-/** Derives each open session from its prescription and the facts, and each episode's stage. */
-export function applyReductions(state: OnboardedState, _today: Day): OnboardedState {
-  return state
+export { TRAVEL_DAY_MIN } from './travel'
+
+interface Facts {
+  isOff: boolean
+  pausedBy: HealthEpisode | undefined
+  returnDay: ReturnDay | undefined
+  isTravel: boolean
+  checkin: DailyCheckin | undefined
+}
+
+function pauseOf({ kind, end }: HealthEpisode): Reduction {
+  const note = end === null ? `Paused while you are ${kind}.` : 'Paused until your return to training begins.'
+  return { cause: 'episode', note }
+}
+
+function returnDaySessions(
+  state: OnboardedState,
+  all: PlannedSession[],
+  open: PlannedSession[],
+  day: ReturnDay,
+  isTravel: boolean,
+): PlannedSession[] {
+  const hasTrained = all.some(isFinished)
+  if (open.length > 0 || hasTrained)
+    return returning(open.map(restored), day, { hasTrained, isTravel }, state.profile)
+  const added = returnSession(state, day, isTravel)
+  if (!added) return []
+  const old = all.find(({ id }) => id === added.id)
+  return [old ? { ...added, pushedToWatch: old.pushedToWatch, pushedSteps: old.pushedSteps } : added]
+}
+
+/** A day's unfinished sessions, or null when they already stand as prescribed. The first fact that applies wins. */
+function derive(
+  state: OnboardedState,
+  date: Day,
+  all: PlannedSession[],
+  facts: Facts,
+): PlannedSession[] | null {
+  const { isOff, pausedBy, returnDay, isTravel, checkin } = facts
+  const unfinished = all.filter((session) => !isFinished(session))
+  // A return's own session is made afresh from the facts, unless the athlete has swapped it for their own choice.
+  const open = unfinished.filter(
+    ({ origin, isPinned }) => origin !== 'return' || (isPinned && returnDay && !pausedBy),
+  )
+
+  if (isOff) {
+    const isEmptyReturnDay = returnDay && !pausedBy && open.length === 0
+    const sessions = isEmptyReturnDay
+      ? returnDaySessions(state, all, open, returnDay, isTravel)
+      : open.map(restored)
+    return sessions.map((session) => removed(session, { cause: 'dayOff', note: 'Removed for your day off.' }))
+  }
+  if (pausedBy)
+    return open.map((session) => ({ ...restored(session), status: 'paused', reduction: pauseOf(pausedBy) }))
+  if (returnDay) return returnDaySessions(state, all, open, returnDay, isTravel)
+
+  const scale = unfinished.length > 0 ? scaleOf(checkin, isEasedForCycle(state.profile, date)) : null
+  if (!scale && !isTravel && open.length === unfinished.length && open.every(isUnreduced)) return null
+  let sessions = open.map(restored)
+  if (isTravel) sessions = travelling(sessions, all.some(isFinished), state.profile)
+  return scale ? scaled(sessions, scale, state.profile) : sessions
+}
+
+/**
+ * Derives each episode's stage, and each unfinished session from its prescription and the facts. Nothing else
+ * reduces a session, so correcting a fact undoes what it caused.
+ */
+export function applyReductions(unstaged: OnboardedState, today: Day): OnboardedState {
+  const state = withReturnStages(unstaged, today)
+  const returns = returnDays(state, today)
+  const pauses = state.episodes.map((episode) => ({ episode, until: returnStart(episode) }))
+  const checkins = new Map(state.checkins.map((checkin) => [checkin.date, checkin]))
+
+  const byDay = new Map<Day, PlannedSession[]>([...returns.keys()].map((date) => [date, []]))
+  for (const session of state.sessions) {
+    const sameDay = byDay.get(session.date)
+    if (sameDay) sameDay.push(session)
+    else byDay.set(session.date, [session])
+  }
+
+  let hasChanged = false
+  for (const [date, all] of byDay) {
+    if (all.length > 0 && all.every(isFinished)) continue
+    const derived = derive(state, date, all, {
+      isOff: state.daysOff.some((day) => day.date === date),
+      pausedBy: pauses.find(({ episode, until }) => episode.start <= date && (until === null || date < until))
+        ?.episode,
+      returnDay: returns.get(date),
+      isTravel: state.travelDays.some((day) => day.date === date),
+      checkin: checkins.get(date),
+    })
+    if (!derived) continue
+    const next = [
+      ...all.filter(isFinished),
+      ...derived.map((session) =>
+        keptIfSame(
+          all.find(({ id }) => id === session.id),
+          session,
+        ),
+      ),
+    ]
+    if (next.length === all.length && next.every((session) => all.includes(session))) continue
+    byDay.set(date, next)
+    hasChanged = true
+  }
+  return hasChanged ? { ...state, sessions: sortRecords('sessions', [...byDay.values()].flat()) } : state
 }

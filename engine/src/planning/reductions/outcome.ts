@@ -1,0 +1,52 @@
+import { findTemplate } from '../../library'
+import { isSame } from '../../records'
+import type { PlannedSession, Reduction, SessionTemplate } from '../../records'
+import { describe } from '../sessions'
+
+/** A session as prescribed, with no reduction. */
+export function restored(session: PlannedSession): PlannedSession {
+  const { templateId, durationMin } = session.prescribed
+  const template = findTemplate(templateId)
+  const described = template ? describe(template, durationMin) : { durationMin }
+  return { ...session, ...described, intensityScale: 1, status: 'planned', reduction: null }
+}
+
+export function isUnreduced({
+  reduction,
+  status,
+  intensityScale,
+  templateId,
+  durationMin,
+  prescribed,
+}: PlannedSession): boolean {
+  const isAsPrescribed = templateId === prescribed.templateId && durationMin === prescribed.durationMin
+  return isAsPrescribed && reduction === null && status === 'planned' && intensityScale === 1
+}
+
+export function removed(session: PlannedSession, reduction: Reduction): PlannedSession {
+  return { ...session, status: 'removed', reduction }
+}
+
+export function replaced(
+  session: PlannedSession,
+  template: SessionTemplate | undefined,
+  minutes: number,
+  reduction: Reduction,
+): PlannedSession {
+  return template ? { ...session, ...describe(template, minutes), reduction } : removed(session, reduction)
+}
+
+/** Keeps a record's identity when deriving it again gave the same. */
+export function keptIfSame(old: PlannedSession | undefined, derived: PlannedSession): PlannedSession {
+  return old && isSame(old, derived) ? old : derived
+}
+
+/** Of several sessions, the one that a short day keeps: the first by `rank`, then the athlete's own, then the longest. */
+export function mainSession(
+  sessions: PlannedSession[],
+  rank: (session: PlannedSession) => boolean,
+): PlannedSession | undefined {
+  return [...sessions].sort(
+    (a, b) => +rank(b) - +rank(a) || +b.isPinned - +a.isPinned || b.durationMin - a.durationMin,
+  )[0]
+}
