@@ -1,6 +1,11 @@
-// PENDING(workout)
+import { cachedByPaces, LONGEST_SESSION_MIN, totalSeconds } from '../library'
 import type { Paces } from '../library'
-import type { SessionTemplate, Step } from '../records'
+import type { Role, SessionTemplate, Step } from '../records'
+import { isContinuous, isEndurance } from './anatomy'
+import { formsOf } from './lighten'
+import type { Form } from './lighten'
+import { stretched } from './stretch'
+import { tightened, trimmed } from './trim'
 
 export interface MinutesRange {
   /** The shortest that keeps its purpose. */
@@ -11,11 +16,71 @@ export interface MinutesRange {
   most: number
 }
 
-export function minutesRange(template: SessionTemplate, _paces: Paces): MinutesRange {
-  return { least: template.durationMin, natural: template.durationMin, most: template.durationMin }
+const SHORTEST_MIN = { run: 10, bike: 15, swim: 10, strength: 15, mobility: 5 }
+const SHORTEST_COMEBACK_MIN = 5
+const STRETCHY_ROLES: Role[] = ['easy', 'technique', 'intro', 'comeback', 'long', 'brick']
+/** Sessions that are short on purpose. */
+const BRIEF_ROLES: Role[] = ['express', 'opener', 'test', 'offBike']
+
+/** Kept apart from the range, because it is the same at every pace. */
+const shortestForms = new WeakMap<SessionTemplate, Step[]>()
+
+function shortestForm(template: SessionTemplate): Step[] {
+  let shortest = shortestForms.get(template)
+  if (shortest) return shortest
+  shortest = template.steps
+  for (const form of formsOf(template)) {
+    if (!form.keepsPurpose) break
+    shortest = form.steps
+  }
+  shortestForms.set(template, (shortest = tightened(template, shortest)))
+  return shortest
+}
+
+function leastMinutes(template: SessionTemplate, paces: Paces): number {
+  const { sport } = template
+  if (template.role === 'comeback') return SHORTEST_COMEBACK_MIN
+  if (isContinuous(template)) return SHORTEST_MIN[sport]
+  return Math.max(SHORTEST_MIN[sport], Math.round(totalSeconds(shortestForm(template), sport, paces) / 60))
+}
+
+function mostMinutes(template: SessionTemplate, natural: number): number {
+  const { sport, role } = template
+  if (!isEndurance(sport)) return sport === 'strength' ? Math.min(45, natural + 5) : Math.min(30, natural * 3)
+  const longest = LONGEST_SESSION_MIN[sport]
+  if (BRIEF_ROLES.includes(role)) return Math.min(longest, natural + 10)
+  if (isContinuous(template)) return longest
+  const extra = (sport === 'bike' ? 60 : 30) * (STRETCHY_ROLES.includes(role) ? 2 : 1)
+  return Math.min(longest, natural + (sport === 'swim' ? extra / 2 : extra))
+}
+
+export const minutesRange: (template: SessionTemplate, paces: Paces) => MinutesRange = cachedByPaces(
+  (template, paces) => {
+    const natural = Math.round(totalSeconds(template.steps, template.sport, paces) / 60)
+    return {
+      least: Math.min(natural, leastMinutes(template, paces)),
+      natural,
+      most: Math.max(natural, mostMinutes(template, natural)),
+    }
+  },
+)
+
+/**
+ * Trims easy time first, then takes out work, and fills what is left over with easy time. Where not even
+ * one effort fits between a safe warm-up and cool-down, all of the time is easy.
+ */
+export function fitForm(template: SessionTemplate, paces: Paces, minutes: number, workScale = 1): Form {
+  const seconds = Math.max(1, Math.round(minutes)) * 60
+  for (const form of formsOf(template)) {
+    if (form.workShare > workScale + 1e-9 && !isContinuous(template)) continue
+    const steps = trimmed(template, form.steps, paces, seconds + 30)
+    if (steps) return { ...form, steps: stretched(template, steps, paces, seconds) }
+  }
+  const keepsPurpose = isContinuous(template)
+  return { steps: stretched(template, [], paces, seconds), workShare: keepsPurpose ? 1 : 0, keepsPurpose }
 }
 
 /** The steps that fill `minutes`, with at most `workScale` of the template's work. Never harder than written. */
-export function fitSteps(template: SessionTemplate, _paces: Paces, _minutes: number, _workScale = 1): Step[] {
-  return template.steps
+export function fitSteps(template: SessionTemplate, paces: Paces, minutes: number, workScale = 1): Step[] {
+  return fitForm(template, paces, minutes, workScale).steps
 }

@@ -1,2 +1,5 @@
+export { isContinuous, isEndurance, isInPool } from './anatomy'
 export * from './fit'
 export * from './sessionSteps'
+export { clampNoteOf } from './targets'
+export * from './text'

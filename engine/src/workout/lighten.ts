@@ -1,0 +1,113 @@
+import { flattenSteps, INTENSITY_LIMITS, isRepeat, MIDDLING_PACES, stepSeconds } from '../library'
+import type { RepeatStep, SessionTemplate, SingleStep, Sport, Step } from '../records'
+import {
+  amountOf,
+  effortEnd,
+  effortPlaces,
+  isBreak,
+  isEndurance,
+  repeated,
+  spliced,
+  unitOf,
+  withAmount,
+  workSeconds,
+} from './anatomy'
+
+/** With less than this share of its work, a session no longer does its job. */
+const LEAST_WORK_SHARE = 0.5
+const FEWEST_EXERCISES = 3
+/** Shorter efforts are dropped rather than shortened: their length is what they train. */
+const SHORTEST_LONG_EFFORT_SEC = 300
+const LONG_SET = 6
+
+/** A tenth shorter, where the effort stays long and stays long enough for the break after it. */
+function shortened(step: Step | undefined, next: Step | undefined): SingleStep | null {
+  if (!step || isRepeat(step) || step.kind !== 'work' || step.sec === undefined) return null
+  const sec = step.sec - Math.max(1, Math.round(step.sec / 600)) * 60
+  const breakSec = isBreak(next) ? (next.sec ?? 0) : 0
+  const ratio = step.zone === 1 || step.zone === 2 ? 0 : INTENSITY_LIMITS[step.zone].workToRest[0]
+  return sec >= Math.max(SHORTEST_LONG_EFFORT_SEC, breakSec * ratio) ? { ...step, sec } : null
+}
+
+/** The next lighter form of a repeat that keeps at least `fewest` rounds. */
+function lighterRepeat(group: RepeatStep, fewest: number): Step[] | null {
+  const { repeat, steps } = group
+  const innerAt = steps.findIndex(isRepeat)
+  const inner = steps[innerAt] as RepeatStep | undefined
+  // Rounds with no break between them are one effort, such as an over-under block, and stay whole.
+  const hasLongSet = inner && inner.repeat > LONG_SET && inner.steps.some(isBreak)
+  if (hasLongSet)
+    return [{ repeat, steps: spliced(steps, innerAt, 1, { ...inner, repeat: inner.repeat - 1 }) }]
+  const [first, ...others] = steps
+  const shorter = others.every(isBreak) ? shortened(first, others[0]) : null
+  const keepsRounds = repeat <= 2 || (repeat === 3 && (shorter?.sec ?? 0) >= 2 * SHORTEST_LONG_EFFORT_SEC)
+  if (shorter && keepsRounds) return [{ repeat, steps: [shorter, ...others] }]
+  return repeat > fewest ? repeated(repeat - 1, steps) : null
+}
+
+function withoutOneEffort(steps: Step[], longestFirst: number[], sport: Sport): Step[] | null {
+  const places = [...longestFirst].sort((a, b) => a - b)
+  const starts = places.filter((at, index) => index === 0 || effortEnd(steps, places[index - 1]!) <= at)
+  if (starts.length < 2) return null
+  // A ladder loses its peak. Exercises are listed by importance, so a routine loses its last.
+  const at = isEndurance(sport) ? longestFirst.find((place) => starts.includes(place))! : starts.at(-1)!
+  return spliced(steps, at, effortEnd(steps, at) - at)
+}
+
+/** The same session with a little less work, taken from its biggest part. Breaks are never shortened. */
+function lighter(template: SessionTemplate, steps: Step[]): Step[] | null {
+  const seconds = (at: number) => stepSeconds(steps[at]!, template.sport, MIDDLING_PACES)
+  const places = effortPlaces(template, steps).sort((a, b) => seconds(b) - seconds(a) || b - a)
+  for (const fewest of [2, 1]) {
+    for (const at of places) {
+      const step = steps[at]!
+      const form = isRepeat(step) ? lighterRepeat(step, fewest) : shortened(step, steps[at + 1])
+      if (form) return spliced(steps, at, 1, ...[form].flat())
+    }
+  }
+  return withoutOneEffort(steps, places, template.sport)
+}
+
+/** Cuts into the one effort that is left. */
+function lastResort(template: SessionTemplate, steps: Step[]): Step[] | null {
+  const [at] = effortPlaces(template, steps)
+  const step = steps[at ?? -1]
+  if (at === undefined || !step || isRepeat(step)) return null
+  const unit = unitOf(step, template.sport)
+  const amount = Math.floor((amountOf(step) * 0.85) / unit) * unit
+  return amount > 0 ? spliced(steps, at, 1, withAmount(step, amount)) : null
+}
+
+function exerciseCount(steps: Step[]): number {
+  return new Set(flattenSteps(steps).flatMap((step) => (step.kind === 'work' && step.exercise) || [])).size
+}
+
+export interface Form {
+  steps: Step[]
+  /** Its work as a share of the work as written. */
+  workShare: number
+  keepsPurpose: boolean
+}
+
+/** A session as written, then ever lighter forms of it. The order is the same for every athlete. */
+export function* formsOf(template: SessionTemplate): Generator<Form> {
+  const written = workSeconds(template, template.steps, MIDDLING_PACES)
+  const fewestExercises = isEndurance(template.sport)
+    ? 0
+    : Math.min(FEWEST_EXERCISES, exerciseCount(template.steps))
+  let steps: Step[] | null = template.steps
+  // A test measures nothing unless it is done whole.
+  let keepsPurpose = template.role !== 'test'
+  yield { steps, workShare: 1, keepsPurpose: true }
+  for (;;) {
+    const next: Step[] | null = lighter(template, steps)
+    steps = next ?? lastResort(template, steps)
+    if (!steps) return
+    const workShare = workSeconds(template, steps, MIDDLING_PACES) / written
+    keepsPurpose &&=
+      next !== null &&
+      workShare >= LEAST_WORK_SHARE &&
+      (fewestExercises === 0 || exerciseCount(steps) >= fewestExercises)
+    yield { steps, workShare, keepsPurpose }
+  }
+}

@@ -1,0 +1,32 @@
+import { effortTarget, flattenSteps, isRepeat, zoneTarget } from '../library'
+import { goalPaceFor } from '../race'
+import type { Distance, OnboardedState, SessionTemplate, SingleStep, Sport, Step, Target } from '../records'
+
+function targetOf(state: OnboardedState, step: SingleStep, sport: Sport, race: Distance | null): Target {
+  if (step.byEffort || step.kind === 'rest') return effortTarget(step.zone)
+  if (step.goalPace && race) return goalPaceFor(state, race, sport).target ?? effortTarget(step.zone)
+  const target = zoneTarget(sport, step.zone, state.profile, step.percent)
+  // At a low threshold, a narrow band can round to a single value.
+  return target.low < target.high ? target : zoneTarget(sport, step.zone, state.profile)
+}
+
+/** Gives every step the athlete's own range. `race` is the distance that goal-pace steps rehearse. */
+export function withTargets(
+  state: OnboardedState,
+  steps: Step[],
+  sport: Sport,
+  race: Distance | null,
+): Step[] {
+  return steps.map((step) =>
+    isRepeat(step)
+      ? { repeat: step.repeat, steps: withTargets(state, step.steps, sport, race) }
+      : { ...step, target: targetOf(state, step, step.sport ?? sport, race) },
+  )
+}
+
+/** Why a template's goal-pace steps are held back from the target's pace, when they are. */
+export function clampNoteOf(state: OnboardedState, template: SessionTemplate): string | null {
+  const step = flattenSteps(template.steps).find(({ goalPace }) => goalPace)
+  if (!step || !template.raceDistance) return null
+  return goalPaceFor(state, template.raceDistance, step.sport ?? template.sport).clampNote
+}

@@ -1,0 +1,56 @@
+import { ZONE_TALK } from '../library'
+import type { Pool, Profile, SingleStep, Sport, Target } from '../records'
+import { formatDistance, formatMinutes, formatPace, formatSwimPace, METRES_PER_YARD } from '../units'
+import { isEndurance } from './anatomy'
+
+export type Display = Pick<Profile, 'units' | 'pool'>
+
+/** Runners everywhere count track repetitions in metres. */
+const LONGEST_TRACK_REP_M = 2000
+
+const lengthOf = (pool: Pool) => (pool === '50m' ? 50 : 25)
+
+/** A pool distance in true metres. Swims keep their round numbers in a yard pool: a 100 is 100 yd. */
+export function poolMetres(distance: number, pool: Pool): number {
+  return pool === '25yd' ? distance * METRES_PER_YARD : distance
+}
+
+export function poolLengthM(pool: Pool): number {
+  return poolMetres(lengthOf(pool), pool)
+}
+
+/** "400 yd (16 lengths)" */
+export function formatPoolDistance(distance: number, pool: Pool): string {
+  const lengths = distance / lengthOf(pool)
+  const count = `${Math.floor(lengths) || ''}${lengths % 1 ? '½' : ''}`
+  return `${distance} ${pool === '25yd' ? 'yd' : 'm'} (${count} ${lengths > 1 ? 'lengths' : 'length'})`
+}
+
+function formatSeconds(sec: number): string {
+  if (sec % 60 === 0 || sec > 600) return formatMinutes(sec / 60)
+  return sec < 120 ? `${sec} s` : `${Math.floor(sec / 60)} min ${sec % 60} s`
+}
+
+/** "10 min", "45 s", "800 m", "100 yd (4 lengths)" or "8 reps". */
+export function formatStepAmount(step: SingleStep, sport: Sport, { units, pool }: Display): string {
+  if (step.sec !== undefined) return formatSeconds(step.sec)
+  if (step.m === undefined) return `${step.reps} ${step.reps === 1 ? 'rep' : 'reps'}`
+  if ((step.sport ?? sport) === 'swim') return formatPoolDistance(step.m, pool)
+  return step.m <= LONGEST_TRACK_REP_M ? `${step.m} m` : formatDistance(step.m, units)
+}
+
+/** "5:00–5:30/km", "180–200 W", "1:50–1:55/100 m" or "Effort 3–4 of 10". */
+export function formatTarget({ type, low, high }: Target, { units, pool }: Display): string {
+  if (type === 'rpe') return `Effort ${low}–${high} of 10`
+  if (type === 'power') return `${Math.round(low)}–${Math.round(high)} W`
+  const pace = (value: number) => (type === 'pace' ? formatPace(value, units) : formatSwimPace(value, pool))
+  return `${pace(low).split('/')[0]}–${pace(high)}`
+}
+
+/** A step's range, with a talk cue where it goes by effort. Null for a rest or a stretch, which need none. */
+export function formatStepTarget(step: SingleStep, sport: Sport, display: Display): string | null {
+  if (!step.target || step.kind === 'rest' || sport === 'mobility') return null
+  const range = formatTarget(step.target, display)
+  const hasCue = step.target.type === 'rpe' && isEndurance(sport)
+  return hasCue ? `${range}. ${ZONE_TALK[step.zone]}` : range
+}

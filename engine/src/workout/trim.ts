@@ -1,0 +1,65 @@
+import { flattenSteps, totalSeconds } from '../library'
+import type { Paces } from '../library'
+import type { SessionTemplate, SingleStep, Step } from '../records'
+import { amountOf, isContinuous, isEasyTime, isEndurance, unitOf, withAmount } from './anatomy'
+
+/** The shortest warm-up and cool-down, in seconds and in metres. */
+function frameMinima(template: SessionTemplate): Record<'sec' | 'm', [number, number]> {
+  const hasEffort =
+    isEndurance(template.sport) &&
+    (template.zone >= 3 ||
+      flattenSteps(template.steps).some((step) => step.kind === 'work' && step.zone >= 3))
+  if (hasEffort) return { sec: template.role === 'express' ? [480, 240] : [600, 300], m: [200, 100] }
+  return template.role === 'comeback' ? { sec: [120, 60], m: [50, 50] } : { sec: [300, 180], m: [100, 50] }
+}
+
+/** The share of its easy main part that a session needs. In a long one, the hours are the purpose. */
+function easyShare(template: SessionTemplate): number {
+  if (isContinuous(template) || template.role === 'comeback') return 0
+  return template.role === 'long' || template.role === 'brick' ? 0.7 : 0.4
+}
+
+/** The steps with all easy time at its shortest. Each step keeps its place. */
+export function tightened(template: SessionTemplate, steps: Step[]): Step[] {
+  const minima = frameMinima(template)
+  const share = easyShare(template)
+  const tight = [...steps]
+  steps.forEach((step, at) => {
+    if (!isEasyTime(template, step, steps[at + 1])) return
+    const [amount, unit] = [amountOf(step), unitOf(step, template.sport)]
+    const measure = step.sec === undefined ? 'm' : 'sec'
+    let spare = amount - Math.max(minima[measure][0] / 2, 4 * unit, amount * share)
+    if (step.kind !== 'work') {
+      const least = minima[measure][step.kind === 'warmup' ? 0 : 1]
+      const part = flattenSteps(tight).filter(({ kind }) => kind === step.kind)
+      const whole = part.reduce((sum, each) => sum + (each[measure] ?? 0), 0)
+      spare = Math.min(whole - least, amount - least / 2)
+    }
+    if (spare >= unit) tight[at] = withAmount(step, amount - Math.floor(spare / unit) * unit)
+  })
+  return tight
+}
+
+/** Takes easy time evenly from all steps until they last under `mostSec`. Null if they can't. */
+export function trimmed(
+  template: SessionTemplate,
+  steps: Step[],
+  paces: Paces,
+  mostSec: number,
+): Step[] | null {
+  const isOver = (candidate: Step[]) => totalSeconds(candidate, template.sport, paces) >= mostSec
+  if (!isOver(steps)) return steps
+  const tight = tightened(template, steps)
+  if (isOver(tight)) return null
+  const result = [...steps]
+  const places = steps.flatMap((step, at) => (step === tight[at] ? [] : [at]))
+  const above = (list: Step[], at: number) =>
+    amountOf(list[at] as SingleStep) - amountOf(tight[at] as SingleStep)
+  const shareLeft = (at: number) => above(result, at) / above(steps, at)
+  while (isOver(result)) {
+    const at = places.reduce((best, place) => (shareLeft(place) > shareLeft(best) ? place : best))
+    const step = result[at] as SingleStep
+    result[at] = withAmount(step, amountOf(step) - unitOf(step, template.sport))
+  }
+  return result
+}
