@@ -1,0 +1,1 @@
+export { silentReporter as crashReporter } from '../services/crashReports'

@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react'
+import { ActivityIndicator } from 'react-native'
+
+export function PlanLoading(): ReactElement {
+  return <ActivityIndicator />
+}

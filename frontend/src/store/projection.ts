@@ -1,0 +1,70 @@
+import { Refusal } from '@coach/engine/records'
+import type { AthleteState, Clock, Day } from '@coach/engine/records'
+import { advance, applyWrite, trimState } from '@coach/engine/writes'
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query'
+import type { QueuedWrite } from '../services/writes'
+
+/** What the server changes with every write, and no screen shows. */
+const BOOKKEEPING = ['revision', 'writeIds', 'stamps']
+
+interface Replay {
+  server: AthleteState
+  today: Day
+  writes: QueuedWrite[]
+  state: AthleteState
+}
+
+function applied(state: AthleteState, write: QueuedWrite, today: Day): AthleteState {
+  return trimState(applyWrite(state, write, { now: write.at, today }), today)
+}
+
+/** Keeps the identity of every record that has not changed, and of the whole if none has. */
+function reusing(old: AthleteState | null, state: AthleteState): AthleteState {
+  if (!old) return state
+  const shared = copyWithStructuralSharing(old, state)
+  const keys = Object.keys(shared) as (keyof AthleteState)[]
+  return keys.every((key) => BOOKKEEPING.includes(key) || shared[key] === old[key]) ? old : shared
+}
+
+/** The state that screens show: the server's last, brought up to today, with the writes that it lacks on top. */
+export class Projection {
+  private replay: Replay | null = null
+  private shown: { from: AthleteState; state: AthleteState } | null = null
+
+  constructor(private readonly onFault: (error: unknown) => void) {}
+
+  of(server: AthleteState | null, writes: QueuedWrite[], clock: Clock): AthleteState | null {
+    if (!server) return (this.replay = this.shown = null)
+    const { state } = this.replayed(server, writes, clock)
+    if (this.shown?.from !== state)
+      this.shown = { from: state, state: reusing(this.shown?.state ?? null, state) }
+    return this.shown.state
+  }
+
+  /** Applies one more write, or throws its `Refusal`. The result is kept for when the queue holds that write. */
+  extend(server: AthleteState, writes: QueuedWrite[], write: QueuedWrite, clock: Clock): void {
+    const replay = this.replayed(server, writes, clock)
+    this.replay = { ...replay, writes: [...writes, write], state: applied(replay.state, write, clock.today) }
+  }
+
+  private replayed(server: AthleteState, writes: QueuedWrite[], clock: Clock): Replay {
+    const { today } = clock
+    const last = this.replay
+    const start =
+      last?.server === server &&
+      last.today === today &&
+      last.writes.every(({ id }, index) => id === writes[index]?.id)
+        ? last
+        : { writes: [], state: trimState(advance(server, clock), today) }
+    let { state } = start
+    for (const write of writes.slice(start.writes.length)) {
+      try {
+        if (!server.writeIds.includes(write.id)) state = applied(state, write, today)
+      } catch (error) {
+        // The write no longer fits. It is still sent, and the server's answer tells the athlete why.
+        if (!(error instanceof Refusal)) this.onFault(error)
+      }
+    }
+    return (this.replay = { server, today, writes, state })
+  }
+}
