@@ -1,3 +1,6 @@
 export * from './efforts'
 export * from './forecast'
 export * from './goalPace'
+export * from './distances'
+export * from './readTime'
+export * from './riegel'

@@ -1,1 +1,4 @@
 export * from './format'
+export * from './parseDuration'
+export * from './parseNumber'
+export * from './parseTime'

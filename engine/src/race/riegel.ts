@@ -1,0 +1,30 @@
+import { RUN_DISTANCES } from '../records'
+import type { Performance, RunDistance, Units } from '../records'
+import { formatDistance } from '../units'
+import { DISTANCE_WORDS, RUN_METRES } from './distances'
+
+const EXPONENT = 1.06
+
+/** Riegel's formula: the seconds for `metres`, from a performance at another distance. */
+export function riegel(from: Performance, metres: number): number {
+  return from.timeSec * (metres / from.distanceM) ** EXPONENT
+}
+
+/** The pace that the athlete could hold for one hour, in seconds per km. */
+export function thresholdPaceFrom({ distanceM, timeSec }: Performance): number {
+  return 3600 / ((distanceM / 1000) * (3600 / timeSec) ** (1 / EXPONENT))
+}
+
+/** The race distance that is nearest by ratio. */
+export function nearestRunDistance(metres: number): RunDistance {
+  const gap = (distance: RunDistance): number => Math.abs(Math.log(RUN_METRES[distance] / metres))
+  return RUN_DISTANCES.reduce((best, distance) => (gap(distance) < gap(best) ? distance : best))
+}
+
+/** "10K" or "half marathon" for a race distance, otherwise "7.5 km". */
+export function runLengthName(metres: number, units: Units): string {
+  const nearest = nearestRunDistance(metres)
+  return Math.abs(metres / RUN_METRES[nearest] - 1) < 0.004
+    ? DISTANCE_WORDS[nearest]
+    : formatDistance(metres, units)
+}
