@@ -1,0 +1,29 @@
+const firebase = require('./firebase.config')
+const { version } = require('./package.json')
+
+const GREEN = '#1E7B34'
+const APP_ID = process.env.APP_ID ?? 'com.example.trainingcoach'
+const firebasePlugins = ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
+
+module.exports = {
+  name: 'Training Coach',
+  slug: 'adaptive-training-coach',
+  version,
+  scheme: 'trainingcoach',
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true, googleServicesFile: firebase.ios },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: GREEN },
+    googleServicesFile: firebase.android,
+  },
+  web: { output: 'single', favicon: './assets/icon.png', themeColor: GREEN },
+  plugins: [
+    'expo-font',
+    'expo-secure-store',
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: GREEN }],
+    ...(firebase.android || firebase.ios ? firebasePlugins : []),
+  ],
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react'
+import { Pressable, StyleSheet } from 'react-native'
+import { colors, pressedLook, radius, space, TOUCH_SIZE } from '../theme'
+import { Icon } from './Icon'
+import type { IconName } from './Icon'
+import { Body } from './Text'
+
+export interface ChipProps {
+  label: string
+  onPress: () => void
+  selected?: boolean
+  icon?: IconName
+  role?: 'button' | 'radio' | 'checkbox'
+}
+
+export function Chip({ label, onPress, selected, icon, role = 'button' }: ChipProps): ReactElement {
+  const state = role === 'button' ? { 'aria-pressed': selected } : { 'aria-checked': Boolean(selected) }
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      {...state}
+      onPress={onPress}
+      style={({ pressed }) => [styles.chip, selected && styles.selected, pressed && pressedLook]}
+    >
+      {icon && <Icon name={icon} size={18} color={selected ? colors.white : colors.green} />}
+      <Body tone={selected ? 'light' : 'plain'} style={styles.label}>
+        {label}
+      </Body>
+    </Pressable>
+  )
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    minHeight: TOUCH_SIZE,
+    minWidth: TOUCH_SIZE,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    paddingVertical: space.xs,
+    borderWidth: 1,
+    borderRadius: radius.pill,
+    borderColor: colors.softBorder,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.green, backgroundColor: colors.green },
+  label: { flexShrink: 1, fontSize: 15, fontWeight: '500' },
+})

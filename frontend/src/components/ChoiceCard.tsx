@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react'
+import { Pressable, StyleSheet } from 'react-native'
+import { colors, pressedLook, radius, space } from '../theme'
+import type { ChipProps } from './Chip'
+import { Icon } from './Icon'
+import { Grow } from './Layout'
+import { Body, Caption } from './Text'
+
+/** A choice that needs a sentence of explanation. */
+export function ChoiceCard({
+  label,
+  detail,
+  icon,
+  selected,
+  role,
+  onPress,
+}: ChipProps & { detail?: string }): ReactElement {
+  const [on, off] =
+    role === 'checkbox'
+      ? (['checkbox-marked', 'checkbox-blank-outline'] as const)
+      : (['check-circle', 'circle-outline'] as const)
+  return (
+    <Pressable
+      role={role}
+      aria-checked={Boolean(selected)}
+      aria-label={label}
+      accessibilityHint={detail}
+      onPress={onPress}
+      style={({ pressed }) => [styles.card, selected && styles.selected, pressed && pressedLook]}
+    >
+      {icon && <Icon name={icon} size={28} color={colors.green} />}
+      <Grow gap={2}>
+        <Body bold>{label}</Body>
+        {detail ? <Caption>{detail}</Caption> : null}
+      </Grow>
+      <Icon name={selected ? on : off} size={24} color={selected ? colors.green : colors.border} />
+    </Pressable>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: 14,
+    borderWidth: 1.5,
+    borderRadius: radius.card,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.green, backgroundColor: colors.greenTint },
+})

@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react'
+import { Action } from './Action'
+import { Sheet } from './Sheet'
+import { Body } from './Text'
+
+interface Props {
+  visible: boolean
+  title: string
+  message: string
+  confirmTitle: string
+  cancelTitle?: string
+  destructive?: boolean
+  busy?: boolean
+  onConfirm: () => void
+  onCancel: () => void
+  children?: ReactNode
+}
+
+export function Confirm(props: Props): ReactElement {
+  const {
+    visible,
+    title,
+    message,
+    confirmTitle,
+    cancelTitle = 'Cancel',
+    destructive,
+    busy,
+    onConfirm,
+    onCancel,
+  } = props
+  const buttons = (
+    <>
+      <Action
+        kind={destructive ? 'destructive' : 'primary'}
+        title={confirmTitle}
+        busy={busy}
+        onPress={onConfirm}
+      />
+      <Action kind="quiet" title={cancelTitle} onPress={onCancel} />
+    </>
+  )
+  return (
+    <Sheet visible={visible} title={title} onClose={onCancel} footer={buttons}>
+      <Body>{message}</Body>
+      {props.children}
+    </Sheet>
+  )
+}

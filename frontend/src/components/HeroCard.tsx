@@ -1,0 +1,49 @@
+import type { Sport } from '@coach/engine/records'
+import type { ReactElement, ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { colors, radius, shadow, space } from '../theme'
+import { Action } from './Action'
+import type { Offer } from './Action'
+import { Scene } from './Scene'
+import { Body, Caption, Title } from './Text'
+
+interface Props {
+  sport: Sport
+  eyebrow: string
+  title: string
+  detail?: string
+  action?: Offer
+  children?: ReactNode
+}
+
+export function HeroCard({ sport, eyebrow, title, detail, action, children }: Props): ReactElement {
+  return (
+    <View style={styles.card}>
+      <Scene sport={sport} />
+      <View style={styles.words}>
+        <Caption bold tone="light" style={styles.eyebrow}>
+          {eyebrow}
+        </Caption>
+        <Title tone="light">{title}</Title>
+        {detail ? <Body tone="light">{detail}</Body> : null}
+        {children}
+      </View>
+      {action && <Action kind="onDark" compact {...action} />}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: {
+    ...shadow,
+    minHeight: 188,
+    justifyContent: 'space-between',
+    gap: space.lg,
+    padding: space.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.dark,
+    overflow: 'hidden',
+  },
+  words: { maxWidth: '68%', gap: space.xs },
+  eyebrow: { textTransform: 'uppercase', letterSpacing: 0.8 },
+})

@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { colors, radius, space } from '../theme'
+import { Action } from './Action'
+import type { Offer } from './Action'
+import { Icon } from './Icon'
+import { Grow } from './Layout'
+import { Body } from './Text'
+
+const KINDS = {
+  info: { icon: 'information-outline', ink: colors.green, fill: colors.greenTint },
+  success: { icon: 'check-circle-outline', ink: colors.green, fill: colors.greenTint },
+  warning: { icon: 'alert-outline', ink: colors.warningText, fill: colors.orangeTint },
+  error: { icon: 'alert-circle-outline', ink: colors.red, fill: colors.redTint },
+} as const
+
+interface Props {
+  kind?: keyof typeof KINDS
+  title?: string
+  action?: Offer
+  /** Text. */
+  children?: ReactNode
+}
+
+export function Notice({ kind = 'info', title, action, children }: Props): ReactElement {
+  const { icon, ink, fill } = KINDS[kind]
+  return (
+    <View role={kind === 'error' ? 'alert' : 'status'} style={[styles.notice, { backgroundColor: fill }]}>
+      <Icon name={icon} color={ink} />
+      <Grow gap={space.xs}>
+        {title ? <Body bold>{title}</Body> : null}
+        {children ? <Body style={styles.text}>{children}</Body> : null}
+        {action && (
+          <View style={styles.action}>
+            <Action kind="outline" compact {...action} />
+          </View>
+        )}
+      </Grow>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', gap: space.sm, padding: space.md, borderRadius: radius.control },
+  text: { fontSize: 15 },
+  action: { marginTop: space.xs },
+})

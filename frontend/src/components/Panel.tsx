@@ -1,0 +1,53 @@
+import { Card } from '@rneui/themed'
+import type { ReactElement, ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+import type { StyleProp, ViewStyle } from 'react-native'
+import { colors, radius, shadow, space } from '../theme'
+import { Grow, Row } from './Layout'
+import { Heading } from './Text'
+
+interface Props {
+  children?: ReactNode
+  title?: string
+  /** Sits at the right of the title. */
+  action?: ReactNode
+  /** For rows that run from edge to edge. */
+  flush?: boolean
+  style?: StyleProp<ViewStyle>
+}
+
+export function Panel({ children, title, action, flush, style }: Props): ReactElement {
+  return (
+    <Card containerStyle={[styles.card, style]} wrapperStyle={flush ? styles.flush : styles.padded}>
+      {title ? (
+        <Row style={flush && styles.flushTitle}>
+          <Grow>
+            <Heading>{title}</Heading>
+          </Grow>
+          {action}
+        </Row>
+      ) : null}
+      {children}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: {
+    ...shadow,
+    margin: 0,
+    marginBottom: 0,
+    padding: 0,
+    borderWidth: 0,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+    elevation: 0,
+    shadowColor: undefined,
+    shadowOffset: undefined,
+    shadowOpacity: undefined,
+    shadowRadius: undefined,
+  },
+  padded: { padding: space.lg, gap: space.md },
+  flush: { borderRadius: radius.card, overflow: 'hidden' },
+  flushTitle: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.xs },
+})

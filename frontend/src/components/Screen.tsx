@@ -1,0 +1,75 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
+import { HeaderHeightContext } from '@react-navigation/elements'
+import { useContext, useState } from 'react'
+import type { ReactElement, ReactNode, Ref } from 'react'
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { colors, column, space } from '../theme'
+import { ToastOutlet } from './Toast'
+
+interface Props {
+  children: ReactNode
+  /** Stays in view under the content, and above the keyboard. */
+  footer?: ReactNode
+  /** Off for a screen that brings its own list. */
+  scroll?: boolean
+  padded?: boolean
+  dark?: boolean
+  onRefresh?: () => Promise<unknown>
+  scrollRef?: Ref<ScrollView>
+}
+
+export function Screen(props: Props): ReactElement {
+  const { children, footer, scroll = true, padded = true, dark, onRefresh, scrollRef } = props
+  const insets = useSafeAreaInsets()
+  const headerHeight = useContext(HeaderHeightContext) ?? 0
+  const homeBar = useContext(BottomTabBarHeightContext) === undefined ? insets.bottom : 0
+  const underContent = footer ? 0 : homeBar
+  const [isRefreshing, setRefreshing] = useState(false)
+  const refresh = () => {
+    const stop = () => setRefreshing(false)
+    setRefreshing(true)
+    onRefresh?.().then(stop, stop)
+  }
+
+  const content = [styles.content, padded && styles.padded]
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={headerHeight}
+      style={[styles.fill, dark && styles.dark]}
+    >
+      <View role="main" style={styles.fill}>
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.scrolled, { paddingBottom: underContent + space.sm }]}
+            refreshControl={onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
+          >
+            <View style={[content, styles.scrolled]}>{children}</View>
+          </ScrollView>
+        ) : (
+          <View style={[content, styles.fill, { marginBottom: underContent }]}>{children}</View>
+        )}
+        <ToastOutlet bottom={underContent} />
+      </View>
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: homeBar }]}>
+          <View style={styles.footerContent}>{footer}</View>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  )
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  dark: { backgroundColor: colors.dark },
+  scrolled: { flexGrow: 1 },
+  content: column,
+  padded: { padding: space.lg, gap: space.lg },
+  footer: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.line },
+  footerContent: { ...column, paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.sm },
+})

@@ -1,0 +1,80 @@
+import { countsAsPlanned } from '@coach/engine/records'
+import type { PlannedSession } from '@coach/engine/records'
+import { formatMinutes } from '@coach/engine/units'
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement, ReactNode } from 'react'
+import { Pressable, StyleSheet } from 'react-native'
+import { colors, space } from '../theme'
+import { Icon } from './Icon'
+import { Grow, Row } from './Layout'
+import { SportIcon } from './SportIcon'
+import { Tag } from './Tag'
+import { Body, Caption } from './Text'
+import { ZoneTag } from './ZoneTag'
+
+const STATUS_TAGS = {
+  planned: null,
+  done: { label: 'Done', kind: 'success' },
+  skipped: { label: 'Skipped', kind: 'neutral' },
+  removed: { label: 'Removed', kind: 'neutral' },
+  paused: { label: 'Paused', kind: 'warning' },
+} as const
+
+interface Props {
+  session: PlannedSession
+  /** Opens the session unless given. */
+  onPress?: () => void
+  /** Controls beside the row, in place of its chevron. */
+  right?: ReactNode
+}
+
+export function SessionRow({ session, onPress, right }: Props): ReactElement {
+  const navigation = useNavigation()
+  const status = STATUS_TAGS[session.status]
+  const isOff = !countsAsPlanned(session) || session.status === 'skipped'
+  const isReduced = session.status === 'planned' && session.intensityScale < 1
+  return (
+    <Row gap={0} testID="session">
+      <Pressable
+        role="button"
+        onPress={onPress ?? (() => navigation.navigate('Session', { sessionId: session.id }))}
+        style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      >
+        <SportIcon sport={session.sport} muted={isOff} />
+        <Grow gap={2}>
+          <Body bold tone={isOff ? 'muted' : 'plain'} style={session.status === 'removed' && styles.struck}>
+            {session.name}
+          </Body>
+          <Row wrap style={styles.facts}>
+            <Caption>{formatMinutes(session.durationMin)}</Caption>
+            <ZoneTag zone={session.zone} />
+            {session.isRace && <Tag kind="warning" label="Race" />}
+            {session.brickId !== null && <Tag label="Brick" />}
+            {isReduced && (
+              <Tag kind="warning" label={`Reduced to ${Math.round(session.intensityScale * 100)}%`} />
+            )}
+            {status && <Tag {...status} />}
+          </Row>
+          {session.reduction && <Caption>{session.reduction.note}</Caption>}
+        </Grow>
+        {!right && <Icon name="chevron-right" color={colors.border} />}
+      </Pressable>
+      {right}
+    </Row>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+    paddingVertical: 10,
+  },
+  pressed: { backgroundColor: colors.greenTint },
+  facts: { rowGap: 2 },
+  struck: { textDecorationLine: 'line-through' },
+})

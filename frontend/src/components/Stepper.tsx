@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+import { space } from '../theme'
+import { IconButton } from './IconButton'
+import { Labelled } from './Labelled'
+import type { LabelProps } from './Labelled'
+import { Grow, Row } from './Layout'
+import { Body } from './Text'
+
+interface Props extends LabelProps {
+  value: number
+  onChange: (value: number) => void
+  min: number
+  max: number
+  step?: number
+  format?: (value: number) => string
+}
+
+export function Stepper({
+  value,
+  onChange,
+  min,
+  max,
+  step = 1,
+  format = String,
+  ...labelled
+}: Props): ReactElement {
+  const { label, hideLabel } = labelled
+  const change = (by: number) => onChange(Math.min(max, Math.max(min, value + by)))
+  return (
+    <Labelled {...labelled} hideLabel>
+      <Row role="group" aria-label={label} gap={space.xs}>
+        {!hideLabel && (
+          <Grow>
+            <Body bold>{label}</Body>
+          </Grow>
+        )}
+        <IconButton
+          tinted
+          icon="minus"
+          label={`Decrease ${label}`}
+          disabled={value <= min}
+          onPress={() => change(-step)}
+        />
+        <Body bold aria-live="polite" style={styles.value}>
+          {format(value)}
+        </Body>
+        <IconButton
+          tinted
+          icon="plus"
+          label={`Increase ${label}`}
+          disabled={value >= max}
+          onPress={() => change(step)}
+        />
+      </Row>
+    </Labelled>
+  )
+}
+
+const styles = StyleSheet.create({
+  value: { minWidth: 88, textAlign: 'center', fontVariant: ['tabular-nums'] },
+})

@@ -1,0 +1,91 @@
+import { NavigationContext, useIsFocused } from '@react-navigation/native'
+import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react'
+import type { ReactElement, ReactNode } from 'react'
+import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import { colors, column, radius, shadow, space } from '../theme'
+import { Action } from './Action'
+import { Icon } from './Icon'
+import { IconButton } from './IconButton'
+import { Grow, Row } from './Layout'
+import { Body } from './Text'
+
+interface Options {
+  undo?: () => void
+  isError?: boolean
+}
+type Message = Options & { text: string }
+type Shown = { message: Message; dismiss: () => void }
+type ShowToast = (text: string, options?: Options) => void
+
+const SHORT_MS = 4000
+const LONG_MS = 9000
+
+const ShowContext = createContext<ShowToast>(() => undefined)
+const ShownContext = createContext<Shown | null>(null)
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const [message, setMessage] = useState<Message | null>(null)
+  const show = useCallback<ShowToast>((text, options) => setMessage({ text, ...options }), [])
+  const shown = useMemo(() => message && { message, dismiss: () => setMessage(null) }, [message])
+
+  useEffect(() => {
+    if (!message) return
+    AccessibilityInfo.announceForAccessibility(message.text)
+    const timer = setTimeout(() => setMessage(null), message.undo || message.isError ? LONG_MS : SHORT_MS)
+    return () => clearTimeout(timer)
+  }, [message])
+
+  return (
+    <ShowContext value={show}>
+      <ShownContext value={shown}>{children}</ShownContext>
+    </ShowContext>
+  )
+}
+
+export function useToast(): ShowToast {
+  return useContext(ShowContext)
+}
+
+/** Each screen has its own outlet, so that a toast clears the footer and shows above a native modal. */
+export function ToastOutlet({ bottom }: { bottom: number }): ReactElement | null {
+  const shown = useContext(ShownContext)
+  const isInNavigator = useContext(NavigationContext) !== undefined
+  return shown && isInNavigator ? <Toast shown={shown} bottom={bottom} /> : null
+}
+
+function Toast({ shown, bottom }: { shown: Shown; bottom: number }) {
+  if (!useIsFocused()) return null
+  const { text, undo, isError } = shown.message
+  const undoOnce = () => {
+    shown.dismiss()
+    undo?.()
+  }
+  return (
+    <View style={[styles.outlet, { bottom }]}>
+      <Row role={isError ? 'alert' : 'status'} gap={0} style={styles.toast}>
+        {isError && <Icon name="alert-circle" color={colors.redOnDark} />}
+        <Grow style={styles.text}>
+          <Body tone="light">{text}</Body>
+        </Grow>
+        {undo && (
+          <View>
+            <Action kind="quietOnDark" compact title="Undo" onPress={undoOnce} />
+          </View>
+        )}
+        <IconButton icon="close" label="Hide message" color={colors.mutedOnDark} onPress={shown.dismiss} />
+      </Row>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  outlet: { position: 'absolute', left: 0, right: 0, padding: space.md, pointerEvents: 'box-none' },
+  toast: {
+    ...column,
+    ...shadow,
+    backgroundColor: colors.darkCard,
+    borderRadius: radius.card,
+    paddingLeft: space.md,
+  },
+  text: { paddingVertical: space.md, paddingLeft: space.xs },
+})

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react'
+import { Pressable, StyleSheet, Switch } from 'react-native'
+import { colors, pressedLook, space, TOUCH_SIZE } from '../theme'
+import { Row } from './Layout'
+import { Body, Caption } from './Text'
+
+interface Props {
+  label: string
+  hint?: string
+  value: boolean
+  onChange: (value: boolean) => void
+  disabled?: boolean
+}
+
+// react-native-web takes the thumb's colour when on from a prop of its own.
+const WHITE_THUMB = { thumbColor: colors.white, activeThumbColor: colors.white }
+
+export function Toggle({ label, hint, value, onChange, disabled }: Props): ReactElement {
+  return (
+    <Row gap={space.md}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={() => onChange(!value)}
+        style={({ pressed }) => [styles.words, pressed && pressedLook]}
+      >
+        <Body bold>{label}</Body>
+        {hint ? <Caption>{hint}</Caption> : null}
+      </Pressable>
+      <Switch
+        aria-label={label}
+        value={value}
+        disabled={disabled}
+        onValueChange={onChange}
+        trackColor={{ false: colors.border, true: colors.green }}
+        {...WHITE_THUMB}
+      />
+    </Row>
+  )
+}
+
+const styles = StyleSheet.create({
+  words: { flex: 1, minHeight: TOUCH_SIZE, justifyContent: 'center', gap: 2 },
+})

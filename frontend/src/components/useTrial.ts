@@ -1,0 +1,25 @@
+import { Refusal } from '@coach/engine/records'
+import type { Payload, QueuedWriteType } from '@coach/engine/records'
+import { applyWrite } from '@coach/engine/writes'
+import { useCallback } from 'react'
+import { useAthleteOrNull, useClock } from '../store/hooks'
+
+export type Trial = <Type extends QueuedWriteType>(type: Type, payload: Payload<Type>) => Refusal | null
+
+/** Asks the engine whether it would take a write, and changes nothing. */
+export function useTrial(): Trial {
+  const state = useAthleteOrNull()
+  const clock = useClock()
+  return useCallback(
+    (type, payload) => {
+      try {
+        if (state) applyWrite(state, { id: 'trial', at: clock.now, day: clock.today, type, payload }, clock)
+        return null
+      } catch (error) {
+        if (error instanceof Refusal) return error
+        throw error
+      }
+    },
+    [state, clock],
+  )
+}

@@ -1,0 +1,63 @@
+import { formatDay } from '@coach/engine/calendar'
+import { useNavigation } from '@react-navigation/native'
+import moment from 'moment'
+import type { ReactElement } from 'react'
+import { Pressable, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { Caption, Grow, Heading, Row, Title } from '../components'
+import { useAthlete, useClock } from '../store/hooks'
+import { colors, column, pressedLook, radius, space, TOUCH_SIZE } from '../theme'
+import { goalLine } from './screens/Goal/goalLine'
+
+function greetingAt(hour: number): string {
+  if (hour < 12) return 'Good morning'
+  return hour < 18 ? 'Good afternoon' : 'Good evening'
+}
+
+/** Today greets the athlete. The other tabs give their `title`. */
+export function TabHeader({ title }: { title?: string }): ReactElement {
+  const navigation = useNavigation()
+  const { top } = useSafeAreaInsets()
+  const { user, goal } = useAthlete()
+  const { now, today } = useClock()
+  return (
+    <View role="banner" style={[styles.header, { paddingTop: top }]}>
+      <Row style={styles.row}>
+        <Grow>
+          <Title aria-level={1} tone="light">
+            {title ?? greetingAt(moment(now).hour())}
+          </Title>
+          <Caption tone="light" numberOfLines={1}>
+            {goalLine(goal, today) ?? formatDay(today)}
+          </Caption>
+        </Grow>
+        <Pressable
+          role="button"
+          aria-label="Settings"
+          onPress={() => navigation.navigate('Settings')}
+          style={({ pressed }) => [styles.target, pressed && pressedLook]}
+        >
+          <View style={styles.avatar}>
+            <Heading aria-hidden tone="green" maxFontSizeMultiplier={1.3}>
+              {[...user.email][0]?.toUpperCase()}
+            </Heading>
+          </View>
+        </Pressable>
+      </Row>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: { backgroundColor: colors.green },
+  row: { ...column, paddingLeft: space.lg, paddingRight: 14, paddingVertical: space.md },
+  target: { width: TOUCH_SIZE, height: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  avatar: {
+    width: 40,
+    height: 40,
+    borderRadius: radius.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.white,
+  },
+})

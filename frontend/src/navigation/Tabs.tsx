@@ -1,0 +1,61 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs'
+import { Platform, StyleSheet } from 'react-native'
+import { Icon } from '../components'
+import type { IconName } from '../components'
+import { colors } from '../theme'
+import { dayParam } from './params'
+import { screenFrame } from './screenFrame'
+import { Coach } from './screens/Coach/Coach'
+import { Library } from './screens/Library/Library'
+import { Race } from './screens/Race/Race'
+import { Today } from './screens/Today/Today'
+import { Week } from './screens/Week/Week'
+import { TabHeader } from './TabHeader'
+
+function tab(
+  name: string,
+  [idle, active]: [IconName, IconName],
+  heading?: string,
+): BottomTabNavigationOptions {
+  return {
+    title: name,
+    tabBarAccessibilityLabel: name,
+    header: () => <TabHeader title={heading} />,
+    tabBarIcon: ({ focused, color }) => <Icon name={focused ? active : idle} size={26} color={color} />,
+  }
+}
+
+export const Tabs = createBottomTabNavigator({
+  screenLayout: screenFrame,
+  screenOptions: () => ({
+    tabBarInactiveTintColor: colors.muted,
+    tabBarLabelPosition: 'below-icon',
+    tabBarLabelStyle: styles.label,
+    tabBarStyle: Platform.OS === 'web' && styles.barWithoutHomeBar,
+  }),
+  screens: {
+    Today: {
+      screen: Today,
+      linking: 'today',
+      options: tab('Today', ['white-balance-sunny', 'white-balance-sunny']),
+    },
+    Week: {
+      screen: Week,
+      linking: 'week',
+      options: tab('Week', ['calendar-week-outline', 'calendar-week'], 'Your week'),
+    },
+    Library: {
+      screen: Library,
+      linking: { path: 'library', parse: { date: dayParam } },
+      options: tab('Library', ['view-list-outline', 'view-list'], 'Session library'),
+    },
+    Race: { screen: Race, linking: 'race', options: tab('Race', ['flag-outline', 'flag'], 'Race Control') },
+    Coach: { screen: Coach, linking: 'coach', options: tab('Coach', ['chat-outline', 'chat'], 'Your coach') },
+  },
+})
+
+const styles = StyleSheet.create({
+  label: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+  barWithoutHomeBar: { height: 58 },
+})

@@ -1,0 +1,14 @@
+import type { ReactElement, ReactNode } from 'react'
+import { ErrorBoundary } from '../components/ErrorBoundary'
+import { SyncLine } from '../components/SyncLine'
+import { reportCrash } from '../platform/reportCrash'
+
+/** Every screen behind onboarding has the sync line, and fails alone, so the way back keeps working. */
+export function screenFrame({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <>
+      <SyncLine />
+      <ErrorBoundary onError={reportCrash}>{children}</ErrorBoundary>
+    </>
+  )
+}

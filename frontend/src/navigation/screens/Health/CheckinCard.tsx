@@ -1,0 +1,4 @@
+// PENDING(adapt)
+export function CheckinCard(_props: { date: string }): null {
+  return null
+}

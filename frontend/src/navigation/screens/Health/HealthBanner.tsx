@@ -1,0 +1,4 @@
+// PENDING(adapt)
+export function HealthBanner(): null {
+  return null
+}

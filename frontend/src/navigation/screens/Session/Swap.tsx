@@ -1,0 +1,12 @@
+// PENDING(workout)
+import type { StaticScreenProps } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+import { Body, Screen } from '../../../components'
+
+export function Swap(_props: StaticScreenProps<{ sessionId: string }>): ReactElement {
+  return (
+    <Screen>
+      <Body>Swap</Body>
+    </Screen>
+  )
+}

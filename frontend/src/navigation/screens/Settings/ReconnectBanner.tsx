@@ -1,0 +1,4 @@
+// PENDING(sync)
+export function ReconnectBanner(): null {
+  return null
+}
