@@ -13,8 +13,6 @@ export interface Triathlon {
   metres: { swim: number; bike: number; run: number }
   t1Sec: number
   t2Sec: number
-  /** Seconds per 100 m slower than threshold swim pace. */
-  swimOverCss: number
   /** Percent of FTP that an age-group athlete can hold and still run. */
   ftpPercent: { least: number; usual: number; most: number }
   /** How much slower the run is than the same distance on fresh legs. */
@@ -26,7 +24,6 @@ export const TRIATHLONS: Record<TriDistance, Triathlon> = {
     metres: { swim: 750, bike: 20_000, run: RUN_METRES['5k'] },
     t1Sec: 180,
     t2Sec: 120,
-    swimOverCss: 0,
     ftpPercent: { least: 90, usual: 92, most: 105 },
     runSlowdown: 0.05,
   },
@@ -34,7 +31,6 @@ export const TRIATHLONS: Record<TriDistance, Triathlon> = {
     metres: { swim: 1500, bike: 40_000, run: RUN_METRES['10k'] },
     t1Sec: 240,
     t2Sec: 120,
-    swimOverCss: 2,
     ftpPercent: { least: 85, usual: 85, most: 95 },
     runSlowdown: 0.07,
   },
@@ -42,7 +38,6 @@ export const TRIATHLONS: Record<TriDistance, Triathlon> = {
     metres: { swim: 1900, bike: 90_000, run: RUN_METRES.half },
     t1Sec: 300,
     t2Sec: 240,
-    swimOverCss: 6,
     ftpPercent: { least: 75, usual: 76, most: 85 },
     runSlowdown: 0.12,
   },
@@ -50,7 +45,6 @@ export const TRIATHLONS: Record<TriDistance, Triathlon> = {
     metres: { swim: 3800, bike: 180_000, run: RUN_METRES.marathon },
     t1Sec: 540,
     t2Sec: 360,
-    swimOverCss: 10,
     ftpPercent: { least: 65, usual: 68, most: 80 },
     runSlowdown: 0.22,
   },

@@ -1,17 +1,111 @@
-// PENDING(race)
-import type { Activity, Effort, OnboardedState } from '../records'
+import { addDays, mondayOf } from '../calendar'
+import { isSame, Refusal } from '../records'
+import type { Activity, Day, Effort, OnboardedState, Performance } from '../records'
+import { riegel, thresholdPaceFrom } from './riegel'
+import { impossibleResult } from './worldBests'
 
-/** Adds a result, or replaces the one with its id, and sets the threshold pace from the newest. Refuses an impossible one. */
-export function putResult(state: OnboardedState, _result: Effort): OnboardedState {
-  return state
+export const RESULTS_KEPT = 50
+const RUN_COUNTS_FOR_DAYS = 90
+const RUN_METRES_COUNTED = { least: 3000, most: 100_000 }
+/** Onboarding asks for a recent result and not for its day, so it is taken to be this old. */
+const ONBOARDING_RESULT_AGE_DAYS = 28
+const THRESHOLD_PACES = { least: 150, most: 1200 }
+
+const isResult = (effort: Effort): boolean => effort.source !== 'run'
+
+/** Riegel's exponent is the same at every distance, so one distance ranks performances for all. */
+export function isFaster(a: Performance, b: Performance): boolean {
+  return riegel(a, b.distanceM) < b.timeSec
+}
+
+/** The stated results and tests, oldest first. Of two on one day, the one entered later comes later. */
+export function resultsOf(efforts: Effort[]): Effort[] {
+  return efforts.filter(isResult)
+}
+
+export function newestResult(efforts: Effort[]): Effort | null {
+  return resultsOf(efforts).pop() ?? null
+}
+
+function firstDayAfter(result: Effort | null): Day {
+  if (!result) return ''
+  return result.source === 'onboarding' ? addDays(result.date, -ONBOARDING_RESULT_AGE_DAYS) : result.date
+}
+
+/** The newest result, or a later recorded run that predicts faster. So an easy run never worsens it. */
+export function bestEffort(efforts: Effort[]): Effort | null {
+  let best = newestResult(efforts)
+  const from = firstDayAfter(best)
+  for (const effort of efforts) {
+    if (!isResult(effort) && effort.date >= from && (!best || isFaster(effort, best))) best = effort
+  }
+  return best
+}
+
+const byDate = (a: Effort, b: Effort): number => (a.date < b.date ? -1 : a.date > b.date ? 1 : 0)
+
+/** A threshold pace that the athlete typed stays until the newest result changes. */
+function withEfforts(state: OnboardedState, efforts: Effort[]): OnboardedState {
+  const newest = newestResult(efforts)
+  if (isSame(newest, newestResult(state.efforts))) return { ...state, efforts }
+  const { least, most } = THRESHOLD_PACES
+  const thresholdPaceSecPerKm =
+    newest && Math.min(most, Math.max(least, Math.round(thresholdPaceFrom(newest))))
+  return { ...state, efforts, profile: { ...state.profile, thresholdPaceSecPerKm } }
+}
+
+/** Adds a result, or replaces the one with its id, and sets the threshold pace from the newest. */
+export function putResult(state: OnboardedState, result: Effort): OnboardedState {
+  const problem = impossibleResult(result)
+  if (problem) throw new Refusal(problem, 'invalid', 'timeSec')
+  const known = resultsOf(state.efforts)
+  const results = known.some(({ id }) => id === result.id)
+    ? known.map((old) => (old.id === result.id ? result : old))
+    : [...known, result]
+  const kept = results.sort(byDate).slice(-RESULTS_KEPT)
+  if (!kept.includes(result)) {
+    throw new Refusal(
+      `Your ${RESULTS_KEPT} newest results are kept, and this one is older.`,
+      'invalid',
+      'date',
+    )
+  }
+  return withEfforts(state, [
+    ...kept,
+    ...state.efforts.filter((old) => !isResult(old) && old.id !== result.id),
+  ])
 }
 
 /** Removes a result or a recorded run from the efforts, whatever its age. */
-export function dropEffort(state: OnboardedState, _id: string): OnboardedState {
-  return state
+export function dropEffort(state: OnboardedState, id: string): OnboardedState {
+  const efforts = state.efforts.filter((effort) => effort.id !== id)
+  return efforts.length === state.efforts.length ? state : withEfforts(state, efforts)
 }
 
-/** Faster than a world best, or over 48 hours. */
-export function isImpossible(_activity: Pick<Activity, 'sport' | 'durationSec' | 'distanceM'>): boolean {
-  return false
+function asEffort({ id, sport, date, distanceM, durationSec, isFlagged }: Activity): Effort[] {
+  const metres = distanceM ?? 0
+  const counts =
+    sport === 'run' && !isFlagged && metres >= RUN_METRES_COUNTED.least && metres <= RUN_METRES_COUNTED.most
+  return counts ? [{ id, date, distanceM: metres, timeSec: Math.round(durationSec), source: 'run' }] : []
+}
+
+/**
+ * Keeps each week's best recorded run for 90 days, which is longer than the state holds activities.
+ * One a week, not one in all, so that deleting a faulty recording brings back the real best.
+ */
+export function withRecordedRuns(state: OnboardedState, today: Day): OnboardedState {
+  const results = resultsOf(state.efforts)
+  const stated = new Set(results.map(({ id }) => id))
+  const inState = new Set(state.activities.map(({ id }) => id))
+  const remembered = state.efforts.filter((effort) => !isResult(effort) && !inState.has(effort.id))
+  const [oldest, afterResult] = [addDays(today, -RUN_COUNTS_FOR_DAYS), firstDayAfter(newestResult(results))]
+  const bests = new Map<string, Effort>()
+  for (const run of [...remembered, ...state.activities.flatMap(asEffort)]) {
+    if (run.date < oldest || stated.has(run.id)) continue
+    const group = `${mondayOf(run.date)} ${run.date >= afterResult}`
+    const best = bests.get(group)
+    if (!best || isFaster(run, best)) bests.set(group, run)
+  }
+  const efforts = [...results, ...[...bests.values()].sort(byDate)]
+  return isSame(efforts, state.efforts) ? state : { ...state, efforts }
 }

@@ -49,6 +49,8 @@ export const QUEUED_PAYLOADS = {
     targetTimeSec: goalSchema.shape.targetTimeSec,
     pinnedLegs: pinnedLegsSchema.optional(),
     source: targetSourceSchema.optional(),
+    /** The goal that the athlete saw, so that a target set offline never lands on a goal started since. */
+    goalId: idSchema.optional(),
   }),
   resultAdded: performanceSchema.extend({ date: daySchema.optional() }),
   resultCorrected: performanceSchema.extend({ resultId: idSchema, date: daySchema.optional() }),

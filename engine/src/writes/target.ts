@@ -1,4 +1,33 @@
-// PENDING(race)
+import { withTarget } from '../race'
+import { isSame, Refusal } from '../records'
+import { ifLatest, requireOnboarded } from './context'
 import type { Handler } from './context'
 
-export const targetChanged: Handler<'targetChanged'> = (state) => state
+const CHANGES_KEPT = 30
+
+export const targetChanged: Handler<'targetChanged'> = (unchecked, payload, context) => {
+  const current = requireOnboarded(unchecked)
+  const { goal } = current
+  if (payload.goalId !== undefined && payload.goalId !== goal.id) {
+    throw new Refusal('That target was for your previous goal, so it was not saved.', 'conflict')
+  }
+  if (goal.status !== 'active' && context.day > (goal.raceDate ?? '')) {
+    throw new Refusal('This race is over. Set a new goal first, then its target.', 'conflict')
+  }
+  return ifLatest(current, 'goal:target', context, (state) => {
+    const next = withTarget(state, payload)
+    if (next.goal.targetTimeSec === goal.targetTimeSec && isSame(next.goal.pinnedLegs, goal.pinnedLegs))
+      return state
+    const change = {
+      id: context.writeId,
+      goalId: goal.id,
+      at: context.at,
+      day: context.day,
+      fromSec: goal.targetTimeSec,
+      toSec: payload.targetTimeSec,
+      fromPinnedLegs: goal.pinnedLegs,
+      source: payload.source ?? 'race_control',
+    }
+    return { ...next, targetChanges: [...state.targetChanges, change].slice(-CHANGES_KEPT) }
+  })
+}

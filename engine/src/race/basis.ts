@@ -1,0 +1,55 @@
+import { formatDate } from '../calendar'
+import { DEFAULT_PACES } from '../library'
+import { isTriathlon } from '../records'
+import type { Effort, OnboardedState, Units } from '../records'
+import { formatElevation, formatPace, formatSwimPace, formatTime } from '../units'
+import { newestResult } from './efforts'
+import { forecastFor, UNKNOWN_RUNNER } from './prediction'
+import { runLengthName } from './riegel'
+
+/** "your 10K in 48:30 on 6 Jan" */
+export function describeEffort({ distanceM, timeSec, date, source }: Effort, units: Units): string {
+  const kind = { onboarding: '', entered: '', test: ' test', run: ' run' }[source]
+  const when = source === 'onboarding' ? '' : ` on ${formatDate(date)}`
+  return `your ${runLengthName(distanceM, units)}${kind} in ${formatTime(timeSec)}${when}`
+}
+
+function listOf(items: string[]): string {
+  return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}`
+}
+
+/** What the forecast rests on, and what would firm it up while it is provisional. */
+export function describeBasis(state: OnboardedState): string {
+  const { profile, goal } = state
+  const { basis } = forecastFor(state, goal.distance)
+  const threshold = profile.thresholdPaceSecPerKm
+  const withoutEffort =
+    threshold === null
+      ? `an assumed 5K of ${formatTime(UNKNOWN_RUNNER.timeSec)}`
+      : `your threshold pace of ${formatPace(threshold, profile.units)}`
+  const grounds = [basis ? describeEffort(basis, profile.units) : withoutEffort]
+  const missing = newestResult(state.efforts) ? [] : ['a race result']
+  if (isTriathlon(goal.distance)) {
+    const whose = (value: number | null): string => (value === null ? 'an assumed' : 'your')
+    const css = formatSwimPace(profile.cssSecPer100m ?? DEFAULT_PACES.cssSecPer100m, profile.pool)
+    grounds.push(`${whose(profile.ftpW)} FTP of ${profile.ftpW ?? DEFAULT_PACES.ftpW} W`)
+    grounds.push(`${whose(profile.cssSecPer100m)} swim pace of ${css}`)
+    if (profile.ftpW === null) missing.push('your FTP')
+    if (profile.cssSecPer100m === null) missing.push('your swim pace')
+  }
+  const climb = goal.courseElevationM
+    ? `, with ${formatElevation(goal.courseElevationM, profile.units)} of climbing`
+    : ''
+  const advice = missing.length > 0 ? ` It is provisional until you test or add ${listOf(missing)}.` : ''
+  return `The forecast rests on ${listOf(grounds)}${climb}.${advice}`
+}
+
+/** Why the likely time differs from the forecast, when it does. */
+export function describeLikely(state: OnboardedState): string | null {
+  const { predictedSec, likelySec, basis } = forecastFor(state, state.goal.distance)
+  if (!basis || likelySec === predictedSec) return null
+  const usual = `Half of recreational runners with an effort like yours finish in ${formatTime(likelySec)} or better.`
+  return state.goal.distance === 'marathon'
+    ? `From a shorter race, the formula is ten minutes or more too fast for about every second marathoner. ${usual}`
+    : usual
+}
