@@ -1,0 +1,3 @@
+export * from './alternatives'
+export * from './fitOffer'
+export * from './targetPreview'

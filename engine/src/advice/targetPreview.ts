@@ -1,0 +1,123 @@
+import { formatDate } from '../calendar'
+import { findTemplate, flattenSteps, TEMPLATES } from '../library'
+import {
+  assessTarget,
+  formatLegPace,
+  goalPaceFor,
+  isSportLeg,
+  LEG_NAMES,
+  paceOf,
+  raceLegs,
+  raceSeconds,
+  SPORT_LEGS,
+  withTarget,
+} from '../race'
+import type { Assessment, LegPlan, TargetChoice } from '../race'
+import { isTriathlon } from '../records'
+import type { Day, OnboardedState, PlannedSession, Sport } from '../records'
+import { formatTime } from '../units'
+import { formatTarget } from '../workout'
+
+/** One side of a change: the target, or the forecast where there is none. */
+export interface PreviewSide {
+  sec: number
+  /** Null without a target. */
+  assessment: Assessment | null
+  /** One for a run, three for a triathlon. */
+  legs: { name: string; time: string; pace: string; watts: number | null }[]
+}
+
+export interface SessionChange extends Pick<PlannedSession, 'id' | 'date' | 'name' | 'sport'> {
+  /** The range of its goal-pace steps. */
+  before: string
+  after: string
+}
+
+export interface TargetPreview {
+  before: PreviewSide
+  after: PreviewSide
+  /** The open sessions whose steps change. */
+  sessions: SessionChange[]
+  /** What else follows for training, in a sentence or two. */
+  training: string
+  /** Clamps and power limits, explained. */
+  notes: string[]
+}
+
+function sideOf(state: OnboardedState, legs: LegPlan[], today: Day): PreviewSide {
+  const { targetTimeSec } = state.goal
+  return {
+    sec: raceSeconds(state),
+    assessment: targetTimeSec === null ? null : assessTarget(state, targetTimeSec, today),
+    legs: legs
+      .filter(({ leg }) => isSportLeg(leg))
+      .map((plan) => ({
+        name: LEG_NAMES[plan.leg],
+        time: formatTime(plan.timeSec),
+        pace: formatLegPace(plan.leg, paceOf(plan), state.profile),
+        watts: plan.watts,
+      })),
+  }
+}
+
+function rangeText(state: OnboardedState, sport: Sport): string | null {
+  const { target } = goalPaceFor(state, state.goal.distance, sport)
+  return target && formatTarget(target, state.profile)
+}
+
+/** The sports in which a session rehearses the goal race's pace. */
+function rehearsedSports(state: OnboardedState, session: PlannedSession): Sport[] {
+  const template = findTemplate(session.templateId)
+  if (template?.raceDistance !== state.goal.distance) return []
+  const steps = flattenSteps(template.steps).filter((step) => step.goalPace && !step.byEffort)
+  return [...new Set(steps.map((step) => step.sport ?? template.sport))]
+}
+
+function firstGoalPaceWeek(state: OnboardedState, today: Day): Day | null {
+  return state.weeks.find(({ phase, weekStart }) => phase === 'build' && weekStart > today)?.weekStart ?? null
+}
+
+function describeFirstRehearsal(state: OnboardedState, today: Day): string {
+  const weekStart = firstGoalPaceWeek(state, today)
+  const template = TEMPLATES.find(
+    ({ role, sport, raceDistance }) =>
+      role === 'goalPace' && sport === 'run' && raceDistance === state.goal.distance,
+  )
+  if (!weekStart || !template) return 'No goal-pace session is planned in the coming two weeks.'
+  const range = rangeText(state, 'run')
+  return `Your first goal-pace session comes in the week of ${formatDate(weekStart)}: ${template.familyName}, ${range ? `at ${range}` : 'by effort'}.`
+}
+
+/** Old against new, for a target that is not saved yet. Refuses pinned legs that don't fit, as saving would. */
+export function previewTarget(state: OnboardedState, choice: TargetChoice, today: Day): TargetPreview {
+  const next = withTarget(state, choice)
+  const { distance } = state.goal
+  const rehearsals = state.sessions
+    .filter(({ status, date }) => status === 'planned' && date >= today)
+    .map((session) => ({ session, sports: rehearsedSports(state, session) }))
+    .filter(({ sports }) => sports.length > 0)
+  const ranges = (side: OnboardedState, sports: Sport[]): string =>
+    sports.map((sport) => rangeText(side, sport) ?? 'by effort').join(' and ')
+  const changes = rehearsals.map(({ session: { id, date, name, sport }, sports }) => {
+    return { id, date, name, sport, before: ranges(state, sports), after: ranges(next, sports) }
+  })
+  const sessions = changes.filter(({ before, after }) => before !== after)
+
+  let training = 'Easy paces and weekly volume stay as they are.'
+  if (changes.length === 0) training = `${describeFirstRehearsal(next, today)} ${training}`
+  else if (sessions.length === 0)
+    training = `Your goal-pace sessions stay ${changes[0]?.after.replace(/^(?=\d)/, 'at ')}. ${training}`
+
+  const race = raceLegs(next)
+  const clamps = SPORT_LEGS.flatMap((sport) => {
+    const { clampNote } = goalPaceFor(next, distance, sport)
+    return clampNote ? `${isTriathlon(distance) ? `${LEG_NAMES[sport]}: ` : ''}${clampNote}` : []
+  })
+  return {
+    before: sideOf(state, raceLegs(state).legs, today),
+    after: sideOf(next, race.legs, today),
+    sessions,
+    training,
+    notes: race.powerNote ? [race.powerNote, ...clamps] : clamps,
+  }
+}
