@@ -1,3 +1,5 @@
+export { importedId } from './activities'
+export { hasLapsed } from './account'
 export * from './apply'
 export * from './routes'
 export * from './settle'

@@ -3,10 +3,10 @@ import { addDays, daysBetween, mondayOf, weekdayOf, windowStart } from '../../ca
 import { findTemplate } from '../../library'
 import { equipmentOf, SHORTEST_TRAINING_DAY_MIN, WEEKDAYS } from '../../records'
 import type { Day, OnboardedState, PlannedSession, Profile, Reduction, SessionTemplate } from '../../records'
-import { minutesRange } from '../../workout'
+import { isEndurance, minutesRange } from '../../workout'
 import { describe, newSession, sessionIdOf } from '../sessions'
 import { mainSession, removed, replaced } from './outcome'
-import { closestTemplate, easyFamilies, equipmentFor, isEasy, isEndurance, WALK } from './standIns'
+import { closestTemplate, easyFamilies, equipmentFor, isEasy, WALK } from './standIns'
 
 export interface ReturnDay {
   date: Day
@@ -69,7 +69,7 @@ function gentleTemplate(
   const comeback = `${template.sport}-comeback`
   let families =
     day.stage <= 2 ? [comeback, ...easyFamilies(template)] : [...easyFamilies(template), comeback]
-  if (!isEndurance(template)) families = ['mobility-gentle-flow']
+  if (!isEndurance(template.sport)) families = ['mobility-gentle-flow']
   else if (template.role === 'walk') families = []
   // The day's exact minutes may be more than was planned, and the extra must not be running.
   else if (template.sport === 'run' && day.minutes > session.durationMin) families = [comeback]
@@ -89,7 +89,7 @@ export function returning(
   profile: Profile,
 ): PlannedSession[] {
   const isOver = hasTrained || day.minutes === 0 || sessions.some(({ isRace }) => isRace)
-  const kept = isOver ? undefined : mainSession(sessions, isEndurance)
+  const kept = isOver ? undefined : mainSession(sessions, ({ sport }) => isEndurance(sport))
   return sessions.map((session) => {
     if (session.isRace) {
       const note = 'You are still returning to training. Ask a doctor before you race.'

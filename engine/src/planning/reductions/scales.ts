@@ -1,10 +1,10 @@
 import { PREMENSTRUAL_SCALE, readinessBand } from '../../athlete'
 import { findTemplate, measureTemplate } from '../../library'
 import type { DailyCheckin, PlannedSession, Profile, Reduction, SessionTemplate } from '../../records'
-import { minutesRange } from '../../workout'
+import { isEndurance, minutesRange } from '../../workout'
 import { describe } from '../sessions'
 import { removed } from './outcome'
-import { closestTemplate, easyFamilies, equipmentFor, isEasy, isEndurance } from './standIns'
+import { closestTemplate, easyFamilies, equipmentFor, isEasy } from './standIns'
 
 export interface Scale extends Reduction {
   value: number
@@ -33,7 +33,7 @@ export function scaleOf(checkin: DailyCheckin | undefined, isPremenstrual: boole
 
 function isHard(session: PlannedSession, profile: Profile): boolean {
   const template = findTemplate(session.templateId)
-  return template !== undefined && isEndurance(template) && measureTemplate(template, profile).isHard
+  return template !== undefined && isEndurance(template.sport) && measureTemplate(template, profile).isHard
 }
 
 function shrunk(
