@@ -1,3 +1,7 @@
+export { isNovice } from './experience'
+export { availableMinutes, isHard } from './limits'
+export * from './queries'
 export * from './reductions'
 export * from './replan'
 export * from './sessions'
+export * from './warnings'

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { daySchema, idSchema, sportSchema, zoneSchema } from './basics'
+import { daySchema, distanceSchema, idSchema, sportSchema, zoneSchema } from './basics'
 import { stepSchema } from './template'
 
 export const phaseSchema = z.enum(['base', 'build', 'peak', 'taper', 'race', 'recovery', 'offseason'])
@@ -28,6 +28,10 @@ export const weekSchema = z.object({
   phase: phaseSchema,
   /** The size of a normal week at this point, before any deload or taper. */
   normalMinutes: z.number(),
+  /** The goal began after this week's Monday. */
+  isPartial: z.boolean(),
+  /** The most running that the week may hold while a new runner builds up. */
+  runLimitMinutes: z.number().nullable(),
   /** One sentence on why the week has its size. */
   reason: z.string(),
 })
@@ -98,5 +102,7 @@ export const progressSchema = z.object({
   levelsUntil: daySchema.nullable(),
   /** The last normal week before the window, and the minutes that counted as done in it. */
   reference: z.object({ weekStart: daySchema, minutes: z.number() }).nullable(),
+  /** The race of an earlier goal, whose recovery a new goal must respect. */
+  lastRace: z.object({ date: daySchema, distance: distanceSchema }).nullable(),
 })
 export type Progress = z.infer<typeof progressSchema>

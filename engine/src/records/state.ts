@@ -69,7 +69,7 @@ export function emptyState(user: User): AthleteState {
     forecast: null,
     consistency: null,
     entitlement: { userId: user.id, premium: false, expiresAt: null },
-    progress: { startedOn: null, levels: {}, levelsUntil: null, reference: null },
+    progress: { startedOn: null, levels: {}, levelsUntil: null, reference: null, lastRace: null },
     efforts: [],
     targetChanges: [],
     weeks: [],

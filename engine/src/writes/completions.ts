@@ -1,8 +1,101 @@
-// PENDING(lead)
-import type { Handler } from './context'
+import { daysBetween, formatDay } from '../calendar'
+import { putResult } from '../race'
+import { isTriathlon, putRecords, Refusal } from '../records'
+import type { Activity, OnboardedState, Payload, PlannedSession } from '../records'
+import { ifLatest, requireOnboarded } from './context'
+import type { Handler, WriteContext } from './context'
+import { findSession, sessionKey } from './findSession'
+import { forgetActivity, recordActivity, reopened, replanIfLate } from './recording'
 
-export const sessionDone: Handler<'sessionDone'> = (state) => state
+const DAY_MS = 86_400_000
 
-export const sessionSkipped: Handler<'sessionSkipped'> = (state) => state
+function activityOf(state: OnboardedState, session: PlannedSession): Activity | undefined {
+  return state.activities.find(({ matchedSessionId }) => matchedSessionId === session.id)
+}
 
-export const sessionReopened: Handler<'sessionReopened'> = (state) => state
+/** A session marked done on a later day counts on its own day; one done early counts on the day it was done. */
+function manualActivity(
+  state: OnboardedState,
+  session: PlannedSession,
+  { durationMin, rpe, distanceM }: Payload<'sessionDone'>,
+  context: WriteContext,
+): Omit<Activity, 'isFlagged'> {
+  const date = session.date < context.day ? session.date : context.day
+  return {
+    id: context.writeId,
+    userId: state.user.id,
+    source: 'manual',
+    externalId: null,
+    sport: session.isRace && isTriathlon(state.goal.distance) ? 'other' : session.sport,
+    start: new Date(Date.parse(context.at) - daysBetween(date, context.day) * DAY_MS).toISOString(),
+    date,
+    durationSec: durationMin * 60,
+    distanceM: distanceM ?? null,
+    avgHr: null,
+    rpe,
+    matchedSessionId: session.id,
+  }
+}
+
+function withTestResult(
+  state: OnboardedState,
+  activity: Pick<Activity, 'id' | 'date'>,
+  test: Payload<'sessionDone'>['test'],
+): OnboardedState {
+  if (!test) return state
+  const { run, ftpW = state.profile.ftpW, cssSecPer100m = state.profile.cssSecPer100m } = test
+  const next = { ...state, profile: { ...state.profile, ftpW, cssSecPer100m } }
+  return run ? putResult(next, { ...run, id: activity.id, date: activity.date, source: 'test' }) : next
+}
+
+/** Marking a done session again corrects it. A watch's own figures stay, and gain the effort. */
+export const sessionDone: Handler<'sessionDone'> = (unchecked, payload, context) => {
+  const session = findSession(requireOnboarded(unchecked), payload)
+  return ifLatest(requireOnboarded(unchecked), sessionKey(session, 'status'), context, (state) => {
+    if (session.isRace && session.date > context.day) {
+      throw new Refusal(`Your race is on ${formatDay(session.date)}. Mark it done once you have raced.`)
+    }
+    const earlier = activityOf(state, session)
+    const manual = manualActivity(state, session, payload, context)
+    const activity =
+      earlier?.source === 'import'
+        ? { ...earlier, rpe: payload.rpe }
+        : earlier
+          ? { ...manual, id: earlier.id, start: earlier.start, date: earlier.date }
+          : manual
+    const recorded = recordActivity(putRecords(state, 'sessions', session), activity)
+    const tested = withTestResult(recorded, activity, payload.test)
+    return replanIfLate(tested, [activity.date], context.today)
+  })
+}
+
+/** Takes back a completion. An imported activity did happen, so it stays as unplanned training. */
+function withoutCompletion(
+  state: OnboardedState,
+  session: PlannedSession,
+  context: WriteContext,
+): OnboardedState {
+  const activity = activityOf(state, session)
+  if (!activity) return putRecords(state, 'sessions', reopened(session))
+  if (activity.source === 'manual')
+    return replanIfLate(forgetActivity(state, activity), [activity.date], context.today)
+  return recordActivity(putRecords(state, 'sessions', reopened(session)), {
+    ...activity,
+    matchedSessionId: null,
+  })
+}
+
+export const sessionSkipped: Handler<'sessionSkipped'> = (unchecked, payload, context) => {
+  const session = findSession(requireOnboarded(unchecked), payload)
+  return ifLatest(requireOnboarded(unchecked), sessionKey(session, 'status'), context, (state) => {
+    const open = session.status === 'done' ? withoutCompletion(state, session, context) : state
+    return putRecords(open, 'sessions', { ...reopened(session), status: 'skipped' })
+  })
+}
+
+export const sessionReopened: Handler<'sessionReopened'> = (unchecked, { sessionId }, context) => {
+  const session = findSession(requireOnboarded(unchecked), { sessionId })
+  return ifLatest(requireOnboarded(unchecked), sessionKey(session, 'status'), context, (state) =>
+    withoutCompletion(state, session, context),
+  )
+}

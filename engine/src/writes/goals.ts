@@ -48,7 +48,11 @@ export function newGoal(
 
 export function startGoal(state: OnboardedState, goal: Goal, today: Day): OnboardedState {
   const sport = isTriathlon(goal.distance) ? 'tri' : 'run'
-  return replan({ ...state, goal, profile: { ...state.profile, sport } }, today)
+  const race = state.sessions.find(({ isRace, date }) => isRace && date === state.goal.raceDate)
+  const hasRaced = race && (race.status === 'done' || (race.status === 'planned' && race.date < today))
+  const lastRace = hasRaced ? { date: race.date, distance: state.goal.distance } : state.progress.lastRace
+  const progress = { ...state.progress, lastRace }
+  return replan({ ...state, goal, progress, profile: { ...state.profile, sport } }, today)
 }
 
 export const goalStarted: Handler<'goalStarted'> = (unchecked, payload, context) => {

@@ -1,14 +1,173 @@
-// PENDING(lead)
+import { addDays, formatDay, mondayOf, WEEKDAY_NAMES, weekdayOf } from '../calendar'
+import { availableMinutes, describe, newSession, weekIdOf } from '../planning'
+import { dropRecords, fingerprint, isFinished, putRecords, Refusal } from '../records'
+import type { Day, OnboardedState, PlannedSession, SessionTemplate } from '../records'
+import { formatMinutes } from '../units'
+import { minutesRange, sessionSteps } from '../workout'
+import { ifLatest, requireOnboarded } from './context'
 import type { Handler } from './context'
+import { findSession, requireTemplate, sessionKey } from './findSession'
 
-export const sessionAdded: Handler<'sessionAdded'> = (state) => state
+const MOST_SESSIONS_A_DAY = 10
+const WEEKS_AHEAD = 8
 
-export const sessionDeleted: Handler<'sessionDeleted'> = (state) => state
+function checkDay(state: OnboardedState, date: Day, madeOn: Day): void {
+  const refuse = (message: string): never => {
+    throw new Refusal(message, 'invalid', 'date')
+  }
+  if (date < madeOn) refuse(`${formatDay(date)} is in the past. Choose today or a later day.`)
+  if (date >= addDays(mondayOf(madeOn), WEEKS_AHEAD * 7))
+    refuse(`Choose a day in the next ${WEEKS_AHEAD} weeks.`)
+  if (state.daysOff.some((day) => day.date === date))
+    refuse(`${formatDay(date)} is a day off. Undo that first.`)
+  if (state.sessions.filter((session) => session.date === date).length >= MOST_SESSIONS_A_DAY) {
+    refuse(`A day can hold ${MOST_SESSIONS_A_DAY} sessions at most.`)
+  }
+}
 
-export const sessionMoved: Handler<'sessionMoved'> = (state) => state
+function checkedMinutes(state: OnboardedState, template: SessionTemplate, asked: number | undefined): number {
+  const { least, natural, most } = minutesRange(template, state.profile)
+  if (asked === undefined || (asked >= least && asked <= most)) return asked ?? natural
+  const range = `${formatMinutes(least)} to ${formatMinutes(most)}`
+  throw new Refusal(
+    `${template.name} keeps its purpose from ${range}, so it can't take ${formatMinutes(asked)}.`,
+    'invalid',
+    'durationMin',
+  )
+}
 
-export const sessionSwapped: Handler<'sessionSwapped'> = (state) => state
+function checkOpen(session: PlannedSession, verb: string): void {
+  if (session.isRace) throw new Refusal(`The race can't be ${verb}. Edit it in Race Control.`, 'conflict')
+  if (isFinished(session))
+    throw new Refusal(`A session that is ${session.status} can't be ${verb}.`, 'conflict')
+  if (session.origin === 'return' || session.reduction?.cause === 'return') {
+    throw new Refusal(`A session of your return to training can't be ${verb}.`, 'conflict')
+  }
+}
 
-export const swapUndone: Handler<'swapUndone'> = (state) => state
+function prescribed(session: PlannedSession, template: SessionTemplate, durationMin: number): PlannedSession {
+  return {
+    ...session,
+    ...describe(template, durationMin),
+    prescribed: { templateId: template.id, durationMin },
+  }
+}
 
-export const sessionsPushed: Handler<'sessionsPushed'> = (state) => state
+/** Adding a brick's ride adds its run too. */
+export const sessionAdded: Handler<'sessionAdded'> = (
+  unchecked,
+  { templateId, date, durationMin },
+  context,
+) => {
+  const state = requireOnboarded(unchecked)
+  const template = requireTemplate(templateId)
+  checkDay(state, date, context.day)
+  const id = context.writeId
+  const brickId = template.followedBy === null ? null : id
+  const fields = {
+    date,
+    brickId,
+    origin: 'athlete' as const,
+    isPinned: true,
+    why: 'You added this from the library.',
+  }
+  const added = [
+    newSession(state.user.id, describe(template, checkedMinutes(state, template, durationMin)), {
+      ...fields,
+      id,
+    }),
+  ]
+  if (template.followedBy !== null) {
+    const run = requireTemplate(template.followedBy)
+    added.push(
+      newSession(state.user.id, describe(run, checkedMinutes(state, run, undefined)), {
+        ...fields,
+        id: `${id}-run`,
+      }),
+    )
+  }
+  return putRecords(state, 'sessions', ...added)
+}
+
+function withBrick(state: OnboardedState, session: PlannedSession): PlannedSession[] {
+  const isPartner = (other: PlannedSession): boolean =>
+    other.brickId === session.brickId && other.id !== session.id && !isFinished(other)
+  return [session, ...(session.brickId === null ? [] : state.sessions.filter(isPartner))]
+}
+
+export const sessionDeleted: Handler<'sessionDeleted'> = (unchecked, { sessionId, seen }) => {
+  const state = requireOnboarded(unchecked)
+  if (seen && !state.sessions.some(({ id }) => id === sessionId)) return state
+  const session = findSession(state, { sessionId })
+  if (session.origin !== 'athlete')
+    throw new Refusal('Only a session that you added can be removed. Skip this one instead.', 'conflict')
+  if (session.status === 'done') throw new Refusal("A session that is done can't be removed.", 'conflict')
+  const going = withBrick(state, session)
+  return dropRecords(state, 'sessions', (each) => going.includes(each))
+}
+
+export const sessionMoved: Handler<'sessionMoved'> = (unchecked, payload, context) => {
+  const { date } = payload
+  const session = findSession(requireOnboarded(unchecked), payload)
+  return ifLatest(requireOnboarded(unchecked), sessionKey(session, 'date'), context, (state) => {
+    checkOpen(session, 'moved')
+    checkDay(state, date, context.day)
+    if (date === state.goal.raceDate)
+      throw new Refusal('That is race day. Choose another day.', 'invalid', 'date')
+    if (availableMinutes(state.profile, date) === 0) {
+      throw new Refusal(
+        `${WEEKDAY_NAMES[weekdayOf(date)]} is not one of your available days.`,
+        'invalid',
+        'date',
+      )
+    }
+    const weekId = weekIdOf(state.user.id, date)
+    return putRecords(
+      state,
+      'sessions',
+      ...withBrick(state, session).map((each) => ({ ...each, date, weekId, isPinned: true })),
+    )
+  })
+}
+
+export const sessionSwapped: Handler<'sessionSwapped'> = (unchecked, payload, context) => {
+  const session = findSession(requireOnboarded(unchecked), payload)
+  const template = requireTemplate(payload.templateId)
+  return ifLatest(requireOnboarded(unchecked), sessionKey(session, 'template'), context, (state) => {
+    checkOpen(session, 'swapped')
+    const { why, isPinned } = session
+    const isFit = template.id === session.prescribed.templateId
+    return putRecords(state, 'sessions', {
+      ...prescribed(session, template, checkedMinutes(state, template, payload.durationMin)),
+      isPinned: true,
+      swappedFrom: { ...session.prescribed, why, isPinned },
+      why: isFit ? why : `You chose this in place of ${session.name}.`,
+    })
+  })
+}
+
+export const swapUndone: Handler<'swapUndone'> = (unchecked, payload, context) => {
+  const session = findSession(requireOnboarded(unchecked), { sessionId: payload.sessionId })
+  return ifLatest(requireOnboarded(unchecked), sessionKey(session, 'template'), context, (state) => {
+    checkOpen(session, 'swapped back')
+    if (!session.swappedFrom) throw new Refusal('This session has no swap to undo.', 'conflict')
+    const { templateId, durationMin, why, isPinned } = session.swappedFrom
+    const wasMoved = sessionKey(session, 'date') in state.stamps
+    const restored = prescribed(session, requireTemplate(templateId), durationMin)
+    return putRecords(state, 'sessions', {
+      ...restored,
+      why,
+      isPinned: isPinned || wasMoved,
+      swappedFrom: null,
+    })
+  })
+}
+
+export const sessionsPushed: Handler<'sessionsPushed'> = (unchecked, { sessionIds }) => {
+  const state = requireOnboarded(unchecked)
+  const pushed = sessionIds.map((sessionId) => {
+    const session = findSession(state, { sessionId })
+    return { ...session, pushedToWatch: true, pushedSteps: fingerprint(sessionSteps(state, session)) }
+  })
+  return putRecords(state, 'sessions', ...pushed)
+}

@@ -1,0 +1,52 @@
+import { mondayOf, sevenDaysFrom } from '../calendar'
+import { FAMILIES } from '../library'
+import type { Day, OnboardedState, SessionTemplate } from '../records'
+import { sumOf, trainingHistory } from './history'
+import { weekShape } from './season'
+import { briefFor, hasGoalPace } from './week/brief'
+import { levelFor, suitsAthlete } from './week/candidates'
+
+/** The days that Week opens on: the first seven until the first Monday, and then Monday to Sunday. */
+export function weekDays({ progress }: OnboardedState, today: Day): Day[] {
+  const monday = mondayOf(today)
+  const { startedOn } = progress
+  return sevenDaysFrom(startedOn !== null && startedOn > monday && startedOn <= today ? startedOn : monday)
+}
+
+/** Minutes really trained on these days, planned or not. */
+export function doneMinutes(state: OnboardedState, days: Day[]): number {
+  const done = state.activities.filter(({ date, isFlagged }) => !isFlagged && days.includes(date))
+  return Math.round(sumOf(done, ({ durationSec }) => durationSec) / 60)
+}
+
+/** Of each family that suits the athlete's phase, distance and equipment, the level that they have reached. */
+export function suitedTemplates(state: OnboardedState, today: Day): SessionTemplate[] {
+  const brief = briefFor(state, trainingHistory(state, today), mondayOf(today))
+  const isReturning = state.episodes.some(
+    ({ start, recoveredOn }) => start <= today && (recoveredOn ?? '9') > today,
+  )
+  const phase = isReturning ? 'return' : brief.libraryPhase
+  const isGentleOnly = brief.phase === 'recovery' || brief.running.isRunWalk
+  return [...FAMILIES.values()].flatMap((levels) => {
+    const suited = levels.findLast(
+      (template) =>
+        template.level <= levelFor(brief, template) &&
+        template.phases.includes(phase) &&
+        (template.zone <= 2 || !isGentleOnly) &&
+        (template.role !== 'intro' || brief.isNovice) &&
+        suitsAthlete(brief, template),
+    )
+    return suited ? [suited] : []
+  })
+}
+
+/** The Monday of the first week from now on that is due a goal-pace session. */
+export function firstGoalPaceWeek(state: OnboardedState, today: Day): Day | null {
+  const coming = state.weeks.filter(({ weekStart }) => weekStart >= mondayOf(today))
+  return coming.find(({ weekStart }) => hasGoalPace(weekShape(state, weekStart)))?.weekStart ?? null
+}
+
+/** Whether the race is over, so that the app should ask what comes next. */
+export function needsNewGoal({ goal }: OnboardedState, today: Day): boolean {
+  return goal.status !== 'active' || (goal.raceDate !== null && goal.raceDate < today)
+}

@@ -1,0 +1,85 @@
+import { isTriathlon } from '../../records'
+import type { TriDistance } from '../../records'
+import { LONG_RUN_CAP } from '../limits'
+import type { Brief } from './brief'
+import { clamp, downToFive } from './slots'
+
+/** Minutes for each sport, and for the long sessions inside them. */
+export interface Budget {
+  swim: number
+  bike: number
+  run: number
+  strengthSessions: number
+  strengthMinutes: number
+  mobility: number
+  longRun: number
+  longRide: number
+}
+
+const SHORT_COURSE = { swim: 0.25, bike: 0.45, run: 0.3 }
+const LONG_COURSE = { swim: 0.17, bike: 0.53, run: 0.3 }
+const LONG_RIDE_CAP: Record<TriDistance, number> = {
+  sprint: 120,
+  olympic: 180,
+  half_ironman: 240,
+  full_ironman: 330,
+}
+
+export function isLongCourse({ state }: Brief): boolean {
+  return ['half', 'marathon', 'half_ironman', 'full_ironman'].includes(state.goal.distance)
+}
+
+/** The long session climbs to its cap over the season, and shrinks with a deload or a taper. */
+function longMinutes(brief: Brief, cap: number, least: number, most: number): number {
+  if (brief.phase === 'race' || brief.phase === 'recovery') return 0
+  const normal = Math.min(cap, most, Math.max(least, cap * (0.55 + 0.45 * brief.progress)))
+  return normal * (brief.share < 1 ? Math.min(brief.share + 0.05, 0.75) : 1)
+}
+
+function strengthSessionsOf({ phase, minutes, share }: Brief, isRunLimited: boolean): number {
+  if (phase === 'race' || phase === 'recovery' || minutes < 140) return 0
+  return share === 1 && phase !== 'peak' && (minutes >= 480 || (isRunLimited && minutes >= 240)) ? 2 : 1
+}
+
+export function budgetFor(brief: Brief): Budget {
+  const { distance } = brief.state.goal
+  const { weekLimit, runLimit, isRunWalk } = brief.running
+  const isTri = isTriathlon(distance)
+  const mostRunning = weekLimit === null ? Infinity : weekLimit * Math.min(1, brief.share)
+  const strengthSessions = strengthSessionsOf(brief, !isTri && mostRunning < brief.minutes * 0.7)
+  const strengthMinutes = brief.minutes >= 330 ? 30 : 20
+  const mobility = brief.minutes >= 600 ? 15 : brief.minutes >= 170 || brief.phase === 'recovery' ? 10 : 0
+  const endurance = brief.minutes - strengthSessions * strengthMinutes - mobility
+
+  const split = !isTri ? { swim: 0, bike: 0, run: 1 } : isLongCourse(brief) ? LONG_COURSE : SHORT_COURSE
+  const run = Math.min(mostRunning, endurance * split.run)
+  const swim = endurance * split.swim
+  const bike = isTri ? endurance - run - swim : 0
+
+  const [normalRun, normalBike] = [run / (brief.share || 1), bike / (brief.share || 1)]
+  const runShare = isTri
+    ? normalRun < 100
+      ? 0.6
+      : 0.5
+    : distance === 'marathon' || normalRun < 300
+      ? 0.5
+      : 0.35
+  const longRun = isRunWalk
+    ? 0
+    : longMinutes(brief, LONG_RUN_CAP[distance], normalRun * 0.3, Math.min(runLimit, normalRun * runShare))
+  const rideShare = normalBike < 150 ? 0.6 : clamp(0.45 + 0.2 * brief.progress, 0.45, 0.6)
+  const longRide = isTri
+    ? longMinutes(brief, LONG_RIDE_CAP[distance], normalBike * 0.35, normalBike * rideShare)
+    : 0
+  return {
+    swim,
+    bike,
+    run,
+    strengthSessions,
+    strengthMinutes,
+    mobility,
+    // Under 50 minutes a tenth more is less than five, so a rounded long run would never grow.
+    longRun: longRun < 50 ? Math.floor(longRun) : downToFive(longRun),
+    longRide: downToFive(longRide),
+  }
+}

@@ -1,0 +1,92 @@
+import { mondayOf } from '../../calendar'
+import { forecastFor } from '../../race'
+import { DISTANCE_NAMES, RACE_TEMPLATE_ID } from '../../records'
+import type { Distance, OnboardedState, PlannedSession, Zone } from '../../records'
+import { describe, newSession, sessionIdOf } from '../sessions'
+import { balance } from './balance'
+import type { Brief } from './brief'
+import { budgetFor } from './budget'
+import { chooseTemplates } from './choose'
+import { keySessions } from './keySessions'
+import { slotsOn } from './slots'
+import type { Slot } from './slots'
+import { addSupport, trainingDays } from './support'
+import { whyOf } from './why'
+
+const RACE_ZONES: Record<Distance, Zone> = {
+  '5k': 5,
+  '10k': 4,
+  half: 4,
+  marathon: 3,
+  sprint: 4,
+  olympic: 4,
+  half_ironman: 3,
+  full_ironman: 2,
+}
+
+/** Its length is the forecast's and not the target's, since a target never changes a week's volume. */
+function raceSession(state: OnboardedState, date: string): PlannedSession {
+  const { distance, courseName } = state.goal
+  const described = {
+    templateId: RACE_TEMPLATE_ID,
+    sport: 'run' as const,
+    name: `Race day: ${courseName ?? DISTANCE_NAMES[distance]}`,
+    zone: RACE_ZONES[distance],
+    durationMin: Math.round(forecastFor(state, distance).predictedSec / 60),
+  }
+  const why = 'This is what you trained for. Start calmly and follow your pacing.'
+  return newSession(state.user.id, described, {
+    id: sessionIdOf(state.user.id, date, 'race'),
+    date,
+    why,
+    isRace: true,
+  })
+}
+
+/** The key session comes first in its day, with a brick's run right after its ride. */
+function orderInDay(slot: Slot): number {
+  if (slot.after) return orderInDay(slot.after) + 0.5
+  if (slot.sport === 'strength' || slot.sport === 'mobility') return slot.sport === 'strength' ? 5 : 6
+  return slot.job === 'long'
+    ? 0
+    : slot.job === 'filler'
+      ? 4
+      : slot.mayBeHard && slot.sport !== 'swim'
+        ? 1
+        : slot.sport === 'swim'
+          ? 3
+          : 2
+}
+
+/** All seven days as the coach would plan them, whatever has happened in the week since it began. */
+export function planWeek(brief: Brief): PlannedSession[] {
+  const { state } = brief
+  const { raceDate } = state.goal
+  const race =
+    raceDate !== null && mondayOf(raceDate) === brief.weekStart ? [raceSession(state, raceDate)] : []
+  if (brief.minutes === 0) return race
+
+  const budget = budgetFor(brief)
+  const laidOut = keySessions(brief, budget)
+  const days = trainingDays(brief, laidOut)
+  addSupport(brief, laidOut, days, budget)
+  const slots = balance(brief, chooseTemplates(brief, laidOut, budget), days, budget)
+
+  const sessions = brief.days.flatMap((day) => {
+    const ordered = slotsOn(slots, day).sort((a, b) => orderInDay(a) - orderInDay(b))
+    const idOf = (slot: Slot): string => sessionIdOf(state.user.id, day.date, `${ordered.indexOf(slot) + 1}`)
+    return ordered.flatMap((slot) => {
+      const { template, minutes, after } = slot
+      if (!template) return []
+      const ride = after ?? (ordered.some((other) => other.after === slot) ? slot : undefined)
+      const fields = {
+        id: idOf(slot),
+        date: day.date,
+        why: whyOf(brief, slot, template),
+        brickId: ride ? idOf(ride) : null,
+      }
+      return [newSession(state.user.id, describe(template, minutes), fields)]
+    })
+  })
+  return [...sessions, ...race]
+}

@@ -1,0 +1,204 @@
+import { daysBetween } from '../../calendar'
+import type { Role, Sport } from '../../records'
+import { minutesRange } from '../../workout'
+import { monthsTrained } from '../experience'
+import { isHard } from '../limits'
+import type { Brief } from './brief'
+import { isLongCourse } from './budget'
+import type { Budget } from './budget'
+import { candidatesFor } from './candidates'
+import { bestOf, daysApart } from './days'
+import type { PlanDay } from './days'
+import { clamp, isLongRun, roomOn, slotsOn } from './slots'
+import type { Job, Slot } from './slots'
+
+/** How well each weekday, Monday first, suits the job when the minutes are equal. */
+const SUITS = {
+  longRun: [0, 1, 2, 3, 1, 5, 6],
+  longRide: [0, 1, 2, 1, 3, 6, 5],
+  hard: [1, 5, 3, 4, 2, 1, 0],
+}
+const SHORTEST_LONG = 30
+const SHORTEST_HARD = 25
+const RETEST_WEEKS = 8
+
+/** A test sets an unknown threshold by the third week, and checks a known one after a deload in the build. */
+export function isTestDue(brief: Brief, sport: 'run' | 'bike' | 'swim'): boolean {
+  const { profile, progress } = brief.state
+  const threshold = { run: profile.thresholdPaceSecPerKm, bike: profile.ftpW, swim: profile.cssSecPer100m }[
+    sport
+  ]
+  const weeksSince = brief.weeksSince.get(`${sport}:test`) ?? Infinity
+  if (brief.share < 1 || brief.phase === 'peak') return false
+  if (threshold !== null) {
+    const isAfterDeload = brief.phase === 'build' && brief.index % profile.deloadEvery === 0
+    return isAfterDeload && brief.index >= RETEST_WEEKS && weeksSince >= RETEST_WEEKS - 1 && !brief.isNovice
+  }
+  const isSettledIn = daysBetween(progress.startedOn ?? brief.weekStart, brief.weekStart) > 0
+  const canRun = brief.running.unbroken >= 30 || (monthsTrained(brief.state, brief.weekStart) ?? 0) >= 6
+  return isSettledIn && weeksSince > 4 && (sport !== 'run' || (canRun && !brief.running.isRunWalk))
+}
+
+function placeLong(
+  brief: Brief,
+  slots: Slot[],
+  sport: Sport,
+  minutes: number,
+  suits: number[],
+): Slot | undefined {
+  const isBesideHardRun = (day: PlanDay): boolean =>
+    sport === 'run' && day.weekday === 0 && (brief.lastSunday.wasHardRun || brief.lastSunday.wasStrength)
+  const days = brief.days.filter(
+    (day) => day.allowsLong && roomOn(slots, day) >= SHORTEST_LONG && !isBesideHardRun(day),
+  )
+  // Scored against a full-grown session, so that it keeps its day all season.
+  const day = bestOf(days, (each) => {
+    const shared = slotsOn(slots, each).length * 200
+    return Math.min(roomOn(slots, each), sport === 'run' ? 150 : 300) + (suits[each.weekday] ?? 0) - shared
+  })
+  if (!day || minutes < SHORTEST_LONG) return undefined
+  const length = Math.min(minutes, roomOn(slots, day))
+  const slot: Slot = {
+    day,
+    job: 'long',
+    sport,
+    roles: ['long'],
+    mayBeHard: false,
+    minutes: length,
+    most: length,
+  }
+  slots.push(slot)
+  return slot
+}
+
+/** Gives a long session a structured template of about its length, where one fits. */
+function sharpen(brief: Brief, slot: Slot, roles: Role[], mayBeHard: boolean, keep = 0.8): boolean {
+  const { profile } = brief.state
+  const canBeHard = mayBeHard && slot.day.allowsHard && !(slot.day.weekday === 0 && brief.lastSunday.wasHard)
+  const fitting = candidatesFor(brief, {
+    sport: slot.sport,
+    roles,
+    room: slot.minutes,
+    mayBeHard: canBeHard,
+  }).filter(
+    ({ template }) =>
+      template.family !== `${slot.sport}-long` && minutesRange(template, profile).most >= slot.minutes * keep,
+  )
+  const template = bestOf(fitting, ({ cost }) => -cost)?.template
+  if (template) Object.assign(slot, { template, mayBeHard: isHard(template, profile) })
+  return template !== undefined
+}
+
+export function hardDaysOf(slots: Slot[]): Set<PlanDay> {
+  return new Set(slots.filter(({ mayBeHard }) => mayBeHard).map(({ day }) => day))
+}
+
+function canBeHardOn(brief: Brief, slots: Slot[], day: PlanDay, sport: Sport): boolean {
+  if (!day.allowsHard || day.minutes < SHORTEST_HARD) return false
+  if (day.weekday === 0 && (brief.lastSunday.wasHard || (sport === 'run' && brief.lastSunday.wasLongRun)))
+    return false
+  if (day.weekday === 0 && sport === 'run' && brief.lastSunday.wasStrength) return false
+  return slots.every((slot) => {
+    const apart = daysApart(slot.day, day)
+    return apart > 1 || (apart === 1 && !slot.mayBeHard && !(sport === 'run' && isLongRun(slot)))
+  })
+}
+
+interface HardWish {
+  sport: Sport
+  job: Job
+  minutes: number
+}
+
+const ROLES: Partial<Record<Job, Role[]>> = {
+  goalPace: ['goalPace'],
+  test: ['test'],
+  hard: ['quality', 'express'],
+}
+
+/** Tries every way to place the wishes, and keeps the one with the earliest wishes met on the roomiest days. */
+function placeHard(
+  brief: Brief,
+  slots: Slot[],
+  [wish, ...rest]: HardWish[],
+): { slots: Slot[]; score: number } {
+  if (!wish) return { slots, score: 0 }
+  const options = brief.days.flatMap((day) => {
+    if (!canBeHardOn(brief, slots, day, wish.sport)) return []
+    const minutes = Math.min(wish.minutes, day.minutes)
+    const slot = { ...wish, day, roles: ROLES[wish.job] ?? [], mayBeHard: true, minutes, most: minutes }
+    const placed = placeHard(brief, [...slots, slot], rest)
+    const score = 100 * 2 ** rest.length + Math.min(day.minutes, 75) + (SUITS.hard[day.weekday] ?? 0)
+    return [{ slots: placed.slots, score: placed.score + score }]
+  })
+  return bestOf([...options, placeHard(brief, slots, rest)], ({ score }) => score) ?? { slots, score: 0 }
+}
+
+function hardWishes(brief: Brief, budget: Budget, goalPaceSports: Sport[]): HardWish[] {
+  const { running, state } = brief
+  const order: ('run' | 'bike')[] =
+    state.profile.sport === 'run' ? ['run', 'run'] : brief.index % 2 === 0 ? ['bike', 'run'] : ['run', 'bike']
+  if (state.profile.sport === 'tri' && budget.bike >= 240) order.push('bike')
+  const wishes = order.flatMap((sport, position): HardWish[] => {
+    const left = sport === 'run' ? budget.run - budget.longRun : budget.bike - budget.longRide
+    const isFirst = order.indexOf(sport) === position
+    if ((sport === 'run' && running.isRunWalk) || (!isFirst && left < 120)) return []
+    const most = sport === 'run' ? Math.min(85, running.runLimit) : 100
+    const minutes = Math.min(
+      most,
+      Math.round(clamp(left * (state.profile.sport === 'run' ? 0.4 : 0.6), 45, most)),
+    )
+    const isGoalPace = isFirst && goalPaceSports.includes(sport)
+    const job = isFirst && isTestDue(brief, sport) ? 'test' : isGoalPace ? 'goalPace' : 'hard'
+    const isSecondWish = job === 'test' && isGoalPace
+    return [{ sport, job, minutes }, ...(isSecondWish ? [{ sport, job: 'goalPace' as const, minutes }] : [])]
+  })
+  const rank = ({ job, sport }: HardWish): number =>
+    job === 'goalPace' ? 0 : job !== 'test' ? 3 : sport === 'run' ? 1 : 2
+  return wishes.sort((a, b) => rank(a) - rank(b))
+}
+
+/** The long sessions and the hard ones, which the rest of the week is built around. */
+export function keySessions(brief: Brief, budget: Budget): Slot[] {
+  const slots: Slot[] = []
+  const ride = placeLong(brief, slots, 'bike', budget.longRide, SUITS.longRide)
+  const run = placeLong(brief, slots, 'run', budget.longRun, SUITS.longRun)
+  const isSpecific = (brief.phase === 'build' || brief.phase === 'peak') && !brief.isDeload
+  const hardDays =
+    brief.share < 0.7
+      ? Math.min(brief.hardDays, ride || (brief.phase === 'race' && budget.bike > 0) ? 2 : 1)
+      : brief.hardDays
+
+  if (isSpecific && isLongCourse(brief) && hardDays > 1) {
+    if (ride)
+      sharpen(
+        brief,
+        ride,
+        brief.isGoalPaceDue && brief.index % 4 < 2 ? ['goalPace', 'brick'] : ['brick', 'goalPace'],
+        true,
+      )
+    else if (run && brief.weeksSince.get('run-long') === 1)
+      sharpen(brief, run, brief.isGoalPaceDue ? ['goalPace', 'long'] : ['long'], true)
+  }
+
+  const isRehearsed = (sport: Sport): boolean =>
+    slots.some((slot) => slot.sport === sport && slot.template?.role === 'goalPace')
+  const sports: Sport[] =
+    budget.bike > 0 ? (brief.index % 4 < 2 ? ['run', 'bike'] : ['bike', 'run']) : ['run']
+  const rehearsed = sports.filter((sport) => sport !== 'run' || !brief.running.isRunWalk)
+  const due = brief.isGoalPaceDue
+    ? rehearsed.slice(0, brief.phase === 'build' ? 1 : 2).filter((sport) => !isRehearsed(sport))
+    : []
+  const wishes = hardWishes(brief, budget, due).slice(0, Math.max(0, hardDays - hardDaysOf(slots).size))
+  const placed = placeHard(brief, slots, wishes).slots
+
+  // With too few days for a hard one of its own, goal pace goes into a long session.
+  const hasGoalPace = placed.some(({ job, template }) => job === 'goalPace' || template?.role === 'goalPace')
+  const host = ride ?? run
+  if (due.length > 0 && !hasGoalPace && host && !host.mayBeHard) {
+    const others = placed.filter((slot) => slot !== host && slot.mayBeHard)
+    const isClear = others.length < hardDays && others.every(({ day }) => daysApart(day, host.day) > 1)
+    sharpen(brief, host, ['goalPace'], isClear, 0)
+  }
+  return placed
+}

@@ -1,0 +1,213 @@
+import { daysBetween } from '../../calendar'
+import type { Role, Sport } from '../../records'
+import { NOVICE_RUNS } from '../limits'
+import type { Brief } from './brief'
+import { isLongCourse } from './budget'
+import type { Budget } from './budget'
+import { bestOf, capacityOf, daysApart } from './days'
+import type { PlanDay } from './days'
+import { hardDaysOf, isTestDue } from './keySessions'
+import { clamp, isLongRun, isRun, minutesOf, roomOn, slotsOn } from './slots'
+import type { Job, Slot } from './slots'
+
+export const SHORTEST_SESSION = 20
+export const LONGEST_EASY_RUN = 90
+const USUAL_MINUTES = { swim: 45, bike: 75, run: 50 }
+const MOST_SESSIONS = { swim: 4, bike: 4, run: 4 }
+
+/** The days to train on: few enough that sessions are worth changing for, and enough to hold the minutes. */
+export function trainingDays(brief: Brief, key: Slot[]): PlanDay[] {
+  const isTri = brief.state.profile.sport === 'tri'
+  const usual = clamp(Math.round(brief.normalMinutes / (isTri ? 50 : 65)), 4, 6)
+  const wanted = Math.min(usual, Math.max(2, Math.floor(brief.minutes / 30)))
+  const chosen = brief.days.filter((day) => day.isFirst || slotsOn(key, day).length > 0)
+  const holds = (day: PlanDay): number =>
+    Math.min(day.minutes, Math.max(minutesOf(slotsOn(key, day)), isTri ? 150 : 100))
+  while (
+    chosen.length < wanted ||
+    capacityOf(chosen.map((day) => ({ ...day, minutes: holds(day) }))) < brief.minutes
+  ) {
+    const next = bestOf(
+      brief.days.filter((day) => !chosen.includes(day)),
+      (day) => {
+        const crowding = chosen.filter((other) => daysApart(other, day) === 1).length
+        return Math.min(day.minutes, 60) - crowding * 4 - (day.weekday === 0 || day.weekday === 4 ? 3 : 0)
+      },
+    )
+    if (!next) break
+    chosen.push(next)
+  }
+  return chosen.sort((a, b) => a.weekday - b.weekday)
+}
+
+interface Wish {
+  sport: Sport
+  job: Job
+  roles: Role[]
+  minutes: number
+  most: number
+  least?: number
+  mayBeHard?: boolean
+}
+
+function place(
+  slots: Slot[],
+  days: PlanDay[],
+  wish: Wish,
+  liking: (day: PlanDay) => number = () => 0,
+): Slot | undefined {
+  const { least = SHORTEST_SESSION, mayBeHard = false, ...fields } = wish
+  const open = days.filter(
+    (day) =>
+      roomOn(slots, day) >= Math.min(least, day.minutes) &&
+      !slotsOn(slots, day).some(({ sport }) => sport === wish.sport),
+  )
+  const day = bestOf(open, (each) => {
+    const sameSportNear = slots.filter(
+      (slot) => slot.sport === wish.sport && daysApart(slot.day, each) === 1,
+    ).length
+    const taken = slotsOn(slots, each)
+    const emptiness =
+      taken.length === 0 ? 40 + (each.isFirst ? 40 : 0) : -minutesOf(taken) / 8 - taken.length * 10
+    return Math.min(roomOn(slots, each), wish.minutes) + emptiness - sameSportNear * 8 + liking(each)
+  })
+  if (!day) return undefined
+  const slot = { ...fields, day, mayBeHard, minutes: Math.min(Math.round(wish.minutes), roomOn(slots, day)) }
+  slots.push(slot)
+  return slot
+}
+
+function addOpener(brief: Brief, slots: Slot[], sport: Sport): void {
+  const { raceDate } = brief.state.goal
+  const days = brief.days.filter(
+    ({ date }) => raceDate !== null && [1, 2, 3].includes(daysBetween(date, raceDate)),
+  )
+  place(
+    slots,
+    days,
+    { sport, job: 'opener', roles: ['opener'], minutes: 25, most: 35 },
+    (day) => day.weekday * 3,
+  )
+}
+
+function addBrickRun(brief: Brief, slots: Slot[], budget: Budget): void {
+  const ride = slots.find(({ sport, job }) => sport === 'bike' && job === 'long')
+  const isSpecific = (brief.phase === 'build' || brief.phase === 'peak') && !brief.isDeload
+  const isDue = ride?.template?.role === 'brick' || (isSpecific && brief.weeksSince.get('run-off-bike') !== 1)
+  if (!ride || !isDue || brief.running.isRunWalk || slotsOn(slots, ride.day).length > 1) return
+  const minutes = clamp(Math.round(budget.run * 0.1), 10, Math.min(40, brief.running.runLimit))
+  ride.minutes = ride.most = Math.min(ride.minutes, ride.day.minutes - minutes)
+  slots.push({
+    day: ride.day,
+    job: 'brickRun',
+    sport: 'run',
+    roles: ['offBike'],
+    mayBeHard: false,
+    minutes,
+    most: minutes + 5,
+    after: ride,
+  })
+}
+
+function addSwims(brief: Brief, slots: Slot[], days: PlanDay[], budget: Budget): void {
+  const left = budget.swim - minutesOf(slots.filter(({ sport }) => sport === 'swim'))
+  const count = left < 10 ? 0 : clamp(Math.round(left / USUAL_MINUTES.swim), 1, MOST_SESSIONS.swim)
+  const wish = { sport: 'swim' as const, minutes: Math.max(25, left / count), most: 90 }
+  const isLearning =
+    brief.isNovice && brief.state.profile.cssSecPer100m === null && brief.index < 4 && brief.running.isRunWalk
+  const easy: Role[] = isLearning ? ['intro', 'technique'] : ['easy', 'technique']
+  const isDistanceDue = isLongCourse(brief) ? brief.index % 2 === 1 : brief.index % 4 === 1
+  const isLongDue = isDistanceDue && (brief.phase === 'build' || brief.phase === 'peak')
+
+  const hardDays = hardDaysOf(slots)
+  const open = days.filter((day) => day.allowsHard && (hardDays.has(day) || hardDays.size < brief.hardDays))
+  const job: Job = isTestDue(brief, 'swim')
+    ? 'test'
+    : brief.isGoalPaceDue && brief.phase !== 'build'
+      ? 'goalPace'
+      : 'hard'
+  const roles: Role[] = job === 'hard' ? ['quality', 'express'] : [job === 'test' ? 'test' : 'goalPace']
+  const wantsHard =
+    count > 0 && !isLearning && brief.hardDays > 0 && (count > 1 || job === 'test' || brief.index % 2 === 0)
+  const hard = wantsHard && place(slots, open, { ...wish, job, roles, mayBeHard: true, least: 30 })
+
+  for (let placed = hard ? 1 : 0; placed < count; placed++) {
+    const isEndurance = (placed + (count <= 2 ? brief.index : 1)) % 2 === 0
+    if (isEndurance)
+      place(slots, days, { ...wish, job: 'easy', roles: isLongDue && placed < 2 ? ['long', 'easy'] : easy })
+    else place(slots, days, { ...wish, job: 'technique', roles: isLearning ? easy : ['technique', 'easy'] })
+  }
+}
+
+function addEasy(brief: Brief, slots: Slot[], days: PlanDay[], sport: 'run' | 'bike', budget: Budget): void {
+  const { running, state } = brief
+  const existing = slots.filter((slot) => slot.sport === sport)
+  const left = budget[sport] - minutesOf(existing) * 0.9
+  const isRunner = state.profile.sport === 'run'
+  const isLimited =
+    sport === 'run' && running.weekLimit !== null && (brief.isNovice || budget.run < brief.minutes * 0.6)
+  const most = sport === 'run' ? Math.min(LONGEST_EASY_RUN, running.runLimit) : 150
+  const limit = isLimited
+    ? budget.run < 150
+      ? 3
+      : NOVICE_RUNS
+    : isRunner
+      ? days.length
+      : MOST_SESSIONS[sport]
+  const usual = isRunner || isLimited ? 25 : Math.min(most, USUAL_MINUTES[sport])
+  const least = existing.length === 0 && left > 0 ? 1 : 0
+  const count = clamp(Math.round(left / usual), least, Math.max(0, limit - existing.length))
+
+  for (let placed = 0; placed < count; placed++) {
+    const wish = { sport, minutes: clamp(left / count, SHORTEST_SESSION, most), most }
+    if (sport === 'run' && running.isRunWalk) place(slots, days, { ...wish, job: 'easy', roles: ['intro'] })
+    else if (brief.phase === 'recovery')
+      place(slots, days, { ...wish, job: 'easy', roles: ['recovery'], most: 45 })
+    else if (placed === 0 && (count > 1 || brief.index % 2 === 0))
+      place(slots, days, { ...wish, job: 'technique', roles: ['technique', 'easy'] })
+    else place(slots, days, { ...wish, job: 'easy', roles: ['easy'] })
+  }
+}
+
+/** Strength stays 48 hours from the last, and never tires the legs for the next day's hard or long run. */
+function addStrength(brief: Brief, slots: Slot[], days: PlanDay[], budget: Budget): void {
+  for (let placed = 0; placed < budget.strengthSessions; placed++) {
+    const open = days.filter((day) => {
+      const isEve = slots.some(
+        (slot) =>
+          slot.day.weekday === (day.weekday + 1) % 7 && isRun(slot) && (slot.mayBeHard || isLongRun(slot)),
+      )
+      const isTooSoon = slots.some((slot) => slot.sport === 'strength' && daysApart(slot.day, day) < 2)
+      return day.allowsLong && !isEve && !isTooSoon && !(day.weekday === 0 && brief.lastSunday.wasStrength)
+    })
+    const wish = {
+      sport: 'strength' as const,
+      job: 'strength' as const,
+      minutes: budget.strengthMinutes,
+      most: 45,
+    }
+    const isLongDay = (day: PlanDay): boolean => slotsOn(slots, day).some(({ job }) => job === 'long')
+    place(slots, open, { ...wish, roles: ['strength', 'travel'] }, (day) => (isLongDay(day) ? -40 : 0))
+  }
+}
+
+/** Adds everything around the key sessions. */
+export function addSupport(brief: Brief, slots: Slot[], days: PlanDay[], budget: Budget): void {
+  const sports = brief.state.profile.sport === 'tri' ? (['run', 'bike', 'swim'] as const) : (['run'] as const)
+  if (!brief.running.isRunWalk) for (const sport of sports) addOpener(brief, slots, sport)
+  addBrickRun(brief, slots, budget)
+  addSwims(brief, slots, days, budget)
+  addEasy(brief, slots, days, 'run', budget)
+  addEasy(brief, slots, days, 'bike', budget)
+  addStrength(brief, slots, days, budget)
+  if (budget.mobility > 0) {
+    const wish = {
+      sport: 'mobility' as const,
+      job: 'mobility' as const,
+      minutes: budget.mobility,
+      most: 20,
+      least: 10,
+    }
+    place(slots, days, { ...wish, roles: ['mobility'] })
+  }
+}
