@@ -39,6 +39,16 @@ export const connectionSchema = z.object({
 })
 export type Connection = z.infer<typeof connectionSchema>
 
+export const connectionNameSchema = z
+  .string({ error: 'Give the connection a name.' })
+  .trim()
+  .min(1, 'Give the connection a name.')
+  .max(60, "A connection's name can have 60 characters at most.")
+
+export function connectionStatus({ status, expiresAt }: Connection, now: Instant): Connection['status'] {
+  return status === 'connected' && expiresAt <= now ? 'expired' : status
+}
+
 export const entitlementSchema = z.object({
   userId: idSchema,
   premium: z.boolean(),

@@ -1,6 +1,6 @@
 import { parseOrRefuse, PAYLOADS } from '../records'
 import type { AthleteState, Clock, Write, WriteType } from '../records'
-import { connectionAdded, connectionRevoked, entitlementChanged } from './account'
+import { connectionAdded, connectionRevoked, entitlementChanged, timePassed } from './account'
 import { activitiesImported, activityDeleted } from './activities'
 import { messagesPosted, proposalApplied, proposalDismissed } from './chat'
 import { sessionDone, sessionReopened, sessionSkipped } from './completions'
@@ -59,7 +59,7 @@ const HANDLERS: { [Type in WriteType]: Handler<Type> } = {
   connectionAdded,
   connectionRevoked,
   entitlementChanged,
-  timePassed: (state) => state,
+  timePassed,
 }
 
 /**

@@ -1,0 +1,129 @@
+import { randomUUID } from 'node:crypto'
+import { putRecords, Refusal } from '@coach/engine/records'
+import type { AthleteState, Clock, Day, Payload, WriteType } from '@coach/engine/records'
+import { advance, applyWrite, hasLapsed, isStale } from '@coach/engine/writes'
+import { signedOut } from '../http/errors'
+import { loadState, lockAthlete } from '../storage/athletes'
+import type { StoredState } from '../storage/athletes'
+import type { Database, Queries } from '../storage/database'
+import { retiredOn } from '../storage/history'
+import { noteWrite } from '../storage/writes'
+import { clockAt, dayAt } from '../time'
+import type { ServerTime } from '../time'
+import { createStateCache } from './cache'
+import { saveChange } from './save'
+
+export const WRITE_IDS_IN_STATE = 50
+
+export type PayloadOrMaker<Type extends WriteType> =
+  Payload<Type> | ((state: AthleteState, context: Clock & { writeId: string }) => Payload<Type>)
+
+export interface CommitOptions {
+  /** The client's idempotency key, and a digest of its request. */
+  key?: { id: string; digest: string }
+  /** When the athlete made the write. */
+  writtenAt?: number
+  /** The timezone to use in place of the profile's. */
+  timezone?: string
+  /** Days whose activities and analyses the write must see even if they have left the window. */
+  withDays?: Day[]
+  /** Work on behalf of an absent athlete should not push present ones out of the cache. */
+  skipsCache?: boolean
+}
+
+export interface Reading extends StoredState {
+  clock: Clock
+  stored: StoredState
+}
+
+export interface Committed {
+  /** Neither is trimmed to the window. After a replay both are the present state. */
+  before: AthleteState
+  state: AthleteState
+  stored: StoredState
+  clock: Clock
+  writeId: string
+  isReplay: boolean
+}
+
+async function widen(db: Queries, state: AthleteState, days: Day[]): Promise<AthleteState> {
+  const activities = await retiredOn(db, state.user.id, 'activities', days)
+  const analyses = await retiredOn(db, state.user.id, 'analyses', days)
+  return putRecords(putRecords(state, 'activities', ...activities), 'analyses', ...analyses)
+}
+
+/** The server's side of the one write path: every change to an athlete's data is a `commit`. */
+export class Athletes {
+  private readonly cache = createStateCache()
+
+  constructor(
+    private readonly database: Database,
+    private readonly time: ServerTime,
+  ) {}
+
+  /** The state as of now. With its `version` in the database, a cached state needs no further query. */
+  async read(id: string, version?: string): Promise<Reading> {
+    const stored = this.cached(id, version) ?? (await this.database.snapshot(({ db }) => loadState(db, id)))
+    if (!stored) throw signedOut()
+    this.cache.set(id, stored)
+    const clock = clockAt(this.time.now(), stored.state.profile?.timezone)
+    if (!isStale(stored.state, clock) && !hasLapsed(stored.state, clock.now))
+      return { ...stored, stored, clock }
+    const moved = await this.commit(id, 'timePassed', {})
+    return { ...moved.stored, stored: moved.stored, clock: moved.clock }
+  }
+
+  commit<Type extends WriteType>(
+    id: string,
+    type: Type,
+    input: PayloadOrMaker<Type>,
+    { key, withDays, ...options }: CommitOptions = {},
+  ): Promise<Committed> {
+    const writeId = key?.id ?? randomUUID()
+    return this.database.write(async (transaction) => {
+      const { db } = transaction
+      const stored = this.cached(id, await lockAthlete(transaction, id)) ?? (await loadState(db, id))
+      if (!stored) throw signedOut()
+      const now = this.time.now()
+      const timezone = options.timezone ?? stored.state.profile?.timezone ?? 'UTC'
+      const clock = clockAt(now, timezone)
+      const widened = withDays ? await widen(db, stored.state, withDays) : stored.state
+
+      const earlier = key ? await noteWrite(db, id, key.id, key.digest) : null
+      if (earlier !== null) {
+        if (earlier !== key?.digest)
+          throw new Refusal('That Idempotency-Key belongs to another request.', 'conflict')
+        return { before: widened, state: widened, stored, clock, writeId, isReplay: true }
+      }
+
+      const before = advance(widened, clock)
+      const payload = typeof input === 'function' ? input(before, { ...clock, writeId }) : input
+      const madeAt = Math.min(options.writtenAt ?? now, now)
+      const write = {
+        id: writeId,
+        at: new Date(madeAt).toISOString(),
+        day: dayAt(madeAt, timezone),
+        type,
+        payload,
+      }
+      let after = applyWrite(before, write, clock)
+      if (key) after = { ...after, writeIds: [...after.writeIds, key.id].slice(-WRITE_IDS_IN_STATE) }
+
+      const change = { stored: stored.state, widened, after, today: clock.today }
+      const saved = after === widened ? stored : await saveChange(transaction, change)
+      // Safe before the commit: if it fails, the database never holds this version.
+      if (!options.skipsCache) this.cache.set(id, saved)
+      const state = { ...after, revision: saved.state.revision }
+      return { before, state, stored: saved, clock, writeId, isReplay: false }
+    })
+  }
+
+  forget(id: string): void {
+    this.cache.delete(id)
+  }
+
+  private cached(id: string, version: string | undefined): StoredState | undefined {
+    const stored = this.cache.get(id)
+    return stored?.version === version ? stored : undefined
+  }
+}

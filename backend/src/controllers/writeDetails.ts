@@ -1,0 +1,127 @@
+import {
+  checkinSchema,
+  COLLECTIONS,
+  episodeSchema,
+  goalSchema,
+  profileSchema,
+  sessionSchema,
+} from '@coach/engine/records'
+import type { CollectionName, Day, Payload, QueuedWriteType, RecordOf } from '@coach/engine/records'
+import { z } from 'zod'
+import type { Committed } from '../athletes/athletes'
+import type { Call } from '../http/call'
+import { findRecord } from '../storage/records'
+import { knownTimezone } from '../time'
+import { targetAnswer, targetAnswerSchema } from './race'
+
+export const revisionSchema = z.object({ revision: z.number() })
+
+interface Answer<Given> {
+  schema: z.ZodType
+  /** Where the record is gone by the time of a replay, the answer is the revision. */
+  of(committed: Committed, payload: Given, call: Call): unknown
+}
+
+interface Prepared<Given> {
+  payload?: Given
+  timezone?: string
+  withDays?: Day[]
+}
+
+interface Details<Given> {
+  summary: string
+  prepare?(payload: Given, call: Call): Prepared<Given> | Promise<Prepared<Given>>
+  answer?: Answer<Given>
+}
+
+/** From the state, or from history when an old write is replayed. */
+async function recordIn<Name extends CollectionName>(
+  { state }: Committed,
+  call: Call,
+  name: Name,
+  key: string,
+): Promise<RecordOf<Name> | undefined> {
+  const held = (state[name] as RecordOf<Name>[]).find((record) => COLLECTIONS[name].key(record) === key)
+  return held ?? findRecord(call.services.database.db, call.athleteId, name, key)
+}
+
+const theSession: Answer<{ sessionId: string }> = {
+  schema: sessionSchema,
+  of: (committed, { sessionId }, call) => recordIn(committed, call, 'sessions', sessionId),
+}
+const theEpisode: Answer<{ episodeId: string }> = {
+  schema: episodeSchema,
+  of: (committed, { episodeId }, call) => recordIn(committed, call, 'episodes', episodeId),
+}
+const theGoal: Answer<unknown> = { schema: goalSchema, of: ({ state }) => state.goal }
+
+/** What the server adds to each queued write: checks and lookups that the engine cannot make, and the answer. */
+export const WRITE_DETAILS: { [Type in QueuedWriteType]: Details<Payload<Type>> } = {
+  onboarded: {
+    summary: 'Set the profile and the first goal, and plan the first week',
+    prepare(payload) {
+      const timezone = knownTimezone(payload.profile.timezone, 'profile.timezone')
+      return { payload: { ...payload, profile: { ...payload.profile, timezone } }, timezone }
+    },
+  },
+  profileChanged: {
+    summary: 'Change fields of the profile',
+    prepare: ({ timezone, ...others }) => ({
+      payload: timezone === undefined ? others : { ...others, timezone: knownTimezone(timezone, 'timezone') },
+    }),
+    answer: { schema: profileSchema, of: ({ state }) => state.profile },
+  },
+  favouriteAdded: { summary: 'Mark a session family as a favourite' },
+  favouriteRemoved: { summary: 'Unmark a favourite' },
+  goalStarted: { summary: 'Start a new race goal or the off-season', answer: theGoal },
+  raceEdited: { summary: "Change the race's date or course", answer: theGoal },
+  targetChanged: {
+    summary: 'Set or clear the target time',
+    answer: { schema: targetAnswerSchema, of: targetAnswer },
+  },
+  resultAdded: { summary: 'Add a race result' },
+  resultCorrected: { summary: 'Correct a result' },
+  resultRemoved: { summary: 'Remove a result' },
+  weekRecalculated: { summary: 'Plan the open sessions again' },
+  sessionAdded: {
+    summary: 'Add a session from the library',
+    answer: {
+      schema: sessionSchema,
+      of: (made, _payload, call) => recordIn(made, call, 'sessions', made.writeId),
+    },
+  },
+  sessionDeleted: { summary: 'Take a session out of the plan' },
+  sessionDone: { summary: 'Mark a session done', answer: theSession },
+  sessionSkipped: { summary: 'Skip a session', answer: theSession },
+  sessionReopened: { summary: 'Undo done or skipped', answer: theSession },
+  sessionMoved: { summary: 'Move a session to another day', answer: theSession },
+  sessionSwapped: { summary: 'Swap a session for another, or fit it to other minutes', answer: theSession },
+  swapUndone: { summary: 'Undo a swap', answer: theSession },
+  activityDeleted: {
+    summary: 'Delete an activity of any age',
+    async prepare({ activityId }, { services, athleteId }) {
+      const activity = await findRecord(services.database.db, athleteId, 'activities', activityId)
+      return { withDays: activity && [activity.date] }
+    },
+  },
+  checkedIn: {
+    summary: 'Check in for a day',
+    answer: { schema: checkinSchema, of: (made, { date }, call) => recordIn(made, call, 'checkins', date) },
+  },
+  dayOffTaken: { summary: 'Take a day off' },
+  dayOffUndone: { summary: 'Undo a day off' },
+  travelMarked: { summary: 'Mark a travel day' },
+  travelUnmarked: { summary: 'Unmark a travel day' },
+  episodeStarted: {
+    summary: 'Pause the plan for sickness or injury. An episode that is already open takes the new symptoms',
+    answer: {
+      schema: episodeSchema,
+      of: async (made, _payload, call) =>
+        (await recordIn(made, call, 'episodes', made.writeId)) ??
+        made.state.episodes.find(({ end }) => end === null),
+    },
+  },
+  episodeEnded: { summary: 'Begin the return to training', answer: theEpisode },
+  episodeCleared: { summary: "Confirm a doctor's clearance", answer: theEpisode },
+  episodeRemoved: { summary: 'Remove an episode that was entered by mistake' },
+}

@@ -1,0 +1,41 @@
+import { changePassword, deleteAccount, exportAccount } from './controllers/account'
+import { listActivities } from './controllers/activities'
+import { login, logout, refresh, register } from './controllers/auth'
+import { addConnection, revokeConnection } from './controllers/connections'
+import {
+  expireEntitlement,
+  getEntitlement,
+  listOffers,
+  purchase,
+  restorePurchases,
+} from './controllers/entitlement'
+import { health, openApiDocument } from './controllers/meta'
+import { getRacePlan } from './controllers/race'
+import { getSession } from './controllers/sessions'
+import { getState } from './controllers/state'
+import { queuedWrites } from './controllers/writes'
+import type { Route } from './http/route'
+
+export const ROUTES: Route[] = [
+  health,
+  openApiDocument,
+  register,
+  login,
+  refresh,
+  logout,
+  getState,
+  ...queuedWrites,
+  getSession,
+  getRacePlan,
+  listActivities,
+  addConnection,
+  revokeConnection,
+  getEntitlement,
+  listOffers,
+  purchase,
+  restorePurchases,
+  expireEntitlement,
+  changePassword,
+  exportAccount,
+  deleteAccount,
+]

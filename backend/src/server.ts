@@ -1,0 +1,35 @@
+import type { AddressInfo } from 'node:net'
+import { buildApp } from './app'
+import { startWeeklyJob } from './athletes/weekly'
+import { openServices } from './services'
+import type { Services } from './services'
+import { DEFAULT_SETTINGS, STANDIN_SETTINGS } from './settings'
+import type { Settings } from './settings'
+
+export interface RunningServer {
+  url: string
+  services: Services
+  close(): Promise<void>
+}
+
+export async function startServer(options: Partial<Settings> = {}): Promise<RunningServer> {
+  const settings = { ...DEFAULT_SETTINGS, ...(options.standin && STANDIN_SETTINGS), ...options }
+  const services = await openServices(settings)
+  try {
+    const app = await buildApp(services)
+    await app.listen({ port: settings.port, host: settings.host })
+    const stopWeeklyJob = startWeeklyJob(services)
+    const host = settings.host.includes(':') ? `[${settings.host}]` : settings.host
+    return {
+      url: `http://${host}:${(app.server.address() as AddressInfo).port}`,
+      services,
+      async close() {
+        await Promise.all([app.close(), stopWeeklyJob()])
+        await services.database.close()
+      },
+    }
+  } catch (error) {
+    await services.database.close()
+    throw error
+  }
+}

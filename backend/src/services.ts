@@ -1,0 +1,23 @@
+import { Athletes } from './athletes/athletes'
+import { signingKeyFor } from './security/signingKey'
+import { Tokens } from './security/tokens'
+import type { Settings } from './settings'
+import type { Database } from './storage/database'
+import { openDatabase } from './storage/open'
+import { ServerTime } from './time'
+
+/** What one running server holds. Nothing here is needed by another replica. */
+export interface Services {
+  settings: Settings
+  database: Database
+  time: ServerTime
+  athletes: Athletes
+  tokens: Tokens
+}
+
+export async function openServices(settings: Settings): Promise<Services> {
+  const database = await openDatabase(settings)
+  const time = new ServerTime()
+  const tokens = await Tokens.signedWith(await signingKeyFor(settings, database))
+  return { settings, database, time, athletes: new Athletes(database, time), tokens }
+}
