@@ -1,0 +1,66 @@
+import { expect, test } from 'vitest'
+import { addDays } from '../calendar'
+import { recordRun } from '../race/testing'
+import { MONDAY, onboardedAthlete } from '../testing'
+
+const fiveKRunner = () => onboardedAthlete({ goal: { distance: '5k' } })
+const figures = ({ state }) => [state.forecast.predictedSec, state.profile.thresholdPaceSecPerKm]
+
+test('adding, correcting and removing a result move the forecast and the threshold', () => {
+  const athlete = fiveKRunner()
+  const resultId = athlete.write('resultAdded', { distanceM: 5000, timeSec: 1800 })
+  expect(figures(athlete)).toEqual([1800, 374])
+  athlete.write('resultCorrected', { resultId, distanceM: 5000, timeSec: 1200 })
+  expect(figures(athlete)).toEqual([1200, 255])
+  athlete.write('resultRemoved', { resultId })
+  expect(figures(athlete)).toEqual([1500, 315])
+})
+
+test('an older result changes neither the forecast nor a threshold that the athlete typed', () => {
+  const athlete = fiveKRunner()
+  athlete.write('profileChanged', { thresholdPaceSecPerKm: 300 })
+  athlete.write('resultAdded', { distanceM: 5000, timeSec: 1200, date: '2025-06-01' })
+  expect(figures(athlete)).toEqual([1500, 300])
+})
+
+test('a newer result outranks a faster run before it', () => {
+  const athlete = fiveKRunner()
+  recordRun(athlete, 5000, 1400)
+  athlete.goTo(addDays(MONDAY, 1))
+  athlete.write('resultAdded', { distanceM: 5000, timeSec: 1600 })
+  expect(athlete.state.forecast.predictedSec).toBe(1600)
+})
+
+test('removing the only result makes the forecast provisional', () => {
+  const athlete = fiveKRunner()
+  athlete.write('resultRemoved', { resultId: athlete.state.efforts[0].id })
+  expect(figures(athlete)).toEqual([1800, null])
+  expect(athlete.state.forecast.isProvisional).toBe(true)
+})
+
+test.each([
+  [{ timeSec: 300 }, /5 min for 5K is faster than the world best/],
+  [{ timeSec: 25 * 3600 }, /slower than a slow walk/],
+  [{ timeSec: 1400, date: addDays(MONDAY, 1) }, /future/],
+])('the result %o is refused with its cause', (fields, cause) => {
+  expect(() => fiveKRunner().write('resultAdded', { distanceM: 5000, ...fields })).toThrow(cause)
+})
+
+test('a correction made before a removal does not bring the result back', () => {
+  const athlete = fiveKRunner()
+  const resultId = athlete.write('resultAdded', { distanceM: 5000, timeSec: 1400 })
+  const { now } = athlete.clock
+  athlete.goTo(addDays(MONDAY, 1))
+  athlete.write('resultRemoved', { resultId })
+  athlete.write('resultCorrected', { resultId, distanceM: 5000, timeSec: 1300 }, { at: now })
+  expect(athlete.state.forecast.predictedSec).toBe(1500)
+})
+
+test('a recorded run is removed with its activity, or here once that has left the state', () => {
+  const athlete = fiveKRunner()
+  const resultId = recordRun(athlete, 5000, 1000)
+  expect(() => athlete.write('resultRemoved', { resultId })).toThrow(/activities/)
+  athlete.goTo(addDays(MONDAY, 60))
+  athlete.write('resultRemoved', { resultId })
+  expect(athlete.state.forecast.predictedSec).toBe(1500)
+})
