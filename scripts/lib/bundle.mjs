@@ -1,0 +1,29 @@
+import { cpSync, readFileSync, rmSync } from 'node:fs'
+import { join } from 'node:path'
+import { exportWebIfChanged, WEB_DIR } from './exportApp.mjs'
+import { installIfMissing } from './install.mjs'
+import { ROOT } from './programs.mjs'
+
+const DIST = join(ROOT, 'dist')
+export const COMMAND = join(DIST, 'cli.js')
+
+/** Makes dist/: the server with the engine inlined, and the web app beside it. */
+export async function buildPackage() {
+  installIfMissing()
+  exportWebIfChanged()
+  const { build } = await import('esbuild')
+  const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'))
+  rmSync(DIST, { recursive: true, force: true })
+  await build({
+    absWorkingDir: ROOT,
+    entryPoints: { cli: 'backend/src/cli.ts', importWorker: 'backend/src/imports/importWorker.ts' },
+    outdir: DIST,
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    external: Object.keys(dependencies),
+    logLevel: 'warning',
+  })
+  cpSync(WEB_DIR, join(DIST, 'web'), { recursive: true })
+}
