@@ -1,2 +1,2 @@
-/** The server that served the page, unless the build names another. */
-export const API_URL = process.env.EXPO_PUBLIC_API_URL || window.location.origin
+/** The server that served the page. Only under Expo's development server is the API somewhere else. */
+export const API_URL = (__DEV__ && process.env.EXPO_PUBLIC_API_URL) || window.location.origin

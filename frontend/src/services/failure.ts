@@ -4,6 +4,8 @@ export interface Failure {
   /** Null when the server gave no answer. */
   status: number | null
   message: string
+  /** The field at fault, where the server names one. */
+  field?: string
 }
 
 const UNREACHABLE = 'The server cannot be reached. Check your connection and try again.'
@@ -11,10 +13,12 @@ const UNEXPLAINED = 'The server could not do that just now. Try again in a momen
 
 /** What went wrong with a call, in words for the athlete. */
 export function failureOf(error: unknown): Failure {
-  const response = isAxiosError<{ message?: unknown } | null>(error) ? error.response : undefined
+  const response = isAxiosError<{ message?: unknown; field?: string } | null>(error)
+    ? error.response
+    : undefined
   if (!response) return { status: null, message: UNREACHABLE }
-  const message = response.data?.message
-  return { status: response.status, message: typeof message === 'string' ? message : UNEXPLAINED }
+  const { message, field } = response.data ?? {}
+  return { status: response.status, message: typeof message === 'string' ? message : UNEXPLAINED, field }
 }
 
 /** Whether the same call may succeed later, as opposed to the server having said no. */

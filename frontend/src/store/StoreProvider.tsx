@@ -5,6 +5,7 @@ import { device } from '../platform/device'
 import { onWakeUp } from '../platform/wakeUps'
 import { RuntimeContext, useStoreSelector } from './context'
 import { PlanLoading } from './PlanLoading'
+import { ReminderScheduler } from './ReminderScheduler'
 import { createRuntime } from './runtime'
 import { selectServerState } from './selectors'
 
@@ -34,6 +35,7 @@ export function StoreProvider({ children }: { children: ReactNode }): ReactEleme
     <Provider store={runtime.store}>
       <RuntimeContext value={runtime}>
         <WhenLoaded>{children}</WhenLoaded>
+        <ReminderScheduler />
       </RuntimeContext>
     </Provider>
   )

@@ -17,8 +17,8 @@ export interface AccountActions {
   register(fields: { email: string; password: string; disclaimerAccepted: boolean }): Promise<AccountResult>
   /** Waiting writes stay on the device, and are sent when the same account signs in again. */
   signOut(): Promise<void>
-  /** Removes all that the device holds of the account, once the server has deleted it. */
-  wipeDevice(): Promise<void>
+  /** Removes all that the device holds of the account, once `deleteOnServer` has succeeded. */
+  eraseAfter(deleteOnServer: () => Promise<unknown>): Promise<void>
   /** Follows the stored sign-in: at a start, and when another browser tab has changed it. */
   resume(): Promise<void>
 }
@@ -74,8 +74,11 @@ export function createAccountActions(core: Core, sync: Sync): AccountActions {
       if (credentials.current) endTokens(api, credentials.current).catch(() => {})
       await Promise.all([credentials.set(null), leave(false)])
     },
-    async wipeDevice() {
-      await Promise.all([core.queue?.wipe(), credentials.set(null), leave(false)])
+    async eraseAfter(deleteOnServer) {
+      // A sync that runs meanwhile finds the tokens dead and signs out, so the queue is taken hold of first.
+      const { queue } = core
+      await deleteOnServer()
+      await Promise.all([queue?.wipe(), credentials.set(null), leave(false)])
     },
     async resume() {
       const userId = (await credentials.reload())?.userId ?? null

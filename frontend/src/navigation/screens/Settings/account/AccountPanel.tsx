@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+import { Caption, Panel } from '../../../../components'
+import { useAthlete } from '../../../../store/hooks'
+import { space } from '../../../../theme'
+import { DeleteRow } from './DeleteRow'
+import { DownloadRow } from './DownloadRow'
+import { PasswordRow } from './PasswordRow'
+import { SignOutRow } from './SignOutRow'
+
+export function AccountPanel(): ReactElement {
+  const { email } = useAthlete().user
+  return (
+    <Panel flush title="Account">
+      <Caption style={styles.email}>{email}</Caption>
+      <PasswordRow />
+      <DownloadRow />
+      <SignOutRow />
+      <DeleteRow />
+    </Panel>
+  )
+}
+
+const styles = StyleSheet.create({
+  email: { paddingHorizontal: space.lg, paddingBottom: space.xs },
+})

@@ -1,0 +1,67 @@
+import { EQUIPMENT_NAMES, equipmentOf } from '@coach/engine/records'
+import type { Profile } from '@coach/engine/records'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Panel } from '../../../../components'
+import { useAthlete } from '../../../../store/hooks'
+import { space } from '../../../../theme'
+import { AvailabilityFields } from '../../Onboarding/fields/AvailabilityFields'
+import { EquipmentFields } from '../../Onboarding/fields/EquipmentFields'
+import { PlanModeField } from '../../Onboarding/fields/PlanModeField'
+import { DeloadField, deloadName } from './DeloadField'
+import { OffSeasonSwitch } from './OffSeasonSwitch'
+import { ProfileRow } from './ProfileRow'
+import { ThresholdsRow } from './ThresholdsRow'
+
+function timeLine({ weeklyHours, availability }: Profile): string {
+  const days = Object.values(availability).filter((minutes) => minutes > 0).length
+  return `${weeklyHours} hours a week, on ${days === 1 ? '1 day' : `up to ${days} days`}`
+}
+
+function equipmentLine(profile: Profile): string {
+  return (
+    [...new Set(equipmentOf(profile))].map((item) => EQUIPMENT_NAMES[item]).join(', ') || 'Just running shoes'
+  )
+}
+
+const capitalised = (word: string): string => word.charAt(0).toUpperCase() + word.slice(1)
+
+export function TrainingPanel(): ReactElement {
+  const { profile } = useAthlete()
+  return (
+    <Panel flush title="Training">
+      <ProfileRow icon="calendar-clock" title="Time to train" detail={timeLine(profile)}>
+        {({ weeklyHours, availability }, change) => (
+          <AvailabilityFields weeklyHours={weeklyHours} availability={availability} onChange={change} />
+        )}
+      </ProfileRow>
+      <ProfileRow icon="chart-bar" title="Plan mode" detail={capitalised(profile.planMode)}>
+        {(draft, change) => (
+          <PlanModeField value={draft.planMode} onChange={(planMode) => change({ planMode })} />
+        )}
+      </ProfileRow>
+      <ProfileRow icon="waves" title="Deload rhythm" detail={deloadName(profile.deloadEvery)}>
+        {(draft, change) => (
+          <DeloadField value={draft.deloadEvery} onChange={(deloadEvery) => change({ deloadEvery })} />
+        )}
+      </ProfileRow>
+      <ProfileRow icon="dumbbell" title="Equipment" detail={equipmentLine(profile)}>
+        {(draft, change) => (
+          <EquipmentFields
+            sport={draft.sport}
+            value={draft.equipment}
+            onChange={(equipment) => change({ equipment })}
+          />
+        )}
+      </ProfileRow>
+      <ThresholdsRow />
+      <View style={styles.switch}>
+        <OffSeasonSwitch />
+      </View>
+    </Panel>
+  )
+}
+
+const styles = StyleSheet.create({
+  switch: { padding: space.lg, paddingTop: space.sm },
+})
