@@ -1,4 +1,4 @@
-import type { Zone } from '@coach/engine/records'
+import type { Phase, Zone } from '@coach/engine/records'
 import { DefaultTheme } from '@react-navigation/native'
 import { createTheme } from '@rneui/themed'
 import type { TextStyle, ViewStyle } from 'react-native'
@@ -35,6 +35,16 @@ export const ZONE_COLORS: Record<Zone, string> = {
   3: '#4CAF50',
   4: '#F5A623',
   5: '#E5482B',
+}
+
+export const PHASE_COLORS: Record<Phase, string> = {
+  base: colors.brightGreen,
+  build: colors.green,
+  peak: colors.deepGreen,
+  taper: ZONE_COLORS[2],
+  race: colors.orange,
+  recovery: ZONE_COLORS[1],
+  offseason: colors.brightGreen,
 }
 
 /** The hero pictures: sky from top to horizon, then the land from far to near. */

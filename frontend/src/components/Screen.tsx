@@ -17,10 +17,11 @@ interface Props {
   dark?: boolean
   onRefresh?: () => Promise<unknown>
   scrollRef?: Ref<ScrollView>
+  onScroll?: (offsetY: number) => void
 }
 
 export function Screen(props: Props): ReactElement {
-  const { children, footer, scroll = true, padded = true, dark, onRefresh, scrollRef } = props
+  const { children, footer, scroll = true, padded = true, dark, onRefresh, scrollRef, onScroll } = props
   const insets = useSafeAreaInsets()
   const headerHeight = useContext(HeaderHeightContext) ?? 0
   const homeBar = useContext(BottomTabBarHeightContext) === undefined ? insets.bottom : 0
@@ -44,6 +45,8 @@ export function Screen(props: Props): ReactElement {
           <ScrollView
             ref={scrollRef}
             tabIndex={0}
+            onScroll={onScroll && ((event) => onScroll(event.nativeEvent.contentOffset.y))}
+            scrollEventThrottle={16}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.scrolled, { paddingBottom: underContent + space.sm }]}
             refreshControl={onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}

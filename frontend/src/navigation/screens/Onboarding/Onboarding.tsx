@@ -1,11 +1,101 @@
-// PENDING(shell)
+import { useEffect, useRef, useState } from 'react'
 import type { ReactElement } from 'react'
-import { Body, Screen } from '../../../components'
+import { BackHandler, Keyboard, Platform } from 'react-native'
+import type { ScrollView } from 'react-native'
+import {
+  Action,
+  Body,
+  Caption,
+  Figure,
+  Grow,
+  ProgressBar,
+  Row,
+  Screen,
+  Stack,
+  useTrial,
+} from '../../../components'
+import { deviceTimezone } from '../../../platform/timezone'
+import { useAccount, useWrite } from '../../../store/hooks'
+import { space } from '../../../theme'
+import { FIRST_ANSWERS, readAnswers } from './answers'
+import type { Answers, Problems } from './answers'
+import { stepOf, STEPS } from './steps'
 
-export function Onboarding(): ReactElement {
+const LAST = STEPS.length - 1
+
+export function Onboarding(): ReactElement | null {
+  const write = useWrite()
+  const trial = useTrial()
+  const { signOut } = useAccount()
+  const scroller = useRef<ScrollView>(null)
+  const [index, setIndex] = useState(0)
+  const [answers, setAnswers] = useState(FIRST_ANSWERS)
+  const [problems, setProblems] = useState<Problems>({})
+
+  useEffect(() => {
+    Keyboard.dismiss()
+    scroller.current?.scrollTo({ y: 0, animated: false })
+    if (Platform.OS !== 'android' || index === 0) return
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      setIndex(index - 1)
+      return true
+    })
+    return () => listener.remove()
+  }, [index])
+
+  const change = (patch: Partial<Answers>) => {
+    setAnswers({ ...answers, ...patch })
+    setProblems({})
+  }
+
+  const next = () => {
+    const { payload, problems: found } = readAnswers(answers, deviceTimezone())
+    const refusal = trial('onboarded', payload)
+    if (refusal) found[refusal.field ?? ''] ??= refusal.message
+    const firstAtFault = Math.min(...Object.keys(found).map(stepOf))
+    setProblems(firstAtFault <= index ? found : {})
+    if (firstAtFault <= index) return setIndex(firstAtFault)
+    if (index < LAST) return setIndex(index + 1)
+    const result = write('onboarded', payload)
+    if (!result.ok) setProblems({ '': result.message })
+  }
+
+  const step = STEPS[index]
+  if (!step) return null
+  const problem = Object.entries(problems).find(([field]) => stepOf(field) === index)?.[1]
+  const progress = `Step ${index + 1} of ${STEPS.length}`
+  const footer = (
+    <>
+      {problem && (
+        <Caption tone="error">{index === LAST ? problem : 'Check the field marked in red.'}</Caption>
+      )}
+      <Row>
+        {index > 0 ? (
+          <Action kind="quiet" title="Back" onPress={() => setIndex(index - 1)} />
+        ) : (
+          <Action kind="quiet" title="Sign out" onPress={signOut} />
+        )}
+        <Grow>
+          <Action title={index === LAST ? 'Build my plan' : 'Continue'} onPress={next} />
+        </Grow>
+      </Row>
+    </>
+  )
   return (
-    <Screen>
-      <Body>Onboarding</Body>
+    <Screen footer={footer} scrollRef={scroller}>
+      <Row gap={space.md}>
+        <Grow>
+          <ProgressBar label={progress} value={(index + 1) / STEPS.length} />
+        </Grow>
+        <Caption aria-live="polite">{progress}</Caption>
+      </Row>
+      <Stack gap={space.xs}>
+        <Figure role="heading" aria-level={2}>
+          {step.title}
+        </Figure>
+        <Body tone="muted">{step.lead}</Body>
+      </Stack>
+      <step.Fields answers={answers} problems={problems} onChange={change} />
     </Screen>
   )
 }

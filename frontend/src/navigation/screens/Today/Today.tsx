@@ -1,11 +1,34 @@
-// PENDING(shell)
+import { mondayOf, sevenDaysFrom } from '@coach/engine/calendar'
+import { needsNewGoal, weekDays } from '@coach/engine/planning'
 import type { ReactElement } from 'react'
-import { Body, Screen } from '../../../components'
+import { Action, DayStrip, Screen } from '../../../components'
+import { useAthlete, useRefresh, useSelectedDay, useToday } from '../../../store/hooks'
+import { GoalPrompt } from '../Goal/GoalPrompt'
+import { CheckinCard } from '../Health/CheckinCard'
+import { HealthBanner } from '../Health/HealthBanner'
+import { ReconnectBanner } from '../Settings/ReconnectBanner'
+import { DaySessions } from './DaySessions'
+import { SessionHero } from './SessionHero'
 
 export function Today(): ReactElement {
+  const state = useAthlete()
+  const today = useToday()
+  const refresh = useRefresh()
+  const [day, select] = useSelectedDay()
+  const thisWeek = weekDays(state, today)
+  const days = thisWeek.includes(day) ? thisWeek : sevenDaysFrom(mondayOf(day))
   return (
-    <Screen>
-      <Body>Today</Body>
+    <Screen onRefresh={refresh}>
+      <DayStrip days={days} selected={day} onSelect={select} />
+      {!days.includes(today) && (
+        <Action kind="quiet" icon="arrow-u-left-top" title="Back to today" onPress={() => select(today)} />
+      )}
+      <ReconnectBanner />
+      <HealthBanner />
+      {needsNewGoal(state, today) && <GoalPrompt />}
+      <SessionHero day={day} />
+      {day === today && <CheckinCard date={today} />}
+      <DaySessions day={day} />
     </Screen>
   )
 }

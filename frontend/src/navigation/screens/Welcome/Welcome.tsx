@@ -1,11 +1,122 @@
-// PENDING(shell)
+import { useState } from 'react'
 import type { ReactElement } from 'react'
-import { Body, Screen } from '../../../components'
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { Action, Body, Field, Figure, IconButton, Screen, Stack, Title } from '../../../components'
+import { Scene } from '../../../components/Scene'
+import { useAccount } from '../../../store/hooks'
+import type { Refused } from '../../../store/hooks'
+import { colors, radius, space } from '../../../theme'
+import { Disclaimer } from './Disclaimer'
+
+const NOT_ACCEPTED: Refused = {
+  ok: false,
+  field: 'disclaimerAccepted',
+  message: 'Accept the medical disclaimer to continue.',
+}
 
 export function Welcome(): ReactElement {
+  const { signIn, register, hasExpired } = useAccount()
+  const { top } = useSafeAreaInsets()
+  const [isNew, setNew] = useState(false)
+  const [email, setEmail] = useState('')
+  const [password, setPassword] = useState('')
+  const [showsPassword, setShowsPassword] = useState(false)
+  const [isAccepted, setAccepted] = useState(false)
+  const [isBusy, setBusy] = useState(false)
+  const [problem, setProblem] = useState<Refused | null>(null)
+
+  const submit = async () => {
+    if (isBusy) return
+    if (!isAccepted) return setProblem(NOT_ACCEPTED)
+    setProblem(null)
+    setBusy(true)
+    const result = await (isNew
+      ? register({ email, password, disclaimerAccepted: true })
+      : signIn({ email, password }))
+    setBusy(false)
+    if (!result.ok) setProblem(result)
+  }
+  const thenClear =
+    <Value,>(set: (value: Value) => void) =>
+    (value: Value) => {
+      set(value)
+      setProblem(null)
+    }
+  const errorOf = (field: string) => (problem?.field === field ? problem.message : null)
+  const isBesideField = problem?.field === 'email' || problem?.field === 'password'
+
   return (
-    <Screen>
-      <Body>Welcome</Body>
+    <Screen dark>
+      <View style={[styles.cover, { marginTop: top }]}>
+        <Scene sport="run" />
+        <Stack gap={space.xs} style={styles.pitch}>
+          <Figure role="heading" aria-level={1} tone="light">
+            Training Coach
+          </Figure>
+          <Body tone="light">A running and triathlon plan that bends when life does.</Body>
+        </Stack>
+      </View>
+      <Title tone="light">{isNew ? 'Create your account' : 'Welcome'}</Title>
+      {hasExpired && !isNew && (
+        <Body role="status" tone="lightMuted">
+          Your sign-in has expired. Sign in again, and any waiting changes will be sent.
+        </Body>
+      )}
+      <Field
+        dark
+        label="Email"
+        keypad="email"
+        value={email}
+        onChangeText={thenClear(setEmail)}
+        error={errorOf('email')}
+      />
+      <Field
+        dark
+        label="Password"
+        value={password}
+        onChangeText={thenClear(setPassword)}
+        error={errorOf('password')}
+        hint={isNew ? 'At least 8 characters.' : undefined}
+        secureTextEntry={!showsPassword}
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoComplete={isNew ? 'new-password' : 'current-password'}
+        returnKeyType="go"
+        onSubmitEditing={submit}
+        accessory={
+          <IconButton
+            icon={showsPassword ? 'eye-off-outline' : 'eye-outline'}
+            label={showsPassword ? 'Hide characters' : 'Show characters'}
+            color={colors.mutedOnDark}
+            onPress={() => setShowsPassword(!showsPassword)}
+          />
+        }
+      />
+      <Disclaimer
+        isAccepted={isAccepted}
+        isInvalid={problem === NOT_ACCEPTED}
+        onChange={thenClear(setAccepted)}
+      />
+      {problem && !isBesideField && (
+        <View role="alert" style={styles.error}>
+          <Body tone="light">{problem.message}</Body>
+        </View>
+      )}
+      <Stack gap={space.xs}>
+        <Action kind="onDark" title={isNew ? 'Create account' : 'Sign in'} busy={isBusy} onPress={submit} />
+        <Action
+          kind="quietOnDark"
+          title={isNew ? 'I already have an account' : 'New here? Register'}
+          onPress={() => thenClear(setNew)(!isNew)}
+        />
+      </Stack>
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  cover: { minHeight: 184, padding: space.lg, borderRadius: radius.card, overflow: 'hidden' },
+  pitch: { maxWidth: '70%' },
+  error: { padding: space.md, borderRadius: radius.control, backgroundColor: colors.red },
+})

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react'
+import { Pressable, StyleSheet } from 'react-native'
+import { colors, pressedLook, space, TOUCH_SIZE } from '../theme'
+import { Icon } from './Icon'
+import { Grow } from './Layout'
+import { Body } from './Text'
+
+interface Props {
+  label: string
+  value: boolean
+  onChange: (value: boolean) => void
+  dark?: boolean
+}
+
+export function Checkbox({ label, value, onChange, dark }: Props): ReactElement {
+  const tick = dark ? colors.brightGreen : colors.green
+  return (
+    <Pressable
+      role="checkbox"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={({ pressed }) => [styles.row, pressed && pressedLook]}
+    >
+      <Icon
+        name={value ? 'checkbox-marked' : 'checkbox-blank-outline'}
+        size={26}
+        color={value ? tick : colors.border}
+      />
+      <Grow>
+        <Body tone={dark ? 'light' : 'plain'}>{label}</Body>
+      </Grow>
+    </Pressable>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+})

@@ -1,0 +1,39 @@
+import { WEEKDAYS } from '@coach/engine/records'
+import type { Availability, Weekday } from '@coach/engine/records'
+
+export interface WeeklyTime {
+  weeklyHours: number
+  availability: Availability
+}
+
+const USUAL_MINUTES = [15, 20, 30, 40, 45, 50, 60, 75, 90, 105, 120, 150, 180, 210, 240, 300, 360, 420, 480]
+
+/** The lengths on offer for a day, with its present one among them. */
+export function minuteOptions(present: number): number[] {
+  return [...new Set([...USUAL_MINUTES, present])].sort((a, b) => a - b)
+}
+
+/** Enough for the hours with a rest day taken out, and room for a long session at the weekend. */
+export function suggestedMinutes(weeklyHours: number, weekday: Weekday): number {
+  const isWeekend = weekday === 'sat' || weekday === 'sun'
+  const wanted = Math.min(360, Math.max(60, weeklyHours * 60 * (isWeekend ? 0.45 : 0.16)))
+  return USUAL_MINUTES.find((minutes) => minutes >= wanted) ?? wanted
+}
+
+export function suggestedTime(weeklyHours: number, days: readonly Weekday[] = WEEKDAYS): WeeklyTime {
+  return {
+    weeklyHours,
+    availability: Object.fromEntries(days.map((day) => [day, suggestedMinutes(weeklyHours, day)])),
+  }
+}
+
+/** The days follow the hours until the athlete has set a day's minutes. */
+export function withHours({ weeklyHours, availability }: WeeklyTime, hours: number): WeeklyTime {
+  const days = WEEKDAYS.filter((day) => availability[day])
+  const isUntouched = days.every((day) => availability[day] === suggestedMinutes(weeklyHours, day))
+  return isUntouched ? suggestedTime(hours, days) : { weeklyHours: hours, availability }
+}
+
+export function totalMinutes(availability: Availability): number {
+  return WEEKDAYS.reduce((sum, day) => sum + (availability[day] ?? 0), 0)
+}

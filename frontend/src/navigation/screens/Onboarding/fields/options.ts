@@ -1,0 +1,11 @@
+export const POOL_OPTIONS = [
+  { value: '25m', label: '25 m' },
+  { value: '50m', label: '50 m' },
+  { value: '25yd', label: '25 yd' },
+] as const
+
+export const BIKE_OPTIONS = [
+  { value: 'road', label: 'Road bike' },
+  { value: 'clip_ons', label: 'Clip-on bars' },
+  { value: 'triathlon', label: 'Triathlon bike' },
+] as const

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react'
+import { Choices } from '../../../../components'
+import type { StepProps } from './step'
+
+const SPORTS = [
+  { value: 'run', label: 'Running', detail: 'From 5K to the marathon.', icon: 'run' },
+  { value: 'tri', label: 'Triathlon', detail: 'From sprint to full distance.', icon: 'bike' },
+] as const
+
+const UNITS = [
+  { value: 'metric', label: 'Kilometres' },
+  { value: 'imperial', label: 'Miles' },
+] as const
+
+export function SportStep({ answers, onChange }: StepProps): ReactElement {
+  return (
+    <>
+      <Choices
+        label="Sport"
+        hideLabel
+        layout="cards"
+        options={SPORTS}
+        value={answers.sport}
+        onChange={(sport) =>
+          sport !== answers.sport && onChange({ sport, goal: { ...answers.goal, distance: null } })
+        }
+      />
+      <Choices
+        label="Units"
+        options={UNITS}
+        value={answers.units}
+        onChange={(units) => onChange({ units })}
+      />
+    </>
+  )
+}

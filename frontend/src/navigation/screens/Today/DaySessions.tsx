@@ -1,0 +1,66 @@
+import { formatDay } from '@coach/engine/calendar'
+import { isFinished } from '@coach/engine/records'
+import type { Day } from '@coach/engine/records'
+import type { ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+import { Action, Body, Panel, Row, SessionRow, Tag } from '../../../components'
+import { useAthlete, useToday } from '../../../store/hooks'
+import { space } from '../../../theme'
+import { ExtraActivities } from '../Week/ExtraActivities'
+import { useAddSession } from '../Week/useAddSession'
+import { useDayMarks } from '../Week/useDayMarks'
+
+export function DaySessions({ day }: { day: Day }): ReactElement {
+  const today = useToday()
+  const marks = useDayMarks()
+  const addSession = useAddSession()
+  const sessions = useAthlete().sessions.filter(({ date }) => date === day)
+  const isOff = marks.has('daysOff', day)
+  const isAllFinished = sessions.length > 0 && sessions.every(isFinished)
+  const tag = isOff ? 'Day off' : marks.has('travelDays', day) && 'Travel'
+  return (
+    <Panel
+      flush
+      title={day === today ? 'Today’s training' : formatDay(day)}
+      action={tag && <Tag kind="warning" label={tag} />}
+    >
+      {sessions.map((session) => (
+        <SessionRow key={session.id} session={session} />
+      ))}
+      {sessions.length === 0 && (
+        <Body tone="muted" style={styles.rest}>
+          Rest day. Recovery is part of the training.
+        </Body>
+      )}
+      <ExtraActivities day={day} />
+      <Row wrap spread style={styles.actions}>
+        {day >= today && isOff && (
+          <Action
+            kind="outline"
+            compact
+            icon="undo"
+            title="Undo day off"
+            onPress={() => marks.set('daysOff', day, false)}
+          />
+        )}
+        {day >= today && !isOff && !isAllFinished && (
+          <Action
+            kind="outline"
+            compact
+            icon="sleep"
+            title="Day off"
+            onPress={() => marks.set('daysOff', day, true)}
+          />
+        )}
+        {day >= today && !isOff && (
+          <Action kind="quiet" compact icon="plus" title="Add session" onPress={() => addSession(day)} />
+        )}
+      </Row>
+    </Panel>
+  )
+}
+
+const styles = StyleSheet.create({
+  rest: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+  actions: { paddingLeft: space.lg, paddingRight: space.xs, paddingTop: space.xs, paddingBottom: space.md },
+})

@@ -1,0 +1,29 @@
+import type { Day } from '@coach/engine/records'
+import { formatMinutes } from '@coach/engine/units'
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+import { HeroCard, ZONE_NAMES } from '../../../components'
+import { useAthlete, useToday } from '../../../store/hooks'
+import { dayName } from './dayName'
+import { featuredSession } from './featured'
+
+export function SessionHero({ day }: { day: Day }): ReactElement | null {
+  const navigation = useNavigation()
+  const today = useToday()
+  const session = featuredSession(useAthlete().sessions, day, today)
+  if (!session) return null
+  const isDone = session.status === 'done'
+  const lead = isDone ? 'Done' : session.date !== day ? 'Next up' : session.isRace && 'Race day'
+  return (
+    <HeroCard
+      sport={session.sport}
+      eyebrow={[lead, dayName(session.date, today)].filter(Boolean).join(' · ')}
+      title={session.name}
+      detail={`${formatMinutes(session.durationMin)} · ${ZONE_NAMES[session.zone]}`}
+      action={{
+        title: isDone ? 'See the analysis' : 'Open session',
+        onPress: () => navigation.navigate('Session', { sessionId: session.id }),
+      }}
+    />
+  )
+}

@@ -1,0 +1,93 @@
+import { formatDay } from '@coach/engine/calendar'
+import { availableMinutes, doneMinutes } from '@coach/engine/planning'
+import type { Day, PlannedSession } from '@coach/engine/records'
+import { formatMinutes } from '@coach/engine/units'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Caption, Heading, IconButton, Row, SessionRow, Tag } from '../../../components'
+import { useAthlete, useToday } from '../../../store/hooks'
+import { colors, radius, shadow, space, TOUCH_SIZE } from '../../../theme'
+import { ExtraActivities } from './ExtraActivities'
+import { MovableSession } from './MovableSession'
+import type { DayDrag } from './useDayDrag'
+import { useDayMarks } from './useDayMarks'
+import { plannedMinutes } from './weekFacts'
+
+interface Props {
+  day: Day
+  drag: DayDrag
+  /** Whether the session being dragged may not land here. */
+  isClosed: boolean
+  isOutline: boolean
+  onOptions: () => void
+  onMove: (session: PlannedSession) => void
+}
+
+export function DayCard({ day, drag, isClosed, isOutline, onOptions, onMove }: Props): ReactElement {
+  const state = useAthlete()
+  const today = useToday()
+  const marks = useDayMarks()
+  const { controls, dragged, over } = drag
+  const sessions = state.sessions.filter(({ date }) => date === day)
+  const [planned, done] = [plannedMinutes(sessions, [day]), doneMinutes(state, [day])]
+  const isSource = dragged?.date === day
+  const restText = availableMinutes(state.profile, day) === 0 ? 'No training' : isOutline ? '' : 'Rest'
+  const plannedText = planned > 0 ? formatMinutes(planned) : sessions.length === 0 && restText
+  return (
+    <View
+      ref={(view) => controls.setDayView(day, view)}
+      collapsable={false}
+      role="group"
+      aria-label={formatDay(day)}
+      style={[
+        styles.card,
+        isSource && styles.source,
+        isClosed && styles.closed,
+        over === day && !isClosed && !isSource && styles.target,
+      ]}
+    >
+      <Row gap={0} style={styles.head}>
+        <Row wrap style={styles.names}>
+          <Heading aria-level={3}>{formatDay(day)}</Heading>
+          {day === today && <Tag kind="success" label="Today" />}
+          {marks.has('daysOff', day) && <Tag kind="warning" label="Day off" />}
+          {marks.has('travelDays', day) && <Tag kind="warning" label="Travel" />}
+        </Row>
+        <Caption tone={done > 0 ? 'green' : 'muted'}>
+          {done > 0 ? `${formatMinutes(done)} done` : plannedText}
+        </Caption>
+        {day >= today ? (
+          <IconButton icon="dots-horizontal" label={`Options for ${formatDay(day)}`} onPress={onOptions} />
+        ) : (
+          <View style={styles.gap} />
+        )}
+      </Row>
+      {sessions.map((session) =>
+        session.status === 'planned' && !session.isRace ? (
+          <MovableSession
+            key={session.id}
+            session={session}
+            controls={controls}
+            isLifted={dragged?.id === session.id}
+            onMenu={() => onMove(session)}
+          />
+        ) : (
+          <SessionRow key={session.id} session={session} />
+        ),
+      )}
+      <ExtraActivities day={day} />
+      {sessions.length > 0 && <View style={styles.foot} />}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { ...shadow, borderRadius: radius.card, backgroundColor: colors.card },
+  source: { zIndex: 1 },
+  closed: { opacity: 0.4 },
+  target: { backgroundColor: colors.greenTint, boxShadow: `0 0 0 2px ${colors.green}` },
+  head: { minHeight: TOUCH_SIZE, paddingLeft: space.lg, paddingRight: space.xs },
+  names: { flex: 1, rowGap: 2, paddingVertical: space.xs },
+  gap: { width: space.md },
+  foot: { height: 6 },
+})

@@ -1,0 +1,60 @@
+import { formatDate } from '@coach/engine/calendar'
+import { PHASE_NAMES } from '@coach/engine/records'
+import type { Day, PlanWeek } from '@coach/engine/records'
+import { formatMinutes } from '@coach/engine/units'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Caption, LinkRow, Panel, Stack } from '../../../components'
+import { PHASE_COLORS, radius, space } from '../../../theme'
+import { stretchesOf } from './weekFacts'
+
+interface Props {
+  weeks: PlanWeek[]
+  onShow: (monday: Day) => void
+}
+
+export function Outline({ weeks, onShow }: Props): ReactElement {
+  const largest = Math.max(1, ...weeks.map(({ plannedMinutes }) => plannedMinutes))
+  const hasDeloads = weeks.some(({ isDeload }) => isDeload)
+  return (
+    <Panel flush title="Outline to race day">
+      <Stack gap={space.sm} style={styles.chart}>
+        <View
+          accessible
+          role="img"
+          aria-label={`Training time in each of ${weeks.length} weeks, up to ${formatMinutes(largest)}`}
+          style={[styles.bars, { gap: weeks.length > 40 ? 1 : 3 }]}
+        >
+          {weeks.map(({ id, phase, isDeload, plannedMinutes }) => (
+            <View
+              key={id}
+              style={[
+                styles.bar,
+                { height: `${(100 * plannedMinutes) / largest}%`, backgroundColor: PHASE_COLORS[phase] },
+                isDeload && styles.deload,
+              ]}
+            />
+          ))}
+        </View>
+        <Caption>{`One bar a week, up to ${formatMinutes(largest)}.${hasDeloads ? ' Pale bars are lighter weeks for recovery.' : ''}`}</Caption>
+      </Stack>
+      {stretchesOf(weeks).map(({ phase, weekStart, weeks: count }) => (
+        <LinkRow
+          key={weekStart}
+          left={<View style={[styles.dot, { backgroundColor: PHASE_COLORS[phase] }]} />}
+          title={PHASE_NAMES[phase]}
+          detail={`${count === 1 ? '1 week' : `${count} weeks`} from ${formatDate(weekStart)}`}
+          onPress={() => onShow(weekStart)}
+        />
+      ))}
+    </Panel>
+  )
+}
+
+const styles = StyleSheet.create({
+  chart: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  bars: { height: 88, flexDirection: 'row', alignItems: 'flex-end' },
+  bar: { flex: 1, minHeight: 2, maxWidth: 40, borderTopLeftRadius: 3, borderTopRightRadius: 3 },
+  deload: { opacity: 0.4 },
+  dot: { width: 12, height: 12, borderRadius: radius.pill },
+})

@@ -1,0 +1,50 @@
+import type { Day, PlannedSession } from '@coach/engine/records'
+import { useMemo, useState } from 'react'
+import type { ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+import { MoveMenu, Stack, useTrial } from '../../../components'
+import { space } from '../../../theme'
+import { DayCard } from './DayCard'
+import { DayOptions } from './DayOptions'
+import type { DayDrag } from './useDayDrag'
+
+interface Props {
+  days: Day[]
+  drag: DayDrag
+  isOutline: boolean
+}
+
+export function WeekDays({ days, drag, isOutline }: Props): ReactElement {
+  const trial = useTrial()
+  const [optionsDay, setOptionsDay] = useState<Day | null>(null)
+  const [moving, setMoving] = useState<PlannedSession | null>(null)
+  const { dragged } = drag
+  const closedDays = useMemo(
+    () =>
+      days.filter(
+        (date) => dragged && date !== dragged.date && trial('sessionMoved', { sessionId: dragged.id, date }),
+      ),
+    [days, dragged, trial],
+  )
+  return (
+    <Stack gap={space.sm} style={styles.aboveOtherCards}>
+      {days.map((day) => (
+        <DayCard
+          key={day}
+          day={day}
+          drag={drag}
+          isClosed={closedDays.includes(day)}
+          isOutline={isOutline}
+          onOptions={() => setOptionsDay(day)}
+          onMove={setMoving}
+        />
+      ))}
+      {optionsDay && <DayOptions day={optionsDay} onClose={() => setOptionsDay(null)} />}
+      {moving && <MoveMenu visible session={moving} onClose={() => setMoving(null)} />}
+    </Stack>
+  )
+}
+
+const styles = StyleSheet.create({
+  aboveOtherCards: { zIndex: 1 },
+})

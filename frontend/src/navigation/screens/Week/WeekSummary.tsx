@@ -1,0 +1,105 @@
+import { addDays, formatDate, mondayOf } from '@coach/engine/calendar'
+import { doneMinutes } from '@coach/engine/planning'
+import { PHASE_NAMES } from '@coach/engine/records'
+import type { Day } from '@coach/engine/records'
+import { formatMinutes } from '@coach/engine/units'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import {
+  Action,
+  Caption,
+  Figure,
+  Grow,
+  Heading,
+  IconButton,
+  Panel,
+  ProgressBar,
+  Row,
+  Tag,
+  Title,
+} from '../../../components'
+import { useAthlete, useToday } from '../../../store/hooks'
+import { space } from '../../../theme'
+import { plannedMinutes, waveName, weekName } from './weekFacts'
+
+interface Props {
+  first: Day
+  days: Day[]
+  onShow: (monday: Day) => void
+}
+
+export function WeekSummary({ first, days, onShow }: Props): ReactElement {
+  const state = useAthlete()
+  const today = useToday()
+  const monday = mondayOf(first)
+  const week = state.weeks.find(({ weekStart }) => weekStart === monday)
+  const earlier = state.weeks.filter(({ weekStart }) => weekStart < monday).at(-1)
+  const later = state.weeks.find(({ weekStart }) => weekStart > monday)
+  const planned = week?.isOutline ? week.plannedMinutes : plannedMinutes(state.sessions, days)
+  const done = doneMinutes(state, days)
+  const isOffSeason = week?.phase === 'offseason'
+  return (
+    <Panel>
+      <Row gap={0} style={styles.pager}>
+        <IconButton
+          icon="chevron-left"
+          label="Earlier week"
+          disabled={!earlier}
+          onPress={() => earlier && onShow(earlier.weekStart)}
+        />
+        <Grow aria-live="polite" style={styles.centred}>
+          <Heading>{first === monday ? weekName(first, today) : 'Your first seven days'}</Heading>
+          <Caption>{`${formatDate(first)} – ${formatDate(addDays(first, 6))}`}</Caption>
+        </Grow>
+        <IconButton
+          icon="chevron-right"
+          label="Later week"
+          disabled={!later}
+          onPress={() => later && onShow(later.weekStart)}
+        />
+      </Row>
+      <Row wrap spread style={styles.totals}>
+        <View>
+          <Caption>{week?.isOutline ? 'Expected' : 'Planned'}</Caption>
+          <Figure testID="planned-total">{formatMinutes(planned)}</Figure>
+        </View>
+        {first <= today && (
+          <View style={styles.done}>
+            <Caption>Done</Caption>
+            <Title role="none" aria-level={undefined} testID="done-total" tone="green">
+              {formatMinutes(done)}
+            </Title>
+          </View>
+        )}
+      </Row>
+      {first <= today && <ProgressBar label="Done against planned" value={done / Math.max(1, planned)} />}
+      {week && (
+        <>
+          <Row wrap>
+            <Tag kind="success" label={PHASE_NAMES[week.phase]} />
+            {isOffSeason && (
+              <Tag kind={week.isDeload ? 'warning' : 'neutral'} label={`${waveName(week)} week`} />
+            )}
+            {!isOffSeason && week.isDeload && <Tag kind="warning" label="Deload week" />}
+          </Row>
+          <Caption>{week.reason}</Caption>
+        </>
+      )}
+      {monday !== mondayOf(today) && (
+        <Action
+          kind="quiet"
+          icon="arrow-u-left-top"
+          title="Back to this week"
+          onPress={() => onShow(mondayOf(today))}
+        />
+      )}
+    </Panel>
+  )
+}
+
+const styles = StyleSheet.create({
+  pager: { margin: -space.sm, marginBottom: 0 },
+  centred: { alignItems: 'center' },
+  totals: { alignItems: 'flex-end' },
+  done: { alignItems: 'flex-end', paddingBottom: 2 },
+})
