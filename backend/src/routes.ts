@@ -9,10 +9,18 @@ import {
   purchase,
   restorePurchases,
 } from './controllers/entitlement'
+import { importActivities } from './controllers/imports'
 import { health, openApiDocument } from './controllers/meta'
 import { getRacePlan } from './controllers/race'
 import { getSession } from './controllers/sessions'
 import { getState } from './controllers/state'
+import {
+  getRaceWorkout,
+  getSessionWorkout,
+  getWeekWorkouts,
+  pushSession,
+  pushWeek,
+} from './controllers/watch'
 import { queuedWrites } from './controllers/writes'
 import type { Route } from './http/route'
 
@@ -27,6 +35,12 @@ export const ROUTES: Route[] = [
   ...queuedWrites,
   getSession,
   getRacePlan,
+  getSessionWorkout,
+  pushSession,
+  getWeekWorkouts,
+  pushWeek,
+  getRaceWorkout,
+  importActivities,
   listActivities,
   addConnection,
   revokeConnection,

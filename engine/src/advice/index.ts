@@ -1,3 +1,4 @@
 export * from './alternatives'
 export * from './fitOffer'
+export * from './warnings'
 export * from './targetPreview'

@@ -1,6 +1,6 @@
 import { findTemplate } from '../library'
-import { fingerprint } from '../records'
 import type { OnboardedState, PlannedSession, SessionTemplate, Step } from '../records'
+import { isContinuous, workSeconds } from './anatomy'
 import { fitForm, fitSteps } from './fit'
 import { raceSteps } from './raceSteps'
 import { easyStep } from './stretch'
@@ -31,8 +31,19 @@ export function sessionSteps(state: OnboardedState, session: PlannedSession): St
   return withTargets(state, steps, template.sport, template.raceDistance)
 }
 
-/** Whether the file on the watch no longer matches a session that is still to do. */
-export function needsResending(state: OnboardedState, session: PlannedSession): boolean {
-  if (!session.pushedToWatch || session.status !== 'planned') return false
-  return session.pushedSteps !== fingerprint(sessionSteps(state, session))
+/** Says so where `steps` hold less work than the template's name and description promise. */
+export function fitNoteOf(
+  { profile }: OnboardedState,
+  template: SessionTemplate,
+  steps: Step[],
+): string | null {
+  if (isContinuous(template)) return null
+  const [kept, written] = [steps, template.steps].map((list) => workSeconds(template, list, profile)) as [
+    number,
+    number,
+  ]
+  if (kept >= written) return null
+  return kept === 0
+    ? 'There is no room for the efforts, so all of it is easy.'
+    : 'Fewer or shorter efforts than the full session, at the same intensity.'
 }

@@ -1,6 +1,8 @@
 import { effortTarget, flattenSteps, isRepeat, zoneTarget } from '../library'
+import type { Paces } from '../library'
 import { goalPaceFor } from '../race'
 import type { Distance, OnboardedState, SessionTemplate, SingleStep, Sport, Step, Target } from '../records'
+import { isEndurance } from './anatomy'
 
 function targetOf(state: OnboardedState, step: SingleStep, sport: Sport, race: Distance | null): Target {
   if (step.byEffort || step.kind === 'rest') return effortTarget(step.zone)
@@ -29,4 +31,9 @@ export function clampNoteOf(state: OnboardedState, template: SessionTemplate): s
   const step = flattenSteps(template.steps).find(({ goalPace }) => goalPace)
   if (!step || !template.raceDistance) return null
   return goalPaceFor(state, template.raceDistance, step.sport ?? template.sport).clampNote
+}
+
+/** Whether a sport has a threshold that the athlete has yet to set. */
+export function goesByEffort(paces: Paces, sport: Sport): boolean {
+  return isEndurance(sport) && zoneTarget(sport, 2, paces).type === 'rpe'
 }

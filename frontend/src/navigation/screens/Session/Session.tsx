@@ -1,12 +1,62 @@
-// PENDING(workout)
+import { formatDay } from '@coach/engine/calendar'
+import { findTemplate, ZONE_NAMES } from '@coach/engine/library'
+import { formatMinutes } from '@coach/engine/units'
 import type { StaticScreenProps } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { Body, Screen } from '../../../components'
+import { Body, HeroCard, Notice, Panel, Screen, SessionRow, SPORT_NAMES } from '../../../components'
+import { SendToWatch } from '../../../components/SendToWatch'
+import { useAthlete, useToday } from '../../../store/hooks'
+import { About } from './About'
+import { Changes } from './Changes'
+import { Finish } from './Finish'
+import { MissingSession } from './MissingSession'
+import { Outcome } from './Outcome'
+import { Steps } from './Steps'
+import { useSession } from './useSession'
 
-export function Session(_props: StaticScreenProps<{ sessionId: string }>): ReactElement {
+const HELD_TITLES = { planned: 'Adjusted for the day', removed: 'Removed', paused: 'Paused' }
+
+export function Session({ route }: StaticScreenProps<{ sessionId: string }>): ReactElement {
+  const { sessions } = useAthlete()
+  const today = useToday()
+  const session = useSession(route.params.sessionId)
+  if (!session) return <MissingSession />
+
+  const { id, sport, date, zone, status, reduction, brickId, isRace } = session
+  const template = findTemplate(session.templateId)
+  const otherHalf = brickId && sessions.find((other) => other.brickId === brickId && other.id !== id)
   return (
-    <Screen>
-      <Body>Session</Body>
+    // A brick's other half opens in the same screen, which must not keep this one's typed text.
+    <Screen key={id} footer={!(isRace && date > today) && <Finish session={session} />}>
+      <HeroCard
+        sport={sport}
+        eyebrow={`${date === today ? 'Today' : formatDay(date)} · ${isRace ? 'Race' : SPORT_NAMES[sport]}`}
+        title={session.name}
+        detail={`${formatMinutes(session.durationMin)} · Z${zone} ${ZONE_NAMES[zone]}`}
+      />
+      {status === 'skipped' && (
+        <Notice title="Skipped">Nothing is added to later days to make up for it.</Notice>
+      )}
+      {status === 'done' && <Outcome session={session} />}
+      {reduction && status !== 'done' && status !== 'skipped' && (
+        <Notice kind="warning" title={HELD_TITLES[status]}>
+          {reduction.note}
+        </Notice>
+      )}
+      {session.why ? (
+        <Panel title="Why it’s here">
+          <Body>{session.why}</Body>
+        </Panel>
+      ) : null}
+      <Steps session={session} template={template} />
+      {otherHalf ? (
+        <Panel flush title="The other half of this brick">
+          <SessionRow session={otherHalf} />
+        </Panel>
+      ) : null}
+      {status === 'planned' && !isRace && <SendToWatch session={session} />}
+      <Changes session={session} />
+      {template && <About template={template} />}
     </Screen>
   )
 }

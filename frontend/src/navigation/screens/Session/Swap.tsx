@@ -1,12 +1,107 @@
-// PENDING(workout)
+import { alternativesFor, SWAP_WISHES } from '@coach/engine/advice'
+import type { Alternative, SwapWish } from '@coach/engine/advice'
+import { formatDay } from '@coach/engine/calendar'
+import { EQUIPMENT_NAMES } from '@coach/engine/records'
+import { formatMinutes } from '@coach/engine/units'
+import { fitSteps } from '@coach/engine/workout'
+import { useNavigation } from '@react-navigation/native'
 import type { StaticScreenProps } from '@react-navigation/native'
+import { useMemo, useState } from 'react'
 import type { ReactElement } from 'react'
-import { Body, Screen } from '../../../components'
+import {
+  Body,
+  Caption,
+  Choices,
+  EmptyState,
+  LinkRow,
+  Panel,
+  Row,
+  Screen,
+  SportIcon,
+  Tag,
+  ZoneTag,
+} from '../../../components'
+import { ProfileBars } from '../../../components/ProfileBars'
+import { useAthlete } from '../../../store/hooks'
+import { MissingSession } from './MissingSession'
+import { SwapSheet } from './SwapSheet'
+import { useSession } from './useSession'
 
-export function Swap(_props: StaticScreenProps<{ sessionId: string }>): ReactElement {
+const WISH_NAMES: Record<SwapWish, string> = {
+  closest: 'Closest',
+  shorter: 'Shorter',
+  indoors: 'Indoors',
+  noEquipment: 'No equipment',
+  otherSport: 'Another sport',
+}
+const WISHES = SWAP_WISHES.map((value) => ({ value, label: WISH_NAMES[value] }))
+
+function AlternativeRow({ alternative, onPress }: { alternative: Alternative; onPress: () => void }) {
+  const { profile } = useAthlete()
+  const { template, minutes, missing } = alternative
+  const steps = useMemo(() => fitSteps(template, profile, minutes), [template, profile, minutes])
+  return (
+    <LinkRow title={template.name} left={<SportIcon sport={template.sport} />} onPress={onPress}>
+      <Row wrap testID="alternative">
+        <Caption>{formatMinutes(minutes)}</Caption>
+        <ZoneTag zone={template.zone} />
+        {missing.map((item) => (
+          <Tag key={item} kind="warning" label={`Needs ${EQUIPMENT_NAMES[item].toLowerCase()}`} />
+        ))}
+      </Row>
+      <ProfileBars decorative steps={steps} sport={template.sport} height={24} />
+    </LinkRow>
+  )
+}
+
+export function Swap({ route }: StaticScreenProps<{ sessionId: string }>): ReactElement {
+  const navigation = useNavigation()
+  const state = useAthlete()
+  const { sessionId } = route.params
+  const session = useSession(sessionId)
+  const [wish, setWish] = useState<SwapWish>('closest')
+  const [chosen, setChosen] = useState<Alternative | null>(null)
+  const alternatives = useMemo(
+    () => (session ? alternativesFor(state, session, wish) : []),
+    [state, session, wish],
+  )
+  if (!session) return <MissingSession />
+
+  const backToSession = () => {
+    setChosen(null)
+    navigation.navigate('Session', { sessionId }, { pop: true })
+  }
   return (
     <Screen>
-      <Body>Swap</Body>
+      <Body tone="muted">
+        {`In place of ${session.name}, ${formatMinutes(session.durationMin)} on ${formatDay(session.date)}.`}
+      </Body>
+      <Choices label="What you need" hideLabel options={WISHES} value={wish} onChange={setWish} />
+      {alternatives.length === 0 ? (
+        <EmptyState
+          icon="swap-horizontal"
+          title="Nothing like that fits"
+          message="Try another kind of swap, or skip the session."
+        />
+      ) : (
+        <Panel flush>
+          {alternatives.map((alternative) => (
+            <AlternativeRow
+              key={alternative.template.id}
+              alternative={alternative}
+              onPress={() => setChosen(alternative)}
+            />
+          ))}
+        </Panel>
+      )}
+      {chosen && (
+        <SwapSheet
+          session={session}
+          first={chosen}
+          onClose={() => setChosen(null)}
+          onSwapped={backToSession}
+        />
+      )}
     </Screen>
   )
 }

@@ -1,0 +1,123 @@
+import { SPORT_LEGS } from '@coach/engine/race'
+import { daySchema, Refusal, sessionSchema } from '@coach/engine/records'
+import type { AthleteState, Day, OnboardedState, PlannedSession } from '@coach/engine/records'
+import {
+  FIT_TYPE,
+  raceFileName,
+  sessionsForWatch,
+  weekFileName,
+  workoutFileName,
+} from '@coach/engine/workout'
+import { zipSync } from 'fflate'
+import { z } from 'zod'
+import type { Call } from '../http/call'
+import { route } from '../http/route'
+import { encodeWorkout } from '../watch/encode'
+import { raceWorkout, sessionWorkout } from '../watch/workouts'
+
+/** Seven days from today, unless another first day is given. */
+const weekSchema = z.object({ from: daySchema.optional() })
+const legSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .pipe(z.enum(['', ...SPORT_LEGS], { error: 'The leg must be swim, bike or run.' }))
+
+function file({ reply }: Pick<Call, 'reply'>, name: string, type: string, bytes: Uint8Array): Buffer {
+  reply.type(type).header('content-disposition', `attachment; filename="${name}"`)
+  return Buffer.from(bytes)
+}
+
+function sessionOf(state: AthleteState, sessionId: string | undefined): PlannedSession {
+  const session = state.sessions.find(({ id }) => id === sessionId)
+  if (!session) throw new Refusal('That session is not in your plan.', 'missing')
+  return session
+}
+
+function weekOf(state: OnboardedState, from: Day, today: Day): PlannedSession[] {
+  const sessions = sessionsForWatch(state, from, today)
+  if (sessions.length === 0) throw new Refusal('Those seven days have no session left to do.', 'conflict')
+  return sessions
+}
+
+export const getSessionWorkout = route({
+  method: 'GET',
+  path: '/sessions/:sessionId/workout.fit',
+  summary: 'A session as a FIT workout file',
+  access: 'premium',
+  async handle(call) {
+    const { state, clock } = await call.readOnboarded()
+    const session = sessionOf(state, call.params.sessionId)
+    return file(
+      call,
+      workoutFileName(session),
+      FIT_TYPE,
+      encodeWorkout(sessionWorkout(state, session), clock.now),
+    )
+  },
+})
+
+export const pushSession = route({
+  method: 'POST',
+  path: '/sessions/:sessionId/push',
+  summary: "Records that a session's present steps went to the watch",
+  access: 'premium',
+  answer: sessionSchema,
+  async handle(call) {
+    const { sessionId } = call.params
+    const { state } = await call.commit('sessionsPushed', (now) => ({
+      sessionIds: [sessionOf(now, sessionId).id],
+    }))
+    return sessionOf(state, sessionId)
+  },
+})
+
+export const getWeekWorkouts = route({
+  method: 'GET',
+  path: '/weeks/workouts.zip',
+  summary: 'The sessions still to do in seven days, as a zip of FIT workout files',
+  access: 'premium',
+  query: weekSchema,
+  async handle(call) {
+    const { state, clock } = await call.readOnboarded()
+    const from = call.query.from ?? clock.today
+    const files: Record<string, Uint8Array> = {}
+    for (const [index, session] of weekOf(state, from, clock.today).entries()) {
+      const name = workoutFileName(session)
+      // A day can hold the same session twice.
+      const free = name in files ? name.replace('.fit', `-${index + 1}.fit`) : name
+      files[free] = encodeWorkout(sessionWorkout(state, session), clock.now)
+    }
+    return file(call, weekFileName(from), 'application/zip', zipSync(files))
+  },
+})
+
+export const pushWeek = route({
+  method: 'POST',
+  path: '/weeks/push',
+  summary: 'Records that the sessions still to do in seven days went to the watch',
+  access: 'premium',
+  body: weekSchema,
+  answer: z.object({ sessionIds: z.array(z.string()) }),
+  async handle(call) {
+    const { state, clock } = await call.readOnboarded()
+    const pushed = {
+      sessionIds: weekOf(state, call.body.from ?? clock.today, clock.today).map(({ id }) => id),
+    }
+    await call.commit('sessionsPushed', pushed)
+    return pushed
+  },
+})
+
+export const getRaceWorkout = route({
+  method: 'GET',
+  path: '/race-plan/workout.fit',
+  summary: 'The race plan as a FIT workout with every split. A triathlon has one file a leg',
+  access: 'premium',
+  query: z.object({ leg: legSchema.optional() }),
+  async handle(call) {
+    const { state, clock } = await call.readOnboarded()
+    const leg = call.query.leg || undefined
+    return file(call, raceFileName(leg), FIT_TYPE, encodeWorkout(raceWorkout(state, leg), clock.now))
+  },
+})

@@ -1,0 +1,151 @@
+import { createHash } from 'node:crypto'
+import { FitBaseType, FitEncoder } from 'fit-file-parser/encoder'
+import type { FitEncoderField } from 'fit-file-parser/encoder'
+import { Refusal } from '@coach/engine/records'
+import type { Instant, Pool, SingleStep, Target } from '@coach/engine/records'
+import { poolLengthM } from '@coach/engine/workout'
+
+/** What watches have been seen to take. The format itself documents no limits. */
+export const MOST_STEPS = 50
+const NAME_BYTES = 31
+const STEP_NAME_BYTES = 15
+const NOTES_BYTES = 199
+
+export interface WatchStep {
+  name: string
+  notes: string
+  kind: SingleStep['kind']
+  /** At most one of these, with `m` in true metres. With none, the step ends on the lap button. */
+  sec?: number
+  m?: number
+  reps?: number
+  target?: Target
+}
+export type WatchNode = WatchStep | { repeat: number; steps: WatchNode[] }
+
+/** FIT's sport and sub-sport numbers. */
+const SPORTS = {
+  run: [1, 0],
+  walk: [11, 0],
+  bike: [2, 0],
+  pool: [5, 17],
+  openWater: [5, 18],
+  strength: [10, 20],
+  mobility: [10, 19],
+} as const
+
+export interface WatchWorkout {
+  /** Tells this workout from every other: a watch overwrites a file that has the same serial number. */
+  key: string
+  name: string
+  sport: keyof typeof SPORTS
+  pool?: Pool
+  steps: WatchNode[]
+}
+
+const MESSAGE = { fileId: 0, workout: 26, step: 27 }
+const DURATION = { time: 0, distance: 1, lapButton: 5, repeat: 6, reps: 29 }
+const TARGET = { speed: 0, none: 2, power: 4 }
+const INTENSITY = { work: 0, rest: 1, warmup: 2, cooldown: 3, recovery: 4 }
+const WORKOUT_FILE = 5
+const DEVELOPMENT_MAKER = 255
+/** Power values up to 1000 mean percent of FTP. */
+const WATTS_OFFSET = 1000
+
+const field = (baseType: FitBaseType, size: number) => (number: number, value: number) => ({
+  number,
+  size,
+  baseType,
+  value: Math.round(value),
+})
+const choice = field(FitBaseType.Enum, 1)
+const short = field(FitBaseType.Uint16, 2)
+const long = field(FitBaseType.Uint32, 4)
+const serial = field(FitBaseType.Uint32z, 4)
+
+/** `encodeInto` stops before a character that doesn't fit, and the spare byte is the terminator. */
+function text(number: number, value: string, mostBytes: number): FitEncoderField {
+  const bytes = new Uint8Array(mostBytes + 1)
+  const { written } = new TextEncoder().encodeInto(value, bytes.subarray(0, mostBytes))
+  return { number, size: written + 1, baseType: FitBaseType.String, value: bytes.subarray(0, written + 1) }
+}
+
+/** Drops whole words from the end of a name until it fits, as long as half of the room stays in use. */
+function name(number: number, value: string, mostBytes: number): FitEncoderField {
+  const words = value.split(' ')
+  while (Buffer.byteLength(words.join(' ')) > mostBytes) words.pop()
+  const shortened = words.join(' ').replace(/[\s,:;×+-]+$/, '')
+  return text(number, shortened.length * 2 >= mostBytes ? shortened : value, mostBytes)
+}
+
+function durationFields({ sec, m, reps }: WatchStep): FitEncoderField[] {
+  if (sec !== undefined) return [choice(1, DURATION.time), long(2, sec * 1000)]
+  if (m !== undefined) return [choice(1, DURATION.distance), long(2, m * 100)]
+  if (reps !== undefined) return [choice(1, DURATION.reps), long(2, reps)]
+  return [choice(1, DURATION.lapButton)]
+}
+
+function targetFields(target: Target | undefined): FitEncoderField[] {
+  const range = (type: number, low: number, high: number) => [
+    choice(3, type),
+    long(4, 0),
+    long(5, low),
+    long(6, high),
+  ]
+  if (!target || target.type === 'rpe') return [choice(3, TARGET.none), long(4, 0)]
+  if (target.type === 'power')
+    return range(TARGET.power, target.low + WATTS_OFFSET, target.high + WATTS_OFFSET)
+  // Speed is in mm/s, so its low end is the slower pace.
+  const millimetres = target.type === 'pace' ? 1_000_000 : 100_000
+  return range(TARGET.speed, millimetres / target.high, millimetres / target.low)
+}
+
+/** FIT has no nesting: a repeat is a step after its block that points back at the block's first step. */
+function addSteps(messages: FitEncoderField[][], nodes: WatchNode[]): FitEncoderField[][] {
+  for (const node of nodes) {
+    if ('repeat' in node) {
+      const first = messages.length
+      addSteps(messages, node.steps)
+      messages.push([choice(1, DURATION.repeat), long(2, first), long(4, node.repeat)])
+    } else {
+      messages.push([
+        name(0, node.name, STEP_NAME_BYTES),
+        ...durationFields(node),
+        ...targetFields(node.target),
+        choice(7, INTENSITY[node.kind]),
+        text(8, node.notes, NOTES_BYTES),
+      ])
+    }
+  }
+  return messages
+}
+
+export function encodeWorkout(workout: WatchWorkout, now: Instant): Uint8Array {
+  const steps = addSteps([], workout.steps)
+  if (steps.length === 0) throw new Refusal(`${workout.name} has no steps to send.`, 'conflict')
+  if (steps.length > MOST_STEPS) {
+    throw new Refusal(
+      `${workout.name} has ${steps.length} steps, and a watch takes ${MOST_STEPS}.`,
+      'conflict',
+    )
+  }
+  const [sport, subSport] = SPORTS[workout.sport]
+  const { pool } = workout
+  const encoder = new FitEncoder()
+    .writeMessage(MESSAGE.fileId, [
+      choice(0, WORKOUT_FILE),
+      short(1, DEVELOPMENT_MAKER),
+      short(2, 0),
+      serial(3, (createHash('sha256').update(workout.key).digest().readUInt32BE() % 0xfffffffe) + 1),
+      long(4, FitEncoder.toFitTimestamp(new Date(now))),
+    ])
+    .writeMessage(MESSAGE.workout, [
+      choice(4, sport),
+      choice(11, subSport),
+      short(6, steps.length),
+      name(8, workout.name, NAME_BYTES),
+      ...(pool ? [short(14, poolLengthM(pool) * 100), choice(15, pool === '25yd' ? 1 : 0)] : []),
+    ])
+  steps.forEach((fields, index) => encoder.writeMessage(MESSAGE.step, [short(254, index), ...fields]))
+  return encoder.close()
+}

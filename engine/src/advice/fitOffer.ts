@@ -1,0 +1,39 @@
+import type { OnboardedState, SessionTemplate } from '../records'
+import { formatMinutes } from '../units'
+import { fitForm, minutesRange } from '../workout'
+import { similarSessions } from './alternatives'
+import type { Alternative } from './alternatives'
+
+export interface FitOffer {
+  fits: boolean
+  /** What fitting changed, or why it can't be done. */
+  message: string
+  /** Where it doesn't fit: the closest session that does, if there is one. */
+  instead: Alternative | null
+}
+
+function whatChanged(state: OnboardedState, template: SessionTemplate, minutes: number): string {
+  const { natural } = minutesRange(template, state.profile)
+  if (minutes === natural) return 'This is the session as written.'
+  if (minutes > natural) return 'Only easy time is added.'
+  const { workShare } = fitForm(template, state.profile, minutes)
+  if (workShare === 1) return 'Only easy time is trimmed.'
+  return `Easy time is trimmed, and about ${Math.round(workShare * 20) * 5}% of the main work is kept at the same effort.`
+}
+
+/** Whether a session keeps its purpose in `minutes`, and what to do instead if it doesn't. */
+export function fitOffer(state: OnboardedState, template: SessionTemplate, minutes: number): FitOffer {
+  const { least, most } = minutesRange(template, state.profile)
+  if (minutes >= least && minutes <= most) {
+    return { fits: true, message: whatChanged(state, template, minutes), instead: null }
+  }
+  const fitsExactly = (other: Alternative) => other.minutes === minutes && other.missing.length === 0
+  return {
+    fits: false,
+    message:
+      minutes < least
+        ? `This session needs at least ${formatMinutes(least)} to do its job.`
+        : `This session stretches to ${formatMinutes(most)} at most.`,
+    instead: similarSessions(state, template, minutes, fitsExactly)[0] ?? null,
+  }
+}

@@ -1,0 +1,82 @@
+import { EXERCISES } from '@coach/engine/library'
+import type { SingleStep, Sport } from '@coach/engine/records'
+import { formatStepAmount, formatStepTarget, isEndurance } from '@coach/engine/workout'
+import type { Display } from '@coach/engine/workout'
+import { useState } from 'react'
+import type { ReactElement } from 'react'
+import { Pressable, StyleSheet, View } from 'react-native'
+import { colors, pressedLook, space, TOUCH_SIZE, ZONE_COLORS } from '../theme'
+import { Icon } from './Icon'
+import { Grow, Row } from './Layout'
+import { Body, Caption } from './Text'
+
+interface Props {
+  step: SingleStep
+  sport: Sport
+  display: Display
+}
+
+export function StepRow({ step, sport, display }: Props): ReactElement {
+  const [isOpen, setOpen] = useState(false)
+  const exercise = step.exercise ? EXERCISES[step.exercise] : undefined
+  const target = formatStepTarget(step, sport, display)
+  const zone = isEndurance(sport) && !step.goalPace ? `Z${step.zone} · ` : ''
+  const isBreak = step.kind === 'rest' || step.kind === 'recovery'
+
+  const content = (
+    <>
+      <View
+        style={[styles.bar, { backgroundColor: step.kind === 'rest' ? colors.line : ZONE_COLORS[step.zone] }]}
+      />
+      <Grow gap={2}>
+        <Row style={styles.head}>
+          <Grow>
+            <Body bold={step.kind === 'work'} tone={isBreak ? 'muted' : 'plain'}>
+              {step.label}
+            </Body>
+          </Grow>
+          <Body bold={step.kind === 'work'} tone={isBreak ? 'muted' : 'plain'} style={styles.amount}>
+            {formatStepAmount(step, sport, display)}
+          </Body>
+        </Row>
+        {target && <Caption>{`${zone}${target}`}</Caption>}
+        {exercise && (
+          <Row gap={2}>
+            <Caption bold tone="green">
+              How to
+            </Caption>
+            <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={16} color={colors.green} />
+          </Row>
+        )}
+        {exercise && isOpen && <Body>{exercise.howTo}</Body>}
+      </Grow>
+    </>
+  )
+
+  if (!exercise) {
+    return (
+      <View accessible testID="step" style={styles.row}>
+        {content}
+      </View>
+    )
+  }
+  return (
+    <Pressable
+      role="button"
+      testID="step"
+      aria-expanded={isOpen}
+      onPress={() => setOpen(!isOpen)}
+      style={({ pressed }) => [styles.row, styles.tappable, pressed && pressedLook]}
+    >
+      {content}
+    </Pressable>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.md },
+  tappable: { minHeight: TOUCH_SIZE },
+  bar: { width: 4, borderRadius: 2 },
+  head: { alignItems: 'flex-start' },
+  amount: { maxWidth: '60%', textAlign: 'right', fontVariant: ['tabular-nums'] },
+})

@@ -1,0 +1,86 @@
+import { findTemplate } from '@coach/engine/library'
+import { isFinished } from '@coach/engine/records'
+import type { PlannedSession } from '@coach/engine/records'
+import { formatMinutes } from '@coach/engine/units'
+import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
+import type { ReactElement } from 'react'
+import { LinkRow, MoveMenu, Panel } from '../../../components'
+import { useAthlete, useToday } from '../../../store/hooks'
+import { SwapSheet } from './SwapSheet'
+import { useChange } from './useSession'
+
+/** The ways to change a session that is still open. */
+export function Changes({ session }: { session: PlannedSession }): ReactElement | null {
+  const navigation = useNavigation()
+  const { goal } = useAthlete()
+  const today = useToday()
+  const change = useChange()
+  const [open, setOpen] = useState<'fit' | 'move' | null>(null)
+  const close = () => setOpen(null)
+  const { id: sessionId, date, prescribed, swappedFrom } = session
+
+  if (isFinished(session) || session.origin === 'return' || session.reduction?.cause === 'return') return null
+  if (session.isRace) {
+    return goal.raceDate === date ? (
+      <Panel flush>
+        <LinkRow
+          icon="flag-checkered"
+          title="Race plan"
+          detail="Splits, fuelling, tactics and files for your watch"
+          onPress={() => navigation.navigate('RacePlan')}
+        />
+      </Panel>
+    ) : null
+  }
+
+  const template = findTemplate(prescribed.templateId)
+  const canSwap = template && session.status === 'planned' && date >= today
+  const before = swappedFrom && findTemplate(swappedFrom.templateId)
+  const remove = () => {
+    const addAgain = () => change('sessionAdded', { ...prescribed, date }, 'Back in your plan')
+    if (change('sessionDeleted', { sessionId }, 'Session removed', addAgain) && navigation.canGoBack())
+      navigation.goBack()
+  }
+  return (
+    <Panel flush title="Change it">
+      {canSwap && (
+        <>
+          <LinkRow
+            icon="timer-outline"
+            title="I only have…"
+            detail="Fit it to the minutes at hand"
+            onPress={() => setOpen('fit')}
+          />
+          <LinkRow
+            icon="swap-horizontal"
+            title="Swap"
+            detail="Shorter, indoors, no equipment or another sport"
+            onPress={() => navigation.navigate('Swap', { sessionId })}
+          />
+        </>
+      )}
+      <LinkRow icon="calendar-arrow-right" title="Move to" onPress={() => setOpen('move')} />
+      {swappedFrom && (
+        <LinkRow
+          icon="undo"
+          title="Undo the swap"
+          detail={`Back to ${before?.name ?? 'the session as planned'}, ${formatMinutes(swappedFrom.durationMin)}`}
+          onPress={() => change('swapUndone', { sessionId }, 'Back to the session as planned')}
+        />
+      )}
+      {session.origin === 'athlete' && (
+        <LinkRow destructive icon="trash-can-outline" title="Remove from plan" onPress={remove} />
+      )}
+      <MoveMenu session={session} visible={open === 'move'} onClose={close} />
+      {canSwap && open === 'fit' && (
+        <SwapSheet
+          session={session}
+          first={{ template, minutes: prescribed.durationMin }}
+          onClose={close}
+          onSwapped={close}
+        />
+      )}
+    </Panel>
+  )
+}

@@ -1,0 +1,59 @@
+import type { PlannedSession } from '@coach/engine/records'
+import { useState } from 'react'
+import type { ReactElement } from 'react'
+import { Action, Confirm, Grow, Row } from '../../../components'
+import { MarkDone } from './MarkDone'
+import { useChange } from './useSession'
+
+/** The footer: Mark done and Skip, or the way back from either. */
+export function Finish({ session }: { session: PlannedSession }): ReactElement {
+  const change = useChange()
+  const [asking, setAsking] = useState<'done' | 'undo' | null>(null)
+  const close = () => setAsking(null)
+  const payload = { sessionId: session.id }
+  const reopen = () => {
+    close()
+    change('sessionReopened', payload, 'Back in your plan')
+  }
+
+  if (session.status === 'skipped')
+    return <Action kind="outline" icon="undo" title="Undo skip" onPress={reopen} />
+  if (session.status === 'done') {
+    return (
+      <>
+        <Action kind="outline" icon="undo" title="Mark as not done" onPress={() => setAsking('undo')} />
+        <Confirm
+          destructive
+          visible={asking === 'undo'}
+          title="Mark as not done?"
+          message="The session goes back into your plan. What you entered for it is removed. An imported activity stays, as unplanned training."
+          confirmTitle="Yes, it’s not done"
+          onConfirm={reopen}
+          onCancel={close}
+        />
+      </>
+    )
+  }
+  const isPlanned = session.status === 'planned'
+  return (
+    <Row>
+      {isPlanned && (
+        <Action
+          kind="outline"
+          compact
+          title="Skip"
+          onPress={() => change('sessionSkipped', payload, 'Session skipped', reopen)}
+        />
+      )}
+      <Grow>
+        <Action
+          kind={isPlanned ? 'primary' : 'outline'}
+          icon="check"
+          title="Mark done"
+          onPress={() => setAsking('done')}
+        />
+      </Grow>
+      <MarkDone key={session.templateId} session={session} visible={asking === 'done'} onClose={close} />
+    </Row>
+  )
+}

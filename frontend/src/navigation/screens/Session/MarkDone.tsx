@@ -1,0 +1,109 @@
+import { findTemplate } from '@coach/engine/library'
+import type { PlannedSession } from '@coach/engine/records'
+import { unitName } from '@coach/engine/units'
+import { isEndurance, readDistance, readMinutes, readTest, testProtocolOf } from '@coach/engine/workout'
+import { useState } from 'react'
+import type { ReactElement } from 'react'
+import { Action, Caption, Field, Notice, Sheet, useToast } from '../../../components'
+import { useAthlete, useWrite } from '../../../store/hooks'
+import { RpePicker } from './RpePicker'
+
+interface Props {
+  session: PlannedSession
+  visible: boolean
+  onClose: () => void
+}
+
+/** Stays mounted while hidden, so that closing the sheet loses nothing that was typed. */
+export function MarkDone({ session, visible, onClose }: Props): ReactElement {
+  const { profile } = useAthlete()
+  const write = useWrite()
+  const toast = useToast()
+  const [typedMinutes, setMinutes] = useState<string | null>(null)
+  const [rpe, setRpe] = useState<number | null>(null)
+  const [distanceText, setDistance] = useState('')
+  const [answers, setAnswers] = useState<string[]>([])
+  const [hasTried, setTried] = useState(false)
+  const [refusal, setRefusal] = useState<string | null>(null)
+
+  const template = findTemplate(session.templateId)
+  const protocol = template && testProtocolOf(template)
+  const minutesText = typedMinutes ?? String(session.durationMin)
+  const minutes = readMinutes(minutesText, session.durationMin)
+  const distance = distanceText.trim() ? readDistance(distanceText, session.sport, profile) : null
+  const test = protocol && answers.some((text) => text.trim()) ? readTest(protocol, answers, profile) : null
+  const errorOf = (reading: { ok: true } | { ok: false; message: string } | null) =>
+    hasTried && reading?.ok === false ? reading.message : undefined
+  const swimUnit = profile.pool === '25yd' ? 'yd' : 'm'
+
+  const save = () => {
+    setTried(true)
+    setRefusal(null)
+    if (!minutes.ok || rpe === null || distance?.ok === false || test?.ok === false) return
+    const payload = {
+      sessionId: session.id,
+      durationMin: minutes.value,
+      rpe,
+      distanceM: distance?.value,
+      test: test?.result,
+    }
+    const result = write('sessionDone', payload)
+    if (!result.ok) return setRefusal(result.message)
+    onClose()
+    toast(test?.summary.replace('becomes', 'is now') ?? 'Marked done')
+  }
+
+  const footer = (
+    <>
+      {refusal && <Notice kind="error">{refusal}</Notice>}
+      <Action title="Save" onPress={save} />
+    </>
+  )
+  return (
+    <Sheet visible={visible} title="Mark done" onClose={onClose} footer={footer}>
+      <Field
+        label="Duration"
+        keypad="number"
+        unit="min"
+        selectTextOnFocus
+        value={minutesText}
+        onChangeText={setMinutes}
+        error={errorOf(minutes)}
+      />
+      <RpePicker
+        value={rpe}
+        onChange={setRpe}
+        error={hasTried && rpe === null ? 'Choose how hard it was, from 1 to 10.' : undefined}
+      />
+      {isEndurance(session.sport) && (
+        <Field
+          label="Distance (optional)"
+          keypad="decimal"
+          unit={session.sport === 'swim' ? swimUnit : unitName(profile.units)}
+          value={distanceText}
+          onChangeText={setDistance}
+          error={errorOf(distance)}
+        />
+      )}
+      {protocol?.questions.map(({ label, answer }, at) => (
+        <Field
+          key={label}
+          label={label}
+          keypad={answer.type === 'watts' ? 'number' : 'time'}
+          unit={
+            answer.type === 'watts' ? 'W' : answer.type === 'pace' ? `/${unitName(profile.units)}` : 'min:s'
+          }
+          value={answers[at] ?? ''}
+          onChangeText={(text) =>
+            setAnswers(protocol.questions.map((_, each) => (each === at ? text : (answers[each] ?? ''))))
+          }
+          error={test?.ok === false && test.at === at ? errorOf(test) : undefined}
+        />
+      ))}
+      {test?.ok && <Notice kind="success">{test.summary}</Notice>}
+      {protocol && !test?.ok && (
+        <Caption>The result sets your zones. Leave it empty if you didn’t finish the test.</Caption>
+      )}
+    </Sheet>
+  )
+}
