@@ -10,10 +10,6 @@ export async function requestTokens(
   return { token, refreshToken }
 }
 
-export async function endTokens(api: AxiosInstance, { token, refreshToken }: Tokens): Promise<void> {
-  await api.post(
-    '/auth/logout',
-    { refreshToken },
-    { account: null, headers: { Authorization: `Bearer ${token}` } },
-  )
+export async function endTokens(api: AxiosInstance, { refreshToken }: Tokens): Promise<void> {
+  await api.post('/auth/logout', { refreshToken }, { account: null })
 }

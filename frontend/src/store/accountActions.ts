@@ -60,7 +60,8 @@ export function createAccountActions(core: Core, sync: Sync): AccountActions {
       if (error instanceof Refusal) return refused(error.message, error.field)
       if (isRegistered)
         return refused('Your account was made, but the connection dropped. Sign in to continue.')
-      return refused(failureOf(error).message)
+      const { message, field } = failureOf(error)
+      return refused(message, field)
     }
   }
 
