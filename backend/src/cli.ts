@@ -35,7 +35,11 @@ async function run(): Promise<string> {
   if (command === 'serve' && argument === undefined) {
     const bundled = fileURLToPath(new URL('web', import.meta.url))
     const webDir = settings.webDir ?? (existsSync(bundled) ? bundled : null)
-    return serve({ ...settings, webDir, ...(values.standin && STANDIN_SETTINGS) })
+    return serve({
+      ...settings,
+      webDir,
+      ...(values.standin && { ...STANDIN_SETTINGS, hasSampleAccount: true }),
+    })
   }
   if (extra.length > 0 || values.standin) throw new Error(USAGE)
   if (command === 'reset-password' && argument) return resetPassword(settings, argument)

@@ -5,6 +5,7 @@ import { openServices } from './services'
 import type { Services } from './services'
 import { DEFAULT_SETTINGS, STANDIN_SETTINGS } from './settings'
 import type { Settings } from './settings'
+import { createSampleAthlete, SAMPLE_ACCOUNT } from './standin/sample'
 
 export interface RunningServer {
   url: string
@@ -16,6 +17,7 @@ export async function startServer(options: Partial<Settings> = {}): Promise<Runn
   const settings = { ...DEFAULT_SETTINGS, ...(options.standin && STANDIN_SETTINGS), ...options }
   const services = await openServices(settings)
   try {
+    if (settings.hasSampleAccount) await createSampleAthlete(services, SAMPLE_ACCOUNT.email)
     const app = await buildApp(services)
     await app.listen({ port: settings.port, host: settings.host })
     const stopWeeklyJob = startWeeklyJob(services)
@@ -25,7 +27,7 @@ export async function startServer(options: Partial<Settings> = {}): Promise<Runn
       services,
       async close() {
         await Promise.all([app.close(), stopWeeklyJob()])
-        await services.database.close()
+        await Promise.all([services.readers.close(), services.database.close()])
       },
     }
   } catch (error) {

@@ -19,6 +19,7 @@ export interface Settings {
   passwordCost: number
   /** Keeps its data in memory, and has the routes that set the clock and inject faults. */
   standin: boolean
+  hasSampleAccount: boolean
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -34,6 +35,7 @@ export const DEFAULT_SETTINGS: Settings = {
   hasRateLimits: true,
   passwordCost: 11,
   standin: false,
+  hasSampleAccount: false,
 }
 
 /** The stand-in has no real data to guard, and must never reach the database of a real server. */

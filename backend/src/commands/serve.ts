@@ -1,5 +1,6 @@
 import { startServer } from '../server'
 import type { Settings } from '../settings'
+import { SAMPLE_ACCOUNT } from '../standin/sample'
 
 const LONGEST_SHUTDOWN_MS = 5000
 
@@ -16,5 +17,7 @@ export async function serve(settings: Settings): Promise<string> {
     void server.close().finally(() => process.exit(0))
   }
   process.on('SIGINT', stop).on('SIGTERM', stop)
-  return `${settings.standin ? 'The stand-in' : 'The coach'} is ready at ${server.url}`
+  if (!settings.hasSampleAccount) return `The coach is ready at ${server.url}`
+  const { email, password } = SAMPLE_ACCOUNT
+  return `The stand-in is ready at ${server.url}\nSign in as ${email} with the password ${password}`
 }
