@@ -1,5 +1,6 @@
 import { formatDate } from '../calendar'
 import { findTemplate, flattenSteps, TEMPLATES } from '../library'
+import { firstGoalPaceWeek } from '../planning'
 import {
   assessTarget,
   formatLegPace,
@@ -71,10 +72,6 @@ function rehearsedSports(state: OnboardedState, session: PlannedSession): Sport[
   if (template?.raceDistance !== state.goal.distance) return []
   const steps = flattenSteps(template.steps).filter((step) => step.goalPace && !step.byEffort)
   return [...new Set(steps.map((step) => step.sport ?? template.sport))]
-}
-
-function firstGoalPaceWeek(state: OnboardedState, today: Day): Day | null {
-  return state.weeks.find(({ phase, weekStart }) => phase === 'build' && weekStart > today)?.weekStart ?? null
 }
 
 function describeFirstRehearsal(state: OnboardedState, today: Day): string {

@@ -36,7 +36,7 @@ function withVerdictMessage(
   ].join(' ')
   const chips = [`Set my target to ${formatTime(offeredSec)}`, 'What should I aim for?']
   const fields = { id, userId: state.user.id, text, createdAt: clock.now, chips, discussedSec: offeredSec }
-  return putRecords(state, 'messages', newMessage({ ...fields, role: 'coach' }))
+  return putRecords(state, 'messages', newMessage({ ...fields, role: 'coach', topic: 'target' }))
 }
 
 /** Setting a target clears `goal.verdict`, so the coach speaks only of a change that the athlete didn't make. */

@@ -1,6 +1,15 @@
 import { isTriathlon, LONGEST_EFFORT_SEC } from '../records'
 import type { Distance, Units } from '../records'
-import { formatPace, isPaceText, parsePace, parseTime, spellTime, unreadable } from '../units'
+import {
+  formatPace,
+  formatTime,
+  isPaceText,
+  parsePace,
+  parseTime,
+  spellTime,
+  unmistakableTime,
+  unreadable,
+} from '../units'
 import type { SecondsRange, Unreadable } from '../units'
 import { PLAUSIBLE_SECONDS, RUN_METRES } from './distances'
 import { nearestRunDistance, riegel } from './riegel'
@@ -82,4 +91,10 @@ export function plausibleRunSeconds(metres: number): SecondsRange {
 /** The time of a run of `metres` that the athlete has done. */
 export function readResultTime(text: string, metres: number, units: Units): TimeReading {
   return readTime(text, plausibleRunSeconds(metres), metres, units)
+}
+
+/** A time to put in a field: the usual form, or with its units where `read` would take that for another time. */
+export function writeTime(sec: number, read: (text: string) => TimeReading): string {
+  const reading = read(formatTime(sec))
+  return reading.ok && reading.sec === sec ? formatTime(sec) : unmistakableTime(sec)
 }

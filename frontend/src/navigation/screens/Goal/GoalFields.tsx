@@ -1,10 +1,9 @@
 import { DISTANCE_NAMES } from '@coach/engine/records'
-import type { Distance, Units } from '@coach/engine/records'
+import type { Distance } from '@coach/engine/records'
 import type { ReactElement } from 'react'
-import { Choices, DateField, Field } from '../../../components'
-import { useToday } from '../../../store/hooks'
-import type { GoalAnswers } from './goalAnswers'
-import { countdown } from './goalLine'
+import { Choices } from '../../../components'
+import { RaceFields } from './RaceFields'
+import type { RaceFieldsProps } from './RaceFields'
 
 const TYPES = [
   { value: 'race', label: 'A race', detail: 'Build, peak and taper for one day.', icon: 'flag-checkered' },
@@ -16,17 +15,12 @@ const TYPES = [
   },
 ] as const
 
-interface Props {
-  value: GoalAnswers
-  onChange: (patch: Partial<GoalAnswers>) => void
+interface Props extends RaceFieldsProps {
   /** None where the distance is already settled. */
   distances: readonly Distance[]
-  units: Units
-  errorOf: (field: 'distance' | 'raceDate' | 'courseName' | 'courseElevationM') => string | undefined
 }
 
 export function GoalFields({ value, onChange, distances, units, errorOf }: Props): ReactElement {
-  const today = useToday()
   return (
     <>
       <Choices
@@ -46,34 +40,7 @@ export function GoalFields({ value, onChange, distances, units, errorOf }: Props
           error={errorOf('distance')}
         />
       )}
-      {value.type === 'race' && (
-        <>
-          <DateField
-            label="Race date"
-            value={value.raceDate}
-            min={today}
-            onChange={(raceDate) => onChange({ raceDate })}
-            hint={value.raceDate ? `Your race is ${countdown(today, value.raceDate)}.` : undefined}
-            error={errorOf('raceDate')}
-          />
-          <Field
-            label="Race or course name (optional)"
-            autoCapitalize="words"
-            value={value.courseName}
-            onChangeText={(courseName) => onChange({ courseName })}
-            error={errorOf('courseName')}
-          />
-          <Field
-            label="Elevation gain (optional)"
-            keypad="number"
-            unit={units === 'imperial' ? 'ft' : 'm'}
-            value={value.elevation}
-            onChangeText={(elevation) => onChange({ elevation })}
-            hint="The total climb adjusts your forecast. For a triathlon, give the bike leg's."
-            error={errorOf('courseElevationM')}
-          />
-        </>
-      )}
+      {value.type === 'race' && <RaceFields {...{ value, onChange, units, errorOf }} />}
     </>
   )
 }

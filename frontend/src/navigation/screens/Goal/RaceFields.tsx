@@ -1,0 +1,45 @@
+import type { Units } from '@coach/engine/records'
+import type { ReactElement } from 'react'
+import { DateField, Field } from '../../../components'
+import { useToday } from '../../../store/hooks'
+import type { GoalAnswers } from './goalAnswers'
+import { countdown } from './goalLine'
+
+export interface RaceFieldsProps {
+  value: GoalAnswers
+  onChange: (patch: Partial<GoalAnswers>) => void
+  units: Units
+  errorOf: (field: 'distance' | 'raceDate' | 'courseName' | 'courseElevationM') => string | undefined
+}
+
+export function RaceFields({ value, onChange, units, errorOf }: RaceFieldsProps): ReactElement {
+  const today = useToday()
+  return (
+    <>
+      <DateField
+        label="Race date"
+        value={value.raceDate}
+        min={today}
+        onChange={(raceDate) => onChange({ raceDate })}
+        hint={value.raceDate ? `Your race is ${countdown(today, value.raceDate)}.` : undefined}
+        error={errorOf('raceDate')}
+      />
+      <Field
+        label="Race or course name (optional)"
+        autoCapitalize="words"
+        value={value.courseName}
+        onChangeText={(courseName) => onChange({ courseName })}
+        error={errorOf('courseName')}
+      />
+      <Field
+        label="Elevation gain (optional)"
+        keypad="number"
+        unit={units === 'imperial' ? 'ft' : 'm'}
+        value={value.elevation}
+        onChangeText={(elevation) => onChange({ elevation })}
+        hint="The total climb adjusts your forecast. For a triathlon, give the bike leg's."
+        error={errorOf('courseElevationM')}
+      />
+    </>
+  )
+}

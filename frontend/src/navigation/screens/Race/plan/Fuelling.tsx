@@ -1,0 +1,38 @@
+import { LEG_NAMES } from '@coach/engine/race'
+import type { RacePlan } from '@coach/engine/race'
+import { formatTime } from '@coach/engine/units'
+import type { ReactElement } from 'react'
+import { Body, Panel } from '../../../../components'
+import { Table } from '../Table'
+
+const COLUMNS = [
+  { title: 'Clock', isText: true, flex: 1.4 },
+  { title: 'Take', isText: true, flex: 3.4 },
+  { title: 'Carbs' },
+]
+
+export function Fuelling({ plan }: { plan: RacePlan }): ReactElement {
+  return (
+    <>
+      <Panel title="Food and drink">
+        {plan.fuelAdvice.map((advice) => (
+          <Body key={advice}>{advice}</Body>
+        ))}
+      </Panel>
+      {(['bike', 'run'] as const).map((leg) => {
+        const feeds = plan.fueling.filter((feed) => feed.leg === leg)
+        if (feeds.length === 0) return null
+        const title = plan.legs ? `${LEG_NAMES[leg]} timetable` : 'Timetable'
+        const rows = feeds.map(({ minute, item, carbsG }) => ({
+          cells: [formatTime(minute * 60), item, `${carbsG} g`],
+        }))
+        const total = `${feeds.reduce((sum, { carbsG }) => sum + carbsG, 0)} g in all`
+        return (
+          <Panel key={leg} title={title} action={<Body tone="muted">{total}</Body>}>
+            <Table label={title} columns={COLUMNS} rows={rows} />
+          </Panel>
+        )
+      })}
+    </>
+  )
+}

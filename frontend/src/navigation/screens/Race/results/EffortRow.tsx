@@ -1,0 +1,45 @@
+import { formatDate } from '@coach/engine/calendar'
+import { runLengthName } from '@coach/engine/race'
+import type { Effort, Units } from '@coach/engine/records'
+import { formatPace, formatTime } from '@coach/engine/units'
+import type { ReactElement } from 'react'
+import { LinkRow, Row, Tag } from '../../../../components'
+import type { IconName } from '../../../../components'
+
+const SOURCES: Record<Effort['source'], { name: string; icon: IconName }> = {
+  onboarding: { name: 'From setup', icon: 'medal-outline' },
+  entered: { name: 'Result', icon: 'medal-outline' },
+  test: { name: 'Test', icon: 'timer-outline' },
+  run: { name: 'Recorded run', icon: 'run' },
+}
+
+export function effortTitle({ distanceM, timeSec }: Effort, units: Units): string {
+  const length = runLengthName(distanceM, units)
+  return `${length.charAt(0).toUpperCase()}${length.slice(1)} in ${formatTime(timeSec)}`
+}
+
+interface Props {
+  effort: Effort
+  units: Units
+  isBasis: boolean
+  onPress: () => void
+}
+
+export function EffortRow({ effort, units, isBasis, onPress }: Props): ReactElement {
+  const { name, icon } = SOURCES[effort.source]
+  const pace = formatPace((effort.timeSec * 1000) / effort.distanceM, units)
+  return (
+    <LinkRow
+      icon={icon}
+      title={effortTitle(effort, units)}
+      detail={`${name} · ${formatDate(effort.date)} ${effort.date.slice(0, 4)} · ${pace}`}
+      onPress={onPress}
+    >
+      {isBasis && (
+        <Row>
+          <Tag label="Sets the forecast" kind="success" />
+        </Row>
+      )}
+    </LinkRow>
+  )
+}

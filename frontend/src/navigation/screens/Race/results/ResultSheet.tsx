@@ -1,0 +1,127 @@
+import { readResultTime, RUN_METRES, writeTime } from '@coach/engine/race'
+import { DISTANCE_NAMES, RUN_DISTANCES } from '@coach/engine/records'
+import type { Effort } from '@coach/engine/records'
+import { formatPace, parseDistance, unitMetres, unitName } from '@coach/engine/units'
+import { useState } from 'react'
+import type { ReactElement } from 'react'
+import { Action, Body, Choices, DateField, Field, Notice, Sheet, useToast } from '../../../../components'
+import { useAthlete, useToday, useWrite } from '../../../../store/hooks'
+import { OptionChips } from '../OptionChips'
+
+const DISTANCES: { value: number | null; label: string }[] = [
+  ...RUN_DISTANCES.map((distance) => ({ value: RUN_METRES[distance], label: DISTANCE_NAMES[distance] })),
+  { value: null, label: 'Other' },
+]
+const FIELDS = ['distanceM', 'timeSec', 'date']
+
+interface Fault {
+  field: string | null
+  message: string
+  options?: string[]
+}
+
+interface Props {
+  /** A result to correct, which has an id, or what is already known of a new one. */
+  start: Pick<Effort, 'distanceM' | 'date'> & Partial<Effort>
+  onClose: () => void
+  onRemove?: () => void
+}
+
+export function ResultSheet({ start, onClose, onRemove }: Props): ReactElement {
+  const { units } = useAthlete().profile
+  const today = useToday()
+  const write = useWrite()
+  const toast = useToast()
+  const isNamed = DISTANCES.some(({ value }) => value === start.distanceM)
+  const [first] = useState(() => ({
+    named: isNamed ? start.distanceM : null,
+    distance: isNamed ? '' : `${Number((start.distanceM / unitMetres(units)).toFixed(2))}`,
+    time: start.timeSec
+      ? writeTime(start.timeSec, (text) => readResultTime(text, start.distanceM, units))
+      : '',
+    date: start.date,
+  }))
+  const [form, setForm] = useState(first)
+  const [fault, setFault] = useState<Fault | null>(null)
+  const [asksToDiscard, setAsksToDiscard] = useState(false)
+  const edit = (change: Partial<typeof form>) => {
+    setForm({ ...form, ...change })
+    setFault(null)
+    setAsksToDiscard(false)
+  }
+
+  // The field shows a rounded distance, so an untouched one keeps its exact metres.
+  const known = form.named ?? (!isNamed && form.distance === first.distance ? start.distanceM : null)
+  const metres = known === null ? parseDistance(form.distance, units) : { ok: true as const, value: known }
+  const time = metres.ok ? readResultTime(form.time, metres.value, units) : null
+  const pace =
+    metres.ok && time?.ok && !time.isPace ? `, ${formatPace((time.sec * 1000) / metres.value, units)}` : ''
+  const errorOf = (field: string) => (fault?.field === field ? fault.message : undefined)
+
+  function save() {
+    if (!metres.ok) return setFault({ ...metres, field: 'distanceM' })
+    if (!time?.ok) return setFault(time && { ...time, field: 'timeSec' })
+    const result = { distanceM: metres.value, timeSec: time.sec, date: form.date }
+    const saved = start.id
+      ? write('resultCorrected', { ...result, resultId: start.id })
+      : write('resultAdded', result)
+    if (!saved.ok) return setFault(saved)
+    toast('Result saved')
+    onClose()
+  }
+
+  const footer = asksToDiscard ? (
+    <>
+      <Body bold>Discard what you entered?</Body>
+      <Action kind="destructive" title="Discard" onPress={onClose} />
+      <Action kind="quiet" title="Keep editing" onPress={() => setAsksToDiscard(false)} />
+    </>
+  ) : (
+    <Action title="Save result" onPress={save} />
+  )
+  return (
+    <Sheet
+      visible
+      title={start.id ? 'Correct result' : 'Add a result'}
+      onClose={() => (form === first ? onClose() : setAsksToDiscard(true))}
+      footer={footer}
+    >
+      <Choices
+        label="Distance"
+        options={DISTANCES}
+        value={form.named}
+        onChange={(named) => edit({ named })}
+      />
+      {form.named === null && (
+        <Field
+          label="Distance run"
+          keypad="decimal"
+          unit={unitName(units)}
+          value={form.distance}
+          onChangeText={(distance) => edit({ distance })}
+          error={errorOf('distanceM')}
+        />
+      )}
+      <Field
+        label="Time"
+        keypad="time"
+        value={form.time}
+        onChangeText={(text) => edit({ time: text })}
+        hint={time?.ok ? `Read as ${time.reading}${pace}.` : 'A race, or a run that was all out.'}
+        error={errorOf('timeSec')}
+      />
+      <OptionChips options={fault?.options ?? []} onPick={(text) => edit({ time: text })} />
+      <DateField
+        label="Date"
+        value={form.date}
+        max={today}
+        onChange={(date) => edit({ date })}
+        error={errorOf('date')}
+      />
+      {fault && !FIELDS.includes(fault.field ?? '') && <Notice kind="error">{fault.message}</Notice>}
+      {onRemove && (
+        <Action kind="destructive" icon="trash-can-outline" title="Remove result" onPress={onRemove} />
+      )}
+    </Sheet>
+  )
+}
