@@ -1,6 +1,7 @@
 import { changePassword, deleteAccount, exportAccount } from './controllers/account'
 import { listActivities } from './controllers/activities'
 import { login, logout, refresh, register } from './controllers/auth'
+import { applyProposal, dismissProposal, sendChat } from './controllers/chat'
 import { addConnection, revokeConnection } from './controllers/connections'
 import {
   expireEntitlement,
@@ -40,6 +41,9 @@ export const ROUTES: Route[] = [
   getWeekWorkouts,
   pushWeek,
   getRaceWorkout,
+  sendChat,
+  applyProposal,
+  dismissProposal,
   importActivities,
   listActivities,
   addConnection,

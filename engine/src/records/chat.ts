@@ -5,6 +5,12 @@ import { episodeSchema } from './health'
 
 export const LONGEST_MESSAGE = 2000
 
+export const messageTextSchema = z
+  .string({ error: 'A message must be text.' })
+  .trim()
+  .min(1, 'Write a message first.')
+  .max(LONGEST_MESSAGE, 'That message is too long. A message can have 2,000 characters at most.')
+
 export const proposedChangeSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('targetTime'), targetTimeSec: targetTimeSchema.nullable() }),
   z.object({ type: z.literal('result'), ...performanceSchema.shape, date: daySchema }),
@@ -38,6 +44,8 @@ export const messageSchema = z.object({
   chips: z.array(z.string()),
   /** The time under discussion, which a follow-up such as "ok, do it" refers to. */
   discussedSec: z.number().nullable(),
+  /** What the coach was speaking of, which decides how a short answer such as "45 minutes" is read. */
+  topic: z.enum(['target', 'assessment', 'plan', 'planQuestion', 'resultQuestion']).nullable(),
 })
 export type ChatMessage = z.infer<typeof messageSchema>
 
@@ -52,6 +60,7 @@ export function newMessage(fields: MessageCore & Partial<ChatMessage>): ChatMess
     isFree: false,
     chips: [],
     discussedSec: null,
+    topic: null,
     ...fields,
   }
 }

@@ -1,6 +1,7 @@
-export { importedId } from './activities'
+export { importedId, importProblem } from './activities'
 export { hasLapsed } from './account'
 export * from './apply'
+export * from './proposals'
 export * from './routes'
 export * from './settle'
 export * from './window'

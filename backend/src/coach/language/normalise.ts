@@ -1,0 +1,102 @@
+import { withDigits } from './numberWords'
+import { rewrite } from './pattern'
+import type { Rewrite } from './pattern'
+import { standardWord } from './spelling'
+
+const SYMBOLS: Rewrite[] = [
+  [/[\u{fe0f}\u{200b}-\u{200d}]|\u{20e3}|\p{M}/gu, ''],
+  [/[’‘`´′]/g, "'"],
+  [/[-=]+>|[→➡⇒⟶➜➔👉]/gu, ' to '],
+  [/[🎯🥅]/gu, ' goal '],
+  [/[👍👌✅]/gu, ' ok '],
+  [/[–—−]/g, '-'],
+  [/</g, ' under '],
+  [/=/g, ' is '],
+  [/@/g, ' at '],
+  [/&/g, ' and '],
+  [/%/g, ' percent '],
+  [/\+ ?(?=\d)/g, ' plus '],
+]
+
+const CONTRACTIONS: Rewrite[] = [
+  [/\bcan't\b/g, 'can not'],
+  [/\bwon't\b/g, 'will not'],
+  [/\b(?:let's|let us)\b/g, 'lets'],
+  [/n't\b/g, ' not'],
+  [/'ll\b/g, ' will'],
+  [/'d\b/g, ' would'],
+  [/'re\b/g, ' are'],
+  [/'ve\b/g, ' have'],
+  [/\bi'm\b/g, 'i am'],
+  [/\b(it|that|what|how|he|she|there|here|who|when|where|goal|target|time|plan)'s\b/g, '$1 is'],
+  [/(day|tomorrow|tonight|week|year|morning)'s\b/g, '$1'],
+  [/'s\b/g, ' s'],
+  [/\bill (?=go|take|aim|do|try|run|be|have|settle|stick|keep|leave|shoot|target|say|think)/g, 'i will '],
+]
+
+/** The many ways to type 3:45, and the dashes that are not a range. */
+const NUMERALS: Rewrite[] = [
+  [/\b(\d{4})-(\d\d)-(\d\d)\b/g, ' $1_$2_$3 '],
+  [/(?<=\d[:.]\d?)o(?![a-np-z])|(?<=\d[:.])o(?=o\b)|(?<=\d[:.]0)o\b/g, '0'],
+  [/(?<![\d:])(\d{1,2})(?: ?[:;] ?|::|')(\d\d)(?![\d,]\d\d|:\d\d:|\d)(?:"|'')?/g, '$1:$2'],
+  [/(:\d\d);(\d\d)\b/g, '$1:$2'],
+  [/(\d),(\d{3})\b/g, '$1$2'],
+  [/(?<![\d:.])(\d{1,2}),(\d\d?)(?![\d:])/g, '$1.$2'],
+  [/\b(\d\d?)[.:-](\d\d)[.-](\d\d)(?![\d:])/g, '$1:$2:$3'],
+  [/(?<![\d:.])(\d)-([0-5]\d)(?![\d:]| ?(?:m|s|h|k|p|w|d))/g, '$1:$2'],
+  [/(\d)(?:-| - (?=\d+:))(?=\d)/g, '$1 or '],
+  [/(?<!sub |[\w-])-(?=\d)/g, ' minus '],
+  [/(\d)'(?!')(?<!'[\d:]+')/g, '$1 minutes '],
+  [/(?<=\w)-(?=\w)|(?<=sub ?)- ?/g, ' '],
+  [/\b([ap])\.m\b\.?/g, '$1m'],
+  [/\b(mins?|hrs?|secs?|approx|vs)\.(?= [a-z\d])/g, '$1'],
+  [/\bt([12])\b/g, 'transition'],
+  [/\bp\/(?=k|m)/g, '/'],
+  [/\b2(?:day|moro|morrow|nite)\b/g, 'today'],
+]
+
+const TOKEN = /\d{4}_\d\d_\d\d|\d+(?::\d+){1,3}|\d+(?:\.\d+)?|[a-z]+|[.!?\n]+|[,;()/-]/g
+
+function standardToken(token: string): string {
+  if (/^[a-z]/.test(token)) return standardWord(token)
+  if (/^[.!?\n]/.test(token)) return token.includes('?') ? '?' : token.startsWith('..') ? ',' : '.'
+  return /^[;()-]/.test(token) ? ',' : token
+}
+
+const PHRASES: Rewrite[] = [
+  [/ {2,}/g, ' '],
+  [/\bpersonal (?:best|record)\b/g, 'pb'],
+  [/\bpark run\b/g, 'parkrun'],
+  [/\biron man\b/g, 'ironman'],
+  [/\b(cut) off (?=time|is|of|for|at)|\b(?<=the |a )(cut) off\b/g, 'cutoff '],
+  [/\b(warm) up\b|\b(cool) down\b/g, 'warmup'],
+  [/\b(you|we|i|to) (?:please|maybe|perhaps|also|now|actually|go ahead and|try and) /g, '$1 '],
+  [/\b(my|new|the) (?:goat|gold|coal|goad|foal|gal)\b(?= (?:to|time|is|pace|\d|by|at))/g, '$1 goal'],
+  [/\b(goal|target|time|it) (?:too|two|tp|ot|t)(?= \d+[:.]| sub| \d+ hours)/g, '$1 to'],
+  [/\b(?:sun)(?= (?:long|run|ride|session|off))|(?<=\b(?:on|to|last|next|this) )sun\b/g, 'sunday'],
+]
+
+const UNITS: Rewrite[] = [
+  [/(?<=\d |minutes |per |\/ |\d a |minutes a |seconds a )k\b/g, 'km'],
+  [/(?<![:.\d])(\d+) s\b/g, '$1 seconds'],
+  [/\b(\d+[05]0|[1-9]00|25(?= m (?:pool|reps))) m\b/g, '$1 metres'],
+  [/(\d) m\b/g, '$1 minutes'],
+  [/(\d) with\b(?<=\b\d{3} with)/g, '$1 watts'],
+  [/\bbetween (\S+(?: \S+){0,2}) and (?=\d)/g, '$1 or '],
+  [/ {2,}/g, ' '],
+]
+
+/**
+ * Lower-case standard words, digits and the marks , . ? and /, with one space between and around them.
+ * Everything after this works on that one form.
+ */
+export function normalise(text: string): string {
+  const plain = text
+    .replace(/½/g, ' 1/2')
+    .replace(/¼/g, ' 1/4')
+    .replace(/¾/g, ' 3/4')
+    .normalize('NFKD')
+    .toLowerCase()
+  const tokens = rewrite(plain, [...SYMBOLS, ...CONTRACTIONS, ...NUMERALS]).match(TOKEN) ?? []
+  return rewrite(withDigits(rewrite(` ${tokens.map(standardToken).join(' ')} `, PHRASES)), UNITS)
+}

@@ -1,0 +1,93 @@
+import { rewrite } from './pattern'
+import type { Rewrite } from './pattern'
+
+const SMALL =
+  `zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen
+  seventeen eighteen nineteen`.split(/\s+/)
+const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ')
+const VALUES = new Map([
+  ...SMALL.map((word, value) => [word, value] as const),
+  ...TENS.map((word, index) => [word, (index + 2) * 10] as const),
+])
+
+const ONES = SMALL.slice(1, 10).join('|')
+const NUMBER_WORD = new RegExp(`\\b(?:(${TENS.join('|')})(?: (${ONES}))?|(${SMALL.join('|')}))\\b`, 'g')
+const A_NUMBER_FOLLOWS = `(?= (?:hours|and a half|oh |${[...TENS, ...SMALL.slice(10)].join('|')}))`
+const A_NUMBER_IS_DUE = '(?<=\\b(?:to|for|sub|under|break|in|is|of|be|it) )'
+
+/** Dictation writes "to hours" and "sub for". These are numbers only where nothing else would make sense. */
+const SOUND_ALIKES: Rewrite[] = Object.entries({
+  two: 'to|too',
+  three: 'tree|free',
+  four: 'for|fore',
+  one: 'won',
+  eight: 'ate',
+}).map(([number, heard]) => [
+  new RegExp(
+    `(?<=\\b(?:to|sub|under|break|in|of) )(?:${heard})${A_NUMBER_FOLLOWS}|${A_NUMBER_IS_DUE}(?:${heard})(?= hours)|(?<=\\bsub )(?:${heard})\\b`,
+    'g',
+  ),
+  number,
+])
+
+const BEFORE_DIGITS: Rewrite[] = [
+  [
+    /\b(this|that|new|which|next|last|first|no|other|good|big|safe|likely|stretch|easy|hard|\w+er|old|the) one\b(?! (?:hours|minutes|oh|\w+teen|\w+ty|ten|and a))/g,
+    '$1 thing',
+  ],
+  [/\bone (day|more thing|of)\b/g, 'some $1'],
+  [/\b(wait|hang on|hold on) (a|one) (minutes|second|seconds|moment)\b/g, 'wait'],
+]
+
+const UNIT = '(hours|minutes)'
+const AFTER_DIGITS: Rewrite[] = [
+  [/(\d) (?:oh|o|0) (\d)(?= )/g, '$1 0$2'],
+  [/(\d) (?:oh oh|double oh|0 0)\b/g, '$1 00'],
+  [/(\d) (?:point|dot) (\d+)(?: (\d)(?= ))?/g, '$1.$2$3'],
+  [/(\d) colon (\d)/g, '$1:$2'],
+  [/(\d) second\b/g, '$1 seconds'],
+  [/\bper cent\b/g, 'percent'],
+  [/\b(km|miles|k) (?:an|a|per|\/) hours\b/g, '$1 hourly'],
+  [/\b(g|grams|ml|gels?|carbs|bottles?|calories|much|many|once|twice) (?:an|a|per|\/) hours\b/g, '$1 hourly'],
+  [/\b(?:3 quarters|3 \/ 4) (?:of )?(?:an )?hours\b/g, '45 minutes'],
+  [
+    /\b(?<!and )(?:a |1 )?(?:quarter|1 \/ 4) (?:of )?(?:an |a )?hours\b(?<!and a quarter hours)/g,
+    '15 minutes',
+  ],
+  [
+    /\b(?<!and )(?:a )?(?:half|(?<!\d )1 \/ 2) (?:of )?(?:an |a )?hours\b(?<!and (?:a )?half hours)/g,
+    '30 minutes',
+  ],
+  [/\bhalf (?:of )?a minutes\b/g, '30 seconds'],
+  [/\b(?:a )?couple (?:of )?(more |extra )?(hours|minutes|percent)\b/g, '2 $1$2'],
+  [
+    new RegExp(`\\b(?:an?|(another)) (extra |additional |further |full |whole |good )?${UNIT}\\b`, 'g'),
+    '$1 $2 1 $3',
+  ],
+  [/\b(sub|under|break|breaking|inside|below|beat|crack|within) (?:the )?hours\b/g, '$1 1 hours'],
+  [/(?<![\d.] | half | quarters? )\bhours (and a (?:half|quarter)|\d\d)\b/g, '1 hours $1'],
+  [/ {2,}/g, ' '],
+  [new RegExp(`(\\d) (more|extra|fewer|less) (hours|minutes|seconds)\\b`, 'g'), '$1 $3 $2'],
+  [new RegExp(`(\\d) (?:${UNIT} )?(?:and (?:a |1 )?half|(?:and )?1 / 2)\\b`, 'g'), '$1.5 $2'],
+  [new RegExp(`(\\d) (?:${UNIT} )?(?:and (?:a |1 )?quarter|(?:and )?1 / 4)\\b`, 'g'), '$1.25 $2'],
+  [new RegExp(`(\\d) (?:${UNIT} )?(?:and 3 quarters|(?:and )?3 / 4)\\b`, 'g'), '$1.75 $2'],
+  [/ {2,}/g, ' '],
+  [
+    /(?<![\d:.] ?)\b2 (?=\d+:|\d+ hours|run\b|go\b|be\b|do\b|change|aim|finish|sub\b|break|my goal)(?<!(?:sub|under|break) 2 )/g,
+    'to ',
+  ],
+  [/\b(go|going|aim|aiming|shoot|try|down) 4 (?=\d+:|sub\b|a \d)/g, '$1 for '],
+]
+
+const HUNDREDS = /\b(?:a|([1-9])) hundred(?:(?: and)? (\d\d?)\b)?/g
+const MENTIONS_A_NUMBER = /\d|hours|minutes|percent/
+
+/** "three forty five" becomes "3 45", and "an hour and a quarter" "1.25 hours". */
+export function withDigits(text: string): string {
+  const digits = rewrite(text, [...SOUND_ALIKES, ...BEFORE_DIGITS])
+    .replace(NUMBER_WORD, (_, tens = '', ones = '', small = '') =>
+      String((VALUES.get(tens) ?? 0) + (VALUES.get(ones) ?? 0) + (VALUES.get(small) ?? 0)),
+    )
+    .replace(HUNDREDS, (_, hundreds = '1', rest = '0') => String(hundreds * 100 + Number(rest)))
+  return MENTIONS_A_NUMBER.test(digits) ? rewrite(digits, AFTER_DIGITS) : digits
+}

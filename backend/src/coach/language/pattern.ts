@@ -1,0 +1,39 @@
+/** Alternatives may be laid out over several lines: a line break and its indent are not part of the pattern. */
+export function oneOf(alternatives: string): string {
+  return `(?:${alternatives.replace(/\n\s*/g, '')})`
+}
+
+/** Matches any of these words or phrases, whole, anywhere in normalised text. */
+export function anywhere(alternatives: string): RegExp {
+  return new RegExp(`\\b${oneOf(alternatives)}\\b`)
+}
+
+export function atStart(alternatives: string): RegExp {
+  return new RegExp(`^${oneOf(alternatives)}\\b`)
+}
+
+export function atEnd(alternatives: string): RegExp {
+  return new RegExp(`\\b${oneOf(alternatives)}$`)
+}
+
+/** Up to this many words of any kind, each followed by its space. */
+export function upTo(count: number): string {
+  return `(?:\\S+ ){0,${count}}`
+}
+
+const globalTwins = new WeakMap<RegExp, RegExp>()
+
+/** Where the last match ends, or -1. Of two cues before a quantity, the nearer one decides. */
+export function lastEnd(pattern: RegExp, text: string): number {
+  const twin = globalTwins.get(pattern) ?? new RegExp(pattern, 'g')
+  globalTwins.set(pattern, twin)
+  let end = -1
+  while (twin.test(text)) end = twin.lastIndex
+  return end
+}
+
+export type Rewrite = readonly [RegExp, string]
+
+export function rewrite(text: string, rules: readonly Rewrite[]): string {
+  return rules.reduce((current, [pattern, replacement]) => current.replace(pattern, replacement), text)
+}

@@ -1,0 +1,45 @@
+import type { HealthEpisode } from '@coach/engine/records'
+import type { Message } from '../language'
+import { anywhere, upTo } from '../language/pattern'
+
+const BODY_PART = `(?:knees?|ankles?|foot|feet|shins?|calf|calves|hamstrings?|hips?|achilles|back|heel|groin|quads?|glutes?|shoulders?|
+  toes?|itb|it band|tendon|leg|neck|arch)`
+const HURTS =
+  '(?:hurts?|hurting|pain|painful|aches?|aching|sore|swollen|killing|playing up|acting up|twinge|niggle)'
+
+const WORDINGS: [HealthEpisode['kind'], RegExp][] = [
+  [
+    'sick',
+    anywhere(`sick(?! of| and tired)|ill|unwell|poorly|under the weather|(?:a|head|chest|bad|heavy|stinking) cold(?! day| morning| race| start| swim)|flu|covid|
+      fever|feverish|(?:a|high) temperature|sore throat|cough|coughing|runny nose|congested|virus|infection|bug|vomiting|throwing up|
+      nausea|nauseous|diarrh\\w+|upset stomach|food poisoning|chills|migraine|headache|dizzy|coming down with`),
+  ],
+  [
+    'injured',
+    anywhere(`injured|injury|sprained|sprain|strained|tendinitis|tendonitis|shin splints|plantar|niggle|
+      (?:pulled|twisted|rolled|tweaked|tore|torn|hurt) (?:a|my) \\w+|${BODY_PART} ${upTo(3)}${HURTS}|${HURTS} ${upTo(3)}${BODY_PART}|in pain`),
+  ],
+]
+
+const DENIED = /\b(?:no|not|never|without|avoid|prevent|if i (?:get|am|have))(?: \w+){0,2} $/
+export const RECOVERED =
+  anywhere(`(?:feel|feeling|am|all|much) better|recovered|over (?:the|my) (?:cold|flu)|(?:end|stop|turn off|exit|leave) sick mode|
+  (?:resume|unpause|restart) (?:my |the )?(?:training|plan)|healthy again|well again|back to normal`)
+
+/** Sickness or injury that the athlete says they have now. Red flags are looked for separately. */
+export function ailmentIn({ clauses }: Message): HealthEpisode['kind'] | null {
+  const current = clauses.filter(
+    ({ text }) =>
+      !/\b(?:was|were|had|last (?:week|month|year)|(?:my|the) (?:kids?|son|daughter|wife|husband|partner|friend))\b/.test(
+        text,
+      ),
+  )
+  for (const [kind, wording] of WORDINGS) {
+    const isSaid = current.some(({ text, opener }) => {
+      const match = wording.exec(text)
+      return match !== null && !DENIED.test(opener + text.slice(0, match.index))
+    })
+    if (isSaid) return kind
+  }
+  return null
+}

@@ -1,0 +1,163 @@
+import type { Day, Sport } from '@coach/engine/records'
+import type { Judged } from '../goal/roles'
+import { nearest, secondsOf } from '../goal/readings'
+import { WORKOUT_WORDS } from '../goal/sideTopics'
+import type { Message } from '../language'
+import { daysNamedIn, spanNamedIn } from '../language/dates'
+import { anywhere, upTo } from '../language/pattern'
+import type { Situation } from '../situation'
+
+/** How the athlete pointed at a session: "Sunday's long run", "the intervals", "it". */
+export interface SessionHint {
+  day: Day | null
+  sport: Sport | null
+  /** A word of its name or kind. */
+  kind: string | null
+}
+
+export type Length = { minutes: number } | { byMinutes: number } | null
+
+export type PlanIntent =
+  | { kind: 'dayOff' | 'travel'; dates: Day[] }
+  | { kind: 'move'; hint: SessionHint; to: Day | null; isTimeOfDay: boolean }
+  | { kind: 'resize'; hint: SessionHint; length: Length; isWholeDay: boolean }
+  | { kind: 'easier' | 'session' | 'skip'; hint: SessionHint }
+
+const SPORT_WORDS: [RegExp, Sport][] = [
+  [/\bswim(?:ming)?\b/, 'swim'],
+  [/\b(?:bike|ride|cycle|cycling|turbo|brick)\b/, 'bike'],
+  [/\b(?:strength|gym|weights)\b/, 'strength'],
+  [/\b(?:mobility|yoga|stretching)\b/, 'mobility'],
+  [/\b(?:run|jog|running)\b/, 'run'],
+]
+const KIND =
+  /\b(long|easy|recovery|tempo|threshold|hill|fartlek|strides|test|brick|interval|hard|speed|track)s?\b(?! (?:is|will|does))/
+const SESSION = anywhere(`${WORKOUT_WORDS}|run|ride|swim|training|train`)
+
+const UNABLE = `(?:can not|will not be able to|unable to|no time (?:to|for)|too busy (?:to|for)|not going to|will not)`
+const DAY_OFF =
+  anywhere(`days? off|(?:today|tomorrow|tonight|\\w+day|weekend|week|days) off|off (?:today|tomorrow|on)|rest (?:day|today|tomorrow)|
+  ${UNABLE} (?:train|run|ride|swim|training|running|work ?out|exercise|make it|do (?:it|anything|any|today|tomorrow|my|the))|
+  no (?:training|time)(?: at all)? (?:today|tomorrow|on|this|next|\\w+day)|(?:clear|free up|block|cancel) (?:out )?(?:today|tomorrow|\\w+day)$|
+  (?:need|take|want) a (?:break|rest)|(?:am|be) (?:busy|unavailable|swamped)|skip (?:today|tomorrow|\\w+day)$`)
+const SKIP = anywhere('skip|cancel|drop|remove|delete|miss')
+const TRAVEL =
+  anywhere(`travel|travelling|traveling|trip|(?:am|be|going) away|away (?:from|on|for|until|next|this)|on the road|hotel|
+  holidays?|vacation|abroad|out of town|flying|conference`)
+const MOVE = anywhere(
+  `move|moving|shift|reschedule|postpone|push|bring|swap|switch|put|delay|(?:do|run) ${upTo(5)}instead`,
+)
+const SHORTER = anywhere(
+  `shorter|shorten|cut|trim|reduce|less time|(?:short|tight|pressed|pushed) (?:on|for) time|too long|not (?:have )?(?:much|enough) time|quick`,
+)
+const LONGER = anywhere('longer|extend|lengthen|add|extra|more')
+const EASIER =
+  anywhere(`easier|lighter|gentler|too (?:hard|tough|intense|much)|less (?:hard|intense|intensity)|ease|tone down|dial (?:it )?back|
+  take it easy|go easy|something easy|(?:to|for) an easy|easy ${upTo(1)}instead|not (?:feel )?up (?:to|for)`)
+const ASKS_THE_PLAN =
+  anywhere(`what is (?:on|planned|next|up for|the plan)|what (?:am i|do i|should i) (?:doing|do|have)|(?:what|how) about|
+  what is (?:today|tomorrow|\\w+day)|anything (?:on|planned)|plan for|why`)
+
+function hintIn(text: string, day: Day | null): SessionHint {
+  const sport = SPORT_WORDS.find(([words]) => words.test(text))?.[1] ?? null
+  return {
+    day,
+    sport,
+    kind: KIND.exec(text.replace(/\b(?:too|how|to an|for an|take it|go|something) \w+/g, ''))?.[1] ?? null,
+  }
+}
+
+/** A follow-up such as "make it shorter" means the session of the message before. */
+function hintOf({ text }: Message, situation: Situation): SessionHint {
+  const firstDay = (words: string): Day | null => daysNamedIn(words, situation.today)[0]?.days[0] ?? null
+  const own = hintIn(text, firstDay(text))
+  if (own.day || own.kind || own.sport || !situation.topic?.startsWith('plan')) return own
+  return hintIn(situation.previous().text, firstDay(situation.previous().text))
+}
+
+const USUAL_SESSION_SEC = 3600
+
+function lengthOf(judged: Judged[], { skeleton }: Message): Length {
+  const lengths = judged.filter(
+    ({ role, mention }) => role !== 'timeOfDay' && !/\b(?:of|than|from|not)$/.test(mention.before),
+  )
+  const { quantity, before, after } = lengths.at(-1)?.mention ?? {}
+  if (quantity?.kind !== 'TIME' || /\b(?:slept|sleep|week|weekly)\b/.test(skeleton)) return null
+  const minutes = Math.round((nearest(secondsOf(quantity), USUAL_SESSION_SEC) ?? 0) / 60)
+  const isChange =
+    /\b(?:by|add|extra|another)$/.test(before ?? '') ||
+    /^(?:shorter|longer|off|less|more|extra|from)\b/.test(after ?? '')
+  return isChange ? { byMinutes: LONGER.test(skeleton) ? minutes : -minutes } : { minutes }
+}
+
+function moveIntent(message: Message, judged: Judged[], situation: Situation): PlanIntent {
+  const named = daysNamedIn(message.text, situation.today)
+  const isDestination = ({ lead }: (typeof named)[number]): boolean =>
+    /\b(?:to|until|till|for|onto|with) (?:the )?$/.test(lead)
+  const isOnly = named.length === 1 && /\binstead\b|\bput\b/.test(message.text)
+  const to = named.findLast(isDestination) ?? (named.length > 1 || isOnly ? named.at(-1) : undefined)
+  const from = named.find((each) => each !== to)?.days[0] ?? null
+  const own = hintIn(message.text, from)
+  const refersBack = !from && !own.kind && !own.sport
+  const hint = refersBack ? hintOf({ ...message, text: '' }, situation) : own
+  const isTimeOfDay =
+    !to && (judged.length > 0 || /OCLOCK|\b(?:morning|evening|afternoon|lunchtime)\b/.test(message.skeleton))
+  return { kind: 'move', hint, to: to?.days[0] ?? null, isTimeOfDay }
+}
+
+/** A wish to change a day or a session, or a question about one. */
+export function planIntent(message: Message, judged: Judged[], situation: Situation): PlanIntent | null {
+  const { skeleton, text, clauses } = message
+  const namesDay = daysNamedIn(text, situation.today).length > 0
+  const isOfSession = SESSION.test(skeleton) || namesDay || (situation.topic?.startsWith('plan') ?? false)
+  const asksWhat = clauses.some(
+    ({ mood, text: words }) =>
+      mood === 'question' && /^(?:what|why|how|when|which|is|explain|tell|show)\b/.test(words),
+  )
+  const declines =
+    /\b(?:do not|never|no need to|not want to) (?:\w+ ){0,2}(?:move|cancel|skip|shorten|change|day off|rest day)\b/.test(
+      skeleton,
+    )
+  const hint = hintOf(message, situation)
+  if (declines) return null
+  if (!asksWhat) {
+    const length = lengthOf(judged, message)
+    const isReport =
+      judged.some(({ role }) => role === 'past') || /\b(?:ran|did|rode|swam|was|took|went)\b/.test(skeleton)
+    if (TRAVEL.test(skeleton) && !DAY_OFF.test(skeleton) && !isReport)
+      return { kind: 'travel', dates: spanNamedIn(text, situation.today) }
+    if (
+      MOVE.test(skeleton) &&
+      isOfSession &&
+      !EASIER.test(skeleton) &&
+      !/\b(?:shorter|minutes|hours)\b/.test(text)
+    )
+      return moveIntent(message, judged, situation)
+    const isWholeDay = /\b(?:only|have|got)\b/.test(skeleton) && !hint.kind && !hint.sport
+    if (length && (isOfSession || isWholeDay) && !isReport)
+      return { kind: 'resize', hint, length, isWholeDay }
+    if (DAY_OFF.test(skeleton)) {
+      const dates = spanNamedIn(text, situation.today)
+      return { kind: 'dayOff', dates: dates.length > 0 ? dates : [hint.day ?? situation.today] }
+    }
+    if (EASIER.test(skeleton) && (isOfSession || /\bsomething\b/.test(skeleton)) && !/\bwas\b/.test(skeleton))
+      return { kind: 'easier', hint }
+    if (SHORTER.test(skeleton) && (isOfSession || /\btime\b/.test(skeleton)))
+      return { kind: 'resize', hint, length: null, isWholeDay: false }
+    if (SKIP.test(skeleton) && isOfSession) return { kind: 'skip', hint }
+  }
+  const isAsked =
+    asksWhat ||
+    clauses.some(({ mood }) => mood === 'question') ||
+    skeleton.endsWith('?') ||
+    skeleton.split(' ').length <= 3
+  const isOfOneDay = !/\b(?:week|weeks|race|racing|last|yesterday|did)\b/.test(skeleton)
+  return isAsked &&
+    isOfOneDay &&
+    isOfSession &&
+    (SESSION.test(skeleton) ||
+      ASKS_THE_PLAN.test(skeleton) ||
+      (/^\w+(?: \?)?$/.test(skeleton) === namesDay && namesDay))
+    ? { kind: 'session', hint }
+    : null
+}

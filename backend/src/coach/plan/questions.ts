@@ -1,0 +1,74 @@
+import { anywhere, atStart } from '../language/pattern'
+
+/** The subjects that the coach can speak on, in the order they are tried. */
+const SUBJECTS = [
+  [
+    'fuelling',
+    anywhere(
+      'fuel|fuell?ing|nutrition|gels?|carbs?|carbohydrates?|eat|eating|drink|drinking|hydration|hydrate|breakfast|sodium|electrolytes|salt',
+    ),
+  ],
+  [
+    'course',
+    anywhere(
+      '(?<!of )course|route|hilly|elevation|terrain|aid stations?|weather|cutoff|start time|(?:race|it) starts?|(?:is it|race) flat|(?:any|many|the) (?:hills|climbs)(?! session| workout)',
+    ),
+  ],
+  [
+    'readiness',
+    anywhere(
+      'readiness|hrv|recovered enough|ready to train|how (?:recovered|fresh)|slept|sleep|check in|checkin',
+    ),
+  ],
+  ['consistency', anywhere('consistency|consistent')],
+  [
+    'forecast',
+    anywhere(
+      'forecast|predict|predicted|prediction|projected|what time (?:will|can|could|would) i|how fast (?:will|can|could|am) i|on track|ready for (?:the|my) race',
+    ),
+  ],
+  [
+    'pacing',
+    anywhere(
+      'pacing|splits?|tactics|strategy|race plan|(?:race|goal|target|marathon) pace|pace (?:the|my|myself|it|on race|for (?:the|my) (?:race|goal|target|marathon|half))|how fast should i (?:start|go out)',
+    ),
+  ],
+  [
+    'countdown',
+    anywhere(
+      'when is (?:the|my) (?:race|marathon|half)|(?:long|days|weeks) (?:until|till|to go|left|before)|race date|countdown|taper',
+    ),
+  ],
+  [
+    'recent',
+    anywhere(
+      'how (?:am i doing|did i do|have i|was my|did my|is my training|is it going)|last (?:week|NUMBER weeks|NUMBER days|session|run|workout|ride)|yesterday|progress|recent|recently|lately|so far',
+    ),
+  ],
+  ['hours', anywhere('TIME (?:a|per|each|this|next|/) week|weekly hours|(?:this|next) week.* TIME')],
+  ['week', anywhere('week|weekly|schedule|deload|phase|my plan')],
+  [
+    'tired',
+    anywhere(
+      'tired|exhausted|knackered|shattered|wrecked|drained|fatigued?|worn out|wiped|no energy|heavy legs|legs (?:are|feel) (?:heavy|dead|sore)|sore|stressed',
+    ),
+  ],
+  ['paces', anywhere('pace|paces|zones?|how fast')],
+  ['help', anywhere('help|what can (?:you|i) (?:do|ask)|who are you|what are you|how does this work')],
+  [
+    'thanks',
+    anywhere('thanks|got it|good to know|bye|goodbye|^(?:ok|great|cool|perfect|nice|awesome|yes|no)'),
+  ],
+  ['greeting', atStart('hi|hello|hey|yo|good (?:morning|afternoon|evening)|morning')],
+] as const
+
+export type Subject = (typeof SUBJECTS)[number][0]
+
+/** Thanks and hellos count only where they are about all that was said. */
+const SMALL_TALK_WORDS = 5
+
+export function subjectOf(skeleton: string): Subject | null {
+  const subject = SUBJECTS.find(([, wording]) => wording.test(skeleton))?.[0] ?? null
+  const isSmallTalk = subject === 'thanks' || subject === 'greeting'
+  return isSmallTalk && skeleton.split(' ').length > SMALL_TALK_WORDS ? null : subject
+}

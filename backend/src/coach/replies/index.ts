@@ -1,0 +1,96 @@
+import { formatTime } from '@coach/engine/units'
+import type { Role } from '../goal/roles'
+import type { Subject } from '../plan/questions'
+import type { Intent } from '../understand'
+import { ailmentReply, recoveredReply, redFlagReply } from './health'
+import { planChangeReply } from './planChanges'
+import { countdownReply, courseReply, fuellingReply, pacingReply, resultReply } from './race'
+import { sentences } from './reply'
+import type { Reply, Scene } from './reply'
+import { forecastReply, SUGGEST_CHIP, targetReply } from './target'
+import { pacesReply, readinessReply, recentReply, sessionReply, weekReply } from './training'
+
+const STARTERS = [SUGGEST_CHIP, 'What is today’s session?', 'How does my week look?']
+const ABILITIES = `I can:
+• change your goal time, or say if one is realistic
+• record a race result
+• explain a session, your week or your readiness
+• advise on race pacing and fuelling
+• move, shorten or ease a session
+• plan days off and travel, or pause for sickness`
+
+const ANSWERS: Record<Subject, (scene: Scene, isNextWeek: boolean) => Reply> = {
+  fuelling: fuellingReply,
+  course: courseReply,
+  readiness: readinessReply,
+  consistency: recentReply,
+  forecast: forecastReply,
+  pacing: pacingReply,
+  countdown: countdownReply,
+  recent: recentReply,
+  week: (scene, isNextWeek) => weekReply(isNextWeek, scene),
+  paces: pacesReply,
+  hours: ({ state }) => ({
+    text: `Your plan is built on ${state.profile.weeklyHours} hours a week. Change that, or your available days, in Settings, and the open sessions follow.`,
+    chips: ['How does my week look?'],
+  }),
+  tired: () => ({
+    text: 'Then go easy: one light day costs you nothing. Check in as Tired or Exhausted on the Today tab and the day adjusts, or choose below. See a doctor if it lasts two weeks.',
+    chips: ['Make today easier', 'Take today off'],
+    topic: 'plan',
+  }),
+  help: () => ({ text: ABILITIES, chips: STARTERS }),
+  greeting: () => ({ text: 'Hello. What can I do for you?', chips: STARTERS }),
+  thanks: ({ situation: { offer, topic, discussedSec } }) => ({
+    text: offer ? 'The card above waits for your Apply or Dismiss.' : 'I’m here when you need me.',
+    topic,
+    discussedSec,
+  }),
+}
+
+const REMARKS: Partial<Record<Role, string>> = {
+  others: 'Good luck to them. Your race is your own.',
+  leg: 'I set the time for the whole race. Race plan has every split, and a triathlete can pin a leg’s time in the target editor.',
+  otherRace:
+    'That is another distance than your goal race. To train for it, set a new goal from the Race tab.',
+  training: 'Noted. To record a session, open it and tap Mark done.',
+  timeOfDay: 'Your plan goes by days, so the hour is up to you.',
+}
+
+function notedReply(role: Role, { state: { goal } }: Scene): Reply {
+  const stays = goal.targetTimeSec
+    ? `Your target stays at ${formatTime(goal.targetTimeSec)}.`
+    : 'I have set no target from that.'
+  return { text: sentences(REMARKS[role] ?? 'Noted.', role !== 'training' && stays), chips: [SUGGEST_CHIP] }
+}
+
+export function replyFor(intent: Intent, scene: Scene): Reply {
+  switch (intent.kind) {
+    case 'redFlag':
+      return redFlagReply(intent.flags, intent.ailment, scene)
+    case 'ailment':
+      return ailmentReply(intent.ailment, scene)
+    case 'recovered':
+      return recoveredReply(scene)
+    case 'result':
+    case 'resultDistance':
+      return resultReply(intent, scene)
+    case 'session':
+      return sessionReply(intent.hint, scene)
+    case 'dayOff':
+    case 'travel':
+    case 'move':
+    case 'resize':
+    case 'easier':
+    case 'skip':
+      return planChangeReply(intent, scene)
+    case 'question':
+      return ANSWERS[intent.subject](scene, intent.isNextWeek)
+    case 'noted':
+      return notedReply(intent.role, scene)
+    case 'unknown':
+      return { text: `I didn’t understand that. ${ABILITIES}`, chips: STARTERS }
+    default:
+      return targetReply(intent, scene)
+  }
+}

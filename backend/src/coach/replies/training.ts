@@ -1,0 +1,136 @@
+import { checkinChange, checkinOn, currentEpisode, readinessBand } from '@coach/engine/athlete'
+import { addDays, formatDay, mondayOf, sevenDaysFrom } from '@coach/engine/calendar'
+import { findTemplate, flattenSteps, ZONE_NAMES, ZONE_TALK, zoneTarget } from '@coach/engine/library'
+import { doneMinutes, weekDays } from '@coach/engine/planning'
+import { countsAsPlanned, PHASE_NAMES } from '@coach/engine/records'
+import type { OnboardedState, PlannedSession } from '@coach/engine/records'
+import { formatMinutes } from '@coach/engine/units'
+import { formatStepTarget, formatTarget, sessionSteps } from '@coach/engine/workout'
+import type { SessionHint } from '../plan/intent'
+import { dayName, named, noSuchSession, sessionsMeant } from './findSession'
+import { sentences } from './reply'
+import type { Reply, Scene } from './reply'
+
+const RECENT_DAYS = 14
+
+const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1)
+
+function explain(session: PlannedSession, state: OnboardedState): string {
+  const work = flattenSteps(sessionSteps(state, session)).filter(({ kind }) => kind === 'work')
+  const main = work.find(({ zone }) => zone === session.zone) ?? work[0]
+  const isPaced = main?.target && main.target.type !== 'rpe'
+  const target = isPaced && formatStepTarget(main, main.sport ?? session.sport, state.profile)
+  const purpose = findTemplate(session.templateId)?.purpose
+  return sentences(
+    `${named(session)}${target ? `, at ${target}` : ''}.`,
+    session.reduction?.note ?? session.why,
+    purpose !== session.why && purpose,
+  )
+}
+
+export function sessionReply(hint: SessionHint, { state, clock: { today } }: Scene): Reply {
+  const sessions = sessionsMeant(state, hint, today)
+  const [first] = sessions
+  if (first) {
+    const when = dayName(first.date, today)
+    const day = when.replace(/^on /, '')
+    const text = [
+      `${capitalised(when)} you have:`,
+      ...sessions.map((session) => explain(session, state)),
+    ].join('\n\n')
+    return {
+      text,
+      chips: first.isRace ? [] : [`Make ${day} shorter`, `Make ${day} easier`, `Take ${day} off`],
+      topic: 'plan',
+    }
+  }
+  const day = hint.day ?? today
+  const closed = state.sessions.filter(({ date }) => date === day)
+  const next = state.sessions.find(({ date, status }) => date > day && status === 'planned')
+  const why = closed.map((session) => session.reduction?.note ?? `${session.name} is ${session.status}.`)
+  const isRest = closed.length === 0 && !hint.sport && !hint.kind && next !== undefined
+  const text = sentences(
+    isRest
+      ? `You rest ${dayName(day, today)}, which is when training turns into fitness.`
+      : noSuchSession(hint, today),
+    ...(hint.sport || hint.kind ? [] : new Set(why)),
+    next && `Next is ${named(next)} ${dayName(next.date, today)}.`,
+  )
+  return { text, chips: ['How does my week look?'], topic: 'plan' }
+}
+
+export function weekReply(isNext: boolean, { state, clock: { today } }: Scene): Reply {
+  const days = isNext ? sevenDaysFrom(addDays(mondayOf(today), 7)) : weekDays(state, today)
+  const week = state.weeks.find(({ weekStart }) => weekStart === mondayOf(days[0] ?? today))
+  const sessions = state.sessions.filter((session) => days.includes(session.date) && countsAsPlanned(session))
+  const planned = sessions.reduce((sum, { durationMin }) => sum + durationMin, 0)
+  const lead = sentences(
+    `${isNext ? 'Next' : 'This'} week has ${formatMinutes(planned)} planned${isNext ? '' : `, and you have done ${formatMinutes(doneMinutes(state, days))}`}.`,
+    week && `Phase: ${PHASE_NAMES[week.phase]}${week.isDeload ? ', in a lighter week' : ''}.`,
+    currentEpisode(state)?.end === null
+      ? 'Your plan is paused until you end sick mode in Health.'
+      : week?.reason,
+  )
+  const lines = sessions.map(
+    (session) =>
+      `${formatDay(session.date).slice(0, 3)}: ${named(session)}${session.status === 'planned' ? '' : `, ${session.status}`}`,
+  )
+  return {
+    text: [lead, lines.join('\n')].join('\n\n').trim(),
+    chips: isNext ? [] : ['What about next week?'],
+    topic: 'plan',
+  }
+}
+
+export function readinessReply({ state, clock: { today } }: Scene): Reply {
+  const checkin = checkinOn(state, today)
+  if (!checkin)
+    return {
+      text: 'Check in on the Today tab to get today’s score. One tap is enough, and sleep and HRV make it sharper. A low score lightens the day by itself.',
+    }
+  const facts = [`feeling ${checkin.feeling}`]
+  if (checkin.sleepMin !== null) facts.push(`${formatMinutes(checkin.sleepMin)} of sleep`)
+  if (checkin.hrvMs !== null) facts.push(`an HRV of ${checkin.hrvMs} ms`)
+  const text = sentences(
+    `Your readiness is ${checkin.readiness} out of 100: ${readinessBand(checkin.readiness).name.toLowerCase()}.`,
+    `It comes from ${facts.join(', ')} and your last seven days of training.`,
+    checkinChange(state, today),
+  )
+  return { text, chips: ['What is today’s session?'] }
+}
+
+export function recentReply({ state, clock: { today } }: Scene): Reply {
+  const days = Array.from({ length: RECENT_DAYS }, (_, back) => addDays(today, -back))
+  const due = state.sessions.filter(
+    (session) =>
+      days.includes(session.date) &&
+      countsAsPlanned(session) &&
+      (session.date < today || session.status === 'done'),
+  )
+  const done = due.filter(({ status }) => status === 'done')
+  const minutes = doneMinutes(state, days)
+  const analysis = state.analyses.findLast(({ date }) => days.includes(date))
+  if (minutes === 0 && due.length === 0)
+    return {
+      text: 'There is no training on record in the last two weeks. Mark a session done, and I can tell you how it went.',
+    }
+  const text = sentences(
+    `In the last two weeks you trained ${formatMinutes(minutes)}${due.length > 0 ? ` and did ${done.length} of ${due.length} planned sessions` : ''}.`,
+    state.consistency !== null &&
+      `Your consistency is ${state.consistency} out of 100: the share of planned minutes that you did over six weeks, with recent weeks counting most.`,
+    analysis && `\n\nYour last session, ${formatDay(analysis.date)}: ${analysis.worked} ${analysis.change}`,
+  )
+  return { text: text.replace(' \n', '\n'), chips: ['How does my week look?'] }
+}
+
+export function pacesReply({ state: { profile } }: Scene): Reply {
+  const lines = ([2, 3, 4, 5] as const).map(
+    (zone) =>
+      `${ZONE_NAMES[zone]}: ${formatTarget(zoneTarget('run', zone, profile), profile)}. ${ZONE_TALK[zone]}`,
+  )
+  const lead =
+    profile.thresholdPaceSecPerKm === null
+      ? 'Until you add a result or run a test, your running goes by effort:'
+      : 'Your running paces come from your fitness, whatever your target is:'
+  return { text: `${lead}\n\n${lines.join('\n')}`, chips: ['How should I pace the race?'] }
+}
