@@ -1,6 +1,7 @@
 import type { Phase, Zone } from '@coach/engine/records'
 import { DefaultTheme } from '@react-navigation/native'
 import { createTheme } from '@rneui/themed'
+import { Platform } from 'react-native'
 import type { TextStyle, ViewStyle } from 'react-native'
 
 export const colors = {
@@ -25,6 +26,7 @@ export const colors = {
   darkCard: '#1F2320',
   mutedOnDark: '#B9C0BA',
   greenOnDark: '#8FDB94',
+  darkRed: '#3D1A12',
   redOnDark: '#FF9B80',
   scrim: 'rgba(18, 18, 18, 0.55)',
 } as const
@@ -100,8 +102,18 @@ export const elementsTheme = createTheme({
   },
 })
 
+// On the web, React Navigation would pick another typeface than the screens' own.
+const systemFont = (fontWeight: '400' | '500' | '600' | '700') => ({ fontFamily: 'System', fontWeight })
+const WEB_FONTS = {
+  regular: systemFont('400'),
+  medium: systemFont('500'),
+  bold: systemFont('600'),
+  heavy: systemFont('700'),
+}
+
 export const navigationTheme = {
-  ...DefaultTheme,
+  dark: false,
+  fonts: Platform.OS === 'web' ? WEB_FONTS : DefaultTheme.fonts,
   colors: {
     primary: colors.green,
     background: colors.ground,

@@ -47,6 +47,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  tinted: { backgroundColor: colors.greenTint },
+  tinted: { borderWidth: 1, borderColor: colors.softBorder, backgroundColor: colors.greenTint },
   off: { opacity: 0.3 },
 })

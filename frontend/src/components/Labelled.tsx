@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { ViewStyle } from 'react-native'
 import { colors, radius, space } from '../theme'
+import { useRevealed } from './reveal'
 import { Body, Caption } from './Text'
 
 export interface LabelProps {
@@ -26,8 +27,9 @@ export const inputBox = {
 /** A label above a control, and its error or hint below. */
 export function Labelled(props: LabelProps & { children: ReactNode }): ReactElement {
   const { label, hint, error, hideLabel, dark, children } = props
+  const ref = useRevealed(Boolean(error))
   return (
-    <View style={styles.group}>
+    <View ref={ref} collapsable={false} style={styles.group}>
       {!hideLabel && (
         <Body bold tone={dark ? 'light' : 'plain'}>
           {label}

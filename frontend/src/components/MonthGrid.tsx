@@ -23,7 +23,7 @@ export function MonthGrid({ month, isInRange, onChoose }: Props): ReactElement {
             <Action
               kind={day === month ? 'outline' : 'quiet'}
               title={name}
-              label={first.format('MMMM YYYY')}
+              label={first.format('MMM YYYY')}
               disabled={!isInRange(day)}
               onPress={() => onChoose(day)}
             />

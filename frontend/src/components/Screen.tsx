@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
 import { HeaderHeightContext } from '@react-navigation/elements'
-import { useContext, useState } from 'react'
-import type { ReactElement, ReactNode, Ref } from 'react'
+import { useContext, useRef, useState } from 'react'
+import type { ReactElement, ReactNode, RefObject } from 'react'
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors, column, space } from '../theme'
+import { RevealContext, useRevealer } from './reveal'
 import { ToastOutlet } from './Toast'
 
 interface Props {
@@ -16,12 +17,15 @@ interface Props {
   padded?: boolean
   dark?: boolean
   onRefresh?: () => Promise<unknown>
-  scrollRef?: Ref<ScrollView>
+  scrollRef?: RefObject<ScrollView | null>
   onScroll?: (offsetY: number) => void
 }
 
 export function Screen(props: Props): ReactElement {
-  const { children, footer, scroll = true, padded = true, dark, onRefresh, scrollRef, onScroll } = props
+  const { children, footer, scroll = true, padded = true, dark, onRefresh, onScroll } = props
+  const ownRef = useRef<ScrollView>(null)
+  const scrollRef = props.scrollRef ?? ownRef
+  const revealer = useRevealer(scrollRef)
   const insets = useSafeAreaInsets()
   const headerHeight = useContext(HeaderHeightContext) ?? 0
   const homeBar = useContext(BottomTabBarHeightContext) === undefined ? insets.bottom : 0
@@ -40,18 +44,23 @@ export function Screen(props: Props): ReactElement {
       keyboardVerticalOffset={headerHeight}
       style={[styles.fill, dark && styles.dark]}
     >
-      <View role="main" style={styles.fill}>
+      <View ref={revealer.frameRef} role="main" style={styles.fill}>
         {scroll ? (
           <ScrollView
             ref={scrollRef}
             tabIndex={0}
-            onScroll={onScroll && ((event) => onScroll(event.nativeEvent.contentOffset.y))}
+            onScroll={({ nativeEvent: { contentOffset } }) => {
+              revealer.onScroll(contentOffset.y)
+              onScroll?.(contentOffset.y)
+            }}
             scrollEventThrottle={16}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.scrolled, { paddingBottom: underContent + space.sm }]}
             refreshControl={onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
           >
-            <View style={[content, styles.scrolled]}>{children}</View>
+            <RevealContext value={revealer.reveal}>
+              <View style={[content, styles.scrolled]}>{children}</View>
+            </RevealContext>
           </ScrollView>
         ) : (
           <View style={[content, styles.fill, { marginBottom: underContent }]}>{children}</View>

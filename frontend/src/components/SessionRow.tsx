@@ -1,9 +1,11 @@
 import { countsAsPlanned } from '@coach/engine/records'
 import type { PlannedSession } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
+import { needsResending } from '@coach/engine/workout'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement, ReactNode } from 'react'
 import { Pressable, StyleSheet } from 'react-native'
+import { useAthlete } from '../store/hooks'
 import { colors, space } from '../theme'
 import { Icon } from './Icon'
 import { Grow, Row } from './Layout'
@@ -30,6 +32,7 @@ interface Props {
 
 export function SessionRow({ session, onPress, right }: Props): ReactElement {
   const navigation = useNavigation()
+  const state = useAthlete()
   const status = STATUS_TAGS[session.status]
   const isOff = !countsAsPlanned(session) || session.status === 'skipped'
   const isReduced = session.status === 'planned' && session.intensityScale < 1
@@ -53,6 +56,7 @@ export function SessionRow({ session, onPress, right }: Props): ReactElement {
             {isReduced && (
               <Tag kind="warning" label={`Reduced to ${Math.round(session.intensityScale * 100)}%`} />
             )}
+            {needsResending(state, session) && <Tag kind="warning" label="Changed since sent" />}
             {status && <Tag {...status} />}
           </Row>
           {session.reduction && <Caption>{session.reduction.note}</Caption>}

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors, column, space } from '../theme'
 import { IconButton } from './IconButton'
 import { Grow, Row } from './Layout'
+import { RevealContext } from './reveal'
 import { Title } from './Text'
 
 interface Props {
@@ -36,7 +37,7 @@ export function Sheet({ visible, title, onClose, children, footer }: Props): Rea
             <IconButton icon="close" label="Close" color={colors.muted} onPress={onClose} />
           </Row>
           <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-            {children}
+            <RevealContext value={null}>{children}</RevealContext>
           </ScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>

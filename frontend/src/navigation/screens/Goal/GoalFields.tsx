@@ -1,4 +1,4 @@
-import { DISTANCE_NAMES } from '@coach/engine/records'
+import { DISTANCE_NAMES, isTriathlon } from '@coach/engine/records'
 import type { Distance } from '@coach/engine/records'
 import type { ReactElement } from 'react'
 import { Choices } from '../../../components'
@@ -21,6 +21,10 @@ interface Props extends RaceFieldsProps {
 }
 
 export function GoalFields({ value, onChange, distances, units, errorOf }: Props): ReactElement {
+  const nameOf = (distance: Distance) =>
+    distances.every(isTriathlon)
+      ? DISTANCE_NAMES[distance].replace(' triathlon', '')
+      : DISTANCE_NAMES[distance]
   return (
     <>
       <Choices
@@ -34,7 +38,7 @@ export function GoalFields({ value, onChange, distances, units, errorOf }: Props
       {distances.length > 0 && (
         <Choices
           label={value.type === 'race' ? 'Distance' : 'Distance to stay fit for'}
-          options={distances.map((distance) => ({ value: distance, label: DISTANCE_NAMES[distance] }))}
+          options={distances.map((distance) => ({ value: distance, label: nameOf(distance) }))}
           value={value.distance}
           onChange={(distance) => onChange({ distance })}
           error={errorOf('distance')}

@@ -3,16 +3,7 @@ import { DISTANCE_NAMES, DISTANCES } from '@coach/engine/records'
 import { useNavigation } from '@react-navigation/native'
 import { useEffect, useState } from 'react'
 import type { ReactElement } from 'react'
-import {
-  Action,
-  Caption,
-  Confirm,
-  DiscardGuard,
-  Notice,
-  Screen,
-  useToast,
-  useTrial,
-} from '../../../components'
+import { Action, Confirm, DiscardGuard, Notice, Screen, useToast, useTrial } from '../../../components'
 import { useAthlete, useToday, useWrite } from '../../../store/hooks'
 import { NO_GOAL, readGoal } from './goalAnswers'
 import type { GoalAnswers } from './goalAnswers'
@@ -61,9 +52,7 @@ export function NewGoal(): ReactElement {
 
   const footer = (
     <>
-      {problem && (
-        <Caption tone="error">{problem.field ? 'Check the field marked in red.' : problem.message}</Caption>
-      )}
+      {problem && !problem.field && <Notice kind="error">{problem.message}</Notice>}
       <Action title={isRace ? 'Build my plan' : 'Start off-season'} onPress={submit} />
     </>
   )

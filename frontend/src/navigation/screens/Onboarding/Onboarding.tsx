@@ -8,6 +8,7 @@ import {
   Caption,
   Figure,
   Grow,
+  Notice,
   ProgressBar,
   Row,
   Screen,
@@ -66,9 +67,7 @@ export function Onboarding(): ReactElement | null {
   const progress = `Step ${index + 1} of ${STEPS.length}`
   const footer = (
     <>
-      {problem && (
-        <Caption tone="error">{index === LAST ? problem : 'Check the field marked in red.'}</Caption>
-      )}
+      {problem && index === LAST && <Notice kind="error">{problem}</Notice>}
       <Row>
         {index > 0 ? (
           <Action kind="quiet" title="Back" onPress={() => setIndex(index - 1)} />

@@ -2,7 +2,19 @@ import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { Action, Body, Field, Figure, IconButton, Screen, Stack, Title } from '../../../components'
+import {
+  Action,
+  Body,
+  Field,
+  Figure,
+  Grow,
+  Icon,
+  IconButton,
+  Row,
+  Screen,
+  Stack,
+  Title,
+} from '../../../components'
 import { Scene } from '../../../components/Scene'
 import { useAccount } from '../../../store/hooks'
 import type { Refused } from '../../../store/hooks'
@@ -99,9 +111,12 @@ export function Welcome(): ReactElement {
         onChange={thenClear(setAccepted)}
       />
       {problem && !isBesideField && (
-        <View role="alert" style={styles.error}>
-          <Body tone="light">{problem.message}</Body>
-        </View>
+        <Row role="alert" style={styles.error}>
+          <Icon name="alert-circle" color={colors.redOnDark} />
+          <Grow>
+            <Body tone="light">{problem.message}</Body>
+          </Grow>
+        </Row>
       )}
       <Stack gap={space.xs}>
         <Action kind="onDark" title={isNew ? 'Create account' : 'Sign in'} busy={isBusy} onPress={submit} />
@@ -118,5 +133,11 @@ export function Welcome(): ReactElement {
 const styles = StyleSheet.create({
   cover: { minHeight: 184, padding: space.lg, borderRadius: radius.card, overflow: 'hidden' },
   pitch: { maxWidth: '70%' },
-  error: { padding: space.md, borderRadius: radius.control, backgroundColor: colors.red },
+  error: {
+    padding: space.md,
+    borderWidth: 1,
+    borderRadius: radius.control,
+    borderColor: colors.red,
+    backgroundColor: colors.darkRed,
+  },
 })

@@ -27,7 +27,7 @@ export function AvailabilityFields({ weeklyHours, availability, onChange, error 
         max={20}
         format={(hours) => `${hours} h`}
         onChange={(hours) => onChange(withHours({ weeklyHours, availability }, hours))}
-        hint="From 3 to 20. Your first week has this size, and no week is larger."
+        hint="From 3 to 20. No week is planned larger."
       />
       {total > 0 && total < weeklyHours * 60 && (
         <Notice kind="warning">
