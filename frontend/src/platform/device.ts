@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { api, credentials } from '../services/client'
 import type { Device } from '../store/device'
+import { removeCachedFiles } from './cachedFiles'
 import { crashReporter } from './crashReporter'
 import { newId } from './newId'
 import { deviceTimezone } from './timezone'
@@ -10,6 +11,7 @@ export const device: Device = {
   credentials,
   crashReporter,
   storage: AsyncStorage,
+  removeCachedFiles,
   now: () => Date.now(),
   timezone: deviceTimezone,
   newId,

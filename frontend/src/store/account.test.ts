@@ -144,8 +144,9 @@ describe('deleting the account', () => {
     const { id } = device.athlete.user
     device.network = offline
     device.tap('checkedIn', CHECKIN)
+    device.cachedFiles = [`export of ${id}`]
     await device.app.account.eraseAfter(() => account.ok('DELETE', '/account'))
-    expect([...device.disk, ...device.keychain].join()).not.toContain(id)
+    expect([...device.disk, ...device.keychain, ...device.cachedFiles].join()).not.toContain(id)
     expect(device.root.account).toMatchObject({ userId: null, hasExpired: false })
   })
 

@@ -42,6 +42,11 @@ export function createAccountActions(core: Core, sync: Sync): AccountActions {
     device.crashReporter.setUserId(null)
     store.dispatch(signedOut({ hasExpired }))
     await persistor.flush()
+    try {
+      device.removeCachedFiles()
+    } catch (error) {
+      core.reportFault(error)
+    }
   }
 
   async function authenticate(route: 'login' | 'register', fields: object): Promise<AccountResult> {

@@ -12,6 +12,7 @@ export interface Device {
   credentials: Credentials
   crashReporter: CrashReporter
   storage: DeviceStorage
+  removeCachedFiles(): void
   /** Milliseconds since 1970. */
   now(): number
   timezone(): string

@@ -42,6 +42,7 @@ export class TestDevice {
   timezone = 'Europe/Paris'
   /** The storage methods that fail. */
   broken: (keyof DeviceStorage)[] = []
+  cachedFiles: string[] = []
   calls: Call[] = []
   reports: Error[] = []
   timers = new Set<{ dueMs: number; task: () => void }>()
@@ -107,6 +108,7 @@ export class TestDevice {
       credentials,
       crashReporter,
       storage: storageOn(this.disk),
+      removeCachedFiles: () => void (this.cachedFiles = []),
       now: () => this.nowMs,
       timezone: () => this.timezone,
       newId: randomUUID,

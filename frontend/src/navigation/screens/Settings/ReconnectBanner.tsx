@@ -1,13 +1,15 @@
+import { connectionStatus } from '@coach/engine/records'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { Notice } from '../../../components'
 import { useAthlete, useClock } from '../../../store/hooks'
 import { NewKeySheet } from './connections/NewKeySheet'
-import { statusOf } from './connections/status'
 
 export function ReconnectBanner(): ReactElement {
   const { now } = useClock()
-  const expired = useAthlete().connections.find((connection) => statusOf(connection, now) === 'expired')
+  const expired = useAthlete().connections.find(
+    (connection) => connectionStatus(connection, now) === 'expired',
+  )
   // The sheet outlives the banner, which goes as soon as the new key exists.
   const [renewing, setRenewing] = useState<string>()
   return (

@@ -1,4 +1,5 @@
 import { formatDate } from '@coach/engine/calendar'
+import { connectionStatus } from '@coach/engine/records'
 import type { Connection, Instant } from '@coach/engine/records'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
@@ -8,7 +9,6 @@ import { useAthlete, useClock, useRefresh } from '../../../../store/hooks'
 import { localTime } from '../../../../store/time'
 import { space } from '../../../../theme'
 import { useServerCall } from '../useServerCall'
-import { statusOf } from './status'
 
 const TAGS = {
   connected: { label: 'Key active', kind: 'success' },
@@ -25,7 +25,7 @@ export function ConnectionRow({
 }): ReactElement {
   const { id, provider, lastSyncAt, expiresAt } = connection
   const { timezone } = useAthlete().profile
-  const status = statusOf(connection, useClock().now)
+  const status = connectionStatus(connection, useClock().now)
   const refresh = useRefresh()
   const { isBusy, failure, run } = useServerCall()
   const [isAsking, setAsking] = useState(false)

@@ -2,13 +2,15 @@ import { EQUIPMENT_NAMES, equipmentOf } from '@coach/engine/records'
 import type { Profile } from '@coach/engine/records'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Panel } from '../../../../components'
+import { Choices, Panel } from '../../../../components'
 import { useAthlete } from '../../../../store/hooks'
 import { space } from '../../../../theme'
 import { AvailabilityFields } from '../../Onboarding/fields/AvailabilityFields'
 import { EquipmentFields } from '../../Onboarding/fields/EquipmentFields'
+import { BIKE_OPTIONS } from '../../Onboarding/fields/options'
 import { PlanModeField } from '../../Onboarding/fields/PlanModeField'
 import { DeloadField, deloadName } from './DeloadField'
+import { FiguresRow } from './FiguresRow'
 import { OffSeasonSwitch } from './OffSeasonSwitch'
 import { ProfileRow } from './ProfileRow'
 import { ThresholdsRow } from './ThresholdsRow'
@@ -47,14 +49,27 @@ export function TrainingPanel(): ReactElement {
       </ProfileRow>
       <ProfileRow icon="dumbbell" title="Equipment" detail={equipmentLine(profile)}>
         {(draft, change) => (
-          <EquipmentFields
-            sport={draft.sport}
-            value={draft.equipment}
-            onChange={(equipment) => change({ equipment })}
-          />
+          <>
+            <EquipmentFields
+              sport={draft.sport}
+              value={draft.equipment}
+              onChange={(equipment) => change({ equipment })}
+            />
+            {draft.sport === 'tri' && (
+              <Choices
+                label="Race bike"
+                options={BIKE_OPTIONS}
+                value={draft.bikeKind}
+                onChange={(bikeKind) => change({ bikeKind })}
+              />
+            )}
+          </>
         )}
       </ProfileRow>
       <ThresholdsRow />
+      {profile.sport === 'tri' && (
+        <FiguresRow icon="scale-bathroom" title="Weight" names={['weightKg']} whenUnknown="Not set" />
+      )}
       <View style={styles.switch}>
         <OffSeasonSwitch />
       </View>

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest'
-import { readThreshold, THRESHOLDS } from './thresholds'
+import { readFigure, FIGURES } from './figures'
 
 const METRIC = { units: 'metric', pool: '25m' }
 const IMPERIAL = { units: 'imperial', pool: '25yd' }
@@ -13,20 +13,25 @@ it.each([
   ['ftpW', '  ', METRIC, null],
   ['cssSecPer100m', '1:50', METRIC, 110],
   ['cssSecPer100m', '1:40', IMPERIAL, 109],
+  ['weightKg', '72,5', METRIC, 72.5],
+  ['weightKg', '160', IMPERIAL, 72.6],
+  ['weightKg', '160 LBS', METRIC, 72.6],
+  ['weightKg', '70kg', IMPERIAL, 70],
 ])('reads %s from “%s”', (field, text, profile, value) => {
-  expect(readThreshold(field, text, profile)).toEqual({ ok: true, value })
+  expect(readFigure(field, text, profile)).toEqual({ ok: true, value })
 })
 
 it.each([
   ['ftpW', '2500', METRIC, 'from 40 W to 600 W'],
   ['ftpW', 'strong', METRIC, 'not a number'],
+  ['weightKg', '7', METRIC, 'from 30 to 250 kg'],
   ['thresholdPaceSecPerKm', '3:50/mi', IMPERIAL, 'from 4:01/mi'],
 ])('refuses %s of “%s” in the athlete’s units', (field, text, profile, message) => {
-  expect(readThreshold(field, text, profile).message).toContain(message)
+  expect(readFigure(field, text, profile).message).toContain(message)
 })
 
 it.each([METRIC, IMPERIAL])('reads back what it shows, in $units', (profile) => {
-  for (const [field, { format }] of Object.entries(THRESHOLDS)) {
-    expect(readThreshold(field, format(200, profile), profile)).toEqual({ ok: true, value: 200 })
+  for (const [field, { format, example }] of Object.entries(FIGURES)) {
+    expect(readFigure(field, format(example, profile), profile)).toEqual({ ok: true, value: example })
   }
 })
