@@ -1,4 +1,5 @@
 import { Athletes } from './athletes/athletes'
+import { Readers } from './imports/readers'
 import { signingKeyFor } from './security/signingKey'
 import { Tokens } from './security/tokens'
 import type { Settings } from './settings'
@@ -13,11 +14,12 @@ export interface Services {
   time: ServerTime
   athletes: Athletes
   tokens: Tokens
+  readers: Readers
 }
 
 export async function openServices(settings: Settings): Promise<Services> {
   const database = await openDatabase(settings)
   const time = new ServerTime()
   const tokens = await Tokens.signedWith(await signingKeyFor(settings, database))
-  return { settings, database, time, athletes: new Athletes(database, time), tokens }
+  return { settings, database, time, athletes: new Athletes(database, time), tokens, readers: new Readers() }
 }

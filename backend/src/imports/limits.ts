@@ -7,6 +7,8 @@ export const MOST_FILE_BYTES = 50 * MEGABYTE
 /** Everything unpacked from one uploaded file. */
 export const MOST_UNPACKED_BYTES = 250 * MEGABYTE
 export const MOST_FILES = 50
+export const MOST_REQUEST_BYTES = 250 * MEGABYTE
+export const MOST_JSON_BYTES = 2 * MEGABYTE
 export const MOST_ENTRIES = 20_000
 /** Garmin's export is a zip of zips, and Strava's a zip of gzipped files. */
 export const DEEPEST_ARCHIVE = 3

@@ -13,6 +13,13 @@ export function importedId(writeId: string, index: number): string {
   return `${writeId}-${index}`
 }
 
+/** Why an activity of this day can't be imported, or null. */
+export function importProblem(date: Day, today: Day): string | null {
+  return date > today
+    ? `An activity cannot start in the future (${formatDay(date)} ${date.slice(0, 4)}).`
+    : null
+}
+
 function recordNew(state: OnboardedState, incoming: Incoming, id: string): OnboardedState {
   const match = isImpossible(incoming) ? undefined : plannedMatch(state, incoming)
   const freed = match?.displaced
@@ -69,13 +76,8 @@ export const activitiesImported: Handler<'activitiesImported'> = (
   const before = requireOnboarded(unchecked)
   let state = before
   activities.forEach((incoming, index) => {
-    if (incoming.date > context.today) {
-      throw new Refusal(
-        `An activity cannot start in the future, on ${formatDay(incoming.date)}.`,
-        'invalid',
-        'start',
-      )
-    }
+    const problem = importProblem(incoming.date, context.today)
+    if (problem) throw new Refusal(problem, 'invalid', 'start')
     const start = new Date(incoming.start).toISOString()
     state = importOne(state, { ...incoming, start }, importedId(context.writeId, index), context)
   })

@@ -1,5 +1,6 @@
 import { findTemplate } from '../library'
 import type { Activity, Instant, OnboardedState, Payload, PlannedSession } from '../records'
+import { sessionKey } from './findSession'
 
 export type Incoming = Payload<'activitiesImported'>['activities'][number]
 
@@ -53,7 +54,11 @@ export function markedDone(state: OnboardedState, incoming: Incoming, now: Insta
   const entries = state.activities.filter((old) => {
     if (old.source !== 'manual' || old.date !== incoming.date) return false
     const session = state.sessions.find(({ id }) => id === old.matchedSessionId)
-    const afterTapMs = Date.parse(incoming.start) - Date.parse(old.start) - old.durationSec * 1000
+    // A whole triathlon is marked done as one entry, and its last leg takes that entry's place.
+    if (session?.isRace && old.sport === 'other')
+      return incoming.sport === 'run' || incoming.sport === 'other'
+    const tappedAt = (session && state.stamps[sessionKey(session, 'status')]) ?? old.start
+    const afterTapMs = Date.parse(incoming.start) - Date.parse(tappedAt) - old.durationSec * 1000
     return (
       (old.sport === incoming.sport || (session !== undefined && isSportOf(session, incoming))) &&
       isNear(old.durationSec, incoming.durationSec, 0.3, 300) &&

@@ -1,7 +1,8 @@
 import { PREMENSTRUAL_SCALE, readinessBand } from '../../athlete'
-import { findTemplate, measureTemplate } from '../../library'
+import { findTemplate } from '../../library'
 import type { DailyCheckin, PlannedSession, Profile, Reduction, SessionTemplate } from '../../records'
-import { isEndurance, minutesRange } from '../../workout'
+import { minutesRange } from '../../workout'
+import { isHard } from '../limits'
 import { describe } from '../sessions'
 import { removed } from './outcome'
 import { closestTemplate, easyFamilies, equipmentFor, isEasy } from './standIns'
@@ -31,11 +32,6 @@ export function scaleOf(checkin: DailyCheckin | undefined, isPremenstrual: boole
   return { ...scale, cause: 'readiness', note: `${how}, because your readiness is ${checkin.readiness}.` }
 }
 
-function isHard(session: PlannedSession, profile: Profile): boolean {
-  const template = findTemplate(session.templateId)
-  return template !== undefined && isEndurance(template.sport) && measureTemplate(template, profile).isHard
-}
-
 function shrunk(
   session: PlannedSession,
   template: SessionTemplate,
@@ -60,7 +56,10 @@ function shrunk(
 
 /** Shrinks a day's sessions. An exhausted athlete loses the hard ones, and a brick goes as a whole. */
 export function scaled(sessions: PlannedSession[], scale: Scale, profile: Profile): PlannedSession[] {
-  const dropped = scale.cause === 'exhausted' ? sessions.filter((session) => isHard(session, profile)) : []
+  const dropped =
+    scale.cause === 'exhausted'
+      ? sessions.filter((session) => isHard(findTemplate(session.templateId), profile))
+      : []
   return sessions.map((session) => {
     const template = findTemplate(session.templateId)
     if (session.isRace || session.status !== 'planned' || !template) return session

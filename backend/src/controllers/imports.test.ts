@@ -1,0 +1,156 @@
+import { afterAll, expect, it } from 'vitest'
+import { MOST_FILE_BYTES } from '../imports/limits'
+import { fit, FIT_SPORTS, formOf, gpx, tcx } from '../imports/testing/files'
+import { clientOf, testServer } from '../testing'
+
+const server = await testServer()
+afterAll(() => server.close())
+
+const RUN = {
+  externalId: 'a1',
+  sport: 'run',
+  start: '2027-01-04T06:00:00Z',
+  durationSec: 1380,
+  distanceM: 5000,
+}
+const post = (athlete, ...activities) => athlete.call('POST', '/imports', { activities })
+
+it('imports JSON once, analyses it, and moves the forecast at once', async () => {
+  const athlete = await server.onboard()
+  const before = (await athlete.state()).forecast.predictedSec
+  const { body } = await post(athlete, RUN, RUN)
+  expect(body).toMatchObject({
+    imported: [{ externalId: 'a1', source: 'import', date: '2027-01-04' }],
+    duplicates: 1,
+  })
+  expect((await post(athlete, RUN)).body).toEqual({ imported: [], duplicates: 1 })
+
+  const state = await athlete.state()
+  expect(state.analyses).toMatchObject([
+    { activityId: body.imported[0].id, text: expect.stringContaining('4:36/km') },
+  ])
+  expect(state.forecast.predictedSec / before).toBeCloseTo(1380 / 1500, 2)
+  await athlete.ok('DELETE', `/activities/${body.imported[0].id}`)
+  expect((await athlete.state()).forecast.predictedSec).toBe(before)
+})
+
+it("counts an activity on the athlete's own day", async () => {
+  const { body } = await post(await server.onboard(), { ...RUN, start: '2026-12-31T23:10:00Z' })
+  expect(body.imported[0].date).toBe('2027-01-01')
+})
+
+it('takes what scripts really send', async () => {
+  const loose = {
+    externalId: 77,
+    sport: ' Trail_Running ',
+    start: '2027-01-04 07:00:00 +0100',
+    durationSec: '1380.4',
+    distanceM: 0,
+    avgHr: '',
+  }
+  expect((await post(await server.onboard(), loose)).body.imported).toMatchObject([
+    {
+      externalId: '77',
+      sport: 'run',
+      start: '2027-01-04T06:00:00.000Z',
+      durationSec: 1380,
+      distanceM: null,
+      avgHr: null,
+    },
+  ])
+})
+
+it.each([
+  [{ durationSec: -5 }, /durationSec/],
+  [{ distanceM: '5,000' }, /distanceM/],
+  [{ avgHr: 900 }, /avgHr/],
+  [{ start: '2027-01-04T06:00:00' }, /ISO 8601/],
+  [{ start: '2027-02-01T06:00:00Z' }, /future/],
+  [{ externalId: undefined }, /externalId/],
+])('refuses a list with %j and imports none of it', async (fault, cause) => {
+  const athlete = await server.onboard()
+  expect(await post(athlete, RUN, { ...RUN, externalId: 'a2', ...fault })).toMatchObject({
+    status: 400,
+    body: { message: expect.stringMatching(cause) },
+  })
+  expect((await athlete.state()).activities).toEqual([])
+})
+
+it('gives a result for each file, imports the rest of a batch, and keeps no position', async () => {
+  const athlete = await server.onboard()
+  const files = {
+    'cut.fit': fit().subarray(0, 99),
+    'big.gpx': Buffer.alloc(MOST_FILE_BYTES + 1),
+    'run.fit': fit(),
+    'same.tcx': tcx(),
+    'same.gpx': gpx(),
+  }
+  const answer = await athlete.ok('POST', '/imports', formOf(files))
+  expect(answer).toMatchObject({
+    imported: [{ sport: 'run', durationSec: 1800, distanceM: 6000 }],
+    duplicates: 2,
+  })
+  expect(answer.files).toEqual([
+    { name: 'cut.fit', imported: 0, duplicates: 0, problems: [expect.stringContaining('cut off')] },
+    { name: 'big.gpx', imported: 0, duplicates: 0, problems: [expect.stringContaining('50 MB')] },
+    { name: 'run.fit', imported: 1, duplicates: 0, problems: [] },
+    { name: 'same.tcx', imported: 0, duplicates: 1, problems: [] },
+    { name: 'same.gpx', imported: 0, duplicates: 1, problems: [] },
+  ])
+  expect(String((await athlete.call('GET', '/account/export')).bytes)).not.toMatch(/48\.0\d{3}|2\.35\b/)
+})
+
+it('fails an upload in which nothing can be read', async () => {
+  const athlete = await server.onboard()
+  const refusal = async (body, headers?) => {
+    const answer = await athlete.call('POST', '/imports', body, headers)
+    return `${answer.status} ${answer.body.message}`
+  }
+  expect(await refusal(formOf({ 'a.txt': 'hello' }))).toMatch(/^400 This is not a FIT/)
+  expect(await refusal(formOf({ 'big.fit': Buffer.alloc(MOST_FILE_BYTES + 1) }))).toMatch(/^413 .*50 MB/)
+  expect(
+    await refusal(formOf(Object.fromEntries(Array.from({ length: 51 }, (_, n) => [`f${n}`, 'x'])))),
+  ).toMatch(/^413 .*50 files/)
+  expect(await refusal(formOf({}))).toMatch(/^400 /)
+  expect(await refusal({})).toMatch(/^400 Send a list/)
+  const unfinished = '--x\r\nContent-Disposition: form-data; name="file"; filename="a.gpx"\r\n\r\n<gpx>'
+  expect(await refusal(unfinished, { 'content-type': 'multipart/form-data; boundary=x' })).toMatch(
+    /^400 .*cut off/,
+  )
+})
+
+it("never lets a triathlon's ride feed the run forecast", async () => {
+  const athlete = await server.onboard()
+  const before = (await athlete.state()).forecast.predictedSec
+  const legs = [
+    { sport: FIT_SPORTS.swim, metres: 1500, start: '2027-01-04T04:00:00Z' },
+    { sport: FIT_SPORTS.bike, metres: 9000, start: '2027-01-04T04:32:00Z' },
+    { sport: FIT_SPORTS.run, metres: 5000, start: '2027-01-04T05:04:00Z' },
+  ]
+  expect((await athlete.ok('POST', '/imports', formOf({ 'tri.fit': fit(legs) }))).imported).toHaveLength(3)
+  expect((await athlete.state()).forecast.predictedSec).toBe(before)
+})
+
+it('imports years of history, and knows it again', async () => {
+  const athlete = await server.onboard()
+  const history = Array.from({ length: 130 }, (_, week) => ({
+    ...RUN,
+    externalId: `h${week}`,
+    start: new Date(Date.parse(RUN.start) - week * 7 * 86_400_000).toISOString(),
+  }))
+  expect((await post(athlete, ...history)).body.imported).toHaveLength(130)
+  expect(
+    (await post(athlete, ...history.map((run) => ({ ...run, externalId: `other-${run.externalId}` })))).body,
+  ).toEqual({ imported: [], duplicates: 130 })
+  expect((await athlete.state()).activities).toHaveLength(7)
+  expect((await athlete.ok('GET', '/activities?limit=200')).analyses).toHaveLength(130)
+})
+
+it('imports by connection key and notes the sync', async () => {
+  const athlete = await server.onboard()
+  const { key } = await athlete.ok('POST', '/connections', { name: 'Shortcut' })
+  expect(
+    (await clientOf(server.url, key).ok('POST', '/imports', formOf({ 'run.gpx': gpx() }))).imported,
+  ).toHaveLength(1)
+  expect((await athlete.state()).connections[0].lastSyncAt).toMatch(/^2027-01-04T08/)
+})
