@@ -1,11 +1,80 @@
-// PENDING(sync)
+import type { Activity } from '@coach/engine/records'
+import { useState } from 'react'
 import type { ReactElement } from 'react'
-import { Body, Screen } from '../../../components'
+import { FlatList, StyleSheet } from 'react-native'
+import { Action, EmptyState, Notice, Screen, useToast } from '../../../components'
+import { useAthlete } from '../../../store/hooks'
+import { space } from '../../../theme'
+import { ActivityRow } from './ActivityRow'
+import { DeleteActivity } from './DeleteActivity'
+import { ImportCard } from './ImportCard'
+import { useOlderActivities } from './useOlderActivities'
 
 export function Activities(): ReactElement {
+  const state = useAthlete()
+  const older = useOlderActivities()
+  const toast = useToast()
+  const [doomed, setDoomed] = useState<Activity | null>(null)
+  const activities = [...[...state.activities].reverse(), ...older.activities]
+  const analyses = new Map(
+    [...state.analyses, ...older.analyses].map((analysis) => [analysis.activityId, analysis]),
+  )
+
+  function onDeleted(id: string) {
+    older.forget(id)
+    setDoomed(null)
+    toast('Activity deleted')
+  }
+
+  let footer: ReactElement | null = null
+  if (older.error) {
+    footer = (
+      <Notice
+        kind="warning"
+        title="Older activities could not be loaded"
+        action={{ title: 'Try again', onPress: older.loadMore }}
+      >
+        {older.error}
+      </Notice>
+    )
+  } else if (older.next) {
+    footer = (
+      <Action kind="quiet" title="Show older activities" busy={older.isLoading} onPress={older.loadMore} />
+    )
+  } else if (activities.length === 0) {
+    const message = 'Import a file from your watch, or mark a session done, and its analysis appears here.'
+    footer = <EmptyState icon="history" title="No activities yet" message={message} />
+  }
+
   return (
-    <Screen>
-      <Body>Activities</Body>
+    <Screen scroll={false} padded={false}>
+      <FlatList
+        data={activities}
+        keyExtractor={({ id }) => id}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={<ImportCard onImported={older.reload} />}
+        ListFooterComponent={footer}
+        renderItem={({ item, index }) => (
+          <ActivityRow
+            activity={item}
+            analysis={analyses.get(item.id)}
+            units={state.profile.units}
+            isNewest={index === 0}
+            onDelete={() => setDoomed(item)}
+          />
+        )}
+      />
+      {doomed && (
+        <DeleteActivity
+          activity={doomed}
+          onDeleted={() => onDeleted(doomed.id)}
+          onCancel={() => setDoomed(null)}
+        />
+      )}
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  list: { padding: space.lg, gap: space.md },
+})

@@ -1,4 +1,123 @@
-// PENDING(adapt)
-export function CheckinCard(_props: { date: string }): null {
-  return null
+import { checkinChange, checkinOn, FEELING_NAMES, readHrv, readSleep } from '@coach/engine/athlete'
+import type { DailyCheckin, Day, Feeling } from '@coach/engine/records'
+import { formatMinutes } from '@coach/engine/units'
+import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
+import type { ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+import { Action, Body, Caption, Field, Grow, Notice, Panel, Row } from '../../../components'
+import { useAthlete, useToday, useWrite } from '../../../store/hooks'
+import { space } from '../../../theme'
+import { FeelingButtons } from './FeelingButtons'
+import { ReadinessLine } from './ReadinessLine'
+
+interface Vitals {
+  hrvMs: string
+  sleepMin: string
 }
+type Errors = Partial<Vitals & { other: string }>
+
+function vitalsOf({ hrvMs = null, sleepMin = null }: Partial<DailyCheckin> = {}): Vitals {
+  return {
+    hrvMs: hrvMs === null ? '' : `${hrvMs}`,
+    sleepMin: sleepMin === null ? '' : sleepMin === 0 ? '0' : formatMinutes(sleepMin),
+  }
+}
+
+function vitalsLine({ hrvMs, sleepMin }: DailyCheckin): string {
+  return [hrvMs !== null && `HRV ${hrvMs} ms`, sleepMin !== null && `sleep ${formatMinutes(sleepMin)}`]
+    .filter(Boolean)
+    .join(', ')
+}
+
+function TodaysCheckin({ date }: { date: Day }): ReactElement {
+  const state = useAthlete()
+  const write = useWrite()
+  const navigation = useNavigation()
+  const checkin = checkinOn(state, date)
+  /** Null while the two optional fields are closed. */
+  const [typed, setTyped] = useState<Vitals | null>(null)
+  const [errors, setErrors] = useState<Errors>({})
+
+  function checkIn(feeling: Feeling) {
+    const { hrvMs, sleepMin } = typed ?? vitalsOf(checkin)
+    const [hrv, sleep] = [readHrv(hrvMs), readSleep(sleepMin)]
+    if (!hrv.ok || !sleep.ok) {
+      return setErrors({
+        hrvMs: hrv.ok ? undefined : hrv.message,
+        sleepMin: sleep.ok ? undefined : sleep.message,
+      })
+    }
+    const result = write('checkedIn', { date, feeling, hrvMs: hrv.value, sleepMin: sleep.value })
+    if (!result.ok) return setErrors({ [result.field === 'hrvMs' ? 'hrvMs' : 'other']: result.message })
+    setErrors({})
+    setTyped(null)
+    if (feeling === 'exhausted' && checkin?.feeling !== feeling)
+      navigation.navigate('Tabs', { screen: 'Coach' })
+  }
+
+  const fieldOf = (name: keyof Vitals, vitals: Vitals) => ({
+    value: vitals[name],
+    error: errors[name],
+    onChangeText: (text: string) => setTyped({ ...vitals, [name]: text }),
+  })
+  const opener = (
+    <Action
+      kind="quiet"
+      compact
+      title="HRV and sleep"
+      icon="plus"
+      onPress={() => setTyped(vitalsOf(checkin))}
+    />
+  )
+
+  return (
+    <Panel title="Readiness" action={!typed && opener}>
+      {checkin && <ReadinessLine score={checkin.readiness} />}
+      <Body role="status">{checkin ? checkinChange(state, date) : "Check in to get today's score"}</Body>
+      {typed && (
+        <Row gap={space.md} style={styles.fields}>
+          <Grow>
+            <Field
+              label="HRV"
+              unit="ms"
+              keypad="decimal"
+              hint="Counts from your fourth reading."
+              {...fieldOf('hrvMs', typed)}
+            />
+          </Grow>
+          <Grow>
+            <Field label="Sleep" keypad="time" hint="Hours, such as 7:30." {...fieldOf('sleepMin', typed)} />
+          </Grow>
+        </Row>
+      )}
+      {typed && !checkin && <Caption>Then tap how you feel to save.</Caption>}
+      {typed && checkin && (
+        <Action kind="outline" title="Update score" onPress={() => checkIn(checkin.feeling)} />
+      )}
+      <FeelingButtons value={checkin?.feeling} onPick={checkIn} />
+      {!typed && checkin && vitalsLine(checkin) ? <Caption>Recorded: {vitalsLine(checkin)}.</Caption> : null}
+      {errors.other && <Notice kind="error">{errors.other}</Notice>}
+    </Panel>
+  )
+}
+
+/** The check-in for today, the score of a past day that has one, and nothing for a day to come. */
+export function CheckinCard({ date }: { date: Day }): ReactElement | null {
+  const checkin = checkinOn(useAthlete(), date)
+  if (date === useToday()) return <TodaysCheckin key={date} date={date} />
+  if (!checkin) return null
+  return (
+    <Panel title="Readiness">
+      <ReadinessLine score={checkin.readiness} />
+      <Caption>
+        {[`You checked in ${FEELING_NAMES[checkin.feeling]}`, vitalsLine(checkin)].filter(Boolean).join(', ')}
+        .
+      </Caption>
+    </Panel>
+  )
+}
+
+const styles = StyleSheet.create({
+  fields: { alignItems: 'flex-start' },
+})

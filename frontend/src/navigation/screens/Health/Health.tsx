@@ -1,11 +1,26 @@
-// PENDING(adapt)
+import { currentEpisode } from '@coach/engine/athlete'
+import { Fragment } from 'react'
 import type { ReactElement } from 'react'
-import { Body, Screen } from '../../../components'
+import { Caption, Screen } from '../../../components'
+import { useAthlete } from '../../../store/hooks'
+import { CycleCard } from './CycleCard'
+import { EpisodeCard } from './EpisodeCard'
+import { ReportForm } from './ReportForm'
+import { ReturnCard } from './ReturnCard'
 
 export function Health(): ReactElement {
+  const episode = currentEpisode(useAthlete())
   return (
     <Screen>
-      <Body>Health</Body>
+      {episode && (
+        <Fragment key={episode.id}>
+          <EpisodeCard episode={episode} />
+          <ReturnCard episode={episode} />
+        </Fragment>
+      )}
+      {episode?.end !== null && <ReportForm />}
+      <CycleCard />
+      <Caption>The coach gives no diagnosis, and does not replace a doctor or physiotherapist.</Caption>
     </Screen>
   )
 }

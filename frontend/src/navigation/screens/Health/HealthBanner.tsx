@@ -1,4 +1,66 @@
-// PENDING(adapt)
-export function HealthBanner(): null {
-  return null
+import {
+  currentEpisode,
+  CYCLE_PHASE_NAMES,
+  cycleOn,
+  isEasedForCycle,
+  needsClearance,
+  redFlagAdvice,
+} from '@coach/engine/athlete'
+import type { HealthEpisode } from '@coach/engine/records'
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+import { LinkRow, Notice, Panel } from '../../../components'
+import { useAthlete, useToday } from '../../../store/hooks'
+
+function EpisodeNotice({ episode, onOpen }: { episode: HealthEpisode; onOpen: () => void }): ReactElement {
+  if (needsClearance(episode)) {
+    return (
+      <Notice kind="error" title="See a doctor" action={{ title: 'Open Health', onPress: onOpen }}>
+        {redFlagAdvice(episode.symptoms)} Your plan stays paused until a doctor clears you.
+      </Notice>
+    )
+  }
+  if (episode.returnStep === 0) {
+    return (
+      <Notice kind="warning" title="Your plan is paused" action={{ title: 'I feel better', onPress: onOpen }}>
+        Rest while you are {episode.kind}. Nothing will have to be made up.
+      </Notice>
+    )
+  }
+  return (
+    <Panel flush>
+      <LinkRow
+        icon="stairs-up"
+        title={`Return to training: stage ${episode.returnStep} of 4`}
+        detail="A Great or OK check-in moves you on after two days."
+        onPress={onOpen}
+      />
+    </Panel>
+  )
+}
+
+/** What the athlete's health is doing to the plan today. It shows nothing when there is nothing to say. */
+export function HealthBanner(): ReactElement {
+  const state = useAthlete()
+  const today = useToday()
+  const navigation = useNavigation()
+  const open = () => navigation.navigate('Health')
+  const episode = currentEpisode(state)
+  const cycle = cycleOn(state.profile, today)
+  const isEased = !episode && isEasedForCycle(state.profile, today)
+  return (
+    <>
+      {episode && <EpisodeNotice episode={episode} onOpen={open} />}
+      {cycle && (
+        <Panel flush>
+          <LinkRow
+            icon="calendar-sync-outline"
+            title={CYCLE_PHASE_NAMES[cycle.phase]}
+            detail={`Estimated day ${cycle.dayOfCycle} of your cycle.${isEased ? ' Sessions are lighter.' : ''}`}
+            onPress={open}
+          />
+        </Panel>
+      )}
+    </>
+  )
 }

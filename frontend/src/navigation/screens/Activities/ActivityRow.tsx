@@ -1,0 +1,68 @@
+import { ACTIVITY_NAMES } from '@coach/engine/athlete'
+import { formatDay } from '@coach/engine/calendar'
+import type { Activity, Analysis, Units } from '@coach/engine/records'
+import { formatDistance, formatMinutes } from '@coach/engine/units'
+import { useState } from 'react'
+import type { ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+import { Action, Body, Caption, Icon, LinkRow, Panel, SportIcon, Stack } from '../../../components'
+import { colors, space } from '../../../theme'
+
+interface Props {
+  activity: Activity
+  analysis: Analysis | undefined
+  units: Units
+  /** The newest activity shows its analysis without a tap. */
+  isNewest: boolean
+  onDelete: () => void
+}
+
+export function ActivityRow({ activity, analysis, units, isNewest, onDelete }: Props): ReactElement {
+  const { sport, date, durationSec, distanceM, isFlagged } = activity
+  const [chosen, setOpen] = useState<boolean | null>(null)
+  const isOpen = chosen ?? isNewest
+  const facts = [
+    formatMinutes(durationSec / 60),
+    distanceM && formatDistance(distanceM, units),
+    isFlagged && 'not counted',
+  ]
+  return (
+    <Panel flush>
+      <LinkRow
+        title={`${ACTIVITY_NAMES[sport]}, ${formatDay(date)} ${date.slice(0, 4)}`}
+        detail={facts.filter(Boolean).join(' · ')}
+        left={<SportIcon sport={sport} muted={isFlagged} />}
+        right={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color={colors.border} />}
+        onPress={() => setOpen(!isOpen)}
+      />
+      {isOpen && (
+        <Stack style={styles.analysis}>
+          {analysis && (
+            <>
+              <Body>{analysis.text}</Body>
+              <Stack gap={2}>
+                <Caption bold>What worked</Caption>
+                <Body>{analysis.worked}</Body>
+              </Stack>
+              <Stack gap={2}>
+                <Caption bold>What to change</Caption>
+                <Body>{analysis.change}</Body>
+              </Stack>
+            </>
+          )}
+          <Action
+            kind="destructive"
+            compact
+            title="Delete activity"
+            icon="trash-can-outline"
+            onPress={onDelete}
+          />
+        </Stack>
+      )}
+    </Panel>
+  )
+}
+
+const styles = StyleSheet.create({
+  analysis: { padding: space.lg, paddingTop: space.xs },
+})

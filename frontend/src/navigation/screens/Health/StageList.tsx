@@ -1,0 +1,41 @@
+import { STAGE_PERCENTS } from '@coach/engine/athlete'
+import { formatDay } from '@coach/engine/calendar'
+import type { Day } from '@coach/engine/records'
+import type { ReactElement } from 'react'
+import { Body, Caption, Grow, Icon, Row, Stack } from '../../../components'
+import { colors, space } from '../../../theme'
+
+interface Props {
+  /** Of a day in each stage. */
+  minutes: number[]
+  /** The present stage; 0 before the return has begun. */
+  step: number
+  starts?: Day[]
+}
+
+export function StageList({ minutes, step, starts = [] }: Props): ReactElement {
+  return (
+    <Stack role="list">
+      {STAGE_PERCENTS.map((percent, index) => {
+        const stage = index + 1
+        const start = starts[index]
+        const when = start && `${stage > step ? 'Expected' : 'From'} ${formatDay(start)}`
+        const icon =
+          stage < step ? 'check-circle' : stage === step ? 'record-circle-outline' : 'circle-outline'
+        return (
+          <Row key={percent} role="listitem" gap={space.md}>
+            <Icon name={icon} size={24} color={stage <= step ? colors.green : colors.border} />
+            <Grow>
+              <Body bold={stage === step}>
+                Stage {stage}
+                {stage === step && ' (now)'}
+              </Body>
+              <Caption>{[`Up to ${percent}%`, when].filter(Boolean).join(' · ')}</Caption>
+            </Grow>
+            <Body bold={stage === step}>{minutes[index]} min a day</Body>
+          </Row>
+        )
+      })}
+    </Stack>
+  )
+}
