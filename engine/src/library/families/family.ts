@@ -1,0 +1,35 @@
+import type { SessionTemplate, Step } from '../../records'
+import type { Steps } from './steps'
+
+export interface Level extends Partial<Pick<SessionTemplate, 'equipment' | 'indoors' | 'followedBy'>> {
+  /** Follows the family's name: "4 × 6 min" gives "Cruise intervals 4 × 6 min". */
+  name: string
+  mainSet: Step[]
+}
+
+type Described = 'id' | 'name' | 'sport' | 'role' | 'zone' | 'purpose' | 'feel' | 'tip' | 'mistake' | 'phases'
+
+export interface Family
+  extends
+    Pick<SessionTemplate, Described>,
+    Partial<Pick<SessionTemplate, 'distances' | 'equipment' | 'indoors' | 'raceDistance'>> {
+  /** The warm-up and cool-down around every level's main set. */
+  before: Step[]
+  after: Step[]
+  /** Easiest first. A level's place is part of its id, so new ones go at the end. */
+  levels: Level[]
+}
+
+export const ANY_PHASE: Family['phases'] = ['base', 'build', 'peak', 'taper']
+export const RACE_PHASES: Family['phases'] = ['build', 'peak', 'taper']
+
+export function level(name: string, ...mainSet: Steps[]): Level {
+  return { name, mainSet: mainSet.flat() }
+}
+
+/** What every race-pace family has in common. */
+export function rehearsing(
+  raceDistance: NonNullable<Family['raceDistance']>,
+): Pick<Family, 'role' | 'raceDistance' | 'distances' | 'phases'> {
+  return { role: 'goalPace', raceDistance, distances: [raceDistance], phases: RACE_PHASES }
+}

@@ -1,0 +1,41 @@
+import { EASY_RIDES } from './bike/easy'
+import { HARD_RIDES } from './bike/hard'
+import { RACE_PACE_RIDES } from './bike/racePace'
+import { STEADY_RIDES } from './bike/steady'
+import type { Family } from './family'
+import { MOBILITY_AREAS } from './mobility/areas'
+import { MOBILITY_ROUTINES } from './mobility/routines'
+import { EASY_RUNS } from './run/easy'
+import { OCCASION_RUNS } from './run/occasions'
+import { RACE_PACE_RUNS } from './run/racePace'
+import { SPEED_RUNS } from './run/speed'
+import { RUN_TECHNIQUE } from './run/technique'
+import { THRESHOLD_RUNS } from './run/threshold'
+import { GENERAL_STRENGTH } from './strength/general'
+import { LEG_STRENGTH } from './strength/legs'
+import { ENDURANCE_SWIMS } from './swim/endurance'
+import { HARD_SWIMS } from './swim/hard'
+import { RACE_PACE_SWIMS } from './swim/racePace'
+import { SWIM_TECHNIQUE } from './swim/technique'
+
+/** In the order in which the Library lists them. */
+export const FAMILY_SOURCE: Family[] = [
+  THRESHOLD_RUNS,
+  SPEED_RUNS,
+  EASY_RUNS,
+  RUN_TECHNIQUE,
+  RACE_PACE_RUNS,
+  OCCASION_RUNS,
+  STEADY_RIDES,
+  EASY_RIDES,
+  HARD_RIDES,
+  RACE_PACE_RIDES,
+  ENDURANCE_SWIMS,
+  SWIM_TECHNIQUE,
+  HARD_SWIMS,
+  RACE_PACE_SWIMS,
+  GENERAL_STRENGTH,
+  LEG_STRENGTH,
+  MOBILITY_ROUTINES,
+  MOBILITY_AREAS,
+].flat()

@@ -1,0 +1,19 @@
+import { readFileSync, writeFileSync } from 'node:fs'
+import { templatesOf } from '../src/library/bundle'
+import { FAMILY_SOURCE } from '../src/library/families'
+import { compileLibrary } from '../src/library/families/compile'
+
+const bundleFile = new URL('../src/library/library.json', import.meta.url)
+const idsFile = new URL('../src/library/families/published-ids.txt', import.meta.url)
+
+const bundle = compileLibrary(FAMILY_SOURCE)
+// A line for each family, session and exercise keeps the file small and its diffs readable.
+const json = JSON.stringify(bundle).replace(/\{"family":|(?<=[[,])\{"name":|"[\w-]+":\{"name":/g, '\n$&')
+writeFileSync(bundleFile, `${json}\n`)
+
+// Ids are only ever added: athletes' plans refer to them, and a test fails if one goes missing.
+const ids = bundle.families.flatMap(templatesOf).map((template) => template.id)
+const published = readFileSync(idsFile, 'utf8').split('\n').filter(Boolean)
+writeFileSync(idsFile, `${[...new Set([...published, ...ids])].sort().join('\n')}\n`)
+
+console.log(`Wrote ${ids.length} sessions in ${bundle.families.length} families.`)
