@@ -1,11 +1,14 @@
 import type { ReactElement, ReactNode } from 'react'
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors, column, space } from '../theme'
 import { IconButton } from './IconButton'
 import { Grow, Row } from './Layout'
 import { RevealContext } from './reveal'
 import { Title } from './Text'
+
+// On the web a modal takes its dialog role, and the focus, only when its animation has ended.
+const ENTRANCE = Platform.OS === 'web' ? 'none' : 'fade'
 
 interface Props {
   visible: boolean
@@ -23,7 +26,7 @@ export function Sheet({ visible, title, onClose, children, footer }: Props): Rea
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={ENTRANCE}
       aria-label={title}
       onRequestClose={onClose}
     >

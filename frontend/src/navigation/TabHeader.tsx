@@ -4,7 +4,7 @@ import moment from 'moment'
 import type { ReactElement } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { Caption, Grow, Heading, Row, Title } from '../components'
+import { Caption, Grow, Icon, Row, Title } from '../components'
 import { useAthlete, useClock } from '../store/hooks'
 import { colors, column, pressedLook, radius, space, TOUCH_SIZE } from '../theme'
 import { goalLine } from './screens/Goal/goalLine'
@@ -18,7 +18,7 @@ function greetingAt(hour: number): string {
 export function TabHeader({ title }: { title?: string }): ReactElement {
   const navigation = useNavigation()
   const { top } = useSafeAreaInsets()
-  const { user, goal } = useAthlete()
+  const { goal } = useAthlete()
   const { now, today } = useClock()
   return (
     <View role="banner" style={[styles.header, { paddingTop: top }]}>
@@ -38,9 +38,7 @@ export function TabHeader({ title }: { title?: string }): ReactElement {
           style={({ pressed }) => [styles.target, pressed && pressedLook]}
         >
           <View style={styles.avatar}>
-            <Heading aria-hidden tone="green" maxFontSizeMultiplier={1.3}>
-              {[...user.email][0]?.toUpperCase()}
-            </Heading>
+            <Icon name="account" size={26} color={colors.green} />
           </View>
         </Pressable>
       </Row>
