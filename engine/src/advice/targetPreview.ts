@@ -1,4 +1,4 @@
-import { formatDate } from '../calendar'
+import { addDays, formatDate } from '../calendar'
 import { findTemplate, flattenSteps, TEMPLATES } from '../library'
 import { firstGoalPaceWeek } from '../planning'
 import {
@@ -41,8 +41,10 @@ export interface TargetPreview {
   sessions: SessionChange[]
   /** What else follows for training, in a sentence or two. */
   training: string
-  /** Clamps and power limits, explained. */
-  notes: string[]
+  /** Where training is held back from the target's pace, and why. */
+  clampNotes: string[]
+  /** Set where the bike's power limit has shaped the legs. */
+  powerNote: string | null
 }
 
 function sideOf(state: OnboardedState, legs: LegPlan[], today: Day): PreviewSide {
@@ -75,14 +77,21 @@ function rehearsedSports(state: OnboardedState, session: PlannedSession): Sport[
 }
 
 function describeFirstRehearsal(state: OnboardedState, today: Day): string {
-  const weekStart = firstGoalPaceWeek(state, today)
-  const template = TEMPLATES.find(
-    ({ role, sport, raceDistance }) =>
-      role === 'goalPace' && sport === 'run' && raceDistance === state.goal.distance,
+  // The coach has already filled this week and the next, so a session still to come lies beyond them.
+  const weekStart = firstGoalPaceWeek(state, addDays(today, 14))
+  const templates = TEMPLATES.filter(
+    ({ role, raceDistance }) => role === 'goalPace' && raceDistance === state.goal.distance,
   )
-  if (!weekStart || !template) return 'No goal-pace session is planned in the coming two weeks.'
-  const range = rangeText(state, 'run')
-  return `Your first goal-pace session comes in the week of ${formatDate(weekStart)}: ${template.familyName}, ${range ? `at ${range}` : 'by effort'}.`
+  if (!weekStart || templates.length === 0) return 'No goal-pace session is planned at the moment.'
+  const sessions = SPORT_LEGS.flatMap((sport) => {
+    const template = templates.find((candidate) => candidate.sport === sport)
+    const range = rangeText(state, sport)
+    return template
+      ? `${isTriathlon(state.goal.distance) ? sport : template.familyName} ${range ? `at ${range}` : 'by effort'}`
+      : []
+  })
+  const isFirst = state.weeks.some((week) => week.status === 'active' && week.phase === 'base')
+  return `Your ${isFirst ? 'first' : 'next'} goal-pace session comes in the week of ${formatDate(weekStart)}: ${sessions.join(', or ')}.`
 }
 
 /** Old against new, for a target that is not saved yet. Refuses pinned legs that don't fit, as saving would. */
@@ -100,13 +109,12 @@ export function previewTarget(state: OnboardedState, choice: TargetChoice, today
   })
   const sessions = changes.filter(({ before, after }) => before !== after)
 
-  let training = 'Easy paces and weekly volume stay as they are.'
-  if (changes.length === 0) training = `${describeFirstRehearsal(next, today)} ${training}`
-  else if (sessions.length === 0)
-    training = `Your goal-pace sessions stay ${changes[0]?.after.replace(/^(?=\d)/, 'at ')}. ${training}`
+  const unchanged =
+    changes.length > 0 ? 'Your goal-pace sessions stay as they are.' : describeFirstRehearsal(next, today)
+  const outlook = sessions.length > 0 ? [] : [unchanged]
 
   const race = raceLegs(next)
-  const clamps = SPORT_LEGS.flatMap((sport) => {
+  const clampNotes = SPORT_LEGS.flatMap((sport) => {
     const { clampNote } = goalPaceFor(next, distance, sport)
     return clampNote ? `${isTriathlon(distance) ? `${LEG_NAMES[sport]}: ` : ''}${clampNote}` : []
   })
@@ -114,7 +122,8 @@ export function previewTarget(state: OnboardedState, choice: TargetChoice, today
     before: sideOf(state, raceLegs(state).legs, today),
     after: sideOf(next, race.legs, today),
     sessions,
-    training,
-    notes: race.powerNote ? [race.powerNote, ...clamps] : clamps,
+    training: [...outlook, 'Easy paces and weekly volume stay as they are.'].join(' '),
+    clampNotes,
+    powerNote: race.powerNote,
   }
 }

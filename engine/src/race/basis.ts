@@ -38,18 +38,18 @@ export function describeBasis(state: OnboardedState): string {
     if (profile.cssSecPer100m === null) missing.push('your swim pace')
   }
   const climb = goal.courseElevationM
-    ? `, with ${formatElevation(goal.courseElevationM, profile.units)} of climbing`
+    ? ` It allows for ${formatElevation(goal.courseElevationM, profile.units)} of climbing on your course.`
     : ''
   const advice = missing.length > 0 ? ` It is provisional until you test or add ${listOf(missing)}.` : ''
-  return `The forecast rests on ${listOf(grounds)}${climb}.${advice}`
+  return `The forecast rests on ${listOf(grounds)}.${climb}${advice}`
 }
 
 /** Why the likely time differs from the forecast, when it does. */
 export function describeLikely(state: OnboardedState): string | null {
   const { predictedSec, likelySec, basis } = forecastFor(state, state.goal.distance)
   if (!basis || likelySec === predictedSec) return null
-  const usual = `Half of recreational runners with an effort like yours finish in ${formatTime(likelySec)} or better.`
+  const usual = `Your likely time, ${formatTime(likelySec)}, is what the middle runner with a result like yours really does.`
   return state.goal.distance === 'marathon'
-    ? `From a shorter race, the formula is ten minutes or more too fast for about every second marathoner. ${usual}`
+    ? `A marathon forecast from a shorter race proves at least ten minutes too fast for half of runners. ${usual}`
     : usual
 }

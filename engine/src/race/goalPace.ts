@@ -27,7 +27,7 @@ function targetLeg(state: OnboardedState, distance: Distance, sport: SportLeg): 
 }
 
 function clampNote(wanted: string, allowed: string, rule: string): string {
-  return `Your target asks for ${wanted}. Training stays at ${allowed}, ${rule}, and follows as your forecast improves.`
+  return `Your target asks for ${wanted}. Training stays at ${allowed}, ${rule}, until that improves.`
 }
 
 /** A range around the wanted pace, no end of which is faster than `fastest`. */
@@ -47,7 +47,7 @@ function runPace(state: OnboardedState, distance: Distance): GoalPace {
   return {
     target: paceRange('pace', wanted, fastest, LEEWAY.runSec),
     clampNote: isClamped
-      ? clampNote(formatPace(wanted, state.profile.units), show(fastest), '3% faster than your forecast pace')
+      ? clampNote(formatPace(wanted, state.profile.units), show(fastest), '3% faster than your forecast')
       : null,
   }
 }
@@ -61,9 +61,7 @@ function swimPace(state: OnboardedState, distance: TriDistance): GoalPace {
   const isClamped = Math.round(wanted) < Math.round(fastest)
   return {
     target: paceRange('swimPace', wanted, fastest, LEEWAY.swimSec),
-    clampNote: isClamped
-      ? clampNote(show(wanted), show(fastest), '2 s faster than your forecast pace')
-      : null,
+    clampNote: isClamped ? clampNote(show(wanted), show(fastest), '2 s faster than your forecast') : null,
   }
 }
 
@@ -75,8 +73,7 @@ function bikePower(state: OnboardedState, distance: TriDistance, ftpW: number): 
   const high = Math.min(wanted + leeway, most)
   return {
     target: { type: 'power', low: Math.max(0, high - 2 * leeway), high },
-    clampNote:
-      wanted > most ? clampNote(`${wanted} W`, `${most} W`, '3% of FTP over your forecast power') : null,
+    clampNote: wanted > most ? clampNote(`${wanted} W`, `${most} W`, '3% of FTP over your forecast') : null,
   }
 }
 

@@ -3,7 +3,10 @@ import { describe, expect, test } from 'vitest'
 import { DISTANCES, RUN_DISTANCES } from '../records'
 import { formatPace, formatTime, spellTime, unitMetres, unmistakableTime } from '../units'
 import { PLAUSIBLE_SECONDS, RUN_METRES } from './distances'
-import { readRaceTime, readResultTime } from './readTime'
+import { splitTriathlon } from './legs'
+import { readLegTime } from './readLegTime'
+import { readRaceTime, readResultTime, writeTime } from './readTime'
+import { triathlete } from './testing'
 
 const seeded = { seed: 4, numRuns: 1000 }
 const secOf = (text, distance, units = 'metric') => {
@@ -94,6 +97,7 @@ describe('a typed race time', () => {
     expect(readRaceTime('345', 'marathon', 'metric').options).toEqual(['5:45:00', '3:45:00'])
     expect(readRaceTime('3.45 h', 'marathon', 'metric').options).toEqual(['3:45:00', '3:27:00'])
     expect(readRaceTime('4:30', '5k', 'metric').options).toEqual(['4:30/km'])
+    expect(readRaceTime('4:30', 'half', 'metric').options).toEqual(['4:30/km', '4:30:00'])
     expect(secOf('45 min', 'marathon')).toBe(2700)
   })
 
@@ -103,6 +107,27 @@ describe('a typed race time', () => {
   })
 
   test('a triathlon takes no pace', () => expect(secOf('5:20/km', 'olympic')).toMatch(/finish time/))
+
+  test.each([
+    ['swim', '38', 2280],
+    ['swim', '2:00/100m', 2280],
+    ['bike', '2:55', 10_500],
+    ['bike', '30 km/h', 10_800],
+    ['run', '6:00/km', 7595],
+  ])('the %s of a half typed as %s is %i seconds', (leg, text, sec) => {
+    expect(readLegTime(text, triathlete('half_ironman').state, 'half_ironman', leg).sec).toBe(sec)
+  })
+
+  test('a bike leg typed in watts is ridden at those watts', () => {
+    const { state } = triathlete('half_ironman')
+    const { sec } = readLegTime('170 W', state, 'half_ironman', 'bike')
+    expect(splitTriathlon(state, 'half_ironman', 20_000, { bike: sec }).legs[2].watts).toBe(170)
+  })
+
+  test('a time for a field states its units where the short form would be misread', () => {
+    const read = (text) => readRaceTime(text, 'marathon', 'metric')
+    expect([13_500, 225].map((sec) => writeTime(sec, read))).toEqual(['3:45:00', '3m 45s'])
+  })
 
   test('a result reads at any distance', () => {
     expect(readResultTime('6:10', 1609, 'metric').sec).toBe(370)

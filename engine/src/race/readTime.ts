@@ -28,6 +28,8 @@ export type TimeReading = ReadTime | Unreadable
 
 const UNDER = /^\s*(?:sub|under|<)[\s-]*(?=\d)/i
 const USUAL_PACES: SecondsRange = { least: 150, most: 900 }
+/** A walker can be this many times slower than the cut-off. */
+const SLOWEST_OFFERED = 1.5
 
 function paceOffered(text: string, units: Units): string | null {
   const pace = /^\s*\d\d?[:.,]\d\d\s*$/.test(text) ? parsePace(text, units) : null
@@ -66,9 +68,14 @@ export function readTime(
   const time = parseTime(text, { least: range.least / 2, most: range.most })
   if (time.ok) return finish(time.value, null)
   const pace = metres !== null && time.options.length > 0 ? paceOffered(text, units) : null
-  return pace
-    ? unreadable(`“${text.trim()}” is not a usual finish time. Do you mean a pace of ${pace}?`, [pace])
-    : time
+  if (!pace) return time
+  const slow = parseTime(text, { least: range.most, most: range.most * SLOWEST_OFFERED })
+  const orSlow = slow.ok ? `, or ${spellTime(slow.value)}` : ''
+  const options = slow.ok ? [pace, unmistakableTime(slow.value)] : [pace]
+  return unreadable(
+    `“${text.trim()}” is not a usual finish time. Do you mean a pace of ${pace}${orSlow}?`,
+    options,
+  )
 }
 
 /** A target for a race: "3:45" is hours for a marathon, and "22:30" minutes for a 5K. */

@@ -105,12 +105,13 @@ interface Props {
 
 /** What a change of target would mean. The editor and the coach's proposal card both show it. */
 export function TargetPreview({ preview, showsWarning = true }: Props): ReactElement {
-  const { before, after, sessions, training, notes } = preview
+  const { before, after, sessions, training, clampNotes, powerNote } = preview
   const { warning, reason, chance = null, testOffer } = after.assessment ?? {}
   return (
     <Stack>
       {showsWarning && warning ? <Notice kind="warning">{warning}</Notice> : null}
       <Comparison before={before} after={after} />
+      {powerNote ? <Caption tone="warning">{powerNote}</Caption> : null}
       {reason ? <Body>{reason}</Body> : null}
       {chance !== null && (
         <Caption>
@@ -124,7 +125,7 @@ export function TargetPreview({ preview, showsWarning = true }: Props): ReactEle
           <ChangedSession key={session.id} {...session} />
         ))}
         <Body style={styles.small}>{training}</Body>
-        {notes.map((note) => (
+        {clampNotes.map((note) => (
           <Caption key={note} tone="warning">
             {note}
           </Caption>

@@ -1,15 +1,19 @@
 import { previewTarget } from '@coach/engine/advice'
 import { needsNewGoal } from '@coach/engine/planning'
 import { runMetres, suggestTargets } from '@coach/engine/race'
+import type { TimeReading } from '@coach/engine/race'
 import { isTriathlon } from '@coach/engine/records'
 import type { OnboardedState } from '@coach/engine/records'
 import { formatPace, formatTime } from '@coach/engine/units'
 import { useMemo } from 'react'
 import type { ReactElement } from 'react'
-import { Action, Field, Notice, Panel, Screen, useToast } from '../../../components'
+import { StyleSheet, View } from 'react-native'
+import { Action, Body, Field, Notice, Panel, Screen, useToast } from '../../../components'
 import { DiscardGuard } from '../../../components/DiscardGuard'
 import { TargetPreview } from '../../../components/TargetPreview'
+import { VerdictTag } from '../../../components/VerdictTag'
 import { useAthlete, useToday } from '../../../store/hooks'
+import { space } from '../../../theme'
 import { GoalPrompt } from '../Goal/GoalPrompt'
 import { fieldText } from './editor/draft'
 import { PinnedLegsPanel } from './editor/PinnedLegsPanel'
@@ -20,9 +24,13 @@ import { TargetScale } from './TargetScale'
 import { useLeave } from './useLeave'
 import { useSaveTarget } from './useSaveTarget'
 
-function exampleFor({ goal, profile }: OnboardedState, sec: number): string {
-  const pace = formatPace((sec * 1000) / runMetres(goal.distance), profile.units)
-  return `A time such as ${formatTime(sec)}${isTriathlon(goal.distance) ? '' : `, or a pace such as ${pace}`}.`
+/** How the text was read, or else what can be typed. */
+function hintFor({ goal, profile }: OnboardedState, time: TimeReading, exampleSec: number): string {
+  const pace = (sec: number) => formatPace((sec * 1000) / runMetres(goal.distance), profile.units)
+  const hasPace = !isTriathlon(goal.distance)
+  if (time.ok)
+    return `Read as ${time.reading}${hasPace && !time.isPace ? `, which is ${pace(time.sec)}` : ''}.`
+  return `A time such as ${formatTime(exampleSec)}${hasPace ? `, or a pace such as ${pace(exampleSec)}` : ''}.`
 }
 
 function Editor({ state }: { state: OnboardedState }) {
@@ -34,7 +42,7 @@ function Editor({ state }: { state: OnboardedState }) {
     useDraft(state)
   const suggestions = useMemo(() => suggestTargets(state, today), [state, today])
   const preview = useMemo(() => shown && previewTarget(state, shown, today), [state, shown, today])
-  const warning = choice && preview?.after.assessment?.warning
+  const { warning, verdict } = (choice && preview?.after.assessment) ?? {}
   const fault = showsFaults && !time.ok ? time : null
   const isTri = isTriathlon(state.goal.distance)
 
@@ -56,7 +64,14 @@ function Editor({ state }: { state: OnboardedState }) {
           value={draft.time}
           onChangeText={(text) => edit({ time: text })}
           onSubmitEditing={showFaults}
-          hint={time.ok ? `Read as ${time.reading}.` : exampleFor(state, suggestions.likely)}
+          hint={hintFor(state, time, suggestions.likely)}
+          accessory={
+            verdict ? (
+              <View style={styles.verdict}>
+                <VerdictTag verdict={verdict} />
+              </View>
+            ) : undefined
+          }
           error={fault?.message}
         />
         <OptionChips options={fault?.options ?? []} onPick={(text) => edit({ time: text })} />
@@ -75,11 +90,16 @@ function Editor({ state }: { state: OnboardedState }) {
           onChange={(texts) => edit({ pins: texts })}
         />
       )}
-      {preview && (
-        <Panel title="What it means">
+      <Panel title="What it means">
+        {preview ? (
           <TargetPreview preview={preview} showsWarning={false} />
-        </Panel>
-      )}
+        ) : (
+          <Body tone="muted">
+            Type a time or pick one to see what it does to your paces and sessions. Safe leaves room for a bad
+            day, likely is your fitness today, and stretch counts on your training going well.
+          </Body>
+        )}
+      </Panel>
       <DiscardGuard when={isChanged && !isLeaving} />
     </Screen>
   )
@@ -94,3 +114,5 @@ export function TargetEditor(): ReactElement {
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({ verdict: { marginRight: space.sm } })

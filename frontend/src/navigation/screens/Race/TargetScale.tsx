@@ -4,6 +4,7 @@ import { formatTime } from '@coach/engine/units'
 import { memo } from 'react'
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import type { TextStyle } from 'react-native'
 import Svg, { Circle, Line, Rect } from 'react-native-svg'
 import { Caption, Row } from '../../../components'
 import { colors, radius, space, ZONE_COLORS } from '../../../theme'
@@ -20,6 +21,12 @@ const MARGIN = 0.035
 const INSET = 0.03
 
 const percent = (share: number) => `${(share * 100).toFixed(2)}%`
+
+/** Centres a line of text under a mark, by leaving as much room on either side. */
+function under(share: number): TextStyle {
+  const room = `${Math.abs(share * 2 - 1) * 100}%` as const
+  return { textAlign: 'center', ...(share < 0.5 ? { marginRight: room } : { marginLeft: room }) }
+}
 
 /** Slides with its mark, and so never leaves the picture. */
 function Label({ at, children }: { at: number; children: ReactNode }) {
@@ -123,14 +130,8 @@ export function TargetScale({ state, today, targetSec }: Props): ReactElement {
           </>
         )}
       </Svg>
-      <Label at={at(predictedSec)}>
-        <Caption>{`● ${forecast}`}</Caption>
-      </Label>
-      {hasLikely && (
-        <Label at={at(likelySec)}>
-          <Caption>{`○ ${likely}`}</Caption>
-        </Label>
-      )}
+      <Caption style={under(at(predictedSec))}>{forecast}</Caption>
+      {hasLikely && <Caption style={under(at(likelySec))}>{likely}</Caption>}
       <Legend />
     </View>
   )

@@ -1,4 +1,4 @@
-import { assessTarget, forecastFor, formatChance, runMetres } from '@coach/engine/race'
+import { assessTarget, forecastFor, formatChance, runMetres, SPORT_LEGS } from '@coach/engine/race'
 import { isTriathlon } from '@coach/engine/records'
 import type { Day, OnboardedState } from '@coach/engine/records'
 import { formatPace, formatTime } from '@coach/engine/units'
@@ -12,10 +12,11 @@ import { TargetScale } from '../TargetScale'
 
 export function TargetPanel({ state, today }: { state: OnboardedState; today: Day }): ReactElement {
   const navigation = useNavigation()
-  const { distance, targetTimeSec: targetSec } = state.goal
+  const { distance, pinnedLegs, targetTimeSec: targetSec } = state.goal
   const { predictedSec, lowSec, highSec, isProvisional } = forecastFor(state, distance)
   const assessment = targetSec === null ? null : assessTarget(state, targetSec, today)
   const pace = (sec: number) => formatPace((sec * 1000) / runMetres(distance), state.profile.units)
+  const pins = SPORT_LEGS.flatMap((leg) => (pinnedLegs[leg] ? `${leg} ${formatTime(pinnedLegs[leg])}` : []))
   return (
     <Panel>
       <Row style={styles.top}>
@@ -39,6 +40,7 @@ export function TargetPanel({ state, today }: { state: OnboardedState; today: Da
         </Grow>
       </Row>
       {assessment?.warning ? <Notice kind="warning">{assessment.warning}</Notice> : null}
+      {pins.length > 0 && <Caption>{`Pinned: ${pins.join(', ')}`}</Caption>}
       <TargetScale state={state} today={today} targetSec={targetSec} />
       <Action
         icon="flag-checkered"

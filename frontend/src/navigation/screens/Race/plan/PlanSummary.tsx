@@ -1,9 +1,16 @@
-import { assessTarget, raceLegs, raceSeconds, suggestTargets } from '@coach/engine/race'
+import {
+  assessTarget,
+  describeLikely,
+  paceOf,
+  raceLegs,
+  raceSeconds,
+  suggestTargets,
+} from '@coach/engine/race'
 import { DISTANCE_NAMES } from '@coach/engine/records'
 import type { OnboardedState } from '@coach/engine/records'
-import { formatTime } from '@coach/engine/units'
+import { formatPace, formatTime } from '@coach/engine/units'
 import type { ReactElement } from 'react'
-import { Caption, Figure, Notice, Panel, Row, Stack } from '../../../../components'
+import { Body, Caption, Figure, Notice, Panel, Row, Stack } from '../../../../components'
 import { VerdictTag } from '../../../../components/VerdictTag'
 import { useToday } from '../../../../store/hooks'
 import { useSaveTarget } from '../useSaveTarget'
@@ -12,29 +19,34 @@ export function PlanSummary({ state }: { state: OnboardedState }): ReactElement 
   const today = useToday()
   const saveTarget = useSaveTarget()
   const { targetTimeSec, courseName, distance } = state.goal
-  const assessment = targetTimeSec === null ? null : assessTarget(state, targetTimeSec, today)
-  const { realistic } = suggestTargets(state, today)
-  const { powerNote } = raceLegs(state)
+  const { verdict, reason } = assessTarget(state, raceSeconds(state), today)
+  const { realistic, likely } = suggestTargets(state, today)
+  const { legs, powerNote } = raceLegs(state)
+  const run = legs.length === 1 ? legs[0] : undefined
+  const hasTarget = targetTimeSec !== null
+  const aimFor = (sec: number) => ({
+    title: `Aim for ${formatTime(sec)} instead`,
+    onPress: () => saveTarget({ targetTimeSec: sec }),
+  })
+  const title = `${courseName ?? DISTANCE_NAMES[distance]}, planned for your ${hasTarget ? 'target' : 'forecast'}`
   return (
     <Panel>
       <Stack gap={2}>
-        <Caption
-          bold
-        >{`${courseName ?? DISTANCE_NAMES[distance]}, planned for your ${assessment ? 'target' : 'forecast'}`}</Caption>
+        <Caption bold>{title}</Caption>
         <Row wrap>
           <Figure>{formatTime(raceSeconds(state))}</Figure>
-          {assessment && <VerdictTag verdict={assessment.verdict} />}
+          {run && <Body tone="muted">{formatPace(paceOf(run), state.profile.units)}</Body>}
+          {hasTarget && <VerdictTag verdict={verdict} />}
         </Row>
       </Stack>
-      {assessment?.verdict === 'unrealistic' && (
-        <Notice
-          kind="warning"
-          action={{
-            title: `Aim for ${formatTime(realistic)} instead`,
-            onPress: () => saveTarget({ targetTimeSec: realistic }),
-          }}
-        >
-          {assessment.reason}
+      {hasTarget && verdict === 'unrealistic' && (
+        <Notice kind="warning" action={aimFor(realistic)}>
+          {reason}
+        </Notice>
+      )}
+      {!hasTarget && (verdict === 'ambitious' || verdict === 'unrealistic') && (
+        <Notice kind="warning" action={aimFor(likely)}>
+          {describeLikely(state)}
         </Notice>
       )}
       {powerNote ? <Notice>{powerNote}</Notice> : null}
