@@ -23,6 +23,7 @@ export const writeHeadersSchema = z.object({
 /** One request, as a controller sees it. It can read and write only the caller's own data. */
 export class Call<Body = unknown, Query = unknown> {
   private commits = 0
+  private digest: string | undefined
   private version: string | undefined
 
   constructor(
@@ -74,7 +75,9 @@ export class Call<Body = unknown, Query = unknown> {
     const suffix = this.commits++ === 0 ? '' : `-${this.commits}`
     const committed = await this.services.athletes.commit(this.athleteId, type, payload, {
       ...options,
-      key: id ? { id: id + suffix, digest: fingerprint([type, this.params, this.body]) } : undefined,
+      key: id
+        ? { id: id + suffix, digest: (this.digest ??= fingerprint([type, this.params, this.body])) }
+        : undefined,
       writtenAt: at ? Date.parse(at) : undefined,
     })
     this.version = committed.stored.version

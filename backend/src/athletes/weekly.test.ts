@@ -1,0 +1,68 @@
+import { afterEach, beforeEach, expect, test, vi } from 'vitest'
+import { loadState } from '../storage/athletes'
+import { testServer } from '../testing'
+import type { TestServer } from '../testing'
+import { recalculateDue } from './weekly'
+
+let server: TestServer
+beforeEach(async () => void (server = await testServer()))
+afterEach(() => server.close())
+
+const recalculatedAt = async (now: string) => (await server.setClock(now)).recalculated
+
+/** Read from the tables, since a request would itself bring the state up to date. */
+async function activeWeek(id: string) {
+  const { state } = (await loadState(server.services.database.db, id))!
+  return state.weeks.find(({ status }) => status === 'active')?.weekStart
+}
+
+const athleteIn = async (timezone: string) =>
+  (await (await server.onboard({ profile: { timezone } })).state()).user.id
+
+test("the week turns at midnight in each athlete's timezone, once", async () => {
+  const [auckland, newYork] = [await athleteIn('Pacific/Auckland'), await athleteIn('America/New_York')]
+  await server.register()
+  expect(await recalculatedAt('2027-01-10T10:59:00Z')).toBe(0)
+  expect(await recalculatedAt('2027-01-10T11:00:00Z')).toBe(1)
+  expect([await activeWeek(auckland), await activeWeek(newYork)]).toEqual(['2027-01-11', '2027-01-04'])
+  expect(await recalculatedAt('2027-01-11T04:59:00Z')).toBe(0)
+  expect(await recalculatedAt('2027-01-11T05:00:00Z')).toBe(1)
+  expect(await recalculatedAt('2027-01-17T10:59:00Z')).toBe(0)
+})
+
+test('the week in which the clocks change has one recalculation, at the new midnight', async () => {
+  await server.setClock('2027-03-24T08:00:00Z')
+  const id = await athleteIn('Europe/Paris')
+  expect(await recalculatedAt('2027-03-28T21:59:00Z')).toBe(0)
+  expect(await recalculatedAt('2027-03-28T22:00:00Z')).toBe(1)
+  expect(await recalculatedAt('2027-03-28T23:30:00Z')).toBe(0)
+  expect(await activeWeek(id)).toBe('2027-03-29')
+})
+
+test('a new timezone moves the due time', async () => {
+  const athlete = await server.onboard()
+  await athlete.ok('PATCH', '/profile', { timezone: 'Asia/Tokyo' })
+  expect(await recalculatedAt('2027-01-10T15:00:00Z')).toBe(1)
+})
+
+test('weeks missed during downtime are caught up, for more athletes than one batch holds', async () => {
+  const ids = await Promise.all(Array.from({ length: 30 }, () => athleteIn('Europe/Paris')))
+  expect(await recalculatedAt('2027-02-03T12:00:00Z')).toBe(30)
+  expect(new Set(await Promise.all(ids.map(activeWeek)))).toEqual(new Set(['2027-02-01']))
+})
+
+test('an athlete whose request has turned the week is not recalculated again', async () => {
+  const athlete = await server.onboard()
+  server.services.time.set(Date.parse('2027-01-11T06:00:00Z'))
+  expect((await athlete.state()).asOf).toBe('2027-01-11')
+  expect(await recalculateDue(server.services)).toBe(0)
+})
+
+test("one athlete's failure holds up no other, and is tried again later", async () => {
+  await Promise.all([athleteIn('Europe/Paris'), athleteIn('Europe/Paris')])
+  vi.spyOn(console, 'error').mockImplementation(() => undefined)
+  vi.spyOn(server.services.athletes, 'commit').mockRejectedValueOnce(new Error('A fault'))
+  expect(await recalculatedAt('2027-01-11T00:00:00Z')).toBe(1)
+  vi.restoreAllMocks()
+  expect(await recalculatedAt('2027-01-11T00:11:00Z')).toBe(1)
+})
