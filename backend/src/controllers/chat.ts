@@ -1,4 +1,4 @@
-import { isOnboarded, messageSchema, messageTextSchema, Refusal } from '@coach/engine/records'
+import { COACH_OFFLINE, isOnboarded, messageSchema, messageTextSchema, Refusal } from '@coach/engine/records'
 import type { AthleteState, ChatMessage, Clock } from '@coach/engine/records'
 import { z } from 'zod'
 import { exchange } from '../coach'
@@ -16,7 +16,7 @@ function converse(
     return exchange(state, text, clock, writeId)
   } catch (error) {
     logFault('The coach', error)
-    throw new HttpError(503, 'Coach is offline, try again')
+    throw new HttpError(503, COACH_OFFLINE)
   }
 }
 

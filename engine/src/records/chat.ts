@@ -4,6 +4,7 @@ import { performanceSchema, targetTimeSchema } from './goal'
 import { episodeSchema } from './health'
 
 export const LONGEST_MESSAGE = 2000
+export const COACH_OFFLINE = 'Coach is offline, try again'
 
 export const messageTextSchema = z
   .string({ error: 'A message must be text.' })

@@ -1,0 +1,40 @@
+import type { ChatMessage } from '@coach/engine/records'
+import type { ReactElement } from 'react'
+import { ActivityIndicator, StyleSheet, View } from 'react-native'
+import { Body } from '../../../components'
+import { colors, radius, shadow, space } from '../../../theme'
+
+export function Bubble({ role, text }: Pick<ChatMessage, 'role' | 'text'>): ReactElement {
+  const isOwn = role === 'user'
+  return (
+    <View
+      testID={`${role}-message`}
+      role="group"
+      aria-label={isOwn ? 'You' : 'Coach'}
+      style={[styles.bubble, isOwn ? styles.own : styles.coach]}
+    >
+      <Body selectable tone={isOwn ? 'light' : 'plain'}>
+        {text}
+      </Body>
+    </View>
+  )
+}
+
+export function WaitingBubble(): ReactElement {
+  return (
+    <View style={[styles.bubble, styles.coach]}>
+      <ActivityIndicator color={colors.green} aria-label="The coach is answering" />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  bubble: { maxWidth: '88%', paddingHorizontal: 14, paddingVertical: 10, borderRadius: radius.card },
+  own: { alignSelf: 'flex-end', backgroundColor: colors.green, borderBottomRightRadius: space.xs },
+  coach: {
+    ...shadow,
+    alignSelf: 'flex-start',
+    backgroundColor: colors.card,
+    borderBottomLeftRadius: space.xs,
+  },
+})
