@@ -26,7 +26,7 @@ const PALPITATIONS = `palpitat|arrhythmi|${near('heart(?! rate)', 'flutter|skip|
 const DIZZY = 'dizz|light ?headed'
 const BREATHLESS = 'breathless|short(?:ness)? of breath'
 const OVER_THREE =
-  '(?:[4-9]|\\d\\d|four|five|six|seven|eight|nine|ten) days|(?:than|over|beyond) (?:3|three) days|week'
+  '(?:[4-9]|\\d\\d|four|five|six|seven|eight|nine|ten) days|(?:than|over|beyond) (?:3|three) days|(?:a|one|two|all|\\d) weeks?'
 
 /** Most urgent first. Each label matches its own wording, so picked and typed symptoms take one path. */
 const WORDINGS: [label: string, urgency: Urgency, wording: string][] = [
@@ -53,7 +53,7 @@ const WORDINGS: [label: string, urgency: Urgency, wording: string][] = [
   [
     'Confusion, seizure or collapse',
     'emergency',
-    '^confus(?:ion|ed)$|(?:felt|became|mental|sudden) confus|disorient|seizure|convuls|^collapse|(?:i|and|then|nearly|almost) collapsed',
+    'confusion(?! about| with| over)|^confused$|(?:felt|became|mental|sudden) confus|disorient|seizure|convuls|^collapse|collapsed?$|(?:i|and|then|nearly|almost) collapsed',
   ],
   [
     'One-sided weakness or slurred speech',
@@ -125,6 +125,7 @@ function mentions(sentence: string, pattern: RegExp): boolean {
 
 function sentencesOf(text: string): string[] {
   return text
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
     .toLowerCase()
     .replace(/['’`]/g, '')
     .split(/[.;!?\n]/)

@@ -1,0 +1,153 @@
+import { describe, expect, it } from 'vitest'
+import { currentEpisode } from '../athlete'
+import { addDays, sevenDaysFrom } from '../calendar'
+import { plannedMinutes } from '../planning/reductions/testing'
+import { MONDAY, onboardedAthlete } from '../testing'
+
+const day = (offset) => addDays(MONDAY, offset)
+const checkIn = (athlete, feeling) => athlete.write('checkedIn', { date: athlete.today, feeling })
+const statusesFrom = (athlete, first) =>
+  new Set(athlete.state.sessions.filter(({ date }) => date >= first).map(({ status }) => status))
+
+/** Sick from Monday, and well again on Wednesday. Six hours over six days make a normal day of 60 minutes. */
+function recovering({ availableMinutes, symptoms, profile } = {}) {
+  const athlete = onboardedAthlete({ profile })
+  const episodeId = athlete.write('episodeStarted', { kind: 'sick', symptoms })
+  athlete.goTo(day(2))
+  athlete.write('episodeEnded', { episodeId, availableMinutes })
+  return { athlete, episodeId }
+}
+
+/** Each day's minutes after that morning's check-in. */
+function live(athlete, feelings) {
+  return feelings.map((feeling) => {
+    if (feeling) checkIn(athlete, feeling)
+    const minutes = plannedMinutes(athlete, athlete.today)
+    athlete.train(1)
+    return minutes
+  })
+}
+
+describe('sick mode', () => {
+  it('pauses every session from its start, also in weeks planned later', () => {
+    const athlete = onboardedAthlete()
+    athlete.train(2)
+    const done = athlete.state.sessions.filter(({ status }) => status === 'done')
+    athlete.write('episodeStarted', { kind: 'sick', start: MONDAY })
+    expect(athlete.state.sessions.filter(({ status }) => status !== 'paused')).toEqual(done)
+    athlete.goTo(day(70))
+    expect(statusesFrom(athlete, day(70))).toEqual(new Set(['paused']))
+  })
+
+  it('is undone by removing an entry made by mistake', () => {
+    const athlete = onboardedAthlete()
+    const before = athlete.state.sessions
+    athlete.write('episodeRemoved', { episodeId: athlete.write('episodeStarted', { kind: 'injured' }) })
+    expect(athlete.state.sessions).toEqual(before)
+  })
+
+  it('refuses impossible dates and minutes', () => {
+    const athlete = onboardedAthlete()
+    expect(() => athlete.write('episodeStarted', { kind: 'sick', start: day(1) })).toThrow(/future/)
+    const episodeId = athlete.write('episodeStarted', { kind: 'sick' })
+    expect(() => athlete.write('episodeEnded', { episodeId, end: day(-1) })).toThrow(/before it started/)
+    expect(() => athlete.write('episodeEnded', { episodeId, end: day(1) })).toThrow(/future/)
+    expect(() => athlete.write('episodeEnded', { episodeId, availableMinutes: 0 })).toThrow(/Available time/)
+    expect(() => athlete.write('episodeEnded', { episodeId: 'none' })).toThrow(/no longer on record/)
+  })
+})
+
+describe('the return', () => {
+  it('runs four stages of two days at 30, 50, 70 and 90%, in zones 1 and 2', () => {
+    const { athlete } = recovering()
+    expect(live(athlete, Array(8).fill('ok'))).toEqual([18, 18, 30, 30, 42, 42, 54, 54])
+    expect(
+      Math.max(...athlete.state.sessions.filter(({ status }) => status === 'done').map(({ zone }) => zone)),
+    ).toBeLessThanOrEqual(2)
+    expect(athlete.state.episodes).toMatchObject([{ recoveredOn: day(10) }])
+    expect(athlete.state.sessions.filter(({ date, reduction }) => date >= day(10) && reduction)).toEqual([])
+  })
+
+  it('keeps the promised minutes exactly, whatever the readiness, cycle or travel', () => {
+    const profile = {
+      cycleTracking: true,
+      lastPeriodStart: day(-18),
+      cycleLength: 28,
+      reducePremenstrual: true,
+    }
+    const { athlete } = recovering({ availableMinutes: 25, profile })
+    athlete.write('travelMarked', { date: day(6) })
+    expect(live(athlete, ['exhausted', 'ok', 'ok', 'tired', 'ok', 'ok'])).toEqual([18, 18, 25, 25, 25, 25])
+  })
+
+  it('uses only available days, within their minutes', () => {
+    const { athlete } = recovering({
+      profile: { weeklyHours: 5, availability: { wed: 20, sat: 150, sun: 150 } },
+    })
+    expect(sevenDaysFrom(day(2)).map((date) => plannedMinutes(athlete, date))).toEqual([
+      20, 0, 0, 50, 70, 0, 0,
+    ])
+  })
+
+  it('moves on only with a Great or OK check-in, and a corrected one takes that back', () => {
+    const { athlete } = recovering()
+    expect(live(athlete, ['great', null, null, 'tired', 'exhausted', 'great', 'ok'])).toEqual([
+      18, 18, 18, 18, 18, 30, 30,
+    ])
+    expect(currentEpisode(athlete.state).returnStep).toBe(3)
+    checkIn(athlete, 'tired')
+    expect([currentEpisode(athlete.state).returnStep, plannedMinutes(athlete, athlete.today)]).toEqual([
+      2, 30,
+    ])
+  })
+
+  it('holds its stage after the check-in that reached it has left the window', () => {
+    const { athlete } = recovering()
+    live(athlete, ['ok', 'ok', 'ok'])
+    for (const offset of [40, 80, 120]) athlete.goTo(day(offset))
+    expect(athlete.state.checkins).toEqual([])
+    expect(athlete.state.episodes).toMatchObject([{ returnStep: 2, recoveredOn: null }])
+  })
+
+  it('never makes up a skipped day, and shows a day off as removed', () => {
+    const { athlete } = recovering()
+    athlete.write('sessionSkipped', {
+      sessionId: athlete.sessionsOn(day(2)).find(({ status }) => status === 'planned').id,
+    })
+    expect([2, 3].map((offset) => plannedMinutes(athlete, day(offset)))).toEqual([0, 18])
+    for (const date of sevenDaysFrom(day(3))) {
+      athlete.write('dayOffTaken', { date })
+      expect(new Set(athlete.sessionsOn(date).map(({ status }) => status))).toEqual(new Set(['removed']))
+    }
+  })
+
+  it('starts over after a relapse', () => {
+    const { athlete } = recovering()
+    live(athlete, Array(5).fill('ok'))
+    const episodeId = athlete.write('episodeStarted', { kind: 'sick' })
+    expect(statusesFrom(athlete, athlete.today)).toEqual(new Set(['paused']))
+    athlete.goTo(day(9))
+    athlete.write('episodeEnded', { episodeId })
+    expect(live(athlete, ['ok', 'ok', 'ok'])).toEqual([18, 18, 30])
+  })
+})
+
+describe('a red flag', () => {
+  it('holds the return until clearance, whatever the check-ins say', () => {
+    const { athlete, episodeId } = recovering({ symptoms: 'a cough and some pain in my chest' })
+    expect(live(athlete, ['great', 'great', 'great'])).toEqual([0, 0, 0])
+    expect(statusesFrom(athlete, MONDAY)).toEqual(new Set(['paused']))
+    athlete.write('episodeCleared', { episodeId })
+    expect(live(athlete, ['great', 'great', 'great'])).toEqual([18, 18, 30])
+  })
+
+  it('that is reported later joins the open episode, and needs a new clearance', () => {
+    const athlete = onboardedAthlete()
+    const episodeId = athlete.write('episodeStarted', { kind: 'injured', symptoms: ['Limping'] })
+    athlete.write('episodeCleared', { episodeId })
+    athlete.write('episodeStarted', { kind: 'injured', symptoms: ['Swollen, painful calf'] })
+    expect(athlete.state.episodes).toMatchObject([
+      { id: episodeId, clearedOn: null, symptoms: ['Limping', 'Swollen, painful calf'] },
+    ])
+  })
+})
