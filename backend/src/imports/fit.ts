@@ -1,25 +1,10 @@
-import FitParser from 'fit-file-parser'
 import { Refusal } from '@coach/engine/records'
 import type { ActivitySport } from '@coach/engine/records'
+import { allMessages, sessionsOnly } from './fitMessages'
+import type { Message, Messages } from './fitMessages'
 import { firstSportNamed } from './sports'
-import { COURSE, CUT_OFF, heartRate, Mean, measured, NotAnActivity, summarise, WORKOUT } from './summary'
+import { COURSE, heartRate, Mean, measured, NotAnActivity, summarise, WORKOUT } from './summary'
 import type { Recording, Summary } from './summary'
-
-/** The fields read here. The parser gives instants as dates, and an unknown sport as its number. */
-interface Message {
-  type?: string | number
-  sport?: string | number
-  sub_sport?: string | number
-  timestamp?: Date
-  start_time?: Date
-  total_timer_time?: number
-  total_elapsed_time?: number
-  total_distance?: number
-  avg_heart_rate?: number
-  distance?: number
-  heart_rate?: number
-}
-type Messages = Partial<Record<'file_id' | 'session' | 'lap' | 'record' | 'sport', Message[]>>
 
 const SPORTS: Record<string, ActivitySport> = {
   running: 'run',
@@ -116,13 +101,21 @@ function recordingsIn({
     : lap.map((one) => fromSession(one, []))
 }
 
+/** Whether the track would add nothing. A distance of 0 is normal on a trainer, but a run's is worth looking for. */
+function hasTotals(session: Message): boolean {
+  const sport = sportOf(session)
+  const isDistanceKnown = sport === 'run' ? !!session.total_distance : session.total_distance !== undefined
+  return (
+    !!session.start_time &&
+    !!session.total_timer_time &&
+    (isDistanceKnown || sport === 'strength' || sport === 'mobility')
+  )
+}
+
 export async function readFit(bytes: Buffer): Promise<Summary[]> {
-  const files = await new FitParser({ force: false })
-    .parseFilesAsync(bytes as Buffer<ArrayBuffer>)
-    .catch(() => {
-      throw new Refusal(CUT_OFF)
-    })
-  const [first, ...chained] = files.map((file) => file.messages as Messages)
+  const sessions = sessionsOnly(bytes)
+  if (sessions.length > 0 && sessions.every(hasTotals)) return summarise(recordingsIn({ session: sessions }))
+  const [first, ...chained] = await allMessages(bytes)
   // Files chained after an activity are further activities, or only the heart rates from a chest strap.
   return summarise([first ?? {}, ...chained.filter(({ session }) => session)].flatMap(recordingsIn))
 }
