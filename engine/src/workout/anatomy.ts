@@ -18,14 +18,16 @@ export function isBreak(step: Step | undefined): step is SingleStep {
 }
 
 /** Easy time is what fitting trims and stretches: a plain warm-up or cool-down, or unbroken zone 1–2 work. */
-export function isEasyTime(
-  template: SessionTemplate,
-  step: Step,
-  next: Step | undefined,
-): step is SingleStep {
-  if (isRepeat(step) || step.zone > 2 || step.goalPace || step.reps !== undefined) return false
-  if (step.kind === 'warmup' || step.kind === 'cooldown') return !step.exercise
-  return step.kind === 'work' && !step.exercise && isEndurance(template.sport) && !isBreak(next)
+export function isEasyTime(template: SessionTemplate, steps: Step[], at: number): boolean {
+  const step = steps[at]!
+  if (isRepeat(step) || step.zone > 2 || step.goalPace || step.exercise || step.reps !== undefined)
+    return false
+  if (step.kind === 'warmup' || step.kind === 'cooldown') return true
+  if (step.kind !== 'work' || template.role === 'test' || !isEndurance(template.sport)) return false
+  // Work before a break is a repetition, and so is the last of its set.
+  const isLastOfSet =
+    isBreak(steps[at - 1]) && (steps[at - 2] as SingleStep | undefined)?.label === step.label
+  return !isBreak(steps[at + 1]) && !isLastOfSet
 }
 
 /** The places of the steps and repeats that give a session its purpose. */
@@ -33,17 +35,29 @@ export function effortPlaces(template: SessionTemplate, steps: Step[]): number[]
   return steps.flatMap((step, at) => {
     const kind = kindOf(step)
     const isFrame = kind === 'warmup' || kind === 'cooldown' || isBreak(step)
-    return isFrame || isEasyTime(template, step, steps[at + 1]) ? [] : [at]
+    return isFrame || isEasyTime(template, steps, at) ? [] : [at]
   })
 }
 
-/** Seconds of effort, without the breaks and easy time around it. */
-export function workSeconds(template: SessionTemplate, steps: Step[], paces: Paces): number {
-  const inWork = (step: Step): number => {
-    if (isRepeat(step)) return step.repeat * step.steps.reduce((sum, inner) => sum + inWork(inner), 0)
-    return step.kind === 'work' ? stepSeconds(step, template.sport, paces) : 0
+const isKeyWork = (step: SingleStep) =>
+  step.kind === 'work' && Boolean(step.zone > 2 || step.goalPace || step.exercise)
+const isWork = (step: SingleStep) => step.kind === 'work'
+
+function secondsOf(steps: Step[], counts: (step: SingleStep) => boolean, sport: Sport, paces: Paces): number {
+  let sum = 0
+  for (const step of steps) {
+    if (isRepeat(step)) sum += step.repeat * secondsOf(step.steps, counts, sport, paces)
+    else if (counts(step)) sum += stepSeconds(step, sport, paces)
   }
-  return effortPlaces(template, steps).reduce((sum, at) => sum + inWork(steps[at]!), 0)
+  return sum
+}
+
+/** Seconds of the work that a session is about: its efforts, goal pace and exercises, or else its easy repetitions. */
+export function workSeconds(template: SessionTemplate, steps: Step[], paces: Paces): number {
+  const { sport, steps: written } = template
+  if (secondsOf(written, isKeyWork, sport, paces) > 0) return secondsOf(steps, isKeyWork, sport, paces)
+  const easyTime = written.filter((_, at) => isEasyTime(template, written, at))
+  return Math.max(0, secondsOf(steps, isWork, sport, paces) - secondsOf(easyTime, isWork, sport, paces))
 }
 
 export function isContinuous(template: SessionTemplate): boolean {
@@ -79,14 +93,17 @@ export function repeated(count: number, steps: Step[]): Step[] {
   return count === 1 ? steps : [{ repeat: count, steps }]
 }
 
-/** Where the effort at `at` ends: after its other side, if it is an exercise, and after its breaks. */
-export function effortEnd(steps: Step[], at: number): number {
-  const exerciseAt = (place: number) => {
+/** Where the effort at `at` ends: after the work that follows it unbroken or its other side, and after its breaks. */
+export function effortEnd(steps: Step[], at: number, sport: Sport): number {
+  const single = (place: number) => {
     const step = steps[place]
-    return step && !isRepeat(step) ? step.exercise : undefined
+    return step && !isRepeat(step) ? step : undefined
   }
-  const exercise = exerciseAt(at)
+  const first = single(at)
+  const goesOn = (step?: SingleStep) =>
+    first && step?.kind === 'work' && (isEndurance(sport) || step.exercise === first.exercise)
   let end = at + 1
-  while (isBreak(steps[end]) || (exercise !== undefined && exerciseAt(end) === exercise)) end++
+  while (goesOn(single(end))) end++
+  while (isBreak(steps[end])) end++
   return end
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check'
 import { describe, expect, test } from 'vitest'
 import { brokenLimits, flattenSteps, MIDDLING_PACES, TEMPLATES, totalSeconds } from '../library'
 import { isContinuous, workSeconds } from './anatomy'
-import { fitForm, fitSteps, minutesRange } from './fit'
+import { fitForm, fitSteps, fittedName, minutesRange } from './fit'
 
 const PACES = {
   slow: { thresholdPaceSecPerKm: 480, ftpW: 120, cssSecPer100m: 180, pool: '50m' },
@@ -86,12 +86,17 @@ describe('a 75-minute interval run', () => {
     expect(fitted(39)).toEqual(['10 min', 3, '5 min']))
   test('gains only easy time', () => expect(fitted(95)).toEqual(['20 min', 5, '20 min', '15 min']))
   test('keeps half of its work at the least', () => {
-    expect(minutesRange(cruise, MIDDLING_PACES)).toEqual({ least: 39, natural: 75, most: 105 })
+    expect(minutesRange(cruise, MIDDLING_PACES)).toEqual({ least: 39, whole: 55, natural: 75, most: 105 })
   })
   test('becomes an easy run where no effort fits after a warm-up', () => {
     expect(fitSteps(cruise, MIDDLING_PACES, 12)).toEqual([
       { kind: 'work', zone: 2, label: 'Easy running', sec: 720 },
     ])
+  })
+  test('is named for its efforts only while it has them all', () => {
+    const named = (...fit) =>
+      fittedName({ ...cruise, name: 'Cruise 5 × 6', familyName: 'Cruise' }, MIDDLING_PACES, ...fit)
+    expect([named(55), named(54), named(75, 0.85)]).toEqual(['Cruise 5 × 6', 'Cruise', 'Cruise'])
   })
   test('has fewer efforts when reduced', () => {
     expect(workSeconds(cruise, fitSteps(cruise, MIDDLING_PACES, 75, 0.6), MIDDLING_PACES)).toBe(3 * 360)

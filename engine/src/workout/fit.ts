@@ -10,6 +10,8 @@ import { tightened, trimmed } from './trim'
 export interface MinutesRange {
   /** The shortest that keeps its purpose. */
   least: number
+  /** The shortest that keeps all of its work. */
+  whole: number
   /** As written, at these paces, in whole minutes. */
   natural: number
   /** The longest that easy time can sensibly stretch it to. */
@@ -18,7 +20,7 @@ export interface MinutesRange {
 
 const SHORTEST_MIN = { run: 10, bike: 15, swim: 10, strength: 15, mobility: 5 }
 const SHORTEST_COMEBACK_MIN = 5
-const STRETCHY_ROLES: Role[] = ['easy', 'technique', 'intro', 'comeback', 'long', 'brick']
+const STRETCHY_ROLES: Role[] = ['easy', 'technique', 'intro', 'comeback', 'long', 'brick', 'goalPace']
 /** Sessions that are short on purpose. */
 const BRIEF_ROLES: Role[] = ['express', 'opener', 'test', 'offBike']
 
@@ -46,7 +48,7 @@ function leastMinutes(template: SessionTemplate, paces: Paces): number {
 
 function mostMinutes(template: SessionTemplate, natural: number): number {
   const { sport, role } = template
-  if (!isEndurance(sport)) return sport === 'strength' ? Math.min(45, natural + 5) : Math.min(30, natural * 3)
+  if (!isEndurance(sport)) return sport === 'strength' ? Math.min(45, natural + 5) : Math.min(30, natural * 2)
   const longest = LONGEST_SESSION_MIN[sport]
   if (BRIEF_ROLES.includes(role)) return Math.min(longest, natural + 10)
   if (isContinuous(template)) return longest
@@ -57,8 +59,11 @@ function mostMinutes(template: SessionTemplate, natural: number): number {
 export const minutesRange: (template: SessionTemplate, paces: Paces) => MinutesRange = cachedByPaces(
   (template, paces) => {
     const natural = Math.round(totalSeconds(template.steps, template.sport, paces) / 60)
+    const least = Math.min(natural, leastMinutes(template, paces))
+    const whole = totalSeconds(tightened(template, template.steps), template.sport, paces) / 60
     return {
-      least: Math.min(natural, leastMinutes(template, paces)),
+      least,
+      whole: isContinuous(template) ? least : Math.max(least, Math.round(whole)),
       natural,
       most: Math.max(natural, mostMinutes(template, natural)),
     }
@@ -83,4 +88,10 @@ export function fitForm(template: SessionTemplate, paces: Paces, minutes: number
 /** The steps that fill `minutes`, with at most `workScale` of the template's work. Never harder than written. */
 export function fitSteps(template: SessionTemplate, paces: Paces, minutes: number, workScale = 1): Step[] {
   return fitForm(template, paces, minutes, workScale).steps
+}
+
+/** A template's name counts its efforts, so a session with fewer of them goes by its family's name. */
+export function fittedName(template: SessionTemplate, paces: Paces, minutes: number, workScale = 1): string {
+  const isWhole = workScale >= 1 && minutes >= minutesRange(template, paces).whole
+  return isWhole ? template.name : template.familyName
 }

@@ -1,5 +1,5 @@
 import { flattenSteps, INTENSITY_LIMITS, isRepeat, MIDDLING_PACES, stepSeconds } from '../library'
-import type { RepeatStep, SessionTemplate, SingleStep, Sport, Step } from '../records'
+import type { RepeatStep, SessionTemplate, SingleStep, Step } from '../records'
 import {
   amountOf,
   effortEnd,
@@ -17,16 +17,22 @@ import {
 const LEAST_WORK_SHARE = 0.5
 const FEWEST_EXERCISES = 3
 /** Shorter efforts are dropped rather than shortened: their length is what they train. */
-const SHORTEST_LONG_EFFORT_SEC = 300
+const LONG_EFFORT_SEC = 300
+/** Of three efforts that would fall under this, one goes instead: two solid ones beat three stubs. */
+const SOLID_EFFORT_SEC = 720
 const LONG_SET = 6
 
-/** A tenth shorter, where the effort stays long and stays long enough for the break after it. */
-function shortened(step: Step | undefined, next: Step | undefined): SingleStep | null {
+/** A tenth shorter, where the effort stays long and stays long enough for its break. */
+function shortened(
+  step: Step | undefined,
+  rest: Step | undefined,
+  leastSec = LONG_EFFORT_SEC,
+): SingleStep | null {
   if (!step || isRepeat(step) || step.kind !== 'work' || step.sec === undefined) return null
   const sec = step.sec - Math.max(1, Math.round(step.sec / 600)) * 60
-  const breakSec = isBreak(next) ? (next.sec ?? 0) : 0
+  const breakSec = isBreak(rest) ? (rest.sec ?? 0) : 0
   const ratio = step.zone === 1 || step.zone === 2 ? 0 : INTENSITY_LIMITS[step.zone].workToRest[0]
-  return sec >= Math.max(SHORTEST_LONG_EFFORT_SEC, breakSec * ratio) ? { ...step, sec } : null
+  return sec >= Math.max(leastSec, breakSec * ratio) ? { ...step, sec } : null
 }
 
 /** The next lighter form of a repeat that keeps at least `fewest` rounds. */
@@ -40,32 +46,38 @@ function lighterRepeat(group: RepeatStep, fewest: number): Step[] | null {
     return [{ repeat, steps: spliced(steps, innerAt, 1, { ...inner, repeat: inner.repeat - 1 }) }]
   const [first, ...others] = steps
   const shorter = others.every(isBreak) ? shortened(first, others[0]) : null
-  const keepsRounds = repeat <= 2 || (repeat === 3 && (shorter?.sec ?? 0) >= 2 * SHORTEST_LONG_EFFORT_SEC)
+  const keepsRounds = repeat <= 2 || (repeat === 3 && (shorter?.sec ?? 0) >= SOLID_EFFORT_SEC)
   if (shorter && keepsRounds) return [{ repeat, steps: [shorter, ...others] }]
   return repeat > fewest ? repeated(repeat - 1, steps) : null
 }
 
-function withoutOneEffort(steps: Step[], longestFirst: number[], sport: Sport): Step[] | null {
-  const places = [...longestFirst].sort((a, b) => a - b)
-  const starts = places.filter((at, index) => index === 0 || effortEnd(steps, places[index - 1]!) <= at)
-  if (starts.length < 2) return null
-  // A ladder loses its peak. Exercises are listed by importance, so a routine loses its last.
-  const at = isEndurance(sport) ? longestFirst.find((place) => starts.includes(place))! : starts.at(-1)!
-  return spliced(steps, at, effortEnd(steps, at) - at)
-}
-
-/** The same session with a little less work, taken from its biggest part. Breaks are never shortened. */
+/** The same session with a little less work. Breaks are never shortened. */
 function lighter(template: SessionTemplate, steps: Step[]): Step[] | null {
-  const seconds = (at: number) => stepSeconds(steps[at]!, template.sport, MIDDLING_PACES)
-  const places = effortPlaces(template, steps).sort((a, b) => seconds(b) - seconds(a) || b - a)
+  const { sport } = template
+  const places = effortPlaces(template, steps)
+  const starts = places.filter(
+    (at, index) => index === 0 || effortEnd(steps, places[index - 1]!, sport) <= at,
+  )
+  const seconds = steps.map((step) => stepSeconds(step, sport, MIDDLING_PACES))
+  // The biggest part gives first. Exercises are listed by importance, so there the last does.
+  places.reverse()
+  if (isEndurance(sport)) places.sort((a, b) => seconds[b]! - seconds[a]!)
+
+  const leastSec = starts.length > 2 ? SOLID_EFFORT_SEC : LONG_EFFORT_SEC
   for (const fewest of [2, 1]) {
     for (const at of places) {
       const step = steps[at]!
-      const form = isRepeat(step) ? lighterRepeat(step, fewest) : shortened(step, steps[at + 1])
+      const rest = isBreak(steps[at + 1]) ? steps[at + 1] : steps[at - 1]
+      const form = isRepeat(step) ? lighterRepeat(step, fewest) : shortened(step, rest, leastSec)
       if (form) return spliced(steps, at, 1, ...[form].flat())
     }
   }
-  return withoutOneEffort(steps, places, template.sport)
+  if (starts.length < 2) return null
+  // A ladder of short efforts loses its peak, and one of long efforts its least.
+  const ranked = places.filter((at) => starts.includes(at))
+  const isLong = isEndurance(sport) && ranked.every((at) => seconds[at]! >= LONG_EFFORT_SEC)
+  const at = isLong ? ranked.at(-1)! : ranked[0]!
+  return spliced(steps, at, effortEnd(steps, at, sport) - at)
 }
 
 /** Cuts into the one effort that is left. */

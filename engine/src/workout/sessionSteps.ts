@@ -1,6 +1,6 @@
 import { findTemplate } from '../library'
 import type { OnboardedState, PlannedSession, SessionTemplate, Step } from '../records'
-import { isContinuous, workSeconds } from './anatomy'
+
 import { fitForm, fitSteps } from './fit'
 import { raceSteps } from './raceSteps'
 import { easyStep } from './stretch'
@@ -31,19 +31,20 @@ export function sessionSteps(state: OnboardedState, session: PlannedSession): St
   return withTargets(state, steps, template.sport, template.raceDistance)
 }
 
-/** Says so where `steps` hold less work than the template's name and description promise. */
+/** Says so where a session holds less work than its template's description promises. */
 export function fitNoteOf(
-  { profile }: OnboardedState,
+  state: OnboardedState,
+  session: PlannedSession,
   template: SessionTemplate,
-  steps: Step[],
 ): string | null {
-  if (isContinuous(template)) return null
-  const [kept, written] = [steps, template.steps].map((list) => workSeconds(template, list, profile)) as [
-    number,
-    number,
-  ]
-  if (kept >= written) return null
-  return kept === 0
+  const { workShare } = fitForm(
+    template,
+    state.profile,
+    session.durationMin,
+    workScaleOf(state, session, template),
+  )
+  if (workShare === 1) return null
+  return workShare === 0
     ? 'There is no room for the efforts, so all of it is easy.'
-    : 'Fewer or shorter efforts than the full session, at the same intensity.'
+    : `A shorter form of “${template.name}”, at the same intensity.`
 }

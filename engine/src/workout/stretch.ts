@@ -1,4 +1,4 @@
-import { flattenSteps, stepSeconds, totalSeconds } from '../library'
+import { flattenSteps, isRepeat, totalSeconds } from '../library'
 import type { Paces } from '../library'
 import type { SessionTemplate, SingleStep, Sport, Step } from '../records'
 import {
@@ -53,13 +53,12 @@ export function stretched(template: SessionTemplate, given: Step[], paces: Paces
     Math.max(0, Math.floor((missing() * share + 29) / totalSeconds(added, sport, paces)))
   if (wholeMinutes() === 0) return steps
 
-  /** Lengthens the longest easy step of a kind by a share of what is missing. */
+  /** Lengthens the easy step of a kind by a share of what is missing. Several are a pattern, and stay as they are. */
   const grow = (kind: SingleStep['kind'], share: number) => {
-    const [step] = steps
-      .filter((each, at): each is SingleStep => isEasyTime(template, each, steps[at + 1]))
+    const [step, another] = steps
+      .filter((each, at): each is SingleStep => isEasyTime(template, steps, at))
       .filter((each) => each.kind === kind && !each.sport)
-      .sort((a, b) => stepSeconds(b, sport, paces) - stepSeconds(a, sport, paces))
-    if (!step) return
+    if (!step || (another && kind === 'work')) return
     const unit = unitOf(step, sport)
     const amount = amountOf(step) + timesThatFit([withAmount(step, unit)], share) * unit
     steps = spliced(steps, steps.indexOf(step), 1, withAmount(step, amount))
@@ -91,18 +90,12 @@ function easySwimMetres(template: SessionTemplate): number {
 
 /** A mobility routine is all easy, so it starts over for as many whole exercises as fit. */
 function withMoreRounds(steps: Step[], paces: Paces, seconds: number): Step[] {
-  const first = Math.max(
-    0,
-    steps.findIndex((step) => kindOf(step) !== 'warmup'),
-  )
-  const routine = steps.slice(first).filter((step) => kindOf(step) !== 'cooldown')
+  const [first] = steps
+  const routine = steps.length === 1 && first && isRepeat(first) ? first.steps : steps
   const time = (list: Step[]) => totalSeconds(list, 'mobility', paces)
-  if (routine.length === 0) return steps
-  const spare = seconds + 29 - time(steps)
-  const rounds = Math.floor(spare / time(routine))
+  const room = seconds + 29
   let end = 0
-  while (end < routine.length && time(routine.slice(0, effortEnd(routine, end))) <= spare % time(routine)) {
-    end = effortEnd(routine, end)
-  }
-  return spliced(steps, first, routine.length, ...repeated(rounds + 1, routine), ...routine.slice(0, end))
+  const nextEnd = () => effortEnd(routine, end, 'mobility')
+  while (time(routine.slice(0, nextEnd())) <= room % time(routine)) end = nextEnd()
+  return [...repeated(Math.floor(room / time(routine)), routine), ...routine.slice(0, end)]
 }

@@ -1,4 +1,4 @@
-import { flattenSteps, totalSeconds } from '../library'
+import { flattenSteps, isRepeat, totalSeconds } from '../library'
 import type { Paces } from '../library'
 import type { SessionTemplate, SingleStep, Step } from '../records'
 import { amountOf, isContinuous, isEasyTime, isEndurance, unitOf, withAmount } from './anatomy'
@@ -25,10 +25,10 @@ export function tightened(template: SessionTemplate, steps: Step[]): Step[] {
   const share = easyShare(template)
   const tight = [...steps]
   steps.forEach((step, at) => {
-    if (!isEasyTime(template, step, steps[at + 1])) return
+    if (isRepeat(step) || !isEasyTime(template, steps, at)) return
     const [amount, unit] = [amountOf(step), unitOf(step, template.sport)]
     const measure = step.sec === undefined ? 'm' : 'sec'
-    let spare = amount - Math.max(minima[measure][0] / 2, 4 * unit, amount * share)
+    let spare = amount - Math.max((share === 0 ? 2 : 5) * unit, amount * share)
     if (step.kind !== 'work') {
       const least = minima[measure][step.kind === 'warmup' ? 0 : 1]
       const part = flattenSteps(tight).filter(({ kind }) => kind === step.kind)

@@ -17,7 +17,7 @@ export function Steps({ session, template }: Props): ReactElement {
   const steps = useMemo(() => sessionSteps(state, session), [state, session])
   const open = session.status === 'planned' ? template : undefined
   const clampNote = open && clampNoteOf(state, open)
-  const fitNote = open && fitNoteOf(state, open, steps)
+  const fitNote = open && fitNoteOf(state, session, open)
   return (
     <Panel title="Steps">
       <ProfileBars steps={steps} sport={session.sport} />
