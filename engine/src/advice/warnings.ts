@@ -4,16 +4,16 @@ import type { Clock, OnboardedState, Payload } from '../records'
 import { applyWrite } from '../writes'
 
 /**
- * The week limits that an add or a swap would break and that aren't broken already, as sentences.
+ * The week limits that an add, a swap or a move would break and that aren't broken already, as sentences.
  * They only warn: the choice stays the athlete's. A write that would be refused breaks none.
  */
-export function limitsBrokenBy<Type extends 'sessionAdded' | 'sessionSwapped'>(
+export function limitsBrokenBy<Type extends 'sessionAdded' | 'sessionSwapped' | 'sessionMoved'>(
   state: OnboardedState,
   clock: Clock,
   type: Type,
   payload: Payload<Type>,
 ): string[] {
-  const given: Payload<'sessionAdded' | 'sessionSwapped'> = payload
+  const given: Payload<'sessionAdded' | 'sessionSwapped' | 'sessionMoved'> = payload
   const date = 'date' in given ? given.date : state.sessions.find(({ id }) => id === given.sessionId)?.date
   if (!date) return []
   try {

@@ -65,7 +65,7 @@ export function Scene({ sport }: { sport: Sport }): ReactElement {
   const picture = PICTURES[sport]
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%" viewBox="0 0 360 200" preserveAspectRatio="xMaxYMax slice">
+      <Svg width="100%" height="100%" viewBox="0 0 360 184" preserveAspectRatio="xMaxYMax slice">
         <Defs>
           <LinearGradient id={`sky${id}`} x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0" stopColor={sky[0]} />

@@ -6,7 +6,7 @@ import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } fr
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors, column, space } from '../theme'
 import { RevealContext, useRevealer } from './reveal'
-import { ToastOutlet } from './Toast'
+import { ToastOutlet, ToastRoom } from './Toast'
 
 interface Props {
   children: ReactNode
@@ -61,6 +61,7 @@ export function Screen(props: Props): ReactElement {
             <RevealContext value={revealer.reveal}>
               <View style={[content, styles.scrolled]}>{children}</View>
             </RevealContext>
+            <ToastRoom />
           </ScrollView>
         ) : (
           <View style={[content, styles.fill, { marginBottom: underContent }]}>{children}</View>

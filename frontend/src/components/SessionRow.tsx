@@ -5,7 +5,7 @@ import { needsResending } from '@coach/engine/workout'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement, ReactNode } from 'react'
 import { Pressable, StyleSheet } from 'react-native'
-import { useAthlete } from '../store/hooks'
+import { useAthlete, useToday } from '../store/hooks'
 import { colors, space } from '../theme'
 import { Icon } from './Icon'
 import { Grow, Row } from './Layout'
@@ -16,6 +16,7 @@ import { ZoneTag } from './ZoneTag'
 
 const STATUS_TAGS = {
   planned: null,
+  missed: { label: 'Not done', kind: 'neutral' },
   done: { label: 'Done', kind: 'success' },
   skipped: { label: 'Skipped', kind: 'neutral' },
   removed: { label: 'Removed', kind: 'neutral' },
@@ -33,7 +34,8 @@ interface Props {
 export function SessionRow({ session, onPress, right }: Props): ReactElement {
   const navigation = useNavigation()
   const state = useAthlete()
-  const status = STATUS_TAGS[session.status]
+  const today = useToday()
+  const status = STATUS_TAGS[session.status === 'planned' && session.date < today ? 'missed' : session.status]
   const isOff = !countsAsPlanned(session) || session.status === 'skipped'
   const isReduced = session.status === 'planned' && session.intensityScale < 1
   return (
@@ -50,7 +52,7 @@ export function SessionRow({ session, onPress, right }: Props): ReactElement {
           </Body>
           <Row wrap style={styles.facts}>
             <Caption>{formatMinutes(session.durationMin)}</Caption>
-            <ZoneTag zone={session.zone} />
+            {!isOff && <ZoneTag zone={session.zone} />}
             {session.isRace && <Tag kind="warning" label="Race" />}
             {session.brickId !== null && <Tag label="Brick" />}
             {isReduced && (

@@ -53,6 +53,11 @@ export function ToastOutlet({ bottom }: { bottom: number }): ReactElement | null
   return shown && isInNavigator ? <Toast shown={shown} bottom={bottom} /> : null
 }
 
+/** Goes at the end of scrolled content, so that the last button can be scrolled clear of a toast. */
+export function ToastRoom(): ReactElement | null {
+  return useContext(ShownContext) && <View style={styles.room} />
+}
+
 function Toast({ shown, bottom }: { shown: Shown; bottom: number }) {
   if (!useIsFocused()) return null
   const { text, undo, isError } = shown.message
@@ -79,6 +84,7 @@ function Toast({ shown, bottom }: { shown: Shown; bottom: number }) {
 }
 
 const styles = StyleSheet.create({
+  room: { height: 72 },
   outlet: { position: 'absolute', left: 0, right: 0, padding: space.md, pointerEvents: 'box-none' },
   toast: {
     ...column,

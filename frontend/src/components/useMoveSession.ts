@@ -1,14 +1,16 @@
+import { limitsBrokenBy } from '@coach/engine/advice'
 import { formatDay } from '@coach/engine/calendar'
 import type { Day, PlannedSession } from '@coach/engine/records'
 import { useCallback } from 'react'
-import { useToday, useWrite } from '../store/hooks'
+import { useAthlete, useClock, useWrite } from '../store/hooks'
 import { useToast } from './Toast'
 
-/** Moves a session and offers to undo it, or says why it can't go there. */
+/** Moves a session, names a limit that this breaks and offers to undo it, or says why it can't go there. */
 export function useMoveSession(): (session: PlannedSession, date: Day) => void {
   const write = useWrite()
   const toast = useToast()
-  const today = useToday()
+  const state = useAthlete()
+  const clock = useClock()
   return useCallback(
     (session, date) => {
       const moveTo = (day: Day) => {
@@ -16,9 +18,10 @@ export function useMoveSession(): (session: PlannedSession, date: Day) => void {
         if (!result.ok) toast(result.message, { isError: true })
         return result.ok
       }
-      const undo = session.date >= today ? () => moveTo(session.date) : undefined
-      if (moveTo(date)) toast(`Moved to ${formatDay(date)}`, { undo })
+      const undo = session.date >= clock.today ? () => moveTo(session.date) : undefined
+      const [warning] = limitsBrokenBy(state, clock, 'sessionMoved', { sessionId: session.id, date })
+      if (moveTo(date)) toast(`Moved to ${formatDay(date)}${warning ? `. ${warning}` : ''}`, { undo })
     },
-    [write, toast, today],
+    [write, toast, state, clock],
   )
 }

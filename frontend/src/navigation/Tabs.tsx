@@ -1,9 +1,9 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs'
-import { Platform, StyleSheet } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 import { Icon } from '../components'
 import type { IconName } from '../components'
-import { colors } from '../theme'
+import { colors, column } from '../theme'
 import { dayParam } from './params'
 import { screenFrame } from './screenFrame'
 import { Coach } from './screens/Coach/Coach'
@@ -28,11 +28,16 @@ function tab(
 
 export const Tabs = createBottomTabNavigator({
   screenLayout: screenFrame,
+  tabBar: (props) => (
+    <View role="navigation" style={styles.band}>
+      <BottomTabBar {...props} />
+    </View>
+  ),
   screenOptions: () => ({
     tabBarInactiveTintColor: colors.muted,
     tabBarLabelPosition: 'below-icon',
     tabBarLabelStyle: styles.label,
-    tabBarStyle: Platform.OS === 'web' && styles.barWithoutHomeBar,
+    tabBarStyle: [styles.bar, Platform.OS === 'web' && styles.barWithoutHomeBar],
   }),
   screens: {
     Today: {
@@ -56,6 +61,8 @@ export const Tabs = createBottomTabNavigator({
 })
 
 const styles = StyleSheet.create({
+  band: { borderTopWidth: 1, borderTopColor: colors.line, backgroundColor: colors.card },
+  bar: { ...column, borderTopWidth: 0, elevation: 0 },
   label: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
   barWithoutHomeBar: { height: 58 },
 })

@@ -63,7 +63,7 @@ export function MovableSession({ session, controls, isLifted, onMenu }: Props): 
   )
   return (
     <GestureDetector gesture={byHolding} touchAction="pan-y">
-      <Animated.View style={[position, isLifted && styles.lifted]}>
+      <Animated.View testID={isLifted ? 'lifted' : undefined} style={[position, isLifted && styles.lifted]}>
         <SessionRow
           session={session}
           right={handle}
@@ -82,6 +82,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.card,
     boxShadow: `0 6px 20px ${colors.scrim}`,
-    opacity: 0.94,
   },
 })

@@ -2,7 +2,8 @@ import type { Day, PlannedSession } from '@coach/engine/records'
 import { useMemo, useState } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { MoveMenu, Stack, useTrial } from '../../../components'
+import { Caption, MoveMenu, Stack, useTrial } from '../../../components'
+import { useAthlete } from '../../../store/hooks'
 import { space } from '../../../theme'
 import { DayCard } from './DayCard'
 import { DayOptions } from './DayOptions'
@@ -18,6 +19,9 @@ export function WeekDays({ days, drag, isOutline }: Props): ReactElement {
   const trial = useTrial()
   const [optionsDay, setOptionsDay] = useState<Day | null>(null)
   const [moving, setMoving] = useState<PlannedSession | null>(null)
+  const hasOpenSessions = useAthlete().sessions.some(
+    ({ date, status }) => status === 'planned' && days.includes(date),
+  )
   const { dragged } = drag
   const closedDays = useMemo(
     () =>
@@ -39,6 +43,11 @@ export function WeekDays({ days, drag, isOutline }: Props): ReactElement {
           onMove={setMoving}
         />
       ))}
+      {hasOpenSessions && (
+        <Caption style={styles.hint}>
+          To move a session, drag its handle, or tap it for a list of days.
+        </Caption>
+      )}
       {optionsDay && <DayOptions day={optionsDay} onClose={() => setOptionsDay(null)} />}
       {moving && <MoveMenu visible session={moving} onClose={() => setMoving(null)} />}
     </Stack>
@@ -46,5 +55,6 @@ export function WeekDays({ days, drag, isOutline }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  hint: { textAlign: 'center' },
   aboveOtherCards: { zIndex: 1 },
 })

@@ -37,7 +37,7 @@ export function useDayDrag(): DayDrag {
   const [over, setOver] = useState<Day | null>(null)
   const shift = useSharedValue(0)
   const scrollRef = useRef<ScrollView>(null)
-  const live = useRef({ startY: 0, y: 0, startOffset: 0, offset: 0, isActive: false }).current
+  const live = useRef({ startY: 0, y: 0, startOffset: 0, offset: 0, endY: 0, isActive: false }).current
   const top = useHeaderHeight() + EDGE
   const bottom = useWindowDimensions().height - useBottomTabBarHeight() - EDGE
 
@@ -64,10 +64,13 @@ export function useDayDrag(): DayDrag {
       },
       setDayView: (day, view) => void (view ? views.set(day, view) : views.delete(day)),
       lift(session, y) {
-        Object.assign(live, { startY: y, y, startOffset: live.offset, isActive: true })
+        Object.assign(live, { startY: y, y, startOffset: live.offset, endY: 0, isActive: true })
         spans.clear()
         views.forEach((view, day) =>
-          view.measureInWindow((_x, from, _width, height) => spans.set(day, { from, to: from + height })),
+          view.measureInWindow((_x, from, _width, height) => {
+            spans.set(day, { from, to: from + height })
+            live.endY = Math.max(live.endY, from + height)
+          }),
         )
         shift.set(0)
         setDragged(session)
@@ -85,8 +88,9 @@ export function useDayDrag(): DayDrag {
   useEffect(() => {
     if (!dragged) return
     const timer = setInterval(() => {
-      const direction =
-        live.y < Math.min(top, live.startY) ? -1 : live.y > Math.max(bottom, live.startY) ? 1 : 0
+      const hasDaysBelow = live.endY - (live.offset - live.startOffset) > bottom - EDGE
+      const isAtFoot = hasDaysBelow && live.y > Math.max(bottom, live.startY)
+      const direction = live.y < Math.min(top, live.startY) ? -1 : Number(isAtFoot)
       if (direction)
         scrollRef.current?.scrollTo({
           y: Math.max(0, live.offset + direction * SCROLL_STEP),

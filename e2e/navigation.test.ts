@@ -1,0 +1,51 @@
+import { describe, expect, it } from 'vitest'
+import { worldForSuite } from './support/suite'
+
+const world = await worldForSuite()
+
+describe('links', () => {
+  it('opens a linked session, keeps it over a reload, and has a way back', async () => {
+    const athlete = await world.newAthlete()
+    const { id, name } = (await athlete.state()).sessions.at(-1)!
+    const app = await world.open(athlete, `/session/${id}`)
+    await app.sees(name)
+    await app.page.reload()
+    await app.sees(name)
+    await app.button('Back').click()
+    await app.sees('Today’s training')
+  })
+
+  it('keeps each tab over a reload', async () => {
+    const app = await world.open(await world.newAthlete())
+    for (const name of ['Week', 'Library', 'Race', 'Coach']) {
+      await app.tab(name).click()
+      await app.page.waitForURL(`**/${name.toLowerCase()}`)
+      await app.page.reload()
+      await app.page.getByRole('tab', { name, selected: true }).waitFor()
+    }
+  })
+
+  it('leads to Welcome without a sign-in, and to onboarding without a plan', async () => {
+    await (await world.open(null, '/week')).button('Sign in').waitFor()
+    await (await world.open(await world.newAccount(), '/race/plan')).sees('What is your sport?')
+  })
+
+  it('says that an unknown page does not exist, and offers the start', async () => {
+    for (const [athlete, start] of [
+      [await world.newAthlete(), 'Today’s training'],
+      [null, 'I accept the medical disclaimer'],
+    ] as const) {
+      const app = await world.open(athlete, '/no/such/page')
+      await app.sees('This page does not exist')
+      expect(await app.accessFaults()).toEqual([])
+      await app.button('Go to the start').click()
+      await app.sees(start)
+    }
+  })
+
+  it('ignores a date in a link that is not a day', async () => {
+    const app = await world.open(await world.newAthlete(), '/library?date=soon')
+    await app.page.getByRole('tab', { name: 'Library', selected: true }).waitFor()
+    expect(await app.page.locator('body').innerText()).not.toMatch(/Something went wrong|NaN|undefined/)
+  })
+})

@@ -1,0 +1,23 @@
+import { formatDay } from '@coach/engine/calendar'
+import type { Locator } from 'playwright-core'
+import type { App } from './app'
+
+function minutesIn(text: string) {
+  const [, hours = 0, minutes = 0] = /^(?=\d+ (?:h|min)\b)(?:(\d+) h ?)?(?:(\d+) min)?$/m.exec(text) ?? []
+  return Number(hours) * 60 + Number(minutes)
+}
+
+export const dayCard = (app: App, day: string) =>
+  app.page.getByRole('group', { name: formatDay(day), exact: true })
+
+/** The minutes of the session rows inside `within`, leaving out those removed or paused. */
+export async function sessionMinutes(within: Locator) {
+  const rows = await within.getByTestId('session').allInnerTexts()
+  return rows.filter((row) => !/^(Removed|Paused)$/m.test(row)).reduce((sum, row) => sum + minutesIn(row), 0)
+}
+
+/** The total that Week states, and the sum of the sessions that it lists. */
+export async function plannedOnScreen(app: App) {
+  const total = minutesIn(await app.page.getByTestId('planned-total').innerText())
+  return { total, sessions: await sessionMinutes(app.page.getByRole('main')) }
+}
