@@ -22,6 +22,7 @@ import {
   pushSession,
   pushWeek,
 } from './controllers/watch'
+import { listTemplates } from './controllers/templates'
 import { queuedWrites } from './controllers/writes'
 import type { Route } from './http/route'
 
@@ -34,6 +35,7 @@ export const ROUTES: Route[] = [
   logout,
   getState,
   ...queuedWrites,
+  listTemplates,
   getSession,
   getRacePlan,
   getSessionWorkout,

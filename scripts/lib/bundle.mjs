@@ -7,17 +7,20 @@ import { ROOT } from './programs.mjs'
 const DIST = join(ROOT, 'dist')
 export const COMMAND = join(DIST, 'cli.js')
 
-/** Makes dist/: the server with the engine inlined, and the web app beside it. */
-export async function buildPackage() {
-  installIfMissing()
-  exportWebIfChanged()
+/** Bundles the server and its worker threads, with the engine inlined. */
+export async function bundleServer(outdir, moreEntries = {}) {
   const { build } = await import('esbuild')
   const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'))
-  rmSync(DIST, { recursive: true, force: true })
+  rmSync(outdir, { recursive: true, force: true })
   await build({
     absWorkingDir: ROOT,
-    entryPoints: { cli: 'backend/src/cli.ts', importWorker: 'backend/src/imports/importWorker.ts' },
-    outdir: DIST,
+    entryPoints: {
+      cli: 'backend/src/cli.ts',
+      importWorker: 'backend/src/imports/importWorker.ts',
+      weeklyWorker: 'backend/src/athletes/weeklyWorker.ts',
+      ...moreEntries,
+    },
+    outdir,
     bundle: true,
     platform: 'node',
     format: 'esm',
@@ -25,5 +28,12 @@ export async function buildPackage() {
     external: Object.keys(dependencies),
     logLevel: 'warning',
   })
+}
+
+/** Makes dist/: the server with the engine inlined, and the web app beside it. */
+export async function buildPackage() {
+  installIfMissing()
+  exportWebIfChanged()
+  await bundleServer(DIST)
   cpSync(WEB_DIR, join(DIST, 'web'), { recursive: true })
 }

@@ -3,15 +3,16 @@ import { putRecords, Refusal } from '@coach/engine/records'
 import type { AthleteState, Clock, Day, Payload, WriteType } from '@coach/engine/records'
 import { advance, applyWrite, hasLapsed, isStale } from '@coach/engine/writes'
 import { signedOut } from '../http/errors'
-import { loadState, lockAthlete } from '../storage/athletes'
-import type { StoredState } from '../storage/athletes'
+import { lockAthlete } from '../storage/athletes'
 import type { Database, Queries } from '../storage/database'
-import { retiredOn } from '../storage/history'
+import { retiredOn } from '../storage/records'
+import type { StoredState } from '../storage/rows'
+import { loadState, storeUpdate } from '../storage/states'
 import { noteWrite } from '../storage/writes'
 import { clockAt, dayAt } from '../time'
 import type { ServerTime } from '../time'
 import { createStateCache } from './cache'
-import { saveChange } from './save'
+import { updateFor } from './update'
 
 export const WRITE_IDS_IN_STATE = 50
 
@@ -27,11 +28,10 @@ export interface CommitOptions {
   timezone?: string
   /** Days whose activities and analyses the write must see even if they have left the window. */
   withDays?: Day[]
-  /** Work on behalf of an absent athlete should not push present ones out of the cache. */
-  skipsCache?: boolean
 }
 
-export interface Reading extends StoredState {
+export interface Reading {
+  state: AthleteState
   clock: Clock
   stored: StoredState
 }
@@ -67,10 +67,10 @@ export class Athletes {
     if (!stored) throw signedOut()
     this.cache.set(id, stored)
     const clock = clockAt(this.time.now(), stored.state.profile?.timezone)
-    if (!isStale(stored.state, clock) && !hasLapsed(stored.state, clock.now))
-      return { ...stored, stored, clock }
+    const { state } = stored
+    if (!isStale(state, clock) && !hasLapsed(state, clock.now)) return { state, stored, clock }
     const moved = await this.commit(id, 'timePassed', {})
-    return { ...moved.stored, stored: moved.stored, clock: moved.clock }
+    return { state: moved.stored.state, stored: moved.stored, clock: moved.clock }
   }
 
   commit<Type extends WriteType>(
@@ -108,13 +108,14 @@ export class Athletes {
       }
       let after = applyWrite(before, write, clock)
       if (key) after = { ...after, writeIds: [...after.writeIds, key.id].slice(-WRITE_IDS_IN_STATE) }
+      if (after === widened) return { before, state: after, stored, clock, writeId, isReplay: false }
 
-      const change = { stored: stored.state, widened, after, today: clock.today }
-      const saved = after === widened ? stored : await saveChange(transaction, change)
+      const { next, update } = updateFor({ stored: stored.state, widened, after, today: clock.today })
+      await storeUpdate(transaction, update)
       // Safe before the commit: if it fails, the database never holds this version.
-      if (!options.skipsCache) this.cache.set(id, saved)
-      const state = { ...after, revision: saved.state.revision }
-      return { before, state, stored: saved, clock, writeId, isReplay: false }
+      this.cache.set(id, next)
+      const state = { ...after, revision: next.state.revision }
+      return { before, state, stored: next, clock, writeId, isReplay: false }
     })
   }
 

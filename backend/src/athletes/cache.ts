@@ -1,6 +1,6 @@
 import { COLLECTION_NAMES } from '@coach/engine/records'
 import { LRUCache } from 'lru-cache'
-import type { StoredState } from '../storage/athletes'
+import type { StoredState } from '../storage/rows'
 
 const MOST_BYTES = 100_000_000
 /** A record's rough size in memory, parsed and as JSON together. */

@@ -1,10 +1,10 @@
 import { addDays } from '@coach/engine/calendar'
 import { TEMPLATES } from '@coach/engine/library'
 import { afterAll, beforeEach, expect, test, vi } from 'vitest'
-import { loadState } from '../storage/athletes'
+import { loadState } from '../storage/states'
 import { START, testServer } from '../testing'
 import type { TestClient } from '../testing'
-import { MOST_RECORDS_IN_WINDOW } from './save'
+import { MOST_RECORDS_IN_WINDOW } from './update'
 
 const server = await testServer()
 const { database, athletes } = server.services

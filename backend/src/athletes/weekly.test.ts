@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest'
-import { loadState } from '../storage/athletes'
+import { loadState } from '../storage/states'
 import { testServer } from '../testing'
 import type { TestServer } from '../testing'
 import { recalculateDue } from './weekly'
@@ -45,9 +45,9 @@ test('a new timezone moves the due time', async () => {
   expect(await recalculatedAt('2027-01-10T15:00:00Z')).toBe(1)
 })
 
-test('weeks missed during downtime are caught up, for more athletes than one batch holds', async () => {
-  const ids = await Promise.all(Array.from({ length: 30 }, () => athleteIn('Europe/Paris')))
-  expect(await recalculatedAt('2027-02-03T12:00:00Z')).toBe(30)
+test('weeks missed during downtime are caught up, for enough athletes to start the threads', async () => {
+  const ids = await Promise.all(Array.from({ length: 75 }, () => athleteIn('Europe/Paris')))
+  expect(await recalculatedAt('2027-02-03T12:00:00Z')).toBe(75)
   expect(new Set(await Promise.all(ids.map(activeWeek)))).toEqual(new Set(['2027-02-01']))
 })
 
@@ -58,11 +58,34 @@ test('an athlete whose request has turned the week is not recalculated again', a
   expect(await recalculateDue(server.services)).toBe(0)
 })
 
+test('a write that lands while the week is being planned is kept', async () => {
+  const athlete = await server.onboard()
+  const { database } = server.services
+  const write = database.write
+  vi.spyOn(database, 'write').mockImplementationOnce(async (claim) => {
+    const claimed = await write(claim)
+    await athlete.ok('PUT', '/days-off/2027-01-12')
+    return claimed
+  })
+  expect(await recalculatedAt('2027-01-11T06:00:00Z')).toBe(0)
+  const state = await athlete.state()
+  expect(state).toMatchObject({ revision: 2, asOf: '2027-01-11', daysOff: [{ date: '2027-01-12' }] })
+})
+
 test("one athlete's failure holds up no other, and is tried again later", async () => {
-  await Promise.all([athleteIn('Europe/Paris'), athleteIn('Europe/Paris')])
+  const [broken] = await Promise.all([athleteIn('Europe/Paris'), athleteIn('Europe/Paris')])
+  const { db } = server.services.database
+  const { summary } = await db
+    .selectFrom('athletes')
+    .select('summary')
+    .where('id', '=', broken)
+    .executeTakeFirstOrThrow()
+  const setSummary = (text: string) =>
+    db.updateTable('athletes').set({ summary: text }).where('id', '=', broken).execute()
   vi.spyOn(console, 'error').mockImplementation(() => undefined)
-  vi.spyOn(server.services.athletes, 'commit').mockRejectedValueOnce(new Error('A fault'))
+  await setSummary('{')
   expect(await recalculatedAt('2027-01-11T00:00:00Z')).toBe(1)
   vi.restoreAllMocks()
+  await setSummary(summary)
   expect(await recalculatedAt('2027-01-11T00:11:00Z')).toBe(1)
 })

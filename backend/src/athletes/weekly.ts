@@ -1,32 +1,79 @@
+import { Piscina } from 'piscina'
 import { logFault } from '../log'
 import type { Services } from '../services'
-import { claimDue } from '../storage/athletes'
+import { claimDue, lockAthlete } from '../storage/athletes'
+import type { Database } from '../storage/database'
+import { loadRows, storeUpdate } from '../storage/states'
+import turnBatch from './weeklyWorker'
+import type { Batch, Turned } from './weeklyWorker'
 
 const CHECK_EVERY_MS = 30_000
-/** Small, because requests wait while a batch is planned. */
+/** Small, because requests wait while a batch is read or stored. */
 const BATCH = 12
 const RETRY_AFTER_MS = 10 * 60_000
+/** A few athletes are planned sooner than threads start. */
+const BATCHES_WITHOUT_THREADS = 4
+const THREADS = 2
+const WORKER = new URL(
+  import.meta.url.endsWith('.ts') ? './sourceWorker.mjs' : './weeklyWorker.js',
+  import.meta.url,
+)
+
+function claimBatch({ database, time }: Services): Promise<Batch> {
+  return database.write(async (transaction) => {
+    const now = time.now()
+    const athletes = []
+    for (const id of await claimDue(transaction, { now, until: now + RETRY_AFTER_MS, limit: BATCH })) {
+      athletes.push(await loadRows(transaction.db, id))
+    }
+    return { athletes: athletes.filter((rows) => rows !== undefined), now }
+  })
+}
+
+/** Any write turns the week first, so an athlete who has written meanwhile needs nothing more. */
+function storeUnlessOvertaken(database: Database, { fromVersion, update }: Turned): Promise<boolean> {
+  return database.write(async (transaction) => {
+    if ((await lockAthlete(transaction, update.athleteId)) !== fromVersion) return false
+    await storeUpdate(transaction, update)
+    return true
+  })
+}
 
 /** Recalculates every athlete whose Monday has come, however long ago, and gives their number. */
-export async function recalculateDue(
-  { database, athletes, time }: Services,
-  signal?: AbortSignal,
-): Promise<number> {
+export async function recalculateDue(services: Services, signal?: AbortSignal): Promise<number> {
   let count = 0
-  while (!signal?.aborted) {
-    const now = time.now()
-    const ids = await database.write((inside) =>
-      claimDue(inside, { now, until: now + RETRY_AFTER_MS, limit: BATCH }),
-    )
-    if (ids.length === 0) break
-    const outcomes = await Promise.allSettled(
-      ids.map((id) => athletes.commit(id, 'timePassed', {}, { skipsCache: true })),
-    )
-    for (const outcome of outcomes) {
-      if (outcome.status === 'fulfilled') count++
-      else logFault('A weekly recalculation', outcome.reason)
+
+  /** Resolves to whether more athletes may be due. */
+  async function runBatches(
+    plan: (batch: Batch) => Turned[] | Promise<Turned[]>,
+    most = Infinity,
+  ): Promise<boolean> {
+    for (let done = 0; done < most; done++) {
+      if (signal?.aborted) return false
+      const batch = await claimBatch(services)
+      if (batch.athletes.length === 0) return false
+      const stores = (await plan(batch)).map((turned) => storeUnlessOvertaken(services.database, turned))
+      for (const outcome of await Promise.allSettled(stores)) {
+        if (outcome.status === 'rejected') logFault('Storing a weekly recalculation', outcome.reason)
+        else if (outcome.value) count++
+      }
     }
+    return true
   }
+
+  if (!(await runBatches(turnBatch, BATCHES_WITHOUT_THREADS))) return count
+  const pool = new Piscina<Batch, Turned[]>({
+    filename: WORKER.href,
+    minThreads: THREADS,
+    maxThreads: THREADS,
+    resourceLimits: { maxOldGenerationSizeMb: 160, maxYoungGenerationSizeMb: 24 },
+  })
+  // While the threads plan their batches, this one reads and stores others.
+  const lanes = await Promise.allSettled(
+    Array.from({ length: THREADS * 2 }, () => runBatches((batch) => pool.run(batch))),
+  )
+  await pool.destroy()
+  for (const lane of lanes) if (lane.status === 'rejected') throw lane.reason
   return count
 }
 

@@ -4,9 +4,10 @@ import { replacePassword } from '../athletes/accounts'
 import { signedOut } from '../http/errors'
 import { route } from '../http/route'
 import { isPasswordRight } from '../security/passwords'
-import { deleteAthlete, findCredentials, loadState, summaryOf } from '../storage/athletes'
-import { allRecordsAsJson } from '../storage/history'
-import { TABLE_OF } from '../storage/records'
+import { deleteAthlete, findCredentials } from '../storage/athletes'
+import { allRecordsAsJson } from '../storage/records'
+import { summaryOf, TABLE_OF } from '../storage/rows'
+import { loadState } from '../storage/states'
 
 export const changePassword = route({
   method: 'POST',

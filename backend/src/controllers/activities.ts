@@ -1,7 +1,7 @@
 import { activitySchema, analysisSchema, daySchema, wholeNumber } from '@coach/engine/records'
 import { z } from 'zod'
 import { route } from '../http/route'
-import { activityPage } from '../storage/history'
+import { activityPage } from '../storage/records'
 
 export const listActivities = route({
   method: 'GET',

@@ -52,7 +52,7 @@ export class Call<Body = unknown, Query = unknown> {
 
   async read(): Promise<Reading> {
     const reading = await this.services.athletes.read(this.athleteId, this.version)
-    this.version = reading.version
+    this.version = reading.stored.version
     return reading
   }
 

@@ -41,8 +41,8 @@ export async function admit(services: Services, access: Access, authorization = 
   if (!signIn || !version) throw signedOut()
   const caller = { athleteId: signIn.athleteId, signInId: signIn.signInId, version }
   if (access !== 'premium') return caller
-  const { state, clock, version: present } = await services.athletes.read(caller.athleteId, version)
+  const { state, clock, stored } = await services.athletes.read(caller.athleteId, version)
   if (!isPremium(state.entitlement, clock.now))
     throw new Refusal('This feature is part of Premium.', 'premium')
-  return { ...caller, version: present }
+  return { ...caller, version: stored.version }
 }

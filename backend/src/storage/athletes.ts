@@ -1,19 +1,8 @@
 import { randomUUID } from 'node:crypto'
-import { COLLECTION_NAMES, emptyState } from '@coach/engine/records'
-import type { AthleteState, User } from '@coach/engine/records'
+import { emptyState } from '@coach/engine/records'
+import type { User } from '@coach/engine/records'
 import type { Queries, Transaction } from './database'
-import { loadWindow } from './records'
-
-export interface StoredState {
-  version: string
-  state: AthleteState
-}
-
-const OWN_COLUMNS_AND_TABLES = new Set<string>([...COLLECTION_NAMES, 'revision'])
-
-export function summaryOf(state: AthleteState): Partial<AthleteState> {
-  return Object.fromEntries(Object.entries(state).filter(([name]) => !OWN_COLUMNS_AND_TABLES.has(name)))
-}
+import { summaryOf } from './rows'
 
 export async function insertAthlete(db: Queries, user: User, passwordHash: string): Promise<void> {
   const summary = JSON.stringify(summaryOf(emptyState(user)))
@@ -52,35 +41,6 @@ export async function deleteAthlete(db: Queries, id: string): Promise<void> {
 export async function lockAthlete({ db, dialect }: Transaction, id: string): Promise<string | undefined> {
   const query = db.selectFrom('athletes').select('version').where('id', '=', id)
   return (await (dialect === 'mariadb' ? query.forUpdate() : query).executeTakeFirst())?.version
-}
-
-export async function loadState(db: Queries, id: string): Promise<StoredState | undefined> {
-  const row = await db
-    .selectFrom('athletes')
-    .select(['revision', 'version', 'summary'])
-    .where('id', '=', id)
-    .executeTakeFirst()
-  if (!row) return undefined
-  const summary = JSON.parse(row.summary) as Partial<AthleteState> & { user: User }
-  const state = {
-    ...emptyState(summary.user),
-    ...summary,
-    revision: row.revision,
-    ...(await loadWindow(db, id)),
-  }
-  return { version: row.version, state }
-}
-
-export async function saveSummary(
-  db: Queries,
-  { version, state }: StoredState,
-  dueAt: number | null,
-): Promise<void> {
-  await db
-    .updateTable('athletes')
-    .set({ revision: state.revision, version, due_at: dueAt, summary: JSON.stringify(summaryOf(state)) })
-    .where('id', '=', state.user.id)
-    .execute()
 }
 
 /** Takes due athletes by putting their due time off, so that other replicas pass them by unless this one dies. */

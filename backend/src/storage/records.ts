@@ -1,45 +1,8 @@
-import { COLLECTION_NAMES, COLLECTIONS, sortRecords } from '@coach/engine/records'
-import type { AthleteState, CollectionName, Day, Goal, RecordOf } from '@coach/engine/records'
-import { CompiledQuery, sql } from 'kysely'
-import type { RecordRow, RecordTable } from '../../../db'
+import type { Activity, Analysis, CollectionName, Day, RecordOf } from '@coach/engine/records'
+import type { RecordTable } from '../../../db'
 import { inChunks } from './database'
-import type { Queries, Transaction } from './database'
-
-export const TABLE_OF: Record<CollectionName, RecordTable> = {
-  weeks: 'weeks',
-  sessions: 'sessions',
-  activities: 'activities',
-  analyses: 'analyses',
-  checkins: 'checkins',
-  episodes: 'episodes',
-  daysOff: 'days_off',
-  travelDays: 'travel_days',
-  messages: 'messages',
-  connections: 'connections',
-}
-
-export type Collections = Pick<AthleteState, CollectionName>
-
-export const parseRows = <Item>(rows: { data: string }[]): Item[] =>
-  rows.map(({ data }) => JSON.parse(data) as Item)
-
-const WINDOW_QUERY = COLLECTION_NAMES.map(
-  (name, index) =>
-    `select ${index} as collection, data from ${TABLE_OF[name]} where athlete_id = ? and in_window = 1`,
-).join(' union all ')
-
-/** Every record of the state, in one round trip. */
-export async function loadWindow(db: Queries, athleteId: string): Promise<Collections> {
-  const parameters = COLLECTION_NAMES.map(() => athleteId)
-  const { rows } = await db.executeQuery<{ collection: number; data: string }>(
-    CompiledQuery.raw(WINDOW_QUERY, parameters),
-  )
-  const entries = COLLECTION_NAMES.map((name, index) => {
-    const own = rows.filter((row) => row.collection === index)
-    return [name, sortRecords(name, parseRows(own))]
-  })
-  return Object.fromEntries(entries) as Collections
-}
+import type { Queries } from './database'
+import { jsonArrayOf, parseRows, TABLE_OF } from './rows'
 
 export async function findRecord<Name extends CollectionName>(
   db: Queries,
@@ -56,82 +19,78 @@ export async function findRecord<Name extends CollectionName>(
   return parseRows<RecordOf<Name>>(await query.execute())[0]
 }
 
-async function putRows({ db, dialect }: Transaction, table: RecordTable, all: RecordRow[]): Promise<void> {
-  for (const rows of inChunks(all, 50)) {
-    const insert = db.insertInto(table).values(rows)
-    const upsert =
-      dialect === 'mariadb'
-        ? insert.onDuplicateKeyUpdate({
-            day: sql`values(day)`,
-            in_window: sql`values(in_window)`,
-            data: sql`values(data)`,
-          })
-        : insert.onConflict((conflict) =>
-            conflict
-              .columns(['athlete_id', 'record_key'])
-              .doUpdateSet({
-                day: sql`excluded.day`,
-                in_window: sql`excluded.in_window`,
-                data: sql`excluded.data`,
-              }),
-          )
-    await upsert.execute()
-  }
-}
-
-export function storeRecords<Name extends CollectionName>(
-  transaction: Transaction,
+/** The records of these days that have left the state's window. */
+export async function retiredOn<Name extends CollectionName>(
+  db: Queries,
   athleteId: string,
   name: Name,
-  records: RecordOf<Name>[],
-): Promise<void> {
-  const { key, order } = COLLECTIONS[name]
-  const dayOf = (record: RecordOf<Name>): Day => ('date' in record ? record.date : order(record).slice(0, 10))
-  const rows = records.map((record) => ({
-    athlete_id: athleteId,
-    record_key: key(record),
-    day: dayOf(record),
-    in_window: 1,
-    data: JSON.stringify(record),
-  }))
-  return putRows(transaction, TABLE_OF[name], rows)
+  allDays: Day[],
+): Promise<RecordOf<Name>[]> {
+  const table: RecordTable = TABLE_OF[name]
+  const found: RecordOf<Name>[][] = []
+  for (const days of inChunks([...new Set(allDays)])) {
+    const query = db
+      .selectFrom(table)
+      .select('data')
+      .where('athlete_id', '=', athleteId)
+      .where('in_window', '=', 0)
+    found.push(parseRows(await query.where('day', 'in', days).execute()))
+  }
+  return found.flat()
 }
 
-export async function deleteRecords(
+export interface ActivityPage {
+  activities: Activity[]
+  analyses: Analysis[]
+  /** The `before` of the following page. */
+  next: Day | null
+}
+
+/** About `limit` activities from before a day, newest first. A page ends with a whole day, so a day is its cursor. */
+export async function activityPage(
   db: Queries,
   athleteId: string,
-  name: CollectionName,
-  all: string[],
-): Promise<void> {
-  for (const keys of inChunks(all)) {
-    await db
-      .deleteFrom(TABLE_OF[name])
+  before: Day,
+  limit: number,
+): Promise<ActivityPage> {
+  const older = (table: 'activities' | 'analyses', inWindow: number[]) =>
+    db
+      .selectFrom(table)
       .where('athlete_id', '=', athleteId)
-      .where('record_key', 'in', keys)
+      .where('in_window', 'in', inWindow)
+      .where('day', '<', before)
+  const days: Day[] = []
+  for (const inWindow of [0, 1]) {
+    const rows = await older('activities', [inWindow])
+      .select('day')
+      .orderBy('day', 'desc')
+      .limit(limit + 1)
       .execute()
+    days.push(...rows.map(({ day }) => day))
   }
+  const last = days.sort().reverse().slice(0, limit).at(-1)
+  if (last === undefined) return { activities: [], analyses: [], next: null }
+  const rowsOf = (table: 'activities' | 'analyses') =>
+    older(table, [0, 1]).where('day', '>=', last).select('data').execute()
+  const activities = parseRows<Activity>(await rowsOf('activities')).sort((a, b) =>
+    b.start.localeCompare(a.start),
+  )
+  const earlier = await older('activities', [0, 1])
+    .where('day', '<', last)
+    .select('day')
+    .limit(1)
+    .executeTakeFirst()
+  return { activities, analyses: parseRows(await rowsOf('analyses')), next: earlier ? last : null }
 }
 
-/** Keeps records as history only. */
-export async function retireRecords(
-  db: Queries,
-  athleteId: string,
-  name: CollectionName,
-  all: string[],
-): Promise<void> {
-  for (const keys of inChunks(all)) {
-    await db
-      .updateTable(TABLE_OF[name])
-      .set({ in_window: 0 })
-      .where('athlete_id', '=', athleteId)
-      .where('record_key', 'in', keys)
-      .execute()
-  }
-}
-
-/** A goal that was raced stays `done`; one that was given up becomes `archived`. */
-export function storePastGoal(transaction: Transaction, goal: Goal): Promise<void> {
-  const data = JSON.stringify(goal.status === 'done' ? goal : { ...goal, status: 'archived' })
-  const row = { athlete_id: goal.userId, record_key: goal.id, day: goal.startedOn, in_window: 0, data }
-  return putRows(transaction, 'past_goals', [row])
+/** A whole table's records of one athlete, oldest first, as JSON text. */
+export async function allRecordsAsJson(db: Queries, athleteId: string, table: RecordTable): Promise<string> {
+  const rows = await db
+    .selectFrom(table)
+    .select('data')
+    .where('athlete_id', '=', athleteId)
+    .orderBy('day')
+    .orderBy('record_key')
+    .execute()
+  return jsonArrayOf(rows)
 }

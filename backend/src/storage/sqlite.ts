@@ -18,6 +18,7 @@ export function openSqlite(file: string): Database {
   sqlite.pragma('synchronous = FULL')
   sqlite.pragma('foreign_keys = ON')
   sqlite.pragma('secure_delete = ON')
+  sqlite.pragma('temp_store = MEMORY')
 
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 600,

@@ -1,0 +1,30 @@
+import { searchTemplates } from '@coach/engine/library'
+import { SPORTS, templateSchema, wholeNumber } from '@coach/engine/records'
+import { z } from 'zod'
+import { route } from '../http/route'
+
+/** A filter is read in any letter case, and an empty one is no filter. */
+function filter<Value>(schema: z.ZodType<Value, string>): z.ZodType<Value | undefined> {
+  return z
+    .string({ error: 'Give each filter once.' })
+    .transform((text) => text.trim().toLowerCase() || undefined)
+    .pipe(schema.optional())
+    .optional()
+}
+
+const number = z.string().transform(Number)
+const zone = z.literal([1, 2, 3, 4, 5], { error: 'The zone must be from 1 to 5.' })
+
+export const listTemplates = route({
+  method: 'GET',
+  path: '/templates',
+  summary: 'Search the session library. Gives every match, best first',
+  query: z.object({
+    q: z.string({ error: 'Give the search text once.' }).optional(),
+    sport: filter(z.string().pipe(z.enum(SPORTS, { error: `Choose a sport: ${SPORTS.join(', ')}.` }))),
+    zone: filter(number.pipe(zone)),
+    maxMin: filter(number.pipe(wholeNumber('maxMin', 0, 100_000, 'minutes'))),
+  }),
+  answer: z.array(templateSchema),
+  handle: async ({ query }) => searchTemplates(query),
+})
