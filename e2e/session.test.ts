@@ -121,6 +121,24 @@ test('offline, Swap offers another sport, and Undo brings the session back', asy
   expect(await saved()).toMatchObject({ templateId: INTERVALS.id, swappedFrom: null })
 })
 
+test('a swap that breaks a week limit says which, and is still made', async () => {
+  const athlete = await world.newAthlete()
+  const add = (template, date) => athlete.ok('POST', '/sessions', { templateId: template.id, date })
+  const easy = TEMPLATES.find(({ sport, role }) => sport === 'run' && role === 'easy')
+  await add(INTERVALS, '2027-01-05')
+  await add(INTERVALS, '2027-01-07')
+  const { id } = await add(INTERVALS, '2027-01-06')
+  await athlete.ok('POST', `/sessions/${id}/swap`, { templateId: easy.id, durationMin: 45 })
+  const app = await world.open(athlete, `/session/${id}/swap`)
+  await app.page.getByRole('radio', { name: 'Indoors' }).click()
+  await app.page.getByRole('button', { name: /Treadmill threshold/ }).click()
+  await app.sees('This breaks a limit of your week')
+  await app.button('Swap anyway').click()
+  await app.sees('You chose this in place of')
+  await app.synced()
+  expect((await athlete.ok('GET', `/sessions/${id}`)).zone).toBe(4)
+})
+
 test('an added session can be removed', async () => {
   const { app, saved } = await openSession()
   await app.button('Remove from plan').click()

@@ -39,6 +39,22 @@ describe('alternatives', () => {
     expect(alternatives.filter((alternative) => !meetsIt(alternative, session))).toEqual([])
   })
 
+  test("don't turn a long ride into as long a run, nor a run-walk into unbroken running", () => {
+    const athlete = triathlete()
+    const alternativesTo = (templateId, wish) => {
+      const id = athlete.write('sessionAdded', { templateId, date: athlete.today })
+      return alternativesFor(
+        athlete.state,
+        athlete.state.sessions.find((session) => session.id === id),
+        wish,
+      )
+    }
+    expect(
+      alternativesTo('bike-long-1', 'otherSport').find(({ template }) => template.role === 'long').minutes,
+    ).toBe(90)
+    expect(['intro', 'walk']).toContain(alternativesTo('run-intro-1', 'closest')[0].template.role)
+  })
+
   test('of every planned session fit their minutes, and take no longer than it', () => {
     const { state } = triathlete()
     for (const session of state.sessions) {

@@ -1,7 +1,7 @@
-import { mondayOf } from '../calendar'
 import { brokenLimits, FAMILIES, findTemplate, measureTemplate } from '../library'
+import { suitedTemplates } from '../planning'
 import { equipmentOf } from '../records'
-import type { Day, Equipment, OnboardedState, PlannedSession, Role, SessionTemplate } from '../records'
+import type { Equipment, OnboardedState, PlannedSession, Role, SessionTemplate } from '../records'
 import { isContinuous, isEndurance, minutesRange } from '../workout'
 
 export const SWAP_WISHES = ['closest', 'shorter', 'indoors', 'noEquipment', 'otherSport'] as const
@@ -15,8 +15,12 @@ export interface Alternative {
 }
 
 const MOST_ALTERNATIVES = 10
+const EQUAL_UP_TO_MIN = 40
 /** Sessions with a moment of their own, which stand in badly for any other kind. */
 const SPECIAL_ROLES: Role[] = ['test', 'opener', 'comeback', 'intro']
+
+/** What someone who can't yet run or swim unbroken can do in their sport. */
+const GENTLE_ROLES: Role[] = ['intro', 'walk']
 
 /** Seconds of zone 3 and above, with zone 5 counted twice. */
 function strain(template: SessionTemplate, state: OnboardedState): number {
@@ -41,7 +45,12 @@ function distance(
     [template.sport !== original.sport, 5],
     [isEndurance(template.sport) !== isEndurance(original.sport), 4],
     [!template.distances.includes(state.goal.distance), 4],
-    [other.missing.length > 0, 6],
+    [other.missing.length > 0, template.sport === 'swim' ? 6 : 2],
+    [template.role === 'long' && original.role !== 'long', 4],
+    [
+      original.role === 'intro' && template.sport === original.sport && !GENTLE_ROLES.includes(template.role),
+      6,
+    ],
   ]
   return (
     penalties.reduce((sum, [applies, points]) => sum + (applies ? points : 0), 0) +
@@ -54,37 +63,45 @@ function distance(
   )
 }
 
+/** An hour's running or swimming takes more out of an athlete than an hour of what it stands in for. */
+function equalMinutes(original: SessionTemplate, other: SessionTemplate, minutes: number): number {
+  const costsMore = other.sport === 'swim' || (other.sport === 'run' && other.role !== 'walk')
+  if (other.sport === original.sport || !costsMore) return minutes
+  return Math.min(minutes, Math.max(EQUAL_UP_TO_MIN, Math.round((minutes * 0.6) / 5) * 5))
+}
+
 /** The best level of each family, closest first, at `minutes` or as near under it as each allows. */
 export function similarSessions(
   state: OnboardedState,
   original: SessionTemplate,
   minutes: number,
   isWanted: (alternative: Alternative) => boolean,
-  day?: Day,
 ): Alternative[] {
   const owned = equipmentOf(state.profile)
-  const phase = state.weeks.find((week) => day !== undefined && week.weekStart === mondayOf(day))?.phase
-  const isOutOfPhase = ({ phases }: SessionTemplate) =>
-    (phase === 'base' || phase === 'build' || phase === 'peak' || phase === 'taper') &&
-    !phases.includes(phase)
+  const suited = suitedTemplates(state, state.asOf ?? state.goal.startedOn)
+  const suitedLevels = new Map(suited.map(({ family, level }) => [family, level]))
+  /** What the planner would not give this athlete now comes later, and most of all a level that they haven't reached. */
+  const unsuited = ({ family, level }: SessionTemplate) => {
+    const reached = family === original.family ? original.level : suitedLevels.get(family)
+    return reached === undefined ? 2 + level / 4 : Math.max(0, level - reached)
+  }
 
-  const ranked = [...FAMILIES.values()].flatMap((levels) =>
-    levels
-      .flatMap((template) => {
-        const { least, most } = minutesRange(template, state.profile)
-        // Half of a brick makes sense only in place of the same half.
-        const isBrickHalf = template.followedBy !== null || template.role === 'offBike'
-        if (least > minutes || (isBrickHalf && template.role !== original.role)) return []
-        const missing = template.equipment.filter((item) => !owned.includes(item))
-        const alternative = { template, minutes: Math.min(minutes, most), missing }
-        if (!isWanted(alternative) || brokenLimits(template, state.profile).length > 0) return []
-        return {
-          alternative,
-          gap: distance(state, original, minutes, alternative) + (isOutOfPhase(template) ? 1 : 0),
-        }
-      })
-      .sort((a, b) => a.gap - b.gap)
-      .slice(0, 1),
+  const ranked = [...FAMILIES.values()].flatMap(
+    (levels) =>
+      levels
+        .flatMap((template) => {
+          // Half of a brick makes sense only in place of the same half.
+          const isBrickHalf = template.followedBy !== null || template.role === 'offBike'
+          if (isBrickHalf && template.role !== original.role) return []
+          const { least, most } = minutesRange(template, state.profile)
+          const wanted = equalMinutes(original, template, minutes)
+          const missing = template.equipment.filter((item) => !owned.includes(item))
+          const alternative = { template, minutes: Math.min(wanted, most), missing }
+          if (least > wanted || !isWanted(alternative)) return []
+          return { alternative, gap: distance(state, original, wanted, alternative) + unsuited(template) }
+        })
+        .sort((a, b) => a.gap - b.gap)
+        .find(({ alternative }) => brokenLimits(alternative.template, state.profile).length === 0) ?? [],
   )
   return ranked.sort((a, b) => a.gap - b.gap).map(({ alternative }) => alternative)
 }
@@ -105,8 +122,9 @@ export function alternativesFor(
     noEquipment: (template) => template.equipment.length === 0,
     otherSport: (template) => template.sport !== original.sport,
   }
-  const minutes = wish === 'shorter' ? Math.floor((durationMin * 0.7) / 5) * 5 : durationMin
+  const shorter = Math.max(Math.floor((durationMin * 0.7) / 5) * 5, Math.min(15, durationMin - 5))
+  const minutes = wish === 'shorter' ? shorter : durationMin
   const isWanted = ({ template }: Alternative) =>
     wanted[wish](template) && (wish === 'shorter' || template.id !== templateId)
-  return similarSessions(state, original, minutes, isWanted, session.date).slice(0, MOST_ALTERNATIVES)
+  return similarSessions(state, original, minutes, isWanted).slice(0, MOST_ALTERNATIVES)
 }

@@ -18,7 +18,7 @@ function whatChanged(state: OnboardedState, template: SessionTemplate, minutes: 
   if (minutes > natural) return 'Only easy time is added.'
   const { workShare } = fitForm(template, state.profile, minutes)
   if (workShare === 1) return 'Only easy time is trimmed.'
-  return `Easy time is trimmed, and about ${Math.round(workShare * 20) * 5}% of the main work is kept at the same effort.`
+  return `It keeps about ${Math.min(95, Math.round(workShare * 20) * 5)}% of the main work, at the same effort.`
 }
 
 /** Whether a session keeps its purpose in `minutes`, and what to do instead if it doesn't. */

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { formatStepAmount, formatStepTarget, formatTarget } from './text'
+import { formatPoolTotal, formatStepAmount, formatStepTarget, formatTarget } from './text'
 
 const METRIC = { units: 'metric', pool: '25m' }
 const IMPERIAL = { units: 'imperial', pool: '25yd' }
@@ -29,4 +29,16 @@ test('a step by effort has a talk cue, and a rest has no target', () => {
   const step = { kind: 'work', zone: 2, label: '', sec: 60, target: { type: 'rpe', low: 3, high: 4 } }
   expect(formatStepTarget(step, 'run', METRIC)).toBe('Effort 3–4 of 10. You can hold a conversation')
   expect(formatStepTarget({ ...step, kind: 'rest' }, 'swim', METRIC)).toBeNull()
+})
+
+test('4 × 100 in a yard pool is 400 yd and 16 lengths', () => {
+  const set = {
+    repeat: 4,
+    steps: [
+      { kind: 'work', zone: 2, label: '', m: 100 },
+      { kind: 'rest', zone: 1, label: '', sec: 20 },
+    ],
+  }
+  expect(formatPoolTotal([set], 'swim', '25yd')).toBe('400 yd (16 lengths)')
+  expect(formatPoolTotal([set], 'run', '25yd')).toBeNull()
 })

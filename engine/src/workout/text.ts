@@ -1,12 +1,15 @@
-import { ZONE_TALK } from '../library'
-import type { Pool, Profile, SingleStep, Sport, Target } from '../records'
+import { flattenSteps, ZONE_TALK } from '../library'
+import type { Pool, Profile, SingleStep, Sport, Step, Target } from '../records'
 import { formatDistance, formatMinutes, formatPace, formatSwimPace, METRES_PER_YARD } from '../units'
-import { isEndurance } from './anatomy'
+import { isEndurance, kindOf } from './anatomy'
 
 export type Display = Pick<Profile, 'units' | 'pool'>
 
 /** Runners everywhere count track repetitions in metres. */
 const LONGEST_TRACK_REP_M = 2000
+
+/** A shorter effort is over before breathing has caught up with it. */
+const SHORTEST_TALK_SEC = 30
 
 const lengthOf = (pool: Pool) => (pool === '50m' ? 50 : 25)
 
@@ -24,6 +27,23 @@ export function formatPoolDistance(distance: number, pool: Pool): string {
   const lengths = distance / lengthOf(pool)
   const count = `${Math.floor(lengths) || ''}${lengths % 1 ? '½' : ''}`
   return `${distance} ${pool === '25yd' ? 'yd' : 'm'} (${count} ${lengths > 1 ? 'lengths' : 'length'})`
+}
+
+/** The distance of a set or a whole swim in a pool. Null for anything else. */
+export function formatPoolTotal(steps: Step[], sport: Sport, pool: Pool): string | null {
+  const distance = sport === 'swim' ? flattenSteps(steps).reduce((sum, { m = 0 }) => sum + m, 0) : 0
+  return distance > 0 ? formatPoolDistance(distance, pool) : null
+}
+
+/** The parts of a session that it has, in order. */
+export function sectionsOf(steps: Step[]): { name: string; steps: Step[] }[] {
+  const mainEnd = steps.findLastIndex((step) => kindOf(step) !== 'cooldown') + 1
+  const mainStart = steps.slice(0, mainEnd).findLastIndex((step) => kindOf(step) === 'warmup') + 1
+  return [
+    { name: 'Warm-up', steps: steps.slice(0, mainStart) },
+    { name: 'Main set', steps: steps.slice(mainStart, mainEnd) },
+    { name: 'Cool-down', steps: steps.slice(mainEnd) },
+  ].filter((section) => section.steps.length > 0)
 }
 
 function formatSeconds(sec: number): string {
@@ -51,6 +71,7 @@ export function formatTarget({ type, low, high }: Target, { units, pool }: Displ
 export function formatStepTarget(step: SingleStep, sport: Sport, display: Display): string | null {
   if (!step.target || step.kind === 'rest' || sport === 'mobility') return null
   const range = formatTarget(step.target, display)
-  const hasCue = step.target.type === 'rpe' && isEndurance(sport)
+  const hasCue =
+    step.target.type === 'rpe' && isEndurance(sport) && (step.sec ?? Infinity) >= SHORTEST_TALK_SEC
   return hasCue ? `${range}. ${ZONE_TALK[step.zone]}` : range
 }

@@ -38,7 +38,7 @@ export function readMinutes(text: string, expectedMin = 60): Parsed<number> {
 
 /** Metres from a typed distance. A bare number is in the athlete's unit, and for a swim in the pool's. */
 export function readDistance(text: string, sport: Sport, { units, pool }: Display): Parsed<number> {
-  if (sport !== 'swim' || /\p{L}/u.test(text)) return parseDistance(text, units)
+  if (sport !== 'swim' || /[a-z]/i.test(text)) return parseDistance(text, units)
   const unit = pool === '25yd' ? 'yd' : 'm'
   const metres = parseDistance(`${text.trim()} ${unit}`, units)
   if (metres.ok && metres.value >= 20) return metres

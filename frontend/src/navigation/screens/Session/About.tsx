@@ -9,10 +9,16 @@ const TOPICS = {
   mistake: 'Common mistake',
 } as const
 
-export function About({ template }: { template: SessionTemplate }): ReactElement {
+interface Props {
+  template: SessionTemplate
+  /** For a screen that has already said what the session is for. */
+  withoutPurpose?: boolean
+}
+
+export function About({ template, withoutPurpose }: Props): ReactElement {
   return (
     <Panel title="About this session">
-      {(Object.keys(TOPICS) as (keyof typeof TOPICS)[]).map((topic) => (
+      {(Object.keys(TOPICS) as (keyof typeof TOPICS)[]).slice(withoutPurpose ? 1 : 0).map((topic) => (
         <Stack key={topic} gap={2}>
           <Caption bold>{TOPICS[topic]}</Caption>
           <Body>{template[topic]}</Body>

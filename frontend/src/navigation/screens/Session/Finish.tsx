@@ -40,7 +40,6 @@ export function Finish({ session }: { session: PlannedSession }): ReactElement {
       {isPlanned && (
         <Action
           kind="outline"
-          compact
           title="Skip"
           onPress={() => change('sessionSkipped', payload, 'Session skipped', reopen)}
         />

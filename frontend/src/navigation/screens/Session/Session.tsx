@@ -1,6 +1,7 @@
 import { formatDay } from '@coach/engine/calendar'
-import { findTemplate, ZONE_NAMES } from '@coach/engine/library'
+import { effortTarget, findTemplate, ZONE_NAMES } from '@coach/engine/library'
 import { formatMinutes } from '@coach/engine/units'
+import { formatTarget, isEndurance } from '@coach/engine/workout'
 import type { StaticScreenProps } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { Body, HeroCard, Notice, Panel, Screen, SessionRow, SPORT_NAMES } from '../../../components'
@@ -17,13 +18,16 @@ import { useSession } from './useSession'
 const HELD_TITLES = { planned: 'Adjusted for the day', removed: 'Removed', paused: 'Paused' }
 
 export function Session({ route }: StaticScreenProps<{ sessionId: string }>): ReactElement {
-  const { sessions } = useAthlete()
+  const { sessions, profile } = useAthlete()
   const today = useToday()
   const session = useSession(route.params.sessionId)
   if (!session) return <MissingSession />
 
   const { id, sport, date, zone, status, reduction, brickId, isRace } = session
   const template = findTemplate(session.templateId)
+  const effort = isEndurance(sport)
+    ? `Z${zone} ${ZONE_NAMES[zone]}`
+    : formatTarget(effortTarget(zone), profile)
   const otherHalf = brickId && sessions.find((other) => other.brickId === brickId && other.id !== id)
   return (
     // A brick's other half opens in the same screen, which must not keep this one's typed text.
@@ -32,7 +36,7 @@ export function Session({ route }: StaticScreenProps<{ sessionId: string }>): Re
         sport={sport}
         eyebrow={`${date === today ? 'Today' : formatDay(date)} · ${isRace ? 'Race' : SPORT_NAMES[sport]}`}
         title={session.name}
-        detail={`${formatMinutes(session.durationMin)} · Z${zone} ${ZONE_NAMES[zone]}`}
+        detail={`${formatMinutes(session.durationMin)} · ${effort}`}
       />
       {status === 'skipped' && (
         <Notice title="Skipped">Nothing is added to later days to make up for it.</Notice>

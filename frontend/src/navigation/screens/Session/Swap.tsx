@@ -3,7 +3,7 @@ import type { Alternative, SwapWish } from '@coach/engine/advice'
 import { formatDay } from '@coach/engine/calendar'
 import { EQUIPMENT_NAMES } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
-import { fitSteps } from '@coach/engine/workout'
+import { fitSteps, fittedName } from '@coach/engine/workout'
 import { useNavigation } from '@react-navigation/native'
 import type { StaticScreenProps } from '@react-navigation/native'
 import { useMemo, useState } from 'react'
@@ -41,7 +41,11 @@ function AlternativeRow({ alternative, onPress }: { alternative: Alternative; on
   const { template, minutes, missing } = alternative
   const steps = useMemo(() => fitSteps(template, profile, minutes), [template, profile, minutes])
   return (
-    <LinkRow title={template.name} left={<SportIcon sport={template.sport} />} onPress={onPress}>
+    <LinkRow
+      title={fittedName(template, profile, minutes)}
+      left={<SportIcon sport={template.sport} />}
+      onPress={onPress}
+    >
       <Row wrap testID="alternative">
         <Caption>{formatMinutes(minutes)}</Caption>
         <ZoneTag zone={template.zone} />

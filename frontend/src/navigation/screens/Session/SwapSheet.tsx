@@ -2,7 +2,7 @@ import { limitsBrokenBy } from '@coach/engine/advice'
 import { EQUIPMENT_NAMES } from '@coach/engine/records'
 import type { PlannedSession, SessionTemplate } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
-import { minutesRange, templateSteps } from '@coach/engine/workout'
+import { fittedName, minutesRange, templateSteps } from '@coach/engine/workout'
 import { useMemo, useState } from 'react'
 import type { ReactElement } from 'react'
 import { Action, Body, Caption, Notice, Sheet, useTrial } from '../../../components'
@@ -34,47 +34,49 @@ export function SwapSheet({ session, first, onClose, onSwapped }: Props): ReactE
 
   const sessionId = session.id
   const { least, most } = minutesRange(template, state.profile)
-  const fits = minutes >= least && minutes <= most
   const isOwn = template.id === session.prescribed.templateId
   const isUnchanged = isOwn && minutes === session.prescribed.durationMin
   const payload = useMemo(
     () => ({ sessionId, templateId: template.id, durationMin: minutes }),
     [sessionId, template, minutes],
   )
-  const preview = useMemo(
-    () =>
-      fits && {
-        steps: templateSteps(state, template, minutes),
-        refusal: isUnchanged ? null : trial('sessionSwapped', payload),
-        warnings: isUnchanged ? [] : limitsBrokenBy(state, clock, 'sessionSwapped', payload),
-      },
-    [fits, isUnchanged, state, clock, template, minutes, payload, trial],
+  // While it doesn't fit, the nearest length that does stays on show, so the sheet holds still under the thumb.
+  const shownMinutes = Math.min(most, Math.max(least, minutes))
+  const steps = useMemo(() => templateSteps(state, template, shownMinutes), [state, template, shownMinutes])
+  const isChange = shownMinutes === minutes && !isUnchanged
+  const { refusal, warnings } = useMemo(
+    () => ({
+      refusal: isChange ? trial('sessionSwapped', payload) : null,
+      warnings: isChange ? limitsBrokenBy(state, clock, 'sessionSwapped', payload) : [],
+    }),
+    [isChange, state, clock, payload, trial],
   )
+  const name = fittedName(template, state.profile, shownMinutes)
 
   const swap = () => {
     const undo = () => change('swapUndone', { sessionId }, 'Back to the session as planned')
-    const message = isOwn ? `Fitted to ${formatMinutes(minutes)}` : `Swapped for ${template.name}`
+    const message = isOwn ? `Fitted to ${formatMinutes(minutes)}` : `Swapped for ${name}`
     if (change('sessionSwapped', payload, message, undo)) onSwapped()
   }
   const title = isOwn ? `Fit to ${formatMinutes(minutes)}` : 'Swap'
   const footer = (
     <>
-      {preview && preview.refusal && <Notice kind="error">{preview.refusal.message}</Notice>}
-      {preview && preview.warnings.length > 0 && (
+      {refusal && <Notice kind="error">{refusal.message}</Notice>}
+      {warnings.length > 0 && (
         <Notice kind="warning" title="This breaks a limit of your week">
-          {preview.warnings.join('\n')}
+          {warnings.join('\n')}
         </Notice>
       )}
       <Action
-        title={preview && preview.warnings.length > 0 ? `${title} anyway` : title}
-        disabled={!preview || isUnchanged || preview.refusal !== null}
+        title={warnings.length > 0 ? `${title} anyway` : title}
+        disabled={!isChange || refusal !== null}
         onPress={swap}
       />
     </>
   )
 
   return (
-    <Sheet visible title={template.name} onClose={onClose} footer={footer}>
+    <Sheet visible title={name} onClose={onClose} footer={footer}>
       {!isOwn && <Body>{template.purpose}</Body>}
       {!isOwn && template.equipment.length > 0 && (
         <Caption>{`Needs: ${template.equipment.map((item) => EQUIPMENT_NAMES[item].toLowerCase()).join(', ')}`}</Caption>
@@ -88,8 +90,11 @@ export function SwapSheet({ session, first, onClose, onSwapped }: Props): ReactE
       {session.reduction && (
         <Caption>{`The day’s adjustment still applies on top. ${session.reduction.note}`}</Caption>
       )}
-      {preview && <ProfileBars steps={preview.steps} sport={template.sport} />}
-      {preview && <StepList steps={preview.steps} sport={template.sport} />}
+      {shownMinutes !== minutes && (
+        <Caption bold>{`In ${formatMinutes(shownMinutes)}, it looks like this:`}</Caption>
+      )}
+      <ProfileBars steps={steps} sport={template.sport} />
+      <StepList steps={steps} sport={template.sport} />
     </Sheet>
   )
 }
