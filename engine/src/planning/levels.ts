@@ -1,4 +1,4 @@
-import { daysBetween, weeksBetween } from '../calendar'
+import { addDays, daysBetween, weeksBetween } from '../calendar'
 import { FAMILIES } from '../library'
 import { SPORTS } from '../records'
 import type { Day, OnboardedState, Progress, SessionTemplate, Sport } from '../records'
@@ -65,6 +65,7 @@ export function levelsBefore(state: OnboardedState, history: Trained[], until: D
     ...illnesses.map(({ start }) => ({ date: start, event: undefined })),
   ].sort((a, b) => (a.date < b.date ? -1 : a.date > b.date ? 1 : 0))
   const weeksAtALevel = isNovice(state, until) ? 2 : 1
+  const weekBeforeStart = addDays(state.progress.startedOn ?? NEVER, -7)
   const lastStruggle = new Map<Sport, Day>()
 
   for (const { date, event } of events) {
@@ -79,7 +80,7 @@ export function levelsBefore(state: OnboardedState, history: Trained[], until: D
       lastStruggle.set(template.sport, isSecond ? NEVER : date)
     } else if (wasDoneWell(event)) {
       const level = levelOf(state, levels, template)
-      const isDue = weeksBetween(levels[template.family]?.changedOn ?? NEVER, date) >= weeksAtALevel
+      const isDue = weeksBetween(levels[template.family]?.changedOn ?? weekBeforeStart, date) >= weeksAtALevel
       const hasNext = level < (FAMILIES.get(template.family)?.length ?? 0)
       if (isDue && hasNext && template.level >= level)
         levels[template.family] = { level: level + 1, changedOn: date }

@@ -86,11 +86,16 @@ function trimTo(brief: Brief, sessions: PlannedSession[], limit: number): Planne
     minutes: session.durationMin,
     template: templateOf(session),
   }))
-  return trim(items, limit, brief.state.profile, ({ session }) => session.durationMin).map(
-    ({ session, minutes, template }) =>
-      template && minutes < session.durationMin
-        ? prescribe(brief, session, template, minutes, session.why)
-        : session,
+  return trim(
+    items,
+    limit,
+    brief.state.profile,
+    ({ session }) => session.durationMin,
+    ({ template }) => template?.role === 'long',
+  ).map(({ session, minutes, template }) =>
+    template && minutes < session.durationMin
+      ? prescribe(brief, session, template, minutes, session.why)
+      : session,
   )
 }
 

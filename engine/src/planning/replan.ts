@@ -12,7 +12,7 @@ import type { WeekShape } from './season'
 import { weekIdOf } from './sessions'
 import { referenceBefore, weekSize } from './volume'
 import type { WeekSize } from './volume'
-import { planWeek } from './week'
+import { afterFirstPartWeek, planWeek } from './week'
 import { briefFor } from './week/brief'
 import type { Brief } from './week/brief'
 import { capacityOf, usualDays } from './week/days'
@@ -54,7 +54,7 @@ function reasonOf(brief: Brief, minutes: number): string {
 
 function planOne(state: OnboardedState, weekStart: Day, today: Day): OnboardedState {
   const brief = briefFor(state, trainingHistory(state, today), weekStart)
-  const planned = planWeek(brief)
+  const planned = planWeek(afterFirstPartWeek(brief))
   const open = new Map(
     inWeek(state.sessions, weekStart)
       .filter((each) => !isKept(each, today))

@@ -52,7 +52,10 @@ function runningWarnings(week: Entry[], brief: Brief): string[] {
   const { weekLimit, runLimit } = brief.running
   const runs = week.filter(isRunning)
   const total = sumOf(runs, ({ minutes }) => minutes)
-  const longest = Math.max(0, ...runs.map(({ minutes }) => minutes))
+  const longest = Math.max(
+    0,
+    ...runs.map(({ minutes, template }) => (template?.role === 'test' ? 0 : minutes)),
+  )
   const long = Math.max(0, ...runs.filter(({ isLongRun }) => isLongRun).map(({ minutes }) => minutes))
   const share = longRunShare(distance, runs.length)
   const rules: [boolean, string][] = [
@@ -64,7 +67,10 @@ function runningWarnings(week: Entry[], brief: Brief): string[] {
       longest > runLimit,
       `A run is over ${formatMinutes(runLimit)}, the most that your recent running supports.`,
     ],
-    [long > total * share + 1, `The long run is over ${Math.round(share * 100)}% of the week's running.`],
+    [
+      long > total * share + 1 && brief.state.goal.startedOn <= brief.weekStart,
+      `The long run is over ${Math.round(share * 100)}% of the week's running.`,
+    ],
     [
       weekLimit !== null && total > weekLimit,
       `Running is over the ${formatMinutes(weekLimit ?? 0)} a week that you have built up to.`,

@@ -1,6 +1,7 @@
 import type { Paces } from '../../library'
 import type { Role, SessionTemplate, Sport } from '../../records'
 import { minutesRange } from '../../workout'
+import { sumOf } from '../history'
 import { longRunShare } from '../limits'
 import type { Brief } from './brief'
 import type { Budget } from './budget'
@@ -13,13 +14,15 @@ import { SHORTEST_SESSION } from './support'
 
 const STEP = 5
 const DOUBLES_FROM_MINUTES = 480
+const LONG_KEPT = 0.85
 
-/** Shortens sessions, the longest first, until they fit; where that can't do it, drops the least important. */
+/** Shortens sessions until they fit, and where that can't do it drops the least important. A long one gives way last. */
 export function trim<Item extends { minutes: number; template?: SessionTemplate }>(
   items: Item[],
   limit: number,
   paces: Paces,
   importance: (item: Item) => number,
+  isLong: (item: Item) => boolean,
 ): Item[] {
   const least = ({ template, minutes }: Item): number =>
     Math.min(
@@ -28,10 +31,12 @@ export function trim<Item extends { minutes: number; template?: SessionTemplate 
         ? Math.max(minutesRange(template, paces).least, Math.min(SHORTEST_SESSION, template.durationMin))
         : 0,
     )
+  const floor = (item: Item): number =>
+    isLong(item) ? Math.max(least(item), item.minutes * LONG_KEPT) : least(item)
   const kept = [...items].sort((a, b) => importance(b) - importance(a))
-  while (kept.length > 0 && kept.reduce((sum, item) => sum + least(item), 0) > limit) kept.pop()
-  for (let over = kept.reduce((sum, { minutes }) => sum + minutes, 0) - limit; over > 0;) {
-    const item = bestOf(kept, (each) => each.minutes - least(each)) as Item
+  while (sumOf(kept, kept.length > 2 ? floor : least) > limit && kept.length > 0) kept.pop()
+  for (let over = sumOf(kept, ({ minutes }) => minutes) - limit; over > 0;) {
+    const item = bestOf(kept, (each) => (each.minutes - least(each)) / (isLong(each) ? 100 : 1)) as Item
     const cut = Math.min(item.minutes % STEP || STEP, item.minutes - least(item))
     item.minutes -= cut
     over -= cut
@@ -39,6 +44,7 @@ export function trim<Item extends { minutes: number; template?: SessionTemplate 
   return items.filter((item) => kept.includes(item))
 }
 
+const isLong = (slot: Slot): boolean => slot.job === 'long'
 const importance = (slot: Slot): number => (slot.day.isFirst ? 0.5 : 0) - JOBS.indexOf(slot.job)
 
 /** Lengthens the shortest sessions first, five minutes at a time, until `group` holds `minutes` or the week is full. */
@@ -129,7 +135,7 @@ function fillUp(brief: Brief, slots: Slot[], days: PlanDay[]): void {
       slots.filter((slot) => !isRun(slot) && slot.job !== 'strength' && slot.job !== 'mobility'),
       Infinity,
     )
-  const kinds: [Sport, Role, number][] = [['run', 'walk', 120]]
+  const kinds: [Sport, Role, number][] = brief.phase === 'race' ? [] : [['run', 'walk', 120]]
   if (brief.equipment.includes('bike'))
     kinds.unshift(['bike', brief.phase === 'recovery' ? 'recovery' : 'easy', 150])
 
@@ -142,6 +148,7 @@ function fillUp(brief: Brief, slots: Slot[], days: PlanDay[]): void {
       while (isShort(15) && addFiller(brief, slots, open, sport, role, most))
     }
   }
+  if (brief.phase === 'race') return
   for (const slot of slots) {
     if (!isRun(slot) && slot.template && !slot.mayBeHard)
       slot.most = minutesRange(slot.template, brief.state.profile).most
@@ -161,12 +168,13 @@ export function balance(brief: Brief, chosen: Slot[], days: PlanDay[], budget: B
   const { profile } = brief.state
   const { weekLimit, runLimit, isRunWalk } = brief.running
   const mostRunning = weekLimit === null ? Infinity : budget.run
-  const runs = trim(chosen.filter(isRun), mostRunning, profile, importance)
+  const runs = trim(chosen.filter(isRun), mostRunning, profile, importance, isLong)
   let slots = trim(
     chosen.filter((slot) => !isRun(slot) || runs.includes(slot)),
     brief.minutes,
     profile,
     importance,
+    isLong,
   )
   slots = slots.filter(({ after }) => !after || slots.includes(after))
 

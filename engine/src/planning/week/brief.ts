@@ -76,6 +76,7 @@ export function briefFor(state: OnboardedState, history: Trained[], weekStart: D
       .set(template.family, weeks)
       .set(`${template.sport}:${template.role}`, weeks)
     if (template.role === 'goalPace') weeksSince.set('goalPace', weeks)
+    if (template.zone === 5 && template.role !== 'technique') weeksSince.set('zone5', weeks)
   }
   const lastDay = addDays(weekStart, -1)
   const sunday = earlier.filter(({ date }) => date === lastDay).map(({ template }) => template)

@@ -52,7 +52,9 @@ export function budgetFor(brief: Brief): Budget {
   const endurance = brief.minutes - strengthSessions * strengthMinutes - mobility
 
   const split = !isTri ? { swim: 0, bike: 0, run: 1 } : isLongCourse(brief) ? LONG_COURSE : SHORT_COURSE
-  const run = Math.min(mostRunning, endurance * split.run)
+  // A long-course triathlete's long run needs a little more than its share late in the season.
+  const lateRunning = isTri && isLongCourse(brief) ? 0.03 * brief.progress : 0
+  const run = Math.min(mostRunning, endurance * (split.run + lateRunning))
   const swim = endurance * split.swim
   const bike = isTri ? endurance - run - swim : 0
 

@@ -13,6 +13,11 @@ for (const levels of FAMILIES.values()) {
 /** These are chosen for their job, in whatever phase it comes up. */
 const ANY_PHASE: Role[] = ['intro', 'walk', 'recovery', 'easy', 'offBike', 'test', 'opener']
 
+/** The top levels of hard work wait for the build. */
+const TOP_BASE_LEVEL = 4
+/** A warm-up for the athlete to add, and no session of its own. */
+const NOT_PLANNED = 'mobility-pre-run'
+
 export interface Wanted {
   sport: Sport
   roles: Role[]
@@ -54,11 +59,19 @@ function phaseCost(brief: Brief, template: SessionTemplate): number {
 
 /** A deload or a taper steps back from the level that the athlete has reached. */
 export function levelFor(brief: Brief, template: SessionTemplate): number {
-  const stepsBack = brief.phase === 'race' ? 2 : brief.share < 1 && template.role !== 'intro' ? 1 : 0
-  return Math.max(1, levelOf(brief.state, brief.levels, template) - stepsBack)
+  const stepsBack = brief.phase === 'race' ? 2 : brief.share < 1 ? 1 : 0
+  const isHeldBack = brief.libraryPhase === 'base' && template.role === 'quality'
+  return Math.max(
+    1,
+    Math.min(levelOf(brief.state, brief.levels, template), isHeldBack ? TOP_BASE_LEVEL : Infinity) -
+      stepsBack,
+  )
 }
 
-const staleness = (weeks: number | undefined): number => (weeks === undefined ? 0 : 1 / weeks)
+/** A family that comes round every two or three weeks gives both variety and progression. */
+function familyCost(weeksSince: number | undefined): number {
+  return weeksSince === undefined ? 1.2 : ([0, 5, 1, 0][weeksSince] ?? 0.4)
+}
 
 /** Up to three levels of each family that fit, none above the athlete's. Fresh ones and favourites cost less. */
 export function candidatesFor(brief: Brief, wanted: Wanted): Candidate[] {
@@ -68,6 +81,7 @@ export function candidatesFor(brief: Brief, wanted: Wanted): Candidate[] {
     for (const levels of familiesByJob.get(`${wanted.sport}:${role}`) ?? []) {
       const top =
         role === 'test' || role === 'opener' ? levels.length : levelFor(brief, levels[0] as SessionTemplate)
+      if (levels[0]?.family === NOT_PLANNED) continue
       let found = 0
       for (let level = top; level >= 1 && found < 3; level--) {
         const template = levels[level - 1] as SessionTemplate
@@ -80,9 +94,9 @@ export function candidatesFor(brief: Brief, wanted: Wanted): Candidate[] {
         const isCut = natural > wanted.room && levels.length > 1
         if (isCut && level > 2) continue
         found++
+        const isAgain = levels.length > 1 && brief.weeksSince.has(template.id)
         const variety =
-          5 * staleness(brief.weeksSince.get(template.family)) +
-          2 * staleness(brief.weeksSince.get(template.id))
+          (levels.length > 1 ? familyCost(brief.weeksSince.get(template.family)) : 0) + (isAgain ? 2 : 0)
         const liking = profile.favourites.includes(template.family) ? -1.5 : 0
         const cost = preference * 3 + outOfPhase + (top - level) * 1.2 + (isCut ? 6 : 0) + variety + liking
         candidates.push({ template, cost })

@@ -1,40 +1,35 @@
 import { findTemplate, measureTemplate } from '../../library'
 import type { Role, SessionTemplate } from '../../records'
-import { minutesRange } from '../../workout'
+import { isContinuous, minutesRange } from '../../workout'
 import type { Brief } from './brief'
 import { isLongCourse } from './budget'
 import type { Budget } from './budget'
 import { candidatesFor } from './candidates'
 import type { Candidate } from './candidates'
 import { bestOf } from './days'
-import { roomOn, upToFive } from './slots'
+import { downToFive, roomOn, upToFive } from './slots'
 import type { Slot } from './slots'
 
 /** The share of endurance minutes that is main set, for turning intensity shares into minutes. */
 const MAIN_SET_SHARE = 0.92
 /** Intensity may stray this many points from its share before variety gives way. */
 const FREE_POINTS = 2
-const COST_A_POINT = 2.5
-const TEST_BY_SPORT: Record<string, number> = { run: 1, bike: 1, swim: 1 }
-
-/** Some templates have one moment: before a run, or for an athlete who is away. */
-const NOT_PLANNED_ALONE = ['mobility-pre-run']
+const STRAY_COST = 0.9
+/** How far a template may overrun the minutes set aside for it. */
+const SPARE_MINUTES = 20
+/** The most zone 3 that an easy day may take on. */
+const STEADY_FINISH_SEC = 21 * 60
 
 function optionsFor(brief: Brief, slot: Slot, room: number): Candidate[] {
   const wanted = (roles: Role[], extra = 0): Candidate[] =>
-    candidatesFor(brief, { sport: slot.sport, roles, room, mayBeHard: slot.mayBeHard })
-      .filter(({ template }) => !NOT_PLANNED_ALONE.includes(template.family))
-      .map(({ template, cost }) => ({ template, cost: cost + extra }))
+    candidatesFor(brief, { sport: slot.sport, roles, room, mayBeHard: slot.mayBeHard }).map(
+      ({ template, cost }) => ({ template, cost: cost + extra }),
+    )
   if (slot.job === 'long')
     return wanted(['long']).filter(({ template }) => template.family === `${slot.sport}-long`)
 
   let options = wanted(slot.roles)
-  if (slot.job === 'test') {
-    options = options.map(({ template, cost }) => ({
-      template,
-      cost: cost + (template.level === TEST_BY_SPORT[slot.sport] ? 0 : 4),
-    }))
-  }
+  if (slot.job === 'test') options = options.map(({ template }) => ({ template, cost: template.level * 10 }))
   const isEndurance = slot.sport === 'run' || slot.sport === 'bike' || slot.sport === 'swim'
   if (!isEndurance || slot.job === 'brickRun') return options
   if (options.length === 0 && slot.mayBeHard) options = wanted(['quality', 'express'])
@@ -48,7 +43,9 @@ function optionsFor(brief: Brief, slot: Slot, room: number): Candidate[] {
     slot.day.allowsHard &&
     !brief.isNovice
   ) {
-    options.push(...wanted(['quality'], 7))
+    const isSteady = ({ template }: Candidate): boolean =>
+      measureTemplate(template, brief.state.profile).midSec <= STEADY_FINISH_SEC
+    options.push(...wanted(['quality'], 6).filter(isSteady))
   }
   const isBrickDue =
     brief.weeksSince.get('bike-repeat-brick') !== 1 && !isLongCourse(brief) && brief.share === 1
@@ -76,24 +73,28 @@ function choiceFor(brief: Brief, slot: Slot, room: number): Choice {
   const options = candidates.map(({ template, cost }) => {
     const { midSec, highSec } = measureTemplate(template, profile)
     const { natural, most } = minutesRange(template, profile)
-    const counted = template.role === 'goalPace' ? 0 : Math.min(1, room / natural) / 60
+    const counted = Math.min(1, room / natural) / 60
     const misfit =
-      slot.mayBeHard && slot.sport !== 'swim'
+      isContinuous(template) || slot.job === 'long'
         ? 0
-        : Math.max(0, natural - slot.minutes, slot.minutes - most) / 6
-    const isFree =
-      minutesRange(template, profile).least < 20 &&
-      most >= slot.minutes &&
-      midSec === 0 &&
-      natural > slot.minutes
+        : Math.max(0, natural - slot.minutes, slot.minutes - most) / 5
+
     return {
       template,
-      cost: cost + (isFree && template.steps.length <= 1 ? 0 : misfit),
+      cost: cost + misfit,
       mid: midSec * counted,
       high: highSec * counted,
     }
   })
   return { slot, room, options }
+}
+
+/** A week holds a structured family once, and one steady finish in each sport. */
+function isDuplicate({ state }: Brief, a: SessionTemplate, b: SessionTemplate): boolean {
+  const isSteady = (each: SessionTemplate): boolean =>
+    each.role === 'quality' && !measureTemplate(each, state.profile).isHard
+  if (a.family === b.family) return !isContinuous(a) && a.role !== 'intro'
+  return a.sport === b.sport && isSteady(a) && isSteady(b)
 }
 
 /** Picks each slot's template, trading variety and level against the week's intensity shares. */
@@ -103,21 +104,29 @@ export function chooseTemplates(brief: Brief, slots: Slot[], budget: Budget): Sl
   for (const slot of slots) {
     // What is left of a day goes to its first slot, which is its most important one.
     const isFirst = !choices.some((choice) => choice.slot.day === slot.day)
-    choices.push(
-      choiceFor(brief, slot, Math.min(slot.most, slot.minutes + (isFirst ? roomOn(slots, slot.day) : 0))),
-    )
+    const spare = isFirst ? Math.min(SPARE_MINUTES, roomOn(slots, slot.day)) : 0
+    choices.push(choiceFor(brief, slot, Math.min(slot.most, slot.minutes + spare)))
   }
 
   const point = Math.max(1, ((budget.swim + budget.bike + budget.run) * MAIN_SET_SHARE) / 100)
   const stray = (minutes: number, share: number): number =>
-    Math.max(0, Math.abs(minutes / point - share) - FREE_POINTS)
+    Math.max(0, Math.abs(minutes / point - share) - FREE_POINTS) ** 2
   const strayCost = (mid: number, high: number): number =>
-    COST_A_POINT *
+    STRAY_COST *
     (stray(mid, brief.intensity.mid) +
       stray(high, brief.intensity.high) +
       stray(mid + high, brief.intensity.mid + brief.intensity.high))
 
-  for (let pass = 0; pass < 3; pass++) {
+  // Zone 5 only pays off once the other slots have adjusted to it, so it is tried first and held for a pass.
+  const isZone5Due =
+    brief.intensity.high >= 5 && (brief.intensity.high > 5 || brief.weeksSince.get('zone5') !== 1)
+  const zone5 = isZone5Due
+    ? choices.findLast(
+        ({ slot, options }) =>
+          slot.job === 'hard' && slot.sport !== 'swim' && options.some(({ high }) => high > 0),
+      )
+    : undefined
+  for (let pass = 0; pass < 4; pass++) {
     for (const choice of choices) {
       if (pass > 0 && choice.options.length < 2) continue
       const others = choices.flatMap((other) => (other !== choice && other.picked ? [other.picked] : []))
@@ -125,11 +134,10 @@ export function chooseTemplates(brief: Brief, slots: Slot[], budget: Budget): Sl
         ([m, h], other) => [m + other.mid, h + other.high],
         [0, 0],
       )
-      choice.picked = bestOf(choice.options, (option) => {
-        const isTwice =
-          option.template.steps.length > 1 &&
-          option.template.role !== 'intro' &&
-          others.some(({ template }) => template.family === option.template.family)
+      const options =
+        choice === zone5 && pass < 3 ? choice.options.filter((option) => option.high > 0) : choice.options
+      choice.picked = bestOf(options, (option) => {
+        const isTwice = others.some((other) => isDuplicate(brief, other.template, option.template))
         return -(
           option.cost +
           (isTwice ? 25 : 0) +
@@ -143,16 +151,20 @@ export function chooseTemplates(brief: Brief, slots: Slot[], budget: Budget): Sl
     if (!picked) return []
     const { template } = picked
     const { least, natural, most } = minutesRange(template, profile)
-    const isOpenEnded =
-      template.steps.length <= 1 ||
-      (['easy', 'recovery', 'walk'].includes(template.role) && slot.sport !== 'swim')
-    const wanted = slot.job === 'long' ? slot.minutes : isOpenEnded ? Math.max(least, 20) : upToFive(natural)
+
+    const wanted =
+      slot.job === 'long'
+        ? slot.minutes
+        : isContinuous(template)
+          ? Math.max(least, Math.min(downToFive(slot.minutes), 30))
+          : upToFive(natural)
     const minutes = Math.min(wanted, room, most)
+    const { isHard } = measureTemplate(template, profile)
     Object.assign(slot, {
       template,
       minutes,
-      most: Math.min(slot.most, most),
-      mayBeHard: measureTemplate(template, profile).isHard,
+      most: Math.min(slot.most, most, slot.job === 'long' || !isHard ? Infinity : minutes + SPARE_MINUTES),
+      mayBeHard: isHard,
     })
     const run = slot.job === 'hard' ? findTemplate(template.followedBy ?? '') : undefined
     if (!run) return [slot]

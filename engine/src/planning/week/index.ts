@@ -1,9 +1,12 @@
-import { mondayOf } from '../../calendar'
+import { addDays, daysBetween, mondayOf } from '../../calendar'
 import { forecastFor } from '../../race'
 import { DISTANCE_NAMES, RACE_TEMPLATE_ID } from '../../records'
 import type { Distance, OnboardedState, PlannedSession, Zone } from '../../records'
+import { sumOf } from '../history'
+import { isNormalWeek } from '../season'
 import { describe, newSession, sessionIdOf } from '../sessions'
 import { balance } from './balance'
+import { briefFor } from './brief'
 import type { Brief } from './brief'
 import { budgetFor } from './budget'
 import { chooseTemplates } from './choose'
@@ -89,4 +92,23 @@ export function planWeek(brief: Brief): PlannedSession[] {
     })
   })
   return [...sessions, ...race]
+}
+
+/**
+ * A plan that began mid-week has its first seven days in two weeks. The second takes the first's minutes for
+ * each weekday, so that any seven days in a row come to a whole week.
+ */
+export function afterFirstPartWeek(brief: Brief): Brief {
+  const { state, history, weekStart } = brief
+  const daysIn = daysBetween(state.progress.startedOn ?? weekStart, weekStart)
+  if (daysIn < 1 || daysIn > 6 || !isNormalWeek(brief)) return brief
+  const first = planWeek(briefFor(state, history, addDays(weekStart, -7)))
+  const days = brief.days.flatMap((day) => {
+    const minutes = sumOf(first, ({ date, durationMin }) =>
+      date === addDays(day.date, -7) ? durationMin : 0,
+    )
+    const leeway = 5 - (minutes % 5 || (brief.minutes >= 300 ? 0 : 5))
+    return minutes > 0 ? [{ ...day, minutes: Math.min(day.minutes, minutes + leeway) }] : []
+  })
+  return { ...brief, days }
 }

@@ -9,7 +9,7 @@ import type { Budget } from './budget'
 import { candidatesFor } from './candidates'
 import { bestOf, daysApart } from './days'
 import type { PlanDay } from './days'
-import { clamp, isLongRun, roomOn, slotsOn } from './slots'
+import { clamp, isLongRun, roomOn, slotsOn, upToFive } from './slots'
 import type { Job, Slot } from './slots'
 
 /** How well each weekday, Monday first, suits the job when the minutes are equal. */
@@ -21,6 +21,7 @@ const SUITS = {
 const SHORTEST_LONG = 30
 const SHORTEST_HARD = 25
 const RETEST_WEEKS = 8
+const TEST_MINUTES = 50
 
 /** A test sets an unknown threshold by the third week, and checks a known one after a deload in the build. */
 export function isTestDue(brief: Brief, sport: 'run' | 'bike' | 'swim'): boolean {
@@ -29,14 +30,19 @@ export function isTestDue(brief: Brief, sport: 'run' | 'bike' | 'swim'): boolean
     sport
   ]
   const weeksSince = brief.weeksSince.get(`${sport}:test`) ?? Infinity
-  if (brief.share < 1 || brief.phase === 'peak') return false
+  if (brief.share < 1) return false
   if (threshold !== null) {
     const isAfterDeload = brief.phase === 'build' && brief.index % profile.deloadEvery === 0
     return isAfterDeload && brief.index >= RETEST_WEEKS && weeksSince >= RETEST_WEEKS - 1 && !brief.isNovice
   }
   const isSettledIn = daysBetween(progress.startedOn ?? brief.weekStart, brief.weekStart) > 0
   const canRun = brief.running.unbroken >= 30 || (monthsTrained(brief.state, brief.weekStart) ?? 0) >= 6
-  return isSettledIn && weeksSince > 4 && (sport !== 'run' || (canRun && !brief.running.isRunWalk))
+  const isReady = {
+    run: canRun && !brief.running.isEasyOnly,
+    bike: true,
+    swim: !brief.isNovice || brief.index >= 4,
+  }[sport]
+  return isSettledIn && isReady && weeksSince >= RETEST_WEEKS - 1
 }
 
 function placeLong(
@@ -108,12 +114,13 @@ interface HardWish {
   sport: Sport
   job: Job
   minutes: number
+  most: number
 }
 
 const ROLES: Partial<Record<Job, Role[]>> = {
   goalPace: ['goalPace'],
   test: ['test'],
-  hard: ['quality', 'express'],
+  hard: ['quality', 'express', 'travel'],
 }
 
 /** Tries every way to place the wishes, and keeps the one with the earliest wishes met on the roomiest days. */
@@ -126,7 +133,7 @@ function placeHard(
   const options = brief.days.flatMap((day) => {
     if (!canBeHardOn(brief, slots, day, wish.sport)) return []
     const minutes = Math.min(wish.minutes, day.minutes)
-    const slot = { ...wish, day, roles: ROLES[wish.job] ?? [], mayBeHard: true, minutes, most: minutes }
+    const slot = { ...wish, day, roles: ROLES[wish.job] ?? [], mayBeHard: true, minutes }
     const placed = placeHard(brief, [...slots, slot], rest)
     const score = 100 * 2 ** rest.length + Math.min(day.minutes, 75) + (SUITS.hard[day.weekday] ?? 0)
     return [{ slots: placed.slots, score: placed.score + score }]
@@ -142,19 +149,31 @@ function hardWishes(brief: Brief, budget: Budget, goalPaceSports: Sport[]): Hard
   const wishes = order.flatMap((sport, position): HardWish[] => {
     const left = sport === 'run' ? budget.run - budget.longRun : budget.bike - budget.longRide
     const isFirst = order.indexOf(sport) === position
-    if ((sport === 'run' && running.isRunWalk) || (!isFirst && left < 120)) return []
+    if ((sport === 'run' && running.isEasyOnly) || (!isFirst && left < 120)) return []
     const most = sport === 'run' ? Math.min(85, running.runLimit) : 100
     const minutes = Math.min(
       most,
-      Math.round(clamp(left * (state.profile.sport === 'run' ? 0.4 : 0.6), 45, most)),
+      upToFive(clamp(left * (state.profile.sport === 'run' ? 0.25 : 0.4), 35, most)),
     )
     const isGoalPace = isFirst && goalPaceSports.includes(sport)
     const job = isFirst && isTestDue(brief, sport) ? 'test' : isGoalPace ? 'goalPace' : 'hard'
     const isSecondWish = job === 'test' && isGoalPace
-    return [{ sport, job, minutes }, ...(isSecondWish ? [{ sport, job: 'goalPace' as const, minutes }] : [])]
+    const wishFor = (kind: Job): HardWish =>
+      kind === 'test'
+        ? { sport, job: kind, minutes: TEST_MINUTES, most: TEST_MINUTES + 10 }
+        : {
+            sport,
+            job: kind,
+            minutes:
+              kind === 'goalPace' && brief.share === 1 ? Math.min(most, upToFive(minutes * 1.25)) : minutes,
+            most,
+          }
+    return isSecondWish ? [wishFor('test'), wishFor('goalPace')] : [wishFor(job)]
   })
+  // Goal pace may wait a week for a test, and no longer.
+  const goalPaceRank = brief.weeksSince.get('goalPace') === 1 ? 2.5 : 0
   const rank = ({ job, sport }: HardWish): number =>
-    job === 'goalPace' ? 0 : job !== 'test' ? 3 : sport === 'run' ? 1 : 2
+    job === 'goalPace' ? goalPaceRank : job !== 'test' ? 3 : sport === 'run' ? 1 : 2
   return wishes.sort((a, b) => rank(a) - rank(b))
 }
 
@@ -174,7 +193,7 @@ export function keySessions(brief: Brief, budget: Budget): Slot[] {
       sharpen(
         brief,
         ride,
-        brief.isGoalPaceDue && brief.index % 4 < 2 ? ['goalPace', 'brick'] : ['brick', 'goalPace'],
+        brief.weeksSince.get('bike:brick') === 1 ? ['goalPace', 'brick'] : ['brick', 'goalPace'],
         true,
       )
     else if (run && brief.weeksSince.get('run-long') === 1)
@@ -183,9 +202,12 @@ export function keySessions(brief: Brief, budget: Budget): Slot[] {
 
   const isRehearsed = (sport: Sport): boolean =>
     slots.some((slot) => slot.sport === sport && slot.template?.role === 'goalPace')
+  const isRunFirst =
+    (brief.weeksSince.get('run:goalPace') ?? 99) > (brief.weeksSince.get('bike:goalPace') ?? 99)
+  const isBrickWeek = ride?.template?.role === 'brick' && !brief.running.isEasyOnly
   const sports: Sport[] =
-    budget.bike > 0 ? (brief.index % 4 < 2 ? ['run', 'bike'] : ['bike', 'run']) : ['run']
-  const rehearsed = sports.filter((sport) => sport !== 'run' || !brief.running.isRunWalk)
+    budget.bike === 0 || isBrickWeek ? ['run'] : isRunFirst ? ['run', 'bike'] : ['bike', 'run']
+  const rehearsed = sports.filter((sport) => sport !== 'run' || !brief.running.isEasyOnly)
   const due = brief.isGoalPaceDue
     ? rehearsed.slice(0, brief.phase === 'build' ? 1 : 2).filter((sport) => !isRehearsed(sport))
     : []
@@ -195,7 +217,7 @@ export function keySessions(brief: Brief, budget: Budget): Slot[] {
   // With too few days for a hard one of its own, goal pace goes into a long session.
   const hasGoalPace = placed.some(({ job, template }) => job === 'goalPace' || template?.role === 'goalPace')
   const host = ride ?? run
-  if (due.length > 0 && !hasGoalPace && host && !host.mayBeHard) {
+  if (due.length > 0 && !hasGoalPace && brief.weeksSince.get('goalPace') !== 1 && host && !host.mayBeHard) {
     const others = placed.filter((slot) => slot !== host && slot.mayBeHard)
     const isClear = others.length < hardDays && others.every(({ day }) => daysApart(day, host.day) > 1)
     sharpen(brief, host, ['goalPace'], isClear, 0)

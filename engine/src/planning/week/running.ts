@@ -15,6 +15,8 @@ export interface Running {
   /** The most for one run. */
   runLimit: number
   isRunWalk: boolean
+  /** A beginner runs nothing hard before they can run half an hour without a break. */
+  isEasyOnly: boolean
   /** The longest run with no walk breaks, in minutes. */
   unbroken: number
 }
@@ -23,7 +25,14 @@ const LOOK_BACK_DAYS = 30
 const SHORTEST_LIMIT = 30
 const RUN_WALK_LIMIT = 45
 const FIRST_LONG_RUN = { share: 0.3, most: 100, mostForNovice: 40 }
-const longest = (runs: Trained[]): number => Math.max(0, ...runs.map(({ minutes }) => minutes))
+/** About this much of a run-walk is running. */
+const RUN_WALK_SHARE = 0.65
+const READY_FOR_PACE_MINUTES = 30
+
+const isRunWalked = ({ template }: Trained): boolean =>
+  template?.role === 'intro' || template?.role === 'comeback'
+const longest = (runs: Trained[]): number =>
+  Math.max(0, ...runs.map((run) => run.minutes * (isRunWalked(run) ? RUN_WALK_SHARE : 1)))
 
 /** A novice's limit outlasts the label: running grows by a tenth a week until it has caught up with the hours. */
 function weekLimitOf(state: OnboardedState, runs: Trained[], weekStart: Day): number | null {
@@ -48,8 +57,6 @@ export function runningFor(
     (trained) => isRunning(trained) && trained.date < weekStart && !trained.session?.isRace,
   )
   const recent = runs.filter(({ date }) => date >= addDays(weekStart, 7 - LOOK_BACK_DAYS))
-  const isRunWalked = ({ template }: Trained): boolean =>
-    template?.role === 'intro' || template?.role === 'comeback'
   const unbroken = Math.max(longestRunMin ?? 0, longest(runs.filter((run) => !isRunWalked(run))))
 
   const lastStep = FAMILIES.get('run-intro')?.length ?? 0
@@ -67,5 +74,11 @@ export function runningFor(
   const runLimit = isRunWalk
     ? RUN_WALK_LIMIT
     : Math.floor(Math.max(SHORTEST_LIMIT, floor, longest(recent) * GROWTH))
-  return { weekLimit: weekLimitOf(state, runs, weekStart), runLimit, isRunWalk, unbroken }
+  return {
+    weekLimit: weekLimitOf(state, runs, weekStart),
+    runLimit,
+    isRunWalk,
+    unbroken,
+    isEasyOnly: startsWithRunWalk(state) && unbroken < READY_FOR_PACE_MINUTES,
+  }
 }

@@ -1,6 +1,6 @@
 import { daysBetween } from '../../calendar'
 import type { Role, Sport } from '../../records'
-import { NOVICE_RUNS } from '../limits'
+import { longRunShare, NOVICE_RUNS } from '../limits'
 import type { Brief } from './brief'
 import { isLongCourse } from './budget'
 import type { Budget } from './budget'
@@ -18,8 +18,11 @@ const MOST_SESSIONS = { swim: 4, bike: 4, run: 4 }
 /** The days to train on: few enough that sessions are worth changing for, and enough to hold the minutes. */
 export function trainingDays(brief: Brief, key: Slot[]): PlanDay[] {
   const isTri = brief.state.profile.sport === 'tri'
-  const usual = clamp(Math.round(brief.normalMinutes / (isTri ? 50 : 65)), 4, 6)
-  const wanted = Math.min(usual, Math.max(2, Math.floor(brief.minutes / 30)))
+  const usual = clamp(Math.round(brief.normalMinutes / (isTri ? 50 : 72)), 4, 6)
+  const wanted = Math.min(
+    usual,
+    Math.max(brief.minutes >= 75 ? 3 : 2, Math.round(brief.minutes / (isTri ? 35 : 48))),
+  )
   const chosen = brief.days.filter((day) => day.isFirst || slotsOn(key, day).length > 0)
   const holds = (day: PlanDay): number =>
     Math.min(day.minutes, Math.max(minutesOf(slotsOn(key, day)), isTri ? 150 : 100))
@@ -31,7 +34,13 @@ export function trainingDays(brief: Brief, key: Slot[]): PlanDay[] {
       brief.days.filter((day) => !chosen.includes(day)),
       (day) => {
         const crowding = chosen.filter((other) => daysApart(other, day) === 1).length
-        return Math.min(day.minutes, 60) - crowding * 4 - (day.weekday === 0 || day.weekday === 4 ? 3 : 0)
+        const isEveOfLongRun = key.some((slot) => isLongRun(slot) && slot.day.weekday === day.weekday + 1)
+        return (
+          Math.min(day.minutes, 60) -
+          crowding * 4 -
+          (isEveOfLongRun ? 2 : 0) -
+          (day.weekday === 0 || day.weekday === 4 ? 3 : 0)
+        )
       },
     )
     if (!next) break
@@ -111,11 +120,17 @@ function addBrickRun(brief: Brief, slots: Slot[], budget: Budget): void {
 
 function addSwims(brief: Brief, slots: Slot[], days: PlanDay[], budget: Budget): void {
   const left = budget.swim - minutesOf(slots.filter(({ sport }) => sport === 'swim'))
-  const count = left < 10 ? 0 : clamp(Math.round(left / USUAL_MINUTES.swim), 1, MOST_SESSIONS.swim)
-  const wish = { sport: 'swim' as const, minutes: Math.max(25, left / count), most: 90 }
+  const count =
+    left < 10
+      ? 0
+      : clamp(Math.round(left / (brief.isNovice ? 32 : USUAL_MINUTES.swim)), 1, MOST_SESSIONS.swim)
+  const most = brief.isNovice ? 45 : 80
+  const wish = { sport: 'swim' as const, minutes: clamp(left / count, 25, most), most }
   const isLearning =
     brief.isNovice && brief.state.profile.cssSecPer100m === null && brief.index < 4 && brief.running.isRunWalk
-  const easy: Role[] = isLearning ? ['intro', 'technique'] : ['easy', 'technique']
+  const easy: Role[] = isLearning
+    ? ['intro', 'technique']
+    : [brief.phase === 'recovery' ? 'recovery' : 'easy', 'technique']
   const isDistanceDue = isLongCourse(brief) ? brief.index % 2 === 1 : brief.index % 4 === 1
   const isLongDue = isDistanceDue && (brief.phase === 'build' || brief.phase === 'peak')
 
@@ -142,19 +157,17 @@ function addSwims(brief: Brief, slots: Slot[], days: PlanDay[], budget: Budget):
 function addEasy(brief: Brief, slots: Slot[], days: PlanDay[], sport: 'run' | 'bike', budget: Budget): void {
   const { running, state } = brief
   const existing = slots.filter((slot) => slot.sport === sport)
-  const left = budget[sport] - minutesOf(existing) * 0.9
+  const left = budget[sport] - minutesOf(existing)
   const isRunner = state.profile.sport === 'run'
   const isLimited =
     sport === 'run' && running.weekLimit !== null && (brief.isNovice || budget.run < brief.minutes * 0.6)
   const most = sport === 'run' ? Math.min(LONGEST_EASY_RUN, running.runLimit) : 150
-  const limit = isLimited
-    ? budget.run < 150
-      ? 3
-      : NOVICE_RUNS
-    : isRunner
-      ? days.length
-      : MOST_SESSIONS[sport]
-  const usual = isRunner || isLimited ? 25 : Math.min(most, USUAL_MINUTES[sport])
+  // A fourth run would lower the share of the week that the long run may take.
+  const needsFewRuns =
+    sport === 'run' && budget.longRun > budget.run * longRunShare(state.goal.distance, 4) * 1.1
+  const usualLimit = isLimited ? NOVICE_RUNS : isRunner ? days.length : MOST_SESSIONS[sport]
+  const limit = needsFewRuns || (isLimited && budget.run < 150) ? 3 : usualLimit
+  const usual = isRunner || isLimited ? Math.min(most, 33) : Math.min(most, USUAL_MINUTES[sport])
   const least = existing.length === 0 && left > 0 ? 1 : 0
   const count = clamp(Math.round(left / usual), least, Math.max(0, limit - existing.length))
 
@@ -162,7 +175,7 @@ function addEasy(brief: Brief, slots: Slot[], days: PlanDay[], sport: 'run' | 'b
     const wish = { sport, minutes: clamp(left / count, SHORTEST_SESSION, most), most }
     if (sport === 'run' && running.isRunWalk) place(slots, days, { ...wish, job: 'easy', roles: ['intro'] })
     else if (brief.phase === 'recovery')
-      place(slots, days, { ...wish, job: 'easy', roles: ['recovery'], most: 45 })
+      place(slots, days, { ...wish, job: 'easy', roles: ['recovery'], most: sport === 'run' ? 30 : 45 })
     else if (placed === 0 && (count > 1 || brief.index % 2 === 0))
       place(slots, days, { ...wish, job: 'technique', roles: ['technique', 'easy'] })
     else place(slots, days, { ...wish, job: 'easy', roles: ['easy'] })
@@ -194,7 +207,7 @@ function addStrength(brief: Brief, slots: Slot[], days: PlanDay[], budget: Budge
 /** Adds everything around the key sessions. */
 export function addSupport(brief: Brief, slots: Slot[], days: PlanDay[], budget: Budget): void {
   const sports = brief.state.profile.sport === 'tri' ? (['run', 'bike', 'swim'] as const) : (['run'] as const)
-  if (!brief.running.isRunWalk) for (const sport of sports) addOpener(brief, slots, sport)
+  if (!brief.running.isEasyOnly) for (const sport of sports) addOpener(brief, slots, sport)
   addBrickRun(brief, slots, budget)
   addSwims(brief, slots, days, budget)
   addEasy(brief, slots, days, 'run', budget)

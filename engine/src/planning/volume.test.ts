@@ -1,0 +1,117 @@
+import { describe, expect, test } from 'vitest'
+import { addDays } from '../calendar'
+import { MONDAY, onboardedAthlete } from '../testing'
+import { inWeek } from './history'
+
+const activeWeek = ({ state }) => state.weeks.find(({ status }) => status === 'active')
+
+/** Lives one week, doing this share of each session. */
+function doShare(athlete, share) {
+  for (let day = 0; day < 7; day++) {
+    for (const { id, durationMin, status } of athlete.sessionsOn(athlete.today)) {
+      if (status === 'planned' && share > 0) {
+        athlete.write('sessionDone', { sessionId: id, durationMin: Math.round(durationMin * share), rpe: 4 })
+      }
+    }
+    athlete.goTo(addDays(athlete.today, 1))
+  }
+}
+
+describe("the week's size", () => {
+  test('starts at the weekly hours, with a deload at 60% every fourth week', () => {
+    const { state } = onboardedAthlete()
+    expect(state.weeks.map(({ status }) => status).slice(0, 2)).toEqual(['active', 'draft'])
+    expect(state.weeks[0].plannedMinutes).toBe(360)
+    expect(state.weeks.flatMap(({ isDeload }, index) => (isDeload ? [index + 1] : []))).toEqual([
+      4, 8, 12, 16,
+    ])
+    expect(state.weeks[3].plannedMinutes).toBe(216)
+    expect(state.weeks.slice(-4).map(({ phase }) => phase)).toEqual(['taper', 'taper', 'race', 'recovery'])
+    expect(state.weeks.slice(-4, -2).map(({ plannedMinutes }) => plannedMinutes)).toEqual([288, 216])
+  })
+
+  test('grows by at most 10% over what was done, and makes nothing up', () => {
+    const athlete = onboardedAthlete()
+    doShare(athlete, 0.7)
+    const done = athlete.state.activities.reduce((sum, { durationSec }) => sum + durationSec / 60, 0)
+    expect(activeWeek(athlete).normalMinutes).toBe(Math.floor(done * 1.1))
+    expect(activeWeek(athlete).plannedMinutes).toBeLessThanOrEqual(done * 1.1)
+    expect(activeWeek(athlete).reason).toMatch(/10% at most/)
+  })
+
+  test('stays at half the hours after an empty week', () => {
+    const athlete = onboardedAthlete()
+    doShare(athlete, 0)
+    expect(activeWeek(athlete).plannedMinutes).toBe(180)
+  })
+
+  test('is never smaller for having done more', () => {
+    const sizes = [0, 0.3, 0.5, 0.7, 0.9, 1, 1.3].map((share) => {
+      const athlete = onboardedAthlete()
+      doShare(athlete, share)
+      return activeWeek(athlete).plannedMinutes
+    })
+    expect(sizes).toEqual([...sizes].sort((a, b) => a - b))
+    expect(sizes.at(-1)).toBe(360)
+  })
+
+  test('does not shrink after a deload, a first part week or days off', () => {
+    const athlete = onboardedAthlete({ today: addDays(MONDAY, 4) })
+    athlete.train(3)
+    expect(activeWeek(athlete).plannedMinutes).toBe(360)
+    athlete.write('dayOffTaken', { date: addDays(athlete.today, 6) })
+    athlete.train(7)
+    expect(activeWeek(athlete).plannedMinutes).toBe(360)
+    for (const offset of [1, 3, 6]) athlete.write('dayOffTaken', { date: addDays(athlete.today, offset) })
+    athlete.train(7)
+    expect(activeWeek(athlete)).toMatchObject({ isDeload: true, normalMinutes: 360 })
+    athlete.train(7)
+    expect(activeWeek(athlete).plannedMinutes).toBe(360)
+  })
+
+  test('follows days off that go on for a second week', () => {
+    const athlete = onboardedAthlete()
+    for (let week = 0; week < 2; week++) {
+      for (const offset of [1, 2, 3, 6])
+        athlete.write('dayOffTaken', { date: addDays(athlete.today, offset) })
+      athlete.train(7)
+    }
+    expect(activeWeek(athlete).normalMinutes).toBeLessThan(330)
+  })
+
+  test('is worked out again when last week is completed late', () => {
+    const athlete = onboardedAthlete()
+    const missed = inWeek(athlete.state.sessions, MONDAY)
+    athlete.goTo(addDays(MONDAY, 7))
+    expect(activeWeek(athlete).plannedMinutes).toBe(180)
+    for (const { id, durationMin } of missed)
+      athlete.write('sessionDone', { sessionId: id, durationMin, rpe: 4 })
+    expect(activeWeek(athlete).plannedMinutes).toBe(360)
+  })
+
+  test('runs in waves of build, build, easy off-season, at the same distance', () => {
+    const athlete = onboardedAthlete()
+    athlete.train(9)
+    athlete.write('goalStarted', { type: 'offseason' })
+    const coming = athlete.state.weeks.filter(({ status }) => status !== 'past')
+    expect(athlete.state.goal).toMatchObject({ distance: 'marathon', raceDate: null })
+    expect(coming.map(({ isDeload }) => isDeload)).toEqual([
+      false,
+      false,
+      true,
+      false,
+      false,
+      true,
+      false,
+      false,
+      true,
+    ])
+  })
+
+  test('is caught up after a long absence', () => {
+    const athlete = onboardedAthlete()
+    athlete.goTo(addDays(MONDAY, 7 * 10 + 2))
+    expect(activeWeek(athlete)).toMatchObject({ weekStart: addDays(MONDAY, 70), normalMinutes: 180 })
+    expect(athlete.state.weeks.filter(({ status }) => status === 'past')).toHaveLength(6)
+  })
+})
