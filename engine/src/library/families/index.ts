@@ -5,6 +5,7 @@ import { STEADY_RIDES } from './bike/steady'
 import type { Family } from './family'
 import { MOBILITY_AREAS } from './mobility/areas'
 import { MOBILITY_ROUTINES } from './mobility/routines'
+import { MOBILITY_RESETS } from './mobility/resets'
 import { EASY_RUNS } from './run/easy'
 import { OCCASION_RUNS } from './run/occasions'
 import { RACE_PACE_RUNS } from './run/racePace'
@@ -12,11 +13,15 @@ import { SPEED_RUNS } from './run/speed'
 import { RUN_TECHNIQUE } from './run/technique'
 import { THRESHOLD_RUNS } from './run/threshold'
 import { GENERAL_STRENGTH } from './strength/general'
+import { CIRCUITS } from './strength/circuits'
+import { TRUNK_STRENGTH } from './strength/trunk'
 import { LEG_STRENGTH } from './strength/legs'
+import { LOWER_LEG_STRENGTH } from './strength/lowerLegs'
 import { ENDURANCE_SWIMS } from './swim/endurance'
 import { HARD_SWIMS } from './swim/hard'
 import { RACE_PACE_SWIMS } from './swim/racePace'
 import { SWIM_TECHNIQUE } from './swim/technique'
+import { GENTLE_SWIMS } from './swim/gentle'
 
 /** In the order in which the Library lists them. */
 export const FAMILY_SOURCE: Family[] = [
@@ -32,10 +37,15 @@ export const FAMILY_SOURCE: Family[] = [
   RACE_PACE_RIDES,
   ENDURANCE_SWIMS,
   SWIM_TECHNIQUE,
+  GENTLE_SWIMS,
   HARD_SWIMS,
   RACE_PACE_SWIMS,
   GENERAL_STRENGTH,
+  CIRCUITS,
+  TRUNK_STRENGTH,
   LEG_STRENGTH,
+  LOWER_LEG_STRENGTH,
   MOBILITY_ROUTINES,
+  MOBILITY_RESETS,
   MOBILITY_AREAS,
 ].flat()

@@ -117,7 +117,7 @@ export const EASY_RIDES: Family[] = [
         midEasy('10min'),
         lowEasy('8min'),
       ),
-      level('4 × 12 min high endurance', times(4, highEasy('12min'), lowEasy('4min'))),
+      level('4 × 12 min near the top of the zone', times(4, highEasy('12min'), lowEasy('4min'))),
     ],
   },
   {

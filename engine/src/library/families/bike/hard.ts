@@ -9,7 +9,7 @@ const punch = work(5, 'Punch it', BY_EFFORT)
 const firm = work(3, 'Firm resistance', BY_EFFORT)
 const quick = work(3, 'Lighter resistance, quick legs', BY_EFFORT)
 const brisk = work(4, 'Brisk and smooth')
-const ramp = (zone: 2 | 3 | 4 | 5, label = 'Add 20 W') => work(zone, label, BY_EFFORT)('1min')
+const ramp = (zone: 2 | 3 | 4 | 5, label = 'One step up') => work(zone, label, BY_EFFORT)('1min')
 
 export const HARD_RIDES: Family[] = [
   {
@@ -130,7 +130,7 @@ export const HARD_RIDES: Family[] = [
     phases: ['base', 'build'],
     purpose: 'Measures your FTP so that your bike zones and race watts are your own.',
     feel: 'Manageable at first, and the hardest thing you do this month by the end.',
-    tip: 'FTP is 95% of your 20-minute average, or 75% of your best minute on the ramp. Without a power meter, ride it by feel.',
+    tip: 'FTP is 95% of your 20-minute average, or 75% of your best minute on the ramp. A ramp step is about 6% of your expected FTP.',
     mistake: 'Testing on tired legs, which sets every zone too low.',
     levels: [
       level(
@@ -142,11 +142,11 @@ export const HARD_RIDES: Family[] = [
       {
         ...level(
           'ramp',
-          ramp(2, 'Start at 100 W, or 60 W if you are new to riding'),
+          ramp(2, 'Start at about half your expected FTP'),
           times(3, ramp(2)),
           times(3, ramp(3)),
           times(3, ramp(4)),
-          times(5, ramp(5, 'Add 20 W, until you cannot hold it')),
+          times(5, ramp(5, 'One step up, until you cannot hold it')),
         ),
         ...ON_TRAINER,
       },

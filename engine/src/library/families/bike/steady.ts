@@ -86,8 +86,8 @@ export const STEADY_RIDES: Family[] = [
     mistake: 'Starting above the range and fading below it.',
     levels: [
       level('4 × 4 min', times(4, threshold('4min'), spin('90s'))),
-      level('3 × 8 min', times(3, threshold('8min'), spin('3min'))),
-      level('12-10-8 min', ladder(threshold, minutes(12, 10, 8), spin('4min'))),
+      level('10-8-6 min', ladder(threshold, minutes(10, 8, 6), spin('3min'))),
+      level('4 × 8 min', times(4, threshold('8min'), spin('3min'))),
       level('2 × 20 min', times(2, threshold('20min'), spin('6min'))),
       level('3 × 16 min', times(3, threshold('16min'), spin('5min'))),
     ],

@@ -117,8 +117,8 @@ export const EASY_RUNS: Family[] = [
       level('find your legs', findLegs('3min'), settled('7min')),
       level('3 cadence checks', times(3, findLegs('1min'), settled('4min'))),
       level('slow start, three gears', work(1, 'Hold back')('4min'), findLegs('6min'), settled('10min')),
-      level('3 × 9 min with drink stops', times(3, settled('9min'), fuel)),
-      level('2 × 17 min with fuel stops', findLegs('4min'), times(2, settled('17min'), fuel)),
+      level('drinking every 10 min', times(3, settled('9min'), fuel)),
+      level('two long stretches with fuel stops', findLegs('4min'), times(2, settled('17min'), fuel)),
     ],
   },
   {

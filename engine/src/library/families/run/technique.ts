@@ -77,7 +77,7 @@ export const RUN_TECHNIQUE: Family[] = [
         easy('15min'),
       ),
       level(
-        'drills into strides',
+        'skips into strides',
         times(3, drills('a-skip', 'high-knees'), stride('15s'), jog('75s')),
         easy('18min'),
       ),

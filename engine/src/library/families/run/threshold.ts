@@ -101,8 +101,8 @@ export const THRESHOLD_RUNS: Family[] = [
       level('4 × 4 min', times(4, cruise('4min'), jog('1min'))),
       level('7-6-5-3 min', ladder(cruise, minutes(7, 6, 5, 3), jog('90s'))),
       level('4 × 6 min', times(4, cruise('6min'), jog('90s'))),
-      level('3 × (7 + 3 min)', times(3, cruise('7min'), jog('90s'), cruise('3min'), jog('1min'))),
-      level('4 × 10 min', times(4, cruise('10min'), jog('2min'))),
+      level('4 × 8 min', times(4, cruise('8min'), jog('2min'))),
+      level('2 × (12 + 8 min)', times(2, cruise('12min'), jog('2min'), cruise('8min'), jog('2min'))),
     ],
   },
   {

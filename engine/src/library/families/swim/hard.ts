@@ -24,7 +24,7 @@ export const HARD_SWIMS: Family[] = [
     levels: [
       level('6 × 100', set(6, css, 100, 20)),
       level('6 × (100 + 50)', times(6, series(css, [100, 50], 15))),
-      level('3 sets of 4 × 100', times(3, set(4, css, 100, 15), loosen('50m'))),
+      level('10 × 100', set(10, css, 100, 15)),
       level('5 × 150, then 7 × 100', set(5, css, 150, 20), set(7, css, 100, 15)),
       level('18 × 100', set(18, css, 100, 15)),
     ],

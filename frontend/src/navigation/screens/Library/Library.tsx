@@ -1,12 +1,134 @@
-// PENDING(content)
-import type { StaticScreenProps } from '@react-navigation/native'
+import { browseLibrary } from '@coach/engine/advice'
+import type { Listing } from '@coach/engine/advice'
+import { formatDay } from '@coach/engine/calendar'
+import { prepareSearch } from '@coach/engine/library'
+import { useNavigation } from '@react-navigation/native'
+import type { NavigationProp, StaticScreenProps } from '@react-navigation/native'
+import { useCallback, useEffect, useMemo, useState } from 'react'
 import type { ReactElement } from 'react'
-import { Body, Screen } from '../../../components'
+import { StyleSheet } from 'react-native'
+import { Caption, EmptyState, Grow, IconButton, Row, Screen } from '../../../components'
+import { useAthlete, useToday } from '../../../store/hooks'
+import { colors, space } from '../../../theme'
+import { FamilyList } from './FamilyList'
+import { FilterBar } from './FilterBar'
+import { browsingOf } from './filters'
+import type { Filters } from './filters'
+import { FilterSheet } from './FilterSheet'
+import { SearchField } from './SearchField'
+import { useSuited } from './useSuited'
+import { sessionCount } from './words'
 
-export function Library(_props: StaticScreenProps<{ date?: string } | undefined>): ReactElement {
+type Params = { date?: string } | undefined
+
+/** Long enough for the list to be drawn first, and too short to start typing. */
+const INDEXING_DELAY_MS = 150
+
+export function Library({ route }: StaticScreenProps<Params>): ReactElement {
+  const navigation = useNavigation()
+  const { setParams } = useNavigation<NavigationProp<{ Library: Params }>>()
+  const { profile } = useAthlete()
+  const today = useToday()
+  const suited = useSuited()
+  const [query, setQuery] = useState('')
+  const [filters, setFilters] = useState<Filters>({})
+  const [isFiltering, setFiltering] = useState(false)
+  const date = route.params?.date && route.params.date >= today ? route.params.date : undefined
+
+  useEffect(() => {
+    const timer = setTimeout(prepareSearch, INDEXING_DELAY_MS)
+    return () => clearTimeout(timer)
+  }, [])
+  const families = useMemo(
+    () => browseLibrary(profile, suited, browsingOf(query, filters, profile)),
+    [profile, suited, query, filters],
+  )
+  const matches = families.reduce((sum, { levels }) => sum + levels.length, 0)
+  const openFilters = useCallback(() => setFiltering(true), [])
+  const open = useCallback(
+    ({ template, minutes }: Listing) =>
+      navigation.navigate('Template', { templateId: template.id, minutes, ...(date && { date }) }),
+    [navigation, date],
+  )
+
+  const { onlyFavourites } = filters
+  const isFiltered = Object.values(filters).some(Boolean)
+  const clear = isFiltered
+    ? { title: 'Clear filters', onPress: () => setFilters({}) }
+    : { title: 'Show all sessions', onPress: () => setQuery('') }
+  const empty =
+    onlyFavourites && profile.favourites.length === 0 ? (
+      <EmptyState
+        icon="heart-outline"
+        title="No favourites yet"
+        message="Open a session and tap its heart. Your plan then picks that kind more often."
+        action={clear}
+      />
+    ) : (
+      <EmptyState
+        icon="magnify"
+        title="No session matches"
+        message={
+          isFiltered
+            ? 'Try fewer filters, or other words.'
+            : 'Try a sport, a length or a kind of session, such as “tempo run”.'
+        }
+        action={clear}
+      />
+    )
+
   return (
-    <Screen>
-      <Body>Library</Body>
+    <Screen scroll={false} padded={false}>
+      <Row style={styles.search}>
+        <Grow>
+          <SearchField value={query} onChange={setQuery} />
+        </Grow>
+        <IconButton
+          tinted
+          icon={onlyFavourites ? 'heart' : 'heart-outline'}
+          color={onlyFavourites ? colors.red : colors.green}
+          label={onlyFavourites ? 'Stop showing only favourites' : 'Show only favourites'}
+          onPress={() => setFilters({ ...filters, onlyFavourites: !onlyFavourites })}
+        />
+      </Row>
+      <FilterBar filters={filters} onChange={setFilters} onMore={openFilters} />
+      <Row spread style={styles.summary}>
+        <Caption testID="match-count" aria-live="polite">
+          {`${sessionCount(matches)} in ${families.length} ${onlyFavourites ? 'favourite ' : ''}${families.length === 1 ? 'family' : 'families'}`}
+        </Caption>
+        {date && (
+          <Row gap={0}>
+            <Caption bold tone="green">{`Adding to ${formatDay(date)}`}</Caption>
+            <IconButton
+              icon="close"
+              label="Choose the day later"
+              color={colors.muted}
+              onPress={() => setParams({ date: undefined })}
+            />
+          </Row>
+        )}
+      </Row>
+      <FamilyList
+        families={families}
+        asked={JSON.stringify([query, filters])}
+        suited={suited}
+        favourites={profile.favourites}
+        empty={empty}
+        onOpen={open}
+      />
+      {isFiltering && (
+        <FilterSheet
+          filters={filters}
+          matches={matches}
+          onChange={setFilters}
+          onClose={() => setFiltering(false)}
+        />
+      )}
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: space.lg, paddingTop: space.md },
+  summary: { paddingHorizontal: space.lg, paddingBottom: space.xs, flexWrap: 'wrap' },
+})

@@ -1,0 +1,83 @@
+import { limitsBrokenBy } from '@coach/engine/advice'
+import type { Listing } from '@coach/engine/advice'
+import { formatDay } from '@coach/engine/calendar'
+import type { Day } from '@coach/engine/records'
+import { formatMinutes } from '@coach/engine/units'
+import { useMemo, useState } from 'react'
+import type { ReactElement } from 'react'
+import { Action, Body, comingDays, DayChooser, Notice, Sheet, useToast, useTrial } from '../../../components'
+import { useAthlete, useClock, useWrite } from '../../../store/hooks'
+import { useChange } from '../Session/useSession'
+
+interface Props extends Listing {
+  /** The day that the athlete came from. */
+  date?: Day
+  onClose: () => void
+}
+
+export function AddSheet({ template, minutes, date, onClose }: Props): ReactElement {
+  const state = useAthlete()
+  const clock = useClock()
+  const trial = useTrial()
+  const write = useWrite()
+  const change = useChange()
+  const toast = useToast()
+  const [day, setDay] = useState(date)
+  const [failure, setFailure] = useState<string | null>(null)
+
+  const session = useMemo(() => ({ templateId: template.id, durationMin: minutes }), [template, minutes])
+  const refusals = useMemo(() => {
+    const days = [...comingDays(clock.today), ...(date ? [date] : [])].sort()
+    return new Map(
+      days.map((each) => [each, trial('sessionAdded', { ...session, date: each })?.message ?? null]),
+    )
+  }, [clock.today, date, session, trial])
+  const warnings = useMemo(
+    () => (day ? limitsBrokenBy(state, clock, 'sessionAdded', { ...session, date: day }) : []),
+    [state, clock, session, day],
+  )
+  const refusal = failure ?? (day && refusals.get(day))
+
+  const choose = (next: Day) => {
+    setDay(next)
+    setFailure(null)
+  }
+  const add = () => {
+    if (!day) return
+    const result = write('sessionAdded', { ...session, date: day })
+    if (!result.ok) return setFailure(result.message)
+    onClose()
+    toast(`Added to ${formatDay(day)}`, {
+      undo: () => change('sessionDeleted', { sessionId: result.id }, `Taken off ${formatDay(day)}`),
+    })
+  }
+  const footer = (
+    <>
+      {refusal ? <Notice kind="error">{refusal}</Notice> : null}
+      {warnings.length > 0 && (
+        <Notice kind="warning" title="This breaks a limit of your week">
+          {warnings.join('\n')}
+        </Notice>
+      )}
+      <Action
+        title={day ? `Add to ${formatDay(day)}${warnings.length > 0 ? ' anyway' : ''}` : 'Choose a day'}
+        disabled={!day || Boolean(refusal)}
+        onPress={add}
+      />
+    </>
+  )
+
+  return (
+    <Sheet visible title="Add to a day" onClose={onClose} footer={footer}>
+      <Body tone="muted">
+        {`${template.name}, ${formatMinutes(minutes)}${template.followedBy ? ', and its run off the bike' : ''}`}
+      </Body>
+      <DayChooser
+        days={[...refusals.keys()]}
+        selected={day}
+        onChoose={choose}
+        refusalOf={(each) => refusals.get(each) ?? null}
+      />
+    </Sheet>
+  )
+}

@@ -1,0 +1,105 @@
+import type { FamilyListing, Listing } from '@coach/engine/advice'
+import { FAMILIES } from '@coach/engine/library'
+import type { SessionTemplate } from '@coach/engine/records'
+import { formatMinutes } from '@coach/engine/units'
+import { memo } from 'react'
+import type { ReactElement } from 'react'
+import { Pressable, StyleSheet, View } from 'react-native'
+import { Caption, Grow, Icon, LinkRow, Row, SportIcon, ZoneTag } from '../../../components'
+import { ProfileBars } from '../../../components/ProfileBars'
+import { colors, radius, shadow, space, TOUCH_SIZE } from '../../../theme'
+import { LevelRow } from './LevelRow'
+
+interface Props extends FamilyListing {
+  suited: ReadonlySet<SessionTemplate>
+  isFavourite: boolean
+  isExpanded: boolean
+  onToggle: (family: string) => void
+  onOpen: (listing: Listing) => void
+}
+
+function levelsLine(levels: Listing[], family: string): string {
+  const all = FAMILIES.get(family)?.length ?? levels.length
+  const minutes = levels.map((level) => level.minutes)
+  const [least, most] = [Math.min(...minutes), Math.max(...minutes)]
+  const count = levels.length === all ? `${all} levels` : `${levels.length} of ${all} levels`
+  return `${count} · ${least === most ? least : `${least}–${most}`} min`
+}
+
+function Card({ lead, levels, suited, isFavourite, isExpanded, onToggle, onOpen }: Props): ReactElement {
+  const { name, family, familyName, sport, zone, steps } = lead.template
+  const line = levelsLine(levels, family)
+  return (
+    <View testID="family" style={styles.card}>
+      <View style={styles.clip}>
+        <LinkRow title={name} left={<SportIcon sport={sport} />} onPress={() => onOpen(lead)}>
+          <Row wrap style={styles.facts}>
+            <Caption>{formatMinutes(lead.minutes)}</Caption>
+            <ZoneTag zone={zone} />
+            {isFavourite && (
+              <View role="img" aria-label="Favourite">
+                <Icon name="heart" size={14} color={colors.red} />
+              </View>
+            )}
+          </Row>
+          <ProfileBars decorative steps={steps} sport={sport} height={26} />
+        </LinkRow>
+        {levels.length > 1 && (
+          <Pressable
+            role="button"
+            aria-label={`${familyName}: ${line}`}
+            aria-expanded={isExpanded}
+            onPress={() => onToggle(family)}
+            style={({ pressed }) => [styles.toggle, pressed && styles.pressed]}
+          >
+            <Grow>
+              <Caption bold tone="green">
+                {line}
+              </Caption>
+            </Grow>
+            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color={colors.green} />
+          </Pressable>
+        )}
+        {isExpanded &&
+          levels.length > 1 &&
+          levels.map((level) => (
+            <LevelRow
+              key={level.template.id}
+              {...level}
+              isSuited={suited.has(level.template)}
+              onPress={() => onOpen(level)}
+            />
+          ))}
+      </View>
+    </View>
+  )
+}
+
+const isSame = (a: Listing, b?: Listing) => a.template === b?.template && a.minutes === b.minutes
+
+/** Each keystroke makes new listings, but most cards still show the same sessions. */
+export const FamilyCard = memo(Card, ({ lead, levels, ...before }, after) => {
+  const keys = Object.keys(before) as (keyof typeof before)[]
+  return (
+    isSame(lead, after.lead) &&
+    levels.length === after.levels.length &&
+    levels.every((level, at) => isSame(level, after.levels[at])) &&
+    keys.every((key) => before[key] === after[key])
+  )
+})
+
+const styles = StyleSheet.create({
+  card: { ...shadow, marginBottom: space.md, borderRadius: radius.card, backgroundColor: colors.card },
+  clip: { borderRadius: radius.card, overflow: 'hidden' },
+  facts: { marginBottom: 2 },
+  toggle: {
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 68,
+    paddingRight: space.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.line,
+  },
+  pressed: { backgroundColor: colors.greenTint },
+})

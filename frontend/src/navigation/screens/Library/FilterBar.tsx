@@ -1,0 +1,58 @@
+import type { Sport } from '@coach/engine/records'
+import { memo } from 'react'
+import type { ReactElement } from 'react'
+import { ScrollView, StyleSheet } from 'react-native'
+import { Chip, SPORT_ICONS, SPORT_NAMES } from '../../../components'
+import { space } from '../../../theme'
+import { hiddenCount } from './filters'
+import type { Filters } from './filters'
+
+export const SPORT_ORDER: Sport[] = ['run', 'bike', 'swim', 'strength', 'mobility']
+
+interface Props {
+  filters: Filters
+  onChange: (filters: Filters) => void
+  onMore: () => void
+}
+
+function Chips({ filters, onChange, onMore }: Props): ReactElement {
+  const { onlySuited } = filters
+  const count = hiddenCount(filters)
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.chips}
+    >
+      <Chip
+        icon="tune-variant"
+        label={count > 0 ? `Filters (${count})` : 'Filters'}
+        selected={count > 0}
+        onPress={onMore}
+      />
+      <Chip
+        label="Suits me this week"
+        selected={Boolean(onlySuited)}
+        onPress={() => onChange({ ...filters, onlySuited: !onlySuited })}
+      />
+      {SPORT_ORDER.map((sport) => (
+        <Chip
+          key={sport}
+          icon={SPORT_ICONS[sport]}
+          label={SPORT_NAMES[sport]}
+          selected={filters.sport === sport}
+          onPress={() => onChange({ ...filters, sport: filters.sport === sport ? undefined : sport })}
+        />
+      ))}
+    </ScrollView>
+  )
+}
+
+export const FilterBar = memo(Chips)
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+})

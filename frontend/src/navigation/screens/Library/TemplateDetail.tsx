@@ -1,0 +1,141 @@
+import type { Listing } from '@coach/engine/advice'
+import { brokenLimits, FAMILIES, findTemplate, minutesOf, ZONE_NAMES } from '@coach/engine/library'
+import type { Day, SessionTemplate } from '@coach/engine/records'
+import { formatMinutes } from '@coach/engine/units'
+import { minutesRange, templateSteps } from '@coach/engine/workout'
+import { useMemo, useRef, useState } from 'react'
+import type { ReactElement } from 'react'
+import type { ScrollView } from 'react-native'
+import {
+  Action,
+  Body,
+  Grow,
+  HeroCard,
+  IconButton,
+  LinkRow,
+  Notice,
+  Panel,
+  Row,
+  Screen,
+  SPORT_NAMES,
+  SportIcon,
+  Tag,
+} from '../../../components'
+import { FitControl } from '../../../components/FitControl'
+import { ProfileBars } from '../../../components/ProfileBars'
+import { StepList } from '../../../components/StepList'
+import { TargetNotes } from '../../../components/TargetNotes'
+import { useAthlete } from '../../../store/hooks'
+import { colors } from '../../../theme'
+import { About } from '../Session/About'
+import { useChange } from '../Session/useSession'
+import { AddSheet } from './AddSheet'
+import { Facts } from './Facts'
+import { EasierHarder, Levels } from './Levels'
+import { useSuited } from './useSuited'
+import { ZoneTimes } from './ZoneTimes'
+
+interface Props extends Listing {
+  date?: Day
+  /** Shows a session on this page: as written, or fitted to `minutes`. */
+  onShow: (template: SessionTemplate, minutes?: number) => void
+  onOpen: (template: SessionTemplate) => void
+}
+
+export function TemplateDetail({ template, minutes, date, onShow, onOpen }: Props): ReactElement {
+  const state = useAthlete()
+  const suited = useSuited()
+  const change = useChange()
+  const scrollRef = useRef<ScrollView>(null)
+  const [isAdding, setAdding] = useState(false)
+
+  const { profile } = state
+  const { sport, zone, family, familyName } = template
+  const { least, natural, most } = minutesRange(template, profile)
+  const fits = minutes >= least && minutes <= most
+  const shownMinutes = fits ? minutes : natural
+  const steps = useMemo(() => templateSteps(state, template, shownMinutes), [state, template, shownMinutes])
+  const pastLimits = useMemo(() => brokenLimits({ ...template, steps }, profile), [template, steps, profile])
+  const levelCount = FAMILIES.get(family)?.length ?? 1
+  const run = template.followedBy ? findTemplate(template.followedBy) : undefined
+
+  const isFavourite = profile.favourites.includes(family)
+  const toggleFavourite = () =>
+    isFavourite
+      ? change('favouriteRemoved', { familyId: family }, `Removed from favourites: ${familyName}`)
+      : change('favouriteAdded', { familyId: family }, `Added to favourites: ${familyName}`)
+  const showFromTop = (other: SessionTemplate, otherMinutes?: number) => {
+    onShow(other, otherMinutes)
+    scrollRef.current?.scrollTo({ y: 0 })
+  }
+  const footer = (
+    <Row>
+      <IconButton
+        tinted
+        icon={isFavourite ? 'heart' : 'heart-outline'}
+        color={isFavourite ? colors.red : colors.green}
+        label={isFavourite ? 'Remove from favourites' : 'Add to favourites'}
+        onPress={toggleFavourite}
+      />
+      <Grow>
+        <Action icon="calendar-plus" title="Add to a day" disabled={!fits} onPress={() => setAdding(true)} />
+      </Grow>
+    </Row>
+  )
+
+  return (
+    <Screen scrollRef={scrollRef} footer={footer}>
+      <HeroCard
+        sport={sport}
+        eyebrow={SPORT_NAMES[sport] + (levelCount > 1 ? ` · Level ${template.level} of ${levelCount}` : '')}
+        title={template.name}
+        detail={`${formatMinutes(shownMinutes)} · Z${zone} ${ZONE_NAMES[zone]}`}
+      >
+        {suited.has(template) && (
+          <Row>
+            <Tag kind="success" label="Suits you this week" />
+          </Row>
+        )}
+      </HeroCard>
+      <Panel>
+        <Body>{template.purpose}</Body>
+        <ProfileBars steps={steps} sport={sport} height={72} />
+        <ZoneTimes steps={steps} sport={sport} />
+        <EasierHarder template={template} onShow={onShow} />
+      </Panel>
+      <Panel>
+        <FitControl
+          template={template}
+          minutes={minutes}
+          onChange={(next) => onShow(template, next)}
+          onPick={showFromTop}
+        />
+      </Panel>
+      {pastLimits.length > 0 && (
+        <Notice kind="warning" title="For you, this is outside the usual limits">
+          {pastLimits.join('\n')}
+        </Notice>
+      )}
+      <Panel title="Steps">
+        <StepList steps={steps} sport={sport} />
+        <TargetNotes template={template} />
+      </Panel>
+      {run && (
+        <Panel flush title="Straight afterwards">
+          <LinkRow
+            title={run.name}
+            detail={formatMinutes(minutesOf(run, profile))}
+            left={<SportIcon sport="run" />}
+            onPress={() => onOpen(run)}
+          />
+        </Panel>
+      )}
+      <About template={template} withoutPurpose />
+      <Facts template={template} />
+      <Levels template={template} suited={suited} onShow={showFromTop} />
+      {isAdding && (
+        <AddSheet template={template} minutes={minutes} date={date} onClose={() => setAdding(false)} />
+      )}
+    </Screen>
+  )
+}
