@@ -3,6 +3,17 @@ import { worldForSuite } from './support/suite'
 
 const world = await worldForSuite()
 
+it('drops a toast and its Undo at sign-out', async () => {
+  const app = await world.open(await world.newAthlete())
+  await app.button(/^Day off/).click()
+  await app.sees('is a day off')
+  await app.synced()
+  await app.button('Settings').click()
+  await app.button('Sign out').click()
+  await app.button('Sign in').waitFor()
+  expect(await app.page.getByRole('button', { name: 'Undo' }).count()).toBe(0)
+})
+
 describe('links', () => {
   it('opens a linked session, keeps it over a reload, and has a way back', async () => {
     const athlete = await world.newAthlete()

@@ -40,16 +40,16 @@ export function App(): ReactElement {
       <SafeAreaProvider>
         <ThemeProvider theme={elementsTheme}>
           <ErrorBoundary onError={showFailure}>
-            <ToastProvider>
-              <StoreProvider>
+            <StoreProvider>
+              <ToastProvider>
                 <Navigation
                   theme={navigationTheme}
                   linking={linking}
                   documentTitle={documentTitle}
                   onReady={SplashScreen.hide}
                 />
-              </StoreProvider>
-            </ToastProvider>
+              </ToastProvider>
+            </StoreProvider>
           </ErrorBoundary>
         </ThemeProvider>
       </SafeAreaProvider>

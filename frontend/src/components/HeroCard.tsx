@@ -24,7 +24,9 @@ export function HeroCard({ sport, eyebrow, title, detail, action, children }: Pr
         <Caption bold tone="light" style={styles.eyebrow}>
           {eyebrow}
         </Caption>
-        <Title tone="light">{title}</Title>
+        <Title tone="light" numberOfLines={3}>
+          {title}
+        </Title>
         {detail ? <Body tone="light">{detail}</Body> : null}
         {children}
       </View>
@@ -44,6 +46,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.dark,
     overflow: 'hidden',
   },
-  words: { maxWidth: '68%', gap: space.xs },
+  words: { maxWidth: '68%', marginRight: 100, gap: space.xs },
   eyebrow: { textTransform: 'uppercase', letterSpacing: 0.8 },
 })

@@ -1,7 +1,8 @@
-import { NavigationContext, useIsFocused } from '@react-navigation/native'
+import { useIsFocused } from '@react-navigation/native'
 import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react'
 import type { ReactElement, ReactNode } from 'react'
 import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import { useAthleteOrNull } from '../store/hooks'
 import { colors, column, radius, shadow, space } from '../theme'
 import { Action } from './Action'
 import { Icon } from './Icon'
@@ -28,6 +29,10 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   const show = useCallback<ShowToast>((text, options) => setMessage({ text, ...options }), [])
   const shown = useMemo(() => message && { message, dismiss: () => setMessage(null) }, [message])
 
+  // A message, and above all its Undo, must not outlive the sign-in that it belongs to.
+  const userId = useAthleteOrNull()?.user.id
+  useEffect(() => setMessage(null), [userId])
+
   useEffect(() => {
     if (!message) return
     AccessibilityInfo.announceForAccessibility(message.text)
@@ -49,8 +54,7 @@ export function useToast(): ShowToast {
 /** Each screen has its own outlet, so that a toast clears the footer and shows above a native modal. */
 export function ToastOutlet({ bottom }: { bottom: number }): ReactElement | null {
   const shown = useContext(ShownContext)
-  const isInNavigator = useContext(NavigationContext) !== undefined
-  return shown && isInNavigator ? <Toast shown={shown} bottom={bottom} /> : null
+  return shown ? <Toast shown={shown} bottom={bottom} /> : null
 }
 
 /** Goes at the end of scrolled content, so that the last button can be scrolled clear of a toast. */

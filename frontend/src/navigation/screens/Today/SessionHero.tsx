@@ -13,7 +13,7 @@ export function SessionHero({ day }: { day: Day }): ReactElement | null {
   const session = featuredSession(useAthlete().sessions, day, today)
   if (!session) return null
   const isDone = session.status === 'done'
-  const lead = isDone ? 'Done' : session.date !== day ? 'Next up' : session.isRace && 'Race day'
+  const lead = isDone ? 'Done' : session.date !== day && 'Next up'
   return (
     <HeroCard
       sport={session.sport}

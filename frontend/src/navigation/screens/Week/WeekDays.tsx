@@ -45,7 +45,7 @@ export function WeekDays({ days, drag, isOutline }: Props): ReactElement {
       ))}
       {hasOpenSessions && (
         <Caption style={styles.hint}>
-          To move a session, drag its handle, or tap it for a list of days.
+          Drag a session by its handle, or tap the handle to choose a day.
         </Caption>
       )}
       {optionsDay && <DayOptions day={optionsDay} onClose={() => setOptionsDay(null)} />}

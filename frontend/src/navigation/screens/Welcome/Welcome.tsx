@@ -132,7 +132,7 @@ export function Welcome(): ReactElement {
 
 const styles = StyleSheet.create({
   cover: { minHeight: 184, padding: space.lg, borderRadius: radius.card, overflow: 'hidden' },
-  pitch: { maxWidth: '70%' },
+  pitch: { maxWidth: '70%', marginRight: 96 },
   error: {
     padding: space.md,
     borderWidth: 1,
