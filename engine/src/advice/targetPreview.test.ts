@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
-import { addDays, formatDate } from '../calendar'
-import { flattenSteps, TEMPLATES } from '../library'
+import { addDays, formatDate, mondayOf } from '../calendar'
+import { findTemplate, flattenSteps, TEMPLATES } from '../library'
 import { firstGoalPaceWeek } from '../planning'
 import { racePlan } from '../race'
 import { triathlete } from '../race/testing'
@@ -33,6 +33,14 @@ test('in the base phase it names the first goal-pace session and its week', () =
     `first goal-pace session comes in the week of ${formatDate(firstGoalPaceWeek(athlete.state, MONDAY))}`,
   )
   expect(training).toMatch(/5:52.5:58\/km/)
+})
+
+test('the week that it names does bring the first goal-pace session', () => {
+  const athlete = onboardedAthlete({ goal: { distance: 'half', raceDate: addDays(MONDAY, 62) } })
+  const { training } = preview(athlete, 7000)
+  const isRehearsal = ({ templateId }) => findTemplate(templateId)?.raceDistance === 'half'
+  for (let day = 0; day < 62 && !athlete.sessionsOn(athlete.today).some(isRehearsal); day++) athlete.train(1)
+  expect(training).toContain(`week of ${formatDate(mondayOf(athlete.today))}:`)
 })
 
 test('saving changes exactly the sessions that it lists, to the ranges that it shows, and no other step', () => {

@@ -1,6 +1,6 @@
 import { addDays, formatDate } from '../calendar'
 import { findTemplate, flattenSteps, TEMPLATES } from '../library'
-import { firstGoalPaceWeek } from '../planning'
+import { firstGoalPaceWeek, isNovice } from '../planning'
 import {
   assessTarget,
   formatLegPace,
@@ -76,22 +76,28 @@ function rehearsedSports(state: OnboardedState, session: PlannedSession): Sport[
   return [...new Set(steps.map((step) => step.sport ?? template.sport))]
 }
 
-function describeFirstRehearsal(state: OnboardedState, today: Day): string {
+/** What a goal-pace session will ask: "Marathon pace at 5:38–5:44/km", or each leg's range in a triathlon. */
+function describeRehearsal(state: OnboardedState): string {
+  const { distance } = state.goal
+  const effortIn = (sport: Sport): string => {
+    const range = rangeText(state, sport)
+    return range ? `at ${range}` : 'by effort'
+  }
+  if (isTriathlon(distance)) return SPORT_LEGS.map((sport) => `${sport} ${effortIn(sport)}`).join(', ')
+  const template = TEMPLATES.find(
+    ({ role, raceDistance }) => role === 'goalPace' && raceDistance === distance,
+  )
+  return `${template?.familyName ?? 'run'} ${effortIn('run')}`
+}
+
+function describeNextRehearsal(state: OnboardedState, today: Day): string {
   // The coach has already filled this week and the next, so a session still to come lies beyond them.
   const weekStart = firstGoalPaceWeek(state, addDays(today, 14))
-  const templates = TEMPLATES.filter(
-    ({ role, raceDistance }) => role === 'goalPace' && raceDistance === state.goal.distance,
-  )
-  if (!weekStart || templates.length === 0) return 'No goal-pace session is planned at the moment.'
-  const sessions = SPORT_LEGS.flatMap((sport) => {
-    const template = templates.find((candidate) => candidate.sport === sport)
-    const range = rangeText(state, sport)
-    return template
-      ? `${isTriathlon(state.goal.distance) ? sport : template.familyName} ${range ? `at ${range}` : 'by effort'}`
-      : []
-  })
-  const isFirst = state.weeks.some((week) => week.status === 'active' && week.phase === 'base')
-  return `Your ${isFirst ? 'first' : 'next'} goal-pace session comes in the week of ${formatDate(weekStart)}: ${sessions.join(', or ')}.`
+  if (!weekStart) return 'No goal-pace session is planned at the moment.'
+  const isFirst = state.weeks.some(({ status, phase }) => status === 'active' && phase === 'base')
+  // A novice gets fast running only once they are ready for it.
+  const week = `the week of ${formatDate(weekStart)}${isNovice(state, weekStart) ? ' at the earliest' : ''}`
+  return `Your ${isFirst ? 'first' : 'next'} goal-pace session comes in ${week}: ${describeRehearsal(state)}.`
 }
 
 /** Old against new, for a target that is not saved yet. Refuses pinned legs that don't fit, as saving would. */
@@ -110,7 +116,7 @@ export function previewTarget(state: OnboardedState, choice: TargetChoice, today
   const sessions = changes.filter(({ before, after }) => before !== after)
 
   const unchanged =
-    changes.length > 0 ? 'Your goal-pace sessions stay as they are.' : describeFirstRehearsal(next, today)
+    changes.length > 0 ? 'Your goal-pace sessions stay as they are.' : describeNextRehearsal(next, today)
   const outlook = sessions.length > 0 ? [] : [unchanged]
 
   const race = raceLegs(next)

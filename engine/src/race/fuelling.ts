@@ -35,7 +35,7 @@ function needsOf(legs: LegTime[]): Needs | null {
 
 function itemFor(carbsG: number, leg: Feed['leg']): string {
   if (carbsG <= 12) return 'Half a gel, or a few mouthfuls of sports drink'
-  if (leg === 'bike') return 'Drink mix, a gel or half a bar'
+  if (leg === 'bike') return 'Drink mix, gel or half a bar'
   return carbsG < 20 ? 'Most of a gel, with water' : 'A gel, with water'
 }
 

@@ -1,7 +1,9 @@
 import type { PreviewSide, SessionChange, TargetPreview as Preview } from '@coach/engine/advice'
 import { formatDay } from '@coach/engine/calendar'
 import { formatChance, VERDICT_NAMES } from '@coach/engine/race'
+import type { Verdict } from '@coach/engine/records'
 import { formatTime } from '@coach/engine/units'
+import { memo } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { colors, space } from '../theme'
@@ -17,6 +19,7 @@ interface Line {
   label: string
   text: string
   detail?: string
+  verdict?: Verdict
 }
 
 function linesOf({ sec, legs, assessment }: PreviewSide): Line[] {
@@ -29,50 +32,67 @@ function linesOf({ sec, legs, assessment }: PreviewSide): Line[] {
   return [
     { label: 'Finish', text: formatTime(sec), detail: assessment ? undefined : 'forecast' },
     ...paces,
-    { label: 'Verdict', text: assessment ? VERDICT_NAMES[assessment.verdict] : NONE },
+    {
+      label: 'Verdict',
+      text: assessment ? VERDICT_NAMES[assessment.verdict] : NONE,
+      verdict: assessment?.verdict,
+    },
     { label: 'Chance', text: chance === null ? NONE : formatChance(chance) },
   ]
 }
 
-function Cell({ line, isNew }: { line: Line; isNew?: boolean }) {
+type CellProps = Omit<Line, 'label'> & { isNew?: boolean }
+
+// The editor draws this at every keystroke, so the parts that it leaves alone are memoised.
+const Cell = memo(function Cell({ text, detail, verdict, isNew }: CellProps) {
   return (
     <View role="cell" style={styles.cell}>
-      <Body bold={isNew} tone={isNew ? 'plain' : 'muted'} style={styles.figure}>
-        {line.text}
-      </Body>
-      {line.detail ? <Caption>{line.detail}</Caption> : null}
+      {isNew && verdict ? (
+        <VerdictTag verdict={verdict} />
+      ) : (
+        <Body bold={isNew} tone={isNew ? 'plain' : 'muted'} style={styles.figure}>
+          {text}
+        </Body>
+      )}
+      {detail ? <Caption>{detail}</Caption> : null}
     </View>
   )
-}
+})
+
+const RowHeader = memo(function RowHeader({ label }: { label: string }) {
+  return (
+    <Caption role="rowheader" style={[styles.label, styles.level]}>
+      {label}
+    </Caption>
+  )
+})
+
+const ColumnHeaders = memo(function ColumnHeaders() {
+  return (
+    <Row role="row" style={styles.head}>
+      <View role="cell" style={styles.label} />
+      {['Now', 'New'].map((title) => (
+        <Caption key={title} bold role="columnheader" style={styles.cell}>
+          {title}
+        </Caption>
+      ))}
+    </Row>
+  )
+})
 
 function Comparison({ before, after }: Pick<Preview, 'before' | 'after'>) {
   const newLines = linesOf(after)
   return (
     <View role="table" aria-label="Old against new">
-      <Row role="row" style={styles.head}>
-        <View role="cell" style={styles.label} />
-        {['Now', 'New'].map((title) => (
-          <Caption key={title} bold role="columnheader" style={styles.cell}>
-            {title}
-          </Caption>
-        ))}
-      </Row>
+      <ColumnHeaders />
       {linesOf(before).map((old, index) => {
         const line = newLines[index] ?? old
         if (old.text === NONE && line.text === NONE) return null
         return (
           <Row key={old.label} role="row" style={styles.line}>
-            <Caption role="rowheader" style={[styles.label, styles.level]}>
-              {old.label}
-            </Caption>
-            <Cell line={old} />
-            {old.label === 'Verdict' && after.assessment ? (
-              <View role="cell" style={styles.cell}>
-                <VerdictTag verdict={after.assessment.verdict} />
-              </View>
-            ) : (
-              <Cell line={line} isNew />
-            )}
+            <RowHeader label={old.label} />
+            <Cell {...old} />
+            <Cell {...line} isNew />
           </Row>
         )
       })}

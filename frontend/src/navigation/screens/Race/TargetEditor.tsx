@@ -19,6 +19,7 @@ import { fieldText } from './editor/draft'
 import { PinnedLegsPanel } from './editor/PinnedLegsPanel'
 import { QuickPicks } from './editor/QuickPicks'
 import { useDraft } from './editor/useDraft'
+import { useSteadyCallback } from './editor/useSteadyCallback'
 import { OptionChips } from './OptionChips'
 import { TargetScale } from './TargetScale'
 import { useLeave } from './useLeave'
@@ -46,15 +47,17 @@ function Editor({ state }: { state: OnboardedState }) {
   const fault = showsFaults && !time.ok ? time : null
   const isTri = isTriathlon(state.goal.distance)
 
-  function save() {
+  const save = useSteadyCallback(() => {
     if (choice) return (!isChanged || saveTarget(choice)) && leave()
     showFaults()
     // The legs' fields may be scrolled out of view.
     if (time.ok) toast(misfit ?? 'A pinned leg needs a time.', { isError: true })
-  }
+  })
+  const saveTitle = warning ? 'Save anyway' : 'Save target'
+  const footer = useMemo(() => <Action title={saveTitle} onPress={save} />, [saveTitle, save])
 
   return (
-    <Screen footer={<Action title={warning ? 'Save anyway' : 'Save target'} onPress={save} />}>
+    <Screen footer={footer}>
       <Panel>
         <Field
           label={isTri ? 'Finish time' : 'Finish time or pace'}

@@ -1,8 +1,9 @@
 import { allowanceOf, forecastFor, VERDICT_NAMES, verdictLimits } from '@coach/engine/race'
+import type { Prediction, VerdictLimits } from '@coach/engine/race'
 import type { Day, OnboardedState, Verdict } from '@coach/engine/records'
 import { formatTime } from '@coach/engine/units'
-import { memo } from 'react'
-import type { ReactElement, ReactNode } from 'react'
+import { memo, useMemo } from 'react'
+import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { TextStyle } from 'react-native'
 import Svg, { Circle, Line, Rect } from 'react-native-svg'
@@ -19,89 +20,50 @@ const BANDS: [Verdict, string][] = [
 const MARGIN = 0.035
 /** Of the width, so that a mark at either end is drawn whole. */
 const INSET = 0.03
+const PIN = 18
 
-const percent = (share: number) => `${(share * 100).toFixed(2)}%`
+interface Axis extends Prediction {
+  limits: VerdictLimits
+  firstSec: number
+  lastSec: number
+}
+
+function axisOf(state: OnboardedState, today: Day): Axis {
+  const forecast = forecastFor(state, state.goal.distance)
+  const limits = verdictLimits(forecast.likelySec, allowanceOf(state, today).percent)
+  const margin = forecast.likelySec * MARGIN
+  const firstSec = Math.min(limits.ambitious, forecast.lowSec) - margin
+  return { ...forecast, limits, firstSec, lastSec: Math.max(limits.comfortable, forecast.highSec) + margin }
+}
+
+function shareOf({ firstSec, lastSec }: Axis, sec: number): number {
+  return Math.min(1 - INSET, Math.max(INSET, (sec - firstSec) / (lastSec - firstSec)))
+}
+
+const percent = (share: number) => `${Math.round(share * 1000) / 10}%` as const
 
 /** Centres a line of text under a mark, by leaving as much room on either side. */
 function under(share: number): TextStyle {
-  const room = `${Math.abs(share * 2 - 1) * 100}%` as const
-  return { textAlign: 'center', ...(share < 0.5 ? { marginRight: room } : { marginLeft: room }) }
+  return {
+    textAlign: 'center',
+    [share < 0.5 ? 'marginRight' : 'marginLeft']: percent(Math.abs(share * 2 - 1)),
+  }
 }
 
-/** Slides with its mark, and so never leaves the picture. */
-function Label({ at, children }: { at: number; children: ReactNode }) {
-  return (
-    <Row gap={0}>
-      <View style={{ flex: at }} />
-      {children}
-      <View style={{ flex: 1 - at }} />
-    </Row>
-  )
-}
-
-const Legend = memo(function Legend() {
-  return (
-    <Row wrap spread gap={space.xs} style={styles.legend}>
-      {BANDS.map(([verdict, backgroundColor]) => (
-        <Row key={verdict} gap={3}>
-          <View style={[styles.dot, { backgroundColor }]} />
-          <Caption style={styles.key}>{VERDICT_NAMES[verdict]}</Caption>
-        </Row>
-      ))}
-    </Row>
-  )
-})
-
-interface Props {
-  state: OnboardedState
-  today: Day
-  targetSec: number | null
-}
-
-/** Where a target sits against the forecast's range, the likely time and the verdicts. Faster is to the left. */
-export function TargetScale({ state, today, targetSec }: Props): ReactElement {
-  const { predictedSec, lowSec, highSec, likelySec } = forecastFor(state, state.goal.distance)
-  const limits = verdictLimits(likelySec, allowanceOf(state, today).percent)
-  const first = Math.min(limits.ambitious, lowSec) - likelySec * MARGIN
-  const last = Math.max(limits.comfortable, highSec) + likelySec * MARGIN
-  const at = (sec: number) => Math.min(1 - INSET, Math.max(INSET, (sec - first) / (last - first)))
+/** Everything that stays still while a target is typed. */
+const Track = memo(function Track({ axis }: { axis: Axis }) {
+  const { predictedSec, lowSec, highSec, likelySec, limits } = axis
+  const at = (sec: number) => shareOf(axis, sec)
   const x = (sec: number) => percent(at(sec))
   const edges = [0, at(limits.ambitious), at(limits.realistic), at(limits.comfortable), 1]
-
   const hasLikely = likelySec !== predictedSec
-  const forecast = `Forecast ${formatTime(predictedSec)}`
-  const likely = `Likely ${formatTime(likelySec)}`
-  const target = targetSec === null ? null : `Target ${formatTime(targetSec)}`
-  const summary = [
-    target,
-    `${forecast}, from ${formatTime(lowSec)} to ${formatTime(highSec)}`,
-    hasLikely && likely,
-  ]
   return (
-    <View accessible role="img" aria-label={summary.filter(Boolean).join('. ')}>
-      {targetSec !== null && (
-        <Label at={at(targetSec)}>
-          <View style={styles.flag}>
-            <Caption bold tone="light">
-              {`${targetSec < first ? '‹ ' : ''}${target}${targetSec > last ? ' ›' : ''}`}
-            </Caption>
-          </View>
-        </Label>
-      )}
+    <>
       <Svg width="100%" height={42}>
         {BANDS.map(([verdict, fill], index) => {
           const [from = 0, to = 1] = edges.slice(index)
-          return (
-            <Rect
-              key={verdict}
-              x={percent(from)}
-              width={percent(to - from - 0.005)}
-              y={10}
-              height={12}
-              rx={4}
-              fill={fill}
-            />
-          )
+          const width = percent(to - from - 0.005)
+          return <Rect key={verdict} x={percent(from)} width={width} y={10} height={12} rx={4} fill={fill} />
         })}
         <Line
           x1={x(lowSec)}
@@ -123,22 +85,87 @@ export function TargetScale({ state, today, targetSec }: Props): ReactElement {
             strokeWidth={2}
           />
         )}
-        {targetSec !== null && (
-          <>
-            <Line x1={x(targetSec)} x2={x(targetSec)} y1={0} y2={12} stroke={colors.dark} strokeWidth={2} />
-            <Circle cx={x(targetSec)} cy={16} r={8} fill={colors.dark} stroke={colors.card} strokeWidth={2} />
-          </>
-        )}
       </Svg>
-      <Caption style={under(at(predictedSec))}>{forecast}</Caption>
-      {hasLikely && <Caption style={under(at(likelySec))}>{likely}</Caption>}
-      <Legend />
+      <Caption style={under(at(predictedSec))}>{`Forecast ${formatTime(predictedSec)}`}</Caption>
+      {hasLikely && <Caption style={under(at(likelySec))}>{`Likely ${formatTime(likelySec)}`}</Caption>}
+      <Row wrap spread gap={space.xs} style={styles.legend}>
+        {BANDS.map(([verdict, backgroundColor]) => (
+          <Row key={verdict} gap={3}>
+            <View style={[styles.dot, { backgroundColor }]} />
+            <Caption style={styles.key}>{VERDICT_NAMES[verdict]}</Caption>
+          </Row>
+        ))}
+      </Row>
+    </>
+  )
+})
+
+/** The flag slides by the same share as its pin, and so never leaves the picture. */
+function Marker({ axis, sec }: { axis: Axis; sec: number }) {
+  const share = shareOf(axis, sec)
+  return (
+    <View style={styles.marker}>
+      <View style={{ flex: share }} />
+      <Caption bold tone="light" style={styles.flag}>
+        {`${sec < axis.firstSec ? '‹ ' : ''}Target ${formatTime(sec)}${sec > axis.lastSec ? ' ›' : ''}`}
+      </Caption>
+      <View style={{ flex: 1 - share }} />
+      <View style={[styles.stem, { left: percent(share) }]} />
+      <View style={[styles.pin, { left: percent(share) }]} />
+    </View>
+  )
+}
+
+interface Props {
+  state: OnboardedState
+  today: Day
+  targetSec: number | null
+}
+
+/** Where a target sits against the forecast's range, the likely time and the verdicts. Faster is to the left. */
+export function TargetScale({ state, today, targetSec }: Props): ReactElement {
+  const axis = useMemo(() => axisOf(state, today), [state, today])
+  const summary = [
+    targetSec !== null && `Target ${formatTime(targetSec)}`,
+    `Forecast ${formatTime(axis.predictedSec)}, from ${formatTime(axis.lowSec)} to ${formatTime(axis.highSec)}`,
+    axis.likelySec !== axis.predictedSec && `Likely ${formatTime(axis.likelySec)}`,
+  ]
+  return (
+    <View accessible role="img" aria-label={summary.filter(Boolean).join('. ')}>
+      {targetSec !== null && <Marker axis={axis} sec={targetSec} />}
+      <Track axis={axis} />
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  flag: { paddingHorizontal: space.sm, paddingVertical: 2, borderRadius: 6, backgroundColor: colors.dark },
+  marker: { flexDirection: 'row', zIndex: 1 },
+  flag: {
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderRadius: 6,
+    overflow: 'hidden',
+    backgroundColor: colors.dark,
+  },
+  stem: {
+    position: 'absolute',
+    bottom: -10,
+    width: 2,
+    height: 12,
+    marginLeft: -1,
+    backgroundColor: colors.dark,
+  },
+  pin: {
+    position: 'absolute',
+    bottom: -16 - PIN / 2,
+    width: PIN,
+    height: PIN,
+    marginLeft: -PIN / 2,
+    borderWidth: 2,
+    borderRadius: radius.pill,
+    borderColor: colors.card,
+    backgroundColor: colors.dark,
+  },
   legend: { marginTop: space.sm },
   dot: { width: 8, height: 8, borderRadius: radius.pill },
   key: { fontSize: 12 },

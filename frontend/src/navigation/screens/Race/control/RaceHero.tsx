@@ -1,7 +1,6 @@
 import { daysBetween, formatDay } from '@coach/engine/calendar'
 import { DISTANCE_NAMES, isTriathlon } from '@coach/engine/records'
 import type { Day, OnboardedState } from '@coach/engine/records'
-import { formatElevation } from '@coach/engine/units'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { Figure, HeroCard } from '../../../../components'
@@ -16,7 +15,7 @@ interface Props {
   isOver: boolean
 }
 
-export function RaceHero({ state: { goal, profile }, today, isOver }: Props): ReactElement {
+export function RaceHero({ state: { goal }, today, isOver }: Props): ReactElement {
   const navigation = useNavigation()
   const sport = isTriathlon(goal.distance) ? 'bike' : 'run'
   const distance = DISTANCE_NAMES[goal.distance]
@@ -32,13 +31,12 @@ export function RaceHero({ state: { goal, profile }, today, isOver }: Props): Re
       />
     )
   }
-  const climb = goal.courseElevationM ? ` · ${formatElevation(goal.courseElevationM, profile.units)} up` : ''
   return (
     <HeroCard
       sport={sport}
       eyebrow={isOver ? 'Race over' : goal.courseName ? distance : 'Your race'}
       title={goal.courseName ?? distance}
-      detail={`${formatDay(goal.raceDate)} ${goal.raceDate.slice(0, 4)}${climb}`}
+      detail={`${formatDay(goal.raceDate)} ${goal.raceDate.slice(0, 4)}`}
       action={isOver ? undefined : { title: 'Edit race', onPress: () => navigation.navigate('EditRace') }}
     >
       {!isOver && <Figure tone="light">{daysToGo(daysBetween(today, goal.raceDate))}</Figure>}

@@ -2,10 +2,12 @@ import { roundingFor } from '@coach/engine/race'
 import type { Suggestions } from '@coach/engine/race'
 import { LONGEST_EFFORT_SEC } from '@coach/engine/records'
 import { formatTime, spellTime } from '@coach/engine/units'
+import { memo } from 'react'
 import type { ReactElement, ReactNode } from 'react'
 import { Pressable, StyleSheet } from 'react-native'
 import { Body, Caption, Row, Stack } from '../../../../components'
 import { colors, pressedLook, radius, space, TOUCH_SIZE } from '../../../../theme'
+import { useSteadyCallback } from './useSteadyCallback'
 
 const SUGGESTED = [
   ['safe', 'Safe'],
@@ -36,18 +38,16 @@ function Key({ label, isChosen, onPress, children }: KeyProps) {
   )
 }
 
-interface Props {
+interface KeysProps {
   suggestions: Suggestions
-  /** The time in the field. Without one, a nudge starts from the likely time. */
-  sec: number | null
+  chosenSec: number | null
+  onNudge: (bySec: number) => void
   onPick: (sec: number) => void
 }
 
-export function QuickPicks({ suggestions, sec, onPick }: Props): ReactElement {
+const Keys = memo(function Keys({ suggestions, chosenSec, onNudge, onPick }: KeysProps) {
   const small = roundingFor(suggestions.likely)
   const large = LARGE_NUDGES[small] ?? small * 5
-  const nudge = (by: number) =>
-    onPick(Math.min(LONGEST_EFFORT_SEC, Math.max(1, (sec ?? suggestions.likely) + by)))
   return (
     <Stack gap={space.sm}>
       <Row style={styles.keys}>
@@ -55,7 +55,7 @@ export function QuickPicks({ suggestions, sec, onPick }: Props): ReactElement {
           <Key
             key={by}
             label={`${spellTime(Math.abs(by))} ${by < 0 ? 'faster' : 'slower'}`}
-            onPress={() => nudge(by)}
+            onPress={() => onNudge(by)}
           >
             <Body
               bold
@@ -70,7 +70,7 @@ export function QuickPicks({ suggestions, sec, onPick }: Props): ReactElement {
           <Key
             key={kind}
             label={`${name} ${formatTime(suggestions[kind])}`}
-            isChosen={sec === suggestions[kind]}
+            isChosen={chosenSec === suggestions[kind]}
             onPress={() => onPick(suggestions[kind])}
           >
             <Caption>{name}</Caption>
@@ -80,6 +80,22 @@ export function QuickPicks({ suggestions, sec, onPick }: Props): ReactElement {
       </Row>
     </Stack>
   )
+})
+
+interface Props {
+  suggestions: Suggestions
+  /** The time in the field. Without one, a nudge starts from the likely time. */
+  sec: number | null
+  onPick: (sec: number) => void
+}
+
+export function QuickPicks({ suggestions, sec, onPick }: Props): ReactElement {
+  const pick = useSteadyCallback(onPick)
+  const nudge = useSteadyCallback((by: number) =>
+    onPick(Math.min(LONGEST_EFFORT_SEC, Math.max(1, (sec ?? suggestions.likely) + by))),
+  )
+  const isSuggested = SUGGESTED.some(([kind]) => suggestions[kind] === sec)
+  return <Keys suggestions={suggestions} chosenSec={isSuggested ? sec : null} onNudge={nudge} onPick={pick} />
 }
 
 const styles = StyleSheet.create({

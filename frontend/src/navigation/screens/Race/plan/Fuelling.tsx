@@ -7,7 +7,7 @@ import { Table } from '../Table'
 
 const COLUMNS = [
   { title: 'Clock', isText: true, flex: 1.4 },
-  { title: 'Take', isText: true, flex: 3.4 },
+  { title: 'Take', isText: true, flex: 4.2 },
   { title: 'Carbs' },
 ]
 
