@@ -13,10 +13,12 @@ export function replyTo(state: OnboardedState, text: string, clock: Clock): Repl
   const { intent, ailment, mentionedSec } = understand(text, situation)
   const reply = replyFor(intent, { state, clock, situation })
   const isCautionDue = ailment !== null && !reply.isFree && intent.kind !== 'recovered'
+  // A time stays in mind across a question on something else, for a later "set my goal to that".
+  const recalledSec = intent.kind === 'question' ? situation.discussedSec : null
   return {
     ...reply,
     text: isCautionDue ? `${reply.text} ${CAUTION[ailment]}` : reply.text,
-    discussedSec: reply.discussedSec ?? (reply.topic === 'target' ? null : mentionedSec),
+    discussedSec: reply.discussedSec ?? (reply.topic === 'target' ? null : (mentionedSec ?? recalledSec)),
   }
 }
 

@@ -1,3 +1,4 @@
+import { forecastFor } from '@coach/engine/race'
 import type { ChatMessage, Clock, Day, Distance, OnboardedState, Units } from '@coach/engine/records'
 import { parseMessage } from './language'
 import type { Message } from './language'
@@ -8,8 +9,8 @@ export interface Situation {
   units: Units
   today: Day
   targetSec: number | null
-  forecastSec: number | null
-  /** The time that a number is measured against to tell a race time from a pace or a change. */
+  forecastSec: number
+  /** The target, or else the likely time. A number is held against it to tell a finish from a pace or a change. */
   usualSec: number
   topic: ChatMessage['topic']
   discussedSec: number | null
@@ -18,31 +19,37 @@ export interface Situation {
   /** The athlete's message before this one, as typed and as parsed. */
   previousText: string
   previous: () => Message
+  /** The athlete's last few messages, oldest first. */
+  earlier: () => Message[]
 }
 
 /** After this long, "yes" or "45 minutes" no longer answers what the coach last said. */
 const THREAD_MEMORY_MS = 24 * 3600 * 1000
+const MESSAGES_RECALLED = 3
 
 export function situationOf(state: OnboardedState, clock: Clock): Situation {
   const isRecent = ({ createdAt }: ChatMessage): boolean =>
     Date.parse(clock.now) - Date.parse(createdAt) < THREAD_MEMORY_MS
   const last = state.messages.findLast(({ role }) => role === 'coach')
   const coach = last && isRecent(last) && !last.dismissed ? last : undefined
-  const previousText = (coach && state.messages.findLast(({ role }) => role === 'user')?.text) ?? ''
   const targetSec = state.goal.targetTimeSec
+  const forecast = state.forecast ?? forecastFor(state, state.goal.distance)
+  const asked = coach ? state.messages.filter((message) => message.role === 'user' && isRecent(message)) : []
+  const previousText = asked.at(-1)?.text ?? ''
   let previous: Message | undefined
   return {
     distance: state.goal.distance,
     units: state.profile.units,
     today: clock.today,
     targetSec,
-    forecastSec: state.forecast?.predictedSec ?? null,
-    usualSec: targetSec ?? state.forecast?.likelySec ?? 0,
+    forecastSec: forecast.predictedSec,
+    usualSec: targetSec ?? forecast.likelySec,
     topic: coach?.topic ?? null,
     discussedSec: coach && !coach.applied ? coach.discussedSec : null,
     offer: coach?.proposedChange && !coach.applied ? coach : null,
     previousText,
     previous: () => (previous ??= parseMessage(previousText)),
+    earlier: () => asked.slice(-MESSAGES_RECALLED).map(({ text }) => parseMessage(text)),
   }
 }
 

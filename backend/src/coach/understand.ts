@@ -2,28 +2,32 @@ import { redFlagsIn } from '@coach/engine/athlete'
 import type { RedFlag } from '@coach/engine/athlete'
 import type { HealthEpisode } from '@coach/engine/records'
 import { GOAL_NOUN } from './goal/cues'
-import { followUpIntent, untimedIntent } from './goal/followUps'
+import { followUpIntent } from './goal/followUps'
 import { timedIntent } from './goal/intent'
 import type { GoalIntent } from './goal/intent'
 import { resultIntent } from './goal/results'
 import type { ResultIntent } from './goal/results'
-import { judgeQuantities } from './goal/roles'
+import { judgeQuantities, secOf, SIDE_ROLES } from './goal/roles'
 import type { Judged, Role } from './goal/roles'
+import { untimedIntent } from './goal/untimed'
 import { parseMessage } from './language'
 import type { Message } from './language'
-import { ailmentIn, RECOVERED } from './plan/health'
+import { anywhere } from './language/pattern'
+import { ailmentIn, isRecovered } from './plan/health'
 import { planIntent } from './plan/intent'
 import type { PlanIntent } from './plan/intent'
 import { subjectOf } from './plan/questions'
 import type { Subject } from './plan/questions'
 import type { Situation } from './situation'
 
+type Ailment = HealthEpisode['kind']
+
 export type Intent =
   | GoalIntent
   | ResultIntent
   | PlanIntent
-  | { kind: 'redFlag'; flags: RedFlag[]; ailment: HealthEpisode['kind'] | null }
-  | { kind: 'ailment'; ailment: HealthEpisode['kind'] }
+  | { kind: 'redFlag'; flags: RedFlag[]; ailment: Ailment | null }
+  | { kind: 'ailment'; ailment: Ailment }
   | { kind: 'recovered' | 'unknown' }
   | { kind: 'question'; subject: Subject; isNextWeek: boolean }
   | { kind: 'noted'; role: Role }
@@ -31,85 +35,80 @@ export type Intent =
 export interface Understanding {
   intent: Intent
   /** Named beside another request, which then carries a word of caution. */
-  ailment: HealthEpisode['kind'] | null
+  ailment: Ailment | null
   /** The last time in the message that could be this athlete's finish time. */
   mentionedSec: number | null
 }
 
-function question({ skeleton }: Message): Intent | null {
-  const subject = subjectOf(skeleton)
-  return subject && { kind: 'question', subject, isNextWeek: /\bnext week\b/.test(skeleton) }
-}
+/** These subjects win over a session that the same message names: "what do I eat before the long run?". */
+const LEADING_SUBJECTS: Subject[] = ['fuelling', 'course', 'readiness', 'hours']
 
-function noted(judged: Judged[], roles: Role[]): Intent | null {
-  const item = judged.findLast(({ role }) => roles.includes(role))
-  return item ? { kind: 'noted', role: item.role } : null
-}
-
-function intentOf(
+/** The intent of a message that asks for no target and reports no ailment. The likeliest reading is tried first. */
+function otherIntent(
   message: Message,
   judged: Judged[],
-  ailment: Understanding['ailment'],
+  guess: GoalIntent | null,
   situation: Situation,
 ): Intent | null {
-  const timed = timedIntent(judged, message, situation)
-  const isFirm = timed !== null && timed.kind !== 'confirmTarget'
-  if (isFirm) return timed
-  if (RECOVERED.test(message.skeleton) && !/\b(?:not|no|enough)\b/.test(message.skeleton))
-    return { kind: 'recovered' }
-  if (ailment) return { kind: 'ailment', ailment }
-  const isOfTraining = judged.some(
-    ({ role }) => role === 'training' || role === 'timeOfDay' || role === 'leg' || role === 'otherRace',
-  )
-  const onlyRejects = judged.every(({ role }) => role === 'rejected' || role === 'fact')
-  const followUp = onlyRejects ? followUpIntent(message, situation) : null
-  const isAnswer = judged.length === 0 || followUp?.kind !== 'setTarget'
-  const asked = question(message)
-  const isFactual =
-    asked?.kind === 'question' && ['fuelling', 'course', 'readiness', 'hours'].includes(asked.subject)
+  const noted = (...roles: Role[]): Intent | null => {
+    const item = judged.findLast(({ role }) => roles.includes(role))
+    return item ? { kind: 'noted', role: item.role } : null
+  }
+  const isOfTraining = judged.some(({ role }) => SIDE_ROLES.includes(role))
+  const followUp = judged.every(({ role }) => role === 'rejected' || role === 'fact')
+    ? followUpIntent(message, situation)
+    : null
+  const subject = subjectOf(message.skeleton)
+  const question =
+    subject && ({ kind: 'question', subject, isNextWeek: /\bnext week\b/.test(message.skeleton) } as const)
   return (
-    (isAnswer ? followUp : null) ??
+    (judged.length > 0 && followUp?.kind === 'setTarget' ? null : followUp) ??
     resultIntent(judged, message, situation) ??
-    noted(judged, ['others', 'leg', 'otherRace']) ??
+    noted('others', 'leg', 'otherRace') ??
     (isOfTraining ? null : untimedIntent(message, situation)) ??
-    (isFactual ? asked : null) ??
+    (subject && LEADING_SUBJECTS.includes(subject) ? question : null) ??
     (GOAL_NOUN.test(message.skeleton) && !isOfTraining ? null : planIntent(message, judged, situation)) ??
-    timed ??
-    noted(judged, ['rejected', 'past']) ??
-    asked ??
-    noted(judged, ['fact', 'training', 'timeOfDay'])
+    guess ??
+    noted('rejected', 'past') ??
+    question ??
+    noted('fact', 'training', 'timeOfDay')
   )
 }
 
-/** What a message asks for. Red flags outrank everything else in it. */
-export function understand(typed: string, situation: Situation): Understanding {
+function read(typed: string, situation: Situation): Understanding {
   const message = parseMessage(typed)
   const ailment = ailmentIn(message)
+  // As typed for words that normalising drops, and normalised for typos.
   const flags = redFlagsIn([typed, message.text])
   if (flags.length > 0) return { intent: { kind: 'redFlag', flags, ailment }, ailment, mentionedSec: null }
   const judged = judgeQuantities(message, situation)
-  const isAnswer =
-    (situation.topic === 'planQuestion' || situation.topic === 'resultQuestion') &&
-    message.skeleton.split(' ').length <= 5
-  if (
-    isAnswer &&
-    !GOAL_NOUN.test(message.skeleton) &&
-    !/\b(?:no|never|cancel|what|how|why|thanks)\b/.test(message.skeleton)
-  ) {
-    // "Friday" answers "Which day?", so it is read as the end of the request that raised the question.
-    const link =
-      /^(?:on|to|from|until)\b/.test(message.text) || situation.topic === 'resultQuestion' ? '' : 'for'
-    const joined = `${situation.previousText.replace(/[.?!\s]+$/, '')} ${link} ${typed}`
-    const isFragment = intentOf(message, judged, ailment, { ...situation, topic: null })?.kind
-    if (!isFragment || ['session', 'question', 'noted'].includes(isFragment))
-      return understand(joined, { ...situation, topic: null })
-  }
-  const last = judged.findLast(
-    ({ role, reading }) => reading.kind === 'time' && ['past', 'others', 'fact'].includes(role),
+  const timed = timedIntent(judged, message, situation)
+  const intent =
+    (timed?.kind === 'confirmTarget' ? null : timed) ??
+    (isRecovered(message) ? ({ kind: 'recovered' } as const) : null) ??
+    (ailment && ({ kind: 'ailment', ailment } as const)) ??
+    otherIntent(message, judged, timed, situation)
+  const mentioned = judged.findLast(
+    (item) => secOf(item) && !item.isChange && ['past', 'others', 'fact'].includes(item.role),
   )
-  return {
-    intent: intentOf(message, judged, ailment, situation) ?? { kind: 'unknown' },
-    ailment,
-    mentionedSec: last?.reading.kind === 'time' && !last.isChange ? last.reading.sec : null,
-  }
+  return { intent: intent ?? { kind: 'unknown' }, ailment, mentionedSec: mentioned ? secOf(mentioned) : null }
+}
+
+const NOT_AN_ANSWER = anywhere('no|never|cancel|what|how|why|thanks')
+const LONGEST_FRAGMENT = 40
+
+/** What a message asks for. Red flags outrank everything else in it. */
+export function understand(typed: string, situation: Situation): Understanding {
+  const alone = read(typed, situation)
+  const wasAsked = situation.topic === 'planQuestion' || situation.topic === 'resultQuestion'
+  const isFragment =
+    ['unknown', 'session', 'question', 'noted'].includes(alone.intent.kind) && typed.length < LONGEST_FRAGMENT
+  if (!wasAsked || !isFragment || NOT_AN_ANSWER.test(typed.toLowerCase())) return alone
+  // "Friday" answers "Which day?", so it is read as the end of the request that raised the question.
+  const link = situation.topic === 'resultQuestion' ? ' ' : ' for '
+  const joined = read(situation.previousText.replace(/[.?!]+$/, '') + link + typed, {
+    ...situation,
+    topic: null,
+  })
+  return joined.intent.kind === 'unknown' ? alone : joined
 }

@@ -1,128 +1,132 @@
+import { isTimed } from '../language'
 import type { Message } from '../language'
-import { FEASIBILITY } from '../language/clauses'
 import { anywhere } from '../language/pattern'
 import { isAboutTarget } from '../situation'
 import type { Situation } from '../situation'
-import { directionIn, reversedChange } from './changes'
-import * as cue from './cues'
+import { ACCEPT, BEAT_THAT, CANCEL, CLEAR, PRAISE, TAKE_THAT, UNDO } from './answerCues'
+import { lastChange, moved } from './changes'
+import { CORRECTION, GOAL_NOUN, NEGATED } from './cues'
+import { directionSaidIn } from './directions'
 import type { GoalIntent, Suggestion } from './intent'
-import { readAsFinish, unitNamedIn } from './readings'
-import { WORKOUT_WORDS } from './sideTopics'
+import { likelyFinishes, readAsChange, readAsFinish, unitNamedIn } from './readings'
+import { NEAR_DAY, WORKOUT_WORDS } from './sideTopics'
 
-const OTHER_SUBJECT = anywhere(
-  `${WORKOUT_WORDS}|today|tomorrow|\\w+day(?<!race day)|week|weekly|sleep|weight`,
-)
-const SUGGESTION =
-  /\b(?:the|your|a) (safe|safer|likely|middle|stretch|forecast|prediction|predicted)\b|\b(?:to|with|match) my (forecast|prediction|predicted)\b|^(safe|likely|stretch)\b/
+export const OTHER_SUBJECT = anywhere(`${WORKOUT_WORDS}|${NEAR_DAY.source}|week|weekly|sleep|weight`)
 
-function suggestionIn(text: string): Suggestion | null {
-  const word = SUGGESTION.exec(text)?.slice(1).find(Boolean)
-  return word
-    ? word.startsWith('safe')
-      ? 'safe'
-      : word === 'stretch'
-        ? 'stretch'
-        : /^[fp]/.test(word)
-          ? 'forecast'
-          : 'likely'
-    : null
+/** Whether a clause that is no question matches. */
+function says({ clauses }: Message, pattern: RegExp): boolean {
+  return clauses.some(({ mood, text }) => mood !== 'question' && pattern.test(text))
+}
+
+const setTo = (sec: number | undefined): GoalIntent | null => (sec ? { kind: 'setTarget', sec } : null)
+
+const PICKS: [RegExp, (times: number[]) => number | undefined][] = [
+  [anywhere('the (?:first|former|earlier)|what i said (?:first|before)'), (times) => times[0]],
+  [anywhere('the (?:second|latter|last)(?! (?:year|time|week))'), (times) => times.at(-1)],
+  [anywhere('the (?:faster|quicker|harder)'), (times) => Math.min(...times)],
+  [anywhere('the (?:slower|easier|safer)'), (times) => Math.max(...times)],
+]
+
+/** "The first one", of the times that the athlete has named lately. */
+function picked(message: Message, situation: Situation): GoalIntent | null {
+  const pick = PICKS.find(([words]) => says(message, words))?.[1]
+  if (!pick) return null
+  const byMessage = situation
+    .earlier()
+    .map(({ mentions }) => likelyFinishes(mentions.filter(isTimed).slice(0, 5), situation))
+  const times = [byMessage.at(-1) ?? [], byMessage.flat()].find((each) => each.length > 1)
+  return times ? setTo(pick(times)) : null
+}
+
+const SUGGESTIONS: [RegExp, Suggestion][] = [
+  [anywhere('(?:the|your|^) ?safer?'), 'safe'],
+  [anywhere('(?:the|your|^) ?(?:likely|middle)'), 'likely'],
+  [anywhere('(?:the|your|^) ?stretch'), 'stretch'],
+  [anywhere('(?:to|with|match|use|take) (?:the|your|my) (?:forecast|prediction|predicted)'), 'forecast'],
+]
+
+function suggested(message: Message): GoalIntent | null {
+  const which = SUGGESTIONS.find(([words]) => says(message, words))?.[1]
+  return which && !says(message, NEGATED) ? { kind: 'takeSuggestion', which } : null
+}
+
+const WRONG_WAY = /\b(?:meant|mean|not|other way)\b|^no\b(?!.*\btoo\b)/
+
+/** "No, slower" turns the last change round, or completes one that had no direction. Otherwise it needs an amount. */
+function redirected(message: Message, situation: Situation): GoalIntent | null {
+  const direction = directionSaidIn(message.skeleton.replace(/\bnot (?:faster|slower|quicker)\b/, ''))
+  if (
+    !direction ||
+    says(message, TAKE_THAT) ||
+    (says(message, ACCEPT) && !/\bit \w+er\b/.test(message.skeleton))
+  )
+    return null
+  const last = lastChange(situation)
+  const amountSec = last.amount && readAsChange(last.amount, situation.usualSec, situation)
+  const completes =
+    last.direction === null || (last.direction !== direction && WRONG_WAY.test(message.skeleton))
+  return amountSec && completes
+    ? setTo(moved(situation.usualSec, amountSec, direction))
+    : { kind: 'askTarget', direction }
 }
 
 /** "I meant per mile", after a pace in kilometres. */
-function inOtherUnit(message: Message, situation: Situation): GoalIntent | null {
-  const units = unitNamedIn(message.skeleton.replace(/\bnot (?:per |a |in )?(?:km|miles)\b/, ''))
-  const last = units && situation.previous().mentions.findLast(({ quantity }) => 'form' in quantity)
+function inOtherUnit({ skeleton }: Message, situation: Situation): GoalIntent | null {
+  const per = unitNamedIn(skeleton.replace(/\bnot (?:per |a |in )?(?:km|miles)\b/, ''))
+  const isCorrection = CORRECTION.test(skeleton) || skeleton.split(' ').length < 4
+  const last = per && isCorrection ? situation.previous().mentions.findLast(isTimed) : undefined
   if (!last || !('form' in last.quantity)) return null
-  const quantity = { ...last.quantity, kind: 'PACE', per: units === 'metric' ? 'km' : 'mi' } as const
-  const reading = readAsFinish({ ...last, quantity }, situation)
-  return reading.kind === 'time' ? { kind: 'setTarget', sec: reading.sec } : null
+  const reading = readAsFinish({ ...last, quantity: { ...last.quantity, kind: 'PACE', per } }, situation)
+  return reading.kind === 'time' ? setTo(reading.sec) : null
 }
 
-/** "Yes", "never mind", "no, slower": a message that answers what the coach last said. */
-export function followUpIntent(message: Message, situation: Situation): GoalIntent | null {
+const opensWith = (word: string): RegExp => new RegExp(`^(?:(?:ok|actually|oh|wait|well|,) )*${word}\\b`)
+const [YES, NO] = [opensWith('yes'), opensWith('no(?! problem| worries| doubt)')]
+const WANTS_ANOTHER = /\b(?:want|like|need) to (?:change|update|adjust)\b(?!.* to (?:that|this))/
+
+function agrees(message: Message): boolean {
   const { skeleton, clauses } = message
-  const plain = clauses.filter(({ mood }) => mood !== 'question')
-  const says = (pattern: RegExp): boolean => plain.some(({ text }) => pattern.test(text))
-  const isElsewhere = OTHER_SUBJECT.test(skeleton) && !cue.GOAL_NOUN.test(skeleton)
-  if (
-    says(cue.CLEAR) &&
-    !says(/\b(?:do not|never) (?:clear|remove|delete|drop)/) &&
-    !(situation.offer && says(cue.CANCEL))
-  )
-    return { kind: 'clearTarget' }
-  if (isElsewhere) return null
-  if (
-    !situation.offer &&
-    says(/\b(?:undo|revert|(?:change|put|set|switch) (?:it|my (?:goal|target)) back)\b/)
-  )
-    return { kind: 'undo' }
-  if (says(cue.CANCEL)) return { kind: 'keep' }
-  const isOnTarget = isAboutTarget(situation)
-  const which =
-    isOnTarget || says(cue.GOAL_NOUN) ? plain.map(({ text }) => suggestionIn(text)).find(Boolean) : null
-  if (which && !says(/\bis a (?:bit of a )?stretch\b/) && !says(cue.NEGATED))
-    return { kind: 'takeSuggestion', which }
-  const direction =
-    isOnTarget && plain.length === clauses.length
-      ? directionIn(skeleton.replace(/\b(?:ahead|down|up)\b/g, ''))
-      : null
-  if (direction && !says(cue.TAKE_THAT)) {
-    const sec = /\b(?:meant|mean|not|other way)\b|^no\b(?!.*\btoo\b)/.test(skeleton)
-      ? reversedChange(direction, situation)
-      : null
-    return sec ? { kind: 'setTarget', sec } : { kind: 'askTarget', direction }
-  }
-  const corrected = isOnTarget && cue.CORRECTION.test(skeleton) ? inOtherUnit(message, situation) : null
-  if (corrected) return corrected
-  const refuses = /^(?:(?:ok|actually|oh|wait|well|,) )*no\b(?! (?:problem|worries|doubt))/.test(skeleton)
-  const acts = (says(cue.ACCEPT) || says(cue.TAKE_THAT)) && !says(cue.NEGATED)
-  if (refuses && !acts) return isOnTarget || situation.offer ? { kind: 'keep' } : null
+  if (clauses.some(({ mood }) => mood === 'question') || says(message, NEGATED)) return false
   const isBrief = clauses.every(
-    ({ text }) => text === '' || text === 'thanks' || (cue.PRAISE.test(text) && text.split(' ').length < 3),
+    ({ text }) => text === '' || (PRAISE.test(text) && text.split(' ').length < 3),
   )
-  const agrees =
-    /^(?:(?:ok|oh|well|,) )*yes\b/.test(skeleton) ||
-    (isBrief && /\b(?:ok|please|perfect)\b/.test(skeleton) && !/\bthanks\b/.test(skeleton))
-  if (!acts && !(agrees && plain.length === clauses.length && !says(cue.NEGATED))) return null
-  // A time that only came up in passing needs "make that my goal": a bare yes is not about it.
-  const isTakenUp =
-    isOnTarget || (says(cue.GOAL_NOUN) && says(cue.TAKE_THAT)) || (!situation.offer && says(cue.TAKE_THAT))
-  if (
-    situation.discussedSec !== null &&
-    isTakenUp &&
-    !says(/\b(?:want|like|need) to (?:change|update|adjust)\b/)
-  )
-    return { kind: 'setTarget', sec: situation.discussedSec }
-  return situation.offer
-    ? { kind: 'repeatOffer' }
-    : isOnTarget
-      ? { kind: 'askTarget', direction: null }
-      : null
+  return YES.test(skeleton) || (isBrief && /\b(?:ok|please|perfect)\b/.test(skeleton))
 }
 
-/** A message about the target that names no time. */
-export function untimedIntent({ skeleton, clauses }: Message, situation: Situation): GoalIntent | null {
-  const namesGoal = cue.GOAL_NOUN.test(skeleton)
-  if (
-    OTHER_SUBJECT.test(skeleton) &&
-    !/\b(?:my|the|new|race) (?:goal|target)\b(?! (?:for|pace|this))/.test(skeleton)
+function answered(message: Message, situation: Situation): GoalIntent | null {
+  const { discussedSec, offer, topic } = situation
+  const isOnTarget = isAboutTarget(situation)
+  const affirmed = { ...message, clauses: message.clauses.filter(({ text }) => !NEGATED.test(text)) }
+  if (discussedSec && says(affirmed, BEAT_THAT)) return setTo(discussedSec - 1)
+  const takesThat = says(affirmed, TAKE_THAT)
+  const acts = takesThat || says(affirmed, ACCEPT)
+  if (!acts && NO.test(message.skeleton)) return isOnTarget || offer ? { kind: 'keep' } : null
+  if (!acts && !agrees(message)) return null
+  // A time that only came up in passing needs "make that my goal": a bare yes is not about it.
+  const isMeant = isOnTarget || (takesThat && (!offer || says(message, GOAL_NOUN)))
+  if (discussedSec && isMeant && !(topic === 'target' && WANTS_ANOTHER.test(message.skeleton)))
+    return setTo(discussedSec)
+  if (isOnTarget) return { kind: 'askTarget', direction: null }
+  return offer ? { kind: 'repeatOffer' } : null
+}
+
+/** "Yes", "never mind", "no, slower": a message with no time of its own that answers what the coach last said. */
+export function followUpIntent(message: Message, situation: Situation): GoalIntent | null {
+  const namesGoal = GOAL_NOUN.test(message.skeleton)
+  const cancels = says(message, CANCEL)
+  if (says(message, CLEAR) && !(situation.offer && cancels)) return { kind: 'clearTarget' }
+  if (OTHER_SUBJECT.test(message.skeleton) && !namesGoal) return null
+  if (!situation.offer && says(message, UNDO)) return { kind: 'undo' }
+  if (!isAboutTarget(situation))
+    return cancels
+      ? { kind: 'keep' }
+      : ((namesGoal ? suggested(message) : null) ?? answered(message, situation))
+  const isAsked = message.clauses.some(({ mood }) => mood === 'question')
+  return (
+    picked(message, situation) ??
+    (cancels ? { kind: 'keep' } : null) ??
+    suggested(message) ??
+    (isAsked ? null : (redirected(message, situation) ?? inOtherUnit(message, situation))) ??
+    answered(message, situation)
   )
-    return null
-  const isAsked = clauses.some(({ mood }) => mood === 'question')
-  if (cue.SUGGEST.test(skeleton) && !/\bpace\b/.test(skeleton)) return { kind: 'suggest' }
-  if (!namesGoal && !(isAboutTarget(situation) && /\b(?:it|that)\b/.test(skeleton))) {
-    const wantsSpeed =
-      /\b(?:want|like|think i can|need) (?:to )?(?:go|run|be|finish|race|aim) (?:\w+ ){0,2}(?:faster|quicker|slower)\b/.test(
-        skeleton,
-      )
-    return wantsSpeed ? { kind: 'askTarget', direction: directionIn(skeleton) } : null
-  }
-  if (isAsked && FEASIBILITY.test(skeleton)) {
-    return situation.discussedSec !== null && !namesGoal
-      ? { kind: 'assess', sec: situation.discussedSec }
-      : { kind: 'showTarget' }
-  }
-  if (cue.COMMAND.test(skeleton) || (!isAsked && cue.DISCONTENT.test(skeleton)))
-    return { kind: 'askTarget', direction: directionIn(skeleton) }
-  return namesGoal && !/\b(?:pace|splits)\b/.test(skeleton) ? { kind: 'showTarget' } : null
 }

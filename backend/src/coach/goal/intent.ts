@@ -1,11 +1,18 @@
+import { hasForm } from '../language'
 import type { Message } from '../language'
-import { FEASIBILITY } from '../language/clauses'
 import type { Clause } from '../language/clauses'
+import { FEASIBILITY } from '../language/moods'
+import { anywhere, atEnd } from '../language/pattern'
 import type { Situation } from '../situation'
-import * as cue from './cues'
+import { ACCEPT, BEAT_THAT, CANCEL, TAKE_THAT } from './answerCues'
+import { NEGATIVE } from './changes'
+import { CORRECTION, GOAL_NOUN, NEGATED, SOMEONE_ELSE, WISH } from './cues'
+import type { Direction } from './directions'
+import { Weight } from './evidence'
+import { apart } from './readings'
 import type { Reading } from './readings'
-import type { Judged } from './roles'
-import type { Direction } from './changes'
+import { secOf, SIDE_ROLES } from './roles'
+import type { Judged, Role } from './roles'
 
 export type Suggestion = 'safe' | 'likely' | 'stretch' | 'forecast'
 
@@ -19,127 +26,117 @@ export type GoalIntent =
 
 function intentOf(reading: Reading, kind: 'setTarget' | 'assess' | 'confirmTarget'): GoalIntent {
   if (reading.kind === 'time') return { kind, sec: reading.sec }
-  return reading.kind === 'doubtful'
-    ? { kind: 'chooseTarget', options: reading.options }
-    : { kind: 'badTarget', message: reading.message }
+  if (reading.kind === 'doubtful') return { kind: 'chooseTarget', options: reading.options }
+  return { kind: 'badTarget', message: reading.message }
 }
 
-const secOf = ({ reading }: Judged): number | null => (reading.kind === 'time' ? reading.sec : null)
+const placeOf = ({ mention }: Judged, { clauses }: Message): number => clauses.indexOf(mention.clause)
+const isWorkedOut = ({ reading, isChange }: Judged): boolean =>
+  isChange || (reading.kind === 'time' && reading.per !== undefined)
+const SAME_TIME = 0.02
 
-/** Of several wanted times: a later one that corrects, else the most plainly asked for, else the last. */
+/** Whether a later wanted time wins over an earlier: it corrects it, or is asked for at least as plainly. */
+function outranks(later: Judged, earlier: Judged, message: Message): boolean {
+  const between = message.clauses.slice(placeOf(earlier, message) + 1, placeOf(later, message) + 1)
+  const link =
+    between.map(({ opener, text }) => opener + text).join(' ') ||
+    (later.mention.before.split('TIME').at(-1) ?? '')
+  if (CORRECTION.test(link) && later.weight !== Weight.mused) return true
+  // "3:45, so about 5:20 a km" says one time twice, and the one that is stated beats the one worked out.
+  const isRestated =
+    isWorkedOut(later) !== isWorkedOut(earlier) && apart(secOf(later) ?? 1, secOf(earlier) ?? 1) < SAME_TIME
+  return isRestated ? isWorkedOut(earlier) : later.weight >= earlier.weight
+}
+
 function chosen(wanted: Judged[], message: Message, situation: Situation): Judged | undefined {
-  const changes = wanted.filter(({ isChange }) => isChange)
   // In "10 minutes faster than 3:50" the 3:50 is where the change starts from.
-  const isBase = (item: Judged): boolean =>
-    !item.isChange &&
-    !/\bto(?: a| sub)?$/.test(item.mention.before) &&
-    changes.some(({ mention }) => mention.clause === item.mention.clause)
+  const isBase = ({ isChange, mention }: Judged): boolean =>
+    !isChange &&
+    !/\bto(?: a| sub)?$/.test(mention.before) &&
+    wanted.some((other) => other.isChange && other.mention.clause === mention.clause)
   const readable = wanted.filter((item) => secOf(item) !== null && !isBase(item))
-  const fresh = readable.filter((item) => Math.abs((secOf(item) ?? 0) - (situation.targetSec ?? 0)) > 0)
-  const pool = [fresh, readable, wanted].find((items) => items.length > 0) ?? []
-  return pool.reduce<Judged | undefined>((best, item) => {
-    if (!best) return item
-    const [from, to] = [best, item].map(({ mention }) => message.clauses.indexOf(mention.clause)) as [
-      number,
-      number,
-    ]
-    const between = message.clauses.slice(from + 1, to + 1).map(({ opener, text }) => opener + text)
-    if (
-      cue.CORRECTION.test(
-        from === to ? (item.mention.before.split('TIME').at(-1) ?? '') : between.join(' '),
-      ) &&
-      item.weight !== 1.5
-    )
-      return item
-    const isPace = ({ reading, isChange }: Judged): boolean =>
-      isChange || (reading.kind === 'time' && reading.per !== undefined)
-    // A time that is stated beats one that is worked out: "3:45, so about 5:20 a km".
-    if (isPace(item) !== isPace(best) && Math.abs((secOf(item) ?? 0) / (secOf(best) ?? 1) - 1) < 0.02)
-      return isPace(item) ? best : item
-    return item.weight >= best.weight ? item : best
-  }, undefined)
+  const fresh = readable.filter((item) => secOf(item) !== situation.targetSec)
+  const [first, ...rest] = [fresh, readable, wanted].find((items) => items.length > 0) ?? []
+  return first && rest.reduce((best, item) => (outranks(item, best, message) ? item : best), first)
 }
 
-function clausesAfter({ mention }: Judged, message: Message): Clause[] {
-  return message.clauses.slice(message.clauses.indexOf(mention.clause) + 1)
-}
-
-const cancels = ({ text, mood }: Clause): boolean => mood !== 'question' && cue.CANCEL.test(text)
+const cancels = ({ text, mood }: Clause): boolean => mood !== 'question' && CANCEL.test(text)
 const isAffirmed = ({ text, mood }: Clause): boolean =>
-  mood !== 'question' && !cue.NEGATED.test(text) && !/TIME|PACE/.test(text)
+  mood !== 'question' && !NEGATED.test(text) && !/TIME|PACE/.test(text)
+
+const TAKEN_BACK = anywhere('not yet|joking|kidding|jk|never mind')
+const AFTER_OR = atEnd('(?:TIME|PACE) or(?: maybe| sub| even| a)*')
+const ASKS_FOR_A_VIEW = anywhere('what|how|should i|can i do|could i')
 
 function wantedIntent(best: Judged, judged: Judged[], message: Message): GoalIntent {
-  const later = clausesAfter(best, message)
-  if (later.some(cancels) || /\b(?:not yet|joking|kidding|jk|never mind)\b/.test(best.mention.after))
-    return { kind: 'keep' }
-  if (/\b(?:to|is|be) minus$/.test(best.mention.before))
-    return { kind: 'badTarget', message: 'A time can’t be negative.' }
-  const rival = judged.find(
-    (item) =>
-      item !== best &&
-      item.mention.clause === best.mention.clause &&
-      [item, best].some(({ mention }) => /\b(?:TIME|PACE) or(?: maybe| sub| even| a)*$/.test(mention.before)),
-  )
-  const options = [rival, best].flatMap((item) => (item && secOf(item)) ?? [])
-  if (options.length === 2 && !cue.CORRECTION.test(best.mention.before))
-    return { kind: 'chooseTarget', options: options.sort((a, b) => a - b) }
+  const { before, after, clause } = best.mention
+  const later = message.clauses.slice(placeOf(best, message) + 1)
+  if (later.some(cancels) || TAKEN_BACK.test(after)) return { kind: 'keep' }
+  if (NEGATIVE.test(before)) return { kind: 'badTarget', message: 'A time can’t be negative.' }
+
+  const alongside = judged.filter(({ mention }) => mention.clause === clause)
+  const options = alongside.some(({ mention }) => AFTER_OR.test(mention.before))
+    ? alongside.flatMap((item) => secOf(item) ?? [])
+    : []
+  if (options.length > 1 && !CORRECTION.test(before)) return { kind: 'chooseTarget', options }
+
   const doubts = later.some(
-    ({ mood, text }) =>
-      mood !== 'plain' && (FEASIBILITY.test(text) || /\b(?:what|how|should i|can i do)\b/.test(text)),
+    ({ mood, text }) => mood !== 'plain' && (FEASIBILITY.test(text) || ASKS_FOR_A_VIEW.test(text)),
   )
   const insists =
-    best.weight >= 3 || later.some((clause) => isAffirmed(clause) && cue.ACCEPT.test(clause.text))
+    best.weight >= Weight.ordered || later.some((each) => isAffirmed(each) && ACCEPT.test(each.text))
   return intentOf(best.reading, doubts && !insists ? 'assess' : 'setTarget')
 }
 
-/** "My watch says 3:38, make that my goal": a time from earlier in the message, taken up by a later clause. */
-function takenUp(judged: Judged[], message: Message): GoalIntent | null {
-  for (const item of judged.toReversed()) {
-    const sec = secOf(item)
-    if (sec === null || !['asked', 'unclear', 'past', 'others', 'fact'].includes(item.role)) continue
-    const rest = { ...item.mention.clause, text: item.mention.after }
-    const later = [rest, ...clausesAfter(item, message)].filter(isAffirmed)
-    if (later.some(cancels)) return null
-    const isCandidate = item.role === 'asked' || item.role === 'unclear'
-    const isMine = (text: string): boolean => !cue.SOMEONE_ELSE.test(text)
-    if (
-      later.some(
-        ({ text }) =>
-          isMine(text) &&
-          /\b(?:beat|break|(?:under|below|faster than|better than)) (?:that|it|him|her)\b(?! by)/.test(text),
-      )
-    ) {
-      if (later.some(({ text }) => cue.WISH.test(text) || cue.GOAL_NOUN.test(text)))
-        return { kind: 'setTarget', sec: sec - 1 }
-    }
-    const adopts = ({ text }: Clause): boolean =>
-      isMine(text) && (cue.TAKE_THAT.test(text) || (isCandidate && cue.ACCEPT.test(text)))
-    if (later.some(adopts)) return { kind: 'setTarget', sec }
-  }
-  return null
+/** "My watch says 3:38, make that my goal": a time from earlier in the message, taken up by later words. */
+function takenUp(item: Judged, message: Message): GoalIntent | null {
+  const sec = secOf(item)
+  if (sec === null || item.role === 'rejected') return null
+  const following = [
+    { ...item.mention.clause, text: item.mention.after },
+    ...message.clauses.slice(placeOf(item, message) + 1),
+  ]
+  if (following.some(cancels)) return null
+  const later = following.filter((clause) => isAffirmed(clause) && !SOMEONE_ELSE.test(clause.text))
+  const says = (pattern: RegExp): boolean => later.some(({ text }) => pattern.test(text))
+  const isSideline = SIDE_ROLES.includes(item.role)
+  if (isSideline && !says(GOAL_NOUN)) return null
+  if (says(BEAT_THAT) && (says(WISH) || says(GOAL_NOUN))) return { kind: 'setTarget', sec: sec - 1 }
+  const isCandidate = item.role === 'asked' || item.role === 'unclear'
+  return says(TAKE_THAT) || (isCandidate && says(ACCEPT)) ? { kind: 'setTarget', sec } : null
+}
+
+/** "Make that 50", after 3:45, changes the minutes. */
+function withOtherMinutes({ mention, isChange }: Judged, { discussedSec, topic }: Situation): number | null {
+  const minutes = hasForm(mention, 'bare') && 'text' in mention.quantity ? Number(mention.quantity.text) : NaN
+  const applies =
+    topic === 'target' &&
+    discussedSec !== null &&
+    discussedSec > 3600 &&
+    !isChange &&
+    minutes >= 15 &&
+    minutes < 60
+  return applies ? discussedSec - (discussedSec % 3600) + minutes * 60 : null
 }
 
 /** What a message's times ask of the target, or null where none of them is about it. */
 export function timedIntent(judged: Judged[], message: Message, situation: Situation): GoalIntent | null {
-  const withRole = (role: Judged['role']): Judged[] => judged.filter((item) => item.role === role)
+  const withRole = (role: Role): Judged[] => judged.filter((item) => item.role === role)
   const best = chosen(withRole('wanted'), message, situation)
-  if (best) return wantedIntent(best, judged, message)
-  const taken = takenUp(
-    judged.filter(
-      (item) =>
-        item.role !== 'past' ||
-        !/\b(?:parkrun|DISTANCE|half)\b/.test(item.mention.clause.text) ||
-        secOf(item) !== null,
-    ),
-    message,
-  )
+  const patched = best?.reading.kind === 'doubtful' ? withOtherMinutes(best, situation) : null
+  if (best)
+    return wantedIntent(
+      patched ? { ...best, reading: { kind: 'time', sec: patched } } : best,
+      judged,
+      message,
+    )
+  const taken = judged.map((item) => takenUp(item, message)).findLast(Boolean)
   if (taken) return taken
-  const asked = withRole('asked').findLast((item) => secOf(item) !== null)
-  if (asked) return intentOf(asked.reading, 'assess')
-  const unreadable = withRole('asked').find(
-    ({ reading, mention }) => reading.kind === 'unreadable' && mention.quantity.kind === 'TIME',
-  )
-  if (unreadable) return intentOf(unreadable.reading, 'assess')
-  const unclear = withRole('unclear').findLast((item) => secOf(item) !== null)
+  const asked = withRole('asked')
+  const question =
+    asked.findLast(secOf) ??
+    asked.find(({ reading, mention }) => reading.kind === 'unreadable' && hasForm(mention, 'clock'))
+  if (question) return intentOf(question.reading, 'assess')
+  const unclear = withRole('unclear').findLast(secOf)
   return unclear ? intentOf(unclear.reading, 'confirmTarget') : null
 }

@@ -4,13 +4,19 @@ import type { Units } from '@coach/engine/records'
 import { durationReadings, parsePace, unitMetres } from '@coach/engine/units'
 import type { SecondsRange } from '@coach/engine/units'
 import type { Mention } from '../language'
-import type { Duration } from '../language/quantities'
+import { anywhere } from '../language/pattern'
+import type { Duration } from '../language/readers'
+import { isAboutTarget } from '../situation'
 import type { Situation } from '../situation'
 
+interface Finish {
+  kind: 'time'
+  sec: number
+  /** Set where it was given as a pace. */
+  per?: Units
+}
 export type Reading =
-  | { kind: 'time'; sec: number; /** Set where it was given as a pace. */ per?: Units }
-  | { kind: 'doubtful'; options: number[] }
-  | { kind: 'unreadable'; message: string }
+  Finish | { kind: 'doubtful'; options: number[] } | { kind: 'unreadable'; message: string }
 
 export function secondsOf({ text, form }: Duration): number[] {
   const readings = durationReadings(text)
@@ -27,104 +33,97 @@ export function nearest(options: number[], toSec: number): number | undefined {
   return [...options].sort((a, b) => apart(a, toSec) - apart(b, toSec))[0]
 }
 
-export function raceMetres({ distance }: Situation): number | null {
-  return isTriathlon(distance) ? null : RUN_METRES[distance]
-}
+const raceMetres = ({ distance }: Situation): number | null =>
+  isTriathlon(distance) ? null : RUN_METRES[distance]
 
 export function unitNamedIn(text: string): Units | null {
   const unit = /\b(km|miles)\b/.exec(text)?.[1]
   return unit ? (unit === 'km' ? 'metric' : 'imperial') : null
 }
 
-function atPace(duration: Duration, per: Units, situation: Situation): Reading[] {
+function atPace(duration: Duration, per: Units, situation: Situation): Finish[] {
   const pace = parsePace(duration.text, per)
   const metres = raceMetres(situation)
   return pace.ok && metres ? [{ kind: 'time', sec: Math.round((pace.value * metres) / 1000), per }] : []
 }
 
-/** The unit of the pace that the athlete gave last, for "actually 5:15". */
-function unitOfLastPace(situation: Situation): Units | null {
-  const pace = situation.previous().mentions.findLast(({ quantity }) => quantity.kind === 'PACE')?.quantity
-  return pace?.kind === 'PACE' && pace.per ? (pace.per === 'km' ? 'metric' : 'imperial') : null
+const PER_UNIT = anywhere('(?:per|a|each|every|/) (?:km|miles)|(?:km|miles) (?:pace|splits?|time)')
+const OF_PACE = anywhere('pace|hold|average|averaging')
+const BOTH_UNITS: Units[] = ['metric', 'imperial']
+
+/** The units in which a time with none of its own could be a pace, going by its clause and the message before. */
+function paceUnitsFor({ quantity, clause }: Mention, situation: Situation): Units[] {
+  if (quantity.kind === 'PACE' || OF_PACE.test(clause.text)) return BOTH_UNITS
+  if (!isAboutTarget(situation)) return []
+  const { mentions, skeleton } = situation.previous()
+  const last = mentions.findLast((each) => each.quantity.kind === 'PACE')?.quantity
+  if (last?.kind === 'PACE') return last.per ? [last.per] : BOTH_UNITS
+  return OF_PACE.test(skeleton) ? BOTH_UNITS : []
 }
 
-const NEAR_ENOUGH = 0.3
-
-function candidates({ quantity, clause }: Mention, situation: Situation): Reading[] {
-  if (quantity.kind === 'SPEED') {
-    const metres = raceMetres(situation)
-    return metres
-      ? [{ kind: 'time', sec: Math.round((3600 * metres) / quantity.metresPerHour), per: situation.units }]
-      : []
+function finishesOf(mention: Mention, situation: Situation): Finish[] {
+  const { quantity, clause } = mention
+  const metres = raceMetres(situation)
+  if (quantity.kind === 'SPEED' && metres) {
+    return [{ kind: 'time', sec: Math.round((3600 * metres) / quantity.metresPerHour), per: situation.units }]
   }
   if (quantity.kind !== 'TIME' && quantity.kind !== 'PACE') return []
-  if (quantity.kind === 'PACE' && quantity.per)
-    return atPace(quantity, quantity.per === 'km' ? 'metric' : 'imperial', situation)
-  const times = secondsOf(quantity).map((sec): Reading => ({ kind: 'time', sec: Math.round(sec) }))
-  const named = /\b(?:per|a|each|every|\/) (?:km|miles)\b|\b(?:km|miles) (?:pace|splits?|time)/.exec(
-    clause.text,
-  )
-  const unit = (named && unitNamedIn(named[0])) ?? unitOfLastPace(situation)
-  if (!unit && quantity.kind === 'TIME' && !/\b(?:pace|hold|average|averaging)\b/.test(clause.text))
-    return times
-  const paces = (unit ? [unit] : (['metric', 'imperial'] as const)).flatMap((per) =>
+  if (quantity.kind === 'PACE' && quantity.per) return atPace(quantity, quantity.per, situation)
+  const named = unitNamedIn(PER_UNIT.exec(clause.text)?.[0] ?? '')
+  const paces = (named ? [named] : paceUnitsFor(mention, situation)).flatMap((per) =>
     atPace(quantity, per, situation),
   )
-  return named ? [...paces, ...times.filter(() => paces.length === 0)] : [...paces, ...times]
+  const times = secondsOf(quantity).map((sec): Finish => ({ kind: 'time', sec: Math.round(sec) }))
+  return named && paces.length > 0 ? paces : [...paces, ...times]
 }
+
+function whyUnreadable({ quantity }: Mention, situation: Situation): string {
+  if (quantity.kind !== 'TIME' && !raceMetres(situation)) {
+    return 'A triathlon has three paces, so I need a finish time for the whole race.'
+  }
+  const parsed = 'form' in quantity ? durationReadings(quantity.text) : null
+  return parsed && !parsed.ok ? parsed.message : 'I can’t read that as a time or a pace.'
+}
+
+/** Two readings whose distances from the athlete's own time differ by less than this are both possible. */
+const TOO_CLOSE = 0.04
 
 /**
  * The finish time that a quantity stands for. Of its readings (hours or minutes, a time or a pace, kilometres or
  * miles) the one nearest the athlete's own time wins, unless another is nearly as near.
  */
 export function readAsFinish(mention: Mention, situation: Situation): Reading {
-  const { quantity } = mention
-  const range = PLAUSIBLE_SECONDS[situation.distance]
-  const usualSec = situation.usualSec || Math.sqrt(range.least * range.most)
-  const all = candidates(mention, situation).filter((reading) => reading.kind === 'time')
-  if (all.length === 0) {
-    if (quantity.kind !== 'TIME' && !raceMetres(situation)) {
-      return {
-        kind: 'unreadable',
-        message: 'A triathlon has three paces, so I need a finish time for the whole race.',
-      }
-    }
-    const parsed = 'form' in quantity ? durationReadings(quantity.text) : null
-    return {
-      kind: 'unreadable',
-      message: parsed && !parsed.ok ? parsed.message : 'I can’t read that as a time or a pace.',
-    }
-  }
-  if (all.every(({ sec }) => sec === 0))
-    return { kind: 'unreadable', message: 'A time must be more than zero.' }
-  const cost = ({ sec, per }: (typeof all)[number]): number =>
-    apart(sec, usualSec) + (per && per !== situation.units ? 0.02 : 0)
-  const [best, second] = all.filter(({ sec }) => isWithin(sec, range)).sort((a, b) => cost(a) - cost(b))
+  const cost = ({ sec }: Finish): number => apart(sec, situation.usualSec)
+  const all = finishesOf(mention, situation).sort((a, b) => cost(a) - cost(b))
+  const [closest] = all
+  if (!closest) return { kind: 'unreadable', message: whyUnreadable(mention, situation) }
+  if (closest.sec === 0) return { kind: 'unreadable', message: 'A time must be more than zero.' }
+  const [best, second] = all.filter(({ sec }) => isWithin(sec, PLAUSIBLE_SECONDS[situation.distance]))
   if (!best) {
-    const isSpelledOut = quantity.kind === 'TIME' && quantity.text.split(':').length === 3
-    return isSpelledOut && all[0]
-      ? all[0]
-      : {
-          kind: 'doubtful',
-          options: [
-            nearest(
-              all.map(({ sec }) => sec),
-              usualSec,
-            ) ?? 0,
-          ],
-        }
+    const isSpelledOut = 'form' in mention.quantity && mention.quantity.text.split(':').length === 3
+    return isSpelledOut ? closest : { kind: 'doubtful', options: [closest.sec] }
   }
-  const isClose = second && apart(second.sec, best.sec) > 0.001 && cost(second) - cost(best) < 0.04
+  const isClose = second && second.sec !== best.sec && cost(second) - cost(best) < TOO_CLOSE
   return isClose ? { kind: 'doubtful', options: [best.sec, second.sec] } : best
+}
+
+const NEAR_ENOUGH = 0.3
+
+/** The finish times near the athlete's own that these quantities stand for. */
+export function likelyFinishes(mentions: Mention[], situation: Situation): number[] {
+  const readings = mentions.map((mention) => readAsFinish(mention, situation))
+  return readings.flatMap((reading) =>
+    reading.kind === 'time' && isLikelyFinish(reading, situation) ? reading.sec : [],
+  )
 }
 
 /** Whether a reading is so near the athlete's own time that it is hard to take for anything else. */
 export function isLikelyFinish(reading: Reading, situation: Situation): boolean {
-  return reading.kind === 'time' && apart(reading.sec, situation.usualSec || reading.sec) < NEAR_ENOUGH
+  return reading.kind === 'time' && apart(reading.sec, situation.usualSec) < NEAR_ENOUGH
 }
 
-/** A change of about this share of the race is typical, which settles whether "2:30 off" is hours or minutes. */
-const USUAL_CHANGE = 0.04
+/** A typical change, which settles whether "2:30 off" is hours or minutes. */
+const USUAL_CHANGE = { share: 0.04, paceSec: 15 }
 
 /** The seconds by which a quantity changes a finish time of `baseSec`. */
 export function readAsChange(
@@ -135,18 +134,12 @@ export function readAsChange(
   if (quantity.kind === 'PERCENT') return (baseSec * quantity.value) / 100
   if (quantity.kind !== 'TIME' && quantity.kind !== 'PACE') return null
   const options = [...secondsOf(quantity), ...(quantity.form === 'bare' ? [Number(quantity.text)] : [])]
-  const isOfPace =
-    quantity.kind === 'PACE' ||
-    /\b(?:per|a|each|every) (?:km|miles)\b/.test(clause.text) ||
-    (/\bpace\b/.test(clause.text) && Math.min(...options) < 60)
-  if (!isOfPace) return nearest(options, baseSec * USUAL_CHANGE) ?? null
-  const per =
-    quantity.kind === 'PACE' && quantity.per
-      ? quantity.per === 'km'
-        ? 'metric'
-        : 'imperial'
-      : unitNamedIn(clause.text)
+  const isSecondsOfPace = /\bpace\b/.test(clause.text) && Math.min(...options) < 60
+  if (quantity.kind === 'TIME' && !PER_UNIT.test(clause.text) && !isSecondsOfPace) {
+    return nearest(options, baseSec * USUAL_CHANGE.share) ?? null
+  }
+  const per = (quantity.kind === 'PACE' && quantity.per) || unitNamedIn(clause.text) || situation.units
   const metres = raceMetres(situation)
-  const each = nearest(options, 15)
-  return metres && each ? (each * metres) / unitMetres(per ?? situation.units) : null
+  const each = nearest(options, USUAL_CHANGE.paceSec)
+  return metres && each ? (each * metres) / unitMetres(per) : null
 }

@@ -6,9 +6,9 @@ import { daysNamedIn } from '../language/dates'
 import { anywhere } from '../language/pattern'
 import type { Situation } from '../situation'
 import { BOUND } from './cues'
+import { runNamedWith, runsNamedIn } from './races'
 import { isWithin, secondsOf } from './readings'
 import type { Judged } from './roles'
-import { runNamedWith } from './sideTopics'
 
 export type ResultIntent =
   | { kind: 'result'; distanceM: number; timeSec: number; /** Null for "last spring". */ date: Day | null }
@@ -42,8 +42,8 @@ export function resultIntent(judged: Judged[], message: Message, situation: Situ
   })
   const quantity = reported?.mention.quantity
   if (!reported || quantity?.kind !== 'TIME' || NO_RACE.test(reported.mention.clause.text)) return null
-  const elsewhere = message.clauses.map((clause) => runNamedWith({ ...reported.mention, clause }, message))
-  const named = runNamedWith(reported.mention, message) ?? elsewhere.findLast((metres) => metres !== null)
+  const elsewhere = message.clauses.flatMap((clause) => runsNamedIn(clause, message)).at(-1)
+  const named = runNamedWith(reported.mention, message) ?? elsewhere?.metres
   if (!named && isTriathlon(situation.distance)) return null
   const options = (named ? [named] : RUN_DISTANCES.map((distance) => RUN_METRES[distance])).flatMap(
     (distanceM) => {

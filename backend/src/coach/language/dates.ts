@@ -8,7 +8,7 @@ import {
 } from '@coach/engine/calendar'
 import { daySchema } from '@coach/engine/records'
 import type { Day } from '@coach/engine/records'
-import { MONTH } from './quantities'
+import { MONTH } from './readers'
 
 const WEEKDAYS = Object.values(WEEKDAY_NAMES).map((name) => name.toLowerCase())
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ')

@@ -2,12 +2,16 @@ import { splitClauses } from './clauses'
 import type { Clause } from './clauses'
 import { normalise } from './normalise'
 import { findQuantities } from './quantities'
-import type { Quantity } from './quantities'
+import type { Duration, Quantity } from './readers'
 
 /** A quantity in its place. */
 export interface Mention {
   quantity: Quantity
   clause: Clause
+  /** The words of the clause before that one, or none. */
+  lead: string
+  /** Where it stands in its clause. */
+  index: number
   /** The clause's words before it and after it. */
   before: string
   after: string
@@ -30,13 +34,23 @@ export function parseMessage(typed: string): Message {
   const { skeleton, quantities } = findQuantities(text)
   const clauses = splitClauses(skeleton)
   const mentions: Mention[] = []
-  for (const clause of clauses) {
+  for (const [place, clause] of clauses.entries()) {
+    const lead = clauses[place - 1]?.text.slice(-REACH) ?? ''
     for (const { index, 0: kind } of clause.text.matchAll(/[A-Z]+/g)) {
       const quantity = quantities[mentions.length]
       const before = clause.text.slice(Math.max(0, index - REACH), index).trim()
       const after = clause.text.slice(index + kind.length, index + REACH).trim()
-      if (quantity) mentions.push({ quantity, clause, before, after })
+      if (quantity) mentions.push({ quantity, clause, lead, index, before, after })
     }
   }
   return { text: text.trim(), skeleton: skeleton.trim(), clauses, mentions }
+}
+
+/** Whether a quantity is of a kind that could set a finish time. */
+export function isTimed({ quantity: { kind } }: Mention): boolean {
+  return kind === 'TIME' || kind === 'PACE' || kind === 'SPEED' || kind === 'PERCENT'
+}
+
+export function hasForm({ quantity }: Mention, form: Duration['form']): boolean {
+  return quantity.kind === 'TIME' && quantity.form === form
 }

@@ -35,7 +35,8 @@ const BEFORE_DIGITS: Rewrite[] = [
     /\b(this|that|new|which|next|last|first|no|other|good|big|safe|likely|stretch|easy|hard|\w+er|old|the) one\b(?! (?:hours|minutes|oh|\w+teen|\w+ty|ten|and a))/g,
     '$1 thing',
   ],
-  [/\bone (day|more thing|of)\b/g, 'some $1'],
+  [/\bone (more thing|of)\b/g, 'some $1'],
+  [/(?<!only |have |take |need |for )\bone day\b(?! off| a week)/g, 'someday'],
   [/\b(wait|hang on|hold on) (a|one) (minutes|second|seconds|moment)\b/g, 'wait'],
 ]
 
@@ -44,14 +45,21 @@ const AFTER_DIGITS: Rewrite[] = [
   [/(\d) (?:oh|o|0) (\d)(?= )/g, '$1 0$2'],
   [/(\d) (?:oh oh|double oh|0 0)\b/g, '$1 00'],
   [/(\d) (?:point|dot) (\d+)(?: (\d)(?= ))?/g, '$1.$2$3'],
+  [/\b(?:a )?quarter past (\d\d?)\b/g, '$1:15'],
+  [/\bhalf past (\d\d?)\b/g, '$1:30'],
+  [/\b(\d\d?) \/ (3[2-9]|[45]\d)(?= )/g, '$1:$2'],
+  [/\b(?:per|\/) (?:1000 m(?:etres)?|1 k(?:m)?)\b/g, 'per km'],
+  [/\b((?:less|faster|quicker|slower|better|more|rather)) then\b/g, '$1 than'],
+  [/\b((?:take|knock|shave|cut|trim|chop) (?:\S+ ){1,4}?(?:minutes|seconds|percent)) of\b/g, '$1 off'],
   [/(\d) colon (\d)/g, '$1:$2'],
   [/(\d) second\b/g, '$1 seconds'],
   [/\bper cent\b/g, 'percent'],
   [/\b(km|miles|k) (?:an|a|per|\/) hours\b/g, '$1 hourly'],
   [/\b(g|grams|ml|gels?|carbs|bottles?|calories|much|many|once|twice) (?:an|a|per|\/) hours\b/g, '$1 hourly'],
-  [/\b(?:3 quarters|3 \/ 4) (?:of )?(?:an )?hours\b/g, '45 minutes'],
+  [/\band 3 quarters?\b/g, 'and 3 / 4'],
+  [/\b(?<!\d |and )(?:3 quarters?|3 \/ 4) (?:of )?(?:an )?hours\b/g, '45 minutes'],
   [
-    /\b(?<!and )(?:a |1 )?(?:quarter|1 \/ 4) (?:of )?(?:an |a )?hours\b(?<!and a quarter hours)/g,
+    /\b(?<!and )(?:a |1 )?(?:quarter|(?<!\d )1 \/ 4) (?:of )?(?:an |a )?hours\b(?<!and a quarter hours)/g,
     '15 minutes',
   ],
   [
@@ -70,7 +78,7 @@ const AFTER_DIGITS: Rewrite[] = [
   [new RegExp(`(\\d) (more|extra|fewer|less) (hours|minutes|seconds)\\b`, 'g'), '$1 $3 $2'],
   [new RegExp(`(\\d) (?:${UNIT} )?(?:and (?:a |1 )?half|(?:and )?1 / 2)\\b`, 'g'), '$1.5 $2'],
   [new RegExp(`(\\d) (?:${UNIT} )?(?:and (?:a |1 )?quarter|(?:and )?1 / 4)\\b`, 'g'), '$1.25 $2'],
-  [new RegExp(`(\\d) (?:${UNIT} )?(?:and 3 quarters|(?:and )?3 / 4)\\b`, 'g'), '$1.75 $2'],
+  [new RegExp(`(\\d) (?:${UNIT} )?(?:and )?3 / 4\\b`, 'g'), '$1.75 $2'],
   [/ {2,}/g, ' '],
   [
     /(?<![\d:.] ?)\b2 (?=\d+:|\d+ hours|run\b|go\b|be\b|do\b|change|aim|finish|sub\b|break|my goal)(?<!(?:sub|under|break) 2 )/g,

@@ -1,6 +1,6 @@
-/** Alternatives may be laid out over several lines: a line break and its indent are not part of the pattern. */
+/** A pattern may be laid out over several lines. A line break after a | is nothing, and any other is one space. */
 export function oneOf(alternatives: string): string {
-  return `(?:${alternatives.replace(/\n\s*/g, '')})`
+  return `(?:${alternatives.replace(/\|\n\s*/g, '|').replace(/\n\s*/g, ' ')})`
 }
 
 /** Matches any of these words or phrases, whole, anywhere in normalised text. */

@@ -17,7 +17,7 @@ const VOCABULARY =
     /\s+/,
   )
 
-const SMALL_WORDS = new Set('my to it me a an i in for of by is go do be'.split(' '))
+const SMALL_WORDS = new Set('my to it me an in for of by is go do be one two'.split(' '))
 const KNOWN_TOO = `lets pb km kph mph hrv ftp css rpe bpm kg lbs bq carbs carb gels covid garmin strava fartlek taper
   deload pacer pacers cutoff warmup cooldown halfway brick reps physio achilles itb doable reckon gonna hubby mum min
   turbo zwift dnf ultra app sec est sept dave mike jake nate kate pete matt mick rick nick june april fiver`
@@ -33,7 +33,8 @@ function loadEnglish(): Set<string> {
 
 const ENGLISH = loadEnglish()
 const RANK = new Map(VOCABULARY.map((word, rank) => [word, rank]))
-const LONGEST_WORD = 14
+const LONGEST_WORD = 12
+const LONGEST_RUN = 24
 
 function withOneLetterLess(word: string): string[] {
   return [...word].map((_, index) => word.slice(0, index) + word.slice(index + 1))
@@ -59,12 +60,15 @@ function nearestWord(typed: string): string | undefined {
   return near.filter((word) => cost(word) < Infinity).sort((a, b) => cost(a) - cost(b))[0]
 }
 
-/** "goaltime" and "subfour": two words whose space was missed. */
+/** "goaltime" and "setmygoalto": words whose spaces were missed. */
 function unglued(typed: string): string | undefined {
-  const isPart = (part: string): boolean => RANK.has(part) || SMALL_WORDS.has(part) || part === 'two'
-  for (let cut = 2; cut < typed.length - 1; cut++) {
-    const parts = [typed.slice(0, cut), typed.slice(cut)]
-    if (parts.every(isPart)) return parts.map((part) => WORD_FORMS.get(part) ?? part).join(' ')
+  for (let cut = Math.min(typed.length, LONGEST_WORD); cut > 1; cut--) {
+    const head = typed.slice(0, cut)
+    if (!RANK.has(head) && !SMALL_WORDS.has(head)) continue
+    const word = WORD_FORMS.get(head) ?? head
+    if (cut === typed.length) return word
+    const rest = unglued(typed.slice(cut))
+    if (rest) return `${word} ${rest}`
   }
   return undefined
 }
@@ -73,7 +77,7 @@ const isKnown = (word: string): boolean => ENGLISH.has(word) || WORD_FORMS.has(w
 
 /** A word in its standard form, with a likely typo put right. */
 export function standardWord(typed: string): string {
-  if (isKnown(typed) || typed.length < 3 || typed.length > LONGEST_WORD) return WORD_FORMS.get(typed) ?? typed
+  if (isKnown(typed) || typed.length < 3 || typed.length > LONGEST_RUN) return WORD_FORMS.get(typed) ?? typed
   const unstretched = [typed.replace(/(.)\1{2,}/g, '$1'), typed.replace(/(.)\1{2,}/g, '$1$1')].find(isKnown)
   const word = unstretched ?? unglued(typed) ?? nearestWord(typed) ?? typed
   return WORD_FORMS.get(word) ?? word

@@ -22,9 +22,13 @@ const WORDINGS: [HealthEpisode['kind'], RegExp][] = [
 ]
 
 const DENIED = /\b(?:no|not|never|without|avoid|prevent|if i (?:get|am|have))(?: \w+){0,2} $/
-export const RECOVERED =
+const RECOVERED =
   anywhere(`(?:feel|feeling|am|all|much) better|recovered|over (?:the|my) (?:cold|flu)|(?:end|stop|turn off|exit|leave) sick mode|
   (?:resume|unpause|restart) (?:my |the )?(?:training|plan)|healthy again|well again|back to normal`)
+
+export function isRecovered({ skeleton }: Message): boolean {
+  return RECOVERED.test(skeleton) && !/\b(?:not|no|enough)\b/.test(skeleton)
+}
 
 /** Sickness or injury that the athlete says they have now. Red flags are looked for separately. */
 export function ailmentIn({ clauses }: Message): HealthEpisode['kind'] | null {

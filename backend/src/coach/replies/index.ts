@@ -3,11 +3,12 @@ import type { Role } from '../goal/roles'
 import type { Subject } from '../plan/questions'
 import type { Intent } from '../understand'
 import { ailmentReply, recoveredReply, redFlagReply } from './health'
+import { forecastReply, SUGGEST_CHIP } from './outlook'
 import { planChangeReply } from './planChanges'
 import { countdownReply, courseReply, fuellingReply, pacingReply, resultReply } from './race'
 import { sentences } from './reply'
 import type { Reply, Scene } from './reply'
-import { forecastReply, SUGGEST_CHIP, targetReply } from './target'
+import { targetReply } from './target'
 import { pacesReply, readinessReply, recentReply, sessionReply, weekReply } from './training'
 
 const STARTERS = [SUGGEST_CHIP, 'What is today’s session?', 'How does my week look?']

@@ -1,0 +1,70 @@
+import { anywhere, atStart, oneOf } from '../language/pattern'
+
+const THE_GOAL =
+  '(?:my|the) (?:current |old |original |existing )?(?:goal|target|thing|time|change|request|last \\w+)'
+const ITSELF = oneOf(`it|that|this|things|everything|anything|me|${THE_GOAL}`)
+const ALTER = oneOf(
+  'change|changing|touch|update|set|alter|adjust|move|save|apply|do|bother|switch|lock|commit',
+)
+const REFUSE = oneOf(
+  'do not|not going to|no need to|not want to|rather not|lets not|never|without|not ready to',
+)
+
+export const CANCEL = anywhere(`never mind(?! TIME)|
+  (?:forget|cancel|scrap|scratch|ignore|disregard|dismiss|undo|revert|drop|bin|skip)(?: about)?
+    (?:${ITSELF}|i (?:said|asked)|what i said)(?! (?:to|by|down|back to|a bit|TIME|PERCENT|off))|
+  ^(?:cancel|undo|revert|dismiss|stop|abort|disregard|ignore)(?! TIME)|^do not$|
+  (?:leave|keep) ${ITSELF}(?! (?:else|there|at that|realistic|simple|sensible|safe|honest|posted|under))|
+  leave as|keep as|keep what|${REFUSE}(?: want to| actually| you)? ${ALTER}(?: ${ITSELF}(?! else)|$| yet)|
+  no changes?|not (?:yet|now|today|right now|for now)$|no thanks|hold off|maybe (?:later|not)|joking|kidding|jk|
+  unchanged|(?:stick|stay|sticking|staying) (?:with|to|at|on) (?:${THE_GOAL}|what|where)|
+  (?:goal|target|it) (?:stays|can stay|is fine as)|(?:fine|good|ok|happy) (?:as|the way|where) it (?:is|was)|
+  happy with (?:my|the) (?:current|old|original|goal|target)|(?:put|change|set|switch) it back$|
+  go back to (?:the|my|what)|changed my mind$|take (?:that|it) back|was a mistake|bad idea|
+  (?:will|let me|need to|want to) (?:think|sleep) (?:about|on|it)|(?:only|^) ?(?:asking|curious|wondering)$`)
+
+export const UNDO = anywhere('undo|revert|(?:change|put|set|switch) (?:it|my (?:goal|target)) back')
+
+/** Takes up a time that was named before. */
+export const TAKE_THAT =
+  anywhere(`(?:set|make|use|lock|put|save|take|try|do|pick|choose|apply|enter|pencil|plug|book|want|
+    (?:go|going|aim|aiming|shoot|train|gun|run|roll) (?:for|with|at)|target|chase|
+    (?:change|switch|update|move|set|adjust)(?: \\w+){0,3} to)(?: me (?:down|up) for)?
+    (?:that|this|the same)(?! (?:off|down|back|year|week|morning|race))|to match|match (?:that|it|him|her)|
+  (?:that|this)(?: thing| time)? (?:is|is now|as|will be|can be|should be|be|to be)
+    (?:(?:my|the|our) (?:new )?(?:goal|target|thing|plan)|what i want)|
+  make it my|as (?:my|the) (?:new )?(?:goal|target)|same for me|me too`)
+
+export const BEAT_THAT = anywhere(
+  '(?:beat|break|sub|under|below|(?:faster|better) than) (?:that|it|him|her)(?! by)',
+)
+
+export const ACCEPT =
+  anywhere(`(?:do|set|lock|apply|save|change|update|make|send|book|use|try|take|put|switch|want|like|love|confirm|adjust)
+    (?:it|that)|go (?:for it|ahead|on|with it)|lets (?:go|do|try|roll|switch|change|plan)|switch me|
+  (?:update|change|set|adjust|switch) (?:my|the) (?:goal|target|plan)|sounds (?:good|great|right|fine|perfect|like a plan)|
+  (?:that|it) (?:works|will do|is fine|is good|is perfect|is it)|works for me|(?:count|sign|put) me (?:in|up|down)|
+  i am (?:in|game|sold|convinced|up for it)|please do|why not|bring it on|game on|challenge accepted|
+  ^(?:deal|agreed|confirm|confirmed|apply|done|sold|sure|go|correct|exactly|of course|for sure|update|set|do|save)`)
+
+export const PRAISE = atStart(
+  'great|perfect|good(?! to know| morning| evening)|cool|nice|awesome|brilliant|excellent|lovely|sweet|fine',
+)
+
+export const CLEAR =
+  anywhere(`(?<!not |never )(?:clear|remove|delete|erase|wipe|unset|get rid of|take away|scrap|ditch|drop)
+    (?:my|the|any) (?:race |time |current )?(?:goal|target|finish)(?: time)?(?: altogether| completely| entirely| please| for now)?$|
+  (?:not|no longer) (?:want|need) (?:a|any|to have a) (?:time )?(?:goal|target)|
+  ^no (?:more )?(?:time )?(?:goal|target)|without a (?:time )?(?:goal|target)`)
+
+export const SUGGEST =
+  anywhere(`(?:what|which|how fast)(?: \\w+){0,4} (?:should|could|can|would|do you)(?: \\w+){0,4}
+    (?:aim|aiming|target|targeting|goal|go for|shoot|set|finish|expect|suggest|recommend|run (?:it|the|my race|on race))|
+  (?:what|which|me|suggest|need)(?: \\w+){0,4} (?:good|realistic|sensible|reasonable|achievable|right|safe|stretch|best|better|suitable)
+    (?:\\w+ )?(?:goal|target|time|finish)|(?:suggest|recommend|pick|choose)(?: \\w+){0,3} (?:goal|target|time)|
+  what (?:is|would be) (?:realistic|achievable|possible)|capable of|what (?:should|would) (?:my|the) (?:goal|target)|
+  what do you (?:suggest|recommend)`)
+
+export const DISCONTENT =
+  anywhere(`too \\w+|not (?:right|realistic|happy|sure)|unrealistic|wrong|soft|new|different|another|
+  rethink|revisit|reconsider|review|harder|easier|tougher|faster|slower|quicker|ambitious|aggressive|conservative|needs?|off`)

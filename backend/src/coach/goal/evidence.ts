@@ -1,0 +1,100 @@
+import type { Mention } from '../language'
+import { anywhere, atEnd, atStart, lastEnd, upTo } from '../language/pattern'
+import * as cue from './cues'
+
+const nearestWish = (text: string): number => Math.max(lastEnd(cue.WISH, text), lastEnd(cue.COMMAND, text))
+
+const WAS_THE_PLAN =
+  anywhere(`^i (?:set|put)|(?:had|was|were) (?:a goal|a target|(?!thinking|hoping|wondering)\\w+ing)|
+  (?:blew up|failed|bonked|cramped) \\w+ing`)
+/** "I'd be glad if I ran 3:45" is a wish, for all its past tense. */
+const UNREAL =
+  /\b(?:would|rather|if|what about|how about)\b.* (?:was|were|ran|did|went|got|broke|had|took|\w+ed)$/
+const NAMES_A_RESULT = anywhere('finished|pb|result|done|medal')
+
+export function isPast({ before, after, clause, lead }: Mention): boolean {
+  const pastEnd = lastEnd(cue.PAST, before)
+  const wishEnd = Math.max(nearestWish(before), lastEnd(cue.GOAL_NOUN, before))
+  if (pastEnd >= 0) {
+    return (
+      WAS_THE_PLAN.test(before) ||
+      (pastEnd >= wishEnd && !UNREAL.test(clause.opener + before.slice(0, pastEnd)))
+    )
+  }
+  if (wishEnd >= 0 || cue.GOAL_NOUN.test(after)) return false
+  // "Finished! 3:56": a time on its own takes its tense from the words before it.
+  const followsReport =
+    cue.ONLY_A_QUANTITY.test(clause.text) && !cue.BOUND.test(before) && !/^(?:so|but|now)/.test(clause.opener)
+  const isReported =
+    (cue.PAST.test(lead) || NAMES_A_RESULT.test(lead)) && nearestWish(lead) < 0 && !cue.GOAL_NOUN.test(lead)
+  return (
+    (cue.PAST_AFTER.test(after) && !cue.BOUND.test(before)) ||
+    (followsReport && isReported && !cue.WISHED_AFTER.test(after))
+  )
+}
+
+const OWNER_AFTER =
+  atStart(`${upTo(2)}(?:is|was) (?:what )?(?:his|her|their|he|she|(?:my|a) (?!goal|target|new|aim|plan|race)\\w+ (?:s|is|wants|did|ran))|
+  pacers?|pace group|group`)
+const SAME_SUBJECT = atStart('is|was|has|\\w+ing|\\w+s')
+
+export function isSomeoneElses({ before, after, clause, lead }: Mention): boolean {
+  const otherEnd = lastEnd(cue.SOMEONE_ELSE, before)
+  if (otherEnd >= 0) return otherEnd > lastEnd(cue.MY_OWN, before)
+  if (OWNER_AFTER.test(after)) return !cue.WISH.test(before)
+  const goesOn = clause.opener.startsWith('and') && SAME_SUBJECT.test(before) && !cue.MY_OWN.test(before)
+  return goesOn && lastEnd(cue.SOMEONE_ELSE, lead) > lastEnd(cue.MY_OWN, lead)
+}
+
+/** Someone else's advice for this athlete: "my coach says I should go for 3:40". */
+export const ADVICE =
+  /\b(?:says?|said|thinks?|reckons?|suggests?|suggested|recommends?)\b.* (?:i|me|my)\b|\b(?:told|wants) me\b/
+
+const SETS = anywhere('set|change|make|update|use')
+
+export function isFact({ before, after }: Mention): boolean {
+  const wishEnd = nearestWish(before)
+  if (lastEnd(cue.FACT, before) > wishEnd) return !SETS.test(before)
+  return wishEnd < 0 && !cue.GOAL_NOUN.test(before) && cue.FACT.test(after) && !cue.WISHED_AFTER.test(after)
+}
+
+const LEADS_TO_ANOTHER = atStart(
+  `(?:(?:goal|target|time|pace|down|up|back|out|over) )*(?:to|into|with|for|becomes) ${upTo(3)}(?:TIME|PACE)`,
+)
+const AFTER_TO = atEnd('to(?: a| sub| under)*')
+const AFTER_FROM = atEnd('from(?! now)(?: \\S+){0,3}')
+const TURNS_POSITIVE = anywhere('anymore|any more|lets|instead')
+
+/** The old value in "from 4:00 to 3:50", or one that is turned down. */
+export function isRejected({ before, after }: Mention): boolean {
+  if (cue.AT_WORST.test(before)) return false
+  if (cue.REJECTED_BEFORE.test(before) || cue.REJECTED_AFTER.test(after)) return true
+  if ((LEADS_TO_ANOTHER.test(after) || AFTER_FROM.test(before)) && !AFTER_TO.test(before)) return true
+  const scope = /\bn?or$/.test(before) ? before : (before.split(/TIME|PACE/).at(-1) ?? '')
+  return lastEnd(cue.NEGATED, scope) > lastEnd(TURNS_POSITIVE, scope)
+}
+
+/** How plainly a time is asked for. */
+export const Weight = { none: 0, hinted: 1, mused: 2, wished: 3, ordered: 4, orderedByName: 5 } as const
+
+const MUSES = anywhere('think|reckon|could|can|hope|dream|love|ideally|pb|best|my$')
+
+export function weightOf({ before, after, clause, lead }: Mention): number {
+  const namesGoal = cue.GOAL_NOUN.test(clause.text)
+  const leadAsks = cue.GOAL_NOUN.test(lead) && cue.COMMAND.test(lead) && !/TIME|PACE|PERCENT/.test(lead)
+  const goesOn = leadAsks || (clause.opener.startsWith('and') && cue.WISH.test(lead))
+  const wishes = cue.WISH.test(before) || cue.WISHED_AFTER.test(after) || goesOn
+  if (cue.COMMAND.test(before) && !/\bmy$/.test(before))
+    return namesGoal ? Weight.orderedByName : Weight.ordered
+  if (namesGoal)
+    return /\bnew\b/.test(clause.text) ? Weight.orderedByName : wishes ? Weight.ordered : Weight.wished
+  if (wishes) return MUSES.test(before) ? Weight.mused : Weight.wished
+  const isHinted =
+    cue.BOUND.test(before) || cue.AT_WORST.test(before) || cue.ONLY_A_QUANTITY.test(clause.text)
+  return isHinted ? Weight.hinted : Weight.none
+}
+
+/** A statement about something other than the athlete's wish: "the drive takes 3 hours", "I'm running 5:30s". */
+export const STATEMENT =
+  atStart(`(?:the|my|our|there|a|it|that|this|[a-z]+ s) ${upTo(6)}(?:is|are|[a-z]+s|will take)|
+  (?!lets|please|yes|thanks)[a-z]+ (?:is|are|has|takes)|i (?:run|do|train|work|have|get|keep|hold|average|finish|live|am (?:running|doing|at|on|averaging))`)

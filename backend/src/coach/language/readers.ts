@@ -1,0 +1,111 @@
+import { RUN_METRES } from '@coach/engine/race'
+import type { Units } from '@coach/engine/records'
+import { METRES_PER_MILE } from '@coach/engine/units'
+import { oneOf } from './pattern'
+
+/** `units` says what it counts (3h 45m), `clock` could be hours or minutes (3:45), and `bare` is a lone number. */
+export interface Duration {
+  form: 'units' | 'clock' | 'bare'
+  /** In a form that the engine's parser reads. */
+  text: string
+}
+
+export type Quantity =
+  | ({ kind: 'TIME' } & Duration)
+  | ({ kind: 'PACE'; per: Units | null } & Duration)
+  | { kind: 'SPEED'; metresPerHour: number }
+  | { kind: 'PERCENT'; value: number }
+  | { kind: 'DISTANCE'; metres: number }
+  | { kind: 'DATE' | 'OCLOCK' | 'NUMBER' }
+
+type Parts = Partial<Record<string, string>>
+export type Reader<Result> = readonly [RegExp, (parts: Parts) => Result]
+
+/** Matches at one position only, and up to the end of a word. */
+export const here = (source: string): RegExp => new RegExp(`${oneOf(source)}(?= )`, 'y')
+
+export const MONTH = oneOf(`jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|
+  sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?`)
+
+const NUMBER = '\\d+(?:\\.\\d+)?'
+const TH = '(?:st|nd|rd|th)'
+const COUNTED =
+  oneOf(`weeks?|days?|months?|years?|yo|nights?|times|x|kg|kgs|kilos?|lbs?|pounds|stone|bpm|watts|ms|
+  degrees?|c|f|g|grams?|ml|litres?|liters?|gels?|calories|kcal|reps?|sets|laps?|lengths|runs|rides|swims|
+  sessions?|workouts?|intervals|races|marathons|halves|kids|children|people|feet|ft|steps|spm|rpm|hills`)
+const COUNTS =
+  oneOf(`zone|z|week|day|age|aged|turned|turning|turn|i am|level|x|number|bib|km|miles|rpe|hrv|ftp|
+  top|wave|corral|weigh|(?:hrv|ftp|rate|readiness|score|weight|cadence) (?:is|was|of|to|at)`)
+const NO_TIME_FOLLOWS = '(?! (?:hours|minutes|seconds|[0-5]\\d)\\b)'
+
+/** A number that belongs to what follows it is not the tail of a time: "20 minutes 5 km". */
+const UNCLAIMED = `(?= )(?! (?:${COUNTED}|km|miles|metres|percent|am|pm|${TH}|hours)\\b)`
+const AND = '(?: ,)?(?: and)?'
+const SECONDS = `(?:${AND} (?<s>\\d\\d?) seconds| (?<s2>\\d\\d)${UNCLAIMED}(?! minutes))?`
+const MINUTES = `(?:${AND} (?<m>\\d\\d?) minutes|(?: and)? (?:oh )?(?<m2>\\d\\d?)${UNCLAIMED}(?! seconds))?`
+const AS_A_PACE = '(?<= 1?\\d \\d\\d)(?= km| miles)'
+
+function inUnits({ h, m, m2, s, s2 }: Parts): Duration {
+  const parts = [h && `${h}h`, (m ?? m2) && `${m ?? m2}m`, (s ?? s2) && `${s ?? s2}s`]
+  return { form: 'units', text: parts.filter(Boolean).join(' ') }
+}
+
+function inTwoParts({ a, b, unit }: Parts): Duration {
+  if (!unit) return { form: 'clock', text: `${a}:${b}` }
+  return inUnits(unit === 'hours' ? { h: a, m: b } : { m: a, s: b })
+}
+
+const asTyped = (form: Duration['form']) => (parts: Parts) => ({ form, text: parts.text ?? '' })
+
+export const DURATIONS: Reader<Duration>[] = [
+  [here('(?<text>\\d+(?::\\d+){2,3})(?: hours| minutes)?'), asTyped('clock')],
+  [here('(?<a>\\d+):(?<b>\\d+)(?: hours| minutes)?'), inTwoParts],
+  // "3.45 hours" means 3:45, while "3.5 hours" and "3.25 hours" are fractions.
+  [here('(?<a>\\d+)\\.(?!25 hours|25 minutes)(?<b>[0-5]\\d)(?: (?<unit>hours|minutes))?'), inTwoParts],
+  [here('(?<h>\\d+) hours (?<m>\\d\\d?):(?<s>\\d\\d)'), inUnits],
+  [here(`(?<h>${NUMBER}) hours${MINUTES}${SECONDS}`), inUnits],
+  [here(`(?<m>${NUMBER}) minutes${SECONDS}`), inUnits],
+  [here(`(?<s>${NUMBER}) seconds`), inUnits],
+  [here(`(?<h>\\d\\d?) (?<m>[0-5]\\d)(?: and)? (?<s>[0-5]\\d)(?: seconds|${UNCLAIMED})`), inUnits],
+  [here(`(?<a>\\d\\d?) (?<b>[0-5]\\d)(?: minutes| seconds| hours|${UNCLAIMED}|${AS_A_PACE})`), inTwoParts],
+  [here(`(?<text>${NUMBER})`), asTyped('bare')],
+]
+
+const just = (kind: 'DATE' | 'OCLOCK' | 'NUMBER') => (): Quantity => ({ kind })
+const METRES_IN: Record<string, number> = {
+  metres: 1,
+  km: 1000,
+  kph: 1000,
+  miles: METRES_PER_MILE,
+  mph: METRES_PER_MILE,
+}
+const metresOf = ({ n, unit = '' }: Parts): number => Number(n) * (METRES_IN[unit] ?? 0)
+const A_DOTTED_PACE = '[3-9]\\.[0-5][05] (?:km|miles)'
+
+/** Numbers that say what they are, and so can't be a race time. */
+export const LABELLED: Reader<Quantity>[] = [
+  [here(`\\d{4}_\\d\\d_\\d\\d|\\d\\d?(?: ${TH})?(?: of)? ${MONTH}(?<!\\d may)|\\d\\d? ${TH}`), just('DATE')],
+  [here(`(?<=\\b${MONTH} )[0-3]?\\d(?! km)${NO_TIME_FOLLOWS}`), just('DATE')],
+  [
+    here(`[\\d:.]+(?: \\d\\d)? (?:am(?! i\\b)|pm|o ?clock|in the (?:morning|evening|afternoon))`),
+    just('OCLOCK'),
+  ],
+  [here('[\\d:.]+(?: minutes)? (?:/|per|a) 100(?: metres)?|\\d\\d? / \\d\\d?(?: / \\d+)?'), just('NUMBER')],
+  [here('70\\.3|140\\.6|(?:19|20)[0-3]\\d(?<!(?:to|sub|under) \\d+)(?! seconds)'), just('NUMBER')],
+  [here('26\\.2(?: miles)?'), () => ({ kind: 'DISTANCE', metres: RUN_METRES.marathon })],
+  [here('13\\.1(?: miles)?'), () => ({ kind: 'DISTANCE', metres: RUN_METRES.half })],
+  [here(`(?<n>${NUMBER}) percent`), ({ n }) => ({ kind: 'PERCENT', value: Number(n) })],
+  [
+    here(`(?<n>${NUMBER}) (?<unit>kph|mph|(?:km|miles)(?= hourly))`),
+    (parts) => ({ kind: 'SPEED', metresPerHour: metresOf(parts) }),
+  ],
+  [
+    here(`(?!${A_DOTTED_PACE})(?<n>${NUMBER}) (?<unit>km|miles|metres)`),
+    (parts) => ({ kind: 'DISTANCE', metres: metresOf(parts) }),
+  ],
+  [here(`${NUMBER}(?= ${COUNTED}\\b)`), just('NUMBER')],
+  [
+    here(`(?<=\\b${COUNTS} )(?<!race day |(?:\\d|per|a|/) (?:km|miles) )\\d+${NO_TIME_FOLLOWS}`),
+    just('NUMBER'),
+  ],
+]
