@@ -47,6 +47,16 @@ export class Projection {
     this.replay = { ...replay, writes: [...writes, write], state: applied(replay.state, write, clock.today) }
   }
 
+  /** If the engine fails here, the last plan still shows and the queue still drains. */
+  private advanced(server: AthleteState, clock: Clock): AthleteState {
+    try {
+      return trimState(advance(server, clock), clock.today)
+    } catch (error) {
+      this.onFault(error)
+      return server
+    }
+  }
+
   private replayed(server: AthleteState, writes: QueuedWrite[], clock: Clock): Replay {
     const { today } = clock
     const last = this.replay
@@ -55,7 +65,7 @@ export class Projection {
       last.today === today &&
       last.writes.every(({ id }, index) => id === writes[index]?.id)
         ? last
-        : { writes: [], state: trimState(advance(server, clock), today) }
+        : { writes: [], state: this.advanced(server, clock) }
     let { state } = start
     for (const write of writes.slice(start.writes.length)) {
       try {

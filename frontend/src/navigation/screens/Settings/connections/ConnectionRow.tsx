@@ -3,11 +3,12 @@ import { connectionStatus } from '@coach/engine/records'
 import type { Connection, Instant } from '@coach/engine/records'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
 import { Action, Body, Caption, Confirm, Grow, Notice, Row, Stack, Tag } from '../../../../components'
 import { revokeConnection } from '../../../../services/connections'
 import { useAthlete, useClock, useRefresh } from '../../../../store/hooks'
 import { localTime } from '../../../../store/time'
-import { space } from '../../../../theme'
+import { colors, space } from '../../../../theme'
 import { useServerCall } from '../useServerCall'
 
 const TAGS = {
@@ -43,7 +44,7 @@ export function ConnectionRow({
   }
 
   return (
-    <Stack gap={space.xs}>
+    <Stack gap={space.xs} style={styles.row}>
       <Row>
         <Grow>
           <Body bold>{provider}</Body>
@@ -83,3 +84,7 @@ export function ConnectionRow({
     </Stack>
   )
 }
+
+const styles = StyleSheet.create({
+  row: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.line },
+})
