@@ -35,7 +35,7 @@ function summary(
     avgHr && `average heart rate ${avgHr}`,
     rpe && `effort ${rpe} out of 10`,
   ]
-  return `${session?.name ?? ACTIVITY_NAMES[sport]}: ${facts.filter(Boolean).join(', ')}.`
+  return `${session?.name ?? ACTIVITY_NAMES[sport]}. ${facts.filter(Boolean).join(', ')}.`
 }
 
 function unplanned(state: OnboardedState, { date, sport }: Activity): Feedback {

@@ -1,15 +1,19 @@
 import { isFinished } from '../records'
 import type { AthleteState, Day, PlannedSession } from '../records'
-import { findTemplate } from '../library'
 import { formatMinutes } from '../units'
 
-function changeTo(session: PlannedSession): string {
-  const planned = findTemplate(session.prescribed.templateId)?.name ?? session.name
-  const minutes = formatMinutes(session.durationMin)
-  if (session.status === 'removed') return `${planned} is off the plan`
-  if (session.templateId !== session.prescribed.templateId) return `${planned} becomes an easy ${minutes}`
-  if (session.durationMin === session.prescribed.durationMin) return `${planned} has less work in it`
-  return `${planned} is cut from ${formatMinutes(session.prescribed.durationMin)} to ${minutes}`
+function easing(sessions: PlannedSession[]): string {
+  const kept = sessions.filter(({ status }) => status === 'planned')
+  const before = sessions.reduce((sum, { prescribed }) => sum + prescribed.durationMin, 0)
+  const after = kept.reduce((sum, { durationMin }) => sum + durationMin, 0)
+  if (kept.length === 0) return 'The hard session is off the plan, so today is for rest.'
+  if (kept.length < sessions.length) {
+    return `The hard session is off the plan, which leaves an easy ${formatMinutes(after)} today.`
+  }
+  const cut =
+    after < before ? `is cut from ${formatMinutes(before)} to ${formatMinutes(after)}` : 'has less work in it'
+  const isSwapped = kept.some(({ templateId, prescribed }) => templateId !== prescribed.templateId)
+  return `Today ${cut}${isSwapped ? ', all of it easy' : ''}.`
 }
 
 /** One sentence on what a day's check-in changed in that day's sessions. */
@@ -20,7 +24,7 @@ export function checkinChange(state: AthleteState, day: Day): string {
     open.filter(({ reduction }) => reduction !== null && causes.includes(reduction.cause))
 
   const eased = causedBy('exhausted', 'readiness')
-  if (eased.length > 0) return `${eased.map(changeTo).join(', and ')}.`
+  if (eased.length > 0) return easing(eased)
   if (causedBy('episode').length > 0) return 'Your plan is paused, so there is nothing to change.'
   if (open.some(({ isRace, status }) => isRace && status === 'planned')) {
     return 'It is race day, and a check-in never changes the race.'

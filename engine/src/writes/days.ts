@@ -2,7 +2,7 @@ import { checkinChange, readinessScore } from '../athlete'
 import { addDays, formatDay, windowStart } from '../calendar'
 import { applyReductions } from '../planning'
 import { dropRecords, fingerprint, newMessage, putRecords, Refusal } from '../records'
-import type { DailyCheckin, OnboardedState } from '../records'
+import type { AthleteState, DailyCheckin, Day, OnboardedState } from '../records'
 import { ifLatest, requireOnboarded } from './context'
 import type { Handler, WriteContext } from './context'
 
@@ -17,12 +17,12 @@ function withIntervention(
   const id = `${fingerprint(state.user.id)}-exhausted-${date}`
   if (feeling !== 'exhausted') return dropRecords(state, 'messages', (message) => message.id === id)
   if (date !== context.day || state.messages.some((message) => message.id === id)) return state
+  const change = checkinChange(applyReductions(state, context.today), date)
   const text = [
-    `You checked in exhausted on ${formatDay(date)}, so recovery comes first.`,
-    checkinChange(applyReductions(state, context.today), date),
+    `You checked in exhausted on ${formatDay(date)}, so recovery comes first. ${change}`,
     'Nothing will be made up later, and taking the whole day off is fine. Eat, drink and get to bed early.',
-    'If you feel ill, turn on sick mode in Health. See a doctor if this lasts two weeks, and call emergency services for chest pain, fainting or severe breathlessness.',
-  ].join(' ')
+    'If you feel ill, pause your plan in Health. See a doctor if this lasts two weeks, and call emergency services for chest pain, fainting or severe breathlessness.',
+  ].join('\n\n')
   const message = newMessage({
     id,
     userId: state.user.id,
@@ -47,8 +47,9 @@ export const checkedIn: Handler<'checkedIn'> = (unchecked, { date, feeling, hrvM
 }
 
 type Marks = 'daysOff' | 'travelDays'
+type MarkHandler = (state: AthleteState, payload: { date: Day }, context: WriteContext) => AthleteState
 
-function marking(marks: Marks, what: string): Handler<'dayOffTaken'> {
+function marking(marks: Marks, what: string): MarkHandler {
   return (unchecked, { date }, context) => {
     if (date < context.day)
       throw new Refusal(`${formatDay(date)} is in the past, so it cannot become ${what}.`, 'invalid', 'date')
@@ -65,7 +66,7 @@ function marking(marks: Marks, what: string): Handler<'dayOffTaken'> {
   }
 }
 
-function unmarking(marks: Marks): Handler<'dayOffUndone'> {
+function unmarking(marks: Marks): MarkHandler {
   return (unchecked, { date }, context) => {
     // No such mark can exist, and a stamp for it would stay for as long.
     if (date > addDays(context.today, FURTHEST_MARK_DAYS)) return unchecked

@@ -8,7 +8,7 @@ import type {
   PlannedSession,
   Reduction,
 } from '../../records'
-import { isUnreduced, keptIfSame, removed, restored } from './outcome'
+import { isUnreduced, keptIfSame, removed, renamed, restored } from './outcome'
 import { returnDays, returning, returnSession } from './returning'
 import type { ReturnDay } from './returning'
 import { scaled, scaleOf } from './scales'
@@ -54,10 +54,8 @@ function derive(
 ): PlannedSession[] | null {
   const { isOff, pausedBy, returnDay, isTravel, checkin } = facts
   const unfinished = all.filter((session) => !isFinished(session))
-  // A return's own session is made afresh from the facts, unless the athlete has swapped it for their own choice.
-  const open = unfinished.filter(
-    ({ origin, isPinned }) => origin !== 'return' || (isPinned && returnDay && !pausedBy),
-  )
+  // A return's own session is made afresh from the facts, so it goes when they no longer call for it.
+  const open = unfinished.filter(({ origin }) => origin !== 'return')
 
   if (isOff) {
     const isEmptyReturnDay = returnDay && !pausedBy && open.length === 0
@@ -108,12 +106,7 @@ export function applyReductions(unstaged: OnboardedState, today: Day): Onboarded
     if (!derived) continue
     const next = [
       ...all.filter(isFinished),
-      ...derived.map((session) =>
-        keptIfSame(
-          all.find(({ id }) => id === session.id),
-          session,
-        ),
-      ),
+      ...derived.map((session) => keptIfSame(all, renamed(session, state.profile))),
     ]
     if (next.length === all.length && next.every((session) => all.includes(session))) continue
     byDay.set(date, next)

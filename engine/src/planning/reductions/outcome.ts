@@ -1,6 +1,7 @@
 import { findTemplate } from '../../library'
 import { isSame } from '../../records'
-import type { PlannedSession, Reduction, SessionTemplate } from '../../records'
+import type { PlannedSession, Profile, Reduction, SessionTemplate } from '../../records'
+import { fittedName } from '../../workout'
 import { describe } from '../sessions'
 
 /** A session as prescribed, with no reduction. */
@@ -36,8 +37,16 @@ export function replaced(
   return template ? { ...session, ...describe(template, minutes), reduction } : removed(session, reduction)
 }
 
+/** A library name counts the efforts, so it would be wrong on a session that has lost some. */
+export function renamed(session: PlannedSession, profile: Profile): PlannedSession {
+  const template = session.reduction && session.status === 'planned' && findTemplate(session.templateId)
+  if (!template) return session
+  return { ...session, name: fittedName(template, profile, session.durationMin, session.intensityScale) }
+}
+
 /** Keeps a record's identity when deriving it again gave the same. */
-export function keptIfSame(old: PlannedSession | undefined, derived: PlannedSession): PlannedSession {
+export function keptIfSame(before: PlannedSession[], derived: PlannedSession): PlannedSession {
+  const old = before.find(({ id }) => id === derived.id)
   return old && isSame(old, derived) ? old : derived
 }
 

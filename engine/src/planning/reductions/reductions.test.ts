@@ -4,6 +4,7 @@ import { addDays, sevenDaysFrom } from '../../calendar'
 import { findTemplate, flattenSteps, TEMPLATES } from '../../library'
 import { EQUIPMENT, putRecords } from '../../records'
 import { MONDAY, onboardedAthlete } from '../../testing'
+import { formatMinutes } from '../../units'
 import { sessionSteps } from '../../workout'
 import { settle } from '../../writes'
 import { describe as described, newSession } from '../sessions'
@@ -52,12 +53,14 @@ describe('a check-in', () => {
     const [easy, intervals] = [add(athlete, EASY_RUN, MONDAY, 60), add(athlete, INTERVALS)]
     const work = () =>
       flattenSteps(sessionSteps(athlete.state, intervals())).filter(({ kind }) => kind === 'work')
-    const full = work()
+    const [full, before] = [work(), plannedMinutes(athlete, MONDAY)]
     checkIn(athlete, 'tired')
     expect(easy()).toMatchObject({ durationMin: 51, intensityScale: 0.85, reduction: { cause: 'readiness' } })
     expect(work().length).toBeLessThan(full.length)
+    expect(intervals().name).toBe(findTemplate(intervals().templateId).familyName)
     expect(work()[0].target).toEqual(full[0].target)
-    expect(checkinChange(athlete.state, MONDAY)).toContain('from 1 h to 51 min')
+    const sentence = `Today is cut from ${formatMinutes(before)} to ${formatMinutes(plannedMinutes(athlete, MONDAY))}.`
+    expect(checkinChange(athlete.state, MONDAY)).toBe(sentence)
   })
 
   it('swaps quality for zone 2 at low readiness', () => {
@@ -84,7 +87,7 @@ describe('a check-in', () => {
     expect(intervals().status).toBe('removed')
     expect(otherDays(athlete, MONDAY)).toEqual(before.filter(({ date }) => date !== MONDAY))
     expect(athlete.state.messages).toMatchObject([
-      { role: 'coach', isFree: true, text: expect.stringContaining(`${intervals().name} is off the plan`) },
+      { role: 'coach', isFree: true, text: expect.stringContaining('The hard session is off the plan') },
     ])
     checkIn(athlete, 'great')
     expect(athlete.state.sessions).toEqual(before)
