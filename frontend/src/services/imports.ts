@@ -24,9 +24,10 @@ export interface ActivityPage {
 /** A platform's whole export can take minutes to send and read. */
 const UPLOAD_TIMEOUT_MS = 300_000
 
-/** `onProgress` gets the share of the file that has been sent. */
+/** Sent only while `account` is still signed in. `onProgress` gets the share of the file that has been sent. */
 export async function uploadFile(
   { name, uri, file }: PickedFile,
+  account: string,
   onProgress: (share: number) => void,
 ): Promise<FileResult> {
   const form = new FormData()
@@ -34,6 +35,7 @@ export async function uploadFile(
   form.append('file', file ?? ({ uri, name, type: 'application/octet-stream' } as unknown as Blob), name)
   const { data } = await api.post<{ files: [FileResult] }>('/imports', form, {
     headers: { 'Content-Type': 'multipart/form-data' },
+    account,
     timeout: UPLOAD_TIMEOUT_MS,
     onUploadProgress: ({ progress = 0 }) => onProgress(progress),
   })

@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { failureOf } from '../../../services/client'
 import { uploadFile } from '../../../services/imports'
 import type { FileResult } from '../../../services/imports'
-import { useRefresh } from '../../../store/hooks'
+import { useAthlete, useRefresh } from '../../../store/hooks'
 
 export interface FileImport {
   name: string
@@ -21,6 +21,7 @@ interface Imports {
 
 /** Sends the picked files one at a time, so that each has its own progress and a refusal stops no other. */
 export function useImports(onImported: () => void): Imports {
+  const { user } = useAthlete()
   const refresh = useRefresh()
   const [files, setFiles] = useState<FileImport[]>([])
   const [isBusy, setBusy] = useState(false)
@@ -36,11 +37,13 @@ export function useImports(onImported: () => void): Imports {
     for (const [index, asset] of assets.entries()) {
       const update = (change: Partial<FileImport>) =>
         setFiles((all) => all.map((file, place) => (place === index ? { ...file, ...change } : file)))
-      const result = await uploadFile(asset, (progress) => update({ progress })).catch((error: unknown) => ({
-        imported: 0,
-        duplicates: 0,
-        problems: [failureOf(error).message],
-      }))
+      const result = await uploadFile(asset, user.id, (progress) => update({ progress })).catch(
+        (error: unknown) => ({
+          imported: 0,
+          duplicates: 0,
+          problems: [failureOf(error).message],
+        }),
+      )
       update({ result })
     }
     await refresh()

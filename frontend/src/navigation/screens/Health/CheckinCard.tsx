@@ -1,4 +1,4 @@
-import { checkinChange, checkinOn, FEELING_NAMES, readHrv, readSleep } from '@coach/engine/athlete'
+import { checkinChange, checkinOn, readHrv, readSleep } from '@coach/engine/athlete'
 import type { DailyCheckin, Day, Feeling } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
 import { useNavigation } from '@react-navigation/native'
@@ -6,7 +6,7 @@ import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { Action, Body, Caption, Field, Grow, Notice, Panel, Row } from '../../../components'
-import { useAthlete, useToday, useWrite } from '../../../store/hooks'
+import { useAthlete, useWrite } from '../../../store/hooks'
 import { space } from '../../../theme'
 import { FeelingButtons } from './FeelingButtons'
 import { ReadinessLine } from './ReadinessLine'
@@ -30,7 +30,7 @@ function vitalsLine({ hrvMs, sleepMin }: DailyCheckin): string {
     .join(', ')
 }
 
-function TodaysCheckin({ date }: { date: Day }): ReactElement {
+export function CheckinCard({ date }: { date: Day }): ReactElement {
   const state = useAthlete()
   const write = useWrite()
   const navigation = useNavigation()
@@ -98,22 +98,6 @@ function TodaysCheckin({ date }: { date: Day }): ReactElement {
       <FeelingButtons value={checkin?.feeling} onPick={checkIn} />
       {!typed && checkin && vitalsLine(checkin) ? <Caption>Recorded: {vitalsLine(checkin)}.</Caption> : null}
       {errors.other && <Notice kind="error">{errors.other}</Notice>}
-    </Panel>
-  )
-}
-
-/** The check-in for today, the score of a past day that has one, and nothing for a day to come. */
-export function CheckinCard({ date }: { date: Day }): ReactElement | null {
-  const checkin = checkinOn(useAthlete(), date)
-  if (date === useToday()) return <TodaysCheckin key={date} date={date} />
-  if (!checkin) return null
-  return (
-    <Panel title="Readiness">
-      <ReadinessLine score={checkin.readiness} />
-      <Caption>
-        {[`You checked in ${FEELING_NAMES[checkin.feeling]}`, vitalsLine(checkin)].filter(Boolean).join(', ')}
-        .
-      </Caption>
     </Panel>
   )
 }

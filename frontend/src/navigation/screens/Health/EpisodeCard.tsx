@@ -1,5 +1,5 @@
 import { needsClearance, redFlagAdvice, redFlagsIn } from '@coach/engine/athlete'
-import { formatDay } from '@coach/engine/calendar'
+import { formatDate, formatDay } from '@coach/engine/calendar'
 import type { HealthEpisode } from '@coach/engine/records'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
@@ -35,13 +35,13 @@ export function EpisodeCard({ episode }: { episode: HealthEpisode }): ReactEleme
   }
 
   const what = kind === 'sick' ? 'Sick' : 'Injured'
+  let when = `since ${formatDay(start)}`
+  if (end) when = end === start ? `on ${formatDay(start)}` : `from ${formatDate(start)} to ${formatDate(end)}`
   const flags = redFlagsIn(symptoms).map(({ label }) => label)
   return (
     <>
       <Panel
-        title={
-          end ? `${what} from ${formatDay(start)} to ${formatDay(end)}` : `${what} since ${formatDay(start)}`
-        }
+        title={`${what} ${when}`}
         action={returnStep === 0 && <Tag kind="warning" label="Plan paused" />}
       >
         {symptoms.length > 0 && <Body>{symptoms.join(' · ')}</Body>}

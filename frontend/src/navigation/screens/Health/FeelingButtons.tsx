@@ -47,7 +47,7 @@ export function FeelingButtons({ value, onPick }: Props): ReactElement {
 const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
-    minWidth: 52,
+    minWidth: 54,
     alignItems: 'center',
     gap: 2,
     paddingVertical: space.sm,

@@ -51,6 +51,13 @@ export function ReportForm({ addingTo, onDone }: Props): ReactElement {
   ].filter(Boolean)
   const advice = redFlagAdvice(symptoms)
 
+  /** The list is longer than the screen, so urgent advice can't wait at its foot. */
+  function pickSigns(labels: string[]) {
+    const urgent = labels.length > picked.length && redFlagAdvice(labels)
+    if (urgent) toast(urgent, { isError: true })
+    setPicked(labels)
+  }
+
   function save(chosen: Kind) {
     const result = write('episodeStarted', { kind: chosen, start, symptoms })
     if (!result.ok) return setRefusal(result)
@@ -83,7 +90,7 @@ export function ReportForm({ addingTo, onDone }: Props): ReactElement {
               label="Signs that need a doctor"
               options={optionsOf(WARNING_SIGNS)}
               values={picked}
-              onChange={setPicked}
+              onChange={pickSigns}
             />
           ) : (
             <Action

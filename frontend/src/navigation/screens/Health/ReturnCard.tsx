@@ -49,8 +49,8 @@ export function ReturnCard({ episode }: { episode: HealthEpisode }): ReactElemen
   return (
     <Panel title="Return to training">
       <Body tone="muted">
-        Four stages of easy training, each a share of a normal day. After two days in a stage, a Great or OK
-        check-in moves you on.
+        Four stages of easy training, at up to 30, 50, 70 and 90% of a normal day. After two days in a stage,
+        a Great or OK check-in moves you on.
       </Body>
       <StageList minutes={minutes} step={episode.returnStep} starts={returnSchedule(episode, today)} />
       <Field

@@ -21,16 +21,18 @@ export function StageList({ minutes, step, starts = [] }: Props): ReactElement {
         const start = starts[index]
         const when = start && `${stage > step ? 'Expected' : 'From'} ${formatDay(start)}`
         const icon =
-          stage < step ? 'check-circle' : stage === step ? 'record-circle-outline' : 'circle-outline'
+          stage < step
+            ? 'check-circle'
+            : (`numeric-${stage as 1 | 2 | 3 | 4}-circle${stage === step ? '' : '-outline'}` as const)
         return (
           <Row key={percent} role="listitem" gap={space.md}>
-            <Icon name={icon} size={24} color={stage <= step ? colors.green : colors.border} />
+            <Icon name={icon} size={28} color={stage <= step ? colors.green : colors.border} />
             <Grow>
               <Body bold={stage === step}>
                 Stage {stage}
                 {stage === step && ' (now)'}
               </Body>
-              <Caption>{[`Up to ${percent}%`, when].filter(Boolean).join(' · ')}</Caption>
+              <Caption>{when ?? `Up to ${percent}% of a normal day`}</Caption>
             </Grow>
             <Body bold={stage === step}>{minutes[index]} min a day</Body>
           </Row>
