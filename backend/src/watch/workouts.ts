@@ -58,16 +58,18 @@ export function raceWorkout(state: OnboardedState, asked: SportLeg | undefined):
   const { splits, fueling } = racePlan(state)
   const steps = splits
     .filter((split) => split.leg === leg)
-    .map(({ km, distanceM, timeSec, elapsedSec, paceSec, watts }): WatchStep => {
+    .map(({ km, distanceM, timeSec, elapsedSec, paceSec, watts }, index): WatchStep => {
       const mark = leg === 'swim' ? `${Math.round(km * 1000)} m` : formatDistance(km * 1000, profile.units)
+      // A feed that falls due in the transition goes with the leg's first split.
+      const fromSec = index === 0 ? 0 : elapsedSec - timeSec
       const feeds = fueling.filter(
-        ({ minute }) => minute * 60 > elapsedSec - timeSec && minute * 60 <= elapsedSec,
+        (feed) => feed.leg === leg && feed.minute * 60 > fromSec && feed.minute * 60 <= elapsedSec,
       )
       const words = [
         `${formatLegPace(leg, paceSec, profile)}, ${formatTime(elapsedSec)} on the race clock at ${mark}`,
         ...new Set(feeds.map(({ item }) => item)),
       ]
-      const target = raceTarget(leg, paceSec, watts)
+      const target = leg === 'bike' && profile.ftpW === null ? undefined : raceTarget(leg, paceSec, watts)
       return { name: `To ${mark}`, notes: words.join('. '), kind: 'work', m: distanceM, target }
     })
   const race = goal.courseName || DISTANCE_NAMES[goal.distance]

@@ -1,12 +1,12 @@
 import type { OnboardedState, SessionTemplate } from '../records'
 import { formatMinutes } from '../units'
-import { fitForm, minutesRange } from '../workout'
+import { fitForm, fittedName, minutesRange } from '../workout'
 import { similarSessions } from './alternatives'
 import type { Alternative } from './alternatives'
 
 export interface FitOffer {
   fits: boolean
-  /** What fitting changed, or why it can't be done. */
+  /** What fitting changed, or why it can't be done and what can. */
   message: string
   /** Where it doesn't fit: the closest session that does, if there is one. */
   instead: Alternative | null
@@ -28,12 +28,15 @@ export function fitOffer(state: OnboardedState, template: SessionTemplate, minut
     return { fits: true, message: whatChanged(state, template, minutes), instead: null }
   }
   const fitsExactly = (other: Alternative) => other.minutes === minutes && other.missing.length === 0
-  return {
-    fits: false,
-    message:
-      minutes < least
-        ? `This session needs at least ${formatMinutes(least)} to do its job.`
-        : `This session stretches to ${formatMinutes(most)} at most.`,
-    instead: similarSessions(state, template, minutes, fitsExactly)[0] ?? null,
-  }
+  const [instead = null] = similarSessions(state, template, minutes, fitsExactly)
+  const reason =
+    minutes < least
+      ? `This session needs at least ${formatMinutes(least)} to do its job.`
+      : `This session stretches to ${formatMinutes(most)} at most.`
+  if (!instead) return { fits: false, message: reason, instead }
+  const offer =
+    instead.template.family === template.family
+      ? `${minutes < least ? 'A shorter' : 'A longer'} version of it fits.`
+      : `The closest that fits is “${fittedName(instead.template, state.profile, minutes)}”.`
+  return { fits: false, message: `${reason} ${offer}`, instead }
 }

@@ -60,8 +60,13 @@ export function workSeconds(template: SessionTemplate, steps: Step[], paces: Pac
   return Math.max(0, secondsOf(steps, isWork, sport, paces) - secondsOf(easyTime, isWork, sport, paces))
 }
 
+const continuity = new WeakMap<SessionTemplate, boolean>()
+
 export function isContinuous(template: SessionTemplate): boolean {
-  return effortPlaces(template, template.steps).length === 0
+  let known = continuity.get(template)
+  if (known === undefined)
+    continuity.set(template, (known = effortPlaces(template, template.steps).length === 0))
+  return known
 }
 
 export function isInPool(template: SessionTemplate): boolean {

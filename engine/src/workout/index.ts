@@ -1,4 +1,4 @@
-export { isContinuous, isEndurance, isInPool } from './anatomy'
+export { isContinuous, isEndurance } from './anatomy'
 export * from './fit'
 export * from './sessionSteps'
 export { clampNoteOf, goesByEffort } from './targets'

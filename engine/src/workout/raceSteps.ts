@@ -30,8 +30,8 @@ export function raceSteps(state: OnboardedState, session: PlannedSession): Step[
     const { leg, timeSec, distanceM, watts } = plan
     if (!isSportLeg(leg))
       return { kind: 'rest', zone: 1, label: 'Transition', sec: timeSec, target: effortTarget(1) }
-    // A forecast from unknown fitness is no pace to race by.
-    const hasPace = goal.targetTimeSec !== null || thresholds[leg] !== null
+    // A forecast from unknown fitness is no pace to race by, and watts mean nothing without an FTP.
+    const hasPace = thresholds[leg] !== null || (goal.targetTimeSec !== null && leg !== 'bike')
     const step = {
       ...byEffort,
       goalPace: true as const,

@@ -1,7 +1,7 @@
 import { fitOffer } from '@coach/engine/advice'
 import type { SessionTemplate } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
-import { fittedName, minutesRange, readMinutes } from '@coach/engine/workout'
+import { minutesRange, readMinutes } from '@coach/engine/workout'
 import { useMemo, useState } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
@@ -87,9 +87,7 @@ export function FitControl({ template, minutes, onChange, onPick }: Props): Reac
               : undefined
           }
         >
-          {instead
-            ? `${message} The closest that fits is “${fittedName(instead.template, state.profile, minutes)}”.`
-            : message}
+          {message}
         </Notice>
       )}
     </Stack>
