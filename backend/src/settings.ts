@@ -48,7 +48,8 @@ export const STANDIN_SETTINGS: Partial<Settings> = {
   passwordCost: 4,
 }
 
-const path = z.string().transform((text) => resolve(text))
+// No shell expands a ~ that stands in a .env file.
+const path = z.string().transform((text) => resolve(text.replace(/^~(?=$|[\\/])/, () => homedir())))
 const list = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean))
 const oneOf = <const Word extends string>(...words: [Word, ...Word[]]): z.ZodType<Word, string> =>
   z

@@ -2,7 +2,7 @@ import { COLLECTION_NAMES } from '@coach/engine/records'
 import { LRUCache } from 'lru-cache'
 import type { StoredState } from '../storage/rows'
 
-const MOST_BYTES = 100_000_000
+const MOST_BYTES = 64_000_000
 /** A record's rough size in memory, parsed and as JSON together. */
 const RECORD_BYTES = 1500
 const SUMMARY_BYTES = 20_000

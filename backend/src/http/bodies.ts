@@ -3,6 +3,9 @@ import type { FastifyInstance } from 'fastify'
 import { isTooDeep, LIMITS } from '../security/limits'
 import { HttpError } from './errors'
 
+export const notJson = (): HttpError =>
+  new HttpError(415, 'Send the body as JSON, with Content-Type: application/json.')
+
 /** Bodies are JSON or file uploads. An empty body is no body, whatever type it claims. */
 export async function addBodyParsers(app: FastifyInstance): Promise<void> {
   const parseJson = app.getDefaultJsonParser('error', 'error')
@@ -20,7 +23,7 @@ export async function addBodyParsers(app: FastifyInstance): Promise<void> {
   })
   app.addContentTypeParser<Buffer>('*', { parseAs: 'buffer' }, (_request, bytes, done) => {
     if (bytes.length === 0) done(null, undefined)
-    else done(new HttpError(415, 'Send the body as JSON, with Content-Type: application/json.'))
+    else done(notJson())
   })
   await app.register(multipart)
 }

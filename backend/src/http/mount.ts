@@ -6,6 +6,7 @@ import type { Caller } from '../security/guard'
 import { limiter, LIMITS } from '../security/limits'
 import type { Limiter } from '../security/limits'
 import type { Services } from '../services'
+import { notJson } from './bodies'
 import { Call } from './call'
 import { describeRoute } from './openapi'
 import type { Route } from './route'
@@ -57,6 +58,7 @@ export async function mountRoutes(app: FastifyInstance, services: Services, rout
       },
       async handler(request, reply) {
         await limitTries?.(request)
+        if (access !== 'import' && request.isMultipart()) throw notJson()
         const body = route.body ? parseOrRefuse(route.body, request.body ?? {}) : (request.body ?? {})
         const query = route.query ? parseOrRefuse(route.query, request.query) : {}
         return route.handle(new Call(services, request, reply, request.caller, body, query))

@@ -122,6 +122,15 @@ test.each([
   })
 })
 
+test('a form sent in place of JSON is refused, not taken for an empty body', async () => {
+  const athlete = await server.onboard()
+  const form = new FormData()
+  form.set('units', 'imperial')
+  const encoded = { 'content-type': 'application/x-www-form-urlencoded' }
+  expect((await athlete.call('PATCH', '/profile', form)).status).toBe(415)
+  expect((await athlete.call('PATCH', '/profile', 'units=imperial', encoded)).status).toBe(415)
+})
+
 test("a fault's log and answer quote nothing of the athlete's", async () => {
   const athlete = await server.onboard()
   const log = vi.spyOn(console, 'error').mockImplementation(() => undefined)
