@@ -1,6 +1,7 @@
 import { formatDay } from '@coach/engine/calendar'
 import { effortTarget, findTemplate, ZONE_NAMES } from '@coach/engine/library'
-import { formatMinutes } from '@coach/engine/units'
+import { raceSeconds } from '@coach/engine/race'
+import { formatMinutes, formatTime } from '@coach/engine/units'
 import { formatTarget, isEndurance } from '@coach/engine/workout'
 import type { StaticScreenProps } from '@react-navigation/native'
 import type { ReactElement } from 'react'
@@ -18,7 +19,8 @@ import { useSession } from './useSession'
 const HELD_TITLES = { planned: 'Adjusted for the day', removed: 'Removed', paused: 'Paused' }
 
 export function Session({ route }: StaticScreenProps<{ sessionId: string }>): ReactElement {
-  const { sessions, profile } = useAthlete()
+  const state = useAthlete()
+  const { sessions, profile, goal } = state
   const today = useToday()
   const session = useSession(route.params.sessionId)
   if (!session) return <MissingSession />
@@ -36,7 +38,11 @@ export function Session({ route }: StaticScreenProps<{ sessionId: string }>): Re
         sport={sport}
         eyebrow={`${date === today ? 'Today' : formatDay(date)} · ${isRace ? 'Race' : SPORT_NAMES[sport]}`}
         title={session.name}
-        detail={`${formatMinutes(session.durationMin)} · ${effort}`}
+        detail={
+          isRace && goal.raceDate === date
+            ? `${goal.targetTimeSec === null ? 'Forecast' : 'Target'} ${formatTime(raceSeconds(state))}`
+            : `${formatMinutes(session.durationMin)} · ${effort}`
+        }
       />
       {status === 'skipped' && (
         <Notice title="Skipped">Nothing is added to later days to make up for it.</Notice>
