@@ -65,6 +65,16 @@ describe('what the forecast rests on', () => {
     expect(athlete.state.profile.thresholdPaceSecPerKm).toBe(315)
   })
 
+  test('a run marked done with its distance moves it, and reopening the session moves it back', () => {
+    const athlete = onboardedAthlete()
+    const { id: sessionId, date } = athlete.state.sessions.find(({ sport }) => sport === 'run')
+    athlete.goTo(date)
+    athlete.write('sessionDone', { sessionId, durationMin: 48, rpe: 8, distanceM: 10_000 })
+    expect(predicted(athlete)).toBe(Math.round(2880 * 4.2195 ** 1.06))
+    athlete.write('sessionReopened', { sessionId })
+    expect(predicted(athlete)).toBe(14_387)
+  })
+
   test('a ride never feeds it', () => {
     const athlete = onboardedAthlete()
     recordRun(athlete, 40_000, 9000, { sport: 'bike' })

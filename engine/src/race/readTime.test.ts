@@ -27,7 +27,7 @@ describe('a typed race time', () => {
       '225:00',
       '3.75 h',
     ],
-    ...['３：４５', "3h45'", '13500s', '3h:45m', '3 hr. 45 min.'],
+    ...['３：４５', "3h45'", '13500s', '3h:45m', '3:45. ', '3 hr. 45 min.'],
   ])('%s is a 3:45:00 marathon', (text) => expect(secOf(text, 'marathon')).toBe(13_500))
 
   test.each([

@@ -99,7 +99,7 @@ function describeAllowance({ percent, weeks, isHalved }: Allowance): string {
 
 const CONCLUSIONS: Record<Verdict, string> = {
   comfortable: 'You have room to spare.',
-  realistic: 'Steady training and even pacing should get you there.',
+  realistic: 'Steady training and even pacing can get you there.',
   ambitious: 'It takes a very good build and a very good day.',
   unrealistic: 'Starting at that pace would most likely cost you time.',
 }

@@ -91,7 +91,11 @@ function readUnits(parts: { digits: string; unitSec: number | undefined }[]): Pa
 export function durationReadings(text: string): Parsed<Readings> {
   const tidy = tidyInput(text, 'a time')
   if (!tidy.ok) return tidy
-  const plain = tidy.value.replace(/([a-z]+|['"])[.,:]? ?(and )?/g, '$1 ').trim()
+  // A phone keyboard turns a second space into a full stop.
+  const plain = tidy.value
+    .replace(/(\d)\.$/, '$1')
+    .replace(/([a-z]+|['"])[.,:]? ?(and )?/g, '$1 ')
+    .trim()
   const found = [...plain.matchAll(/([.,]?\d[\d:;., ]*?) ?(?:([a-z]+|['"]) ?|$)/gy)]
   const parts = found.map(([, digits = '', word = '']) => ({
     digits,

@@ -88,18 +88,14 @@ export function Results(): ReactElement {
         <ResultSheet start={{ distanceM: RUN_METRES['5k'], date: today }} onClose={close} />
       )}
       {open?.kind === 'correct' && (
-        <ResultSheet
-          start={open.effort}
-          onClose={close}
-          onRemove={() => setOpen({ ...open, kind: 'remove' })}
-        />
+        <ResultSheet start={open.effort} onClose={close} onRemove={() => remove(open.effort)} />
       )}
       {open?.kind === 'remove' && (
         <Confirm
           visible
           destructive
-          title="Remove this result?"
-          message={`${effortTitle(open.effort, units)} will no longer count for your forecast or your paces.`}
+          title="Remove this run?"
+          message={`${effortTitle(open.effort, units)} will no longer count for your forecast.`}
           confirmTitle="Remove"
           onConfirm={() => remove(open.effort)}
           onCancel={close}

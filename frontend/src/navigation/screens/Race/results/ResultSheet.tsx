@@ -14,6 +14,11 @@ const DISTANCES: { value: number | null; label: string }[] = [
 ]
 const FIELDS = ['distanceM', 'timeSec', 'date']
 
+const QUESTIONS = {
+  discard: { text: 'Discard what you entered?', yes: 'Discard' },
+  remove: { text: 'Remove this result from your forecast and your paces?', yes: 'Remove' },
+}
+
 interface Fault {
   field: string | null
   message: string
@@ -43,11 +48,12 @@ export function ResultSheet({ start, onClose, onRemove }: Props): ReactElement {
   }))
   const [form, setForm] = useState(first)
   const [fault, setFault] = useState<Fault | null>(null)
-  const [asksToDiscard, setAsksToDiscard] = useState(false)
+  // Asked in the sheet's own footer, since iOS can't swap one sheet for another in a single step.
+  const [asked, setAsked] = useState<keyof typeof QUESTIONS | null>(null)
   const edit = (change: Partial<typeof form>) => {
     setForm({ ...form, ...change })
     setFault(null)
-    setAsksToDiscard(false)
+    setAsked(null)
   }
 
   // The field shows a rounded distance, so an untouched one keeps its exact metres.
@@ -70,11 +76,15 @@ export function ResultSheet({ start, onClose, onRemove }: Props): ReactElement {
     onClose()
   }
 
-  const footer = asksToDiscard ? (
+  const footer = asked ? (
     <>
-      <Body bold>Discard what you entered?</Body>
-      <Action kind="destructive" title="Discard" onPress={onClose} />
-      <Action kind="quiet" title="Keep editing" onPress={() => setAsksToDiscard(false)} />
+      <Body bold>{QUESTIONS[asked].text}</Body>
+      <Action
+        kind="destructive"
+        title={QUESTIONS[asked].yes}
+        onPress={asked === 'remove' && onRemove ? onRemove : onClose}
+      />
+      <Action kind="quiet" title="Keep editing" onPress={() => setAsked(null)} />
     </>
   ) : (
     <Action title="Save result" onPress={save} />
@@ -83,7 +93,7 @@ export function ResultSheet({ start, onClose, onRemove }: Props): ReactElement {
     <Sheet
       visible
       title={start.id ? 'Correct result' : 'Add a result'}
-      onClose={() => (form === first ? onClose() : setAsksToDiscard(true))}
+      onClose={() => (form === first ? onClose() : setAsked('discard'))}
       footer={footer}
     >
       <Choices
@@ -119,8 +129,13 @@ export function ResultSheet({ start, onClose, onRemove }: Props): ReactElement {
         error={errorOf('date')}
       />
       {fault && !FIELDS.includes(fault.field ?? '') && <Notice kind="error">{fault.message}</Notice>}
-      {onRemove && (
-        <Action kind="destructive" icon="trash-can-outline" title="Remove result" onPress={onRemove} />
+      {onRemove && !asked && (
+        <Action
+          kind="destructive"
+          icon="trash-can-outline"
+          title="Remove result"
+          onPress={() => setAsked('remove')}
+        />
       )}
     </Sheet>
   )
