@@ -3,16 +3,30 @@ import type { Day, Weekday } from '../records'
 
 const DAY_MS = 86_400_000
 
-/** Days are counted on a calendar with no timezone, so a clock change can't double or skip one. */
-function dayNumber(day: Day): number {
-  return Date.UTC(+day.slice(0, 4), +day.slice(5, 7) - 1, +day.slice(8, 10)) / DAY_MS
+/** About eleven years of days. */
+const MOST_REMEMBERED = 4096
+
+/** Planning converts the same few hundred days over and over. */
+function remembered<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+  const known = new Map<Key, Value>()
+  return (key) => {
+    let value = known.get(key)
+    if (value === undefined) {
+      if (known.size >= MOST_REMEMBERED) known.clear()
+      known.set(key, (value = compute(key)))
+    }
+    return value
+  }
 }
 
-const twoDigits = (value: number): string => (value < 10 ? `0${value}` : `${value}`)
+/** Days are counted on a calendar with no timezone, so a clock change can't double or skip one. */
+const dayNumber = remembered(
+  (day: Day) => Date.UTC(+day.slice(0, 4), +day.slice(5, 7) - 1, +day.slice(8, 10)) / DAY_MS,
+)
+const dayFromNumber = remembered((number: number) => new Date(number * DAY_MS).toISOString().slice(0, 10))
 
 export function addDays(day: Day, count: number): Day {
-  const date = new Date((dayNumber(day) + count) * DAY_MS)
-  return `${date.getUTCFullYear()}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`
+  return dayFromNumber(dayNumber(day) + count)
 }
 
 /** Negative when `to` is the earlier day. */
@@ -34,7 +48,7 @@ export function mondayOf(day: Day): Day {
 }
 
 export function weeksBetween(from: Day, to: Day): number {
-  return daysBetween(mondayOf(from), mondayOf(to)) / 7
+  return Math.floor((dayNumber(to) + 3) / 7) - Math.floor((dayNumber(from) + 3) / 7)
 }
 
 export function sevenDaysFrom(first: Day): Day[] {

@@ -1,6 +1,7 @@
-import { addDays } from '../calendar'
+import { addDays, windowStart } from '../calendar'
 import { findTemplate } from '../library'
-import type { Day, OnboardedState, PlannedSession, SessionTemplate } from '../records'
+import { dropRecords } from '../records'
+import type { AthleteState, Day, OnboardedState, PlannedSession, SessionTemplate } from '../records'
 
 /** Training that the plan builds on. */
 export interface Trained {
@@ -19,18 +20,40 @@ export interface Trained {
 export function trainingHistory(state: OnboardedState, today: Day): Trained[] {
   const sessions = new Map(state.sessions.map((session) => [session.id, session]))
   const history: Trained[] = []
-  const add = (trained: Omit<Trained, 'template'>): void => {
-    history.push({ ...trained, template: trained.session && findTemplate(trained.session.templateId) })
+  const add = (
+    date: Day,
+    sport: string,
+    minutes: number,
+    rpe: number | null,
+    session?: PlannedSession,
+  ): void => {
+    history.push({
+      date,
+      sport,
+      minutes,
+      rpe,
+      session,
+      template: session && findTemplate(session.templateId),
+    })
   }
   for (const { date, sport, durationSec, rpe, matchedSessionId, isFlagged } of state.activities) {
-    if (!isFlagged)
-      add({ date, sport, minutes: durationSec / 60, rpe, session: sessions.get(matchedSessionId ?? '') })
+    if (!isFlagged) add(date, sport, durationSec / 60, rpe, sessions.get(matchedSessionId ?? ''))
   }
   for (const session of state.sessions) {
     if (session.status !== 'planned' || session.date < today) continue
-    add({ date: session.date, sport: session.sport, minutes: session.durationMin, rpe: null, session })
+    add(session.date, session.sport, session.durationMin, null, session)
   }
   return history
+}
+
+/** Without the records that are older than the last six weeks. */
+export function withinWindow<State extends AthleteState>(state: State, today: Day): State {
+  const first = windowStart(today)
+  let inside = dropRecords(state, 'weeks', (week) => week.weekStart < first)
+  for (const name of ['sessions', 'activities', 'analyses', 'checkins', 'daysOff', 'travelDays'] as const) {
+    inside = dropRecords(inside, name, (item) => item.date < first)
+  }
+  return dropRecords(inside, 'episodes', ({ recoveredOn }) => recoveredOn !== null && recoveredOn < first)
 }
 
 export function inWeek<Item extends { date: Day }>(items: readonly Item[], weekStart: Day): Item[] {

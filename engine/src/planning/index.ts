@@ -1,4 +1,5 @@
 export { isNovice } from './experience'
+export { withinWindow } from './history'
 export { availableMinutes, isHard } from './limits'
 export * from './queries'
 export * from './reductions'

@@ -12,28 +12,32 @@ const STRUGGLES_WITHIN_DAYS = 21
 const NEVER = '1970-01-05'
 
 /** Holds the level of a sport's families that the athlete has not met yet. */
-const sportKey = (sport: Sport): string => `sport:${sport}`
+const SPORT_KEYS = Object.fromEntries(SPORTS.map((sport) => [sport, `sport:${sport}`])) as Record<
+  Sport,
+  string
+>
 
 function startingLevel(state: OnboardedState, sport: Sport): number {
   const { profile, progress } = state
   const day = progress.startedOn ?? state.goal.startedOn
   if (isNovice(state, day)) return 1
+  // Someone whose only result is a test began as a novice.
+  if (!state.efforts.some(({ source }) => source === 'onboarding' || source === 'entered'))
+    return sport === 'run' ? 2 : 1
   const isSeasoned = (monthsTrained(state, day) ?? 0) >= 36
   if (sport === 'strength' || sport === 'mobility') return isSeasoned ? 2 : 1
   const hoursEach = profile.weeklyHours / (profile.sport === 'tri' ? 1.5 : 1)
   return hoursEach >= 8 && isSeasoned ? 4 : hoursEach >= 5 || isSeasoned ? 3 : 2
 }
 
-export function levelOf(state: OnboardedState, levels: Levels, template: SessionTemplate): number {
-  const known = levels[template.family] ?? levels[sportKey(template.sport)]
-  const level = known?.level ?? startingLevel(state, template.sport)
+export function levelOf(levels: Levels, template: SessionTemplate): number {
+  const level = (levels[template.family] ?? levels[SPORT_KEYS[template.sport]])?.level ?? 1
   return Math.min(level, FAMILIES.get(template.family)?.length ?? 1)
 }
 
-function lower(state: OnboardedState, levels: Levels, sport: Sport, day: Day): void {
-  levels[sportKey(sport)] ??= { level: startingLevel(state, sport), changedOn: NEVER }
+function lower(levels: Levels, sport: Sport, day: Day): void {
   for (const [key, { level }] of Object.entries(levels)) {
-    if (key === sportKey(sport) || FAMILIES.get(key)?.[0]?.sport === sport) {
+    if (key === SPORT_KEYS[sport] || FAMILIES.get(key)?.[0]?.sport === sport) {
       levels[key] = { level: Math.max(1, level - 1), changedOn: day }
     }
   }
@@ -57,6 +61,8 @@ function wasDoneWell(trained: Trained): boolean {
  */
 export function levelsBefore(state: OnboardedState, history: Trained[], until: Day, illUntil: Day): Levels {
   const levels = { ...state.progress.levels }
+  for (const sport of SPORTS)
+    levels[SPORT_KEYS[sport]] ??= { level: startingLevel(state, sport), changedOn: NEVER }
   const from = state.progress.levelsUntil ?? NEVER
   const trained = history.filter(({ date, template }) => template && date >= from && date < until)
   const illnesses = state.episodes.filter(({ start }) => start >= from && start < illUntil)
@@ -70,16 +76,16 @@ export function levelsBefore(state: OnboardedState, history: Trained[], until: D
 
   for (const { date, event } of events) {
     if (!event?.template) {
-      for (const sport of SPORTS) lower(state, levels, sport, date)
+      for (const sport of SPORTS) lower(levels, sport, date)
       continue
     }
     const { template } = event
     if (wasVeryHard(event)) {
       const isSecond = daysBetween(lastStruggle.get(template.sport) ?? NEVER, date) <= STRUGGLES_WITHIN_DAYS
-      if (isSecond) lower(state, levels, template.sport, date)
+      if (isSecond) lower(levels, template.sport, date)
       lastStruggle.set(template.sport, isSecond ? NEVER : date)
     } else if (wasDoneWell(event)) {
-      const level = levelOf(state, levels, template)
+      const level = levelOf(levels, template)
       const isDue = weeksBetween(levels[template.family]?.changedOn ?? weekBeforeStart, date) >= weeksAtALevel
       const hasNext = level < (FAMILIES.get(template.family)?.length ?? 0)
       if (isDue && hasNext && template.level >= level)

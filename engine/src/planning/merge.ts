@@ -6,7 +6,7 @@ import { minutesRange } from '../workout'
 import { inWeek, sumOf } from './history'
 import { availableMinutes, isHard } from './limits'
 import { describe, newSession } from './sessions'
-import { trim } from './week/balance'
+import { trim } from './trim'
 import type { Brief } from './week/brief'
 
 const EASY_INSTEAD: Record<string, string> = {
@@ -33,7 +33,12 @@ function prescribe(
   why: string,
 ): PlannedSession {
   const { id, date, brickId } = session
-  return newSession(brief.state.user.id, describe(template, minutes), { id, date, brickId, why })
+  return newSession(brief.state.user.id, describe(template, minutes, brief.state.profile), {
+    id,
+    date,
+    brickId,
+    why,
+  })
 }
 
 /** Turns a fresh session easy where it would break a limit beside what the athlete has done or chosen. */

@@ -3,7 +3,7 @@ import { forecastFor } from '../race'
 import { countsAsPlanned, isSame, putRecords, sortRecords } from '../records'
 import type { Day, OnboardedState, PlanWeek } from '../records'
 import { formatMinutes } from '../units'
-import { inWeek, sumOf, trainingHistory } from './history'
+import { inWeek, sumOf, trainingHistory, withinWindow } from './history'
 import { levelsBefore } from './levels'
 import { carryOver, fitBesideKept, isKept } from './merge'
 import { applyReductions } from './reductions'
@@ -45,11 +45,17 @@ function weekRecord(
 function reasonOf(brief: Brief, minutes: number): string {
   if (!isNormalWeek(brief)) return brief.reason
   if (minutes < brief.minutes * NOTABLE_SHORTFALL) {
+    if (brief.days.some((day) => !day.allowsLong)) return 'The days closest to your race are kept short.'
     return `Your available days safely hold ${formatMinutes(minutes)}; more days would fit more of your hours.`
   }
   return brief.state.goal.startedOn > brief.weekStart
     ? `${brief.reason.slice(0, -1)}, counted over any seven days.`
     : brief.reason
+}
+
+function closedBefore(weeks: PlanWeek[], day: Day): PlanWeek[] {
+  const over = weeks.filter(({ weekStart, isOutline }) => weekStart < day && !isOutline)
+  return over.map((week) => (week.status === 'past' ? week : { ...week, status: 'past' }))
 }
 
 function planOne(state: OnboardedState, weekStart: Day, today: Day): OnboardedState {
@@ -105,13 +111,10 @@ function outline(state: OnboardedState, draft: PlanWeek, today: Day): PlanWeek[]
   })
 }
 
-/** Plans the open sessions from today on, the draft week and the outline. Run twice, it gives the same plan. */
-export function replan(state: OnboardedState, today: Day): OnboardedState {
+function replanWindow(state: OnboardedState, today: Day): OnboardedState {
   const monday = mondayOf(today)
   const [nextMonday, outlineStart] = [addDays(monday, 7), addDays(monday, 14)]
-  const weeks = state.weeks
-    .filter(({ weekStart, isOutline }) => weekStart < monday && !isOutline)
-    .map((week) => (week.status === 'past' ? week : { ...week, status: 'past' as const }))
+  const weeks = closedBefore(state.weeks, monday)
   const sessions = state.sessions.filter((session) => session.date < outlineStart || isKept(session, today))
   const status = isGoalOver(state, today) ? 'done' : 'active'
   const goal =
@@ -128,6 +131,21 @@ export function replan(state: OnboardedState, today: Day): OnboardedState {
     weeks: all.weeks.map((week) =>
       isSame(before.get(week.id), week) ? (before.get(week.id) ?? week) : week,
     ),
+  }
+}
+
+/**
+ * Plans the open sessions from today on, the draft week and the outline. Run twice, it gives the same plan.
+ * It reads only the state's window, so older records that one side still holds make no difference.
+ */
+export function replan(state: OnboardedState, today: Day): OnboardedState {
+  const first = windowStart(today)
+  const { goal, weeks, sessions } = replanWindow(withinWindow(state, today), today)
+  return {
+    ...state,
+    goal,
+    weeks: [...closedBefore(state.weeks, first), ...weeks],
+    sessions: [...state.sessions.filter(({ date }) => date < first), ...sessions],
   }
 }
 

@@ -39,7 +39,15 @@ function raceWeekShare(distance: Distance, raceDate: Day): number {
 export function weekShape(state: OnboardedState, weekStart: Day): WeekShape {
   const { goal, profile, progress } = state
   const index = weeksBetween(goal.startedOn, weekStart)
-  const plain = { weekStart, index, phaseIndex: index, isDeload: false, progress: 1 }
+  const plain: WeekShape = {
+    weekStart,
+    index,
+    phase: 'base',
+    phaseIndex: index,
+    isDeload: false,
+    share: 1,
+    progress: 1,
+  }
   const toRace = goal.raceDate === null ? Infinity : weeksBetween(weekStart, goal.raceDate)
 
   if (goal.raceDate !== null && toRace <= 0) {

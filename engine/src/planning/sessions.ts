@@ -1,6 +1,8 @@
 import { mondayOf } from '../calendar'
+import type { Paces } from '../library'
 import { fingerprint } from '../records'
 import type { Day, PlannedSession, SessionTemplate } from '../records'
+import { fittedName } from '../workout'
 
 export function weekIdOf(userId: string, day: Day): string {
   return `${fingerprint(userId)}-week-${mondayOf(day)}`
@@ -13,12 +15,12 @@ export function sessionIdOf(userId: string, date: Day, slot: string): string {
 
 type Described = Pick<PlannedSession, 'templateId' | 'sport' | 'name' | 'zone' | 'durationMin'>
 
-/** The fields of a session that come from its template. */
-export function describe(template: SessionTemplate, durationMin: number): Described {
+/** The fields of a session that come from its template. With `paces`, its name drops a count of efforts that no longer fit. */
+export function describe(template: SessionTemplate, durationMin: number, paces?: Paces): Described {
   return {
     templateId: template.id,
     sport: template.sport,
-    name: template.name,
+    name: paces ? fittedName(template, paces, durationMin) : template.name,
     zone: template.zone,
     durationMin,
   }
@@ -29,8 +31,15 @@ export function newSession(
   described: Described,
   fields: Pick<PlannedSession, 'id' | 'date' | 'why'> & Partial<PlannedSession>,
 ): PlannedSession {
-  return {
-    ...described,
+  const session: PlannedSession = {
+    id: fields.id,
+    date: fields.date,
+    why: fields.why,
+    templateId: described.templateId,
+    sport: described.sport,
+    name: described.name,
+    zone: described.zone,
+    durationMin: described.durationMin,
     weekId: weekIdOf(userId, fields.date),
     prescribed: { templateId: described.templateId, durationMin: described.durationMin },
     intensityScale: 1,
@@ -44,6 +53,6 @@ export function newSession(
     pushedToWatch: false,
     pushedSteps: null,
     steps: null,
-    ...fields,
   }
+  return Object.assign(session, fields)
 }

@@ -78,6 +78,11 @@ export const sessionSchema = z.object({
   pushedSteps: z.string().nullable(),
   /** The personal steps as they stood on completion. Null while the session is open. */
   steps: z.array(stepSchema).nullable(),
+  /** What a test's result replaced, for taking the completion back. */
+  thresholdsBefore: z
+    .object({ ftpW: z.number().nullable(), cssSecPer100m: z.number().nullable() })
+    .partial()
+    .optional(),
 })
 export type PlannedSession = z.infer<typeof sessionSchema>
 

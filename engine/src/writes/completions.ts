@@ -5,7 +5,7 @@ import type { Activity, OnboardedState, Payload, PlannedSession } from '../recor
 import { ifLatest, requireOnboarded } from './context'
 import type { Handler, WriteContext } from './context'
 import { findSession, sessionKey } from './findSession'
-import { forgetActivity, recordActivity, reopened, replanIfLate } from './recording'
+import { forgetActivity, recordActivity, reopen, reopened, replanIfLate } from './recording'
 
 const DAY_MS = 86_400_000
 
@@ -39,12 +39,20 @@ function manualActivity(
 
 function withTestResult(
   state: OnboardedState,
-  activity: Pick<Activity, 'id' | 'date'>,
-  test: Payload<'sessionDone'>['test'],
+  activity: Pick<Activity, 'id' | 'date' | 'matchedSessionId'>,
+  { run, ...measured }: NonNullable<Payload<'sessionDone'>['test']>,
 ): OnboardedState {
-  if (!test) return state
-  const { run, ftpW = state.profile.ftpW, cssSecPer100m = state.profile.cssSecPer100m } = test
-  const next = { ...state, profile: { ...state.profile, ftpW, cssSecPer100m } }
+  const session = state.sessions.find(({ id }) => id === activity.matchedSessionId)
+  let next = state
+  for (const field of ['ftpW', 'cssSecPer100m'] as const) {
+    const value = measured[field]
+    if (value === undefined || !session) continue
+    const thresholdsBefore = { [field]: state.profile[field], ...session.thresholdsBefore }
+    next = putRecords({ ...next, profile: { ...next.profile, [field]: value } }, 'sessions', {
+      ...session,
+      thresholdsBefore,
+    })
+  }
   return run ? putResult(next, { ...run, id: activity.id, date: activity.date, source: 'test' }) : next
 }
 
@@ -64,7 +72,7 @@ export const sessionDone: Handler<'sessionDone'> = (unchecked, payload, context)
           ? { ...manual, id: earlier.id, start: earlier.start, date: earlier.date }
           : manual
     const recorded = recordActivity(putRecords(state, 'sessions', session), activity)
-    const tested = withTestResult(recorded, activity, payload.test)
+    const tested = withTestResult(recorded, activity, payload.test ?? {})
     return replanIfLate(tested, [activity.date], context.today)
   })
 }
@@ -76,10 +84,10 @@ function withoutCompletion(
   context: WriteContext,
 ): OnboardedState {
   const activity = activityOf(state, session)
-  if (!activity) return putRecords(state, 'sessions', reopened(session))
+  if (!activity) return reopen(state, session)
   if (activity.source === 'manual')
     return replanIfLate(forgetActivity(state, activity), [activity.date], context.today)
-  return recordActivity(putRecords(state, 'sessions', reopened(session)), {
+  return recordActivity(reopen(state, session), {
     ...activity,
     matchedSessionId: null,
   })

@@ -26,7 +26,7 @@ export function findSession(state: OnboardedState, { sessionId, seen }: OnSessio
     date: session?.date ?? seen.date,
     why: 'Kept as you saw it when you chose it.',
   }
-  return newSession(state.user.id, describe(template, seen.durationMin), fields)
+  return newSession(state.user.id, describe(template, seen.durationMin, state.profile), fields)
 }
 
 function isKnownAs(session: PlannedSession, template: SessionTemplate): boolean {

@@ -6,8 +6,14 @@ import { dropRecords, putRecords } from '../records'
 import type { Activity, Day, OnboardedState, PlannedSession } from '../records'
 import { sessionSteps } from '../workout'
 
-export function reopened(session: PlannedSession): PlannedSession {
+export function reopened({ thresholdsBefore, ...session }: PlannedSession): PlannedSession {
   return { ...session, status: 'planned', steps: null }
+}
+
+/** Opens a finished session again, and takes back the thresholds that it set as a test. */
+export function reopen(state: OnboardedState, session: PlannedSession): OnboardedState {
+  const profile = session.thresholdsBefore ? { ...state.profile, ...session.thresholdsBefore } : state.profile
+  return putRecords({ ...state, profile }, 'sessions', reopened(session))
 }
 
 /** Stores an activity, finishes the session that it matches, and analyses it. */
@@ -28,7 +34,7 @@ export function forgetActivity(state: OnboardedState, activity: Activity): Onboa
     dropRecords(next, 'analyses', ({ activityId }) => activityId === activity.id),
     activity.id,
   )
-  return session ? putRecords(next, 'sessions', reopened(session)) : next
+  return session ? reopen(next, session) : next
 }
 
 /** Training that is recorded or removed after its week has closed changes what the open sessions rest on. */

@@ -76,6 +76,16 @@ describe('completing a session', () => {
     expect(find(athlete, id).status).toBe('skipped')
   })
 
+  test('gives back the old threshold when a test is undone', () => {
+    const athlete = onboardedAthlete({ profile: { ftpW: 200, equipment: ['bike'] } })
+    const sessionId = athlete.write('sessionAdded', { templateId: 'bike-test-1', date: MONDAY })
+    for (const ftpW of [250, 240])
+      athlete.write('sessionDone', { sessionId, durationMin: 45, rpe: 9, test: { ftpW } })
+    expect(athlete.state.profile.ftpW).toBe(240)
+    athlete.write('sessionReopened', { sessionId })
+    expect(athlete.state.profile.ftpW).toBe(200)
+  })
+
   test('takes thresholds from a test', () => {
     const athlete = onboardedAthlete({ recentResult: null })
     const sessionId = athlete.write('sessionAdded', { templateId: 'run-test-1', date: MONDAY })
@@ -106,6 +116,14 @@ describe("the athlete's own choices", () => {
     athlete.train(7)
     expect(find(athlete, swapped.id)).toMatchObject({ templateId: 'run-easy-1', durationMin: 30 })
     expect(find(athlete, added).date).toBe(addDays(MONDAY, 9))
+  })
+
+  test("that overfill a day take the place of the coach's sessions there", () => {
+    const athlete = onboardedAthlete()
+    const date = addDays(MONDAY, 8)
+    for (let count = 0; count < 3; count++) athlete.write('sessionAdded', { templateId: 'run-easy-1', date })
+    athlete.train(7)
+    expect(athlete.sessionsOn(date).map(({ origin }) => origin)).toEqual(['athlete', 'athlete', 'athlete'])
   })
 
   test('a swap can be undone', () => {

@@ -45,10 +45,15 @@ function checkOpen(session: PlannedSession, verb: string): void {
   }
 }
 
-function prescribed(session: PlannedSession, template: SessionTemplate, durationMin: number): PlannedSession {
+function prescribed(
+  state: OnboardedState,
+  session: PlannedSession,
+  template: SessionTemplate,
+  durationMin: number,
+): PlannedSession {
   return {
     ...session,
-    ...describe(template, durationMin),
+    ...describe(template, durationMin, state.profile),
     prescribed: { templateId: template.id, durationMin },
   }
 }
@@ -72,10 +77,14 @@ export const sessionAdded: Handler<'sessionAdded'> = (
     why: 'You added this from the library.',
   }
   const added = [
-    newSession(state.user.id, describe(template, checkedMinutes(state, template, durationMin)), {
-      ...fields,
-      id,
-    }),
+    newSession(
+      state.user.id,
+      describe(template, checkedMinutes(state, template, durationMin), state.profile),
+      {
+        ...fields,
+        id,
+      },
+    ),
   ]
   if (template.followedBy !== null) {
     const run = requireTemplate(template.followedBy)
@@ -138,7 +147,7 @@ export const sessionSwapped: Handler<'sessionSwapped'> = (unchecked, payload, co
     const { why, isPinned } = session
     const isFit = template.id === session.prescribed.templateId
     return putRecords(state, 'sessions', {
-      ...prescribed(session, template, checkedMinutes(state, template, payload.durationMin)),
+      ...prescribed(state, session, template, checkedMinutes(state, template, payload.durationMin)),
       isPinned: true,
       swappedFrom: { ...session.prescribed, why, isPinned },
       why: isFit ? why : `You chose this in place of ${session.name}.`,
@@ -153,7 +162,7 @@ export const swapUndone: Handler<'swapUndone'> = (unchecked, payload, context) =
     if (!session.swappedFrom) throw new Refusal('This session has no swap to undo.', 'conflict')
     const { templateId, durationMin, why, isPinned } = session.swappedFrom
     const wasMoved = sessionKey(session, 'date') in state.stamps
-    const restored = prescribed(session, requireTemplate(templateId), durationMin)
+    const restored = prescribed(state, session, requireTemplate(templateId), durationMin)
     return putRecords(state, 'sessions', {
       ...restored,
       why,

@@ -1,23 +1,19 @@
 import { addDays, windowStart } from '../calendar'
-import { COLLECTION_NAMES, COLLECTIONS, dropRecords, isSame } from '../records'
+import { withinWindow } from '../planning'
+import { COLLECTION_NAMES, COLLECTIONS, isSame } from '../records'
 import type { AthleteState, CollectionName, Day, RecordOf } from '../records'
 
 export const MESSAGES_IN_STATE = 60
 
 /** Drops what has left the window. The server keeps those records; they are only no longer sent. */
 export function trimState(state: AthleteState, today: Day): AthleteState {
-  const first = windowStart(today)
-  let trimmed = dropRecords(state, 'weeks', (week) => week.weekStart < first)
-  for (const name of ['sessions', 'activities', 'analyses', 'checkins', 'daysOff', 'travelDays'] as const) {
-    trimmed = dropRecords(trimmed, name, (item) => item.date < first)
-  }
-  trimmed = dropRecords(trimmed, 'episodes', ({ recoveredOn }) => recoveredOn !== null && recoveredOn < first)
+  let trimmed = withinWindow(state, today)
   if (trimmed.messages.length > MESSAGES_IN_STATE) {
     trimmed = { ...trimmed, messages: trimmed.messages.slice(-MESSAGES_IN_STATE) }
   }
   // A stamp keyed by a day goes with that day's records. The others are few, and stay.
+  const oldestStampDay = addDays(windowStart(today), -14)
   const isOld = (key: string): boolean => (/\d{4}-\d\d-\d\d/.exec(key)?.[0] ?? today) < oldestStampDay
-  const oldestStampDay = addDays(first, -14)
   if (!Object.keys(trimmed.stamps).some(isOld)) return trimmed
   return {
     ...trimmed,

@@ -39,7 +39,7 @@ export function replaced(
 
 /** A library name counts the efforts, so it would be wrong on a session that has lost some. */
 export function renamed(session: PlannedSession, profile: Profile): PlannedSession {
-  const template = session.reduction && session.status === 'planned' && findTemplate(session.templateId)
+  const template = findTemplate(session.templateId)
   if (!template) return session
   return { ...session, name: fittedName(template, profile, session.durationMin, session.intensityScale) }
 }

@@ -1,48 +1,17 @@
-import type { Paces } from '../../library'
 import type { Role, SessionTemplate, Sport } from '../../records'
 import { minutesRange } from '../../workout'
-import { sumOf } from '../history'
+
 import { longRunShare } from '../limits'
+import { trim } from '../trim'
 import type { Brief } from './brief'
 import type { Budget } from './budget'
 import { candidatesFor } from './candidates'
 import { bestOf } from './days'
 import type { PlanDay } from './days'
-import { downToFive, isLongRun, isRun, JOBS, minutesOf, roomOn, slotsOn } from './slots'
+import { downToFive, isLongRun, isRun, JOBS, minutesOf, roomOn, slotsOn, STEP } from './slots'
 import type { Slot } from './slots'
-import { SHORTEST_SESSION } from './support'
 
-const STEP = 5
 const DOUBLES_FROM_MINUTES = 480
-const LONG_KEPT = 0.85
-
-/** Shortens sessions until they fit, and where that can't do it drops the least important. A long one gives way last. */
-export function trim<Item extends { minutes: number; template?: SessionTemplate }>(
-  items: Item[],
-  limit: number,
-  paces: Paces,
-  importance: (item: Item) => number,
-  isLong: (item: Item) => boolean,
-): Item[] {
-  const least = ({ template, minutes }: Item): number =>
-    Math.min(
-      minutes,
-      template
-        ? Math.max(minutesRange(template, paces).least, Math.min(SHORTEST_SESSION, template.durationMin))
-        : 0,
-    )
-  const floor = (item: Item): number =>
-    isLong(item) ? Math.max(least(item), item.minutes * LONG_KEPT) : least(item)
-  const kept = [...items].sort((a, b) => importance(b) - importance(a))
-  while (sumOf(kept, kept.length > 2 ? floor : least) > limit && kept.length > 0) kept.pop()
-  for (let over = sumOf(kept, ({ minutes }) => minutes) - limit; over > 0;) {
-    const item = bestOf(kept, (each) => (each.minutes - least(each)) / (isLong(each) ? 100 : 1)) as Item
-    const cut = Math.min(item.minutes % STEP || STEP, item.minutes - least(item))
-    item.minutes -= cut
-    over -= cut
-  }
-  return items.filter((item) => kept.includes(item))
-}
 
 const isLong = (slot: Slot): boolean => slot.job === 'long'
 const importance = (slot: Slot): number => (slot.day.isFirst ? 0.5 : 0) - JOBS.indexOf(slot.job)
@@ -75,7 +44,7 @@ function addFiller(
   most: number,
 ): Slot | undefined {
   const left = brief.minutes - minutesOf(slots)
-  const least = sport === 'mobility' ? STEP : 15
+  const least = sport === 'mobility' ? STEP : sport === 'bike' || role === 'recovery' ? 25 : 15
   const open = days.filter(
     (day) =>
       roomOn(slots, day) >= least &&
@@ -142,6 +111,8 @@ function fillUp(brief: Brief, slots: Slot[], days: PlanDay[]): void {
   for (const open of [days, brief.days]) {
     for (const [sport, role, most] of kinds) {
       growFillers()
+      // Whoever can ride has better uses for a few spare minutes than a walk.
+      if (role === 'walk' && kinds.length > 1 && !isShort(45)) continue
       const wanted = Math.ceil((brief.minutes - minutesOf(slots)) / 60)
       for (let added = 0; added < wanted && addFiller(brief, slots, open, sport, role, most);) added++
       do growFillers()
@@ -181,7 +152,10 @@ export function balance(brief: Brief, chosen: Slot[], days: PlanDay[], budget: B
   const long = slots.find(isLongRun)
   for (const slot of slots) {
     if (isRun(slot) && long && slot !== long)
-      slot.most = Math.min(slot.most, Math.max(slot.minutes, long.minutes))
+      slot.most = Math.min(
+        slot.most,
+        Math.max(slot.minutes, long.minutes * (profile.sport === 'tri' ? 0.75 : 1)),
+      )
   }
   for (const sport of ['swim', 'bike'] as const)
     grow(

@@ -1,7 +1,7 @@
 import { addDays, daysBetween, weeksBetween } from '../../calendar'
 import { findTemplate } from '../../library'
 import { equipmentOf } from '../../records'
-import type { Day, Equipment, OnboardedState, SessionTemplate, TemplatePhase } from '../../records'
+import type { Day, Equipment, OnboardedState, Role, SessionTemplate, TemplatePhase } from '../../records'
 import { isNovice } from '../experience'
 import type { Trained } from '../history'
 import { intensityOf } from '../intensity'
@@ -47,11 +47,15 @@ const LIBRARY_PHASES: Record<WeekShape['phase'], TemplatePhase> = {
   offseason: 'base',
 }
 
+const TRACKED_ROLES: Role[] = ['test', 'goalPace', 'brick']
+
 function plannedBefore(state: OnboardedState, weekStart: Day): { date: Day; template: SessionTemplate }[] {
-  return state.sessions.flatMap(({ date, prescribed }) => {
+  const earlier = []
+  for (const { date, prescribed } of state.sessions) {
     const template = date < weekStart ? findTemplate(prescribed.templateId) : undefined
-    return template ? [{ date, template }] : []
-  })
+    if (template) earlier.push({ date, template })
+  }
+  return earlier
 }
 
 /** Goal pace comes every second week of the build, and every week from the peak on. */
@@ -71,10 +75,8 @@ export function briefFor(state: OnboardedState, history: Trained[], weekStart: D
   const weeksSince = new Map<string, number>()
   for (const { date, template } of earlier) {
     const weeks = weeksBetween(date, weekStart)
-    weeksSince
-      .set(template.id, weeks)
-      .set(template.family, weeks)
-      .set(`${template.sport}:${template.role}`, weeks)
+    weeksSince.set(template.id, weeks).set(template.family, weeks)
+    if (TRACKED_ROLES.includes(template.role)) weeksSince.set(`${template.sport}:${template.role}`, weeks)
     if (template.role === 'goalPace') weeksSince.set('goalPace', weeks)
     if (template.zone === 5 && template.role !== 'technique') weeksSince.set('zone5', weeks)
   }
@@ -83,9 +85,7 @@ export function briefFor(state: OnboardedState, history: Trained[], weekStart: D
   const hardOnSunday = sunday.filter((template) => template.sport !== 'swim' && isHard(template, profile))
   const isCatchingUp = shape.phase === 'build' && weeksSince.get('goalPace') !== 1
 
-  return {
-    ...shape,
-    ...size,
+  return Object.assign(shape, size, {
     state,
     history,
     days: aroundRaces(state, shape, usual),
@@ -106,5 +106,5 @@ export function briefFor(state: OnboardedState, history: Trained[], weekStart: D
       wasStrength: sunday.some(({ sport }) => sport === 'strength'),
     },
     isGoalPaceDue: hasGoalPace(shape) || isCatchingUp,
-  }
+  })
 }

@@ -63,8 +63,7 @@ export function levelFor(brief: Brief, template: SessionTemplate): number {
   const isHeldBack = brief.libraryPhase === 'base' && template.role === 'quality'
   return Math.max(
     1,
-    Math.min(levelOf(brief.state, brief.levels, template), isHeldBack ? TOP_BASE_LEVEL : Infinity) -
-      stepsBack,
+    Math.min(levelOf(brief.levels, template), isHeldBack ? TOP_BASE_LEVEL : Infinity) - stepsBack,
   )
 }
 
@@ -87,11 +86,11 @@ export function candidatesFor(brief: Brief, wanted: Wanted): Candidate[] {
         const template = levels[level - 1] as SessionTemplate
         const outOfPhase = phaseCost(brief, template)
         if (outOfPhase === Infinity || !suitsAthlete(brief, template)) continue
-        const { least, natural } = minutesRange(template, profile)
+        const { least, whole } = minutesRange(template, profile)
         const { isHard } = measureTemplate(template, profile)
         const isRepeat = isHard && brief.weeksSince.get(template.id) === 1
         if (least > wanted.room || isRepeat || (isHard && !wanted.mayBeHard)) continue
-        const isCut = natural > wanted.room && levels.length > 1
+        const isCut = whole > wanted.room && levels.length > 1
         if (isCut && level > 2) continue
         found++
         const isAgain = levels.length > 1 && brief.weeksSince.has(template.id)

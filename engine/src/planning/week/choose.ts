@@ -1,12 +1,10 @@
 import { findTemplate, measureTemplate } from '../../library'
-import type { Role, SessionTemplate } from '../../records'
 import { isContinuous, minutesRange } from '../../workout'
 import type { Brief } from './brief'
-import { isLongCourse } from './budget'
 import type { Budget } from './budget'
-import { candidatesFor } from './candidates'
-import type { Candidate } from './candidates'
 import { bestOf } from './days'
+import { optionsFor } from './options'
+import type { Option } from './options'
 import { downToFive, roomOn, upToFive } from './slots'
 import type { Slot } from './slots'
 
@@ -15,172 +13,97 @@ const MAIN_SET_SHARE = 0.92
 /** Intensity may stray this many points from its share before variety gives way. */
 const FREE_POINTS = 2
 const STRAY_COST = 0.9
+const DUPLICATE_COST = 25
 /** How far a template may overrun the minutes set aside for it. */
 const SPARE_MINUTES = 20
-/** The most zone 3 that an easy day may take on. */
-const STEADY_FINISH_SEC = 21 * 60
-
-function optionsFor(brief: Brief, slot: Slot, room: number): Candidate[] {
-  const wanted = (roles: Role[], extra = 0): Candidate[] =>
-    candidatesFor(brief, { sport: slot.sport, roles, room, mayBeHard: slot.mayBeHard }).map(
-      ({ template, cost }) => ({ template, cost: cost + extra }),
-    )
-  if (slot.job === 'long')
-    return wanted(['long']).filter(({ template }) => template.family === `${slot.sport}-long`)
-
-  let options = wanted(slot.roles)
-  if (slot.job === 'test') options = options.map(({ template }) => ({ template, cost: template.level * 10 }))
-  const isEndurance = slot.sport === 'run' || slot.sport === 'bike' || slot.sport === 'swim'
-  if (!isEndurance || slot.job === 'brickRun') return options
-  if (options.length === 0 && slot.mayBeHard) options = wanted(['quality', 'express'])
-  if (slot.job === 'hard' || options.length === 0)
-    options.push(...wanted(['technique', 'easy', 'recovery'], 7))
-  // A steady finish adds to the week's zone 3 without making a hard day.
-  if (
-    slot.job === 'easy' &&
-    slot.roles[0] === 'easy' &&
-    brief.share === 1 &&
-    slot.day.allowsHard &&
-    !brief.isNovice
-  ) {
-    const isSteady = ({ template }: Candidate): boolean =>
-      measureTemplate(template, brief.state.profile).midSec <= STEADY_FINISH_SEC
-    options.push(...wanted(['quality'], 6).filter(isSteady))
-  }
-  const isBrickDue =
-    brief.weeksSince.get('bike-repeat-brick') !== 1 && !isLongCourse(brief) && brief.share === 1
-  if (slot.job === 'hard' && slot.sport === 'bike' && isBrickDue && !brief.running.isRunWalk) {
-    options.push(...wanted(['brick'], -3).filter(({ template }) => minutesWithRun(brief, template) <= room))
-  }
-  return options
-}
-
-function minutesWithRun({ state }: Brief, ride: SessionTemplate): number {
-  const run = findTemplate(ride.followedBy ?? '')
-  return minutesRange(ride, state.profile).natural + (run ? minutesRange(run, state.profile).natural : 0)
-}
 
 interface Choice {
   slot: Slot
   room: number
-  options: (Candidate & { mid: number; high: number })[]
-  picked?: Choice['options'][number]
+  options: Option[]
+  picked: Option | undefined
 }
 
-function choiceFor(brief: Brief, slot: Slot, room: number): Choice {
-  const { profile } = brief.state
-  const candidates = slot.template ? [{ template: slot.template, cost: 0 }] : optionsFor(brief, slot, room)
-  const options = candidates.map(({ template, cost }) => {
-    const { midSec, highSec } = measureTemplate(template, profile)
-    const { natural, most } = minutesRange(template, profile)
-    const counted = Math.min(1, room / natural) / 60
-    const misfit =
-      isContinuous(template) || slot.job === 'long'
-        ? 0
-        : Math.max(0, natural - slot.minutes, slot.minutes - most) / 5
+function strayCost({ intensity }: Brief, budget: Budget): (mid: number, high: number) => number {
+  const point = Math.max(1, ((budget.swim + budget.bike + budget.run) * MAIN_SET_SHARE) / 100)
+  const stray = (minutes: number, share: number): number =>
+    Math.max(0, Math.abs(minutes / point - share) - FREE_POINTS) ** 2
+  return (mid, high) =>
+    STRAY_COST *
+    (stray(mid, intensity.mid) +
+      stray(high, intensity.high) +
+      stray(mid + high, intensity.mid + intensity.high))
+}
 
-    return {
-      template,
-      cost: cost + misfit,
-      mid: midSec * counted,
-      high: highSec * counted,
+/** Gives each slot in turn its best option beside what the others hold. */
+function improve(choices: Choice[], costOf: (mid: number, high: number) => number): void {
+  for (const choice of choices) {
+    if (choice.picked && choice.options.length === 1) continue
+    let [mid, high] = [0, 0]
+    const taken: string[] = []
+    for (const { picked } of choices) {
+      if (!picked || picked === choice.picked) continue
+      mid += picked.mid
+      high += picked.high
+      taken.push(picked.group ?? '', picked.template.family)
     }
-  })
-  return { slot, room, options }
+    choice.picked = bestOf(choice.options, (option) => {
+      const isTwice =
+        option.group !== null && (taken.includes(option.group) || taken.includes(option.template.family))
+      return -(option.cost + (isTwice ? DUPLICATE_COST : 0) + costOf(mid + option.mid, high + option.high))
+    })
+  }
 }
 
-/** A week holds a structured family once, and one steady finish in each sport. */
-function isDuplicate({ state }: Brief, a: SessionTemplate, b: SessionTemplate): boolean {
-  const isSteady = (each: SessionTemplate): boolean =>
-    each.role === 'quality' && !measureTemplate(each, state.profile).isHard
-  if (a.family === b.family) return !isContinuous(a) && a.role !== 'intro'
-  return a.sport === b.sport && isSteady(a) && isSteady(b)
+/** The slot with its template and its least length, and a brick's run with it. */
+function filled({ state }: Brief, { slot, room, picked }: Choice): Slot[] {
+  if (!picked) return []
+  const { template } = picked
+  const { least, natural, most } = minutesRange(template, state.profile)
+  const { isHard } = measureTemplate(template, state.profile)
+  const isLong = slot.job === 'long'
+  const wanted = isContinuous(template)
+    ? Math.max(least, Math.min(downToFive(slot.minutes), 30))
+    : upToFive(natural)
+  slot.minutes = Math.min(isLong ? slot.minutes : wanted, room, most)
+  slot.most = Math.min(slot.most, most, isHard && !isLong ? slot.minutes + SPARE_MINUTES : Infinity)
+  slot.mayBeHard = isHard
+  slot.template = template
+
+  const run = slot.job === 'hard' ? findTemplate(template.followedBy ?? '') : undefined
+  if (!run) return [slot]
+  const minutes = minutesRange(run, state.profile).natural
+  slot.minutes = Math.min(slot.minutes, room - minutes)
+  const fields = { job: 'brickRun' as const, sport: run.sport, roles: [run.role], mayBeHard: false }
+  return [slot, { ...fields, day: slot.day, template: run, after: slot, minutes, most: minutes }]
 }
 
 /** Picks each slot's template, trading variety and level against the week's intensity shares. */
 export function chooseTemplates(brief: Brief, slots: Slot[], budget: Budget): Slot[] {
-  const { profile } = brief.state
-  const choices: Choice[] = []
-  for (const slot of slots) {
+  const choices = slots.map((slot): Choice => {
     // What is left of a day goes to its first slot, which is its most important one.
-    const isFirst = !choices.some((choice) => choice.slot.day === slot.day)
-    const spare = isFirst ? Math.min(SPARE_MINUTES, roomOn(slots, slot.day)) : 0
-    choices.push(choiceFor(brief, slot, Math.min(slot.most, slot.minutes + spare)))
-  }
-
-  const point = Math.max(1, ((budget.swim + budget.bike + budget.run) * MAIN_SET_SHARE) / 100)
-  const stray = (minutes: number, share: number): number =>
-    Math.max(0, Math.abs(minutes / point - share) - FREE_POINTS) ** 2
-  const strayCost = (mid: number, high: number): number =>
-    STRAY_COST *
-    (stray(mid, brief.intensity.mid) +
-      stray(high, brief.intensity.high) +
-      stray(mid + high, brief.intensity.mid + brief.intensity.high))
-
-  // Zone 5 only pays off once the other slots have adjusted to it, so it is tried first and held for a pass.
-  const isZone5Due =
-    brief.intensity.high >= 5 && (brief.intensity.high > 5 || brief.weeksSince.get('zone5') !== 1)
-  const zone5 = isZone5Due
-    ? choices.findLast(
-        ({ slot, options }) =>
-          slot.job === 'hard' && slot.sport !== 'swim' && options.some(({ high }) => high > 0),
-      )
-    : undefined
-  for (let pass = 0; pass < 4; pass++) {
-    for (const choice of choices) {
-      if (pass > 0 && choice.options.length < 2) continue
-      const others = choices.flatMap((other) => (other !== choice && other.picked ? [other.picked] : []))
-      const [mid, high] = others.reduce<[number, number]>(
-        ([m, h], other) => [m + other.mid, h + other.high],
-        [0, 0],
-      )
-      const options =
-        choice === zone5 && pass < 3 ? choice.options.filter((option) => option.high > 0) : choice.options
-      choice.picked = bestOf(options, (option) => {
-        const isTwice = others.some((other) => isDuplicate(brief, other.template, option.template))
-        return -(
-          option.cost +
-          (isTwice ? 25 : 0) +
-          (pass === 0 ? 0 : strayCost(mid + option.mid, high + option.high))
-        )
-      })
-    }
-  }
-
-  return choices.flatMap(({ slot, room, picked }) => {
-    if (!picked) return []
-    const { template } = picked
-    const { least, natural, most } = minutesRange(template, profile)
-
-    const wanted =
-      slot.job === 'long'
-        ? slot.minutes
-        : isContinuous(template)
-          ? Math.max(least, Math.min(downToFive(slot.minutes), 30))
-          : upToFive(natural)
-    const minutes = Math.min(wanted, room, most)
-    const { isHard } = measureTemplate(template, profile)
-    Object.assign(slot, {
-      template,
-      minutes,
-      most: Math.min(slot.most, most, slot.job === 'long' || !isHard ? Infinity : minutes + SPARE_MINUTES),
-      mayBeHard: isHard,
-    })
-    const run = slot.job === 'hard' ? findTemplate(template.followedBy ?? '') : undefined
-    if (!run) return [slot]
-    const runMinutes = minutesRange(run, profile).natural
-    slot.minutes = Math.min(minutes, room - runMinutes)
-    const follower: Slot = {
-      ...slot,
-      job: 'brickRun',
-      sport: 'run',
-      roles: ['offBike'],
-      mayBeHard: false,
-      template: run,
-      after: slot,
-      minutes: runMinutes,
-      most: runMinutes,
-    }
-    return [slot, follower]
+    const isFirst = slots.find(({ day }) => day === slot.day) === slot
+    const room = Math.min(
+      slot.most,
+      slot.minutes + (isFirst ? Math.min(SPARE_MINUTES, roomOn(slots, slot.day)) : 0),
+    )
+    return { slot, room, options: optionsFor(brief, slot, room), picked: undefined }
   })
+
+  // Zone 5 only pays off once the other slots have adjusted to it, so one slot is held to it at first.
+  const { high } = brief.intensity
+  const isZone5Due = high > 5 || (high === 5 && brief.weeksSince.get('zone5') !== 1)
+  const held = choices.findLast(
+    ({ slot, options }) =>
+      isZone5Due && slot.job === 'hard' && slot.sport !== 'swim' && options.some((option) => option.high > 0),
+  )
+  const everyOption = held?.options ?? []
+  if (held) held.options = everyOption.filter((option) => option.high > 0)
+
+  const costOf = strayCost(brief, budget)
+  improve(choices, () => 0)
+  improve(choices, costOf)
+  if (held) held.options = everyOption
+  improve(choices, costOf)
+  return choices.flatMap((choice) => filled(brief, choice))
 }

@@ -11,9 +11,10 @@ import type { Brief } from './brief'
 import { budgetFor } from './budget'
 import { chooseTemplates } from './choose'
 import { keySessions } from './keySessions'
+import { trainingDays } from './place'
 import { slotsOn } from './slots'
 import type { Slot } from './slots'
-import { addSupport, trainingDays } from './support'
+import { addSupport } from './support'
 import { whyOf } from './why'
 
 const RACE_ZONES: Record<Distance, Zone> = {
@@ -88,7 +89,7 @@ export function planWeek(brief: Brief): PlannedSession[] {
         why: whyOf(brief, slot, template),
         brickId: ride ? idOf(ride) : null,
       }
-      return [newSession(state.user.id, describe(template, minutes), fields)]
+      return [newSession(state.user.id, describe(template, minutes, state.profile), fields)]
     })
   })
   return [...sessions, ...race]

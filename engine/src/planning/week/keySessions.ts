@@ -1,7 +1,6 @@
-import { daysBetween } from '../../calendar'
 import type { Role, Sport } from '../../records'
 import { minutesRange } from '../../workout'
-import { monthsTrained } from '../experience'
+
 import { isHard } from '../limits'
 import type { Brief } from './brief'
 import { isLongCourse } from './budget'
@@ -11,6 +10,7 @@ import { bestOf, daysApart } from './days'
 import type { PlanDay } from './days'
 import { clamp, isLongRun, roomOn, slotsOn, upToFive } from './slots'
 import type { Job, Slot } from './slots'
+import { isTestDue } from './tests'
 
 /** How well each weekday, Monday first, suits the job when the minutes are equal. */
 const SUITS = {
@@ -20,30 +20,8 @@ const SUITS = {
 }
 const SHORTEST_LONG = 30
 const SHORTEST_HARD = 25
-const RETEST_WEEKS = 8
-const TEST_MINUTES = 50
 
-/** A test sets an unknown threshold by the third week, and checks a known one after a deload in the build. */
-export function isTestDue(brief: Brief, sport: 'run' | 'bike' | 'swim'): boolean {
-  const { profile, progress } = brief.state
-  const threshold = { run: profile.thresholdPaceSecPerKm, bike: profile.ftpW, swim: profile.cssSecPer100m }[
-    sport
-  ]
-  const weeksSince = brief.weeksSince.get(`${sport}:test`) ?? Infinity
-  if (brief.share < 1) return false
-  if (threshold !== null) {
-    const isAfterDeload = brief.phase === 'build' && brief.index % profile.deloadEvery === 0
-    return isAfterDeload && brief.index >= RETEST_WEEKS && weeksSince >= RETEST_WEEKS - 1 && !brief.isNovice
-  }
-  const isSettledIn = daysBetween(progress.startedOn ?? brief.weekStart, brief.weekStart) > 0
-  const canRun = brief.running.unbroken >= 30 || (monthsTrained(brief.state, brief.weekStart) ?? 0) >= 6
-  const isReady = {
-    run: canRun && !brief.running.isEasyOnly,
-    bike: true,
-    swim: !brief.isNovice || brief.index >= 4,
-  }[sport]
-  return isSettledIn && isReady && weeksSince >= RETEST_WEEKS - 1
-}
+const TEST_MINUTES = 50
 
 function placeLong(
   brief: Brief,
@@ -133,7 +111,8 @@ function placeHard(
   const options = brief.days.flatMap((day) => {
     if (!canBeHardOn(brief, slots, day, wish.sport)) return []
     const minutes = Math.min(wish.minutes, day.minutes)
-    const slot = { ...wish, day, roles: ROLES[wish.job] ?? [], mayBeHard: true, minutes }
+    const { job, sport, most } = wish
+    const slot = { day, job, sport, roles: ROLES[job] ?? [], mayBeHard: true, minutes, most }
     const placed = placeHard(brief, [...slots, slot], rest)
     const score = 100 * 2 ** rest.length + Math.min(day.minutes, 75) + (SUITS.hard[day.weekday] ?? 0)
     return [{ slots: placed.slots, score: placed.score + score }]

@@ -18,6 +18,10 @@ export const JOBS = [
 ] as const
 export type Job = (typeof JOBS)[number]
 
+export const SHORTEST_SESSION = 20
+/** Sessions come in steps of five minutes where they can. */
+export const STEP = 5
+
 /** A session in the making. */
 export interface Slot {
   day: PlanDay

@@ -4,87 +4,17 @@ import { longRunShare, NOVICE_RUNS } from '../limits'
 import type { Brief } from './brief'
 import { isLongCourse } from './budget'
 import type { Budget } from './budget'
-import { bestOf, capacityOf, daysApart } from './days'
+import { capacityOf, daysApart } from './days'
 import type { PlanDay } from './days'
-import { hardDaysOf, isTestDue } from './keySessions'
-import { clamp, isLongRun, isRun, minutesOf, roomOn, slotsOn } from './slots'
+import { hardDaysOf } from './keySessions'
+import { place } from './place'
+import { clamp, isLongRun, isRun, minutesOf, SHORTEST_SESSION, slotsOn } from './slots'
 import type { Job, Slot } from './slots'
+import { isTestDue } from './tests'
 
-export const SHORTEST_SESSION = 20
-export const LONGEST_EASY_RUN = 90
+const LONGEST_EASY_RUN = 90
 const USUAL_MINUTES = { swim: 45, bike: 75, run: 50 }
 const MOST_SESSIONS = { swim: 4, bike: 4, run: 4 }
-
-/** The days to train on: few enough that sessions are worth changing for, and enough to hold the minutes. */
-export function trainingDays(brief: Brief, key: Slot[]): PlanDay[] {
-  const isTri = brief.state.profile.sport === 'tri'
-  const usual = clamp(Math.round(brief.normalMinutes / (isTri ? 50 : 72)), 4, 6)
-  const wanted = Math.min(
-    usual,
-    Math.max(brief.minutes >= 75 ? 3 : 2, Math.round(brief.minutes / (isTri ? 35 : 48))),
-  )
-  const chosen = brief.days.filter((day) => day.isFirst || slotsOn(key, day).length > 0)
-  const holds = (day: PlanDay): number =>
-    Math.min(day.minutes, Math.max(minutesOf(slotsOn(key, day)), isTri ? 150 : 100))
-  while (
-    chosen.length < wanted ||
-    capacityOf(chosen.map((day) => ({ ...day, minutes: holds(day) }))) < brief.minutes
-  ) {
-    const next = bestOf(
-      brief.days.filter((day) => !chosen.includes(day)),
-      (day) => {
-        const crowding = chosen.filter((other) => daysApart(other, day) === 1).length
-        const isEveOfLongRun = key.some((slot) => isLongRun(slot) && slot.day.weekday === day.weekday + 1)
-        return (
-          Math.min(day.minutes, 60) -
-          crowding * 4 -
-          (isEveOfLongRun ? 2 : 0) -
-          (day.weekday === 0 || day.weekday === 4 ? 3 : 0)
-        )
-      },
-    )
-    if (!next) break
-    chosen.push(next)
-  }
-  return chosen.sort((a, b) => a.weekday - b.weekday)
-}
-
-interface Wish {
-  sport: Sport
-  job: Job
-  roles: Role[]
-  minutes: number
-  most: number
-  least?: number
-  mayBeHard?: boolean
-}
-
-function place(
-  slots: Slot[],
-  days: PlanDay[],
-  wish: Wish,
-  liking: (day: PlanDay) => number = () => 0,
-): Slot | undefined {
-  const { least = SHORTEST_SESSION, mayBeHard = false, ...fields } = wish
-  const open = days.filter(
-    (day) =>
-      roomOn(slots, day) >= Math.min(least, day.minutes) &&
-      !slotsOn(slots, day).some(({ sport }) => sport === wish.sport),
-  )
-  const day = bestOf(open, (each) => {
-    const sameSportNear = slots.filter(
-      (slot) => slot.sport === wish.sport && daysApart(slot.day, each) === 1,
-    ).length
-    const taken = slotsOn(slots, each)
-    const emptiness =
-      taken.length === 0 ? 40 + (each.isFirst ? 40 : 0) : -minutesOf(taken) / 8 - taken.length * 10
-    return Math.min(roomOn(slots, each), wish.minutes) + emptiness - sameSportNear * 8 + liking(each)
-  })
-  if (!day) return undefined
-  const slot = { ...fields, day, mayBeHard, minutes: Math.min(Math.round(wish.minutes), roomOn(slots, day)) }
-  slots.push(slot)
-  return slot
-}
 
 function addOpener(brief: Brief, slots: Slot[], sport: Sport): void {
   const { raceDate } = brief.state.goal
@@ -209,9 +139,12 @@ export function addSupport(brief: Brief, slots: Slot[], days: PlanDay[], budget:
   const sports = brief.state.profile.sport === 'tri' ? (['run', 'bike', 'swim'] as const) : (['run'] as const)
   if (!brief.running.isEasyOnly) for (const sport of sports) addOpener(brief, slots, sport)
   addBrickRun(brief, slots, budget)
+  // Rides need whole evenings, so they choose first where there is time to spare. Otherwise swims would lose out.
+  const isRoomy = capacityOf(days) >= brief.minutes * 1.2
+  if (isRoomy) addEasy(brief, slots, days, 'bike', budget)
   addSwims(brief, slots, days, budget)
   addEasy(brief, slots, days, 'run', budget)
-  addEasy(brief, slots, days, 'bike', budget)
+  if (!isRoomy) addEasy(brief, slots, days, 'bike', budget)
   addStrength(brief, slots, days, budget)
   if (budget.mobility > 0) {
     const wish = {

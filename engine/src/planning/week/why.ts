@@ -1,3 +1,4 @@
+import { FAMILIES } from '../../library'
 import { DISTANCE_WORDS } from '../../race'
 import type { SessionTemplate } from '../../records'
 import type { Brief } from './brief'
@@ -25,7 +26,7 @@ function whyLong(brief: Brief, template: SessionTemplate, race: string): string 
 }
 
 function whyQuality(brief: Brief, template: SessionTemplate, isHard: boolean, race: string): string {
-  const level = `level ${template.level} of ${template.familyName.toLowerCase()}`
+  const level = `level ${template.level} of ${FAMILIES.get(template.family)?.length}`
   if (!isHard) return `A little steady work (${level}) that rounds out the week without making a hard day.`
   if (brief.phase === 'taper') return `Some intensity (${level}) keeps you sharp while the volume drops.`
   if (brief.isDeload)

@@ -1,0 +1,80 @@
+import { findTemplate, measureTemplate } from '../../library'
+import type { Role, SessionTemplate } from '../../records'
+import { isContinuous, minutesRange } from '../../workout'
+import type { Brief } from './brief'
+import { isLongCourse } from './budget'
+import { candidatesFor } from './candidates'
+import type { Candidate } from './candidates'
+import type { Slot } from './slots'
+
+/** The most zone 3 that an easy day may take on. */
+const STEADY_FINISH_SEC = 21 * 60
+
+export interface Option extends Candidate {
+  /** Its minutes in zones 3 and 4, and in zone 5. */
+  mid: number
+  high: number
+  /** A week holds one session of each group: a structured family once, and one steady finish in each sport. */
+  group: string | null
+}
+
+function suitedTo(brief: Brief, slot: Slot, room: number): Candidate[] {
+  const wanted = (roles: Role[], extra = 0): Candidate[] =>
+    candidatesFor(brief, { sport: slot.sport, roles, room, mayBeHard: slot.mayBeHard }).map(
+      ({ template, cost }) => ({ template, cost: cost + extra }),
+    )
+  if (slot.job === 'long')
+    return wanted(['long']).filter(({ template }) => template.family === `${slot.sport}-long`)
+
+  let options = wanted(slot.roles)
+  if (slot.job === 'test') options = options.map(({ template }) => ({ template, cost: template.level * 10 }))
+  const isEndurance = slot.sport === 'run' || slot.sport === 'bike' || slot.sport === 'swim'
+  if (!isEndurance || slot.job === 'brickRun') return options
+  if (options.length === 0 && slot.mayBeHard) options = wanted(['quality', 'express'])
+  if (slot.job === 'hard' || options.length === 0)
+    options.push(...wanted(['technique', 'easy', 'recovery'], 7))
+  // A steady finish adds to the week's zone 3 without making a hard day.
+  if (
+    slot.job === 'easy' &&
+    slot.roles[0] === 'easy' &&
+    brief.share === 1 &&
+    slot.day.allowsHard &&
+    !brief.isNovice
+  ) {
+    const isSteady = ({ template }: Candidate): boolean =>
+      measureTemplate(template, brief.state.profile).midSec <= STEADY_FINISH_SEC
+    options.push(...wanted(['quality'], 6).filter(isSteady))
+  }
+  const isBrickDue =
+    brief.weeksSince.get('bike-repeat-brick') !== 1 && !isLongCourse(brief) && brief.share === 1
+  if (slot.job === 'hard' && slot.sport === 'bike' && isBrickDue && !brief.running.isRunWalk) {
+    options.push(...wanted(['brick'], -3).filter(({ template }) => minutesWithRun(brief, template) <= room))
+  }
+  return options
+}
+
+function minutesWithRun({ state }: Brief, ride: SessionTemplate): number {
+  const run = findTemplate(ride.followedBy ?? '')
+  return minutesRange(ride, state.profile).natural + (run ? minutesRange(run, state.profile).natural : 0)
+}
+
+/** The templates that could fill a slot in at most `room` minutes. One far from the slot's length costs more. */
+export function optionsFor(brief: Brief, slot: Slot, room: number): Option[] {
+  const { profile } = brief.state
+  const candidates = slot.template ? [{ template: slot.template, cost: 0 }] : suitedTo(brief, slot, room)
+  return candidates.map(({ template, cost }) => {
+    const { midSec, highSec, isHard } = measureTemplate(template, profile)
+    const { natural, whole, most } = minutesRange(template, profile)
+    const isOpenEnded = isContinuous(template)
+    const misfit =
+      isOpenEnded || slot.job === 'long' ? 0 : Math.max(0, natural - slot.minutes, slot.minutes - most) / 5
+    const kept = Math.min(1, room / whole) / 60
+    const isSteady = template.role === 'quality' && !isHard
+    const group = isSteady
+      ? template.sport
+      : isOpenEnded || template.role === 'intro'
+        ? null
+        : template.family
+    return { template, cost: cost + misfit, mid: midSec * kept, high: highSec * kept, group }
+  })
+}

@@ -1,0 +1,28 @@
+import { daysBetween } from '../../calendar'
+import { monthsTrained } from '../experience'
+import type { Brief } from './brief'
+
+const RETEST_WEEKS = 8
+
+/** A test sets an unknown threshold by the third week, and checks a known one in the two weeks after a deload in the build. */
+export function isTestDue(brief: Brief, sport: 'run' | 'bike' | 'swim'): boolean {
+  const { profile, progress } = brief.state
+  const threshold = { run: profile.thresholdPaceSecPerKm, bike: profile.ftpW, swim: profile.cssSecPer100m }[
+    sport
+  ]
+  const weeksSince = brief.weeksSince.get(`${sport}:test`) ?? Infinity
+  if (brief.share < 1) return false
+  if (threshold !== null) {
+    const isAfterDeload =
+      brief.phase === 'build' && brief.index % profile.deloadEvery === (sport === 'run' ? 0 : 1)
+    return isAfterDeload && brief.index >= RETEST_WEEKS && weeksSince >= RETEST_WEEKS - 1 && !brief.isNovice
+  }
+  const isSettledIn = daysBetween(progress.startedOn ?? brief.weekStart, brief.weekStart) > 0
+  const canRun = brief.running.unbroken >= 30 || (monthsTrained(brief.state, brief.weekStart) ?? 0) >= 6
+  const isReady = {
+    run: canRun && !brief.running.isEasyOnly,
+    bike: true,
+    swim: !brief.isNovice || brief.index >= 4,
+  }[sport]
+  return isSettledIn && isReady && weeksSince >= RETEST_WEEKS - 1
+}
