@@ -8,7 +8,7 @@ import { forecastFor, UNKNOWN_RUNNER } from './prediction'
 import { runLengthName } from './riegel'
 
 /** "your 10K in 48:30 on 6 Jan" */
-export function describeEffort({ distanceM, timeSec, date, source }: Effort, units: Units): string {
+function describeEffort({ distanceM, timeSec, date, source }: Effort, units: Units): string {
   const kind = { onboarding: '', entered: '', test: ' test', run: ' run' }[source]
   const when = source === 'onboarding' ? '' : ` on ${formatDate(date)}`
   return `your ${runLengthName(distanceM, units)}${kind} in ${formatTime(timeSec)}${when}`

@@ -4,7 +4,7 @@ import type { Activity, Day, Effort, OnboardedState, Performance } from '../reco
 import { riegel, thresholdPaceFrom } from './riegel'
 import { impossibleResult } from './worldBests'
 
-export const RESULTS_KEPT = 50
+const RESULTS_KEPT = 50
 const RUN_COUNTS_FOR_DAYS = 90
 const RUN_METRES_COUNTED = { least: 3000, most: 100_000 }
 /** Onboarding asks for a recent result and not for its day, so it is taken to be this old. */

@@ -1,6 +1,7 @@
 export * from './basis'
 export * from './distances'
 export * from './efforts'
+export * from './experience'
 export * from './forecast'
 export * from './fuelling'
 export * from './goalPace'

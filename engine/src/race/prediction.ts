@@ -13,6 +13,7 @@ import { rideSeconds } from './bike'
 import type { Ride } from './bike'
 import { RUN_METRES, TRIATHLONS } from './distances'
 import { bestEffort, isFaster, newestResult } from './efforts'
+import { isNovice } from './experience'
 import { spreadFor } from './realRunners'
 import { riegel } from './riegel'
 
@@ -23,7 +24,6 @@ export const UNKNOWN_RUNNER: Performance = { distanceM: 5000, timeSec: 1800 }
 const FLAT_METRES_PER_METRE_CLIMBED = 2.5
 /** Threshold swim pace is about the pace of an all-out 1000 m. */
 const CSS_METRES = 1000
-const NOVICE_MONTHS = 6
 const NOVICE_FTP_POINTS = 5
 
 /** What the run is forecast from: an effort, or else a typed threshold pace, or else a default. */
@@ -51,9 +51,10 @@ export function bikeLeg(state: OnboardedState, distance: TriDistance): Ride {
 }
 
 /** The watts that the forecast has the athlete ride at. */
-export function forecastWatts({ profile, efforts }: OnboardedState, distance: TriDistance): number {
-  const isNovice = !newestResult(efforts) || (profile.trainingMonths ?? NOVICE_MONTHS) < NOVICE_MONTHS
-  const percent = TRIATHLONS[distance].ftpPercent.usual - (isNovice ? NOVICE_FTP_POINTS : 0)
+export function forecastWatts(state: OnboardedState, distance: TriDistance): number {
+  const { profile, goal } = state
+  const percent =
+    TRIATHLONS[distance].ftpPercent.usual - (isNovice(state, goal.startedOn) ? NOVICE_FTP_POINTS : 0)
   return ((profile.ftpW ?? DEFAULT_PACES.ftpW) * percent) / 100
 }
 

@@ -39,6 +39,17 @@ describe('the verdict', () => {
     },
   )
 
+  test('a beginner’s fast gains end with the first goal that starts after their first year', () => {
+    const athlete = onboardedAthlete({ profile: { trainingMonths: 9 } })
+    athlete.goTo(addDays(MONDAY, 140))
+    athlete.write('goalStarted', {
+      type: 'race',
+      distance: 'marathon',
+      raceDate: addDays(athlete.today, 139),
+    })
+    expect(allowanceOf({ ...athlete.state, consistency: null }, athlete.today).percent).toBe(4.25)
+  })
+
   test('the allowance is capped', () => {
     const { state } = onboardedAthlete({ goal: { raceDate: addDays(MONDAY, 400) } })
     expect(allowanceOf(state, MONDAY).percent).toBe(6)

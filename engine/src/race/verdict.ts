@@ -3,6 +3,7 @@ import { LONGEST_EFFORT_SEC, verdictSchema } from '../records'
 import type { Day, OnboardedState, Verdict } from '../records'
 import { formatTime } from '../units'
 import { TAPER_SHARES } from './distances'
+import { monthsTrained } from './experience'
 import { forecastFor } from './prediction'
 import type { Prediction } from './prediction'
 import { shareWithin, spreadFor } from './realRunners'
@@ -33,12 +34,10 @@ function gainsAfter(trainingMonths: number | null): { weekly: number; cap: numbe
   return trainingMonths === null || trainingMonths <= 36 ? { weekly: 0.25, cap: 6 } : { weekly: 0.1, cap: 3 }
 }
 
-export function allowanceOf(
-  { goal, profile, consistency }: OnboardedState,
-  today: Day,
-  weeksOn = 0,
-): Allowance {
-  const { weekly, cap } = gainsAfter(profile.trainingMonths)
+export function allowanceOf(state: OnboardedState, today: Day, weeksOn = 0): Allowance {
+  const { goal, consistency } = state
+  // Experience is read at the goal's start, so that an anniversary never marks a target down halfway.
+  const { weekly, cap } = gainsAfter(monthsTrained(state, goal.startedOn))
   const taperWeeks = TAPER_SHARES[goal.distance].length
   const weeks = goal.raceDate
     ? Math.max(0, weeksBetween(today, goal.raceDate) + 1 - taperWeeks - weeksOn)
