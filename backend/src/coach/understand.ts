@@ -13,7 +13,7 @@ import { untimedIntent } from './goal/untimed'
 import { parseMessage } from './language'
 import type { Message } from './language'
 import { anywhere } from './language/pattern'
-import { ailmentIn, isRecovered } from './plan/health'
+import { ailmentIn, isRecovered, symptomsIn } from './plan/health'
 import { planIntent } from './plan/intent'
 import type { PlanIntent } from './plan/intent'
 import { subjectOf } from './plan/questions'
@@ -27,7 +27,7 @@ export type Intent =
   | ResultIntent
   | PlanIntent
   | { kind: 'redFlag'; flags: RedFlag[]; ailment: Ailment | null }
-  | { kind: 'ailment'; ailment: Ailment }
+  | { kind: 'ailment'; ailment: Ailment; symptoms: string[] }
   | { kind: 'recovered' | 'unknown' }
   | { kind: 'question'; subject: Subject; isNextWeek: boolean }
   | { kind: 'noted'; role: Role }
@@ -41,7 +41,16 @@ export interface Understanding {
 }
 
 /** These subjects win over a session that the same message names: "what do I eat before the long run?". */
-const LEADING_SUBJECTS: Subject[] = ['fuelling', 'course', 'readiness', 'hours']
+const LEADING_SUBJECTS: Subject[] = [
+  'trainingFuel',
+  'missed',
+  'addSession',
+  'editRace',
+  'fuelling',
+  'course',
+  'readiness',
+  'hours',
+]
 
 /** The intent of a message that asks for no target and reports no ailment. The likeliest reading is tried first. */
 function otherIntent(
@@ -58,6 +67,8 @@ function otherIntent(
   const followUp = judged.every(({ role }) => role === 'rejected' || role === 'fact')
     ? followUpIntent(message, situation)
     : null
+  const isOfTarget = GOAL_NOUN.test(message.skeleton) && !isOfTraining
+  const plan = isOfTarget ? null : planIntent(message, judged, situation)
   const subject = subjectOf(message.skeleton)
   const question =
     subject && ({ kind: 'question', subject, isNextWeek: /\bnext week\b/.test(message.skeleton) } as const)
@@ -66,8 +77,8 @@ function otherIntent(
     resultIntent(judged, message, situation) ??
     noted('others', 'leg', 'otherRace') ??
     (isOfTraining ? null : untimedIntent(message, situation)) ??
-    (subject && LEADING_SUBJECTS.includes(subject) ? question : null) ??
-    (GOAL_NOUN.test(message.skeleton) && !isOfTraining ? null : planIntent(message, judged, situation)) ??
+    (subject && LEADING_SUBJECTS.includes(subject) && (!plan || plan.kind === 'session') ? question : null) ??
+    plan ??
     guess ??
     noted('rejected', 'past') ??
     question ??
@@ -83,10 +94,13 @@ function read(typed: string, situation: Situation): Understanding {
   if (flags.length > 0) return { intent: { kind: 'redFlag', flags, ailment }, ailment, mentionedSec: null }
   const judged = judgeQuantities(message, situation)
   const timed = timedIntent(judged, message, situation)
+  // A sore knee can be the reason for a day off. Sickness pauses the plan, whatever else is asked.
+  const asked = ailment === 'injured' ? planIntent(message, judged, situation) : null
   const intent =
     (timed?.kind === 'confirmTarget' ? null : timed) ??
     (isRecovered(message) ? ({ kind: 'recovered' } as const) : null) ??
-    (ailment && ({ kind: 'ailment', ailment } as const)) ??
+    (asked && asked.kind !== 'session' && asked.kind !== 'travel' ? asked : null) ??
+    (ailment && ({ kind: 'ailment', ailment, symptoms: symptomsIn(message, ailment) } as const)) ??
     otherIntent(message, judged, timed, situation)
   const mentioned = judged.findLast(
     (item) => secOf(item) && !item.isChange && ['past', 'others', 'fact'].includes(item.role),

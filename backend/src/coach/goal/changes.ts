@@ -65,6 +65,9 @@ export function isChange(
 
 const THE_TARGET = anywhere('(?:my|the|current|original) (?:goal|target)')
 const THAN_THAT = anywhere('(?:than|to|off|from|on) (?:that|this)')
+const THAN_THE_FORECAST = anywhere(
+  `(?:than|off|from|under|below|over|on|onto|to|beat) ${upTo(2)}(?:forecast|prediction|predicted)`,
+)
 const A_RESULT = '(?:pb|best|last (?:year|time|race|marathon|half)|previous|record|friend|him|her)'
 const THAN_A_RESULT = anywhere(
   `(?:than|off|from|under|below|inside|over|on|onto|to|beat) ${upTo(2)}${A_RESULT}`,
@@ -80,7 +83,7 @@ function baseOf(mention: Mention, message: Message, situation: Situation): numbe
   )
   if (beside) return beside
   const named = likelyFinishes(others, situation)
-  if (/\b(?:forecast|prediction|predicted)\b/.test(text)) return situation.forecastSec
+  if (THAN_THE_FORECAST.test(text)) return situation.forecastSec
   const isOfTarget = THE_TARGET.test(text) && !THAN_THAT.test(text)
   const refersBack = /\b(?:that|it)\b/.test(text) && !isOfTarget && named.length > 0
   if (THAN_A_RESULT.test(text) || refersBack) return named.at(-1) ?? null

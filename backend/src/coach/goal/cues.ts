@@ -75,7 +75,7 @@ const NOT_A_NAME =
   now|new|the|my|all|coach|day|marathon|half|me|number|dream|everything|life|ironman|to|heart|head|gut|body|long|easy`)
 
 export const SOMEONE_ELSE =
-  anywhere(`(?<!(?:beat|with|than|like|match|for|from|pacing) (?:my |the |a )?)${PERSON}|
+  anywhere(`(?<!(?:beat|with|than|like|match|for|from|pacing) (?:my |the |a )?)${PERSON}s?|
   (?<!\\S)(?!${NOT_A_NAME} )\\w+ (?:wants|hopes|aims|plans|runs|thinks|reckons|s (?:goal|target|pb|time|aiming|going|best)|
     (?:is|are) (?:going for|aiming|targeting|chasing|shooting|hoping|trying|gunning|training for))|
   ^(?!${NOT_A_NAME} |(?:have|finally|recently|already|only|also|once|never|yesterday|today|even|still) )[a-z]+

@@ -13,7 +13,7 @@ const SAID: Rules = [
   [anywhere(`(?:too|less) (?:${DEMANDING})|more (?:${MODEST})`), 'slower'],
   [anywhere(`(?:too|less) (?:${MODEST})|more (?:${DEMANDING})`), 'faster'],
   [anywhere('slower|easier|softer|gentler|safer|worse'), 'slower'],
-  [anywhere('faster|quicker|sooner|earlier|harder|tougher|tighter|speedier'), 'faster'],
+  [anywhere('faster|quicker|sooner|earlier|(?<!train |work |try )harder|tougher|tighter|speedier'), 'faster'],
 ]
 
 const DONE: Rules = [
@@ -26,19 +26,21 @@ const DONE: Rules = [
   [
     anywhere(`off|shave|shaving|knock|cut|cutting|trim|chop|slash|lop|subtract|deduct|minus|reduce|decrease|lower|drop|
       tighten|sharpen|improve|better|speed|quicken|shorten|shorter|remove|lose|less|fewer|beat|under|below|ahead|
-      forward|away|toughen|in me`),
+      forward|away|toughen`),
     'faster',
   ],
   [
-    anywhere('add|adding|plus|increase|raise|longer|later|higher|tack|onto|give|allow|above|behind|extra'),
+    anywhere(
+      'add|adding|plus|increase|raise|longer|later|higher|tack|onto|give|allow|above|behind|extra|(?:TIME|PERCENT) on',
+    ),
     'slower',
   ],
 ]
 
 /** "Up" and "down" are the clock's unless the athlete says faster or slower somewhere. */
 const HINTED: Rules = [
-  [anywhere('down|take(?= .* from)'), 'faster'],
-  [anywhere('up(?! for)|(?:TIME|PERCENT) (?:on|over)|bump'), 'slower'],
+  [anywhere('down|take(?= .* from)|in me'), 'faster'],
+  [anywhere('up(?! for)|(?:TIME|PERCENT) over|bump'), 'slower'],
 ]
 
 const firstIn = (rules: Rules, text: string): Direction | null =>

@@ -64,7 +64,7 @@ const cancels = ({ text, mood }: Clause): boolean => mood !== 'question' && CANC
 const isAffirmed = ({ text, mood }: Clause): boolean =>
   mood !== 'question' && !NEGATED.test(text) && !/TIME|PACE/.test(text)
 
-const TAKEN_BACK = anywhere('not yet|joking|kidding|jk|never mind')
+const TAKEN_BACK = anywhere('not yet|joking|kidding|jk|never mind|no change')
 const AFTER_OR = atEnd('(?:TIME|PACE) or(?: maybe| sub| even| a)*')
 const ASKS_FOR_A_VIEW = anywhere('what|how|should i|can i do|could i')
 
@@ -84,7 +84,9 @@ function wantedIntent(best: Judged, judged: Judged[], message: Message): GoalInt
     ({ mood, text }) => mood !== 'plain' && (FEASIBILITY.test(text) || ASKS_FOR_A_VIEW.test(text)),
   )
   const insists =
-    best.weight >= Weight.ordered || later.some((each) => isAffirmed(each) && ACCEPT.test(each.text))
+    best.weight >= Weight.ordered ||
+    (GOAL_NOUN.test(clause.text) && !/\bthinking\b/.test(before)) ||
+    later.some((each) => isAffirmed(each) && ACCEPT.test(each.text))
   return intentOf(best.reading, doubts && !insists ? 'assess' : 'setTarget')
 }
 

@@ -47,7 +47,9 @@ export function resultIntent(judged: Judged[], message: Message, situation: Situ
   if (!named && isTriathlon(situation.distance)) return null
   const options = (named ? [named] : RUN_DISTANCES.map((distance) => RUN_METRES[distance])).flatMap(
     (distanceM) => {
-      const timeSec = secondsOf(quantity).find((sec) => isWithin(sec, plausibleRunSeconds(distanceM)))
+      const readings = secondsOf(quantity)
+      const isExact = named && readings.length === 1
+      const timeSec = readings.find((sec) => isExact || isWithin(sec, plausibleRunSeconds(distanceM)))
       return timeSec ? [{ distanceM, timeSec: Math.round(timeSec) }] : []
     },
   )

@@ -47,7 +47,8 @@ const NAMES_THE_FINISH = atStart(
 )
 const SETS_THE_SCENE = atStart('for|on|in|during|about|regarding|re|as for')
 const FIRST_WORDS = new RegExp(`^${upTo(5)}\\S*`)
-const NEW_REQUEST = /\b(?:TIME|PACE|update|adjust|change|including|off the back)\b/
+const NEW_REQUEST = anywhere(`TIME|PACE|update|adjust|change|including|off the back|
+  (?<!(?:for|on|in|of|during|at|off) )(?:the|my) (?!goal|target)${upTo(2)}(?:are|have|has|was|were|went|felt)`)
 const OUTING_BEFORE =
   atEnd(`(?:run|running|ride|exercise|go out|be out|(?:only|can) train) for(?: about| only)?|
   (?:have|got)(?: only| about| got)*(?<!(?:can|could|lets|will) (?:i |we )?have)|only(?: \\w+){0,2}|train|training|trained|work|working`)

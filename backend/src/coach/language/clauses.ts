@@ -13,8 +13,8 @@ export interface Clause {
 const before = (start: string, unlessAfter: string): string =>
   ` (?=${oneOf(start)}\\b)(?<!\\b${oneOf(unlessAfter)} )`
 
-const SETTER = oneOf('set|change|make|update|put|switch|adjust|move|bump|drop|lower|raise|keep|leave|ease')
-const INSIDE_A_CLAUSE = `${AUXILIARY}|to|you|we|i|lets|not|never|me|please|and|that|it|of|about`
+const INSIDE_A_CLAUSE = `${AUXILIARY}|to|you|we|i|lets|not|never|me|please|and|that|it|of|about|a|the|my|be|gotta|he|she|they`
+const THE_GOAL = '(?:my|the) (?:new |race )?(?:goal|target)'
 
 /** People leave out punctuation, so a conjunction, a new subject or a command starts a clause too. */
 const BOUNDARY = new RegExp(
@@ -36,15 +36,27 @@ const BOUNDARY = new RegExp(
     before(
       'i|we',
       `${AUXILIARY}|if|whether|thinks?|reckons?|says?|said|suggests?|suggested|believe|suppose|supposing|imagine|wish|
-        that|what|how|about|not|why|when|where|time|pace|goal|target|number|than|like|chances?|odds|way|sure|doubt|
+        that|what|how|about|not|why|when|where|(?:^|is )the (?:time|pace|goal|target|number)|than|like|chances?|odds|way|sure|doubt|
         means?|predicts|and|but|so|because|as|dreamt|dreamed|here|all`,
     ),
     before(
       'lets|(?:can|could|would|will) (?:you|we)',
       'what|how|when|why|where|time|pace|goal|target|fast|long|much|and|so|but',
     ),
-    before(`${SETTER} (?:(?:my|the) (?:new |race )?(?:goal|target)|it|that|me)`, INSIDE_A_CLAUSE),
+    before(
+      `${CHANGE_VERB} (?:${THE_GOAL}|it|that|me|TIME (?:off|to|on|from) ${THE_GOAL})`,
+      `${INSIDE_A_CLAUSE}|\\w+ed|\\w+ly`,
+    ),
+    before(
+      '(?:what|how) (?:do|does|would|will|should|can)|(?:would|is) (?:it|that) (?:be )?(?:possible|ok|realistic)|can my',
+      `me|know|and|so|but|see`,
+    ),
     before('(?:my )?new (?:goal|target)', `my|a|the|our|your|his|her|their|brand|s|is|as|${CHANGE_VERB}`),
+    ` (?=(?:goal|target)(?: time)?(?: is)? (?:sub )?TIME)(?<=(?:day|week|weeks|well|great|good|tough|NUMBER|DISTANCE) )`,
+    before(
+      `(?:sub )?TIME (?:it is|(?:is|would be) (?:now )?${THE_GOAL})`,
+      `${INSIDE_A_CLAUSE}|think|if|sub|under|than|in|or|break|\\w+ing|say|sure`,
+    ),
   ].join('|'),
 )
 

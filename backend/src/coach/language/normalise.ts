@@ -1,7 +1,7 @@
 import { withDigits } from './numberWords'
 import { rewrite } from './pattern'
 import type { Rewrite } from './pattern'
-import { standardWord } from './spelling'
+import { standardWords } from './spelling'
 
 const SYMBOLS: Rewrite[] = [
   [/[\u{fe0f}\u{200b}-\u{200d}]|\u{20e3}|\p{M}/gu, ''],
@@ -31,7 +31,10 @@ const CONTRACTIONS: Rewrite[] = [
   [/\b(it|that|what|how|he|she|there|here|who|when|where|goal|target|time|plan)'s\b/g, '$1 is'],
   [/(day|tomorrow|tonight|week|year|morning)'s\b/g, '$1'],
   [/'s\b/g, ' s'],
-  [/\bill (?=go|take|aim|do|try|run|be|have|settle|stick|keep|leave|shoot|target|say|think)/g, 'i will '],
+  [
+    /(?<=^|[,.!] |\b(?:and|but|so|ok|think|then|guess|maybe|actually) )ill (?!with|since|today|again|at|in|for|and)(?=[a-z])/g,
+    'i will ',
+  ],
 ]
 
 /** The many ways to type 3:45, and the dashes that are not a range. */
@@ -57,8 +60,7 @@ const NUMERALS: Rewrite[] = [
 
 const TOKEN = /\d{4}_\d\d_\d\d|\d+(?::\d+){1,3}|\d+(?:\.\d+)?|[a-z]+|[.!?\n]+|[,;()/-]/g
 
-function standardToken(token: string): string {
-  if (/^[a-z]/.test(token)) return standardWord(token)
+function standardMark(token: string): string {
   if (/^[.!?\n]/.test(token)) return token.includes('?') ? '?' : token.startsWith('..') ? ',' : '.'
   return /^[;()-]/.test(token) ? ',' : token
 }
@@ -71,7 +73,7 @@ const PHRASES: Rewrite[] = [
   [/\b(cut) off (?=time|is|of|for|at)|\b(?<=the |a )(cut) off\b/g, 'cutoff '],
   [/\b(warm) up\b|\b(cool) down\b/g, 'warmup'],
   [/\b(you|we|i|to) (?:please|maybe|perhaps|also|now|actually|go ahead and|try and) /g, '$1 '],
-  [/\b(my|new|the) (?:goat|gold|coal|goad|foal|gal)\b(?= (?:to|time|is|pace|\d|by|at))/g, '$1 goal'],
+  [/\b(my|new|the) (?:gold|coal|goad|foal)\b(?= (?:to|time|is|pace|\d|by|at))/g, '$1 goal'],
   [/\b(goal|target|time|it) (?:too|two|tp|ot|t)(?= \d+[:.]| sub| \d+ hours)/g, '$1 to'],
   [/\b(?:sun)(?= (?:long|run|ride|session|off))|(?<=\b(?:on|to|last|next|this) )sun\b/g, 'sunday'],
 ]
@@ -98,5 +100,8 @@ export function normalise(text: string): string {
     .normalize('NFKD')
     .toLowerCase()
   const tokens = rewrite(plain, [...SYMBOLS, ...CONTRACTIONS, ...NUMERALS]).match(TOKEN) ?? []
-  return rewrite(withDigits(rewrite(` ${tokens.map(standardToken).join(' ')} `, PHRASES)), UNITS)
+  return rewrite(
+    withDigits(rewrite(` ${standardWords(tokens.map(standardMark)).join(' ')} `, PHRASES)),
+    UNITS,
+  )
 }

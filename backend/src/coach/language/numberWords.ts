@@ -56,14 +56,14 @@ const AFTER_DIGITS: Rewrite[] = [
   [/\bper cent\b/g, 'percent'],
   [/\b(km|miles|k) (?:an|a|per|\/) hours\b/g, '$1 hourly'],
   [/\b(g|grams|ml|gels?|carbs|bottles?|calories|much|many|once|twice) (?:an|a|per|\/) hours\b/g, '$1 hourly'],
-  [/\band 3 quarters?\b/g, 'and 3 / 4'],
-  [/\b(?<!\d |and )(?:3 quarters?|3 \/ 4) (?:of )?(?:an )?hours\b/g, '45 minutes'],
+  [/(?<=\d |hours |minutes )and 3 quarters?\b/g, 'and 3 / 4'],
+  [/\b(?<!\d |(?:\d|hours) and )(?:3 quarters?|3 \/ 4) (?:of )?(?:an )?hours\b/g, '45 minutes'],
   [
-    /\b(?<!and )(?:a |1 )?(?:quarter|(?<!\d )1 \/ 4) (?:of )?(?:an |a )?hours\b(?<!and a quarter hours)/g,
+    /\b(?<!\d and )(?:a |1 )?(?:quarter|(?<!\d )1 \/ 4) (?:of )?(?:an |a )?hours\b(?<!\d and a quarter hours)/g,
     '15 minutes',
   ],
   [
-    /\b(?<!and )(?:a )?(?:half|(?<!\d )1 \/ 2) (?:of )?(?:an |a )?hours\b(?<!and (?:a )?half hours)/g,
+    /\b(?<!\d and )(?:a )?(?:half|(?<!\d )1 \/ 2) (?:of )?(?:an |a )?hours\b(?<!\d and (?:a )?half hours)/g,
     '30 minutes',
   ],
   [/\bhalf (?:of )?a minutes\b/g, '30 seconds'],

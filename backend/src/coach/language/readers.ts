@@ -80,6 +80,10 @@ const METRES_IN: Record<string, number> = {
   mph: METRES_PER_MILE,
 }
 const metresOf = ({ n, unit = '' }: Parts): number => Number(n) * (METRES_IN[unit] ?? 0)
+const fixed = (metres: number) => (): Quantity => ({ kind: 'DISTANCE', metres })
+const percent = ({ n }: Parts): Quantity => ({ kind: 'PERCENT', value: Number(n) })
+const speed = (parts: Parts): Quantity => ({ kind: 'SPEED', metresPerHour: metresOf(parts) })
+const distance = (parts: Parts): Quantity => ({ kind: 'DISTANCE', metres: metresOf(parts) })
 const A_DOTTED_PACE = '[3-9]\\.[0-5][05] (?:km|miles)'
 
 /** Numbers that say what they are, and so can't be a race time. */
@@ -92,17 +96,11 @@ export const LABELLED: Reader<Quantity>[] = [
   ],
   [here('[\\d:.]+(?: minutes)? (?:/|per|a) 100(?: metres)?|\\d\\d? / \\d\\d?(?: / \\d+)?'), just('NUMBER')],
   [here('70\\.3|140\\.6|(?:19|20)[0-3]\\d(?<!(?:to|sub|under) \\d+)(?! seconds)'), just('NUMBER')],
-  [here('26\\.2(?: miles)?'), () => ({ kind: 'DISTANCE', metres: RUN_METRES.marathon })],
-  [here('13\\.1(?: miles)?'), () => ({ kind: 'DISTANCE', metres: RUN_METRES.half })],
-  [here(`(?<n>${NUMBER}) percent`), ({ n }) => ({ kind: 'PERCENT', value: Number(n) })],
-  [
-    here(`(?<n>${NUMBER}) (?<unit>kph|mph|(?:km|miles)(?= hourly))`),
-    (parts) => ({ kind: 'SPEED', metresPerHour: metresOf(parts) }),
-  ],
-  [
-    here(`(?!${A_DOTTED_PACE})(?<n>${NUMBER}) (?<unit>km|miles|metres)`),
-    (parts) => ({ kind: 'DISTANCE', metres: metresOf(parts) }),
-  ],
+  [here('26\\.2(?: miles)?'), fixed(RUN_METRES.marathon)],
+  [here('13\\.1(?: miles)?'), fixed(RUN_METRES.half)],
+  [here(`(?<n>${NUMBER}) percent`), percent],
+  [here(`(?<n>${NUMBER}) (?<unit>kph|mph|(?:km|miles)(?= hourly))`), speed],
+  [here(`(?!${A_DOTTED_PACE})(?<n>${NUMBER}) (?<unit>km|miles|metres)`), distance],
   [here(`${NUMBER}(?= ${COUNTED}\\b)`), just('NUMBER')],
   [
     here(`(?<=\\b${COUNTS} )(?<!race day |(?:\\d|per|a|/) (?:km|miles) )\\d+${NO_TIME_FOLLOWS}`),

@@ -1,3 +1,4 @@
+import { COMMON_SYMPTOMS } from '@coach/engine/athlete'
 import type { HealthEpisode } from '@coach/engine/records'
 import type { Message } from '../language'
 import { anywhere, upTo } from '../language/pattern'
@@ -12,7 +13,7 @@ const WORDINGS: [HealthEpisode['kind'], RegExp][] = [
     'sick',
     anywhere(`sick(?! of| and tired)|ill|unwell|poorly|under the weather|(?:a|head|chest|bad|heavy|stinking) cold(?! day| morning| race| start| swim)|flu|covid|
       fever|feverish|(?:a|high) temperature|sore throat|cough|coughing|runny nose|congested|virus|infection|bug|vomiting|throwing up|
-      nausea|nauseous|diarrh\\w+|upset stomach|food poisoning|chills|migraine|headache|dizzy|coming down with`),
+      nausea|nauseous|diarrh\\w+|upset stomach|food poisoning|chills|migraine|headache|dizzy|coming down`),
   ],
   [
     'injured',
@@ -25,6 +26,13 @@ const DENIED = /\b(?:no|not|never|without|avoid|prevent|if i (?:get|am|have))(?:
 const RECOVERED =
   anywhere(`(?:feel|feeling|am|all|much) better|recovered|over (?:the|my) (?:cold|flu)|(?:end|stop|turn off|exit|leave) sick mode|
   (?:resume|unpause|restart) (?:my |the )?(?:training|plan)|healthy again|well again|back to normal`)
+
+export function symptomsIn({ text }: Message, kind: HealthEpisode['kind']): string[] {
+  return COMMON_SYMPTOMS[kind].filter((symptom) => {
+    const index = text.indexOf(symptom.toLowerCase())
+    return index >= 0 && !DENIED.test(text.slice(0, index))
+  })
+}
 
 export function isRecovered({ skeleton }: Message): boolean {
   return RECOVERED.test(skeleton) && !/\b(?:not|no|enough)\b/.test(skeleton)

@@ -4,7 +4,7 @@ import { nearest, secondsOf } from '../goal/readings'
 import { WORKOUT_WORDS } from '../goal/sideTopics'
 import type { Message } from '../language'
 import { daysNamedIn, spanNamedIn } from '../language/dates'
-import { anywhere, upTo } from '../language/pattern'
+import { anywhere, atStart, upTo } from '../language/pattern'
 import type { Situation } from '../situation'
 
 /** How the athlete pointed at a session: "Sunday's long run", "the intervals", "it". */
@@ -105,59 +105,53 @@ function moveIntent(message: Message, judged: Judged[], situation: Situation): P
   return { kind: 'move', hint, to: to?.days[0] ?? null, isTimeOfDay }
 }
 
+const ASKS_WHAT = atStart('what|why|how|when|which|is|explain|tell|show')
+const REPORTS = anywhere('ran|did|rode|swam|was|took|went')
+const NOT_OF_ONE_DAY = anywhere('weeks?|race|racing|last|yesterday|did')
+const DECLINES = anywhere(
+  `(?:do not|never|no need to|not want to) ${upTo(2)}(?:move|cancel|skip|shorten|change|day off|rest day)`,
+)
+
+function changeIntent(
+  message: Message,
+  judged: Judged[],
+  isOfSession: boolean,
+  situation: Situation,
+): PlanIntent | null {
+  const { skeleton, text } = message
+  const says = (pattern: RegExp): boolean => pattern.test(skeleton)
+  const hint = hintOf(message, situation)
+  const length = lengthOf(judged, message)
+  const isReport = judged.some(({ role }) => role === 'past') || says(REPORTS)
+  if (says(TRAVEL) && !says(DAY_OFF) && !isReport)
+    return { kind: 'travel', dates: spanNamedIn(text, situation.today) }
+  const isOfLength = /\b(?:shorter|minutes|hours)\b/.test(text)
+  if (says(MOVE) && isOfSession && !says(EASIER) && !isOfLength) return moveIntent(message, judged, situation)
+  const isWholeDay = says(/\b(?:only|have|got)\b/) && !hint.kind && !hint.sport
+  if (length && (isOfSession || isWholeDay) && !isReport) return { kind: 'resize', hint, length, isWholeDay }
+  if (says(DAY_OFF)) {
+    const dates = spanNamedIn(text, situation.today)
+    return { kind: 'dayOff', dates: dates.length > 0 ? dates : [hint.day ?? situation.today] }
+  }
+  if (says(EASIER) && (isOfSession || says(/\bsomething\b/)) && !says(/\bwas\b/))
+    return { kind: 'easier', hint }
+  if (says(SHORTER) && (isOfSession || says(/\btime\b/)))
+    return { kind: 'resize', hint, length: null, isWholeDay: false }
+  return says(SKIP) && isOfSession ? { kind: 'skip', hint } : null
+}
+
 /** A wish to change a day or a session, or a question about one. */
 export function planIntent(message: Message, judged: Judged[], situation: Situation): PlanIntent | null {
   const { skeleton, text, clauses } = message
+  if (DECLINES.test(skeleton)) return null
   const namesDay = daysNamedIn(text, situation.today).length > 0
-  const isOfSession = SESSION.test(skeleton) || namesDay || (situation.topic?.startsWith('plan') ?? false)
-  const asksWhat = clauses.some(
-    ({ mood, text: words }) =>
-      mood === 'question' && /^(?:what|why|how|when|which|is|explain|tell|show)\b/.test(words),
-  )
-  const declines =
-    /\b(?:do not|never|no need to|not want to) (?:\w+ ){0,2}(?:move|cancel|skip|shorten|change|day off|rest day)\b/.test(
-      skeleton,
-    )
-  const hint = hintOf(message, situation)
-  if (declines) return null
-  if (!asksWhat) {
-    const length = lengthOf(judged, message)
-    const isReport =
-      judged.some(({ role }) => role === 'past') || /\b(?:ran|did|rode|swam|was|took|went)\b/.test(skeleton)
-    if (TRAVEL.test(skeleton) && !DAY_OFF.test(skeleton) && !isReport)
-      return { kind: 'travel', dates: spanNamedIn(text, situation.today) }
-    if (
-      MOVE.test(skeleton) &&
-      isOfSession &&
-      !EASIER.test(skeleton) &&
-      !/\b(?:shorter|minutes|hours)\b/.test(text)
-    )
-      return moveIntent(message, judged, situation)
-    const isWholeDay = /\b(?:only|have|got)\b/.test(skeleton) && !hint.kind && !hint.sport
-    if (length && (isOfSession || isWholeDay) && !isReport)
-      return { kind: 'resize', hint, length, isWholeDay }
-    if (DAY_OFF.test(skeleton)) {
-      const dates = spanNamedIn(text, situation.today)
-      return { kind: 'dayOff', dates: dates.length > 0 ? dates : [hint.day ?? situation.today] }
-    }
-    if (EASIER.test(skeleton) && (isOfSession || /\bsomething\b/.test(skeleton)) && !/\bwas\b/.test(skeleton))
-      return { kind: 'easier', hint }
-    if (SHORTER.test(skeleton) && (isOfSession || /\btime\b/.test(skeleton)))
-      return { kind: 'resize', hint, length: null, isWholeDay: false }
-    if (SKIP.test(skeleton) && isOfSession) return { kind: 'skip', hint }
-  }
-  const isAsked =
-    asksWhat ||
-    clauses.some(({ mood }) => mood === 'question') ||
-    skeleton.endsWith('?') ||
-    skeleton.split(' ').length <= 3
-  const isOfOneDay = !/\b(?:week|weeks|race|racing|last|yesterday|did)\b/.test(skeleton)
-  return isAsked &&
-    isOfOneDay &&
-    isOfSession &&
-    (SESSION.test(skeleton) ||
-      ASKS_THE_PLAN.test(skeleton) ||
-      (/^\w+(?: \?)?$/.test(skeleton) === namesDay && namesDay))
-    ? { kind: 'session', hint }
-    : null
+  const isOfSession = SESSION.test(skeleton) || namesDay || Boolean(situation.topic?.startsWith('plan'))
+  const questions = clauses.filter(({ mood }) => mood === 'question')
+  const asksWhat = questions.some((clause) => ASKS_WHAT.test(clause.text))
+  const change = asksWhat ? null : changeIntent(message, judged, isOfSession, situation)
+  if (change || !isOfSession || NOT_OF_ONE_DAY.test(skeleton)) return change
+  const isTerse = skeleton.split(' ').length <= 3
+  const isAsked = questions.length > 0 || skeleton.endsWith('?') || isTerse
+  const isOfPlan = SESSION.test(skeleton) || ASKS_THE_PLAN.test(skeleton) || (isTerse && namesDay)
+  return isAsked && isOfPlan ? { kind: 'session', hint: hintOf(message, situation) } : null
 }

@@ -1,13 +1,34 @@
-import { anywhere, atStart } from '../language/pattern'
+import { anywhere, atStart, upTo } from '../language/pattern'
+
+const FOOD =
+  '(?:fuel|fuell?ing|nutrition|gels?|carbs?|carbohydrates?|eat|eating|drink|drinking|hydration|hydrate|breakfast|sodium|electrolytes|salt)'
 
 /** The subjects that the coach can speak on, in the order they are tried. */
 const SUBJECTS = [
   [
-    'fuelling',
+    'trainingFuel',
+    anywhere(`${FOOD} ${upTo(4)}(?:long run|long ride|session|workout|training|today|tomorrow)`),
+  ],
+  [
+    'missed',
     anywhere(
-      'fuel|fuell?ing|nutrition|gels?|carbs?|carbohydrates?|eat|eating|drink|drinking|hydration|hydrate|breakfast|sodium|electrolytes|salt',
+      '(?:missed|skipped|did not do) .*(?:make (?:it |that |them )?up|catch up|what (?:now|should|do))|catch up|make up for|^i (?:missed|skipped)',
     ),
   ],
+  [
+    'addSession',
+    anywhere(
+      `(?:add|include|squeeze in) (?:an?|some|another|more) ${upTo(2)}(?:session|workout|run|ride|swim|strength|yoga|mobility)`,
+    ),
+  ],
+  [
+    'editRace',
+    anywhere(
+      '(?:change|move|edit|update|switch|new|different) (?:my |the |to a )?(?:race(?! (?:pace|time|day|goal|target|plan))|distance)|off season|offseason',
+    ),
+  ],
+  ['deload', anywhere('(?:what|why) .*(?:deload|recovery week|easy week|lighter week)')],
+  ['fuelling', anywhere(FOOD)],
   [
     'course',
     anywhere(
@@ -54,6 +75,7 @@ const SUBJECTS = [
     ),
   ],
   ['paces', anywhere('pace|paces|zones?|how fast')],
+  ['leave', anywhere('do not (?:move|cancel|skip|shorten|change)')],
   ['help', anywhere('help|what can (?:you|i) (?:do|ask)|who are you|what are you|how does this work')],
   [
     'thanks',

@@ -1,4 +1,4 @@
-import { addDays, formatDay, WEEKDAY_NAMES, weekdayOf } from '@coach/engine/calendar'
+import { addDays, formatDate, formatDay, WEEKDAY_NAMES, weekdayOf } from '@coach/engine/calendar'
 import { findTemplate } from '@coach/engine/library'
 import type { Day, OnboardedState, PlannedSession } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
@@ -12,6 +12,10 @@ export function dayName(day: Day, today: Day): string {
     ? `on ${WEEKDAY_NAMES[weekdayOf(day)]}`
     : `on ${formatDay(day)}`
 }
+
+/** "6 Jan" is a day that the coach reads back without doubt, which a weekday's name is not. */
+export const chipDay = (day: Day, today: Day): string =>
+  day < addDays(today, 7) ? dayName(day, today).replace(/^on /, '') : formatDate(day)
 
 export function named({ name, durationMin }: PlannedSession): string {
   return `${name} (${formatMinutes(durationMin)})`

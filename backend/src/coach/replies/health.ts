@@ -1,4 +1,4 @@
-import { currentEpisode, needsClearance, URGENCY_ADVICE } from '@coach/engine/athlete'
+import { currentEpisode, needsClearance, redFlagsIn, URGENCY_ADVICE } from '@coach/engine/athlete'
 import type { RedFlag } from '@coach/engine/athlete'
 import type { HealthEpisode } from '@coach/engine/records'
 import { offer, sentences } from './reply'
@@ -21,7 +21,7 @@ function withPause(advice: string, kind: Kind, symptoms: string[], scene: Scene)
     return { text: `${advice} Your plan is already paused.`, isFree: true }
   }
   const effect =
-    symptoms.length > 0
+    redFlagsIn(symptoms).length > 0
       ? 'Apply pauses your plan until a doctor clears you.'
       : 'Apply pauses your plan. When you feel well, end the pause in Health and I will bring you back in four gentle stages.'
   const change = { type: 'episode', kind: open?.kind ?? kind, start: scene.clock.today, symptoms } as const
@@ -44,8 +44,8 @@ export function redFlagReply(flags: RedFlag[], ailment: Kind | null, scene: Scen
   )
 }
 
-export function ailmentReply(kind: Kind, scene: Scene): Reply {
-  return withPause(`Sorry to hear that. ${NO_DIAGNOSIS} ${CAUTION[kind]}`, kind, [], scene)
+export function ailmentReply(kind: Kind, symptoms: string[], scene: Scene): Reply {
+  return withPause(`Sorry to hear that. ${NO_DIAGNOSIS} ${CAUTION[kind]}`, kind, symptoms, scene)
 }
 
 export function recoveredReply({ state }: Scene): Reply {

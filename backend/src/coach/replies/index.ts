@@ -22,6 +22,25 @@ const ABILITIES = `I can:
 
 const ANSWERS: Record<Subject, (scene: Scene, isNextWeek: boolean) => Reply> = {
   fuelling: fuellingReply,
+  trainingFuel: () => ({
+    text: 'Under 75 minutes you need only water, if you are thirsty. Before anything longer, eat a familiar meal rich in carbohydrate, and take 30–60 g an hour on the way. Long sessions are the place to rehearse race day.',
+    chips: ['How should I fuel the race?'],
+  }),
+  missed: () => ({
+    text: 'Let it go. Missed work is never made up, since cramming it in costs more than it gives. Carry on with the next session, and next week starts from what you really did.',
+    chips: ['What is today’s session?'],
+  }),
+  addSession: () => ({
+    text: 'Pick it in the Library tab, fit it to your minutes and add it to a day. You get a warning if it overloads the week.',
+  }),
+  editRace: () => ({
+    text: 'The Race tab has that: edit the race’s name, date and climb there, or set a new goal for another distance or the off-season.',
+  }),
+  deload: ({ state }) => ({
+    text: `A deload is a week at 60% of your normal training, in which your body takes in the work before it. You have one every ${state.goal.type === 'race' ? state.profile.deloadEvery : 3} weeks.`,
+    chips: ['How does my week look?'],
+  }),
+  leave: () => ({ text: 'All right. Your plan stays as it is.' }),
   course: courseReply,
   readiness: readinessReply,
   consistency: recentReply,
@@ -70,7 +89,7 @@ export function replyFor(intent: Intent, scene: Scene): Reply {
     case 'redFlag':
       return redFlagReply(intent.flags, intent.ailment, scene)
     case 'ailment':
-      return ailmentReply(intent.ailment, scene)
+      return ailmentReply(intent.ailment, intent.symptoms, scene)
     case 'recovered':
       return recoveredReply(scene)
     case 'result':

@@ -81,7 +81,9 @@ export function resultReply(intent: ResultIntent, scene: Scene): Reply {
       formatTime(forecastFor(each, state.goal.distance).predictedSec),
     )
     const effect =
-      from === to ? `Your forecast would stay at ${to}.` : `Your forecast would go from ${from} to ${to}.`
+      from === to
+        ? `Your forecast would stay at ${to}, since it rests on your newest result.`
+        : `Your forecast would go from ${from} to ${to}.`
     return {
       text: `Shall I record your ${result} ${dayName(date, clock.today)} as a result? ${effect} Your target stays as it is.`,
     }

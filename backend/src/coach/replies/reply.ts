@@ -1,5 +1,6 @@
+import { weekWarnings } from '@coach/engine/planning'
 import { newMessage, putRecords, Refusal } from '@coach/engine/records'
-import type { ChatMessage, Clock, OnboardedState, ProposedChange } from '@coach/engine/records'
+import type { ChatMessage, Clock, Day, OnboardedState, ProposedChange } from '@coach/engine/records'
 import { applyWrite, proposalBasis } from '@coach/engine/writes'
 import type { Situation } from '../situation'
 
@@ -51,4 +52,10 @@ export function offer(
 ): Reply {
   const after = tryOut(scene, proposedChange)
   return after instanceof Refusal ? { text: after.message } : { ...describe(after), proposedChange }
+}
+
+/** The week limits that a change would break and that aren't broken already. */
+export function newWarnings(before: OnboardedState, after: OnboardedState, day: Day): string[] {
+  const known = weekWarnings(before, day)
+  return weekWarnings(after, day).filter((warning) => !known.includes(warning))
 }
