@@ -1,6 +1,6 @@
 import { FAMILIES, groupByFamily, minutesAsked, minutesOf, searchTemplates, usualLength } from '../library'
-import type { TemplateQuery } from '../library'
-import type { Profile, SessionTemplate } from '../records'
+import type { FamilyMatches, TemplateQuery } from '../library'
+import type { Profile, SessionTemplate, Sport } from '../records'
 
 export interface Browsing extends Omit<TemplateQuery, 'paces'> {
   onlySuited?: boolean
@@ -17,6 +17,23 @@ export interface FamilyListing {
   /** The best match, or without a query the athlete's own level. */
   lead: Listing
   levels: Listing[]
+}
+
+/** How far down the list each further family of a sport goes. A runner meets rides and swims last. */
+const SPACING: Record<Profile['sport'], Record<Sport, number>> = {
+  run: { run: 1, strength: 4, mobility: 5, bike: 100, swim: 3000 },
+  tri: { run: 1, bike: 1, swim: 1, strength: 3, mobility: 4 },
+}
+
+function mixedBySport(families: FamilyMatches[], profile: Profile): FamilyMatches[] {
+  const reached = { run: 0, bike: 0, swim: 0, strength: 0, mobility: 0 }
+  return families
+    .map((family) => ({
+      family,
+      place: (reached[family.best.sport] += SPACING[profile.sport][family.best.sport]),
+    }))
+    .sort((a, b) => a.place - b.place)
+    .map(({ family }) => family)
 }
 
 /** The Library's list: the families that match, best first. `suited` is `suitedTemplates`. */
@@ -37,8 +54,10 @@ export function browseLibrary(
     const { minutes } = listingOf(template)
     return minutes >= minMin && minutes <= maxMin
   })
-  return groupByFamily(matches).map(({ best, levels }) => {
-    const own = query.q?.trim() ? undefined : levels.find((template) => suited.has(template))
+  const isSearch = Boolean(query.q?.trim())
+  const families = groupByFamily(matches)
+  return (isSearch ? families : mixedBySport(families, profile)).map(({ best, levels }) => {
+    const own = isSearch ? undefined : levels.find((template) => suited.has(template))
     return { lead: listingOf(own ?? best), levels: levels.map(listingOf) }
   })
 }

@@ -7,8 +7,9 @@ import type { TemplateFilters } from './filters'
 import { LONGEST_QUERY, termsOf } from './query'
 import type { Term } from './query'
 import { scoresOf } from './score'
-import { indexOf, squeezed } from './searchIndex'
+import { indexOf } from './searchIndex'
 import type { SearchIndex } from './searchIndex'
+import { squeezed } from './words'
 
 export interface TemplateQuery extends TemplateFilters {
   q?: string
@@ -39,7 +40,8 @@ export function searchTemplates(
   const terms = termsOf(q)
   if (terms.length === 0) return templates.filter((template) => passes(template, filters))
   const index = indexOf(templates)
-  const name = squeezed(q.slice(0, LONGEST_QUERY))
+  const typed = q.slice(0, LONGEST_QUERY).trim()
+  const [name, isSeveralWords] = [squeezed(typed), /[\s-]/.test(typed)]
   // A passing mention counts only when nothing is really about what was asked for.
   for (const leastWeight of [WEIGHTS.step, WEIGHTS.mention]) {
     const scores = scoresOfAll(terms, index, leastWeight, paces)
@@ -47,7 +49,7 @@ export function searchTemplates(
     for (let place = 0; place < templates.length; place++) {
       const known = index.names[place]!
       if (known === name) scores[place]! += WHOLE_NAME_SCORE
-      else if (terms.length > 1 && known.startsWith(name)) scores[place]! += NAME_START_SCORE
+      else if (isSeveralWords && known.startsWith(name)) scores[place]! += NAME_START_SCORE
       if (scores[place]! > 0 && passes(templates[place]!, filters)) found.push(place)
     }
     if (found.length > 0)

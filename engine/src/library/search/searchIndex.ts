@@ -1,6 +1,6 @@
 import type { SessionTemplate } from '../../records'
 import { entriesOf, rememberingWords } from './entries'
-import { plainText } from './words'
+import { squeezed } from './words'
 
 /** The sessions that hold one word or key, by their place in the list, and its weight in each. */
 export interface Postings {
@@ -17,11 +17,6 @@ export interface SearchIndex {
 }
 
 const indexes = new WeakMap<readonly SessionTemplate[], SearchIndex>()
-
-/** A name or query with nothing but its letters and digits, so that spacing and punctuation don't matter. */
-export function squeezed(text: string): string {
-  return plainText(text).replace(/[^\p{L}\d]/gu, '')
-}
 
 function build(templates: readonly SessionTemplate[]): SearchIndex {
   const postings = new Map<string, Postings>()

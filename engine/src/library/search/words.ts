@@ -22,9 +22,8 @@ const PHRASES: [RegExp, string][] = [
   [/\btime[ -]trial\b/g, 'timetrial'],
 ]
 
-/** Lower case, with accents, typographic signs and spelling variants made plain. */
-export function plainText(text: string): string {
-  const plain = text
+function folded(text: string): string {
+  return text
     .replace(/[″"]/g, 's')
     .replace(/(\d)[′'’]/g, '$1min')
     .normalize('NFKD')
@@ -34,7 +33,16 @@ export function plainText(text: string): string {
     .replace(/(\d),(\d{3})\b/g, '$1$2')
     .replace(/(\d),(\d)/g, '$1.$2')
     .replace(/\s+/g, ' ')
-  return PHRASES.reduce((result, [phrase, word]) => result.replace(phrase, word), plain).trim()
+}
+
+/** Lower case, with accents, typographic signs and spelling variants made plain. */
+export function plainText(text: string): string {
+  return PHRASES.reduce((result, [phrase, word]) => result.replace(phrase, word), folded(text)).trim()
+}
+
+/** A name or query with nothing but its letters and digits, so that spacing and punctuation don't matter. */
+export function squeezed(text: string): string {
+  return folded(text).replace(/[^\p{L}\d]/gu, '')
 }
 
 function singular(word: string): string {

@@ -5,9 +5,13 @@ import type { Day } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
 import { useMemo, useState } from 'react'
 import type { ReactElement } from 'react'
+import { ScrollView, useWindowDimensions } from 'react-native'
 import { Action, Body, comingDays, DayChooser, Notice, Sheet, useToast, useTrial } from '../../../components'
 import { useAthlete, useClock, useWrite } from '../../../store/hooks'
 import { useChange } from '../Session/useSession'
+
+/** Of the window's height, so that a small phone still shows the days. */
+const WARNINGS_SHARE = 0.33
 
 interface Props extends Listing {
   /** The day that the athlete came from. */
@@ -22,6 +26,7 @@ export function AddSheet({ template, minutes, date, onClose }: Props): ReactElem
   const write = useWrite()
   const change = useChange()
   const toast = useToast()
+  const { height } = useWindowDimensions()
   const [day, setDay] = useState(date)
   const [failure, setFailure] = useState<string | null>(null)
 
@@ -55,9 +60,11 @@ export function AddSheet({ template, minutes, date, onClose }: Props): ReactElem
     <>
       {refusal ? <Notice kind="error">{refusal}</Notice> : null}
       {warnings.length > 0 && (
-        <Notice kind="warning" title="This breaks a limit of your week">
-          {warnings.join('\n')}
-        </Notice>
+        <ScrollView tabIndex={0} style={{ maxHeight: height * WARNINGS_SHARE }}>
+          <Notice kind="warning" title="This breaks a limit of your week">
+            {warnings.map((warning) => (warnings.length > 1 ? `• ${warning}` : warning)).join('\n')}
+          </Notice>
+        </ScrollView>
       )}
       <Action
         title={day ? `Add to ${formatDay(day)}${warnings.length > 0 ? ' anyway' : ''}` : 'Choose a day'}

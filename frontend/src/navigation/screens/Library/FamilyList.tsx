@@ -1,9 +1,9 @@
 import type { FamilyListing, Listing } from '@coach/engine/advice'
 import type { SessionTemplate } from '@coach/engine/records'
 import { useScrollToTop } from '@react-navigation/native'
-import { useCallback, useEffect, useRef, useState } from 'react'
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react'
 import type { ReactElement } from 'react'
-import { FlatList, Platform, StyleSheet } from 'react-native'
+import { FlatList, Platform, StyleSheet, useWindowDimensions } from 'react-native'
 import { space } from '../../../theme'
 import { FamilyCard } from './FamilyCard'
 
@@ -20,7 +20,22 @@ interface Props {
 // Keyed by place, so that a keystroke refills the cards on screen and mounts none.
 const placeOf = (_: FamilyListing, place: number) => String(place)
 
+const CARD_HEIGHT = 140
+/** The header, search bar, filters and tab bar. */
+const AROUND_THE_LIST = 260
+
+/** A keystroke redraws the cards in sight at once, and those below them a moment later. */
+function useTopFirst(families: FamilyListing[]): FamilyListing[] {
+  const inSight = Math.max(1, Math.ceil((useWindowDimensions().height - AROUND_THE_LIST) / CARD_HEIGHT))
+  const earlier = useDeferredValue(families)
+  return useMemo(
+    () => [...families.slice(0, inSight), ...earlier.slice(inSight, families.length)],
+    [families, earlier, inSight],
+  )
+}
+
 export function FamilyList({ families, asked, suited, favourites, empty, onOpen }: Props): ReactElement {
+  const shown = useTopFirst(families)
   const list = useRef<FlatList<FamilyListing>>(null)
   const [expanded, setExpanded] = useState<string[]>([])
   const toggle = useCallback(
@@ -39,7 +54,7 @@ export function FamilyList({ families, asked, suited, favourites, empty, onOpen 
   return (
     <FlatList
       ref={list}
-      data={families}
+      data={shown}
       keyExtractor={placeOf}
       renderItem={({ item }) => (
         <FamilyCard

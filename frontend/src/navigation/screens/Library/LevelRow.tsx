@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { Body, Caption, Icon, LinkRow, Row, Tag } from '../../../components'
 import { ProfileBars } from '../../../components/ProfileBars'
 import { colors, radius } from '../../../theme'
+import { levelName } from './words'
 
 interface Props extends Listing {
   isSuited: boolean
@@ -22,7 +23,7 @@ export function LevelRow({ template, minutes, isSuited, isOpen, onPress }: Props
   )
   return (
     <LinkRow
-      title={template.name}
+      title={levelName(template)}
       left={badge}
       right={isOpen ? <Icon name="check" color={colors.green} /> : undefined}
       onPress={onPress}

@@ -33,6 +33,7 @@ import { AddSheet } from './AddSheet'
 import { Facts } from './Facts'
 import { EasierHarder, Levels } from './Levels'
 import { useSuited } from './useSuited'
+import { unbroken } from './words'
 import { ZoneTimes } from './ZoneTimes'
 
 interface Props extends Listing {
@@ -88,7 +89,7 @@ export function TemplateDetail({ template, minutes, date, onShow, onOpen }: Prop
       <HeroCard
         sport={sport}
         eyebrow={SPORT_NAMES[sport] + (levelCount > 1 ? ` · Level ${template.level} of ${levelCount}` : '')}
-        title={template.name}
+        title={unbroken(template.name)}
         detail={`${formatMinutes(shownMinutes)} · Z${zone} ${ZONE_NAMES[zone]}`}
       >
         {suited.has(template) && (

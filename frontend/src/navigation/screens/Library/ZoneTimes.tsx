@@ -12,13 +12,13 @@ export function ZoneTimes({ steps, sport }: { steps: Step[]; sport: Sport }): Re
   const { profile } = useAthlete()
   const all = flattenSteps(steps)
   return (
-    <Row wrap gap={space.xs} style={styles.key}>
+    <Row wrap gap={space.xs}>
       {ZONES.map((zone) => {
         const inZone = all.filter((step) => step.zone === zone)
         const sec = Math.round(totalSeconds(inZone, sport, profile))
         return (
           sec > 0 && (
-            <Row key={zone} gap={space.xs}>
+            <Row key={zone} gap={space.xs} style={styles.entry}>
               <ZoneTag zone={zone} />
               <Caption bold tone="plain">
                 {sec < 60 ? `${sec} s` : formatMinutes(sec / 60)}
@@ -32,5 +32,5 @@ export function ZoneTimes({ steps, sport }: { steps: Step[]; sport: Sport }): Re
 }
 
 const styles = StyleSheet.create({
-  key: { columnGap: space.lg },
+  entry: { marginRight: space.md },
 })
