@@ -80,6 +80,29 @@ describe('any athlete', () => {
     fc.assert(property, { seed: 20270107, numRuns: 80 })
   })
 
+  test('keeps the limits on spacing when the timetable changes mid-week', () => {
+    const property = fc.property(
+      anyAthlete,
+      anyAthlete,
+      fc.integer({ min: 8, max: 20 }),
+      (options, other, days) => {
+        const athlete = onboardedAthlete(options)
+        athlete.train(days)
+        athlete.write('profileChanged', { availability: other.profile.availability })
+        const spacing = /in a row|beside|strength|rest day|hard days|built up to/i
+        expect(weekWarnings(athlete.state, athlete.today).filter((warning) => spacing.test(warning))).toEqual(
+          [],
+        )
+        for (const day of sevenDaysFrom(athlete.today)) {
+          expect(total(athlete.sessionsOn(day))).toBeLessThanOrEqual(
+            availableMinutes(athlete.state.profile, day),
+          )
+        }
+      },
+    )
+    fc.assert(property, { seed: 20270109, numRuns: 80 })
+  })
+
   test('keeps every limit in every week of a season, which never dwindles', () => {
     const property = fc.property(anyAthlete, (options) => {
       const athlete = onboardedAthlete(options)

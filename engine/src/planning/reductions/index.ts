@@ -65,7 +65,11 @@ function derive(
     return sessions.map((session) => removed(session, { cause: 'dayOff', note: 'Removed for your day off.' }))
   }
   if (pausedBy)
-    return open.map((session) => ({ ...restored(session), status: 'paused', reduction: pauseOf(pausedBy) }))
+    return open.map((session) => ({
+      ...restored(session),
+      status: 'paused',
+      reduction: pauseOf(pausedBy),
+    }))
   if (returnDay) return returnDaySessions(state, all, open, returnDay, isTravel)
 
   const scale = unfinished.length > 0 ? scaleOf(checkin, isEasedForCycle(state.profile, date)) : null

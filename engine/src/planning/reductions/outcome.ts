@@ -41,7 +41,8 @@ export function replaced(
 export function renamed(session: PlannedSession, profile: Profile): PlannedSession {
   const template = findTemplate(session.templateId)
   if (!template) return session
-  return { ...session, name: fittedName(template, profile, session.durationMin, session.intensityScale) }
+  const scale = session.status === 'planned' ? session.intensityScale : 1
+  return { ...session, name: fittedName(template, profile, session.durationMin, scale) }
 }
 
 /** Keeps a record's identity when deriving it again gave the same. */

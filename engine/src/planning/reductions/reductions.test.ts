@@ -5,7 +5,7 @@ import { findTemplate, flattenSteps, TEMPLATES } from '../../library'
 import { EQUIPMENT, putRecords } from '../../records'
 import { MONDAY, onboardedAthlete } from '../../testing'
 import { formatMinutes } from '../../units'
-import { sessionSteps } from '../../workout'
+import { minutesRange, sessionSteps } from '../../workout'
 import { settle } from '../../writes'
 import { describe as described, newSession } from '../sessions'
 import { applyReductions } from '.'
@@ -26,7 +26,8 @@ describe('a day off', () => {
   it('removes the whole day, gives no other day a minute, survives a recalculation, and can be undone', () => {
     const athlete = onboardedAthlete()
     add(athlete, EASY_RUN, TUESDAY, 20)
-    add(athlete, INTERVALS, TUESDAY)
+    const { least } = minutesRange(findTemplate('run-track-3'), athlete.state.profile)
+    add(athlete, INTERVALS, TUESDAY, least)
     const before = athlete.state.sessions
     athlete.write('dayOffTaken', { date: TUESDAY })
     expect(new Set(athlete.sessionsOn(TUESDAY).map(({ status }) => status))).toEqual(new Set(['removed']))

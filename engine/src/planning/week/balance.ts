@@ -14,7 +14,8 @@ import type { Slot } from './slots'
 const DOUBLES_FROM_MINUTES = 480
 
 const isLong = (slot: Slot): boolean => slot.job === 'long'
-const importance = (slot: Slot): number => (slot.day.isFirst ? 0.5 : 0) - JOBS.indexOf(slot.job)
+const importance = (slot: Slot): number =>
+  (slot.day.isFirst ? JOBS.indexOf('easy') : 0) - JOBS.indexOf(slot.job)
 
 /** Lengthens the shortest sessions first, five minutes at a time, until `group` holds `minutes` or the week is full. */
 function grow(brief: Brief, slots: Slot[], group: Slot[], minutes: number, step = STEP): void {
@@ -190,5 +191,16 @@ export function balance(brief: Brief, chosen: Slot[], days: PlanDay[], budget: B
   if (weekLimit !== null && !isRunWalk && mostRunning < 150)
     grow(brief, slots, slots.filter(isRun), Math.floor(mostRunning), 1)
   fillUp(brief, slots, days)
+  // The last odd minutes go to one easy session, so that the week has its size exactly.
+  for (const slot of slots.filter((each) => each.job !== 'long' && each.sport !== 'strength').reverse()) {
+    const runningLeft = isRun(slot) ? Math.floor(mostRunning) - minutesOf(slots.filter(isRun)) : Infinity
+    const extra = Math.min(
+      brief.minutes - minutesOf(slots),
+      slot.most - slot.minutes,
+      roomOn(slots, slot.day),
+      runningLeft,
+    )
+    slot.minutes += Math.max(0, Math.floor(extra))
+  }
   return slots
 }

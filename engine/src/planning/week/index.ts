@@ -13,9 +13,11 @@ import { chooseTemplates } from './choose'
 import { keySessions } from './keySessions'
 import { trainingDays } from './place'
 import { slotsOn } from './slots'
-import type { Slot } from './slots'
+import type { Job, Slot } from './slots'
 import { addSupport } from './support'
 import { whyOf } from './why'
+
+const FIXED_JOBS: Job[] = ['long', 'brickRun', 'strength']
 
 const RACE_ZONES: Record<Distance, Zone> = {
   '5k': 5,
@@ -62,6 +64,17 @@ function orderInDay(slot: Slot): number {
           : 2
 }
 
+/** A week close to a race can be so small that nothing lands on the plan's first day. An easy session moves there. */
+function startOnFirstDay({ days, index }: Brief, slots: Slot[]): void {
+  const first = days.find(({ isFirst }) => isFirst)
+  if (index > 1 || !first || slotsOn(slots, first).length > 0) return
+  const movable = slots.filter(
+    ({ mayBeHard, job, minutes }) => !mayBeHard && !FIXED_JOBS.includes(job) && minutes <= first.minutes,
+  )
+  const [slot] = movable.sort((a, b) => a.day.weekday - b.day.weekday)
+  if (slot) slot.day = first
+}
+
 /** All seven days as the coach would plan them, whatever has happened in the week since it began. */
 export function planWeek(brief: Brief): PlannedSession[] {
   const { state } = brief
@@ -75,6 +88,8 @@ export function planWeek(brief: Brief): PlannedSession[] {
   const days = trainingDays(brief, laidOut)
   addSupport(brief, laidOut, days, budget)
   const slots = balance(brief, chooseTemplates(brief, laidOut, budget), days, budget)
+
+  startOnFirstDay(brief, slots)
 
   const sessions = brief.days.flatMap((day) => {
     const ordered = slotsOn(slots, day).sort((a, b) => orderInDay(a) - orderInDay(b))

@@ -24,6 +24,8 @@ export interface Running {
 const LOOK_BACK_DAYS = 30
 const SHORTEST_LIMIT = 30
 const RUN_WALK_LIMIT = 45
+/** After a month with no running at all. */
+const RESTART_MINUTES = 45
 const FIRST_LONG_RUN = { share: 0.3, most: 100, mostForNovice: 40 }
 /** About this much of a run-walk is running. */
 const RUN_WALK_SHARE = 0.65
@@ -70,7 +72,7 @@ export function runningFor(
   const guess = Math.min(most, normalMinutes * FIRST_LONG_RUN.share)
   const isNew = daysBetween(state.progress.startedOn ?? weekStart, weekStart) < LOOK_BACK_DAYS - 7
   const stated = isNew && longestRunMin !== null ? longestRunMin * GROWTH : guess
-  const floor = isNew ? stated : recent.length === 0 ? Math.min(guess, 60) : 0
+  const floor = isNew ? stated : recent.length === 0 ? Math.min(guess, RESTART_MINUTES) : 0
   const runLimit = isRunWalk
     ? RUN_WALK_LIMIT
     : Math.floor(Math.max(SHORTEST_LIMIT, floor, longest(recent) * GROWTH))
