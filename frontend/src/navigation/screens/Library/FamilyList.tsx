@@ -1,9 +1,11 @@
 import type { FamilyListing, Listing } from '@coach/engine/advice'
 import type { SessionTemplate } from '@coach/engine/records'
 import { useScrollToTop } from '@react-navigation/native'
-import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react'
+import { FlashList } from '@shopify/flash-list'
+import type { FlashListRef } from '@shopify/flash-list'
+import { useCallback, useEffect, useRef, useState } from 'react'
 import type { ReactElement } from 'react'
-import { FlatList, Platform, StyleSheet, useWindowDimensions } from 'react-native'
+import { Platform, StyleSheet } from 'react-native'
 import { space } from '../../../theme'
 import { FamilyCard } from './FamilyCard'
 
@@ -17,26 +19,12 @@ interface Props {
   onOpen: (listing: Listing) => void
 }
 
-// Keyed by place, so that a keystroke refills the cards on screen and mounts none.
-const placeOf = (_: FamilyListing, place: number) => String(place)
-
-const CARD_HEIGHT = 140
-/** The header, search bar, filters and tab bar. */
-const AROUND_THE_LIST = 260
-
-/** A keystroke redraws the cards in sight at once, and those below them a moment later. */
-function useTopFirst(families: FamilyListing[]): FamilyListing[] {
-  const inSight = Math.max(1, Math.ceil((useWindowDimensions().height - AROUND_THE_LIST) / CARD_HEIGHT))
-  const earlier = useDeferredValue(families)
-  return useMemo(
-    () => [...families.slice(0, inSight), ...earlier.slice(inSight, families.length)],
-    [families, earlier, inSight],
-  )
-}
+/** How far past the screen cards are drawn. Each one costs time at every keystroke. */
+const DRAW_AHEAD = 150
+const NO_ANCHORING = { disabled: true }
 
 export function FamilyList({ families, asked, suited, favourites, empty, onOpen }: Props): ReactElement {
-  const shown = useTopFirst(families)
-  const list = useRef<FlatList<FamilyListing>>(null)
+  const list = useRef<FlashListRef<FamilyListing>>(null)
   const [expanded, setExpanded] = useState<string[]>([])
   const toggle = useCallback(
     (family: string) =>
@@ -52,10 +40,9 @@ export function FamilyList({ families, asked, suited, favourites, empty, onOpen 
   }, [asked])
 
   return (
-    <FlatList
+    <FlashList
       ref={list}
-      data={shown}
-      keyExtractor={placeOf}
+      data={families}
       renderItem={({ item }) => (
         <FamilyCard
           {...item}
@@ -68,8 +55,8 @@ export function FamilyList({ families, asked, suited, favourites, empty, onOpen 
       )}
       ListEmptyComponent={empty}
       onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
-      initialNumToRender={6}
-      windowSize={3}
+      drawDistance={DRAW_AHEAD}
+      maintainVisibleContentPosition={NO_ANCHORING}
       keyboardShouldPersistTaps="handled"
       // The web takes any scroll for a drag, also the jump to the top while typing.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
