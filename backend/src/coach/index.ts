@@ -14,7 +14,7 @@ export function replyTo(state: OnboardedState, text: string, clock: Clock): Repl
   const reply = replyFor(intent, { state, clock, situation })
   const isCautionDue = ailment !== null && !reply.isFree && intent.kind !== 'recovered'
   // A time stays in mind across a question on something else, for a later "set my goal to that".
-  const recalledSec = intent.kind === 'question' ? situation.discussedSec : null
+  const recalledSec = intent.kind === 'question' || intent.kind === 'session' ? situation.discussedSec : null
   return {
     ...reply,
     text: isCautionDue ? `${reply.text} ${CAUTION[ailment]}` : reply.text,

@@ -20,7 +20,7 @@ export const CANCEL = anywhere(`never mind(?! TIME)|
   unchanged|(?:stick|stay|sticking|staying) (?:with|to|at|on) (?:${THE_GOAL}|what|where)|
   (?:goal|target|it) (?:stays|can stay|is fine as)|(?:fine|good|ok|happy) (?:as|the way|where) it (?:is|was)|
   happy with (?:my|the) (?:current|old|original|goal|target)|(?:put|change|set|switch) it back$|
-  go back to (?:the|my|what)|changed my mind$|take (?:that|it) back|was a mistake|bad idea|
+  go back to (?:the|my|what)|changed my mind$|take (?:that|it) back|was a mistake|what i feared|thought so|bad idea|
   (?:will|let me|need to|want to) (?:think|sleep) (?:about|on|it)|(?:only|^) ?(?:asking|curious|wondering)$`)
 
 export const UNDO = anywhere('undo|revert|(?:change|put|set|switch) (?:it|my (?:goal|target)) back')
@@ -44,7 +44,8 @@ export const ACCEPT =
     (?:it|that)|go (?:for it|ahead|on|with it)|lets (?:go|do|try|roll|switch|change|plan)|switch me|
   (?:update|change|set|adjust|switch) (?:my|the) (?:goal|target|plan)|sounds (?:good|great|right|fine|perfect|like a plan)|
   (?:that|it) (?:works|will do|is fine|is good|is perfect|is it)|works for me|(?:count|sign|put) me (?:in|up|down)|
-  i am (?:in|game|sold|convinced|up for it)|please do|why not|bring it on|game on|challenge accepted|
+  i am (?:in|game|sold|convinced|up for it)|please do|why not|bring it on|game on|challenge accepted|(?:aim|shoot|train|try|push|going) for it|^lets$|^that thing|(?:doing|risk|chase) it|
+  (?:like|want|love|will|going) (?:to )?(?:try|give it)|
   ^(?:deal|agreed|confirm|confirmed|apply|done|sold|sure|go|correct|exactly|of course|for sure|update|set|do|save)`)
 
 export const PRAISE = atStart(

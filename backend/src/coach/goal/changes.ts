@@ -6,7 +6,7 @@ import type { Situation } from '../situation'
 import { CORRECTION, rightBefore } from './cues'
 import { directionIn } from './directions'
 import type { Direction } from './directions'
-import { isLikelyFinish, likelyFinishes, readAsChange } from './readings'
+import { apart, isLikelyFinish, likelyFinishes, readAsChange } from './readings'
 import type { Reading } from './readings'
 
 /** "Another 5 minutes" goes the way that the last change went, and otherwise adds time. */
@@ -22,6 +22,7 @@ export const NEGATIVE = atEnd('(?:to|is|be) minus')
 
 /** No real change of mind moves a finish time by more than this share. */
 const LARGEST_CHANGE = 0.4
+const SMALL_STEP = 0.15
 
 interface LastChange {
   direction: Direction | null
@@ -53,6 +54,15 @@ export function isChange(
   if (amount === null || amount > situation.usualSec * LARGEST_CHANGE || NEGATIVE.test(before)) return false
   if (/\bsub$/.test(before)) return false
   if (CHANGE_AFTER.test(after) || CHANGE_BEFORE.test(before)) return true
+  // After "10 minutes faster", "only 5" is minutes again and not five hours.
+  const isFarOff = asFinish.kind !== 'time' || apart(asFinish.sec, situation.usualSec) > SMALL_STEP
+  if (
+    hasForm(mention, 'bare') &&
+    isFarOff &&
+    !/\b(?:to|under|break)$/.test(before) &&
+    lastChange(situation).amount
+  )
+    return true
   const couldBeFinish =
     isLikelyFinish(asFinish, situation) || (asFinish.kind === 'time' && hasForm(mention, 'clock'))
   if (couldBeFinish || (A_FINISH_IS_DUE.test(before) && !/^(?:too|[a-z]+er)\b/.test(after))) return false

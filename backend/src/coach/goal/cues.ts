@@ -16,7 +16,7 @@ export const GOAL_NOUN = anywhere(`goal|target|race (?:day )?pace|(?:my|the|new)
 
 export const THE_RACE =
   anywhere(`race|racing|finish|finishing|the line|overall|total|marathon|ironman|triathlon|
-  olympic|the (?:half|full|sprint|event|DISTANCE)|(?:the|big) day|the whole thing|all in|get round`)
+  olympic|the (?:half|full|sprint|event|DISTANCE)|(?:the|big) day|the whole thing|my time|all in|get round`)
 
 export const COMMAND = anywhere(
   `${CHANGE_VERB}|(?:have|has|be|it|goal|target|time) (?:changed|moved|updated|adjusted)`,
@@ -30,7 +30,7 @@ export const AIM = anywhere(`aim|aiming|targeting|targetting|shoot|shooting|gun 
 export const WISH =
   anywhere(`${AIM.source}|want|wanted|wanting|would (?:much |quite |now )?(?:like|love|prefer|rather|take)|
   (?:i|we) (?:like|prefer|choose|pick|say|think|reckon|believe|feel like|guess|fancy|need|intend|expect)|
-  prefer|rather|fancy|hope|hoping|going to|try|trying|attempt|attempting|lets|plan|planning|looking (?:to|for|at)|
+  prefer|rather|fancy|hope|hoping|going to|going$|try|trying|attempt|attempting|lets|plan|planning|looking (?:to|for|at)|
   thinking|decided|deciding|keen|ready|determined|eyes?|(?:goal|target|it) needs|(?<!you )need|
   (?:am|be|are) (?:after|happy|happier|thrilled|content|delighted|pleased|chuffed|stoked|in for|over the moon)|
   (?:i|we) (?:will|can|could|should|must|have to|shall)|(?:can|could|shall|should) (?:we|i|you)|
@@ -46,17 +46,18 @@ export const WISHED_AFTER =
 
 const NOT_PAST =
   oneOf(`need|speed|decided|settled|committed|wanted|changed|moved|updated|adjusted|revised|picked|
-  wondered|hoped|geared|based|planned|desired|pleased|thrilled|delighted|chuffed|stoked|determined|interested|
+  wondered|opted|agreed|hoped|geared|based|planned|desired|pleased|thrilled|delighted|chuffed|stoked|determined|interested|
   excited|motivated|convinced|focused|locked|dialed|dialled|preferred|bumped|switched|upgraded|figured|reckoned`)
 
 export const PAST =
-  anywhere(`ran|did|got(?! to| a new| another| my (?:eye|heart|sights))|came (?:in|home|through)|took|went|
+  anywhere(`ran|did|(?<!what i have )got(?! to| a new| another| my (?:eye|heart|sights))|came (?:in|home|through)|took|went|
   broke|held|swam|rode|won|had|blew|lost|saw|i read|heard|spent|kept|fell|slept|gave|
-  (?:^|(?<=\\b(?:i|we|and|finally|already|only|once|have|recently|also) ))(?!${NOT_PAST}\\b)[a-z]+ed|
+  (?:^|(?<=\\b(?:i|we|and|finally|already|only|once|have|recently|also) ))(?!${NOT_PAST}\\b)[a-z]+ed(?! on$)|
   (?<!should )(?:have|has) (?:\\w+ )?(?:run|done|hit|been(?! thinking| hoping| wanting| eyeing| \\w+ about)|gone|broken)|
   i (?:hit|set|beat|put)|was(?! (?:thinking|hoping|wondering|going to say|after|meant|supposed))|were|used to|
   (?<!(?:a|new|to|for) )pb(?= is| of| was| for| in| at| time| stands| so far|$)|^(?:new )?(?:\\S+ )?pb$|
-  (?:my|previous|lifetime|season|all time) (?:best|fastest|record)|result|yesterday|previously|originally|ago|back in|
+  (?:my|previous|lifetime|season|all time) (?:best|fastest|record)|result|^(?:please )?(?:log|record)(?! (?:my|a|the) (?:new )?(?:goal|target))|race report|official time|time trial|
+  ^(?:\\S+ )?done in|came|regret|(?:update|change|correct) my pb|yesterday|previously|originally|ago|back in|
   last (?:year|time|season|spring|autumn|fall|summer|winter|month|week|weekend|race|marathon|half|\\w+day)|
   (?:my|the) (?:last|previous|recent|latest)`)
 
@@ -68,7 +69,7 @@ const PERSON =
   oneOf(`friends?|mates?|buddy|buddies|pal|bestie|wife|husband|hubby|partner|girlfriend|boyfriend|gf|bf|
   fiancee?|spouse|brother|bro|sister|sis|dad|father|mum|mom|mother|son|daughter|kids?|cousin|uncle|aunt|nephew|niece|
   colleagues?|coworker|boss|neighbou?r|roommate|flatmate|teammates?|clubmates?|rival|club|group|guy|girl|bloke|lady|
-  woman|man|women|men|people|everyone|everybody|someone|somebody|others|he|she|they|his|her|their|winner|leaders?|
+  woman|man|women|men|people|everyone|everybody|anyone|someone|somebody|others|he|she|they|his|her|their|winner|leaders?|
   elites?|pros?|pacers?|runners|athletes|(?:my|old|club) coach|physio|doctor|trainer`)
 const NOT_A_NAME =
   oneOf(`i|we|you|it|that|this|goal|target|time|pace|aim|plan|training|race|[A-Z]+|what|which|and|
@@ -76,8 +77,8 @@ const NOT_A_NAME =
 
 export const SOMEONE_ELSE =
   anywhere(`(?<!(?:beat|with|than|like|match|for|from|pacing) (?:my |the |a )?)${PERSON}s?|
-  (?<!\\S)(?!${NOT_A_NAME} )\\w+ (?:wants|hopes|aims|plans|runs|thinks|reckons|s (?:goal|target|pb|time|aiming|going|best)|
-    (?:is|are) (?:going for|aiming|targeting|chasing|shooting|hoping|trying|gunning|training for))|
+  (?<!\\S)(?!${NOT_A_NAME} )\\w+ (?:wants|hopes|aims|plans|runs|thinks|reckons|s (?:goal|target|pb|time|best|[a-z]+ing)|
+    (?:is|are) (?:going for|doing|running|aiming|targeting|chasing|shooting|hoping|trying|gunning|training for))|
   ^(?!${NOT_A_NAME} |(?:have|finally|recently|already|only|also|once|never|yesterday|today|even|still) )[a-z]+
     (?:ran|finished|broke|clocked|won)`)
 
@@ -86,16 +87,16 @@ export const MY_OWN = anywhere(`(?<!(?:thinks?|says?|said|reckons?|suggests?|sug
 
 /** Times that are facts about the world, and nobody's wish. */
 export const FACT =
-  anywhere(`cutoff|time limit|record|average (?:finish|time|runner|marathon|age|is|for)|median|winning|
+  anywhere(`cutoff|time limit|(?<!^)record|proof|corral|pen|average (?:finish|time|runner|marathon|age|is|for)|median|winning|
   (?:qualifying|qualifier|qualification|bq|gfa|good for age|standard)(?: \\w+){0,4} is|requires?|you need|
   (?<!goal |target |it )needs|predicts?|predicted|predicting|prediction|predictor|forecasts?|estimates?|estimated|
   projects?|projected|calculator|garmin|strava|suggests|equivalent|article|book|podcast|video|
   (?:watch|app|screen|page|it|plan|you) (?:says?|said|shows?|showed|thinks|has me|have me|reckons)|
-  (?:threshold|easy|current|usual|normal|average|comfortable|tempo|recovery|training) pace|
+  (?<!an? )(?:threshold|easy|current|usual|normal|average|comfortable|tempo|recovery|training) pace|
   usually|normally|typically|these days`)
 
 export const REJECTED_BEFORE = rightBefore(`not|no longer|instead of|rather than|as opposed to|in place of|
-  forget(?: about)?|scrap|scratch|ditch|abandon|bin|screw|sod|cancel|never mind|(?:give|giving|given) up on|done with|
+  forget(?: about)?|scrap|scratch|ditch|abandon|bin|screw|sod|cancel|never mind|hold off on|(?:give|giving|given) up on|done with|
   no more|goodbye|bye|(?:i|you) (?:said|typed|wrote|put|entered|picked|chose)|i know|down from|up from|
   (?:current|currently|old|original|previous|existing)(?: goal| target)?(?: time| pace)?(?: is| of| at| set at| set to| says)?`)
 
@@ -107,7 +108,7 @@ export const REJECTED_AFTER =
 
 export const NEGATED =
   anywhere(`(?<!why |why do )not(?! (?:sure|only|mind|bad|too late|matter|care|greedy))|never|
-  no (?:way|chance|intention|plans?|need|interest|point)|doubt|stop|refuse|unlikely`)
+  no (?:way|chance|intention|plans?|need|interest|point)|doubt|scared|afraid|stop|refuse|unlikely`)
 
 /** "No slower than 3:45" and "not over four hours" ask for that very time. */
 export const AT_WORST = rightBefore(
@@ -116,12 +117,12 @@ export const AT_WORST = rightBefore(
 
 const UNDER =
   oneOf(`sub|under|below|beneath|inside|before|breaks?|breaking|broken|beats?|beating|crack|cracking|bust|
-  (?:less|faster|quicker|better|lower) than|smash(?= the)|south of|right side of|improve on|shy of`)
+  (?:less|faster|quicker|better|lower) than|smash(?= the| through)|south of|right side of|improve on|shy of`)
 const THE_MARK =
   oneOf(`a|an|the|my|that|about|magic|magical|elusive|mythical|big|old|current|previous|last|year|pb|
   best|time|of|through`)
 /** The words before a time that is to be beaten, which makes the target one second less. */
-export const BOUND = new RegExp(`(?<!no )\\b${UNDER}(?: ${THE_MARK})*$`)
+export const BOUND = new RegExp(`(?<!no |nothing )\\b${UNDER}(?: ${THE_MARK})*$`)
 
 export const CORRECTION =
   anywhere(`actually|sorry|oops|whoops|wait|meant|mean|no|typo|correction|rather|instead|

@@ -1,4 +1,4 @@
-import { anywhere } from '../language/pattern'
+import { anywhere, upTo } from '../language/pattern'
 
 export type Direction = 'faster' | 'slower'
 type Rules = [RegExp, Direction][]
@@ -10,13 +10,27 @@ const MODEST = `slow|easy|soft|conservative|cautious|relaxed|generous|safe|reali
 
 /** In order of strength, so that "too fast" is slower and "back off" is not "off". */
 const SAID: Rules = [
+  [anywhere('[A-Z]+ (?:faster|quicker)'), 'faster'],
+  [anywhere('[A-Z]+ slower'), 'slower'],
   [anywhere(`(?:too|less) (?:${DEMANDING})|more (?:${MODEST})`), 'slower'],
   [anywhere(`(?:too|less) (?:${MODEST})|more (?:${DEMANDING})`), 'faster'],
   [anywhere('slower|easier|softer|gentler|safer|worse'), 'slower'],
   [anywhere('faster|quicker|sooner|earlier|(?<!train |work |try )harder|tougher|tighter|speedier'), 'faster'],
 ]
 
+const STANDARD = '(?:my|the) (?:ambitions?|bar|expectations|sights)'
+
 const DONE: Rules = [
+  [
+    anywhere(`(?:lower|drop|reduce) ${STANDARD}|tone ${upTo(3)}down|downgrade|delay|let ${upTo(2)}out`),
+    'slower',
+  ],
+  [
+    anywhere(
+      `(?:raise|up|increase) ${STANDARD}|(?:step|ramp|crank) ${upTo(2)}up|upgrade|accelerate|bring ${upTo(2)}in`,
+    ),
+    'faster',
+  ],
   [
     anywhere(`slow|slowing|ease|easing|relax|loosen|soften|pad|extend|lengthen|slacken|buffer|cushion|slack|leeway|
       breathing|wiggle|margin|(?:back|backing)(?: \\w+){0,3} off|(?:push|move)(?: \\w+){0,3} out|
@@ -26,12 +40,12 @@ const DONE: Rules = [
   [
     anywhere(`off|shave|shaving|knock|cut|cutting|trim|chop|slash|lop|subtract|deduct|minus|reduce|decrease|lower|drop|
       tighten|sharpen|improve|better|speed|quicken|shorten|shorter|remove|lose|less|fewer|beat|under|below|ahead|
-      forward|away|toughen`),
+      forward|away|toughen|get rid|pull`),
     'faster',
   ],
   [
     anywhere(
-      'add|adding|plus|increase|raise|longer|later|higher|tack|onto|give|allow|above|behind|extra|(?:TIME|PERCENT) on',
+      'add|adding|plus|increase|raise|longer|later|higher|tack|onto|give(?= .*(?:goal|target))|allow|above|behind|extra|(?:TIME|PERCENT) on',
     ),
     'slower',
   ],

@@ -6,13 +6,15 @@ const nearestWish = (text: string): number => Math.max(lastEnd(cue.WISH, text), 
 
 const WAS_THE_PLAN =
   anywhere(`^i (?:set|put)|(?:had|was|were) (?:a goal|a target|(?!thinking|hoping|wondering)\\w+ing)|
-  (?:blew up|failed|bonked|cramped) \\w+ing`)
+  (?:blew up|regret|failed|bonked|cramped) \\w+ing`)
 /** "I'd be glad if I ran 3:45" is a wish, for all its past tense. */
 const UNREAL =
   /\b(?:would|rather|if|what about|how about)\b.* (?:was|were|ran|did|went|got|broke|had|took|\w+ed)$/
+const CALLED_A_RESULT = atStart('at last$|finally$|as my (?:new )?(?:pb|result)')
 const NAMES_A_RESULT = anywhere('finished|pb|result|done|medal')
 
 export function isPast({ before, after, clause, lead }: Mention): boolean {
+  if (CALLED_A_RESULT.test(after)) return true
   const pastEnd = lastEnd(cue.PAST, before)
   const wishEnd = Math.max(nearestWish(before), lastEnd(cue.GOAL_NOUN, before))
   if (pastEnd >= 0) {
@@ -62,7 +64,9 @@ const LEADS_TO_ANOTHER = atStart(
   `(?:(?:goal|target|time|pace|down|up|back|out|over) )*(?:to|into|with|for|becomes) ${upTo(3)}(?:TIME|PACE)`,
 )
 const AFTER_TO = atEnd('to(?: a| sub| under)*')
-const AFTER_FROM = atEnd('from(?! now)(?: \\S+){0,3}')
+const AFTER_FROM = atEnd(
+  '(?<!(?:work out|calculate|derive|build|base|set) (?:\\w+ ){0,3})from(?! now)(?: \\S+){0,3}',
+)
 const TURNS_POSITIVE = anywhere('anymore|any more|lets|instead')
 
 /** The old value in "from 4:00 to 3:50", or one that is turned down. */
@@ -77,6 +81,7 @@ export function isRejected({ before, after }: Mention): boolean {
 /** How plainly a time is asked for. */
 export const Weight = { none: 0, hinted: 1, mused: 2, wished: 3, ordered: 4, orderedByName: 5 } as const
 
+const SECOND_GOAL = atStart('(?:my )?(?:b|c|backup|fallback|dream|secondary) (?:goal|target)')
 const MUSES = anywhere('think|reckon|could|can|hope|dream|love|ideally|pb|best|my$')
 
 export function weightOf({ before, after, clause, lead }: Mention): number {
@@ -84,6 +89,7 @@ export function weightOf({ before, after, clause, lead }: Mention): number {
   const leadAsks = cue.GOAL_NOUN.test(lead) && cue.COMMAND.test(lead) && !/TIME|PACE|PERCENT/.test(lead)
   const goesOn = leadAsks || (clause.opener.startsWith('and') && cue.WISH.test(lead))
   const wishes = cue.WISH.test(before) || cue.WISHED_AFTER.test(after) || goesOn
+  if (SECOND_GOAL.test(before)) return Weight.mused
   if (cue.COMMAND.test(before) && !/\bmy$/.test(before))
     return namesGoal ? Weight.orderedByName : Weight.ordered
   if (namesGoal)
@@ -94,7 +100,14 @@ export function weightOf({ before, after, clause, lead }: Mention): number {
   return isHinted ? Weight.hinted : Weight.none
 }
 
-/** A statement about something other than the athlete's wish: "the drive takes 3 hours", "I'm running 5:30s". */
-export const STATEMENT =
+const STATEMENT =
   atStart(`(?:the|my|our|there|a|it|that|this|[a-z]+ s) ${upTo(6)}(?:is|are|[a-z]+s|will take)|
-  (?!lets|please|yes|thanks)[a-z]+ (?:is|are|has|takes)|i (?:run|do|train|work|have|get|keep|hold|average|finish|live|am (?:running|doing|at|on|averaging))`)
+  (?!lets|please|yes|thanks)[a-z]+ (?:is|are|has|takes)|i (?:run|do|train|work|have(?! \\w+ed)|get|keep|hold|average|finish|live|am (?:running|at|on|averaging))`)
+const ONLY_A_LEAD_IN = /^(?:(?:an?|the|sub|under|breaking|running)(?: |$))*$/
+const IS_DESCRIBED = atStart(`${upTo(1)}(?:is|are|takes|means|equals|needs|requires)`)
+
+/** Says something other than a wish: "the drive takes 3 hours", "I'm running 5:30s", "sub 3 is hard". */
+export function isStatement({ before, after }: Mention): boolean {
+  if (ONLY_A_LEAD_IN.test(before)) return IS_DESCRIBED.test(after)
+  return (STATEMENT.test(before) && !cue.BOUND.test(before)) || /TIME (?:\w+ )?is$/.test(before)
+}

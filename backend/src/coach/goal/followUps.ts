@@ -70,6 +70,15 @@ function redirected(message: Message, situation: Situation): GoalIntent | null {
     : { kind: 'askTarget', direction }
 }
 
+/** "Again": the last change once more. */
+function repeated({ skeleton }: Message, situation: Situation): GoalIntent | null {
+  if (!/^(?:and |ok |do it |same )?(?:again|once more)\b/.test(skeleton) || !situation.discussedSec)
+    return null
+  const { amount, direction } = lastChange(situation)
+  const amountSec = amount && readAsChange(amount, situation.usualSec, situation)
+  return amountSec && direction ? setTo(moved(situation.discussedSec, amountSec, direction)) : null
+}
+
 /** "I meant per mile", after a pace in kilometres. */
 function inOtherUnit({ skeleton }: Message, situation: Situation): GoalIntent | null {
   const per = unitNamedIn(skeleton.replace(/\bnot (?:per |a |in )?(?:km|miles)\b/, ''))
@@ -107,7 +116,7 @@ function answered(message: Message, situation: Situation): GoalIntent | null {
   if (discussedSec && isMeant && !(topic === 'target' && WANTS_ANOTHER.test(message.skeleton)))
     return setTo(discussedSec)
   if (isOnTarget) return { kind: 'askTarget', direction: null }
-  return offer ? { kind: 'repeatOffer' } : null
+  return offer && !says(message, GOAL_NOUN) ? { kind: 'repeatOffer' } : null
 }
 
 /** "Yes", "never mind", "no, slower": a message with no time of its own that answers what the coach last said. */
@@ -126,6 +135,7 @@ export function followUpIntent(message: Message, situation: Situation): GoalInte
     picked(message, situation) ??
     (cancels ? { kind: 'keep' } : null) ??
     suggested(message) ??
+    repeated(message, situation) ??
     (isAsked ? null : (redirected(message, situation) ?? inOtherUnit(message, situation))) ??
     answered(message, situation)
   )

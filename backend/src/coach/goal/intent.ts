@@ -2,7 +2,7 @@ import { hasForm } from '../language'
 import type { Message } from '../language'
 import type { Clause } from '../language/clauses'
 import { FEASIBILITY } from '../language/moods'
-import { anywhere, atEnd } from '../language/pattern'
+import { anywhere, atEnd, atStart } from '../language/pattern'
 import type { Situation } from '../situation'
 import { ACCEPT, BEAT_THAT, CANCEL, TAKE_THAT } from './answerCues'
 import { NEGATIVE } from './changes'
@@ -65,13 +65,17 @@ const isAffirmed = ({ text, mood }: Clause): boolean =>
   mood !== 'question' && !NEGATED.test(text) && !/TIME|PACE/.test(text)
 
 const TAKEN_BACK = anywhere('not yet|joking|kidding|jk|never mind|no change')
+const SCOFFS = atStart(
+  'no (?:chance|way)|as if|in my dreams|not (?:happening|a chance)|impossible|finally$|at last|never$',
+)
 const AFTER_OR = atEnd('(?:TIME|PACE) or(?: maybe| sub| even| a)*')
-const ASKS_FOR_A_VIEW = anywhere('what|how|should i|can i do|could i')
+const ASKS_FOR_A_VIEW = anywhere('(?:what|how)(?! do i| should i train)|should i(?! train)|can i do|could i')
 
 function wantedIntent(best: Judged, judged: Judged[], message: Message): GoalIntent {
   const { before, after, clause } = best.mention
   const later = message.clauses.slice(placeOf(best, message) + 1)
   if (later.some(cancels) || TAKEN_BACK.test(after)) return { kind: 'keep' }
+  if (best.weight <= Weight.hinted && later.some(({ text }) => SCOFFS.test(text))) return { kind: 'keep' }
   if (NEGATIVE.test(before)) return { kind: 'badTarget', message: 'A time can’t be negative.' }
 
   const alongside = judged.filter(({ mention }) => mention.clause === clause)

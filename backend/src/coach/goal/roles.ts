@@ -1,16 +1,18 @@
 import { isTriathlon } from '@coach/engine/records'
 import { hasForm, isTimed } from '../language'
 import type { Mention, Message } from '../language'
+import { CHANGE_VERB } from '../language/moods'
 import { anywhere, atStart } from '../language/pattern'
 import { isAboutTarget } from '../situation'
 import type { Situation } from '../situation'
 import { changedFinish, isChange } from './changes'
 import * as cue from './cues'
-import { ADVICE, isFact, isPast, isRejected, isSomeoneElses, STATEMENT, Weight, weightOf } from './evidence'
+import { directionIn } from './directions'
+import { ADVICE, isFact, isPast, isRejected, isSomeoneElses, isStatement, Weight, weightOf } from './evidence'
 import { isOtherRace } from './races'
 import { apart, isLikelyFinish, readAsFinish } from './readings'
 import type { Reading } from './readings'
-import { isTimeOfDay, sideTopicOf } from './sideTopics'
+import { isTimeOfDay, sideTopicOf, WORKOUT_WORDS } from './sideTopics'
 
 export type Role =
   | 'wanted'
@@ -56,7 +58,10 @@ function roleElsewhere(
   if (isSomeoneElses(mention)) return ADVICE.test(before) ? 'asked' : 'others'
   const side = sideTopicOf(mention, message, situation.distance)
   if (clause.mood !== 'supposed' && isPast(mention)) return side && !A_RACE.test(clause.text) ? side : 'past'
-  if (side) return side
+  // No leg takes as long as the race, so that is the whole: "swim, bike and run, call it 12 hours".
+  const isWhole =
+    side === 'leg' && mention.quantity.kind === 'TIME' && !isChange && isLikelyFinish(reading, situation)
+  if (side && !isWhole) return side
   const isOther = isOtherRace(mention, message, situation.distance)
   if (!isTriathlon(situation.distance)) return isOther ? 'otherRace' : isFact(mention) ? 'fact' : null
   const isShort = reading.kind !== 'time' || Math.log(situation.usualSec / reading.sec) > LEG_GAP
@@ -68,11 +73,26 @@ function roleElsewhere(
       : null
 }
 
-const CHANGES_A_FINISH = anywhere(
-  'faster|quicker|slower|off|add|shave|knock|trim|my time|ambitious|aggressive|easier|harder',
+/** "Slacken it by", "wipe", "let's go": a change that is asked for with no other object than the time. */
+const PLAIN_ORDER = new RegExp(
+  `^(?:(?:lets|(?:can|could) (?:you|we|i)|i (?:want|would like|need|will)(?: to)?) )?(?:(?!i\\b|the|my|it\\b)[a-z]+)?` +
+    '(?: (?:it|that|things|me|(?:my|the) (?:bar|ambitions?|expectations)|up|down|off|out|in|on|back|by|another|about|an?|extra))*$',
+)
+const FEELS_FASTER = anywhere(
+  '(?:want|like|need|lets|can|make it|aim)\\b.* (?:faster|quicker|slower|easier|harder|ambitious)',
+)
+/** "Book my massage for": an order about something that is not the race. */
+const OTHER_OBJECT = new RegExp(
+  `\\b${CHANGE_VERB} (?:my|the) (?:[a-z]+ ){0,2}(?!to$|for$|at$|by$)[a-z]+(?: to| for| at| by)?$`,
+)
+const OF_THE_TARGET = anywhere(
+  'time|pace|plan|training|number|sights|bar|ambitions?|expectations?|goalposts|clock|sub|under|break|it',
 )
 /** A time this far from the target needs more than "let's do" to be taken for a new one. */
 const FAR = 0.35
+const OF_ANOTHER_TIME = anywhere(
+  `${cue.PAST.source}|${cue.SOMEONE_ELSE.source}|${WORKOUT_WORDS}|pb|what time|when|starts?|sleep`,
+)
 const KEEPS_ASKING = /^(?:what about|(?:sub )?TIME$)(?!.*\b(?:instead|then)\b)/
 
 /** Whether a short answer goes on with an earlier subject, such as a session or a past race. */
@@ -83,7 +103,7 @@ function continuesOtherSubject(
   if (!situation.previousText || isAboutTarget(situation) || cue.BOUND.test(mention.before)) return false
   const isTerse = cue.ONLY_A_QUANTITY.test(mention.clause.text) || weight === Weight.none
   if (!situation.topic?.startsWith('plan'))
-    return isTerse && situation.previous().skeleton.split(' ').length > 3
+    return isTerse && OF_ANOTHER_TIME.test(situation.previous().skeleton)
   return isChange || isTerse || !isLikelyFinish(reading, situation) || /\bit\b/.test(mention.before)
 }
 
@@ -98,6 +118,7 @@ function roleOf(candidate: Candidate, message: Message, situation: Situation): R
     /^(?:and |ok |ok and )?(?:what about|and)\b.*\?$/.test(message.skeleton) &&
     KEEPS_ASKING.test(clause.text)
   if (clause.mood !== 'plain' || isAnotherQuestion) return 'asked'
+  if (/^(?:no (?:, )?)?i said TIME$/.test(message.skeleton)) return 'wanted'
   if (candidate.isChange ? cue.NEGATED.test(before) : isRejected(mention)) return 'rejected'
 
   const isOnTopic = isAboutTarget(situation) || cue.GOAL_NOUN.test(message.skeleton)
@@ -105,7 +126,9 @@ function roleOf(candidate: Candidate, message: Message, situation: Situation): R
   if (!isOfRace && continuesOtherSubject(candidate, situation))
     return situation.topic?.startsWith('plan') ? 'training' : 'unclear'
   if (candidate.isChange) {
-    return isOnTopic || (weight > Weight.none && (isOfRace || CHANGES_A_FINISH.test(clause.text)))
+    const isOrder =
+      PLAIN_ORDER.test(before) && (directionIn(clause.text) !== null || /\bon it\b/.test(mention.after))
+    return isOnTopic || isOrder || (isOfRace && weight > Weight.none) || FEELS_FASTER.test(clause.text)
       ? 'wanted'
       : 'fact'
   }
@@ -115,13 +138,9 @@ function roleOf(candidate: Candidate, message: Message, situation: Situation): R
     const isAnswer = isAboutTarget(situation) && weight > Weight.none
     return cue.GOAL_NOUN.test(clause.text) || isAnswer || isMalformed ? 'wanted' : 'fact'
   }
-  if (
-    weight <= Weight.hinted &&
-    STATEMENT.test(before) &&
-    !isAboutTarget(situation) &&
-    !cue.BOUND.test(before)
-  )
-    return 'fact'
+  if (!isOfRace && OTHER_OBJECT.test(before) && !OF_THE_TARGET.test(before)) return 'unclear'
+  const restatesGoal = isAboutTarget(situation) || (isOnTopic && before === 'it is')
+  if (weight <= Weight.hinted && !restatesGoal && isStatement(mention)) return 'fact'
   if (weight === Weight.none)
     return isLikelyFinish(reading, situation) && (isOfRace || hasForm(mention, 'clock'))
       ? 'wanted'
@@ -136,7 +155,7 @@ const MAY_FOLLOW_A_TIME =
   atStart(`[A-Z]+|flat|dead|even|please|for|in|on|at|as|is|was|would|will|and|or|to|instead|now|then|
   this|next|it|off|more|less|faster|slower|quicker|marathon|half|ironman|goal|target|pace|thanks|not|sounds|feels|seems|
   realistic|possible|doable|achievable|here|baby|barrier|mark|finish|from|overall|total|again|too|coach|ok|with|by|if|
-  attempt|anymore|the|my|a|time|rather|exactly|lets|go|maybe|though|tops|max`)
+  attempt|anymore|the|my|a|time|rather|exactly|lets|let|keep|go|maybe|though|tops|max`)
 
 /** A lone number is a time only where one is due: "sub 4", "make it 50". "I have 3 questions" holds none. */
 function isCount(mention: Mention): boolean {

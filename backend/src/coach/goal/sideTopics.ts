@@ -14,16 +14,18 @@ export const WORKOUT_WORDS =
   (?:easy|long|recovery) (?:pace|days?)|runs|rides|jog|jogging|brick|turbo|treadmill|gym|strength|yoga|mobility|
   stretch(?= for)|stretching|plank|drills?|the track|spin|threshold|zone|rest(?! of)|recovery|recoveries|laps?|pool`)
 
-const PART_OF_THE_RACE = oneOf(`splits?|halfway|half way|transitions?|leg|go out|start out|aid stations?|
+const PART_OF_THE_RACE =
+  oneOf(`(?<!PACE |race )splits?|halfway|half way|transitions?|leg|go out|start out|aid stations?|
   (?:first|second|last|back|opening|final|closing) (?:half(?! marathon)(?<!my first half)|DISTANCE(?<!my first DISTANCE)|km|miles|few)`)
 const TRIATHLON_LEG = oneOf(`swim|swims|swimming|bike|biking|ride|riding|cycle|cycling|(?:the|my) run|water|
   run (?:goal|target|time|pace|split)`)
 
 const DAILY_LIFE =
   oneOf(`sleep|sleeping|slept|nap|bed|bedtime|wake|woke|alarm|commute|drive|flight|meeting|shifts?(?<!^shift)|
-  lunch|dinner|breakfast|eat|ate|gels?|drink|fuel|carbs|caffeine|coffee|remind|reminder|appointment|late(?<!too late)|early|
+  lunch|dinner|breakfast|eat|ate|gels?|drink|fuel|carbs|caffeine|coffee|remind|reminder|appointment|reschedule|schedule|on (?:my|your) feet|late(?<!too late)|early|
   delayed|free|spare|available|availability|(?:at|from|of|finish|leave|start) work|weight|body fat|heart rate|hrv|ftp|
-  cadence|volume|mileage|incline|gradient|battery|humidity|effort|intensity|weekly|daily|every|each|to get to|
+  cadence|volume|mileage|incline|gradient|battery|humidity|effort|intensity|weekly|daily|(?:every|each)(?! km| miles)|to get to|eating|
+  (?:longest|biggest|peak) week|my training to|
   (?:a|per|each|every|this|next|the|/) (?:week|night)|(?:a|per) day|of (?:training|running|exercise)|
   training (?:time|hours|load|goal|target)|steps`)
 
@@ -43,7 +45,7 @@ const BACK_TO_THE_RACE =
   anywhere(`(?:my|the|new|a) (?:race |overall |finish )?(?:goal|target)|overall|total|whole (?:thing|race)|
   finish time|race day|(?<!should |to )(?:aim|aiming|go|going|shoot) for`)
 const NAMES_THE_FINISH = atStart(
-  'overall|total|finish|(?:goal|target|marathon|half|race)(?! pace| split| off| leg)',
+  'overall|finish|(?:goal|target|marathon|half|race)(?! pace| split| off| leg)',
 )
 const SETS_THE_SCENE = atStart('for|on|in|during|about|regarding|re|as for')
 const FIRST_WORDS = new RegExp(`^${upTo(5)}\\S*`)
@@ -58,11 +60,11 @@ const OUTING_AFTER = atStart(
 
 const STARTS_AFTER = atStart('start|wave|gun|alarm|kick ?off|in the morning|at night|sharp')
 const STARTS_BEFORE = atEnd(
-  '(?:start|gun|wave)(?: time)?(?: \\w+){0,3} (?:is|to|be)|until|till|til|starts?|begins|goes off',
+  '(?:start|gun|wave)(?: time)?(?: \\w+){0,3} (?:is|to|be)|until|till|til|starts?|begins|goes off|leaves|closes|opens|lands|departs|arrives|ends',
 )
 const AT_OR_BY = atEnd('(?:at|by|from)(?: about| around)?')
 const AIMS_AT = atEnd(
-  '(?:aim\\w*|look\\w*|crack|go|shot|stab|bash|pop|come in|finish|clock|line|it|me|set|am|sights|done)(?: in| down)? (?:at|by|from)',
+  '(?:aim\\w*|look\\w*|crack|go|shot|stab|bash|pop|come in|finish|clock|line|it|me|set|am|sights|done|plan|pointed|land|stay|keep|leave)(?: in| down)? (?:at|by|from)',
 )
 
 /** "The race starts at 7:30", "out of the door by 6". */
@@ -80,7 +82,10 @@ function isInClause(mention: Mention, side: RegExp): boolean {
   const isBack = lastEnd(BACK_TO_THE_RACE, before) > sideEnd || NAMES_THE_FINISH.test(after)
   if (sideEnd >= 0 && (!isBack || SETS_THE_SCENE.test(before))) return true
   const following = FIRST_WORDS.exec(after.split(NEW_REQUEST)[0] ?? '')?.[0] ?? ''
-  if (side.test(following) && !/^(?:overall|total|finish)\b/.test(following)) return true
+  const isOfWholeRace =
+    /^(?:overall|total|finish)\b/.test(following) ||
+    (mention.quantity.kind === 'PACE' && /^splits?(?! for the first)/.test(following))
+  if (side.test(following) && !isOfWholeRace) return true
   if (THE_RACE.test(clause.text)) return false
   if (GOAL_OF_A_DAY.test(clause.text)) return true
   if (GOAL_NOUN.test(clause.text) || BOUND.test(before)) return false

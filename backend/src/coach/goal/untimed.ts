@@ -11,7 +11,7 @@ import type { GoalIntent } from './intent'
 
 const THE_TARGET = anywhere('(?:my|the|new|race) (?:goal|target)(?! (?:for|pace|this))')
 const WANTS_SPEED = anywhere(
-  `(?:want|like|think i can|need) (?:to )?(?:go|run|be|finish|race|aim) ${upTo(2)}(?:faster|quicker|slower)`,
+  `(?:want|like|think i can|need) (?:to )?(?:go|run|be|finish|race|aim) ${upTo(2)}(?:faster|quicker|slower|higher|lower)`,
 )
 const OF_PACING = anywhere('pace|pacing|splits')
 const NOT_A_TIME =
@@ -22,7 +22,10 @@ export function untimedIntent({ skeleton, clauses }: Message, situation: Situati
   if (OTHER_SUBJECT.test(skeleton) && !THE_TARGET.test(skeleton)) return null
   const namesGoal = GOAL_NOUN.test(skeleton)
   const isAsked = clauses.some(({ mood }) => mood === 'question')
-  const ask = { kind: 'askTarget', direction: directionIn(skeleton) } as const
+  const ask = {
+    kind: 'askTarget',
+    direction: directionIn(skeleton.replace('aim higher', 'faster').replace('aim lower', 'slower')),
+  } as const
   if (isAsked && OF_PACING.test(skeleton)) return null
   if (SUGGEST.test(skeleton)) return { kind: 'suggest' }
   if (!namesGoal && !(isAboutTarget(situation) && /\b(?:it|that)\b/.test(skeleton)))

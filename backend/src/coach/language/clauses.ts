@@ -22,8 +22,8 @@ const BOUNDARY = new RegExp(
     ' , ',
     before(
       `but|so|because|since|though|although|however|whereas|while|therefore|and|after|before(?! TIME)|given|based on|
-        considering|now that|which (?:is|was|means|would)|unless|actually|as (?:i|my|the|we)(?! (?:new )?(?:goal|target))`,
-      'if|think|not|or|and|but',
+        considering|now that|which (?:is|was|means|would)|unless|actually|as (?:i|my|the|we)(?! (?:new )?(?:goal|target|pb|result))`,
+      'if|think|not|or|and|but|am|is|are|go|going|chasing',
     ),
     before(
       'if',
@@ -36,8 +36,8 @@ const BOUNDARY = new RegExp(
     before(
       'i|we',
       `${AUXILIARY}|if|whether|thinks?|reckons?|says?|said|suggests?|suggested|believe|suppose|supposing|imagine|wish|
-        that|what|how|about|not|why|when|where|(?:^|is )the (?:time|pace|goal|target|number)|than|like|chances?|odds|way|sure|doubt|
-        means?|predicts|and|but|so|because|as|dreamt|dreamed|here|all`,
+        that|what|how|about|not|why|when|where|^the (?:time|pace|goal|target|number)|than|like|chances?|odds|way|sure|doubt|
+        means?|predicts|and|but|so|because|as|dreamt|dreamed|before|here|all`,
     ),
     before(
       'lets|(?:can|could|would|will) (?:you|we)',

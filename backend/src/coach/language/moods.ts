@@ -10,7 +10,7 @@ export const AUXILIARY = oneOf(
 export const CHANGE_VERB =
   oneOf(`set|setting|reset|change|changing|update|updating|make|making|put|putting|switch|
   switching|adjust|adjusting|move|moving|bump|bumping|shift|revise|revising|amend|alter|edit|modify|swap|replace|
-  lock|locking|pencil|enter|save|use|correct|fix|tweak|drop|dropping|lower|lowering|raise|raising|bring|ease|easing|
+  lock|locking|pencil|enter|save|use|correct|fix|tweak|overwrite|note down|drop|dropping|lower|lowering|raise|raising|bring|ease|easing|
   relax|tighten|loosen|push|pushing|dial|dialing|scale|scaling|cut|cutting|trim|shave|shaving|knock|knocking|take|
   taking|add|adding|subtract|reduce|increase|decrease|extend|slow|speed|upgrade|downgrade|recalibrate|recalculate|
   base|rebase|build|rebuild|plug|stick|chuck|pop|slash|chop|lop|round|call it|sign me up|book|mark|write|register|
@@ -28,7 +28,7 @@ const ASKS_FOR_FACTS =
 const REQUEST = atStart(`(?:can|could|would|will) you (?!${ASKS_FOR_FACTS})\\w+|
   (?:can|could|shall|should) we (?!think|expect|realistically)\\w+|
   (?:can|could|may) i (?:${CHANGE_VERB}|aim|target|go (?:for|with|back)|have(?! a (?:shot|chance))|try|train for|
-    shoot|get (?:my|the|a new|an? extra|another|extra|TIME (?:\\w+ed|off|more|extra))|give|request)|
+    shoot|get (?:my|the|a new|an? extra|another|extra|TIME (?:\\w+ed|off|more|extra))|give|request|(?:ask|get|trouble|bother) you to ${CHANGE_VERB})|
   (?:can|could) (?:my|the|it|that) ${upTo(3)}(?:be|go|become|move|change|come|drop)(?! (?:realistic|possible|done|doable|too))|
   (?:how|what) about|what if we|what say|what do you say|why not|why do not (?:we|you)|
   how (?:do|can) i (?:set|change|update) (?:my|the) (?:goal|target)|
@@ -36,7 +36,7 @@ const REQUEST = atStart(`(?:can|could|would|will) you (?!${ASKS_FOR_FACTS})\\w+|
     (?:${CHANGE_VERB}|changed|moved|made|aim|aimed|go for|went for)|
   (?:is there )?(?:any|a) (?:chance|way) (?:(?:you|we) (?:can|could)|(?:of|to|i (?:can|could)) ${CHANGE_VERB})|
   (?:do|would) you mind|do you think (?:you|we) (?:can|could)|are you able|do me a|do (?:it|that|this)|
-  (?:i (?:am|was) )?wonder(?:ing|ed)? (?:if|whether) (?:(?:you|we) (?:can|could|would)|i (?:can|could) ${CHANGE_VERB})|
+  (?:i (?:am |was )?)?wonder(?:ing|ed)? (?:if|whether) (?:(?:you|we) (?:can|could|would)|i (?:can|could) ${CHANGE_VERB})|
   if (?:so|possible|yes|not|you (?:can|could|would)|we (?:can|could)|(?:that|it) is)|
   (?:would|will) (?:like|love|prefer|rather|be (?:happy|great|nice|good|thrilled)|go|take|aim|settle)|
   (?:am|was) (?:now )?${AIM_VERB}|have (?:decided|a go|changed|me|it|my)|do not|
@@ -46,9 +46,10 @@ const QUESTION = atStart(`what|how|why|when(?! i)|where|which(?! is| was| means|
   ${AUXILIARY} (?:i|we|you|it|that|this|there|he|she|they)|
   (?:can|could|should|would|will|does|is|are|was) (?:my|the|a|an|sub|under|TIME|PACE|\\w+ing|today|tomorrow)|
   tell me|explain|show me|remind me|any (?:chance|tips|advice|idea|thoughts)|thoughts on|convert|calculate|
-  (?:i (?:am|was) )?(?:wonder|wondering|curious)|i (?:want|would like|need) to (?:know|ask|check|understand|see (?:if|what|how|the))|
+  (?:i (?:am |was )?)?(?:wonder|wondering|curious)|i (?:want|would like|need) to (?:know|ask|check|understand|see (?:if|what|how|the))|
   (?:can|could) you ${ASKS_FOR_FACTS}|give me (?:the|my) (?:splits|pace)|(?:splits|pace|pacing|paces) (?:for|needed|of a)|
-  chances? of|odds (?:of|on)|compare|be honest`)
+  chances? of|odds (?:of|on)|compare|be honest|check|preview|rate|assess|evaluate|let me know|
+  (?:i am )?trying to (?:work out|decide|figure)|i (?:need|want|would like) (?:the|my) splits`)
 
 export const FEASIBILITY =
   anywhere(`(?:un)?realistic(?:ally)?|(?:im)?possible|(?:un)?achievable|doable|feasible|
@@ -61,14 +62,14 @@ const DOUBT =
   what|how|(?:think|reckon) (?:that|TIME|sub|a)|you (?:think|reckon)|(?:a )?good (?:time|goal|target|idea)`)
 
 const SUPPOSED =
-  anywhere(`^if|what if|suppose|supposing|imagine|hypothetically|in theory|theoretically|^(?:lets )?say i|
+  anywhere(`^if|^before i|ultimate|what if|suppose|supposing|imagine|hypothetically|in theory|theoretically|^(?:lets )?say i|
   some ?day|eventually|next (?:year|season|month)|in (?:a few|NUMBER) years|lifetime|bucket list|long term|
   (?:dream|dreamt|dreamed) (?:of|about|that|i)|wish i|i (?:might|may)|toying|tempted|considering|debating|torn|
   not sure|unsure|undecided|later on|at some point|(?:will|to|not) (?:decide|think about|see about)|
   (?:nearly|almost) \\w+ed|in (?:the )?future|down the (?:line|road)`)
 
 const FAR_OFF = atStart(
-  'some ?day|eventually|next (?:year|season)|hypothetically|in theory|long term|in (?:a few|NUMBER) years',
+  'some ?day|eventually|next (?:year|season)|hypothetically|in theory|long term|in (?:a few|NUMBER) years|after this (?:race|thing|marathon|season)',
 )
 
 /** `lead` is the clause before, which may set a wish in the far future: "next year, I want…". */

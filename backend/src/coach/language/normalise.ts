@@ -52,7 +52,7 @@ const NUMERALS: Rewrite[] = [
   [/(\d)'(?!')(?<!'[\d:]+')/g, '$1 minutes '],
   [/(?<=\w)-(?=\w)|(?<=sub ?)- ?/g, ' '],
   [/\b([ap])\.m\b\.?/g, '$1m'],
-  [/\b(mins?|hrs?|secs?|approx|vs)\.(?= [a-z\d])/g, '$1'],
+  [/\b(mins?|hrs?|secs?|approx|vs)\.(?= (?:\d|faster|slower|quicker|off|per|less|more|to|for|and))/g, '$1'],
   [/\bt([12])\b/g, 'transition'],
   [/\bp\/(?=k|m)/g, '/'],
   [/\b2(?:day|moro|morrow|nite)\b/g, 'today'],

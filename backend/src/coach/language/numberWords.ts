@@ -18,7 +18,7 @@ const A_NUMBER_IS_DUE = '(?<=\\b(?:to|for|sub|under|break|in|is|of|be|it) )'
 /** Dictation writes "to hours" and "sub for". These are numbers only where nothing else would make sense. */
 const SOUND_ALIKES: Rewrite[] = Object.entries({
   two: 'to|too',
-  three: 'tree|free',
+  three: 'free',
   four: 'for|fore',
   one: 'won',
   eight: 'ate',
@@ -31,6 +31,9 @@ const SOUND_ALIKES: Rewrite[] = Object.entries({
 ])
 
 const BEFORE_DIGITS: Rewrite[] = [
+  [/\bthe long one\b/g, 'the long run'],
+  [/\b(goal|target|time|want|do|run) (?:for|fore) hours\b(?! (?:on|at|every|a|today))/g, '$1 four hours'],
+  [/\b(goal|target|time|want|do|run) (?:to|too) hours\b/g, '$1 two hours'],
   [
     /\b(this|that|new|which|next|last|first|no|other|good|big|safe|likely|stretch|easy|hard|\w+er|old|the) one\b(?! (?:hours|minutes|oh|\w+teen|\w+ty|ten|and a))/g,
     '$1 thing',
@@ -67,6 +70,8 @@ const AFTER_DIGITS: Rewrite[] = [
     '30 minutes',
   ],
   [/\bhalf (?:of )?a minutes\b/g, '30 seconds'],
+  [/\b3 quarters of a minutes\b/g, '45 seconds'],
+  [/\bhalf (?:of )?a percent\b/g, '0.5 percent'],
   [/\b(?:a )?couple (?:of )?(more |extra )?(hours|minutes|percent)\b/g, '2 $1$2'],
   [
     new RegExp(`\\b(?:an?|(another)) (extra |additional |further |full |whole |good )?${UNIT}\\b`, 'g'),

@@ -44,6 +44,10 @@ const RARER = new Set(english(35))
 /** Real words that are far likelier to be a slip here. */
 const SLIPS: Record<string, string> = {
   thee: 'three',
+  tree: 'three',
+  beak: 'break',
+  bellow: 'below',
+  fater: 'faster',
   sped: 'speed',
   gal: 'goal',
   goat: 'goal',

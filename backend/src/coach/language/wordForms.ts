@@ -21,6 +21,7 @@ const FORMS: Record<string, string> = {
   are: 'r',
   the: 'teh da',
   break: 'brake',
+  add: 'ad',
   pace: 'pase',
   half: 'haf',
   what: 'wat wot wht',

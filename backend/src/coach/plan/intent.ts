@@ -2,6 +2,7 @@ import type { Day, Sport } from '@coach/engine/records'
 import type { Judged } from '../goal/roles'
 import { nearest, secondsOf } from '../goal/readings'
 import { WORKOUT_WORDS } from '../goal/sideTopics'
+import { hasForm } from '../language'
 import type { Message } from '../language'
 import { daysNamedIn, spanNamedIn } from '../language/dates'
 import { anywhere, atStart, upTo } from '../language/pattern'
@@ -79,7 +80,8 @@ const USUAL_SESSION_SEC = 3600
 
 function lengthOf(judged: Judged[], { skeleton }: Message): Length {
   const lengths = judged.filter(
-    ({ role, mention }) => role !== 'timeOfDay' && !/\b(?:of|than|from|not)$/.test(mention.before),
+    ({ role, mention }) =>
+      (role === 'training' || hasForm(mention, 'units')) && !/\b(?:of|than|from|not)$/.test(mention.before),
   )
   const { quantity, before, after } = lengths.at(-1)?.mention ?? {}
   if (quantity?.kind !== 'TIME' || /\b(?:slept|sleep|week|weekly)\b/.test(skeleton)) return null

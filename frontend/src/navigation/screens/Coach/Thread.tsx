@@ -1,7 +1,7 @@
 import { formatDay } from '@coach/engine/calendar'
 import type { ChatMessage } from '@coach/engine/records'
 import moment from 'moment'
-import { useRef } from 'react'
+import { memo, useRef } from 'react'
 import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 import { Caption, Chip, Row, Stack } from '../../../components'
@@ -20,6 +20,16 @@ const STARTERS = [
 ]
 
 const dayOf = ({ createdAt }: ChatMessage): string => moment(createdAt).format('YYYY-MM-DD')
+
+/** Typing renders the thread on every key, and this keeps its messages out of that. */
+const Entry = memo(function Entry({ message }: { message: ChatMessage }) {
+  return (
+    <>
+      <Bubble role={message.role} text={message.text} />
+      {message.proposedChange && <ProposalCard message={message} change={message.proposedChange} />}
+    </>
+  )
+})
 
 export function Thread({ messages, isWaiting, send }: Conversation): ReactElement {
   const today = useToday()
@@ -64,8 +74,7 @@ export function Thread({ messages, isWaiting, send }: Conversation): ReactElemen
             {(!previous || dayOf(previous) !== day) && (
               <Caption style={styles.day}>{day === today ? 'Today' : formatDay(day)}</Caption>
             )}
-            <Bubble role={message.role} text={message.text} />
-            {message.proposedChange && <ProposalCard message={message} change={message.proposedChange} />}
+            <Entry message={message} />
           </Stack>
         )
       })}
