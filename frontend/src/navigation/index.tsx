@@ -54,6 +54,7 @@ const RootStack = createNativeStackNavigator({
     },
     SettingUp: {
       if: useNeedsOnboarding,
+      screenLayout: screenFrame,
       screens: {
         Onboarding: { screen: Onboarding, linking: 'setup', options: { title: 'Set up your plan' } },
       },

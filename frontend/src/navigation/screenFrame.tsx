@@ -4,7 +4,7 @@ import { SyncLine } from '../components/SyncLine'
 import { reportCrash } from '../platform/reportCrash'
 import { ScreenStore } from '../store/ScreenStore'
 
-/** Every screen behind onboarding has the sync line, and fails alone, so the way back keeps working. */
+/** Every signed-in screen has the sync line, and fails alone, so the way back keeps working. */
 export function screenFrame({ children }: { children: ReactNode }): ReactElement {
   return (
     <ScreenStore>
