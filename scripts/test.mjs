@@ -57,7 +57,7 @@ else if (mariaDb) await withMariaDb(mariaDb, runOnMariaDb)
 else leftOut.push('the API suite on MariaDB, because MariaDB is not installed')
 
 if (findChromium()) {
-  exportWebIfChanged()
+  await exportWebIfChanged()
   // Each worker keeps a server and a browser busy.
   await runSuite('Browser', ['browser'], { workers: Math.max(1, Math.floor(availableParallelism() / 2)) })
 } else leftOut.push('the browser suite, because Chromium is not on PATH')

@@ -1,8 +1,9 @@
 import { cpSync, readFileSync, rmSync } from 'node:fs'
 import { join } from 'node:path'
-import { exportWebIfChanged, WEB_DIR } from './exportApp.mjs'
+import { APP_SOURCES, exportWebIfChanged, WEB_DIR } from './exportApp.mjs'
 import { installIfMissing } from './install.mjs'
 import { ROOT } from './programs.mjs'
+import { buildIfChanged } from './stamp.mjs'
 
 const DIST = join(ROOT, 'dist')
 export const COMMAND = join(DIST, 'cli.js')
@@ -33,7 +34,9 @@ export async function bundleServer(outdir, moreEntries = {}) {
 /** Makes dist/: the server with the engine inlined, and the web app beside it. */
 export async function buildPackage() {
   installIfMissing()
-  exportWebIfChanged()
-  await bundleServer(DIST)
-  cpSync(WEB_DIR, join(DIST, 'web'), { recursive: true })
+  await buildIfChanged(DIST, [...APP_SOURCES, 'backend', 'db', 'scripts', 'package.json'], async () => {
+    await exportWebIfChanged()
+    await bundleServer(DIST)
+    cpSync(WEB_DIR, join(DIST, 'web'), { recursive: true, filter: (path) => !path.endsWith('.digest') })
+  })
 }

@@ -1,32 +1,12 @@
-import { createHash } from 'node:crypto'
-import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { createRequire } from 'node:module'
-import { join, relative } from 'node:path'
+import { join } from 'node:path'
 import { ROOT, runOrExit } from './programs.mjs'
+import { buildIfChanged } from './stamp.mjs'
 
 const FRONTEND = join(ROOT, 'frontend')
-const NOT_SOURCES = /^(node_modules|dist|android|ios|testing|\..*|.*\.test\.ts)$/
 
 export const WEB_DIR = join(FRONTEND, 'dist/web')
-
-function sourcesIn(folder) {
-  return readdirSync(folder, { withFileTypes: true })
-    .filter(({ name }) => !NOT_SOURCES.test(name))
-    .flatMap((entry) =>
-      entry.isDirectory() ? sourcesIn(join(folder, entry.name)) : [join(folder, entry.name)],
-    )
-}
-
-function digestOfSources() {
-  const files = [
-    ...sourcesIn(FRONTEND),
-    ...sourcesIn(join(ROOT, 'engine/src')),
-    join(ROOT, 'package-lock.json'),
-  ]
-  const hash = createHash('sha256')
-  for (const file of files.sort()) hash.update(relative(ROOT, file)).update(readFileSync(file))
-  return hash.digest('hex')
-}
+export const APP_SOURCES = ['frontend', 'engine/src', 'package-lock.json']
 
 /** Bundles the app for `web`, `ios` or `android` into frontend/dist/. */
 export function exportApp(platform) {
@@ -44,12 +24,8 @@ export function exportApp(platform) {
 }
 
 export function exportWebIfChanged() {
-  const stamp = `${WEB_DIR}.digest`
-  const digest = digestOfSources()
-  const isBuilt = existsSync(stamp) && existsSync(join(WEB_DIR, 'index.html'))
-  if (isBuilt && readFileSync(stamp, 'utf8') === digest) return
-  console.log('Building the web app. This takes about a minute.')
-  rmSync(stamp, { force: true })
-  exportApp('web')
-  writeFileSync(stamp, digest)
+  return buildIfChanged(WEB_DIR, APP_SOURCES, () => {
+    console.log('Building the web app. This takes about a minute.')
+    exportApp('web')
+  })
 }
