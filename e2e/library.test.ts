@@ -44,6 +44,7 @@ test('with the network off: search, filter, open, fit, add, undo and swap', asyn
   await app.field('Time I have').fill('40')
   await app.sees('40 min · Z4 Threshold')
   await app.sees('3 times')
+  await app.page.getByRole('heading', { name: 'Cruise intervals', exact: true }).waitFor()
   expect(await app.accessFaults()).toEqual([])
 
   const addToday = async () => {

@@ -3,6 +3,7 @@ import type { Listing } from '@coach/engine/advice'
 import { formatDay } from '@coach/engine/calendar'
 import type { Day } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
+import { fittedName } from '@coach/engine/workout'
 import { useMemo, useState } from 'react'
 import type { ReactElement } from 'react'
 import { ScrollView, useWindowDimensions } from 'react-native'
@@ -77,7 +78,7 @@ export function AddSheet({ template, minutes, date, onClose }: Props): ReactElem
   return (
     <Sheet visible title="Add to a day" onClose={onClose} footer={footer}>
       <Body tone="muted">
-        {`${template.name}, ${formatMinutes(minutes)}${template.followedBy ? ', and its run off the bike' : ''}`}
+        {`${fittedName(template, state.profile, minutes)}, ${formatMinutes(minutes)}${template.followedBy ? ', and its run off the bike' : ''}`}
       </Body>
       <DayChooser
         days={[...refusals.keys()]}

@@ -2,7 +2,7 @@ import type { Listing } from '@coach/engine/advice'
 import { brokenLimits, FAMILIES, findTemplate, minutesOf, ZONE_NAMES } from '@coach/engine/library'
 import type { Day, SessionTemplate } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
-import { minutesRange, templateSteps } from '@coach/engine/workout'
+import { fittedName, minutesRange, templateSteps } from '@coach/engine/workout'
 import { useMemo, useRef, useState } from 'react'
 import type { ReactElement } from 'react'
 import type { ScrollView } from 'react-native'
@@ -89,7 +89,7 @@ export function TemplateDetail({ template, minutes, date, onShow, onOpen }: Prop
       <HeroCard
         sport={sport}
         eyebrow={SPORT_NAMES[sport] + (levelCount > 1 ? ` · Level ${template.level} of ${levelCount}` : '')}
-        title={unbroken(template.name)}
+        title={unbroken(fittedName(template, profile, shownMinutes))}
         detail={`${formatMinutes(shownMinutes)} · Z${zone} ${ZONE_NAMES[zone]}`}
       >
         {suited.has(template) && (
