@@ -119,6 +119,7 @@ describe('changes to the plan', () => {
   it.each([
     [['I can’t train tomorrow'], 'dayOff', [1]],
     [['give me Thursday and Friday off'], 'dayOff', [3, 4]],
+    [['working late tomorrow so no run'], 'dayOff', [1]],
     [['I need the weekend off'], 'dayOff', [5, 6]],
     [['my knee hurts, can I take tomorrow off?'], 'dayOff', [1]],
     [['I’m travelling Wednesday to Friday'], 'travel', [2, 3, 4]],

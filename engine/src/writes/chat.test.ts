@@ -61,6 +61,8 @@ describe('a proposal', () => {
     athlete.write('targetChanged', { targetTimeSec: 15_000 })
     expect(newer.apply).toThrow('your target is now 4:10:00')
     expect(athlete.state.goal.targetTimeSec).toBe(15_000)
+    newer.dismiss()
+    expect(older.apply).toThrow('newer proposal')
   })
 
   it('wins over an offline change that was made before Apply and arrives after it', () => {

@@ -29,7 +29,6 @@ function isReplaced(state: OnboardedState, message: ChatMessage, change: Propose
   return state.messages.some(
     (other) =>
       other.createdAt > message.createdAt &&
-      !other.dismissed &&
       subject(change) !== null &&
       subject(other.proposedChange) === subject(change),
   )

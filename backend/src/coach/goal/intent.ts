@@ -11,8 +11,8 @@ import type { Direction } from './directions'
 import { Weight } from './evidence'
 import { apart } from './readings'
 import type { Reading } from './readings'
-import { secOf, SIDE_ROLES } from './roles'
-import type { Judged, Role } from './roles'
+import { secOf, SIDE_ROLES } from './judged'
+import type { Judged, Role } from './judged'
 
 export type Suggestion = 'safe' | 'likely' | 'stretch' | 'forecast'
 

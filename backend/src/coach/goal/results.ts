@@ -8,7 +8,7 @@ import type { Situation } from '../situation'
 import { BOUND } from './cues'
 import { runNamedWith, runsNamedIn } from './races'
 import { isWithin, secondsOf } from './readings'
-import type { Judged } from './roles'
+import type { Judged } from './judged'
 
 export type ResultIntent =
   | { kind: 'result'; distanceM: number; timeSec: number; /** Null for "last spring". */ date: Day | null }

@@ -1,5 +1,5 @@
 import type { Day, Sport } from '@coach/engine/records'
-import type { Judged } from '../goal/roles'
+import type { Judged } from '../goal/judged'
 import { nearest, secondsOf } from '../goal/readings'
 import { WORKOUT_WORDS } from '../goal/sideTopics'
 import { hasForm } from '../language'
@@ -39,7 +39,7 @@ const UNABLE = `(?:can not|will not be able to|unable to|no time (?:to|for)|too 
 const DAY_OFF =
   anywhere(`days? off|(?:today|tomorrow|tonight|\\w+day|weekend|week|days) off|off (?:today|tomorrow|on)|rest (?:day|today|tomorrow)|
   ${UNABLE} (?:train|run|ride|swim|training|running|work ?out|exercise|make it|do (?:it|anything|any|today|tomorrow|my|the))|
-  no (?:training|time)(?: at all)? (?:today|tomorrow|on|this|next|\\w+day)|(?:clear|free up|block|cancel) (?:out )?(?:today|tomorrow|\\w+day)$|
+  no (?:run|running|training|session)$|no (?:run|running|session|training|time)(?: at all)? (?:today|tomorrow|on|this|next|\\w+day)|(?:clear|free up|block|cancel) (?:out )?(?:today|tomorrow|\\w+day)$|
   (?:need|take|want) a (?:break|rest)|(?:am|be) (?:busy|unavailable|swamped)|skip (?:today|tomorrow|\\w+day)$`)
 const SKIP = anywhere('skip|cancel|drop|remove|delete|miss')
 const TRAVEL =
@@ -147,7 +147,11 @@ export function planIntent(message: Message, judged: Judged[], situation: Situat
   const { skeleton, text, clauses } = message
   if (DECLINES.test(skeleton)) return null
   const namesDay = daysNamedIn(text, situation.today).length > 0
-  const isOfSession = SESSION.test(skeleton) || namesDay || Boolean(situation.topic?.startsWith('plan'))
+  const isOfSession =
+    SESSION.test(skeleton) ||
+    /^what is next\b/.test(skeleton) ||
+    namesDay ||
+    Boolean(situation.topic?.startsWith('plan'))
   const questions = clauses.filter(({ mood }) => mood === 'question')
   const asksWhat = questions.some((clause) => ASKS_WHAT.test(clause.text))
   const change = asksWhat ? null : changeIntent(message, judged, isOfSession, situation)

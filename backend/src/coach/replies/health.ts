@@ -33,7 +33,7 @@ export function redFlagReply(flags: RedFlag[], ailment: Kind | null, scene: Scen
   const labels = flags.map(({ label }) => label)
   const advice = sentences(
     URGENCY_ADVICE[flags[0]?.urgency ?? 'today'],
-    `This needs a doctor: ${labels.join('; ').toLowerCase()}.`,
+    'What you describe is a warning sign.',
     NO_DIAGNOSIS,
   )
   return withPause(

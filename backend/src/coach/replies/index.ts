@@ -1,5 +1,5 @@
 import { formatTime } from '@coach/engine/units'
-import type { Role } from '../goal/roles'
+import type { Role } from '../goal/judged'
 import type { Subject } from '../plan/questions'
 import type { Intent } from '../understand'
 import { ailmentReply, recoveredReply, redFlagReply } from './health'

@@ -1,5 +1,5 @@
 import { daysBetween, formatDay } from '@coach/engine/calendar'
-import { DISTANCE_WORDS, forecastFor, racePlan, runLengthName } from '@coach/engine/race'
+import { describeBasis, DISTANCE_WORDS, forecastFor, racePlan, runLengthName } from '@coach/engine/race'
 import { formatMinutes, formatTime } from '@coach/engine/units'
 import type { ResultIntent } from '../goal/results'
 import { dayName } from './findSession'
@@ -82,7 +82,7 @@ export function resultReply(intent: ResultIntent, scene: Scene): Reply {
     )
     const effect =
       from === to
-        ? `Your forecast would stay at ${to}, since it rests on your newest result.`
+        ? `Your forecast would stay at ${to}. ${describeBasis(after)}`
         : `Your forecast would go from ${from} to ${to}.`
     return {
       text: `Shall I record your ${result} ${dayName(date, clock.today)} as a result? ${effect} Your target stays as it is.`,

@@ -3,7 +3,7 @@ import { addDays, formatDay, mondayOf, sevenDaysFrom } from '@coach/engine/calen
 import { findTemplate, flattenSteps, ZONE_NAMES, ZONE_TALK, zoneTarget } from '@coach/engine/library'
 import { doneMinutes, weekDays } from '@coach/engine/planning'
 import { countsAsPlanned, PHASE_NAMES } from '@coach/engine/records'
-import type { OnboardedState, PlannedSession } from '@coach/engine/records'
+import type { Day, OnboardedState, PlannedSession } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
 import { formatStepTarget, formatTarget, sessionSteps } from '@coach/engine/workout'
 import type { SessionHint } from '../plan/intent'
@@ -59,11 +59,23 @@ export function sessionReply(hint: SessionHint, { state, clock: { today } }: Sce
   return { text, chips: ['How does my week look?'], topic: 'plan' }
 }
 
+const minutesOf = (sessions: PlannedSession[]): number =>
+  sessions.reduce((sum, { durationMin }) => sum + durationMin, 0)
+
+/** "Tue, 1 h 15 min: Tempo run + strength" */
+function dayLine(day: Day, sessions: PlannedSession[]): string {
+  const weekday = formatDay(day).slice(0, 3)
+  const [main, ...others] = sessions.toSorted((a, b) => b.durationMin - a.durationMin)
+  if (!main) return `${weekday}: rest`
+  const names = [findTemplate(main.templateId)?.familyName ?? main.name, ...others.map(({ sport }) => sport)]
+  return `${weekday}, ${formatMinutes(minutesOf(sessions))}: ${names.join(' + ')}${main.status === 'planned' ? '' : ` (${main.status})`}`
+}
+
 export function weekReply(isNext: boolean, { state, clock: { today } }: Scene): Reply {
   const days = isNext ? sevenDaysFrom(addDays(mondayOf(today), 7)) : weekDays(state, today)
   const week = state.weeks.find(({ weekStart }) => weekStart === mondayOf(days[0] ?? today))
   const sessions = state.sessions.filter((session) => days.includes(session.date) && countsAsPlanned(session))
-  const planned = sessions.reduce((sum, { durationMin }) => sum + durationMin, 0)
+  const planned = minutesOf(sessions)
   const lead = sentences(
     `${isNext ? 'Next' : 'This'} week has ${formatMinutes(planned)} planned${isNext ? '' : `, and you have done ${formatMinutes(doneMinutes(state, days))}`}.`,
     week && `Phase: ${PHASE_NAMES[week.phase]}${week.isDeload ? ', in a lighter week' : ''}.`,
@@ -71,9 +83,11 @@ export function weekReply(isNext: boolean, { state, clock: { today } }: Scene): 
       ? 'Your plan is paused until you end sick mode in Health.'
       : week?.reason,
   )
-  const lines = sessions.map(
-    (session) =>
-      `${formatDay(session.date).slice(0, 3)}: ${named(session)}${session.status === 'planned' ? '' : `, ${session.status}`}`,
+  const lines = days.map((day) =>
+    dayLine(
+      day,
+      sessions.filter(({ date }) => date === day),
+    ),
   )
   return {
     text: [lead, lines.join('\n')].join('\n\n').trim(),

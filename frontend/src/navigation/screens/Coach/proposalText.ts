@@ -1,7 +1,7 @@
-import { formatDay } from '@coach/engine/calendar'
+import { daysBetween, formatDay } from '@coach/engine/calendar'
 import { findTemplate } from '@coach/engine/library'
 import { runLengthName } from '@coach/engine/race'
-import type { OnboardedState, ProposedChange } from '@coach/engine/records'
+import type { Day, OnboardedState, ProposedChange } from '@coach/engine/records'
 import { formatMinutes, formatTime } from '@coach/engine/units'
 import type { IconName } from '../../../components'
 
@@ -10,6 +10,12 @@ export interface ProposalText {
   kind: string
   /** What the plan shows once it is applied. */
   headline: string
+}
+
+function daysText(dates: Day[]): string {
+  const [first = '', last = ''] = [dates[0], dates.at(-1)]
+  const isSpan = dates.length > 2 && daysBetween(first, last) === dates.length - 1
+  return isSpan ? `${formatDay(first)} to ${formatDay(last)}` : dates.map(formatDay).join(', ')
 }
 
 export function proposalText(change: ProposedChange, state: OnboardedState): ProposalText {
@@ -28,12 +34,12 @@ export function proposalText(change: ProposedChange, state: OnboardedState): Pro
         headline: `${formatTime(change.timeSec)} for the ${runLengthName(change.distanceM, state.profile.units)}`,
       }
     case 'dayOff':
-      return { icon: 'sleep', kind: 'Time off', headline: change.dates.map(formatDay).join(', ') }
+      return { icon: 'sleep', kind: 'Time off', headline: daysText(change.dates) }
     case 'travel':
       return {
         icon: 'bag-suitcase-outline',
         kind: 'Travel',
-        headline: change.dates.map(formatDay).join(', '),
+        headline: daysText(change.dates),
       }
     case 'move':
       return {
