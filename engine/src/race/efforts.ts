@@ -27,7 +27,7 @@ export function newestResult(efforts: Effort[]): Effort | null {
   return resultsOf(efforts).pop() ?? null
 }
 
-function firstDayAfter(result: Effort | null): Day {
+function dayOf(result: Effort | null): Day {
   if (!result) return ''
   return result.source === 'onboarding' ? addDays(result.date, -ONBOARDING_RESULT_AGE_DAYS) : result.date
 }
@@ -35,14 +35,14 @@ function firstDayAfter(result: Effort | null): Day {
 /** The newest result, or a later recorded run that predicts faster. So an easy run never worsens it. */
 export function bestEffort(efforts: Effort[]): Effort | null {
   let best = newestResult(efforts)
-  const from = firstDayAfter(best)
+  const from = dayOf(best)
   for (const effort of efforts) {
     if (!isResult(effort) && effort.date >= from && (!best || isFaster(effort, best))) best = effort
   }
   return best
 }
 
-const byDate = (a: Effort, b: Effort): number => (a.date < b.date ? -1 : a.date > b.date ? 1 : 0)
+const byDate = (a: Effort, b: Effort): number => (dayOf(a) < dayOf(b) ? -1 : dayOf(a) > dayOf(b) ? 1 : 0)
 
 /** A threshold pace that the athlete typed stays until the newest result changes. */
 function withEfforts(state: OnboardedState, efforts: Effort[]): OnboardedState {
@@ -98,7 +98,7 @@ export function withRecordedRuns(state: OnboardedState, today: Day): OnboardedSt
   const stated = new Set(results.map(({ id }) => id))
   const inState = new Set(state.activities.map(({ id }) => id))
   const remembered = state.efforts.filter((effort) => !isResult(effort) && !inState.has(effort.id))
-  const [oldest, afterResult] = [addDays(today, -RUN_COUNTS_FOR_DAYS), firstDayAfter(newestResult(results))]
+  const [oldest, afterResult] = [addDays(today, -RUN_COUNTS_FOR_DAYS), dayOf(newestResult(results))]
   const bests = new Map<string, Effort>()
   for (const run of [...remembered, ...state.activities.flatMap(asEffort)]) {
     if (run.date < oldest || stated.has(run.id)) continue

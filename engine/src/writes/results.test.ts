@@ -64,3 +64,9 @@ test('a recorded run is removed with its activity, or here once that has left th
   athlete.write('resultRemoved', { resultId })
   expect(athlete.state.forecast.predictedSec).toBe(1500)
 })
+
+test("last Sunday's race is newer than the undated result from onboarding", () => {
+  const athlete = onboardedAthlete()
+  athlete.write('resultAdded', { distanceM: 21_097.5, timeSec: 7500, date: '2027-01-03' })
+  expect(athlete.state.forecast.basis).toMatchObject({ source: 'entered', timeSec: 7500 })
+})
