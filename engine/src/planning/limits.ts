@@ -16,6 +16,18 @@ export const LONG_RUN_CAP: Record<Distance, number> = {
   full_ironman: 160,
 }
 
+/** The long run that a race asks for. A week gives up its fourth run sooner than stay under it. */
+export const LONG_RUN_NEEDED: Record<Distance, number> = {
+  '5k': 45,
+  '10k': 70,
+  half: 105,
+  marathon: 150,
+  sprint: 45,
+  olympic: 70,
+  half_ironman: 105,
+  full_ironman: 135,
+}
+
 export const NOVICE_RUN_MINUTES = 120
 export const NOVICE_RUNS = 4
 export const NOVICE_WEEKS_WITHOUT_ZONE_5 = 6

@@ -1,7 +1,7 @@
 import { mondayOf, sevenDaysFrom } from '../calendar'
 import { FAMILIES } from '../library'
-import type { Day, OnboardedState, SessionTemplate } from '../records'
-import { sumOf, trainingHistory } from './history'
+import type { Day, OnboardedState, PlanWeek, Reduction, SessionTemplate } from '../records'
+import { inWeek, sumOf, trainingHistory } from './history'
 import { weekShape } from './season'
 import { briefFor, hasGoalPace } from './week/brief'
 import { levelFor, suitsAthlete } from './week/candidates'
@@ -17,6 +17,28 @@ export function weekDays({ progress }: OnboardedState, today: Day): Day[] {
 export function doneMinutes(state: OnboardedState, days: Day[]): number {
   const done = state.activities.filter(({ date, isFlagged }) => !isFlagged && days.includes(date))
   return Math.round(sumOf(done, ({ durationSec }) => durationSec) / 60)
+}
+
+const CHANGED_BY: Record<Reduction['cause'], string> = {
+  episode: 'the pause',
+  return: 'your return to training',
+  travel: 'travel',
+  dayOff: 'time off',
+  exhausted: 'low readiness',
+  readiness: 'low readiness',
+  cycle: 'your cycle',
+}
+
+/** Why the week has the size that it shows: as it was planned, and what has changed it since. */
+export function weekReason(state: OnboardedState, week: PlanWeek): string {
+  const sessions = inWeek(state.sessions, week.weekStart)
+  if (sessions.length > 0 && sessions.every(({ status }) => status === 'paused'))
+    return 'Your plan is paused until your return to training begins.'
+  const causes = new Set(
+    sessions.flatMap(({ reduction, isRace }) => (reduction && !isRace ? CHANGED_BY[reduction.cause] : [])),
+  )
+  if (causes.size === 0) return week.reason
+  return `${week.reason} Adjusted since for ${[...causes].join(', ').replace(/, (?!.*, )/, ' and ')}.`
 }
 
 /** Of each family that suits the athlete's phase, distance and equipment, the level that they have reached. */

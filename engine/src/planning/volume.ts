@@ -67,21 +67,26 @@ function normalSize(hours: number, capacity: number, reference: Reference): [num
     ]
   }
   if (!reference || allowed >= asked) return [asked, `A full week at your ${hours} hours.`]
-  const last = `${formatMinutes(reference.minutes)} in the week of ${formatDate(reference.weekStart)}`
+  const trained =
+    reference.minutes === 0 ? 'recorded no training' : `trained ${formatMinutes(reference.minutes)}`
+  const last = `${trained} in the week of ${formatDate(reference.weekStart)}`
   return grown < allowed
-    ? [allowed, `You trained ${last}, so the plan restarts at half your hours and builds from there.`]
-    : [allowed, `You trained ${last}, and the plan grows by 10% at most.`]
+    ? [allowed, `You ${last}, so the plan restarts at half your hours and builds from there.`]
+    : [allowed, `You ${last}, and the plan grows by 10% at most.`]
 }
 
-function reasonForShare({ phase, share }: WeekShape): string {
-  const percent = `${Math.round(share * 100)}% of a normal week`
+/** `cappedAt` is the size of a normal week where recent training holds it under the athlete's hours. */
+function reasonForShare({ phase, share }: WeekShape, cappedAt: number | null): string {
+  const whole =
+    cappedAt === null ? 'a normal week' : `the ${formatMinutes(cappedAt)} that your recent training supports`
+  const percent = `${Math.round(share * 100)}% of ${whole}`
   if (share === 0 && phase === 'recovery')
     return 'Your race is behind you: set a new goal or start off-season.'
   if (phase === 'recovery') return 'Rest first, then only gentle sessions while you recover from your race.'
   if (phase === 'race') return 'Race week holds only short sessions, so that you start fresh.'
-  if (phase === 'taper') return `The taper cuts this week to ${percent} and keeps some pace in your legs.`
+  if (phase === 'taper') return `The taper cuts this week to ${percent}, and keeps some pace in your legs.`
   if (phase === 'offseason') return `The easy week of this wave, at ${percent}.`
-  return `A deload at ${percent}, to let the last weeks' training sink in.`
+  return `A deload at ${percent}${cappedAt === null ? ', to let the last weeks’ training sink in' : ''}.`
 }
 
 /** `capacity` is the minutes that the athlete's days hold with one of them kept for rest. */
@@ -93,5 +98,6 @@ export function weekSize(
 ): WeekSize {
   const [normalMinutes, reason] = normalSize(state.profile.weeklyHours, capacity, reference)
   const minutes = Math.round(normalMinutes * shape.share)
-  return { normalMinutes, minutes, reason: isNormalWeek(shape) ? reason : reasonForShare(shape) }
+  const cappedAt = normalMinutes < Math.min(capacity, state.profile.weeklyHours * 60) ? normalMinutes : null
+  return { normalMinutes, minutes, reason: isNormalWeek(shape) ? reason : reasonForShare(shape, cappedAt) }
 }

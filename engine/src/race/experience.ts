@@ -2,7 +2,7 @@ import { daysBetween } from '../calendar'
 import type { Day, OnboardedState } from '../records'
 import { newestResult } from './efforts'
 
-const NOVICE_MONTHS = 6
+export const NOVICE_MONTHS = 6
 const DAYS_A_MONTH = 30.4
 
 /** The stated months of training and the time since. Null where the athlete stated none. */

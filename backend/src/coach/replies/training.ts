@@ -1,7 +1,7 @@
 import { checkinChange, checkinOn, currentEpisode, readinessBand } from '@coach/engine/athlete'
 import { addDays, formatDay, mondayOf, sevenDaysFrom } from '@coach/engine/calendar'
 import { findTemplate, flattenSteps, ZONE_NAMES, ZONE_TALK, zoneTarget } from '@coach/engine/library'
-import { doneMinutes, weekDays } from '@coach/engine/planning'
+import { doneMinutes, weekDays, weekReason } from '@coach/engine/planning'
 import { countsAsPlanned, PHASE_NAMES } from '@coach/engine/records'
 import type { Day, OnboardedState, PlannedSession } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
@@ -81,7 +81,7 @@ export function weekReply(isNext: boolean, { state, clock: { today } }: Scene): 
     week && `Phase: ${PHASE_NAMES[week.phase]}${week.isDeload ? ', in a lighter week' : ''}.`,
     currentEpisode(state)?.end === null
       ? 'Your plan is paused until you end sick mode in Health.'
-      : week?.reason,
+      : week && weekReason(state, week),
   )
   const lines = days.map((day) =>
     dayLine(

@@ -1,6 +1,6 @@
 import { isTriathlon } from '../../records'
 import type { TriDistance } from '../../records'
-import { LONG_RUN_CAP } from '../limits'
+import { LONG_RUN_CAP, LONG_RUN_NEEDED, longRunShare } from '../limits'
 import type { Brief } from './brief'
 import { clamp, downToFive } from './slots'
 
@@ -13,6 +13,8 @@ export interface Budget {
   strengthMinutes: number
   mobility: number
   longRun: number
+  /** Three runs at most, since a fourth would lower the share of the week that the long run may take. */
+  hasFewRuns: boolean
   longRide: number
 }
 
@@ -41,6 +43,14 @@ function strengthSessionsOf({ phase, minutes, share }: Brief, isRunLimited: bool
   return share === 1 && phase !== 'peak' && (minutes >= 480 || (isRunLimited && minutes >= 240)) ? 2 : 1
 }
 
+function needsFewRuns({ state, share }: Brief, run: number, longRun: number): boolean {
+  const { distance } = state.goal
+  const mostWithFour = run * longRunShare(distance, 4)
+  // The long run grows a tenth at a time, so with any leeway it would never get past that share.
+  const leeway = mostWithFour < LONG_RUN_NEEDED[distance] * share ? 1 : 1.1
+  return longRun > mostWithFour * leeway
+}
+
 export function budgetFor(brief: Brief): Budget {
   const { distance } = brief.state.goal
   const { weekLimit, runLimit, isRunWalk } = brief.running
@@ -66,9 +76,11 @@ export function budgetFor(brief: Brief): Budget {
     : distance === 'marathon' || normalRun < 300
       ? 0.5
       : 0.35
-  const longRun = isRunWalk
+  const unrounded = isRunWalk
     ? 0
     : longMinutes(brief, LONG_RUN_CAP[distance], normalRun * 0.3, Math.min(runLimit, normalRun * runShare))
+  // Under 50 minutes a tenth more is less than five, so a rounded long run would never grow.
+  const longRun = unrounded < 50 ? Math.floor(unrounded) : downToFive(unrounded)
   const rideShare = normalBike < 150 ? 0.6 : clamp(0.45 + 0.2 * brief.progress, 0.45, 0.6)
   const longRide = isTri
     ? longMinutes(brief, LONG_RIDE_CAP[distance], normalBike * 0.35, normalBike * rideShare)
@@ -80,8 +92,8 @@ export function budgetFor(brief: Brief): Budget {
     strengthSessions,
     strengthMinutes,
     mobility,
-    // Under 50 minutes a tenth more is less than five, so a rounded long run would never grow.
-    longRun: longRun < 50 ? Math.floor(longRun) : downToFive(longRun),
+    longRun,
+    hasFewRuns: needsFewRuns(brief, run, longRun),
     longRide: downToFive(longRide),
   }
 }

@@ -45,11 +45,10 @@ function improve(choices: Choice[], costOf: (mid: number, high: number) => numbe
       if (!picked || picked === choice.picked) continue
       mid += picked.mid
       high += picked.high
-      taken.push(picked.group ?? '', picked.template.family)
+      taken.push(...picked.groups)
     }
     choice.picked = bestOf(choice.options, (option) => {
-      const isTwice =
-        option.group !== null && (taken.includes(option.group) || taken.includes(option.template.family))
+      const isTwice = option.groups.some((group) => taken.includes(group))
       return -(option.cost + (isTwice ? DUPLICATE_COST : 0) + costOf(mid + option.mid, high + option.high))
     })
   }
@@ -87,7 +86,7 @@ export function chooseTemplates(brief: Brief, slots: Slot[], budget: Budget): Sl
       slot.most,
       slot.minutes + (isFirst ? Math.min(SPARE_MINUTES, roomOn(slots, slot.day)) : 0),
     )
-    return { slot, room, options: optionsFor(brief, slot, room), picked: undefined }
+    return { slot, room, options: optionsFor(brief, slot, room, slots), picked: undefined }
   })
 
   // Zone 5 only pays off once the other slots have adjusted to it, so one slot is held to it at first.

@@ -23,6 +23,9 @@ export interface PlanDay {
 const REST_ORDER = [0, 4, 2, 3, 1, 5, 6]
 const NEAR_RACE_MINUTES = { run: 50, tri: 75 }
 const EVE_OF_RACE_MINUTES = 30
+/** A tune-up race earns an easy day for every 2.5 km. */
+const METRES_AN_EASY_DAY = 2500
+const MOST_EASY_DAYS = 14
 
 function firstDayOf({ goal, profile }: OnboardedState): Day | undefined {
   return sevenDaysFrom(goal.startedOn).find((day) => availableMinutes(profile, day) > 0)
@@ -55,11 +58,19 @@ export function capacityOf(days: PlanDay[]): number {
   return sumOf(days, ({ minutes }) => minutes)
 }
 
+/** Whether the day falls in the recovery from a race that the athlete ran on the way to the goal. */
+function followsTuneUp({ efforts, goal }: OnboardedState, day: Day): boolean {
+  return efforts.some(({ source, date, distanceM }) => {
+    const easyDays = Math.min(MOST_EASY_DAYS, Math.floor(distanceM / METRES_AN_EASY_DAY))
+    return source === 'entered' && date > goal.startedOn && day > date && daysBetween(date, day) <= easyDays
+  })
+}
+
 /** Clears race day and the rest after it, and keeps the days around it short and gentle. */
 export function aroundRaces(state: OnboardedState, shape: WeekShape, days: PlanDay[]): PlanDay[] {
   const { goal, progress, profile } = state
   const races = [goal.raceDate && { date: goal.raceDate, distance: goal.distance }, progress.lastRace]
-  let shaped = days
+  let shaped = days.map((day) => (followsTuneUp(state, day.date) ? { ...day, allowsHard: false } : day))
   for (const race of races) {
     if (!race || race.date > addDays(shape.weekStart, 13) || race.date < addDays(shape.weekStart, -28))
       continue
@@ -67,7 +78,7 @@ export function aroundRaces(state: OnboardedState, shape: WeekShape, days: PlanD
     shaped = shaped.flatMap((day) => {
       const after = daysBetween(race.date, day.date)
       if (after >= 0 && after <= rest) return []
-      const isNear = after > -6 && after <= 7
+      const isNear = (after > -6 || shape.phase === 'race') && after <= 7
       const most = after === -1 ? EVE_OF_RACE_MINUTES : isNear ? NEAR_RACE_MINUTES[profile.sport] : Infinity
       const allowsHard = day.allowsHard && (after < -3 || after > beforeIntensity)
       return [

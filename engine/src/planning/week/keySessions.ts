@@ -10,7 +10,7 @@ import { bestOf, daysApart } from './days'
 import type { PlanDay } from './days'
 import { clamp, isLongRun, roomOn, slotsOn, upToFive } from './slots'
 import type { Job, Slot } from './slots'
-import { isTestDue } from './tests'
+import { canTestOn, isTestDue } from './tests'
 
 /** How well each weekday, Monday first, suits the job when the minutes are equal. */
 const SUITS = {
@@ -109,7 +109,8 @@ function placeHard(
 ): { slots: Slot[]; score: number } {
   if (!wish) return { slots, score: 0 }
   const options = brief.days.flatMap((day) => {
-    if (!canBeHardOn(brief, slots, day, wish.sport)) return []
+    if (!canBeHardOn(brief, slots, day, wish.sport) || (wish.job === 'test' && !canTestOn(brief, day)))
+      return []
     const minutes = Math.min(wish.minutes, day.minutes)
     const { job, sport, most } = wish
     const slot = { day, job, sport, roles: ROLES[job] ?? [], mayBeHard: true, minutes, most }
@@ -128,12 +129,12 @@ function hardWishes(brief: Brief, budget: Budget, goalPaceSports: Sport[]): Hard
   const wishes = order.flatMap((sport, position): HardWish[] => {
     const left = sport === 'run' ? budget.run - budget.longRun : budget.bike - budget.longRide
     const isFirst = order.indexOf(sport) === position
-    if ((sport === 'run' && running.isEasyOnly) || (!isFirst && left < 120)) return []
+    // Of three runs, one is long and one stays easy.
+    const hasRoom = isFirst || (left >= 120 && !(sport === 'run' && budget.hasFewRuns))
+    if ((sport === 'run' && running.isEasyOnly) || !hasRoom) return []
     const most = sport === 'run' ? Math.min(85, running.runLimit) : 100
-    const minutes = Math.min(
-      most,
-      upToFive(clamp(left * (state.profile.sport === 'run' ? 0.25 : 0.4), 35, most)),
-    )
+    const part = state.profile.sport === 'tri' ? 0.4 : budget.hasFewRuns ? 0.5 : 0.25
+    const minutes = Math.min(most, upToFive(clamp(left * part, 35, most)))
     const isGoalPace = isFirst && goalPaceSports.includes(sport)
     const job = isFirst && isTestDue(brief, sport) ? 'test' : isGoalPace ? 'goalPace' : 'hard'
     const isSecondWish = job === 'test' && isGoalPace
@@ -149,8 +150,9 @@ function hardWishes(brief: Brief, budget: Budget, goalPaceSports: Sport[]): Hard
           }
     return isSecondWish ? [wishFor('test'), wishFor('goalPace')] : [wishFor(job)]
   })
-  // Goal pace may wait a week for a test, and no longer.
-  const goalPaceRank = brief.weeksSince.get('goalPace') === 1 ? 2.5 : 0
+  // Goal pace may wait a week for a test, and no longer. A runner with no pace yet tests first.
+  const isUntested = state.profile.sport === 'run' && state.profile.thresholdPaceSecPerKm === null
+  const goalPaceRank = isUntested || brief.weeksSince.get('goalPace') === 1 ? 2.5 : 0
   const rank = ({ job, sport }: HardWish): number =>
     job === 'goalPace' ? goalPaceRank : job !== 'test' ? 3 : sport === 'run' ? 1 : 2
   return wishes.sort((a, b) => rank(a) - rank(b))
@@ -175,7 +177,7 @@ export function keySessions(brief: Brief, budget: Budget): Slot[] {
         brief.weeksSince.get('bike:brick') === 1 ? ['goalPace', 'brick'] : ['brick', 'goalPace'],
         true,
       )
-    else if (run && brief.weeksSince.get('run-long') === 1)
+    else if (run && !brief.running.isEasyOnly && brief.weeksSince.get('run-long') === 1)
       sharpen(brief, run, brief.isGoalPaceDue ? ['goalPace', 'long'] : ['long'], true)
   }
 

@@ -5,20 +5,22 @@ import type { Brief } from './brief'
 import { isLongCourse } from './budget'
 import { candidatesFor } from './candidates'
 import type { Candidate } from './candidates'
+import { daysApart } from './days'
 import type { Slot } from './slots'
 
 /** The most zone 3 that an easy day may take on. */
 const STEADY_FINISH_SEC = 21 * 60
+const ON_HILLS = /-(hill|climb)/
 
 export interface Option extends Candidate {
   /** Its minutes in zones 3 and 4, and in zone 5. */
   mid: number
   high: number
-  /** A week holds one session of each group: a structured family once, and one steady finish in each sport. */
-  group: string | null
+  /** A week holds one session of each group: a structured family once, and in each sport one steady finish and one on hills. */
+  groups: string[]
 }
 
-function suitedTo(brief: Brief, slot: Slot, room: number): Candidate[] {
+function suitedTo(brief: Brief, slot: Slot, room: number, isBetweenKeyDays: boolean): Candidate[] {
   const wanted = (roles: Role[], extra = 0): Candidate[] =>
     candidatesFor(brief, { sport: slot.sport, roles, room, mayBeHard: slot.mayBeHard }).map(
       ({ template, cost }) => ({ template, cost: cost + extra }),
@@ -39,7 +41,9 @@ function suitedTo(brief: Brief, slot: Slot, room: number): Candidate[] {
     slot.roles[0] === 'easy' &&
     brief.share === 1 &&
     slot.day.allowsHard &&
-    !brief.isNovice
+    !isBetweenKeyDays &&
+    !brief.isNovice &&
+    !(slot.sport === 'run' && brief.running.isEasyOnly)
   ) {
     const isSteady = ({ template }: Candidate): boolean =>
       measureTemplate(template, brief.state.profile).midSec <= STEADY_FINISH_SEC
@@ -59,9 +63,17 @@ function minutesWithRun({ state }: Brief, ride: SessionTemplate): number {
 }
 
 /** The templates that could fill a slot in at most `room` minutes. One far from the slot's length costs more. */
-export function optionsFor(brief: Brief, slot: Slot, room: number): Option[] {
+export function optionsFor(brief: Brief, slot: Slot, room: number, slots: Slot[]): Option[] {
+  const keyNeighbours = slots.filter(
+    (other) =>
+      other.sport === slot.sport &&
+      (other.mayBeHard || other.job === 'long') &&
+      daysApart(other.day, slot.day) === 1,
+  )
   const { profile } = brief.state
-  const candidates = slot.template ? [{ template: slot.template, cost: 0 }] : suitedTo(brief, slot, room)
+  const candidates = slot.template
+    ? [{ template: slot.template, cost: 0 }]
+    : suitedTo(brief, slot, room, keyNeighbours.length > 1)
   return candidates.map(({ template, cost }) => {
     const { midSec, highSec, isHard } = measureTemplate(template, profile)
     const { natural, whole, most } = minutesRange(template, profile)
@@ -70,11 +82,11 @@ export function optionsFor(brief: Brief, slot: Slot, room: number): Option[] {
       isOpenEnded || slot.job === 'long' ? 0 : Math.max(0, natural - slot.minutes, slot.minutes - most) / 5
     const kept = Math.min(1, room / whole) / 60
     const isSteady = template.role === 'quality' && !isHard
-    const group = isSteady
-      ? template.sport
-      : isOpenEnded || template.role === 'intro'
-        ? null
-        : template.family
-    return { template, cost: cost + misfit, mid: midSec * kept, high: highSec * kept, group }
+    const groups = [
+      ...(isSteady ? [template.sport] : []),
+      ...(!isSteady && (isOpenEnded || template.role === 'intro') ? [] : [template.family]),
+      ...(ON_HILLS.test(template.family) ? [`${template.sport}:hills`] : []),
+    ]
+    return { template, cost: cost + misfit, mid: midSec * kept, high: highSec * kept, groups }
   })
 }

@@ -11,7 +11,10 @@ export function trainingDays(brief: Brief, key: Slot[]): PlanDay[] {
   const usual = clamp(Math.round(brief.normalMinutes / (isTri ? 50 : 72)), 4, 6)
   const wanted = Math.min(
     usual,
-    Math.max(brief.minutes >= 75 ? 3 : 2, Math.round(brief.minutes / (isTri ? 35 : 48))),
+    Math.max(
+      brief.minutes >= 75 ? 3 : 2,
+      Math.round(brief.minutes / (isTri || brief.phase === 'race' ? 35 : 48)),
+    ),
   )
   const chosen = brief.days.filter((day) => day.isFirst || slotsOn(key, day).length > 0)
   const holds = (day: PlanDay): number =>
@@ -28,7 +31,7 @@ export function trainingDays(brief: Brief, key: Slot[]): PlanDay[] {
         return (
           Math.min(day.minutes, 60) -
           crowding * 4 -
-          (isEveOfLongRun ? 2 : 0) -
+          (isEveOfLongRun ? 4 : 0) -
           (day.weekday === 0 || day.weekday === 4 ? 3 : 0)
         )
       },

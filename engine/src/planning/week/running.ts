@@ -1,7 +1,7 @@
 import { addDays, daysBetween, mondayOf } from '../../calendar'
 import { FAMILIES } from '../../library'
 import type { Day, OnboardedState } from '../../records'
-import { isNovice, startsWithRunWalk } from '../experience'
+import { isNovice, isUnproven, startsWithRunWalk } from '../experience'
 import { isRunning } from '../history'
 import type { Trained } from '../history'
 import type { Levels } from '../levels'
@@ -15,7 +15,7 @@ export interface Running {
   /** The most for one run. */
   runLimit: number
   isRunWalk: boolean
-  /** A beginner runs nothing hard before they can run half an hour without a break. */
+  /** A beginner runs nothing hard before they can run half an hour without a break, nor does anyone after a lay-off. */
   isEasyOnly: boolean
   /** The longest run with no walk breaks, in minutes. */
   unbroken: number
@@ -30,6 +30,7 @@ const FIRST_LONG_RUN = { share: 0.3, most: 100, mostForNovice: 40 }
 /** About this much of a run-walk is running. */
 const RUN_WALK_SHARE = 0.65
 const READY_FOR_PACE_MINUTES = 30
+const LAY_OFF_DAYS = { novice: 7, other: 14 }
 
 const isRunWalked = ({ template }: Trained): boolean =>
   template?.role === 'intro' || template?.role === 'comeback'
@@ -45,6 +46,21 @@ function weekLimitOf(state: OnboardedState, runs: Trained[], weekStart: Day): nu
   for (const { date, minutes } of runs)
     byWeek.set(mondayOf(date), (byWeek.get(mondayOf(date)) ?? 0) + minutes)
   return Math.floor(Math.max(NOVICE_RUN_MINUTES, Math.max(0, ...byWeek.values()) * GROWTH))
+}
+
+/** The week in which a return to training ends, or one that follows a spell with no running. */
+function isAfterLayOff(state: OnboardedState, runs: Trained[], weekStart: Day): boolean {
+  const since = addDays(weekStart, isNovice(state, weekStart) ? -LAY_OFF_DAYS.novice : -LAY_OFF_DAYS.other)
+  const isReturning = state.episodes.some(
+    ({ start, recoveredOn }) => start < weekStart && (recoveredOn === null || recoveredOn >= weekStart),
+  )
+  if (isReturning) return true
+  const wasPlanned = state.sessions.some(
+    ({ date, sport }) => sport === 'run' && date >= since && date < weekStart,
+  )
+  return (
+    wasPlanned && (state.progress.startedOn ?? weekStart) <= since && runs.every(({ date }) => date < since)
+  )
 }
 
 export function runningFor(
@@ -81,6 +97,7 @@ export function runningFor(
     runLimit,
     isRunWalk,
     unbroken,
-    isEasyOnly: startsWithRunWalk(state) && unbroken < READY_FOR_PACE_MINUTES,
+    isEasyOnly:
+      (isUnproven(state) && unbroken < READY_FOR_PACE_MINUTES) || isAfterLayOff(state, runs, weekStart),
   }
 }

@@ -1,6 +1,6 @@
 import { daysBetween } from '../../calendar'
 import type { Role, Sport } from '../../records'
-import { longRunShare, NOVICE_RUNS } from '../limits'
+import { NOVICE_RUNS } from '../limits'
 import type { Brief } from './brief'
 import { isLongCourse } from './budget'
 import type { Budget } from './budget'
@@ -92,11 +92,8 @@ function addEasy(brief: Brief, slots: Slot[], days: PlanDay[], sport: 'run' | 'b
   const isLimited =
     sport === 'run' && running.weekLimit !== null && (brief.isNovice || budget.run < brief.minutes * 0.6)
   const most = sport === 'run' ? Math.min(LONGEST_EASY_RUN, running.runLimit) : 150
-  // A fourth run would lower the share of the week that the long run may take.
-  const needsFewRuns =
-    sport === 'run' && budget.longRun > budget.run * longRunShare(state.goal.distance, 4) * 1.1
   const usualLimit = isLimited ? NOVICE_RUNS : isRunner ? days.length : MOST_SESSIONS[sport]
-  const limit = needsFewRuns || (isLimited && budget.run < 150) ? 3 : usualLimit
+  const limit = (sport === 'run' && budget.hasFewRuns) || (isLimited && budget.run < 150) ? 3 : usualLimit
   const usual = isRunner || isLimited ? Math.min(most, 33) : Math.min(most, USUAL_MINUTES[sport])
   const least = existing.length === 0 && left > 0 ? 1 : 0
   const count = clamp(Math.round(left / usual), least, Math.max(0, limit - existing.length))

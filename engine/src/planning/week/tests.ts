@@ -1,8 +1,15 @@
 import { daysBetween } from '../../calendar'
 import { monthsTrained } from '../experience'
 import type { Brief } from './brief'
+import type { PlanDay } from './days'
 
 const RETEST_WEEKS = 8
+const DAYS_CLEAR_OF_RACE = 9
+
+/** A test is a race effort, and the legs need time to get over it. */
+export function canTestOn({ state }: Brief, { date }: PlanDay): boolean {
+  return state.goal.raceDate === null || daysBetween(date, state.goal.raceDate) >= DAYS_CLEAR_OF_RACE
+}
 
 /** A test sets an unknown threshold by the third week, and checks a known one in the two weeks after a deload in the build. */
 export function isTestDue(brief: Brief, sport: 'run' | 'bike' | 'swim'): boolean {

@@ -1,5 +1,5 @@
 import { addDays, formatDate, mondayOf } from '@coach/engine/calendar'
-import { doneMinutes } from '@coach/engine/planning'
+import { doneMinutes, weekReason } from '@coach/engine/planning'
 import { PHASE_NAMES } from '@coach/engine/records'
 import type { Day } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
@@ -82,7 +82,7 @@ export function WeekSummary({ first, days, onShow }: Props): ReactElement {
             )}
             {!isOffSeason && week.isDeload && <Tag kind="warning" label="Deload week" />}
           </Row>
-          <Caption>{week.reason}</Caption>
+          <Caption>{weekReason(state, week)}</Caption>
         </>
       )}
       {monday !== mondayOf(today) && (

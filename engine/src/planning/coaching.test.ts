@@ -1,0 +1,145 @@
+import { describe, expect, test } from 'vitest'
+import { addDays, mondayOf } from '../calendar'
+import { findTemplate } from '../library'
+import { MONDAY, onboardedAthlete } from '../testing'
+import { isHard, weekReason } from '.'
+import { inWeek } from './history'
+
+const WEEKDAY_HOURS = { mon: 60, tue: 60, wed: 60, thu: 60, fri: 60, sun: 180 }
+const beginner = (profile = {}, goal = {}) =>
+  onboardedAthlete({
+    profile: { weeklyHours: 3, availability: { mon: 45, wed: 45, fri: 45, sun: 60 }, ...profile },
+    goal: { distance: '10k', raceDate: addDays(MONDAY, 97), ...goal },
+    recentResult: null,
+  })
+
+const thisWeek = ({ state, today }) => inWeek(state.sessions, mondayOf(today))
+const roleOf = ({ templateId }) => findTemplate(templateId)?.role
+const hardOf = (athlete, sessions = thisWeek(athlete)) =>
+  sessions.filter(({ templateId }) => isHard(findTemplate(templateId), athlete.state.profile))
+const reasonNow = ({ state }) =>
+  weekReason(
+    state,
+    state.weeks.find(({ status }) => status === 'active'),
+  )
+
+function weeksOf(athlete, count) {
+  return Array.from({ length: count }, () => {
+    const sessions = thisWeek(athlete)
+    athlete.train(7)
+    return sessions
+  })
+}
+
+describe('a runner with no result', () => {
+  test('starts with run-walk after under six months of training', () => {
+    const runs = thisWeek(beginner({ trainingMonths: 3 })).filter(
+      ({ zone, sport }) => sport === 'run' && zone > 1,
+    )
+    expect(runs.map(roleOf)).toEqual(['intro', 'intro', 'intro'])
+  })
+
+  test.each([{}, { longestRunMin: 22 }])('runs nothing hard in the first week, stating %o', (profile) => {
+    expect(hardOf(beginner(profile))).toEqual([])
+  })
+
+  test.each([83, 89, 90, 96, 97, 103])(
+    'tests before any goal pace, and well clear of a race on day %d',
+    (days) => {
+      const raceDate = addDays(MONDAY, days)
+      const sessions = weeksOf(beginner({ trainingMonths: 3 }, { distance: '5k', raceDate }), 15).flat()
+      const tests = sessions.filter((session) => roleOf(session) === 'test')
+      expect(tests.filter(({ date }) => date > addDays(raceDate, -9))).toEqual([])
+      if (days === 103)
+        expect(tests[0].date < sessions.find((each) => roleOf(each) === 'goalPace').date).toBe(true)
+    },
+  )
+})
+
+test.each([
+  ['half', 4, 100],
+  ['half', 5, 105],
+  ['10k', 3, 70],
+])('the long run for a %s on %d hours grows to %d minutes or more', (distance, weeklyHours, least) => {
+  const athlete = onboardedAthlete({
+    profile: { weeklyHours, availability: WEEKDAY_HOURS },
+    goal: { distance, raceDate: addDays(MONDAY, 111) },
+  })
+  const training = weeksOf(athlete, 15).flat()
+  expect(Math.max(...training.map(({ durationMin }) => durationMin))).toBeGreaterThanOrEqual(least)
+})
+
+test('a marathoner runs hills once a week at most, and never three brisk days in a row', () => {
+  for (const sessions of weeksOf(onboardedAthlete({ profile: { availability: WEEKDAY_HOURS } }), 16)) {
+    expect(sessions.filter(({ templateId }) => /hill|climb/.test(templateId)).length).toBeLessThanOrEqual(1)
+    const brisk = sessions
+      .filter((each) => ['quality', 'goalPace'].includes(roleOf(each)))
+      .map(({ date }) => date)
+    expect(brisk.filter((day) => brisk.includes(addDays(day, 1)) && brisk.includes(addDays(day, 2)))).toEqual(
+      [],
+    )
+  }
+})
+
+describe('nothing is hard', () => {
+  test('in a novice’s week after one with no running, or anyone’s after two', () => {
+    for (const [athlete, days] of [
+      [beginner(), 7],
+      [onboardedAthlete(), 14],
+    ]) {
+      athlete.train(28)
+      athlete.goTo(addDays(athlete.today, days))
+      expect(hardOf(athlete)).toEqual([])
+      expect(reasonNow(athlete)).toMatch(/^You recorded no training in the week of/)
+      athlete.train(14)
+      expect(
+        hardOf(
+          athlete,
+          athlete.state.sessions.filter(({ date }) => date >= addDays(athlete.today, -7)),
+        ),
+      ).not.toEqual([])
+    }
+  })
+
+  test('in the week in which a return to training ends', () => {
+    const athlete = onboardedAthlete()
+    athlete.train(30)
+    const episodeId = athlete.write('episodeStarted', { kind: 'sick', symptoms: [] })
+    athlete.goTo(addDays(MONDAY, 35))
+    expect(reasonNow(athlete)).toBe('Your plan is paused until your return to training begins.')
+    athlete.write('episodeEnded', { episodeId })
+    for (let day = 0; day < 9; day++) {
+      athlete.write('checkedIn', { date: athlete.today, feeling: 'great' })
+      athlete.train(1)
+    }
+    expect(athlete.state.episodes[0].recoveredOn).not.toBeNull()
+    expect(thisWeek(athlete).filter(({ sport, zone }) => sport === 'run' && zone > 2 && zone < 5)).toEqual([])
+    expect(hardOf(athlete)).toEqual([])
+  })
+
+  test('for eight days after a half marathon run as a tune-up', () => {
+    const athlete = onboardedAthlete()
+    athlete.train(62)
+    athlete.write('resultAdded', { distanceM: 21_097.5, timeSec: 6600 })
+    athlete.train(1)
+    expect(hardOf(athlete)).toEqual([])
+    athlete.train(7)
+    expect(hardOf(athlete)).not.toEqual([])
+  })
+})
+
+describe('a week’s sentence', () => {
+  test('names what has changed its size', () => {
+    const athlete = onboardedAthlete()
+    athlete.write('travelMarked', { date: addDays(MONDAY, 6) })
+    athlete.write('dayOffTaken', { date: MONDAY })
+    expect(reasonNow(athlete)).toBe('A full week at your 6 hours. Adjusted since for time off and travel.')
+  })
+
+  test('names the smaller week that a deload is cut from', () => {
+    const athlete = onboardedAthlete()
+    athlete.train(14)
+    athlete.goTo(addDays(MONDAY, 21))
+    expect(reasonNow(athlete)).toBe('A deload at 60% of the 3 h that your recent training supports.')
+  })
+})
