@@ -35,9 +35,19 @@ describe('the verdict', () => {
     '17 weeks before the taper, %s months of training at consistency %s allow %d%%',
     (months, consistency, percent) => {
       const { state } = onboardedAthlete({ profile: { trainingMonths: months } })
-      expect(allowanceOf({ ...state, consistency }, MONDAY).percent).toBeCloseTo(percent)
+      const progress = { ...state.progress, startedOn: addDays(MONDAY, -14) }
+      expect(allowanceOf({ ...state, progress, consistency }, MONDAY).percent).toBeCloseTo(percent)
     },
   )
+
+  test('a session missed in the first two weeks does not halve the allowance', () => {
+    const athlete = onboardedAthlete()
+    athlete.goTo(addDays(MONDAY, 1))
+    expect(athlete.state.consistency).toBe(0)
+    expect(allowanceOf(athlete.state, athlete.today).percent).toBe(4.25)
+    athlete.goTo(addDays(MONDAY, 14))
+    expect(allowanceOf(athlete.state, athlete.today).percent).toBe(1.875)
+  })
 
   test('a beginner’s fast gains end with the first goal that starts after their first year', () => {
     const athlete = onboardedAthlete({ profile: { trainingMonths: 9 } })

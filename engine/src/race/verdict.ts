@@ -18,6 +18,8 @@ export const VERDICT_NAMES: Record<Verdict, string> = {
 /** Each verdict spans this many percent of the likely time. */
 const BAND = 3
 const STEADY_CONSISTENCY = 70
+/** In a shorter record one missed session is most of the score. */
+const CONSISTENCY_COUNTS_AFTER_DAYS = 14
 const STALE_AFTER_DAYS = 42
 const WARN_OUTSIDE_PERCENT = { least: 70, most: 130 }
 
@@ -42,7 +44,8 @@ export function allowanceOf(state: OnboardedState, today: Day, weeksOn = 0): All
   const weeks = goal.raceDate
     ? Math.max(0, weeksBetween(today, goal.raceDate) + 1 - taperWeeks - weeksOn)
     : null
-  const isHalved = consistency !== null && consistency < STEADY_CONSISTENCY
+  const hasRecord = daysBetween(state.progress.startedOn ?? today, today) >= CONSISTENCY_COUNTS_AFTER_DAYS
+  const isHalved = hasRecord && consistency !== null && consistency < STEADY_CONSISTENCY
   return { percent: Math.min(cap, weekly * (weeks ?? Infinity)) / (isHalved ? 2 : 1), weeks, isHalved }
 }
 
@@ -126,7 +129,7 @@ function testOfferFor(
   // Looking two weeks ahead puts the offer before the calendar alone marks the verdict down.
   const soon = verdictOf(targetSec, forecast.likelySec, allowanceOf(state, today, 2).percent)
   if (soon === 'comfortable' || soon === 'realistic') return null
-  return `Your forecast rests on an effort from ${Math.floor(age / 7)} weeks ago, and you may be fitter now. Run a test or add a newer result before you ease the target.`
+  return `Your forecast rests on an effort from ${Math.floor(age / 7)} weeks ago, and you may be fitter now. Run a test or add a newer result before you settle on the target.`
 }
 
 export function assessTarget(state: OnboardedState, targetSec: number, today: Day): Assessment {
