@@ -107,7 +107,7 @@ describe('tactics', () => {
   test('use the course’s name and real climb', () => {
     const { state } = onboardedAthlete({ goal: { courseName: 'Ridge Marathon', courseElevationM: 650 } })
     expect(racePlan(state).tactics).toMatch(/Ridge Marathon climbs 650 m\. That is hilly/)
-    expect(racePlan(state, 'imperial').tactics).toMatch(/2133 ft/)
+    expect(racePlan(state, 'imperial').tactics).toMatch(/2135 ft/)
   })
 
   test.each(DISTANCES)('invent no hills, aid stations or weather for a %s', (distance) => {

@@ -46,6 +46,9 @@ export function formatDistance(metres: number, units: Units): string {
   return `${Number((metres / unitMetres(units)).toFixed(1))} ${unitName(units)}`
 }
 
+/** Feet come in fives, so that a figure stored as whole metres reads as it was typed. */
 export function formatElevation(metres: number, units: Units): string {
-  return units === 'imperial' ? `${Math.round(metres / METRES_PER_FOOT)} ft` : `${Math.round(metres)} m`
+  return units === 'imperial'
+    ? `${Math.round(metres / METRES_PER_FOOT / 5) * 5} ft`
+    : `${Math.round(metres)} m`
 }

@@ -1,3 +1,4 @@
+import { isTriathlon } from '@coach/engine/records'
 import type { Units } from '@coach/engine/records'
 import type { ReactElement } from 'react'
 import { DateField, Field } from '../../../components'
@@ -37,7 +38,7 @@ export function RaceFields({ value, onChange, units, errorOf }: RaceFieldsProps)
         unit={units === 'imperial' ? 'ft' : 'm'}
         value={value.elevation}
         onChangeText={(elevation) => onChange({ elevation })}
-        hint="The total climb adjusts your forecast. For a triathlon, give the bike leg's."
+        hint={`The total climb${value.distance && isTriathlon(value.distance) ? ' of the bike leg' : ''}. It adjusts your forecast.`}
         error={errorOf('courseElevationM')}
       />
     </>

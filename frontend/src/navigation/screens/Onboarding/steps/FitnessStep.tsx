@@ -1,3 +1,4 @@
+import { RUN_METRES } from '@coach/engine/race'
 import { formatPace } from '@coach/engine/units'
 import type { ReactElement } from 'react'
 import { Chip, Choices, Field, Notice, Row } from '../../../../components'
@@ -5,11 +6,13 @@ import { readResult } from '../answers'
 import { typedField } from './step'
 import type { StepProps } from './step'
 
-const RESULTS: { value: number | null; label: string }[] = [
-  { value: 5000, label: '5K' },
-  { value: 10_000, label: '10K' },
-  { value: null, label: 'I don’t know' },
+const RACES = [
+  { value: RUN_METRES['5k'], label: '5K', example: '26:30' },
+  { value: RUN_METRES['10k'], label: '10K', example: '55:00' },
+  { value: RUN_METRES.half, label: 'Half marathon', example: '1:59:30' },
+  { value: RUN_METRES.marathon, label: 'Marathon', example: '4:15:00' },
 ]
+const RESULTS: { value: number | null; label: string }[] = [...RACES, { value: null, label: 'I don’t know' }]
 
 /** Each answer stands for the middle of its range, in months. */
 const HISTORIES: { value: number; label: string }[] = [
@@ -25,8 +28,9 @@ export function FitnessStep(props: StepProps): ReactElement {
   const result = readResult(answers)
   const time = typedField(props, 'resultTime')
   const error = problems['recentResult.timeSec']
-  const hintFor = (metres: number) => {
-    if (!result?.ok) return `A race or a hard run, such as ${metres === 5000 ? '26:30' : '55:00'}.`
+  const race = RACES.find(({ value }) => value === resultMetres)
+  const hintFor = ({ value: metres, example }: (typeof RACES)[number]) => {
+    if (!result?.ok) return `A race or a hard run, such as ${example}.`
     return result.isPace
       ? result.reading
       : `${result.reading}, which is ${formatPace((result.sec * 1000) / metres, units)}`
@@ -39,18 +43,12 @@ export function FitnessStep(props: StepProps): ReactElement {
         value={resultMetres}
         onChange={(metres) => onChange({ resultMetres: metres })}
       />
-      {resultMetres === null ? (
+      {!race ? (
         <Notice>
           The plan starts gently and goes by effort. Your forecast is provisional until your first timed run.
         </Notice>
       ) : (
-        <Field
-          label={`${resultMetres / 1000}K time`}
-          keypad="time"
-          {...time}
-          hint={hintFor(resultMetres)}
-          error={error}
-        />
+        <Field label={`${race.label} time`} keypad="time" {...time} hint={hintFor(race)} error={error} />
       )}
       {error && result && !result.ok && result.options.length > 0 && (
         <Row wrap>
@@ -70,7 +68,7 @@ export function FitnessStep(props: StepProps): ReactElement {
         keypad="number"
         unit="min"
         {...typedField(props, 'longestRun')}
-        hint="In the last month. Your long run grows from here."
+        hint="Without walking, in the last month. Type 0 if you are new to running."
         error={problems['profile.longestRunMin']}
       />
     </>
