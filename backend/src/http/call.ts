@@ -6,6 +6,7 @@ import type { CommitOptions, Committed, PayloadOrMaker, Reading } from '../athle
 import type { Caller } from '../security/guard'
 import type { Services } from '../services'
 import { signedOut } from './errors'
+import { tidyInstant } from './tidy'
 
 const BAD_INSTANT = 'X-Written-At must be an ISO 8601 instant, such as 2027-01-06T07:30:00Z.'
 
@@ -16,6 +17,7 @@ export const writeHeadersSchema = z.object({
     .optional(),
   'x-written-at': z
     .string()
+    .overwrite((text) => tidyInstant(text) as string)
     .refine((text) => instantSchema.safeParse(text).success && Date.parse(text) >= 0, BAD_INSTANT)
     .optional(),
 })

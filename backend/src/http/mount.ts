@@ -10,6 +10,7 @@ import { notJson } from './bodies'
 import { Call } from './call'
 import { describeRoute } from './openapi'
 import type { Route } from './route'
+import { tidy } from './tidy'
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -59,7 +60,8 @@ export async function mountRoutes(app: FastifyInstance, services: Services, rout
       async handler(request, reply) {
         await limitTries?.(request)
         if (access !== 'import' && request.isMultipart()) throw notJson()
-        const body = route.body ? parseOrRefuse(route.body, request.body ?? {}) : (request.body ?? {})
+        const sent = request.body ?? {}
+        const body = route.body ? parseOrRefuse(route.body, tidy(route.body, sent)) : sent
         const query = route.query ? parseOrRefuse(route.query, request.query) : {}
         return route.handle(new Call(services, request, reply, request.caller, body, query))
       },

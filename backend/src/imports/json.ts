@@ -1,15 +1,12 @@
 import { activitySportSchema, instantSchema } from '@coach/engine/records'
 import { z } from 'zod'
+import { numberFromText, tidyInstant } from '../http/tidy'
 import { MOST_ACTIVITIES } from './limits'
 import { sportNamed } from './sports'
 import { EARLIEST_START_MS, HEART_RATES } from './summary'
 
 const LONGEST_SEC = 30 * 86_400
 const FURTHEST_M = 10_000_000
-
-/** Shortcuts and spreadsheets send numbers as text. "5,000" could be five or five thousand, so it stays refused. */
-const fromText = (value: unknown): unknown =>
-  typeof value === 'string' && /^\s*\d+(\.\d+)?\s*$/.test(value) ? Number(value) : value
 
 function amount(error: string, least: number, most: number) {
   return z.number({ error }).min(least, { error }).max(most, { error }).transform(Math.round)
@@ -18,7 +15,7 @@ function amount(error: string, least: number, most: number) {
 /** Devices and platforms send 0 or nothing for what they didn't measure. */
 function optionalAmount(error: string, least: number, most: number) {
   const toValue = (value: unknown): unknown =>
-    value === '' || fromText(value) === 0 ? null : fromText(value)
+    value === '' || numberFromText(value) === 0 ? null : numberFromText(value)
   return z.preprocess(toValue, amount(error, least, most).nullable()).default(null)
 }
 
@@ -36,23 +33,13 @@ const entrySchema = z.object({
     .min(1, NO_SPORT)
     .transform((name) => sportNamed(name) ?? 'other'),
   start: z
-    .preprocess(
-      (text) =>
-        typeof text === 'string'
-          ? text
-              .trim()
-              .toUpperCase()
-              .replace(' ', 'T')
-              .replace(/ ?([+-]\d\d):?(\d\d)$/, '$1:$2')
-          : text,
-      instantSchema,
-    )
+    .preprocess(tidyInstant, instantSchema)
     .refine(
       (start) => Date.parse(start) >= EARLIEST_START_MS,
       'An activity cannot start before the year 2000.',
     ),
   durationSec: z.preprocess(
-    fromText,
+    numberFromText,
     amount('durationSec must be a number of seconds, from 1 second to 30 days.', 1, LONGEST_SEC),
   ),
   distanceM: optionalAmount('distanceM must be a number of metres, from 0 to 10,000 km.', 0, FURTHEST_M),

@@ -14,7 +14,7 @@ export type Day = string
 
 export const instantSchema = z.iso.datetime({
   offset: true,
-  error: 'A time must be an ISO 8601 instant, such as 2027-01-06T07:30:00Z.',
+  error: 'A time must be an ISO 8601 instant with Z or an offset, such as 2027-01-06T07:30:00Z.',
 })
 /** Stored as UTC to the millisecond (`toISOString`), so instants compare as strings. */
 export type Instant = string
