@@ -19,6 +19,8 @@ export interface RecordRow {
   /** 1 while the record is part of the athlete's state, 0 once it is only history. */
   in_window: number
   data: string
+  /** Only activities have this column. It finds an earlier import of any age. */
+  external_id?: string | null
 }
 
 export type RecordTable =

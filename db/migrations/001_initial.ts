@@ -50,6 +50,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 
   for (const name of RECORD_TABLES) {
     await athleteTable(name)
+      .$call((builder) =>
+        name === 'activities' ? builder.addColumn('external_id', 'varchar(200)') : builder,
+      )
       .addColumn('record_key', 'varchar(160)', required)
       .addColumn('day', 'varchar(10)', required)
       .addColumn('in_window', 'smallint', required)
@@ -58,6 +61,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       .execute()
     await index(`${name}_window`, name, ['athlete_id', 'in_window', 'day'])
   }
+  await index('activities_external', 'activities', ['athlete_id', 'external_id'])
 
   await athleteTable('writes')
     .addColumn('id', 'varchar(100)', required)

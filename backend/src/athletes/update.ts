@@ -38,6 +38,7 @@ function rowsOf<Name extends CollectionName>(
     day: 'date' in record ? record.date : order(record).slice(0, 10),
     in_window: 1,
     data: JSON.stringify(record),
+    ...('externalId' in record && { external_id: record.externalId }),
   }))
 }
 

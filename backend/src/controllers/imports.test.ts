@@ -154,3 +154,27 @@ it('imports by connection key and notes the sync', async () => {
   ).toHaveLength(1)
   expect((await athlete.state()).connections[0].lastSyncAt).toMatch(/^2027-01-04T08/)
 })
+
+it('knows an externalId of any age, even with a corrected date or from a run marked done', async () => {
+  const athlete = await server.onboard()
+  await post(athlete, { ...RUN, externalId: 'old', start: '2026-06-01T07:00:00Z' })
+  const { id, durationMin } = (await athlete.state()).sessions[0]
+  await athlete.ok('POST', `/sessions/${id}/done`, { durationMin, rpe: 4 })
+  await post(athlete, {
+    ...RUN,
+    externalId: 'done',
+    start: '2027-01-04T06:00:00Z',
+    durationSec: durationMin * 60,
+  })
+  await server.setClock('2027-04-05T08:00:00Z')
+  await athlete.state()
+  const moved = ['old', 'done', 'OLD'].map((externalId, index) => ({
+    ...RUN,
+    externalId,
+    start: `2027-04-0${index + 1}T07:00:00Z`,
+  }))
+  expect((await post(athlete, ...moved)).body).toMatchObject({
+    imported: [{ externalId: 'OLD' }],
+    duplicates: 2,
+  })
+})

@@ -39,6 +39,13 @@ export async function retiredOn<Name extends CollectionName>(
   return found.flat()
 }
 
+/** The days of the activities that were imported under these ids. */
+export async function daysImported(db: Queries, athleteId: string, externalIds: string[]): Promise<Day[]> {
+  if (externalIds.length === 0) return []
+  const query = db.selectFrom('activities').select('day').where('athlete_id', '=', athleteId)
+  return (await query.where('external_id', 'in', externalIds).execute()).map(({ day }) => day)
+}
+
 export interface ActivityPage {
   activities: Activity[]
   analyses: Analysis[]

@@ -1,5 +1,7 @@
 import { COLLECTION_NAMES } from '@coach/engine/records'
 import { CompiledQuery, sql } from 'kysely'
+import type { RawBuilder } from 'kysely'
+import type { RecordTable } from '../../../db'
 import { inChunks } from './database'
 import type { Queries, Transaction } from './database'
 import { jsonArrayOf, stateFrom, TABLE_OF } from './rows'
@@ -33,17 +35,13 @@ export async function loadState(db: Queries, id: string): Promise<StoredState | 
   return rows && stateFrom(rows)
 }
 
-const INCOMING = {
-  mariadb: {
-    day: sql<string>`values(day)`,
-    in_window: sql<number>`values(in_window)`,
-    data: sql<string>`values(data)`,
-  },
-  sqlite: {
-    day: sql<string>`excluded.day`,
-    in_window: sql<number>`excluded.in_window`,
-    data: sql<string>`excluded.data`,
-  },
+/** Sets every column but the key to the value that an upsert brings. */
+function incoming(
+  table: RecordTable,
+  valueOf: (column: string) => string,
+): Record<string, RawBuilder<never>> {
+  const columns = ['day', 'in_window', 'data', ...(table === 'activities' ? ['external_id'] : [])]
+  return Object.fromEntries(columns.map((column) => [column, sql.raw<never>(valueOf(column))]))
 }
 
 async function updateTable(
@@ -56,9 +54,11 @@ async function updateTable(
     const insert = db.insertInto(table).values(rows)
     const upsert =
       dialect === 'mariadb'
-        ? insert.onDuplicateKeyUpdate(INCOMING.mariadb)
+        ? insert.onDuplicateKeyUpdate(incoming(table, (column) => `values(${column})`))
         : insert.onConflict((conflict) =>
-            conflict.columns(['athlete_id', 'record_key']).doUpdateSet(INCOMING.sqlite),
+            conflict
+              .columns(['athlete_id', 'record_key'])
+              .doUpdateSet(incoming(table, (column) => `excluded.${column}`)),
           )
     await upsert.execute()
   }
