@@ -2,14 +2,19 @@ import { findTemplate } from '../library'
 import type { OnboardedState, PlannedSession, SessionTemplate, Step } from '../records'
 
 import { fitForm, fitSteps } from './fit'
+import { inWholeLengths, stopsMidPool } from './pool'
 import { raceSteps } from './raceSteps'
 import { easyStep } from './stretch'
 import { withTargets } from './targets'
 
+function personal(state: OnboardedState, { sport, raceDistance }: SessionTemplate, steps: Step[]): Step[] {
+  return withTargets(state, inWholeLengths(steps, sport, state.profile.pool), sport, raceDistance)
+}
+
 /** A library session with the athlete's own targets: as written, or fitted to `minutes`. */
 export function templateSteps(state: OnboardedState, template: SessionTemplate, minutes?: number): Step[] {
   const steps = minutes === undefined ? template.steps : fitSteps(template, state.profile, minutes)
-  return withTargets(state, steps, template.sport, template.raceDistance)
+  return personal(state, template, steps)
 }
 
 /** A reduction shrinks the work that was prescribed, which may already be less than the work as written. */
@@ -28,7 +33,7 @@ export function sessionSteps(state: OnboardedState, session: PlannedSession): St
     return withTargets(state, [{ ...easyStep(session), sec: session.durationMin * 60 }], session.sport, null)
   }
   const steps = fitSteps(template, state.profile, session.durationMin, workScaleOf(state, session, template))
-  return withTargets(state, steps, template.sport, template.raceDistance)
+  return personal(state, template, steps)
 }
 
 /** Says so where a session holds less work than its template's description promises. */
@@ -43,7 +48,11 @@ export function fitNoteOf(
     session.durationMin,
     workScaleOf(state, session, template),
   )
-  if (workShare === 1) return null
+  if (workShare === 1) {
+    return stopsMidPool(template.steps, template.sport, state.profile.pool)
+      ? 'For your 50 m pool, every repetition ends at a wall, and there are fewer of them.'
+      : null
+  }
   return workShare === 0
     ? 'There is no room for the efforts, so all of it is easy.'
     : `A shorter form of “${template.name}”, at the same intensity.`
