@@ -18,7 +18,7 @@ export function fitBesideKept(
   allKept: PlannedSession[],
   today: Day,
 ): PlannedSession[] {
-  const { profile, goal } = brief.state
+  const { profile } = brief.state
   const takenIds = new Set(allKept.map(({ id }) => id))
   const open = planned.filter(({ id, date }) => date >= today && !takenIds.has(id))
   const [from, to] = [addDays(brief.weekStart, -1), addDays(brief.weekStart, 7)]
@@ -48,9 +48,7 @@ export function fitBesideKept(
     fresh = [...fresh.filter((each) => each.date !== date), ...sameDay]
   }
   // Missed sessions still count against the week, so their minutes are never made up.
-  const spent = kept.filter(
-    ({ origin, date, status }) => origin === 'coach' && (date >= goal.startedOn || status === 'done'),
-  )
+  const spent = kept.filter(({ origin }) => origin === 'coach')
   fresh = trimTo(
     brief,
     fresh,

@@ -171,6 +171,9 @@ function remember(state: OnboardedState, monday: Day): OnboardedState {
 export function turnWeeks(state: OnboardedState, today: Day): OnboardedState {
   const active = state.weeks.find(({ status }) => status === 'active')
   const due = active ? weeksBetween(active.weekStart, today) : 0
+  // A flight west, or a corrected clock, can bring back a week that was already closed.
+  const isBack = due < 0 && state.weeks.some(({ weekStart }) => weekStart === mondayOf(today))
+  if (isBack) return replan(state, today)
   let next = state
   for (let left = Math.min(due, MOST_WEEKS_CAUGHT_UP) - 1; left >= 0; left--) {
     const monday = addDays(mondayOf(today), -7 * left)
