@@ -1,3 +1,4 @@
+import { needsClearance, redFlagAdvice } from '@coach/engine/athlete'
 import {
   checkinSchema,
   COLLECTIONS,
@@ -6,7 +7,14 @@ import {
   profileSchema,
   sessionSchema,
 } from '@coach/engine/records'
-import type { CollectionName, Day, Payload, QueuedWriteType, RecordOf } from '@coach/engine/records'
+import type {
+  CollectionName,
+  Day,
+  HealthEpisode,
+  Payload,
+  QueuedWriteType,
+  RecordOf,
+} from '@coach/engine/records'
 import { z } from 'zod'
 import type { Committed } from '../athletes/athletes'
 import type { Call } from '../http/call'
@@ -49,9 +57,20 @@ const theSession: Answer<{ sessionId: string }> = {
   schema: sessionSchema,
   of: (committed, { sessionId }, call) => recordIn(committed, call, 'sessions', sessionId),
 }
+const advisedEpisodeSchema = episodeSchema.extend({ warning: z.string().nullable() })
+
+/** A red flag keeps the plan paused, so a client that is not the app must hear of it too. */
+function advised(episode: HealthEpisode | undefined): z.infer<typeof advisedEpisodeSchema> | undefined {
+  if (!episode) return undefined
+  const warning = needsClearance(episode)
+    ? `${redFlagAdvice(episode.symptoms)} Your plan stays paused until you confirm a doctor's clearance.`
+    : null
+  return { ...episode, warning }
+}
+
 const theEpisode: Answer<{ episodeId: string }> = {
-  schema: episodeSchema,
-  of: (committed, { episodeId }, call) => recordIn(committed, call, 'episodes', episodeId),
+  schema: advisedEpisodeSchema,
+  of: async (made, { episodeId }, call) => advised(await recordIn(made, call, 'episodes', episodeId)),
 }
 const theGoal: Answer<unknown> = { schema: goalSchema, of: ({ state }) => state.goal }
 
@@ -115,10 +134,12 @@ export const WRITE_DETAILS: { [Type in QueuedWriteType]: Details<Payload<Type>> 
   episodeStarted: {
     summary: 'Pause the plan for sickness or injury. An episode that is already open takes the new symptoms',
     answer: {
-      schema: episodeSchema,
+      schema: advisedEpisodeSchema,
       of: async (made, _payload, call) =>
-        (await recordIn(made, call, 'episodes', made.writeId)) ??
-        made.state.episodes.find(({ end }) => end === null),
+        advised(
+          (await recordIn(made, call, 'episodes', made.writeId)) ??
+            made.state.episodes.find(({ end }) => end === null),
+        ),
     },
   },
   episodeEnded: { summary: 'Begin the return to training', answer: theEpisode },

@@ -185,3 +185,15 @@ test('an unchanged state is a 304, until a write or a new day', async () => {
   expect([await poll(), await poll()]).toEqual([200, 304])
   expect((await athlete.state()).asOf).toBe('2027-01-05')
 })
+
+test('the answer says "see a doctor" for as long as a red flag holds the return', async () => {
+  const athlete = await server.onboard()
+  const { id, warning } = await athlete.ok('POST', '/health-episodes', {
+    kind: 'injured',
+    symptoms: 'limping',
+  })
+  expect(warning).toContain('see a doctor this week')
+  expect(await athlete.ok('POST', `/health-episodes/${id}/end`)).toMatchObject({ returnStep: 0, warning })
+  const cleared = await athlete.ok('POST', `/health-episodes/${id}/clearance`)
+  expect(cleared).toMatchObject({ returnStep: 1, warning: null })
+})
