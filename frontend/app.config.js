@@ -3,7 +3,6 @@ const { version } = require('./package.json')
 
 const GREEN = '#1E7B34'
 const APP_ID = process.env.APP_ID ?? 'com.example.trainingcoach'
-const firebasePlugins = ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
 
 module.exports = {
   name: 'Training Coach',
@@ -16,6 +15,8 @@ module.exports = {
   ios: { bundleIdentifier: APP_ID, supportsTablet: true, googleServicesFile: firebase.ios },
   android: {
     package: APP_ID,
+    // The cache holds health data, and the server has it all.
+    allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: GREEN },
     googleServicesFile: firebase.android,
   },
@@ -24,6 +25,6 @@ module.exports = {
     'expo-font',
     'expo-secure-store',
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: GREEN }],
-    ...(firebase.android || firebase.ios ? firebasePlugins : []),
+    ...(firebase.android || firebase.ios ? ['./withFirebase'] : []),
   ],
 }
