@@ -41,6 +41,24 @@ describe('links', () => {
     await (await world.open(await world.newAccount(), '/race/plan')).sees('What is your sport?')
   })
 
+  it('follows a link after the sign-in that it needed, and only that once', async () => {
+    const { email, password } = await world.newAthlete()
+    const app = await world.open(null, '/race/results')
+    const signIn = async () => {
+      await app.field('Email').fill(email)
+      await app.field('Password').fill(password)
+      await app.page.getByRole('checkbox', { name: 'medical disclaimer' }).click()
+      await app.button('Sign in').click()
+    }
+    await signIn()
+    await app.button('Add a result').waitFor()
+    await app.button('Back').click()
+    await app.button('Settings').click()
+    await app.button('Sign out').click()
+    await signIn()
+    await app.sees('Today’s training')
+  })
+
   it('says that an unknown page does not exist, and offers the start', async () => {
     for (const [athlete, start] of [
       [await world.newAthlete(), 'Today’s training'],

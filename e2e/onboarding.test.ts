@@ -65,6 +65,20 @@ describe('onboarding', () => {
     },
   )
 
+  it('keeps the step and the answers over a restart, and forgets them at sign-out', async () => {
+    const app = await world.open(await world.newAccount())
+    const isStored = (wanted: boolean) =>
+      app.page.waitForFunction((is) => JSON.stringify(localStorage).includes('Lakeside') === is, wanted)
+    await next(app)
+    await app.field('course name').fill('Lakeside')
+    await isStored(true)
+    await app.page.reload()
+    expect(await app.field('course name').inputValue()).toBe('Lakeside')
+    await app.button('Back').click()
+    await app.button('Sign out').click()
+    await isStored(false)
+  })
+
   it('stores every optional answer of a triathlete, in metric', async () => {
     const athlete = await world.newAccount()
     const app = await world.open(athlete)

@@ -39,6 +39,8 @@ function modal(title: string): NativeStackNavigationOptions {
 
 // No path here may also be one of the API's, since one server answers both.
 const RootStack = createNativeStackNavigator({
+  // A link that is opened while signed out is followed after sign-in.
+  UNSTABLE_routeNamesChangeBehavior: 'lastUnhandled',
   screenOptions: {
     headerStyle: { backgroundColor: colors.green },
     headerTintColor: colors.white,
@@ -56,7 +58,11 @@ const RootStack = createNativeStackNavigator({
       if: useNeedsOnboarding,
       screenLayout: screenFrame,
       screens: {
-        Onboarding: { screen: Onboarding, linking: 'setup', options: { title: 'Set up your plan' } },
+        Onboarding: {
+          screen: Onboarding,
+          linking: 'setup',
+          options: { title: 'Set up your plan', headerLeft: () => null },
+        },
       },
     },
     Home: {

@@ -19,12 +19,13 @@ import { cache } from './slices/cache'
 import { preferences } from './slices/preferences'
 import { problems } from './slices/problems'
 import { queue } from './slices/queue'
+import { setup } from './slices/setup'
 import { view } from './slices/view'
 
 export const CACHE_KEY = 'coach.cache'
 const CACHE_VERSION = 1
 
-const reducer = combineSlices(account, cache, queue, problems, preferences, view)
+const reducer = combineSlices(account, cache, queue, problems, preferences, setup, view)
 export type RootState = ReturnType<typeof reducer>
 
 export interface PersistedStore {
@@ -42,7 +43,7 @@ async function migrate(stored: PersistedState): Promise<PersistedState> {
 
 /** The queue is not persisted here: redux-persist writes over a value that it failed to read. */
 export function createStore(storage: DeviceStorage): PersistedStore {
-  const whitelist = [cache.name, problems.name, preferences.name]
+  const whitelist = [cache.name, problems.name, preferences.name, setup.name]
   const config = { key: CACHE_KEY, version: CACHE_VERSION, storage, whitelist, migrate, timeout: 0 }
   const store = configureStore({
     reducer: persistReducer(config, reducer),

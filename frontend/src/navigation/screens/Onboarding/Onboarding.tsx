@@ -18,9 +18,10 @@ import {
 import { deviceTimezone } from '../../../platform/timezone'
 import { useAccount, useWrite } from '../../../store/hooks'
 import { space } from '../../../theme'
-import { FIRST_ANSWERS, readAnswers } from './answers'
+import { readAnswers } from './answers'
 import type { Answers, Problems } from './answers'
 import { stepOf, STEPS } from './steps'
+import { useSetup } from './useSetup'
 
 const LAST = STEPS.length - 1
 
@@ -29,8 +30,7 @@ export function Onboarding(): ReactElement | null {
   const trial = useTrial()
   const { signOut } = useAccount()
   const scroller = useRef<ScrollView>(null)
-  const [index, setIndex] = useState(0)
-  const [answers, setAnswers] = useState(FIRST_ANSWERS)
+  const { index, setIndex, answers, setAnswers } = useSetup()
   const [problems, setProblems] = useState<Problems>({})
 
   useEffect(() => {
@@ -42,7 +42,7 @@ export function Onboarding(): ReactElement | null {
       return true
     })
     return () => listener.remove()
-  }, [index])
+  }, [index, setIndex])
 
   const change = (patch: Partial<Answers>) => {
     setAnswers({ ...answers, ...patch })
