@@ -4,7 +4,7 @@ import { formatChance, VERDICT_NAMES } from '@coach/engine/race'
 import type { Verdict } from '@coach/engine/records'
 import { formatTime } from '@coach/engine/units'
 import { memo } from 'react'
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { colors, space } from '../theme'
 import { Grow, Row, Stack } from './Layout'
@@ -121,10 +121,12 @@ interface Props {
   preview: Preview
   /** Off where the screen shows the warning beside its field. */
   showsWarning?: boolean
+  /** Goes between the figures and their explanation. */
+  children?: ReactNode
 }
 
 /** What a change of target would mean. The editor and the coach's proposal card both show it. */
-export function TargetPreview({ preview, showsWarning = true }: Props): ReactElement {
+export function TargetPreview({ preview, showsWarning = true, children }: Props): ReactElement {
   const { before, after, sessions, training, clampNotes, powerNote } = preview
   const { warning, reason, chance = null, testOffer } = after.assessment ?? {}
   return (
@@ -132,6 +134,7 @@ export function TargetPreview({ preview, showsWarning = true }: Props): ReactEle
       {showsWarning && warning ? <Notice kind="warning">{warning}</Notice> : null}
       <Comparison before={before} after={after} />
       {powerNote ? <Caption tone="warning">{powerNote}</Caption> : null}
+      {children}
       {reason ? <Body>{reason}</Body> : null}
       {chance !== null && (
         <Caption>

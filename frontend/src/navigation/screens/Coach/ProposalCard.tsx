@@ -42,6 +42,30 @@ export function ProposalCard({ message, change }: Props): ReactElement {
   }
 
   const { icon, kind, headline } = proposalText(change, state)
+  const decision = isOpen && (
+    <>
+      {error && <Notice kind="error">{error}</Notice>}
+      <Row>
+        <Grow>
+          <Action
+            kind="outline"
+            title="Dismiss"
+            onPress={() => void decide('dismiss')}
+            busy={deciding === 'dismiss'}
+            disabled={deciding === 'apply'}
+          />
+        </Grow>
+        <Grow>
+          <Action
+            title="Apply"
+            onPress={() => void decide('apply')}
+            busy={deciding === 'apply'}
+            disabled={deciding === 'dismiss'}
+          />
+        </Grow>
+      </Row>
+    </>
+  )
   return (
     <Panel>
       <Row gap={space.md} testID="proposal">
@@ -55,29 +79,7 @@ export function ProposalCard({ message, change }: Props): ReactElement {
         {problem && <Tag label="Out of date" />}
       </Row>
       {problem && <Caption>{problem}</Caption>}
-      {preview && <TargetPreview preview={preview} />}
-      {isOpen && error && <Notice kind="error">{error}</Notice>}
-      {isOpen && (
-        <Row>
-          <Grow>
-            <Action
-              kind="outline"
-              title="Dismiss"
-              onPress={() => void decide('dismiss')}
-              busy={deciding === 'dismiss'}
-              disabled={deciding === 'apply'}
-            />
-          </Grow>
-          <Grow>
-            <Action
-              title="Apply"
-              onPress={() => void decide('apply')}
-              busy={deciding === 'apply'}
-              disabled={deciding === 'dismiss'}
-            />
-          </Grow>
-        </Row>
-      )}
+      {preview ? <TargetPreview preview={preview}>{decision}</TargetPreview> : decision}
       {message.applied && change.type === 'targetTime' && (
         <UndoTarget message={message} targetSec={change.targetTimeSec} />
       )}

@@ -35,16 +35,16 @@ export function Thread({ messages, isWaiting, send }: Conversation): ReactElemen
   const today = useToday()
   const scroller = useRef<ScrollView>(null)
   const last = messages.at(-1)
-  const lastTop = useRef(0)
+  const tops = useRef(new Map<string, number>()).current
   const isFresh = last !== undefined && dayOf(last) >= today
   const isSettled = last?.applied || last?.dismissed
   const chips =
     isFresh && !isSettled && (last.chips.length > 0 || last.proposedChange) ? last.chips : STARTERS
 
-  // A long answer is read from its top, but a card must show its buttons.
+  // A long answer is read from its top.
   const showLatest = () =>
-    last?.role === 'coach' && !last.proposedChange
-      ? scroller.current?.scrollTo({ y: lastTop.current - space.md, animated: false })
+    last?.role === 'coach'
+      ? scroller.current?.scrollTo({ y: (tops.get(last.id) ?? 0) - space.md, animated: false })
       : scroller.current?.scrollToEnd({ animated: false })
 
   return (
@@ -66,9 +66,8 @@ export function Thread({ messages, isWaiting, send }: Conversation): ReactElemen
             key={message.id}
             gap={space.sm}
             onLayout={({ nativeEvent }) => {
-              if (message.id !== last?.id) return
-              lastTop.current = nativeEvent.layout.y
-              showLatest()
+              tops.set(message.id, nativeEvent.layout.y)
+              if (message.id === last?.id) showLatest()
             }}
           >
             {(!previous || dayOf(previous) !== day) && (
