@@ -21,20 +21,9 @@ interface Props {
   onClose: () => void
 }
 
-function IssuedKey({ secret, onClose }: { secret: string; onClose: () => void }) {
-  const [isCopied, setCopied] = useState<boolean | null>(null)
-  const footer = (
-    <>
-      <Action
-        icon={isCopied ? 'check' : 'content-copy'}
-        title={isCopied ? 'Copied' : 'Copy key'}
-        onPress={() => setStringAsync(secret).then(setCopied, () => setCopied(false))}
-      />
-      <Action kind="quiet" title="Done" onPress={onClose} />
-    </>
-  )
+function IssuedKey({ secret }: { secret: string }) {
   return (
-    <Sheet visible title="Your key" onClose={onClose} footer={footer}>
+    <>
       <Notice kind="warning">Copy it now. It is shown only this once.</Notice>
       <Body selectable testID="connection-key" style={styles.key}>
         {secret}
@@ -43,10 +32,24 @@ function IssuedKey({ secret, onClose }: { secret: string; onClose: () => void })
         Post activity files to {IMPORT_ADDRESS} in a form field called “file”, with the header “Authorization:
         Bearer” and this key.
       </Caption>
+    </>
+  )
+}
+
+function KeyActions({ secret, onDone }: { secret: string; onDone: () => void }) {
+  const [isCopied, setCopied] = useState<boolean | null>(null)
+  return (
+    <>
       {isCopied === false && (
         <Notice kind="error">Copying failed. Select the key and copy it by hand.</Notice>
       )}
-    </Sheet>
+      <Action
+        icon={isCopied ? 'check' : 'content-copy'}
+        title={isCopied ? 'Copied' : 'Copy key'}
+        onPress={() => setStringAsync(secret).then(setCopied, () => setCopied(false))}
+      />
+      <Action kind="quiet" title="Done" onPress={onDone} />
+    </>
   )
 }
 
@@ -70,7 +73,13 @@ export function NewKeySheet({ visible, renewing, onClose }: Props): ReactElement
     onClose()
   }
 
-  if (secret) return <IssuedKey secret={secret} onClose={close} />
+  if (secret) {
+    return (
+      <Sheet visible title="Your key" onClose={close} footer={<KeyActions secret={secret} onDone={close} />}>
+        <IssuedKey secret={secret} />
+      </Sheet>
+    )
+  }
   const nameError = failure?.field === 'name' && !renewing ? failure.message : undefined
   return (
     <Sheet
