@@ -3,6 +3,7 @@ import { Pressable, StyleSheet } from 'react-native'
 import { colors, pressedLook, radius, space, TOUCH_SIZE } from '../theme'
 import { Icon } from './Icon'
 import type { IconName } from './Icon'
+import { pressedState } from './pressedState'
 import { Body } from './Text'
 
 export interface ChipProps {
@@ -14,7 +15,7 @@ export interface ChipProps {
 }
 
 export function Chip({ label, onPress, selected, icon, role = 'button' }: ChipProps): ReactElement {
-  const state = role === 'button' ? { 'aria-pressed': selected } : { 'aria-checked': Boolean(selected) }
+  const state = role === 'button' ? pressedState(selected) : { 'aria-checked': Boolean(selected) }
   return (
     <Pressable
       role={role}

@@ -10,6 +10,7 @@ import { Action } from './Action'
 import { IconButton } from './IconButton'
 import { Row } from './Layout'
 import { MonthGrid } from './MonthGrid'
+import { pressedState } from './pressedState'
 import { Body, Caption } from './Text'
 
 interface Props {
@@ -64,7 +65,7 @@ export function DatePicker({
       <Pressable
         role="button"
         aria-label={moment(day).format('dddd D MMMM YYYY')}
-        aria-pressed={day === value}
+        {...pressedState(day === value)}
         disabled={isOut}
         onPress={() => onChoose(day)}
         style={({ pressed }) => [

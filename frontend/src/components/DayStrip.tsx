@@ -6,6 +6,7 @@ import { Pressable, StyleSheet, View } from 'react-native'
 import { useAthlete, useToday } from '../store/hooks'
 import { colors, pressedLook, radius, space, ZONE_COLORS } from '../theme'
 import { Body, Caption } from './Text'
+import { useIsNarrow } from './useIsNarrow'
 
 interface Props {
   days: Day[]
@@ -18,8 +19,9 @@ const MOST_DOTS = 3
 export function DayStrip({ days, selected, onSelect }: Props): ReactElement {
   const { sessions } = useAthlete()
   const today = useToday()
+  const isNarrow = useIsNarrow()
   return (
-    <View role="radiogroup" aria-label="Day" style={styles.strip}>
+    <View role="radiogroup" aria-label="Day" style={isNarrow ? styles.edgeToEdge : styles.strip}>
       {days.map((day) => {
         const planned = sessions.filter((session) => session.date === day && countsAsPlanned(session))
         const count = planned.length === 1 ? '1 session' : `${planned.length || 'no'} sessions`
@@ -61,6 +63,14 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     borderWidth: 1,
     borderRadius: radius.control,
+    borderColor: colors.green,
+    backgroundColor: colors.card,
+  },
+  edgeToEdge: {
+    flexDirection: 'row',
+    margin: -space.lg,
+    marginBottom: 0,
+    borderBottomWidth: 1,
     borderColor: colors.green,
     backgroundColor: colors.card,
   },

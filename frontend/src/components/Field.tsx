@@ -42,7 +42,7 @@ export function Field(props: Props): ReactElement {
   } = props
   const [isFocused, setFocused] = useState(false)
   return (
-    <Labelled {...{ label, hint, error, hideLabel, dark }}>
+    <Labelled {...{ label, hint, error, hideLabel, dark, isFocused }}>
       <Input
         aria-label={label}
         aria-invalid={Boolean(error)}

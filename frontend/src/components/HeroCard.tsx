@@ -1,11 +1,15 @@
 import type { Sport } from '@coach/engine/records'
 import type { ReactElement, ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
-import { colors, radius, shadow, space } from '../theme'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { colors, CONTENT_WIDTH, radius, shadow, space } from '../theme'
 import { Action } from './Action'
 import type { Offer } from './Action'
 import { Scene } from './Scene'
 import { Body, Caption, Title } from './Text'
+import { unbroken } from './unbroken'
+
+/** The least height, as a share of the width, at which the picture shows its athlete whole. */
+const LOWEST_SHARE = 0.37
 
 interface Props {
   sport: Sport
@@ -17,15 +21,16 @@ interface Props {
 }
 
 export function HeroCard({ sport, eyebrow, title, detail, action, children }: Props): ReactElement {
+  const width = Math.min(useWindowDimensions().width, CONTENT_WIDTH) - 2 * space.lg
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, { minHeight: width * LOWEST_SHARE }]}>
       <Scene sport={sport} />
       <View style={styles.words}>
         <Caption bold tone="light" style={styles.eyebrow}>
           {eyebrow}
         </Caption>
         <Title tone="light" numberOfLines={3}>
-          {title}
+          {unbroken(title)}
         </Title>
         {detail ? <Body tone="light">{detail}</Body> : null}
         {children}
@@ -38,7 +43,6 @@ export function HeroCard({ sport, eyebrow, title, detail, action, children }: Pr
 const styles = StyleSheet.create({
   card: {
     ...shadow,
-    minHeight: 188,
     justifyContent: 'space-between',
     gap: space.lg,
     padding: space.lg,

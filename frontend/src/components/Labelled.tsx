@@ -25,9 +25,9 @@ export const inputBox = {
 } satisfies ViewStyle
 
 /** A label above a control, and its error or hint below. */
-export function Labelled(props: LabelProps & { children: ReactNode }): ReactElement {
-  const { label, hint, error, hideLabel, dark, children } = props
-  const ref = useRevealed(Boolean(error))
+export function Labelled(props: LabelProps & { children: ReactNode; isFocused?: boolean }): ReactElement {
+  const { label, hint, error, hideLabel, dark, isFocused, children } = props
+  const ref = useRevealed(Boolean(error), isFocused)
   return (
     <View ref={ref} collapsable={false} style={styles.group}>
       {!hideLabel && (

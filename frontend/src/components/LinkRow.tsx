@@ -5,6 +5,7 @@ import { Icon } from './Icon'
 import type { IconName } from './Icon'
 import { Grow } from './Layout'
 import { Body, Caption } from './Text'
+import { unbroken } from './unbroken'
 
 interface Props {
   title: string
@@ -36,7 +37,7 @@ export function LinkRow(props: Props): ReactElement {
       {left ?? (icon && <Icon name={icon} size={24} color={destructive ? colors.red : colors.green} />)}
       <Grow gap={2}>
         <Body bold={!disabled} tone={destructive ? 'error' : disabled ? 'muted' : 'plain'}>
-          {title}
+          {unbroken(title)}
         </Body>
         {detail ? <Caption>{detail}</Caption> : null}
         {children}

@@ -1,5 +1,4 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
-import { HeaderHeightContext } from '@react-navigation/elements'
 import { useContext, useRef, useState } from 'react'
 import type { ReactElement, ReactNode, RefObject } from 'react'
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native'
@@ -7,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors, column, space } from '../theme'
 import { RevealContext, useRevealer } from './reveal'
 import { ToastOutlet, ToastRoom } from './Toast'
+import { useKeyboardOffset } from './useKeyboardOffset'
 
 interface Props {
   children: ReactNode
@@ -15,6 +15,7 @@ interface Props {
   /** Off for a screen that brings its own list. */
   scroll?: boolean
   padded?: boolean
+  /** For a screen without a header. */
   dark?: boolean
   onRefresh?: () => Promise<unknown>
   scrollRef?: RefObject<ScrollView | null>
@@ -27,7 +28,7 @@ export function Screen(props: Props): ReactElement {
   const scrollRef = props.scrollRef ?? ownRef
   const revealer = useRevealer(scrollRef)
   const insets = useSafeAreaInsets()
-  const headerHeight = useContext(HeaderHeightContext) ?? 0
+  const [keyboardOffset, measure] = useKeyboardOffset()
   const homeBar = useContext(BottomTabBarHeightContext) === undefined ? insets.bottom : 0
   const underContent = footer ? 0 : homeBar
   const [isRefreshing, setRefreshing] = useState(false)
@@ -41,10 +42,11 @@ export function Screen(props: Props): ReactElement {
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={headerHeight}
-      style={[styles.fill, dark && styles.dark]}
+      keyboardVerticalOffset={keyboardOffset - (footer ? homeBar : 0)}
+      onLayout={measure}
+      style={[styles.fill, dark && [styles.dark, { paddingTop: insets.top }]]}
     >
-      <View ref={revealer.frameRef} role="main" style={styles.fill}>
+      <View ref={revealer.frameRef} role="main" collapsable={false} style={styles.fill}>
         {scroll ? (
           <ScrollView
             ref={scrollRef}

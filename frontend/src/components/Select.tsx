@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
     borderWidth: 0,
     backgroundColor: colors.card,
     color: colors.text,
+    fontFamily: 'System',
     fontSize: type.body.fontSize,
   },
 })

@@ -12,6 +12,7 @@ import { Grow, Row } from './Layout'
 import { SportIcon } from './SportIcon'
 import { Tag } from './Tag'
 import { Body, Caption } from './Text'
+import { unbroken } from './unbroken'
 import { ZoneTag } from './ZoneTag'
 
 const STATUS_TAGS = {
@@ -48,7 +49,7 @@ export function SessionRow({ session, onPress, right }: Props): ReactElement {
         <SportIcon sport={session.sport} muted={isOff} />
         <Grow gap={2}>
           <Body bold tone={isOff ? 'muted' : 'plain'} style={session.status === 'removed' && styles.struck}>
-            {session.name}
+            {unbroken(session.name)}
           </Body>
           <Row wrap style={styles.facts}>
             <Caption>{formatMinutes(session.durationMin)}</Caption>

@@ -1,11 +1,13 @@
+import { useRef } from 'react'
 import type { ReactElement, ReactNode } from 'react'
 import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors, column, space } from '../theme'
 import { IconButton } from './IconButton'
 import { Grow, Row } from './Layout'
-import { RevealContext } from './reveal'
+import { RevealContext, useRevealer } from './reveal'
 import { Title } from './Text'
+import { unbroken } from './unbroken'
 
 // On the web a modal takes its dialog role, and the focus, only when its animation has ended.
 const ENTRANCE = Platform.OS === 'web' ? 'none' : 'fade'
@@ -18,6 +20,26 @@ interface Props {
   footer?: ReactNode
 }
 
+function SheetBody({ children }: { children: ReactNode }) {
+  const scrollRef = useRef<ScrollView>(null)
+  const { frameRef, onScroll, reveal } = useRevealer(scrollRef)
+  return (
+    <View ref={frameRef} collapsable={false} style={styles.frame}>
+      <ScrollView
+        ref={scrollRef}
+        tabIndex={0}
+        onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}
+        scrollEventThrottle={16}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.body}
+      >
+        <RevealContext value={reveal}>{children}</RevealContext>
+      </ScrollView>
+    </View>
+  )
+}
+
+/** iOS presents one modal at a time: change a sheet's content, and never swap it for another sheet. */
 export function Sheet({ visible, title, onClose, children, footer }: Props): ReactElement | null {
   const insets = useSafeAreaInsets()
   if (!visible) return null
@@ -30,18 +52,20 @@ export function Sheet({ visible, title, onClose, children, footer }: Props): Rea
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + space.xl }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.scrim, { paddingTop: insets.top + space.xl }]}
+      >
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.outside} />
         <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <Row style={styles.head}>
             <Grow>
-              <Title>{title}</Title>
+              <Title>{unbroken(title)}</Title>
             </Grow>
             <IconButton icon="close" label="Close" color={colors.muted} onPress={onClose} />
           </Row>
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-            <RevealContext value={null}>{children}</RevealContext>
-          </ScrollView>
+          <SheetBody>{children}</SheetBody>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
@@ -60,6 +84,13 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   head: { paddingLeft: space.lg, paddingRight: space.sm, paddingTop: space.md },
+  frame: { flexShrink: 1 },
   body: { padding: space.lg, paddingTop: space.sm, gap: space.lg },
-  footer: { paddingHorizontal: space.lg, paddingBottom: space.lg, gap: space.sm },
+  footer: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    gap: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+  },
 })

@@ -1,5 +1,6 @@
 import { createContext, useContext, useEffect, useMemo, useRef } from 'react'
 import type { RefObject } from 'react'
+import { Keyboard } from 'react-native'
 import type { ScrollView, View } from 'react-native'
 import { space } from '../theme'
 
@@ -40,12 +41,17 @@ export function useRevealer(scrollRef: RefObject<ScrollView | null>): Revealer {
   }, [scrollRef])
 }
 
-/** Gives the ref for a view that scrolls into sight whenever `isWanted` turns on. */
-export function useRevealed(isWanted: boolean): RefObject<View | null> {
+/** Gives the ref for a view that scrolls into sight whenever `isWanted` turns on, or the keyboard opens for it. */
+export function useRevealed(isWanted: boolean, isFocused = false): RefObject<View | null> {
   const ref = useRef<View>(null)
   const reveal = useContext(RevealContext)
   useEffect(() => {
     if (isWanted && ref.current) reveal?.(ref.current)
   }, [isWanted, reveal])
+  useEffect(() => {
+    if (!isFocused) return
+    const listener = Keyboard.addListener('keyboardDidShow', () => ref.current && reveal?.(ref.current))
+    return () => listener.remove()
+  }, [isFocused, reveal])
   return ref
 }

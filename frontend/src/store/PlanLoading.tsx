@@ -1,4 +1,5 @@
 import { hideAsync } from 'expo-splash-screen'
+import { StatusBar } from 'expo-status-bar'
 import { useEffect } from 'react'
 import type { ReactElement } from 'react'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
@@ -16,6 +17,7 @@ export function PlanLoading(): ReactElement {
 
   return (
     <View role="main" style={styles.screen}>
+      <StatusBar style="dark" />
       {isDelayed ? (
         <>
           <EmptyState

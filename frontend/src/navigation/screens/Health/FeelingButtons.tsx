@@ -3,7 +3,7 @@ import { feelingSchema } from '@coach/engine/records'
 import type { Feeling } from '@coach/engine/records'
 import type { ReactElement } from 'react'
 import { Pressable, StyleSheet } from 'react-native'
-import { Caption, Icon, Row } from '../../../components'
+import { Caption, Icon, pressedState, Row } from '../../../components'
 import type { IconName } from '../../../components'
 import { colors, pressedLook, radius, space } from '../../../theme'
 
@@ -29,7 +29,7 @@ export function FeelingButtons({ value, onPick }: Props): ReactElement {
             key={feeling}
             role="button"
             aria-label={FEELING_NAMES[feeling]}
-            aria-pressed={isChosen}
+            {...pressedState(isChosen)}
             onPress={() => onPick(feeling)}
             style={({ pressed }) => [styles.button, isChosen && styles.chosen, pressed && pressedLook]}
           >

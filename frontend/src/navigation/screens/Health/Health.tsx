@@ -1,5 +1,4 @@
 import { currentEpisode } from '@coach/engine/athlete'
-import { Fragment } from 'react'
 import type { ReactElement } from 'react'
 import { Caption, Screen } from '../../../components'
 import { useAthlete } from '../../../store/hooks'
@@ -11,12 +10,13 @@ import { ReturnCard } from './ReturnCard'
 export function Health(): ReactElement {
   const episode = currentEpisode(useAthlete())
   return (
-    <Screen>
+    // A new episode opens at its top, where any advice to see a doctor is.
+    <Screen key={episode?.id}>
       {episode && (
-        <Fragment key={episode.id}>
+        <>
           <EpisodeCard episode={episode} />
           <ReturnCard episode={episode} />
-        </Fragment>
+        </>
       )}
       {episode?.end !== null && <ReportForm />}
       <CycleCard />

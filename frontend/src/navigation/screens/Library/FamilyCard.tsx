@@ -9,7 +9,6 @@ import { Caption, Grow, Icon, LinkRow, Row, SportIcon, ZoneTag } from '../../../
 import { ProfileBars } from '../../../components/ProfileBars'
 import { colors, radius, shadow, space, TOUCH_SIZE } from '../../../theme'
 import { LevelRow } from './LevelRow'
-import { unbroken } from './words'
 
 interface Props extends FamilyListing {
   suited: ReadonlySet<SessionTemplate>
@@ -33,7 +32,7 @@ function Card({ lead, levels, suited, isFavourite, isExpanded, onToggle, onOpen 
   return (
     <View testID="family" style={styles.card}>
       <View style={styles.clip}>
-        <LinkRow title={unbroken(name)} left={<SportIcon sport={sport} />} onPress={() => onOpen(lead)}>
+        <LinkRow title={name} left={<SportIcon sport={sport} />} onPress={() => onOpen(lead)}>
           <Row wrap style={styles.facts}>
             <Caption>{formatMinutes(lead.minutes)}</Caption>
             <ZoneTag zone={zone} />

@@ -33,7 +33,6 @@ import { AddSheet } from './AddSheet'
 import { Facts } from './Facts'
 import { EasierHarder, Levels } from './Levels'
 import { useSuited } from './useSuited'
-import { unbroken } from './words'
 import { ZoneTimes } from './ZoneTimes'
 
 interface Props extends Listing {
@@ -89,7 +88,7 @@ export function TemplateDetail({ template, minutes, date, onShow, onOpen }: Prop
       <HeroCard
         sport={sport}
         eyebrow={SPORT_NAMES[sport] + (levelCount > 1 ? ` · Level ${template.level} of ${levelCount}` : '')}
-        title={unbroken(fittedName(template, profile, shownMinutes))}
+        title={fittedName(template, profile, shownMinutes)}
         detail={`${formatMinutes(shownMinutes)} · Z${zone} ${ZONE_NAMES[zone]}`}
       >
         {suited.has(template) && (

@@ -1,5 +1,6 @@
 import { PHASE_NAMES } from '@coach/engine/records'
 import type { SessionTemplate, TemplatePhase } from '@coach/engine/records'
+import { unbroken } from '../../../components/unbroken'
 
 export function phaseName(phase: TemplatePhase): string {
   return phase === 'return' ? 'Return from illness' : PHASE_NAMES[phase]
@@ -7,11 +8,6 @@ export function phaseName(phase: TemplatePhase): string {
 
 export function sessionCount(count: number): string {
   return `${count} ${count === 1 ? 'session' : 'sessions'}`
-}
-
-/** A name whose set, such as "4 × 6 min", stays on one line. */
-export function unbroken(name: string): string {
-  return name.replace(/ ([×+]) /g, '\u00a0$1\u00a0').replace(/(\d) (?=(min|s|m)\b)/g, '$1\u00a0')
 }
 
 /** What sets a level apart, for a list that has already named the family. */

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { TextStyle } from 'react-native'
 import Svg, { Circle, Line, Rect } from 'react-native-svg'
-import { Caption, Row } from '../../../components'
+import { Caption, Row, useIsNarrow } from '../../../components'
 import { colors, radius, space, ZONE_COLORS } from '../../../theme'
 
 const BANDS: [Verdict, string][] = [
@@ -56,6 +56,7 @@ const Track = memo(function Track({ axis }: { axis: Axis }) {
   const at = (sec: number) => shareOf(axis, sec)
   const x = (sec: number) => percent(at(sec))
   const edges = [0, at(limits.ambitious), at(limits.realistic), at(limits.comfortable), 1]
+  const isNarrow = useIsNarrow()
   const hasLikely = likelySec !== predictedSec
   return (
     <>
@@ -90,7 +91,7 @@ const Track = memo(function Track({ axis }: { axis: Axis }) {
       {hasLikely && <Caption style={under(at(likelySec))}>{`Likely ${formatTime(likelySec)}`}</Caption>}
       <Row wrap spread gap={space.xs} style={styles.legend}>
         {BANDS.map(([verdict, backgroundColor]) => (
-          <Row key={verdict} gap={3}>
+          <Row key={verdict} gap={3} style={isNarrow && styles.half}>
             <View style={[styles.dot, { backgroundColor }]} />
             <Caption style={styles.key}>{VERDICT_NAMES[verdict]}</Caption>
           </Row>
@@ -167,6 +168,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.dark,
   },
   legend: { marginTop: space.sm },
+  half: { width: '48%' },
   dot: { width: 8, height: 8, borderRadius: radius.pill },
   key: { fontSize: 12 },
 })

@@ -8,6 +8,7 @@ import { useNavigation } from '@react-navigation/native'
 import type { StaticScreenProps } from '@react-navigation/native'
 import { useMemo, useState } from 'react'
 import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
 import {
   Body,
   Caption,
@@ -19,10 +20,12 @@ import {
   Screen,
   SportIcon,
   Tag,
+  unbroken,
   ZoneTag,
 } from '../../../components'
 import { ProfileBars } from '../../../components/ProfileBars'
 import { useAthlete } from '../../../store/hooks'
+import { colors, space } from '../../../theme'
 import { MissingSession } from './MissingSession'
 import { SwapSheet } from './SwapSheet'
 import { useSession } from './useSession'
@@ -53,7 +56,9 @@ function AlternativeRow({ alternative, onPress }: { alternative: Alternative; on
           <Tag key={item} kind="warning" label={`Needs ${EQUIPMENT_NAMES[item].toLowerCase()}`} />
         ))}
       </Row>
-      <ProfileBars decorative steps={steps} sport={template.sport} height={24} />
+      <View style={styles.bars}>
+        <ProfileBars decorative steps={steps} sport={template.sport} height={24} />
+      </View>
     </LinkRow>
   )
 }
@@ -78,7 +83,7 @@ export function Swap({ route }: StaticScreenProps<{ sessionId: string }>): React
   return (
     <Screen>
       <Body tone="muted">
-        {`In place of ${session.name}, ${formatMinutes(session.durationMin)} on ${formatDay(session.date)}.`}
+        {`In place of ${unbroken(session.name)}, ${formatMinutes(session.durationMin)} on ${formatDay(session.date)}.`}
       </Body>
       <Choices label="What you need" hideLabel options={WISHES} value={wish} onChange={setWish} />
       {alternatives.length === 0 ? (
@@ -89,12 +94,10 @@ export function Swap({ route }: StaticScreenProps<{ sessionId: string }>): React
         />
       ) : (
         <Panel flush>
-          {alternatives.map((alternative) => (
-            <AlternativeRow
-              key={alternative.template.id}
-              alternative={alternative}
-              onPress={() => setChosen(alternative)}
-            />
+          {alternatives.map((alternative, index) => (
+            <View key={alternative.template.id} style={index > 0 && styles.divided}>
+              <AlternativeRow alternative={alternative} onPress={() => setChosen(alternative)} />
+            </View>
           ))}
         </Panel>
       )}
@@ -109,3 +112,8 @@ export function Swap({ route }: StaticScreenProps<{ sessionId: string }>): React
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  bars: { paddingVertical: space.xs },
+  divided: { borderTopWidth: 1, borderTopColor: colors.line },
+})

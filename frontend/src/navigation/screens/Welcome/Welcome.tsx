@@ -1,7 +1,6 @@
 import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import {
   Action,
   Body,
@@ -29,7 +28,6 @@ const NOT_ACCEPTED: Refused = {
 
 export function Welcome(): ReactElement {
   const { signIn, register, hasExpired } = useAccount()
-  const { top } = useSafeAreaInsets()
   const [isNew, setNew] = useState(false)
   const [email, setEmail] = useState('')
   const [password, setPassword] = useState('')
@@ -60,7 +58,7 @@ export function Welcome(): ReactElement {
 
   return (
     <Screen dark>
-      <View style={[styles.cover, { marginTop: top }]}>
+      <View style={styles.cover}>
         <Scene sport="run" />
         <Stack gap={space.xs} style={styles.pitch}>
           <Figure role="heading" aria-level={1} tone="light">

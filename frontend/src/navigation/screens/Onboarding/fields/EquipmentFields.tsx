@@ -19,6 +19,7 @@ export function EquipmentFields({ sport, value, onChange }: Props): ReactElement
   return (
     <MultiChoices
       label="Equipment"
+      hideLabel
       options={asked.map((item) => ({ value: item, label: EQUIPMENT_NAMES[item] }))}
       values={value}
       onChange={onChange}

@@ -20,5 +20,7 @@ interface Props {
 }
 
 export function PlanModeField({ value, onChange }: Props): ReactElement {
-  return <Choices label="Plan mode" layout="cards" options={MODES} value={value} onChange={onChange} />
+  return (
+    <Choices label="Plan mode" hideLabel layout="cards" options={MODES} value={value} onChange={onChange} />
+  )
 }

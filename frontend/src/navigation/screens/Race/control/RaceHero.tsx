@@ -3,7 +3,7 @@ import { DISTANCE_NAMES, isTriathlon } from '@coach/engine/records'
 import type { Day, OnboardedState } from '@coach/engine/records'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { Figure, HeroCard } from '../../../../components'
+import { Figure, HeroCard, Title, useIsNarrow } from '../../../../components'
 
 function daysToGo(days: number): string {
   return days === 0 ? 'Race day' : days === 1 ? 'Tomorrow' : `${days} days to go`
@@ -17,6 +17,7 @@ interface Props {
 
 export function RaceHero({ state: { goal }, today, isOver }: Props): ReactElement {
   const navigation = useNavigation()
+  const Countdown = useIsNarrow() ? Title : Figure
   const sport = isTriathlon(goal.distance) ? 'bike' : 'run'
   const distance = DISTANCE_NAMES[goal.distance]
   if (goal.raceDate === null) {
@@ -39,7 +40,7 @@ export function RaceHero({ state: { goal }, today, isOver }: Props): ReactElemen
       detail={`${formatDay(goal.raceDate)} ${goal.raceDate.slice(0, 4)}`}
       action={isOver ? undefined : { title: 'Edit race', onPress: () => navigation.navigate('EditRace') }}
     >
-      {!isOver && <Figure tone="light">{daysToGo(daysBetween(today, goal.raceDate))}</Figure>}
+      {!isOver && <Countdown tone="light">{daysToGo(daysBetween(today, goal.raceDate))}</Countdown>}
     </HeroCard>
   )
 }

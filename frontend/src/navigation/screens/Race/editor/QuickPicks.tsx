@@ -5,7 +5,7 @@ import { formatTime, spellTime } from '@coach/engine/units'
 import { memo } from 'react'
 import type { ReactElement, ReactNode } from 'react'
 import { Pressable, StyleSheet } from 'react-native'
-import { Body, Caption, Row, Stack } from '../../../../components'
+import { Body, Caption, pressedState, Row, Stack } from '../../../../components'
 import { colors, pressedLook, radius, space, TOUCH_SIZE } from '../../../../theme'
 import { useSteadyCallback } from './useSteadyCallback'
 
@@ -29,7 +29,7 @@ function Key({ label, isChosen, onPress, children }: KeyProps) {
     <Pressable
       role="button"
       aria-label={label}
-      aria-pressed={isChosen}
+      {...pressedState(isChosen)}
       onPress={onPress}
       style={({ pressed }) => [styles.key, isChosen && styles.chosen, pressed && pressedLook]}
     >
