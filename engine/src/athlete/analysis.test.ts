@@ -28,6 +28,23 @@ describe('analysis', () => {
     expect(JSON.stringify(analysis)).not.toMatch(/TSS|CTL|ATL|TRIMP|\bload\b|RPE/i)
   })
 
+  it.each([
+    ['run-test-2', 0.7, 10, /took the test/, /Keep the next two days easy/],
+    ['run-test-1', 1, 5, /took the test/, /undersell/],
+    ['strength-core-1', 1, 6, /right effort, which makes you harder to injure/, /Nothing to change/],
+    ['strength-core-1', 1, 9, /planned time\./, /Stop each set/],
+    ['mobility-hips-1', 1, 2, /moving freely/, /Nothing to change/],
+    ['mobility-hips-1', 1, 6, /planned time\./, /mild stretch/],
+    ['run-easy-1', 1, 1, /right effort/, /Nothing to change/],
+  ])('judges %s by its own purpose (%#)', (templateId, share, rpe, worked, change) => {
+    const athlete = onboardedAthlete()
+    const sessionId = athlete.write('sessionAdded', { templateId, date: MONDAY })
+    const { durationMin } = athlete.state.sessions.find(({ id }) => id === sessionId)
+    athlete.write('sessionDone', { sessionId, durationMin: Math.round(durationMin * share), rpe })
+    expect(athlete.state.analyses[0].worked).toMatch(worked)
+    expect(athlete.state.analyses[0].change).toMatch(change)
+  })
+
   it("speaks in the athlete's units", () => {
     const athlete = onboardedAthlete({ profile: { units: 'imperial' } })
     importWorkout(athlete, addDays(MONDAY, -1), 50, { distanceM: 10_000, avgHr: 151 })

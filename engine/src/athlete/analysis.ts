@@ -1,5 +1,7 @@
 import type { Activity, ActivitySport, Analysis, OnboardedState, PlannedSession } from '../records'
-import { formatDistance, formatMinutes, formatPace } from '../units'
+import { formatDistance, formatMinutes, formatPace, formatTime } from '../units'
+import { onSession, paceOf } from './feedback'
+import type { Feedback } from './feedback'
 
 export const ACTIVITY_NAMES: Record<ActivitySport, string> = {
   run: 'Run',
@@ -10,16 +12,6 @@ export const ACTIVITY_NAMES: Record<ActivitySport, string> = {
   other: 'Other activity',
 }
 
-type Feedback = Pick<Analysis, 'worked' | 'change'>
-
-/** The share of the planned time within which a session counts as done as planned. */
-const ON_TIME = 0.15
-/** Zone 2 ends at 87% of threshold speed; the rest allows for GPS error and downhills. */
-const FASTEST_EASY_SHARE = 0.9
-
-const paceOf = ({ sport, distanceM, durationSec }: Activity): number | null =>
-  sport === 'run' && distanceM ? (durationSec * 1000) / distanceM : null
-
 function summary(
   { profile }: OnboardedState,
   activity: Activity,
@@ -28,8 +20,10 @@ function summary(
   const { distanceM, avgHr, rpe, sport } = activity
   const pace = paceOf(activity)
   const facts = [
-    formatMinutes(activity.durationSec / 60) +
-      (session ? ` of ${formatMinutes(session.durationMin)} planned` : ''),
+    session?.isRace
+      ? formatTime(activity.durationSec)
+      : formatMinutes(activity.durationSec / 60) +
+        (session ? ` of ${formatMinutes(session.durationMin)} planned` : ''),
     distanceM && (sport === 'swim' ? `${Math.round(distanceM)} m` : formatDistance(distanceM, profile.units)),
     pace && formatPace(pace, profile.units),
     avgHr && `average heart rate ${avgHr}`,
@@ -61,43 +55,6 @@ function unplanned(state: OnboardedState, { date, sport }: Activity): Feedback {
   }
 }
 
-function planned({ profile }: OnboardedState, activity: Activity, session: PlannedSession): Feedback {
-  const share = activity.durationSec / 60 / session.durationMin
-  const isEasy = session.zone <= 2
-  const pace = paceOf(activity)
-  const threshold = profile.thresholdPaceSecPerKm
-  // Each zone spans two points of felt effort: zone 2 is 3 to 4 out of 10.
-  const overEffort = activity.rpe === null ? 0 : activity.rpe - session.zone * 2
-  const wasTooFast = isEasy && pace !== null && threshold !== null && threshold / pace > FASTEST_EASY_SHARE
-  const [wasShort, wasLong] = [share < 1 - ON_TIME, share > 1 + ON_TIME]
-
-  let worked = 'You did the planned time.'
-  if (wasShort)
-    worked = `You got ${formatMinutes(activity.durationSec / 60)} in, and a shorter session still counts.`
-  else if (wasLong) worked = 'You had the stamina for the whole session and more.'
-  else if (activity.rpe !== null && Math.abs(overEffort + 0.5) < 2 && !wasTooFast) {
-    worked = `You did the planned time at the right effort, ${isEasy ? 'which builds endurance' : 'which builds speed and strength'}.`
-  }
-
-  let change = 'Nothing to change. Do the next one the same way.'
-  if (overEffort >= 2 && wasShort) {
-    change =
-      'It felt harder than it should and ended early. Start slower next time, and check in tomorrow so the plan can ease off.'
-  } else if (wasTooFast)
-    change = 'That was too fast for an easy run. Slow down until you can talk in full sentences.'
-  else if (overEffort >= 2) {
-    change = isEasy
-      ? 'It felt too hard for an easy day. Back off next time until you could hold a conversation.'
-      : 'It felt harder than intended. Start the efforts at the easier end of their range next time.'
-  } else if (wasShort)
-    change = 'Do not make up the missing minutes. If time is tight, shorten the session before you start.'
-  else if (wasLong) change = 'Stop nearer the planned time, so that you are fresh for the next session.'
-  else if (overEffort <= -3 && !isEasy) {
-    change = 'It felt easier than intended. Aim for the harder end of the range next time.'
-  }
-  return { worked, change }
-}
-
 function feedback(state: OnboardedState, activity: Activity, session: PlannedSession | undefined): Feedback {
   if (activity.isFlagged) {
     return {
@@ -106,13 +63,7 @@ function feedback(state: OnboardedState, activity: Activity, session: PlannedSes
       change: 'Check the sport and distance on your watch, then delete this and add it again.',
     }
   }
-  if (session?.isRace) {
-    return {
-      worked: 'You raced. This is what the training was for.',
-      change: 'Rest, eat well and keep the next days easy.',
-    }
-  }
-  return session ? planned(state, activity, session) : unplanned(state, activity)
+  return session ? onSession(state, activity, session) : unplanned(state, activity)
 }
 
 /** What worked and what to change. The state already holds the activity and its matched session, done. */

@@ -69,6 +69,10 @@ export function firstGoalPaceWeek(state: OnboardedState, today: Day): Day | null
 }
 
 /** Whether the race is over, so that the app should ask what comes next. */
-export function needsNewGoal({ goal }: OnboardedState, today: Day): boolean {
-  return goal.status !== 'active' || (goal.raceDate !== null && goal.raceDate < today)
+export function needsNewGoal({ goal, sessions }: OnboardedState, today: Day): boolean {
+  if (goal.status !== 'active' || (goal.raceDate !== null && goal.raceDate < today)) return true
+  return (
+    goal.raceDate === today &&
+    sessions.some(({ isRace, date, status }) => isRace && date === today && status === 'done')
+  )
 }

@@ -7,8 +7,16 @@ import { newestResult } from './efforts'
 import { forecastFor, UNKNOWN_RUNNER } from './prediction'
 import { runLengthName } from './riegel'
 
+/** A 30-minute test is stored as the hour that its pace stands for, which the athlete never ran. */
+export function testedPace({ distanceM, timeSec, source }: Effort, units: Units): string | null {
+  return source === 'test' && timeSec === 3600 ? formatPace((timeSec * 1000) / distanceM, units) : null
+}
+
 /** "your 10K in 48:30 on 6 Jan" */
-function describeEffort({ distanceM, timeSec, date, source }: Effort, units: Units): string {
+function describeEffort(effort: Effort, units: Units): string {
+  const { distanceM, timeSec, date, source } = effort
+  const pace = testedPace(effort, units)
+  if (pace) return `your test at ${pace} on ${formatDate(date)}`
   const kind = { onboarding: '', entered: '', test: ' test', run: ' run' }[source]
   const when = source === 'onboarding' ? '' : ` on ${formatDate(date)}`
   return `your ${runLengthName(distanceM, units)}${kind} in ${formatTime(timeSec)}${when}`

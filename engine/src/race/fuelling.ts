@@ -1,4 +1,4 @@
-import type { LegTime } from '../records'
+import type { LegTime, Units } from '../records'
 import { legSeconds } from './legs'
 import { totalOf } from './prediction'
 
@@ -20,17 +20,25 @@ const GLUCOSE_G_PER_HOUR = 60
 
 interface Needs {
   carbsPerHour: number
-  fluid: string
+  fluid: Record<Units, string>
+  sodium: string
+}
+
+const SOME_FLUID = { metric: '400–600 ml', imperial: '14–20 fl oz' }
+const MORE_FLUID = { metric: '400–800 ml', imperial: '14–27 fl oz' }
+const MEAL_BY_WEIGHT = {
+  metric: '1–3 g of carbohydrate for each kg',
+  imperial: '0.5–1.4 g of carbohydrate for each pound',
 }
 
 function needsOf(legs: LegTime[]): Needs | null {
   const minutes = totalOf(legs) / 60
   if (minutes < 75) return null
-  if (minutes < 120) return { carbsPerHour: 30, fluid: '400–600 ml of fluid and up to 300 mg of sodium' }
-  if (minutes <= 180) return { carbsPerHour: 60, fluid: '400–800 ml of fluid and 300–600 mg of sodium' }
+  if (minutes < 120) return { carbsPerHour: 30, fluid: SOME_FLUID, sodium: 'up to 300' }
+  if (minutes <= 180) return { carbsPerHour: 60, fluid: MORE_FLUID, sodium: '300–600' }
   // Food goes down more easily on a bike, so only a triathlon is planned above what glucose alone can give.
   const carbsPerHour = legSeconds(legs, 'bike') > 0 ? 80 : GLUCOSE_G_PER_HOUR
-  return { carbsPerHour, fluid: '400–800 ml of fluid and 400–800 mg of sodium' }
+  return { carbsPerHour, fluid: MORE_FLUID, sodium: '400–800' }
 }
 
 function itemFor(carbsG: number, leg: Feed['leg']): string {
@@ -56,10 +64,10 @@ export function feedsOf(legs: LegTime[]): Feed[] {
   return feeds
 }
 
-export function fuelAdviceOf(legs: LegTime[], weightKg: number | null): string[] {
+export function fuelAdviceOf(legs: LegTime[], weightKg: number | null, units: Units): string[] {
   const meal = weightKg
     ? `${Math.round(weightKg)}–${Math.round(weightKg * 3)} g of carbohydrate`
-    : '1–3 g of carbohydrate for each kg you weigh'
+    : `${MEAL_BY_WEIGHT[units]} you weigh`
   const before = `Three hours before the start, eat a familiar meal with ${meal}.`
   const needs = needsOf(legs)
   if (!needs) return [before, 'Under 75 minutes you need no fuel on the way. Drink if you are thirsty.']
@@ -68,6 +76,6 @@ export function fuelAdviceOf(legs: LegTime[], weightKg: number | null): string[]
   return [
     before,
     `Take ${needs.carbsPerHour} g of carbohydrate an hour${where}.${mix} Rehearse it in your long sessions.`,
-    `Expect to need ${needs.fluid} an hour, but go by thirst: drinking too much is dangerous.`,
+    `Expect to need ${needs.fluid[units]} of fluid and ${needs.sodium} mg of sodium an hour, but go by thirst: drinking too much is dangerous.`,
   ]
 }

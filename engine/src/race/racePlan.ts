@@ -33,7 +33,7 @@ export function racePlan(state: OnboardedState, units: Units = state.profile.uni
     splits: splitsOf(race.legs, units),
     ...(isTriathlon(state.goal.distance) && { legs: race.legs }),
     fueling: feedsOf(race.legs),
-    fuelAdvice: fuelAdviceOf(race.legs, state.profile.weightKg),
+    fuelAdvice: fuelAdviceOf(race.legs, state.profile.weightKg, units),
     tactics: tacticsByTopic.map(({ title, text }) => `${title}: ${text}`).join('\n'),
     tacticsByTopic,
   }

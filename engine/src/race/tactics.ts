@@ -1,7 +1,9 @@
+import { findTemplate } from '../library'
 import { isTriathlon } from '../records'
 import type { Distance, OnboardedState, TriDistance, Units } from '../records'
-import { formatDistance, formatElevation, formatPace, formatTime } from '../units'
+import { formatDistance, formatElevation, formatMinutes, formatPace, formatTime } from '../units'
 import { runMetres, TRIATHLONS } from './distances'
+import { isNovice } from './experience'
 import { formatLegPace, LEG_NAMES, paceOf } from './legs'
 import type { LegPlan, RaceLegs } from './legs'
 import { openingOf, pacesOf } from './splits'
@@ -73,6 +75,29 @@ function runText(run: LegPlan, distance: Distance, units: Units): string {
   return `${start}${walk}`
 }
 
+/** A new runner gets round unbroken on a run of about this share of the race's time. */
+const UNBROKEN_SHARE = 0.7
+const LONGEST_NEEDED_MIN = 150
+
+function walkTactics(state: OnboardedState, run: LegPlan): Tactic[] {
+  if (!isNovice(state, state.asOf ?? state.goal.startedOn)) return []
+  const isUnbroken = (sessionId: string | null): boolean => {
+    const role = findTemplate(state.sessions.find(({ id }) => id === sessionId)?.templateId ?? '')?.role
+    return role !== 'intro' && role !== 'walk' && role !== 'comeback'
+  }
+  const runs = state.activities.filter(
+    (each) => each.sport === 'run' && !each.isFlagged && isUnbroken(each.matchedSessionId),
+  )
+  const longest = Math.max(
+    state.profile.longestRunMin ?? 0,
+    ...runs.map(({ durationSec }) => durationSec / 60),
+  )
+  const needed = Math.min(LONGEST_NEEDED_MIN, Math.round((run.timeSec / 60) * UNBROKEN_SHARE))
+  if (longest >= needed) return []
+  const text = `Until you have run ${formatMinutes(needed)} without a break, plan to walk one minute in every five from the start. It costs less than walking late because you must.`
+  return [{ title: 'Walk breaks', text }]
+}
+
 function finishTactic(run: LegPlan, distance: Distance, units: Units): Tactic {
   const [share, advice] = FINISHES[distance]
   const mark = formatDistance(run.distanceM * share, units).replace(
@@ -125,6 +150,7 @@ export function tacticsOf(state: OnboardedState, race: RaceLegs, units: Units): 
     'If you fall behind, hold your effort and let the lost time go. Chasing it costs more than it wins.'
   return [
     ...pacing,
+    ...walkTactics(state, run),
     finishTactic(run, distance, units),
     courseTactic(state, units),
     { title: 'On a hard day', text: behind },

@@ -62,7 +62,7 @@ export const QUEUED_PAYLOADS = {
     durationMin: minutes,
     rpe: rpeSchema,
     distanceM: z.number().positive('The distance must be more than zero.').max(1_000_000).nullish(),
-    /** What a test session measured. */
+    /** What a test session measured, or as `run` a running race's finish. */
     test: z
       .object({
         run: performanceSchema.optional(),

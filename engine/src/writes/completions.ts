@@ -17,10 +17,11 @@ function activityOf(state: OnboardedState, session: PlannedSession): Activity | 
 function manualActivity(
   state: OnboardedState,
   session: PlannedSession,
-  { durationMin, rpe, distanceM }: Payload<'sessionDone'>,
+  { durationMin, rpe, distanceM, test }: Payload<'sessionDone'>,
   context: WriteContext,
 ): Omit<Activity, 'isFlagged'> {
   const date = session.date < context.day ? session.date : context.day
+  const finish = session.isRace ? test?.run : undefined
   return {
     id: context.writeId,
     userId: state.user.id,
@@ -29,8 +30,8 @@ function manualActivity(
     sport: session.isRace && isTriathlon(state.goal.distance) ? 'other' : session.sport,
     start: new Date(Date.parse(context.at) - daysBetween(date, context.day) * DAY_MS).toISOString(),
     date,
-    durationSec: durationMin * 60,
-    distanceM: distanceM ?? null,
+    durationSec: finish?.timeSec ?? durationMin * 60,
+    distanceM: finish?.distanceM ?? distanceM ?? null,
     avgHr: null,
     rpe,
     matchedSessionId: session.id,
@@ -53,7 +54,8 @@ function withTestResult(
       thresholdsBefore,
     })
   }
-  return run ? putResult(next, { ...run, id: activity.id, date: activity.date, source: 'test' }) : next
+  const source = session?.isRace ? 'entered' : 'test'
+  return run ? putResult(next, { ...run, id: activity.id, date: activity.date, source }) : next
 }
 
 /** Marking a done session again corrects it. A watch's own figures stay, and gain the effort. */
@@ -73,7 +75,12 @@ export const sessionDone: Handler<'sessionDone'> = (unchecked, payload, context)
           : manual
     const recorded = recordActivity(putRecords(state, 'sessions', session), activity)
     const tested = withTestResult(recorded, activity, payload.test ?? {})
-    return replanIfLate(tested, [activity.date], context.today)
+    // A race is analysed against its result.
+    return replanIfLate(
+      session.isRace ? recordActivity(tested, activity) : tested,
+      [activity.date],
+      context.today,
+    )
   })
 }
 

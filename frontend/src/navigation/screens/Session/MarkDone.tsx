@@ -6,6 +6,7 @@ import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { Action, Caption, Field, Notice, Sheet, useToast } from '../../../components'
 import { useAthlete, useWrite } from '../../../store/hooks'
+import { FinishTime, raceMetresOf, readFinish } from './FinishTime'
 import { RpePicker } from './RpePicker'
 
 interface Props {
@@ -16,21 +17,27 @@ interface Props {
 
 /** Stays mounted while hidden, so that closing the sheet loses nothing that was typed. */
 export function MarkDone({ session, visible, onClose }: Props): ReactElement {
-  const { profile } = useAthlete()
+  const state = useAthlete()
+  const { profile } = state
   const write = useWrite()
   const toast = useToast()
   const [typedMinutes, setMinutes] = useState<string | null>(null)
   const [rpe, setRpe] = useState<number | null>(null)
   const [distanceText, setDistance] = useState('')
+  const [finishText, setFinish] = useState('')
   const [answers, setAnswers] = useState<string[]>([])
   const [hasTried, setTried] = useState(false)
   const [refusal, setRefusal] = useState<string | null>(null)
 
   const template = findTemplate(session.templateId)
   const protocol = template && testProtocolOf(template)
-  const minutesText = typedMinutes ?? String(session.durationMin)
-  const minutes = readMinutes(minutesText, session.durationMin)
-  const distance = distanceText.trim() ? readDistance(distanceText, session.sport, profile) : null
+  const raceMetres = raceMetresOf(state, session)
+  const finish = readFinish(finishText, raceMetres, profile.units)
+  const run = finish?.ok && raceMetres !== null ? { distanceM: raceMetres, timeSec: finish.sec } : undefined
+  // A race's planned minutes are a forecast, which nobody should save by accident.
+  const minutesText = typedMinutes ?? (session.isRace ? '' : String(session.durationMin))
+  const minutes = readMinutes(run ? String(Math.round(run.timeSec / 60)) : minutesText, session.durationMin)
+  const distance = !finish && distanceText.trim() ? readDistance(distanceText, session.sport, profile) : null
   const test = protocol && answers.some((text) => text.trim()) ? readTest(protocol, answers, profile) : null
   const errorOf = (reading: { ok: true } | { ok: false; message: string } | null) =>
     hasTried && reading?.ok === false ? reading.message : undefined
@@ -39,13 +46,14 @@ export function MarkDone({ session, visible, onClose }: Props): ReactElement {
   const save = () => {
     setTried(true)
     setRefusal(null)
-    if (!minutes.ok || rpe === null || distance?.ok === false || test?.ok === false) return
+    if (!minutes.ok || rpe === null || finish?.ok === false || distance?.ok === false || test?.ok === false)
+      return
     const payload = {
       sessionId: session.id,
       durationMin: minutes.value,
       rpe,
       distanceM: distance?.value,
-      test: test?.result,
+      test: run ? { run } : test?.result,
     }
     const result = write('sessionDone', payload)
     if (!result.ok) return setRefusal(result.message)
@@ -61,21 +69,26 @@ export function MarkDone({ session, visible, onClose }: Props): ReactElement {
   )
   return (
     <Sheet visible={visible} title="Mark done" onClose={onClose} footer={footer}>
-      <Field
-        label="Duration"
-        keypad="number"
-        unit="min"
-        selectTextOnFocus
-        value={minutesText}
-        onChangeText={setMinutes}
-        error={errorOf(minutes)}
-      />
+      {raceMetres !== null && (
+        <FinishTime text={finishText} reading={finish} error={errorOf(finish)} onChange={setFinish} />
+      )}
+      {!finish && (
+        <Field
+          label="Duration"
+          keypad="number"
+          unit="min"
+          selectTextOnFocus
+          value={minutesText}
+          onChangeText={setMinutes}
+          error={errorOf(minutes)}
+        />
+      )}
       <RpePicker
         value={rpe}
         onChange={setRpe}
         error={hasTried && rpe === null ? 'Choose how hard it was, from 1 to 10.' : undefined}
       />
-      {isEndurance(session.sport) && (
+      {isEndurance(session.sport) && !finish && (
         <Field
           label="Distance (optional)"
           keypad="decimal"

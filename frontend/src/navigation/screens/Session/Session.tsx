@@ -1,8 +1,5 @@
 import { formatDay } from '@coach/engine/calendar'
-import { effortTarget, findTemplate, ZONE_NAMES } from '@coach/engine/library'
-import { raceSeconds } from '@coach/engine/race'
-import { formatMinutes, formatTime } from '@coach/engine/units'
-import { formatTarget, isEndurance } from '@coach/engine/workout'
+import { findTemplate } from '@coach/engine/library'
 import type { StaticScreenProps } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { Body, HeroCard, Notice, Panel, Screen, SessionRow, SPORT_NAMES } from '../../../components'
@@ -13,6 +10,7 @@ import { Changes } from './Changes'
 import { Finish } from './Finish'
 import { MissingSession } from './MissingSession'
 import { Outcome } from './Outcome'
+import { sessionLine } from './sessionLine'
 import { Steps } from './Steps'
 import { useSession } from './useSession'
 
@@ -20,16 +18,13 @@ const HELD_TITLES = { planned: 'Adjusted for the day', removed: 'Removed', pause
 
 export function Session({ route }: StaticScreenProps<{ sessionId: string }>): ReactElement {
   const state = useAthlete()
-  const { sessions, profile, goal } = state
+  const { sessions } = state
   const today = useToday()
   const session = useSession(route.params.sessionId)
   if (!session) return <MissingSession />
 
-  const { id, sport, date, zone, status, reduction, brickId, isRace } = session
+  const { id, sport, date, status, reduction, brickId, isRace } = session
   const template = findTemplate(session.templateId)
-  const effort = isEndurance(sport)
-    ? `Z${zone} ${ZONE_NAMES[zone]}`
-    : formatTarget(effortTarget(zone), profile)
   const otherHalf = brickId && sessions.find((other) => other.brickId === brickId && other.id !== id)
   return (
     // A brick's other half opens in the same screen, which must not keep this one's typed text.
@@ -38,11 +33,7 @@ export function Session({ route }: StaticScreenProps<{ sessionId: string }>): Re
         sport={sport}
         eyebrow={`${date === today ? 'Today' : formatDay(date)} · ${isRace ? 'Race' : SPORT_NAMES[sport]}`}
         title={session.name}
-        detail={
-          isRace && goal.raceDate === date
-            ? `${goal.targetTimeSec === null ? 'Forecast' : 'Target'} ${formatTime(raceSeconds(state))}`
-            : `${formatMinutes(session.durationMin)} · ${effort}`
-        }
+        detail={sessionLine(state, session)}
       />
       {status === 'skipped' && (
         <Notice title="Skipped">Nothing is added to later days to make up for it.</Notice>
@@ -53,7 +44,7 @@ export function Session({ route }: StaticScreenProps<{ sessionId: string }>): Re
           {reduction.note}
         </Notice>
       )}
-      {session.why ? (
+      {session.why && !(isRace && status === 'done') ? (
         <Panel title="Why it’s here">
           <Body>{session.why}</Body>
         </Panel>

@@ -1,16 +1,17 @@
 import type { Day } from '@coach/engine/records'
-import { formatMinutes } from '@coach/engine/units'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { HeroCard, ZONE_NAMES } from '../../../components'
+import { HeroCard } from '../../../components'
 import { useAthlete, useToday } from '../../../store/hooks'
+import { sessionLine } from '../Session/sessionLine'
 import { dayName } from './dayName'
 import { featuredSession } from './featured'
 
 export function SessionHero({ day }: { day: Day }): ReactElement | null {
   const navigation = useNavigation()
   const today = useToday()
-  const session = featuredSession(useAthlete().sessions, day, today)
+  const state = useAthlete()
+  const session = featuredSession(state.sessions, day, today)
   if (!session) return null
   const isDone = session.status === 'done'
   const lead = isDone ? 'Done' : session.date !== day && 'Next up'
@@ -19,7 +20,7 @@ export function SessionHero({ day }: { day: Day }): ReactElement | null {
       sport={session.sport}
       eyebrow={[lead, dayName(session.date, today)].filter(Boolean).join(' · ')}
       title={session.name}
-      detail={`${formatMinutes(session.durationMin)} · ${ZONE_NAMES[session.zone]}`}
+      detail={sessionLine(state, session)}
       action={{
         title: isDone ? 'See the analysis' : 'Open session',
         onPress: () => navigation.navigate('Session', { sessionId: session.id }),

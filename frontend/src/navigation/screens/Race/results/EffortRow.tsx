@@ -1,5 +1,5 @@
 import { formatDate } from '@coach/engine/calendar'
-import { runLengthName } from '@coach/engine/race'
+import { runLengthName, testedPace } from '@coach/engine/race'
 import type { Effort, Units } from '@coach/engine/records'
 import { formatPace, formatTime } from '@coach/engine/units'
 import type { ReactElement } from 'react'
@@ -13,7 +13,9 @@ const SOURCES: Record<Effort['source'], { name: string; icon: IconName }> = {
   run: { name: 'Recorded run', icon: 'run' },
 }
 
-export function effortTitle({ distanceM, timeSec }: Effort, units: Units): string {
+export function effortTitle(effort: Effort, units: Units): string {
+  const { distanceM, timeSec } = effort
+  if (testedPace(effort, units)) return '30-minute test'
   const length = runLengthName(distanceM, units)
   return `${length.charAt(0).toUpperCase()}${length.slice(1)} in ${formatTime(timeSec)}`
 }

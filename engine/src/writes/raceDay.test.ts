@@ -1,0 +1,54 @@
+import { expect, test } from 'vitest'
+import { addDays } from '../calendar'
+import { needsNewGoal } from '../planning'
+import { describeBasis, racePlan } from '../race'
+import { MONDAY, onboardedAthlete } from '../testing'
+import { formatElevation } from '../units'
+
+test('a race’s finish time becomes a result, is held against the target, and ends the goal’s countdown', () => {
+  const raceDate = addDays(MONDAY, 6)
+  const athlete = onboardedAthlete({ goal: { raceDate, targetTimeSec: 13_500 } })
+  athlete.goTo(raceDate)
+  const sessionId = athlete.sessionsOn(raceDate)[0].id
+  const run = { distanceM: 42_195, timeSec: 13_961 }
+  expect(needsNewGoal(athlete.state, raceDate)).toBe(false)
+
+  athlete.write('sessionDone', { sessionId, durationMin: 233, rpe: 9, test: { run } })
+  expect(athlete.state.efforts.at(-1)).toMatchObject({ ...run, date: raceDate, source: 'entered' })
+  expect(athlete.state.analyses).toMatchObject([
+    {
+      text: 'Race day: Marathon. 3:52:41, 42.2 km, 5:31/km, effort 9 out of 10.',
+      worked: 'You finished, 7:41 over your target of 3:45:00.',
+    },
+  ])
+  expect(needsNewGoal(athlete.state, raceDate)).toBe(true)
+
+  athlete.write('sessionReopened', { sessionId })
+  expect(athlete.state.efforts.map(({ source }) => source)).toEqual(['onboarding'])
+  expect(needsNewGoal(athlete.state, raceDate)).toBe(false)
+})
+
+test('a 30-minute test is named by its pace, not as an hour that was never run', () => {
+  const athlete = onboardedAthlete({ profile: { units: 'imperial' } })
+  const sessionId = athlete.write('sessionAdded', { templateId: 'run-test-2', date: MONDAY })
+  const run = { distanceM: 9656, timeSec: 3600 }
+  athlete.write('sessionDone', { sessionId, durationMin: 45, rpe: 9, test: { run } })
+  expect(describeBasis(athlete.state)).toBe('The forecast rests on your test at 10:00/mi on 4 Jan.')
+})
+
+test('an athlete who thinks in miles gets pounds, fluid ounces and the feet that they typed', () => {
+  const { state } = onboardedAthlete({ profile: { units: 'imperial' } })
+  const advice = racePlan(state).fuelAdvice.join(' ')
+  expect(advice).toMatch(/for each pound.*14–27 fl oz/)
+  expect(advice).not.toMatch(/\b(kg|ml)\b/)
+  expect(formatElevation(Math.round(120 * 0.3048), 'imperial')).toBe('120 ft')
+})
+
+test('a novice who has not run most of the race’s time unbroken is told to take walk breaks', () => {
+  const titles = (longestRunMin) => {
+    const options = { profile: { longestRunMin }, goal: { distance: '10k' as const }, recentResult: null }
+    return racePlan(onboardedAthlete(options).state).tacticsByTopic.map(({ title }) => title)
+  }
+  expect(titles(30)).toContain('Walk breaks')
+  expect(titles(50)).not.toContain('Walk breaks')
+})

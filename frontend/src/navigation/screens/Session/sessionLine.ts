@@ -1,0 +1,19 @@
+import { effortTarget, ZONE_NAMES } from '@coach/engine/library'
+import { raceSeconds } from '@coach/engine/race'
+import type { OnboardedState, PlannedSession } from '@coach/engine/records'
+import { formatMinutes, formatTime } from '@coach/engine/units'
+import { formatTarget, isEndurance } from '@coach/engine/workout'
+
+/** The line under a session's name on a hero card. Once it is done, its time is the one that it took. */
+export function sessionLine(state: OnboardedState, session: PlannedSession): string {
+  const { goal, profile, activities } = state
+  const { id, sport, zone, date, isRace, durationMin } = session
+  const doneSec = activities.find(({ matchedSessionId }) => matchedSessionId === id)?.durationSec
+  if (isRace && doneSec !== undefined) return `Your time ${formatTime(doneSec)}`
+  if (isRace && goal.raceDate === date)
+    return `${goal.targetTimeSec === null ? 'Forecast' : 'Target'} ${formatTime(raceSeconds(state))}`
+  const effort = isEndurance(sport)
+    ? `Z${zone} ${ZONE_NAMES[zone]}`
+    : formatTarget(effortTarget(zone), profile)
+  return `${formatMinutes(doneSec === undefined ? durationMin : doneSec / 60)} · ${effort}`
+}
