@@ -5,11 +5,14 @@ import type { Brief } from './brief'
 import { isLongCourse } from './budget'
 import { candidatesFor } from './candidates'
 import type { Candidate } from './candidates'
-import { daysApart } from './days'
+import { bestOf, daysApart } from './days'
+import { isLongRun } from './slots'
 import type { Slot } from './slots'
 
 /** The most zone 3 that an easy day may take on. */
 const STEADY_FINISH_SEC = 21 * 60
+/** By the weeks since a triathlete last met a family of quality work. */
+const SAMENESS_COSTS = [0, 60, 12]
 const ON_HILLS = /-(hill|climb)/
 
 export interface Option extends Candidate {
@@ -20,7 +23,7 @@ export interface Option extends Candidate {
   groups: string[]
 }
 
-function suitedTo(brief: Brief, slot: Slot, room: number, isBetweenKeyDays: boolean): Candidate[] {
+function suitedTo(brief: Brief, slot: Slot, room: number, isNearKeyWork: boolean): Candidate[] {
   const wanted = (roles: Role[], extra = 0): Candidate[] =>
     candidatesFor(brief, { sport: slot.sport, roles, room, mayBeHard: slot.mayBeHard }).map(
       ({ template, cost }) => ({ template, cost: cost + extra }),
@@ -41,7 +44,7 @@ function suitedTo(brief: Brief, slot: Slot, room: number, isBetweenKeyDays: bool
     slot.roles[0] === 'easy' &&
     brief.share === 1 &&
     slot.day.allowsHard &&
-    !isBetweenKeyDays &&
+    !isNearKeyWork &&
     !brief.isNovice &&
     !(slot.sport === 'run' && brief.running.isEasyOnly)
   ) {
@@ -62,19 +65,33 @@ function minutesWithRun({ state }: Brief, ride: SessionTemplate): number {
   return minutesRange(ride, state.profile).natural + (run ? minutesRange(run, state.profile).natural : 0)
 }
 
+/** Between two key days of its sport, on the day of a long session, or for a run on the eve of the long run. */
+function isNearKeyWork(slot: Slot, slots: Slot[]): boolean {
+  const neighbours = slots.filter(
+    ({ sport, mayBeHard, job, day }) =>
+      sport === slot.sport && (mayBeHard || job === 'long') && daysApart(day, slot.day) === 1,
+  )
+  return (
+    neighbours.length > 1 ||
+    neighbours.some((other) => isLongRun(other) && other.day.weekday === (slot.day.weekday + 1) % 7) ||
+    slots.some(({ job, day }) => job === 'long' && day === slot.day)
+  )
+}
+
+/** Many hours need many minutes of zone 3, and the family that holds the most would otherwise come every week. */
+function samenessCost(brief: Brief, { role, family, sport, zone }: SessionTemplate): number {
+  if (brief.state.profile.sport !== 'tri' || role !== 'quality') return 0
+  const isSoftForTheBuild = sport === 'swim' && zone < 4 && brief.phase === 'build'
+  return (SAMENESS_COSTS[brief.weeksSince.get(family) ?? 0] ?? 0) + (isSoftForTheBuild ? 2 : 0)
+}
+
 /** The templates that could fill a slot in at most `room` minutes. One far from the slot's length costs more. */
 export function optionsFor(brief: Brief, slot: Slot, room: number, slots: Slot[]): Option[] {
-  const keyNeighbours = slots.filter(
-    (other) =>
-      other.sport === slot.sport &&
-      (other.mayBeHard || other.job === 'long') &&
-      daysApart(other.day, slot.day) === 1,
-  )
   const { profile } = brief.state
   const candidates = slot.template
     ? [{ template: slot.template, cost: 0 }]
-    : suitedTo(brief, slot, room, keyNeighbours.length > 1)
-  return candidates.map(({ template, cost }) => {
+    : suitedTo(brief, slot, room, isNearKeyWork(slot, slots))
+  const options = candidates.map(({ template, cost }) => {
     const { midSec, highSec, isHard } = measureTemplate(template, profile)
     const { natural, whole, most } = minutesRange(template, profile)
     const isOpenEnded = isContinuous(template)
@@ -87,6 +104,12 @@ export function optionsFor(brief: Brief, slot: Slot, room: number, slots: Slot[]
       ...(!isSteady && (isOpenEnded || template.role === 'intro') ? [] : [template.family]),
       ...(ON_HILLS.test(template.family) ? [`${template.sport}:hills`] : []),
     ]
-    return { template, cost: cost + misfit, mid: midSec * kept, high: highSec * kept, groups }
+    const total = cost + misfit + samenessCost(brief, template)
+    return { template, cost: total, mid: midSec * kept, high: highSec * kept, groups }
   })
+  // A triathlete's rehearsals and main swim go by level and variety. Other sessions make up the week's shares.
+  const isSettled =
+    profile.sport === 'tri' && (slot.job === 'goalPace' || (slot.job === 'hard' && slot.sport === 'swim'))
+  const best = isSettled && bestOf(options, ({ cost }) => -cost)
+  return best ? [best] : options
 }

@@ -32,15 +32,19 @@ function addOpener(brief: Brief, slots: Slot[], sport: Sport): void {
 function addBrickRun(brief: Brief, slots: Slot[], budget: Budget): void {
   const ride = slots.find(({ sport, job }) => sport === 'bike' && job === 'long')
   const isSpecific = (brief.phase === 'build' || brief.phase === 'peak') && !brief.isDeload
-  const isDue = ride?.template?.role === 'brick' || (isSpecific && brief.weeksSince.get('run-off-bike') !== 1)
-  if (!ride || !isDue || brief.running.isRunWalk || slotsOn(slots, ride.day).length > 1) return
-  const minutes = clamp(Math.round(budget.run * 0.1), 10, Math.min(40, brief.running.runLimit))
+  const { isRunWalk, runLimit } = brief.running
+  const isItsTurn = isRunWalk ? brief.phase === 'peak' : brief.weeksSince.get('run-off-bike') !== 1
+  const isDue = ride?.template?.role === 'brick' || (isSpecific && isItsTurn)
+  if (!ride || !isDue || slotsOn(slots, ride.day).length > 1) return
+  const usual = clamp(Math.round(budget.run * (isLongCourse(brief) ? 0.15 : 0.1)), 10, Math.min(40, runLimit))
+  const minutes = isRunWalk ? SHORTEST_SESSION : usual
+  if (ride.day.minutes - minutes < SHORTEST_SESSION) return
   ride.minutes = ride.most = Math.min(ride.minutes, ride.day.minutes - minutes)
   slots.push({
     day: ride.day,
     job: 'brickRun',
     sport: 'run',
-    roles: ['offBike'],
+    roles: [isRunWalk ? 'intro' : 'offBike'],
     mayBeHard: false,
     minutes,
     most: minutes + 5,
@@ -74,7 +78,10 @@ function addSwims(brief: Brief, slots: Slot[], days: PlanDay[], budget: Budget):
   const roles: Role[] = job === 'hard' ? ['quality', 'express'] : [job === 'test' ? 'test' : 'goalPace']
   const wantsHard =
     count > 0 && !isLearning && brief.hardDays > 0 && (count > 1 || job === 'test' || brief.index % 2 === 0)
-  const hard = wantsHard && place(slots, open, { ...wish, job, roles, mayBeHard: true, least: 30 })
+  const awayFromTests = (day: PlanDay): number =>
+    slotsOn(slots, day).some((slot) => slot.job === 'test') ? -100 : 0
+  const hard =
+    wantsHard && place(slots, open, { ...wish, job, roles, mayBeHard: true, least: 30 }, awayFromTests)
 
   for (let placed = hard ? 1 : 0; placed < count; placed++) {
     const isEndurance = (placed + (count <= 2 ? brief.index : 1)) % 2 === 0

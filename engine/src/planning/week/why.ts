@@ -16,6 +16,8 @@ function whyLong(brief: Brief, template: SessionTemplate, race: string): string 
   const noun = NOUNS[template.sport]
   if (template.role === 'goalPace')
     return `The week's long ${noun}, with stretches at ${race} pace to rehearse it on tired legs.`
+  if (template.role === 'brick')
+    return `The week's long ride, with a run straight after it to rehearse your ${race}.`
   if (brief.phase === 'taper')
     return `A shorter long ${noun}: enough to keep your endurance while the taper freshens you up.`
   if (brief.isDeload)
@@ -40,6 +42,7 @@ function whyQuality(brief: Brief, template: SessionTemplate, isHard: boolean, ra
 export function whyOf(brief: Brief, slot: Slot, template: SessionTemplate): string {
   const race = DISTANCE_WORDS[brief.state.goal.distance]
   if (slot.job === 'long') return whyLong(brief, template, race)
+  if (slot.job === 'brickRun') return 'Straight after the ride, so that your legs learn to run off the bike.'
   if (brief.phase === 'recovery' && template.sport !== 'mobility')
     return 'Gentle movement to help you recover from your race.'
   switch (template.role) {
@@ -54,8 +57,6 @@ export function whyOf(brief: Brief, slot: Slot, template: SessionTemplate): stri
       return whyQuality(brief, template, slot.mayBeHard, race)
     case 'brick':
       return 'A brick: practice at changing from riding to running, as you will in the race.'
-    case 'offBike':
-      return 'Straight after the ride, so that your legs learn to run off the bike.'
     case 'intro':
       return 'Short efforts with breaks build you up safely, a step every two weeks.'
     case 'technique':

@@ -130,14 +130,14 @@ export const HARD_RIDES: Family[] = [
     phases: ['base', 'build'],
     purpose: 'Measures your FTP so that your bike zones and race watts are your own.',
     feel: 'Manageable at first, and the hardest thing you do this month by the end.',
-    tip: 'FTP is 95% of your 20-minute average, or 75% of your best minute on the ramp. A ramp step is about 6% of your expected FTP.',
+    tip: 'You need a power meter or a smart trainer. FTP is 95% of your 20-minute average, or 75% of your best minute on the ramp, which rises by about 6% of your expected FTP a step.',
     mistake: 'Testing on tired legs, which sets every zone too low.',
     levels: [
       level(
         '20 min',
         work(4, 'Hard, to open the legs', BY_EFFORT)('3min'),
         spin('5min'),
-        work(4, 'Best even effort: note your average power', BY_EFFORT)('20min'),
+        work(4, 'Best even effort, all-out by the end: note your average power', BY_EFFORT)('20min'),
       ),
       {
         ...level(
@@ -146,7 +146,7 @@ export const HARD_RIDES: Family[] = [
           times(3, ramp(2)),
           times(3, ramp(3)),
           times(3, ramp(4)),
-          times(5, ramp(5, 'One step up, until you cannot hold it')),
+          times(8, ramp(5, 'One step up. Stop when you cannot hold it')),
         ),
         ...ON_TRAINER,
       },

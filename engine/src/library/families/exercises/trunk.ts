@@ -92,7 +92,7 @@ export const TRUNK_EXERCISES = {
   ),
   'face-pull': both(
     'Face pull',
-    'Pull a band from head height towards your eyes, finishing with elbows wide and knuckles back.',
+    'Tie a band firmly at chest height, so that it cannot snap back at you. Pull it towards your chin with elbows wide.',
     'band',
   ),
   'slow-pull-down': both(

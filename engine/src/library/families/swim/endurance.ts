@@ -144,13 +144,14 @@ export const ENDURANCE_SWIMS: Family[] = [
     name: 'Open water',
     role: 'technique',
     zone: 2,
-    phases: ['build', 'peak'],
+    // The race's own season is the best guide to water that is warm enough.
+    phases: ['peak', 'taper'],
     equipment: ['open_water'],
     before: [warmUp(1, 'Wade in slowly and settle your breathing', BY_EFFORT)('5min')],
     after: [coolDown(1, 'Easy back to shore', BY_EFFORT)('3min')],
     purpose: 'Makes cold, murky water without walls feel ordinary before race day.',
     feel: 'Calm. If your breathing runs away, roll onto your back until it settles.',
-    tip: 'Never swim alone. Use a supervised venue, a bright cap and a tow float.',
+    tip: 'Never swim alone. Use a supervised venue, a bright cap and a tow float. Wear a wetsuit in cool water, and under 14 °C (57 °F) swim in the pool instead.',
     mistake: 'Diving in and swimming hard before the shock of the cold has passed.',
     levels: [
       level('3 × 5 min', times(3, openWater('5min'), rest('1min'))),

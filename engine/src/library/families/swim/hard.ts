@@ -38,7 +38,7 @@ export const HARD_SWIMS: Family[] = [
     phases: ['build', 'peak'],
     purpose: 'Stretches how far you can hold threshold pace with your stroke intact.',
     feel: 'Smooth for the first half of each swim, and a test of focus in the second.',
-    tip: 'Glance at your first 100. If it is under the range, ease off at once.',
+    tip: 'Glance at your first 100. If it is faster than the range, ease off at once.',
     mistake: 'Shortening your stroke and spinning your arms as you tire.',
     levels: [
       level('3 × 200', set(3, css, 200, 25)),
@@ -114,7 +114,10 @@ export const HARD_SWIMS: Family[] = [
         rest('60s'),
         trial('200 time trial: note the time')('200m'),
       ),
-      level('1000 time trial', work(4, '1000 time trial: note the time', BY_EFFORT)('1000m')),
+      level(
+        '1000 time trial',
+        work(4, '1000 time trial, all-out by the end: note the time', BY_EFFORT)('1000m'),
+      ),
     ],
   },
   {

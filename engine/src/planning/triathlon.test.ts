@@ -1,0 +1,70 @@
+import { describe, expect, test } from 'vitest'
+import { addDays } from '../calendar'
+import { findTemplate } from '../library'
+import { MONDAY, onboardedAthlete } from '../testing'
+import { inWeek } from './history'
+
+const BIG_WEEK = { mon: 120, tue: 150, wed: 150, thu: 150, fri: 120, sat: 390, sun: 240 }
+
+function season(weeks, distance, profile, rest = {}) {
+  const athlete = onboardedAthlete({
+    profile: { sport: 'tri', ...profile },
+    goal: { distance, raceDate: addDays(MONDAY, weeks * 7 - 1) },
+    ...rest,
+  })
+  return Array.from({ length: weeks - 1 }, () => {
+    const sessions = inWeek(athlete.state.sessions, athlete.today)
+    athlete.train(7)
+    return sessions.map((session) => ({ ...findTemplate(session.templateId), ...session }))
+  })
+}
+
+describe('a 16-hour full-distance triathlete', () => {
+  const weeks = season(24, 'full_ironman', {
+    weeklyHours: 16,
+    availability: BIG_WEEK,
+    ftpW: 220,
+    cssSecPer100m: 110,
+    equipment: ['open_water'],
+  })
+  const all = weeks.flat()
+
+  test('meets no quality family two weeks running', () => {
+    const families = weeks.map((week) =>
+      week.filter(({ role }) => role === 'quality').map(({ family }) => family),
+    )
+    expect(
+      families.flatMap((week, at) => week.filter((family) => families[at - 1]?.includes(family))),
+    ).toEqual([])
+  })
+
+  test('swims at threshold in the build', () => {
+    expect(all.filter(({ family }) => family.startsWith('swim-css')).length).toBeGreaterThanOrEqual(3)
+  })
+
+  test('runs only easy on the eve of the long run', () => {
+    const eves = all.filter(({ family }) => family === 'run-long').map(({ date }) => addDays(date, -1))
+    const runs = all.filter(({ sport, date }) => sport === 'run' && eves.includes(date))
+    expect(runs.length).toBeGreaterThan(0)
+    expect(runs.filter(({ role }) => role === 'quality')).toEqual([])
+  })
+
+  test('never has two tests on a day', () => {
+    const days = all.filter(({ role }) => role === 'test').map(({ date }) => date)
+    expect(days.length).toBeGreaterThanOrEqual(3)
+    expect(new Set(days).size).toBe(days.length)
+  })
+
+  test('is sent to open water only in the weeks near the race, when it is in season', () => {
+    const dates = all.filter(({ family }) => family === 'swim-open-water').map(({ date }) => date)
+    expect(dates.length).toBeGreaterThan(0)
+    expect(dates[0] >= addDays(MONDAY, 17 * 7)).toBe(true)
+  })
+})
+
+test('a novice on run-walk goes from bike to run before their first triathlon', () => {
+  const all = season(12, 'sprint', { weeklyHours: 5 }, { recentResult: null }).flat()
+  const runs = all.filter(({ sport, brickId }) => sport === 'run' && brickId)
+  expect(runs.length).toBeGreaterThan(0)
+  for (const run of runs) expect(run.why).toMatch(/after the ride/)
+})
