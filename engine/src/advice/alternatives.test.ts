@@ -113,3 +113,28 @@ describe('week limits', () => {
     ).toEqual([])
   })
 })
+
+describe('the alternatives to half of a long brick', () => {
+  const athlete = onboardedAthlete({
+    profile: { sport: 'tri', weeklyHours: 11 },
+    goal: { distance: 'half_ironman' },
+  })
+  const id = athlete.write('sessionAdded', { templateId: 'bike-long-brick-3', date: athlete.today })
+  const [ride, run] = athlete.state.sessions.filter(({ brickId }) => brickId === id)
+  const offered = (session) => SWAP_WISHES.flatMap((wish) => alternativesFor(athlete.state, session, wish))
+
+  test('put the long ride near the top, and hold no hours of recovery', () => {
+    const closest = alternativesFor(athlete.state, ride, 'closest').map(({ template }) => template.family)
+    expect(closest.slice(0, 3)).toContain('bike-long')
+    expect(
+      offered(ride).filter(({ template, minutes }) => template.role === 'recovery' && minutes > 45),
+    ).toEqual([])
+  })
+
+  test('hold no second ride, and no long run of 20 minutes', () => {
+    expect(run.sport).toBe('run')
+    expect(
+      offered(run).filter(({ template }) => template.sport === 'bike' || template.family === 'run-long'),
+    ).toEqual([])
+  })
+})

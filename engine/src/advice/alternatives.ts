@@ -16,6 +16,8 @@ export interface Alternative {
 
 const MOST_ALTERNATIVES = 10
 const EQUAL_UP_TO_MIN = 40
+/** Any longer, and these are no longer what their names say. */
+const LONGEST_MIN: Partial<Record<Role, number>> = { recovery: 45, walk: 90 }
 /** Sessions with a moment of their own, which stand in badly for any other kind. */
 const SPECIAL_ROLES: Role[] = ['test', 'opener', 'comeback', 'intro']
 
@@ -41,12 +43,15 @@ function distance(
   const zoneGap = template.zone - original.zone
   const penalties: [boolean, number][] = [
     [template.family !== original.family, 1],
-    [template.role !== original.role, SPECIAL_ROLES.includes(template.role) ? 6 : 1],
+    [
+      template.role !== original.role && !(template.role === 'long' && original.role === 'brick'),
+      SPECIAL_ROLES.includes(template.role) ? 6 : 1,
+    ],
     [template.sport !== original.sport, 5],
     [isEndurance(template.sport) !== isEndurance(original.sport), 4],
     [!template.distances.includes(state.goal.distance), 4],
     [other.missing.length > 0, template.sport === 'swim' ? 6 : 2],
-    [template.role === 'long' && original.role !== 'long', 4],
+    [template.role === 'long' && original.role !== 'long' && minutes < natural, 4],
     [
       original.role === 'intro' && template.sport === original.sport && !GENTLE_ROLES.includes(template.role),
       6,
@@ -93,11 +98,15 @@ export function similarSessions(
           // Half of a brick makes sense only in place of the same half.
           const isBrickHalf = template.followedBy !== null || template.role === 'offBike'
           if (isBrickHalf && template.role !== original.role) return []
-          const { least, most } = minutesRange(template, state.profile)
+          const { least, natural, most } = minutesRange(template, state.profile)
           const wanted = equalMinutes(original, template, minutes)
           const missing = template.equipment.filter((item) => !owned.includes(item))
-          const alternative = { template, minutes: Math.min(wanted, most), missing }
-          if (least > wanted || !isWanted(alternative)) return []
+          const longest =
+            template.role === original.role ? most : Math.max(least, LONGEST_MIN[template.role] ?? most)
+          const alternative = { template, minutes: Math.min(wanted, most, longest), missing }
+          const isLongInNameOnly =
+            template.role === 'long' && original.role !== 'long' && wanted < natural / 2
+          if (least > wanted || isLongInNameOnly || !isWanted(alternative)) return []
           return { alternative, gap: distance(state, original, wanted, alternative) + unsuited(template) }
         })
         .sort((a, b) => a.gap - b.gap)
@@ -124,7 +133,13 @@ export function alternativesFor(
   }
   const shorter = Math.max(Math.floor((durationMin * 0.7) / 5) * 5, Math.min(15, durationMin - 5))
   const minutes = wish === 'shorter' ? shorter : durationMin
+  // Two rides or two runs in a row are no brick.
+  const otherHalf = state.sessions.find(
+    ({ id, brickId }) => brickId !== null && brickId === session.brickId && id !== session.id,
+  )
   const isWanted = ({ template }: Alternative) =>
-    wanted[wish](template) && (wish === 'shorter' || template.id !== templateId)
+    (template.sport !== otherHalf?.sport || template.sport === original.sport) &&
+    wanted[wish](template) &&
+    (wish === 'shorter' || template.id !== templateId)
   return similarSessions(state, original, minutes, isWanted).slice(0, MOST_ALTERNATIVES)
 }
