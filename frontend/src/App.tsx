@@ -12,6 +12,7 @@ import { ICON_FONT } from './components/Icon'
 import { ToastProvider } from './components/Toast'
 import { Navigation } from './navigation'
 import { reportCrash } from './platform/reportCrash'
+import { ReminderScheduler } from './store/ReminderScheduler'
 import { StoreProvider } from './store/StoreProvider'
 import { colors, elementsTheme, navigationTheme } from './theme'
 
@@ -48,6 +49,7 @@ export function App(): ReactElement {
                   documentTitle={documentTitle}
                   onReady={SplashScreen.hide}
                 />
+                <ReminderScheduler />
               </ToastProvider>
             </StoreProvider>
           </ErrorBoundary>

@@ -5,7 +5,6 @@ import { device } from '../platform/device'
 import { onWakeUp } from '../platform/wakeUps'
 import { RuntimeContext, useStoreSelector } from './context'
 import { PlanLoading } from './PlanLoading'
-import { ReminderScheduler } from './ReminderScheduler'
 import { createRuntime } from './runtime'
 import { selectServerState } from './selectors'
 
@@ -35,7 +34,6 @@ export function StoreProvider({ children }: { children: ReactNode }): ReactEleme
     <Provider store={runtime.store}>
       <RuntimeContext value={runtime}>
         <WhenLoaded>{children}</WhenLoaded>
-        <ReminderScheduler />
       </RuntimeContext>
     </Provider>
   )
