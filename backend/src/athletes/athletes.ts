@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { putRecords, Refusal } from '@coach/engine/records'
-import type { AthleteState, Clock, Day, Payload, WriteType } from '@coach/engine/records'
+import type { AthleteState, Clock, Day, Instant, Payload, WriteType } from '@coach/engine/records'
 import { advance, applyWrite, hasLapsed, isStale } from '@coach/engine/writes'
 import { signedOut } from '../http/errors'
 import { lockAthlete } from '../storage/athletes'
@@ -52,6 +52,13 @@ async function widen(db: Queries, state: AthleteState, days: Day[]): Promise<Ath
   return putRecords(putRecords(state, 'activities', ...activities), 'analyses', ...analyses)
 }
 
+/** A stamp is never later than now, or a clock that was set back would drop every write until it had caught up. */
+function withStampsUpTo(state: AthleteState, now: Instant): AthleteState {
+  if (Object.values(state.stamps).every((at) => at <= now)) return state
+  const stamps = Object.entries(state.stamps).map(([key, at]) => [key, at < now ? at : now] as const)
+  return { ...state, stamps: Object.fromEntries(stamps) }
+}
+
 /** The server's side of the one write path: every change to an athlete's data is a `commit`. */
 export class Athletes {
   private readonly cache = createStateCache()
@@ -96,7 +103,7 @@ export class Athletes {
         return { before: widened, state: widened, stored, clock, writeId, isReplay: true }
       }
 
-      const before = advance(widened, clock)
+      const before = advance(withStampsUpTo(widened, clock.now), clock)
       const payload = typeof input === 'function' ? input(before, { ...clock, writeId }) : input
       const madeAt = Math.min(options.writtenAt ?? now, now)
       const write = {

@@ -45,3 +45,14 @@ test.each(['2027-01-04', '2027-03-31', '2027-11-07'])(
     expect(state.sessions.some(({ date, status }) => date >= today && status === 'planned')).toBe(true)
   },
 )
+
+test('after the clock is set back, the week is open again and a new write counts', async () => {
+  const athlete = await server.onboard()
+  await server.setClock('2027-01-12T08:00:00Z')
+  await athlete.ok('PUT', '/goal/target', { targetTimeSec: 14_000 })
+  await server.setClock('2027-01-05T08:00:00Z')
+  await athlete.ok('PUT', '/goal/target', { targetTimeSec: 14_200 })
+  const { goal, weeks } = await athlete.state()
+  expect(goal.targetTimeSec).toBe(14_200)
+  expect(weeks.slice(0, 2).map(({ status }) => status)).toEqual(['active', 'draft'])
+})
