@@ -115,3 +115,32 @@ describe("the week's size", () => {
     expect(athlete.state.weeks.filter(({ status }) => status === 'past')).toHaveLength(6)
   })
 })
+
+test('the draft claims no training that is still to come', () => {
+  const athlete = onboardedAthlete()
+  athlete.goTo(addDays(MONDAY, 2))
+  athlete.write('weekRecalculated', {})
+  expect(athlete.state.weeks[1].reason).toMatch(/^You are on course for .* in the week of 4 Jan/)
+})
+
+test('where the days hold less than the hours, the days win and the week says so', () => {
+  const { state } = onboardedAthlete({ profile: { availability: { wed: 60, sun: 60 } } })
+  expect(state.weeks[0]).toMatchObject({
+    plannedMinutes: 120,
+    reason: 'Your available days hold 2 h of the 6 hours you asked for.',
+  })
+})
+
+test.each([
+  ['run', '5k', [60]],
+  ['run', '10k', [80, 55]],
+  ['run', 'half', [70, 50]],
+  ['run', 'marathon', [80, 60, 40]],
+  ['tri', 'full_ironman', [75, 55, 35]],
+])('the taper of a %s %s is %j percent of a normal week, the race apart', (sport, distance, percents) => {
+  const { state } = onboardedAthlete({ profile: { sport, weeklyHours: 10 }, goal: { distance } })
+  const race = Math.round(state.forecast.predictedSec / 60)
+  const taper = state.weeks.filter(({ phase }) => phase === 'taper' || phase === 'race')
+  const minutes = taper.map(({ phase, plannedMinutes }) => plannedMinutes - (phase === 'race' ? race : 0))
+  expect(minutes).toEqual(percents.map((percent) => percent * 6))
+})

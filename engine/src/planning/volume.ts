@@ -1,5 +1,5 @@
 import { addDays, formatDate } from '../calendar'
-import { isFinished } from '../records'
+import { isFinished, SHORTEST_TRAINING_DAY_MIN, WEEKDAYS } from '../records'
 import type { Day, OnboardedState, PlanWeek, Progress } from '../records'
 import { formatMinutes } from '../units'
 import { inWeek, sumOf } from './history'
@@ -55,21 +55,26 @@ export interface WeekSize {
   reason: string
 }
 
-function normalSize(hours: number, capacity: number, reference: Reference): [number, string] {
+/** The draft refers to a week that is still under way. */
+function trainedIn({ weeks }: OnboardedState, { weekStart, minutes }: NonNullable<Reference>): string {
+  const week = `in the week of ${formatDate(weekStart)}`
+  if (minutes === 0) return `recorded no training ${week}`
+  const isOpen = weeks.some((each) => each.weekStart === weekStart && each.status !== 'past')
+  return `${isOpen ? 'are on course for' : 'trained'} ${formatMinutes(minutes)} ${week}`
+}
+
+function normalSize(state: OnboardedState, capacity: number, reference: Reference): [number, string] {
+  const { weeklyHours: hours, availability } = state.profile
   const asked = hours * 60
   const grown = reference ? Math.floor(reference.minutes * GROWTH) : Infinity
   const allowed = Math.max(grown, asked / 2)
   if (capacity < asked && capacity <= allowed) {
-    const fit = formatMinutes(capacity)
-    return [
-      capacity,
-      `Your available days, with one kept for rest, hold ${fit} of the ${hours} hours you asked for.`,
-    ]
+    const isEveryDay = WEEKDAYS.every((day) => (availability[day] ?? 0) >= SHORTEST_TRAINING_DAY_MIN)
+    const days = `Your available days${isEveryDay ? ', with one kept for rest,' : ''}`
+    return [capacity, `${days} hold ${formatMinutes(capacity)} of the ${hours} hours you asked for.`]
   }
   if (!reference || allowed >= asked) return [asked, `A full week at your ${hours} hours.`]
-  const trained =
-    reference.minutes === 0 ? 'recorded no training' : `trained ${formatMinutes(reference.minutes)}`
-  const last = `${trained} in the week of ${formatDate(reference.weekStart)}`
+  const last = trainedIn(state, reference)
   return grown < allowed
     ? [allowed, `You ${last}, so the plan restarts at half your hours and builds from there.`]
     : [allowed, `You ${last}, and the plan grows by 10% at most.`]
@@ -96,7 +101,7 @@ export function weekSize(
   capacity: number,
   reference: Reference,
 ): WeekSize {
-  const [normalMinutes, reason] = normalSize(state.profile.weeklyHours, capacity, reference)
+  const [normalMinutes, reason] = normalSize(state, capacity, reference)
   const minutes = Math.round(normalMinutes * shape.share)
   const cappedAt = normalMinutes < Math.min(capacity, state.profile.weeklyHours * 60) ? normalMinutes : null
   return { normalMinutes, minutes, reason: isNormalWeek(shape) ? reason : reasonForShare(shape, cappedAt) }
