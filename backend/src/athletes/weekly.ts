@@ -39,8 +39,7 @@ function storeUnlessOvertaken(database: Database, { fromVersion, update }: Turne
   })
 }
 
-/** Recalculates every athlete whose Monday has come, however long ago, and gives their number. */
-export async function recalculateDue(services: Services, signal?: AbortSignal): Promise<number> {
+async function runUntilNoneDue(services: Services, signal?: AbortSignal): Promise<number> {
   let count = 0
 
   /** Resolves to whether more athletes may be due. */
@@ -75,6 +74,16 @@ export async function recalculateDue(services: Services, signal?: AbortSignal): 
   await pool.destroy()
   for (const lane of lanes) if (lane.status === 'rejected') throw lane.reason
   return count
+}
+
+/** A server's runs take turns, so that it never has two sets of threads. */
+const latestRuns = new WeakMap<Services, Promise<unknown>>()
+
+/** Recalculates every athlete whose Monday has come, however long ago, and gives their number. */
+export function recalculateDue(services: Services, signal?: AbortSignal): Promise<number> {
+  const run = Promise.allSettled([latestRuns.get(services)]).then(() => runUntilNoneDue(services, signal))
+  latestRuns.set(services, run)
+  return run
 }
 
 /** Runs at once, to catch up after downtime, and then on a timer. Gives the function that stops it. */
