@@ -30,6 +30,20 @@ const SUBJECTS = [
   ['deload', anywhere('(?:what|why) .*(?:deload|recovery week|easy week|lighter week)')],
   ['fuelling', anywhere(FOOD)],
   [
+    'thresholds',
+    anywhere(
+      '(?:ftp|css)(?! (?:test|session|workout|set|short|long))|critical swim speed|threshold power|(?:power|bike|swim) zones?',
+    ),
+  ],
+  [
+    'brick',
+    anywhere('what (?:is|are) (?:a )?bricks?|why (?:do|are there) (?:i |we )?(?:do |have |need )?bricks'),
+  ],
+  [
+    'openWater',
+    anywhere('wetsuits?|(?:panic|scared|afraid|nervous|fear) .*(?:open water|lake|sea|swim start)'),
+  ],
+  [
     'course',
     anywhere(
       '(?<!of )course|route|hilly|elevation|terrain|aid stations?|weather|cutoff|start time|(?:race|it) starts?|(?:is it|race) flat|(?:any|many|the) (?:hills|climbs)(?! session| workout)',

@@ -1,3 +1,4 @@
+import { isTriathlon } from '@coach/engine/records'
 import { formatTime } from '@coach/engine/units'
 import type { Role } from '../goal/judged'
 import type { Subject } from '../plan/questions'
@@ -9,7 +10,8 @@ import { countdownReply, courseReply, fuellingReply, pacingReply, resultReply } 
 import { sentences } from './reply'
 import type { Reply, Scene } from './reply'
 import { targetReply } from './target'
-import { pacesReply, readinessReply, recentReply, sessionReply, weekReply } from './training'
+import { readinessReply, recentReply, sessionReply, weekReply } from './training'
+import { pacesReply } from './zones'
 
 const STARTERS = [SUGGEST_CHIP, 'What is today’s session?', 'How does my week look?']
 const ABILITIES = `I can:
@@ -50,6 +52,13 @@ const ANSWERS: Record<Subject, (scene: Scene, isNextWeek: boolean) => Reply> = {
   recent: recentReply,
   week: (scene, isNextWeek) => weekReply(isNextWeek, scene),
   paces: pacesReply,
+  thresholds: pacesReply,
+  brick: () => ({
+    text: 'A brick is a ride with a run straight after it, so that your legs learn the change before race day. A triathlon plan has them from the build on, and the two halves move together.',
+  }),
+  openWater: () => ({
+    text: 'Never swim in open water alone: use a supervised venue, a bright cap and a tow float. Wade in slowly, and if your breathing runs away, roll onto your back until it settles. A wetsuit adds warmth and lift, and the organiser’s guide says whether your race allows or requires one.',
+  }),
   hours: ({ state }) => ({
     text: `Your plan is built on ${state.profile.weeklyHours} hours a week. Change that, or your available days, in Settings, and the open sessions follow.`,
     chips: ['How does my week look?'],
@@ -70,7 +79,7 @@ const ANSWERS: Record<Subject, (scene: Scene, isNextWeek: boolean) => Reply> = {
 
 const REMARKS: Partial<Record<Role, string>> = {
   others: 'Good luck to them. Your race is your own.',
-  leg: 'I set the time for the whole race. Race plan has every split, and a triathlete can pin a leg’s time in the target editor.',
+  leg: 'I set the time for the whole race, and Race plan has every split.',
   otherRace:
     'That is another distance than your goal race. To train for it, set a new goal from the Race tab.',
   training: 'Noted. To record a session, open it and tap Mark done.',
@@ -81,7 +90,14 @@ function notedReply(role: Role, { state: { goal } }: Scene): Reply {
   const stays = goal.targetTimeSec
     ? `Your target stays at ${formatTime(goal.targetTimeSec)}.`
     : 'I have set no target from that.'
-  return { text: sentences(REMARKS[role] ?? 'Noted.', role !== 'training' && stays), chips: [SUGGEST_CHIP] }
+  const pinning =
+    role === 'leg' &&
+    isTriathlon(goal.distance) &&
+    'To fix one leg’s time, open your target on the Race tab and pin that leg.'
+  return {
+    text: sentences(REMARKS[role] ?? 'Noted.', pinning, role !== 'training' && stays),
+    chips: [SUGGEST_CHIP],
+  }
 }
 
 export function replyFor(intent: Intent, scene: Scene): Reply {

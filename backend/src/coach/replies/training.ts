@@ -1,11 +1,11 @@
 import { checkinChange, checkinOn, currentEpisode, readinessBand } from '@coach/engine/athlete'
 import { addDays, formatDay, mondayOf, sevenDaysFrom } from '@coach/engine/calendar'
-import { findTemplate, flattenSteps, ZONE_NAMES, ZONE_TALK, zoneTarget } from '@coach/engine/library'
+import { findTemplate, flattenSteps } from '@coach/engine/library'
 import { doneMinutes, weekDays, weekReason } from '@coach/engine/planning'
 import { countsAsPlanned, PHASE_NAMES } from '@coach/engine/records'
 import type { Day, OnboardedState, PlannedSession } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
-import { formatStepTarget, formatTarget, sessionSteps } from '@coach/engine/workout'
+import { formatStepTarget, sessionSteps } from '@coach/engine/workout'
 import type { SessionHint } from '../plan/intent'
 import { dayName, named, noSuchSession, sessionsMeant } from './findSession'
 import { sentences } from './reply'
@@ -135,16 +135,4 @@ export function recentReply({ state, clock: { today } }: Scene): Reply {
     analysis && `\n\nYour last session, ${formatDay(analysis.date)}: ${analysis.worked} ${analysis.change}`,
   )
   return { text: text.replace(' \n', '\n'), chips: ['How does my week look?'] }
-}
-
-export function pacesReply({ state: { profile } }: Scene): Reply {
-  const lines = ([2, 3, 4, 5] as const).map(
-    (zone) =>
-      `${ZONE_NAMES[zone]}: ${formatTarget(zoneTarget('run', zone, profile), profile)}. ${ZONE_TALK[zone]}`,
-  )
-  const lead =
-    profile.thresholdPaceSecPerKm === null
-      ? 'Until you add a result or run a test, your running goes by effort:'
-      : 'Your running paces come from your fitness, whatever your target is:'
-  return { text: `${lead}\n\n${lines.join('\n')}`, chips: ['How should I pace the race?'] }
 }
