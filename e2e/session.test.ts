@@ -82,6 +82,29 @@ test("a swim test's times set the swim threshold", async () => {
   expect((await athlete.state()).profile.cssSecPer100m).toBe(110)
 })
 
+test('a test that an import has finished still takes its result', async () => {
+  const athlete = await world.newAthlete({ profile: { sport: 'tri' }, goal: { distance: 'olympic' } })
+  const { id } = await athlete.ok('POST', '/sessions', {
+    templateId: 'bike-test-1',
+    date: world.today,
+    durationMin: 47,
+  })
+  const ride = { externalId: 'test', sport: 'bike', start: `${world.today}T06:00:00Z`, durationSec: 2820 }
+  await athlete.ok('POST', '/imports', { activities: [ride] })
+  const app = await world.open(athlete, `/session/${id}`)
+  await app.button('Enter the result').click()
+  await app.page.getByRole('radio', { name: '10', exact: true }).click()
+  await app.field('Average power').fill('260')
+  await app.screenshot('session-test-result')
+  await app.button(/^Save/).click()
+  await app.button('Enter the result').waitFor({ state: 'hidden' })
+  await app.synced()
+  await app.screenshot('session-test-entered')
+  const { profile, activities } = await athlete.state()
+  expect(profile.ftpW).toBe(247)
+  expect(activities).toMatchObject([{ source: 'import', durationSec: 2820, rpe: 10 }])
+})
+
 test('offline, a session fits to the minutes at hand, or offers one that does', async () => {
   const { app, saved, press } = await openSession()
   await app.button('I only have').waitFor()

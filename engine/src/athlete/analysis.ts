@@ -1,7 +1,9 @@
-import type { Activity, ActivitySport, Analysis, OnboardedState, PlannedSession } from '../records'
-import { formatDistance, formatMinutes, formatPace, formatTime } from '../units'
-import { onSession, paceOf } from './feedback'
+import { formatLegPace } from '../race'
+import type { Activity, ActivitySport, Analysis, OnboardedState, PlannedSession, Profile } from '../records'
+import { formatDistance, formatMinutes, formatPace, formatTime, METRES_PER_YARD } from '../units'
+import { AFTER_A_RACE, onSession, paceOf } from './feedback'
 import type { Feedback } from './feedback'
+import { isRaceLeg, triathlonSeconds } from './triathlon'
 
 export const ACTIVITY_NAMES: Record<ActivitySport, string> = {
   run: 'Run',
@@ -12,27 +14,41 @@ export const ACTIVITY_NAMES: Record<ActivitySport, string> = {
   other: 'Other activity',
 }
 
-function summary(
-  { profile }: OnboardedState,
-  activity: Activity,
-  session: PlannedSession | undefined,
-): string {
-  const { distanceM, avgHr, rpe, sport } = activity
+/** A swim is in the pool's unit. Null where no distance was recorded. */
+export function formatActivityDistance(
+  { sport, distanceM }: Activity,
+  { units, pool }: Pick<Profile, 'units' | 'pool'>,
+): string | null {
+  if (!distanceM) return null
+  if (sport !== 'swim') return formatDistance(distanceM, units)
+  return pool === '25yd' ? `${Math.round(distanceM / METRES_PER_YARD)} yd` : `${Math.round(distanceM)} m`
+}
+
+function summary(state: OnboardedState, activity: Activity, session: PlannedSession | undefined): string {
+  const { profile } = state
+  const { distanceM, durationSec, avgHr, rpe, sport } = activity
   const pace = paceOf(activity)
   const facts = [
     session?.isRace
       ? formatTime(activity.durationSec)
       : formatMinutes(activity.durationSec / 60) +
         (session ? ` of ${formatMinutes(session.durationMin)} planned` : ''),
-    distanceM && (sport === 'swim' ? `${Math.round(distanceM)} m` : formatDistance(distanceM, profile.units)),
+    formatActivityDistance(activity, profile),
+    sport === 'bike' && distanceM && formatLegPace(sport, (durationSec * 1000) / distanceM, profile),
     pace && formatPace(pace, profile.units),
     avgHr && `average heart rate ${avgHr}`,
     rpe && `effort ${rpe} out of 10`,
   ]
-  return `${session?.name ?? ACTIVITY_NAMES[sport]}. ${facts.filter(Boolean).join(', ')}.`
+  const isLastLeg = session?.isRace && isRaceLeg(state, activity)
+  const whole = isLastLeg && triathlonSeconds(state, activity)
+  const lead = `${whole ? `${formatTime(whole)} from start to finish. ` : ''}${isLastLeg ? 'The run: ' : ''}`
+  return `${session?.name ?? ACTIVITY_NAMES[sport]}. ${lead}${facts.filter(Boolean).join(', ')}.`
 }
 
-function unplanned(state: OnboardedState, { date, sport }: Activity): Feedback {
+function unplanned(state: OnboardedState, activity: Activity): Feedback {
+  const { date, sport } = activity
+  if (sport !== 'run' && isRaceLeg(state, activity))
+    return { worked: 'This was a leg of your race.', change: AFTER_A_RACE }
   if (date < (state.progress.startedOn ?? date)) {
     return { worked: 'This shows what you were doing before your plan began.', change: 'Nothing to change.' }
   }

@@ -2,6 +2,7 @@ import { findTemplate } from '../library'
 import type { Activity, Analysis, OnboardedState, PlannedSession } from '../records'
 import { formatMinutes, formatTime } from '../units'
 import { isEndurance } from '../workout'
+import { triathlonSeconds } from './triathlon'
 
 export type Feedback = Pick<Analysis, 'worked' | 'change'>
 
@@ -10,6 +11,8 @@ const ON_TIME = 0.15
 /** Zone 2 ends at 87% of threshold speed; the rest allows for GPS error and downhills. */
 const FASTEST_EASY_SHARE = 0.9
 const LEAST_TEST_EFFORT = 7
+
+export const AFTER_A_RACE = 'Rest, eat well and keep the next days easy.'
 
 const KINDS = {
   easy: {
@@ -81,21 +84,22 @@ function onTraining({ profile }: OnboardedState, activity: Activity, session: Pl
 /** A test is meant to be all out, and is over when its effort is. */
 function onTest({ rpe }: Activity): Feedback {
   return {
-    worked:
-      'You took the test. With its result entered, your zones and forecast rest on what you can do now.',
+    worked: 'You took the test. Its result, once entered, sets your zones and forecast.',
     change:
       rpe !== null && rpe < LEAST_TEST_EFFORT
         ? 'It felt easy for a test, so it may undersell you. Go closer to your limit next time.'
-        : 'A test takes as much out of you as a race. Keep the next two days easy.',
+        : 'A test takes as much out of you as a short race. Keep the next day easy.',
   }
 }
 
-function onRace({ goal, efforts }: OnboardedState, activity: Activity): Feedback {
-  const change = 'Rest, eat well and keep the next days easy.'
+function onRace(state: OnboardedState, activity: Activity): Feedback {
+  const { goal, efforts } = state
+  const change = AFTER_A_RACE
   const result = efforts.find(({ id, source }) => id === activity.id && source === 'entered')
-  if (!result || goal.targetTimeSec === null)
+  const finishSec = result?.timeSec ?? triathlonSeconds(state, activity)
+  if (!finishSec || goal.targetTimeSec === null)
     return { worked: 'You raced. This is what the training was for.', change }
-  const gap = result.timeSec - goal.targetTimeSec
+  const gap = finishSec - goal.targetTimeSec
   const against = gap === 0 ? 'exactly on' : `${formatTime(Math.abs(gap))} ${gap < 0 ? 'under' : 'over'}`
   return { worked: `You finished, ${against} your target of ${formatTime(goal.targetTimeSec)}.`, change }
 }

@@ -1,6 +1,7 @@
+import { findTemplate } from '../library'
 import { flattenSteps } from '../library'
 import { RUN_METRES } from '../race'
-import type { Payload, Pool, SessionTemplate } from '../records'
+import type { OnboardedState, Payload, PlannedSession, Pool, SessionTemplate } from '../records'
 import { poolMetres } from './text'
 
 export type TestResult = NonNullable<Payload<'sessionDone'>['test']>
@@ -67,4 +68,16 @@ export function testProtocolOf(template: SessionTemplate): TestProtocol | null {
   if (template.sport === 'run') return has('m', RUN_METRES['5k']) ? RUN_5K : RUN_30_MINUTES
   if (template.sport === 'bike') return has('sec', 1200) ? BIKE_20_MINUTES : BIKE_RAMP
   return has('m', 1000) ? SWIM_1000 : SWIM_400_200
+}
+
+/** A test that is done, as by an import, and whose result has not been entered. */
+export function lacksTestResult({ activities, efforts }: OnboardedState, session: PlannedSession): boolean {
+  if (
+    session.status !== 'done' ||
+    session.thresholdsBefore ||
+    findTemplate(session.templateId)?.role !== 'test'
+  )
+    return false
+  const activity = activities.find(({ matchedSessionId }) => matchedSessionId === session.id)
+  return !efforts.some(({ id, source }) => id === activity?.id && source === 'test')
 }

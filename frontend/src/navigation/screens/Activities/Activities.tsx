@@ -58,7 +58,7 @@ export function Activities(): ReactElement {
           <ActivityRow
             activity={item}
             analysis={analyses.get(item.id)}
-            units={state.profile.units}
+            display={state.profile}
             isNewest={index === 0}
             onDelete={() => setDoomed(item)}
           />

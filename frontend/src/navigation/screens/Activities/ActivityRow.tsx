@@ -1,7 +1,8 @@
-import { ACTIVITY_NAMES } from '@coach/engine/athlete'
+import { ACTIVITY_NAMES, formatActivityDistance } from '@coach/engine/athlete'
 import { formatDay } from '@coach/engine/calendar'
-import type { Activity, Analysis, Units } from '@coach/engine/records'
-import { formatDistance, formatMinutes } from '@coach/engine/units'
+import type { Activity, Analysis } from '@coach/engine/records'
+import { formatMinutes } from '@coach/engine/units'
+import type { Display } from '@coach/engine/workout'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
@@ -11,19 +12,19 @@ import { colors, space } from '../../../theme'
 interface Props {
   activity: Activity
   analysis: Analysis | undefined
-  units: Units
+  display: Display
   /** The newest activity shows its analysis without a tap. */
   isNewest: boolean
   onDelete: () => void
 }
 
-export function ActivityRow({ activity, analysis, units, isNewest, onDelete }: Props): ReactElement {
-  const { sport, date, durationSec, distanceM, isFlagged } = activity
+export function ActivityRow({ activity, analysis, display, isNewest, onDelete }: Props): ReactElement {
+  const { sport, date, durationSec, isFlagged } = activity
   const [chosen, setOpen] = useState<boolean | null>(null)
   const isOpen = chosen ?? isNewest
   const facts = [
     formatMinutes(durationSec / 60),
-    distanceM && formatDistance(distanceM, units),
+    formatActivityDistance(activity, display),
     isFlagged && 'not counted',
   ]
   return (

@@ -1,13 +1,16 @@
 import type { PlannedSession } from '@coach/engine/records'
+import { lacksTestResult } from '@coach/engine/workout'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { Action, Confirm, Grow, Row } from '../../../components'
+import { useAthlete } from '../../../store/hooks'
 import { MarkDone } from './MarkDone'
 import { useChange } from './useSession'
 
 /** The footer: Mark done and Skip, or the way back from either. */
 export function Finish({ session }: { session: PlannedSession }): ReactElement {
   const change = useChange()
+  const state = useAthlete()
   const [asking, setAsking] = useState<'done' | 'undo' | null>(null)
   const close = () => setAsking(null)
   const payload = { sessionId: session.id }
@@ -21,6 +24,12 @@ export function Finish({ session }: { session: PlannedSession }): ReactElement {
   if (session.status === 'done') {
     return (
       <>
+        {lacksTestResult(state, session) && (
+          <>
+            <Action icon="check" title="Enter the result" onPress={() => setAsking('done')} />
+            <MarkDone session={session} visible={asking === 'done'} onClose={close} />
+          </>
+        )}
         <Action kind="outline" icon="undo" title="Mark as not done" onPress={() => setAsking('undo')} />
         <Confirm
           destructive

@@ -21,8 +21,10 @@ export function MarkDone({ session, visible, onClose }: Props): ReactElement {
   const { profile } = state
   const write = useWrite()
   const toast = useToast()
+  // A test that is already done comes here only for its result.
+  const done = state.activities.find(({ matchedSessionId }) => matchedSessionId === session.id)
   const [typedMinutes, setMinutes] = useState<string | null>(null)
-  const [rpe, setRpe] = useState<number | null>(null)
+  const [rpe, setRpe] = useState(done?.rpe ?? null)
   const [distanceText, setDistance] = useState('')
   const [finishText, setFinish] = useState('')
   const [answers, setAnswers] = useState<string[]>([])
@@ -35,7 +37,8 @@ export function MarkDone({ session, visible, onClose }: Props): ReactElement {
   const finish = readFinish(finishText, raceMetres, profile.units)
   const run = finish?.ok && raceMetres !== null ? { distanceM: raceMetres, timeSec: finish.sec } : undefined
   // A race's planned minutes are a forecast, which nobody should save by accident.
-  const minutesText = typedMinutes ?? (session.isRace ? '' : String(session.durationMin))
+  const usualMinutes = done ? Math.max(1, Math.round(done.durationSec / 60)) : session.durationMin
+  const minutesText = typedMinutes ?? (session.isRace ? '' : String(usualMinutes))
   const minutes = readMinutes(run ? String(Math.round(run.timeSec / 60)) : minutesText, session.durationMin)
   const distance = !finish && distanceText.trim() ? readDistance(distanceText, session.sport, profile) : null
   const test = protocol && answers.some((text) => text.trim()) ? readTest(protocol, answers, profile) : null
@@ -52,7 +55,7 @@ export function MarkDone({ session, visible, onClose }: Props): ReactElement {
       sessionId: session.id,
       durationMin: minutes.value,
       rpe,
-      distanceM: distance?.value,
+      distanceM: distance?.value ?? done?.distanceM,
       test: run ? { run } : test?.result,
     }
     const result = write('sessionDone', payload)
@@ -68,11 +71,11 @@ export function MarkDone({ session, visible, onClose }: Props): ReactElement {
     </>
   )
   return (
-    <Sheet visible={visible} title="Mark done" onClose={onClose} footer={footer}>
+    <Sheet visible={visible} title={done ? 'Test result' : 'Mark done'} onClose={onClose} footer={footer}>
       {raceMetres !== null && (
         <FinishTime text={finishText} reading={finish} error={errorOf(finish)} onChange={setFinish} />
       )}
-      {!finish && (
+      {!finish && !done && (
         <Field
           label="Duration"
           keypad="number"
@@ -88,7 +91,7 @@ export function MarkDone({ session, visible, onClose }: Props): ReactElement {
         onChange={setRpe}
         error={hasTried && rpe === null ? 'Choose how hard it was, from 1 to 10.' : undefined}
       />
-      {isEndurance(session.sport) && !finish && (
+      {isEndurance(session.sport) && !finish && !done && (
         <Field
           label="Distance (optional)"
           keypad="decimal"

@@ -1,3 +1,4 @@
+import { isRaceLeg } from '@coach/engine/athlete'
 import type { Day } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
 import { useNavigation } from '@react-navigation/native'
@@ -8,18 +9,18 @@ import { useAthlete } from '../../../store/hooks'
 /** Training on a day that no planned session accounts for. */
 export function ExtraActivities({ day }: { day: Day }): ReactElement {
   const navigation = useNavigation()
-  const { activities } = useAthlete()
-  const extras = activities.filter(
+  const state = useAthlete()
+  const extras = state.activities.filter(
     ({ date, matchedSessionId, isFlagged }) => date === day && !matchedSessionId && !isFlagged,
   )
   return (
     <>
-      {extras.map(({ id, sport, durationSec }) => (
+      {extras.map((activity) => (
         <LinkRow
-          key={id}
-          left={<SportIcon sport={sport} />}
-          title={SPORT_NAMES[sport]}
-          detail={`${formatMinutes(durationSec / 60)} done, outside the plan`}
+          key={activity.id}
+          left={<SportIcon sport={activity.sport} />}
+          title={SPORT_NAMES[activity.sport]}
+          detail={`${formatMinutes(activity.durationSec / 60)} done, ${isRaceLeg(state, activity) ? 'on race day' : 'outside the plan'}`}
           onPress={() => navigation.navigate('Activities')}
         />
       ))}
