@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest'
 import { addDays, mondayOf } from '../calendar'
 import { findTemplate } from '../library'
 import { MONDAY, onboardedAthlete } from '../testing'
-import { isHard, weekReason } from '.'
+import { isHard, suitedTemplates, weekReason, weekWarnings } from '.'
 import { inWeek } from './history'
 
 const WEEKDAY_HOURS = { mon: 60, tue: 60, wed: 60, thu: 60, fri: 60, sun: 180 }
@@ -37,6 +37,15 @@ describe('a runner with no result', () => {
       ({ zone, sport }) => sport === 'run' && zone > 1,
     )
     expect(runs.map(roleOf)).toEqual(['intro', 'intro', 'intro'])
+  })
+
+  test('is offered no unbroken run while on run-walk, and is warned on choosing one', () => {
+    const athlete = beginner({ trainingMonths: 3 })
+    const suited = suitedTemplates(athlete.state, MONDAY).filter(({ sport }) => sport === 'run')
+    expect(suited.map(({ role }) => role).sort()).toEqual(['intro', 'walk'])
+    const sessionId = athlete.sessionsOn(MONDAY)[0].id
+    athlete.write('sessionSwapped', { sessionId, templateId: 'run-easy-1', durationMin: 40 })
+    expect(weekWarnings(athlete.state, MONDAY)).toEqual([expect.stringMatching(/big step from run-walk/)])
   })
 
   test.each([{}, { longestRunMin: 22 }])('runs nothing hard in the first week, stating %o', (profile) => {

@@ -1,5 +1,6 @@
 import { addDays, windowStart } from '../calendar'
 import { findTemplate } from '../library'
+import { WALKED_ROLES } from '../race'
 import { dropRecords } from '../records'
 import type { AthleteState, Day, OnboardedState, PlannedSession, SessionTemplate } from '../records'
 
@@ -68,4 +69,8 @@ export function sumOf<Item>(items: readonly Item[], amount: (item: Item) => numb
 /** Walking fills hours, and stays outside the limits on running. */
 export function isRunning({ sport, template }: Pick<Trained, 'sport' | 'template'>): boolean {
   return sport === 'run' && template?.role !== 'walk'
+}
+
+export function isUnbrokenRun(template: SessionTemplate | undefined): boolean {
+  return template?.sport === 'run' && !WALKED_ROLES.includes(template.role)
 }

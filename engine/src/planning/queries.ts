@@ -1,7 +1,7 @@
 import { mondayOf, sevenDaysFrom } from '../calendar'
 import { FAMILIES } from '../library'
 import type { Day, OnboardedState, PlanWeek, Reduction, SessionTemplate } from '../records'
-import { inWeek, sumOf, trainingHistory } from './history'
+import { inWeek, isUnbrokenRun, sumOf, trainingHistory } from './history'
 import { weekShape } from './season'
 import { briefFor, hasGoalPace } from './week/brief'
 import { levelFor, suitsAthlete } from './week/candidates'
@@ -55,6 +55,7 @@ export function suitedTemplates(state: OnboardedState, today: Day): SessionTempl
         template.level <= levelFor(brief, template) &&
         template.phases.includes(phase) &&
         (template.zone <= 2 || !isGentleOnly) &&
+        !(brief.running.isRunWalk && isUnbrokenRun(template)) &&
         (template.role !== 'intro' || brief.isNovice) &&
         suitsAthlete(brief, template),
     )

@@ -2,7 +2,7 @@ import { addDays, daysBetween, mondayOf, sevenDaysFrom, WEEKDAY_NAMES, weekdayOf
 import { findTemplate } from '../library'
 import type { Day, OnboardedState, SessionTemplate } from '../records'
 import { formatMinutes } from '../units'
-import { inWeek, isRunning, sumOf, trainingHistory } from './history'
+import { inWeek, isRunning, isUnbrokenRun, sumOf, trainingHistory } from './history'
 import { availableMinutes, hardDayLimit, isHard, LONG_RUN_CAP, longRunShare, NOVICE_RUNS } from './limits'
 import { briefFor } from './week/brief'
 import type { Brief } from './week/brief'
@@ -15,6 +15,8 @@ interface Entry {
   isHard: boolean
   isLongRun: boolean
 }
+
+const BIG_STEP_MINUTES = 25
 
 const nameOf = (day: Day): string => WEEKDAY_NAMES[weekdayOf(day)]
 
@@ -74,6 +76,11 @@ function runningWarnings(week: Entry[], brief: Brief): string[] {
     [
       weekLimit !== null && total > weekLimit,
       `Running is over the ${formatMinutes(weekLimit ?? 0)} a week that you have built up to.`,
+    ],
+    [
+      brief.running.isRunWalk &&
+        runs.some(({ template, minutes }) => isUnbrokenRun(template) && minutes > BIG_STEP_MINUTES),
+      `Running over ${BIG_STEP_MINUTES} minutes without a break is a big step from run-walk.`,
     ],
     [
       brief.isNovice && runs.length > NOVICE_RUNS,

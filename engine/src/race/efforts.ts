@@ -1,6 +1,7 @@
 import { addDays, mondayOf } from '../calendar'
+import { findTemplate } from '../library'
 import { isSame, Refusal } from '../records'
-import type { Activity, Day, Effort, OnboardedState, Performance } from '../records'
+import type { Activity, Day, Effort, OnboardedState, Performance, Role } from '../records'
 import { riegel, thresholdPaceFrom } from './riegel'
 import { impossibleResult } from './worldBests'
 
@@ -82,10 +83,24 @@ export function dropEffort(state: OnboardedState, id: string): OnboardedState {
   return efforts.length === state.efforts.length ? state : withEfforts(state, efforts)
 }
 
-function asEffort({ id, sport, date, distanceM, durationSec, isFlagged }: Activity): Effort[] {
+export const WALKED_ROLES: (Role | undefined)[] = ['walk', 'intro', 'comeback']
+/** Anything faster was run, whatever was planned. */
+const RUNNING_SEC_PER_KM = 450
+
+/** The runs that were not planned as a walk or with walk breaks, whose pace and length say little of running. */
+export function unbrokenRuns({ activities, sessions }: OnboardedState): Activity[] {
+  const walked = new Set<string | null>()
+  for (const { id, templateId, status } of sessions)
+    if (status === 'done' && WALKED_ROLES.includes(findTemplate(templateId)?.role)) walked.add(id)
+  return activities.filter(({ sport, isFlagged, matchedSessionId, distanceM, durationSec }) => {
+    const wasRun = distanceM !== null && (durationSec * 1000) / distanceM < RUNNING_SEC_PER_KM
+    return sport === 'run' && !isFlagged && (wasRun || !walked.has(matchedSessionId))
+  })
+}
+
+function asEffort({ id, date, distanceM, durationSec }: Activity): Effort[] {
   const metres = distanceM ?? 0
-  const counts =
-    sport === 'run' && !isFlagged && metres >= RUN_METRES_COUNTED.least && metres <= RUN_METRES_COUNTED.most
+  const counts = metres >= RUN_METRES_COUNTED.least && metres <= RUN_METRES_COUNTED.most
   return counts ? [{ id, date, distanceM: metres, timeSec: Math.round(durationSec), source: 'run' }] : []
 }
 
@@ -100,7 +115,7 @@ export function withRecordedRuns(state: OnboardedState, today: Day): OnboardedSt
   const remembered = state.efforts.filter((effort) => !isResult(effort) && !inState.has(effort.id))
   const [oldest, afterResult] = [addDays(today, -RUN_COUNTS_FOR_DAYS), dayOf(newestResult(results))]
   const bests = new Map<string, Effort>()
-  for (const run of [...remembered, ...state.activities.flatMap(asEffort)]) {
+  for (const run of [...remembered, ...unbrokenRuns(state).flatMap(asEffort)]) {
     if (run.date < oldest || stated.has(run.id)) continue
     const group = `${mondayOf(run.date)} ${run.date >= afterResult}`
     const best = bests.get(group)

@@ -1,8 +1,8 @@
-import { findTemplate } from '../library'
 import { isTriathlon } from '../records'
 import type { Distance, OnboardedState, TriDistance, Units } from '../records'
-import { formatDistance, formatElevation, formatMinutes, formatPace, formatTime } from '../units'
+import { formatDistance, formatElevation, formatMinutes, formatPace, formatTime, unitMetres } from '../units'
 import { runMetres, TRIATHLONS } from './distances'
+import { unbrokenRuns } from './efforts'
 import { isNovice } from './experience'
 import { formatLegPace, LEG_NAMES, paceOf } from './legs'
 import type { LegPlan, RaceLegs } from './legs'
@@ -81,13 +81,7 @@ const LONGEST_NEEDED_MIN = 150
 
 function walkTactics(state: OnboardedState, run: LegPlan): Tactic[] {
   if (!isNovice(state, state.asOf ?? state.goal.startedOn)) return []
-  const isUnbroken = (sessionId: string | null): boolean => {
-    const role = findTemplate(state.sessions.find(({ id }) => id === sessionId)?.templateId ?? '')?.role
-    return role !== 'intro' && role !== 'walk' && role !== 'comeback'
-  }
-  const runs = state.activities.filter(
-    (each) => each.sport === 'run' && !each.isFlagged && isUnbroken(each.matchedSessionId),
-  )
+  const runs = unbrokenRuns(state)
   const longest = Math.max(
     state.profile.longestRunMin ?? 0,
     ...runs.map(({ durationSec }) => durationSec / 60),
@@ -100,10 +94,10 @@ function walkTactics(state: OnboardedState, run: LegPlan): Tactic[] {
 
 function finishTactic(run: LegPlan, distance: Distance, units: Units): Tactic {
   const [share, advice] = FINISHES[distance]
-  const mark = formatDistance(run.distanceM * share, units).replace(
-    /^[\d.]+/,
-    (figure) => `${Math.round(+figure)}`,
-  )
+  const unit = unitMetres(units)
+  // A whole mile is too coarse for the end of a 5K.
+  const step = run.distanceM < 5 * unit ? unit / 2 : unit
+  const mark = formatDistance(Math.round((run.distanceM * share) / step) * step, units)
   return {
     title: 'The finish',
     text: `From ${mark}${isTriathlon(distance) ? ' of the run' : ''}, ${advice}.`,

@@ -107,12 +107,15 @@ const CONCLUSIONS: Record<Verdict, string> = {
 }
 
 function reasonFor(targetSec: number, forecast: Prediction, allowance: Allowance, verdict: Verdict): string {
-  const { likelySec, isProvisional } = forecast
+  const { likelySec, isProvisional, basis } = forecast
   const gap = ((likelySec - targetSec) / likelySec) * 100
   const relation =
     Math.abs(gap) < 0.05 ? 'right on' : `${percentText(Math.abs(gap))} ${gap > 0 ? 'faster' : 'slower'} than`
   return [
-    `${formatTime(targetSec)} is ${relation} your likely time of ${formatTime(likelySec)}.`,
+    `${formatTime(targetSec)} is ${relation} ${isProvisional && !basis ? 'an assumed' : 'your likely'} time of ${formatTime(likelySec)}.`,
+    ...(isProvisional && basis?.source === 'run'
+      ? ['That comes from a training run, and a race is usually faster.']
+      : []),
     ...(gap >= 0.05 ? [describeAllowance(allowance)] : []),
     isProvisional ? 'The verdict is provisional until your fitness is measured.' : CONCLUSIONS[verdict],
   ].join(' ')

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest'
 import { addDays } from '../calendar'
 import { needsNewGoal } from '../planning'
-import { describeBasis, racePlan } from '../race'
+import { assessTarget, describeBasis, racePlan } from '../race'
 import { MONDAY, onboardedAthlete } from '../testing'
 import { formatElevation } from '../units'
 
@@ -42,6 +42,28 @@ test('an athlete who thinks in miles gets pounds, fluid ounces and the feet that
   expect(advice).toMatch(/for each pound.*14–27 fl oz/)
   expect(advice).not.toMatch(/\b(kg|ml)\b/)
   expect(formatElevation(Math.round(120 * 0.3048), 'imperial')).toBe('120 ft')
+})
+
+test('a walk or a run-walk leaves an unknown forecast alone, and the first real run replaces it', () => {
+  const athlete = onboardedAthlete({ goal: { distance: '5k' }, recentResult: null })
+  const reason = () => assessTarget(athlete.state, 2100, MONDAY).reason
+  const finish = (templateId) => {
+    const sessionId = athlete.write('sessionAdded', { templateId, date: MONDAY })
+    athlete.write('sessionDone', { sessionId, durationMin: 40, rpe: 4, distanceM: 5000 })
+    return athlete.state.forecast.predictedSec
+  }
+  expect(['run-walking-1', 'run-intro-1'].map(finish)).toEqual([1800, 1800])
+  expect(reason()).toMatch(/an assumed time of 30:00/)
+  expect(finish('run-easy-1')).toBe(2400)
+  expect(reason()).toMatch(/comes from a training run/)
+})
+
+test.each([
+  ['imperial', 'From 2.5 mi'],
+  ['metric', 'From 4 km'],
+])('the finish of a 5K in %s units starts “%s”', (units, start) => {
+  const { state } = onboardedAthlete({ profile: { units }, goal: { distance: '5k' } })
+  expect(racePlan(state).tactics).toContain(start)
 })
 
 test('a novice who has not run most of the race’s time unbroken is told to take walk breaks', () => {

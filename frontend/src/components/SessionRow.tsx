@@ -39,6 +39,10 @@ export function SessionRow({ session, onPress, right }: Props): ReactElement {
   const status = STATUS_TAGS[session.status === 'planned' && session.date < today ? 'missed' : session.status]
   const isOff = !countsAsPlanned(session) || session.status === 'skipped'
   const isReduced = session.status === 'planned' && session.intensityScale < 1
+  const done =
+    session.status === 'done' && state.activities.find((each) => each.matchedSessionId === session.id)
+  const doneMin = done ? Math.round(done.durationSec / 60) : session.durationMin
+  const doneLabel = doneMin === session.durationMin ? null : `Done: ${formatMinutes(doneMin)}`
   return (
     <Row gap={0} testID="session">
       <Pressable
@@ -53,14 +57,14 @@ export function SessionRow({ session, onPress, right }: Props): ReactElement {
           </Body>
           <Row wrap style={styles.facts}>
             <Caption>{formatMinutes(session.durationMin)}</Caption>
-            {!isOff && <ZoneTag zone={session.zone} />}
+            {!isOff && !session.isRace && <ZoneTag zone={session.zone} />}
             {session.isRace && <Tag kind="warning" label="Race" />}
             {session.brickId !== null && <Tag label="Brick" />}
             {isReduced && (
               <Tag kind="warning" label={`Reduced to ${Math.round(session.intensityScale * 100)}%`} />
             )}
             {needsResending(state, session) && <Tag kind="warning" label="Changed since sent" />}
-            {status && <Tag {...status} />}
+            {status && <Tag {...status} label={doneLabel ?? status.label} />}
           </Row>
           {session.reduction && <Caption>{session.reduction.note}</Caption>}
         </Grow>

@@ -42,7 +42,7 @@ export function Waves({ weeks }: { weeks: PlanWeek[] }): ReactElement {
 const styles = StyleSheet.create({
   list: { gap: space.sm },
   date: { minWidth: 46 },
-  name: { minWidth: 38 },
+  name: { minWidth: 62 },
   size: { minWidth: 76, textAlign: 'right', fontVariant: ['tabular-nums'] },
   bar: { height: 10, borderRadius: radius.pill, backgroundColor: colors.brightGreen },
   easy: { backgroundColor: colors.orange },

@@ -14,7 +14,8 @@ export function weekName(day: Day, today: Day): string {
   return weeks === 0 ? 'This week' : weeks > 0 ? 'Next week' : 'Last week'
 }
 
-export function waveName({ isDeload }: PlanWeek): 'Easy' | 'Build' {
+export function waveName({ isDeload, phase }: PlanWeek): 'Recovery' | 'Easy' | 'Build' {
+  if (phase === 'recovery') return 'Recovery'
   return isDeload ? 'Easy' : 'Build'
 }
 
