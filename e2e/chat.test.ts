@@ -1,3 +1,4 @@
+import type { Locator } from 'playwright-core'
 import { describe, expect, it } from 'vitest'
 import type { App } from './support'
 import { worldForSuite } from './support/suite'
@@ -32,6 +33,19 @@ describe('the coach chat', () => {
     const app = await world.open(athlete, '/coach')
     await app.sees(/recovery comes first/)
     expect(await app.page.getByTestId('paywall').count()).toBe(1)
+  })
+
+  it('shows a new proposal from its top, with Apply in sight', async () => {
+    const { app } = await openChat()
+    await send(app, 'I would love to run 3h20')
+    await app.button('Apply').waitFor()
+    const box = async (part: Locator) => (await part.boundingBox())!
+    const isInSight = async (part: Locator) => {
+      const [frame, { y, height }] = [await box(app.page.getByRole('main')), await box(part)]
+      return y >= frame.y && y + height <= frame.y + frame.height
+    }
+    await expect.poll(() => isInSight(app.button('Apply')), { timeout: 10_000 }).toBe(true)
+    expect(await isInSight(cards(app))).toBe(true)
   })
 
   it('changes the target only on Apply, shows it in Race Control, and undoes it', async () => {

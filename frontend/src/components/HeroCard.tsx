@@ -7,6 +7,7 @@ import type { Offer } from './Action'
 import { Scene } from './Scene'
 import { Body, Caption, Title } from './Text'
 import { unbroken } from './unbroken'
+import { useIsNarrow } from './useIsNarrow'
 
 /** The least height, as a share of the width, at which the picture shows its athlete whole. */
 const LOWEST_SHARE = 0.37
@@ -21,6 +22,7 @@ interface Props {
 }
 
 export function HeroCard({ sport, eyebrow, title, detail, action, children }: Props): ReactElement {
+  const isNarrow = useIsNarrow()
   const width = Math.min(useWindowDimensions().width, CONTENT_WIDTH) - 2 * space.lg
   return (
     <View style={[styles.card, { minHeight: width * LOWEST_SHARE }]}>
@@ -29,10 +31,10 @@ export function HeroCard({ sport, eyebrow, title, detail, action, children }: Pr
         <Caption bold tone="light" style={styles.eyebrow}>
           {eyebrow}
         </Caption>
-        <Title tone="light" numberOfLines={3}>
+        <Title tone="light" numberOfLines={isNarrow ? 4 : 3}>
           {unbroken(title)}
         </Title>
-        {detail ? <Body tone="light">{detail}</Body> : null}
+        {detail ? <Body tone="light">{isNarrow ? detail.replace(' · ', '\n') : detail}</Body> : null}
         {children}
       </View>
       {action && <Action kind="onDark" compact {...action} />}

@@ -9,6 +9,7 @@ import { colors, pressedLook, space, TOUCH_SIZE, ZONE_COLORS } from '../theme'
 import { Icon } from './Icon'
 import { Grow, Row } from './Layout'
 import { Body, Caption } from './Text'
+import { useIsNarrow } from './useIsNarrow'
 
 interface Props {
   step: SingleStep
@@ -21,6 +22,8 @@ export function StepRow({ step, sport, display }: Props): ReactElement {
   const exercise = step.exercise ? EXERCISES[step.exercise] : undefined
   const target = formatStepTarget(step, sport, display)
   const zone = isEndurance(sport) && !step.goalPace ? `Z${step.zone} · ` : ''
+  const amount = formatStepAmount(step, sport, display)
+  const isNarrow = useIsNarrow()
   const isBreak = step.kind === 'rest' || step.kind === 'recovery'
 
   const content = (
@@ -36,7 +39,7 @@ export function StepRow({ step, sport, display }: Props): ReactElement {
             </Body>
           </Grow>
           <Body bold={step.kind === 'work'} tone={isBreak ? 'muted' : 'plain'} style={styles.amount}>
-            {formatStepAmount(step, sport, display)}
+            {isNarrow ? amount.replace(' (', '\n(') : amount}
           </Body>
         </Row>
         {target && <Caption>{`${zone}${target}`}</Caption>}

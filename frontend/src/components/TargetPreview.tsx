@@ -11,6 +11,7 @@ import { Grow, Row, Stack } from './Layout'
 import { Notice } from './Notice'
 import { SportIcon } from './SportIcon'
 import { Body, Caption } from './Text'
+import { useIsNarrow } from './useIsNarrow'
 import { VerdictTag } from './VerdictTag'
 
 const NONE = '–'
@@ -45,6 +46,7 @@ type CellProps = Omit<Line, 'label'> & { isNew?: boolean }
 
 // The editor draws this at every keystroke, so the parts that it leaves alone are memoised.
 const Cell = memo(function Cell({ text, detail, verdict, isNew }: CellProps) {
+  const isNarrow = useIsNarrow()
   return (
     <View role="cell" style={styles.cell}>
       {isNew && verdict ? (
@@ -54,7 +56,7 @@ const Cell = memo(function Cell({ text, detail, verdict, isNew }: CellProps) {
           {text}
         </Body>
       )}
-      {detail ? <Caption>{detail}</Caption> : null}
+      {detail ? <Caption>{isNarrow ? detail.replace(' · ', '\n') : detail}</Caption> : null}
     </View>
   )
 })

@@ -7,6 +7,7 @@ test.each([
   ['Quick-step run 2 × (1, 2, 4 min)', 'Quick-step run 2_×_(1,_2,_4_min)'],
   ['Cruise intervals 7-6-5-3 min', 'Cruise intervals 7-6-5-3_min'],
   ['Brick 3 × (10 min ride + 5 min run)', 'Brick 3_×_(10_min ride_+ 5_min run)'],
+  ['Easy run with strides 2 sets of 4 × 15 s', 'Easy run with strides 2_sets of 4_×_15_s'],
   ['Mobility: 6 stretches', 'Mobility: 6 stretches'],
 ])('%s wraps only between its parts', (name, wrapped) => {
   expect(unbroken(name).replaceAll('\u00a0', '_')).toBe(wrapped)

@@ -1,4 +1,4 @@
-const AMOUNT = String.raw`\d[\d-]*(?: (?:min|s|m)\b)?`
+const AMOUNT = String.raw`\d[\d-]*(?: (?:min|s|m|sets)\b)?`
 const SET = new RegExp(String.raw`(?:\d+ × )?\([^)]*\)|${AMOUNT}(?: [×+] ${AMOUNT})*`, 'g')
 /** The most characters that a row holds on the narrowest phone. */
 const LONGEST_SET = 18

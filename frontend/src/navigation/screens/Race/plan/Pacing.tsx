@@ -16,7 +16,7 @@ function SplitTable({ leg, splits, display }: { leg: SportLeg; splits: Split[]; 
   const [unit, metres] = leg === 'swim' ? ['m', 1] : [unitName(display.units), unitMetres(display.units)]
   const columns = [
     { title: unit, isText: true, flex: 0.8 },
-    { title: 'Pace', flex: 1.4 },
+    { title: 'Pace', flex: leg === 'swim' ? 1.8 : 1.4 },
     { title: 'Split' },
     { title: 'Clock', flex: 1.2 },
   ]
