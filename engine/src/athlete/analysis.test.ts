@@ -29,7 +29,7 @@ describe('analysis', () => {
   })
 
   it.each([
-    ['run-test-2', 0.7, 10, /took the test/, /Keep the next two days easy/],
+    ['run-test-2', 0.7, 10, /took the test/, /Keep the next day easy/],
     ['run-test-1', 1, 5, /took the test/, /undersell/],
     ['strength-core-1', 1, 6, /right effort, which makes you harder to injure/, /Nothing to change/],
     ['strength-core-1', 1, 9, /planned time\./, /Stop each set/],

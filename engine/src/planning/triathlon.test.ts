@@ -68,3 +68,16 @@ test('a novice on run-walk goes from bike to run before their first triathlon', 
   expect(runs.length).toBeGreaterThan(0)
   for (const run of runs) expect(run.why).toMatch(/after the ride/)
 })
+
+test.each([
+  [3, 2],
+  [5, 3],
+])('a run-walking triathlete on %d hours runs %d times in a normal base week', (weeklyHours, runs) => {
+  const weeks = season(12, 'sprint', { weeklyHours }, { recentResult: null }).slice(0, 3)
+  expect(weeks.map((week) => week.filter(({ sport }) => sport === 'run').length)).toEqual([runs, runs, runs])
+})
+
+test('a new swimmer has first lengths in each of the first four weeks', () => {
+  const weeks = season(12, 'sprint', { weeklyHours: 5 }, { recentResult: null }).slice(0, 4)
+  expect(weeks.filter((week) => week.some(({ family }) => family === 'swim-intro'))).toHaveLength(4)
+})

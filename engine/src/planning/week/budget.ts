@@ -20,6 +20,10 @@ export interface Budget {
 
 const SHORT_COURSE = { swim: 0.25, bike: 0.45, run: 0.3 }
 const LONG_COURSE = { swim: 0.17, bike: 0.53, run: 0.3 }
+/** A run-walk is a third walking, and one a week builds nothing. */
+const LEARNING_TO_RUN = { swim: 0.25, bike: 0.39, run: 0.36 }
+/** In a smaller week, strength would take the place of a triathlete's second run or swim. */
+const TRI_STRENGTH_FROM_MINUTES = 200
 const LONG_RIDE_CAP: Record<TriDistance, number> = {
   sprint: 120,
   olympic: 180,
@@ -38,7 +42,8 @@ function longMinutes(brief: Brief, cap: number, least: number, most: number): nu
   return normal * (brief.share < 1 ? Math.min(brief.share + 0.05, 0.75) : 1)
 }
 
-function strengthSessionsOf({ phase, minutes, share }: Brief, isRunLimited: boolean): number {
+function strengthSessionsOf({ phase, minutes, share, state }: Brief, isRunLimited: boolean): number {
+  if (state.profile.sport === 'tri' && minutes < TRI_STRENGTH_FROM_MINUTES) return 0
   if (phase === 'race' || phase === 'recovery' || minutes < 140) return 0
   return share === 1 && phase !== 'peak' && (minutes >= 480 || (isRunLimited && minutes >= 240)) ? 2 : 1
 }
@@ -61,7 +66,8 @@ export function budgetFor(brief: Brief): Budget {
   const mobility = brief.minutes >= 600 ? 15 : brief.minutes >= 170 || brief.phase === 'recovery' ? 10 : 0
   const endurance = brief.minutes - strengthSessions * strengthMinutes - mobility
 
-  const split = !isTri ? { swim: 0, bike: 0, run: 1 } : isLongCourse(brief) ? LONG_COURSE : SHORT_COURSE
+  const triSplit = isLongCourse(brief) ? LONG_COURSE : isRunWalk ? LEARNING_TO_RUN : SHORT_COURSE
+  const split = isTri ? triSplit : { swim: 0, bike: 0, run: 1 }
   // A long-course triathlete's long run needs a little more than its share late in the season.
   const lateRunning = isTri && isLongCourse(brief) ? 0.03 * brief.progress : 0
   const run = Math.min(mostRunning, endurance * (split.run + lateRunning))

@@ -85,7 +85,8 @@ function addSwims(brief: Brief, slots: Slot[], days: PlanDay[], budget: Budget):
 
   for (let placed = hard ? 1 : 0; placed < count; placed++) {
     const isEndurance = (placed + (count <= 2 ? brief.index : 1)) % 2 === 0
-    if (isEndurance)
+    if (isLearning && placed === 0) place(slots, days, { ...wish, job: 'easy', roles: ['intro'] })
+    else if (isEndurance)
       place(slots, days, { ...wish, job: 'easy', roles: isLongDue && placed < 2 ? ['long', 'easy'] : easy })
     else place(slots, days, { ...wish, job: 'technique', roles: isLearning ? easy : ['technique', 'easy'] })
   }

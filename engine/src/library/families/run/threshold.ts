@@ -138,7 +138,7 @@ export const THRESHOLD_RUNS: Family[] = [
     levels: [
       level('2 × 6 min', times(2, times(2, under('2min'), over('1min')), jog('2min'))),
       level('2 × 9 min', times(2, times(3, under('2min'), over('1min')), jog('3min'))),
-      level('3 × 8 min, minute about', times(3, times(4, under('1min'), over('1min')), jog('3min'))),
+      level('3 × 8 min, changing every minute', times(3, times(4, under('1min'), over('1min')), jog('3min'))),
       level(
         '3 × 10 min, fast at both ends',
         times(3, over('2min'), under('6min'), over('2min'), jog('3min')),
