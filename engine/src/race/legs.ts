@@ -87,7 +87,7 @@ export function splitTriathlon(
     if (canShift) times = shareOut(forecast, totalSec, { ...fixed, bike })
     powerNote = canShift
       ? `${held} The rest of the time has to come from the other legs.`
-      : `${held} That rides ${formatTime(bike)}, not the ${formatTime(legSeconds(times, 'bike'))} that this target needs.`
+      : `${held} That rides ${formatTime(bike)}, not the ${formatTime(legSeconds(times, 'bike'))} that this target needs, so you would finish ${formatTime(bike - legSeconds(times, 'bike'))} later. Give the bike more time.`
   }
   const legs = times.map(({ leg, timeSec }) => ({
     leg,

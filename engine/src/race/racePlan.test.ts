@@ -75,7 +75,7 @@ describe('a triathlon’s legs', () => {
   test('a bike pinned past the limit keeps its time, and not its watts', () => {
     const { legs, tactics } = racePlan(aimedAt('half_ironman', 20_000, { bike: 8400 }))
     expect(legs[2]).toMatchObject({ timeSec: 8400, watts: 178 })
-    expect(tactics).toMatch(/not the 2:20:00/)
+    expect(tactics).toMatch(/not the 2:20:00.*finish \d+:\d\d later/)
   })
 })
 
