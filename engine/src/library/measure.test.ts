@@ -24,8 +24,14 @@ test('a distance is timed at the middle of its zone', () => {
 })
 
 test('a main set counts with its recoveries, and warm-up strides do not', () => {
-  expect(measure('run-cruise-3')).toEqual({ totalSec: 47 * 60, midSec: 30 * 60, highSec: 0, isHard: true })
-  expect(measure('run-vo2-1')).toEqual({ totalSec: 33 * 60, midSec: 0, highSec: 16 * 60, isHard: true })
+  expect(measure('run-cruise-3')).toEqual({
+    totalSec: 47 * 60,
+    frameSec: 17 * 60,
+    midSec: 30 * 60,
+    highSec: 0,
+    isHard: true,
+  })
+  expect(measure('run-vo2-1')).toMatchObject({ totalSec: 33 * 60, midSec: 0, highSec: 16 * 60, isHard: true })
 })
 
 test('zone 3 is hard from 20 minutes of work', () => {

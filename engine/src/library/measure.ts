@@ -8,6 +8,8 @@ export interface Measure {
   /** Main-set seconds, recoveries included, by the zone of the work: zones 3 and 4, and zone 5. */
   midSec: number
   highSec: number
+  /** Seconds of warm-up and cool-down around an endurance main set. */
+  frameSec: number
   /** Zone 4 or 5 work, or 20 minutes of zone 3. Strides, sprints, openers, strength and mobility are not hard. */
   isHard: boolean
 }
@@ -17,11 +19,16 @@ const HARD_ZONE_3_SEC = 20 * 60
 /** Times steps at the athlete's zone paces, or at the default paces where a threshold is unknown. */
 export function measureSteps(steps: Step[], sport: Sport, paces: Paces): Measure {
   const totalSec = Math.round(totalSeconds(steps, sport, paces))
-  if (sport === 'strength' || sport === 'mobility') return { totalSec, midSec: 0, highSec: 0, isHard: false }
+  if (sport === 'strength' || sport === 'mobility')
+    return { totalSec, midSec: 0, highSec: 0, frameSec: 0, isHard: false }
   let [midSec, highSec, steadySec, workZone, isHard] = [0, 0, 0, 0, false]
+  let frameSec = 0
   for (const step of flattenSteps(steps)) {
     if (step.kind === 'work') workZone = isSprint(step) ? 0 : step.zone
-    else if (step.kind === 'warmup' || step.kind === 'cooldown') workZone = 0
+    else if (step.kind === 'warmup' || step.kind === 'cooldown') {
+      workZone = 0
+      frameSec += stepSeconds(step, sport, paces)
+    }
     if (workZone < 3) continue
     const sec = stepSeconds(step, sport, paces)
     if (workZone === 5) highSec += sec
@@ -33,6 +40,7 @@ export function measureSteps(steps: Step[], sport: Sport, paces: Paces): Measure
     totalSec,
     midSec: Math.round(midSec),
     highSec: Math.round(highSec),
+    frameSec: Math.round(frameSec),
     isHard: isHard || steadySec >= HARD_ZONE_3_SEC,
   }
 }

@@ -4,15 +4,13 @@ import type { Brief } from './brief'
 import type { Budget } from './budget'
 import { bestOf } from './days'
 import { optionsFor } from './options'
-import type { Option } from './options'
+import type { Mix, Option } from './options'
 import { downToFive, roomOn, upToFive } from './slots'
 import type { Slot } from './slots'
 
-/** The share of endurance minutes that is main set, for turning intensity shares into minutes. */
-const MAIN_SET_SHARE = 0.92
 /** Intensity may stray this many points from its share before variety gives way. */
-const FREE_POINTS = 2
-const STRAY_COST = 0.9
+const FREE_POINTS = 3
+const STRAY_COST = 3
 const DUPLICATE_COST = 25
 /** How far a template may overrun the minutes set aside for it. */
 const SPARE_MINUTES = 20
@@ -24,32 +22,38 @@ interface Choice {
   picked: Option | undefined
 }
 
-function strayCost({ intensity }: Brief, budget: Budget): (mid: number, high: number) => number {
-  const point = Math.max(1, ((budget.swim + budget.bike + budget.run) * MAIN_SET_SHARE) / 100)
-  const stray = (minutes: number, share: number): number =>
-    Math.max(0, Math.abs(minutes / point - share) - FREE_POINTS) ** 2
-  return (mid, high) =>
-    STRAY_COST *
-    (stray(mid, intensity.mid) +
-      stray(high, intensity.high) +
-      stray(mid + high, intensity.mid + intensity.high))
+function strayCost({ intensity }: Brief, budget: Budget): (week: Mix) => number {
+  const endurance = budget.swim + budget.bike + budget.run
+  return ({ mid, high, frame }) => {
+    const point = Math.max(1, (endurance - frame) / 100)
+    const stray = (minutes: number, share: number): number =>
+      Math.max(0, Math.abs(minutes / point - share) - FREE_POINTS) ** 2
+    return (
+      STRAY_COST *
+      (stray(mid, intensity.mid) +
+        stray(high, intensity.high) +
+        stray(mid + high, intensity.mid + intensity.high))
+    )
+  }
 }
 
 /** Gives each slot in turn its best option beside what the others hold. */
-function improve(choices: Choice[], costOf: (mid: number, high: number) => number): void {
+function improve(choices: Choice[], costOf: (week: Mix) => number): void {
   for (const choice of choices) {
     if (choice.picked && choice.options.length === 1) continue
-    let [mid, high] = [0, 0]
+    let [mid, high, frame] = [0, 0, 0]
     const taken: string[] = []
     for (const { picked } of choices) {
       if (!picked || picked === choice.picked) continue
       mid += picked.mid
       high += picked.high
+      frame += picked.frame
       taken.push(...picked.groups)
     }
     choice.picked = bestOf(choice.options, (option) => {
       const isTwice = option.groups.some((group) => taken.includes(group))
-      return -(option.cost + (isTwice ? DUPLICATE_COST : 0) + costOf(mid + option.mid, high + option.high))
+      const week = { mid: mid + option.mid, high: high + option.high, frame: frame + option.frame }
+      return -(option.cost + (isTwice ? DUPLICATE_COST : 0) + costOf(week))
     })
   }
 }

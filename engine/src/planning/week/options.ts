@@ -12,13 +12,17 @@ import type { Slot } from './slots'
 /** The most zone 3 that an easy day may take on. */
 const STEADY_FINISH_SEC = 21 * 60
 /** By the weeks since a triathlete last met a family of quality work. */
-const SAMENESS_COSTS = [0, 60, 12]
+const SAMENESS_COSTS = [0, 1000, 12]
 const ON_HILLS = /-(hill|climb)/
 
-export interface Option extends Candidate {
-  /** Its minutes in zones 3 and 4, and in zone 5. */
+/** Minutes in zones 3 and 4, in zone 5, and in warm-ups and cool-downs, which the shares leave out. */
+export interface Mix {
   mid: number
   high: number
+  frame: number
+}
+
+export interface Option extends Candidate, Mix {
   /** A week holds one session of each group: a structured family once, and in each sport one steady finish and one on hills. */
   groups: string[]
 }
@@ -92,7 +96,7 @@ export function optionsFor(brief: Brief, slot: Slot, room: number, slots: Slot[]
     ? [{ template: slot.template, cost: 0 }]
     : suitedTo(brief, slot, room, isNearKeyWork(slot, slots))
   const options = candidates.map(({ template, cost }) => {
-    const { midSec, highSec, isHard } = measureTemplate(template, profile)
+    const { midSec, highSec, frameSec, isHard } = measureTemplate(template, profile)
     const { natural, whole, most } = minutesRange(template, profile)
     const isOpenEnded = isContinuous(template)
     const misfit =
@@ -105,11 +109,12 @@ export function optionsFor(brief: Brief, slot: Slot, room: number, slots: Slot[]
       ...(ON_HILLS.test(template.family) ? [`${template.sport}:hills`] : []),
     ]
     const total = cost + misfit + samenessCost(brief, template)
-    return { template, cost: total, mid: midSec * kept, high: highSec * kept, groups }
+    return { template, cost: total, mid: midSec * kept, high: highSec * kept, frame: frameSec / 60, groups }
   })
   // A triathlete's rehearsals and main swim go by level and variety. Other sessions make up the week's shares.
-  const isSettled =
-    profile.sport === 'tri' && (slot.job === 'goalPace' || (slot.job === 'hard' && slot.sport === 'swim'))
+  // Most main swims are zone 3 or 4, for which a polarized week has no share.
+  const isMainSwim = slot.job === 'hard' && slot.sport === 'swim' && brief.intensity.mid > 0
+  const isSettled = profile.sport === 'tri' && (slot.job === 'goalPace' || isMainSwim)
   const best = isSettled && bestOf(options, ({ cost }) => -cost)
   return best ? [best] : options
 }
