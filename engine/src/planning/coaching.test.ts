@@ -122,6 +122,9 @@ describe('nothing is hard', () => {
       athlete.train(1)
     }
     expect(athlete.state.episodes[0].recoveredOn).not.toBeNull()
+    const longestOf = (sessions) => Math.max(...sessions.map(({ durationMin }) => durationMin))
+    const done = athlete.state.sessions.filter(({ status }) => status === 'done')
+    expect(longestOf(thisWeek(athlete))).toBeLessThanOrEqual(longestOf(done) * 0.8)
     expect(thisWeek(athlete).filter(({ sport, zone }) => sport === 'run' && zone > 2 && zone < 5)).toEqual([])
     expect(hardOf(athlete)).toEqual([])
   })

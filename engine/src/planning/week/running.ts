@@ -31,6 +31,8 @@ const FIRST_LONG_RUN = { share: 0.3, most: 100, mostForNovice: 40 }
 const RUN_WALK_SHARE = 0.65
 const READY_FOR_PACE_MINUTES = 30
 const LAY_OFF_DAYS = { novice: 7, other: 14 }
+/** Of the longest run before it. */
+const SHARE_AFTER_LAY_OFF = 0.8
 
 const isRunWalked = ({ template }: Trained): boolean =>
   template?.role === 'intro' || template?.role === 'comeback'
@@ -89,15 +91,16 @@ export function runningFor(
   const isNew = daysBetween(state.progress.startedOn ?? weekStart, weekStart) < LOOK_BACK_DAYS - 7
   const stated = isNew && longestRunMin !== null ? longestRunMin * GROWTH : guess
   const floor = isNew ? stated : recent.length === 0 ? Math.min(guess, RESTART_MINUTES) : 0
+  const isEasingBack = isAfterLayOff(state, runs, weekStart)
+  const growth = isEasingBack ? SHARE_AFTER_LAY_OFF : GROWTH
   const runLimit = isRunWalk
     ? RUN_WALK_LIMIT
-    : Math.floor(Math.max(SHORTEST_LIMIT, floor, longest(recent) * GROWTH))
+    : Math.floor(Math.max(SHORTEST_LIMIT, floor, longest(recent) * growth))
   return {
     weekLimit: weekLimitOf(state, runs, weekStart),
     runLimit,
     isRunWalk,
     unbroken,
-    isEasyOnly:
-      (isUnproven(state) && unbroken < READY_FOR_PACE_MINUTES) || isAfterLayOff(state, runs, weekStart),
+    isEasyOnly: (isUnproven(state) && unbroken < READY_FOR_PACE_MINUTES) || isEasingBack,
   }
 }
