@@ -22,6 +22,7 @@ export function doneMinutes(state: OnboardedState, days: Day[]): number {
 const CHANGED_BY: Record<Reduction['cause'], string> = {
   episode: 'the pause',
   return: 'your return to training',
+  afterReturn: 'your return to training',
   travel: 'travel',
   dayOff: 'time off',
   exhausted: 'low readiness',

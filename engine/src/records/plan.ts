@@ -41,7 +41,7 @@ export const prescriptionSchema = z.object({ templateId: idSchema, durationMin: 
 export type Prescription = z.infer<typeof prescriptionSchema>
 
 export const reductionSchema = z.object({
-  cause: z.enum(['dayOff', 'episode', 'return', 'travel', 'exhausted', 'readiness', 'cycle']),
+  cause: z.enum(['dayOff', 'episode', 'return', 'afterReturn', 'travel', 'exhausted', 'readiness', 'cycle']),
   note: z.string(),
 })
 export type Reduction = z.infer<typeof reductionSchema>

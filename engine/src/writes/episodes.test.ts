@@ -151,3 +151,18 @@ describe('a red flag', () => {
     ])
   })
 })
+
+it('the week in which a return ends stays within the weekly hours', () => {
+  const availability = { mon: 60, tue: 60, wed: 60, thu: 60, fri: 60, sat: 240, sun: 240 }
+  for (let endsOn = 0; endsOn < 7; endsOn++) {
+    const athlete = onboardedAthlete({ profile: { availability } })
+    athlete.train(35 + endsOn)
+    athlete.write('episodeEnded', { episodeId: athlete.write('episodeStarted', { kind: 'sick' }) })
+    for (let day = 0; day < 14; day++) {
+      athlete.write('checkedIn', { date: athlete.today, feeling: 'great' })
+      athlete.train(1)
+    }
+    const weeks = athlete.state.weeks.filter(({ phase, isOutline }) => phase !== 'race' && !isOutline)
+    expect(Math.max(...weeks.map(({ plannedMinutes }) => plannedMinutes))).toBeLessThanOrEqual(360)
+  }
+})

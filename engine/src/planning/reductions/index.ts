@@ -8,6 +8,7 @@ import type {
   PlannedSession,
   Reduction,
 } from '../../records'
+import { sharesAfterReturn, shortenedAfterReturn } from './afterReturn'
 import { isUnreduced, keptIfSame, removed, renamed, restored } from './outcome'
 import { returnDays, returning, returnSession } from './returning'
 import type { ReturnDay } from './returning'
@@ -20,6 +21,8 @@ interface Facts {
   isOff: boolean
   pausedBy: HealthEpisode | undefined
   returnDay: ReturnDay | undefined
+  /** The share of its minutes that a day after a return keeps. */
+  share: number
   isTravel: boolean
   checkin: DailyCheckin | undefined
 }
@@ -52,7 +55,7 @@ function derive(
   all: PlannedSession[],
   facts: Facts,
 ): PlannedSession[] | null {
-  const { isOff, pausedBy, returnDay, isTravel, checkin } = facts
+  const { isOff, pausedBy, returnDay, share, isTravel, checkin } = facts
   const unfinished = all.filter((session) => !isFinished(session))
   // A return's own session is made afresh from the facts, so it goes when they no longer call for it.
   const open = unfinished.filter(({ origin }) => origin !== 'return')
@@ -73,8 +76,11 @@ function derive(
   if (returnDay) return returnDaySessions(state, all, open, returnDay, isTravel)
 
   const scale = unfinished.length > 0 ? scaleOf(checkin, isEasedForCycle(state.profile, date)) : null
-  if (!scale && !isTravel && open.length === unfinished.length && open.every(isUnreduced)) return null
+  const isPlain = !scale && !isTravel && share === 1
+  if (isPlain && open.length === unfinished.length && open.every(isUnreduced)) return null
   let sessions = open.map(restored)
+  if (share < 1 && !isTravel)
+    sessions = sessions.map((each) => shortenedAfterReturn(each, share, state.profile))
   if (isTravel) sessions = travelling(sessions, all.some(isFinished), state.profile)
   return scale ? scaled(sessions, scale, state.profile) : sessions
 }
@@ -86,6 +92,7 @@ function derive(
 export function applyReductions(unstaged: OnboardedState, today: Day): OnboardedState {
   const state = withReturnStages(unstaged, today)
   const returns = returnDays(state, today)
+  const shares = sharesAfterReturn(state, returns)
   const pauses = state.episodes.map((episode) => ({ episode, until: returnStart(episode) }))
   const checkins = new Map(state.checkins.map((checkin) => [checkin.date, checkin]))
 
@@ -104,6 +111,7 @@ export function applyReductions(unstaged: OnboardedState, today: Day): Onboarded
       pausedBy: pauses.find(({ episode, until }) => episode.start <= date && (until === null || date < until))
         ?.episode,
       returnDay: returns.get(date),
+      share: shares.get(date) ?? 1,
       isTravel: state.travelDays.some((day) => day.date === date),
       checkin: checkins.get(date),
     })
