@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { existsSync, rmSync, statSync, writeFileSync } from 'node:fs'
+import { homedir } from 'node:os'
 import { join } from 'node:path'
 import { afterAll, expect, onTestFinished, test } from 'vitest'
 import { settingsFrom } from './settings'
@@ -36,6 +37,7 @@ test('settings default to loopback without test purchases, and a bad one is name
     billing: 'local',
     corsOrigins: ['https://a.example', 'https://b.example'],
   })
+  expect(settingsFrom({ DATA_DIR: '~/coach' }).dataDir).toBe(join(homedir(), 'coach'))
   expect(() => settingsFrom({ PORT: '80a' })).toThrow('PORT must be a whole number')
   expect(() => settingsFrom({ DATABASE_URL: 'postgres://user:secret@db/coach' })).toThrow(
     /^DATABASE_URL must look like/,
