@@ -1,13 +1,10 @@
-import { readFileSync } from 'node:fs'
 import { describe, expect, it } from 'vitest'
+import weights from './goal/scorer/weights.json'
+import { racer, say } from './testing/conversation'
+import { HARD_PHRASES, PHRASES } from './testing/phrases'
 import { score } from './testing/score'
 import type { Phrase } from './testing/score'
-
-// The conversations are model-written and model-labelled.
-const PHRASES: Phrase[] = readFileSync(new URL('testing/phrases.jsonl', import.meta.url), 'utf8')
-  .trim()
-  .split('\n')
-  .map((line) => JSON.parse(line))
+import { train } from './testing/train'
 
 const failures = (phrases: Phrase[]) =>
   phrases
@@ -33,5 +30,25 @@ describe('the target that a conversation proposes', () => {
       ({ say }) => say.length === 1,
     )
     expect(failures(single)).toEqual([])
+  })
+})
+
+describe('the scorer', () => {
+  it('has the weights that `npm run coach` would write', () => {
+    expect(train([...PHRASES, ...HARD_PHRASES])).toEqual(weights)
+  }, 120_000)
+
+  it('gets 96% of the hard wordings right, with under 0.5% wrong times', () => {
+    const failed = failures(HARD_PHRASES)
+    expect(failed.length / HARD_PHRASES.length).toBeLessThan(0.04)
+    expect(failed.filter((line) => line.startsWith('wrong time')).length / HARD_PHRASES.length).toBeLessThan(
+      0.005,
+    )
+  }, 60_000)
+
+  it('asks again after an answer to its verdict that it can’t read', () => {
+    const answer = say(racer('marathon', 14400), 'Is 3:45 realistic?', 'tally ho')
+    expect(answer.text).toBe('Do you want 3:45:00 as your race target?')
+    expect(answer.proposedChange).toBeNull()
   })
 })

@@ -4,7 +4,7 @@ import { proposalBasis } from '@coach/engine/writes'
 import { replyFor } from './replies'
 import { CAUTION } from './replies/health'
 import type { Reply } from './replies/reply'
-import { situationOf } from './situation'
+import { isAboutTarget, situationOf } from './situation'
 import { understand } from './understand'
 
 /** The coach's answer to a message, given the plan and the thread so far. It changes nothing. */
@@ -13,10 +13,13 @@ export function replyTo(state: OnboardedState, text: string, clock: Clock): Repl
   const { intent, ailment, mentionedSec } = understand(text, situation)
   const reply = replyFor(intent, { state, clock, situation })
   const isCautionDue = ailment !== null && !reply.isFree && intent.kind !== 'recovered'
-  // A time stays in mind across a question on something else, for a later "set my goal to that".
-  const recalledSec = intent.kind === 'question' || intent.kind === 'session' ? situation.discussedSec : null
+  // A time stays in mind across a remark or a question on something else, for a later "set my goal to that".
+  const isAside = ['question', 'session', 'unknown'].includes(intent.kind)
+  const recalledSec = isAside ? situation.discussedSec : null
+  const staysOnTarget = intent.kind === 'unknown' && isAboutTarget(situation)
   return {
     ...reply,
+    ...(staysOnTarget && { topic: situation.topic }),
     text: isCautionDue ? `${reply.text} ${CAUTION[ailment]}` : reply.text,
     discussedSec: reply.discussedSec ?? (reply.topic === 'target' ? null : (mentionedSec ?? recalledSec)),
   }

@@ -3,13 +3,12 @@ import type { RedFlag } from '@coach/engine/athlete'
 import type { HealthEpisode } from '@coach/engine/records'
 import { GOAL_NOUN } from './goal/cues'
 import { followUpIntent } from './goal/followUps'
-import { timedIntent } from './goal/intent'
 import type { GoalIntent } from './goal/intent'
 import { resultIntent } from './goal/results'
 import type { ResultIntent } from './goal/results'
 import { secOf, SIDE_ROLES } from './goal/judged'
 import type { Judged, Role } from './goal/judged'
-import { judgeQuantities } from './goal/roles'
+import { settle } from './goal/scorer/settle'
 import { untimedIntent } from './goal/untimed'
 import { parseMessage } from './language'
 import type { Message } from './language'
@@ -67,6 +66,7 @@ function otherIntent(
     const item = judged.findLast(({ role }) => roles.includes(role))
     return item ? { kind: 'noted', role: item.role } : null
   }
+  const { topic, discussedSec } = situation
   const isOfTraining = judged.some(({ role }) => SIDE_ROLES.includes(role))
   const followUp = judged.every(({ role }) => role === 'rejected' || role === 'fact')
     ? followUpIntent(message, situation)
@@ -86,7 +86,9 @@ function otherIntent(
     guess ??
     noted('rejected', 'past') ??
     question ??
-    noted('fact', 'training', 'timeOfDay')
+    noted('fact', 'training', 'timeOfDay') ??
+    // Words that mean nothing else, straight after a time was weighed, are likeliest a yes to it.
+    (topic === 'assessment' && discussedSec ? { kind: 'confirmTarget', sec: discussedSec } : null)
   )
 }
 
@@ -96,16 +98,15 @@ function read(typed: string, situation: Situation): Understanding {
   // As typed for words that normalising drops, and normalised for typos.
   const flags = redFlagsIn([typed, message.text])
   if (flags.length > 0) return { intent: { kind: 'redFlag', flags, ailment }, ailment, mentionedSec: null }
-  const judged = judgeQuantities(message, situation)
-  const timed = timedIntent(judged, message, situation)
+  const { judged, intent: timed, guess } = settle(message, situation)
   // A sore knee can be the reason for a day off. Sickness pauses the plan, whatever else is asked.
   const asked = ailment === 'injured' ? planIntent(message, judged, situation) : null
   const intent =
-    (timed?.kind === 'confirmTarget' ? null : timed) ??
+    (timed?.kind === 'confirmTarget' && ailment ? null : timed) ??
     (isRecovered(message) ? ({ kind: 'recovered' } as const) : null) ??
     (asked && asked.kind !== 'session' && asked.kind !== 'travel' ? asked : null) ??
     (ailment && ({ kind: 'ailment', ailment, symptoms: symptomsIn(message, ailment) } as const)) ??
-    otherIntent(message, judged, timed, situation)
+    otherIntent(message, judged, guess, situation)
   const mentioned = judged.findLast(
     (item) => secOf(item) && !item.isChange && ['past', 'others', 'fact'].includes(item.role),
   )

@@ -1,4 +1,5 @@
 import { anywhere, atStart, oneOf } from '../language/pattern'
+import { BEAT } from './cues'
 
 const THE_GOAL =
   '(?:my|the) (?:current |old |original |existing )?(?:goal|target|thing|time|change|request|last \\w+)'
@@ -12,14 +13,14 @@ const REFUSE = oneOf(
 
 export const CANCEL = anywhere(`never mind(?! TIME)|
   (?:forget|cancel|scrap|scratch|ignore|disregard|dismiss|undo|revert|drop|bin|skip)(?: about)?
-    (?:${ITSELF}|i (?:said|asked)|what i said)(?! (?:to|by|down|back to|a bit|TIME|PERCENT|off))|
+    (?:${ITSELF}|i (?:said|asked|spoke)|what i said)(?! (?:to|by|down|back to|a bit|TIME|PERCENT|off))|
   ^(?:cancel|undo|revert|dismiss|stop|abort|disregard|ignore)(?! TIME)|^do not$|
-  (?:leave|keep) ${ITSELF}(?! (?:else|there|at that|realistic|simple|sensible|safe|honest|posted|under))|
+  (?<!take it or )(?:leave|keep) ${ITSELF}(?! (?:on the|else|there|at that|realistic|simple|sensible|safe|honest|posted|under))|
   leave as|keep as|keep what|${REFUSE}(?: want to| actually| you)? ${ALTER}(?: ${ITSELF}(?! else)|$| yet)|
   no changes?|not (?:yet|now|today|right now|for now)$|no thanks|hold off|maybe (?:later|not)|joking|kidding|jk|
   unchanged|(?:stick|stay|sticking|staying) (?:with|to|at|on) (?:${THE_GOAL}|what|where)|
   (?:goal|target|it) (?:stays|can stay|is fine as)|(?:fine|good|ok|happy) (?:as|the way|where) it (?:is|was)|
-  happy with (?:my|the) (?:current|old|original|goal|target)|(?:put|change|set|switch) it back$|
+  happy with (?:my|the) (?:current|old|original|goal|target)|(?:put|change|set|switch) it back(?! to (?:a |sub )?TIME| by| TIME)|hold that thought|
   go back to (?:the|my|what)|changed my mind$|take (?:that|it) back|was a mistake|what i feared|thought so|bad idea|
   (?:will|let me|need to|want to) (?:think|sleep) (?:about|on|it)|(?:only|^) ?(?:asking|curious|wondering)$`)
 
@@ -35,15 +36,14 @@ export const TAKE_THAT =
     (?:(?:my|the|our) (?:new )?(?:goal|target|thing|plan)|what i want)|
   make it my|as (?:my|the) (?:new )?(?:goal|target)|same for me|me too`)
 
-export const BEAT_THAT = anywhere(
-  '(?:beat|break|sub|under|below|(?:faster|better) than) (?:that|it|him|her)(?! by)',
-)
+export const BEAT_THAT = anywhere(`${BEAT} (?:that|it|him|her)(?! by)`)
 
 export const ACCEPT =
-  anywhere(`(?:do|set|lock|apply|save|change|update|make|send|book|use|try|take|put|switch|want|like|love|confirm|adjust)
-    (?:it|that)|go (?:for it|ahead|on|with it)|lets (?:go|do|try|roll|switch|change|plan)|switch me|
+  anywhere(`(?:do|set|lock|apply|save|change|update|make|send|book|use|try|take|put|switch|want|like|love|confirm|adjust|
+    write|pencil|enter|stick|(?<=lets |will )have)
+    (?:it|that)|you are on|pull the trigger|that is the thing|lets \\w+ it|go (?:for it|ahead|on|with it)|lets (?:go|do|try|roll|switch|change|plan)|switch me|
   (?:update|change|set|adjust|switch) (?:my|the) (?:goal|target|plan)|sounds (?:good|great|right|fine|perfect|like a plan)|
-  (?:that|it) (?:works|will do|is fine|is good|is perfect|is it)|works for me|(?:count|sign|put) me (?:in|up|down)|
+  (?:that|it) (?:works|will do|is fine|is good|is perfect|is it)|works for me|(?:count|sign|put|pencil|lock) me (?:in|up|down)|commit me|
   i am (?:in|game|sold|convinced|up for it)|please do|why not|bring it on|game on|challenge accepted|(?:aim|shoot|train|try|push|going) for it|^lets$|^that thing|(?:doing|risk|chase) it|
   (?:like|want|love|will|going) (?:to )?(?:try|give it)|
   ^(?:deal|agreed|confirm|confirmed|apply|done|sold|sure|go|correct|exactly|of course|for sure|update|set|do|save)`)

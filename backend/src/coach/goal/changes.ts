@@ -3,7 +3,7 @@ import type { Mention, Message } from '../language'
 import { anywhere, atEnd, atStart, upTo } from '../language/pattern'
 import { isAboutTarget } from '../situation'
 import type { Situation } from '../situation'
-import { CORRECTION, rightBefore } from './cues'
+import { CORRECTION, GOAL_NOUN, rightBefore } from './cues'
 import { directionIn } from './directions'
 import type { Direction } from './directions'
 import { apart, isLikelyFinish, likelyFinishes, readAsChange } from './readings'
@@ -16,8 +16,9 @@ const CHANGE_BEFORE =
   trim|chop|subtract|deduct|lop|tack on|(?:take|cut|knock|shave|trim|chop|slash) off`)
 const CHANGE_AFTER =
   atStart(`(?:or so )?(?:faster|quicker|slower|off(?! the (?:bike|back))|less|more(?! like| realistic)|
-  longer|sooner|earlier|later|extra|lower|higher|harder|easier|better than|(?:under|below|over|inside) (?:TIME|my|the|that))`)
+  longer|sooner|earlier|later|extra|lower|higher|harder|easier|better than|(?:under|below|over|inside|shy of|short of) (?:TIME|my|the|that))`)
 const A_FINISH_IS_DUE = rightBefore('to|at|as|is|be|in|sub|under|break')
+const OF_THE_FINISH = anywhere(`${GOAL_NOUN.source}|the finish|the line|goalposts|aiming`)
 export const NEGATIVE = atEnd('(?:to|is|be) minus')
 
 /** No real change of mind moves a finish time by more than this share. */
@@ -65,8 +66,12 @@ export function isChange(
     return true
   const couldBeFinish =
     isLikelyFinish(asFinish, situation) || (asFinish.kind === 'time' && hasForm(mention, 'clock'))
-  if (couldBeFinish || (A_FINISH_IS_DUE.test(before) && !/^(?:too|[a-z]+er)\b/.test(after))) return false
+  if (couldBeFinish) return false
+  // Nobody finishes in a small share of their time, so beside the target such a length can only be a change to it.
+  const isSmall = hasForm(mention, 'units') && amount < situation.usualSec * SMALL_STEP
+  if (A_FINISH_IS_DUE.test(before) && !/^(?:too|[a-z]+er|to|in me)\b/.test(after)) return false
   return (
+    (isSmall && OF_THE_FINISH.test(message.skeleton)) ||
     directionIn(clause.text, message.skeleton) !== null ||
     MORE.test(clause.text) ||
     lastChange(situation).direction !== null
@@ -112,6 +117,12 @@ export function moved(baseSec: number, amountSec: number, direction: Direction):
   return Math.round(direction === 'faster' ? baseSec - amountSec : baseSec + amountSec)
 }
 
+/** "Four minutes, so deduct that from my goal": the way may be given in a clause that points at the amount. */
+function directionOfOrder({ clauses }: Message): Direction | null {
+  const orders = clauses.filter(({ text }) => OF_THE_FINISH.test(text) || /\b(?:it|that|them)\b/.test(text))
+  return orders.map(({ text }) => directionIn(text)).findLast(Boolean) ?? null
+}
+
 /** The finish time after a relative change. */
 export function changedFinish(mention: Mention, message: Message, situation: Situation): Reading {
   const baseSec = baseOf(mention, message, situation)
@@ -124,6 +135,7 @@ export function changedFinish(mention: Mention, message: Message, situation: Sit
   const { text } = mention.clause
   const direction =
     directionIn(text, message.skeleton) ??
+    directionOfOrder(message) ??
     lastChange(situation).direction ??
     (MORE.test(text) ? 'slower' : null)
   if (direction) return { kind: 'time', sec: moved(baseSec, amountSec, direction) }

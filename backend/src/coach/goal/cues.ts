@@ -50,7 +50,7 @@ const NOT_PAST =
   excited|motivated|convinced|focused|locked|dialed|dialled|preferred|bumped|switched|upgraded|figured|reckoned`)
 
 export const PAST =
-  anywhere(`ran|did|(?<!what i have )got(?! to| a new| another| my (?:eye|heart|sights))|came (?:in|home|through)|took|went|
+  anywhere(`ran|did|(?<!what i have |have i )got(?! to| a new| another| my (?:eye|heart|sights))|came (?:in|home|through)|took|went|
   broke|held|swam|rode|won|had|blew|lost|saw|i read|heard|spent|kept|fell|slept|gave|
   (?:^|(?<=\\b(?:i|we|and|finally|already|only|once|have|recently|also) ))(?!${NOT_PAST}\\b)[a-z]+ed(?! on$)|
   (?<!should )(?:have|has) (?:\\w+ )?(?:run|done|hit|been(?! thinking| hoping| wanting| eyeing| \\w+ about)|gone|broken)|
@@ -76,7 +76,7 @@ const NOT_A_NAME =
   now|new|the|my|all|coach|day|marathon|half|me|number|dream|everything|life|ironman|to|heart|head|gut|body|long|easy`)
 
 export const SOMEONE_ELSE =
-  anywhere(`(?<!(?:beat|with|than|like|match|for|from|pacing) (?:my |the |a )?)${PERSON}s?|
+  anywhere(`(?<!(?:beat|with|than|like|match|for|from|pacing|into) (?:my |the |a )?)${PERSON}s?|
   (?<!\\S)(?!${NOT_A_NAME} )\\w+ (?:wants|hopes|aims|plans|runs|thinks|reckons|s (?:goal|target|pb|time|best|[a-z]+ing)|
     (?:is|are) (?:going for|doing|running|aiming|targeting|chasing|shooting|hoping|trying|gunning|training for))|
   ^(?!${NOT_A_NAME} |(?:have|finally|recently|already|only|also|once|never|yesterday|today|even|still) )[a-z]+
@@ -107,7 +107,7 @@ export const REJECTED_AFTER =
   (?:will|does|would) not|scares|terrifies|worries|no longer|too (?:fast|slow|hard|easy|much|ambitious))`)
 
 export const NEGATED =
-  anywhere(`(?<!why |why do )not(?! (?:sure|only|mind|bad|too late|matter|care|greedy))|never|
+  anywhere(`(?<!why |why do )not(?! (?:sure|only|mind|bad|too late|matter|care|greedy))|never|neither|nor|
   no (?:way|chance|intention|plans?|need|interest|point)|doubt|scared|afraid|stop|refuse|unlikely`)
 
 /** "No slower than 3:45" and "not over four hours" ask for that very time. */
@@ -115,13 +115,15 @@ export const AT_WORST = rightBefore(
   '(?:no|not|nothing)(?: \\w+){0,4} (?:(?:slower|more|longer|worse|later) than|over|above|exceed)',
 )
 
-const UNDER =
-  oneOf(`sub|under|below|beneath|inside|before|breaks?|breaking|broken|beats?|beating|crack|cracking|bust|
-  (?:less|faster|quicker|better|lower) than|smash(?= the| through)|south of|right side of|improve on|shy of`)
+export const BEAT =
+  oneOf(`sub|under|underneath|below|beneath|inside|breaks?|breaking|broken|beats?|beating|crack|cracking|undercut|outrun|eclipse|conquer|topple|
+  bettering|(?<=to )better|(?:less|faster|quicker|better|lower|sooner|fewer) (?:than|of|that)|improve on`)
+const UNDER = oneOf(`${BEAT}|before|bust|smash(?:ing)?(?= the| through)|(?:south|shy|short|ahead|minus) of|
+  (?:right|good|fast|sunny|happy|better|quick|low) side of|before (?:the ${upTo(1)}(?:clock|watch|timer)|it)(?: \\w+){1,3}`)
 const THE_MARK =
   oneOf(`a|an|the|my|that|about|magic|magical|elusive|mythical|big|old|current|previous|last|year|pb|
-  best|time|of|through`)
-/** The words before a time that is to be beaten, which makes the target one second less. */
+  best|time|of|through|(?!sub)[a-z]+(?:ed|ing|ous)(?<=(?:the|that) \\w+)`)
+/** The words before a time that is to be beaten. */
 export const BOUND = new RegExp(`(?<!no |nothing )\\b${UNDER}(?: ${THE_MARK})*$`)
 
 export const CORRECTION =

@@ -1,4 +1,4 @@
-import { anywhere, upTo } from '../language/pattern'
+import { anywhere, oneOf, upTo } from '../language/pattern'
 
 export type Direction = 'faster' | 'slower'
 type Rules = [RegExp, Direction][]
@@ -14,38 +14,58 @@ const SAID: Rules = [
   [anywhere('[A-Z]+ slower'), 'slower'],
   [anywhere(`(?:too|less) (?:${DEMANDING})|more (?:${MODEST})`), 'slower'],
   [anywhere(`(?:too|less) (?:${MODEST})|more (?:${DEMANDING})`), 'faster'],
-  [anywhere('slower|easier|softer|gentler|safer|worse'), 'slower'],
-  [anywhere('faster|quicker|sooner|earlier|(?<!train |work |try )harder|tougher|tighter|speedier'), 'faster'],
+  [
+    anywhere(
+      'slower|easier|softer|gentler|safer|worse|kinder|looser|saner|steadier|slow (?:direction|side|end|way)',
+    ),
+    'slower',
+  ],
+  [
+    anywhere(`faster|quicker|sooner|earlier|(?<!train |work |try )harder|tougher|tighter|speedier|sharper|bolder|braver|
+    fitter|meaner|leaner|spicier|punchier|swifter|(?:fast|quick|sharp) (?:direction|side|end|way)`),
+    'faster',
+  ],
 ]
 
-const STANDARD = '(?:my|the) (?:ambitions?|bar|expectations|sights)'
+/** These verbs, with their -s, -ed and -ing forms. */
+const verbs = (list: string): string =>
+  `${oneOf(list)
+    .replace(/\s/g, '')
+    .replace(/e(?=[|)])/g, 'e?')}(?:s|[a-z]?ed|[a-z]?ing)?`
+
+const STANDARD = '(?:my|the) (?:ambitions?|bar|expectations|sights|stakes|ante)'
 
 const DONE: Rules = [
   [
-    anywhere(`(?:lower|drop|reduce) ${STANDARD}|tone ${upTo(3)}down|downgrade|delay|let ${upTo(2)}out`),
+    anywhere(`(?:lower|drop|reduce) ${STANDARD}|(?:tone|water) ${upTo(3)}down|downgrade|delay|let ${upTo(2)}out|let me off|
+      (?:pressure|heat|edge|foot) off|(?:give|giving|hand|handing) (?:up|back|away)|to give|go easy`),
     'slower',
   ],
   [
     anywhere(
-      `(?:raise|up|increase) ${STANDARD}|(?:step|ramp|crank) ${upTo(2)}up|upgrade|accelerate|bring ${upTo(2)}in`,
+      `(?:raise|up|increase) ${STANDARD}|(?:step|ramp|crank) ${upTo(2)}up|upgrade|accelerate|bring ${upTo(2)}in|
+      (?:claw|win|wrestle) ${upTo(1)}back|the screw(?!s)|unders(?:old|elling)|sandbag\\w*`,
     ),
     'faster',
   ],
   [
-    anywhere(`slow|slowing|ease|easing|relax|loosen|soften|pad|extend|lengthen|slacken|buffer|cushion|slack|leeway|
-      breathing|wiggle|margin|(?:back|backing)(?: \\w+){0,3} off|(?:push|move)(?: \\w+){0,3} out|
+    anywhere(`${verbs(`slow|ease|relax|loosen|soften|pad|extend|lengthen|slacken|slip|slide|drift|inflate|concede|
+        surrender|sacrifice|forfeit|absorb|dilute|grant|lend|cost`)}|buffer|cushion|slack|leeway|grace|mercy|headroom|
+      breathing|wiggle|margin|contingency|insurance|allowance|(?:back|backing)(?: \\w+){0,3} off|(?:push|move|nudge|stretch)(?: \\w+){0,3} out(?! of)|
       (?:push|dial|scale|move|set|put|pull|knock|wind|rein|walk|roll)(?: \\w+){0,3} back`),
     'slower',
   ],
   [
-    anywhere(`off|shave|shaving|knock|cut|cutting|trim|chop|slash|lop|subtract|deduct|minus|reduce|decrease|lower|drop|
-      tighten|sharpen|improve|better|speed|quicken|shorten|shorter|remove|lose|less|fewer|beat|under|below|ahead|
-      forward|away|toughen|get rid|pull`),
+    anywhere(`${verbs(`shave|knock|cut|trim|chop|slash|lop|subtract|deduct|reduce|decrease|lower|drop|tighten|sharpen|
+        improve|speed|quicken|shorten|remove|lose|beat|toughen|pull|whittle|dock|carve|pare|prune|shrink|squeeze|wring|
+        strip|slice|skim|snip|clip|hack|shed|erase|wipe|delete|disappear|vanish|steal|scrape|compress`)}|
+      off|minus|better|shorter|less|fewer|under|below|ahead|forward|away|get rid|gone|(?:shy|short) of TIME|
+      (?:TIME|PERCENT) ${upTo(3)}(?:out of|from) (?:my|the|that|it)`),
     'faster',
   ],
   [
     anywhere(
-      'add|adding|plus|increase|raise|longer|later|higher|tack|onto|give(?= .*(?:goal|target))|allow|above|behind|extra|(?:TIME|PERCENT) on',
+      'add|adding|added|plus|increase|raise|longer|later|higher|tack|onto|on top|over TIME|(?:buy|spot) me|give(?= .*(?:goal|target))|allow|above|behind|extra|(?:TIME|PERCENT) on',
     ),
     'slower',
   ],

@@ -1,11 +1,11 @@
-import type { Mention } from '../language'
+import type { Mention, Message } from '../language'
 import { anywhere, atEnd, atStart, lastEnd, upTo } from '../language/pattern'
 import * as cue from './cues'
 
 const nearestWish = (text: string): number => Math.max(lastEnd(cue.WISH, text), lastEnd(cue.COMMAND, text))
 
 const WAS_THE_PLAN =
-  anywhere(`^i (?:set|put)|(?:had|was|were) (?:a goal|a target|(?!thinking|hoping|wondering)\\w+ing)|
+  anywhere(`^i (?:set|put)|used to|had me|(?:had|was|were) (?:a goal|a target|(?!thinking|hoping|wondering)\\w+ing)|
   (?:blew up|regret|failed|bonked|cramped) \\w+ing`)
 /** "I'd be glad if I ran 3:45" is a wish, for all its past tense. */
 const UNREAL =
@@ -76,6 +76,16 @@ export function isRejected({ before, after }: Mention): boolean {
   if ((LEADS_TO_ANOTHER.test(after) || AFTER_FROM.test(before)) && !AFTER_TO.test(before)) return true
   const scope = /\bn?or$/.test(before) ? before : (before.split(/TIME|PACE/).at(-1) ?? '')
   return lastEnd(cue.NEGATED, scope) > lastEnd(TURNS_POSITIVE, scope)
+}
+
+const LEFT_HANGING = /^(?:i (?:am )?)?(?:do )?not$/
+
+/** "Do not, whatever I say, set 3:30": a "not" that reaches over an aside. */
+export function isDeniedFromAfar({ clause }: Mention, { clauses }: Message): boolean {
+  const place = clauses.indexOf(clause)
+  return clauses
+    .slice(Math.max(0, place - 4), Math.max(0, place - 1))
+    .some(({ text }) => LEFT_HANGING.test(text))
 }
 
 /** How plainly a time is asked for. */

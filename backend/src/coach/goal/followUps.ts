@@ -93,6 +93,8 @@ const opensWith = (word: string): RegExp => new RegExp(`^(?:(?:ok|actually|oh|wa
 const [YES, NO] = [opensWith('yes'), opensWith('no(?! problem| worries| doubt)')]
 const WANTS_ANOTHER = /\b(?:want|like|need) to (?:change|update|adjust)\b(?!.* to (?:that|this))/
 
+const SETS_IT = anywhere('(?:set|lock|chase|(?:go|aim|shoot|train) for) it')
+
 function agrees(message: Message): boolean {
   const { skeleton, clauses } = message
   if (clauses.some(({ mood }) => mood === 'question') || says(message, NEGATED)) return false
@@ -107,7 +109,7 @@ function answered(message: Message, situation: Situation): GoalIntent | null {
   const isOnTarget = isAboutTarget(situation)
   const affirmed = { ...message, clauses: message.clauses.filter(({ text }) => !NEGATED.test(text)) }
   if (discussedSec && says(affirmed, BEAT_THAT)) return setTo(discussedSec - 1)
-  const takesThat = says(affirmed, TAKE_THAT)
+  const takesThat = says(affirmed, TAKE_THAT) || says(affirmed, SETS_IT)
   const acts = takesThat || says(affirmed, ACCEPT)
   if (!acts && NO.test(message.skeleton)) return isOnTarget || offer ? { kind: 'keep' } : null
   if (!acts && !agrees(message)) return null

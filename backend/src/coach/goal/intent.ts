@@ -48,7 +48,7 @@ function outranks(later: Judged, earlier: Judged, message: Message): boolean {
   return isRestated ? isWorkedOut(earlier) : later.weight >= earlier.weight
 }
 
-function chosen(wanted: Judged[], message: Message, situation: Situation): Judged | undefined {
+export function chosen(wanted: Judged[], message: Message, situation: Situation): Judged | undefined {
   // In "10 minutes faster than 3:50" the 3:50 is where the change starts from.
   const isBase = ({ isChange, mention }: Judged): boolean =>
     !isChange &&
@@ -107,7 +107,7 @@ function takenUp(item: Judged, message: Message): GoalIntent | null {
   const says = (pattern: RegExp): boolean => later.some(({ text }) => pattern.test(text))
   const isSideline = SIDE_ROLES.includes(item.role)
   if (isSideline && !says(GOAL_NOUN)) return null
-  if (says(BEAT_THAT) && (says(WISH) || says(GOAL_NOUN))) return { kind: 'setTarget', sec: sec - 1 }
+  if (says(BEAT_THAT) && (says(WISH) || says(GOAL_NOUN))) return { kind: 'setTarget', sec }
   const isCandidate = item.role === 'asked' || item.role === 'unclear'
   return says(TAKE_THAT) || (isCandidate && says(ACCEPT)) ? { kind: 'setTarget', sec } : null
 }

@@ -4,11 +4,12 @@ import { CHANGE_VERB } from '../language/moods'
 import { anywhere, atEnd, atStart, oneOf } from '../language/pattern'
 import { isAboutTarget } from '../situation'
 import type { Situation } from '../situation'
+import { isBound } from './bounds'
 import { changedFinish, isChange } from './changes'
 import * as cue from './cues'
 import { directionIn } from './directions'
 import { roleElsewhere, roleFromThread } from './elsewhere'
-import { isRejected, isStatement, Weight, weightOf } from './evidence'
+import { isDeniedFromAfar, isRejected, isStatement, Weight, weightOf } from './evidence'
 import type { Candidate, Judged, Role } from './judged'
 import { apart, isLikelyFinish, readAsFinish } from './readings'
 import type { Reading } from './readings'
@@ -89,6 +90,7 @@ function roleOf(candidate: Candidate, message: Message, situation: Situation): R
   const wasAssessed = situation.topic === 'assessment' && situation.discussedSec !== null
   if (mention.clause.mood !== 'plain' || (wasAssessed && ASKS_AGAIN.test(message.skeleton))) return 'asked'
   if (INSISTS.test(message.skeleton)) return 'wanted'
+  if (isDeniedFromAfar(mention, message)) return 'rejected'
   if (candidate.isChange ? cue.NEGATED.test(mention.before) : isRejected(mention)) return 'rejected'
 
   const isOnTopic = isAboutTarget(situation) || cue.GOAL_NOUN.test(message.skeleton)
@@ -113,9 +115,8 @@ function isCount(mention: Mention): boolean {
   return hasForm(mention, 'bare') && after !== '' && !MAY_FOLLOW_A_TIME.test(after) && !cue.BOUND.test(before)
 }
 
-function bounded({ before, after }: Mention, reading: Reading): Reading {
-  const isBound = (cue.BOUND.test(before) || after.startsWith('barrier')) && !cue.AT_WORST.test(before)
-  return isBound && reading.kind === 'time' ? { ...reading, sec: reading.sec - 1 } : reading
+function bounded(mention: Mention, reading: Reading, message: Message): Reading {
+  return reading.kind === 'time' && isBound(mention, message) ? { ...reading, sec: reading.sec - 1 } : reading
 }
 
 /** A long message has its point at one end or the other, and judging only those bounds the work. */
@@ -132,7 +133,7 @@ export function judgeQuantities(whole: Message, situation: Situation): Judged[] 
   return kept.map((mention) => {
     const asFinish = readAsFinish(mention, situation)
     const changes = isChange(mention, asFinish, message, situation)
-    const reading = changes ? changedFinish(mention, message, situation) : bounded(mention, asFinish)
+    const reading = changes ? changedFinish(mention, message, situation) : bounded(mention, asFinish, message)
     const candidate = { mention, reading, isChange: changes, weight: weightOf(mention) }
     return { ...candidate, role: roleOf(candidate, message, situation) }
   })

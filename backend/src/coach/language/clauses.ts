@@ -52,7 +52,7 @@ const BOUNDARY = new RegExp(
       `me|know|and|so|but|see`,
     ),
     before('(?:my )?new (?:goal|target)', `my|a|the|our|your|his|her|their|brand|s|is|as|${CHANGE_VERB}`),
-    ` (?=(?:goal|target)(?: time)?(?: is)? (?:sub )?TIME)(?<=(?:day|week|weeks|well|great|good|tough|NUMBER|DISTANCE) )`,
+    ` (?=(?:goal|target)(?: time)?(?: is)? (?:sub )?TIME)(?<=(?:(?<!to)day|week|weeks|well|great|good|tough|NUMBER|DISTANCE) )`,
     before(
       `(?:sub )?TIME (?:it is|(?:is|would be) (?:now )?${THE_GOAL})`,
       `${INSIDE_A_CLAUSE}|think|if|sub|under|than|in|or|break|\\w+ing|say|sure`,

@@ -30,12 +30,12 @@ const REQUEST = atStart(`(?:can|could|would|will) you (?!${ASKS_FOR_FACTS})\\w+|
   (?:can|could|may) i (?:${CHANGE_VERB}|aim|target|go (?:for|with|back)|have(?! a (?:shot|chance))|try|train for|
     shoot|get (?:my|the|a new|an? extra|another|extra|TIME (?:\\w+ed|off|more|extra))|give|request|(?:ask|get|trouble|bother) you to ${CHANGE_VERB})|
   (?:can|could) (?:my|the|it|that) ${upTo(3)}(?:be|go|become|move|change|come|drop)(?! (?:realistic|possible|done|doable|too))|
-  (?:how|what) about|what if we|what say|what do you say|why not|why do not (?:we|you)|
+  (?:how|what) (?:is )?about|(?:can|could) i (?:ask|trouble|bother) you for|what if we|what say|what do you say|why not|why do not (?:we|you)|
   how (?:do|can) i (?:set|change|update) (?:my|the) (?:goal|target)|
   (?:is it|would it be) (?:possible|ok|too late|fine) (?:for (?:you|me) )?(?:to|if (?:i|we|you))
     (?:${CHANGE_VERB}|changed|moved|made|aim|aimed|go for|went for)|
   (?:is there )?(?:any|a) (?:chance|way) (?:(?:you|we) (?:can|could)|(?:of|to|i (?:can|could)) ${CHANGE_VERB})|
-  (?:do|would) you mind|do you think (?:you|we) (?:can|could)|are you able|do me a|do (?:it|that|this)|
+  would it (?:trouble|bother|kill) you|i do not suppose|(?:do|would) you mind|do you think (?:you|we) (?:can|could)|are you able|do me a|do (?:it|that|this)|
   (?:i (?:am |was )?)?wonder(?:ing|ed)? (?:if|whether) (?:(?:you|we) (?:can|could|would)|i (?:can|could) ${CHANGE_VERB})|
   if (?:so|possible|yes|not|you (?:can|could|would)|we (?:can|could)|(?:that|it) is)|
   (?:would|will) (?:like|love|prefer|rather|be (?:happy|great|nice|good|thrilled)|go|take|aim|settle)|
@@ -48,7 +48,7 @@ const QUESTION = atStart(`what|how|why|when(?! i)|where|which(?! is| was| means|
   tell me|explain|show me|remind me|any (?:chance|tips|advice|idea|thoughts)|thoughts on|convert|calculate|
   (?:i (?:am |was )?)?(?:wonder|wondering|curious)|i (?:want|would like|need) to (?:know|ask|check|understand|see (?:if|what|how|the))|
   (?:can|could) you ${ASKS_FOR_FACTS}|give me (?:the|my) (?:splits|pace)|(?:splits|pace|pacing|paces) (?:for|needed|of a)|
-  chances? of|odds (?:of|on)|compare|be honest|check|preview|rate|assess|evaluate|let me know|
+  chances? of|odds (?:of|on)|yay or nay|yes or no|any (?:hope|point)|list|talk me through|walk me through|compare|be honest|check|preview|rate|assess|evaluate|let me know|
   (?:i am )?trying to (?:work out|decide|figure)|i (?:need|want|would like) (?:the|my) splits`)
 
 export const FEASIBILITY =

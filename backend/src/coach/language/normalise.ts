@@ -71,7 +71,7 @@ const PHRASES: Rewrite[] = [
   [/\bpark run\b/g, 'parkrun'],
   [/\biron man\b/g, 'ironman'],
   [/\b(cut) off (?=time|is|of|for|at)|\b(?<=the |a )(cut) off\b/g, 'cutoff '],
-  [/\b(warm) up\b|\b(cool) down\b/g, 'warmup'],
+  [/\b(warm) (?:up|down)\b|\b(cool) down\b/g, 'warmup'],
   [/\b(you|we|i|to) (?:please|maybe|perhaps|also|now|actually|go ahead and|try and) /g, '$1 '],
   [/\b(my|new|the) (?:gold|coal|goad|foal)\b(?= (?:to|time|is|pace|\d|by|at))/g, '$1 goal'],
   [/\b(goal|target|time|it) (?:too|two|tp|ot|t)(?= \d+[:.]| sub| \d+ hours)/g, '$1 to'],
@@ -79,7 +79,7 @@ const PHRASES: Rewrite[] = [
 ]
 
 const UNITS: Rewrite[] = [
-  [/(?<=\d |minutes |per |\/ |\d a |minutes a |seconds a )k\b/g, 'km'],
+  [/(?<=\d |minutes |per |each |every |\/ |\d a |minutes a |seconds a )k\b/g, 'km'],
   [/(?<![:.\d])(\d+) s\b/g, '$1 seconds'],
   [/\b(\d+[05]0|[1-9]00|25(?= m (?:pool|reps))) m\b/g, '$1 metres'],
   [/(\d) m\b/g, '$1 minutes'],

@@ -31,13 +31,16 @@ const SOUND_ALIKES: Rewrite[] = Object.entries({
 ])
 
 const BEFORE_DIGITS: Rewrite[] = [
+  [/\bhalf a dozen\b/g, 'six'],
+  [/\b(?:an? )?(?:round |even |full |good )?dozen\b/g, 'twelve'],
   [/\bthe long one\b/g, 'the long run'],
   [/\b(goal|target|time|want|do|run) (?:for|fore) hours\b(?! (?:on|at|every|a|today))/g, '$1 four hours'],
   [/\b(goal|target|time|want|do|run) (?:to|too) hours\b/g, '$1 two hours'],
   [
-    /\b(this|that|new|which|next|last|first|no|other|good|big|safe|likely|stretch|easy|hard|\w+er|old|the) one\b(?! (?:hours|minutes|oh|\w+teen|\w+ty|ten|and a))/g,
+    /\b(this|that|new|which|next|last|first|no|other|good|big|safe|likely|stretch|easy|hard|gentle|light|short|quick|\w+er|old|the|without|current) one\b(?! (?:hours|minutes|oh|\w+teen|\w+ty|ten|and a))/g,
     '$1 thing',
   ],
+  [/\b(like|be|been|am|need|get|had) one(?= [.,?]| $)/g, '$1 thing'],
   [/\bone (more thing|of)\b/g, 'some $1'],
   [/(?<!only |have |take |need |for )\bone day\b(?! off| a week)/g, 'someday'],
   [/\b(wait|hang on|hold on) (a|one) (minutes|second|seconds|moment)\b/g, 'wait'],
@@ -45,6 +48,7 @@ const BEFORE_DIGITS: Rewrite[] = [
 
 const UNIT = '(hours|minutes)'
 const AFTER_DIGITS: Rewrite[] = [
+  [/(?<![\d:.])([2-5])0 ([1-9])(?= [0-5]\d )/g, '$1$2'],
   [/(\d) (?:oh|o|0) (\d)(?= )/g, '$1 0$2'],
   [/(\d) (?:oh oh|double oh|0 0)\b/g, '$1 00'],
   [/(\d) (?:point|dot) (\d+)(?: (\d)(?= ))?/g, '$1.$2$3'],

@@ -6,8 +6,8 @@ const DIRECTION = '(?<direction> (?:faster|quicker|slower|off))?'
 const PER_UNIT = here(
   `(?: minutes)?(?: flat)?(?: pace)?${DIRECTION}${LINK}(?: minutes)?(?: per| /)? (?<unit>km|miles)(?: s)?`,
 )
-/** "5:30s" is a pace, in whichever unit makes sense. */
-const PLURAL = here(' s')
+/** "5:30s" and "5:30 apiece" are paces, in whichever unit makes sense. */
+const PLURAL = here(' (?:s|apiece|(?<=:\\d\\d )each(?! [a-z]+ (?<!please |in |for |on |is |and |so )))')
 
 function readAt<Result>(readers: Reader<Result>[], text: string, index: number): [Result, number] | null {
   for (const [pattern, read] of readers) {

@@ -6,19 +6,21 @@ import { anywhere, upTo } from '../language/pattern'
 const BODY_PART = `(?:knees?|ankles?|foot|feet|shins?|calf|calves|hamstrings?|hips?|achilles|back|heel|groin|quads?|glutes?|shoulders?|
   toes?|itb|it band|tendon|leg|neck|arch)`
 const HURTS =
-  '(?:hurts?|hurting|pain|painful|aches?|aching|sore|swollen|killing|playing up|acting up|twinge|niggle)'
+  '(?:hurts?|hurting|pain|painful|aches?|aching|sore|swollen|killing|playing up|acting up|twinge|niggle|niggling|grumbling|throbbing|clicking|locking|inflamed|tender|flared|flaring|gave way|popped)'
 
 const WORDINGS: [HealthEpisode['kind'], RegExp][] = [
   [
     'sick',
     anywhere(`sick(?! of| and tired)|ill|unwell|poorly|under the weather|(?:a|head|chest|bad|heavy|stinking) cold(?! day| morning| race| start| swim)|flu|covid|
       fever|feverish|(?:a|high) temperature|sore throat|cough|coughing|runny nose|congested|virus|infection|bug|vomiting|throwing up|
-      nausea|nauseous|diarrh\\w+|upset stomach|food poisoning|chills|migraine|headache|dizzy|coming down`),
+      nausea|nauseous|diarrh\\w+|upset stomach|food poisoning|(?<!gives me |gave me )chills|migraine|headache|dizzy|(?<=^|\\b(?:i|am|have|be) )(?:come|coming|came|gone) down$|(?:streaming|blocked|stuffy) nose|sniffles|
+      tested positive|(?<=^|\\b(?:am|do) )not (?:feeling|feel) (?:too |that |so )?well|(?<=am )not well|feel(?:ing)? (?:fluey|grotty|lousy)`),
   ],
   [
     'injured',
     anywhere(`injured|injury|sprained|sprain|strained|tendinitis|tendonitis|shin splints|plantar|niggle|
-      (?:pulled|twisted|rolled|tweaked|tore|torn|hurt) (?:a|my) \\w+|${BODY_PART} ${upTo(3)}${HURTS}|${HURTS} ${upTo(3)}${BODY_PART}|in pain`),
+      (?:pulled|twisted|rolled|tweaked|tore|torn|hurt) (?:a|my) \\w+|(?:over on|done|turned|busted|wrecked) my ${BODY_PART}(?! \\w+s| day| work| session)|
+      ${BODY_PART} ${upTo(3)}${HURTS}|${HURTS} ${upTo(3)}${BODY_PART}|in pain`),
   ],
 ]
 

@@ -7,6 +7,7 @@ import type { Message } from '../language'
 import { daysNamedIn, spanNamedIn } from '../language/dates'
 import { anywhere, atStart, upTo } from '../language/pattern'
 import type { Situation } from '../situation'
+import * as cue from './cues'
 
 /** How the athlete pointed at a session: "Sunday's long run", "the intervals", "it". */
 export interface SessionHint {
@@ -35,36 +36,14 @@ const KIND =
   /\b(long|easy|recovery|tempo|threshold|hill|fartlek|strides|test|brick|interval|hard|speed|track)s?\b(?! (?:is|will|does))/
 const SESSION = anywhere(`${WORKOUT_WORDS}|run|ride|swim|training|train`)
 
-const UNABLE = `(?:can not|will not be able to|unable to|no time (?:to|for)|too busy (?:to|for)|not going to|will not)`
-const DAY_OFF =
-  anywhere(`days? off|(?:today|tomorrow|tonight|\\w+day|weekend|week|days) off|off (?:today|tomorrow|on)|rest (?:day|today|tomorrow)|
-  ${UNABLE} (?:train|run|ride|swim|training|running|work ?out|exercise|make it|do (?:it|anything|any|today|tomorrow|my|the))|
-  no (?:run|running|training|session)$|no (?:run|running|session|training|time)(?: at all)? (?:today|tomorrow|on|this|next|\\w+day)|(?:clear|free up|block|cancel) (?:out )?(?:today|tomorrow|\\w+day)$|
-  (?:need|take|want) a (?:break|rest)|(?:am|be) (?:busy|unavailable|swamped)|skip (?:today|tomorrow|\\w+day)$`)
-const SKIP = anywhere('skip|cancel|drop|remove|delete|miss')
-const TRAVEL =
-  anywhere(`travel|travelling|traveling|trip|(?:am|be|going) away|away (?:from|on|for|until|next|this)|on the road|hotel|
-  holidays?|vacation|abroad|out of town|flying|conference`)
-const MOVE = anywhere(
-  `move|moving|shift|reschedule|postpone|push|bring|swap|switch|put|delay|(?:do|run) ${upTo(5)}instead`,
-)
-const SHORTER = anywhere(
-  `shorter|shorten|cut|trim|reduce|less time|(?:short|tight|pressed|pushed) (?:on|for) time|too long|not (?:have )?(?:much|enough) time|quick`,
-)
-const LONGER = anywhere('longer|extend|lengthen|add|extra|more')
-const EASIER =
-  anywhere(`easier|lighter|gentler|too (?:hard|tough|intense|much)|less (?:hard|intense|intensity)|ease|tone down|dial (?:it )?back|
-  take it easy|go easy|something easy|(?:to|for) an easy|easy ${upTo(1)}instead|not (?:feel )?up (?:to|for)`)
-const ASKS_THE_PLAN =
-  anywhere(`what is (?:on|planned|next|up for|the plan)|what (?:am i|do i|should i) (?:doing|do|have)|(?:what|how) about|
-  what is (?:today|tomorrow|\\w+day)|anything (?:on|planned)|plan for|why`)
-
 function hintIn(text: string, day: Day | null): SessionHint {
   const sport = SPORT_WORDS.find(([words]) => words.test(text))?.[1] ?? null
   return {
     day,
     sport,
-    kind: KIND.exec(text.replace(/\b(?:too|how|to an|for an|take it|go|something) \w+/g, ''))?.[1] ?? null,
+    kind:
+      KIND.exec(text.replace(/\b(?:too|how|to an?|for an?|be an?|take it|go|something) \w+/g, ''))?.[1] ??
+      null,
   }
 }
 
@@ -89,14 +68,15 @@ function lengthOf(judged: Judged[], { skeleton }: Message): Length {
   const isChange =
     /\b(?:by|add|extra|another)$/.test(before ?? '') ||
     /^(?:shorter|longer|off|less|more|extra|from)\b/.test(after ?? '')
-  return isChange ? { byMinutes: LONGER.test(skeleton) ? minutes : -minutes } : { minutes }
+  return isChange ? { byMinutes: cue.LONGER.test(skeleton) ? minutes : -minutes } : { minutes }
 }
 
 function moveIntent(message: Message, judged: Judged[], situation: Situation): PlanIntent {
-  const named = daysNamedIn(message.text, situation.today)
+  const named = daysNamedIn(message.text.replace(/(?<=day) this week\b/, ''), situation.today)
   const isDestination = ({ lead }: (typeof named)[number]): boolean =>
     /\b(?:to|until|till|for|onto|with) (?:the )?$/.test(lead)
-  const isOnly = named.length === 1 && /\binstead\b|\bput\b/.test(message.text)
+  const isOnly =
+    named.length === 1 && (/\binstead\b|\bput\b/.test(message.text) || !cue.MOVE.test(message.text))
   const to = named.findLast(isDestination) ?? (named.length > 1 || isOnly ? named.at(-1) : undefined)
   const from = named.find((each) => each !== to)?.days[0] ?? null
   const own = hintIn(message.text, from)
@@ -125,21 +105,27 @@ function changeIntent(
   const hint = hintOf(message, situation)
   const length = lengthOf(judged, message)
   const isReport = judged.some(({ role }) => role === 'past') || says(REPORTS)
-  if (says(TRAVEL) && !says(DAY_OFF) && !isReport)
+  if (says(cue.TRAVEL) && !says(cue.DAY_OFF) && !isReport)
     return { kind: 'travel', dates: spanNamedIn(text, situation.today) }
   const isOfLength = /\b(?:shorter|minutes|hours)\b/.test(text)
-  if (says(MOVE) && isOfSession && !says(EASIER) && !isOfLength) return moveIntent(message, judged, situation)
+  if (says(cue.MOVE) && isOfSession && !says(cue.EASIER) && !isOfLength)
+    return moveIntent(message, judged, situation)
   const isWholeDay = says(/\b(?:only|have|got)\b/) && !hint.kind && !hint.sport
   if (length && (isOfSession || isWholeDay) && !isReport) return { kind: 'resize', hint, length, isWholeDay }
-  if (says(DAY_OFF)) {
+  if (says(cue.DAY_OFF)) {
     const dates = spanNamedIn(text, situation.today)
     return { kind: 'dayOff', dates: dates.length > 0 ? dates : [hint.day ?? situation.today] }
   }
-  if (says(EASIER) && (isOfSession || says(/\bsomething\b/)) && !says(/\bwas\b/))
+  if (says(cue.EASIER) && (isOfSession || says(/\bsomething\b/)) && !says(/\bwas\b/))
     return { kind: 'easier', hint }
-  if (says(SHORTER) && (isOfSession || says(/\btime\b/)))
+  if (says(cue.SHORTER) && (isOfSession || says(/\btime\b/)))
     return { kind: 'resize', hint, length: null, isWholeDay: false }
-  return says(SKIP) && isOfSession ? { kind: 'skip', hint } : null
+  if (says(cue.SKIP) && isOfSession) return { kind: 'skip', hint }
+  if (isReport) return null
+  const dates = spanNamedIn(text, situation.today)
+  if (says(cue.RULES_OUT) && dates.length > 0) return { kind: 'dayOff', dates }
+  const asksToMove = says(cue.TO_ANOTHER_DAY) && says(cue.ASKS_FOR_IT) && !says(cue.NOT_A_MOVE)
+  return asksToMove ? moveIntent(message, judged, situation) : null
 }
 
 /** A wish to change a day or a session, or a question about one. */
@@ -158,6 +144,6 @@ export function planIntent(message: Message, judged: Judged[], situation: Situat
   if (change || !isOfSession || NOT_OF_ONE_DAY.test(skeleton)) return change
   const isTerse = skeleton.split(' ').length <= 3
   const isAsked = questions.length > 0 || skeleton.endsWith('?') || isTerse
-  const isOfPlan = SESSION.test(skeleton) || ASKS_THE_PLAN.test(skeleton) || (isTerse && namesDay)
+  const isOfPlan = SESSION.test(skeleton) || cue.ASKS_THE_PLAN.test(skeleton) || (isTerse && namesDay)
   return isAsked && isOfPlan ? { kind: 'session', hint: hintOf(message, situation) } : null
 }

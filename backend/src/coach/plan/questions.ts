@@ -77,7 +77,7 @@ const SUBJECTS = [
   [
     'recent',
     anywhere(
-      'how (?:am i doing|did i do|have i|was my|did my|is my training|is it going)|last (?:week|NUMBER weeks|NUMBER days|session|run|workout|ride)|yesterday|progress|recent|recently|lately|so far',
+      'how (?:am i doing|did i do|have i|was my|did my|is my training|is it going)|last (?:week|NUMBER weeks|NUMBER days|session|run|workout|ride)|yesterday|progress|(?:getting|got|any) (?:fitter|faster|better)|improving|doing enough|recent|recently|lately|so far',
     ),
   ],
   ['hours', anywhere('TIME (?:a|per|each|this|next|/) week|weekly hours|(?:this|next) week.* TIME')],

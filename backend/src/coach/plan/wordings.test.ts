@@ -1,0 +1,65 @@
+import { describe, expect, it } from 'vitest'
+import { situationOf } from '../situation'
+import { racer } from '../testing/conversation'
+import { understand } from '../understand'
+
+// Today is Monday 4 January 2027.
+function intentOf(text: string) {
+  const { state, clock } = racer('marathon', 14400)
+  return understand(text, situationOf(state, clock)).intent
+}
+
+describe('requests without the usual verb', () => {
+  it.each([
+    "Friday's a write-off, I'm afraid",
+    'no chance of training on Friday',
+    "I'm tied up all day Friday",
+    'Can we leave Friday empty?',
+    'Not available on Friday',
+    'Friday is out for me',
+    "I can't fit anything in on Friday",
+    'Nothing on Friday please',
+  ])('takes Friday off for "%s"', (text) => {
+    expect(intentOf(text)).toEqual({ kind: 'dayOff', dates: ['2027-01-08'] })
+  })
+
+  it.each([
+    "bump tomorrow's run to Saturday",
+    "I'd rather do the intervals on Saturday",
+    "Can Sunday's run go on Saturday",
+    'change the long run to Saturday',
+    'long run on Saturday this week please',
+  ])('moves a session to Saturday for "%s"', (text) => {
+    expect(intentOf(text)).toMatchObject({ kind: 'move', to: '2027-01-09' })
+  })
+
+  it.each([
+    ["I've come down with something", 'sick'],
+    ["I'm not feeling well", 'sick'],
+    ['tested positive this morning', 'sick'],
+    ['my left achilles is grumbling', 'injured'],
+    ['went over on my ankle', 'injured'],
+    ["I've done my hamstring", 'injured'],
+  ])('reads "%s" as %s', (text, ailment) => {
+    expect(intentOf(text)).toMatchObject({ kind: 'ailment', ailment })
+  })
+
+  it.each([
+    ["I'm in Berlin for work Thursday to Saturday", 'travel'],
+    ['swap today for a recovery jog', 'easier'],
+    ["squeeze today's run into 35 minutes", 'resize'],
+    ['what have I got on Saturday', 'session'],
+  ])('reads "%s" as %s', (text, kind) => {
+    expect(intentOf(text).kind).toBe(kind)
+  })
+
+  it.each([
+    "I can't wait for Sunday",
+    "I can't get my watch to sync today",
+    'Can you explain the run on Thursday?',
+    'I did the long run on Saturday',
+    "I've done my calf raises",
+  ])('changes nothing for "%s"', (text) => {
+    expect(['dayOff', 'move', 'ailment']).not.toContain(intentOf(text).kind)
+  })
+})
