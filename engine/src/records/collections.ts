@@ -21,7 +21,7 @@ interface Collection<Item> {
   order: (item: Item) => string
 }
 
-const byDate = { key: (item: { date: string }) => item.date, order: (item: { date: string }) => item.date }
+const byDate: Collection<{ date: string }> = { key: (item) => item.date, order: (item) => item.date }
 
 export const COLLECTIONS: { [Name in CollectionName]: Collection<RecordOf<Name>> } = {
   weeks: { key: (week) => week.id, order: (week) => week.weekStart },
