@@ -21,6 +21,8 @@ module.exports = {
     googleServicesFile: firebase.android,
   },
   web: { output: 'single', favicon: './assets/icon.png', themeColor: GREEN },
+  // Memoises every component, so that a change redraws only the parts that show it.
+  experiments: { reactCompiler: true },
   plugins: [
     'expo-font',
     'expo-secure-store',

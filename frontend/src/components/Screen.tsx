@@ -26,7 +26,7 @@ export function Screen(props: Props): ReactElement {
   const { children, footer, scroll = true, padded = true, dark, onRefresh, onScroll } = props
   const ownRef = useRef<ScrollView>(null)
   const scrollRef = props.scrollRef ?? ownRef
-  const revealer = useRevealer(scrollRef)
+  const { frameRef, onScroll: noteOffset, reveal } = useRevealer(scrollRef)
   const insets = useSafeAreaInsets()
   const [keyboardOffset, measure] = useKeyboardOffset()
   const homeBar = useContext(BottomTabBarHeightContext) === undefined ? insets.bottom : 0
@@ -46,13 +46,13 @@ export function Screen(props: Props): ReactElement {
       onLayout={measure}
       style={[styles.fill, dark && [styles.dark, { paddingTop: insets.top }]]}
     >
-      <View ref={revealer.frameRef} role="main" collapsable={false} style={styles.fill}>
+      <View ref={frameRef} role="main" collapsable={false} style={styles.fill}>
         {scroll ? (
           <ScrollView
             ref={scrollRef}
             tabIndex={0}
             onScroll={({ nativeEvent: { contentOffset } }) => {
-              revealer.onScroll(contentOffset.y)
+              noteOffset(contentOffset.y)
               onScroll?.(contentOffset.y)
             }}
             scrollEventThrottle={16}
@@ -60,7 +60,7 @@ export function Screen(props: Props): ReactElement {
             contentContainerStyle={[styles.scrolled, { paddingBottom: underContent + space.sm }]}
             refreshControl={onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
           >
-            <RevealContext value={revealer.reveal}>
+            <RevealContext value={reveal}>
               <View style={[content, styles.scrolled]}>{children}</View>
             </RevealContext>
             <ToastRoom />

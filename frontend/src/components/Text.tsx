@@ -3,23 +3,13 @@ import { StyleSheet, Text } from 'react-native'
 import type { TextProps } from 'react-native'
 import { colors, type } from '../theme'
 
-const TONES = {
-  plain: colors.text,
-  muted: colors.muted,
-  green: colors.green,
-  warning: colors.warningText,
-  error: colors.red,
-  light: colors.white,
-  lightMuted: colors.mutedOnDark,
-}
-
 interface Props extends TextProps {
-  tone?: keyof typeof TONES
+  tone?: keyof typeof tones
   bold?: boolean
 }
 
 function Styled({ variant, tone = 'plain', bold, style, ...rest }: Props & { variant: keyof typeof type }) {
-  return <Text {...rest} style={[styles[variant], { color: TONES[tone] }, bold && styles.bold, style]} />
+  return <Text {...rest} style={[styles[variant], tones[tone], bold && styles.bold, style]} />
 }
 
 export function Figure(props: Props): ReactElement {
@@ -43,3 +33,13 @@ export function Caption(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({ ...type, bold: { fontWeight: '600' } })
+
+const tones = StyleSheet.create({
+  plain: { color: colors.text },
+  muted: { color: colors.muted },
+  green: { color: colors.green },
+  warning: { color: colors.warningText },
+  error: { color: colors.red },
+  light: { color: colors.white },
+  lightMuted: { color: colors.mutedOnDark },
+})

@@ -1,4 +1,5 @@
 export * from './Action'
+export * from './BelowFold'
 export * from './Checkbox'
 export * from './Chip'
 export * from './Choices'

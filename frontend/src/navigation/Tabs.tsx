@@ -13,6 +13,8 @@ import { Today } from './screens/Today/Today'
 import { Week } from './screens/Week/Week'
 import { TabHeader } from './TabHeader'
 
+const HEIGHT_WITHOUT_HOME_BAR = 58
+
 function tab(
   name: string,
   [idle, active]: [IconName, IconName],
@@ -33,11 +35,14 @@ export const Tabs = createBottomTabNavigator({
       <BottomTabBar {...props} />
     </View>
   ),
+  // Each value keeps its identity, or every switch would redraw all five tabs and their headers.
   screenOptions: () => ({
+    // Each tab is ready before its first visit.
+    lazy: false,
     tabBarInactiveTintColor: colors.muted,
     tabBarLabelPosition: 'below-icon',
     tabBarLabelStyle: styles.label,
-    tabBarStyle: [styles.bar, Platform.OS === 'web' && styles.barWithoutHomeBar],
+    tabBarStyle: styles.bar,
   }),
   screens: {
     Today: {
@@ -62,7 +67,11 @@ export const Tabs = createBottomTabNavigator({
 
 const styles = StyleSheet.create({
   band: { borderTopWidth: 1, borderTopColor: colors.line, backgroundColor: colors.card },
-  bar: { ...column, borderTopWidth: 0, elevation: 0 },
+  bar: {
+    ...column,
+    borderTopWidth: 0,
+    elevation: 0,
+    ...(Platform.OS === 'web' && { height: HEIGHT_WITHOUT_HOME_BAR }),
+  },
   label: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
-  barWithoutHomeBar: { height: 58 },
 })

@@ -49,7 +49,8 @@ export function CheckinCard({ date }: { date: Day }): ReactElement {
       })
     }
     const result = write('checkedIn', { date, feeling, hrvMs: hrv.value, sleepMin: sleep.value })
-    if (!result.ok) return setErrors({ [result.field === 'hrvMs' ? 'hrvMs' : 'other']: result.message })
+    if (!result.ok)
+      return setErrors(result.field === 'hrvMs' ? { hrvMs: result.message } : { other: result.message })
     setErrors({})
     setTyped(null)
     if (feeling === 'exhausted' && checkin?.feeling !== feeling)

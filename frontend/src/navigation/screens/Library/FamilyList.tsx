@@ -1,10 +1,11 @@
 import type { FamilyListing, Listing } from '@coach/engine/advice'
 import type { SessionTemplate } from '@coach/engine/records'
-import { useScrollToTop } from '@react-navigation/native'
+import { useIsFocused, useScrollToTop } from '@react-navigation/native'
 import { FlashList } from '@shopify/flash-list'
 import type { FlashListRef } from '@shopify/flash-list'
 import { useCallback, useEffect, useRef, useState } from 'react'
 import type { ReactElement } from 'react'
+import { Freeze } from 'react-freeze'
 import { Platform, StyleSheet } from 'react-native'
 import { space } from '../../../theme'
 import { FamilyCard } from './FamilyCard'
@@ -39,29 +40,34 @@ export function FamilyList({ families, asked, suited, favourites, empty, onOpen 
     if (isScrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false })
   }, [asked])
 
+  // A browser gives hidden cards no height, and the list would draw every one of them to fill its window.
+  const isHidden = !useIsFocused() && Platform.OS === 'web'
+
   return (
-    <FlashList
-      ref={list}
-      data={families}
-      renderItem={({ item }) => (
-        <FamilyCard
-          {...item}
-          suited={suited}
-          isFavourite={favourites.includes(item.lead.template.family)}
-          isExpanded={expanded.includes(item.lead.template.family)}
-          onToggle={toggle}
-          onOpen={onOpen}
-        />
-      )}
-      ListEmptyComponent={empty}
-      onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
-      drawDistance={DRAW_AHEAD}
-      maintainVisibleContentPosition={NO_ANCHORING}
-      keyboardShouldPersistTaps="handled"
-      // The web takes any scroll for a drag, also the jump to the top while typing.
-      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-      contentContainerStyle={styles.cards}
-    />
+    <Freeze freeze={isHidden}>
+      <FlashList
+        ref={list}
+        data={families}
+        renderItem={({ item }) => (
+          <FamilyCard
+            {...item}
+            suited={suited}
+            isFavourite={favourites.includes(item.lead.template.family)}
+            isExpanded={expanded.includes(item.lead.template.family)}
+            onToggle={toggle}
+            onOpen={onOpen}
+          />
+        )}
+        ListEmptyComponent={empty}
+        onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
+        drawDistance={DRAW_AHEAD}
+        maintainVisibleContentPosition={NO_ANCHORING}
+        keyboardShouldPersistTaps="handled"
+        // The web takes any scroll for a drag, also the jump to the top while typing.
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+        contentContainerStyle={styles.cards}
+      />
+    </Freeze>
   )
 }
 

@@ -8,6 +8,7 @@ import type { ReactElement } from 'react'
 import type { ScrollView } from 'react-native'
 import {
   Action,
+  BelowFold,
   Body,
   Grow,
   HeroCard,
@@ -111,28 +112,30 @@ export function TemplateDetail({ template, minutes, date, onShow, onOpen }: Prop
           onPick={showFromTop}
         />
       </Panel>
-      {pastLimits.length > 0 && (
-        <Notice kind="warning" title="For you, this is outside the usual limits">
-          {pastLimits.join('\n')}
-        </Notice>
-      )}
-      <Panel title="Steps">
-        <StepList steps={steps} sport={sport} />
-        <TargetNotes template={template} />
-      </Panel>
-      {run && (
-        <Panel flush title="Straight afterwards">
-          <LinkRow
-            title={run.name}
-            detail={formatMinutes(minutesOf(run, profile))}
-            left={<SportIcon sport="run" />}
-            onPress={() => onOpen(run)}
-          />
+      <BelowFold>
+        {pastLimits.length > 0 && (
+          <Notice kind="warning" title="For you, this is outside the usual limits">
+            {pastLimits.join('\n')}
+          </Notice>
+        )}
+        <Panel title="Steps">
+          <StepList steps={steps} sport={sport} />
+          <TargetNotes template={template} />
         </Panel>
-      )}
-      <About template={template} withoutPurpose />
-      <Facts template={template} />
-      <Levels template={template} suited={suited} onShow={showFromTop} />
+        {run && (
+          <Panel flush title="Straight afterwards">
+            <LinkRow
+              title={run.name}
+              detail={formatMinutes(minutesOf(run, profile))}
+              left={<SportIcon sport="run" />}
+              onPress={() => onOpen(run)}
+            />
+          </Panel>
+        )}
+        <About template={template} withoutPurpose />
+        <Facts template={template} />
+        <Levels template={template} suited={suited} onShow={showFromTop} />
+      </BelowFold>
       {isAdding && (
         <AddSheet template={template} minutes={minutes} date={date} onClose={() => setAdding(false)} />
       )}

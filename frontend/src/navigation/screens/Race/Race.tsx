@@ -1,7 +1,7 @@
 import { needsNewGoal } from '@coach/engine/planning'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { LinkRow, Panel, Screen, Tag } from '../../../components'
+import { BelowFold, LinkRow, Panel, Screen, Tag } from '../../../components'
 import { useAthlete, usePremium, useRefresh, useToday } from '../../../store/hooks'
 import { GoalPrompt } from '../Goal/GoalPrompt'
 import { AfterRacePanel } from './control/AfterRacePanel'
@@ -50,8 +50,10 @@ export function Race(): ReactElement {
           <ForecastPanel state={state} />
         </>
       )}
-      <ConsistencyPanel score={state.consistency} />
-      {!isOver && <HistoryPanel state={state} />}
+      <BelowFold>
+        <ConsistencyPanel score={state.consistency} />
+        {!isOver && <HistoryPanel state={state} />}
+      </BelowFold>
     </Screen>
   )
 }

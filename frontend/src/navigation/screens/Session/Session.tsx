@@ -2,7 +2,16 @@ import { formatDay } from '@coach/engine/calendar'
 import { findTemplate } from '@coach/engine/library'
 import type { StaticScreenProps } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { Body, HeroCard, Notice, Panel, Screen, SessionRow, SPORT_NAMES } from '../../../components'
+import {
+  BelowFold,
+  Body,
+  HeroCard,
+  Notice,
+  Panel,
+  Screen,
+  SessionRow,
+  SPORT_NAMES,
+} from '../../../components'
 import { SendToWatch } from '../../../components/SendToWatch'
 import { useAthlete, useToday } from '../../../store/hooks'
 import { About } from './About'
@@ -50,14 +59,16 @@ export function Session({ route }: StaticScreenProps<{ sessionId: string }>): Re
         </Panel>
       ) : null}
       <Steps session={session} template={template} />
-      {otherHalf ? (
-        <Panel flush title="The other half of this brick">
-          <SessionRow session={otherHalf} />
-        </Panel>
-      ) : null}
-      {status === 'planned' && !isRace && <SendToWatch session={session} />}
-      <Changes session={session} />
-      {template && <About template={template} />}
+      <BelowFold>
+        {otherHalf ? (
+          <Panel flush title="The other half of this brick">
+            <SessionRow session={otherHalf} />
+          </Panel>
+        ) : null}
+        {status === 'planned' && !isRace && <SendToWatch session={session} />}
+        <Changes session={session} />
+        {template && <About template={template} />}
+      </BelowFold>
     </Screen>
   )
 }

@@ -15,6 +15,7 @@ import {
   Choices,
   EmptyState,
   LinkRow,
+  LongList,
   Panel,
   Row,
   Screen,
@@ -38,6 +39,7 @@ const WISH_NAMES: Record<SwapWish, string> = {
   otherSport: 'Another sport',
 }
 const WISHES = SWAP_WISHES.map((value) => ({ value, label: WISH_NAMES[value] }))
+const ROWS_IN_SIGHT = 6
 
 function AlternativeRow({ alternative, onPress }: { alternative: Alternative; onPress: () => void }) {
   const { profile } = useAthlete()
@@ -94,11 +96,13 @@ export function Swap({ route }: StaticScreenProps<{ sessionId: string }>): React
         />
       ) : (
         <Panel flush>
-          {alternatives.map((alternative, index) => (
-            <View key={alternative.template.id} style={index > 0 && styles.divided}>
-              <AlternativeRow alternative={alternative} onPress={() => setChosen(alternative)} />
-            </View>
-          ))}
+          <LongList inSight={ROWS_IN_SIGHT}>
+            {alternatives.map((alternative, index) => (
+              <View key={alternative.template.id} style={index > 0 && styles.divided}>
+                <AlternativeRow alternative={alternative} onPress={() => setChosen(alternative)} />
+              </View>
+            ))}
+          </LongList>
         </Panel>
       )}
       {chosen && (

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { Caption, LinkRow, Panel, Screen } from '../../../components'
+import { BelowFold, Caption, LinkRow, Panel, Screen } from '../../../components'
 import { useAthlete, useToday } from '../../../store/hooks'
 import { goalLine } from '../Goal/goalLine'
 import { SubscriptionCard } from '../Paywall/SubscriptionCard'
@@ -37,15 +37,17 @@ export function Settings(): ReactElement {
         />
       </Panel>
       <TrainingPanel />
-      <DisplayPanel />
-      <RemindersPanel />
-      <ConnectionsPanel />
-      <SubscriptionCard />
-      <AccountPanel />
-      <Caption>
-        This coach does not replace medical, sports-medical or physiotherapy advice. You train at your own
-        responsibility.
-      </Caption>
+      <BelowFold>
+        <DisplayPanel />
+        <RemindersPanel />
+        <ConnectionsPanel />
+        <SubscriptionCard />
+        <AccountPanel />
+        <Caption>
+          This coach does not replace medical, sports-medical or physiotherapy advice. You train at your own
+          responsibility.
+        </Caption>
+      </BelowFold>
     </Screen>
   )
 }

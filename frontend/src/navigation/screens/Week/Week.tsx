@@ -3,7 +3,7 @@ import { needsNewGoal, weekDays } from '@coach/engine/planning'
 import type { Day } from '@coach/engine/records'
 import { useMemo, useState } from 'react'
 import type { ReactElement } from 'react'
-import { Notice, Screen } from '../../../components'
+import { BelowFold, Notice, Screen } from '../../../components'
 import { SendToWatch } from '../../../components/SendToWatch'
 import { useAthlete, useRefresh, useToday } from '../../../store/hooks'
 import { GoalPrompt } from '../Goal/GoalPrompt'
@@ -47,13 +47,15 @@ export function Week(): ReactElement {
         </Notice>
       )}
       <WeekDays days={days} drag={drag} isOutline={isOutline} />
-      {isOpen && <Recalculate />}
-      {isOpen && <SendToWatch weekFrom={first} />}
-      {state.goal.type === 'offseason' ? (
-        <Waves weeks={coming} />
-      ) : (
-        !isRaceOver && <Outline weeks={coming} onShow={show} />
-      )}
+      <BelowFold>
+        {isOpen && <Recalculate />}
+        {isOpen && <SendToWatch weekFrom={first} />}
+        {state.goal.type === 'offseason' ? (
+          <Waves weeks={coming} />
+        ) : (
+          !isRaceOver && <Outline weeks={coming} onShow={show} />
+        )}
+      </BelowFold>
     </Screen>
   )
 }

@@ -100,5 +100,5 @@ export function useDayDrag(): DayDrag {
     return () => clearInterval(timer)
   }, [dragged, live, top, bottom])
 
-  return { controls, dragged, over }
+  return useMemo(() => ({ controls, dragged, over }), [controls, dragged, over])
 }

@@ -3,7 +3,7 @@ import type { RacePlan, Split, SportLeg } from '@coach/engine/race'
 import type { Profile } from '@coach/engine/records'
 import { formatTime, unitMetres, unitName } from '@coach/engine/units'
 import type { ReactElement } from 'react'
-import { Panel } from '../../../../components'
+import { BelowFold, Panel } from '../../../../components'
 import { SendToWatch } from '../../../../components/SendToWatch'
 import { LegTable } from '../LegTable'
 import { Table } from '../Table'
@@ -46,12 +46,18 @@ export function Pacing({ plan, display }: { plan: RacePlan; display: Display }):
       <Panel title="Legs">
         <LegTable legs={plan.legs} display={display} />
       </Panel>
-      {SPORT_LEGS.map((leg) => (
-        <Panel key={leg} title={`${LEG_NAMES[leg]} splits`}>
-          <SendToWatch racePlan leg={leg} />
-          <SplitTable leg={leg} splits={plan.splits.filter((split) => split.leg === leg)} display={display} />
-        </Panel>
-      ))}
+      <BelowFold>
+        {SPORT_LEGS.map((leg) => (
+          <Panel key={leg} title={`${LEG_NAMES[leg]} splits`}>
+            <SendToWatch racePlan leg={leg} />
+            <SplitTable
+              leg={leg}
+              splits={plan.splits.filter((split) => split.leg === leg)}
+              display={display}
+            />
+          </Panel>
+        ))}
+      </BelowFold>
     </>
   )
 }

@@ -1,0 +1,13 @@
+import { useDeferredValue } from 'react'
+import type { ReactNode } from 'react'
+
+/** For what a phone shows only after scrolling. It is drawn, and redrawn, just after what is in sight. */
+export function BelowFold({ children }: { children: ReactNode }): ReactNode {
+  return useDeferredValue(children, null)
+}
+
+/** For a long list in a scrolled screen. The first `inSight` rows are drawn at once, and the rest just after. */
+export function LongList({ inSight, children }: { inSight: number; children: ReactNode[] }): ReactNode {
+  const isWhole = useDeferredValue(true, false)
+  return isWhole ? children : children.slice(0, inSight)
+}
