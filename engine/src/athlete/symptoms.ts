@@ -120,6 +120,8 @@ const DENIAL =
   /\b(?:no|not|without|(?:dont|didnt|havent|not) (?:have|had|got))(?: \w+ n?or)?(?: any| more| a)? $/
 
 function mentions(sentence: string, pattern: RegExp): boolean {
+  // matchAll copies its pattern, which costs more than a search that finds nothing.
+  if (sentence.search(pattern) < 0) return false
   return [...sentence.matchAll(pattern)].some(({ index }) => !DENIAL.test(sentence.slice(0, index)))
 }
 

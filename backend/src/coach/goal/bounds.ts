@@ -6,11 +6,10 @@ import { AT_WORST, BEAT, BOUND, NEGATED } from './cues'
 const A_BARRIER = atStart(
   `barrier|(?:wall|ceiling|mark) ${upTo(3)}(?:falls?|down)|${upTo(4)}(?:to|be|getting|gets) (?:beat|beaten|break|broken|crack|cracked)(?! [A-Z])`,
 )
-/** In "ten minutes under four hours", the four hours are only where a change starts from. */
-const IS_A_BASE = /\bTIME (?:under|below|inside|(?:shy|short) of|\w+er than)$/
 const NOTHING_MORE = oneOf('$|this|if|by|at|on|for|is|would|will|now|please')
 /** "…and I mean to get under it", "I'm going under": a bound whose time was named before. */
-const POINTS_BACK = anywhere(`${BEAT} (?:it|that|him|her|them)(?! (?:by TIME|down|up|into))|
+const POINTS_BACK =
+  anywhere(`(?:${BEAT}|(?:right|good|fast) side of) (?:it|that|him|her|them)(?! (?:by TIME|down|up|into))|
   (?:going|go|get|be|dip|sneak|duck|come in|finish|anything|shade|hair|bit|second|whisker) (?:under|below|inside)(?= ?${NOTHING_MORE})|
   (?:going|go|break|smash|crash|bust)\\w* through it`)
 
@@ -22,10 +21,16 @@ export function wordsAfter(mention: Mention, { clauses, mentions }: Message): st
   return [mention.after.split(/TIME|PACE/)[0] ?? '', ...clauses.slice(start, end).map(({ text }) => text)]
 }
 
+/** In "ten minutes under four hours" and "beat four hours by ten minutes", the four hours are only a starting point. */
+export function isBase({ before, after }: Mention): boolean {
+  const followsAmount = /\bTIME (?:under|below|inside|(?:shy|short) of|\w+er than)$/.test(before)
+  return followsAmount || (BOUND.test(before) && /TIME/.test(before) && after.startsWith('by TIME'))
+}
+
 /** Whether a time is one to be beaten, which makes the target one second less. */
 export function isBound(mention: Mention, message: Message): boolean {
   const { before, after } = mention
-  if (AT_WORST.test(before) || IS_A_BASE.test(before)) return false
+  if (AT_WORST.test(before) || isBase(mention)) return false
   if (BOUND.test(before) || A_BARRIER.test(after)) return true
   return wordsAfter(mention, message).some((text) => POINTS_BACK.test(text) && !NEGATED.test(text))
 }

@@ -1,10 +1,10 @@
-import { hasForm, isTimed } from '../language'
+import { hasForm, isTimed, nearby } from '../language'
 import type { Mention, Message } from '../language'
 import { anywhere, atEnd, atStart, upTo } from '../language/pattern'
 import { isAboutTarget } from '../situation'
 import type { Situation } from '../situation'
 import { CORRECTION, GOAL_NOUN, rightBefore } from './cues'
-import { directionIn } from './directions'
+import { directionIn, directionSaidIn } from './directions'
 import type { Direction } from './directions'
 import { apart, isLikelyFinish, likelyFinishes, readAsChange } from './readings'
 import type { Reading } from './readings'
@@ -49,7 +49,7 @@ export function isChange(
   message: Message,
   situation: Situation,
 ): boolean {
-  const { before, after, quantity, clause } = mention
+  const { before, after, quantity } = mention
   if (quantity.kind === 'PERCENT') return true
   const amount = readAsChange(mention, situation.usualSec, situation)
   if (amount === null || amount > situation.usualSec * LARGEST_CHANGE || NEGATIVE.test(before)) return false
@@ -72,8 +72,9 @@ export function isChange(
   if (A_FINISH_IS_DUE.test(before) && !/^(?:too|[a-z]+er|to|in me)\b/.test(after)) return false
   return (
     (isSmall && OF_THE_FINISH.test(message.skeleton)) ||
-    directionIn(clause.text, message.skeleton) !== null ||
-    MORE.test(clause.text) ||
+    directionIn(nearby(mention)) !== null ||
+    directionSaidIn(message.skeleton) !== null ||
+    MORE.test(nearby(mention)) ||
     lastChange(situation).direction !== null
   )
 }
@@ -90,7 +91,7 @@ const THAN_A_RESULT = anywhere(
 
 /** The time that a change starts from: one named with it, the one under discussion, or the target. */
 function baseOf(mention: Mention, message: Message, situation: Situation): number | null {
-  const { text } = mention.clause
+  const text = nearby(mention)
   const others = message.mentions.filter((other) => other !== mention && other.quantity.kind === 'TIME')
   const [beside] = likelyFinishes(
     others.filter(({ clause }) => clause === mention.clause),
@@ -120,7 +121,12 @@ export function moved(baseSec: number, amountSec: number, direction: Direction):
 /** "Four minutes, so deduct that from my goal": the way may be given in a clause that points at the amount. */
 function directionOfOrder({ clauses }: Message): Direction | null {
   const orders = clauses.filter(({ text }) => OF_THE_FINISH.test(text) || /\b(?:it|that|them)\b/.test(text))
-  return orders.map(({ text }) => directionIn(text)).findLast(Boolean) ?? null
+  return (
+    orders
+      .slice(-3)
+      .map(({ text }) => directionIn(text))
+      .findLast(Boolean) ?? null
+  )
 }
 
 /** The finish time after a relative change. */
@@ -132,7 +138,7 @@ export function changedFinish(mention: Mention, message: Message, situation: Sit
       message: 'I don’t know the time that you are comparing with, so tell me the finish time itself.',
     }
   const amountSec = readAsChange(mention, baseSec, situation) ?? 0
-  const { text } = mention.clause
+  const text = nearby(mention)
   const direction =
     directionIn(text, message.skeleton) ??
     directionOfOrder(message) ??

@@ -53,7 +53,7 @@ export const PAST =
   anywhere(`ran|did|(?<!what i have |have i )got(?! to| a new| another| my (?:eye|heart|sights))|came (?:in|home|through)|took|went|
   broke|held|swam|rode|won|had|blew|lost|saw|i read|heard|spent|kept|fell|slept|gave|
   (?:^|(?<=\\b(?:i|we|and|finally|already|only|once|have|recently|also) ))(?!${NOT_PAST}\\b)[a-z]+ed(?! on$)|
-  (?<!should )(?:have|has) (?:\\w+ )?(?:run|done|hit|been(?! thinking| hoping| wanting| eyeing| \\w+ about)|gone|broken)|
+  (?<!should )(?:have|has) (?:\\w+ )?(?:run|done|hit|been(?! ${NOT_PAST}| raised| lowered| thinking| hoping| wanting| eyeing| \\w+ about)|gone|broken)|
   i (?:hit|set|beat|put)|was(?! (?:thinking|hoping|wondering|going to say|after|meant|supposed))|were|used to|
   (?<!(?:a|new|to|for) )pb(?= is| of| was| for| in| at| time| stands| so far|$)|^(?:new )?(?:\\S+ )?pb$|
   (?:my|previous|lifetime|season|all time) (?:best|fastest|record)|result|^(?:please )?(?:log|record)(?! (?:my|a|the) (?:new )?(?:goal|target))|race report|official time|time trial|
@@ -108,7 +108,7 @@ export const REJECTED_AFTER =
 
 export const NEGATED =
   anywhere(`(?<!why |why do )not(?! (?:sure|only|mind|bad|too late|matter|care|greedy))|never|neither|nor|
-  no (?:way|chance|intention|plans?|need|interest|point)|doubt|scared|afraid|stop|refuse|unlikely`)
+  (?:no|zero) (?:way|chance|intention|plans?|need|interest|point|desire|business|circumstances|account)|doubt|scared|afraid|stop|refuse|unlikely`)
 
 /** "No slower than 3:45" and "not over four hours" ask for that very time. */
 export const AT_WORST = rightBefore(

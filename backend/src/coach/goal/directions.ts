@@ -51,7 +51,7 @@ const DONE: Rules = [
   [
     anywhere(`${verbs(`slow|ease|relax|loosen|soften|pad|extend|lengthen|slacken|slip|slide|drift|inflate|concede|
         surrender|sacrifice|forfeit|absorb|dilute|grant|lend|cost`)}|buffer|cushion|slack|leeway|grace|mercy|headroom|
-      breathing|wiggle|margin|contingency|insurance|allowance|(?:back|backing)(?: \\w+){0,3} off|(?:push|move|nudge|stretch)(?: \\w+){0,3} out(?! of)|
+      breathing|wiggle|margin|contingency|insurance|allowance|(?:back|backing)(?: \\w+){0,3} off|(?:push|move|nudge|go)(?: \\w+){0,3} out(?! of)|stretch(?= (?:my|the|it))|
       (?:push|dial|scale|move|set|put|pull|knock|wind|rein|walk|roll)(?: \\w+){0,3} back`),
     'slower',
   ],

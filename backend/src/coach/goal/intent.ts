@@ -69,12 +69,17 @@ const SCOFFS = atStart(
   'no (?:chance|way)|as if|in my dreams|not (?:happening|a chance)|impossible|finally$|at last|never$',
 )
 const AFTER_OR = atEnd('(?:TIME|PACE) or(?: maybe| sub| even| a)*')
-const ASKS_FOR_A_VIEW = anywhere('(?:what|how)(?! do i| should i train)|should i(?! train)|can i do|could i')
+const ASKS_FOR_A_VIEW = anywhere(
+  '(?:what|how)(?! do i| should i train)|should i(?! train)|can i do|could i|or (?:nay|no)|any (?:hope|point)',
+)
 
 function wantedIntent(best: Judged, judged: Judged[], message: Message): GoalIntent {
   const { before, after, clause } = best.mention
   const later = message.clauses.slice(placeOf(best, message) + 1)
-  if (later.some(cancels) || TAKEN_BACK.test(after)) return { kind: 'keep' }
+  // In "make it 1:23, I wrote 1:32, ignore that", it is the other time that is called off.
+  const next = judged[judged.findIndex(({ mention }) => mention === best.mention) + 1]
+  const isOtherCancelled = /\bi (?:said|typed|wrote|put)$/.test(next?.mention.before ?? '')
+  if ((later.some(cancels) && !isOtherCancelled) || TAKEN_BACK.test(after)) return { kind: 'keep' }
   if (best.weight <= Weight.hinted && later.some(({ text }) => SCOFFS.test(text))) return { kind: 'keep' }
   if (NEGATIVE.test(before)) return { kind: 'badTarget', message: 'A time can’t be negative.' }
 
@@ -94,13 +99,15 @@ function wantedIntent(best: Judged, judged: Judged[], message: Message): GoalInt
   return intentOf(best.reading, doubts && !insists ? 'assess' : 'setTarget')
 }
 
+const CLAUSES_IN_REACH = 6
+
 /** "My watch says 3:38, make that my goal": a time from earlier in the message, taken up by later words. */
 function takenUp(item: Judged, message: Message): GoalIntent | null {
   const sec = secOf(item)
   if (sec === null || item.role === 'rejected') return null
   const following = [
     { ...item.mention.clause, text: item.mention.after },
-    ...message.clauses.slice(placeOf(item, message) + 1),
+    ...message.clauses.slice(placeOf(item, message) + 1).slice(0, CLAUSES_IN_REACH),
   ]
   if (following.some(cancels)) return null
   const later = following.filter((clause) => isAffirmed(clause) && !SOMEONE_ELSE.test(clause.text))

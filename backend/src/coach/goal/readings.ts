@@ -3,6 +3,7 @@ import { isTriathlon } from '@coach/engine/records'
 import type { Units } from '@coach/engine/records'
 import { durationReadings, parsePace, unitMetres } from '@coach/engine/units'
 import type { SecondsRange } from '@coach/engine/units'
+import { nearby } from '../language'
 import type { Mention } from '../language'
 import { anywhere } from '../language/pattern'
 import type { Duration } from '../language/readers'
@@ -18,10 +19,17 @@ interface Finish {
 export type Reading =
   Finish | { kind: 'doubtful'; options: number[] } | { kind: 'unreadable'; message: string }
 
-export function secondsOf({ text, form }: Duration): number[] {
-  const readings = durationReadings(text)
+/** A time is read several times over, as a finish, a change and the base of another's change. */
+const SECONDS = new WeakMap<Duration, number[]>()
+
+export function secondsOf(duration: Duration): number[] {
+  const known = SECONDS.get(duration)
+  if (known) return known
+  const readings = durationReadings(duration.text)
   // "3.45 hours" has been made 3h 45m by now, so a decimal that is left is a fraction: the parser's last reading.
-  return readings.ok ? readings.value.seconds.slice(form === 'units' ? -1 : 0) : []
+  const seconds = readings.ok ? readings.value.seconds.slice(duration.form === 'units' ? -1 : 0) : []
+  SECONDS.set(duration, seconds)
+  return seconds
 }
 
 export const isWithin = (sec: number, { least, most }: SecondsRange): boolean => sec >= least && sec <= most
@@ -52,8 +60,8 @@ const OF_PACE = anywhere('pace|hold|average|averaging')
 const BOTH_UNITS: Units[] = ['metric', 'imperial']
 
 /** The units in which a time with none of its own could be a pace, going by its clause and the message before. */
-function paceUnitsFor({ quantity, clause }: Mention, situation: Situation): Units[] {
-  if (quantity.kind === 'PACE' || OF_PACE.test(clause.text)) return BOTH_UNITS
+function paceUnitsFor(mention: Mention, situation: Situation): Units[] {
+  if (mention.quantity.kind === 'PACE' || OF_PACE.test(nearby(mention))) return BOTH_UNITS
   if (!isAboutTarget(situation)) return []
   const { mentions, skeleton } = situation.previous()
   const last = mentions.findLast((each) => each.quantity.kind === 'PACE')?.quantity
@@ -62,14 +70,14 @@ function paceUnitsFor({ quantity, clause }: Mention, situation: Situation): Unit
 }
 
 function finishesOf(mention: Mention, situation: Situation): Finish[] {
-  const { quantity, clause } = mention
+  const { quantity } = mention
   const metres = raceMetres(situation)
   if (quantity.kind === 'SPEED' && metres) {
     return [{ kind: 'time', sec: Math.round((3600 * metres) / quantity.metresPerHour), per: situation.units }]
   }
   if (quantity.kind !== 'TIME' && quantity.kind !== 'PACE') return []
   if (quantity.kind === 'PACE' && quantity.per) return atPace(quantity, quantity.per, situation)
-  const named = unitNamedIn(PER_UNIT.exec(clause.text)?.[0] ?? '')
+  const named = unitNamedIn(PER_UNIT.exec(nearby(mention))?.[0] ?? '')
   const paces = (named ? [named] : paceUnitsFor(mention, situation)).flatMap((per) =>
     atPace(quantity, per, situation),
   )
@@ -126,19 +134,16 @@ export function isLikelyFinish(reading: Reading, situation: Situation): boolean 
 const USUAL_CHANGE = { share: 0.04, paceSec: 15 }
 
 /** The seconds by which a quantity changes a finish time of `baseSec`. */
-export function readAsChange(
-  { quantity, clause }: Mention,
-  baseSec: number,
-  situation: Situation,
-): number | null {
+export function readAsChange(mention: Mention, baseSec: number, situation: Situation): number | null {
+  const { quantity } = mention
   if (quantity.kind === 'PERCENT') return (baseSec * quantity.value) / 100
   if (quantity.kind !== 'TIME' && quantity.kind !== 'PACE') return null
   const options = [...secondsOf(quantity), ...(quantity.form === 'bare' ? [Number(quantity.text)] : [])]
-  const isSecondsOfPace = /\bpace\b/.test(clause.text) && Math.min(...options) < 60
-  if (quantity.kind === 'TIME' && !PER_UNIT.test(clause.text) && !isSecondsOfPace) {
+  const isSecondsOfPace = /\bpace\b/.test(nearby(mention)) && Math.min(...options) < 60
+  if (quantity.kind === 'TIME' && !PER_UNIT.test(nearby(mention)) && !isSecondsOfPace) {
     return nearest(options, baseSec * USUAL_CHANGE.share) ?? null
   }
-  const per = (quantity.kind === 'PACE' && quantity.per) || unitNamedIn(clause.text) || situation.units
+  const per = (quantity.kind === 'PACE' && quantity.per) || unitNamedIn(nearby(mention)) || situation.units
   const metres = raceMetres(situation)
   const each = nearest(options, USUAL_CHANGE.paceSec)
   return metres && each ? (each * metres) / unitMetres(per) : null

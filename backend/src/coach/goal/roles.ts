@@ -4,7 +4,7 @@ import { CHANGE_VERB } from '../language/moods'
 import { anywhere, atEnd, atStart, oneOf } from '../language/pattern'
 import { isAboutTarget } from '../situation'
 import type { Situation } from '../situation'
-import { isBound } from './bounds'
+import { isBase, isBound } from './bounds'
 import { changedFinish, isChange } from './changes'
 import * as cue from './cues'
 import { directionIn } from './directions'
@@ -90,6 +90,7 @@ function roleOf(candidate: Candidate, message: Message, situation: Situation): R
   const wasAssessed = situation.topic === 'assessment' && situation.discussedSec !== null
   if (mention.clause.mood !== 'plain' || (wasAssessed && ASKS_AGAIN.test(message.skeleton))) return 'asked'
   if (INSISTS.test(message.skeleton)) return 'wanted'
+  if (isBase(mention) && mention.after.startsWith('by')) return 'fact'
   if (isDeniedFromAfar(mention, message)) return 'rejected'
   if (candidate.isChange ? cue.NEGATED.test(mention.before) : isRejected(mention)) return 'rejected'
 
@@ -97,6 +98,8 @@ function roleOf(candidate: Candidate, message: Message, situation: Situation): R
   const setting = { isOnTopic, isOfRace: isOnTopic || cue.THE_RACE.test(mention.clause.text) }
   const fromThread = setting.isOfRace ? null : roleFromThread(candidate, situation)
   if (fromThread) return fromThread
+  // "3:48 would beat my 4:02 by 14 minutes": between two times, a difference only compares them.
+  if (candidate.isChange && /TIME.* TIME.* by$/.test(mention.before)) return 'fact'
   if (candidate.isChange) return roleOfChange(candidate, setting)
   return reading.kind === 'time'
     ? roleOfFinish(candidate, setting, situation)

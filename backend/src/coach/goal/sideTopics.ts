@@ -15,7 +15,7 @@ export const WORKOUT_WORDS =
   stretch(?= for)|stretching|plank|drills?|the track|spin|threshold|zone|rest(?! of)|recovery|recoveries|laps?|pool`)
 
 const PART_OF_THE_RACE =
-  oneOf(`(?<!PACE |race )splits?|halfway|half way|transitions?|leg|go out|start out|aid stations?|
+  oneOf(`(?<!PACE |race )splits?|halfway|half way|transitions?|leg|go out(?! by)|start out|aid stations?|
   (?:first|second|last|back|opening|final|closing) (?:half(?! marathon)(?<!my first half)|DISTANCE(?<!my first DISTANCE)|km|miles|few)`)
 const TRIATHLON_LEG = oneOf(`swim|swims|swimming|bike|biking|ride|riding|cycle|cycling|(?:the|my) run|water|
   run (?:goal|target|time|pace|split)`)
@@ -23,7 +23,7 @@ const TRIATHLON_LEG = oneOf(`swim|swims|swimming|bike|biking|ride|riding|cycle|c
 const DAILY_LIFE =
   oneOf(`sleep|sleeping|slept|nap|bed|bedtime|wake|woke|alarm|commute|drive|flight|meeting|shifts?(?<!^shift)|
   lunch|dinner|breakfast|eat|ate|gels?|drink|fuel|carbs|caffeine|coffee|remind|reminder|appointment|reschedule|schedule|on (?:my|your) feet|late(?<!too late)|early|
-  delayed|free|spare|available|availability|(?:at|from|of|finish|leave|start) work|weight|body fat|heart rate|hrv|ftp|
+  delayed|free|spare|available|availability|(?:at|from|of|finish|leave|start) work|weight|body fat|heart rate|pulse|power|rower|elliptical|hrv|ftp|
   cadence|volume|mileage|incline|gradient|battery|humidity|effort|intensity|weekly|daily|(?:every|each)(?! km| miles)|to get to|eating|
   (?:longest|biggest|peak) week|my training to|
   (?:a|per|each|every|this|next|the|/) (?:week|night)|(?:a|per) day|of (?:training|running|exercise)|

@@ -13,7 +13,7 @@ export interface Clause {
 const before = (start: string, unlessAfter: string): string =>
   ` (?=${oneOf(start)}\\b)(?<!\\b${oneOf(unlessAfter)} )`
 
-const INSIDE_A_CLAUSE = `${AUXILIARY}|to|you|we|i|lets|not|never|me|please|and|that|it|of|about|a|the|my|be|gotta|he|she|they`
+const INSIDE_A_CLAUSE = `${AUXILIARY}|to|you|we|i|lets|not|never|me|please|and|that|it|of|about|a|the|my|be|gotta|dare|circumstances|account|he|she|they`
 const THE_GOAL = '(?:my|the) (?:new |race )?(?:goal|target)'
 
 /** People leave out punctuation, so a conjunction, a new subject or a command starts a clause too. */

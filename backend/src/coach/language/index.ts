@@ -51,6 +51,11 @@ export function isTimed({ quantity: { kind } }: Mention): boolean {
   return kind === 'TIME' || kind === 'PACE' || kind === 'SPEED' || kind === 'PERCENT'
 }
 
+/** A quantity's clause, as far as its cues reach. */
+export function nearby({ clause, index }: Mention): string {
+  return clause.text.slice(Math.max(0, index - REACH), index + REACH)
+}
+
 export function hasForm({ quantity }: Mention, form: Duration['form']): boolean {
   return quantity.kind === 'TIME' && quantity.form === form
 }

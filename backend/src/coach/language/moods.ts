@@ -48,7 +48,7 @@ const QUESTION = atStart(`what|how|why|when(?! i)|where|which(?! is| was| means|
   tell me|explain|show me|remind me|any (?:chance|tips|advice|idea|thoughts)|thoughts on|convert|calculate|
   (?:i (?:am |was )?)?(?:wonder|wondering|curious)|i (?:want|would like|need) to (?:know|ask|check|understand|see (?:if|what|how|the))|
   (?:can|could) you ${ASKS_FOR_FACTS}|give me (?:the|my) (?:splits|pace)|(?:splits|pace|pacing|paces) (?:for|needed|of a)|
-  chances? of|odds (?:of|on)|yay or nay|yes or no|any (?:hope|point)|list|talk me through|walk me through|compare|be honest|check|preview|rate|assess|evaluate|let me know|
+  chances? of|odds (?:of|on)|yay or nay|yes or no|any (?:hope|point)|list(?! me as)|talk me through|walk me through|compare|be honest|check|preview|rate|assess|evaluate|let me know|
   (?:i am )?trying to (?:work out|decide|figure)|i (?:need|want|would like) (?:the|my) splits`)
 
 export const FEASIBILITY =

@@ -19,6 +19,7 @@ const SYMBOLS: Rewrite[] = [
 ]
 
 const CONTRACTIONS: Rewrite[] = [
+  [/\bi wont to\b/g, 'i want to'],
   [/\bcan't\b/g, 'can not'],
   [/\bwon't\b/g, 'will not'],
   [/\b(?:let's|let us)\b/g, 'lets'],
@@ -29,7 +30,7 @@ const CONTRACTIONS: Rewrite[] = [
   [/'ve\b/g, ' have'],
   [/\bi'm\b/g, 'i am'],
   [/\b(it|that|what|how|he|she|there|here|who|when|where|goal|target|time|plan)'s\b/g, '$1 is'],
-  [/(day|tomorrow|tonight|week|year|morning)'s\b/g, '$1'],
+  [/(day|tomorrow|tonight|week|year|morning|minute|hour)'s\b/g, '$1'],
   [/'s\b/g, ' s'],
   [
     /(?<=^|[,.!] |\b(?:and|but|so|ok|think|then|guess|maybe|actually) )ill (?!with|since|today|again|at|in|for|and)(?=[a-z])/g,

@@ -24,13 +24,14 @@ const SOUND_ALIKES: Rewrite[] = Object.entries({
   eight: 'ate',
 }).map(([number, heard]) => [
   new RegExp(
-    `(?<=\\b(?:to|sub|under|break|in|of) )(?:${heard})${A_NUMBER_FOLLOWS}|${A_NUMBER_IS_DUE}(?:${heard})(?= hours)|(?<=\\bsub )(?:${heard})\\b`,
+    `(?<=\\b(?:to|sub|under|break|in|of) |\\b(?:goal|target) (?=won|free|ate))(?:${heard})${A_NUMBER_FOLLOWS}|${A_NUMBER_IS_DUE}(?:${heard})(?= hours)|(?<=\\bsub )(?:${heard})\\b`,
     'g',
   ),
   number,
 ])
 
 const BEFORE_DIGITS: Rewrite[] = [
+  [/\b(?:two|a couple of) dozen\b/g, 'twenty four'],
   [/\bhalf a dozen\b/g, 'six'],
   [/\b(?:an? )?(?:round |even |full |good )?dozen\b/g, 'twelve'],
   [/\bthe long one\b/g, 'the long run'],
@@ -59,6 +60,7 @@ const AFTER_DIGITS: Rewrite[] = [
   [/\b((?:less|faster|quicker|slower|better|more|rather)) then\b/g, '$1 than'],
   [/\b((?:take|knock|shave|cut|trim|chop) (?:\S+ ){1,4}?(?:minutes|seconds|percent)) of\b/g, '$1 off'],
   [/(\d) colon (\d)/g, '$1:$2'],
+  [/(\d) (?:whole|full|good|measly|little) (?=hours|minutes|seconds)/g, '$1 '],
   [/(\d) second\b/g, '$1 seconds'],
   [/\bper cent\b/g, 'percent'],
   [/\b(km|miles|k) (?:an|a|per|\/) hours\b/g, '$1 hourly'],

@@ -19,7 +19,7 @@ const WORDINGS: [HealthEpisode['kind'], RegExp][] = [
   [
     'injured',
     anywhere(`injured|injury|sprained|sprain|strained|tendinitis|tendonitis|shin splints|plantar|niggle|
-      (?:pulled|twisted|rolled|tweaked|tore|torn|hurt) (?:a|my) \\w+|(?:over on|done|turned|busted|wrecked) my ${BODY_PART}(?! \\w+s| day| work| session)|
+      (?:pulled|twisted|rolled|tweaked|tore|torn|hurt) (?:a|my) (?!arm\\b(?<=twisted my arm)|socks|finger out|weight|pride|feelings|goal|target|plan)\\w+|(?:over on|done|turned|busted|wrecked) my ${BODY_PART}(?! \\w+s| day| work| session)|
       ${BODY_PART} ${upTo(3)}${HURTS}|${HURTS} ${upTo(3)}${BODY_PART}|in pain`),
   ],
 ]

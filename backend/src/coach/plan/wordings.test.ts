@@ -59,6 +59,7 @@ describe('requests without the usual verb', () => {
     'Can you explain the run on Thursday?',
     'I did the long run on Saturday',
     "I've done my calf raises",
+    "you've twisted my arm",
   ])('changes nothing for "%s"', (text) => {
     expect(['dayOff', 'move', 'ailment']).not.toContain(intentOf(text).kind)
   })

@@ -5,10 +5,10 @@ import { racer } from './conversation'
 import type { Phrase } from './score'
 
 const SETTINGS = {
-  rounds: 20,
-  step: 0.1,
-  shrink: 0.02,
-  dropout: 0.3,
+  rounds: 30,
+  step: 0.08,
+  shrink: 0.01,
+  dropout: 0.2,
   ruleDropout: 0.5,
   leastUses: 3,
   leastWeight: 0.05,

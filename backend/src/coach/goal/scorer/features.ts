@@ -1,16 +1,14 @@
 import type { Message } from '../../language'
-import { anywhere } from '../../language/pattern'
 import type { Situation } from '../../situation'
-import { ACCEPT, CANCEL, TAKE_THAT } from '../answerCues'
-import { wordsAfter } from '../bounds'
-import { COMMAND, FACT, GOAL_NOUN, PAST, SOMEONE_ELSE, THE_RACE, WISH } from '../cues'
+import { isBase, wordsAfter } from '../bounds'
+import { GOAL_NOUN } from '../cues'
+import { Weight } from '../evidence'
 import { chosen, timedIntent } from '../intent'
 import type { GoalIntent } from '../intent'
 import { secOf } from '../judged'
 import type { Judged } from '../judged'
 import { apart } from '../readings'
 import { judgeQuantities } from '../roles'
-import { NEAR_DAY, WORKOUT_WORDS } from '../sideTopics'
 import { grammarOf, wordsOf } from './grammar'
 import { classOf } from './wordClasses'
 
@@ -28,63 +26,43 @@ export interface Evidence {
   options: Option[]
 }
 
-const CUES = Object.entries({
-  GOAL_NOUN,
-  THE_RACE,
-  COMMAND,
-  WISH,
-  PAST,
-  SOMEONE_ELSE,
-  FACT,
-  ACCEPT,
-  TAKE_THAT,
-  CANCEL,
-  NEAR_DAY,
-  WORKOUT: anywhere(WORKOUT_WORDS),
-})
+const LONGEST_CLAUSE = 120
 
-const pairsOf = (words: string[]): string[] => words.slice(1).map((word, place) => `${words[place]} ${word}`)
-
-/** The cues, words, word classes and pairs of classes in a stretch of text. */
-function contentOf(texts: string[]): string[] {
-  return texts.flatMap((text) => {
-    const words = wordsOf(text)
-    const classes = words.map(classOf)
-    const cues = text ? CUES.filter(([, cue]) => cue.test(text)).map(([name]) => `#${name}`) : []
-    return [...cues, ...words, ...classes, ...pairsOf(classes)]
-  })
+/** The words and pairs of word classes in a stretch of text, and its classes, both with and without their place. */
+function contentOf(zone: string, texts: string[]): string[] {
+  const found: string[] = []
+  for (const text of texts) {
+    let previous = ''
+    for (const word of wordsOf(text.slice(0, LONGEST_CLAUSE))) {
+      const kind = classOf(word)
+      found.push(word, kind, `${zone}:${kind}`)
+      if (previous) found.push(`${previous} ${kind}`)
+      previous = kind
+    }
+  }
+  return found
 }
 
 const NEARNESS = [0.001, 0.1, 0.2, 0.35]
+/** The point of a message with many times comes late, and weighing only these bounds the work. */
+const MOST_OPTIONS = 4
 const CLAUSES_BEFORE = 2
-const LONGEST_CLAUSE = 120
 
 function featuresOf(
   item: Judged,
   verdict: string,
   rivals: Judged[],
   message: Message,
-  usualSec: number,
+  { usualSec, namesGoal }: { usualSec: number; namesGoal: boolean },
 ): string[] {
   const { mention, role, weight, isChange } = item
   const { before, after, clause, quantity } = mention
   const place = message.clauses.indexOf(clause)
   const earlier = message.clauses.slice(Math.max(0, place - CLAUSES_BEFORE), place).map(({ text }) => text)
-  const content = {
-    before: contentOf([before]),
-    after: contentOf([after]),
-    earlier: contentOf(earlier.map((text) => text.slice(-LONGEST_CLAUSE))),
-    later: contentOf(
-      wordsAfter(mention, message)
-        .slice(1)
-        .map((text) => text.slice(0, LONGEST_CLAUSE)),
-    ),
-  }
   const [left = '^', farLeft = '^'] = wordsOf(before).reverse()
   const [right = '$', farRight = '$'] = wordsOf(after)
   const shape = isChange ? 'change' : `${quantity.kind} ${'form' in quantity ? quantity.form : ''}`
   const nearness = NEARNESS.findIndex((most) => apart(secOf(item) ?? 1, usualSec) < most)
-  const namesGoal = GOAL_NOUN.test(message.skeleton)
   // A goal is a round number, and a result seldom is.
   const isRound = isChange || quantity.kind !== 'TIME' || [0, 4].includes((secOf(item) ?? 0) % 5)
   const rank = rivals.length < 2 ? 'only' : item === rivals.at(-1) ? 'last' : 'earlier'
@@ -99,6 +77,7 @@ function featuresOf(
     ...grammarOf(mention).flatMap((each) => [`grammar:${each}`, `grammar:${each} ${namesGoal}`]),
     `goal:${namesGoal} ${shape}`,
     `round:${isRound}`,
+    `round:${isRound} ${weight > Weight.hinted}`,
     `mood:${clause.mood}`,
     `opener:${wordsOf(clause.opener)[0] ?? ''}`,
     `ends:${message.skeleton.endsWith('?')}`,
@@ -106,14 +85,17 @@ function featuresOf(
     ...[left, classOf(left), `${classOf(farLeft)} ${classOf(left)}`].map((each) => `left:${each}`),
     ...[right, classOf(right), `${classOf(right)} ${classOf(farRight)}`].map((each) => `right:${each}`),
     `around:${classOf(left)} ${classOf(right)}`,
-    ...Object.entries(content).flatMap(([zone, all]) => all.flatMap((each) => [`${zone}:${each}`, each])),
+    ...contentOf('before', [before]),
+    ...contentOf('after', [after]),
+    ...contentOf('earlier', earlier),
+    ...contentOf('later', wordsAfter(mention, message).slice(1)),
   ]
 }
 
 export function evidenceOf(message: Message, situation: Situation): Evidence {
   const judged = judgeQuantities(message, situation)
   const intent = timedIntent(judged, message, situation)
-  const readable = judged.filter((item) => secOf(item) !== null)
+  const readable = judged.filter((item) => secOf(item) !== null && !isBase(item.mention))
   const ruledSec = intent && 'sec' in intent ? intent.sec : null
   const wanted = chosen(
     readable.filter(({ role }) => role === 'wanted'),
@@ -121,9 +103,11 @@ export function evidenceOf(message: Message, situation: Situation): Evidence {
     situation,
   )
   const ruled = wanted ?? readable.findLast((item) => secOf(item) === ruledSec)
-  const options = readable.map((item) => {
+  const setting = { usualSec: situation.usualSec, namesGoal: GOAL_NOUN.test(message.skeleton) }
+  const shown = readable.filter((item) => item === ruled || readable.slice(-MOST_OPTIONS).includes(item))
+  const options = shown.map((item) => {
     const verdict = `${item === ruled ? 'picked' : 'passed'} ${intent?.kind ?? 'none'}`
-    const features = [...new Set(featuresOf(item, verdict, readable, message, situation.usualSec))]
+    const features = [...new Set(featuresOf(item, verdict, readable, message, setting))]
     return { item, sec: secOf(item) ?? 0, features }
   })
   return { judged, intent, options }

@@ -11,7 +11,7 @@ import learned from './weights.json'
 const WEIGHTS = new Map<string, number>(Object.entries(learned))
 
 /** The chance that a time needs for a card, with and against the rules, and for a question about it. */
-const NEEDED = { withRules: 0.5, againstRules: 0.65, toAskFirst: 0.4, toAsk: 0.08 }
+const NEEDED = { withRules: 0.56, againstRules: 0.62, toAskFirst: 0.4, toAsk: 0.08 }
 /** The weights are learned from first messages. In a thread on the target, any time is likelier to be one. */
 const ON_TARGET = 2
 
@@ -52,7 +52,8 @@ export function settle(message: Message, situation: Situation): Settled {
     roleFromThread(item, situation) || (situation.topic === 'assessment' && item.role === 'asked')
   if (ruledSec === null && followsThread) return ruled
   const chance = chanceOf(sec)
-  if (chance >= (sec === ruledSec ? NEEDED.withRules : NEEDED.againstRules))
+  // A card for the very time that was turned down is the worst mistake, so that one is only asked about.
+  if (item.role !== 'rejected' && chance >= (sec === ruledSec ? NEEDED.withRules : NEEDED.againstRules))
     return { judged, intent: { kind: 'setTarget', sec }, guess: null }
   if (intent?.kind === 'assess') return ruled
   const isSpokenFor = item.role === 'training' || item.mention.clause.mood === 'question'
