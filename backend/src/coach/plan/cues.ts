@@ -10,7 +10,8 @@ export const DAY_OFF =
 export const SKIP = anywhere('skip|cancel|drop|remove|delete|miss')
 export const TRAVEL =
   anywhere(`travel|travelling|traveling|trip|(?:am|be|going) away|away (?:from|on|for|until|next|this)|on the road|hotel|
-  holidays?|vacation|abroad|out of town|flying|conference|off to (?!the|a|bed|work)\\w+|(?:am|be) in \\w+ (?:for work|from|until|till)`)
+  holidays?|vacation|abroad|out of town|flying|conference|
+  off to (?!(?:the|a|my|bed|work|run|ride|swim|train|do|race|parkrun)\\b)\\w+ (?:on |from )?${DAY} (?:until|till|to)|(?:am|be) in \\w+ for work`)
 export const MOVE = anywhere(
   `move|moving|shift|reschedule|postpone|push|bring|swap|switch|put|delay|(?:do|run) ${upTo(5)}instead`,
 )
@@ -28,7 +29,7 @@ export const ASKS_THE_PLAN =
 /** Beside a day's name, and with no other request, these say that the day is lost. */
 export const RULES_OUT =
   anywhere(`(?:can|will) not (?:get out|fit|manage|be (?:there|around|training|running)|(?:do |make )?${DAY})|
-  no chance of (?:a )?(?:run|running|training)|not (?:available|around|free|training|running)|^nothing (?:on |for )?${DAY}|
+  no chance of (?:a )?(?:run|running|training)|not (?:available|around|free)|not (?:training|running) (?:on )?${DAY}|^nothing (?:on |for )?${DAY}|
   unavailable|tied up|fully booked|(?:leave|keep) ${DAY} (?:empty|blank|free|clear)|sit ${DAY} out|
   ${DAY} (?:an? )?write off|${DAY} (?:is|are|looks) (?:an? )?(?:out|write off|no good|no go|impossible|not (?:happening|possible))`)
 /** "Sunday's run on Saturday", "a day earlier": a session given another day, whatever the verb. */

@@ -6,7 +6,7 @@ import { anywhere, upTo } from '../language/pattern'
 const BODY_PART = `(?:knees?|ankles?|foot|feet|shins?|calf|calves|hamstrings?|hips?|achilles|back|heel|groin|quads?|glutes?|shoulders?|
   toes?|itb|it band|tendon|leg|neck|arch)`
 const HURTS =
-  '(?:hurts?|hurting|pain|painful|aches?|aching|sore|swollen|killing|playing up|acting up|twinge|niggle|niggling|grumbling|throbbing|clicking|locking|inflamed|tender|flared|flaring|gave way|popped)'
+  '(?:hurts?|hurting|pain|painful|aches?|aching|sore|swollen|killing|playing up|acting up|twinge|niggle|niggling|grumbling|throbbing|clicking|locking|inflamed|tender|flared|flaring|gave way)'
 
 const WORDINGS: [HealthEpisode['kind'], RegExp][] = [
   [
@@ -14,7 +14,7 @@ const WORDINGS: [HealthEpisode['kind'], RegExp][] = [
     anywhere(`sick(?! of| and tired)|ill|unwell|poorly|under the weather|(?:a|head|chest|bad|heavy|stinking) cold(?! day| morning| race| start| swim)|flu|covid|
       fever|feverish|(?:a|high) temperature|sore throat|cough|coughing|runny nose|congested|virus|infection|bug|vomiting|throwing up|
       nausea|nauseous|diarrh\\w+|upset stomach|food poisoning|(?<!gives me |gave me )chills|migraine|headache|dizzy|(?<=^|\\b(?:i|am|have|be) )(?:come|coming|came|gone) down$|(?:streaming|blocked|stuffy) nose|sniffles|
-      tested positive|(?<=^|\\b(?:am|do) )not (?:feeling|feel) (?:too |that |so )?well|(?<=am )not well|feel(?:ing)? (?:fluey|grotty|lousy)`),
+      tested positive|(?<=^|\\b(?:am|do) )not (?:feeling|feel) (?:too |that |so )?well(?! \\w+ed)|(?<=am )not well(?! \\w+ed)|feel(?:ing)? (?:fluey|grotty|lousy)`),
   ],
   [
     'injured',

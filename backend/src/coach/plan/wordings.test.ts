@@ -60,7 +60,11 @@ describe('requests without the usual verb', () => {
     'I did the long run on Saturday',
     "I've done my calf raises",
     "you've twisted my arm",
+    'I am not well rested',
+    'I am not running well today',
+    'I am off to run tomorrow',
+    'I am in training until March',
   ])('changes nothing for "%s"', (text) => {
-    expect(['dayOff', 'move', 'ailment']).not.toContain(intentOf(text).kind)
+    expect(['dayOff', 'move', 'travel', 'ailment']).not.toContain(intentOf(text).kind)
   })
 })
