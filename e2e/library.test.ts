@@ -173,6 +173,25 @@ test('the list draws only what is near the screen, reaches its end, and recovers
   await app.sees(EVERYTHING)
 })
 
+test('out of sight the list draws no more cards, and it comes back where it was', async () => {
+  const { app, press, cards } = await openLibrary()
+  await app.sees(EVERYTHING)
+  await cards.first().hover()
+  await app.page.mouse.wheel(0, 3000)
+  const list = app.page.getByRole('main').filter({ visible: true })
+  const offset = () =>
+    list.evaluate((main) => Math.max(...[...main.querySelectorAll('div')].map((div) => div.scrollTop)))
+  await expect.poll(offset).toBe(3000)
+
+  await press('Settings')
+  await app.sees('does not replace medical')
+  expect(await cards.count()).toBeLessThan(30)
+  await press('Close')
+  await app.sees(EVERYTHING)
+  await expect.poll(offset).toBe(3000)
+  expect(await cards.count()).toBeLessThan(30)
+})
+
 test('a link to an unknown session leads back to the library', async () => {
   const { app, press } = await openLibrary('/library/nothing-1?minutes=soon')
   await app.sees('No such session')

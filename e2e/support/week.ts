@@ -12,12 +12,14 @@ export const dayCard = (app: App, day: string) =>
 
 /** The minutes of the session rows inside `within`, leaving out those removed or paused. */
 export async function sessionMinutes(within: Locator) {
+  await within.waitFor()
   const rows = await within.getByTestId('session').allInnerTexts()
   return rows.filter((row) => !/^(Removed|Paused)$/m.test(row)).reduce((sum, row) => sum + minutesIn(row), 0)
 }
 
 /** The total that Week states, and the sum of the sessions that it lists. */
 export async function plannedOnScreen(app: App) {
+  await app.page.getByRole('main').getByRole('group').nth(6).waitFor()
   const total = minutesIn(await app.page.getByTestId('planned-total').innerText())
   return { total, sessions: await sessionMinutes(app.page.getByRole('main')) }
 }

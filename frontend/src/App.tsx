@@ -12,6 +12,7 @@ import { ICON_FONT } from './components/Icon'
 import { ToastProvider } from './components/Toast'
 import { Navigation } from './navigation'
 import { reportCrash } from './platform/reportCrash'
+import { EngineWarmer } from './store/EngineWarmer'
 import { ReminderScheduler } from './store/ReminderScheduler'
 import { StoreProvider } from './store/StoreProvider'
 import { colors, elementsTheme, navigationTheme } from './theme'
@@ -50,6 +51,7 @@ export function App(): ReactElement {
                   onReady={SplashScreen.hide}
                 />
                 <ReminderScheduler />
+                <EngineWarmer />
               </ToastProvider>
             </StoreProvider>
           </ErrorBoundary>

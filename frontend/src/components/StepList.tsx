@@ -6,10 +6,14 @@ import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { useAthlete } from '../store/hooks'
 import { colors, radius, space } from '../theme'
+import { LongList } from './BelowFold'
 import { Icon } from './Icon'
 import { Grow, Row, Stack } from './Layout'
 import { StepRow } from './StepRow'
 import { Body, Caption } from './Text'
+
+const SECTIONS_IN_SIGHT = 2
+const STEPS_IN_SIGHT = 3
 
 interface Props {
   /** Personal steps, with their targets. */
@@ -20,24 +24,26 @@ interface Props {
 function Rows({ steps, sport, display }: Props & { display: Display }): ReactElement {
   return (
     <Stack>
-      {steps.map((step, index) =>
-        isRepeat(step) ? (
-          <Stack key={index} gap={space.sm} style={styles.group}>
-            <Row gap={space.xs}>
-              <Icon name="repeat" size={18} color={colors.green} />
-              <Grow>
-                <Body bold tone="green">
-                  {`${step.repeat} ${sport === 'strength' ? 'sets' : 'times'}`}
-                </Body>
-              </Grow>
-              <Caption>{formatPoolTotal([step], sport, display.pool)}</Caption>
-            </Row>
-            <Rows steps={step.steps} sport={sport} display={display} />
-          </Stack>
-        ) : (
-          <StepRow key={`${index} ${step.label}`} step={step} sport={sport} display={display} />
-        ),
-      )}
+      <LongList inSight={STEPS_IN_SIGHT}>
+        {steps.map((step, index) =>
+          isRepeat(step) ? (
+            <Stack key={index} gap={space.sm} style={styles.group}>
+              <Row gap={space.xs}>
+                <Icon name="repeat" size={18} color={colors.green} />
+                <Grow>
+                  <Body bold tone="green">
+                    {`${step.repeat} ${sport === 'strength' ? 'sets' : 'times'}`}
+                  </Body>
+                </Grow>
+                <Caption>{formatPoolTotal([step], sport, display.pool)}</Caption>
+              </Row>
+              <Rows steps={step.steps} sport={sport} display={display} />
+            </Stack>
+          ) : (
+            <StepRow key={`${index} ${step.label}`} step={step} sport={sport} display={display} />
+          ),
+        )}
+      </LongList>
     </Stack>
   )
 }
@@ -48,16 +54,18 @@ export function StepList({ steps, sport }: Props): ReactElement {
   const total = formatPoolTotal(steps, sport, profile.pool)
   return (
     <Stack gap={space.lg}>
-      {sections.map((section) => (
-        <Stack key={section.name} gap={space.sm}>
-          {sections.length > 1 && (
-            <Caption bold role="heading" aria-level={3} style={styles.section}>
-              {section.name}
-            </Caption>
-          )}
-          <Rows steps={section.steps} sport={sport} display={profile} />
-        </Stack>
-      ))}
+      <LongList inSight={SECTIONS_IN_SIGHT}>
+        {sections.map((section) => (
+          <Stack key={section.name} gap={space.sm}>
+            {sections.length > 1 && (
+              <Caption bold role="heading" aria-level={3} style={styles.section}>
+                {section.name}
+              </Caption>
+            )}
+            <Rows steps={section.steps} sport={sport} display={profile} />
+          </Stack>
+        ))}
+      </LongList>
       {total && <Caption bold>{`In all: ${total}`}</Caption>}
     </Stack>
   )

@@ -22,6 +22,8 @@ interface Props {
 
 /** How far past the screen cards are drawn. Each one costs time at every keystroke. */
 const DRAW_AHEAD = 150
+/** A screenful, so that the first drawing is measured once. */
+const FIRST_BATCH = { initialDrawBatchSize: 4 }
 const NO_ANCHORING = { disabled: true }
 
 export function FamilyList({ families, asked, suited, favourites, empty, onOpen }: Props): ReactElement {
@@ -61,6 +63,7 @@ export function FamilyList({ families, asked, suited, favourites, empty, onOpen 
         ListEmptyComponent={empty}
         onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
         drawDistance={DRAW_AHEAD}
+        overrideProps={FIRST_BATCH}
         maintainVisibleContentPosition={NO_ANCHORING}
         keyboardShouldPersistTaps="handled"
         // The web takes any scroll for a drag, also the jump to the top while typing.

@@ -5,7 +5,7 @@ import type { TimeReading } from '@coach/engine/race'
 import { isTriathlon } from '@coach/engine/records'
 import type { OnboardedState } from '@coach/engine/records'
 import { formatPace, formatTime } from '@coach/engine/units'
-import { useMemo } from 'react'
+import { useDeferredValue, useMemo } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Action, Body, Field, Notice, Panel, Screen, useToast } from '../../../components'
@@ -109,7 +109,8 @@ function Editor({ state }: { state: OnboardedState }) {
 }
 
 export function TargetEditor(): ReactElement {
-  const state = useAthlete()
+  // Saving closes the editor, which need not be redrawn on its way out.
+  const state = useDeferredValue(useAthlete())
   if (!needsNewGoal(state, useToday())) return <Editor key={state.goal.id} state={state} />
   return (
     <Screen>

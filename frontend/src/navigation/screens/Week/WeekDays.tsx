@@ -2,12 +2,14 @@ import type { Day, PlannedSession } from '@coach/engine/records'
 import { useMemo, useState } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { Caption, MoveMenu, Stack, useTrial } from '../../../components'
+import { Caption, LongList, MoveMenu, Stack, useTrial } from '../../../components'
 import { useAthlete } from '../../../store/hooks'
 import { space } from '../../../theme'
 import { DayCard } from './DayCard'
 import { DayOptions } from './DayOptions'
 import type { DayDrag } from './useDayDrag'
+
+const DAYS_IN_SIGHT = 3
 
 interface Props {
   days: Day[]
@@ -32,17 +34,19 @@ export function WeekDays({ days, drag, isOutline }: Props): ReactElement {
   )
   return (
     <Stack gap={space.sm} style={styles.aboveOtherCards}>
-      {days.map((day) => (
-        <DayCard
-          key={day}
-          day={day}
-          drag={drag}
-          isClosed={closedDays.includes(day)}
-          isOutline={isOutline}
-          onOptions={() => setOptionsDay(day)}
-          onMove={setMoving}
-        />
-      ))}
+      <LongList key={days[0]} inSight={DAYS_IN_SIGHT}>
+        {days.map((day) => (
+          <DayCard
+            key={day}
+            day={day}
+            drag={drag}
+            isClosed={closedDays.includes(day)}
+            isOutline={isOutline}
+            onOptions={() => setOptionsDay(day)}
+            onMove={setMoving}
+          />
+        ))}
+      </LongList>
       {hasOpenSessions && (
         <Caption style={styles.hint}>
           Drag a session by its handle, or tap the handle to choose a day.

@@ -48,6 +48,12 @@ export function useDayDrag(): DayDrag {
     const position = () => live.y + live.offset - live.startOffset
     const dayUnder = () =>
       [...spans].find(([, { from, to }]) => position() >= from && position() <= to)?.[0] ?? null
+    const measure = (view: View, day: Day) =>
+      view.measureInWindow((_x, top, _width, height) => {
+        const from = top + live.offset - live.startOffset
+        spans.set(day, { from, to: from + height })
+        live.endY = Math.max(live.endY, from + height)
+      })
     const follow = (y: number) => {
       if (!live.isActive) return
       live.y = y
@@ -62,16 +68,16 @@ export function useDayDrag(): DayDrag {
         live.offset = offset
         follow(live.y)
       },
-      setDayView: (day, view) => void (view ? views.set(day, view) : views.delete(day)),
+      setDayView(day, view) {
+        if (!view) return void views.delete(day)
+        views.set(day, view)
+        // The later days are drawn a moment after the first, when a drag may have begun.
+        if (live.isActive) measure(view, day)
+      },
       lift(session, y) {
         Object.assign(live, { startY: y, y, startOffset: live.offset, endY: 0, isActive: true })
         spans.clear()
-        views.forEach((view, day) =>
-          view.measureInWindow((_x, from, _width, height) => {
-            spans.set(day, { from, to: from + height })
-            live.endY = Math.max(live.endY, from + height)
-          }),
-        )
+        views.forEach(measure)
         shift.set(0)
         setDragged(session)
       },

@@ -1,0 +1,34 @@
+import { FAMILIES, measureTemplate } from '@coach/engine/library'
+import { minutesRange } from '@coach/engine/workout'
+import { useEffect, useEffectEvent } from 'react'
+import { useTrial } from '../components/useTrial'
+import { useAthleteOrNull, useToday } from './hooks'
+
+const PAUSE_MS = 10
+
+/** The engine is slow at the first write, and at measuring the library for new paces. This spares a tap both. */
+export function EngineWarmer(): null {
+  const profile = useAthleteOrNull()?.profile
+  const today = useToday()
+  const trial = useTrial()
+  const tryWrite = useEffectEvent(() =>
+    trial('checkedIn', { date: today, feeling: 'tired', hrvMs: null, sleepMin: null }),
+  )
+
+  useEffect(() => {
+    if (!profile) return
+    const families = [...FAMILIES.values()]
+    // One family at a time, so that no tap waits.
+    const timer = setInterval(() => {
+      for (const template of families.pop() ?? []) {
+        minutesRange(template, profile)
+        measureTemplate(template, profile)
+      }
+      if (families.length > 0) return
+      clearInterval(timer)
+      tryWrite()
+    }, PAUSE_MS)
+    return () => clearInterval(timer)
+  }, [profile])
+  return null
+}
