@@ -6,6 +6,7 @@ import type { Locator, Page, Route } from 'playwright-core'
 import { QUEUE_PREFIX } from '../../frontend/src/store/queueStorage'
 
 const SCREENSHOT_DIR = process.env.SCREENSHOT_DIR ?? join(tmpdir(), 'coach-screenshots')
+const PRESS_MS = 80
 
 function dropApiCalls(route: Route) {
   const type = route.request().resourceType()
@@ -74,13 +75,16 @@ export class App {
 
   /** Milliseconds from lifting the finger until the frame is drawn that shows `result`, or else any change. */
   async timeTap(target: Locator, result?: string) {
+    // A locator's own click runs Playwright's checks inside the events, where they would be timed too.
+    await target.click({ trial: true })
+    const box = (await target.boundingBox())!
     await this.page.evaluate((wanted) => {
       const timed = new Promise((resolve) => {
         const onLift = ({ timeStamp }: Event) => {
           const observer = new MutationObserver(() => {
             if (wanted !== undefined && !document.body.innerText.includes(wanted)) return
             observer.disconnect()
-            requestAnimationFrame(() => setTimeout(() => resolve(performance.now() - timeStamp)))
+            afterFrame(() => resolve(performance.now() - timeStamp))
           })
           observer.observe(document.body, {
             subtree: true,
@@ -94,7 +98,7 @@ export class App {
       })
       Object.assign(window, { timedTap: timed })
     }, result)
-    await target.click()
+    await this.page.mouse.click(box.x + box.width / 2, box.y + box.height / 2, { delay: PRESS_MS })
     const ms = await this.page.evaluate<number | null>('window.timedTap')
     if (ms === null) throw new Error(`The tap did not show ${result ?? 'a change'}.`)
     return ms

@@ -31,3 +31,11 @@ export const shiftClock = (offsetMs: number) => `{
 
 /** tsx wraps named functions in this call, also those that a script hands to the page. */
 export const TSX_HELPER = 'globalThis.__name = (value) => value'
+
+/** Gives the page `afterFrame`. Its task is the first after the next frame's layout and paint, as a timer's is not. */
+export const AFTER_FRAME = `globalThis.afterFrame = (task) =>
+  requestAnimationFrame(() => scheduler.postTask(task, { priority: 'user-blocking' }))`
+
+declare global {
+  function afterFrame(task: () => void): void
+}

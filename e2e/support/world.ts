@@ -7,7 +7,7 @@ import { CREDENTIALS_KEY } from '../../frontend/src/services/credentials'
 import { localTime } from '../../frontend/src/store/time'
 import { WEB_DIR } from '../../scripts/lib/exportApp.mjs'
 import { App } from './app'
-import { launchBrowser, shiftClock, TSX_HELPER } from './browser'
+import { AFTER_FRAME, launchBrowser, shiftClock, TSX_HELPER } from './browser'
 
 export { START }
 export const TIMEZONE = 'Europe/Paris'
@@ -81,7 +81,7 @@ export class World {
     context.on('weberror', (failure) =>
       this.pageErrors.push(failure.error().stack ?? String(failure.error())),
     )
-    await context.addInitScript(`${TSX_HELPER}; ${shiftClock(this.offsetMs)}`)
+    await context.addInitScript(`${TSX_HELPER}; ${AFTER_FRAME}; ${shiftClock(this.offsetMs)}`)
     const page = await context.newPage()
     await page.goto(path)
     return new App(page)
