@@ -3,7 +3,7 @@ import type { SessionTemplate } from '@coach/engine/records'
 import { useIsFocused, useScrollToTop } from '@react-navigation/native'
 import { FlashList } from '@shopify/flash-list'
 import type { FlashListRef } from '@shopify/flash-list'
-import { useCallback, useEffect, useRef, useState } from 'react'
+import { useCallback, useDeferredValue, useEffect, useRef, useState } from 'react'
 import type { ReactElement } from 'react'
 import { Freeze } from 'react-freeze'
 import { Platform, StyleSheet } from 'react-native'
@@ -22,8 +22,8 @@ interface Props {
 
 /** How far past the screen cards are drawn. Each one costs time at every keystroke. */
 const DRAW_AHEAD = 150
-/** A screenful, so that the first drawing is measured once. */
-const FIRST_BATCH = { initialDrawBatchSize: 4 }
+const SCREENFUL = 4
+const FIRST_BATCH = { initialDrawBatchSize: SCREENFUL }
 const NO_ANCHORING = { disabled: true }
 
 export function FamilyList({ families, asked, suited, favourites, empty, onOpen }: Props): ReactElement {
@@ -43,13 +43,18 @@ export function FamilyList({ families, asked, suited, favourites, empty, onOpen 
   }, [asked])
 
   // A browser gives hidden cards no height, and the list would draw every one of them to fill its window.
+  // So it gets only a screenful until it has been seen, and from then on is frozen while hidden.
   const isHidden = !useIsFocused() && Platform.OS === 'web'
+  const [wasSeen, setSeen] = useState(!isHidden)
+  if (!isHidden && !wasSeen) setSeen(true)
+  const isWhole = useDeferredValue(wasSeen)
 
   return (
-    <Freeze freeze={isHidden}>
+    <Freeze freeze={isHidden && isWhole}>
       <FlashList
         ref={list}
-        data={families}
+        data={isWhole ? families : families.slice(0, SCREENFUL)}
+        extraData={wasSeen}
         renderItem={({ item }) => (
           <FamilyCard
             {...item}
