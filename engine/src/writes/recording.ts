@@ -1,5 +1,5 @@
 import { analyse } from '../athlete'
-import { mondayOf } from '../calendar'
+import { mondayOf, windowStart } from '../calendar'
 import { replan } from '../planning'
 import { dropEffort, isImpossible } from '../race'
 import { dropRecords, putRecords } from '../records'
@@ -39,5 +39,7 @@ export function forgetActivity(state: OnboardedState, activity: Activity): Onboa
 
 /** Training that is recorded or removed after its week has closed changes what the open sessions rest on. */
 export function replanIfLate(state: OnboardedState, dates: Day[], today: Day): OnboardedState {
-  return dates.some((date) => date < mondayOf(today)) ? replan(state, today) : state
+  return dates.some((date) => date < mondayOf(today) && date >= windowStart(today))
+    ? replan(state, today)
+    : state
 }
