@@ -15,6 +15,9 @@ it.each([
   ['my ftp is now 260', /type a new one in Settings/],
   ['what is a brick?', /ride with a run straight after/],
   ['do I need a wetsuit?', /organiser’s guide/],
+  ['what pace should I swim', /^In the water, from your CSS of 1:50/],
+  ['when is my next test?', /no test this week or next/],
+  ['I have a half marathon tune-up race on Sunday 18 April', /that week’s hard session/],
   ['I panic in open water', /Never swim in open water alone/],
   ['I want to do the bike in 3:20', /pin that leg/],
 ])('answers a triathlete’s “%s”, and proposes nothing', (message, answer) => {
@@ -28,4 +31,10 @@ it('still moves an FTP test that is named', () => {
   const athlete = triathlete()
   const sessionId = athlete.write('sessionAdded', { templateId: 'bike-test-1', date: athlete.today })
   expect(say(athlete, 'move my ftp test to Friday').proposedChange).toMatchObject({ type: 'move', sessionId })
+})
+
+it('names the next test once one is planned', () => {
+  const athlete = triathlete()
+  athlete.write('sessionAdded', { templateId: 'bike-test-1', date: athlete.today })
+  expect(say(athlete, 'when is my next test?').text).toMatch(/^Today you have:.*test/is)
 })

@@ -41,9 +41,10 @@ export const BEAT_THAT = anywhere(`${BEAT} (?:that|it|him|her)(?! by)`)
 export const ACCEPT =
   anywhere(`(?:do|set|lock|apply|save|change|update|make|send|book|use|try|take|put|switch|want|like|love|confirm|adjust|
     write|pencil|enter|stick|(?<=lets |will )have)
-    (?:it|that)|you are on|pull the trigger|that is the thing|lets \\w+ it|go (?:for it|ahead|on|with it)|lets (?:go|do|try|roll|switch|change|plan)|switch me|
+    (?:it|that)|you are on|(?:convinced|persuaded|sold) me|talked me (?:into|round)|won me over|make the (?:change|switch)|aim there|
+  that is what (?:we are|i am) (?:doing|going for|aiming for)|pull the trigger|that is the thing|lets \\w+ it|go (?:for it|ahead|on|with it)|lets (?:go|do|try|roll|switch|change|plan)|switch me|
   (?:update|change|set|adjust|switch) (?:my|the) (?:goal|target|plan)|sounds (?:good|great|right|fine|perfect|like a plan)|
-  (?:that|it) (?:works|will do|is fine|is good|is perfect|is it)|works for me|(?:count|sign|put|pencil|lock) me (?:in|up|down)|commit me|
+  (?:that|it) (?:works|will do|is fine|is good|is perfect|is it)|works for me|(?:fine|good|ok) (?:by|with) me|(?:count|sign|put|pencil|lock) me (?:in|up|down)|commit me|
   i am (?:in|game|sold|convinced|up for it)|please do|why not|bring it on|game on|challenge accepted|(?:aim|shoot|train|try|push|going) for it|^lets$|^that thing|(?:doing|risk|chase) it|
   (?:like|want|love|will|going) (?:to )?(?:try|give it)|
   ^(?:deal|agreed|confirm|confirmed|apply|done|sold|sure|go|correct|exactly|of course|for sure|update|set|do|save)`)

@@ -3,6 +3,7 @@ import type { Mention, Message } from '../language'
 import { anywhere, atEnd, atStart, upTo } from '../language/pattern'
 import { isAboutTarget } from '../situation'
 import type { Situation } from '../situation'
+import { isClockAmount } from './amounts'
 import { CORRECTION, GOAL_NOUN, rightBefore } from './cues'
 import { directionIn, directionSaidIn } from './directions'
 import type { Direction } from './directions'
@@ -55,6 +56,7 @@ export function isChange(
   if (amount === null || amount > situation.usualSec * LARGEST_CHANGE || NEGATIVE.test(before)) return false
   if (/\bsub$/.test(before)) return false
   if (CHANGE_AFTER.test(after) || CHANGE_BEFORE.test(before)) return true
+  if (hasForm(mention, 'clock') && isClockAmount(mention, asFinish, situation)) return true
   // After "10 minutes faster", "only 5" is minutes again and not five hours.
   const isFarOff = asFinish.kind !== 'time' || apart(asFinish.sec, situation.usualSec) > SMALL_STEP
   if (

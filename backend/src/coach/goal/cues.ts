@@ -91,7 +91,7 @@ export const FACT =
   (?:qualifying|qualifier|qualification|bq|gfa|good for age|standard)(?: \\w+){0,4} is|requires?|you need|
   (?<!goal |target |it )needs|predicts?|predicted|predicting|prediction|predictor|forecasts?|estimates?|estimated|
   projects?|projected|calculator|garmin|strava|suggests|equivalent|article|book|podcast|video|
-  (?:watch|app|screen|page|it|plan|you) (?:says?|said|shows?|showed|thinks|has me|have me|reckons)|
+  (?:watch|app|screen|page|card|session|workout|it|plan|you) (?:says?|said|shows?|showed|thinks|has me|have me|reckons)|
   (?<!an? )(?:threshold|easy|current|usual|normal|average|comfortable|tempo|recovery|training) pace|
   usually|normally|typically|these days`)
 
@@ -107,8 +107,8 @@ export const REJECTED_AFTER =
   (?:will|does|would) not|scares|terrifies|worries|no longer|too (?:fast|slow|hard|easy|much|ambitious))`)
 
 export const NEGATED =
-  anywhere(`(?<!why |why do )not(?! (?:sure|only|mind|bad|too late|matter|care|greedy))|never|neither|nor|
-  (?:no|zero) (?:way|chance|intention|plans?|need|interest|point|desire|business|circumstances|account)|doubt|scared|afraid|stop|refuse|unlikely`)
+  anywhere(`(?<!why |why do |daft |mad |silly |crazy |stupid )not(?! (?:sure|only|mind|bad|too late|matter|care|greedy))|never|neither|nor|
+  (?:no|zero) (?:way|chance|intention|plans?|need|interest|point|desire|business|circumstances|account)|doubt|scared|afraid|stop(?! the (?:clock|watch)| at)|refuse|unlikely`)
 
 /** "No slower than 3:45" and "not over four hours" ask for that very time. */
 export const AT_WORST = rightBefore(
@@ -116,7 +116,7 @@ export const AT_WORST = rightBefore(
 )
 
 export const BEAT =
-  oneOf(`sub|under|underneath|below|beneath|inside|breaks?|breaking|broken|beats?|beating|crack|cracking|undercut|outrun|eclipse|conquer|topple|
+  oneOf(`sub|under|underneath|below|beneath|inside|breaks?|breaking|broken|beats?|beating|crack|cracking|undercut|outrun|eclipse|conquer|topple|shatter|
   bettering|(?<=to )better|(?:less|faster|quicker|better|lower|sooner|fewer) (?:than|of|that)|improve on`)
 const UNDER = oneOf(`${BEAT}|before|bust|smash(?:ing)?(?= the| through)|(?:south|shy|short|ahead|minus) of|
   (?:right|good|fast|sunny|happy|better|quick|low) side of|before (?:the ${upTo(1)}(?:clock|watch|timer)|it)(?: \\w+){1,3}`)

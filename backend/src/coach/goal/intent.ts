@@ -34,6 +34,7 @@ const placeOf = ({ mention }: Judged, { clauses }: Message): number => clauses.i
 const isWorkedOut = ({ reading, isChange }: Judged): boolean =>
   isChange || (reading.kind === 'time' && reading.per !== undefined)
 const SAME_TIME = 0.02
+const GIVES_A_REASON = atStart('because|since|which (?:is|was|means|would)')
 
 /** Whether a later wanted time wins over an earlier: it corrects it, or is asked for at least as plainly. */
 function outranks(later: Judged, earlier: Judged, message: Message): boolean {
@@ -42,6 +43,7 @@ function outranks(later: Judged, earlier: Judged, message: Message): boolean {
     between.map(({ opener, text }) => opener + text).join(' ') ||
     (later.mention.before.split('TIME').at(-1) ?? '')
   if (CORRECTION.test(link) && later.weight !== Weight.mused) return true
+  if (between.some(({ text }) => GIVES_A_REASON.test(text)) && later.weight <= Weight.hinted) return false
   // "3:45, so about 5:20 a km" says one time twice, and the one that is stated beats the one worked out.
   const isRestated =
     isWorkedOut(later) !== isWorkedOut(earlier) && apart(secOf(later) ?? 1, secOf(earlier) ?? 1) < SAME_TIME

@@ -56,7 +56,8 @@ function atPace(duration: Duration, per: Units, situation: Situation): Finish[] 
 }
 
 const PER_UNIT = anywhere('(?:per|a|each|every|/) (?:km|miles)|(?:km|miles) (?:pace|splits?|time)')
-const OF_PACE = anywhere('pace|hold|average|averaging')
+const OF_PACE = anywhere(`pace|hold|average|averaging|TIME (?:splits|a pop|apiece|each)|
+  (?:to race|^km|^miles|(?:run|race|do) (?:it|the \\w+)|^DISTANCE) at TIME`)
 const BOTH_UNITS: Units[] = ['metric', 'imperial']
 
 /** The units in which a time with none of its own could be a pace, going by its clause and the message before. */
@@ -130,6 +131,13 @@ export function isLikelyFinish(reading: Reading, situation: Situation): boolean 
   return reading.kind === 'time' && apart(reading.sec, situation.usualSec) < NEAR_ENOUGH
 }
 
+const FAR_SHARE = 0.25
+
+/** Whether a finish time is over a quarter off both the target and the forecast, so that another reading is likelier. */
+export function isFar(sec: number, { usualSec, forecastSec }: Situation): boolean {
+  return [usualSec, forecastSec].every((ownSec) => apart(sec, ownSec) > Math.log(1 + FAR_SHARE))
+}
+
 /** A typical change, which settles whether "2:30 off" is hours or minutes. */
 const USUAL_CHANGE = { share: 0.04, paceSec: 15 }
 
@@ -141,7 +149,8 @@ export function readAsChange(mention: Mention, baseSec: number, situation: Situa
   const options = [...secondsOf(quantity), ...(quantity.form === 'bare' ? [Number(quantity.text)] : [])]
   const isSecondsOfPace = /\bpace\b/.test(nearby(mention)) && Math.min(...options) < 60
   if (quantity.kind === 'TIME' && !PER_UNIT.test(nearby(mention)) && !isSecondsOfPace) {
-    return nearest(options, baseSec * USUAL_CHANGE.share) ?? null
+    const modest = options.filter((sec) => quantity.form === 'clock' && sec < baseSec * FAR_SHARE)
+    return nearest(modest.length > 0 ? modest : options, baseSec * USUAL_CHANGE.share) ?? null
   }
   const per = (quantity.kind === 'PACE' && quantity.per) || unitNamedIn(nearby(mention)) || situation.units
   const metres = raceMetres(situation)

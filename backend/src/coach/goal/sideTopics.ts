@@ -42,7 +42,7 @@ const GOAL_OF_A_DAY = anywhere(
 )
 /** After a side topic, these bring a run-on sentence back to the race. */
 const BACK_TO_THE_RACE =
-  anywhere(`(?:my|the|new|a) (?:race |overall |finish )?(?:goal|target)|overall|total|whole (?:thing|race)|
+  anywhere(`(?:my|the|new|a) (?:race |overall |finish )?(?:goal|target)|overall|(?<!weekly |daily )total|whole (?:thing|race)|
   finish time|race day|(?<!should |to )(?:aim|aiming|go|going|shoot) for`)
 const NAMES_THE_FINISH = atStart(
   'overall|finish|(?:goal|target|marathon|half|race)(?! pace| split| off| leg)',
@@ -60,11 +60,11 @@ const OUTING_AFTER = atStart(
 
 const STARTS_AFTER = atStart('start|wave|gun|alarm|kick ?off|in the morning|at night|sharp')
 const STARTS_BEFORE = atEnd(
-  '(?:start|gun|wave)(?: time)?(?: \\w+){0,3} (?:is|to|be)|until|till|til|starts?|begins|goes off|leaves|closes|opens|lands|departs|arrives|ends',
+  '(?:start|gun|wave)(?: time)?(?: \\w+){0,3} (?:is|to|be)|(?:start|gun|wave|briefing|registration)(?: \\w+){0,3} from TIME to|until|till|til|starts?|begins|goes off|leaves|closes|opens|lands|departs|arrives|ends',
 )
 const AT_OR_BY = atEnd('(?:at|by|from)(?: about| around)?')
 const AIMS_AT = atEnd(
-  '(?:aim\\w*|look\\w*|crack|go|shot|stab|bash|pop|come in|finish|clock|line|it|me|set|am|sights|done|plan|pointed|land|stay|keep|leave)(?: in| down)? (?:at|by|from)',
+  '(?:aim\\w*|chances?|odds|(?<=set (?:my|the) )(?:marathon|half)|attempt|try|(?:want|like) to race|look\\w*|crack|go|shot|stab|bash|pop|come in|finish|clock|line|it|me|set|am|sights|done|plan|pointed|land|stay|keep|leave)(?: in| down)? (?:at|by|from)',
 )
 
 /** "The race starts at 7:30", "out of the door by 6". */
@@ -84,7 +84,8 @@ function isInClause(mention: Mention, side: RegExp): boolean {
   const following = FIRST_WORDS.exec(after.split(NEW_REQUEST)[0] ?? '')?.[0] ?? ''
   const isOfWholeRace =
     /^(?:overall|total|finish)\b/.test(following) ||
-    (mention.quantity.kind === 'PACE' && /^splits?(?! for the first)/.test(following))
+    ((mention.quantity.kind === 'PACE' || GOAL_NOUN.test(before)) &&
+      /^splits?(?! for the first)/.test(following))
   if (side.test(following) && !isOfWholeRace) return true
   if (THE_RACE.test(clause.text)) return false
   if (GOAL_OF_A_DAY.test(clause.text)) return true

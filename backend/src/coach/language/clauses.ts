@@ -45,17 +45,17 @@ const BOUNDARY = new RegExp(
     ),
     before(
       `${CHANGE_VERB} (?:${THE_GOAL}|it|that|me|TIME (?:off|to|on|from) ${THE_GOAL})`,
-      `${INSIDE_A_CLAUSE}|\\w+ed|\\w+ly`,
+      `${INSIDE_A_CLAUSE}|not (?:go|start|keep)|\\w+ed|\\w+ly`,
     ),
     before(
       '(?:what|how) (?:do|does|would|will|should|can)|(?:would|is) (?:it|that) (?:be )?(?:possible|ok|realistic)|can my',
       `me|know|and|so|but|see`,
     ),
     before('(?:my )?new (?:goal|target)', `my|a|the|our|your|his|her|their|brand|s|is|as|${CHANGE_VERB}`),
-    ` (?=(?:goal|target)(?: time)?(?: is)? (?:sub )?TIME)(?<=(?:(?<!to)day|week|weeks|well|great|good|tough|NUMBER|DISTANCE) )`,
+    ` (?=(?:goal|target)(?: time)?(?: is)? (?:sub )?TIME)(?<=(?:(?<!to)day|week|weeks|well|great|good|tough|NUMBER|(?<!my |the )DISTANCE) )`,
     before(
       `(?:sub )?TIME (?:it is|(?:is|would be) (?:now )?${THE_GOAL})`,
-      `${INSIDE_A_CLAUSE}|think|if|sub|under|than|in|or|break|\\w+ing|say|sure`,
+      `${INSIDE_A_CLAUSE}|think|if|sub|under|below|beneath|inside|within|beat|crack|around|at|for|than|in|or|break|\\w+ing|say|sure`,
     ),
   ].join('|'),
 )

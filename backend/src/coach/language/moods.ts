@@ -28,7 +28,7 @@ const ASKS_FOR_FACTS =
 const REQUEST = atStart(`(?:can|could|would|will) you (?!${ASKS_FOR_FACTS})\\w+|
   (?:can|could|shall|should) we (?!think|expect|realistically)\\w+|
   (?:can|could|may) i (?:${CHANGE_VERB}|aim|target|go (?:for|with|back)|have(?! a (?:shot|chance))|try|train for|
-    shoot|get (?:my|the|a new|an? extra|another|extra|TIME (?:\\w+ed|off|more|extra))|give|request|(?:ask|get|trouble|bother) you to ${CHANGE_VERB})|
+    shoot|get (?:my|the|a (?:new|goal|target)|an? extra|another|extra|TIME (?:\\w+ed|off|more|extra))|give|request|(?:ask|get|trouble|bother) you to ${CHANGE_VERB})|
   (?:can|could) (?:my|the|it|that) ${upTo(3)}(?:be|go|become|move|change|come|drop)(?! (?:realistic|possible|done|doable|too))|
   (?:how|what) (?:is )?about|(?:can|could) i (?:ask|trouble|bother) you for|what if we|what say|what do you say|why not|why do not (?:we|you)|
   how (?:do|can) i (?:set|change|update) (?:my|the) (?:goal|target)|

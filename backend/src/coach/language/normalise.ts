@@ -5,6 +5,7 @@ import { standardWords } from './spelling'
 
 const SYMBOLS: Rewrite[] = [
   [/[\u{fe0f}\u{200b}-\u{200d}]|\u{20e3}|\p{M}/gu, ''],
+  [/[ \t]+/g, ' '],
   [/[’‘`´′]/g, "'"],
   [/[-=]+>|[→➡⇒⟶➜➔👉]/gu, ' to '],
   [/[🎯🥅]/gu, ' goal '],
@@ -43,6 +44,7 @@ const NUMERALS: Rewrite[] = [
   [/\b(\d{4})-(\d\d)-(\d\d)\b/g, ' $1_$2_$3 '],
   [/(?<=\d[:.]\d?)o(?![a-np-z])|(?<=\d[:.])o(?=o\b)|(?<=\d[:.]0)o\b/g, '0'],
   [/(?<![\d:])(\d{1,2})(?: ?[:;] ?|::|')(\d\d)(?![\d,]\d\d|:\d\d:|\d)(?:"|'')?/g, '$1:$2'],
+  [/(?<![\d:.,])(\d{1,2})(?:[.,:;]{2}| [.,]|[.,] (?=\d\d(?: please)?[\s.!]*$))([0-5]\d)(?![\d:])/g, '$1:$2'],
   [/(:\d\d);(\d\d)\b/g, '$1:$2'],
   [/(\d),(\d{3})\b/g, '$1$2'],
   [/(?<![\d:.])(\d{1,2}),(\d\d?)(?![\d:])/g, '$1.$2'],
@@ -69,6 +71,8 @@ function standardMark(token: string): string {
 const PHRASES: Rewrite[] = [
   [/ {2,}/g, ' '],
   [/\bpersonal (?:best|record)\b/g, 'pb'],
+  [/(?<= (?:hours|minutes) )4(?= (?:my|the) )/g, 'for'],
+  [/\bm 8\b/g, 'mate'],
   [/\bpark run\b/g, 'parkrun'],
   [/\biron man\b/g, 'ironman'],
   [/\b(cut) off (?=time|is|of|for|at)|\b(?<=the |a )(cut) off\b/g, 'cutoff '],

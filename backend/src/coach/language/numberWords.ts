@@ -34,6 +34,7 @@ const BEFORE_DIGITS: Rewrite[] = [
   [/\b(?:two|a couple of) dozen\b/g, 'twenty four'],
   [/\bhalf a dozen\b/g, 'six'],
   [/\b(?:an? )?(?:round |even |full |good )?dozen\b/g, 'twelve'],
+  [/(?<=\bhours (?:twenty|thirty|forty|fifty) )too?(?= [.!]? ?$)/g, 'two'],
   [/\bthe long one\b/g, 'the long run'],
   [/\b(goal|target|time|want|do|run) (?:for|fore) hours\b(?! (?:on|at|every|a|today))/g, '$1 four hours'],
   [/\b(goal|target|time|want|do|run) (?:to|too) hours\b/g, '$1 two hours'],

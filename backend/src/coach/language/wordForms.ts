@@ -55,6 +55,7 @@ const FORMS: Record<string, string> = {
   years: 'yrs',
   year: 'yr',
   forty: 'fourty',
+  fifty: 'fiddy fity',
   ninety: 'ninty',
   'never mind': 'nvm nevermind nm',
   'want to': 'wanna wana',

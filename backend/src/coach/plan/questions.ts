@@ -3,6 +3,8 @@ import { anywhere, atStart, upTo } from '../language/pattern'
 const FOOD =
   '(?:fuel|fuell?ing|nutrition|gels?|carbs?|carbohydrates?|eat|eating|drink|drinking|hydration|hydrate|breakfast|sodium|electrolytes|salt)'
 
+const OF_NO_DAY = '(?!.*(?:day|tomorrow|tonight|race))(?<!(?:day|tomorrow|tonight|race)\\b.*)'
+
 /** The subjects that the coach can speak on, in the order they are tried. */
 const SUBJECTS = [
   [
@@ -26,6 +28,22 @@ const SUBJECTS = [
     anywhere(
       '(?:change|move|edit|update|switch|new|different) (?:my |the |to a )?(?:race(?! (?:pace|time|day|goal|target|plan))|distance)|off season|offseason',
     ),
+  ],
+  [
+    'tuneUp',
+    anywhere(`tune ?up|(?:b|practice|warmup|training|prep|local) race|
+      (?:entered|signed up for) an? (?:half|DISTANCE)|
+      (?:have|entered|signed up for|doing|racing) an? ${upTo(2)}(?:race|half marathon|DISTANCE race) (?:on|in|next|this|coming)`),
+  ],
+  [
+    'nextTest',
+    anywhere(
+      `(?:when|how often|do i have|is there) ${upTo(5)}(?<!blood |covid |drug )(?:tests?|tested|retest|retested)|my next test`,
+    ),
+  ],
+  [
+    'swimPace',
+    anywhere(`(?:(?:pace|paces|how fast) ${upTo(4)}swim(?:ming)?|swim(?:ming)? paces?)${OF_NO_DAY}`),
   ],
   ['deload', anywhere('(?:what|why) .*(?:deload|recovery week|easy week|lighter week)')],
   ['fuelling', anywhere(FOOD)],

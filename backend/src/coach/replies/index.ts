@@ -10,8 +10,8 @@ import { countdownReply, courseReply, fuellingReply, pacingReply, resultReply } 
 import { sentences } from './reply'
 import type { Reply, Scene } from './reply'
 import { targetReply } from './target'
-import { readinessReply, recentReply, sessionReply, weekReply } from './training'
-import { pacesReply } from './zones'
+import { nextTestReply, readinessReply, recentReply, sessionReply, weekReply } from './training'
+import { pacesReply, swimPaceReply } from './zones'
 
 const STARTERS = [SUGGEST_CHIP, 'What is today’s session?', 'How does my week look?']
 const ABILITIES = `I can:
@@ -38,6 +38,12 @@ const ANSWERS: Record<Subject, (scene: Scene, isNextWeek: boolean) => Reply> = {
   editRace: () => ({
     text: 'The Race tab has that: edit the race’s name, date and climb there, or set a new goal for another distance or the off-season.',
   }),
+  tuneUp: () => ({
+    text: 'Your plan is built around one race, so treat another as that week’s hard session: tell me to take its day off, and to make the day before easier. After a running race, tell me the distance and your time. The result updates your forecast, and your runs stay easy while you recover.',
+    chips: ['How does my week look?'],
+  }),
+  nextTest: nextTestReply,
+  swimPace: swimPaceReply,
   deload: ({ state }) => ({
     text: `A deload is a week at 60% of your normal training, in which your body takes in the work before it. You have one every ${state.goal.type === 'race' ? state.profile.deloadEvery : 3} weeks.`,
     chips: ['How does my week look?'],

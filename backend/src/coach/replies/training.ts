@@ -59,6 +59,15 @@ export function sessionReply(hint: SessionHint, { state, clock: { today } }: Sce
   return { text, chips: ['How does my week look?'], topic: 'plan' }
 }
 
+export function nextTestReply(scene: Scene): Reply {
+  const hint = { day: null, sport: null, kind: 'test' }
+  if (sessionsMeant(scene.state, hint, scene.clock.today).length > 0) return sessionReply(hint, scene)
+  return {
+    text: 'You have no test this week or next. I plan one when a threshold is unknown, and again after a deload in the build. To test sooner, add one from the Library tab.',
+    chips: ['What are my zones?'],
+  }
+}
+
 const minutesOf = (sessions: PlannedSession[]): number =>
   sessions.reduce((sum, { durationMin }) => sum + durationMin, 0)
 

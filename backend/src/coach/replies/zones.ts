@@ -18,24 +18,36 @@ function runZones(profile: Profile): string {
   return `${lead}\n\n${lines.join('\n')}`
 }
 
-function triathlonZones(profile: Profile): string[] {
-  const { ftpW, cssSecPer100m, pool } = profile
-  const lines = (sport: 'bike' | 'swim'): string =>
-    ZONES.map(
-      (zone) => `${ZONE_NAMES[zone]}: ${formatTarget(zoneTarget(sport, zone, profile), profile)}`,
-    ).join('\n')
-  return [
-    ftpW === null
-      ? 'Your rides go by effort until you have an FTP, the power that you can hold for about an hour.'
-      : `On the bike, from your FTP of ${ftpW} W:\n${lines('bike')}`,
+const zoneLines = (sport: 'bike' | 'swim', profile: Profile): string =>
+  ZONES.map((zone) => `${ZONE_NAMES[zone]}: ${formatTarget(zoneTarget(sport, zone, profile), profile)}`).join(
+    '\n',
+  )
+
+function bikeZones(profile: Profile): string {
+  return profile.ftpW === null
+    ? 'Your rides go by effort until you have an FTP, the power that you can hold for about an hour.'
+    : `On the bike, from your FTP of ${profile.ftpW} W:\n${zoneLines('bike', profile)}`
+}
+
+function swimZones(profile: Profile): string {
+  const { cssSecPer100m, pool } = profile
+  const lead =
     cssSecPer100m === null
-      ? 'Your swims go by effort until you have a CSS, your pace over a hard 1,000.'
-      : `In the water, from your CSS of ${formatSwimPace(cssSecPer100m, pool)}:\n${lines('swim')}`,
-    'A test sets your FTP or CSS, or you can type a new one in Settings.',
-  ]
+      ? 'Your swims go by effort until you have a CSS, your pace over a hard 1,000:'
+      : `In the water, from your CSS of ${formatSwimPace(cssSecPer100m, pool)}:`
+  return `${lead}\n${zoneLines('swim', profile)}`
+}
+
+export function swimPaceReply({ state: { profile } }: Scene): Reply {
+  return { text: swimZones(profile), chips: profile.sport === 'tri' ? ['When is my next swim?'] : [] }
 }
 
 export function pacesReply({ state: { profile } }: Scene): Reply {
-  const parts = [runZones(profile), ...(profile.sport === 'tri' ? triathlonZones(profile) : [])]
+  const others = [
+    bikeZones(profile),
+    swimZones(profile),
+    'A test sets your FTP or CSS, or you can type a new one in Settings.',
+  ]
+  const parts = [runZones(profile), ...(profile.sport === 'tri' ? others : [])]
   return { text: parts.join('\n\n'), chips: ['How should I pace the race?'] }
 }
