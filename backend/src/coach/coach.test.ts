@@ -195,6 +195,12 @@ describe('health', () => {
     expect(answer.proposedChange?.type).toBe('episode')
   })
 
+  it('sends a pregnant athlete to a doctor without calling it a warning sign', () => {
+    const { text } = say(marathoner(), 'I am 14 weeks pregnant')
+    expect(text).toMatch(/ask a doctor/)
+    expect(text).not.toMatch(/warning sign/)
+  })
+
   it.each(['no chest pain, only tired', 'I was ill last month', 'my son is sick'])(
     '“%s” pauses nothing',
     (text) => {

@@ -12,6 +12,7 @@ export const CAUTION: Record<Kind, string> = {
     'Don’t train through pain. See a doctor or physiotherapist if it is sharp, changes how you move or lasts.',
 }
 const NO_DIAGNOSIS = 'I can’t tell you what it is.'
+const KNOWN_CONDITION = /^Pregnancy/
 const INJURIES = /calf|head$|weight$|bone|Limping/
 
 /** The advice stands even where the card can't be offered, and stays readable without premium. */
@@ -31,11 +32,13 @@ function withPause(advice: string, kind: Kind, symptoms: string[], scene: Scene)
 
 export function redFlagReply(flags: RedFlag[], ailment: Kind | null, scene: Scene): Reply {
   const labels = flags.map(({ label }) => label)
-  const advice = sentences(
-    URGENCY_ADVICE[flags[0]?.urgency ?? 'today'],
-    'What you describe is a warning sign.',
-    NO_DIAGNOSIS,
-  )
+  const advice = labels.every((label) => KNOWN_CONDITION.test(label))
+    ? 'With a pregnancy or a known heart condition, ask a doctor what training is right for you before you go on.'
+    : sentences(
+        URGENCY_ADVICE[flags[0]?.urgency ?? 'today'],
+        'What you describe is a warning sign.',
+        NO_DIAGNOSIS,
+      )
   return withPause(
     advice,
     labels.some((label) => INJURIES.test(label)) ? 'injured' : (ailment ?? 'sick'),
