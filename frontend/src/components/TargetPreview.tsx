@@ -7,6 +7,7 @@ import { memo } from 'react'
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { colors, space } from '../theme'
+import { BelowFold } from './BelowFold'
 import { Grow, Row, Stack } from './Layout'
 import { Notice } from './Notice'
 import { SportIcon } from './SportIcon'
@@ -144,18 +145,20 @@ export function TargetPreview({ preview, showsWarning = true, children }: Props)
         </Caption>
       )}
       {testOffer ? <Notice>{testOffer}</Notice> : null}
-      <Stack gap={space.sm} style={styles.training}>
-        <Body bold>In your training</Body>
-        {sessions.map((session) => (
-          <ChangedSession key={session.id} {...session} />
-        ))}
-        <Body style={styles.small}>{training}</Body>
-        {clampNotes.map((note) => (
-          <Caption key={note} tone="warning">
-            {note}
-          </Caption>
-        ))}
-      </Stack>
+      <BelowFold>
+        <Stack gap={space.sm} style={styles.training}>
+          <Body bold>In your training</Body>
+          {sessions.map((session) => (
+            <ChangedSession key={session.id} {...session} />
+          ))}
+          <Body style={styles.small}>{training}</Body>
+          {clampNotes.map((note) => (
+            <Caption key={note} tone="warning">
+              {note}
+            </Caption>
+          ))}
+        </Stack>
+      </BelowFold>
     </Stack>
   )
 }
