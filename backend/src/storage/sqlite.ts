@@ -19,6 +19,8 @@ export function openSqlite(file: string): Database {
   sqlite.pragma('foreign_keys = ON')
   sqlite.pragma('secure_delete = ON')
   sqlite.pragma('temp_store = MEMORY')
+  // The default of 1,000 pages makes the weekly job stop for a checkpoint every few athletes.
+  sqlite.pragma('wal_autocheckpoint = 4000')
 
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 600,
