@@ -43,6 +43,8 @@ function Editor({ state }: { state: OnboardedState }) {
     useDraft(state)
   const suggestions = useMemo(() => suggestTargets(state, today), [state, today])
   const preview = useMemo(() => shown && previewTarget(state, shown, today), [state, shown, today])
+  // The field and the figures answer a key first, and the picture follows.
+  const pictured = useDeferredValue(shown?.targetTimeSec ?? null)
   const { warning, verdict } = (choice && preview?.after.assessment) ?? {}
   const fault = showsFaults && !time.ok ? time : null
   const isTri = isTriathlon(state.goal.distance)
@@ -84,7 +86,7 @@ function Editor({ state }: { state: OnboardedState }) {
           sec={shown?.targetTimeSec ?? (time.ok ? time.sec : null)}
           onPick={(sec) => edit({ time: fieldText(state, sec) })}
         />
-        <TargetScale state={state} today={today} targetSec={shown?.targetTimeSec ?? null} />
+        <TargetScale state={state} today={today} targetSec={pictured} />
       </Panel>
       {isTri && (
         <PinnedLegsPanel
