@@ -24,7 +24,7 @@ describe('the coach chat', () => {
     const app = await world.open(await world.newAthlete(), '/today')
     await app.tab('Coach').click()
     await app.page.getByTestId('paywall').waitFor()
-    expect(await app.field('Message').count()).toBe(0)
+    await expect.poll(() => app.field('Message').count()).toBe(0)
   })
 
   it('shows the advice after an Exhausted check-in without premium', async () => {
@@ -32,7 +32,7 @@ describe('the coach chat', () => {
     await athlete.ok('PUT', `/checkins/${world.today}`, { feeling: 'exhausted' })
     const app = await world.open(athlete, '/coach')
     await app.sees(/recovery comes first/)
-    expect(await app.page.getByTestId('paywall').count()).toBe(1)
+    await expect.poll(() => app.page.getByTestId('paywall').count()).toBe(1)
   })
 
   it('shows a new proposal from its top, with Apply in sight', async () => {
@@ -52,7 +52,7 @@ describe('the coach chat', () => {
     const { app, target } = await openChat()
     await send(app, 'I would love to run 3h50')
     await app.button('Apply').waitFor()
-    expect(await cards(app).innerText()).toContain('3:50:00')
+    await expect.poll(() => cards(app).innerText()).toContain('3:50:00')
     expect(await target()).toBe(14_400)
     expect(await app.accessFaults()).toEqual([])
 
@@ -87,7 +87,7 @@ describe('the coach chat', () => {
     await app.button('Set my target to 4:05:00').click()
     await app.button('Dismiss').click()
     await app.sees('Dismissed')
-    expect(await app.button('Apply').count()).toBe(0)
+    await expect.poll(() => app.button('Apply').count()).toBe(0)
     expect(await target()).toBe(14_400)
   })
 
@@ -97,19 +97,19 @@ describe('the coach chat', () => {
     await send(app, 'target 3:45')
     await app.page.getByTestId('user-message').waitFor()
     await app.sees('Coach is offline, try again')
-    expect(await app.field('Message').inputValue()).toBe('target 3:45')
+    await expect.poll(() => app.field('Message').inputValue()).toBe('target 3:45')
     expect((await athlete.state()).messages).toEqual([])
 
     await app.button('Send').click()
     await app.button('Apply').waitFor()
-    expect(await app.page.getByTestId('user-message').count()).toBe(1)
+    await expect.poll(() => app.page.getByTestId('user-message').count()).toBe(1)
   })
 
   it('names the limit for a message over 2,000 characters, and keeps it', async () => {
     const { app } = await openChat()
     await send(app, 'a'.repeat(2001))
     await app.sees('2,000 characters at most')
-    expect(await app.field('Message').inputValue()).toHaveLength(2001)
+    await expect.poll(() => app.field('Message').inputValue()).toHaveLength(2001)
   })
 
   it('applies a day off', async () => {

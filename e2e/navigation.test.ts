@@ -11,7 +11,7 @@ it('drops a toast and its Undo at sign-out', async () => {
   await app.button('Settings').click()
   await app.button('Sign out').click()
   await app.button('Sign in').waitFor()
-  expect(await app.page.getByRole('button', { name: 'Undo' }).count()).toBe(0)
+  await expect.poll(() => app.page.getByRole('button', { name: 'Undo' }).count()).toBe(0)
 })
 
 describe('links', () => {

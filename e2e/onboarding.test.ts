@@ -73,7 +73,7 @@ describe('onboarding', () => {
     await app.field('course name').fill('Lakeside')
     await isStored(true)
     await app.page.reload()
-    expect(await app.field('course name').inputValue()).toBe('Lakeside')
+    await expect.poll(() => app.field('course name').inputValue()).toBe('Lakeside')
     await app.button('Back').click()
     await app.button('Sign out').click()
     await isStored(false)
@@ -173,10 +173,10 @@ describe('onboarding', () => {
     await app.field('5K time').fill('5 min')
     await next(app)
     await app.sees('faster than the world best')
-    expect(await app.field('5K time').inputValue()).toBe('5 min')
+    await expect.poll(() => app.field('5K time').inputValue()).toBe('5 min')
     await app.button('Back').click()
     await app.button('Back').click()
-    expect(await app.field('course name').inputValue()).toBe('Harbour Marathon')
+    await expect.poll(() => app.field('course name').inputValue()).toBe('Harbour Marathon')
   })
 
   it('scrolls to a field at fault that is out of sight', async () => {
@@ -219,7 +219,7 @@ describe('welcome', () => {
       .getByRole('alert')
       .getByText(/already/)
       .waitFor()
-    expect(await app.field('Email').inputValue()).toBe(typedEmail)
+    await expect.poll(() => app.field('Email').inputValue()).toBe(typedEmail)
 
     await app.button('I already have an account').click()
     await app.button('Sign in').click()

@@ -53,7 +53,7 @@ test('the race plan asks for premium, also by its link', async () => {
   await app.page.getByTestId('paywall').waitFor()
   await app.page.goto('/race/plan')
   await app.page.getByTestId('paywall').waitFor()
-  expect(await app.page.getByRole('table').count()).toBe(0)
+  await expect.poll(() => app.page.getByRole('table').count()).toBe(0)
 })
 
 test('the race plan opens on a cold start with no server, and offers a realistic time in one tap', async () => {
@@ -64,7 +64,7 @@ test('the race plan opens on a cold start with no server, and offers a realistic
   await app.setApiReachable(false)
   await app.page.goto('/race/plan')
   const lastSplit = () => app.page.getByRole('row').last().innerText()
-  expect(await lastSplit()).toMatch(/42\.2[^]*3:45:00/)
+  await expect.poll(lastSplit).toMatch(/42\.2[^]*3:45:00/)
   expect(await app.accessFaults()).toEqual([])
 
   await app.button('Aim for 4:06:08 instead').click()

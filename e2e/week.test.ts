@@ -54,8 +54,8 @@ describe('days off and travel', () => {
     await app.tab('Today').click()
     await app.button(/^Day off/).click()
     await app.tab('Week').click()
-    expect(await dayCard(app, MONDAY).getByText('Removed', { exact: true }).count()).toBe(2)
-    expect(await minutesByDay(app)).toEqual([0, ...before.slice(1)])
+    await expect.poll(() => dayCard(app, MONDAY).getByText('Removed', { exact: true }).count()).toBe(2)
+    await expect.poll(() => minutesByDay(app)).toEqual([0, ...before.slice(1)])
     const { total, sessions } = await plannedOnScreen(app)
     expect(total).toBe(sessions)
     expect(await app.accessFaults()).toEqual([])
@@ -67,7 +67,7 @@ describe('days off and travel', () => {
     await app.tab('Today').click()
     await app.button('Undo day off').click()
     await app.tab('Week').click()
-    expect(await minutesByDay(app)).toEqual(before)
+    await expect.poll(() => minutesByDay(app)).toEqual(before)
   })
 
   it('marks a day of a later week as travel', async () => {
@@ -92,7 +92,7 @@ describe('moving a session', () => {
     await lift(app, name)
     await dropOn(app, TUESDAY)
     await app.sees(`Moved to ${formatDay(TUESDAY)}`)
-    expect(await app.page.getByRole('dialog').count()).toBe(0)
+    await expect.poll(() => app.page.getByRole('dialog').count()).toBe(0)
     expect(await storedDate(app, athlete, id)).toBe(TUESDAY)
     await app.button('Undo').click()
     expect(await storedDate(app, athlete, id)).toBe(MONDAY)
@@ -163,7 +163,7 @@ describe('moving a session', () => {
     const once = await minutesByDay(app)
     await app.button('Hide message').click()
     await app.button('Recalculate').click()
-    expect(await minutesByDay(app)).toEqual(once)
+    await expect.poll(() => minutesByDay(app)).toEqual(once)
     expect(once[1]).toBe(0)
     expect(await storedDate(app, athlete, id)).toBe(SUNDAY)
   })
@@ -177,9 +177,9 @@ describe('the season', () => {
       rpe: 4,
     })
     const app = await world.open(athlete, '/week')
-    expect(await app.page.getByTestId('done-total').innerText()).toBe('35 min')
+    await expect.poll(() => app.page.getByTestId('done-total').innerText()).toBe('35 min')
     for (let week = 0; week < 3; week++) {
-      expect(await app.page.getByText('Deload week', { exact: true }).count()).toBe(0)
+      await expect.poll(() => app.page.getByText('Deload week', { exact: true }).count()).toBe(0)
       await app.button('Later week').click()
     }
     await app.sees('Deload week')
