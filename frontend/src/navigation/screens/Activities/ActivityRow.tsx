@@ -6,7 +6,8 @@ import type { Display } from '@coach/engine/workout'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { Action, Body, Caption, Icon, LinkRow, Panel, SportIcon, Stack } from '../../../components'
+import { Action, Icon, LinkRow, Panel, SportIcon, Stack } from '../../../components'
+import { AnalysisText } from '../../../components/AnalysisText'
 import { colors, space } from '../../../theme'
 
 interface Props {
@@ -38,19 +39,7 @@ export function ActivityRow({ activity, analysis, display, isNewest, onDelete }:
       />
       {isOpen && (
         <Stack style={styles.analysis}>
-          {analysis && (
-            <>
-              <Body>{analysis.text}</Body>
-              <Stack gap={2}>
-                <Caption bold>What worked</Caption>
-                <Body>{analysis.worked}</Body>
-              </Stack>
-              <Stack gap={2}>
-                <Caption bold>What to change</Caption>
-                <Body>{analysis.change}</Body>
-              </Stack>
-            </>
-          )}
+          {analysis && <AnalysisText analysis={analysis} />}
           <Action
             kind="destructive"
             compact

@@ -1,7 +1,7 @@
 import type { PlannedSession } from '@coach/engine/records'
-
 import type { ReactElement } from 'react'
-import { Body, Caption, Panel, Stack, Tag } from '../../../components'
+import { Panel, Tag } from '../../../components'
+import { AnalysisText } from '../../../components/AnalysisText'
 import { useAthlete } from '../../../store/hooks'
 
 /** What the athlete did, and the coach's analysis of it. */
@@ -11,19 +11,7 @@ export function Outcome({ session }: { session: PlannedSession }): ReactElement 
   const analysis = analyses.find(({ activityId }) => activityId === activity?.id)
   return (
     <Panel title="How it went" action={<Tag kind="success" label="Done" />}>
-      {analysis && (
-        <>
-          <Body>{analysis.text}</Body>
-          <Stack gap={2}>
-            <Caption bold>What worked</Caption>
-            <Body>{analysis.worked}</Body>
-          </Stack>
-          <Stack gap={2}>
-            <Caption bold>What to change</Caption>
-            <Body>{analysis.change}</Body>
-          </Stack>
-        </>
-      )}
+      {analysis && <AnalysisText analysis={analysis} />}
     </Panel>
   )
 }
