@@ -5,6 +5,7 @@ import { minutesRange } from '../workout'
 import { inWeek, isRunning, sumOf } from './history'
 import { isHard } from './limits'
 import { describe, newSession } from './sessions'
+import { clashOf, hasHardDayFor, hasRestDay, MOST_STRENGTH_SESSIONS, strainOf } from './spacing'
 import { trim } from './trim'
 import type { Brief } from './week/brief'
 import { bestOf } from './week/days'
@@ -15,7 +16,6 @@ const EASY_INSTEAD: Record<string, string> = {
   swim: 'swim-aerobic-1',
 }
 const LONGEST_STAND_IN = 60
-const MOST_STRENGTH = 2
 
 const templateOf = (session: PlannedSession): SessionTemplate | undefined =>
   findTemplate(session.prescribed.templateId)
@@ -59,17 +59,14 @@ export function trimTo(brief: Brief, sessions: PlannedSession[], limit: number):
 
 /** Whether two sessions break a limit on spacing, or are the same sport's long session twice in a week. */
 function clash(brief: Brief, a: PlannedSession, b: PlannedSession): boolean {
-  const [first, second] = (a.date <= b.date ? [a, b] : [b, a]).map(templateOf)
+  const [first, second] = [templateOf(a), templateOf(b)]
   if (!first || !second || first.sport === 'swim' || second.sport === 'swim') return false
-  const apart = Math.abs(daysBetween(a.date, b.date))
-  const hard = (template: SessionTemplate): boolean => isHard(template, brief.state.profile)
-  const isKeyRun = (template: SessionTemplate): boolean =>
-    template.sport === 'run' && (hard(template) || template.role === 'long')
   if (first.role === 'long' && second.role === 'long' && first.sport === second.sport)
     return inWeek([a, b], brief.weekStart).length === 2
-  if (first.sport === 'strength')
-    return second.sport === 'strength' ? apart < 2 : apart === 1 && isKeyRun(second)
-  return apart === 1 && ((hard(first) && hard(second)) || (isKeyRun(first) && isKeyRun(second)))
+  const { profile } = brief.state
+  return (
+    clashOf(strainOf(first, profile), strainOf(second, profile), daysBetween(a.date, b.date)) !== undefined
+  )
 }
 
 function easeOrDrop(brief: Brief, fresh: PlannedSession[], standing: PlannedSession[]): PlannedSession[] {
@@ -81,9 +78,9 @@ function easeOrDrop(brief: Brief, fresh: PlannedSession[], standing: PlannedSess
   let strength = thisWeek.filter(({ sport }) => sport === 'strength').length
   return fresh.flatMap((session) => {
     const clashes = standing.some((other) => clash(brief, session, other))
-    if (session.sport === 'strength') return clashes || ++strength > MOST_STRENGTH ? [] : [session]
+    if (session.sport === 'strength') return clashes || ++strength > MOST_STRENGTH_SESSIONS ? [] : [session]
     const hard = isHard(templateOf(session), profile)
-    const isOneTooMany = hard && !hardDays.has(session.date) && hardDays.size >= brief.hardDays
+    const isOneTooMany = hard && !hasHardDayFor(hardDays, session.date, brief.hardDays)
     const easy = clashes || isOneTooMany ? findTemplate(EASY_INSTEAD[session.sport] ?? '') : undefined
     if (hard && !easy) hardDays.add(session.date)
     if (!easy) return [session]
@@ -95,7 +92,7 @@ function easeOrDrop(brief: Brief, fresh: PlannedSession[], standing: PlannedSess
 }
 
 function keepRestDay(fresh: PlannedSession[], standing: PlannedSession[]): PlannedSession[] {
-  if (new Set([...fresh, ...standing].map(({ date }) => date)).size < 7) return fresh
+  if (hasRestDay([...fresh, ...standing])) return fresh
   const free = fresh.map(({ date }) => date).filter((day) => !standing.some(({ date }) => date === day))
   const rest = bestOf(free, (day) => -minutesOf(fresh.filter(({ date }) => date === day)))
   return fresh.filter(({ date }) => date !== rest)

@@ -3,49 +3,46 @@ import { findTemplate } from '../library'
 import type { Day, OnboardedState, SessionTemplate } from '../records'
 import { formatMinutes } from '../units'
 import { inWeek, isRunning, isUnbrokenRun, sumOf, trainingHistory } from './history'
-import { availableMinutes, hardDayLimit, isHard, LONG_RUN_CAP, longRunShare, NOVICE_RUNS } from './limits'
+import { availableMinutes, hardDayLimit, LONG_RUN_CAP, longRunShare, NOVICE_RUNS } from './limits'
+import { clashOf, hasRestDay, MOST_STRENGTH_SESSIONS, strainOf } from './spacing'
+import type { Clash, Strain } from './spacing'
 import { briefFor } from './week/brief'
 import type { Brief } from './week/brief'
 
-interface Entry {
+interface Entry extends Strain {
   date: Day
-  sport: string
   minutes: number
-  template: SessionTemplate | undefined
-  isHard: boolean
-  isLongRun: boolean
+  template: SessionTemplate
 }
 
 const BIG_STEP_MINUTES = 25
 
 const nameOf = (day: Day): string => WEEKDAY_NAMES[weekdayOf(day)]
 
+/** `days` names the day of both sessions, or their two days. */
+const CLASH_WARNINGS: Record<Clash, (days: string, first: string) => string> = {
+  hardDaysInARow: (days) => `${days} are hard days in a row.`,
+  hardBesideLongRun: (days) => `A hard run sits beside the long run (${days}).`,
+  strengthTooSoon: (days) => `Strength sessions are less than 48 hours apart (${days}).`,
+  strengthBeforeKeyRun: (_, first) => `Strength on ${first} comes the day before a hard or long run.`,
+}
+
 function spacingWarnings(near: Entry[], week: Entry[], brief: Brief): string[] {
   const warnings: string[] = []
   for (const first of near) {
     for (const second of near) {
       const apart = daysBetween(first.date, second.date)
-      if (apart < 0 || apart > 1 || first === second || !(week.includes(first) || week.includes(second)))
-        continue
+      if (apart < 0 || first === second || !(week.includes(first) || week.includes(second))) continue
+      const clash = clashOf(first, second, apart)
+      if (!clash) continue
       const days = apart === 0 ? nameOf(first.date) : `${nameOf(first.date)} and ${nameOf(second.date)}`
-      const isHardRun = (entry: Entry): boolean => entry.isHard && entry.sport === 'run'
-      if (apart === 1 && [first, second].every((entry) => entry.isHard && entry.sport !== 'swim')) {
-        warnings.push(`${days} are hard days in a row.`)
-      }
-      if ((isHardRun(first) && second.isLongRun) || (first.isLongRun && isHardRun(second))) {
-        warnings.push(`A hard run sits beside the long run (${days}).`)
-      }
-      if (first.sport === 'strength' && second.sport === 'strength') {
-        warnings.push(`Strength sessions are less than 48 hours apart (${days}).`)
-      }
-      if (apart === 1 && first.sport === 'strength' && (isHardRun(second) || second.isLongRun)) {
-        warnings.push(`Strength on ${nameOf(first.date)} comes the day before a hard or long run.`)
-      }
+      warnings.push(CLASH_WARNINGS[clash](days, nameOf(first.date)))
     }
   }
   const strength = week.filter(({ sport }) => sport === 'strength').length
   if (strength > 0 && brief.phase === 'race') warnings.push('Race week should hold no strength work.')
-  else if (strength > 2) warnings.push(`The week has ${strength} strength sessions; the limit is 2.`)
+  else if (strength > MOST_STRENGTH_SESSIONS)
+    warnings.push(`The week has ${strength} strength sessions; the limit is ${MOST_STRENGTH_SESSIONS}.`)
   return warnings
 }
 
@@ -56,9 +53,9 @@ function runningWarnings(week: Entry[], brief: Brief): string[] {
   const total = sumOf(runs, ({ minutes }) => minutes)
   const longest = Math.max(
     0,
-    ...runs.map(({ minutes, template }) => (template?.role === 'test' ? 0 : minutes)),
+    ...runs.map(({ minutes, template }) => (template.role === 'test' ? 0 : minutes)),
   )
-  const long = Math.max(0, ...runs.filter(({ isLongRun }) => isLongRun).map(({ minutes }) => minutes))
+  const long = Math.max(0, ...runs.filter(({ isLong }) => isLong).map(({ minutes }) => minutes))
   const share = longRunShare(distance, runs.length)
   const rules: [boolean, string][] = [
     [
@@ -87,7 +84,7 @@ function runningWarnings(week: Entry[], brief: Brief): string[] {
       `A new runner should run ${NOVICE_RUNS} times a week at most.`,
     ],
     [
-      !brief.allowsZone5 && runs.some(({ template }) => template?.zone === 5),
+      !brief.allowsZone5 && runs.some(({ template }) => template.zone === 5),
       'A new runner should stay out of zone 5 for the first six weeks.',
     ],
   ]
@@ -104,17 +101,9 @@ export function weekWarnings(state: OnboardedState, date: Day): string[] {
     const isOn = (session.status === 'planned' || session.status === 'done') && !session.isRace
     if (!isOn || session.date < from || session.date > to) return []
     const template = findTemplate(session.templateId)
-    const isLongRun = session.sport === 'run' && template?.role === 'long'
-    return [
-      {
-        date: session.date,
-        sport: session.sport,
-        minutes: session.durationMin,
-        template,
-        isHard: isHard(template, profile),
-        isLongRun,
-      },
-    ]
+    return template
+      ? [{ ...strainOf(template, profile), date: session.date, minutes: session.durationMin, template }]
+      : []
   })
   const week = inWeek(near, weekStart)
   const warnings = [...spacingWarnings(near, week, brief), ...runningWarnings(week, brief)]
@@ -129,7 +118,7 @@ export function weekWarnings(state: OnboardedState, date: Day): string[] {
         : `${nameOf(day)} is over the ${formatMinutes(available)} that you have.`,
     )
   }
-  if (sevenDaysFrom(weekStart).every((day) => minutesOn(day) > 0)) warnings.push('The week has no rest day.')
+  if (!hasRestDay(week)) warnings.push('The week has no rest day.')
   const hardDays = new Set(week.filter((entry) => entry.isHard).map((entry) => entry.date)).size
   const limit = hardDayLimit(state, weekStart)
   if (hardDays > limit) warnings.push(`The week has ${hardDays} hard days; your limit is ${limit}.`)

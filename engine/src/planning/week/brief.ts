@@ -8,9 +8,11 @@ import { intensityOf } from '../intensity'
 import type { Intensity } from '../intensity'
 import { levelsBefore } from '../levels'
 import type { Levels } from '../levels'
-import { hardDayLimit, isHard, NOVICE_WEEKS_WITHOUT_ZONE_5 } from '../limits'
+import { hardDayLimit, NOVICE_WEEKS_WITHOUT_ZONE_5 } from '../limits'
 import { weekShape } from '../season'
 import type { WeekShape } from '../season'
+import { strainOf } from '../spacing'
+import type { Strain } from '../spacing'
 import { referenceBefore, weekSize } from '../volume'
 import type { WeekSize } from '../volume'
 import { aroundRaces, capacityOf, usualDays } from './days'
@@ -33,7 +35,7 @@ export interface Brief extends WeekShape, WeekSize {
   running: Running
   /** Weeks since each template and each family was last in the plan. */
   weeksSince: Map<string, number>
-  lastSunday: { wasHard: boolean; wasLongRun: boolean; wasHardRun: boolean; wasStrength: boolean }
+  lastSunday: Strain[]
   isGoalPaceDue: boolean
 }
 
@@ -81,8 +83,6 @@ export function briefFor(state: OnboardedState, history: Trained[], weekStart: D
     if (template.zone === 5 && template.role !== 'technique') weeksSince.set('zone5', weeks)
   }
   const lastDay = addDays(weekStart, -1)
-  const sunday = earlier.filter(({ date }) => date === lastDay).map(({ template }) => template)
-  const hardOnSunday = sunday.filter((template) => template.sport !== 'swim' && isHard(template, profile))
   const isCatchingUp = shape.phase === 'build' && weeksSince.get('goalPace') !== 1
 
   return Object.assign(shape, size, {
@@ -99,12 +99,9 @@ export function briefFor(state: OnboardedState, history: Trained[], weekStart: D
     hardDays: shape.phase === 'recovery' ? 0 : hardDayLimit(state, weekStart),
     running: runningFor(state, history, levels, weekStart, size.normalMinutes),
     weeksSince,
-    lastSunday: {
-      wasHard: hardOnSunday.length > 0,
-      wasHardRun: hardOnSunday.some(({ sport }) => sport === 'run'),
-      wasLongRun: sunday.some(({ sport, role }) => sport === 'run' && role === 'long'),
-      wasStrength: sunday.some(({ sport }) => sport === 'strength'),
-    },
+    lastSunday: earlier
+      .filter(({ date }) => date === lastDay)
+      .map(({ template }) => strainOf(template, profile)),
     isGoalPaceDue: hasGoalPace(shape) || isCatchingUp,
   })
 }

@@ -89,10 +89,13 @@ export function aroundRaces(state: OnboardedState, shape: WeekShape, days: PlanD
   return shaped
 }
 
-/** Weeks repeat their layout, so Sunday is beside Monday. */
+/** From -3 to 3. Weeks repeat their layout, so Sunday is beside Monday. */
+export function daysFrom(a: PlanDay, b: PlanDay): number {
+  return ((b.weekday - a.weekday + 10) % 7) - 3
+}
+
 export function daysApart(a: PlanDay, b: PlanDay): number {
-  const gap = Math.abs(a.weekday - b.weekday)
-  return Math.min(gap, 7 - gap)
+  return Math.abs(daysFrom(a, b))
 }
 
 export function bestOf<Item>(items: readonly Item[], score: (item: Item) => number): Item | undefined {

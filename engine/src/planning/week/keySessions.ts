@@ -2,13 +2,15 @@ import type { Role, Sport } from '../../records'
 import { minutesRange } from '../../workout'
 
 import { isHard } from '../limits'
+import { hasHardDayFor } from '../spacing'
 import type { Brief } from './brief'
 import { isLongCourse } from './budget'
 import type { Budget } from './budget'
 import { candidatesFor } from './candidates'
-import { bestOf, daysApart } from './days'
+import { bestOf } from './days'
 import type { PlanDay } from './days'
-import { clamp, isLongRun, roomOn, slotsOn, upToFive } from './slots'
+import { isWellSpaced } from './place'
+import { clamp, roomOn, slotsOn, upToFive } from './slots'
 import type { Job, Slot } from './slots'
 import { canTestOn, isTestDue } from './tests'
 
@@ -30,10 +32,9 @@ function placeLong(
   minutes: number,
   suits: number[],
 ): Slot | undefined {
-  const isBesideHardRun = (day: PlanDay): boolean =>
-    sport === 'run' && day.weekday === 0 && (brief.lastSunday.wasHardRun || brief.lastSunday.wasStrength)
+  const strain = { sport, isHard: false, isLong: true }
   const days = brief.days.filter(
-    (day) => day.allowsLong && roomOn(slots, day) >= SHORTEST_LONG && !isBesideHardRun(day),
+    (day) => day.allowsLong && roomOn(slots, day) >= SHORTEST_LONG && isWellSpaced(brief, slots, day, strain),
   )
   // Scored against a full-grown session, so that it keeps its day all season.
   const day = bestOf(days, (each) => {
@@ -56,9 +57,20 @@ function placeLong(
 }
 
 /** Gives a long session a structured template of about its length, where one fits. */
-function sharpen(brief: Brief, slot: Slot, roles: Role[], mayBeHard: boolean, keep = 0.8): boolean {
+function sharpen(
+  brief: Brief,
+  slots: Slot[],
+  slot: Slot,
+  roles: Role[],
+  hardDays: number,
+  keep = 0.8,
+): boolean {
   const { profile } = brief.state
-  const canBeHard = mayBeHard && slot.day.allowsHard && !(slot.day.weekday === 0 && brief.lastSunday.wasHard)
+  const others = slots.filter((other) => other !== slot)
+  const canBeHard =
+    slot.day.allowsHard &&
+    hasHardDayFor(hardDaysOf(others), slot.day, hardDays) &&
+    isWellSpaced(brief, others, slot.day, { sport: slot.sport, isHard: true, isLong: true })
   const fitting = candidatesFor(brief, {
     sport: slot.sport,
     roles,
@@ -78,14 +90,8 @@ export function hardDaysOf(slots: Slot[]): Set<PlanDay> {
 }
 
 function canBeHardOn(brief: Brief, slots: Slot[], day: PlanDay, sport: Sport): boolean {
-  if (!day.allowsHard || day.minutes < SHORTEST_HARD) return false
-  if (day.weekday === 0 && (brief.lastSunday.wasHard || (sport === 'run' && brief.lastSunday.wasLongRun)))
-    return false
-  if (day.weekday === 0 && sport === 'run' && brief.lastSunday.wasStrength) return false
-  return slots.every((slot) => {
-    const apart = daysApart(slot.day, day)
-    return apart > 1 || (apart === 1 && !slot.mayBeHard && !(sport === 'run' && isLongRun(slot)))
-  })
+  const isFree = day.allowsHard && day.minutes >= SHORTEST_HARD && slots.every((slot) => slot.day !== day)
+  return isFree && isWellSpaced(brief, slots, day, { sport, isHard: true, isLong: false })
 }
 
 interface HardWish {
@@ -173,12 +179,13 @@ export function keySessions(brief: Brief, budget: Budget): Slot[] {
     if (ride)
       sharpen(
         brief,
+        slots,
         ride,
         brief.weeksSince.get('bike:brick') === 1 ? ['goalPace', 'brick'] : ['brick', 'goalPace'],
-        true,
+        hardDays,
       )
     else if (run && !brief.running.isEasyOnly && brief.weeksSince.get('run-long') === 1)
-      sharpen(brief, run, brief.isGoalPaceDue ? ['goalPace', 'long'] : ['long'], true)
+      sharpen(brief, slots, run, brief.isGoalPaceDue ? ['goalPace', 'long'] : ['long'], hardDays)
   }
 
   const isRehearsed = (sport: Sport): boolean =>
@@ -198,10 +205,7 @@ export function keySessions(brief: Brief, budget: Budget): Slot[] {
   // With too few days for a hard one of its own, goal pace goes into a long session.
   const hasGoalPace = placed.some(({ job, template }) => job === 'goalPace' || template?.role === 'goalPace')
   const host = ride ?? run
-  if (due.length > 0 && !hasGoalPace && brief.weeksSince.get('goalPace') !== 1 && host && !host.mayBeHard) {
-    const others = placed.filter((slot) => slot !== host && slot.mayBeHard)
-    const isClear = others.length < hardDays && others.every(({ day }) => daysApart(day, host.day) > 1)
-    sharpen(brief, host, ['goalPace'], isClear, 0)
-  }
+  if (due.length > 0 && !hasGoalPace && brief.weeksSince.get('goalPace') !== 1 && host && !host.mayBeHard)
+    sharpen(brief, placed, host, ['goalPace'], hardDays, 0)
   return placed
 }

@@ -1,9 +1,20 @@
 import type { Role, Sport } from '../../records'
+import { clashOf } from '../spacing'
+import type { Strain } from '../spacing'
 import type { Brief } from './brief'
-import { bestOf, capacityOf, daysApart } from './days'
+import { bestOf, capacityOf, daysApart, daysFrom } from './days'
 import type { PlanDay } from './days'
 import { clamp, isLongRun, minutesOf, roomOn, SHORTEST_SESSION, slotsOn } from './slots'
 import type { Job, Slot } from './slots'
+
+/** Whether a session on `day` keeps the limits on spacing beside the other slots and last Sunday's sessions. */
+export function isWellSpaced(brief: Brief, others: Slot[], day: PlanDay, strain: Strain): boolean {
+  if (day.weekday === 0 && brief.lastSunday.some((earlier) => clashOf(earlier, strain, 1))) return false
+  return others.every(
+    ({ sport, mayBeHard, job, day: other }) =>
+      !clashOf(strain, { sport, isHard: mayBeHard, isLong: job === 'long' }, daysFrom(day, other)),
+  )
+}
 
 /** The days to train on: few enough that sessions are worth changing for, and enough to hold the minutes. */
 export function trainingDays(brief: Brief, key: Slot[]): PlanDay[] {

@@ -1,14 +1,15 @@
 import { daysBetween } from '../../calendar'
 import type { Role, Sport } from '../../records'
 import { NOVICE_RUNS } from '../limits'
+import { hasHardDayFor } from '../spacing'
 import type { Brief } from './brief'
 import { isLongCourse } from './budget'
 import type { Budget } from './budget'
-import { capacityOf, daysApart } from './days'
+import { capacityOf } from './days'
 import type { PlanDay } from './days'
 import { hardDaysOf } from './keySessions'
-import { place } from './place'
-import { clamp, isLongRun, isRun, minutesOf, SHORTEST_SESSION, slotsOn } from './slots'
+import { isWellSpaced, place } from './place'
+import { clamp, minutesOf, SHORTEST_SESSION, slotsOn } from './slots'
 import type { Job, Slot } from './slots'
 import { isTestDue } from './tests'
 
@@ -69,7 +70,7 @@ function addSwims(brief: Brief, slots: Slot[], days: PlanDay[], budget: Budget):
   const isLongDue = isDistanceDue && (brief.phase === 'build' || brief.phase === 'peak')
 
   const hardDays = hardDaysOf(slots)
-  const open = days.filter((day) => day.allowsHard && (hardDays.has(day) || hardDays.size < brief.hardDays))
+  const open = days.filter((day) => day.allowsHard && hasHardDayFor(hardDays, day, brief.hardDays))
   const job: Job = isTestDue(brief, 'swim')
     ? 'test'
     : brief.isGoalPaceDue && brief.phase !== 'build'
@@ -120,14 +121,8 @@ function addEasy(brief: Brief, slots: Slot[], days: PlanDay[], sport: 'run' | 'b
 /** Strength stays 48 hours from the last, and never tires the legs for the next day's hard or long run. */
 function addStrength(brief: Brief, slots: Slot[], days: PlanDay[], budget: Budget): void {
   for (let placed = 0; placed < budget.strengthSessions; placed++) {
-    const open = days.filter((day) => {
-      const isEve = slots.some(
-        (slot) =>
-          slot.day.weekday === (day.weekday + 1) % 7 && isRun(slot) && (slot.mayBeHard || isLongRun(slot)),
-      )
-      const isTooSoon = slots.some((slot) => slot.sport === 'strength' && daysApart(slot.day, day) < 2)
-      return day.allowsLong && !isEve && !isTooSoon && !(day.weekday === 0 && brief.lastSunday.wasStrength)
-    })
+    const strain = { sport: 'strength', isHard: false, isLong: false }
+    const open = days.filter((day) => day.allowsLong && isWellSpaced(brief, slots, day, strain))
     const wish = {
       sport: 'strength' as const,
       job: 'strength' as const,
