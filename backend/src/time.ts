@@ -1,13 +1,13 @@
-import { addDays, mondayOf } from '@coach/engine/calendar'
+import { addDays, DAY_MS, MINUTE_MS, mondayOf } from '@coach/engine/calendar'
 import { Refusal } from '@coach/engine/records'
 import type { Clock, Day, Instant } from '@coach/engine/records'
 import moment from 'moment-timezone'
 
-const ZONE_NAMES = new Map(moment.tz.names().map((name) => [name.toLowerCase(), name]))
+const TIMEZONES = new Map(moment.tz.names().map((name) => [name.toLowerCase(), name]))
 
 /** The IANA spelling of a timezone, from any letter case. */
 export function knownTimezone(typed: string, field: string): string {
-  const name = ZONE_NAMES.get(typed.trim().toLowerCase().replaceAll(' ', '_'))
+  const name = TIMEZONES.get(typed.trim().toLowerCase().replaceAll(' ', '_'))
   if (!name)
     throw new Refusal('That timezone is not known. Use a name such as Europe/Paris.', 'invalid', field)
   return name
@@ -17,7 +17,7 @@ export function knownTimezone(typed: string, field: string): string {
 export function dayAt(instant: Instant | number, timezone: string): Day {
   const ms = typeof instant === 'number' ? instant : Date.parse(instant)
   const minutesBehind = moment.tz.zone(timezone)?.utcOffset(ms) ?? 0
-  return new Date(ms - minutesBehind * 60_000).toISOString().slice(0, 10)
+  return new Date(ms - minutesBehind * MINUTE_MS).toISOString().slice(0, 10)
 }
 
 export function clockAt(ms: number, timezone = 'UTC'): Clock {
@@ -44,5 +44,5 @@ export class ServerTime {
 }
 
 export function daysAfter(instant: Instant, days: number): Instant {
-  return new Date(Date.parse(instant) + days * 86_400_000).toISOString()
+  return new Date(Date.parse(instant) + days * DAY_MS).toISOString()
 }

@@ -1,9 +1,10 @@
 import { randomUUID, webcrypto } from 'node:crypto'
+import { DAY_MS, MINUTE_MS } from '@coach/engine/calendar'
 import { errors, jwtVerify, SignJWT } from 'jose'
 import { LRUCache } from 'lru-cache'
 
-const ACCESS_MS = 15 * 60_000
-export const REFRESH_MS = 180 * 86_400_000
+const ACCESS_MS = 15 * MINUTE_MS
+export const REFRESH_MS = 180 * DAY_MS
 
 export interface SignIn {
   athleteId: string

@@ -1,7 +1,8 @@
 import { WEEKDAYS } from '../records'
 import type { Day, Weekday } from '../records'
 
-const DAY_MS = 86_400_000
+export const MINUTE_MS = 60_000
+export const DAY_MS = 86_400_000
 
 /** About eleven years of days. */
 const MOST_REMEMBERED = 4096

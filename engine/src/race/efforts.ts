@@ -45,42 +45,54 @@ export function bestEffort(efforts: Effort[]): Effort | null {
 
 const byDate = (a: Effort, b: Effort): number => (dayOf(a) < dayOf(b) ? -1 : dayOf(a) > dayOf(b) ? 1 : 0)
 
-/** A threshold pace that the athlete typed stays until the newest result changes. */
-function withEfforts(state: OnboardedState, efforts: Effort[]): OnboardedState {
-  const newest = newestResult(efforts)
-  if (isSame(newest, newestResult(state.efforts))) return { ...state, efforts }
+function thresholdOf(result: Effort | null): number | null {
   const { least, most } = THRESHOLD_PACES
-  const thresholdPaceSecPerKm =
-    newest && Math.min(most, Math.max(least, Math.round(thresholdPaceFrom(newest))))
-  return { ...state, efforts, profile: { ...state.profile, thresholdPaceSecPerKm } }
+  return result && Math.min(most, Math.max(least, Math.round(thresholdPaceFrom(result))))
 }
 
-/** Adds a result, or replaces the one with its id, and sets the threshold pace from the newest. */
+function hasTypedThreshold({ profile, efforts }: OnboardedState): boolean {
+  return profile.thresholdPaceSecPerKm !== thresholdOf(newestResult(efforts))
+}
+
+function withThreshold(state: OnboardedState, thresholdPaceSecPerKm: number | null): OnboardedState {
+  return { ...state, profile: { ...state.profile, thresholdPaceSecPerKm } }
+}
+
+/**
+ * Adds a result, or replaces the one with its id. A threshold pace that the athlete typed stays until the newest
+ * result changes, and that result remembers it.
+ */
 export function putResult(state: OnboardedState, result: Effort): OnboardedState {
   const problem = impossibleResult(result)
   if (problem) throw new Refusal(problem, 'invalid', 'timeSec')
   const known = resultsOf(state.efforts)
-  const results = known.some(({ id }) => id === result.id)
-    ? known.map((old) => (old.id === result.id ? result : old))
-    : [...known, result]
+  const old = known.find(({ id }) => id === result.id)
+  const put = { ...old, ...result }
+  const results = old ? known.map((each) => (each === old ? put : each)) : [...known, put]
   const kept = results.sort(byDate).slice(-RESULTS_KEPT)
-  if (!kept.includes(result)) {
+  if (!kept.includes(put)) {
     throw new Refusal(
       `Your ${RESULTS_KEPT} newest results are kept, and this one is older.`,
       'invalid',
       'date',
     )
   }
-  return withEfforts(state, [
-    ...kept,
-    ...state.efforts.filter((old) => !isResult(old) && old.id !== result.id),
-  ])
+  const runs = state.efforts.filter((each) => !isResult(each) && each.id !== result.id)
+  const newest = newestResult(kept)
+  if (isSame(newest, newestResult(known))) return { ...state, efforts: [...kept, ...runs] }
+  const typed = hasTypedThreshold(state) && { typedPaceBefore: state.profile.thresholdPaceSecPerKm }
+  const efforts = [...kept.map((each) => (each === newest ? { ...each, ...typed } : each)), ...runs]
+  return withThreshold({ ...state, efforts }, thresholdOf(newest))
 }
 
-/** Removes a result or a recorded run from the efforts, whatever its age. */
+/** Removes a result or a recorded run, whatever its age, and takes back the threshold pace that it set. */
 export function dropEffort(state: OnboardedState, id: string): OnboardedState {
   const efforts = state.efforts.filter((effort) => effort.id !== id)
-  return efforts.length === state.efforts.length ? state : withEfforts(state, efforts)
+  if (efforts.length === state.efforts.length) return state
+  const newest = newestResult(state.efforts)
+  if (newest?.id !== id || hasTypedThreshold(state)) return { ...state, efforts }
+  const { typedPaceBefore = thresholdOf(newestResult(efforts)) } = newest
+  return withThreshold({ ...state, efforts }, typedPaceBefore)
 }
 
 export const WALKED_ROLES: (Role | undefined)[] = ['walk', 'intro', 'comeback']

@@ -67,6 +67,8 @@ export const effortSchema = performanceSchema.extend({
   id: idSchema,
   date: daySchema,
   source: z.enum(['onboarding', 'entered', 'test', 'run']),
+  /** The threshold pace that the athlete had typed, or cleared, until this result replaced it. */
+  typedPaceBefore: z.number().nullable().optional(),
 })
 export type Effort = z.infer<typeof effortSchema>
 

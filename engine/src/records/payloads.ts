@@ -22,6 +22,9 @@ const onSession = z.object({
   seen: z.object({ date: daySchema, templateId: idSchema, durationMin: minutes }).optional(),
 })
 
+/** The goal that the athlete saw, so that a change made offline never lands on a goal started since. */
+const goalId = idSchema.optional()
+
 const onDay = z.object({ date: daySchema })
 const onEpisode = z.object({ episodeId: idSchema })
 const onMessage = z.object({ messageId: idSchema })
@@ -44,13 +47,12 @@ export const QUEUED_PAYLOADS = {
   favouriteAdded: z.object({ familyId: idSchema }),
   favouriteRemoved: z.object({ familyId: idSchema }),
   goalStarted: newGoal,
-  raceEdited: newGoal.pick({ raceDate: true, courseName: true, courseElevationM: true }),
+  raceEdited: newGoal.pick({ raceDate: true, courseName: true, courseElevationM: true }).extend({ goalId }),
   targetChanged: z.object({
     targetTimeSec: goalSchema.shape.targetTimeSec,
     pinnedLegs: pinnedLegsSchema.optional(),
     source: targetSourceSchema.optional(),
-    /** The goal that the athlete saw, so that a target set offline never lands on a goal started since. */
-    goalId: idSchema.optional(),
+    goalId,
   }),
   resultAdded: performanceSchema.extend({ date: daySchema.optional() }),
   resultCorrected: performanceSchema.extend({ resultId: idSchema, date: daySchema.optional() }),

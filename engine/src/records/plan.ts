@@ -49,6 +49,11 @@ export type Reduction = z.infer<typeof reductionSchema>
 /** The `templateId` of the race itself, which the library does not hold. */
 export const RACE_TEMPLATE_ID = 'race'
 
+const replacedSchema = prescriptionSchema.extend({ why: z.string(), isPinned: z.boolean() })
+const thresholdsSchema = z
+  .object({ ftpW: z.number().nullable(), cssSecPer100m: z.number().nullable() })
+  .partial()
+
 export const sessionSchema = z.object({
   id: idSchema,
   weekId: idSchema,
@@ -69,7 +74,9 @@ export const sessionSchema = z.object({
   /** Moved, swapped or added by the athlete, so a recalculation keeps it. */
   isPinned: z.boolean(),
   /** What a swap replaced, for undoing it. */
-  swappedFrom: prescriptionSchema.extend({ why: z.string(), isPinned: z.boolean() }).nullable(),
+  swappedFrom: replacedSchema.nullable(),
+  /** What the first swap replaced, once there has been another. */
+  firstSwappedFrom: replacedSchema.optional(),
   /** Shared by the ride and the run of a brick. */
   brickId: idSchema.nullable(),
   why: z.string(),
@@ -78,11 +85,9 @@ export const sessionSchema = z.object({
   pushedSteps: z.string().nullable(),
   /** The personal steps as they stood on completion. Null while the session is open. */
   steps: z.array(stepSchema).nullable(),
-  /** What a test's result replaced, for taking the completion back. */
-  thresholdsBefore: z
-    .object({ ftpW: z.number().nullable(), cssSecPer100m: z.number().nullable() })
-    .partial()
-    .optional(),
+  /** What a test's result replaced, and with what, for taking the completion back. */
+  thresholdsBefore: thresholdsSchema.optional(),
+  thresholdsMeasured: thresholdsSchema.optional(),
 })
 export type PlannedSession = z.infer<typeof sessionSchema>
 

@@ -10,6 +10,7 @@ import { progressSchema, sessionSchema, weekSchema } from './plan'
 import { profileSchema, userSchema } from './profile'
 import type { Profile, User } from './profile'
 import { activitySchema, analysisSchema } from './training'
+import type { Activity } from './training'
 
 /** The engine's whole input, on the phone and on the server: the last six weeks and the future. */
 export const stateSchema = z.object({
@@ -49,6 +50,14 @@ export type OnboardedState = AthleteState & { profile: Profile; goal: Goal }
 
 export function isOnboarded(state: AthleteState): state is OnboardedState {
   return state.profile !== null && state.goal !== null
+}
+
+/** The activity that finished a session. */
+export function activityOf(
+  { activities }: Pick<AthleteState, 'activities'>,
+  session: { id: string },
+): Activity | undefined {
+  return activities.find(({ matchedSessionId }) => matchedSessionId === session.id)
 }
 
 /** The present, for whoever runs the engine. */

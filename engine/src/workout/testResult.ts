@@ -1,6 +1,6 @@
-import { findTemplate } from '../library'
-import { flattenSteps } from '../library'
+import { findTemplate, flattenSteps } from '../library'
 import { RUN_METRES } from '../race'
+import { activityOf } from '../records'
 import type { OnboardedState, Payload, PlannedSession, Pool, SessionTemplate } from '../records'
 import { poolMetres } from './text'
 
@@ -71,13 +71,13 @@ export function testProtocolOf(template: SessionTemplate): TestProtocol | null {
 }
 
 /** A test that is done, as by an import, and whose result has not been entered. */
-export function lacksTestResult({ activities, efforts }: OnboardedState, session: PlannedSession): boolean {
+export function lacksTestResult(state: OnboardedState, session: PlannedSession): boolean {
   if (
     session.status !== 'done' ||
     session.thresholdsBefore ||
     findTemplate(session.templateId)?.role !== 'test'
   )
     return false
-  const activity = activities.find(({ matchedSessionId }) => matchedSessionId === session.id)
-  return !efforts.some(({ id, source }) => id === activity?.id && source === 'test')
+  const activity = activityOf(state, session)
+  return !state.efforts.some(({ id, source }) => id === activity?.id && source === 'test')
 }

@@ -1,12 +1,13 @@
-import { formatDay, windowStart } from '../calendar'
+import { formatDay } from '../calendar'
 import { isImpossible } from '../race'
 import { putRecords, Refusal } from '../records'
-import type { Activity, Day, OnboardedState } from '../records'
-import { requireOnboarded } from './context'
+import type { Day, OnboardedState } from '../records'
+import { ifLatest, requireOnboarded } from './context'
 import type { Handler, WriteContext } from './context'
 import { earlierImport, markedDone, plannedMatch } from './matching'
 import type { Incoming } from './matching'
 import { forgetActivity, recordActivity, replanIfLate } from './recording'
+import { sessionKey } from './stamps'
 
 /** The id of the activity that an import's entry becomes, unless it is a duplicate. */
 export function importedId(writeId: string, index: number): string {
@@ -59,15 +60,6 @@ function importOne(
   })
 }
 
-function replanned(state: OnboardedState, changed: Activity[], today: Day): OnboardedState {
-  const first = windowStart(today)
-  return replanIfLate(
-    state,
-    changed.map(({ date }) => date).filter((date) => date >= first),
-    today,
-  )
-}
-
 export const activitiesImported: Handler<'activitiesImported'> = (
   unchecked,
   { activities, connectionId },
@@ -82,11 +74,8 @@ export const activitiesImported: Handler<'activitiesImported'> = (
     state = importOne(state, { ...incoming, start }, importedId(context.writeId, index), context)
   })
   const known = new Set(before.activities)
-  state = replanned(
-    state,
-    state.activities.filter((activity) => !known.has(activity)),
-    context.today,
-  )
+  const dates = state.activities.filter((activity) => !known.has(activity)).map(({ date }) => date)
+  state = replanIfLate(state, dates, context.today)
   const connection = state.connections.find(({ id }) => id === connectionId)
   return connection ? putRecords(state, 'connections', { ...connection, lastSyncAt: context.now }) : state
 }
@@ -95,5 +84,10 @@ export const activityDeleted: Handler<'activityDeleted'> = (unchecked, { activit
   const state = requireOnboarded(unchecked)
   const activity = state.activities.find(({ id }) => id === activityId)
   if (!activity) throw new Refusal('That activity is no longer on record.', 'missing')
-  return replanned(forgetActivity(state, activity), [activity], context.today)
+  const forget = (old: OnboardedState): OnboardedState =>
+    replanIfLate(forgetActivity(old, activity), [activity.date], context.today)
+  const sessionId = activity.matchedSessionId
+  return sessionId === null
+    ? forget(state)
+    : ifLatest(state, sessionKey(sessionId, 'status'), context, forget)
 }

@@ -19,6 +19,7 @@ import {
   swapUndone,
 } from './sessions'
 import { advance, settle } from './settle'
+import { withCurrentKeys } from './stamps'
 import { targetChanged } from './target'
 
 const HANDLERS: { [Type in WriteType]: Handler<Type> } = {
@@ -78,7 +79,7 @@ export function applyWrite<Type extends WriteType>(
     at: write.at < clock.now ? write.at : clock.now,
     day: write.day < clock.today ? write.day : clock.today,
   }
-  const current = advance(state, clock)
+  const current = advance(withCurrentKeys(state), clock)
   const changed = HANDLERS[write.type](current, payload, context)
   return changed === current ? current : settle(changed, clock)
 }

@@ -1,25 +1,27 @@
-import { daysBetween, formatDay } from '../calendar'
-import { putResult } from '../race'
-import { isTriathlon, putRecords, Refusal } from '../records'
-import type { Activity, OnboardedState, Payload, PlannedSession } from '../records'
+import { DAY_MS, daysBetween, formatDay } from '../calendar'
+import { findTemplate } from '../library'
+import { describe } from '../planning'
+import { dropEffort, putResult } from '../race'
+import { activityOf, isTriathlon, putRecords, RACE_TEMPLATE_ID, Refusal } from '../records'
+import type { Activity, Day, OnboardedState, Payload, PlannedSession } from '../records'
 import { ifLatest, requireOnboarded } from './context'
 import type { Handler, WriteContext } from './context'
-import { findSession, sessionKey } from './findSession'
+import { changeSession, findSession } from './findSession'
+import { unplannedImport } from './matching'
 import { forgetActivity, recordActivity, reopen, reopened, replanIfLate } from './recording'
+import { sessionKey } from './stamps'
+import { withMeasured } from './thresholds'
 
-const DAY_MS = 86_400_000
-
-function activityOf(state: OnboardedState, session: PlannedSession): Activity | undefined {
-  return state.activities.find(({ matchedSessionId }) => matchedSessionId === session.id)
-}
+type Done = Payload<'sessionDone'>
+type Entry = Omit<Activity, 'isFlagged'>
 
 /** A session marked done on a later day counts on its own day; one done early counts on the day it was done. */
 function manualActivity(
   state: OnboardedState,
-  session: PlannedSession,
-  { durationMin, rpe, distanceM, test }: Payload<'sessionDone'>,
+  session: Pick<Activity, 'date' | 'sport'> & { id: string | null; isRace: boolean },
+  { durationMin, rpe, distanceM, test }: Done,
   context: WriteContext,
-): Omit<Activity, 'isFlagged'> {
+): Entry {
   const date = session.date < context.day ? session.date : context.day
   const finish = session.isRace ? test?.run : undefined
   return {
@@ -27,7 +29,7 @@ function manualActivity(
     userId: state.user.id,
     source: 'manual',
     externalId: null,
-    sport: session.isRace && isTriathlon(state.goal.distance) ? 'other' : session.sport,
+    sport: session.sport,
     start: new Date(Date.parse(context.at) - daysBetween(date, context.day) * DAY_MS).toISOString(),
     date,
     durationSec: finish?.timeSec ?? durationMin * 60,
@@ -38,43 +40,62 @@ function manualActivity(
   }
 }
 
-function withTestResult(
+/** A watch's own figures stay, and gain the effort. */
+function activityFor(
   state: OnboardedState,
-  activity: Pick<Activity, 'id' | 'date' | 'matchedSessionId'>,
-  { run, ...measured }: NonNullable<Payload<'sessionDone'>['test']>,
-): OnboardedState {
-  const session = state.sessions.find(({ id }) => id === activity.matchedSessionId)
-  let next = state
-  for (const field of ['ftpW', 'cssSecPer100m'] as const) {
-    const value = measured[field]
-    if (value === undefined || !session) continue
-    const thresholdsBefore = { [field]: state.profile[field], ...session.thresholdsBefore }
-    next = putRecords({ ...next, profile: { ...next.profile, [field]: value } }, 'sessions', {
-      ...session,
-      thresholdsBefore,
-    })
-  }
-  const source = session?.isRace ? 'entered' : 'test'
-  return run ? putResult(next, { ...run, id: activity.id, date: activity.date, source }) : next
+  session: PlannedSession,
+  payload: Done,
+  context: WriteContext,
+): Entry {
+  const sport = session.isRace && isTriathlon(state.goal.distance) ? 'other' : session.sport
+  const manual = manualActivity(state, { ...session, sport }, payload, context)
+  const earlier = activityOf(state, session) ?? unplannedImport(state, session, manual)
+  if (!earlier) return manual
+  return earlier.source === 'import'
+    ? { ...earlier, rpe: payload.rpe, matchedSessionId: session.id }
+    : { ...manual, id: earlier.id, start: earlier.start, date: earlier.date }
 }
 
-/** Marking a done session again corrects it. A watch's own figures stay, and gain the effort. */
+/** The athlete did the sport that they saw, even if another device has swapped it since. */
+function inSportSeen(state: OnboardedState, session: PlannedSession, { seen }: Done): PlannedSession {
+  const template = seen && findTemplate(seen.templateId)
+  if (!template || template.sport === session.sport || activityOf(state, session)?.source === 'import')
+    return session
+  return { ...session, ...describe(template, seen.durationMin, state.profile), steps: null }
+}
+
+function withRunResult(
+  state: OnboardedState,
+  { id, date }: Entry,
+  { test }: Done,
+  source: 'entered' | 'test',
+): OnboardedState {
+  return test?.run ? putResult(state, { ...test.run, id, date, source }) : state
+}
+
+/** A race can't be rebuilt once its goal has changed, so it is kept as an activity alone. */
+function raceKept(state: OnboardedState, date: Day, payload: Done, context: WriteContext): OnboardedState {
+  const sport = payload.test?.run ? 'run' : 'other'
+  const activity = manualActivity(state, { id: null, date, sport, isRace: true }, payload, context)
+  const recorded = withRunResult(recordActivity(state, activity), activity, payload, 'entered')
+  return replanIfLate(recorded, [activity.date], context.today)
+}
+
+/** Marking a done session again corrects it. A completion outlives its session's deletion, since it did happen. */
 export const sessionDone: Handler<'sessionDone'> = (unchecked, payload, context) => {
-  const session = findSession(requireOnboarded(unchecked), payload)
-  return ifLatest(requireOnboarded(unchecked), sessionKey(session, 'status'), context, (state) => {
+  const current = requireOnboarded(unchecked)
+  const { sessionId, seen } = payload
+  if (seen?.templateId === RACE_TEMPLATE_ID && !current.sessions.some(({ id }) => id === sessionId))
+    return raceKept(current, seen.date, payload, context)
+  const session = inSportSeen(current, findSession(current, payload), payload)
+  return ifLatest(current, sessionKey(sessionId, 'status'), context, (state) => {
     if (session.isRace && session.date > context.day) {
       throw new Refusal(`Your race is on ${formatDay(session.date)}. Mark it done once you have raced.`)
     }
-    const earlier = activityOf(state, session)
-    const manual = manualActivity(state, session, payload, context)
-    const activity =
-      earlier?.source === 'import'
-        ? { ...earlier, rpe: payload.rpe }
-        : earlier
-          ? { ...manual, id: earlier.id, start: earlier.start, date: earlier.date }
-          : manual
+    const activity = activityFor(state, session, payload, context)
     const recorded = recordActivity(putRecords(state, 'sessions', session), activity)
-    const tested = withTestResult(recorded, activity, payload.test ?? {})
+    const measured = withMeasured(recorded, sessionId, payload.test ?? {}, context)
+    const tested = withRunResult(measured, activity, payload, session.isRace ? 'entered' : 'test')
     // A race is analysed against its result.
     return replanIfLate(
       session.isRace ? recordActivity(tested, activity) : tested,
@@ -84,7 +105,7 @@ export const sessionDone: Handler<'sessionDone'> = (unchecked, payload, context)
   })
 }
 
-/** Takes back a completion. An imported activity did happen, so it stays as unplanned training. */
+/** Takes back a completion and what was entered for it. An imported activity did happen, so it stays as unplanned. */
 function withoutCompletion(
   state: OnboardedState,
   session: PlannedSession,
@@ -92,25 +113,24 @@ function withoutCompletion(
 ): OnboardedState {
   const activity = activityOf(state, session)
   if (!activity) return reopen(state, session)
-  if (activity.source === 'manual')
-    return replanIfLate(forgetActivity(state, activity), [activity.date], context.today)
-  return recordActivity(reopen(state, session), {
-    ...activity,
-    matchedSessionId: null,
-  })
+  const open =
+    activity.source === 'manual'
+      ? forgetActivity(state, activity)
+      : recordActivity(reopen(dropEffort(state, activity.id), session), {
+          ...activity,
+          rpe: null,
+          matchedSessionId: null,
+        })
+  return replanIfLate(open, [activity.date], context.today)
 }
 
-export const sessionSkipped: Handler<'sessionSkipped'> = (unchecked, payload, context) => {
-  const session = findSession(requireOnboarded(unchecked), payload)
-  return ifLatest(requireOnboarded(unchecked), sessionKey(session, 'status'), context, (state) => {
+export const sessionSkipped: Handler<'sessionSkipped'> = (unchecked, payload, context) =>
+  changeSession(unchecked, payload, 'status', context, (state, session) => {
     const open = session.status === 'done' ? withoutCompletion(state, session, context) : state
     return putRecords(open, 'sessions', { ...reopened(session), status: 'skipped' })
   })
-}
 
-export const sessionReopened: Handler<'sessionReopened'> = (unchecked, { sessionId }, context) => {
-  const session = findSession(requireOnboarded(unchecked), { sessionId })
-  return ifLatest(requireOnboarded(unchecked), sessionKey(session, 'status'), context, (state) =>
+export const sessionReopened: Handler<'sessionReopened'> = (unchecked, { sessionId }, context) =>
+  changeSession(unchecked, { sessionId }, 'status', context, (state, session) =>
     withoutCompletion(state, session, context),
   )
-}

@@ -25,7 +25,9 @@ export function isSuperseded(state: AthleteState, key: string, context: WriteCon
 }
 
 export function stamp<State extends AthleteState>(state: State, key: string, context: WriteContext): State {
-  return { ...state, stamps: { ...state.stamps, [key]: context.at } }
+  return isSuperseded(state, key, context)
+    ? state
+    : { ...state, stamps: { ...state.stamps, [key]: context.at } }
 }
 
 /** Last write wins: makes the change and stamps `key`, unless a later write has stamped it. */

@@ -3,8 +3,9 @@ import { addDays, formatDay } from '../calendar'
 import { applyReductions, replan } from '../planning'
 import { dropRecords, putRecords, Refusal } from '../records'
 import type { AthleteState, Day, HealthEpisode, OnboardedState } from '../records'
-import { ifLatest, requireOnboarded } from './context'
+import { ifLatest, requireOnboarded, stamp } from './context'
 import type { Handler } from './context'
+import { episodeKey } from './stamps'
 
 const OLDEST_START_DAYS = 366
 const MOST_SYMPTOMS = 60
@@ -35,6 +36,7 @@ export const episodeStarted: Handler<'episodeStarted'> = (unchecked, payload, co
   if (symptoms.length > MOST_SYMPTOMS) {
     throw new Refusal(`An episode can list ${MOST_SYMPTOMS} symptoms at most.`, 'invalid', 'symptoms')
   }
+  const hasRedFlag = redFlagsIn(reported).length > 0
   const episode: HealthEpisode = {
     id: open?.id ?? context.writeId,
     userId: state.user.id,
@@ -42,14 +44,18 @@ export const episodeStarted: Handler<'episodeStarted'> = (unchecked, payload, co
     start: open && open.start < start ? open.start : start,
     end: null,
     symptoms,
-    clearedOn: redFlagsIn(reported).length > 0 ? null : (open?.clearedOn ?? null),
+    clearedOn: hasRedFlag ? null : (open?.clearedOn ?? null),
     returnStep: 0,
     stageStarts: [],
     normalDayMin: null,
     recoveredOn: null,
     availableMinutes: null,
   }
-  return replanned(putRecords(state, 'episodes', episode), context.today)
+  // An end or a clearance from before this report says nothing about it.
+  let next = putRecords(state, 'episodes', episode)
+  if (open) next = stamp(next, episodeKey(open.id, 'end'), context)
+  if (open && hasRedFlag) next = stamp(next, episodeKey(open.id, 'clearance'), context)
+  return replanned(next, context.today)
 }
 
 /** Also changes the available minutes of a return that is under way. */
@@ -63,7 +69,7 @@ export const episodeEnded: Handler<'episodeEnded'> = (unchecked, payload, contex
   }
   if (end > context.today)
     throw new Refusal('It cannot end in the future. End it once you feel well.', 'invalid', 'end')
-  return ifLatest(requireOnboarded(unchecked), `episode:${episode.start}:${episode.id}`, context, (state) => {
+  return ifLatest(requireOnboarded(unchecked), episodeKey(episode.id, 'end'), context, (state) => {
     const availableMinutes =
       payload.availableMinutes === undefined ? episode.availableMinutes : payload.availableMinutes
     const normalDayMin = episode.normalDayMin ?? normalDayMinutes(state, context.today)
@@ -78,14 +84,18 @@ export const episodeCleared: Handler<'episodeCleared'> = (unchecked, { episodeId
   const state = requireOnboarded(unchecked)
   const episode = findEpisode(state, episodeId)
   if (episode.clearedOn !== null || redFlagsIn(episode.symptoms).length === 0) return state
-  return replanned(putRecords(state, 'episodes', { ...episode, clearedOn: context.day }), context.today)
+  return ifLatest(state, episodeKey(episodeId, 'clearance'), context, (old) =>
+    replanned(putRecords(old, 'episodes', { ...episode, clearedOn: context.day }), context.today),
+  )
 }
 
 /** For an episode that was entered by mistake: the plan is as if it had never been. */
 export const episodeRemoved: Handler<'episodeRemoved'> = (unchecked, { episodeId }, context) => {
   const episode = findEpisode(unchecked, episodeId)
-  return replanned(
-    dropRecords(requireOnboarded(unchecked), 'episodes', (other) => other === episode),
-    context.today,
+  return ifLatest(requireOnboarded(unchecked), episodeKey(episodeId, 'end'), context, (state) =>
+    replanned(
+      dropRecords(state, 'episodes', (other) => other === episode),
+      context.today,
+    ),
   )
 }

@@ -1,9 +1,12 @@
 import { findTemplate } from '../library'
 import { describe, newSession } from '../planning'
 import { isFinished, Refusal } from '../records'
-import type { OnboardedState, Payload, PlannedSession, SessionTemplate } from '../records'
+import type { AthleteState, OnboardedState, Payload, PlannedSession, SessionTemplate } from '../records'
+import { ifLatest, isSuperseded, requireOnboarded } from './context'
+import type { WriteContext } from './context'
+import { sessionKey } from './stamps'
 
-export type OnSession = Payload<'sessionSkipped'>
+type OnSession = Payload<'sessionSkipped'>
 
 export function requireTemplate(templateId: string): SessionTemplate {
   const template = findTemplate(templateId)
@@ -25,6 +28,7 @@ export function findSession(state: OnboardedState, { sessionId, seen }: OnSessio
     id: sessionId,
     date: session?.date ?? seen.date,
     why: 'Kept as you saw it when you chose it.',
+    ...(sessionKey(sessionId, 'deleted') in state.stamps && { origin: 'athlete' as const, isPinned: true }),
   }
   return newSession(state.user.id, describe(template, seen.durationMin, state.profile), fields)
 }
@@ -37,7 +41,18 @@ function isKnownAs(session: PlannedSession, template: SessionTemplate): boolean 
   )
 }
 
-/** Stamps hold the day in their key, so that they leave the state with the session. */
-export function sessionKey({ id, date }: PlannedSession, part: 'status' | 'date' | 'template'): string {
-  return `session:${part}:${id}${/\d{4}-\d\d-\d\d-\w+$/.test(id) ? '' : `:${date}`}`
+/** Changes one part of a session, unless a later write has changed that part or deleted the session. */
+export function changeSession(
+  unchecked: AthleteState,
+  payload: OnSession,
+  part: 'status' | 'date' | 'template',
+  context: WriteContext,
+  change: (state: OnboardedState, session: PlannedSession) => OnboardedState,
+): OnboardedState {
+  const current = requireOnboarded(unchecked)
+  const { sessionId } = payload
+  const isGone = !current.sessions.some(({ id }) => id === sessionId)
+  if (isGone && isSuperseded(current, sessionKey(sessionId, 'deleted'), context)) return current
+  const session = findSession(current, payload)
+  return ifLatest(current, sessionKey(sessionId, part), context, (state) => change(state, session))
 }

@@ -6,6 +6,12 @@ import { ifLatest, requireOnboarded } from './context'
 import type { Handler, WriteContext } from './context'
 
 const FURTHEST_RACE_DAYS = 731
+const RACE_FIELDS = ['raceDate', 'courseName', 'courseElevationM'] as const
+
+export function checkGoalSeen({ goal }: OnboardedState, goalId: string | undefined, what: string): void {
+  if (goalId !== undefined && goalId !== goal.id)
+    throw new Refusal(`That ${what} was for your previous goal, so it was not saved.`, 'conflict')
+}
 
 function checkRaceDate(raceDate: Day | null | undefined, day: Day, field: string): Day {
   if (!raceDate) throw new Refusal('Choose the date of your race.', 'invalid', field)
@@ -57,13 +63,17 @@ export function startGoal(state: OnboardedState, goal: Goal, today: Day): Onboar
 
 export const goalStarted: Handler<'goalStarted'> = (unchecked, payload, context) => {
   const goal = newGoal(requireOnboarded(unchecked), payload, context)
-  return ifLatest(requireOnboarded(unchecked), 'goal', context, (state) =>
-    startGoal(state, goal, context.today),
-  )
+  return ifLatest(requireOnboarded(unchecked), 'goal', context, (state) => {
+    // The new goal's fields date from this write, whenever those of the goal before were last changed.
+    const keys = ['goal:target', ...RACE_FIELDS.map((field) => `race:${field}`)]
+    const stamps = { ...state.stamps, ...Object.fromEntries(keys.map((key) => [key, context.at])) }
+    return startGoal({ ...state, stamps }, goal, context.today)
+  })
 }
 
 export const raceEdited: Handler<'raceEdited'> = (unchecked, payload, context) => {
   let state = requireOnboarded(unchecked)
+  checkGoalSeen(state, payload.goalId, 'change')
   if (state.goal.type !== 'race' || state.goal.status !== 'active') {
     throw new Refusal('There is no race to edit. Set a race goal first.', 'conflict')
   }
@@ -71,7 +81,7 @@ export const raceEdited: Handler<'raceEdited'> = (unchecked, payload, context) =
   if (payload.raceDate !== undefined && payload.raceDate !== before) {
     checkRaceDate(payload.raceDate, context.day, 'raceDate')
   }
-  for (const field of ['raceDate', 'courseName', 'courseElevationM'] as const) {
+  for (const field of RACE_FIELDS) {
     const value = payload[field] === '' ? null : payload[field]
     if (value === undefined) continue
     state = ifLatest(state, `race:${field}`, context, (old) => ({

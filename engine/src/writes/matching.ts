@@ -1,10 +1,10 @@
+import { MINUTE_MS } from '../calendar'
 import { findTemplate } from '../library'
+import { activityOf } from '../records'
 import type { Activity, Instant, OnboardedState, Payload, PlannedSession } from '../records'
-import { sessionKey } from './findSession'
+import { sessionKey } from './stamps'
 
 export type Incoming = Payload<'activitiesImported'>['activities'][number]
-
-const MINUTE_MS = 60_000
 
 const isNear = (a: number, b: number, share: number, least = 0): boolean =>
   Math.abs(a - b) <= Math.max(least, share * Math.max(a, b))
@@ -42,8 +42,29 @@ export function earlierImport({ activities }: OnboardedState, incoming: Incoming
 }
 
 /** A watch calls a planned walk "other". */
-function isSportOf(session: PlannedSession, { sport }: Incoming): boolean {
+function isSportOf(session: PlannedSession, { sport }: Pick<Activity, 'sport'>): boolean {
   return session.sport === sport || (sport === 'other' && findTemplate(session.templateId)?.role === 'walk')
+}
+
+type Timed = Pick<Activity, 'durationSec'>
+const isRoughlyAsLong = (a: Timed, b: Timed): boolean => isNear(a.durationSec, b.durationSec, 0.3, 300)
+
+/** The import that a "Mark done" entry speaks of, where it came first and finished no session. */
+export function unplannedImport(
+  { activities }: OnboardedState,
+  session: PlannedSession,
+  entry: Timed & Pick<Activity, 'date'>,
+): Activity | undefined {
+  const imports = activities.filter(
+    (old) =>
+      old.source === 'import' &&
+      old.matchedSessionId === null &&
+      !old.isFlagged &&
+      old.date === entry.date &&
+      isSportOf(session, old) &&
+      isRoughlyAsLong(old, entry),
+  )
+  return closest(imports, (old) => Math.abs(old.durationSec - entry.durationSec))
 }
 
 /**
@@ -57,11 +78,11 @@ export function markedDone(state: OnboardedState, incoming: Incoming, now: Insta
     // A whole triathlon is marked done as one entry, and its last leg takes that entry's place.
     if (session?.isRace && old.sport === 'other')
       return incoming.sport === 'run' || incoming.sport === 'other'
-    const tappedAt = (session && state.stamps[sessionKey(session, 'status')]) ?? old.start
+    const tappedAt = (session && state.stamps[sessionKey(session.id, 'status')]) ?? old.start
     const afterTapMs = Date.parse(incoming.start) - Date.parse(tappedAt) - old.durationSec * 1000
     return (
       (old.sport === incoming.sport || (session !== undefined && isSportOf(session, incoming))) &&
-      isNear(old.durationSec, incoming.durationSec, 0.3, 300) &&
+      isRoughlyAsLong(old, incoming) &&
       (afterTapMs < 180 * MINUTE_MS || incoming.start > now)
     )
   })
@@ -76,14 +97,14 @@ export interface Match {
 
 /** The day's open session in that sport that is nearest in length. A few minutes don't finish a long session. */
 export function plannedMatch(state: OnboardedState, incoming: Incoming): Match | undefined {
-  const gap = (session: PlannedSession, { durationSec }: Pick<Activity, 'durationSec'>): number =>
+  const gap = (session: PlannedSession, { durationSec }: Timed): number =>
     Math.abs(session.durationMin * 60 - durationSec)
   const matches = state.sessions
     .filter((session) => session.date === incoming.date && isSportOf(session, incoming))
     .filter(({ durationMin }) => incoming.durationSec / 60 >= Math.min(20, durationMin / 3))
     .map((session) => ({
       session,
-      displaced: state.activities.find((old) => old.matchedSessionId === session.id),
+      displaced: activityOf(state, session),
     }))
   const open = matches.filter(({ session }) => session.status === 'planned')
   const heldByWorse = matches.filter(

@@ -5,15 +5,19 @@ import { dropEffort, isImpossible } from '../race'
 import { dropRecords, putRecords } from '../records'
 import type { Activity, Day, OnboardedState, PlannedSession } from '../records'
 import { sessionSteps } from '../workout'
+import { withoutMeasured } from './thresholds'
 
-export function reopened({ thresholdsBefore, ...session }: PlannedSession): PlannedSession {
+export function reopened({
+  thresholdsBefore,
+  thresholdsMeasured,
+  ...session
+}: PlannedSession): PlannedSession {
   return { ...session, status: 'planned', steps: null }
 }
 
 /** Opens a finished session again, and takes back the thresholds that it set as a test. */
 export function reopen(state: OnboardedState, session: PlannedSession): OnboardedState {
-  const profile = session.thresholdsBefore ? { ...state.profile, ...session.thresholdsBefore } : state.profile
-  return putRecords({ ...state, profile }, 'sessions', reopened(session))
+  return putRecords(withoutMeasured(state, session), 'sessions', reopened(session))
 }
 
 /** Stores an activity, finishes the session that it matches, and analyses it. */

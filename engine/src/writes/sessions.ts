@@ -4,9 +4,10 @@ import { dropRecords, fingerprint, isFinished, putRecords, Refusal } from '../re
 import type { Day, OnboardedState, PlannedSession, SessionTemplate } from '../records'
 import { formatMinutes } from '../units'
 import { minutesRange, sessionSteps } from '../workout'
-import { ifLatest, requireOnboarded } from './context'
+import { isSuperseded, requireOnboarded, stamp } from './context'
 import type { Handler } from './context'
-import { findSession, requireTemplate, sessionKey } from './findSession'
+import { changeSession, findSession, requireTemplate } from './findSession'
+import { sessionKey } from './stamps'
 
 const MOST_SESSIONS_A_DAY = 10
 const WEEKS_AHEAD = 8
@@ -104,21 +105,26 @@ function withBrick(state: OnboardedState, session: PlannedSession): PlannedSessi
   return [session, ...(session.brickId === null ? [] : state.sessions.filter(isPartner))]
 }
 
-export const sessionDeleted: Handler<'sessionDeleted'> = (unchecked, { sessionId, seen }) => {
+export const sessionDeleted: Handler<'sessionDeleted'> = (unchecked, { sessionId, seen }, context) => {
   const state = requireOnboarded(unchecked)
-  if (seen && !state.sessions.some(({ id }) => id === sessionId)) return state
+  if (seen && !state.sessions.some(({ id }) => id === sessionId))
+    return stamp(state, sessionKey(sessionId, 'deleted'), context)
   const session = findSession(state, { sessionId })
   if (session.origin !== 'athlete')
     throw new Refusal('Only a session that you added can be removed. Skip this one instead.', 'conflict')
   if (session.status === 'done') throw new Refusal("A session that is done can't be removed.", 'conflict')
+  const parts = ['status', 'date', 'template'] as const
+  if (parts.some((part) => isSuperseded(state, sessionKey(sessionId, part), context))) return state
   const going = withBrick(state, session)
-  return dropRecords(state, 'sessions', (each) => going.includes(each))
+  return going.reduce(
+    (next, { id }) => stamp(next, sessionKey(id, 'deleted'), context),
+    dropRecords(state, 'sessions', (each) => going.includes(each)),
+  )
 }
 
-export const sessionMoved: Handler<'sessionMoved'> = (unchecked, payload, context) => {
-  const { date } = payload
-  const session = findSession(requireOnboarded(unchecked), payload)
-  return ifLatest(requireOnboarded(unchecked), sessionKey(session, 'date'), context, (state) => {
+export const sessionMoved: Handler<'sessionMoved'> = (unchecked, payload, context) =>
+  changeSession(unchecked, payload, 'date', context, (state, session) => {
+    const { date } = payload
     checkOpen(session, 'moved')
     checkDay(state, date, context.day)
     if (date === state.goal.raceDate)
@@ -131,46 +137,42 @@ export const sessionMoved: Handler<'sessionMoved'> = (unchecked, payload, contex
       )
     }
     const weekId = weekIdOf(state.user.id, date)
-    return putRecords(
-      state,
-      'sessions',
-      ...withBrick(state, session).map((each) => ({ ...each, date, weekId, isPinned: true })),
+    const moved = withBrick(state, session).map((each) => ({ ...each, date, weekId, isPinned: true }))
+    return moved.reduce(
+      (next, { id }) => stamp(next, sessionKey(id, 'date'), context),
+      putRecords(state, 'sessions', ...moved),
     )
   })
-}
 
 export const sessionSwapped: Handler<'sessionSwapped'> = (unchecked, payload, context) => {
-  const session = findSession(requireOnboarded(unchecked), payload)
   const template = requireTemplate(payload.templateId)
-  return ifLatest(requireOnboarded(unchecked), sessionKey(session, 'template'), context, (state) => {
+  return changeSession(unchecked, payload, 'template', context, (state, session) => {
     checkOpen(session, 'swapped')
-    const { why, isPinned } = session
+    const { why, isPinned, swappedFrom, firstSwappedFrom = swappedFrom } = session
     const isFit = template.id === session.prescribed.templateId
     return putRecords(state, 'sessions', {
       ...prescribed(state, session, template, checkedMinutes(state, template, payload.durationMin)),
       isPinned: true,
       swappedFrom: { ...session.prescribed, why, isPinned },
+      ...(firstSwappedFrom && { firstSwappedFrom }),
       why: isFit ? why : `You chose this in place of ${session.name}.`,
     })
   })
 }
 
-export const swapUndone: Handler<'swapUndone'> = (unchecked, payload, context) => {
-  const session = findSession(requireOnboarded(unchecked), { sessionId: payload.sessionId })
-  return ifLatest(requireOnboarded(unchecked), sessionKey(session, 'template'), context, (state) => {
+/** Takes back the last swap. One more undo then leads to the session as it was planned. */
+export const swapUndone: Handler<'swapUndone'> = (unchecked, { sessionId }, context) =>
+  changeSession(unchecked, { sessionId }, 'template', context, (state, { firstSwappedFrom, ...session }) => {
     checkOpen(session, 'swapped back')
     if (!session.swappedFrom) throw new Refusal('This session has no swap to undo.', 'conflict')
     const { templateId, durationMin, why, isPinned } = session.swappedFrom
-    const wasMoved = sessionKey(session, 'date') in state.stamps
-    const restored = prescribed(state, session, requireTemplate(templateId), durationMin)
     return putRecords(state, 'sessions', {
-      ...restored,
+      ...prescribed(state, session, requireTemplate(templateId), durationMin),
       why,
-      isPinned: isPinned || wasMoved,
-      swappedFrom: null,
+      isPinned: isPinned || sessionKey(sessionId, 'date') in state.stamps,
+      swappedFrom: firstSwappedFrom ?? null,
     })
   })
-}
 
 export const sessionsPushed: Handler<'sessionsPushed'> = (unchecked, { sessionIds }) => {
   const state = requireOnboarded(unchecked)

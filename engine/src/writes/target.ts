@@ -2,15 +2,14 @@ import { withTarget } from '../race'
 import { isSame, Refusal } from '../records'
 import { ifLatest, requireOnboarded } from './context'
 import type { Handler } from './context'
+import { checkGoalSeen } from './goals'
 
 const CHANGES_KEPT = 30
 
 export const targetChanged: Handler<'targetChanged'> = (unchecked, payload, context) => {
   const current = requireOnboarded(unchecked)
   const { goal } = current
-  if (payload.goalId !== undefined && payload.goalId !== goal.id) {
-    throw new Refusal('That target was for your previous goal, so it was not saved.', 'conflict')
-  }
+  checkGoalSeen(current, payload.goalId, 'target')
   if (goal.status !== 'active' && context.day > (goal.raceDate ?? '')) {
     throw new Refusal('This race is over. Set a new goal first, then its target.', 'conflict')
   }

@@ -1,7 +1,7 @@
-import { addDays, windowStart } from '../calendar'
 import { withinWindow } from '../planning'
 import { COLLECTION_NAMES, COLLECTIONS, isSame } from '../records'
 import type { AthleteState, CollectionName, Day, RecordOf } from '../records'
+import { withoutOldStamps } from './stamps'
 
 export const MESSAGES_IN_STATE = 60
 
@@ -11,14 +11,7 @@ export function trimState(state: AthleteState, today: Day): AthleteState {
   if (trimmed.messages.length > MESSAGES_IN_STATE) {
     trimmed = { ...trimmed, messages: trimmed.messages.slice(-MESSAGES_IN_STATE) }
   }
-  // A stamp keyed by a day goes with that day's records. The others are few, and stay.
-  const oldestStampDay = addDays(windowStart(today), -14)
-  const isOld = (key: string): boolean => (/\d{4}-\d\d-\d\d/.exec(key)?.[0] ?? today) < oldestStampDay
-  if (!Object.keys(trimmed.stamps).some(isOld)) return trimmed
-  return {
-    ...trimmed,
-    stamps: Object.fromEntries(Object.entries(trimmed.stamps).filter(([key]) => !isOld(key))),
-  }
+  return withoutOldStamps(trimmed, today)
 }
 
 export type Changes = { [Name in CollectionName]?: { put: RecordOf<Name>[]; removedKeys: string[] } }

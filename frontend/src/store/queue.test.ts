@@ -46,6 +46,13 @@ describe('a tap', () => {
     expect(JSON.parse(sentWrites(device)[0].data)).toEqual({ seen: { date, templateId, durationMin } })
   })
 
+  it('on the race names the goal that was seen', async () => {
+    const { device } = await signedInDevice()
+    device.tap('raceEdited', { courseName: 'Lakeside' })
+    await device.app.refresh()
+    expect(JSON.parse(sentWrites(device)[0].data).goalId).toBe(device.athlete.goal.id)
+  })
+
   it('changes the screen once, however the answers arrive', async () => {
     const { device } = await signedInDevice()
     const before = device.athlete

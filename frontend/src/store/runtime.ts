@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@coach/engine/calendar'
 import { createAccountActions } from './accountActions'
 import type { AccountActions } from './accountActions'
 import { createCore, readClock } from './core'
@@ -5,7 +6,6 @@ import type { Core } from './core'
 import type { Device } from './device'
 import { timezoneSeen } from './slices/preferences'
 import { Sync } from './sync'
-import { MINUTE_MS } from './time'
 import { queueWrite } from './write'
 import type { MakeWrite } from './write'
 

@@ -1,10 +1,7 @@
-import { daysBetween } from '@coach/engine/calendar'
+import { DAY_MS, daysBetween } from '@coach/engine/calendar'
 import type { AthleteState, Day, Instant } from '@coach/engine/records'
 import { lruMemoize } from '@reduxjs/toolkit'
 import type { QueuedWrite } from '../services/writes'
-
-export const MINUTE_MS = 60_000
-const DAY_MS = 24 * 60 * MINUTE_MS
 
 const PARTS = {
   year: 'numeric',

@@ -24,8 +24,13 @@ export const refused = (message: string, field: string | null = null): Refused =
   field,
 })
 
-/** Adds the session as the athlete sees it, so that the write still lands if the plan has changed meanwhile. */
-function withSeen(payload: QueuedWrite['payload'], athlete: AthleteState | null): object {
+/** Adds the goal or session that the athlete sees, so that the write lands rightly if the plan changes meanwhile. */
+function withSeen(
+  type: QueuedWriteType,
+  payload: QueuedWrite['payload'],
+  athlete: AthleteState | null,
+): object {
+  if (type === 'raceEdited') return { goalId: athlete?.goal?.id, ...payload }
   const session = 'sessionId' in payload && athlete?.sessions.find(({ id }) => id === payload.sessionId)
   if (!session || ('seen' in payload && payload.seen)) return payload
   const { date, templateId, durationMin } = session
@@ -54,7 +59,7 @@ export function queueWrite(core: Core, type: QueuedWriteType, input: QueuedWrite
       at: nextStamp(stamps, root.view.nowMs, clock.today, select.timezone(root)),
       day: clock.today,
       type,
-      payload: parseOrRefuse(QUEUED_PAYLOADS[type], withSeen(input, seenByAthlete)),
+      payload: parseOrRefuse(QUEUED_PAYLOADS[type], withSeen(type, input, seenByAthlete)),
     }
     core.projection.extend(server, writes, write, clock)
     void storeWrites(core, queue, write)
