@@ -4,6 +4,7 @@ import type { Services } from '../services'
 import { claimDue, lockAthlete } from '../storage/athletes'
 import type { Database } from '../storage/database'
 import { loadRows, storeUpdate } from '../storage/states'
+import { workerEntry } from '../workers'
 import turnBatch from './weeklyWorker'
 import type { Batch, Turned } from './weeklyWorker'
 
@@ -14,10 +15,6 @@ const RETRY_AFTER_MS = 10 * 60_000
 /** A few athletes are planned sooner than threads start. */
 const BATCHES_WITHOUT_THREADS = 4
 const THREADS = 2
-const WORKER = new URL(
-  import.meta.url.endsWith('.ts') ? './sourceWorker.mjs' : './weeklyWorker.js',
-  import.meta.url,
-)
 
 function claimBatch({ database, time }: Services): Promise<Batch> {
   return database.write(async (transaction) => {
@@ -62,7 +59,7 @@ async function runUntilNoneDue(services: Services, signal?: AbortSignal): Promis
 
   if (!(await runBatches(turnBatch, BATCHES_WITHOUT_THREADS))) return count
   const pool = new Piscina<Batch, Turned[]>({
-    filename: WORKER.href,
+    ...workerEntry('athletes/weeklyWorker'),
     minThreads: THREADS,
     maxThreads: THREADS,
     resourceLimits: { maxOldGenerationSizeMb: 160, maxYoungGenerationSizeMb: 24 },

@@ -34,6 +34,18 @@ it('imports JSON once, analyses it, and moves the forecast at once', async () =>
   expect((await athlete.state()).forecast.predictedSec).toBe(before)
 })
 
+it('answers a repeated upload alike, and refuses another file under the same key', async () => {
+  const athlete = await server.onboard()
+  const upload = (text) => {
+    const form = new FormData()
+    form.append('file', new Blob([text]), 'run.tcx')
+    return athlete.call('POST', '/imports', form, { 'idempotency-key': 'one-upload' })
+  }
+  const first = await upload(tcx())
+  expect(await upload(tcx())).toMatchObject({ status: 200, body: first.body })
+  expect((await upload(tcx().replace('>1800<', '>3600<'))).status).toBe(409)
+})
+
 it("counts an activity on the athlete's own day", async () => {
   const { body } = await post(await server.onboard(), { ...RUN, start: '2026-12-31T23:10:00Z' })
   expect(body.imported[0].date).toBe('2027-01-01')

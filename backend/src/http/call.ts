@@ -68,18 +68,20 @@ export class Call<Body = unknown, Query = unknown> {
   async commit<Type extends WriteType>(
     type: Type,
     payload: PayloadOrMaker<Type>,
-    options: Pick<CommitOptions, 'withDays' | 'timezone'> = {},
+    { uploaded, ...options }: Pick<CommitOptions, 'withDays' | 'timezone'> & { uploaded?: string[] } = {},
   ): Promise<Committed> {
     const { 'idempotency-key': id, 'x-written-at': at } = parseOrRefuse(
       writeHeadersSchema,
       this.request.headers,
     )
     const suffix = this.commits++ === 0 ? '' : `-${this.commits}`
+    // An upload has no parsed body, so what was read from its files stands for it.
+    const digest = this.request.isMultipart()
+      ? fingerprint([type, uploaded])
+      : (this.digest ??= fingerprint([type, this.params, this.body]))
     const committed = await this.services.athletes.commit(this.athleteId, type, payload, {
       ...options,
-      key: id
-        ? { id: id + suffix, digest: (this.digest ??= fingerprint([type, this.params, this.body])) }
-        : undefined,
+      key: id ? { id: id + suffix, digest } : undefined,
       writtenAt: at ? Date.parse(at) : undefined,
     })
     this.version = committed.stored.version

@@ -26,6 +26,12 @@ test('onboarding reads any letter case, numbers as text, and null for a field le
   expect(forecast.predictedSec).toBe(3127)
 })
 
+test('a field with a default takes a number as text too', async () => {
+  const athlete = await server.register()
+  const { connection } = await athlete.ok('POST', '/connections', { name: 'Script', days: '30' })
+  expect(connection.expiresAt).toMatch(/^2027-02-03/)
+})
+
 test('null still clears a field that can be empty', async () => {
   const athlete = await server.onboard({ profile: { ftpW: 200, deloadEvery: 3 } })
   const profile = await athlete.ok('PATCH', '/profile', { ftpW: null, deloadEvery: null })

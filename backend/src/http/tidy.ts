@@ -35,7 +35,8 @@ export function tidy(schema: z.core.$ZodType, value: unknown): unknown {
   if (
     schema instanceof z.ZodOptional ||
     schema instanceof z.ZodNonOptional ||
-    schema instanceof z.ZodNullable
+    schema instanceof z.ZodNullable ||
+    schema instanceof z.ZodDefault
   )
     return tidy(schema.unwrap(), value)
   if (schema instanceof z.ZodNumber) return numberFromText(value)

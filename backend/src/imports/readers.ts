@@ -1,11 +1,7 @@
 import { Piscina } from 'piscina'
+import { workerEntry } from '../workers'
 import { LONGEST_READ_SEC } from './limits'
 import type { Reading, Upload } from './readUpload'
-
-const WORKER = new URL(
-  import.meta.url.endsWith('.ts') ? './sourceWorker.mjs' : './importWorker.js',
-  import.meta.url,
-)
 
 /** Worker threads that decode uploads, so that a large one holds up nobody's requests. They start on first use. */
 export class Readers {
@@ -13,7 +9,7 @@ export class Readers {
 
   async read(upload: Upload): Promise<Reading> {
     this.pool ??= new Piscina({
-      filename: WORKER.href,
+      ...workerEntry('imports/importWorker'),
       minThreads: 1,
       maxThreads: 2,
       idleTimeout: 60_000,

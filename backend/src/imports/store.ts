@@ -31,7 +31,10 @@ export async function storeEntries(call: Call, entries: DatedEntry[]): Promise<O
       ...(await daysImported(call.services.database.db, call.athleteId, externalIds)),
     ]
     const payload = { activities, connectionId: call.connectionId }
-    const { state, writeId } = await call.commit('activitiesImported', payload, { withDays })
+    const { state, writeId } = await call.commit('activitiesImported', payload, {
+      withDays,
+      uploaded: externalIds,
+    })
     const ids = new Set(activities.map((_, index) => importedId(writeId, index)))
     imported.push(...state.activities.filter(({ id }) => ids.has(id)))
   } while (first < entries.length)

@@ -25,9 +25,8 @@ export function xmlTime(text: string | undefined): number | undefined {
 /** Some apps write numbers with the phone's decimal comma. Neither format groups thousands. */
 export function xmlNumber(text: string | undefined): number | undefined {
   if (!text) return undefined
-  const value = Number(text)
-  if (!Number.isNaN(value)) return value
-  return text.includes(',') ? xmlNumber(text.replace(',', '.')) : undefined
+  const value = Number(text.replace(',', '.'))
+  return Number.isNaN(value) ? undefined : value
 }
 
 /** Reads a document with the reader that `readerFor` gives for its root element. */

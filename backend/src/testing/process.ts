@@ -12,7 +12,7 @@ const TSX = new URL('../../../node_modules/tsx/dist/loader.mjs', import.meta.url
 export const tempFolder = () => mkdtempSync(join(tmpdir(), 'coach-'))
 
 /** Runs a script with only the given settings, from a folder that has no `.env`. */
-export function spawnScript(file: string, args: string[], env: Record<string, string> = {}) {
+function spawnScript(file: string, args: string[], env: Record<string, string> = {}) {
   const child = spawn(process.execPath, [...(file.endsWith('.ts') ? ['--import', TSX] : []), file, ...args], {
     cwd: import.meta.dirname,
     env: { PATH: process.env.PATH, ...env },

@@ -6,7 +6,7 @@ import type { Instant, Pool, SingleStep, Target } from '@coach/engine/records'
 import { poolLengthM } from '@coach/engine/workout'
 
 /** What watches have been seen to take. The format itself documents no limits. */
-export const MOST_STEPS = 50
+const MOST_STEPS = 50
 const NAME_BYTES = 31
 const STEP_NAME_BYTES = 15
 const NOTES_BYTES = 199

@@ -12,7 +12,7 @@ export const messageTextSchema = z
   .min(1, 'Write a message first.')
   .max(LONGEST_MESSAGE, 'That message is too long. A message can have 2,000 characters at most.')
 
-export const proposedChangeSchema = z.discriminatedUnion('type', [
+const proposedChangeSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('targetTime'), targetTimeSec: targetTimeSchema.nullable() }),
   z.object({ type: z.literal('result'), ...performanceSchema.shape, date: daySchema }),
   z.object({ type: z.literal('dayOff'), dates: z.array(daySchema) }),

@@ -19,8 +19,8 @@ export type PinnedLegs = z.infer<typeof pinnedLegsSchema>
 export const verdictSchema = z.enum(['comfortable', 'realistic', 'ambitious', 'unrealistic'])
 export type Verdict = z.infer<typeof verdictSchema>
 
-export const courseNameSchema = z.string().trim().max(100, 'A race name can have 100 characters at most.')
-export const courseElevationSchema = wholeNumber('Elevation gain', 0, 10000, 'metres')
+const courseNameSchema = z.string().trim().max(100, 'A race name can have 100 characters at most.')
+const courseElevationSchema = wholeNumber('Elevation gain', 0, 10000, 'metres')
 
 export const goalSchema = z.object({
   id: idSchema,

@@ -40,4 +40,3 @@ export type HealthEpisode = z.infer<typeof episodeSchema>
 
 /** A day off or a travel day. */
 export const markedDaySchema = z.object({ userId: idSchema, date: daySchema })
-export type MarkedDay = z.infer<typeof markedDaySchema>

@@ -101,7 +101,7 @@ export const QUEUED_PAYLOADS = {
 }
 
 /** Writes that only the server makes, in answer to a call that needs it or on its own schedule. */
-export const SERVER_PAYLOADS = {
+const SERVER_PAYLOADS = {
   timePassed: nothing,
   sessionsPushed: z.object({ sessionIds: z.array(idSchema) }),
   activitiesImported: z.object({

@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { daySchema, distanceSchema, idSchema, sportSchema, zoneSchema } from './basics'
 import { stepSchema } from './template'
 
-export const phaseSchema = z.enum(['base', 'build', 'peak', 'taper', 'race', 'recovery', 'offseason'])
+const phaseSchema = z.enum(['base', 'build', 'peak', 'taper', 'race', 'recovery', 'offseason'])
 export type Phase = z.infer<typeof phaseSchema>
 
 export const PHASE_NAMES: Record<Phase, string> = {
@@ -37,10 +37,9 @@ export const weekSchema = z.object({
 })
 export type PlanWeek = z.infer<typeof weekSchema>
 
-export const prescriptionSchema = z.object({ templateId: idSchema, durationMin: z.number() })
-export type Prescription = z.infer<typeof prescriptionSchema>
+const prescriptionSchema = z.object({ templateId: idSchema, durationMin: z.number() })
 
-export const reductionSchema = z.object({
+const reductionSchema = z.object({
   cause: z.enum(['dayOff', 'episode', 'return', 'afterReturn', 'travel', 'exhausted', 'readiness', 'cycle']),
   note: z.string(),
 })
@@ -101,7 +100,7 @@ export function countsAsPlanned(session: PlannedSession): boolean {
   return session.status !== 'removed' && session.status !== 'paused'
 }
 
-export const familyLevelSchema = z.object({ level: z.number(), changedOn: daySchema })
+const familyLevelSchema = z.object({ level: z.number(), changedOn: daySchema })
 
 /** What the planner remembers of weeks that have left the state's window. */
 export const progressSchema = z.object({

@@ -14,7 +14,7 @@ export type User = z.infer<typeof userSchema>
 export const SHORTEST_TRAINING_DAY_MIN = 15
 
 /** Minutes free on each weekday. A missing weekday has none. */
-export const availabilitySchema = z
+const availabilitySchema = z
   .partialRecord(z.enum(WEEKDAYS), wholeNumber("A day's training time", 0, 1440, 'minutes'))
   .refine(
     (days) => Object.values(days).some((minutes) => minutes >= SHORTEST_TRAINING_DAY_MIN),

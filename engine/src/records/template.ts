@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { distanceSchema, equipmentSchema, idSchema, sportSchema, zoneSchema } from './basics'
 
-export const targetSchema = z.object({
+const targetSchema = z.object({
   /** `pace` is s/km, `power` W, `swimPace` s/100 m and `rpe` felt effort out of ten. */
   type: z.enum(['pace', 'power', 'swimPace', 'rpe']),
   low: z.number(),
@@ -10,7 +10,7 @@ export const targetSchema = z.object({
 export type Target = z.infer<typeof targetSchema>
 
 /** One stretch of work or rest, measured by exactly one of `sec`, `m` and `reps`. */
-export const singleStepSchema = z.object({
+const singleStepSchema = z.object({
   kind: z.enum(['warmup', 'work', 'recovery', 'rest', 'cooldown']),
   zone: zoneSchema,
   label: z.string(),
@@ -46,7 +46,7 @@ export const templatePhaseSchema = z.enum(['base', 'build', 'peak', 'taper', 're
 export type TemplatePhase = z.infer<typeof templatePhaseSchema>
 
 /** The job that a family does in a week. The planner picks by role, so a new family needs no planner code. */
-export const roleSchema = z.enum([
+const roleSchema = z.enum([
   'intro', // run-walk, first lengths
   'walk', // fills hours, outside the running limits
   'recovery',

@@ -14,6 +14,10 @@ export function unitName(units: Units): 'mi' | 'km' {
   return units === 'imperial' ? 'mi' : 'km'
 }
 
+export function capitalised(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1)
+}
+
 /** "3:45:00" or "22:30". Rounds first, so 359.6 s reads 6:00. */
 export function formatTime(sec: number): string {
   const whole = Math.round(sec)

@@ -23,7 +23,7 @@ export function poolLengthM(pool: Pool): number {
 }
 
 /** "400 yd (16 lengths)" */
-export function formatPoolDistance(distance: number, pool: Pool): string {
+function formatPoolDistance(distance: number, pool: Pool): string {
   const lengths = distance / lengthOf(pool)
   const count = `${Math.floor(lengths) || ''}${lengths % 1 ? '½' : ''}`
   return `${distance} ${pool === '25yd' ? 'yd' : 'm'} (${count} ${lengths > 1 ? 'lengths' : 'length'})`

@@ -3,7 +3,7 @@ import { COLLECTION_NAMES, COLLECTIONS, isSame } from '../records'
 import type { AthleteState, CollectionName, Day, RecordOf } from '../records'
 import { withoutOldStamps } from './stamps'
 
-export const MESSAGES_IN_STATE = 60
+const MESSAGES_IN_STATE = 60
 
 /** Drops what has left the window. The server keeps those records; they are only no longer sent. */
 export function trimState(state: AthleteState, today: Day): AthleteState {

@@ -1,4 +1,4 @@
-import { api } from './client'
+import { api, download } from './client'
 
 export async function changePassword(currentPassword: string, newPassword: string): Promise<void> {
   await api.post('/account/password', { currentPassword, newPassword })
@@ -7,9 +7,8 @@ export async function changePassword(currentPassword: string, newPassword: strin
 const EXPORT_TIMEOUT_MS = 60_000
 
 /** Every record that the server holds of the athlete, as a JSON file. Years of them take a while. */
-export async function fetchExport(): Promise<Uint8Array> {
-  const options = { responseType: 'arraybuffer', timeout: EXPORT_TIMEOUT_MS } as const
-  return new Uint8Array((await api.get<ArrayBuffer>('/account/export', options)).data)
+export function fetchExport(): Promise<Uint8Array> {
+  return download('/account/export', { timeout: EXPORT_TIMEOUT_MS })
 }
 
 export async function deleteAccount(): Promise<void> {

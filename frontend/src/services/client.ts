@@ -1,3 +1,4 @@
+import type { AxiosRequestConfig } from 'axios'
 import { API_URL } from '../platform/apiUrl'
 import { crashReporter } from '../platform/crashReporter'
 import { secureStore } from '../platform/secureStore'
@@ -12,3 +13,7 @@ export const credentials = new Credentials(secureStore)
 export const api = createApi(credentials, { baseURL: API_URL })
 
 reportFailedCalls(api, crashReporter)
+
+export async function download(path: string, options?: AxiosRequestConfig): Promise<Uint8Array> {
+  return new Uint8Array((await api.get<ArrayBuffer>(path, { ...options, responseType: 'arraybuffer' })).data)
+}

@@ -11,7 +11,15 @@ declare module 'axios' {
   }
 }
 
-export const TIMEOUT_MS = 10_000
+const TIMEOUT_MS = 10_000
+
+/** A refused download arrives as bytes too, and its message is for the athlete. */
+function decodeRefusal(error: unknown): never {
+  const response = isAxiosError(error) && error.config?.responseType === 'arraybuffer' && error.response
+  if (response && String(response.headers['content-type']).includes('json'))
+    response.data = JSON.parse(new TextDecoder().decode(response.data))
+  throw error
+}
 
 /** An axios instance that sends the token, and on a 401 renews it once and repeats the call. */
 export function createApi(credentials: Credentials, defaults: CreateAxiosDefaults): AxiosInstance {
@@ -42,6 +50,7 @@ export function createApi(credentials: Credentials, defaults: CreateAxiosDefault
     return config
   })
 
+  api.interceptors.response.use(undefined, decodeRefusal)
   api.interceptors.response.use(
     (response) => {
       // A hotel's sign-in page answers 200 to anything. Taken for the server, it would swallow writes.

@@ -1,19 +1,5 @@
 import type { Day } from '@coach/engine/records'
-import { isAxiosError } from 'axios'
-import { api } from './client'
-
-async function download(path: string, params?: object): Promise<Uint8Array> {
-  try {
-    return new Uint8Array((await api.get<ArrayBuffer>(path, { params, responseType: 'arraybuffer' })).data)
-  } catch (error) {
-    // A refusal arrives as bytes too, and its message is for the athlete.
-    const response = isAxiosError(error) ? error.response : undefined
-    if (response && String(response.headers['content-type']).includes('json')) {
-      response.data = JSON.parse(new TextDecoder().decode(response.data))
-    }
-    throw error
-  }
-}
+import { api, download } from './client'
 
 const sessionPath = (id: string) => `/sessions/${encodeURIComponent(id)}`
 
@@ -22,11 +8,11 @@ export function fetchSessionWorkout(sessionId: string): Promise<Uint8Array> {
 }
 
 export function fetchWeekWorkouts(from: Day): Promise<Uint8Array> {
-  return download('/weeks/workouts.zip', { from })
+  return download('/weeks/workouts.zip', { params: { from } })
 }
 
 export function fetchRaceWorkout(leg?: string): Promise<Uint8Array> {
-  return download('/race-plan/workout.fit', { leg })
+  return download('/race-plan/workout.fit', { params: { leg } })
 }
 
 export async function pushSession(sessionId: string): Promise<void> {
