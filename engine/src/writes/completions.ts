@@ -76,9 +76,14 @@ function withRunResult(
 /** A race can't be rebuilt once its goal has changed, so it is kept as an activity alone. */
 function raceKept(state: OnboardedState, date: Day, payload: Done, context: WriteContext): OnboardedState {
   const sport = payload.test?.run ? 'run' : 'other'
-  const activity = manualActivity(state, { id: null, date, sport, isRace: true }, payload, context)
-  const recorded = withRunResult(recordActivity(state, activity), activity, payload, 'entered')
-  return replanIfLate(recorded, [activity.date], context.today)
+  const manual = manualActivity(state, { id: null, date, sport, isRace: true }, payload, context)
+  const watched = unplannedImport(state, { sport, templateId: RACE_TEMPLATE_ID }, manual)
+  // It takes the race's id, so that marking the race done again corrects it.
+  const activity = watched ? { ...watched, rpe: payload.rpe } : { ...manual, id: payload.sessionId }
+  return ifLatest(state, sessionKey(payload.sessionId, 'status'), context, (old) => {
+    const recorded = withRunResult(recordActivity(old, activity), activity, payload, 'entered')
+    return replanIfLate(recorded, [activity.date], context.today)
+  })
 }
 
 /** Marking a done session again corrects it. A completion outlives its session's deletion, since it did happen. */

@@ -41,8 +41,10 @@ export function earlierImport({ activities }: OnboardedState, incoming: Incoming
   )
 }
 
+type Planned = Pick<Activity, 'sport'> & Pick<PlannedSession, 'templateId'>
+
 /** A watch calls a planned walk "other". */
-function isSportOf(session: PlannedSession, { sport }: Pick<Activity, 'sport'>): boolean {
+function isSportOf(session: Planned, { sport }: Pick<Activity, 'sport'>): boolean {
   return session.sport === sport || (sport === 'other' && findTemplate(session.templateId)?.role === 'walk')
 }
 
@@ -52,7 +54,7 @@ const isRoughlyAsLong = (a: Timed, b: Timed): boolean => isNear(a.durationSec, b
 /** The import that a "Mark done" entry speaks of, where it came first and finished no session. */
 export function unplannedImport(
   { activities }: OnboardedState,
-  session: PlannedSession,
+  session: Planned,
   entry: Timed & Pick<Activity, 'date'>,
 ): Activity | undefined {
   const imports = activities.filter(

@@ -142,7 +142,11 @@ test('a race is kept as an activity when another device has replaced the goal', 
   const race = onSession(athlete, athlete.sessionsOn(MONDAY)[0].id)
   athlete.write('goalStarted', { type: 'offseason' })
   const run = { distanceM: 10_000, timeSec: 2990 }
-  const server = synced(athlete, [[1, 'sessionDone', { ...race, durationMin: 50, rpe: 9, test: { run } }]])
+  const done = { ...race, durationMin: 50, rpe: 9 }
+  const server = synced(athlete, [
+    [2, 'sessionDone', { ...done, test: { run } }],
+    [1, 'sessionDone', { ...done, test: { run: { ...run, timeSec: 3000 } } }],
+  ])
   expect(server.state.activities).toMatchObject([{ sport: 'run', durationSec: 2990, date: MONDAY }])
   expect(server.state.forecast.basis).toMatchObject({ ...run, source: 'entered' })
 })
