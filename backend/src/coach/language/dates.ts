@@ -8,33 +8,46 @@ import {
 } from '@coach/engine/calendar'
 import { daySchema } from '@coach/engine/records'
 import type { Day } from '@coach/engine/records'
-import { MONTH } from './readers'
+import { DATE_LINK, MONTH, MONTHS, TH } from './readers'
 
 const WEEKDAYS = Object.values(WEEKDAY_NAMES).map((name) => name.toLowerCase())
-const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ')
-const NOT_A_TIME = '(?![\\d:.]| (?:hours|minutes|km|miles))'
+const WEEKDAY = `(?:${WEEKDAYS.join('|')})`
+const NOT_A_TIME = '(?![\\d:.]| (?:hours|minutes|km|miles|days))'
+const LINK = `(?:${DATE_LINK}|,)`
+
+const DATES = [
+  `(?<date>\\d\\d?)(?: ${TH})?(?: of)? (?<month>${MONTH})`,
+  `(?<month2>${MONTH}) (?:the )?(?<date2>\\d\\d?)${NOT_A_TIME}(?: ${TH})?`,
+  `(?<date3>\\d\\d?) ${TH}(?! (?:run|session|week|day|time|place|birthday|half|rep))(?<!(?:my|his|her|their|our|s|a) \\d+ ${TH})`,
+  // The other end of "18 to 19 Feb" and "Feb 18 to 19".
+  `(?<date4>\\d\\d?)(?:(?= ${LINK} (?:the )?\\d\\d? (?:${TH}|${MONTH})\\b)|(?<=(?:${MONTH} \\d\\d?|\\d ${TH}) ${LINK} \\d\\d?)${NOT_A_TIME})`,
+  '(?<figures>\\d\\d? / \\d\\d?)(?: / (?:20)?\\d\\d)?',
+]
 
 const DAY = new RegExp(
-  `\\b(?:${[
+  `(?<= )(?:${[
     '(?<iso>\\d{4}_\\d\\d_\\d\\d)',
-    `(?:(?:${WEEKDAYS.join('|')}) )?(?:(?:the )?(?<![:.])(?<date>\\d\\d?)(?: (?:st|nd|rd|th))?(?: of)? (?<month>${MONTH})|(?<month2>${MONTH}) (?:the )?(?<date2>\\d\\d?)${NOT_A_TIME}|the (?<date3>\\d\\d?) (?:st|nd|rd|th))`,
-    '(?<overmorrow>day after tomorrow)',
-    '(?<near>today|tonight|this (?:morning|afternoon|evening)|tomorrow|yesterday|last night)',
-    `(?:(?<which>last|next|this) )?(?:week )?(?<weekday>${WEEKDAYS.join('|')}|weekend)(?<following> next week)?`,
-    '(?<rest>rest of the week|(?:all|this|the whole) week)',
-    '(?<nextWeek>next week)',
-    '(?:next|for) (?<count>\\d\\d?) days',
+    `(?:${WEEKDAY} )?(?:the )?(?:${DATES.join('|')})`,
+    '(?:the )?(?<overmorrow>day after tomorrow)',
+    '(?<weekOn>a week (?:on|from) )?(?<near>today|tonight|this (?:morning|afternoon|evening)|tomorrow|yesterday|last night)',
+    `(?<weekOn2>a week (?:on|from) )?(?:(?<which>last|next|this|the)(?: coming)? )?(?<weekday>${WEEKDAY}|weekend)(?<afterNext> after next)?(?:(?: of)? (?<week>next|this) week)?`,
+    '(?<rest>(?:the )?rest of (?:the|this) week|(?:all|this|the whole) weeks?)',
+    '(?<nextWeek>next weeks?|(?:the )?week after next)',
     '(?<ago>\\d\\d?|a) (?<agoUnit>days?|weeks?) ago',
-  ].join('|')})\\b`,
+    '(?:(?:for )?(?:the )?next|for) (?<count>\\d\\d?|a) (?<unit>days?|nights?|weeks?)(?! off)',
+    '(?<count2>[2-9]|1\\d|(?:a|1)(?= week)) (?<unit2>days|weeks?)(?= off| from| starting| rest| of rest)',
+  ].join('|')})(?= )`,
   'g',
 )
-const RANGE_LINK = /^ (?:to|until|till|til|through|thru) $/
 const LONGEST_RANGE_DAYS = 21
+/** "3/2" is day and month in whichever order falls this near, unless both do. */
+const FIGURES_REACH_DAYS = 28
 
 /** Which way to look when a day is named without saying: a result lies behind, a day off ahead. */
 export type Tense = 'past' | 'future'
+type Parts = Partial<Record<string, string>>
 
-function daysFrom(first: Day, count: number): Day[] {
+export function daysFrom(first: Day, count: number): Day[] {
   return Array.from({ length: Math.max(0, Math.min(count, LONGEST_RANGE_DAYS)) }, (_, offset) =>
     addDays(first, offset),
   )
@@ -45,68 +58,87 @@ function calendarDay(date: number, month: string | undefined, today: Day, tense:
   const first = Number(today.slice(0, 4)) * 12 + Number(today.slice(5, 7)) - 1
   for (let count = 0; count <= 12; count++) {
     const months = first + count * step
+    if (month && MONTHS[months % 12] !== month.slice(0, 3)) continue
     const day = [Math.floor(months / 12), (months % 12) + 1, date]
       .map((part) => String(part).padStart(2, '0'))
       .join('-')
-    const isNamedMonth = !month || MONTHS[months % 12] === month.slice(0, 3)
-    if (isNamedMonth && daysBetween(today, day) * step >= 0 && daySchema.safeParse(day).success) return [day]
+    if (daysBetween(today, day) * step >= 0 && daySchema.safeParse(day).success) return [day]
   }
   return []
 }
 
-function namedWeekday(parts: Partial<Record<string, string>>, today: Day, tense: Tense): Day[] {
+function dayInFigures(figures: string, today: Day, tense: Tense): Day[] {
+  const [a = 0, b = 0] = figures.split(' / ').map(Number)
+  const readings = [
+    ...calendarDay(a, MONTHS[b - 1] ?? 'none', today, tense),
+    ...calendarDay(b, MONTHS[a - 1] ?? 'none', today, tense),
+  ]
+  const near = [...new Set(readings)].filter((day) => Math.abs(daysBetween(today, day)) <= FIGURES_REACH_DAYS)
+  return near.length === 1 ? near : []
+}
+
+function namedWeekday(parts: Parts, today: Day, tense: Tense): Day[] {
   const isWeekend = parts.weekday === 'weekend'
   const index = isWeekend ? 6 : WEEKDAYS.indexOf(parts.weekday ?? '')
   const ahead = (index - weekdayIndex(today) + 7) % 7
   let day = addDays(today, ahead)
   if (parts.which === 'last' || (tense === 'past' && ahead > 0)) day = addDays(day, -7)
-  if (parts.which === 'next' || parts.following) day = addDays(mondayOf(today), 7 + index)
+  if (parts.which === 'next' || parts.week === 'next') day = addDays(mondayOf(today), 7 + index)
+  if (parts.afterNext ?? parts.weekOn2) day = addDays(day, 7)
   return isWeekend && tense === 'future' ? [addDays(day, -1), day].filter((each) => each >= today) : [day]
 }
 
-function daysOf(parts: Partial<Record<string, string>>, today: Day, tense: Tense): Day[] {
-  const date = parts.date ?? parts.date2 ?? parts.date3
+function daysOf(parts: Parts, today: Day, tense: Tense): Day[] {
+  const date = parts.date ?? parts.date2 ?? parts.date3 ?? parts.date4
+  const inDays = (count = '', unit = ''): number => (Number(count) || 1) * (unit.startsWith('week') ? 7 : 1)
   if (parts.iso) return [parts.iso.replaceAll('_', '-')].filter((day) => daySchema.safeParse(day).success)
   if (date) return calendarDay(Number(date), parts.month ?? parts.month2, today, tense)
+  if (parts.figures) return dayInFigures(parts.figures, today, tense)
   if (parts.overmorrow) return [addDays(today, 2)]
-  if (parts.near)
-    return [addDays(today, parts.near === 'tomorrow' ? 1 : /^(?:yes|last)/.test(parts.near) ? -1 : 0)]
+  if (parts.near) {
+    const offset = parts.near === 'tomorrow' ? 1 : /^(?:yes|last)/.test(parts.near) ? -1 : 0
+    return [addDays(today, offset + (parts.weekOn ? 7 : 0))]
+  }
   if (parts.weekday) return namedWeekday(parts, today, tense)
   if (parts.rest) return daysFrom(today, 7 - weekdayIndex(today))
-  if (parts.nextWeek) return sevenDaysFrom(addDays(mondayOf(today), 7))
-  if (parts.count) return daysFrom(today, Number(parts.count))
-  return [addDays(today, -(Number(parts.ago) || 1) * (parts.agoUnit?.startsWith('week') ? 7 : 1))]
+  if (parts.nextWeek)
+    return sevenDaysFrom(addDays(mondayOf(today), parts.nextWeek.includes('after') ? 14 : 7))
+  if (parts.ago) return [addDays(today, -inDays(parts.ago, parts.agoUnit))]
+  return daysFrom(today, inDays(parts.count ?? parts.count2, parts.unit ?? parts.unit2))
+}
+
+/** `weekday` and `date` leave the week or the month unsaid, and `length` ("for 3 days") its start. */
+type Form = 'weekday' | 'date' | 'length' | 'week' | 'inNextWeek' | 'exact'
+
+function formOf(parts: Parts): Form {
+  if (parts.week === 'next') return 'inNextWeek'
+  if (parts.weekday)
+    return (parts.which ?? parts.week ?? parts.afterNext ?? parts.weekOn2) ? 'exact' : 'weekday'
+  if (parts.date3 ?? parts.date4) return 'date'
+  if (parts.count ?? parts.count2) return 'length'
+  return (parts.rest ?? parts.nextWeek) ? 'week' : 'exact'
 }
 
 export interface NamedDays {
+  /** None for a date that does not exist or could be read in two ways. */
   days: Day[]
-  /** The words just before the name: "to" in "move it to Friday". */
+  form: Form
+  /** The words since the name before it, and up to the one after it. */
   lead: string
+  trail: string
 }
 
-/** Each day or span of days that normalised text names, in order. */
+/** Each day or run of days that normalised text names, in order. */
 export function daysNamedIn(text: string, today: Day, tense: Tense = 'future'): NamedDays[] {
+  const padded = ` ${text} `
+  const matches = [...padded.matchAll(DAY)]
+  const known = new Map<string, Pick<NamedDays, 'days' | 'form'>>()
   let end = 0
-  return [...text.matchAll(DAY)].map((match) => {
-    const lead = text.slice(end, match.index)
-    end = match.index + match[0].length
-    return { days: daysOf(match.groups ?? {}, today, tense), lead }
+  return matches.map(({ 0: name, index, groups = {} }, place) => {
+    const read = known.get(name) ?? { days: daysOf(groups, today, tense), form: formOf(groups) }
+    known.set(name, read)
+    const lead = padded.slice(end, index)
+    end = index + name.length
+    return { days: read.days, form: read.form, lead, trail: padded.slice(end, matches[place + 1]?.index) }
   })
-}
-
-/** Every coming day that the text names, with "Tuesday to Friday" and "from Monday for 3 days" filled in. */
-export function spanNamedIn(text: string, today: Day): Day[] {
-  const days: Day[] = []
-  for (const named of daysNamedIn(text, today)) {
-    const [first] = named.days
-    const from = days.at(-1) ?? (/\b(?:until|till|til|through) $/.test(named.lead) ? today : undefined)
-    if (!first) continue
-    if (days.length > 0 && first === today && named.days.length > 1) {
-      if (/\bdays\b/.test(text)) days.push(...daysFrom(days[0] ?? today, named.days.length))
-    } else if (from && (days.length === 0 || RANGE_LINK.test(named.lead))) {
-      const last = named.days.at(-1) ?? first
-      days.push(...daysFrom(from, daysBetween(from, last < from ? addDays(last, 7) : last) + 1))
-    } else days.push(...named.days)
-  }
-  return [...new Set(days)].sort()
 }

@@ -42,7 +42,7 @@ const REQUEST = atStart(`(?:can|could|would|will) you (?!${ASKS_FOR_FACTS})\\w+|
   (?:am|was) (?:now )?${AIM_VERB}|have (?:decided|a go|changed|me|it|my)|do not|
   (?:what|all) i (?:want|would like|am after|am aiming|need|meant)`)
 
-const QUESTION = atStart(`what|how|why|when(?! i)|where|which(?! is| was| means| would)|who|whether|
+const QUESTION = atStart(`what|how|why|when(?! i\\b)|where|which(?! is| was| means| would)|who|whether|
   ${AUXILIARY} (?:i|we|you|it|that|this|there|he|she|they)|
   (?:can|could|should|would|will|does|is|are|was) (?:my|the|a|an|sub|under|TIME|PACE|\\w+ing|today|tomorrow)|
   tell me|explain|show me|remind me|any (?:chance|tips|advice|idea|thoughts)|thoughts on|convert|calculate|

@@ -39,9 +39,19 @@ const CONTRACTIONS: Rewrite[] = [
   ],
 ]
 
+const WEEKDAY = '(?:mon|tue|wed|thu|fri|sat|sun)(?:s|r|rs|[a-z]*day)?'
+const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:[a-z]*(?:ary|ch|il|ust|ber)|[eyt])?'
+
+/** The dash in "Mon-Fri", "16th-18th" and "Feb 18-19". */
+const DAY_RANGE = new RegExp(
+  `- ?(?:(?=${WEEKDAY}\\b(?! (?:is|works)))(?<=\\b${WEEKDAY} ?- ?)|(?=\\d\\d?(?:st|nd|rd|th| ${MONTH})\\b)(?<=(?:\\d|\\d(?:st|nd|rd|th)|\\d ${MONTH}) ?- ?)|(?=(?:${MONTH} )?\\d\\d?\\b(?![:.]\\d))(?<=\\b${MONTH} \\d\\d?(?:st|nd|rd|th)? ?- ?))`,
+  'g',
+)
+
 /** The many ways to type 3:45, and the dashes that are not a range. */
 const NUMERALS: Rewrite[] = [
   [/\b(\d{4})-(\d\d)-(\d\d)\b/g, ' $1_$2_$3 '],
+  [DAY_RANGE, ' to '],
   [/(?<=\d[:.]\d?)o(?![a-np-z])|(?<=\d[:.])o(?=o\b)|(?<=\d[:.]0)o\b/g, '0'],
   [/(?<![\d:])(\d{1,2})(?: ?[:;] ?|::|')(\d\d)(?![\d,]\d\d|:\d\d:|\d)(?:"|'')?/g, '$1:$2'],
   [/(?<![\d:.,])(\d{1,2})(?:[.,:;]{2}| [.,]|[.,] (?=\d\d(?: please)?[\s.!]*$))([0-5]\d)(?![\d:])/g, '$1:$2'],
@@ -58,7 +68,8 @@ const NUMERALS: Rewrite[] = [
   [/\b(mins?|hrs?|secs?|approx|vs)\.(?= (?:\d|faster|slower|quicker|off|per|less|more|to|for|and))/g, '$1'],
   [/\bt([12])\b/g, 'transition'],
   [/\bp\/(?=k|m)/g, '/'],
-  [/\b2(?:day|moro|morrow|nite)\b/g, 'today'],
+  [/\b2(?:day|nite|night)\b/g, 'today'],
+  [/\b2(?:moro|morrow|moz|mrw)\b/g, 'tomorrow'],
 ]
 
 const TOKEN = /\d{4}_\d\d_\d\d|\d+(?::\d+){1,3}|\d+(?:\.\d+)?|[a-z]+|[.!?\n]+|[,;()/-]/g
@@ -80,7 +91,10 @@ const PHRASES: Rewrite[] = [
   [/\b(you|we|i|to) (?:please|maybe|perhaps|also|now|actually|go ahead and|try and) /g, '$1 '],
   [/\b(my|new|the) (?:gold|coal|goad|foal)\b(?= (?:to|time|is|pace|\d|by|at))/g, '$1 goal'],
   [/\b(goal|target|time|it) (?:too|two|tp|ot|t)(?= \d+[:.]| sub| \d+ hours)/g, '$1 to'],
-  [/\b(?:sun)(?= (?:long|run|ride|session|off))|(?<=\b(?:on|to|last|next|this) )sun\b/g, 'sunday'],
+  [/\bsun\b(?<!\b(?:the|of|in|no|some|hot|full|much) sun)(?! (?:is out|cream|screen|hat|burn))/g, 'sunday'],
+  [/\bsaturday(?:(?<=\b(?:i|we|been|have) saturday)|(?= (?:down|around|there)\b))/g, 'sat'],
+  [/\b(?:a )?couple (?:of )?(days|weeks)\b/g, '2 $1'],
+  [/\bfortnight\b/g, '2 weeks'],
 ]
 
 const UNITS: Rewrite[] = [

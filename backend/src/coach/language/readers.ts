@@ -24,11 +24,14 @@ export type Reader<Result> = readonly [RegExp, (parts: Parts) => Result]
 /** Matches at one position only, and up to the end of a word. */
 export const here = (source: string): RegExp => new RegExp(`${oneOf(source)}(?= )`, 'y')
 
+export const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ')
 export const MONTH = oneOf(`jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|
   sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?`)
 
 const NUMBER = '\\d+(?:\\.\\d+)?'
-const TH = '(?:st|nd|rd|th)'
+export const TH = '(?:st|nd|rd|th)'
+/** Between the two ends of "18 to 20 March". */
+export const DATE_LINK = '(?:to|or|and|until|till|through)'
 const COUNTED =
   oneOf(`weeks?|days?|months?|years?|yo|nights?|times|x|kg|kgs|kilos?|lbs?|pounds|stone|bpm|watts|ms|
   degrees?|c|f|g|grams?|ml|litres?|liters?|gels?|calories|kcal|reps?|sets|laps?|lengths|runs|rides|swims|
@@ -90,6 +93,12 @@ const A_DOTTED_PACE = '[3-9]\\.[0-5][05] (?:km|miles)'
 export const LABELLED: Reader<Quantity>[] = [
   [here(`\\d{4}_\\d\\d_\\d\\d|\\d\\d?(?: ${TH})?(?: of)? ${MONTH}(?<!\\d may)|\\d\\d? ${TH}`), just('DATE')],
   [here(`(?<=\\b${MONTH} )[0-3]?\\d(?! km)${NO_TIME_FOLLOWS}`), just('DATE')],
+  [
+    here(
+      `[0-3]?\\d(?:(?= ${DATE_LINK} (?:the )?\\d\\d? (?:${TH}|${MONTH}) )|(?<=${MONTH} \\d\\d? ${DATE_LINK} \\d+)${NO_TIME_FOLLOWS})`,
+    ),
+    just('DATE'),
+  ],
   [
     here(`[\\d:.]+(?: \\d\\d)? (?:am(?! i\\b)|pm|o ?clock|in the (?:morning|evening|afternoon))`),
     just('OCLOCK'),

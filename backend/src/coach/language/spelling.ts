@@ -16,13 +16,15 @@ const VOCABULARY =
   husband slept sleep starts start last year finished cancel never mind keep leave forget clear remove current forecast
   readiness pacing fuelling fueling nutrition course shorter easier travel travelling traveling sick injured fever
   chest pain dizzy parkrun ironman triathlon olympic sprint think thinking need rather back down improve beat inside
-  before plan same warm`)
+  before plan same warm swollen swelling breathe breathing breath palpitations fainted headache temperature vomiting
+  weight urine ankle achilles hamstring injury stomach throat nauseous diarrhea holiday vacation reschedule postpone`)
 
 const SMALL_WORDS = new Set(wordsIn('my to it me an in for of by is go do be one two'))
 const KNOWN_TOO =
   wordsIn(`lets pb km kph mph hrv ftp css rpe bpm kg lbs bq carbs carb gels covid garmin strava fartlek
   taper deload pacer pacers cutoff warmup cooldown halfway brick reps physio achilles itb doable hubby mum turbo zwift
-  dnf ultra app sept dave mike jake nate kate pete matt mick rick nick june april someday`)
+  dnf ultra app sept dave mike jake nate kate pete matt mick rick nick june april someday hols vacay hammy niggle wee pee peed peeing weeing piss
+  puke puking puked strep noro norovirus fasciitis rhabdo arsed temp lightheaded heatstroke manflu lurgy`)
 
 function english(...sizes: number[]): string[] {
   const load = createRequire(import.meta.url)
@@ -41,6 +43,19 @@ const COMMON = new Set([
 ])
 /** With these, 40,000 words that are never "corrected": a shower is not slower. */
 const RARER = new Set(english(35))
+/** Countries and the cities that name a timezone, so that Spain is not "corrected" to pain. */
+function placeNames(): string[] {
+  const regions = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' })
+  const letters = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ']
+  const countries = letters.flatMap((first) => letters.map((second) => regions.of(first + second) ?? ''))
+  const names = [...countries, ...Intl.supportedValuesOf('timeZone')].join(' ').toLowerCase()
+  return names.match(/[a-z]{4,}/g) ?? []
+}
+const PLACES = new Set(placeNames())
+
+/** Whether a word is no ordinary English, and so is likeliest a name. */
+export const isName = (word: string): boolean => word.length > 2 && !COMMON.has(word) && !RARER.has(word)
+
 /** Real words that are far likelier to be a slip here. */
 const SLIPS: Record<string, string> = {
   thee: 'three',
@@ -127,8 +142,7 @@ export function standardWords(tokens: string[]): string[] {
   let typos = 0
   return tokens.map((token) => {
     let word = (Object.hasOwn(SLIPS, token) && SLIPS[token]) || token
-    const isTypo =
-      !COMMON.has(word) && !RARER.has(word) && word.length <= LONGEST_RUN && /^[a-z]{3}/.test(word)
+    const isTypo = isName(word) && !PLACES.has(word) && word.length <= LONGEST_RUN && /^[a-z]{3}/.test(word)
     if (isTypo && typos++ < MOST_TYPOS) {
       word = unscrambled(word) ?? unglued(word) ?? nearestInVocabulary(word) ?? withLostLetter(word) ?? word
     }

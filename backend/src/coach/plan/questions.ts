@@ -45,7 +45,10 @@ const SUBJECTS = [
     'swimPace',
     anywhere(`(?:(?:pace|paces|how fast) ${upTo(4)}swim(?:ming)?|swim(?:ming)? paces?)${OF_NO_DAY}`),
   ],
-  ['deload', anywhere('(?:what|why) .*(?:deload|recovery week|easy week|lighter week)')],
+  [
+    'deload',
+    anywhere(`(?:what|why|when) ${upTo(6)}(?:deload|(?:recovery|easy|lighter|rest|down|cutback) week)`),
+  ],
   ['fuelling', anywhere(FOOD)],
   [
     'thresholds',
@@ -89,7 +92,7 @@ const SUBJECTS = [
   [
     'countdown',
     anywhere(
-      'when is (?:the|my) (?:race|marathon|half)|(?:long|days|weeks) (?:until|till|to go|left|before)|race date|countdown|taper',
+      '(?:when|what day|what date) is (?:the |my )?(?:race|marathon|half|triathlon)|(?:long|days|weeks) (?:until|till|to go|left|before)|race date|countdown|taper',
     ),
   ],
   [
@@ -105,6 +108,11 @@ const SUBJECTS = [
     anywhere(
       'tired|exhausted|knackered|shattered|wrecked|drained|fatigued?|worn out|wiped|no energy|heavy legs|legs (?:are|feel) (?:heavy|dead|sore)|sore|stressed',
     ),
+  ],
+  [
+    'body',
+    anywhere(`chest(?! strap)|heart(?! rate| set)|breath|breathe|breathing|blood|bleeding|numb|numbness|tingling|vision|swelling|rash|lump|
+      pains?|hurts?|symptoms?|ambulance|medication|(?:feel|feeling|felt) (?:\\w+ )?(?:weird|strange|odd|funny|off|awful|terrible|rough|wrong)`),
   ],
   ['paces', anywhere('pace|paces|zones?|how fast')],
   ['leave', anywhere('do not (?:move|cancel|skip|shorten|change)')],

@@ -2,7 +2,7 @@ import { addDays, formatDate, formatDay, WEEKDAY_NAMES, weekdayOf } from '@coach
 import { findTemplate } from '@coach/engine/library'
 import type { Day, OnboardedState, PlannedSession } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
-import type { SessionHint } from '../plan/intent'
+import type { SessionHint } from '../plan/hints'
 
 /** "today", "on Friday" or "on Mon 18 Jan". */
 export function dayName(day: Day, today: Day): string {
@@ -21,37 +21,52 @@ export function named({ name, durationMin }: PlannedSession): string {
   return `${name} (${formatMinutes(durationMin)})`
 }
 
-function isOfKind(session: PlannedSession, kind: string): boolean {
-  const role = findTemplate(session.templateId)?.role
-  if (role === kind || session.name.toLowerCase().includes(kind)) return true
-  if (kind === 'brick') return session.brickId !== null
-  return (
-    ['interval', 'hard', 'speed', 'track', 'tempo', 'threshold'].includes(kind) &&
-    session.zone >= 3 &&
-    role !== 'strength'
-  )
+const HARD_KINDS = ['interval', 'hard', 'speed', 'track', 'tempo', 'threshold']
+
+function isOfKind({ templateId, name, brickId }: PlannedSession, kind: string): boolean {
+  if (kind === 'brick') return brickId !== null
+  if (findTemplate(templateId)?.role === kind) return true
+  // "Long climbs" is not the long run.
+  const words = kind === 'hill' ? ['hill', 'climb'] : kind === 'long' ? [] : [kind]
+  return words.some((word) => name.toLowerCase().includes(word))
 }
 
-/** The open sessions that a hint fits, on its day or else on the first day that has one. The longest comes first. */
+/** Athletes call any hard session "the intervals", and any gentle one "the recovery run". */
+function passesFor({ templateId, zone }: PlannedSession, kind: string): boolean {
+  const role = findTemplate(templateId)?.role ?? ''
+  if (HARD_KINDS.includes(kind)) return zone >= 3 && role !== 'strength'
+  return ['easy', 'recovery'].includes(kind) && ['easy', 'recovery', 'technique', 'intro'].includes(role)
+}
+
+/** The open sessions that a hint fits, on the first of its days that has one. The longest comes first. */
 export function sessionsMeant(
   state: OnboardedState,
-  { day, sport, kind }: SessionHint,
+  { days, sport, kind }: SessionHint,
   today: Day,
 ): PlannedSession[] {
-  const onDay = day ?? (sport || kind ? null : today)
+  const isOnDay = (date: Day): boolean =>
+    days.length > 0 ? days.includes(date) : Boolean(sport ?? kind) || date === today
   const open = state.sessions.filter(
-    ({ status, date }) => status === 'planned' && date >= today && (onDay === null || date === onDay),
+    (session) =>
+      session.status === 'planned' &&
+      session.date >= today &&
+      isOnDay(session.date) &&
+      (!sport || session.sport === sport),
   )
-  const ofSport = open.filter((session) => !sport || session.sport === sport)
-  const ofKind = ofSport.filter((session) => !kind || isOfKind(session, kind))
-  const fitting = ofKind.length > 0 || !day ? ofKind : ofSport
-  return fitting.filter(({ date }) => date === fitting[0]?.date).sort((a, b) => b.durationMin - a.durationMin)
+  const exact = open.filter((session) => !kind || isOfKind(session, kind))
+  const isSoon = exact.some(({ date }) => date < addDays(today, 7))
+  const fitting =
+    isSoon || !kind ? exact : open.filter((each) => exact.includes(each) || passesFor(each, kind))
+  const [first] = fitting.map(({ date }) => date).sort()
+  return fitting.filter(({ date }) => date === first).sort((a, b) => b.durationMin - a.durationMin)
 }
 
-export function noSuchSession({ day, sport, kind }: SessionHint, today: Day): string {
+export function noSuchSession({ days, sport, kind }: SessionHint, today: Day): string {
   const what = [kind, sport ?? 'session']
     .filter(Boolean)
     .join(' ')
     .replace(/(strength|mobility|bike)$/, '$1 session')
-  return `You have no open ${what} ${day || !(sport || kind) ? dayName(day ?? today, today) : 'this week or next'}.`
+  const [day = sport || kind ? null : today] = days
+  const when = days.length > 1 ? 'on those days' : day ? dayName(day, today) : 'this week or next'
+  return `You have no open ${what} ${when}.`
 }

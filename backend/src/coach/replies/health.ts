@@ -51,6 +51,15 @@ export function ailmentReply(kind: Kind, symptoms: string[], scene: Scene): Repl
   return withPause(`Sorry to hear that. ${NO_DIAGNOSIS} ${CAUTION[kind]}`, kind, symptoms, scene)
 }
 
+/** For words about the body that match nothing known: the coach can't rule a warning sign out. */
+export function symptomReply(): Reply {
+  return {
+    text: 'I can’t judge symptoms. With chest pain, fainting, trouble breathing, confusion or sudden weakness, stop and call emergency services. For anything else that worries you, see a doctor before you train. I can pause your plan.',
+    chips: ['I am sick', 'I am injured'],
+    isFree: true,
+  }
+}
+
 export function recoveredReply({ state }: Scene): Reply {
   const episode = currentEpisode(state)
   if (!episode)

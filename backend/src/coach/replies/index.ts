@@ -3,14 +3,14 @@ import { formatTime } from '@coach/engine/units'
 import type { Role } from '../goal/judged'
 import type { Subject } from '../plan/questions'
 import type { Intent } from '../understand'
-import { ailmentReply, recoveredReply, redFlagReply } from './health'
+import { ailmentReply, recoveredReply, redFlagReply, symptomReply } from './health'
 import { forecastReply, SUGGEST_CHIP } from './outlook'
 import { planChangeReply } from './planChanges'
 import { countdownReply, courseReply, fuellingReply, pacingReply, resultReply } from './race'
 import { sentences } from './reply'
 import type { Reply, Scene } from './reply'
 import { targetReply } from './target'
-import { nextTestReply, readinessReply, recentReply, sessionReply, weekReply } from './training'
+import { deloadReply, nextTestReply, readinessReply, recentReply, sessionReply, weekReply } from './training'
 import { pacesReply, swimPaceReply } from './zones'
 
 const STARTERS = [SUGGEST_CHIP, 'What is today’s session?', 'How does my week look?']
@@ -44,10 +44,8 @@ const ANSWERS: Record<Subject, (scene: Scene, isNextWeek: boolean) => Reply> = {
   }),
   nextTest: nextTestReply,
   swimPace: swimPaceReply,
-  deload: ({ state }) => ({
-    text: `A deload is a week at 60% of your normal training, in which your body takes in the work before it. You have one every ${state.goal.type === 'race' ? state.profile.deloadEvery : 3} weeks.`,
-    chips: ['How does my week look?'],
-  }),
+  deload: deloadReply,
+  body: symptomReply,
   leave: () => ({ text: 'All right. Your plan stays as it is.' }),
   course: courseReply,
   readiness: readinessReply,

@@ -1,4 +1,4 @@
-import { formatDay, sevenDaysFrom } from '@coach/engine/calendar'
+import { addDays, daysBetween, formatDay, mondayOf, sevenDaysFrom } from '@coach/engine/calendar'
 import { findTemplate } from '@coach/engine/library'
 import { Refusal } from '@coach/engine/records'
 import type { Day, PlannedSession } from '@coach/engine/records'
@@ -12,6 +12,14 @@ type Of<Kind> = PlanIntent & { kind: Kind }
 
 function markDays({ kind, dates: asked }: Of<'dayOff' | 'travel'>, scene: Scene): Reply {
   const { state, clock } = scene
+  if (asked.length === 0 && kind === 'dayOff') {
+    const chips = ['Take today off', 'Take tomorrow off']
+    return {
+      text: 'Which days do you want off? You can say “Friday” or “18 March”.',
+      chips,
+      topic: 'planQuestion',
+    }
+  }
   if (asked.length === 0) {
     const chips = ['I am travelling tomorrow', 'I am travelling this weekend', 'I am travelling next week']
     return { text: 'Which days are you away? You can say “Tuesday to Friday”.', chips, topic: 'planQuestion' }
@@ -32,6 +40,13 @@ function markDays({ kind, dates: asked }: Of<'dayOff' | 'travel'>, scene: Scene)
   return offer(scene, { type: kind, dates }, () => ({ text: sentences(effect, race), topic: 'plan' }))
 }
 
+/** "Saturday", for a session well past the coming Saturday, is the one after. */
+function destination({ to, byDays, isWeekday }: Of<'move'>, { date }: PlannedSession): Day | null {
+  if (!to) return byDays ? addDays(date, byDays) : null
+  const farFrom = mondayOf(date) > to ? 3 : 5
+  return isWeekday && daysBetween(to, date) >= farFrom ? addDays(to, 7) : to
+}
+
 function move(intent: Of<'move'>, session: PlannedSession, scene: Scene): Reply {
   const { state, clock } = scene
   if (intent.isTimeOfDay)
@@ -40,7 +55,7 @@ function move(intent: Of<'move'>, session: PlannedSession, scene: Scene): Reply 
       topic: 'plan',
     }
   const moveTo = (date: Day) => ({ type: 'move', sessionId: session.id, date }) as const
-  const { to } = intent
+  const to = destination(intent, session)
   if (to === session.date)
     return { text: `${named(session)} is already ${dayName(to, clock.today)}.`, topic: 'plan' }
   const outcome = to && tryOut(scene, moveTo(to))
@@ -49,6 +64,8 @@ function move(intent: Of<'move'>, session: PlannedSession, scene: Scene): Reply 
     const text = sentences(
       `I can move ${named(session)} from ${formatDay(session.date)} to ${formatDay(to)}.`,
       ...warnings,
+      intent.isExchange &&
+        `A card moves one session, so move ${formatDay(to)}’s next, here or on the Week tab.`,
     )
     return { text, proposedChange: moveTo(to), topic: 'plan' }
   }
@@ -77,6 +94,11 @@ export function planChangeReply(intent: PlanIntent, scene: Scene): Reply {
   const [session] = sessions
   if (!session)
     return { text: noSuchSession(intent.hint, clock.today), chips: ['How does my week look?'], topic: 'plan' }
+  if (intent.kind !== 'move' && intent.hint.days.length > 2 && !intent.hint.kind) {
+    const text =
+      'I change one session at a time, so tell me which day. For a lighter week, lower your hours in Settings.'
+    return { text, chips: ['How does my week look?'], topic: 'plan' }
+  }
   if (intent.kind === 'move') return move(intent, session, scene)
   const template = findTemplate(session.templateId)
   if (!template) return { text: 'That is your race. Change its date or target in the Race tab.' }

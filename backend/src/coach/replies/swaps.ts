@@ -3,7 +3,7 @@ import { Refusal } from '@coach/engine/records'
 import type { PlannedSession, SessionTemplate } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
 import { fitForm, minutesRange } from '@coach/engine/workout'
-import type { Length } from '../plan/intent'
+import type { Length } from '../plan/lengths'
 import { chipDay, dayName, named } from './findSession'
 import { newWarnings, sentences, tryOut } from './reply'
 import type { Reply, Scene } from './reply'
@@ -68,7 +68,7 @@ export function resize(
       topic: 'plan',
     }
   }
-  const keepsOthers = minutes - othersMin >= least
+  const keepsOthers = minutes - othersMin >= Math.max(least, minutes / 2)
   if (keepsOthers) minutes -= othersMin
   const leaveOut = !keepsOthers && othersMin > 0 && `Skip ${others.map(({ name }) => name).join(' and ')}.`
   if (leaveOut && minutes >= session.durationMin)

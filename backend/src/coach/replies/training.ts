@@ -6,7 +6,7 @@ import { countsAsPlanned, PHASE_NAMES } from '@coach/engine/records'
 import type { Day, OnboardedState, PlannedSession } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
 import { formatStepTarget, sessionSteps } from '@coach/engine/workout'
-import type { SessionHint } from '../plan/intent'
+import type { SessionHint } from '../plan/hints'
 import { dayName, named, noSuchSession, sessionsMeant } from './findSession'
 import { sentences } from './reply'
 import type { Reply, Scene } from './reply'
@@ -29,7 +29,10 @@ function explain(session: PlannedSession, state: OnboardedState): string {
 }
 
 export function sessionReply(hint: SessionHint, { state, clock: { today } }: Scene): Reply {
-  const sessions = sessionsMeant(state, hint, today)
+  // "What are Thursday's intervals?" is answered with whatever Thursday holds.
+  const exact = sessionsMeant(state, hint, today)
+  const sessions =
+    exact.length > 0 || hint.days.length === 0 ? exact : sessionsMeant(state, { ...hint, kind: null }, today)
   const [first] = sessions
   if (first) {
     const when = dayName(first.date, today)
@@ -44,7 +47,7 @@ export function sessionReply(hint: SessionHint, { state, clock: { today } }: Sce
       topic: 'plan',
     }
   }
-  const day = hint.day ?? today
+  const [day = today] = hint.days
   const closed = state.sessions.filter(({ date }) => date === day)
   const next = state.sessions.find(({ date, status }) => date > day && status === 'planned')
   const why = closed.map((session) => session.reduction?.note ?? `${session.name} is ${session.status}.`)
@@ -60,12 +63,23 @@ export function sessionReply(hint: SessionHint, { state, clock: { today } }: Sce
 }
 
 export function nextTestReply(scene: Scene): Reply {
-  const hint = { day: null, sport: null, kind: 'test' }
+  const hint = { days: [], sport: null, kind: 'test' }
   if (sessionsMeant(scene.state, hint, scene.clock.today).length > 0) return sessionReply(hint, scene)
   return {
     text: 'You have no test this week or next. I plan one when a threshold is unknown, and again after a deload in the build. To test sooner, add one from the Library tab.',
     chips: ['What are my zones?'],
   }
+}
+
+export function deloadReply({ state: { goal, profile, weeks }, clock: { today } }: Scene): Reply {
+  const next = weeks.find(({ isDeload, weekStart }) => isDeload && weekStart >= mondayOf(today))
+  const text = sentences(
+    'A deload is a week at 60% of your normal training, in which your body takes in the work before it.',
+    `You have one every ${goal.type === 'race' ? profile.deloadEvery : 3} weeks.`,
+    next &&
+      (next.weekStart <= today ? 'This week is one.' : `The next starts on ${formatDay(next.weekStart)}.`),
+  )
+  return { text, chips: ['How does my week look?'] }
 }
 
 const minutesOf = (sessions: PlannedSession[]): number =>
