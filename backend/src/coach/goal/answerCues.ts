@@ -1,4 +1,4 @@
-import { anywhere, atStart, oneOf } from '../language/pattern'
+import { anywhere, atStart, oneOf, upTo } from '../language/pattern'
 import { BEAT } from './cues'
 
 const THE_GOAL =
@@ -34,7 +34,7 @@ export const TAKE_THAT =
     (?:that|this|the same)(?! (?:off|down|back|year|week|morning|race))|to match|match (?:that|it|him|her)|
   (?:that|this)(?: thing| time)? (?:is|is now|as|will be|can be|should be|be|to be)
     (?:(?:my|the|our) (?:new )?(?:goal|target|thing|plan)|what i want)|
-  make it my|as (?:my|the) (?:new )?(?:goal|target)|same for me|me too`)
+  make it my|as (?:my|the) (?:new )?(?:goal|target)|same (?:goal |target |time )?for me|me too|(?:goal|target) ${upTo(3)}by (?:that much|the same)`)
 
 export const BEAT_THAT = anywhere(`${BEAT} (?:that|it|him|her)(?! by)`)
 

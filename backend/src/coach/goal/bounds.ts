@@ -1,7 +1,7 @@
 import { isTimed } from '../language'
 import type { Mention, Message } from '../language'
 import { anywhere, atStart, oneOf, upTo } from '../language/pattern'
-import { AT_WORST, BEAT, BOUND, NEGATED } from './cues'
+import { AT_WORST, BEAT, BOUND, FIRST_DIGIT, NEGATED } from './cues'
 
 const A_BARRIER = atStart(
   `barrier|(?:wall|ceiling|mark) ${upTo(3)}(?:falls?|down)|${upTo(4)}(?:to|be|getting|gets) (?:beat|beaten|break|broken|crack|cracked)(?! [A-Z])`,
@@ -23,14 +23,21 @@ export function wordsAfter(mention: Mention, { clauses, mentions }: Message): st
 
 /** In "ten minutes under four hours" and "beat four hours by ten minutes", the four hours are only a starting point. */
 export function isBase({ before, after }: Mention): boolean {
-  const followsAmount = /\bTIME (?:under|below|inside|(?:shy|short) of|\w+er than)$/.test(before)
-  return followsAmount || (BOUND.test(before) && /TIME/.test(before) && after.startsWith('by TIME'))
+  const followsAmount =
+    /\bTIME (?:under|below|inside|over|above|past|beyond|outside|(?:shy|short|on top) of|\w+er than)$/.test(
+      before,
+    )
+  return (
+    followsAmount ||
+    /^(?:minus|plus) TIME/.test(after) ||
+    (BOUND.test(before) && /TIME/.test(before) && after.startsWith('by TIME'))
+  )
 }
 
 /** Whether a time is one to be beaten, which makes the target one second less. */
 export function isBound(mention: Mention, message: Message): boolean {
   const { before, after } = mention
   if (AT_WORST.test(before) || isBase(mention)) return false
-  if (BOUND.test(before) || A_BARRIER.test(after)) return true
+  if (BOUND.test(before) || FIRST_DIGIT.test(before) || A_BARRIER.test(after)) return true
   return wordsAfter(mention, message).some((text) => POINTS_BACK.test(text) && !NEGATED.test(text))
 }

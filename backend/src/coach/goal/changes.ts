@@ -7,6 +7,8 @@ import { isClockAmount } from './amounts'
 import { CORRECTION, GOAL_NOUN, rightBefore } from './cues'
 import { directionIn, directionSaidIn } from './directions'
 import type { Direction } from './directions'
+import { Weight } from './evidence'
+import type { Candidate } from './judged'
 import { apart, isLikelyFinish, likelyFinishes, readAsChange } from './readings'
 import type { Reading } from './readings'
 
@@ -17,7 +19,7 @@ const CHANGE_BEFORE =
   trim|chop|subtract|deduct|lop|tack on|(?:take|cut|knock|shave|trim|chop|slash) off`)
 const CHANGE_AFTER =
   atStart(`(?:or so )?(?:faster|quicker|slower|off(?! the (?:bike|back))|less|more(?! like| realistic)|
-  longer|sooner|earlier|later|extra|lower|higher|harder|easier|better than|(?:under|below|over|inside|shy of|short of) (?:TIME|my|the|that))`)
+  longer|sooner|earlier|later|extra|lower|higher|harder|easier|better than|(?:under|below|over|inside|shy of|short of) (?:TIME|my|the|that)|(?:above|past|beyond|outside|on top of) TIME)`)
 const A_FINISH_IS_DUE = rightBefore('to|at|as|is|be|in|sub|under|break')
 const OF_THE_FINISH = anywhere(`${GOAL_NOUN.source}|the finish|the line|goalposts|aiming`)
 export const NEGATIVE = atEnd('(?:to|is|be) minus')
@@ -43,19 +45,29 @@ export function lastChange(situation: Situation): LastChange {
   }
 }
 
-/** Whether a quantity is an amount to change a time by, as opposed to a time. */
+const isWordedAsChange = ({ before, after }: Mention): boolean =>
+  CHANGE_AFTER.test(after) || CHANGE_BEFORE.test(before)
+
+/** "And 30 seconds" adds to what the last message asked for. */
+const addsToLast = ({ skeleton }: Message, situation: Situation): boolean =>
+  situation.topic === 'target' &&
+  situation.discussedSec !== null &&
+  /^and TIME(?: please)?(?: \.)?$/.test(skeleton)
+
+/** Whether a quantity is an amount to change a time by, as opposed to a time. `earlier` is a change before it. */
 export function isChange(
   mention: Mention,
   asFinish: Reading,
   message: Message,
   situation: Situation,
+  earlier: Candidate | undefined,
 ): boolean {
   const { before, after, quantity } = mention
   if (quantity.kind === 'PERCENT') return true
   const amount = readAsChange(mention, situation.usualSec, situation)
   if (amount === null || amount > situation.usualSec * LARGEST_CHANGE || NEGATIVE.test(before)) return false
   if (/\bsub$/.test(before)) return false
-  if (CHANGE_AFTER.test(after) || CHANGE_BEFORE.test(before)) return true
+  if (isWordedAsChange(mention) || (hasForm(mention, 'units') && addsToLast(message, situation))) return true
   if (hasForm(mention, 'clock') && isClockAmount(mention, asFinish, situation)) return true
   // After "10 minutes faster", "only 5" is minutes again and not five hours.
   const isFarOff = asFinish.kind !== 'time' || apart(asFinish.sec, situation.usualSec) > SMALL_STEP
@@ -63,7 +75,7 @@ export function isChange(
     hasForm(mention, 'bare') &&
     isFarOff &&
     !/\b(?:to|under|break)$/.test(before) &&
-    lastChange(situation).amount
+    (earlier ?? lastChange(situation).amount)
   )
     return true
   const couldBeFinish =
@@ -91,10 +103,18 @@ const THAN_A_RESULT = anywhere(
   `(?:than|off|from|under|below|inside|over|on|onto|to|beat) ${upTo(2)}${A_RESULT}`,
 )
 
+const OWN_RESULT = anywhere('my (?:\\w+ )?(?:pb|best)|i (?:ran|did|finished)')
+const MULTIPLIED = atStart('double|twice')
+
 /** The time that a change starts from: one named with it, the one under discussion, or the target. */
 function baseOf(mention: Mention, message: Message, situation: Situation): number | null {
   const text = nearby(mention)
-  const others = message.mentions.filter((other) => other !== mention && other.quantity.kind === 'TIME')
+  const others = message.mentions.filter(
+    (other) =>
+      other !== mention &&
+      other.quantity.kind === 'TIME' &&
+      !(hasForm(other, 'bare') && isWordedAsChange(other)),
+  )
   const [beside] = likelyFinishes(
     others.filter(({ clause }) => clause === mention.clause),
     situation,
@@ -103,13 +123,15 @@ function baseOf(mention: Mention, message: Message, situation: Situation): numbe
   const named = likelyFinishes(others, situation)
   if (THAN_THE_FORECAST.test(text)) return situation.forecastSec
   const isOfTarget = THE_TARGET.test(text) && !THAN_THAT.test(text)
-  const refersBack = /\b(?:that|it)\b/.test(text) && !isOfTarget && named.length > 0
+  const followsResult = OWN_RESULT.test(mention.lead) && /^(?:faster|quicker|slower)$/.test(mention.after)
+  const refersBack = (/\b(?:that|it)\b/.test(text) || followsResult) && !isOfTarget && named.length > 0
+  if (MULTIPLIED.test(mention.lead)) return null
   if (THAN_A_RESULT.test(text) || refersBack) return named.at(-1) ?? null
 
   const { discussedSec, usualSec, offer } = situation
   if (discussedSec === null || !isAboutTarget(situation) || /\b(?:current|original)\b/.test(text))
     return usualSec
-  if (MORE.test(text) || THAN_THAT.test(text)) return discussedSec
+  if (MORE.test(text) || THAN_THAT.test(text) || addsToLast(message, situation)) return discussedSec
   const replacesAmount =
     lastChange(situation).amount &&
     (CORRECTION.test(message.skeleton) || !directionIn(text) || /\bonly\b/.test(text))
@@ -131,9 +153,21 @@ function directionOfOrder({ clauses }: Message): Direction | null {
   )
 }
 
+/** "Take 10 off, and then another 5": a second change that builds on the first. */
+const GOES_ON = /^(?:and|then|but|plus) (?:then\b|.*\b(?:another|more|further|back)\b)/
+const BY_AS_MUCH = anywhere('by (?:the same|that|as much)|that much')
+
 /** The finish time after a relative change. */
-export function changedFinish(mention: Mention, message: Message, situation: Situation): Reading {
-  const baseSec = baseOf(mention, message, situation)
+export function changedFinish(
+  mention: Mention,
+  message: Message,
+  situation: Situation,
+  earlier: Candidate | undefined,
+): Reading {
+  const last = earlier?.reading.kind === 'time' ? earlier.reading : undefined
+  const goesOn =
+    last && (earlier?.weight ?? 0) >= Weight.ordered && GOES_ON.test(mention.clause.opener + nearby(mention))
+  const baseSec = goesOn ? last.sec : baseOf(mention, message, situation)
   if (!baseSec)
     return {
       kind: 'unreadable',
@@ -142,11 +176,13 @@ export function changedFinish(mention: Mention, message: Message, situation: Sit
   const amountSec = readAsChange(mention, baseSec, situation) ?? 0
   const text = nearby(mention)
   const direction =
+    directionIn(message.clauses.findLast((clause) => BY_AS_MUCH.test(clause.text))?.text ?? '') ??
     directionIn(text, message.skeleton) ??
+    last?.direction ??
     directionOfOrder(message) ??
     lastChange(situation).direction ??
-    (MORE.test(text) ? 'slower' : null)
-  if (direction) return { kind: 'time', sec: moved(baseSec, amountSec, direction) }
+    (MORE.test(text) || addsToLast(message, situation) ? 'slower' : null)
+  if (direction) return { kind: 'time', sec: moved(baseSec, amountSec, direction), direction }
   return {
     kind: 'doubtful',
     options: [moved(baseSec, amountSec, 'faster'), moved(baseSec, amountSec, 'slower')],

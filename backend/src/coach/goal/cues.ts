@@ -1,5 +1,5 @@
 import { CHANGE_VERB } from '../language/moods'
-import { anywhere, atStart, oneOf, upTo } from '../language/pattern'
+import { anywhere, atEnd, atStart, oneOf, upTo } from '../language/pattern'
 
 /** Words that may stand between a cue and its quantity without changing what the cue says. */
 const HEDGE =
@@ -125,6 +125,9 @@ const THE_MARK =
   best|time|of|through|(?!sub)[a-z]+(?:ed|ing|ous)(?<=(?:the|that) \\w+)`)
 /** The words before a time that is to be beaten. */
 export const BOUND = new RegExp(`(?<!no |nothing )\\b${UNDER}(?: ${THE_MARK})*$`)
+
+/** "A time that starts with a 3" is anything under four hours. */
+export const FIRST_DIGIT = atEnd('(?:starts?|starting|begins?|beginning) with (?:a|an|the number)')
 
 export const CORRECTION =
   anywhere(`actually|sorry|oops|whoops|wait|meant|mean|no|typo|correction|rather|instead|

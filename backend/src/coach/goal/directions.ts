@@ -59,13 +59,13 @@ const DONE: Rules = [
     anywhere(`${verbs(`shave|knock|cut|trim|chop|slash|lop|subtract|deduct|reduce|decrease|lower|drop|tighten|sharpen|
         improve|speed|quicken|shorten|remove|lose|beat|toughen|pull|whittle|dock|carve|pare|prune|shrink|squeeze|wring|
         strip|slice|skim|snip|clip|hack|shed|erase|wipe|delete|disappear|vanish|steal|scrape|compress`)}|
-      off|minus|better|shorter|less|fewer|under|below|ahead|forward|away|get rid|gone|(?:shy|short) of TIME|
+      off|minus|better|shorter|less|fewer|under|below|ahead|forward|away|get rid|gone|(?:(?:shy|short) of|inside) TIME|
       (?:TIME|PERCENT) ${upTo(3)}(?:out of|from) (?:my|the|that|it)`),
     'faster',
   ],
   [
     anywhere(
-      'add|adding|added|plus|increase|raise|longer|later|higher|tack|onto|on top|over TIME|(?:buy|spot) me|give(?= .*(?:goal|target))|allow|above|behind|extra|(?:TIME|PERCENT) on',
+      'add|adding|added|plus|increase|raise|longer|later|higher|tack|onto|on top|(?:over|past|beyond|outside) TIME|(?:buy|spot) me|give(?= .*(?:goal|target))|allow|above|behind|extra|(?:TIME|PERCENT) on',
     ),
     'slower',
   ],

@@ -21,8 +21,14 @@ function says({ clauses }: Message, pattern: RegExp): boolean {
 const setTo = (sec: number | undefined): GoalIntent | null => (sec ? { kind: 'setTarget', sec } : null)
 
 const PICKS: [RegExp, (times: number[]) => number | undefined][] = [
-  [anywhere('the (?:first|former|earlier)|what i said (?:first|before)'), (times) => times[0]],
-  [anywhere('the (?:second|latter|last)(?! (?:year|time|week))'), (times) => times.at(-1)],
+  [
+    anywhere('the (?:first|former|earlier)|^first (?:thing|option)|what i said (?:first|before)'),
+    (times) => times[0],
+  ],
+  [
+    anywhere('the (?:second|latter|last)(?! (?:year|time|week))|^second (?:thing|option)'),
+    (times) => times.at(-1),
+  ],
   [anywhere('the (?:faster|quicker|harder)'), (times) => Math.min(...times)],
   [anywhere('the (?:slower|easier|safer)'), (times) => Math.max(...times)],
 ]

@@ -121,30 +121,11 @@ function takenUp(item: Judged, message: Message): GoalIntent | null {
   return says(TAKE_THAT) || (isCandidate && says(ACCEPT)) ? { kind: 'setTarget', sec } : null
 }
 
-/** "Make that 50", after 3:45, changes the minutes. */
-function withOtherMinutes({ mention, isChange }: Judged, { discussedSec, topic }: Situation): number | null {
-  const minutes = hasForm(mention, 'bare') && 'text' in mention.quantity ? Number(mention.quantity.text) : NaN
-  const applies =
-    topic === 'target' &&
-    discussedSec !== null &&
-    discussedSec > 3600 &&
-    !isChange &&
-    minutes >= 15 &&
-    minutes < 60
-  return applies ? discussedSec - (discussedSec % 3600) + minutes * 60 : null
-}
-
 /** What a message's times ask of the target, or null where none of them is about it. */
 export function timedIntent(judged: Judged[], message: Message, situation: Situation): GoalIntent | null {
   const withRole = (role: Role): Judged[] => judged.filter((item) => item.role === role)
   const best = chosen(withRole('wanted'), message, situation)
-  const patched = best?.reading.kind === 'doubtful' ? withOtherMinutes(best, situation) : null
-  if (best)
-    return wantedIntent(
-      patched ? { ...best, reading: { kind: 'time', sec: patched } } : best,
-      judged,
-      message,
-    )
+  if (best) return wantedIntent(best, judged, message)
   const taken = judged.map((item) => takenUp(item, message)).findLast(Boolean)
   if (taken) return taken
   const asked = withRole('asked')

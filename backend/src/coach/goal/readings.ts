@@ -9,12 +9,16 @@ import { anywhere } from '../language/pattern'
 import type { Duration } from '../language/readers'
 import { isAboutTarget } from '../situation'
 import type { Situation } from '../situation'
+import { FIRST_DIGIT } from './cues'
+import type { Direction } from './directions'
 
 interface Finish {
   kind: 'time'
   sec: number
   /** Set where it was given as a pace. */
   per?: Units
+  /** Set where it was given as a change. */
+  direction?: Direction
 }
 export type Reading =
   Finish | { kind: 'doubtful'; options: number[] } | { kind: 'unreadable'; message: string }
@@ -70,6 +74,10 @@ function paceUnitsFor(mention: Mention, situation: Situation): Units[] {
   return OF_PACE.test(skeleton) ? BOTH_UNITS : []
 }
 
+/** A time's first digit counts hours, or tens of minutes. */
+const DIGIT_SECONDS = [3600, 600]
+const ONLY_A_UNIT = /^per (?:km|miles)$/
+
 function finishesOf(mention: Mention, situation: Situation): Finish[] {
   const { quantity } = mention
   const metres = raceMetres(situation)
@@ -78,7 +86,10 @@ function finishesOf(mention: Mention, situation: Situation): Finish[] {
   }
   if (quantity.kind !== 'TIME' && quantity.kind !== 'PACE') return []
   if (quantity.kind === 'PACE' && quantity.per) return atPace(quantity, quantity.per, situation)
-  const named = unitNamedIn(PER_UNIT.exec(nearby(mention))?.[0] ?? '')
+  if (quantity.form === 'bare' && FIRST_DIGIT.test(mention.before))
+    return DIGIT_SECONDS.map((sec) => ({ kind: 'time', sec: (Number(quantity.text) + 1) * sec }))
+  const words = ONLY_A_UNIT.test(mention.lead) ? mention.lead : nearby(mention)
+  const named = unitNamedIn(PER_UNIT.exec(words)?.[0] ?? '')
   const paces = (named ? [named] : paceUnitsFor(mention, situation)).flatMap((per) =>
     atPace(quantity, per, situation),
   )

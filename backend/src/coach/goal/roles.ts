@@ -5,11 +5,12 @@ import { anywhere, atEnd, atStart, oneOf } from '../language/pattern'
 import { isAboutTarget } from '../situation'
 import type { Situation } from '../situation'
 import { isBase, isBound } from './bounds'
-import { changedFinish, isChange } from './changes'
+import { changedFinish, isChange, lastChange } from './changes'
 import * as cue from './cues'
 import { directionIn } from './directions'
 import { roleElsewhere, roleFromThread } from './elsewhere'
 import { isDeniedFromAfar, isRejected, isStatement, Weight, weightOf } from './evidence'
+import { secOf } from './judged'
 import type { Candidate, Judged, Role } from './judged'
 import { apart, isLikelyFinish, readAsFinish } from './readings'
 import type { Reading } from './readings'
@@ -37,7 +38,10 @@ function roleOfChange(
   { isOnTopic, isOfRace }: Setting,
 ): Role {
   const isOrder = PLAIN_ORDER.test(before) && (directionIn(clause.text) !== null || after.startsWith('on it'))
-  const isAskedFor = isOrder || (isOfRace && weight > Weight.none) || WANTS_A_CHANGE.test(clause.text)
+  // "10 minutes over 3 hours" names a finish, so it needs no more said of the race than a finish does.
+  const namesAFinish = /^(?!and|or|to|for|in|of|off)\S+ (?:of )?TIME/.test(after)
+  const isAskedFor =
+    isOrder || ((isOfRace || namesAFinish) && weight > Weight.none) || WANTS_A_CHANGE.test(clause.text)
   return isOnTopic || isAskedFor ? 'wanted' : 'fact'
 }
 
@@ -90,7 +94,7 @@ function roleOf(candidate: Candidate, message: Message, situation: Situation): R
   const wasAssessed = situation.topic === 'assessment' && situation.discussedSec !== null
   if (mention.clause.mood !== 'plain' || (wasAssessed && ASKS_AGAIN.test(message.skeleton))) return 'asked'
   if (INSISTS.test(message.skeleton)) return 'wanted'
-  if (isBase(mention) && mention.after.startsWith('by')) return 'fact'
+  if (!candidate.isChange && isBase(mention)) return 'fact'
   if (isDeniedFromAfar(mention, message)) return 'rejected'
   if (candidate.isChange ? cue.NEGATED.test(mention.before) : isRejected(mention)) return 'rejected'
 
@@ -110,7 +114,7 @@ const MAY_FOLLOW_A_TIME =
   atStart(`[A-Z]+|flat|dead|even|please|for|in|on|at|as|is|was|would|will|and|or|to|instead|now|then|
   this|next|it|off|more|less|faster|slower|quicker|marathon|half|ironman|goal|target|pace|thanks|not|sounds|feels|seems|
   realistic|possible|doable|achievable|here|baby|barrier|mark|finish|from|overall|total|again|too|coach|ok|with|by|if|
-  attempt|anymore|the|my|a|time|rather|exactly|lets|let|keep|go|maybe|though|tops|max`)
+  attempt|anymore|back|the|my|a|time|rather|exactly|lets|let|keep|go|maybe|though|tops|max`)
 
 /** A lone number is a time only where one is due: "sub 4", "make it 50". "I have 3 questions" holds none. */
 function isCount(mention: Mention): boolean {
@@ -120,6 +124,17 @@ function isCount(mention: Mention): boolean {
 
 function bounded(mention: Mention, reading: Reading, message: Message): Reading {
   return reading.kind === 'time' && isBound(mention, message) ? { ...reading, sec: reading.sec - 1 } : reading
+}
+
+/** "3:20, no, 25" and "make that 50", after 3:45, change the minutes. */
+function withOtherMinutes(mention: Mention, last: Judged | undefined, situation: Situation): Reading | null {
+  const minutes = hasForm(mention, 'bare') && 'text' in mention.quantity ? Number(mention.quantity.text) : NaN
+  if (!(minutes >= 15 && minutes < 60) || readAsFinish(mention, situation).kind !== 'doubtful') return null
+  const isCorrection = cue.CORRECTION.test(mention.clause.opener + mention.before) || mention.lead === ''
+  const fromThread =
+    situation.topic === 'target' && !lastChange(situation).amount ? situation.discussedSec : null
+  const sec = last ? !last.isChange && isCorrection && secOf(last) : fromThread
+  return sec && sec > 3600 ? { kind: 'time', sec: sec - (sec % 3600) + minutes * 60 } : null
 }
 
 /** A long message has its point at one end or the other, and judging only those bounds the work. */
@@ -133,11 +148,17 @@ export function judgeQuantities(whole: Message, situation: Situation): Judged[] 
     ...whole,
     mentions: whole.mentions.filter((mention) => !isTimed(mention) || kept.includes(mention)),
   }
-  return kept.map((mention) => {
-    const asFinish = readAsFinish(mention, situation)
-    const changes = isChange(mention, asFinish, message, situation)
-    const reading = changes ? changedFinish(mention, message, situation) : bounded(mention, asFinish, message)
+  const judged: Judged[] = []
+  for (const mention of kept) {
+    const last = judged.at(-1)
+    const earlier = last?.isChange && last.role === 'wanted' ? last : undefined
+    const asFinish = withOtherMinutes(mention, last, situation) ?? readAsFinish(mention, situation)
+    const changes = isChange(mention, asFinish, message, situation, earlier)
+    const reading = changes
+      ? changedFinish(mention, message, situation, earlier)
+      : bounded(mention, asFinish, message)
     const candidate = { mention, reading, isChange: changes, weight: weightOf(mention) }
-    return { ...candidate, role: roleOf(candidate, message, situation) }
-  })
+    judged.push({ ...candidate, role: roleOf(candidate, message, situation) })
+  }
+  return judged
 }

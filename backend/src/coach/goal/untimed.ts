@@ -13,6 +13,7 @@ const THE_TARGET = anywhere('(?:my|the|new|race) (?:goal|target)(?! (?:for|pace|
 const WANTS_SPEED = anywhere(
   `(?:want|like|think i can|need) (?:to )?(?:go|run|be|finish|race|aim) ${upTo(2)}(?:faster|quicker|slower|higher|lower)`,
 )
+const COULD_I = anywhere('^(?:could|can) i (?:do|run|manage|match) (?:that|the same)(?= too| as well| \\?|$)')
 const OF_PACING = anywhere('pace|pacing|splits')
 const NOT_A_TIME =
   /\b(?:goal|target)(?: time)? (?:to|is|as) (?:be )?(?!something|the|that|my|too|a\b)([a-z]+)$/
@@ -28,6 +29,7 @@ export function untimedIntent({ skeleton, clauses }: Message, situation: Situati
   } as const
   if (isAsked && OF_PACING.test(skeleton)) return null
   if (SUGGEST.test(skeleton)) return { kind: 'suggest' }
+  if (situation.discussedSec && COULD_I.test(skeleton)) return { kind: 'assess', sec: situation.discussedSec }
   if (!namesGoal && !(isAboutTarget(situation) && /\b(?:it|that)\b/.test(skeleton)))
     return WANTS_SPEED.test(skeleton) ? ask : null
   if (isAsked && FEASIBILITY.test(skeleton)) {

@@ -31,7 +31,7 @@ const BOUNDARY = new RegExp(
     ),
     before(
       'with',
-      'go|going|stick|sticking|happy|happier|content|run|roll|ok|fine|good|comfortable|it|goal|target|moon|done',
+      'go|going|stick|sticking|happy|happier|content|run|roll|ok|fine|good|comfortable|it|goal|target|moon|done|starts?|starting|begins?|beginning',
     ),
     before(
       'i|we',
@@ -55,7 +55,7 @@ const BOUNDARY = new RegExp(
     ` (?=(?:goal|target)(?: time)?(?: is)? (?:sub )?TIME)(?<=(?:(?<!to)day|week|weeks|well|great|good|tough|NUMBER|(?<!my |the )DISTANCE) )`,
     before(
       `(?:sub )?TIME (?:it is|(?:is|would be) (?:now )?${THE_GOAL})`,
-      `${INSIDE_A_CLAUSE}|think|if|sub|under|below|beneath|inside|within|beat|crack|around|at|for|than|in|or|break|\\w+ing|say|sure`,
+      `${INSIDE_A_CLAUSE}|think|if|sub|under|below|beneath|inside|over|above|past|beyond|outside|minus|plus|within|beat|crack|around|at|for|than|in|or|break|\\w+ing|say|sure`,
     ),
   ].join('|'),
 )

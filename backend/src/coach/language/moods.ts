@@ -32,8 +32,8 @@ const REQUEST = atStart(`(?:can|could|would|will) you (?!${ASKS_FOR_FACTS})\\w+|
   (?:can|could) (?:my|the|it|that) ${upTo(3)}(?:be|go|become|move|change|come|drop)(?! (?:realistic|possible|done|doable|too))|
   (?:how|what) (?:is )?about|(?:can|could) i (?:ask|trouble|bother) you for|what if we|what say|what do you say|why not|why do not (?:we|you)|
   how (?:do|can) i (?:set|change|update) (?:my|the) (?:goal|target)|
-  (?:is it|would it be) (?:possible|ok|too late|fine) (?:for (?:you|me) )?(?:to|if (?:i|we|you))
-    (?:${CHANGE_VERB}|changed|moved|made|aim|aimed|go for|went for)|
+  (?:is it|would it be) (?:possible|ok|too late|fine|${upTo(2)}(?:bother|trouble|hassle|pain)) (?:for (?:you|me) )?(?:to|if (?:i|we|you))
+    (?:${CHANGE_VERB}|have me|changed|moved|made|aim|aimed|go for|went for)|
   (?:is there )?(?:any|a) (?:chance|way) (?:(?:you|we) (?:can|could)|(?:of|to|i (?:can|could)) ${CHANGE_VERB})|
   would it (?:trouble|bother|kill) you|i do not suppose|(?:do|would) you mind|do you think (?:you|we) (?:can|could)|are you able|do me a|do (?:it|that|this)|
   (?:i (?:am |was )?)?wonder(?:ing|ed)? (?:if|whether) (?:(?:you|we) (?:can|could|would)|i (?:can|could) ${CHANGE_VERB})|

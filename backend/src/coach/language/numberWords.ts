@@ -24,7 +24,7 @@ const SOUND_ALIKES: Rewrite[] = Object.entries({
   eight: 'ate',
 }).map(([number, heard]) => [
   new RegExp(
-    `(?<=\\b(?:to|sub|under|break|in|of) |\\b(?:goal|target) (?=won|free|ate))(?:${heard})${A_NUMBER_FOLLOWS}|${A_NUMBER_IS_DUE}(?:${heard})(?= hours)|(?<=\\bsub )(?:${heard})\\b`,
+    `(?<=\\b(?:to|sub|under|break|in|of) |\\b(?:goal|target)(?: is)? (?=won|free|ate))(?:${heard})${A_NUMBER_FOLLOWS}|${A_NUMBER_IS_DUE}(?:${heard})(?= hours)|(?<=\\bsub )(?:${heard})\\b`,
     'g',
   ),
   number,
@@ -39,7 +39,7 @@ const BEFORE_DIGITS: Rewrite[] = [
   [/\b(goal|target|time|want|do|run) (?:for|fore) hours\b(?! (?:on|at|every|a|today))/g, '$1 four hours'],
   [/\b(goal|target|time|want|do|run) (?:to|too) hours\b/g, '$1 two hours'],
   [
-    /\b(this|that|new|which|next|last|first|no|other|good|big|safe|likely|stretch|easy|hard|gentle|light|short|quick|\w+er|old|the|without|current) one\b(?! (?:hours|minutes|oh|\w+teen|\w+ty|ten|and a))/g,
+    /\b(this|that|new|which|next|last|first|second|no|other|good|big|safe|likely|stretch|easy|hard|gentle|light|short|quick|\w+er|old|the|without|current) one\b(?! (?:hours|minutes|oh|\w+teen|\w+ty|ten|and a))/g,
     '$1 thing',
   ],
   [/\b(like|be|been|am|need|get|had) one(?= [.,?]| $)/g, '$1 thing'],
@@ -55,6 +55,7 @@ const AFTER_DIGITS: Rewrite[] = [
   [/(\d) (?:oh oh|double oh|0 0)\b/g, '$1 00'],
   [/(\d) (?:point|dot) (\d+)(?: (\d)(?= ))?/g, '$1.$2$3'],
   [/\b(?:a )?quarter past (\d\d?)\b/g, '$1:15'],
+  [/\b(?:a )?quarter to (\d\d?) hours\b/g, '15 minutes under $1 hours'],
   [/\bhalf past (\d\d?)\b/g, '$1:30'],
   [/\b(\d\d?) \/ (3[2-9]|[45]\d)(?= )/g, '$1:$2'],
   [/\b(?:per|\/) (?:1000 m(?:etres)?|1 k(?:m)?)\b/g, 'per km'],

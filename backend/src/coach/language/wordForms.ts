@@ -1,6 +1,6 @@
 /** Each standard form, and the other ways in which people write it. */
 const FORMS: Record<string, string> = {
-  hours: 'h hr hrs hs hour hourse ours',
+  hours: 'h hr hrs hs hour hourse ours oors',
   minutes: 'min mins minute mn mns minuets minuet mints minuts minutos mim mims minits minit minets munites',
   seconds: 'sec secs',
   km: 'kms ks kay kays klick klicks kilometre kilometres kilometer kilometers',
@@ -71,6 +71,7 @@ const FORMS: Record<string, string> = {
   'i have': 'ive',
   'i would': 'id',
   'it is': 'its',
+  'mine is': 'mines',
   'that is': 'thats',
   'what is': 'whats',
   'how is': 'hows',

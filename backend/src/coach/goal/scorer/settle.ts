@@ -4,6 +4,7 @@ import type { Situation } from '../../situation'
 import { roleFromThread } from '../elsewhere'
 import type { GoalIntent } from '../intent'
 import type { Judged } from '../judged'
+import { midwayIntent } from '../midway'
 import { chancesOf, evidenceOf } from './features'
 import type { Option } from './features'
 import learned from './weights.json'
@@ -34,6 +35,8 @@ export interface Settled {
 /** The rules' reading of a message's times, checked by the scorer: it may pick another time, or ask, or drop one. */
 export function settle(message: Message, situation: Situation): Settled {
   const { judged, intent, options } = evidenceOf(message, situation)
+  const midway = midwayIntent(message, situation)
+  if (midway) return { judged, intent: midway, guess: null }
   const chances = chancesOf(
     options.map((option) => scoreOf(option) + (isAboutTarget(situation) ? ON_TARGET : 0)),
   )
