@@ -1,6 +1,6 @@
 import type { SessionTemplate, SingleStep, Step } from '../../records'
 import { isRepeat } from '../steps'
-import { DISTANCE_WORDS, EQUIPMENT_WORDS, NAME_WORDS, ROLE_WORDS, SPORT_WORDS, ZONE_WORDS } from './synonyms'
+import { DISTANCE_TERMS, EQUIPMENT_WORDS, NAME_WORDS, ROLE_WORDS, SPORT_WORDS, ZONE_WORDS } from './synonyms'
 import { plainText, wordsOf } from './words'
 
 /** How much it says about a session that a word stands in each place. */
@@ -61,7 +61,7 @@ export function entriesOf(template: SessionTemplate, words: (text: string) => st
   for (const word of words(template.familyName)) addText(NAME_WORDS[word], WEIGHTS.alias)
   for (const item of equipment) addText(EQUIPMENT_WORDS[item], WEIGHTS.alias)
   for (const distance of template.distances) {
-    addText(DISTANCE_WORDS[distance], distance === raceDistance ? WEIGHTS.role : WEIGHTS.mention)
+    addText(DISTANCE_TERMS[distance], distance === raceDistance ? WEIGHTS.role : WEIGHTS.mention)
   }
   if (template.indoors) addText('indoor inside', isEndurance ? WEIGHTS.alias : WEIGHTS.step)
   else addText('outdoor outside', WEIGHTS.step)

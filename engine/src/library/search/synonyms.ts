@@ -34,7 +34,7 @@ export const ROLE_WORDS: Partial<Record<Role, string>> = {
   opener: 'opener primer shakeout activation',
 }
 
-export const DISTANCE_WORDS: Record<Distance, string> = {
+export const DISTANCE_TERMS: Record<Distance, string> = {
   '5k': '5k parkrun',
   '10k': '10k',
   half: 'half halfmarathon hm',
