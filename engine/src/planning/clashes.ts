@@ -17,7 +17,7 @@ const EASY_INSTEAD: Record<string, string> = {
 }
 const LONGEST_STAND_IN = 60
 
-const templateOf = (session: PlannedSession): SessionTemplate | undefined =>
+export const templateOf = (session: PlannedSession): SessionTemplate | undefined =>
   findTemplate(session.prescribed.templateId)
 const minutesOf = (sessions: PlannedSession[]): number => sumOf(sessions, ({ durationMin }) => durationMin)
 
@@ -58,7 +58,7 @@ export function trimTo(brief: Brief, sessions: PlannedSession[], limit: number):
 }
 
 /** Whether two sessions break a limit on spacing, or are the same sport's long session twice in a week. */
-function clash(brief: Brief, a: PlannedSession, b: PlannedSession): boolean {
+export function clash(brief: Brief, a: PlannedSession, b: PlannedSession): boolean {
   const [first, second] = [templateOf(a), templateOf(b)]
   if (!first || !second || first.sport === 'swim' || second.sport === 'swim') return false
   if (first.role === 'long' && second.role === 'long' && first.sport === second.sport)

@@ -52,6 +52,14 @@ describe('a runner with no result', () => {
     expect(hardOf(beginner(profile))).toEqual([])
   })
 
+  test('is tested by week three in place of the long run, where no other day is long enough', () => {
+    const athlete = beginner({ trainingMonths: 18, availability: { tue: 35, wed: 35, thu: 35, sun: 90 } })
+    const tests = weeksOf(athlete, 3)
+      .flat()
+      .filter((session) => roleOf(session) === 'test')
+    expect(tests.map(({ date }) => date)).toEqual([addDays(MONDAY, 13)])
+  })
+
   test.each([83, 89, 90, 96, 97, 103])(
     'tests before any goal pace, and well clear of a race on day %d',
     (days) => {
@@ -88,6 +96,74 @@ test('a marathoner runs hills once a week at most, and never three brisk days in
       [],
     )
   }
+})
+
+test.each([
+  [3, { tue: 60, thu: 60, sun: 60 }],
+  [4, { tue: 45, wed: 45, thu: 45, sat: 45, sun: 60 }],
+  [3, { mon: 30, tue: 30, wed: 30, thu: 30, sun: 60 }],
+  [6, { mon: 60, tue: 60, wed: 60, thu: 60, sat: 60, sun: 60 }],
+])(
+  'a runner whose %d hours fill %o has strength work in every normal week, a test’s apart',
+  (weeklyHours, availability) => {
+    const athlete = onboardedAthlete({
+      profile: { weeklyHours, availability, deloadEvery: 6 },
+      goal: { distance: '10k' },
+    })
+    const weeks = weeksOf(athlete, 17).filter(
+      (week, index) => index % 6 !== 5 && !week.some((each) => roleOf(each) === 'test'),
+    )
+    expect(
+      weeks.filter((week) => !week.some(({ sport }) => sport === 'strength')).map(([{ date }]) => date),
+    ).toEqual([])
+  },
+)
+
+describe('a fast runner', () => {
+  const fast = (distance, weeklyHours, availability, planMode) =>
+    weeksOf(
+      onboardedAthlete({
+        profile: { weeklyHours, availability, planMode, trainingMonths: 60, longestRunMin: 120 },
+        goal: { distance, raceDate: addDays(MONDAY, 111) },
+        recentResult: { distanceM: 5000, timeSec: 1080 },
+      }),
+      15,
+    )
+  const marathon = fast(
+    'marathon',
+    11,
+    { ...WEEKDAY_HOURS, tue: 120, thu: 120, sat: 120, sun: 200 },
+    'polarized',
+  )
+
+  test('never trains for as long as their 2:53 marathon takes', () => {
+    expect(Math.max(...marathon.flat().map(({ durationMin }) => durationMin))).toBe(155)
+  })
+
+  test('meets no family of hard work twice in a week', () => {
+    for (const week of marathon) {
+      const families = week
+        .filter((each) => roleOf(each) === 'quality')
+        .map(({ templateId }) => findTemplate(templateId).family)
+      expect(families).toEqual([...new Set(families)])
+    }
+  })
+
+  test('is not sent on walks while their days have room to run', () => {
+    const weeks = fast('5k', 6, { ...WEEKDAY_HOURS, tue: 75, thu: 75, sat: 90 }, 'linear')
+    expect(weeks.flat().filter((each) => roleOf(each) === 'walk')).toEqual([])
+  })
+})
+
+test('a first marathon’s long run grows by its full tenth, from 40 minutes to two hours in 15 weeks', () => {
+  const athlete = beginner(
+    { weeklyHours: 5, trainingMonths: 12, availability: WEEKDAY_HOURS },
+    { distance: 'marathon', raceDate: addDays(MONDAY, 125) },
+  )
+  const runs = weeksOf(athlete, 15)
+    .flat()
+    .filter((each) => roleOf(each) !== 'walk')
+  expect(Math.max(...runs.map(({ durationMin }) => durationMin))).toBeGreaterThanOrEqual(120)
 })
 
 describe('nothing is hard', () => {

@@ -3,7 +3,7 @@ import { isFinished, isSame } from '../records'
 import type { Day, PlannedSession } from '../records'
 import { giveWay, trimTo } from './clashes'
 import { inWeek, sumOf } from './history'
-import { availableMinutes } from './limits'
+import { fittedOn, movedEarlier, relocate } from './relocate'
 import type { Brief } from './week/brief'
 
 /** A recalculation changes only the coach's own open sessions, from today on. */
@@ -18,9 +18,9 @@ export function fitBesideKept(
   allKept: PlannedSession[],
   today: Day,
 ): PlannedSession[] {
-  const { profile } = brief.state
   const takenIds = new Set(allKept.map(({ id }) => id))
-  const open = planned.filter(({ id, date }) => date >= today && !takenIds.has(id))
+  const untaken = planned.filter(({ id }) => !takenIds.has(id))
+  const open = untaken.filter(({ date }) => date >= today)
   const [from, to] = [addDays(brief.weekStart, -1), addDays(brief.weekStart, 7)]
   const near = allKept.filter(
     ({ date, origin, isRace }) => date >= from && date <= to && origin !== 'return' && !isRace,
@@ -31,28 +31,18 @@ export function fitBesideKept(
   const standing = near.filter(
     ({ status, date }) => status === 'done' || (status === 'planned' && date >= today),
   )
-  let fresh = giveWay(
-    brief,
-    open.filter(({ isRace }) => !isRace),
-    standing,
-  )
-  for (const date of new Set(kept.map((session) => session.date))) {
-    const taken = sumOf(kept, (each) =>
-      each.date === date && each.status !== 'skipped' ? each.prescribed.durationMin : 0,
-    )
-    const sameDay = trimTo(
-      brief,
-      fresh.filter((each) => each.date === date),
-      availableMinutes(profile, date) - taken,
-    )
-    fresh = [...fresh.filter((each) => each.date !== date), ...sameDay]
-  }
+  const around = { brief, today, planned, kept, standing }
+  const wanted = untaken.filter((each) => !each.isRace && (each.date >= today || movedEarlier(brief, each)))
+  let fresh = relocate(around, giveWay(brief, wanted, standing))
+  for (const date of new Set(kept.map((session) => session.date)))
+    fresh = [...fresh.filter((each) => each.date !== date), ...fittedOn(around, fresh, date)]
   // Missed sessions still count against the week, so their minutes are never made up.
   const spent = kept.filter(({ origin }) => origin === 'coach')
   fresh = trimTo(
     brief,
     fresh,
-    brief.minutes - sumOf(spent, (each) => (each.swappedFrom ?? each.prescribed).durationMin),
+    brief.minutes -
+      sumOf(spent, (each) => (each.firstSwappedFrom ?? each.swappedFrom ?? each.prescribed).durationMin),
   )
 
   const isWhole = ({ brickId }: PlannedSession): boolean =>
@@ -67,7 +57,10 @@ export function fitBesideKept(
 export function carryOver(session: PlannedSession, old: PlannedSession | undefined): PlannedSession {
   if (!old) return session
   const isUnchanged =
-    isSame(old.prescribed, session.prescribed) && old.why === session.why && old.brickId === session.brickId
+    isSame(old.prescribed, session.prescribed) &&
+    old.date === session.date &&
+    old.why === session.why &&
+    old.brickId === session.brickId
   if (isUnchanged && (!old.isRace || old.name === session.name)) return old
   return { ...session, pushedToWatch: old.pushedToWatch, pushedSteps: old.pushedSteps }
 }

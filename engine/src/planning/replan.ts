@@ -4,7 +4,6 @@ import { countsAsPlanned, isSame, putRecords, sortRecords } from '../records'
 import type { Day, OnboardedState, PlanWeek } from '../records'
 import { formatMinutes } from '../units'
 import { inWeek, sumOf, trainingHistory, withinWindow } from './history'
-import { levelsBefore } from './levels'
 import { carryOver, fitBesideKept, isKept } from './merge'
 import { applyReductions } from './reductions'
 import { isGoalOver, isNormalWeek, OFFSEASON_OUTLINE_WEEKS, weekShape } from './season'
@@ -17,8 +16,6 @@ import { briefFor } from './week/brief'
 import type { Brief } from './week/brief'
 import { capacityOf, usualDays } from './week/days'
 
-/** After a longer absence only the weeks that the state holds are planned in turn. */
-const MOST_WEEKS_CAUGHT_UP = 7
 const NOTABLE_SHORTFALL = 0.93
 
 function weekRecord(
@@ -111,16 +108,19 @@ function outline(state: OnboardedState, draft: PlanWeek, today: Day): PlanWeek[]
   })
 }
 
-function replanWindow(state: OnboardedState, today: Day): OnboardedState {
+/** Plans the draft week and the outline, and with `isWhole` this week first. */
+function replanWindow(state: OnboardedState, today: Day, isWhole: boolean): OnboardedState {
   const monday = mondayOf(today)
   const [nextMonday, outlineStart] = [addDays(monday, 7), addDays(monday, 14)]
-  const weeks = closedBefore(state.weeks, monday)
+  const active = state.weeks.filter(({ weekStart }) => !isWhole && weekStart === monday)
+  const weeks = [...closedBefore(state.weeks, monday), ...active]
   const sessions = state.sessions.filter((session) => session.date < outlineStart || isKept(session, today))
   const status = isGoalOver(state, today) ? 'done' : 'active'
   const goal =
     state.goal.status === status ? state.goal : { ...state.goal, status: status as 'done' | 'active' }
 
-  const next = planOne(planOne({ ...state, goal, weeks, sessions }, monday, today), nextMonday, today)
+  const cleared = { ...state, goal, weeks, sessions }
+  const next = planOne(isWhole ? planOne(cleared, monday, today) : cleared, nextMonday, today)
   const all = totalWeeks({
     ...next,
     weeks: [...next.weeks, ...outline(next, next.weeks.at(-1) as PlanWeek, today)],
@@ -134,13 +134,10 @@ function replanWindow(state: OnboardedState, today: Day): OnboardedState {
   }
 }
 
-/**
- * Plans the open sessions from today on, the draft week and the outline. Run twice, it gives the same plan.
- * It reads only the state's window, so older records that one side still holds make no difference.
- */
-export function replan(state: OnboardedState, today: Day): OnboardedState {
+/** It reads only the state's window, so older records that one side still holds make no difference. */
+function planInWindow(state: OnboardedState, today: Day, isWhole: boolean): OnboardedState {
   const first = windowStart(today)
-  const { goal, weeks, sessions } = replanWindow(withinWindow(state, today), today)
+  const { goal, weeks, sessions } = replanWindow(withinWindow(state, today), today, isWhole)
   return {
     ...state,
     goal,
@@ -149,37 +146,14 @@ export function replan(state: OnboardedState, today: Day): OnboardedState {
   }
 }
 
-/** Sums up what is about to leave the state's window. */
-function remember(state: OnboardedState, monday: Day): OnboardedState {
-  const until = windowStart(monday)
-  if (!state.weeks.some(({ weekStart }) => weekStart < until) || until <= (state.progress.levelsUntil ?? ''))
-    return state
-  const history = trainingHistory(state, monday)
-  const levels = levelsBefore(state, history, until, until)
-  return {
-    ...state,
-    progress: {
-      ...state.progress,
-      levels,
-      levelsUntil: until,
-      reference: referenceBefore(state, history, until),
-    },
-  }
+/** Plans the open sessions from today on, the draft week and the outline. Run twice, it gives the same plan. */
+export function replan(state: OnboardedState, today: Day): OnboardedState {
+  return planInWindow(state, today, true)
 }
 
-/** The weekly recalculation, once for each Monday that has come since the last. */
-export function turnWeeks(state: OnboardedState, today: Day): OnboardedState {
-  const active = state.weeks.find(({ status }) => status === 'active')
-  const due = active ? weeksBetween(active.weekStart, today) : 0
-  // A flight west, or a corrected clock, can bring back a week that was already closed.
-  const isBack = due < 0 && state.weeks.some(({ weekStart }) => weekStart === mondayOf(today))
-  if (isBack) return replan(state, today)
-  let next = state
-  for (let left = Math.min(due, MOST_WEEKS_CAUGHT_UP) - 1; left >= 0; left--) {
-    const monday = addDays(mondayOf(today), -7 * left)
-    next = replan(remember(applyReductions(next, monday), monday), monday)
-  }
-  return next
+/** Plans the draft week and the outline, and leaves this week as it is. */
+export function replanDraft(state: OnboardedState, today: Day): OnboardedState {
+  return planInWindow(state, today, false)
 }
 
 /** A week's total is the sum of its sessions. */

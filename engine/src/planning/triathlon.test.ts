@@ -62,6 +62,13 @@ describe('a 16-hour full-distance triathlete', () => {
   })
 })
 
+test('a half-distance triathlete on 9 hours rides for nearly as long as the race will take', () => {
+  const rides = season(18, 'half_ironman', { weeklyHours: 9, ftpW: 220 })
+    .flat()
+    .filter(({ sport }) => sport === 'bike')
+  expect(Math.max(...rides.map(({ durationMin }) => durationMin))).toBeGreaterThanOrEqual(175)
+})
+
 test('a novice on run-walk goes from bike to run before their first triathlon', () => {
   const all = season(12, 'sprint', { weeklyHours: 5 }, { recentResult: null }).flat()
   const runs = all.filter(({ sport, brickId }) => sport === 'run' && brickId)

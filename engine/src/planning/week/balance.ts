@@ -1,89 +1,20 @@
-import type { Role, SessionTemplate, Sport } from '../../records'
 import { minutesRange } from '../../workout'
 
 import { longRunShare } from '../limits'
 import { trim } from '../trim'
 import type { Brief } from './brief'
 import type { Budget } from './budget'
-import { candidatesFor } from './candidates'
-import { bestOf } from './days'
 import type { PlanDay } from './days'
-import { downToFive, isLongRun, isRun, JOBS, minutesOf, roomOn, slotsOn, STEP } from './slots'
+import { addFiller, fillUp, grow } from './fill'
+import { downToFive, isLongRun, isRun, JOBS, minutesOf, roomOn, slotsOn } from './slots'
 import type { Slot } from './slots'
 
 const DOUBLES_FROM_MINUTES = 480
+const LONGEST_HARD_RUN = 90
 
 const isLong = (slot: Slot): boolean => slot.job === 'long'
 const importance = (slot: Slot): number =>
   (slot.day.isFirst ? JOBS.indexOf('easy') : 0) - JOBS.indexOf(slot.job)
-
-/** Lengthens the shortest sessions first, five minutes at a time, until `group` holds `minutes` or the week is full. */
-function grow(brief: Brief, slots: Slot[], group: Slot[], minutes: number, step = STEP): void {
-  let left = Math.min(minutes - minutesOf(group), brief.minutes - minutesOf(slots))
-  const room = new Map(group.map(({ day }) => [day, roomOn(slots, day)]))
-  const gain = (slot: Slot): number => step - (slot.minutes % step)
-  for (;;) {
-    const open = group.filter(
-      (slot) => gain(slot) <= Math.min(left, slot.most - slot.minutes, room.get(slot.day) ?? 0),
-    )
-    const slot = bestOf(open, (each) => -each.minutes * (each.mayBeHard ? 1.15 : 1))
-    if (!slot) return
-    const extra = gain(slot)
-    slot.minutes += extra
-    left -= extra
-    room.set(slot.day, (room.get(slot.day) ?? 0) - extra)
-  }
-}
-
-/** Adds an easy session on the emptiest day that has room and lacks its kind. */
-function addFiller(
-  brief: Brief,
-  slots: Slot[],
-  days: PlanDay[],
-  sport: Sport,
-  role: Role,
-  most: number,
-): Slot | undefined {
-  const left = brief.minutes - minutesOf(slots)
-  const least = sport === 'mobility' ? STEP : sport === 'bike' || role === 'recovery' ? 25 : 15
-  const open = days.filter(
-    (day) =>
-      roomOn(slots, day) >= least &&
-      !slotsOn(slots, day).some(
-        (slot) =>
-          slot.sport === sport &&
-          (sport !== 'run' || slot.roles[0] === role || (role === 'recovery' && isLongRun(slot))),
-      ),
-  )
-  const day = bestOf(
-    open,
-    (each) => Math.min(roomOn(slots, each), 60) - minutesOf(slotsOn(slots, each)) + (each.isFirst ? 1 : 0),
-  )
-  if (!day || left < least) return undefined
-  const room = Math.min(left, roomOn(slots, day), most)
-  const options = candidatesFor(brief, { sport, roles: [role], room, mayBeHard: false })
-  const isUsed = (template: SessionTemplate): boolean =>
-    slots.some((slot) => slot.template?.family === template.family)
-  const template = bestOf(options, (option) => -option.cost - (isUsed(option.template) ? 10 : 0))?.template
-  if (!template) return undefined
-  const range = minutesRange(template, brief.state.profile)
-  const minutes = Math.max(
-    range.least,
-    downToFive(Math.min(room, range.most, sport === 'mobility' ? 15 : 30)),
-  )
-  const slot: Slot = {
-    day,
-    job: 'filler',
-    sport,
-    roles: [role],
-    mayBeHard: false,
-    minutes,
-    most: Math.min(most, range.most),
-    template,
-  }
-  slots.push(slot)
-  return slot
-}
 
 function holdLongRunShare(brief: Brief, slots: Slot[]): void {
   const runs = slots.filter(isRun)
@@ -95,44 +26,21 @@ function holdLongRunShare(brief: Brief, slots: Slot[]): void {
   long.most = long.minutes = long.minutes <= most ? long.minutes : Math.max(least, downToFive(most))
 }
 
-/** Minutes that the limits keep from running become easy riding, walking or mobility, so the hours still hold. */
-function fillUp(brief: Brief, slots: Slot[], days: PlanDay[]): void {
-  const isShort = (by = STEP): boolean => brief.minutes - minutesOf(slots) >= by
-  const growFillers = (): void =>
-    grow(
-      brief,
-      slots,
-      slots.filter((slot) => !isRun(slot) && slot.job !== 'strength' && slot.job !== 'mobility'),
-      Infinity,
-    )
-  const kinds: [Sport, Role, number][] = brief.phase === 'race' ? [] : [['run', 'walk', 120]]
-  if (brief.equipment.includes('bike'))
-    kinds.unshift(['bike', brief.phase === 'recovery' ? 'recovery' : 'easy', 150])
-
-  for (const open of [days, brief.days]) {
-    for (const [sport, role, most] of kinds) {
-      growFillers()
-      // Whoever can ride has better uses for a few spare minutes than a walk.
-      if (role === 'walk' && kinds.length > 1 && !isShort(45)) continue
-      const wanted = Math.ceil((brief.minutes - minutesOf(slots)) / 60)
-      for (let added = 0; added < wanted && addFiller(brief, slots, open, sport, role, most);) added++
-      do growFillers()
-      while (isShort(15) && addFiller(brief, slots, open, sport, role, most))
-    }
-  }
-  if (brief.phase === 'race') return
+/** Running comes before a walk: a short run on a free day, and then more easy minutes around the hard work. */
+function runMore(brief: Brief, slots: Slot[]): void {
+  const { runLimit, weekLimit } = brief.running
+  const longest = slots.find(isLongRun)?.minutes
+  if (weekLimit !== null || longest === undefined) return
+  const free = brief.days.filter((day) => !slotsOn(slots, day).some(isRun))
+  // A fourth run would lower the share of the week that the long run may take.
+  if (slots.filter(isRun).length >= 4)
+    addFiller(brief, slots, free, 'run', 'recovery', Math.min(45, runLimit))
   for (const slot of slots) {
-    if (!isRun(slot) && slot.template && !slot.mayBeHard)
-      slot.most = minutesRange(slot.template, brief.state.profile).most
+    if (!isRun(slot) || !slot.template || (slot.job !== 'hard' && slot.job !== 'goalPace')) continue
+    const { most } = minutesRange(slot.template, brief.state.profile)
+    slot.most = Math.max(slot.most, Math.min(most, longest, LONGEST_HARD_RUN))
   }
-  do
-    grow(
-      brief,
-      slots,
-      slots.filter((slot) => !isRun(slot)),
-      Infinity,
-    )
-  while (isShort(10) && addFiller(brief, slots, brief.days, 'mobility', 'mobility', 30))
+  grow(brief, slots, slots.filter(isRun), Infinity)
 }
 
 /** Sets every session's length so that the week has its size, each sport its share and each day its limit. */
@@ -177,6 +85,7 @@ export function balance(brief: Brief, chosen: Slot[], days: PlanDay[], budget: B
       addFiller(brief, slots, days, 'run', 'recovery', Math.min(45, runLimit))
     )
       growRuns(Infinity)
+    runMore(brief, slots)
   }
   holdLongRunShare(brief, slots)
   if (profile.sport === 'tri')

@@ -2,7 +2,7 @@ import { isTriathlon } from '../../records'
 import type { TriDistance } from '../../records'
 import { LONG_RUN_CAP, LONG_RUN_NEEDED, longRunShare } from '../limits'
 import type { Brief } from './brief'
-import { clamp, downToFive } from './slots'
+import { downToFive } from './slots'
 
 /** Minutes for each sport, and for the long sessions inside them. */
 export interface Budget {
@@ -24,6 +24,9 @@ const LONG_COURSE = { swim: 0.17, bike: 0.53, run: 0.3 }
 const LEARNING_TO_RUN = { swim: 0.25, bike: 0.39, run: 0.36 }
 /** In a smaller week, strength would take the place of a triathlete's second run or swim. */
 const TRI_STRENGTH_FROM_MINUTES = 200
+const LONGEST_RUN_KM = 34
+/** The middle of zone 2, against threshold speed. */
+const EASY_SPEED_SHARE = 0.825
 const LONG_RIDE_CAP: Record<TriDistance, number> = {
   sprint: 120,
   olympic: 180,
@@ -40,6 +43,18 @@ function longMinutes(brief: Brief, cap: number, least: number, most: number): nu
   if (brief.phase === 'race' || brief.phase === 'recovery') return 0
   const normal = Math.min(cap, most, Math.max(least, cap * (0.55 + 0.45 * brief.progress)))
   return normal * (brief.share < 1 ? Math.min(brief.share + 0.05, 0.75) : 1)
+}
+
+/** A fast runner would cover a whole marathon in the minutes that the cap allows. */
+function longRunCap({ state }: Brief): number {
+  const easySecPerKm = (state.profile.thresholdPaceSecPerKm ?? Infinity) / EASY_SPEED_SHARE
+  return Math.min(LONG_RUN_CAP[state.goal.distance], (LONGEST_RUN_KM * easySecPerKm) / 60)
+}
+
+/** A long-course rider needs rides about as long as the race's, more than they need a third ride. */
+function longRideShare(brief: Brief, bikeMinutes: number): number {
+  if (bikeMinutes < 150) return 0.6
+  return isLongCourse(brief) ? 0.45 + 0.27 * brief.progress : Math.min(0.45 + 0.2 * brief.progress, 0.6)
 }
 
 function strengthSessionsOf({ phase, minutes, share, state }: Brief, isRunLimited: boolean): number {
@@ -84,12 +99,17 @@ export function budgetFor(brief: Brief): Budget {
       : 0.35
   const unrounded = isRunWalk
     ? 0
-    : longMinutes(brief, LONG_RUN_CAP[distance], normalRun * 0.3, Math.min(runLimit, normalRun * runShare))
-  // Under 50 minutes a tenth more is less than five, so a rounded long run would never grow.
-  const longRun = unrounded < 50 ? Math.floor(unrounded) : downToFive(unrounded)
-  const rideShare = normalBike < 150 ? 0.6 : clamp(0.45 + 0.2 * brief.progress, 0.45, 0.6)
+    : longMinutes(brief, longRunCap(brief), normalRun * 0.3, Math.min(runLimit, normalRun * runShare))
+  // Rounding down would halve the growth of a long run that gains under ten minutes a week, and stop it under five.
+  const isGrowing = unrounded < 50 || (unrounded === runLimit && runLimit < 100)
+  const longRun = isGrowing ? Math.floor(unrounded) : downToFive(unrounded)
   const longRide = isTri
-    ? longMinutes(brief, LONG_RIDE_CAP[distance], normalBike * 0.35, normalBike * rideShare)
+    ? longMinutes(
+        brief,
+        LONG_RIDE_CAP[distance],
+        normalBike * 0.35,
+        normalBike * longRideShare(brief, normalBike),
+      )
     : 0
   return {
     swim,

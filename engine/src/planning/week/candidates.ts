@@ -24,6 +24,8 @@ export interface Wanted {
   /** The most minutes that it may take. */
   room: number
   mayBeHard: boolean
+  /** How many levels of a family to offer, from the athlete's down. */
+  levels?: number
 }
 
 export interface Candidate {
@@ -72,7 +74,7 @@ function familyCost(weeksSince: number | undefined): number {
   return weeksSince === undefined ? 1.2 : ([0, 5, 1, 0][weeksSince] ?? 0.4)
 }
 
-/** Up to three levels of each family that fit, none above the athlete's. Fresh ones and favourites cost less. */
+/** The top levels of each family that fit, none above the athlete's. Fresh ones and favourites cost less. */
 export function candidatesFor(brief: Brief, wanted: Wanted): Candidate[] {
   const { profile } = brief.state
   const candidates: Candidate[] = []
@@ -82,7 +84,7 @@ export function candidatesFor(brief: Brief, wanted: Wanted): Candidate[] {
         role === 'test' || role === 'opener' ? levels.length : levelFor(brief, levels[0] as SessionTemplate)
       if (levels[0]?.family === NOT_PLANNED) continue
       let found = 0
-      for (let level = top; level >= 1 && found < 3; level--) {
+      for (let level = top; level >= 1 && found < (wanted.levels ?? 3); level--) {
         const template = levels[level - 1] as SessionTemplate
         const outOfPhase = phaseCost(brief, template)
         if (outOfPhase === Infinity || !suitsAthlete(brief, template)) continue

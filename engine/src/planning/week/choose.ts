@@ -3,7 +3,7 @@ import { isContinuous, minutesRange } from '../../workout'
 import type { Brief } from './brief'
 import type { Budget } from './budget'
 import { bestOf } from './days'
-import { optionsFor } from './options'
+import { LAST_RESORT, optionsFor } from './options'
 import type { Mix, Option } from './options'
 import { downToFive, roomOn, upToFive } from './slots'
 import type { Slot } from './slots'
@@ -11,7 +11,6 @@ import type { Slot } from './slots'
 /** Intensity may stray this many points from its share before variety gives way. */
 const FREE_POINTS = 3
 const STRAY_COST = 3
-const DUPLICATE_COST = 25
 /** How far a template may overrun the minutes set aside for it. */
 const SPARE_MINUTES = 20
 
@@ -53,7 +52,7 @@ function improve(choices: Choice[], costOf: (week: Mix) => number): void {
     choice.picked = bestOf(choice.options, (option) => {
       const isTwice = option.groups.some((group) => taken.includes(group))
       const week = { mid: mid + option.mid, high: high + option.high, frame: frame + option.frame }
-      return -(option.cost + (isTwice ? DUPLICATE_COST : 0) + costOf(week))
+      return -(option.cost + (isTwice ? LAST_RESORT : 0) + costOf(week))
     })
   }
 }

@@ -12,6 +12,7 @@ import { budgetFor } from './budget'
 import { chooseTemplates } from './choose'
 import { keySessions } from './keySessions'
 import { trainingDays } from './place'
+import { holdShares } from './shares'
 import { slotsOn } from './slots'
 import type { Job, Slot } from './slots'
 import { addSupport } from './support'
@@ -87,7 +88,8 @@ export function planWeek(brief: Brief): PlannedSession[] {
   const laidOut = keySessions(brief, budget)
   const days = trainingDays(brief, laidOut)
   addSupport(brief, laidOut, days, budget)
-  const slots = balance(brief, chooseTemplates(brief, laidOut, budget), days, budget)
+  const balanced = balance(brief, chooseTemplates(brief, laidOut, budget), days, budget)
+  const slots = holdShares(brief, balanced, budget)
 
   startOnFirstDay(brief, slots)
 

@@ -9,21 +9,18 @@ import type { Budget } from './budget'
 import { candidatesFor } from './candidates'
 import { bestOf } from './days'
 import type { PlanDay } from './days'
+import { hardWishes, placeHard } from './hard'
 import { isWellSpaced } from './place'
-import { clamp, roomOn, slotsOn, upToFive } from './slots'
-import type { Job, Slot } from './slots'
-import { canTestOn, isTestDue } from './tests'
+import { roomOn, slotsOn } from './slots'
+import type { Slot } from './slots'
+import { isTestDue } from './tests'
 
 /** How well each weekday, Monday first, suits the job when the minutes are equal. */
 const SUITS = {
   longRun: [0, 1, 2, 3, 1, 5, 6],
   longRide: [0, 1, 2, 1, 3, 6, 5],
-  hard: [1, 5, 3, 4, 2, 1, 0],
 }
 const SHORTEST_LONG = 30
-const SHORTEST_HARD = 25
-
-const TEST_MINUTES = 50
 
 function placeLong(
   brief: Brief,
@@ -78,7 +75,10 @@ function sharpen(
     mayBeHard: canBeHard,
   }).filter(
     ({ template }) =>
-      template.family !== `${slot.sport}-long` && minutesRange(template, profile).most >= slot.minutes * keep,
+      template.family !== `${slot.sport}-long` &&
+      // A fast finish is zone 3, for which a polarized week has no share.
+      (template.role !== 'long' || brief.intensity.mid > 0) &&
+      minutesRange(template, profile).most >= slot.minutes * keep,
   )
   const template = bestOf(fitting, ({ cost }) => -cost)?.template
   if (template) Object.assign(slot, { template, mayBeHard: isHard(template, profile) })
@@ -89,83 +89,7 @@ export function hardDaysOf(slots: Slot[]): Set<PlanDay> {
   return new Set(slots.filter(({ mayBeHard }) => mayBeHard).map(({ day }) => day))
 }
 
-function canBeHardOn(brief: Brief, slots: Slot[], day: PlanDay, sport: Sport): boolean {
-  const isFree = day.allowsHard && day.minutes >= SHORTEST_HARD && slots.every((slot) => slot.day !== day)
-  return isFree && isWellSpaced(brief, slots, day, { sport, isHard: true, isLong: false })
-}
-
-interface HardWish {
-  sport: Sport
-  job: Job
-  minutes: number
-  most: number
-}
-
-const ROLES: Partial<Record<Job, Role[]>> = {
-  goalPace: ['goalPace'],
-  test: ['test'],
-  hard: ['quality', 'express', 'travel'],
-}
-
-/** Tries every way to place the wishes, and keeps the one with the earliest wishes met on the roomiest days. */
-function placeHard(
-  brief: Brief,
-  slots: Slot[],
-  [wish, ...rest]: HardWish[],
-): { slots: Slot[]; score: number } {
-  if (!wish) return { slots, score: 0 }
-  const options = brief.days.flatMap((day) => {
-    if (!canBeHardOn(brief, slots, day, wish.sport) || (wish.job === 'test' && !canTestOn(brief, day)))
-      return []
-    const minutes = Math.min(wish.minutes, day.minutes)
-    const { job, sport, most } = wish
-    const slot = { day, job, sport, roles: ROLES[job] ?? [], mayBeHard: true, minutes, most }
-    const placed = placeHard(brief, [...slots, slot], rest)
-    const score = 100 * 2 ** rest.length + Math.min(day.minutes, 75) + (SUITS.hard[day.weekday] ?? 0)
-    return [{ slots: placed.slots, score: placed.score + score }]
-  })
-  return bestOf([...options, placeHard(brief, slots, rest)], ({ score }) => score) ?? { slots, score: 0 }
-}
-
-function hardWishes(brief: Brief, budget: Budget, goalPaceSports: Sport[]): HardWish[] {
-  const { running, state } = brief
-  const order: ('run' | 'bike')[] =
-    state.profile.sport === 'run' ? ['run', 'run'] : brief.index % 2 === 0 ? ['bike', 'run'] : ['run', 'bike']
-  if (state.profile.sport === 'tri' && budget.bike >= 240) order.push('bike')
-  const wishes = order.flatMap((sport, position): HardWish[] => {
-    const left = sport === 'run' ? budget.run - budget.longRun : budget.bike - budget.longRide
-    const isFirst = order.indexOf(sport) === position
-    // Of three runs, one is long and one stays easy.
-    const hasRoom = isFirst || (left >= 120 && !(sport === 'run' && budget.hasFewRuns))
-    if ((sport === 'run' && running.isEasyOnly) || !hasRoom) return []
-    const most = sport === 'run' ? Math.min(85, running.runLimit) : 100
-    const part = state.profile.sport === 'tri' ? 0.4 : budget.hasFewRuns ? 0.5 : 0.25
-    const minutes = Math.min(most, upToFive(clamp(left * part, 35, most)))
-    const isGoalPace = isFirst && goalPaceSports.includes(sport)
-    const job = isFirst && isTestDue(brief, sport) ? 'test' : isGoalPace ? 'goalPace' : 'hard'
-    const isSecondWish = job === 'test' && isGoalPace
-    const wishFor = (kind: Job): HardWish =>
-      kind === 'test'
-        ? { sport, job: kind, minutes: TEST_MINUTES, most: TEST_MINUTES + 10 }
-        : {
-            sport,
-            job: kind,
-            minutes:
-              kind === 'goalPace' && brief.share === 1 ? Math.min(most, upToFive(minutes * 1.25)) : minutes,
-            most,
-          }
-    return isSecondWish ? [wishFor('test'), wishFor('goalPace')] : [wishFor(job)]
-  })
-  // Goal pace may wait a week for a test, and no longer. A runner with no pace yet tests first.
-  const isUntested = state.profile.sport === 'run' && state.profile.thresholdPaceSecPerKm === null
-  const goalPaceRank = isUntested || brief.weeksSince.get('goalPace') === 1 ? 2.5 : 0
-  const rank = ({ job, sport }: HardWish): number =>
-    job === 'goalPace' ? goalPaceRank : job !== 'test' ? 3 : sport === 'run' ? 1 : 2
-  return wishes.sort((a, b) => rank(a) - rank(b))
-}
-
-/** The long sessions and the hard ones, which the rest of the week is built around. */
-export function keySessions(brief: Brief, budget: Budget): Slot[] {
+function layOut(brief: Brief, budget: Budget): Slot[] {
   const slots: Slot[] = []
   const ride = placeLong(brief, slots, 'bike', budget.longRide, SUITS.longRide)
   const run = placeLong(brief, slots, 'run', budget.longRun, SUITS.longRun)
@@ -199,7 +123,10 @@ export function keySessions(brief: Brief, budget: Budget): Slot[] {
   const due = brief.isGoalPaceDue
     ? rehearsed.slice(0, brief.phase === 'build' ? 1 : 2).filter((sport) => !isRehearsed(sport))
     : []
-  const wishes = hardWishes(brief, budget, due).slice(0, Math.max(0, hardDays - hardDaysOf(slots).size))
+  const wishes = hardWishes(brief, slots, budget, due).slice(
+    0,
+    Math.max(0, hardDays - hardDaysOf(slots).size),
+  )
   const placed = placeHard(brief, slots, wishes).slots
 
   // With too few days for a hard one of its own, goal pace goes into a long session.
@@ -208,4 +135,16 @@ export function keySessions(brief: Brief, budget: Budget): Slot[] {
   if (due.length > 0 && !hasGoalPace && brief.weeksSince.get('goalPace') !== 1 && host && !host.mayBeHard)
     sharpen(brief, placed, host, ['goalPace'], hardDays, 0)
   return placed
+}
+
+/** The long sessions and the hard ones, which the rest of the week is built around. */
+export function keySessions(brief: Brief, budget: Budget): Slot[] {
+  const hasRunTest = (slots: Slot[]): boolean =>
+    slots.some(({ job, sport }) => job === 'test' && sport === 'run')
+  const usual = layOut(brief, budget)
+  if (brief.state.profile.thresholdPaceSecPerKm !== null || !isTestDue(brief, 'run') || hasRunTest(usual))
+    return usual
+  // Where only the long run's day holds a first test, the test takes its place for a week.
+  const tested = layOut(brief, { ...budget, longRun: 0 })
+  return hasRunTest(tested) ? tested : usual
 }

@@ -11,8 +11,9 @@ import type { Slot } from './slots'
 
 /** The most zone 3 that an easy day may take on. */
 const STEADY_FINISH_SEC = 21 * 60
+export const LAST_RESORT = 1000
 /** By the weeks since a triathlete last met a family of quality work. */
-const SAMENESS_COSTS = [0, 1000, 12]
+const SAMENESS_COSTS = [0, LAST_RESORT, 12]
 const ON_HILLS = /-(hill|climb)/
 
 /** Minutes in zones 3 and 4, in zone 5, and in warm-ups and cool-downs, which the shares leave out. */
@@ -23,11 +24,10 @@ export interface Mix {
 }
 
 export interface Option extends Candidate, Mix {
-  /** A week holds one session of each group: a structured family once, and in each sport one steady finish and one on hills. */
   groups: string[]
 }
 
-function suitedTo(brief: Brief, slot: Slot, room: number, isNearKeyWork: boolean): Candidate[] {
+function suitedTo(brief: Brief, slot: Slot, room: number, slots: Slot[]): Candidate[] {
   const wanted = (roles: Role[], extra = 0): Candidate[] =>
     candidatesFor(brief, { sport: slot.sport, roles, room, mayBeHard: slot.mayBeHard }).map(
       ({ template, cost }) => ({ template, cost: cost + extra }),
@@ -42,16 +42,7 @@ function suitedTo(brief: Brief, slot: Slot, room: number, isNearKeyWork: boolean
   if (options.length === 0 && slot.mayBeHard) options = wanted(['quality', 'express'])
   if (slot.job === 'hard' || options.length === 0)
     options.push(...wanted(['technique', 'easy', 'recovery'], 7))
-  // A steady finish adds to the week's zone 3 without making a hard day.
-  if (
-    slot.job === 'easy' &&
-    slot.roles[0] === 'easy' &&
-    brief.share === 1 &&
-    slot.day.allowsHard &&
-    !isNearKeyWork &&
-    !brief.isNovice &&
-    !(slot.sport === 'run' && brief.running.isEasyOnly)
-  ) {
+  if (slot.job === 'easy' && slot.roles[0] === 'easy' && maySteady(brief, slot, slots)) {
     const isSteady = ({ template }: Candidate): boolean =>
       measureTemplate(template, brief.state.profile).midSec <= STEADY_FINISH_SEC
     options.push(...wanted(['quality'], 6).filter(isSteady))
@@ -70,7 +61,7 @@ function minutesWithRun({ state }: Brief, ride: SessionTemplate): number {
 }
 
 /** Between two key days of its sport, on the day of a long session, or for a run on the eve of the long run. */
-function isNearKeyWork(slot: Slot, slots: Slot[]): boolean {
+export function isNearKeyWork(slot: Slot, slots: Slot[]): boolean {
   const neighbours = slots.filter(
     ({ sport, mayBeHard, job, day }) =>
       sport === slot.sport && (mayBeHard || job === 'long') && daysApart(day, slot.day) === 1,
@@ -82,8 +73,26 @@ function isNearKeyWork(slot: Slot, slots: Slot[]): boolean {
   )
 }
 
+/** A steady finish adds to the week's zone 3 without making a hard day. */
+export function maySteady(brief: Brief, slot: Slot, slots: Slot[]): boolean {
+  const isHeldBack = brief.isNovice || (slot.sport === 'run' && brief.running.isEasyOnly)
+  return brief.share === 1 && slot.day.allowsHard && !isHeldBack && !isNearKeyWork(slot, slots)
+}
+
+/** A week holds one session of each group: a structured family once, and in each sport one steady finish and one on hills. */
+export function groupsOf({ state }: Brief, template: SessionTemplate): string[] {
+  const isSteady = template.role === 'quality' && !measureTemplate(template, state.profile).isHard
+  return [
+    ...(isSteady ? [template.sport] : []),
+    ...(!isSteady && ((isContinuous(template) && template.role !== 'technique') || template.role === 'intro')
+      ? []
+      : [template.family]),
+    ...(ON_HILLS.test(template.family) ? [`${template.sport}:hills`] : []),
+  ]
+}
+
 /** Many hours need many minutes of zone 3, and the family that holds the most would otherwise come every week. */
-function samenessCost(brief: Brief, { role, family, sport, zone }: SessionTemplate): number {
+export function samenessCost(brief: Brief, { role, family, sport, zone }: SessionTemplate): number {
   if (brief.state.profile.sport !== 'tri' || role !== 'quality') return 0
   const isSoftForTheBuild = sport === 'swim' && zone < 4 && brief.phase === 'build'
   return (SAMENESS_COSTS[brief.weeksSince.get(family) ?? 0] ?? 0) + (isSoftForTheBuild ? 2 : 0)
@@ -94,20 +103,15 @@ export function optionsFor(brief: Brief, slot: Slot, room: number, slots: Slot[]
   const { profile } = brief.state
   const candidates = slot.template
     ? [{ template: slot.template, cost: 0 }]
-    : suitedTo(brief, slot, room, isNearKeyWork(slot, slots))
+    : suitedTo(brief, slot, room, slots)
   const options = candidates.map(({ template, cost }) => {
-    const { midSec, highSec, frameSec, isHard } = measureTemplate(template, profile)
+    const { midSec, highSec, frameSec } = measureTemplate(template, profile)
     const { natural, whole, most } = minutesRange(template, profile)
     const isOpenEnded = isContinuous(template)
     const misfit =
       isOpenEnded || slot.job === 'long' ? 0 : Math.max(0, natural - slot.minutes, slot.minutes - most) / 5
     const kept = Math.min(1, room / whole) / 60
-    const isSteady = template.role === 'quality' && !isHard
-    const groups = [
-      ...(isSteady ? [template.sport] : []),
-      ...(!isSteady && (isOpenEnded || template.role === 'intro') ? [] : [template.family]),
-      ...(ON_HILLS.test(template.family) ? [`${template.sport}:hills`] : []),
-    ]
+    const groups = groupsOf(brief, template)
     const total = cost + misfit + samenessCost(brief, template)
     return { template, cost: total, mid: midSec * kept, high: highSec * kept, frame: frameSec / 60, groups }
   })

@@ -8,9 +8,10 @@ import type { Budget } from './budget'
 import { capacityOf } from './days'
 import type { PlanDay } from './days'
 import { hardDaysOf } from './keySessions'
-import { isWellSpaced, place } from './place'
+import { place } from './place'
 import { clamp, minutesOf, SHORTEST_SESSION, slotsOn } from './slots'
 import type { Job, Slot } from './slots'
+import { addStrength } from './strength'
 import { isTestDue } from './tests'
 
 const LONGEST_EASY_RUN = 90
@@ -115,22 +116,6 @@ function addEasy(brief: Brief, slots: Slot[], days: PlanDay[], sport: 'run' | 'b
     else if (placed === 0 && (count > 1 || brief.index % 2 === 0))
       place(slots, days, { ...wish, job: 'technique', roles: ['technique', 'easy'] })
     else place(slots, days, { ...wish, job: 'easy', roles: ['easy'] })
-  }
-}
-
-/** Strength stays 48 hours from the last, and never tires the legs for the next day's hard or long run. */
-function addStrength(brief: Brief, slots: Slot[], days: PlanDay[], budget: Budget): void {
-  for (let placed = 0; placed < budget.strengthSessions; placed++) {
-    const strain = { sport: 'strength', isHard: false, isLong: false }
-    const open = days.filter((day) => day.allowsLong && isWellSpaced(brief, slots, day, strain))
-    const wish = {
-      sport: 'strength' as const,
-      job: 'strength' as const,
-      minutes: budget.strengthMinutes,
-      most: 45,
-    }
-    const isLongDay = (day: PlanDay): boolean => slotsOn(slots, day).some(({ job }) => job === 'long')
-    place(slots, open, { ...wish, roles: ['strength', 'travel'] }, (day) => (isLongDay(day) ? -40 : 0))
   }
 }
 

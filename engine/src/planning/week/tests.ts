@@ -1,14 +1,19 @@
 import { daysBetween } from '../../calendar'
+import type { Sport } from '../../records'
 import { monthsTrained } from '../experience'
 import type { Brief } from './brief'
 import type { PlanDay } from './days'
 
 const RETEST_WEEKS = 8
 const DAYS_CLEAR_OF_RACE = 9
+const SHORTEST_RUN_TEST = 45
+const SHORTEST_BIKE_TEST = 35
 
-/** A test is a race effort, and the legs need time to get over it. */
-export function canTestOn({ state }: Brief, { date }: PlanDay): boolean {
-  return state.goal.raceDate === null || daysBetween(date, state.goal.raceDate) >= DAYS_CLEAR_OF_RACE
+/** A test needs its whole warm-up and effort. It is a race effort, and the legs need time to get over it. */
+export function canTestOn({ state }: Brief, { date, minutes }: PlanDay, sport: Sport): boolean {
+  const { raceDate } = state.goal
+  const isClear = raceDate === null || daysBetween(date, raceDate) >= DAYS_CLEAR_OF_RACE
+  return isClear && minutes >= (sport === 'run' ? SHORTEST_RUN_TEST : SHORTEST_BIKE_TEST)
 }
 
 /** A test sets an unknown threshold by the third week, and checks a known one in the two weeks after a deload in the build. */
