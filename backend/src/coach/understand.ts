@@ -11,7 +11,7 @@ import { settle } from './goal/scorer/settle'
 import { untimedIntent } from './goal/untimed'
 import { parseMessage } from './language'
 import type { Message } from './language'
-import { anywhere } from './language/pattern'
+import { anywhere, isIn } from './language/pattern'
 import { ailmentIn, isRecovered, symptomsIn } from './plan/health'
 import { planIntent } from './plan/intent'
 import type { PlanIntent } from './plan/intent'
@@ -75,7 +75,7 @@ function otherIntent(
   const followUp = judged.every(({ role }) => role === 'rejected' || role === 'fact')
     ? followUpIntent(message, situation)
     : null
-  const isOfTarget = GOAL_NOUN.test(message.skeleton) && !isOfTraining
+  const isOfTarget = isIn(GOAL_NOUN, message) && !isOfTraining
   const plan = isOfTarget ? null : planIntent(message, judged, situation)
   const subject = subjectOf(message.skeleton)
   const question =

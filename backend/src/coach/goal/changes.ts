@@ -1,6 +1,6 @@
 import { hasForm, isTimed, nearby } from '../language'
 import type { Mention, Message } from '../language'
-import { anywhere, atEnd, atStart, upTo } from '../language/pattern'
+import { anywhere, atEnd, atStart, isIn, upTo } from '../language/pattern'
 import { isAboutTarget } from '../situation'
 import type { Situation } from '../situation'
 import { isClockAmount } from './amounts'
@@ -85,7 +85,7 @@ export function isChange(
   const isSmall = hasForm(mention, 'units') && amount < situation.usualSec * SMALL_STEP
   if (A_FINISH_IS_DUE.test(before) && !/^(?:too|[a-z]+er|to|in me)\b/.test(after)) return false
   return (
-    (isSmall && OF_THE_FINISH.test(message.skeleton)) ||
+    (isSmall && isIn(OF_THE_FINISH, message)) ||
     directionIn(nearby(mention)) !== null ||
     directionSaidIn(message.skeleton) !== null ||
     MORE.test(nearby(mention)) ||
@@ -133,8 +133,7 @@ function baseOf(mention: Mention, message: Message, situation: Situation): numbe
     return usualSec
   if (MORE.test(text) || THAN_THAT.test(text) || addsToLast(message, situation)) return discussedSec
   const replacesAmount =
-    lastChange(situation).amount &&
-    (CORRECTION.test(message.skeleton) || !directionIn(text) || /\bonly\b/.test(text))
+    lastChange(situation).amount && (isIn(CORRECTION, message) || !directionIn(text) || /\bonly\b/.test(text))
   return replacesAmount || (isOfTarget && !offer) ? usualSec : discussedSec
 }
 
@@ -175,8 +174,11 @@ export function changedFinish(
     }
   const amountSec = readAsChange(mention, baseSec, situation) ?? 0
   const text = nearby(mention)
+  const byAsMuch = isIn(BY_AS_MUCH, message)
+    ? message.clauses.findLast((clause) => isIn(BY_AS_MUCH, clause))
+    : null
   const direction =
-    directionIn(message.clauses.findLast((clause) => BY_AS_MUCH.test(clause.text))?.text ?? '') ??
+    (byAsMuch && directionIn(byAsMuch.text)) ??
     directionIn(text, message.skeleton) ??
     last?.direction ??
     directionOfOrder(message) ??

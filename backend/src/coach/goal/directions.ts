@@ -10,8 +10,8 @@ const MODEST = `slow|easy|soft|conservative|cautious|relaxed|generous|safe|reali
 
 /** In order of strength, so that "too fast" is slower and "back off" is not "off". */
 const SAID: Rules = [
-  [anywhere('[A-Z]+ (?:faster|quicker)'), 'faster'],
-  [anywhere('[A-Z]+ slower'), 'slower'],
+  [/[A-Z] (?:faster|quicker)\b/, 'faster'],
+  [/[A-Z] slower\b/, 'slower'],
   [anywhere(`(?:too|less) (?:${DEMANDING})|more (?:${MODEST})`), 'slower'],
   [anywhere(`(?:too|less) (?:${MODEST})|more (?:${DEMANDING})`), 'faster'],
   [

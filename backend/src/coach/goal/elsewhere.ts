@@ -1,6 +1,6 @@
 import { isTriathlon } from '@coach/engine/records'
 import type { Message } from '../language'
-import { anywhere } from '../language/pattern'
+import { anywhere, isIn } from '../language/pattern'
 import { isAboutTarget } from '../situation'
 import type { Situation } from '../situation'
 import { BOUND, ONLY_A_QUANTITY, PAST, SOMEONE_ELSE } from './cues'
@@ -35,7 +35,7 @@ export function roleElsewhere(candidate: Candidate, message: Message, situation:
   if (!isChange && isTimeOfDay(mention)) return 'timeOfDay'
   if (isSomeoneElses(mention)) return ADVICE.test(before) ? 'asked' : 'others'
   const side = sideTopicOf(mention, message, situation.distance)
-  if (clause.mood !== 'supposed' && isPast(mention)) return side && !A_RACE.test(clause.text) ? side : 'past'
+  if (clause.mood !== 'supposed' && isPast(mention)) return side && !isIn(A_RACE, clause) ? side : 'past'
   // No leg takes as long as the race, so that is the whole: "swim, bike and run, call it 12 hours".
   const isWhole =
     side === 'leg' && mention.quantity.kind === 'TIME' && !isChange && isLikelyFinish(reading, situation)
@@ -53,7 +53,7 @@ export function roleFromThread(
   situation: Situation,
 ): Role | null {
   if (!situation.previousText || isAboutTarget(situation) || BOUND.test(mention.before)) return null
-  const isTerse = ONLY_A_QUANTITY.test(mention.clause.text) || weight === Weight.none
+  const isTerse = isIn(ONLY_A_QUANTITY, mention.clause) || weight === Weight.none
   if (!situation.topic?.startsWith('plan')) {
     return isTerse && OF_ANOTHER_TIME.test(situation.previous().skeleton) ? 'unclear' : null
   }

@@ -1,5 +1,5 @@
 import type { Mention, Message } from '../language'
-import { anywhere, atEnd, atStart, lastEnd, upTo } from '../language/pattern'
+import { anywhere, atEnd, atStart, isIn, lastEnd, upTo } from '../language/pattern'
 import * as cue from './cues'
 
 const nearestWish = (text: string): number => Math.max(lastEnd(cue.WISH, text), lastEnd(cue.COMMAND, text))
@@ -26,7 +26,7 @@ export function isPast({ before, after, clause, lead }: Mention): boolean {
   if (wishEnd >= 0 || cue.GOAL_NOUN.test(after)) return false
   // "Finished! 3:56": a time on its own takes its tense from the words before it.
   const followsReport =
-    cue.ONLY_A_QUANTITY.test(clause.text) && !cue.BOUND.test(before) && !/^(?:so|but|now)/.test(clause.opener)
+    isIn(cue.ONLY_A_QUANTITY, clause) && !cue.BOUND.test(before) && !/^(?:so|but|now)/.test(clause.opener)
   const isReported =
     (cue.PAST.test(lead) || NAMES_A_RESULT.test(lead)) && nearestWish(lead) < 0 && !cue.GOAL_NOUN.test(lead)
   return (
@@ -95,7 +95,7 @@ const SECOND_GOAL = atStart('(?:my )?(?:b|c|backup|fallback|dream|secondary) (?:
 const MUSES = anywhere('think|reckon|could|can|hope|dream|love|ideally|pb|best|my$')
 
 export function weightOf({ before, after, clause, lead }: Mention): number {
-  const namesGoal = cue.GOAL_NOUN.test(clause.text)
+  const namesGoal = isIn(cue.GOAL_NOUN, clause)
   const leadAsks = cue.GOAL_NOUN.test(lead) && cue.COMMAND.test(lead) && !/TIME|PACE|PERCENT/.test(lead)
   const goesOn = leadAsks || (clause.opener.startsWith('and') && cue.WISH.test(lead))
   const wishes = cue.WISH.test(before) || cue.WISHED_AFTER.test(after) || goesOn
@@ -105,8 +105,7 @@ export function weightOf({ before, after, clause, lead }: Mention): number {
   if (namesGoal)
     return /\bnew\b/.test(clause.text) ? Weight.orderedByName : wishes ? Weight.ordered : Weight.wished
   if (wishes) return MUSES.test(before) ? Weight.mused : Weight.wished
-  const isHinted =
-    cue.BOUND.test(before) || cue.AT_WORST.test(before) || cue.ONLY_A_QUANTITY.test(clause.text)
+  const isHinted = cue.BOUND.test(before) || cue.AT_WORST.test(before) || isIn(cue.ONLY_A_QUANTITY, clause)
   return isHinted ? Weight.hinted : Weight.none
 }
 

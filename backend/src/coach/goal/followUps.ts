@@ -1,6 +1,6 @@
 import { isTimed } from '../language'
 import type { Message } from '../language'
-import { anywhere } from '../language/pattern'
+import { anywhere, isIn } from '../language/pattern'
 import { isAboutTarget } from '../situation'
 import type { Situation } from '../situation'
 import { ACCEPT, BEAT_THAT, CANCEL, CLEAR, PRAISE, TAKE_THAT, UNDO } from './answerCues'
@@ -129,10 +129,10 @@ function answered(message: Message, situation: Situation): GoalIntent | null {
 
 /** "Yes", "never mind", "no, slower": a message with no time of its own that answers what the coach last said. */
 export function followUpIntent(message: Message, situation: Situation): GoalIntent | null {
-  const namesGoal = GOAL_NOUN.test(message.skeleton)
+  const namesGoal = isIn(GOAL_NOUN, message)
   const cancels = says(message, CANCEL)
   if (says(message, CLEAR) && !(situation.offer && cancels)) return { kind: 'clearTarget' }
-  if (OTHER_SUBJECT.test(message.skeleton) && !namesGoal) return null
+  if (isIn(OTHER_SUBJECT, message) && !namesGoal) return null
   if (!situation.offer && says(message, UNDO)) return { kind: 'undo' }
   if (!isAboutTarget(situation))
     return cancels

@@ -1,6 +1,6 @@
 import { isTimed } from '../language'
 import type { Message } from '../language'
-import { anywhere } from '../language/pattern'
+import { anywhere, isIn } from '../language/pattern'
 import { isAboutTarget } from '../situation'
 import type { Situation } from '../situation'
 import { GOAL_NOUN, NEGATED } from './cues'
@@ -17,7 +17,7 @@ export function midwayIntent(message: Message, situation: Situation): GoalIntent
     ({ text, mood }) => MIDWAY.test(text) && mood === 'plain' && !NEGATED.test(text),
   )
   const isOnTarget = isAboutTarget(situation)
-  if (!isAsked || !(isOnTarget || GOAL_NOUN.test(message.skeleton))) return null
+  if (!isAsked || !(isOnTarget || isIn(GOAL_NOUN, message))) return null
   const timesIn = ({ mentions }: Message): number[] =>
     likelyFinishes(mentions.filter(isTimed).slice(-3), situation)
   const own = timesIn(message)

@@ -17,6 +17,8 @@ const NAMED_RUN = new RegExp(
 
 /** Each run that a clause names, and where. */
 export function runsNamedIn(clause: Clause, { mentions }: Message): { metres: number; index: number }[] {
+  // matchAll copies its pattern, which costs more than a search that finds nothing.
+  if (clause.text.search(NAMED_RUN) < 0) return []
   return [...clause.text.matchAll(NAMED_RUN)].map(({ groups = {}, index }) => {
     const quantity = mentions.find(
       (mention) => mention.clause === clause && mention.index === index,

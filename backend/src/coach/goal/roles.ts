@@ -1,7 +1,7 @@
 import { hasForm, isTimed } from '../language'
 import type { Mention, Message } from '../language'
 import { CHANGE_VERB } from '../language/moods'
-import { anywhere, atEnd, atStart, oneOf } from '../language/pattern'
+import { anywhere, atEnd, atStart, isIn, oneOf } from '../language/pattern'
 import { isAboutTarget } from '../situation'
 import type { Situation } from '../situation'
 import { isBase, isBound } from './bounds'
@@ -41,7 +41,7 @@ function roleOfChange(
   // "10 minutes over 3 hours" names a finish, so it needs no more said of the race than a finish does.
   const namesAFinish = /^(?!and|or|to|for|in|of|off)\S+ (?:of )?TIME/.test(after)
   const isAskedFor =
-    isOrder || ((isOfRace || namesAFinish) && weight > Weight.none) || WANTS_A_CHANGE.test(clause.text)
+    isOrder || ((isOfRace || namesAFinish) && weight > Weight.none) || isIn(WANTS_A_CHANGE, clause)
   return isOnTopic || isAskedFor ? 'wanted' : 'fact'
 }
 
@@ -50,7 +50,7 @@ function roleOfOddTime({ mention, reading, weight }: Candidate, situation: Situa
   const isMalformed =
     reading.kind === 'unreadable' && mention.quantity.kind === 'TIME' && weight >= Weight.wished
   const isAnswer = isAboutTarget(situation) && weight > Weight.none
-  return cue.GOAL_NOUN.test(mention.clause.text) || isAnswer || isMalformed ? 'wanted' : 'fact'
+  return isIn(cue.GOAL_NOUN, mention.clause) || isAnswer || isMalformed ? 'wanted' : 'fact'
 }
 
 /** "Book my massage for": an order with an object of its own. */
@@ -98,8 +98,8 @@ function roleOf(candidate: Candidate, message: Message, situation: Situation): R
   if (isDeniedFromAfar(mention, message)) return 'rejected'
   if (candidate.isChange ? cue.NEGATED.test(mention.before) : isRejected(mention)) return 'rejected'
 
-  const isOnTopic = isAboutTarget(situation) || cue.GOAL_NOUN.test(message.skeleton)
-  const setting = { isOnTopic, isOfRace: isOnTopic || cue.THE_RACE.test(mention.clause.text) }
+  const isOnTopic = isAboutTarget(situation) || isIn(cue.GOAL_NOUN, message)
+  const setting = { isOnTopic, isOfRace: isOnTopic || isIn(cue.THE_RACE, mention.clause) }
   const fromThread = setting.isOfRace ? null : roleFromThread(candidate, situation)
   if (fromThread) return fromThread
   // "3:48 would beat my 4:02 by 14 minutes": between two times, a difference only compares them.

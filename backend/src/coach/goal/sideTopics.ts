@@ -2,7 +2,7 @@ import { isTriathlon } from '@coach/engine/records'
 import type { Distance } from '@coach/engine/records'
 import { hasForm } from '../language'
 import type { Mention, Message } from '../language'
-import { anywhere, atEnd, atStart, lastEnd, oneOf, upTo } from '../language/pattern'
+import { anywhere, atEnd, atStart, isIn, lastEnd, oneOf, upTo } from '../language/pattern'
 import { AIM, BOUND, GOAL_NOUN, PAST, THE_RACE } from './cues'
 
 const WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)day'
@@ -87,12 +87,12 @@ function isInClause(mention: Mention, side: RegExp): boolean {
     ((mention.quantity.kind === 'PACE' || GOAL_NOUN.test(before)) &&
       /^splits?(?! for the first)/.test(following))
   if (side.test(following) && !isOfWholeRace) return true
-  if (THE_RACE.test(clause.text)) return false
-  if (GOAL_OF_A_DAY.test(clause.text)) return true
-  if (GOAL_NOUN.test(clause.text) || BOUND.test(before)) return false
+  if (isIn(THE_RACE, clause)) return false
+  if (isIn(GOAL_OF_A_DAY, clause)) return true
+  if (isIn(GOAL_NOUN, clause) || BOUND.test(before)) return false
   const isLength = hasForm(mention, 'units')
   if (isLength && (OUTING_BEFORE.test(before) || OUTING_AFTER.test(after))) return true
-  if (!NEAR_DAY.test(clause.text)) return false
+  if (!isIn(NEAR_DAY, clause)) return false
   // Races fall on weekends too: "I want to run 1:50 on Sunday" is a target, and "2 hours on Sunday" is not.
   const isRaceLike =
     hasForm(mention, 'clock') && (AIM.test(before) || /\b(?:want|like|love|hope|hoping)\b/.test(before))
@@ -105,9 +105,9 @@ const GOING_WELL = anywhere('well|great|good|easy|easily|strong|amazing')
 /** "For tomorrow's run, 45 minutes", "the ride is too long, make it 2 hours". */
 function isInLead(mention: Mention, side: RegExp, message: Message): boolean {
   const { lead, before, clause } = mention
-  if (THE_RACE.test(clause.text) || THE_RACE.test(lead) || GOAL_NOUN.test(lead)) return false
+  if (isIn(THE_RACE, clause) || THE_RACE.test(lead) || GOAL_NOUN.test(lead)) return false
   if (SETS_THE_SCENE.test(lead) && side.test(lead) && !/TIME|PACE/.test(lead)) return true
-  if (GOAL_NOUN.test(message.skeleton) || !(side.test(lead) || NEAR_DAY.test(lead))) return false
+  if (isIn(GOAL_NOUN, message) || !(side.test(lead) || NEAR_DAY.test(lead))) return false
   const refersBack = /\b(?:it|them|that)\b/.test(before) || cueless(mention)
   return (
     refersBack &&

@@ -25,7 +25,7 @@ const DATES = [
 ]
 
 const DAY = new RegExp(
-  `(?<= )(?:${[
+  `(?:${[
     '(?<iso>\\d{4}_\\d\\d_\\d\\d)',
     `(?:${WEEKDAY} )?(?:the )?(?:${DATES.join('|')})`,
     '(?:the )?(?<overmorrow>day after tomorrow)',
@@ -37,6 +37,11 @@ const DAY = new RegExp(
     '(?:(?:for )?(?:the )?next|for) (?<count>\\d\\d?|a) (?<unit>days?|nights?|weeks?)(?! off)',
     '(?<count2>[2-9]|1\\d|(?:a|1)(?= week)) (?<unit2>days|weeks?)(?= off| from| starting| rest| of rest)',
   ].join('|')})(?= )`,
+  'y',
+)
+/** The words that a name can start with. Trying the whole pattern only at these is several times faster. */
+const DAY_START = new RegExp(
+  ` (?=\\d|(?:${WEEKDAY}|${MONTH}|today|tonight|tomorrow|yesterday|weekend|last|next|this|rest|all|day|week|for (?:\\d|a|the|next)\\S*|a (?:day|week)s?|the (?:\\d\\S*|\\w*day|week\\w*|next|coming|rest|whole|${MONTH})) )`,
   'g',
 )
 const LONGEST_RANGE_DAYS = 21
@@ -128,10 +133,22 @@ export interface NamedDays {
   trail: string
 }
 
+function namesIn(text: string): RegExpExecArray[] {
+  const names: RegExpExecArray[] = []
+  while (DAY_START.test(text)) {
+    DAY.lastIndex = DAY_START.lastIndex
+    const name = DAY.exec(text)
+    if (!name) continue
+    names.push(name)
+    DAY_START.lastIndex = DAY.lastIndex
+  }
+  return names
+}
+
 /** Each day or run of days that normalised text names, in order. */
 export function daysNamedIn(text: string, today: Day, tense: Tense = 'future'): NamedDays[] {
   const padded = ` ${text} `
-  const matches = [...padded.matchAll(DAY)]
+  const matches = namesIn(padded)
   const known = new Map<string, Pick<NamedDays, 'days' | 'form'>>()
   let end = 0
   return matches.map(({ 0: name, index, groups = {} }, place) => {

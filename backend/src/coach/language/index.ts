@@ -29,12 +29,15 @@ export interface Message {
 /** Cues further away than this many characters say nothing about a quantity, which also bounds the work. */
 const REACH = 120
 
+const KIND = /[A-Z]/
+
 export function parseMessage(typed: string): Message {
   const text = normalise(typed)
   const { skeleton, quantities } = findQuantities(text)
   const clauses = splitClauses(skeleton)
   const mentions: Mention[] = []
   for (const [place, clause] of clauses.entries()) {
+    if (!KIND.test(clause.text)) continue
     const lead = clauses[place - 1]?.text.slice(-REACH) ?? ''
     for (const { index, 0: kind } of clause.text.matchAll(/[A-Z]+/g)) {
       const quantity = quantities[mentions.length]

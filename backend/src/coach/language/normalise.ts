@@ -5,7 +5,7 @@ import { standardWords } from './spelling'
 
 const SYMBOLS: Rewrite[] = [
   [/[\u{fe0f}\u{200b}-\u{200d}]|\u{20e3}|\p{M}/gu, ''],
-  [/[ \t]+/g, ' '],
+  [/[ \t]{2,}|\t/g, ' '],
   [/[’‘`´′]/g, "'"],
   [/[-=]+>|[→➡⇒⟶➜➔👉]/gu, ' to '],
   [/[🎯🥅]/gu, ' goal '],
@@ -37,7 +37,7 @@ const CONTRACTIONS: Rewrite[] = [
   [/(day|tomorrow|tonight|week|year|morning|minute|hour)'s\b/g, '$1'],
   [/'s\b/g, ' s'],
   [
-    /(?<=^|[,.!] |\b(?:and|but|so|ok|think|then|guess|maybe|actually) )ill (?!with|since|today|again|at|in|for|and)(?=[a-z])/g,
+    /ill (?<=(?:^|[,.!] |\b(?:and|but|so|ok|think|then|guess|maybe|actually) )ill )(?!with|since|today|again|at|in|for|and)(?=[a-z])/g,
     'i will ',
   ],
 ]
@@ -55,7 +55,7 @@ const DAY_RANGE = new RegExp(
 const NUMERALS: Rewrite[] = [
   [/\b(\d{4})-(\d\d)-(\d\d)\b/g, ' $1_$2_$3 '],
   [DAY_RANGE, ' to '],
-  [/(?<=\d[:.]\d?)o(?![a-np-z])|(?<=\d[:.])o(?=o\b)|(?<=\d[:.]0)o\b/g, '0'],
+  [/o(?![a-np-z])(?<=\d[:.]\d?o)/g, '0'],
   [/(?<![\d:])(\d{1,2})(?: ?[:;] ?|::|')(\d\d)(?![\d,]\d\d|:\d\d:|\d)(?:"|'')?/g, '$1:$2'],
   [/(?<![\d:.,])(\d{1,2})(?:[.,:;]{2}| [.,]|[.,] (?=\d\d(?: please)?[\s.!]*$))([0-5]\d)(?![\d:])/g, '$1:$2'],
   [/(:\d\d);(\d\d)\b/g, '$1:$2'],
@@ -64,9 +64,9 @@ const NUMERALS: Rewrite[] = [
   [/\b(\d\d?)[.:-](\d\d)[.-](\d\d)(?![\d:])/g, '$1:$2:$3'],
   [/(?<![\d:.])(\d)-([0-5]\d)(?![\d:]| ?(?:m|s|h|k|p|w|d))/g, '$1:$2'],
   [/(\d)(?:-| - (?=\d+:))(?=\d)/g, '$1 or '],
-  [/(?<!sub |[\w-])-(?=\d)/g, ' minus '],
+  [/-(?=\d)(?<!sub -|[\w-]-)/g, ' minus '],
   [/(\d)'(?!')(?<!'[\d:]+')/g, '$1 minutes '],
-  [/(?<=\w)-(?=\w)|(?<=sub ?)- ?/g, ' '],
+  [/-(?:(?<=\w-)(?=\w)|(?<=sub ?-) ?)/g, ' '],
   [/\b([ap])\.m\b\.?/g, '$1m'],
   [/\b(mins?|hrs?|secs?|approx|vs)\.(?= (?:\d|faster|slower|quicker|off|per|less|more|to|for|and))/g, '$1'],
   [/\bt([12])\b/g, 'transition'],
@@ -75,28 +75,31 @@ const NUMERALS: Rewrite[] = [
   [/\b2(?:moro|morrow|moz|mrw)\b/g, 'tomorrow'],
 ]
 
+const BEFORE_WORDS = [...SYMBOLS, ...CONTRACTIONS, ...NUMERALS]
+
 const TOKEN = /\d{4}_\d\d_\d\d|\d+(?::\d+){1,3}|\d+(?:\.\d+)?|[a-z]+|[.!?\n]+|[,;()/-]/g
 
 function standardMark(token: string): string {
-  if (/^[.!?\n]/.test(token)) return token.includes('?') ? '?' : token.startsWith('..') ? ',' : '.'
-  return /^[;()-]/.test(token) ? ',' : token
+  const first = token.charAt(0)
+  if ('.!?\n'.includes(first)) return token.includes('?') ? '?' : token.startsWith('..') ? ',' : '.'
+  return ';()-'.includes(first) ? ',' : token
 }
 
 const PHRASES: Rewrite[] = [
   [/ {2,}/g, ' '],
   [/\bpersonal (?:best|record)\b/g, 'pb'],
-  [/(?<= (?:hours|minutes) )4(?= (?:my|the) )/g, 'for'],
+  [/4(?= (?:my|the) )(?<= (?:hours|minutes) 4)/g, 'for'],
   [/\bcan not stop (?=thinking|dreaming)/g, 'keep '],
   [/\b(?:no reason not to|(?:i )?(?:do|can) not see why (?:i|we) (?:can|should|could) not)\b/g, 'lets'],
   [
-    /(?<=^ |[.,] )(?:goal|target|mission) (?:achieved|accomplished|reached|met|hit|smashed|complete)\b/g,
+    /(?:goal|target|mission)(?<=(?:^|[.,]) [a-z]+) (?:achieved|accomplished|reached|met|hit|smashed|complete)\b/g,
     'finished',
   ],
   [/ (?:from|starting|as of) today\b(?<=\d:\d\d [a-z ]+)/g, ' from now'],
   [/\bm 8\b/g, 'mate'],
   [/\bpark run\b/g, 'parkrun'],
   [/\biron man\b/g, 'ironman'],
-  [/\b(cut) off (?=time|is|of|for|at)|\b(?<=the |a )(cut) off\b/g, 'cutoff '],
+  [/\bcut off(?: (?=time|is|of|for|at)|\b(?<=(?:the|a) cut off))/g, 'cutoff '],
   [/\b(warm) (?:up|down)\b|\b(cool) down\b/g, 'warmup'],
   [/\b(you|we|i|to) (?:please|maybe|perhaps|also|now|actually|go ahead and|try and) /g, '$1 '],
   [/\b(my|new|the) (?:gold|coal|goad|foal)\b(?= (?:to|time|is|pace|\d|by|at))/g, '$1 goal'],
@@ -108,7 +111,7 @@ const PHRASES: Rewrite[] = [
 ]
 
 const UNITS: Rewrite[] = [
-  [/(?<=\d |minutes |per |each |every |\/ |\d a |minutes a |seconds a )k\b/g, 'km'],
+  [/k\b(?<=(?:\d|minutes|per|each|every|\/|\d a|minutes a|seconds a) k)/g, 'km'],
   [/(?<![:.\d])(\d+) s\b/g, '$1 seconds'],
   [/\b(\d+[05]0|[1-9]00|25(?= m (?:pool|reps))) m\b/g, '$1 metres'],
   [/(\d) m\b/g, '$1 minutes'],
@@ -128,7 +131,7 @@ export function normalise(text: string): string {
     .replace(/¾/g, ' 3/4')
     .normalize('NFKD')
     .toLowerCase()
-  const tokens = rewrite(plain, [...SYMBOLS, ...CONTRACTIONS, ...NUMERALS]).match(TOKEN) ?? []
+  const tokens = rewrite(plain, BEFORE_WORDS).match(TOKEN) ?? []
   return rewrite(
     withDigits(rewrite(` ${standardWords(tokens.map(standardMark)).join(' ')} `, PHRASES)),
     UNITS,

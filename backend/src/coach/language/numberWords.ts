@@ -13,28 +13,31 @@ const VALUES = new Map([
 const ONES = SMALL.slice(1, 10).join('|')
 const NUMBER_WORD = new RegExp(`\\b(?:(${TENS.join('|')})(?: (${ONES}))?|(${SMALL.join('|')}))\\b`, 'g')
 const A_NUMBER_FOLLOWS = `(?= (?:hours|and a half|oh |${[...TENS, ...SMALL.slice(10)].join('|')}))`
-const A_NUMBER_IS_DUE = '(?<=\\b(?:to|for|sub|under|break|in|is|of|be|it) )'
 
 /** Dictation writes "to hours" and "sub for". These are numbers only where nothing else would make sense. */
-const SOUND_ALIKES: Rewrite[] = Object.entries({
-  two: 'to|too',
-  three: 'free',
-  four: 'for|fore',
-  one: 'won',
-  eight: 'ate',
-}).map(([number, heard]) => [
-  new RegExp(
-    `(?<=\\b(?:to|sub|under|break|in|of) |\\b(?:goal|target)(?: is)? (?=won|free|ate))(?:${heard})${A_NUMBER_FOLLOWS}|${A_NUMBER_IS_DUE}(?:${heard})(?= hours)|(?<=\\bsub )(?:${heard})\\b`,
-    'g',
-  ),
-  number,
-])
+const SOUND_ALIKES: Record<string, string> = {
+  to: 'two',
+  too: 'two',
+  free: 'three',
+  for: 'four',
+  fore: 'four',
+  won: 'one',
+  ate: 'eight',
+}
+const SOUND_ALIKE = new RegExp(
+  `\\b(?:${Object.keys(SOUND_ALIKES).join('|')})\\b(?:${[
+    `${A_NUMBER_FOLLOWS}(?<=\\b(?:to|sub|under|break|in|of) \\w+|\\b(?:goal|target)(?: is)? (?:won|free|ate))`,
+    '(?= hours)(?<=\\b(?:to|for|sub|under|break|in|is|of|be|it) \\w+)',
+    '(?<=\\bsub \\w+)',
+  ].join('|')})`,
+  'g',
+)
 
 const BEFORE_DIGITS: Rewrite[] = [
   [/\b(?:two|a couple of) dozen\b/g, 'twenty four'],
   [/\bhalf a dozen\b/g, 'six'],
   [/\b(?:an? )?(?:round |even |full |good )?dozen\b/g, 'twelve'],
-  [/(?<=\bhours (?:twenty|thirty|forty|fifty) )too?(?= [.!]? ?$)/g, 'two'],
+  [/too?(?= [.!]? ?$)(?<=\bhours (?:twenty|thirty|forty|fifty) too?)/g, 'two'],
   [/\bthe long one\b/g, 'the long run'],
   [/\b(goal|target|time|want|do|run) (?:for|fore) hours\b(?! (?:on|at|every|a|today))/g, '$1 four hours'],
   [/\b(goal|target|time|want|do|run) (?:to|too) hours\b/g, '$1 two hours'],
@@ -44,7 +47,7 @@ const BEFORE_DIGITS: Rewrite[] = [
   ],
   [/\b(like|be|been|am|need|get|had) one(?= [.,?]| $)/g, '$1 thing'],
   [/\bone (more thing|of)\b/g, 'some $1'],
-  [/(?<!only |have |take |need |for )\bone day\b(?! off| a week)/g, 'someday'],
+  [/\bone day\b(?<!(?:only|have|take|need|for) one day)(?! off| a week)/g, 'someday'],
   [/\b(wait|hang on|hold on) (a|one) (minutes|second|seconds|moment)\b/g, 'wait'],
 ]
 
@@ -67,8 +70,8 @@ const AFTER_DIGITS: Rewrite[] = [
   [/\bper cent\b/g, 'percent'],
   [/\b(km|miles|k) (?:an|a|per|\/) hours\b/g, '$1 hourly'],
   [/\b(g|grams|ml|gels?|carbs|bottles?|calories|much|many|once|twice) (?:an|a|per|\/) hours\b/g, '$1 hourly'],
-  [/(?<=\d |hours |minutes )and 3 quarters?\b/g, 'and 3 / 4'],
-  [/\b(?<!\d |(?:\d|hours) and )(?:3 quarters?|3 \/ 4) (?:of )?(?:an )?hours\b/g, '45 minutes'],
+  [/and 3 quarters?\b(?<=(?:\d|hours|minutes) and 3 \w+)/g, 'and 3 / 4'],
+  [/\b3(?<!(?:\d|(?:\d|hours) and) 3) (?:quarters?|\/ 4) (?:of )?(?:an )?hours\b/g, '45 minutes'],
   [
     /\b(?<!\d and )(?:a |1 )?(?:quarter|(?<!\d )1 \/ 4) (?:of )?(?:an |a )?hours\b(?<!\d and a quarter hours)/g,
     '15 minutes',
@@ -86,7 +89,7 @@ const AFTER_DIGITS: Rewrite[] = [
     '$1 $2 1 $3',
   ],
   [/\b(sub|under|break|breaking|inside|below|beat|crack|within) (?:the )?hours\b/g, '$1 1 hours'],
-  [/(?<![\d.] | half | quarters? )\bhours (and a (?:half|quarter)|\d\d)\b/g, '1 hours $1'],
+  [/\bhours (?<!(?:[\d.]| half| quarters?) hours )(and a (?:half|quarter)|\d\d)\b/g, '1 hours $1'],
   [/ {2,}/g, ' '],
   [new RegExp(`(\\d) (more|extra|fewer|less) (hours|minutes|seconds)\\b`, 'g'), '$1 $3 $2'],
   [new RegExp(`(\\d) (?:${UNIT} )?(?:and (?:a |1 )?half|(?:and )?1 / 2)\\b`, 'g'), '$1.5 $2'],
@@ -94,7 +97,7 @@ const AFTER_DIGITS: Rewrite[] = [
   [new RegExp(`(\\d) (?:${UNIT} )?(?:and )?3 / 4\\b`, 'g'), '$1.75 $2'],
   [/ {2,}/g, ' '],
   [
-    /(?<![\d:.] ?)\b2 (?=\d+:|\d+ hours|run\b|go\b|be\b|do\b|change|aim|finish|sub\b|break|my goal)(?<!(?:sub|under|break) 2 )/g,
+    /\b2 (?<![\d:.] ?2 )(?=\d+:|\d+ hours|run\b|go\b|be\b|do\b|change|aim|finish|sub\b|break|my goal)(?<!(?:sub|under|break) 2 )/g,
     'to ',
   ],
   [/\b(go|going|aim|aiming|shoot|try|down) 4 (?=\d+:|sub\b|a \d)/g, '$1 for '],
@@ -105,7 +108,10 @@ const MENTIONS_A_NUMBER = /\d|hours|minutes|percent/
 
 /** "three forty five" becomes "3 45", and "an hour and a quarter" "1.25 hours". */
 export function withDigits(text: string): string {
-  const digits = rewrite(text, [...SOUND_ALIKES, ...BEFORE_DIGITS])
+  const digits = rewrite(
+    text.replace(SOUND_ALIKE, (heard) => SOUND_ALIKES[heard] ?? heard),
+    BEFORE_DIGITS,
+  )
     .replace(NUMBER_WORD, (_, tens = '', ones = '', small = '') =>
       String((VALUES.get(tens) ?? 0) + (VALUES.get(ones) ?? 0) + (VALUES.get(small) ?? 0)),
     )

@@ -32,6 +32,17 @@ export function lastEnd(pattern: RegExp, text: string): number {
   return end
 }
 
+const answers = new WeakMap<object, Map<RegExp, boolean>>()
+
+/** Whether a pattern is in a whole message or clause. Every time in it asks the same, so it is searched once. */
+export function isIn(pattern: RegExp, whole: { text: string; skeleton?: string }): boolean {
+  const known = answers.get(whole) ?? new Map<RegExp, boolean>()
+  const isFound = known.get(pattern) ?? pattern.test(whole.skeleton ?? whole.text)
+  answers.set(whole, known.set(pattern, isFound))
+  return isFound
+}
+
+/** A pattern that starts with a lookbehind is tried at every character, so put its word first and look back after. */
 export type Rewrite = readonly [RegExp, string]
 
 export function rewrite(text: string, rules: readonly Rewrite[]): string {

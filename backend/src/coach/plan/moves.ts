@@ -26,7 +26,7 @@ const EXCHANGE = oneOf('swap|swapping|switch|flip|trade|exchange')
 const ORDER =
   anywhere(`(?:move|moving|shift|reschedule|postpone|push|bring|delay|bump|slide|defer|${EXCHANGE})
   (?:back |forward |up )?(?:DAY|it|that|to DAY|(?!an? |house|home)${A_SESSION})|(?:put|change|pull|stick) (?:DAY|it|(?!an? )${A_SESSION}) ${upTo(2)}(?:to|on|until|back|forward) ${upTo(2)}(?:DAY|days?)|
-  ${A_SESSION} (?:moved|rescheduled|pushed|shifted)`)
+  (?:moved|rescheduled|pushed|shifted)(?<=\\b${SESSION_WORDS} \\w+)`)
 const ENDS = '(?=$| (?:instead|please|then|rather|[?.,]))'
 /** A session given another day, with no verb of moving: "can I do the long run on Saturday?". */
 const GIVEN_A_DAY =
@@ -34,7 +34,7 @@ const GIVEN_A_DAY =
   DAY (?:\\w+ ){1,2}(?:than|instead of) DAY|DAY instead|days? (?:earlier|later|sooner|early)`)
 const ASKS_FOR_IT =
   anywhere(`(?:^|, )(?:(?:can|could) (?:DAY|the|it|(?:my (?:\\w+ )?${SESSION_WORDS}))|do the|do my|lets)|(?:would|can|could|will) (?:rather|prefer|like|you|we|i|do|run)|
-  want|needs?|please|instead|better|ok (?:to|if)|lets|going to do|${SESSION_WORDS} to DAY`)
+  want|needs?|please|instead|better|ok (?:to|if)|lets|going to do|to DAY(?<=\\b${SESSION_WORDS} to DAY)`)
 /** With these, a session and a day are a question about it, a wish for one more, or another kind of change. */
 const NOT_A_MOVE = anywhere(`add|extra|another|an? (?:easy |long |short )?(?:run|ride|swim|session)|
   explain|tell|show|(?<!how |what )about|see|know|describe|send|keep|before|after|skip|cancel|drop|remove|delete|off|rest|wait for|no|not`)
@@ -82,7 +82,8 @@ const NEXT_BREAK = / (?:[.?]|but|because|since|as|(?:, |and )?(?:i am|i have|kee
 export function moveIntent(message: Message, named: NamedDays[], situation: Situation): MoveIntent | null {
   const outline = outlineOf(message.text, named)
   const order = ORDER.exec(outline)
-  const match = order ?? (ASKS_FOR_IT.test(outline) ? GIVEN_A_DAY.exec(outline) : null)
+  const match =
+    order ?? (/DAY|\bdays?\b/.test(outline) && ASKS_FOR_IT.test(outline) ? GIVEN_A_DAY.exec(outline) : null)
   if (!match) return null
   // Days outside the request are its reason: "it is my birthday on Friday, so move the long run to Saturday".
   const reason = LAST_BREAK.exec(outline.slice(0, match.index))?.[0] ?? ''
@@ -94,7 +95,10 @@ export function moveIntent(message: Message, named: NamedDays[], situation: Situ
   const isPut = /^(?:put|stick) /.test(match[0]) || words.includes(' instead')
   const { from, to } = ends(named.slice(first, first + countIn(words)), order !== null && !isPut)
 
-  const own = hintIn(order ? words.slice(order.index - reason.length) : words, from?.days ?? [])
+  const own = hintIn(
+    order && !order[0].endsWith('ed') ? words.slice(order.index - reason.length) : words,
+    from?.days ?? [],
+  )
   const isVague = !from && !own.kind && (own.sport === 'run' || !own.sport)
   // "Can I do the run on Thursday?" may well be about Thursday's own run.
   if (!order && isVague && !/instead|better|earlier|later/.test(words)) return null

@@ -1,4 +1,5 @@
 import type { Message } from '../../language'
+import { isIn } from '../../language/pattern'
 import type { Situation } from '../../situation'
 import { isBase, wordsAfter } from '../bounds'
 import { GOAL_NOUN } from '../cues'
@@ -103,7 +104,7 @@ export function evidenceOf(message: Message, situation: Situation): Evidence {
     situation,
   )
   const ruled = wanted ?? readable.findLast((item) => secOf(item) === ruledSec)
-  const setting = { usualSec: situation.usualSec, namesGoal: GOAL_NOUN.test(message.skeleton) }
+  const setting = { usualSec: situation.usualSec, namesGoal: isIn(GOAL_NOUN, message) }
   const shown = readable.filter((item) => item === ruled || readable.slice(-MOST_OPTIONS).includes(item))
   const options = shown.map((item) => {
     const verdict = `${item === ruled ? 'picked' : 'passed'} ${intent?.kind ?? 'none'}`
