@@ -12,7 +12,7 @@ export function replyTo(state: OnboardedState, text: string, clock: Clock): Repl
   const situation = situationOf(state, clock)
   const { intent, ailment, mentionedSec } = understand(text, situation)
   const reply = replyFor(intent, { state, clock, situation })
-  const isCautionDue = ailment !== null && !reply.isFree && intent.kind !== 'recovered'
+  const isCautionDue = ailment !== null && !reply.isFree
   // A time stays in mind across a remark or a question on something else, for a later "set my goal to that".
   const isAside = ['question', 'session', 'unknown'].includes(intent.kind)
   const recalledSec = isAside ? situation.discussedSec : null

@@ -56,3 +56,7 @@ export function situationOf(state: OnboardedState, clock: Clock): Situation {
 export function isAboutTarget({ topic }: Situation): boolean {
   return topic === 'target' || topic === 'assessment'
 }
+
+export function isAboutPlan({ topic }: Situation): boolean {
+  return topic === 'plan' || topic === 'planQuestion'
+}

@@ -44,6 +44,7 @@ export interface Understanding {
 const LEADING_SUBJECTS: Subject[] = [
   'trainingFuel',
   'missed',
+  'backOn',
   'addSession',
   'editRace',
   'fuelling',
@@ -106,7 +107,7 @@ function read(typed: string, situation: Situation): Understanding {
   const asked = ailment === 'injured' ? planIntent(message, judged, situation) : null
   const intent =
     (timed?.kind === 'confirmTarget' && ailment ? null : timed) ??
-    (isRecovered(message) ? ({ kind: 'recovered' } as const) : null) ??
+    (!ailment && isRecovered(message) ? ({ kind: 'recovered' } as const) : null) ??
     (asked && asked.kind !== 'session' && asked.kind !== 'travel' ? asked : null) ??
     (ailment && ({ kind: 'ailment', ailment, symptoms: symptomsIn(message, ailment) } as const)) ??
     otherIntent(message, judged, guess, situation)

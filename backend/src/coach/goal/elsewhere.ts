@@ -1,7 +1,7 @@
 import { isTriathlon } from '@coach/engine/records'
 import type { Message } from '../language'
 import { anywhere, isIn } from '../language/pattern'
-import { isAboutTarget } from '../situation'
+import { isAboutPlan, isAboutTarget } from '../situation'
 import type { Situation } from '../situation'
 import { BOUND, ONLY_A_QUANTITY, PAST, SOMEONE_ELSE } from './cues'
 import { ADVICE, isFact, isPast, isSomeoneElses, Weight } from './evidence'
@@ -54,7 +54,7 @@ export function roleFromThread(
 ): Role | null {
   if (!situation.previousText || isAboutTarget(situation) || BOUND.test(mention.before)) return null
   const isTerse = isIn(ONLY_A_QUANTITY, mention.clause) || weight === Weight.none
-  if (!situation.topic?.startsWith('plan')) {
+  if (!isAboutPlan(situation)) {
     return isTerse && OF_ANOTHER_TIME.test(situation.previous().skeleton) ? 'unclear' : null
   }
   const isOfSession =

@@ -2,10 +2,9 @@ import { isTriathlon } from '@coach/engine/records'
 import type { Distance } from '@coach/engine/records'
 import { hasForm } from '../language'
 import type { Mention, Message } from '../language'
+import { WEEKDAY } from '../language/dates'
 import { anywhere, atEnd, atStart, isIn, lastEnd, oneOf, upTo } from '../language/pattern'
 import { AIM, BOUND, GOAL_NOUN, PAST, THE_RACE } from './cues'
-
-const WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)day'
 
 export const WORKOUT_WORDS =
   oneOf(`sessions?|workouts?|intervals?|tempos?|fartlek|reps?|repeats|strides|warmup|cooldown|

@@ -11,7 +11,7 @@ import type { Day } from '@coach/engine/records'
 import { DATE_LINK, MONTH, MONTHS, TH } from './readers'
 
 const WEEKDAYS = Object.values(WEEKDAY_NAMES).map((name) => name.toLowerCase())
-const WEEKDAY = `(?:${WEEKDAYS.join('|')})`
+export const WEEKDAY = `(?:${WEEKDAYS.join('|')})`
 const NOT_A_TIME = '(?![\\d:.]| (?:hours|minutes|km|miles|days))'
 const LINK = `(?:${DATE_LINK}|,)`
 

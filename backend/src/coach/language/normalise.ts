@@ -1,6 +1,7 @@
 import { withDigits } from './numberWords'
 import { rewrite } from './pattern'
 import type { Rewrite } from './pattern'
+import { MONTH, TH } from './readers'
 import { standardWords } from './spelling'
 
 const SYMBOLS: Rewrite[] = [
@@ -42,12 +43,15 @@ const CONTRACTIONS: Rewrite[] = [
   ],
 ]
 
-const WEEKDAY = '(?:mon|tue|wed|thu|fri|sat|sun)(?:s|r|rs|[a-z]*day)?'
-const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:[a-z]*(?:ary|ch|il|ust|ber)|[eyt])?'
+const TYPED_WEEKDAY = '(?:mon|tue|wed|thu|fri|sat|sun)(?:s|r|rs|[a-z]*day)?'
 
 /** The dash in "Mon-Fri", "16th-18th" and "Feb 18-19". */
 const DAY_RANGE = new RegExp(
-  `- ?(?:(?=${WEEKDAY}\\b(?! (?:is|works)))(?<=\\b${WEEKDAY} ?- ?)|(?=\\d\\d?(?:st|nd|rd|th| ${MONTH})\\b)(?<=(?:\\d|\\d(?:st|nd|rd|th)|\\d ${MONTH}) ?- ?)|(?=(?:${MONTH} )?\\d\\d?\\b(?![:.]\\d))(?<=\\b${MONTH} \\d\\d?(?:st|nd|rd|th)? ?- ?))`,
+  `- ?(?:${[
+    `(?=${TYPED_WEEKDAY}\\b(?! is| works))(?<=\\b${TYPED_WEEKDAY} ?- ?)`,
+    `(?=\\d\\d?(?:${TH}| ${MONTH})\\b)(?<=\\d(?:${TH}| ${MONTH})? ?- ?)`,
+    `(?=(?:${MONTH} )?\\d\\d?\\b(?![:.]\\d))(?<=\\b${MONTH} \\d\\d?${TH}? ?- ?)`,
+  ].join('|')})`,
   'g',
 )
 

@@ -95,6 +95,7 @@ describe('the session of a card', () => {
     ['move the hills to friday and keep the long run on sunday', 'climbs', 4],
     ['cant do thursday, move it to friday', 'climbs', 4],
     ['ill do the tempo on wednesday instead of today', 'tempo', 2],
+    ['as im working friday move the long run to saturday', 'long', 5],
     ['push tomorrow back a day', 'easy', 2],
   ])('“%s” moves the %s session', (text, name, offset) => {
     expect(cardFor(text)).toEqual({ type: 'move', sessionId: ids[name], date: day(offset) })
@@ -128,6 +129,14 @@ it.each([
   'can my friend join the long run on saturday',
   'move tomorrows long run to saturday',
   'make next week easier',
+  'never move my long run to saturday',
+  'cancel my day off on friday',
+  'im no longer away on friday',
+  'cant run outside tomorrow is the treadmill ok',
+  'skip the warm up today?',
+  'feeling better, end sick mode',
+  'i am over my cold',
+  'recovered from the flu',
   'i have a 2 hour meeting tomorrow',
   'add 10 minutes to my warm up',
   '52:10 today, so close',
@@ -183,6 +192,9 @@ describe('health in everyday words', () => {
     ['i was sick last night', 'sick'],
     ['my kids gave me their cold', 'sick'],
     ['temp is 38.5', 'sick'],
+    ['feeling better but knee still hurts', 'injured'],
+    ['cant stop coughing', 'sick'],
+    ['aching all over with a fever', 'sick'],
     ['lower back has seized up', 'injured'],
     ['knee was fine yesterday but hurts today', 'injured'],
   ])('“%s” offers the pause', (text, kind) => {
@@ -193,6 +205,17 @@ describe('health in everyday words', () => {
     const answer = answerTo('got some tingling in my fingers')
     expect(answer).toMatchObject({ text: expect.stringContaining('emergency'), isFree: true })
     expect(answer.chips.map((chip) => cardFor(chip)?.type)).toEqual(['episode', 'episode'])
+  })
+})
+
+it('leaves a triathlete the day’s other session when one sport is ruled out', () => {
+  const athlete = onboardedAthlete({ profile: { sport: 'tri' }, goal: { distance: 'olympic' } })
+  athlete.state = { ...athlete.state, sessions: [] }
+  for (const templateId of ['run-easy-1', 'swim-aerobic-2'])
+    athlete.write('sessionAdded', { templateId, date: day(1), durationMin: 45 })
+  expect(say(athlete, 'cant swim tomorrow, pool is shut')).toMatchObject({
+    proposedChange: null,
+    text: expect.stringMatching(/leave out only Aerobic swim/),
   })
 })
 

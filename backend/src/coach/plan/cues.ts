@@ -9,7 +9,7 @@ const UNABLE =
   oneOf(`(?:can|will|might) not(?: be able to| have time to| get to)?|(?:unable|not able|no time|too busy) (?:to|for)|
   not going to(?: be able to)?|no (?:way|chance)(?: i can| i will| of)?|(?:can|will) not be`)
 const TRAIN = oneOf(
-  'train|run|ride|swim|training|running|work ?out|exercise|get out|a run|make it(?! (?:to|through|up|round))|do (?:anything|any)',
+  '(?:train|run|ride|swim)(?! (?:outside|outdoors|indoors|long|fast|hard|far|that|early|late|with))|training|running|work ?out|exercise|get out|a run|make it(?! (?:to|through|up|round))|do (?:anything|any)',
 )
 const NO_MORE =
   '(?=$| (?:at all|please|sorry|then|either|now|for me|after all|that day|unfortunately|thanks)\\b)'
@@ -37,7 +37,11 @@ export const BUSY = anywhere('(?:^|am |be )(?:too |super |so )?(?:busy|swamped|s
 /** "I can run on Wednesday but not on Thursday." */
 export const BUT_NOT = anywhere('^but not (?:on )?DAY$')
 
-export const SKIP = anywhere('skip|skipping|cancel|drop|remove|delete|miss|scrap|ditch|bin')
+export const SKIP = anywhere(
+  '(?:skip|skipping|cancel|drop|remove|delete|miss|scrap|ditch|bin)(?! (?:the |my )?warmup)',
+)
+/** One sport is ruled out, which leaves a triathlete the day's other session. */
+export const NO_SUCH_SPORT = anywhere('(?:not|no|unable to|able to) (?:swim|ride|run)')
 
 export const TRAVEL =
   anywhere(`travel|travelling|traveling|trip|(?:^|am |are |be |going |working )away|away (?:DAY|from DAY|on|for|until|with work)|on the road|hotel|

@@ -39,14 +39,14 @@ const WORDINGS: [HealthEpisode['kind'], RegExp][] = [
 ]
 
 const DENIED =
-  /\b(?:no|not|never|without|avoid|prevent|before|get me|makes me|if i (?:get|am|have))(?: \w+){0,2} $/
+  /\b(?:no|not(?! stop| shake| shift)|never|without|avoid|prevent|before|get me|makes me|if i (?:get|am|have))(?: \w+){0,2} $/
 const IS_OVER = anywhere(
-  `(?:does|do|is|are) not (?:\\w+ )?${HURTS}|no (?:longer|pain)|pain free|(?:is|has|have) (?:all |nearly |finally )?(?:gone|cleared|healed|fine)(?! down)|stopped hurting|tested negative`,
+  `(?:does|do|is|are) not (?:\\w+ )?${HURTS}|no (?:longer|pain)|pain free|(?:is|has|have) (?:all |nearly |finally )?(?:gone|cleared|healed|fine)(?! down)|stopped hurting|tested negative|(?:am|got|finally|^) ?over (?:the|my|that) (?!weekend|last|past)\\w+|recovered from|(?:end|stop|turn off|exit|leave) sick mode`,
 )
 const WAS = anywhere('was|were|(?<!have |has )had|used to|last (?:week|month|year)|years? ago')
 const STILL_IS = anywhere('since|still|today|this morning|last night|all (?:night|day|week)|yesterday|again')
 const RECOVERED =
-  anywhere(`(?:feel|feeling|am|all|much) better|recovered|over (?:the|my) (?:cold|flu)|(?:end|stop|turn off|exit|leave) sick mode|
+  anywhere(`(?:^|(?:feel|feeling|am) )(?:all |much |a lot |loads )?better(?! to| if| on| for| than| off)|recovered|over (?:the|my) (?:cold|flu)|(?:end|stop|turn off|exit|leave) sick mode|
   (?:resume|unpause|restart) (?:my |the )?(?:training|plan)|healthy again|well again|back to normal`)
 
 export function symptomsIn({ text }: Message, kind: HealthEpisode['kind']): string[] {

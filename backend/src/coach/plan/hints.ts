@@ -1,6 +1,7 @@
 import type { Day, Sport } from '@coach/engine/records'
 import { daysNamedIn } from '../language/dates'
 import { anywhere } from '../language/pattern'
+import { isAboutPlan } from '../situation'
 import type { Situation } from '../situation'
 import { nearestFirst, REPORTS } from './parts'
 import type { Part, Request } from './parts'
@@ -39,10 +40,10 @@ export function hintIn(text: string, days: Day[]): SessionHint {
 export const isBlank = ({ days, sport, kind }: SessionHint): boolean => days.length === 0 && !sport && !kind
 
 /** A follow-up such as "make it shorter" means the session of the message before. */
-export function orEarlier(hint: SessionHint, { topic, previous, today }: Situation): SessionHint {
-  if (!isBlank(hint) || !topic?.startsWith('plan')) return hint
-  const { text } = previous()
-  const [first] = daysNamedIn(text, today)
+export function orEarlier(hint: SessionHint, situation: Situation): SessionHint {
+  if (!isBlank(hint) || !isAboutPlan(situation)) return hint
+  const { text } = situation.previous()
+  const [first] = daysNamedIn(text, situation.today)
   return hintIn(text, first && first.form !== 'week' ? first.days : [])
 }
 

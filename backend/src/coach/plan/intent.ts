@@ -1,8 +1,10 @@
+import { isTriathlon } from '@coach/engine/records'
 import type { Judged } from '../goal/judged'
 import type { Message } from '../language'
 import { daysNamedIn } from '../language/dates'
 import type { NamedDays } from '../language/dates'
 import { anywhere, atStart, oneOf } from '../language/pattern'
+import { isAboutPlan } from '../situation'
 import type { Situation } from '../situation'
 import { daysOffIn, travelIn } from './absences'
 import type { Absence } from './absences'
@@ -78,6 +80,8 @@ function changeIntent(
   const travel = travelIn(parts, situation.today)
   if (isSized) return (daysOff ? null : travel) ?? change
   if (move && !change) return move
+  const lost = isTriathlon(situation.distance) && cue.NO_SUCH_SPORT.exec(message.text)
+  if (lost && daysOff?.dates.length === 1) return { kind: 'skip', hint: hintIn(lost[0], daysOff.dates) }
   return daysOff ?? (travel?.dates.length === 0 ? (change ?? travel) : (travel ?? change))
 }
 
@@ -107,11 +111,7 @@ export function planIntent(message: Message, judged: Judged[], situation: Situat
   const said = dated(message, situation)
   const namesDay = said.named.length > 0
   const namesSession = SESSION.test(skeleton)
-  const isOfSession =
-    namesSession ||
-    namesDay ||
-    /^what is next\b/.test(skeleton) ||
-    Boolean(situation.topic?.startsWith('plan'))
+  const isOfSession = namesSession || namesDay || /^what is next\b/.test(skeleton) || isAboutPlan(situation)
   const questions = clauses.filter(({ mood }) => mood === 'question')
   // "I can't train on Friday, what should I do?" is a request all the same.
   const onlyAsks = ASKS_WHAT.test(clauses.find((clause) => clause.text)?.text ?? '') && questions.length > 0

@@ -3,6 +3,7 @@ import { nearest, secondsOf } from '../goal/readings'
 import { hasForm } from '../language'
 import type { Mention } from '../language'
 import { anywhere, atEnd, atStart, oneOf } from '../language/pattern'
+import { isAboutPlan } from '../situation'
 import type { Situation } from '../situation'
 import { LONGER, SHORTER } from './cues'
 
@@ -36,7 +37,7 @@ const ASKS =
 /** Whether a length is all the time that the athlete has. */
 const isAllThereIs = ({ before, after }: Mention): boolean => HAS_ONLY.test(before) || AT_MOST.test(after)
 
-function isAskedFor({ role, mention }: Judged, { topic }: Situation): boolean {
+function isAskedFor({ role, mention }: Judged, situation: Situation): boolean {
   const { before, after, clause } = mention
   if (NOT_A_LENGTH.includes(role) || clause.mood === 'supposed') return false
   if (
@@ -46,7 +47,7 @@ function isAskedFor({ role, mention }: Judged, { topic }: Situation): boolean {
     return false
   if (OLD_LENGTH.test(before) || ELSE_TAKES.test(before) || OF_SOMETHING_ELSE.test(after)) return false
   if (NOT_THE_SESSION.test(clause.text)) return false
-  return isAllThereIs(mention) || ASKS.test(clause.text) || Boolean(topic?.startsWith('plan'))
+  return isAllThereIs(mention) || ASKS.test(clause.text) || isAboutPlan(situation)
 }
 
 /** The length that the athlete wants for a session. A time that is only reported, or is of something else, is none. */

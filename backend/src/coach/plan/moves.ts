@@ -23,11 +23,12 @@ export interface MoveIntent {
 
 const A_SESSION = `(?:(?:the|my|that|this|DAY) )?${upTo(2)}${SESSION_WORDS}`
 const EXCHANGE = oneOf('swap|swapping|switch|flip|trade|exchange')
-const ORDER =
-  anywhere(`(?:move|moving|shift|reschedule|postpone|push|bring|delay|bump|slide|defer|${EXCHANGE})
+const MOVE = oneOf(`move|moving|shift|reschedule|postpone|push|bring|delay|bump|slide|defer|${EXCHANGE}`)
+const TRADES_DAYS = atStart(`${EXCHANGE} ${upTo(5)}(?:and|with|for) DAY`)
+const ORDER = anywhere(`${MOVE}
   (?:back |forward |up )?(?:DAY|it|that|to DAY|(?!an? |house|home)${A_SESSION})|(?:put|change|pull|stick) (?:DAY|it|(?!an? )${A_SESSION}) ${upTo(2)}(?:to|on|until|back|forward) ${upTo(2)}(?:DAY|days?)|
   (?:moved|rescheduled|pushed|shifted)(?<=\\b${SESSION_WORDS} \\w+)`)
-const ENDS = '(?=$| (?:instead|please|then|rather|[?.,]))'
+const ENDS = '(?=$| (?:instead|please|then|rather|would|works|[?.,]))'
 /** A session given another day, with no verb of moving: "can I do the long run on Saturday?". */
 const GIVEN_A_DAY =
   anywhere(`(?<!no )(?:${SESSION_WORDS}|(?:go|run) long|do (?:it|that)) (?:(?!DAY|or |and )\\w+ ){0,3}DAY${ENDS}|
@@ -44,9 +45,7 @@ const IS_PREFERRED =
   /^ (?:instead(?! of)|(?:works|is|would be|suits me|suits) better|(?:instead of|rather than) $)/
 const FROM_IT = atEnd('(?:from|instead of|than|not (?:do|make|train|run)|busy|away|working)(?: on)? ')
 const OWNS_A_SESSION = atStart(` (?!(?:for|and|so|i|is|to|the|my|can|please)\\b)${upTo(1)}${SESSION_WORDS}`)
-const IS_MOVED = atEnd(
-  `(?:move|shift|reschedule|postpone|push|bring|delay|bump|slide|defer|put|${EXCHANGE}) `,
-)
+const IS_MOVED = atEnd(`(?:${MOVE}|put) `)
 
 const STEP =
   /\b(?:by |(?:back|forward|up|on) )(a|[1-6]) days?\b|\b(a|the|[1-6]) days? (?:later|earlier|sooner|early|after|before)\b/
@@ -78,41 +77,56 @@ function ends(named: NamedDays[], isOrder: boolean): Partial<Record<'from' | 'to
 const LAST_BREAK = /^.*(?:[,.?]| (?:but|so|because)) /
 const NEXT_BREAK = / (?:[.?]|but|because|since|as|(?:, |and )?(?:i am|i have|keep|leave))(?: .*|$)/
 
-/** A wish to do a session on another day. */
-export function moveIntent(message: Message, named: NamedDays[], situation: Situation): MoveIntent | null {
-  const outline = outlineOf(message.text, named)
+const DENIES = /\b(?:not|never) (?:\w+ ){0,2}$/
+
+interface Wording {
+  /** What leads up to the request: "it is my birthday on Friday, so". Its days are not the move's. */
+  reason: string
+  words: string
+  isOrder: boolean
+}
+
+function wordingIn(outline: string): Wording | null {
   const order = ORDER.exec(outline)
   const match =
     order ?? (/DAY|\bdays?\b/.test(outline) && ASKS_FOR_IT.test(outline) ? GIVEN_A_DAY.exec(outline) : null)
   if (!match) return null
-  // Days outside the request are its reason: "it is my birthday on Friday, so move the long run to Saturday".
-  const reason = LAST_BREAK.exec(outline.slice(0, match.index))?.[0] ?? ''
-  const words = outline.slice(reason.length).replace(NEXT_BREAK, '')
-  const isDenied = /\bnot (?:\w+ ){0,2}$/.test(outline.slice(reason.length, match.index))
-  if (isDenied || REPORTS.test(words) || (!order && NOT_A_MOVE.test(words))) return null
-  const countIn = (text: string): number => text.split('DAY').length - 1
-  const first = countIn(reason)
-  const isPut = /^(?:put|stick) /.test(match[0]) || words.includes(' instead')
-  const { from, to } = ends(named.slice(first, first + countIn(words)), order !== null && !isPut)
+  const before = outline.slice(0, match.index)
+  const startsWithVerb = order !== null && !match[0].endsWith('ed')
+  const reason = startsWithVerb ? before : (LAST_BREAK.exec(before)?.[0] ?? '')
+  const words = before.slice(reason.length) + outline.slice(match.index).replace(NEXT_BREAK, '')
+  const isAsked =
+    !DENIES.test(before.slice(-40)) && !REPORTS.test(words) && (order ?? !NOT_A_MOVE.test(words))
+  return isAsked ? { reason, words, isOrder: order !== null } : null
+}
 
-  const own = hintIn(
-    order && !order[0].endsWith('ed') ? words.slice(order.index - reason.length) : words,
-    from?.days ?? [],
-  )
+const daysIn = (outline: string): number => outline.split('DAY').length - 1
+
+/** A wish to do a session on another day. */
+export function moveIntent(message: Message, named: NamedDays[], situation: Situation): MoveIntent | null {
+  const wording = wordingIn(outlineOf(message.text, named))
+  if (!wording) return null
+  const { reason, words, isOrder } = wording
+  const first = daysIn(reason)
+  const isPut = /^(?:put|stick) | instead/.test(words)
+  const { from, to } = ends(named.slice(first, first + daysIn(words)), isOrder && !isPut)
+  const own = hintIn(words, from?.days ?? [])
   const isVague = !from && !own.kind && (own.sport === 'run' || !own.sport)
   // "Can I do the run on Thursday?" may well be about Thursday's own run.
-  if (!order && isVague && !/instead|better|earlier|later/.test(words)) return null
-  const lost = named[first - 1]?.days.filter((day) => day >= situation.today && !to?.days.includes(day)) ?? []
-  const known = isBlank(own) ? hintIn(reason, lost) : own.kind || from ? own : { ...own, days: lost }
+  if (!isOrder && isVague && !/instead|better|earlier|later/.test(words)) return null
+
+  // In "I can't do Thursday, move it to Saturday", only the reason says which session.
+  const cause = REPORTS.test(reason) ? '' : reason
+  const lost = (cause && named[first - 1]?.days) || []
+  const days = lost.filter((day) => day >= situation.today && !to?.days.includes(day))
+  const known = isBlank(own) ? hintIn(cause, days) : own.kind || from ? own : { ...own, days }
   return {
     kind: 'move',
     hint: orEarlier(known, situation),
     to: to?.days.length === 1 ? (to.days[0] ?? null) : null,
     isWeekday: to?.form === 'weekday',
     byDays: to ? null : stepIn(words),
-    isExchange:
-      Boolean(from && to) &&
-      new RegExp(`^${EXCHANGE} .*(?:and|with|for) DAY`).test(words.slice(match.index - reason.length)),
+    isExchange: Boolean(from && to) && TRADES_DAYS.test(words),
     isTimeOfDay: !to && /OCLOCK|TIME|\b(?:morning|evening|afternoon|lunchtime)\b/.test(message.skeleton),
   }
 }

@@ -46,11 +46,13 @@ const NOT_ASKED =
   anywhere(`^(?:(?:so|but|and|ok) )?(?:what|why|how(?! about| do i| can i)|when|which|is(?! it (?:ok|possible)| there)|are|does|do i|there is|if(?! possible))|
   took|had|was|were|got back|back from|last (?:week|month|year)`)
 const DECLINED = atEnd(
-  '(?:do not|never|no need (?:to|for)|not want|not going to|will not|not)(?: (?:need|want|have|take|taking|to|be|a|an|any|the|my|DAY|day|make))* ',
+  '(?:do not|never|no need (?:to|for)|not want|not going to|will not|not|no longer|undo|cancel|remove|delete)(?: (?:need|want|have|take|taking|to|be|a|an|any|the|my|DAY|day|make))* ',
 )
 
 function isAsked(before: string): boolean {
-  const isAnothers = lastEnd(SOMEONE_ELSE, before) > lastEnd(MY_OWN, before)
+  // "My wife works on Friday, can't get out": once its day is named, what was said of someone else is over.
+  const isAnothers =
+    lastEnd(SOMEONE_ELSE, before) > Math.max(lastEnd(MY_OWN, before), before.lastIndexOf('DAY'))
   return !isAnothers && !NOT_ASKED.test(before) && !DECLINED.test(before)
 }
 

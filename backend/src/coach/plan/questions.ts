@@ -18,6 +18,12 @@ const SUBJECTS = [
     ),
   ],
   [
+    'backOn',
+    anywhere(
+      '(?:undo|cancel|remove|delete) (?:my |the |that )?(?:days? off|rest day|trip|travel|holiday)|no longer (?:away|travelling|traveling)',
+    ),
+  ],
+  [
     'addSession',
     anywhere(
       `(?:add|include|squeeze in) (?:an?|some|another|more) ${upTo(2)}(?:session|workout|run|ride|swim|strength|yoga|mobility)`,

@@ -28,7 +28,7 @@ const SIGNS = Object.entries({
     ${beside(PAIN, '(?:down|into) (?:my |the )?(?:left )?arm|jaw|left arm')}`,
   fainting:
     'keeled over|(?:vision|everything) went (?:black|dark|white)|(?:came|come) (?:round|to) on the|woke up on the (?:floor|ground)',
-  'severe breathlessness': `(?:can not|could not|struggling to|struggle to) (?:catch my breath|get (?:my breath|enough air|any air))|
+  'severe breathlessness': `(?:can not|could not|can barely|not able to|unable to|struggling to|struggle to) (?:catch my breath|get (?:my breath|enough air|any air))|
     (?:gasping|fighting) for (?:air|breath)|${beside('lips', 'blue', 2)}|asthma attack|${beside(WINDED, 'sitting|resting|lying|in bed|at rest')}`,
   'palpitations with dizziness': beside(ODD_BEAT, DIZZY, 7),
   collapse: `i (?:\\w+ )?collapsed|had a fit|heat ?stroke|(?:not|no idea) (?:know |remember )?where i was`,

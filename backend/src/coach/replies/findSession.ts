@@ -17,6 +17,11 @@ export function dayName(day: Day, today: Day): string {
 export const chipDay = (day: Day, today: Day): string =>
   day < addDays(today, 7) ? dayName(day, today).replace(/^on /, '') : formatDate(day)
 
+export const dayOffChip = (day: Day, today: Day): string => `Take ${chipDay(day, today)} off`
+
+export const minutesOf = (sessions: PlannedSession[]): number =>
+  sessions.reduce((sum, { durationMin }) => sum + durationMin, 0)
+
 export function named({ name, durationMin }: PlannedSession): string {
   return `${name} (${formatMinutes(durationMin)})`
 }

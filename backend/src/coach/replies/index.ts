@@ -32,6 +32,7 @@ const ANSWERS: Record<Subject, (scene: Scene, isNextWeek: boolean) => Reply> = {
     text: 'Let it go. Missed work is never made up, since cramming it in costs more than it gives. Carry on with the next session, and next week starts from what you really did.',
     chips: ['What is today’s session?'],
   }),
+  backOn: () => ({ text: 'On the Week tab, open that day’s options and tap Undo. Its sessions come back.' }),
   addSession: () => ({
     text: 'Pick it in the Library tab, fit it to your minutes and add it to a day. You get a warning if it overloads the week.',
   }),

@@ -3,7 +3,7 @@ import { findTemplate } from '@coach/engine/library'
 import { Refusal } from '@coach/engine/records'
 import type { Day, PlannedSession } from '@coach/engine/records'
 import type { PlanIntent } from '../plan/intent'
-import { chipDay, dayName, named, noSuchSession, sessionsMeant } from './findSession'
+import { chipDay, dayName, dayOffChip, named, noSuchSession, sessionsMeant } from './findSession'
 import { newWarnings, offer, sentences, tryOut } from './reply'
 import type { Reply, Scene } from './reply'
 import { easier, resize } from './swaps'
@@ -106,7 +106,7 @@ export function planChangeReply(intent: PlanIntent, scene: Scene): Reply {
   if (intent.kind === 'easier') return easier(session, template, scene)
   const sameDay = state.sessions.filter(({ date, status }) => date === session.date && status === 'planned')
   if (sameDay.length === sessions.length) return markDays({ kind: 'dayOff', dates: [session.date] }, scene)
-  const chips = [`Take ${chipDay(session.date, clock.today)} off`]
+  const chips = [dayOffChip(session.date, clock.today)]
   return {
     text: `To leave out only ${named(session)}, open it and tap Skip. Nothing is made up later.`,
     chips,

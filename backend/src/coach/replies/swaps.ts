@@ -4,7 +4,7 @@ import type { PlannedSession, SessionTemplate } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
 import { fitForm, minutesRange } from '@coach/engine/workout'
 import type { Length } from '../plan/lengths'
-import { chipDay, dayName, named } from './findSession'
+import { dayName, dayOffChip, minutesOf, named } from './findSession'
 import { newWarnings, sentences, tryOut } from './reply'
 import type { Reply, Scene } from './reply'
 
@@ -32,7 +32,7 @@ function swap(
       topic: 'plan',
     }
   }
-  const chips = [`Take ${chipDay(session.date, scene.clock.today)} off`]
+  const chips = [dayOffChip(session.date, scene.clock.today)]
   return {
     text: sentences(
       `${named(session)} is already adjusted.`,
@@ -45,6 +45,8 @@ function swap(
 }
 
 const SHORTER_SHARE = 0.7
+const shortened = ({ durationMin }: PlannedSession): number =>
+  Math.floor((durationMin * SHORTER_SHARE) / 5) * 5
 
 export function resize(
   { length, isWholeDay }: { length: Length; isWholeDay: boolean },
@@ -55,9 +57,9 @@ export function resize(
   const { state, clock } = scene
   const [session, ...others] = sessions as [PlannedSession, ...PlannedSession[]]
   const when = dayName(session.date, clock.today)
-  const othersMin = isWholeDay ? others.reduce((sum, { durationMin }) => sum + durationMin, 0) : 0
+  const othersMin = isWholeDay ? minutesOf(others) : 0
   const { least } = minutesRange(template, state.profile)
-  let minutes = Math.floor((session.durationMin * SHORTER_SHARE) / 5) * 5
+  let minutes = shortened(session)
   if (length) minutes = 'minutes' in length ? length.minutes : session.durationMin + length.byMinutes
   if (
     minutes === session.durationMin + othersMin ||
@@ -93,15 +95,14 @@ export function resize(
   }
   return {
     text: `${session.name}: ${fit.message}`,
-    chips: [`Take ${chipDay(session.date, clock.today)} off`],
+    chips: [dayOffChip(session.date, clock.today)],
     topic: 'plan',
   }
 }
 
 export function easier(session: PlannedSession, template: SessionTemplate, scene: Scene): Reply {
   const zone = Math.min(2, session.zone - 1)
-  const minutes =
-    session.zone > 2 ? session.durationMin : Math.floor((session.durationMin * SHORTER_SHARE) / 5) * 5
+  const minutes = session.zone > 2 ? session.durationMin : shortened(session)
   const [other] = similarSessions(
     scene.state,
     template,

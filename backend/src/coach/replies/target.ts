@@ -10,6 +10,7 @@ import { isTriathlon, targetTimeSchema } from '@coach/engine/records'
 import { formatTime, spellTime } from '@coach/engine/units'
 import type { Direction } from '../goal/directions'
 import type { GoalIntent } from '../goal/intent'
+import { isAboutTarget } from '../situation'
 import { assess, setChip, suggest, SUGGEST_CHIP } from './outlook'
 import { offer, sentences } from './reply'
 import type { Reply, Scene } from './reply'
@@ -91,7 +92,7 @@ function keep({ state, situation }: Scene): Reply {
   return {
     text,
     withdrawn,
-    topic: situation.topic === 'assessment' || situation.topic === 'target' ? 'target' : null,
+    topic: isAboutTarget(situation) ? 'target' : null,
   }
 }
 
@@ -129,10 +130,11 @@ export function targetReply(intent: GoalIntent, scene: Scene): Reply {
       return clear(scene)
     case 'suggest':
       return suggest(scene)
-    case 'showTarget':
-      return targetTimeSec
-        ? assess(targetTimeSec, scene)
-        : { ...suggest(scene), text: `You have no target yet. ${suggest(scene).text}` }
+    case 'showTarget': {
+      if (targetTimeSec) return assess(targetTimeSec, scene)
+      const suggestion = suggest(scene)
+      return { ...suggestion, text: `You have no target yet. ${suggestion.text}` }
+    }
     case 'undo': {
       const undo = undoOf(state)
       return undo

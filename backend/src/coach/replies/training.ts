@@ -4,16 +4,14 @@ import { findTemplate, flattenSteps } from '@coach/engine/library'
 import { doneMinutes, weekDays, weekReason } from '@coach/engine/planning'
 import { countsAsPlanned, PHASE_NAMES } from '@coach/engine/records'
 import type { Day, OnboardedState, PlannedSession } from '@coach/engine/records'
-import { formatMinutes } from '@coach/engine/units'
+import { capitalised, formatMinutes } from '@coach/engine/units'
 import { formatStepTarget, sessionSteps } from '@coach/engine/workout'
 import type { SessionHint } from '../plan/hints'
-import { dayName, named, noSuchSession, sessionsMeant } from './findSession'
+import { dayName, minutesOf, named, noSuchSession, sessionsMeant } from './findSession'
 import { sentences } from './reply'
 import type { Reply, Scene } from './reply'
 
 const RECENT_DAYS = 14
-
-const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1)
 
 function explain(session: PlannedSession, state: OnboardedState): string {
   const work = flattenSteps(sessionSteps(state, session)).filter(({ kind }) => kind === 'work')
@@ -81,9 +79,6 @@ export function deloadReply({ state: { goal, profile, weeks }, clock: { today } 
   )
   return { text, chips: ['How does my week look?'] }
 }
-
-const minutesOf = (sessions: PlannedSession[]): number =>
-  sessions.reduce((sum, { durationMin }) => sum + durationMin, 0)
 
 /** "Tue, 1 h 15 min: Tempo run + strength" */
 function dayLine(day: Day, sessions: PlannedSession[]): string {
