@@ -3,10 +3,9 @@ import { useFonts } from 'expo-font'
 import * as SplashScreen from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
 import type { ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
+import { Platform, StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
-import { enableScreens } from 'react-native-screens'
 import { ErrorBoundary } from './components/ErrorBoundary'
 import { ICON_FONT } from './components/Icon'
 import { ToastProvider } from './components/Toast'
@@ -14,13 +13,11 @@ import { Navigation } from './navigation'
 import { reportCrash } from './platform/reportCrash'
 import { EngineWarmer } from './store/EngineWarmer'
 import { ReminderScheduler } from './store/ReminderScheduler'
+import { Snapshot } from './store/Snapshot'
 import { StoreProvider } from './store/StoreProvider'
 import { colors, elementsTheme, navigationTheme } from './theme'
 
 void SplashScreen.preventAutoHideAsync()
-
-// Off by default on the web, where inactive tabs would stay within reach of the keyboard.
-enableScreens()
 
 // The tabs go under any linked screen, so there is always a way back.
 const linking = { prefixes: ['trainingcoach://'], config: { initialRouteName: 'Tabs' as const } }
@@ -35,7 +32,9 @@ function showFailure(error: Error): void {
 }
 
 export function App(): ReactElement {
-  useFonts(ICON_FONT)
+  const [hasIcons, iconFailure] = useFonts(ICON_FONT)
+  // A browser redraws the icons when their font arrives. A phone does not.
+  const canDraw = hasIcons || iconFailure !== null || Platform.OS === 'web'
   return (
     <GestureHandlerRootView style={styles.root}>
       <StatusBar style="light" />
@@ -44,14 +43,18 @@ export function App(): ReactElement {
           <ErrorBoundary onError={showFailure}>
             <StoreProvider>
               <ToastProvider>
-                <Navigation
-                  theme={navigationTheme}
-                  linking={linking}
-                  documentTitle={documentTitle}
-                  onReady={SplashScreen.hide}
-                />
+                {canDraw && (
+                  <Navigation
+                    theme={navigationTheme}
+                    linking={linking}
+                    documentTitle={documentTitle}
+                    onReady={SplashScreen.hide}
+                  />
+                )}
                 <ReminderScheduler />
-                <EngineWarmer />
+                <Snapshot isLive={false}>
+                  <EngineWarmer />
+                </Snapshot>
               </ToastProvider>
             </StoreProvider>
           </ErrorBoundary>

@@ -86,7 +86,11 @@ export const shadow = {
 /** A column that fills a phone and is centred in a larger window. */
 export const column = { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' } satisfies ViewStyle
 
-export const pressedLook = { opacity: 0.6 } satisfies ViewStyle
+export const PRESSED = {
+  dim: { opacity: 0.6 },
+  tint: { backgroundColor: colors.greenTint },
+  none: {},
+} satisfies Record<string, ViewStyle>
 
 export const elementsTheme = createTheme({
   mode: 'light',

@@ -1,9 +1,10 @@
 import { Button } from '@rneui/themed'
-import type { ReactElement } from 'react'
+import type { Component, ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { colors, radius, space, TOUCH_SIZE } from '../theme'
 import { Icon } from './Icon'
 import type { IconName } from './Icon'
+import { Tappable } from './Tappable'
 import { Body } from './Text'
 
 const KINDS = {
@@ -46,9 +47,11 @@ export function Action({
   const look = { backgroundColor: fill, borderColor: edge }
   return (
     <Button
+      TouchableComponent={Tappable as unknown as typeof Component}
+      style={styles.touchable}
       aria-label={label ?? title}
       aria-busy={busy}
-      onPress={() => onPress()}
+      onPress={onPress}
       loading={busy}
       loadingProps={{ color: ink, 'aria-label': 'Working' }}
       disabled={disabled}
@@ -66,6 +69,7 @@ export function Action({
 }
 
 const styles = StyleSheet.create({
+  touchable: { borderRadius: radius.control },
   button: { minHeight: 48, paddingHorizontal: space.lg, gap: space.sm, borderWidth: 1.5 },
   compact: { minHeight: TOUCH_SIZE, paddingHorizontal: space.md },
   hug: { alignSelf: 'flex-start', maxWidth: '100%' },

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react'
-import { Pressable, StyleSheet } from 'react-native'
-import { colors, pressedLook, space, TOUCH_SIZE } from '../theme'
+import { StyleSheet } from 'react-native'
+import { colors, space, TOUCH_SIZE } from '../theme'
 import { Icon } from './Icon'
 import { Grow } from './Layout'
+import { Tappable } from './Tappable'
 import { Body } from './Text'
 
 interface Props {
@@ -15,12 +16,7 @@ interface Props {
 export function Checkbox({ label, value, onChange, dark }: Props): ReactElement {
   const tick = dark ? colors.brightGreen : colors.green
   return (
-    <Pressable
-      role="checkbox"
-      aria-checked={value}
-      onPress={() => onChange(!value)}
-      style={({ pressed }) => [styles.row, pressed && pressedLook]}
-    >
+    <Tappable role="checkbox" aria-checked={value} onPress={() => onChange(!value)} style={styles.row}>
       <Icon
         name={value ? 'checkbox-marked' : 'checkbox-blank-outline'}
         size={26}
@@ -29,7 +25,7 @@ export function Checkbox({ label, value, onChange, dark }: Props): ReactElement 
       <Grow>
         <Body tone={dark ? 'light' : 'plain'}>{label}</Body>
       </Grow>
-    </Pressable>
+    </Tappable>
   )
 }
 

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react'
-import { Pressable, StyleSheet } from 'react-native'
-import { colors, pressedLook, radius, space, TOUCH_SIZE } from '../theme'
+import { StyleSheet } from 'react-native'
+import { colors, radius, space, TOUCH_SIZE } from '../theme'
 import { Icon } from './Icon'
 import type { IconName } from './Icon'
 import { pressedState } from './pressedState'
+import { Tappable } from './Tappable'
 import { Body } from './Text'
 
 export interface ChipProps {
@@ -17,18 +18,18 @@ export interface ChipProps {
 export function Chip({ label, onPress, selected, icon, role = 'button' }: ChipProps): ReactElement {
   const state = role === 'button' ? pressedState(selected) : { 'aria-checked': Boolean(selected) }
   return (
-    <Pressable
+    <Tappable
       role={role}
       aria-label={label}
       {...state}
       onPress={onPress}
-      style={({ pressed }) => [styles.chip, selected && styles.selected, pressed && pressedLook]}
+      style={[styles.chip, selected && styles.selected]}
     >
       {icon && <Icon name={icon} size={18} color={selected ? colors.white : colors.green} />}
       <Body tone={selected ? 'light' : 'plain'} style={styles.label}>
         {label}
       </Body>
-    </Pressable>
+    </Tappable>
   )
 }
 

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react'
-import { Pressable, StyleSheet } from 'react-native'
-import { colors, pressedLook, radius, space } from '../theme'
+import { StyleSheet } from 'react-native'
+import { colors, radius, space } from '../theme'
 import type { ChipProps } from './Chip'
 import { Icon } from './Icon'
 import { Grow } from './Layout'
+import { Tappable } from './Tappable'
 import { Body, Caption } from './Text'
 
 /** A choice that needs a sentence of explanation. */
@@ -20,13 +21,13 @@ export function ChoiceCard({
       ? (['checkbox-marked', 'checkbox-blank-outline'] as const)
       : (['check-circle', 'circle-outline'] as const)
   return (
-    <Pressable
+    <Tappable
       role={role}
       aria-checked={Boolean(selected)}
       aria-label={label}
       accessibilityHint={detail}
       onPress={onPress}
-      style={({ pressed }) => [styles.card, selected && styles.selected, pressed && pressedLook]}
+      style={[styles.card, selected && styles.selected]}
     >
       {icon && <Icon name={icon} size={28} color={colors.green} />}
       <Grow gap={2}>
@@ -34,7 +35,7 @@ export function ChoiceCard({
         {detail ? <Caption>{detail}</Caption> : null}
       </Grow>
       <Icon name={selected ? on : off} size={24} color={selected ? colors.green : colors.border} />
-    </Pressable>
+    </Tappable>
   )
 }
 

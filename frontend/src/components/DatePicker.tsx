@@ -3,14 +3,15 @@ import type { Day } from '@coach/engine/records'
 import moment from 'moment'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
-import { Pressable, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Calendar } from 'react-native-calendars'
-import { colors, pressedLook, radius, space, TOUCH_SIZE } from '../theme'
+import { colors, radius, space, TOUCH_SIZE } from '../theme'
 import { Action } from './Action'
 import { IconButton } from './IconButton'
 import { Row } from './Layout'
 import { MonthGrid } from './MonthGrid'
 import { pressedState } from './pressedState'
+import { Tappable } from './Tappable'
 import { Body, Caption } from './Text'
 
 interface Props {
@@ -62,22 +63,20 @@ export function DatePicker({
     const day = date.dateString
     const isOut = day < min || day > max
     return (
-      <Pressable
-        role="button"
+      <Tappable
         aria-label={moment(day).format('dddd D MMMM YYYY')}
         {...pressedState(day === value)}
         disabled={isOut}
         onPress={() => onChoose(day)}
-        style={({ pressed }) => [
+        style={[
           styles.day,
           day === today && styles.today,
           day === value && styles.chosen,
           isOut && styles.out,
-          pressed && pressedLook,
         ]}
       >
         <Body bold={day === value}>{date.day}</Body>
-      </Pressable>
+      </Tappable>
     )
   }
 

@@ -2,9 +2,10 @@ import { formatDay } from '@coach/engine/calendar'
 import { countsAsPlanned } from '@coach/engine/records'
 import type { Day } from '@coach/engine/records'
 import type { ReactElement } from 'react'
-import { Pressable, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useAthlete, useToday } from '../store/hooks'
-import { colors, pressedLook, radius, space, ZONE_COLORS } from '../theme'
+import { colors, radius, space, ZONE_COLORS } from '../theme'
+import { Tappable } from './Tappable'
 import { Body, Caption } from './Text'
 import { useIsNarrow } from './useIsNarrow'
 
@@ -26,13 +27,13 @@ export function DayStrip({ days, selected, onSelect }: Props): ReactElement {
         const planned = sessions.filter((session) => session.date === day && countsAsPlanned(session))
         const count = planned.length === 1 ? '1 session' : `${planned.length || 'no'} sessions`
         return (
-          <Pressable
+          <Tappable
             key={day}
             role="radio"
             aria-checked={day === selected}
             aria-label={`${formatDay(day)}${day === today ? ', today' : ''}, ${count}`}
             onPress={() => onSelect(day)}
-            style={({ pressed }) => [styles.day, pressed && pressedLook]}
+            style={styles.day}
           >
             <Caption
               bold={day === today}
@@ -51,7 +52,7 @@ export function DayStrip({ days, selected, onSelect }: Props): ReactElement {
                 <View key={id} style={[styles.dot, { backgroundColor: ZONE_COLORS[zone] }]} />
               ))}
             </View>
-          </Pressable>
+          </Tappable>
         )
       })}
     </View>

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react'
-import { Pressable, StyleSheet } from 'react-native'
-import { colors, pressedLook, radius, TOUCH_SIZE } from '../theme'
+import { StyleSheet } from 'react-native'
+import { colors, radius, TOUCH_SIZE } from '../theme'
 import { Icon } from './Icon'
 import type { IconName } from './Icon'
+import { Tappable } from './Tappable'
 
 interface Props {
   icon: IconName
@@ -22,20 +23,14 @@ export function IconButton({
   tinted,
 }: Props): ReactElement {
   return (
-    <Pressable
-      role="button"
+    <Tappable
       aria-label={label}
       disabled={disabled}
       onPress={onPress}
-      style={({ pressed }) => [
-        styles.button,
-        tinted && styles.tinted,
-        pressed && pressedLook,
-        disabled && styles.off,
-      ]}
+      style={[styles.button, tinted && styles.tinted, disabled && styles.off]}
     >
       <Icon name={icon} size={24} color={color} />
-    </Pressable>
+    </Tappable>
   )
 }
 

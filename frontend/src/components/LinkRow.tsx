@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react'
-import { Pressable, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { colors, space } from '../theme'
 import { Icon } from './Icon'
 import type { IconName } from './Icon'
 import { Grow } from './Layout'
+import { Tappable } from './Tappable'
 import { Body, Caption } from './Text'
 import { unbroken } from './unbroken'
 
@@ -27,13 +28,7 @@ interface Props {
 export function LinkRow(props: Props): ReactElement {
   const { title, onPress, detail, value, icon, left, right, destructive, disabled, label, children } = props
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      disabled={disabled}
-      onPress={onPress}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
-    >
+    <Tappable aria-label={label} disabled={disabled} onPress={onPress} feedback="tint" style={styles.row}>
       {left ?? (icon && <Icon name={icon} size={24} color={destructive ? colors.red : colors.green} />)}
       <Grow gap={2}>
         <Body bold={!disabled} tone={destructive ? 'error' : disabled ? 'muted' : 'plain'}>
@@ -48,7 +43,7 @@ export function LinkRow(props: Props): ReactElement {
         </Body>
       ) : null}
       {right ?? (!disabled && <Icon name="chevron-right" color={colors.border} />)}
-    </Pressable>
+    </Tappable>
   )
 }
 
@@ -62,6 +57,5 @@ const styles = StyleSheet.create({
     paddingRight: space.md,
     paddingVertical: 10,
   },
-  pressed: { backgroundColor: colors.greenTint },
   value: { maxWidth: '45%', textAlign: 'right' },
 })

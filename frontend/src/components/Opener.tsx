@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react'
-import { Pressable, StyleSheet } from 'react-native'
-import { colors, pressedLook, space } from '../theme'
+import { StyleSheet } from 'react-native'
+import { colors, space } from '../theme'
 import { Icon } from './Icon'
 import type { IconName } from './Icon'
 import { inputBox } from './Labelled'
 import { Grow } from './Layout'
+import { Tappable } from './Tappable'
 import { Body } from './Text'
 
 interface Props {
@@ -19,17 +20,16 @@ interface Props {
 /** Looks like a field, and opens the sheet in which its value is chosen. */
 export function Opener({ label, text, placeholder, icon, isInvalid, onPress }: Props): ReactElement {
   return (
-    <Pressable
-      role="button"
+    <Tappable
       aria-label={`${label}: ${text ?? placeholder}`}
       onPress={onPress}
-      style={({ pressed }) => [styles.box, isInvalid && styles.invalid, pressed && pressedLook]}
+      style={[styles.box, isInvalid && styles.invalid]}
     >
       <Grow>
         <Body tone={text ? 'plain' : 'muted'}>{text ?? placeholder}</Body>
       </Grow>
       <Icon name={icon} color={colors.green} />
-    </Pressable>
+    </Tappable>
   )
 }
 

@@ -4,13 +4,14 @@ import { formatMinutes } from '@coach/engine/units'
 import { needsResending } from '@coach/engine/workout'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement, ReactNode } from 'react'
-import { Pressable, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { useAthlete, useToday } from '../store/hooks'
 import { colors, space } from '../theme'
 import { Icon } from './Icon'
 import { Grow, Row } from './Layout'
 import { SportIcon } from './SportIcon'
 import { Tag } from './Tag'
+import { Tappable } from './Tappable'
 import { Body, Caption } from './Text'
 import { unbroken } from './unbroken'
 import { ZoneTag } from './ZoneTag'
@@ -45,10 +46,10 @@ export function SessionRow({ session, onPress, right }: Props): ReactElement {
   const doneLabel = doneMin === session.durationMin ? null : `Done: ${formatMinutes(doneMin)}`
   return (
     <Row gap={0} testID="session">
-      <Pressable
-        role="button"
+      <Tappable
         onPress={onPress ?? (() => navigation.navigate('Session', { sessionId: session.id }))}
-        style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+        feedback="tint"
+        style={styles.row}
       >
         <SportIcon sport={session.sport} muted={isOff} />
         <Grow gap={2}>
@@ -69,7 +70,7 @@ export function SessionRow({ session, onPress, right }: Props): ReactElement {
           {session.reduction && <Caption>{session.reduction.note}</Caption>}
         </Grow>
         {!right && <Icon name="chevron-right" color={colors.border} />}
-      </Pressable>
+      </Tappable>
       {right}
     </Row>
   )
@@ -85,7 +86,6 @@ const styles = StyleSheet.create({
     paddingRight: space.sm,
     paddingVertical: 10,
   },
-  pressed: { backgroundColor: colors.greenTint },
   facts: { rowGap: 2 },
   struck: { textDecorationLine: 'line-through' },
 })

@@ -1,11 +1,12 @@
 import { useRef } from 'react'
 import type { ReactElement, ReactNode } from 'react'
-import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors, column, space } from '../theme'
 import { IconButton } from './IconButton'
 import { Grow, Row } from './Layout'
 import { RevealContext, useRevealer } from './reveal'
+import { Tappable } from './Tappable'
 import { Title } from './Text'
 import { unbroken } from './unbroken'
 
@@ -57,7 +58,7 @@ export function Sheet({ visible, title, onClose, children, footer }: Props): Rea
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.scrim, { paddingTop: insets.top + space.xl }]}
       >
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.outside} />
+        <Tappable accessible={false} feedback="none" onPress={onClose} style={styles.outside} />
         <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <Row style={styles.head}>
             <Grow>
@@ -75,9 +76,10 @@ export function Sheet({ visible, title, onClose, children, footer }: Props): Rea
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
-  outside: { ...StyleSheet.absoluteFill, outlineStyle: 'solid', outlineWidth: 0 },
+  outside: { ...StyleSheet.absoluteFill, cursor: 'auto' },
   sheet: {
     ...column,
+    position: 'relative',
     flexShrink: 1,
     borderTopLeftRadius: 20,
     borderTopRightRadius: 20,

@@ -4,10 +4,11 @@ import { formatStepAmount, formatStepTarget, isEndurance } from '@coach/engine/w
 import type { Display } from '@coach/engine/workout'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
-import { Pressable, StyleSheet, View } from 'react-native'
-import { colors, pressedLook, space, TOUCH_SIZE, ZONE_COLORS } from '../theme'
+import { StyleSheet, View } from 'react-native'
+import { colors, space, TOUCH_SIZE, ZONE_COLORS } from '../theme'
 import { Icon } from './Icon'
 import { Grow, Row } from './Layout'
+import { Tappable } from './Tappable'
 import { Body, Caption } from './Text'
 import { useIsNarrow } from './useIsNarrow'
 
@@ -64,15 +65,14 @@ export function StepRow({ step, sport, display }: Props): ReactElement {
     )
   }
   return (
-    <Pressable
-      role="button"
+    <Tappable
       testID="step"
       aria-expanded={isOpen}
       onPress={() => setOpen(!isOpen)}
-      style={({ pressed }) => [styles.row, styles.tappable, pressed && pressedLook]}
+      style={[styles.row, styles.tappable]}
     >
       {content}
-    </Pressable>
+    </Tappable>
   )
 }
 

@@ -6,30 +6,31 @@ import { colors, type } from '../theme'
 interface Props extends TextProps {
   tone?: keyof typeof tones
   bold?: boolean
+  'aria-level'?: number
 }
 
-function Styled({ variant, tone = 'plain', bold, style, ...rest }: Props & { variant: keyof typeof type }) {
+function styled(variant: keyof typeof type, { tone = 'plain', bold, style, ...rest }: Props): ReactElement {
   return <Text {...rest} style={[styles[variant], tones[tone], bold && styles.bold, style]} />
 }
 
 export function Figure(props: Props): ReactElement {
-  return <Styled variant="figure" {...props} />
+  return styled('figure', props)
 }
 
 export function Title(props: Props): ReactElement {
-  return <Styled variant="title" role="heading" aria-level={2} {...props} />
+  return styled('title', { role: 'heading', 'aria-level': 2, ...props })
 }
 
 export function Heading(props: Props): ReactElement {
-  return <Styled variant="heading" role="heading" aria-level={2} {...props} />
+  return styled('heading', { role: 'heading', 'aria-level': 2, ...props })
 }
 
 export function Body(props: Props): ReactElement {
-  return <Styled variant="body" {...props} />
+  return styled('body', props)
 }
 
 export function Caption(props: Props): ReactElement {
-  return <Styled variant="caption" tone="muted" {...props} />
+  return styled('caption', { tone: 'muted', ...props })
 }
 
 const styles = StyleSheet.create({ ...type, bold: { fontWeight: '600' } })

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native'
 import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react'
 import type { ReactElement, ReactNode } from 'react'
 import { AccessibilityInfo, StyleSheet, View } from 'react-native'
-import { useAthleteOrNull } from '../store/hooks'
+import { useStoreSelector } from '../store/context'
 import { colors, column, radius, shadow, space } from '../theme'
 import { Action } from './Action'
 import { Icon } from './Icon'
@@ -30,7 +30,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   const shown = useMemo(() => message && { message, dismiss: () => setMessage(null) }, [message])
 
   // A message, and above all its Undo, must not outlive the sign-in that it belongs to.
-  const userId = useAthleteOrNull()?.user.id
+  const userId = useStoreSelector((root) => root.account.userId)
   useEffect(() => setMessage(null), [userId])
 
   useEffect(() => {

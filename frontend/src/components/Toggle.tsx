@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react'
-import { Pressable, StyleSheet, Switch } from 'react-native'
-import { colors, pressedLook, space, TOUCH_SIZE } from '../theme'
+import { StyleSheet, Switch } from 'react-native'
+import { colors, space, TOUCH_SIZE } from '../theme'
 import { Row } from './Layout'
+import { Tappable } from './Tappable'
 import { Body, Caption } from './Text'
 
 interface Props {
@@ -18,16 +19,10 @@ const WHITE_THUMB = { thumbColor: colors.white, activeThumbColor: colors.white }
 export function Toggle({ label, hint, value, onChange, disabled }: Props): ReactElement {
   return (
     <Row gap={space.md}>
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        disabled={disabled}
-        onPress={() => onChange(!value)}
-        style={({ pressed }) => [styles.words, pressed && pressedLook]}
-      >
+      <Tappable accessible={false} disabled={disabled} onPress={() => onChange(!value)} style={styles.words}>
         <Body bold>{label}</Body>
         {hint ? <Caption>{hint}</Caption> : null}
-      </Pressable>
+      </Tappable>
       <Switch
         aria-label={label}
         value={value}

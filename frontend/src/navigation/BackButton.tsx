@@ -3,9 +3,14 @@ import type { ReactElement } from 'react'
 import { IconButton } from '../components'
 import { colors } from '../theme'
 
-export function BackButton({ closes }: { closes?: boolean }): ReactElement | null {
+interface Props {
+  canGoBack?: boolean
+  closes?: boolean
+}
+
+export function BackButton({ canGoBack, closes }: Props): ReactElement | null {
   const navigation = useNavigation()
-  if (!navigation.canGoBack()) return null
+  if (!canGoBack) return null
   return (
     <IconButton
       icon={closes ? 'close' : 'arrow-left'}

@@ -2,11 +2,11 @@ import { formatDay } from '@coach/engine/calendar'
 import { useNavigation } from '@react-navigation/native'
 import moment from 'moment'
 import type { ReactElement } from 'react'
-import { Pressable, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { Caption, Grow, Icon, Row, Title } from '../components'
+import { Caption, Grow, Icon, Row, Tappable, Title } from '../components'
 import { useAthlete, useClock } from '../store/hooks'
-import { colors, column, pressedLook, radius, space, TOUCH_SIZE } from '../theme'
+import { colors, column, radius, space, TOUCH_SIZE } from '../theme'
 import { goalLine } from './screens/Goal/goalLine'
 
 function greetingAt(hour: number): string {
@@ -31,16 +31,11 @@ export function TabHeader({ title }: { title?: string }): ReactElement {
             {goalLine(goal, today) ?? formatDay(today)}
           </Caption>
         </Grow>
-        <Pressable
-          role="button"
-          aria-label="Settings"
-          onPress={() => navigation.navigate('Settings')}
-          style={({ pressed }) => [styles.target, pressed && pressedLook]}
-        >
+        <Tappable aria-label="Settings" onPress={() => navigation.navigate('Settings')} style={styles.target}>
           <View style={styles.avatar}>
             <Icon name="account" size={26} color={colors.green} />
           </View>
-        </Pressable>
+        </Tappable>
       </Row>
     </View>
   )

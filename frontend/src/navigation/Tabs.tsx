@@ -1,11 +1,12 @@
 import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs'
 import { Platform, StyleSheet, View } from 'react-native'
-import { Icon } from '../components'
+import { Icon, Tappable } from '../components'
 import type { IconName } from '../components'
+import type { TappableProps } from '../components/tappableProps'
 import { colors, column } from '../theme'
 import { dayParam } from './params'
-import { screenFrame } from './screenFrame'
+import { LiveWhileFocused, screenFrame } from './screenFrame'
 import { Coach } from './screens/Coach/Coach'
 import { Library } from './screens/Library/Library'
 import { Race } from './screens/Race/Race'
@@ -23,7 +24,12 @@ function tab(
   return {
     title: name,
     tabBarAccessibilityLabel: name,
-    header: () => <TabHeader title={heading} />,
+    header: () => (
+      <LiveWhileFocused>
+        <TabHeader title={heading} />
+      </LiveWhileFocused>
+    ),
+    tabBarButton: (props) => <Tappable {...(props as TappableProps)} />,
     tabBarIcon: ({ focused, color }) => <Icon name={focused ? active : idle} size={26} color={color} />,
   }
 }

@@ -2,9 +2,11 @@ import { createStaticNavigation } from '@react-navigation/native'
 import type { StaticParamList } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack'
+import { Platform } from 'react-native'
 import { useIsOnboarded, useIsSignedIn } from '../store/hooks'
 import { colors } from '../theme'
 import { BackButton } from './BackButton'
+import './hiddenScreens.css'
 import { dayParam, featureParam } from './params'
 import { screenFrame } from './screenFrame'
 import { Activities } from './screens/Activities/Activities'
@@ -22,6 +24,7 @@ import { Session } from './screens/Session/Session'
 import { Swap } from './screens/Session/Swap'
 import { Settings } from './screens/Settings/Settings'
 import { Welcome } from './screens/Welcome/Welcome'
+import { StackHeader } from './StackHeader'
 import { Tabs } from './Tabs'
 
 function useIsSignedOut(): boolean {
@@ -34,7 +37,11 @@ function useNeedsOnboarding(): boolean {
 }
 
 function modal(title: string): NativeStackNavigationOptions {
-  return { title, presentation: 'modal', headerLeft: () => <BackButton closes /> }
+  return {
+    title,
+    presentation: 'modal',
+    headerLeft: ({ canGoBack }) => <BackButton closes canGoBack={canGoBack} />,
+  }
 }
 
 // No path here may also be one of the API's, since one server answers both.
@@ -47,7 +54,8 @@ const RootStack = createNativeStackNavigator({
     headerTitleAlign: 'center',
     headerTitleStyle: { fontWeight: '700' },
     headerShadowVisible: false,
-    headerLeft: () => <BackButton />,
+    headerLeft: ({ canGoBack }) => <BackButton canGoBack={canGoBack} />,
+    header: Platform.OS === 'web' ? (props) => <StackHeader {...props} /> : undefined,
   },
   groups: {
     SignedOut: {

@@ -4,7 +4,11 @@ import type { ReactElement, ReactNode } from 'react'
 import { ErrorBoundary } from '../components/ErrorBoundary'
 import { SyncLine } from '../components/SyncLine'
 import { reportCrash } from '../platform/reportCrash'
-import { ScreenStore } from '../store/ScreenStore'
+import { Snapshot } from '../store/Snapshot'
+
+export function LiveWhileFocused({ children }: { children: ReactNode }): ReactElement {
+  return <Snapshot isLive={useIsFocused()}>{children}</Snapshot>
+}
 
 /** A screen that starts out of sight is built in the background, where a tap can interrupt the work. */
 function Unhurried({ children }: { children: ReactNode }): ReactNode {
@@ -16,11 +20,11 @@ function Unhurried({ children }: { children: ReactNode }): ReactNode {
 /** Every signed-in screen has the sync line, and fails alone, so the way back keeps working. */
 export function screenFrame({ children }: { children: ReactNode }): ReactElement {
   return (
-    <ScreenStore>
+    <LiveWhileFocused>
       <SyncLine />
       <ErrorBoundary onError={reportCrash}>
         <Unhurried>{children}</Unhurried>
       </ErrorBoundary>
-    </ScreenStore>
+    </LiveWhileFocused>
   )
 }

@@ -1,12 +1,14 @@
 import { isOnboarded, isPremium } from '@coach/engine/records'
 import type { AthleteState, Clock, Day, OnboardedState } from '@coach/engine/records'
-import { useCallback, useMemo, useRef } from 'react'
+import { useCallback, useContext, useMemo, useRef } from 'react'
+import type { Context } from 'react'
 import type { AccountActions } from './accountActions'
 import { useRuntime, useStoreSelector } from './context'
 import { selectUnsent } from './selectors'
 import { problemDismissed } from './slices/problems'
 import type { Problem } from './slices/problems'
 import { daySelected } from './slices/view'
+import { AthleteContext, ClockContext, TodayContext } from './Snapshot'
 import type { MakeWrite } from './write'
 
 export type { AccountResult } from './accountActions'
@@ -15,7 +17,7 @@ export type { MakeWrite, Refused, WriteResult } from './write'
 
 /** The server's last state with the queued writes on top, or null when nobody is signed in. */
 export function useAthleteOrNull(): AthleteState | null {
-  return useStoreSelector(useRuntime().select.athlete)
+  return useContext(AthleteContext)
 }
 
 /** For screens behind onboarding. One that is closing after a sign-out keeps the state that it last had. */
@@ -27,13 +29,19 @@ export function useAthlete(): OnboardedState {
   return last.current
 }
 
+function useTime<Value>(context: Context<Value | null>): Value {
+  const value = useContext(context)
+  if (value === null) throw new Error('This component must be inside a Snapshot.')
+  return value
+}
+
 /** Changes every minute. Where the day is enough, `useToday` renders less. */
 export function useClock(): Clock {
-  return useStoreSelector(useRuntime().select.clock)
+  return useTime(ClockContext)
 }
 
 export function useToday(): Day {
-  return useStoreSelector(useRuntime().select.today)
+  return useTime(TodayContext)
 }
 
 /** The day that the tabs share. It is today until the athlete picks another. */

@@ -2,10 +2,10 @@ import { FEELING_NAMES } from '@coach/engine/athlete'
 import { feelingSchema } from '@coach/engine/records'
 import type { Feeling } from '@coach/engine/records'
 import type { ReactElement } from 'react'
-import { Pressable, StyleSheet } from 'react-native'
-import { Caption, Icon, pressedState, Row } from '../../../components'
+import { StyleSheet } from 'react-native'
+import { Caption, Icon, pressedState, Row, Tappable } from '../../../components'
 import type { IconName } from '../../../components'
-import { colors, pressedLook, radius, space } from '../../../theme'
+import { colors, radius, space } from '../../../theme'
 
 const FACES: Record<Feeling, IconName> = {
   great: 'emoticon-excited-outline',
@@ -25,19 +25,19 @@ export function FeelingButtons({ value, onPick }: Props): ReactElement {
       {feelingSchema.options.map((feeling) => {
         const isChosen = feeling === value
         return (
-          <Pressable
+          <Tappable
             key={feeling}
             role="button"
             aria-label={FEELING_NAMES[feeling]}
             {...pressedState(isChosen)}
             onPress={() => onPick(feeling)}
-            style={({ pressed }) => [styles.button, isChosen && styles.chosen, pressed && pressedLook]}
+            style={[styles.button, isChosen && styles.chosen]}
           >
             <Icon name={FACES[feeling]} size={24} color={isChosen ? colors.white : colors.green} />
             <Caption bold tone={isChosen ? 'light' : 'plain'}>
               {FEELING_NAMES[feeling]}
             </Caption>
-          </Pressable>
+          </Tappable>
         )
       })}
     </Row>

@@ -4,8 +4,8 @@ import type { SessionTemplate } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
 import { memo } from 'react'
 import type { ReactElement } from 'react'
-import { Pressable, StyleSheet, View } from 'react-native'
-import { Caption, Grow, Icon, LinkRow, Row, SportIcon, ZoneTag } from '../../../components'
+import { StyleSheet, View } from 'react-native'
+import { Caption, Grow, Icon, LinkRow, Row, SportIcon, Tappable, ZoneTag } from '../../../components'
 import { ProfileBars } from '../../../components/ProfileBars'
 import { colors, radius, shadow, space, TOUCH_SIZE } from '../../../theme'
 import { LevelRow } from './LevelRow'
@@ -45,12 +45,12 @@ function Card({ lead, levels, suited, isFavourite, isExpanded, onToggle, onOpen 
           <ProfileBars decorative steps={steps} sport={sport} height={26} />
         </LinkRow>
         {levels.length > 1 && (
-          <Pressable
-            role="button"
+          <Tappable
             aria-label={`${familyName}: ${line}`}
             aria-expanded={isExpanded}
             onPress={() => onToggle(family)}
-            style={({ pressed }) => [styles.toggle, pressed && styles.pressed]}
+            feedback="tint"
+            style={styles.toggle}
           >
             <Grow>
               <Caption bold tone="green">
@@ -58,7 +58,7 @@ function Card({ lead, levels, suited, isFavourite, isExpanded, onToggle, onOpen 
               </Caption>
             </Grow>
             <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color={colors.green} />
-          </Pressable>
+          </Tappable>
         )}
         {isExpanded &&
           levels.length > 1 &&
@@ -101,5 +101,4 @@ const styles = StyleSheet.create({
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.line,
   },
-  pressed: { backgroundColor: colors.greenTint },
 })

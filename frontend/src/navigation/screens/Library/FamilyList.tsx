@@ -1,11 +1,10 @@
 import type { FamilyListing, Listing } from '@coach/engine/advice'
 import type { SessionTemplate } from '@coach/engine/records'
-import { useIsFocused, useScrollToTop } from '@react-navigation/native'
+import { useScrollToTop } from '@react-navigation/native'
 import { FlashList } from '@shopify/flash-list'
 import type { FlashListRef } from '@shopify/flash-list'
-import { useCallback, useDeferredValue, useEffect, useRef, useState } from 'react'
+import { useCallback, useEffect, useRef, useState } from 'react'
 import type { ReactElement } from 'react'
-import { Freeze } from 'react-freeze'
 import { Platform, StyleSheet } from 'react-native'
 import { space } from '../../../theme'
 import { FamilyCard } from './FamilyCard'
@@ -42,40 +41,30 @@ export function FamilyList({ families, asked, suited, favourites, empty, onOpen 
     if (isScrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false })
   }, [asked])
 
-  // A browser gives hidden cards no height, and the list would draw every one of them to fill its window.
-  // So it gets only a screenful until it has been seen, and from then on is frozen while hidden.
-  const isHidden = !useIsFocused() && Platform.OS === 'web'
-  const [wasSeen, setSeen] = useState(!isHidden)
-  if (!isHidden && !wasSeen) setSeen(true)
-  const isWhole = useDeferredValue(wasSeen)
-
   return (
-    <Freeze freeze={isHidden && isWhole}>
-      <FlashList
-        ref={list}
-        data={isWhole ? families : families.slice(0, SCREENFUL)}
-        extraData={wasSeen}
-        renderItem={({ item }) => (
-          <FamilyCard
-            {...item}
-            suited={suited}
-            isFavourite={favourites.includes(item.lead.template.family)}
-            isExpanded={expanded.includes(item.lead.template.family)}
-            onToggle={toggle}
-            onOpen={onOpen}
-          />
-        )}
-        ListEmptyComponent={empty}
-        onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
-        drawDistance={DRAW_AHEAD}
-        overrideProps={FIRST_BATCH}
-        maintainVisibleContentPosition={NO_ANCHORING}
-        keyboardShouldPersistTaps="handled"
-        // The web takes any scroll for a drag, also the jump to the top while typing.
-        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-        contentContainerStyle={styles.cards}
-      />
-    </Freeze>
+    <FlashList
+      ref={list}
+      data={families}
+      renderItem={({ item }) => (
+        <FamilyCard
+          {...item}
+          suited={suited}
+          isFavourite={favourites.includes(item.lead.template.family)}
+          isExpanded={expanded.includes(item.lead.template.family)}
+          onToggle={toggle}
+          onOpen={onOpen}
+        />
+      )}
+      ListEmptyComponent={empty}
+      onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
+      drawDistance={DRAW_AHEAD}
+      overrideProps={FIRST_BATCH}
+      maintainVisibleContentPosition={NO_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      // The web takes any scroll for a drag, also the jump to the top while typing.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      contentContainerStyle={styles.cards}
+    />
   )
 }
 

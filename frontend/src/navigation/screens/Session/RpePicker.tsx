@@ -1,8 +1,8 @@
 import { ZONE_NAMES, ZONE_RPE, ZONE_TALK, ZONES } from '@coach/engine/library'
 import type { ReactElement } from 'react'
-import { Pressable, StyleSheet } from 'react-native'
-import { Body, Labelled, Row, Stack } from '../../../components'
-import { colors, pressedLook, radius, space, TOUCH_SIZE } from '../../../theme'
+import { StyleSheet } from 'react-native'
+import { Body, Labelled, Row, Stack, Tappable } from '../../../components'
+import { colors, radius, space, TOUCH_SIZE } from '../../../theme'
 
 const LABEL = 'How hard was it? (RPE 1–10)'
 const ROWS = [
@@ -27,17 +27,17 @@ export function RpePicker({ value, onChange, error }: Props): ReactElement {
         {ROWS.map((row) => (
           <Row key={row[0]}>
             {row.map((rpe) => (
-              <Pressable
+              <Tappable
                 key={rpe}
                 role="radio"
                 aria-checked={rpe === value}
                 onPress={() => onChange(rpe)}
-                style={({ pressed }) => [styles.cell, rpe === value && styles.chosen, pressed && pressedLook]}
+                style={[styles.cell, rpe === value && styles.chosen]}
               >
                 <Body bold tone={rpe === value ? 'light' : 'plain'}>
                   {rpe}
                 </Body>
-              </Pressable>
+              </Tappable>
             ))}
           </Row>
         ))}

@@ -4,9 +4,9 @@ import { LONGEST_EFFORT_SEC } from '@coach/engine/records'
 import { formatTime, spellTime } from '@coach/engine/units'
 import { memo } from 'react'
 import type { ReactElement, ReactNode } from 'react'
-import { Pressable, StyleSheet } from 'react-native'
-import { Body, Caption, pressedState, Row, Stack } from '../../../../components'
-import { colors, pressedLook, radius, space, TOUCH_SIZE } from '../../../../theme'
+import { StyleSheet } from 'react-native'
+import { Body, Caption, pressedState, Row, Stack, Tappable } from '../../../../components'
+import { colors, radius, space, TOUCH_SIZE } from '../../../../theme'
 import { useSteadyCallback } from './useSteadyCallback'
 
 const SUGGESTED = [
@@ -26,15 +26,14 @@ interface KeyProps {
 
 function Key({ label, isChosen, onPress, children }: KeyProps) {
   return (
-    <Pressable
-      role="button"
+    <Tappable
       aria-label={label}
       {...pressedState(isChosen)}
       onPress={onPress}
-      style={({ pressed }) => [styles.key, isChosen && styles.chosen, pressed && pressedLook]}
+      style={[styles.key, isChosen && styles.chosen]}
     >
       {children}
-    </Pressable>
+    </Tappable>
   )
 }
 

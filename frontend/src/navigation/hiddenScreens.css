@@ -1,0 +1,15 @@
+/*
+ * On the web, React Navigation takes a covered screen out of the layout, so that going back lays it out afresh, and
+ * it leaves a covered tab within reach of the keyboard. This keeps both laid out, unseen and out of reach.
+ */
+
+#root div[aria-hidden='true']:has(main) {
+  display: flex !important;
+  content-visibility: hidden;
+}
+
+@supports not (content-visibility: hidden) {
+  #root div[aria-hidden='true']:has(main) {
+    visibility: hidden;
+  }
+}

@@ -1,0 +1,32 @@
+import { StyleSheet } from 'react-native'
+import './plain.css'
+
+export type Props = Record<string, unknown>
+
+const ARIA = 'busy checked expanded hidden label level live pressed selected valuemax valuemin valuenow'
+
+/** Each prop that a plain element understands, and its attribute. Null where the web has no use for one. */
+export const ATTRIBUTES = new Map<string, string | null>([
+  ['children', 'children'],
+  ['role', 'role'],
+  ['testID', 'data-testid'],
+  ['style', null],
+  ['accessible', null],
+  ['collapsable', null],
+  ['allowFontScaling', null],
+  ['maxFontSizeMultiplier', null],
+  ...ARIA.split(' ').map((name) => [`aria-${name}`, `aria-${name}`] as const),
+])
+
+// On the web, `StyleSheet` is also the function that turns styles into class names and an inline rest.
+const compile = StyleSheet as unknown as (styles: unknown[]) => [string, object | null]
+
+export function attributesOf(props: Props, baseClasses: string): Props {
+  const [classes, inline] = compile([props.style])
+  const attributes: Props = { className: `${baseClasses} ${classes}`, style: inline }
+  for (const name in props) {
+    const attribute = ATTRIBUTES.get(name)
+    if (attribute) attributes[attribute] = props[name]
+  }
+  return attributes
+}

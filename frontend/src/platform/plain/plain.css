@@ -1,0 +1,59 @@
+/* What a view and a text look like before any style. :where() lets every style win over these. */
+
+:where(.plain-view, .plain-text) {
+  box-sizing: border-box;
+  margin: 0;
+  border: 0 solid black;
+  position: relative;
+}
+
+:where(.plain-view) {
+  display: flex;
+  flex-direction: column;
+  flex-shrink: 0;
+  align-content: flex-start;
+  min-width: 0;
+  min-height: 0;
+  z-index: 0;
+}
+
+:where(.plain-text) {
+  display: inline;
+  color: black;
+  font:
+    14px -apple-system,
+    BlinkMacSystemFont,
+    'Segoe UI',
+    Roboto,
+    Helvetica,
+    Arial,
+    sans-serif;
+  text-align: start;
+  white-space: pre-wrap;
+  overflow-wrap: break-word;
+}
+
+:where(.plain-text > .plain-text) {
+  color: inherit;
+  font: inherit;
+}
+
+:where(.plain-tappable) {
+  padding: 0;
+  background-color: transparent;
+  text-align: inherit;
+  touch-action: manipulation;
+  cursor: pointer;
+}
+
+.plain-tappable:disabled {
+  cursor: auto;
+}
+
+.plain-dim:active:not(:disabled) {
+  opacity: var(--pressed-opacity);
+}
+
+.plain-tint:active:not(:disabled) {
+  background-color: var(--pressed-tint);
+}
