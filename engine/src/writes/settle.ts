@@ -1,5 +1,5 @@
 import { withConsistency, withReadiness } from '../athlete'
-import { applyReductions, totalWeeks, turnWeeks } from '../planning'
+import { applyReductions, resizeDraft, totalWeeks, turnWeeks } from '../planning'
 import { withForecast } from '../race'
 import { isOnboarded } from '../records'
 import type { AthleteState, Clock } from '../records'
@@ -7,7 +7,9 @@ import type { AthleteState, Clock } from '../records'
 /** Works out everything that follows from the facts. Settling twice changes nothing more. */
 export function settle(state: AthleteState, clock: Clock): AthleteState {
   if (!isOnboarded(state)) return state
-  const reduced = totalWeeks(applyReductions(withReadiness(state, clock.today), clock.today))
+  const reduced = totalWeeks(
+    resizeDraft(applyReductions(withReadiness(state, clock.today), clock.today), clock.today),
+  )
   return { ...withForecast(withConsistency(reduced, clock.today), clock), asOf: clock.today }
 }
 
