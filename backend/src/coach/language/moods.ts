@@ -44,7 +44,7 @@ const REQUEST = atStart(`(?:can|could|would|will) you (?!${ASKS_FOR_FACTS})\\w+|
 
 const QUESTION = atStart(`what|how|why|when(?! i\\b)|where|which(?! is| was| means| would)|who|whether|
   ${AUXILIARY} (?:i|we|you|it|that|this|there|he|she|they)|
-  (?:can|could|should|would|will|does|is|are|was) (?:my|the|a|an|sub|under|TIME|PACE|\\w+ing|today|tomorrow)|
+  (?:can|could|should|would|will|does|is|are|was) (?:my|the|a|an|sub|under|TIME|PACE|\\w+ing|\\w+day|tomorrow)|
   tell me|explain|show me|remind me|any (?:chance|tips|advice|idea|thoughts)|thoughts on|convert|calculate|
   (?:i (?:am |was )?)?(?:wonder|wondering|curious)|i (?:want|would like|need) to (?:know|ask|check|understand|see (?:if|what|how|the))|
   (?:can|could) you ${ASKS_FOR_FACTS}|give me (?:the|my) (?:splits|pace)|(?:splits|pace|pacing|paces) (?:for|needed|of a)|

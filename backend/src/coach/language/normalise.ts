@@ -100,6 +100,7 @@ const PHRASES: Rewrite[] = [
     'finished',
   ],
   [/ (?:from|starting|as of) today\b(?<=\d:\d\d [a-z ]+)/g, ' from now'],
+  [/ were (?=[a-z]+ing\b|away|off)(?<=(?:^|[,.]) were )/g, ' we are '],
   [/\bm 8\b/g, 'mate'],
   [/\bpark run\b/g, 'parkrun'],
   [/\biron man\b/g, 'ironman'],

@@ -50,6 +50,8 @@ describe('the days of a card', () => {
     ['cant train 14/1', [10]],
     ['cant train 1/14', [10]],
     ['cant train a week on friday', [11]],
+    ['no way i can train on friday', [4]],
+    ['were hosting on friday so training is off', [4]],
     ['2moro off pls', [1]],
     ['i can train tuesday but not wednesday', [2]],
     ['what is on tomorrow >> cant make it', [1]],
@@ -191,6 +193,7 @@ describe('health in everyday words', () => {
     ['ive had a cold since sunday', 'sick'],
     ['i was sick last night', 'sick'],
     ['my kids gave me their cold', 'sick'],
+    ['had a cough since friday', 'sick'],
     ['temp is 38.5', 'sick'],
     ['feeling better but knee still hurts', 'injured'],
     ['cant stop coughing', 'sick'],
@@ -219,7 +222,8 @@ it('leaves a triathlete the day’s other session when one sport is ruled out', 
   })
 })
 
-it('answers “when is” with no question mark', () => {
+it('answers a question with no question mark', () => {
   expect(answerTo('when is my long run').text).toMatch(/^On Sunday/)
+  expect(answerTo('is wednesday a rest day').text).toMatch(/^You rest on Wednesday/)
   expect(answerTo('when is my next deload').text).toContain('The next starts on')
 })

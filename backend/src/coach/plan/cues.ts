@@ -67,4 +67,4 @@ export const EASIER =
 
 export const ASKS_THE_PLAN =
   anywhere(`what is (?:on|planned|next|up for|the plan|DAY)|what (?:am i|do i|should i) (?:doing|do|have)|(?:what|how) about|
-  what have i got|anything (?:on|planned|DAY)|plan for|why|(?:am i|do i) (?:running|training|run|train|swim|ride|rest)`)
+  what have i got|anything (?:on|planned|DAY)|plan for|why|DAY an? (?:rest day|day off)|how (?:far|long) (?:am i|do i|is DAY)|(?:am i|do i) (?:running|training|run|train|swim|ride|rest)`)

@@ -60,7 +60,7 @@ export function isRecovered({ skeleton }: Message): boolean {
   return RECOVERED.test(skeleton) && !/\b(?:not|no|enough)\b/.test(skeleton)
 }
 
-function isOwnAndPresent({ text, opener }: Clause, wording: RegExp): boolean {
+function isOwnAndPresent({ text, opener }: Clause, next: Clause | undefined, wording: RegExp): boolean {
   const match = wording.exec(text)
   if (!match || IS_OVER.test(text)) return false
   const before = text.slice(0, match.index)
@@ -68,7 +68,7 @@ function isOwnAndPresent({ text, opener }: Clause, wording: RegExp): boolean {
   const isAnothers =
     lastEnd(SOMEONE_ELSE, before.replace(/\b(?:physio|doctor)\b/, '')) > lastEnd(MY_OWN, before)
   return (
-    (!isOver || STILL_IS.test(text)) &&
+    (!isOver || STILL_IS.test(text) || Boolean(next?.text.startsWith('since'))) &&
     !DENIED.test(opener + before) &&
     (!isAnothers || /\b(?:gave|given) me\b/.test(before))
   )
@@ -77,6 +77,8 @@ function isOwnAndPresent({ text, opener }: Clause, wording: RegExp): boolean {
 /** Sickness or injury that the athlete says they have now. Red flags are looked for separately. */
 export function ailmentIn({ clauses }: Message): HealthEpisode['kind'] | null {
   return (
-    WORDINGS.find(([, wording]) => clauses.some((clause) => isOwnAndPresent(clause, wording)))?.[0] ?? null
+    WORDINGS.find(([, wording]) =>
+      clauses.some((clause, place) => isOwnAndPresent(clause, clauses[place + 1], wording)),
+    )?.[0] ?? null
   )
 }

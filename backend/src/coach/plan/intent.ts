@@ -75,7 +75,7 @@ function changeIntent(
   const isSized = change?.kind === 'resize' && change.length !== null
   const move = isOfSession ? moveIntent(message, named, situation) : null
   // "Swap the tempo for an easy run" and "bring it down to 30 minutes" only sound like moves.
-  if (move && (move.to ?? move.byDays) && !isSized) return move
+  if (move && (move.to ?? move.byDays) && !isSized && change?.kind !== 'easier') return move
   const daysOff = daysOffIn(parts, situation)
   const travel = travelIn(parts, situation.today)
   if (isSized) return (daysOff ? null : travel) ?? change
@@ -103,7 +103,9 @@ function corrected({ parts }: Dated, situation: Situation): PlanIntent | null {
 const ASKS_WHAT = atStart(
   'what(?! about| if)|why|how(?! about| (?:do|can) i (?:move|swap|shorten|skip|take))|when|which|is(?! it (?:ok|possible)| there)|explain|tell|show',
 )
-const NOT_OF_ONE_DAY = anywhere('weeks?|race|racing|last|yesterday|did')
+const NOT_OF_ONE_DAY = anywhere(
+  'zone NUMBER(?! (?:run|ride|session|today|tomorrow))|weeks?|race|racing|last|yesterday|did',
+)
 
 /** A wish to change a day or a session, or a question about one. */
 export function planIntent(message: Message, judged: Judged[], situation: Situation): PlanIntent | null {

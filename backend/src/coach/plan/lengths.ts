@@ -25,7 +25,7 @@ const NOT_THE_SESSION =
   warmup|cooldown|rests?|recoveries|pace|stretch|commute|school run|schedule|be able|watch`)
 
 const HAS_ONLY = atEnd(
-  '(?:have|got|only|spare|manage|can do|can fit|time for)(?: (?:got|only|about|like|maybe|around|for))*',
+  '(?:have|got|only|spare|manage|can do|can fit|time for)(?: the \\w+ for)?(?: (?:got|only|about|like|maybe|around|for))*',
 )
 const AT_MOST = atStart(
   '(?:\\w+ )?(?:max|maximum|tops|at most|or less|is all|is my limit|only|free|to spare|available)',

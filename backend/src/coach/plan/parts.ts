@@ -12,7 +12,7 @@ export interface Part {
 }
 
 const BREAK =
-  / [,.?](?: |$)| (?=(?:but|so|because|though|although|however|(?:and|as|since) (?:i|we|my|will|can|it))\b)| (?=i )(?<!\b(?:can|could|should|shall|may|will|do|did|am|have|if|that|think|all|what|when|how|why|but|so|and|as|because|since|though) )/
+  / [,.?](?: |$)| (?=(?:but|so|because|though|although|however|(?:and|as|since) (?:i|we|my|will|can|it))\b)| (?=i )(?<!\b(?:can|could|should|shall|may|will|do|did|am|have|if|that|think|all|way|chance|what|when|how|why|but|so|and|as|because|since|though) )/
 
 /** The words of a message, with DAY in place of each name or span. */
 export function outlineOf(text: string, names: { lead: string; trail: string }[]): string {
