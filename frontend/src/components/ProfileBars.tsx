@@ -3,7 +3,7 @@ import type { Sport, Step, Zone } from '@coach/engine/records'
 import { memo } from 'react'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
-import Svg, { Path } from 'react-native-svg'
+import { Path, Svg } from '../platform/svg'
 import { ZONE_COLORS } from '../theme'
 
 const WIDTH = 1000

@@ -2,7 +2,7 @@ import type { Sport } from '@coach/engine/records'
 import { useId } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg'
+import { Circle, Defs, G, LinearGradient, Path, Rect, Stop, Svg } from '../platform/svg'
 import { colors, SCENE_COLORS } from '../theme'
 
 const HILLS = [

@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
-import { useContext, useRef, useState } from 'react'
+import { useContext, useEffect, useRef, useState } from 'react'
 import type { ReactElement, ReactNode, RefObject } from 'react'
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors, column, space } from '../theme'
 import { RevealContext, useRevealer } from './reveal'
@@ -37,6 +37,11 @@ export function Screen(props: Props): ReactElement {
     setRefreshing(true)
     onRefresh?.().then(stop, stop)
   }
+
+  useEffect(() => {
+    // A browser lays out a hidden screen only when asked for its size. Asking now spares the tap that shows it.
+    if (Platform.OS === 'web') frameRef.current?.measureInWindow(() => {})
+  }, [frameRef, children])
 
   const content = [styles.content, padded && styles.padded]
   return (

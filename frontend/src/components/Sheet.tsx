@@ -79,7 +79,6 @@ const styles = StyleSheet.create({
   outside: { ...StyleSheet.absoluteFill, cursor: 'auto' },
   sheet: {
     ...column,
-    position: 'relative',
     flexShrink: 1,
     borderTopLeftRadius: 20,
     borderTopRightRadius: 20,

@@ -6,6 +6,8 @@
 #root div[aria-hidden='true']:has(main) {
   display: flex !important;
   content-visibility: hidden;
+  /* It is inherited, so a change would restyle the whole screen. */
+  pointer-events: auto;
 }
 
 @supports not (content-visibility: hidden) {

@@ -4,7 +4,6 @@
   box-sizing: border-box;
   margin: 0;
   border: 0 solid black;
-  position: relative;
 }
 
 :where(.plain-view) {
@@ -14,6 +13,7 @@
   align-content: flex-start;
   min-width: 0;
   min-height: 0;
+  position: relative;
   z-index: 0;
 }
 

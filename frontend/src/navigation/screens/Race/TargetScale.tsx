@@ -6,8 +6,8 @@ import { memo, useMemo } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { TextStyle } from 'react-native'
-import Svg, { Circle, Line, Rect } from 'react-native-svg'
 import { Caption, Row, useIsNarrow } from '../../../components'
+import { Circle, Line, Rect, Svg } from '../../../platform/svg'
 import { colors, radius, space, ZONE_COLORS } from '../../../theme'
 
 const BANDS: [Verdict, string][] = [

@@ -1,0 +1,10 @@
+// The browser's own elements take the same props, with no component around each.
+export const Circle = 'circle'
+export const Defs = 'defs'
+export const G = 'g'
+export const Line = 'line'
+export const LinearGradient = 'linearGradient'
+export const Path = 'path'
+export const Rect = 'rect'
+export const Stop = 'stop'
+export const Svg = 'svg'
