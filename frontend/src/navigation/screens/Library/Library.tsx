@@ -17,7 +17,7 @@ import type { Filters } from './filters'
 import { FilterSheet } from './FilterSheet'
 import { SearchField } from './SearchField'
 import { useSuited } from './useSuited'
-import { sessionCount } from './words'
+import { familyCount, sessionCount } from './words'
 
 type Params = { date?: string } | undefined
 
@@ -94,7 +94,7 @@ export function Library({ route }: StaticScreenProps<Params>): ReactElement {
       <FilterBar filters={filters} onChange={setFilters} onMore={openFilters} />
       <Row spread style={styles.summary}>
         <Caption testID="match-count" aria-live="polite">
-          {`${sessionCount(matches)} in ${families.length} ${onlyFavourites ? 'favourite ' : ''}${families.length === 1 ? 'family' : 'families'}`}
+          {sessionCount(matches) + (matches > 0 ? ` in ${familyCount(families.length, onlyFavourites)}` : '')}
         </Caption>
         {date && (
           <Row gap={0}>

@@ -1,5 +1,6 @@
 import { PHASE_NAMES } from '@coach/engine/records'
 import type { SessionTemplate, TemplatePhase } from '@coach/engine/records'
+import { capitalised } from '@coach/engine/units'
 import { unbroken } from '../../../components/unbroken'
 
 export function phaseName(phase: TemplatePhase): string {
@@ -10,8 +11,12 @@ export function sessionCount(count: number): string {
   return `${count} ${count === 1 ? 'session' : 'sessions'}`
 }
 
+export function familyCount(count: number, areFavourites = false): string {
+  return `${count} ${areFavourites ? 'favourite ' : ''}${count === 1 ? 'family' : 'families'}`
+}
+
 /** What sets a level apart, for a list that has already named the family. */
 export function levelName({ name, familyName }: SessionTemplate): string {
   const own = name.slice(familyName.length).replace(/^:? /, '')
-  return unbroken(own.charAt(0).toUpperCase() + own.slice(1))
+  return unbroken(capitalised(own))
 }

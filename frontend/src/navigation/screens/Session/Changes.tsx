@@ -66,7 +66,7 @@ export function Changes({ session }: { session: PlannedSession }): ReactElement 
           icon="undo"
           title="Undo the swap"
           detail={`Back to ${before?.name ?? 'the session as planned'}, ${formatMinutes(swappedFrom.durationMin)}`}
-          onPress={() => change('swapUndone', { sessionId }, 'Back to the session as planned')}
+          onPress={() => change('swapUndone', { sessionId }, 'Swap undone')}
         />
       )}
       {session.origin === 'athlete' && (

@@ -1,4 +1,5 @@
 import { findTemplate } from '@coach/engine/library'
+import { activityOf } from '@coach/engine/records'
 import type { PlannedSession } from '@coach/engine/records'
 import { unitName } from '@coach/engine/units'
 import { isEndurance, readDistance, readMinutes, readTest, testProtocolOf } from '@coach/engine/workout'
@@ -22,7 +23,7 @@ export function MarkDone({ session, visible, onClose }: Props): ReactElement {
   const write = useWrite()
   const toast = useToast()
   // A test that is already done comes here only for its result.
-  const done = state.activities.find(({ matchedSessionId }) => matchedSessionId === session.id)
+  const done = activityOf(state, session)
   const [typedMinutes, setMinutes] = useState<string | null>(null)
   const [rpe, setRpe] = useState(done?.rpe ?? null)
   const [distanceText, setDistance] = useState('')

@@ -1,3 +1,4 @@
+import { activityOf } from '@coach/engine/records'
 import type { PlannedSession } from '@coach/engine/records'
 import type { ReactElement } from 'react'
 import { Panel, Tag } from '../../../components'
@@ -6,9 +7,9 @@ import { useAthlete } from '../../../store/hooks'
 
 /** What the athlete did, and the coach's analysis of it. */
 export function Outcome({ session }: { session: PlannedSession }): ReactElement {
-  const { activities, analyses } = useAthlete()
-  const activity = activities.find(({ matchedSessionId }) => matchedSessionId === session.id)
-  const analysis = analyses.find(({ activityId }) => activityId === activity?.id)
+  const state = useAthlete()
+  const activity = activityOf(state, session)
+  const analysis = state.analyses.find(({ activityId }) => activityId === activity?.id)
   return (
     <Panel title="How it went" action={<Tag kind="success" label="Done" />}>
       {analysis && <AnalysisText analysis={analysis} />}

@@ -54,7 +54,7 @@ export function SwapSheet({ session, first, onClose, onSwapped }: Props): ReactE
   const name = fittedName(template, state.profile, shownMinutes)
 
   const swap = () => {
-    const undo = () => change('swapUndone', { sessionId }, 'Back to the session as planned')
+    const undo = () => change('swapUndone', { sessionId }, 'Swap undone')
     const message = isOwn ? `Fitted to ${formatMinutes(minutes)}` : `Swapped for ${name}`
     if (change('sessionSwapped', payload, message, undo)) onSwapped()
   }

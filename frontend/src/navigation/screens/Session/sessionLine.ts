@@ -1,14 +1,15 @@
 import { effortTarget, ZONE_NAMES } from '@coach/engine/library'
 import { raceSeconds } from '@coach/engine/race'
+import { activityOf } from '@coach/engine/records'
 import type { OnboardedState, PlannedSession } from '@coach/engine/records'
 import { formatMinutes, formatTime } from '@coach/engine/units'
 import { formatTarget, isEndurance } from '@coach/engine/workout'
 
 /** The line under a session's name on a hero card. Once it is done, its time is the one that it took. */
 export function sessionLine(state: OnboardedState, session: PlannedSession): string {
-  const { goal, profile, activities } = state
-  const { id, sport, zone, date, isRace, durationMin } = session
-  const doneSec = activities.find(({ matchedSessionId }) => matchedSessionId === id)?.durationSec
+  const { goal, profile } = state
+  const { sport, zone, date, isRace, durationMin } = session
+  const doneSec = activityOf(state, session)?.durationSec
   if (isRace && doneSec !== undefined) return `Your time ${formatTime(doneSec)}`
   if (isRace && goal.raceDate === date)
     return `${goal.targetTimeSec === null ? 'Forecast' : 'Target'} ${formatTime(raceSeconds(state))}`

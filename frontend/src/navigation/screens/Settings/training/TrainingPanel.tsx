@@ -1,5 +1,6 @@
 import { EQUIPMENT_NAMES, equipmentOf } from '@coach/engine/records'
 import type { Profile } from '@coach/engine/records'
+import { capitalised } from '@coach/engine/units'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Choices, Panel } from '../../../../components'
@@ -25,8 +26,6 @@ function equipmentLine(profile: Profile): string {
     [...new Set(equipmentOf(profile))].map((item) => EQUIPMENT_NAMES[item]).join(', ') || 'Just running shoes'
   )
 }
-
-const capitalised = (word: string): string => word.charAt(0).toUpperCase() + word.slice(1)
 
 export function TrainingPanel(): ReactElement {
   const { profile } = useAthlete()
