@@ -1,6 +1,7 @@
 import { formatDay } from '@coach/engine/calendar'
-import { countsAsPlanned } from '@coach/engine/records'
-import type { Day } from '@coach/engine/records'
+import { countsAsPlanned, isSame } from '@coach/engine/records'
+import type { Day, Zone } from '@coach/engine/records'
+import { memo } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useAthlete, useToday } from '../store/hooks'
@@ -17,44 +18,59 @@ interface Props {
 
 const MOST_DOTS = 3
 
+interface DayProps {
+  day: Day
+  isToday: boolean
+  isSelected: boolean
+  zones: Zone[]
+  onSelect: (day: Day) => void
+}
+
+const StripDay = memo(function StripDay({ day, isToday, isSelected, zones, onSelect }: DayProps) {
+  const count = zones.length === 1 ? '1 session' : `${zones.length || 'no'} sessions`
+  return (
+    <Tappable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={`${formatDay(day)}${isToday ? ', today' : ''}, ${count}`}
+      onPress={() => onSelect(day)}
+      style={styles.day}
+    >
+      <Caption bold={isToday} tone={isToday ? 'green' : 'muted'} maxFontSizeMultiplier={1.3}>
+        {formatDay(day).slice(0, 3)}
+      </Caption>
+      <View style={[styles.circle, isToday && styles.today, isSelected && styles.selected]}>
+        <Body bold maxFontSizeMultiplier={1.3}>
+          {Number(day.slice(8))}
+        </Body>
+      </View>
+      <View style={styles.dots}>
+        {zones.slice(0, MOST_DOTS).map((zone, index) => (
+          <View key={index} style={[styles.dot, { backgroundColor: ZONE_COLORS[zone] }]} />
+        ))}
+      </View>
+    </Tappable>
+  )
+}, isSame)
+
 export function DayStrip({ days, selected, onSelect }: Props): ReactElement {
   const { sessions } = useAthlete()
   const today = useToday()
   const isNarrow = useIsNarrow()
   return (
     <View role="radiogroup" aria-label="Day" style={isNarrow ? styles.edgeToEdge : styles.strip}>
-      {days.map((day) => {
-        const planned = sessions.filter((session) => session.date === day && countsAsPlanned(session))
-        const count = planned.length === 1 ? '1 session' : `${planned.length || 'no'} sessions`
-        return (
-          <Tappable
-            key={day}
-            role="radio"
-            aria-checked={day === selected}
-            aria-label={`${formatDay(day)}${day === today ? ', today' : ''}, ${count}`}
-            onPress={() => onSelect(day)}
-            style={styles.day}
-          >
-            <Caption
-              bold={day === today}
-              tone={day === today ? 'green' : 'muted'}
-              maxFontSizeMultiplier={1.3}
-            >
-              {formatDay(day).slice(0, 3)}
-            </Caption>
-            <View style={[styles.circle, day === today && styles.today, day === selected && styles.selected]}>
-              <Body bold maxFontSizeMultiplier={1.3}>
-                {Number(day.slice(8))}
-              </Body>
-            </View>
-            <View style={styles.dots}>
-              {planned.slice(0, MOST_DOTS).map(({ id, zone }) => (
-                <View key={id} style={[styles.dot, { backgroundColor: ZONE_COLORS[zone] }]} />
-              ))}
-            </View>
-          </Tappable>
-        )
-      })}
+      {days.map((day) => (
+        <StripDay
+          key={day}
+          day={day}
+          isToday={day === today}
+          isSelected={day === selected}
+          zones={sessions
+            .filter((each) => each.date === day && countsAsPlanned(each))
+            .map(({ zone }) => zone)}
+          onSelect={onSelect}
+        />
+      ))}
     </View>
   )
 }

@@ -1,14 +1,37 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native'
+import {
+  CommonActions,
+  getFocusedRouteNameFromRoute,
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native'
 import type { NavigationAction } from '@react-navigation/native'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { Confirm } from './Confirm'
 
-/** Asks before a screen with unsaved input is left. After a save, let it render with `when` off, then leave. */
+/** For after a save: goes to a tab, and no guard asks. */
+export function useLeaveFor(tab: 'Week' | 'Race'): () => void {
+  const navigation = useNavigation()
+  return () => {
+    const bottom = navigation.getState()?.routes[0]
+    // Naming the tab redraws every navigator, so it is named only when it must change.
+    const action =
+      bottom && getFocusedRouteNameFromRoute(bottom) === tab
+        ? StackActions.popToTop()
+        : CommonActions.navigate('Tabs', { screen: tab }, { pop: true })
+    const saved = { ...action, isSaved: true }
+    navigation.dispatch(saved)
+  }
+}
+
+/** Asks before a screen with unsaved input is left. */
 export function DiscardGuard({ when }: { when: boolean }): ReactElement {
   const navigation = useNavigation()
   const [leaving, setLeaving] = useState<NavigationAction | null>(null)
-  usePreventRemove(when, ({ data }) => setLeaving(data.action))
+  usePreventRemove(when, ({ data: { action } }) =>
+    'isSaved' in action ? navigation.dispatch(action) : setLeaving(action),
+  )
   return (
     <Confirm
       visible={leaving !== null}

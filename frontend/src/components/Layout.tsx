@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 import type { ViewProps, ViewStyle } from 'react-native'
 import { space } from '../theme'
 
@@ -13,11 +13,14 @@ interface RowProps extends StackProps {
   spread?: boolean
 }
 
+// A browser gives each positioned box a layer of its own to paint and hit-test. These hold nothing absolute.
+const IN_FLOW = Platform.OS === 'web' ? ({ position: 'static', zIndex: 'auto' } as object) : {}
+
 const gaps = new Map<number, ViewStyle>()
 
 /** A registered style is compiled once. An inline one is worked out again for each view that has it. */
 function gapOf(gap: number): ViewStyle {
-  const style = gaps.get(gap) ?? StyleSheet.create({ spaced: { gap } }).spaced
+  const style = gaps.get(gap) ?? StyleSheet.create({ spaced: { ...IN_FLOW, gap } }).spaced
   gaps.set(gap, style)
   return style
 }

@@ -8,6 +8,7 @@ import { Action } from './Action'
 import { Icon } from './Icon'
 import { IconButton } from './IconButton'
 import { Grow, Row } from './Layout'
+import { useNextFrame } from './NextFrame'
 import { Body } from './Text'
 
 interface Options {
@@ -27,7 +28,12 @@ const ShownContext = createContext<Shown | null>(null)
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [message, setMessage] = useState<Message | null>(null)
   const show = useCallback<ShowToast>((text, options) => setMessage({ text, ...options }), [])
-  const shown = useMemo(() => message && { message, dismiss: () => setMessage(null) }, [message])
+  // The change itself is drawn first, and the message about it follows. A dismissed one goes at once.
+  const ready = useNextFrame(message)
+  const shown = useMemo(
+    () => message && ready && { message: ready, dismiss: () => setMessage(null) },
+    [message, ready],
+  )
 
   // A message, and above all its Undo, must not outlive the sign-in that it belongs to.
   const userId = useStoreSelector((root) => root.account.userId)

@@ -1,4 +1,5 @@
 import { FAMILIES, measureTemplate } from '@coach/engine/library'
+import { QUEUED_PAYLOADS } from '@coach/engine/records'
 import { minutesRange } from '@coach/engine/workout'
 import { useEffect, useEffectEvent } from 'react'
 import { useTrial } from '../components/useTrial'
@@ -12,7 +13,10 @@ export function EngineWarmer(): null {
   const today = useToday()
   const trial = useTrial()
   const tryWrite = useEffectEvent(() =>
-    trial('checkedIn', { date: today, feeling: 'tired', hrvMs: null, sleepMin: null }),
+    trial(
+      'checkedIn',
+      QUEUED_PAYLOADS.checkedIn.parse({ date: today, feeling: 'tired', hrvMs: null, sleepMin: null }),
+    ),
   )
 
   useEffect(() => {

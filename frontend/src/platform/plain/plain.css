@@ -39,6 +39,8 @@
 }
 
 :where(.plain-tappable) {
+  position: static;
+  z-index: auto;
   padding: 0;
   background-color: transparent;
   text-align: inherit;

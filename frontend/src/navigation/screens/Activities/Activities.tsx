@@ -2,7 +2,7 @@ import type { Activity } from '@coach/engine/records'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { FlatList, StyleSheet } from 'react-native'
-import { Action, EmptyState, Notice, Screen, useToast } from '../../../components'
+import { Action, EmptyState, Notice, Screen, useNextFrame, useToast } from '../../../components'
 import { useAthlete } from '../../../store/hooks'
 import { space } from '../../../theme'
 import { ActivityRow } from './ActivityRow'
@@ -14,6 +14,7 @@ export function Activities(): ReactElement {
   const state = useAthlete()
   const older = useOlderActivities()
   const toast = useToast()
+  const isOpen = useNextFrame(true, false)
   const [doomed, setDoomed] = useState<Activity | null>(null)
   const activities = [...[...state.activities].reverse(), ...older.activities]
   const analyses = new Map(
@@ -49,11 +50,11 @@ export function Activities(): ReactElement {
   return (
     <Screen scroll={false} padded={false}>
       <FlatList
-        data={activities}
+        data={isOpen ? activities : []}
         keyExtractor={({ id }) => id}
         contentContainerStyle={styles.list}
         ListHeaderComponent={<ImportCard onImported={older.reload} />}
-        ListFooterComponent={footer}
+        ListFooterComponent={isOpen ? footer : null}
         renderItem={({ item, index }) => (
           <ActivityRow
             activity={item}

@@ -1,9 +1,17 @@
 import { needsNewGoal } from '@coach/engine/planning'
 import { DISTANCE_NAMES, DISTANCES } from '@coach/engine/records'
-import { useNavigation } from '@react-navigation/native'
-import { useEffect, useState } from 'react'
+import { useState } from 'react'
 import type { ReactElement } from 'react'
-import { Action, Confirm, DiscardGuard, Notice, Screen, useToast, useTrial } from '../../../components'
+import {
+  Action,
+  Confirm,
+  DiscardGuard,
+  Notice,
+  Screen,
+  useLeaveFor,
+  useToast,
+  useTrial,
+} from '../../../components'
 import { useAthlete, useToday, useWrite } from '../../../store/hooks'
 import { NO_GOAL, readGoal } from './goalAnswers'
 import type { GoalAnswers } from './goalAnswers'
@@ -15,7 +23,7 @@ interface Problem {
 }
 
 export function NewGoal(): ReactElement {
-  const navigation = useNavigation()
+  const leave = useLeaveFor('Week')
   const state = useAthlete()
   const today = useToday()
   const write = useWrite()
@@ -24,29 +32,26 @@ export function NewGoal(): ReactElement {
   const { goal, profile } = state
   const [answers, setAnswers] = useState<GoalAnswers>({ ...NO_GOAL, distance: goal.distance })
   const [problem, setProblem] = useState<Problem | null>(null)
-  const [stage, setStage] = useState<'editing' | 'confirming' | 'saved'>('editing')
+  const [isConfirming, setConfirming] = useState(false)
   const isRace = answers.type === 'race'
   const isTyped = answers.raceDate !== null || answers.courseName !== '' || answers.elevation !== ''
   const replacesRace = goal.type === 'race' && !needsNewGoal(state, today)
   const read = readGoal(isRace ? answers : { ...answers, distance: null }, profile.units)
 
-  useEffect(() => {
-    if (stage === 'saved') navigation.navigate('Tabs', { screen: 'Week' }, { pop: true })
-  }, [stage, navigation])
-
   const save = () => {
     if (!read.ok) return
     const result = write('goalStarted', read.value)
-    setStage(result.ok ? 'saved' : 'editing')
-    if (result.ok) toast(isRace ? 'Your new plan is ready' : 'Off-season has started')
-    else setProblem(result)
+    setConfirming(false)
+    if (!result.ok) return setProblem(result)
+    toast(isRace ? 'Your new plan is ready' : 'Off-season has started')
+    leave()
   }
   const submit = () => {
     const refusal = read.ok
       ? trial('goalStarted', read.value)
       : { field: 'courseElevationM', message: read.message }
     if (refusal) setProblem(refusal)
-    else if (replacesRace) setStage('confirming')
+    else if (replacesRace) setConfirming(true)
     else save()
   }
 
@@ -74,14 +79,14 @@ export function NewGoal(): ReactElement {
         </Notice>
       )}
       <Confirm
-        visible={stage === 'confirming'}
+        visible={isConfirming}
         title="Replace your current race?"
         message={`The plan and target time for ${goal.courseName ?? 'your current race'} will be replaced. Finished sessions and results stay.`}
         confirmTitle="Replace race"
         onConfirm={save}
-        onCancel={() => setStage('editing')}
+        onCancel={() => setConfirming(false)}
       />
-      <DiscardGuard when={isTyped && stage !== 'saved'} />
+      <DiscardGuard when={isTyped} />
     </Screen>
   )
 }

@@ -14,6 +14,7 @@ import {
   HeroCard,
   IconButton,
   LinkRow,
+  NextFrame,
   Notice,
   Panel,
   Row,
@@ -101,41 +102,45 @@ export function TemplateDetail({ template, minutes, date, onShow, onOpen }: Prop
       <Panel>
         <Body>{template.purpose}</Body>
         <ProfileBars steps={steps} sport={sport} height={72} />
-        <ZoneTimes steps={steps} sport={sport} />
-        <EasierHarder template={template} onShow={onShow} />
+        <NextFrame>
+          <ZoneTimes steps={steps} sport={sport} />
+          <EasierHarder template={template} onShow={onShow} />
+        </NextFrame>
       </Panel>
-      <Panel>
-        <FitControl
-          template={template}
-          minutes={minutes}
-          onChange={(next) => onShow(template, next)}
-          onPick={showFromTop}
-        />
-      </Panel>
-      <BelowFold>
-        {pastLimits.length > 0 && (
-          <Notice kind="warning" title="For you, this is outside the usual limits">
-            {pastLimits.join('\n')}
-          </Notice>
-        )}
-        <Panel title="Steps">
-          <StepList steps={steps} sport={sport} />
-          <TargetNotes template={template} />
+      <NextFrame>
+        <Panel>
+          <FitControl
+            template={template}
+            minutes={minutes}
+            onChange={(next) => onShow(template, next)}
+            onPick={showFromTop}
+          />
         </Panel>
-        {run && (
-          <Panel flush title="Straight afterwards">
-            <LinkRow
-              title={run.name}
-              detail={formatMinutes(minutesOf(run, profile))}
-              left={<SportIcon sport="run" />}
-              onPress={() => onOpen(run)}
-            />
+        <BelowFold>
+          {pastLimits.length > 0 && (
+            <Notice kind="warning" title="For you, this is outside the usual limits">
+              {pastLimits.join('\n')}
+            </Notice>
+          )}
+          <Panel title="Steps">
+            <StepList steps={steps} sport={sport} />
+            <TargetNotes template={template} />
           </Panel>
-        )}
-        <About template={template} withoutPurpose />
-        <Facts template={template} />
-        <Levels template={template} suited={suited} onShow={showFromTop} />
-      </BelowFold>
+          {run && (
+            <Panel flush title="Straight afterwards">
+              <LinkRow
+                title={run.name}
+                detail={formatMinutes(minutesOf(run, profile))}
+                left={<SportIcon sport="run" />}
+                onPress={() => onOpen(run)}
+              />
+            </Panel>
+          )}
+          <About template={template} withoutPurpose />
+          <Facts template={template} />
+          <Levels template={template} suited={suited} onShow={showFromTop} />
+        </BelowFold>
+      </NextFrame>
       {isAdding && (
         <AddSheet template={template} minutes={minutes} date={date} onClose={() => setAdding(false)} />
       )}

@@ -1,11 +1,12 @@
 import { suitedTemplates } from '@coach/engine/planning'
-import type { SessionTemplate } from '@coach/engine/records'
-import { useMemo } from 'react'
+import type { Day, OnboardedState, SessionTemplate } from '@coach/engine/records'
+import { lruMemoize } from '@reduxjs/toolkit'
 import { useAthlete, useToday } from '../../../store/hooks'
+
+// The list and a session's page share the answer.
+const suitedFor = lruMemoize((state: OnboardedState, today: Day) => new Set(suitedTemplates(state, today)))
 
 /** The level of each family that suits the athlete this week. */
 export function useSuited(): ReadonlySet<SessionTemplate> {
-  const state = useAthlete()
-  const today = useToday()
-  return useMemo(() => new Set(suitedTemplates(state, today)), [state, today])
+  return suitedFor(useAthlete(), useToday())
 }

@@ -5,13 +5,21 @@ import { formatElevation, formatTime } from '@coach/engine/units'
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
-import { Action, EmptyState, LinkRow, Notice, Panel, Screen, useToast } from '../../../components'
+import {
+  Action,
+  EmptyState,
+  LinkRow,
+  Notice,
+  Panel,
+  Screen,
+  useLeaveFor,
+  useToast,
+} from '../../../components'
 import { DiscardGuard } from '../../../components/DiscardGuard'
 import { useAthlete, useToday, useWrite } from '../../../store/hooks'
 import { readGoal } from '../Goal/goalAnswers'
 import type { GoalAnswers } from '../Goal/goalAnswers'
 import { RaceFields } from '../Goal/RaceFields'
-import { useLeave } from './useLeave'
 
 function answersOf({ goal, profile }: OnboardedState): GoalAnswers {
   const { type, distance, raceDate, courseName, courseElevationM } = goal
@@ -24,7 +32,7 @@ function RaceForm({ state }: { state: OnboardedState }) {
   const navigation = useNavigation()
   const write = useWrite()
   const toast = useToast()
-  const { isLeaving, leave } = useLeave()
+  const leave = useLeaveFor('Race')
   const [edits, setEdits] = useState<Partial<GoalAnswers>>({})
   const [fault, setFault] = useState<{ field: string | null; message: string } | null>(null)
   const { goal, profile } = state
@@ -77,7 +85,7 @@ function RaceForm({ state }: { state: OnboardedState }) {
           onPress={() => navigation.navigate('NewGoal')}
         />
       </Panel>
-      <DiscardGuard when={Object.keys(edits).length > 0 && !isLeaving} />
+      <DiscardGuard when={Object.keys(edits).length > 0} />
     </Screen>
   )
 }

@@ -8,7 +8,17 @@ import { formatPace, formatTime } from '@coach/engine/units'
 import { useDeferredValue, useMemo } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Action, Body, Field, Notice, Panel, Screen, useToast } from '../../../components'
+import {
+  Action,
+  Body,
+  Field,
+  NextFrame,
+  Notice,
+  Panel,
+  Screen,
+  useLeaveFor,
+  useToast,
+} from '../../../components'
 import { DiscardGuard } from '../../../components/DiscardGuard'
 import { TargetPreview } from '../../../components/TargetPreview'
 import { VerdictTag } from '../../../components/VerdictTag'
@@ -22,7 +32,6 @@ import { useDraft } from './editor/useDraft'
 import { useSteadyCallback } from './editor/useSteadyCallback'
 import { OptionChips } from './OptionChips'
 import { TargetScale } from './TargetScale'
-import { useLeave } from './useLeave'
 import { useSaveTarget } from './useSaveTarget'
 
 /** How the text was read, or else what can be typed. */
@@ -38,7 +47,7 @@ function Editor({ state }: { state: OnboardedState }) {
   const today = useToday()
   const toast = useToast()
   const saveTarget = useSaveTarget()
-  const { isLeaving, leave } = useLeave()
+  const leave = useLeaveFor('Race')
   const { draft, edit, time, pins, misfit, choice, shown, isChanged, showsFaults, showFaults } =
     useDraft(state)
   const suggestions = useMemo(() => suggestTargets(state, today), [state, today])
@@ -88,31 +97,32 @@ function Editor({ state }: { state: OnboardedState }) {
         />
         <TargetScale state={state} today={today} targetSec={pictured} />
       </Panel>
-      {isTri && (
-        <PinnedLegsPanel
-          {...{ state, pins, misfit, shown, showsFaults }}
-          texts={draft.pins}
-          onChange={(texts) => edit({ pins: texts })}
-        />
-      )}
-      <Panel title="What it means">
-        {preview ? (
-          <TargetPreview preview={preview} showsWarning={false} />
-        ) : (
-          <Body tone="muted">
-            Type a time or pick one to see what it does to your paces and sessions. Safe leaves room for a bad
-            day, likely is your fitness today, and stretch counts on your training going well.
-          </Body>
+      <NextFrame>
+        {isTri && (
+          <PinnedLegsPanel
+            {...{ state, pins, misfit, shown, showsFaults }}
+            texts={draft.pins}
+            onChange={(texts) => edit({ pins: texts })}
+          />
         )}
-      </Panel>
-      <DiscardGuard when={isChanged && !isLeaving} />
+        <Panel title="What it means">
+          {preview ? (
+            <TargetPreview preview={preview} showsWarning={false} />
+          ) : (
+            <Body tone="muted">
+              Type a time or pick one to see what it does to your paces and sessions. Safe leaves room for a
+              bad day, likely is your fitness today, and stretch counts on your training going well.
+            </Body>
+          )}
+        </Panel>
+      </NextFrame>
+      <DiscardGuard when={isChanged} />
     </Screen>
   )
 }
 
 export function TargetEditor(): ReactElement {
-  // Saving closes the editor, which need not be redrawn on its way out.
-  const state = useDeferredValue(useAthlete())
+  const state = useAthlete()
   if (!needsNewGoal(state, useToday())) return <Editor key={state.goal.id} state={state} />
   return (
     <Screen>

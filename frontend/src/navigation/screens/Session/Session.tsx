@@ -6,6 +6,7 @@ import {
   BelowFold,
   Body,
   HeroCard,
+  NextFrame,
   Notice,
   Panel,
   Screen,
@@ -58,17 +59,19 @@ export function Session({ route }: StaticScreenProps<{ sessionId: string }>): Re
           <Body>{session.why}</Body>
         </Panel>
       ) : null}
-      <Steps session={session} template={template} />
-      <BelowFold>
-        {otherHalf ? (
-          <Panel flush title="The other half of this brick">
-            <SessionRow session={otherHalf} />
-          </Panel>
-        ) : null}
-        {status === 'planned' && !isRace && <SendToWatch session={session} />}
-        <Changes session={session} />
-        {template && <About template={template} />}
-      </BelowFold>
+      <NextFrame>
+        <Steps session={session} template={template} />
+        <BelowFold>
+          {otherHalf ? (
+            <Panel flush title="The other half of this brick">
+              <SessionRow session={otherHalf} />
+            </Panel>
+          ) : null}
+          {status === 'planned' && !isRace && <SendToWatch session={session} />}
+          <Changes session={session} />
+          {template && <About template={template} />}
+        </BelowFold>
+      </NextFrame>
     </Screen>
   )
 }

@@ -2,6 +2,7 @@ import { alternativesFor, SWAP_WISHES } from '@coach/engine/advice'
 import type { Alternative, SwapWish } from '@coach/engine/advice'
 import { formatDay } from '@coach/engine/calendar'
 import { EQUIPMENT_NAMES } from '@coach/engine/records'
+import type { PlannedSession } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
 import { fitSteps, fittedName } from '@coach/engine/workout'
 import { useNavigation } from '@react-navigation/native'
@@ -16,6 +17,7 @@ import {
   EmptyState,
   LinkRow,
   LongList,
+  NextFrame,
   Panel,
   Row,
   Screen,
@@ -65,17 +67,42 @@ function AlternativeRow({ alternative, onPress }: { alternative: Alternative; on
   )
 }
 
+interface ListProps {
+  session: PlannedSession
+  wish: SwapWish
+  onChoose: (alternative: Alternative) => void
+}
+
+function Alternatives({ session, wish, onChoose }: ListProps) {
+  const alternatives = alternativesFor(useAthlete(), session, wish)
+  if (alternatives.length === 0) {
+    return (
+      <EmptyState
+        icon="swap-horizontal"
+        title="Nothing like that fits"
+        message="Try another kind of swap, or skip the session."
+      />
+    )
+  }
+  return (
+    <Panel flush>
+      <LongList inSight={ROWS_IN_SIGHT}>
+        {alternatives.map((alternative, index) => (
+          <View key={alternative.template.id} style={index > 0 && styles.divided}>
+            <AlternativeRow alternative={alternative} onPress={() => onChoose(alternative)} />
+          </View>
+        ))}
+      </LongList>
+    </Panel>
+  )
+}
+
 export function Swap({ route }: StaticScreenProps<{ sessionId: string }>): ReactElement {
   const navigation = useNavigation()
-  const state = useAthlete()
   const { sessionId } = route.params
   const session = useSession(sessionId)
   const [wish, setWish] = useState<SwapWish>('closest')
   const [chosen, setChosen] = useState<Alternative | null>(null)
-  const alternatives = useMemo(
-    () => (session ? alternativesFor(state, session, wish) : []),
-    [state, session, wish],
-  )
   if (!session) return <MissingSession />
 
   const backToSession = () => {
@@ -88,23 +115,9 @@ export function Swap({ route }: StaticScreenProps<{ sessionId: string }>): React
         {`In place of ${unbroken(session.name)}, ${formatMinutes(session.durationMin)} on ${formatDay(session.date)}.`}
       </Body>
       <Choices label="What you need" hideLabel options={WISHES} value={wish} onChange={setWish} />
-      {alternatives.length === 0 ? (
-        <EmptyState
-          icon="swap-horizontal"
-          title="Nothing like that fits"
-          message="Try another kind of swap, or skip the session."
-        />
-      ) : (
-        <Panel flush>
-          <LongList inSight={ROWS_IN_SIGHT}>
-            {alternatives.map((alternative, index) => (
-              <View key={alternative.template.id} style={index > 0 && styles.divided}>
-                <AlternativeRow alternative={alternative} onPress={() => setChosen(alternative)} />
-              </View>
-            ))}
-          </LongList>
-        </Panel>
-      )}
+      <NextFrame>
+        <Alternatives session={session} wish={wish} onChoose={setChosen} />
+      </NextFrame>
       {chosen && (
         <SwapSheet
           session={session}

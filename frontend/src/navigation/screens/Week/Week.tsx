@@ -3,7 +3,7 @@ import { needsNewGoal, weekDays } from '@coach/engine/planning'
 import type { Day } from '@coach/engine/records'
 import { useMemo, useState } from 'react'
 import type { ReactElement } from 'react'
-import { BelowFold, Notice, Screen } from '../../../components'
+import { BelowFold, Notice, Screen, useNextFrame } from '../../../components'
 import { SendToWatch } from '../../../components/SendToWatch'
 import { useAthlete, useRefresh, useToday } from '../../../store/hooks'
 import { GoalPrompt } from '../Goal/GoalPrompt'
@@ -28,8 +28,11 @@ export function Week(): ReactElement {
 
   const first = monday === thisMonday ? (weekDays(state, today)[0] ?? monday) : monday
   const days = useMemo(() => sevenDaysFrom(first), [first])
-  const isOutline = state.weeks.some((week) => week.weekStart === monday && week.isOutline)
-  const isOpen = !isOutline && addDays(first, 6) >= today
+  // The summary answers the pager first, and the days follow.
+  const listedFirst = useNextFrame(first)
+  const listedDays = useMemo(() => sevenDaysFrom(listedFirst), [listedFirst])
+  const isOutline = state.weeks.some((week) => week.weekStart === mondayOf(listedFirst) && week.isOutline)
+  const isOpen = !isOutline && addDays(listedFirst, 6) >= today
   const coming = state.weeks.filter(({ weekStart }) => weekStart >= thisMonday)
   const isRaceOver = needsNewGoal(state, today)
 
@@ -46,10 +49,10 @@ export function Week(): ReactElement {
           This week gets its sessions the week before. You can already mark days off and travel.
         </Notice>
       )}
-      <WeekDays days={days} drag={drag} isOutline={isOutline} />
+      <WeekDays days={listedDays} drag={drag} isOutline={isOutline} />
       <BelowFold>
         {isOpen && <Recalculate />}
-        {isOpen && <SendToWatch weekFrom={first} />}
+        {isOpen && <SendToWatch weekFrom={listedFirst} />}
         {state.goal.type === 'offseason' ? (
           <Waves weeks={coming} />
         ) : (
