@@ -2,11 +2,10 @@ import { mkdirSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import axe from 'axe-core'
-import type { Locator, Page, Route } from 'playwright-core'
+import type { Page, Route } from 'playwright-core'
 import { QUEUE_PREFIX } from '../../frontend/src/store/queueStorage'
 
 const SCREENSHOT_DIR = process.env.SCREENSHOT_DIR ?? join(tmpdir(), 'coach-screenshots')
-const PRESS_MS = 80
 
 function dropApiCalls(route: Route) {
   const type = route.request().resourceType()
@@ -71,36 +70,5 @@ export class App {
   async slowCpu(rate: number) {
     const session = await this.page.context().newCDPSession(this.page)
     await session.send('Emulation.setCPUThrottlingRate', { rate })
-  }
-
-  /** Milliseconds from lifting the finger until the frame is drawn that shows `result`, or else any change. */
-  async timeTap(target: Locator, result?: string) {
-    // A locator's own click runs Playwright's checks inside the events, where they would be timed too.
-    await target.click({ trial: true })
-    const box = (await target.boundingBox())!
-    await this.page.evaluate((wanted) => {
-      const timed = new Promise((resolve) => {
-        const onLift = ({ timeStamp }: Event) => {
-          const observer = new MutationObserver(() => {
-            if (wanted !== undefined && !document.body.innerText.includes(wanted)) return
-            observer.disconnect()
-            afterFrame(() => resolve(performance.now() - timeStamp))
-          })
-          observer.observe(document.body, {
-            subtree: true,
-            childList: true,
-            characterData: true,
-            attributes: true,
-          })
-        }
-        window.addEventListener('pointerup', onLift, { capture: true, once: true })
-        setTimeout(() => resolve(null), 15_000)
-      })
-      Object.assign(window, { timedTap: timed })
-    }, result)
-    await this.page.mouse.click(box.x + box.width / 2, box.y + box.height / 2, { delay: PRESS_MS })
-    const ms = await this.page.evaluate<number | null>('window.timedTap')
-    if (ms === null) throw new Error(`The tap did not show ${result ?? 'a change'}.`)
-    return ms
   }
 }
