@@ -1,4 +1,4 @@
-import { parseOrRefuse, PAYLOADS } from '../records'
+import { parseOrRefuse, PAYLOADS, Refusal } from '../records'
 import type { AthleteState, Clock, Write, WriteType } from '../records'
 import { connectionAdded, connectionRevoked, entitlementChanged, timePassed } from './account'
 import { activitiesImported, activityDeleted } from './activities'
@@ -63,6 +63,19 @@ const HANDLERS: { [Type in WriteType]: Handler<Type> } = {
   timePassed,
 }
 
+/** The write's own change, before anything that follows from it is worked out. */
+function handled<Type extends WriteType>(state: AthleteState, write: Write<Type>, clock: Clock) {
+  const payload = parseOrRefuse(PAYLOADS[write.type], write.payload) as Write<Type>['payload']
+  const context = {
+    ...clock,
+    writeId: write.id,
+    at: write.at < clock.now ? write.at : clock.now,
+    day: write.day < clock.today ? write.day : clock.today,
+  }
+  const current = advance(withCurrentKeys(state), clock)
+  return { current, changed: HANDLERS[write.type](current, payload, context) }
+}
+
 /**
  * The one way in which an athlete's data changes, on the phone and on the server. It throws a `Refusal`
  * and changes nothing when the write breaks a rule. Records that it leaves alone keep their identity.
@@ -72,14 +85,21 @@ export function applyWrite<Type extends WriteType>(
   write: Write<Type>,
   clock: Clock,
 ): AthleteState {
-  const payload = parseOrRefuse(PAYLOADS[write.type], write.payload) as Write<Type>['payload']
-  const context = {
-    ...clock,
-    writeId: write.id,
-    at: write.at < clock.now ? write.at : clock.now,
-    day: write.day < clock.today ? write.day : clock.today,
-  }
-  const current = advance(withCurrentKeys(state), clock)
-  const changed = HANDLERS[write.type](current, payload, context)
+  const { current, changed } = handled(state, write, clock)
   return changed === current ? current : settle(changed, clock)
+}
+
+/** What `applyWrite` would refuse this write with, or null. It is much cheaper than applying it. */
+export function refusalOf<Type extends WriteType>(
+  state: AthleteState,
+  write: Write<Type>,
+  clock: Clock,
+): Refusal | null {
+  try {
+    handled(state, write, clock)
+    return null
+  } catch (error) {
+    if (error instanceof Refusal) return error
+    throw error
+  }
 }

@@ -1,6 +1,5 @@
-import { Refusal } from '@coach/engine/records'
-import type { Payload, QueuedWriteType } from '@coach/engine/records'
-import { applyWrite } from '@coach/engine/writes'
+import type { Payload, QueuedWriteType, Refusal } from '@coach/engine/records'
+import { refusalOf } from '@coach/engine/writes'
 import { useCallback } from 'react'
 import { useAthleteOrNull, useClock } from '../store/hooks'
 
@@ -11,15 +10,8 @@ export function useTrial(): Trial {
   const state = useAthleteOrNull()
   const clock = useClock()
   return useCallback(
-    (type, payload) => {
-      try {
-        if (state) applyWrite(state, { id: 'trial', at: clock.now, day: clock.today, type, payload }, clock)
-        return null
-      } catch (error) {
-        if (error instanceof Refusal) return error
-        throw error
-      }
-    },
+    (type, payload) =>
+      state && refusalOf(state, { id: 'trial', at: clock.now, day: clock.today, type, payload }, clock),
     [state, clock],
   )
 }

@@ -1,23 +1,28 @@
 import { FAMILIES, measureTemplate } from '@coach/engine/library'
-import { QUEUED_PAYLOADS } from '@coach/engine/records'
+import { isOnboarded, QUEUED_PAYLOADS } from '@coach/engine/records'
 import { minutesRange } from '@coach/engine/workout'
+import { applyWrite } from '@coach/engine/writes'
 import { useEffect, useEffectEvent } from 'react'
-import { useTrial } from '../components/useTrial'
-import { useAthleteOrNull, useToday } from './hooks'
+import { useAthleteOrNull, useClock } from './hooks'
 
 const PAUSE_MS = 10
 
 /** The engine is slow at the first write, and at measuring the library for new paces. This spares a tap both. */
 export function EngineWarmer(): null {
-  const profile = useAthleteOrNull()?.profile
-  const today = useToday()
-  const trial = useTrial()
-  const tryWrite = useEffectEvent(() =>
-    trial(
-      'checkedIn',
-      QUEUED_PAYLOADS.checkedIn.parse({ date: today, feeling: 'tired', hrvMs: null, sleepMin: null }),
-    ),
-  )
+  const athlete = useAthleteOrNull()
+  const profile = athlete?.profile
+  const clock = useClock()
+  const tryWrite = useEffectEvent(() => {
+    const { now, today } = clock
+    const payload = QUEUED_PAYLOADS.checkedIn.parse({
+      date: today,
+      feeling: 'tired',
+      hrvMs: null,
+      sleepMin: null,
+    })
+    if (athlete && isOnboarded(athlete))
+      applyWrite(athlete, { id: 'trial', at: now, day: today, type: 'checkedIn', payload }, clock)
+  })
 
   useEffect(() => {
     if (!profile) return

@@ -95,7 +95,9 @@ function Editor({ state }: { state: OnboardedState }) {
           sec={shown?.targetTimeSec ?? (time.ok ? time.sec : null)}
           onPick={(sec) => edit({ time: fieldText(state, sec) })}
         />
-        <TargetScale state={state} today={today} targetSec={pictured} />
+        <NextFrame>
+          <TargetScale state={state} today={today} targetSec={pictured} />
+        </NextFrame>
       </Panel>
       <NextFrame>
         {isTri && (

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { BelowFold, Caption, LinkRow, NextFrame, Panel, Screen } from '../../../components'
+import { BelowFold, Caption, LinkRow, Panel, Screen } from '../../../components'
 import { useAthlete, useToday } from '../../../store/hooks'
 import { goalLine } from '../Goal/goalLine'
 import { SubscriptionCard } from '../Paywall/SubscriptionCard'
@@ -36,20 +36,18 @@ export function Settings(): ReactElement {
           onPress={() => navigate('NewGoal')}
         />
       </Panel>
-      <NextFrame>
-        <TrainingPanel />
-        <BelowFold>
-          <DisplayPanel />
-          <RemindersPanel />
-          <ConnectionsPanel />
-          <SubscriptionCard />
-          <AccountPanel />
-          <Caption>
-            This coach does not replace medical, sports-medical or physiotherapy advice. You train at your own
-            responsibility.
-          </Caption>
-        </BelowFold>
-      </NextFrame>
+      <TrainingPanel />
+      <BelowFold>
+        <DisplayPanel />
+        <RemindersPanel />
+        <ConnectionsPanel />
+        <SubscriptionCard />
+        <AccountPanel />
+        <Caption>
+          This coach does not replace medical, sports-medical or physiotherapy advice. You train at your own
+          responsibility.
+        </Caption>
+      </BelowFold>
     </Screen>
   )
 }
