@@ -1,4 +1,4 @@
-import { DAY_MS, daysBetween } from '@coach/engine/calendar'
+import { DAY_MS, daysBetween, MINUTE_MS } from '@coach/engine/calendar'
 import type { AthleteState, Day, Instant } from '@coach/engine/records'
 import { lruMemoize } from '@reduxjs/toolkit'
 import type { QueuedWrite } from '../services/writes'
@@ -23,11 +23,15 @@ const formatterFor = lruMemoize(
   { maxSize: 4 },
 )
 
-/** The day and the hour that a wall clock in `timezone` shows. */
-export function localTime(ms: number, timezone: string): { day: Day; hour: number } {
-  const parts = formatterFor(timezone).formatToParts(ms)
+const localMinute = lruMemoize((minute: number, timezone: string) => {
+  const parts = formatterFor(timezone).formatToParts(minute * MINUTE_MS)
   const { year, month, day, hour } = Object.fromEntries(parts.map(({ type, value }) => [type, value]))
   return { day: `${year}-${month}-${day}`, hour: Number(hour) }
+})
+
+/** The day and the hour that a wall clock in `timezone` shows. */
+export function localTime(ms: number, timezone: string): { day: Day; hour: number } {
+  return localMinute(Math.floor(ms / MINUTE_MS), timezone)
 }
 
 /** The profile's timezone once the queue has been sent. */

@@ -1,12 +1,12 @@
 import { parseOrRefuse, QUEUED_PAYLOADS, Refusal } from '@coach/engine/records'
 import type { AthleteState, Payload, QueuedWriteType } from '@coach/engine/records'
 import type { QueuedWrite } from '../services/writes'
-import { readClock } from './core'
 import type { Core } from './core'
 import type { QueueStorage } from './queueStorage'
 import { selectServerState } from './selectors'
 import { storageFailed, storageRecovered } from './slices/problems'
 import { writesQueued } from './slices/queue'
+import { clockRead } from './slices/view'
 import { nextStamp } from './time'
 
 export interface Refused {
@@ -46,7 +46,7 @@ export async function storeWrites(core: Core, queue: QueueStorage, ...writes: Qu
 export function queueWrite(core: Core, type: QueuedWriteType, input: QueuedWrite['payload']): WriteResult {
   const { store, select, queue, device } = core
   const seenByAthlete = select.athlete(store.getState())
-  readClock(core)
+  store.dispatch(clockRead({ nowMs: device.now() }))
   const root = store.getState()
   const server = selectServerState(root)
   if (!queue || !server) return refused('Sign in to make this change.')

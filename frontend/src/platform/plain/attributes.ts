@@ -11,10 +11,13 @@ export const ATTRIBUTES = new Map<string, string | null>([
   ['role', 'role'],
   ['testID', 'data-testid'],
   ['style', null],
+  ['pointerEvents', 'data-pointer'],
   ['accessible', null],
   ['collapsable', null],
   ['allowFontScaling', null],
   ['maxFontSizeMultiplier', null],
+  ['freezeOnBlur', null],
+  ['shouldFreeze', null],
   ...ARIA.split(' ').map((name) => [`aria-${name}`, `aria-${name}`] as const),
 ])
 
@@ -40,6 +43,7 @@ function lookUp(from: Known, style: unknown): Known {
 export function attributesOf(props: Props, baseClasses: string): Props {
   const [classes, inline] = (lookUp(known, props.style).compiled ??= compile([props.style]))
   const attributes: Props = { className: `${baseClasses} ${classes}`, style: inline }
+  if (props.pointerEvents) attributes.className += ' plain-pointer'
   for (const name in props) {
     const attribute = ATTRIBUTES.get(name)
     if (attribute) attributes[attribute] = props[name]

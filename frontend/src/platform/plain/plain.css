@@ -59,3 +59,30 @@
 .plain-tint:active:not(:disabled) {
   background-color: var(--pressed-tint);
 }
+
+/* `pointerEvents`. The children read a property, because a rule for them that came and went would restyle all below. */
+
+@property --child-pointer {
+  syntax: '*';
+  inherits: false;
+}
+
+:where(.plain-pointer > *) {
+  --child-pointer: inherit;
+  pointer-events: var(--child-pointer);
+}
+
+.plain-pointer {
+  --child-pointer: auto;
+  pointer-events: auto;
+}
+
+[data-pointer='none'],
+[data-pointer='box-none'] {
+  pointer-events: none;
+}
+
+[data-pointer='none'],
+[data-pointer='box-only'] {
+  --child-pointer: none;
+}

@@ -16,7 +16,7 @@ export const view = createSlice({
   name: 'view',
   initialState,
   reducers: {
-    clockRead(state, { payload }: PayloadAction<Pick<View, 'nowMs' | 'deviceTimezone'>>) {
+    clockRead(state, { payload }: PayloadAction<{ nowMs: number; deviceTimezone?: string }>) {
       Object.assign(state, payload)
     },
     daySelected(state, { payload }: PayloadAction<View['selection']>) {

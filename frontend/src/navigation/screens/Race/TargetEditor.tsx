@@ -1,6 +1,6 @@
 import { previewTarget } from '@coach/engine/advice'
 import { needsNewGoal } from '@coach/engine/planning'
-import { runMetres, suggestTargets } from '@coach/engine/race'
+import { assessTarget, runMetres, suggestTargets, withTarget } from '@coach/engine/race'
 import type { TimeReading } from '@coach/engine/race'
 import { isTriathlon } from '@coach/engine/records'
 import type { OnboardedState } from '@coach/engine/records'
@@ -26,6 +26,7 @@ import { useAthlete, useToday } from '../../../store/hooks'
 import { space } from '../../../theme'
 import { GoalPrompt } from '../Goal/GoalPrompt'
 import { fieldText } from './editor/draft'
+import type { Choice } from './editor/draft'
 import { PinnedLegsPanel } from './editor/PinnedLegsPanel'
 import { QuickPicks } from './editor/QuickPicks'
 import { useDraft } from './editor/useDraft'
@@ -43,6 +44,23 @@ function hintFor({ goal, profile }: OnboardedState, time: TimeReading, exampleSe
   return `A time such as ${formatTime(exampleSec)}${hasPace ? `, or a pace such as ${pace(exampleSec)}` : ''}.`
 }
 
+function Meaning({ state, shown }: { state: OnboardedState; shown: Choice | null }) {
+  const today = useToday()
+  const preview = shown && previewTarget(state, shown, today)
+  return (
+    <Panel title="What it means">
+      {preview ? (
+        <TargetPreview preview={preview} showsWarning={false} />
+      ) : (
+        <Body tone="muted">
+          Type a time or pick one to see what it does to your paces and sessions. Safe leaves room for a bad
+          day, likely is your fitness today, and stretch counts on your training going well.
+        </Body>
+      )}
+    </Panel>
+  )
+}
+
 function Editor({ state }: { state: OnboardedState }) {
   const today = useToday()
   const toast = useToast()
@@ -51,10 +69,10 @@ function Editor({ state }: { state: OnboardedState }) {
   const { draft, edit, time, pins, misfit, choice, shown, isChanged, showsFaults, showFaults } =
     useDraft(state)
   const suggestions = useMemo(() => suggestTargets(state, today), [state, today])
-  const preview = useMemo(() => shown && previewTarget(state, shown, today), [state, shown, today])
   // The field and the figures answer a key first, and the picture follows.
   const pictured = useDeferredValue(shown?.targetTimeSec ?? null)
-  const { warning, verdict } = (choice && preview?.after.assessment) ?? {}
+  const { warning, verdict } =
+    (choice && assessTarget(withTarget(state, choice), choice.targetTimeSec, today)) ?? {}
   const fault = showsFaults && !time.ok ? time : null
   const isTri = isTriathlon(state.goal.distance)
 
@@ -107,16 +125,7 @@ function Editor({ state }: { state: OnboardedState }) {
             onChange={(texts) => edit({ pins: texts })}
           />
         )}
-        <Panel title="What it means">
-          {preview ? (
-            <TargetPreview preview={preview} showsWarning={false} />
-          ) : (
-            <Body tone="muted">
-              Type a time or pick one to see what it does to your paces and sessions. Safe leaves room for a
-              bad day, likely is your fitness today, and stretch counts on your training going well.
-            </Body>
-          )}
-        </Panel>
+        <Meaning state={state} shown={shown} />
       </NextFrame>
       <DiscardGuard when={isChanged} />
     </Screen>
