@@ -133,6 +133,9 @@ it.each([
   'make next week easier',
   'never move my long run to saturday',
   'cancel my day off on friday',
+  'dont give me friday off, im fine',
+  'do not mark friday off',
+  'im confused about running in the heat',
   'im no longer away on friday',
   'cant run outside tomorrow is the treadmill ok',
   'skip the warm up today?',
@@ -168,6 +171,10 @@ describe('health in everyday words', () => {
     ['been sick twice and my head is splitting', 'emergency'],
     ['spitting up blood', 'emergency'],
     ['my face puffed up after the race', 'emergency'],
+    ['i stopped sweating and got really confused in the heat today', 'emergency'],
+    ['overheated and was confused for a while', 'emergency'],
+    ['resting hr has been 130 all day and i feel dizzy', 'emergency'],
+    ['resting pulse is 115', 'today'],
     ['lower leg is red and swolen', 'today'],
     ['peeing red', 'today'],
     ['smacked my head on a branch', 'today'],
@@ -195,6 +202,7 @@ describe('health in everyday words', () => {
     ['my kids gave me their cold', 'sick'],
     ['had a cough since friday', 'sick'],
     ['temp is 38.5', 'sick'],
+    ['saw stars and had to sit down on the kerb, room still spinning', 'sick'],
     ['feeling better but knee still hurts', 'injured'],
     ['cant stop coughing', 'sick'],
     ['aching all over with a fever', 'sick'],
@@ -204,11 +212,21 @@ describe('health in everyday words', () => {
     expect(cardFor(text)).toMatchObject({ type: 'episode', kind })
   })
 
+  it('lists the emergency signs beside any sickness', () => {
+    expect(answerTo('temperature of 39.8 and a stiff neck').text).toMatch(
+      /stiff neck, stop and call emergency/,
+    )
+  })
+
   it('gives the emergency signs for a symptom that it does not know, and understands its own chips', () => {
     const answer = answerTo('got some tingling in my fingers')
     expect(answer).toMatchObject({ text: expect.stringContaining('emergency'), isFree: true })
     expect(answer.chips.map((chip) => cardFor(chip)?.type)).toEqual(['episode', 'episode'])
   })
+})
+
+it('says when the taper starts', () => {
+  expect(answerTo('when do i start tapering').text).toContain('The taper starts on')
 })
 
 it('leaves a triathlete the day’s other session when one sport is ruled out', () => {

@@ -24,7 +24,7 @@ const WORDINGS: [HealthEpisode['kind'], RegExp][] = [
       strep|tonsillitis|bronchitis|pneumonia|sinusitis|noro|norovirus|gastro|shingles|antibiotics|
       fever|feverish|(?:a|high) (?:temperature|temp)|(?:temperature|temp) (?:is|of) TIME|sore throat|throat (?:is|feels|hurts)|cough|coughing|runny nose|congested|bunged up|
       virus|infection|(?:stomach|tummy|sickness|caught a|picked up a|nasty|got a|have a) bug(?! in| with| report)|vomiting|vomited|(?:throwing|threw) up|puking|
-      nausea|nauseous|diarrh\\w+|upset (?:stomach|tummy)|food poisoning|(?<!gives me |gave me )chills|shivery|migraine|(?<!(?:such|what|is) a )headache|dizzy|light ?headed|
+      nausea|nauseous|diarrh\\w+|upset (?:stomach|tummy)|food poisoning|(?<!gives me |gave me )chills|shivery|migraine|(?<!(?:such|what|is) a )headache|dizzy|dizziness|vertigo|woozy|light ?headed|(?:room|head|world) (?:\\w+ ){0,2}spinning|(?:saw|seeing) stars|
       (?<=^|\\b(?:i|am|have|be) )(?:come|coming|came|gone) down$|caught (?:something|whatever|what)|(?:streaming|blocked|stuffy) nose|sniffles|
       tested positive|(?<=^|\\b(?:am|do) )not (?:feeling|feel) (?:too |that |so )?well(?! \\w+ed)|(?<=am )not well(?! \\w+ed)|feel(?:ing)? (?:fluey|grotty|lousy|like death)`),
   ],

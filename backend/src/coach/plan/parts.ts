@@ -46,7 +46,7 @@ const NOT_ASKED =
   anywhere(`^(?:(?:so|but|and|ok) )?(?:what|why|how(?! about| do i| can i)|when|which|is(?! it (?:ok|possible)| there)|are|does|do i|there is|if(?! possible))|
   took|had|was|were|got back|back from|last (?:week|month|year)`)
 const DECLINED = atEnd(
-  '(?:do not|never|no need (?:to|for)|not want|not going to|will not|not|no longer|undo|cancel|remove|delete)(?: (?:need|want|have|take|taking|to|be|a|an|any|the|my|DAY|day|make))* ',
+  '(?:do not|never|no need (?:to|for)|not want|not going to|will not|not|no longer|undo|cancel|remove|delete)(?: (?:need|want|have|take|taking|to|be|a|an|any|the|my|DAY|day|make|give|put|mark|me|down))* ',
 )
 
 function isAsked(before: string): boolean {

@@ -98,7 +98,7 @@ const SUBJECTS = [
   [
     'countdown',
     anywhere(
-      '(?:when|what day|what date) is (?:the |my )?(?:race|marathon|half|triathlon)|(?:long|days|weeks) (?:until|till|to go|left|before)|race date|countdown|taper',
+      '(?:when|what day|what date) is (?:the |my )?(?:race|marathon|half|triathlon)|(?:long|days|weeks) (?:until|till|to go|left|before)|race date|countdown|taper(?:ing)?',
     ),
   ],
   [

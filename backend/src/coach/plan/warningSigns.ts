@@ -16,8 +16,10 @@ const ODD_BEAT = `${beside(
   'heart(?! rate| set)|heartbeat|pulse',
   'racing|flutter\\w*|skip\\w*|irregular|erratic|jump\\w*|thumping|pounding|missing|misses|going (?:crazy|mad|nuts|haywire)|out of rhythm|all over the place',
   3,
-)}|${beside('flutter\\w*', 'chest', 3)}|palpitations?`
-const DIZZY = 'dizzy|dizziness|light ?headed|woozy|faint|room (?:was |is )?spinning'
+)}|${beside('flutter\\w*', 'chest', 3)}|palpitations?|
+  resting (?:hr|hours|heart rate|pulse) (?:[a-z]+ ){0,3}1\\d\\d`
+const DIZZY =
+  'dizzy|dizziness|light ?headed|woozy|faint|(?:room|head|world|everything) (?:\\w+ ){0,2}spinning|(?:saw|see|seeing) stars'
 const WINDED = 'out of breath|breathless|winded|wheezing|short of breath'
 const VOMITING = 'vomit\\w*|puk\\w+|thr[eo]w(?:ing)? up|(?:been|being|was) sick'
 const LONG = '(?:[4-9]|\\d\\d) days|(?:a|\\d|over a|all) week|weeks'
@@ -31,7 +33,8 @@ const SIGNS = Object.entries({
   'severe breathlessness': `(?:can not|could not|can barely|not able to|unable to|struggling to|struggle to) (?:catch my breath|get (?:my breath|enough air|any air))|
     (?:gasping|fighting) for (?:air|breath)|${beside('lips', 'blue', 2)}|asthma attack|${beside(WINDED, 'sitting|resting|lying|in bed|at rest')}`,
   'palpitations with dizziness': beside(ODD_BEAT, DIZZY, 7),
-  collapse: `i (?:\\w+ )?collapsed|had a fit|heat ?stroke|(?:not|no idea) (?:know |remember )?where i was`,
+  collapse: `i (?:\\w+ )?collapsed|had a fit|heat ?stroke|(?:not|no idea) (?:know |remember )?where i was|stopped sweating|delirious|hallucinat\\w+|
+    ${beside('confused(?! about| by| with| on| over| as| how| why| what)', `heat|overheat\\w*|stumbling|staggering|drowsy|${DIZZY}|${VOMITING}`)}`,
   'slurred speech': `${beside('speech|words', 'funny|jumbled|garbled|muddled|weird', 3)}|(?:can not|could not) (?:speak|feel my (?:face|arm))|
     ${beside('(?:left|right|1) (?:arm|side)|face|half (?:of )?my body', 'numb|weak|limp|paraly\\w+', 3)}|lost (?:my )?(?:vision|sight)`,
   'severe headache': beside('headache', 'blinding|explosive|excruciating|unbearable|out of nowhere', 3),

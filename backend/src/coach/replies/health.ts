@@ -12,6 +12,8 @@ export const CAUTION: Record<Kind, string> = {
     'Don’t train through pain. See a doctor or physiotherapist if it is sharp, changes how you move or lasts.',
 }
 const NO_DIAGNOSIS = 'I can’t tell you what it is.'
+const EMERGENCY_SIGNS =
+  'With chest pain, fainting, trouble breathing, confusion, sudden weakness or a fever with a stiff neck, stop and call emergency services.'
 const KNOWN_CONDITION = /^Pregnancy/
 const INJURIES = /calf|head$|weight$|bone|Limping/
 
@@ -48,13 +50,20 @@ export function redFlagReply(flags: RedFlag[], ailment: Kind | null, scene: Scen
 }
 
 export function ailmentReply(kind: Kind, symptoms: string[], scene: Scene): Reply {
-  return withPause(`Sorry to hear that. ${NO_DIAGNOSIS} ${CAUTION[kind]}`, kind, symptoms, scene)
+  // A red flag in unusual words can read as plain sickness.
+  const advice = sentences(
+    'Sorry to hear that.',
+    NO_DIAGNOSIS,
+    CAUTION[kind],
+    kind === 'sick' && EMERGENCY_SIGNS,
+  )
+  return withPause(advice, kind, symptoms, scene)
 }
 
 /** For words about the body that match nothing known: the coach can't rule a warning sign out. */
 export function symptomReply(): Reply {
   return {
-    text: 'I can’t judge symptoms. With chest pain, fainting, trouble breathing, confusion or sudden weakness, stop and call emergency services. For anything else that worries you, see a doctor before you train. I can pause your plan.',
+    text: `I can’t judge symptoms. ${EMERGENCY_SIGNS} For anything else that worries you, see a doctor before you train. I can pause your plan.`,
     chips: ['I am sick', 'I am injured'],
     isFree: true,
   }
