@@ -11,7 +11,7 @@ const LONG_NAME = 'Internationaler Donaudampfschifffahrtsgesellschaftsmarathon a
 function overflowing() {
   const scrollsSideways = (node: Element | null): boolean =>
     node !== null && (getComputedStyle(node).overflowX === 'auto' || scrollsSideways(node.parentElement))
-  const parts = [...document.querySelectorAll('[dir="auto"], input, select, [role="button"]')]
+  const parts = [...document.querySelectorAll('.plain-text, [dir="auto"], input, select, button')]
   return parts
     .filter((node) => {
       const { left, right, width } = node.getBoundingClientRect()
@@ -20,11 +20,24 @@ function overflowing() {
     .map((node) => `overflows: ${node.textContent}`)
 }
 
+/** Text that a picture is drawn over. */
+function buried() {
+  return [...document.querySelectorAll('.plain-text, [dir="auto"]')]
+    .filter((node) => {
+      if (!node.checkVisibility()) return false
+      const { left, top, width, height } = node.getBoundingClientRect()
+      const stack = document.elementsFromPoint(left + width / 2, top + height / 2)
+      return stack.includes(node) && stack[0] instanceof SVGElement
+    })
+    .map((node) => `under a picture: ${node.textContent}`)
+}
+
 async function faultsOf(app: App) {
   const hasCrashed = await app.text('Something went wrong').isVisible()
   return [
     ...(hasCrashed ? ['crashed'] : []),
     ...(await app.page.evaluate(overflowing)),
+    ...(await app.page.evaluate(buried)),
     ...(await app.accessFaults()),
   ]
 }

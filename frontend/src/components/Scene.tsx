@@ -64,7 +64,7 @@ export function Scene({ sport }: { sport: Sport }): ReactElement {
   const { sky, land } = SCENE_COLORS[sport]
   const picture = PICTURES[sport]
   return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
+    <View aria-hidden style={styles.behind}>
       <Svg width="100%" height="100%" viewBox="0 0 360 184" preserveAspectRatio="xMaxYMax slice">
         <Defs>
           <LinearGradient id={`sky${id}`} x1="0" y1="0" x2="0" y2="1">
@@ -93,3 +93,7 @@ export function Scene({ sport }: { sport: Sport }): ReactElement {
     </View>
   )
 }
+
+const styles = StyleSheet.create({
+  behind: { ...StyleSheet.absoluteFill, zIndex: -1 },
+})
