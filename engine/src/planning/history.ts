@@ -74,3 +74,8 @@ export function isRunning({ sport, template }: Pick<Trained, 'sport' | 'template
 export function isUnbrokenRun(template: SessionTemplate | undefined): boolean {
   return template?.sport === 'run' && !WALKED_ROLES.includes(template.role)
 }
+
+/** Whether a day falls in a sickness or an injury, or in the return from it. */
+export function isUnwellOn({ episodes }: OnboardedState, day: Day): boolean {
+  return episodes.some(({ start, recoveredOn }) => start <= day && (recoveredOn ?? '9') > day)
+}

@@ -1,7 +1,7 @@
 import { mondayOf, sevenDaysFrom } from '../calendar'
 import { FAMILIES } from '../library'
 import type { Day, OnboardedState, PlanWeek, Reduction, SessionTemplate } from '../records'
-import { inWeek, isUnbrokenRun, sumOf, trainingHistory } from './history'
+import { inWeek, isUnbrokenRun, isUnwellOn, sumOf, trainingHistory } from './history'
 import { weekShape } from './season'
 import { briefFor, hasGoalPace } from './week/brief'
 import { levelFor, suitsAthlete } from './week/candidates'
@@ -45,10 +45,7 @@ export function weekReason(state: OnboardedState, week: PlanWeek): string {
 /** Of each family that suits the athlete's phase, distance and equipment, the level that they have reached. */
 export function suitedTemplates(state: OnboardedState, today: Day): SessionTemplate[] {
   const brief = briefFor(state, trainingHistory(state, today), mondayOf(today))
-  const isReturning = state.episodes.some(
-    ({ start, recoveredOn }) => start <= today && (recoveredOn ?? '9') > today,
-  )
-  const phase = isReturning ? 'return' : brief.libraryPhase
+  const phase = isUnwellOn(state, today) ? 'return' : brief.libraryPhase
   const isGentleOnly = brief.phase === 'recovery' || brief.running.isRunWalk
   return [...FAMILIES.values()].flatMap((levels) => {
     const suited = levels.findLast(

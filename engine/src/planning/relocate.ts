@@ -1,7 +1,7 @@
 import { WEEKDAY_NAMES, weekdayOf } from '../calendar'
 import type { Day, PlannedSession } from '../records'
 import { clash, templateOf, trimTo } from './clashes'
-import { inWeek, sumOf } from './history'
+import { inWeek, isUnwellOn, sumOf } from './history'
 import { availableMinutes, isHard } from './limits'
 import { hasHardDayFor, hasRestDay } from './spacing'
 import type { Brief } from './week/brief'
@@ -47,7 +47,7 @@ export function movedEarlier({ state }: Brief, { id, date }: PlannedSession): Pl
 function hasLostTime({ state }: Brief, day: Day): boolean {
   return (
     [...state.daysOff, ...state.travelDays].some(({ date }) => date === day) ||
-    state.episodes.some(({ start, recoveredOn }) => start <= day && (recoveredOn ?? '9') > day) ||
+    isUnwellOn(state, day) ||
     on(state.sessions, day).some(
       ({ status, reduction }) => status === 'skipped' || (reduction && reduction.cause !== 'cycle'),
     )
