@@ -21,8 +21,8 @@ interface Props {
 
 /** How far past the screen cards are drawn. Each one costs time at every keystroke. */
 const DRAW_AHEAD = 150
-const SCREENFUL = 4
-const FIRST_BATCH = { initialDrawBatchSize: SCREENFUL }
+/** A screenful, so that the first drawing is measured once. */
+const FIRST_BATCH = { initialDrawBatchSize: 4 }
 const NO_ANCHORING = { disabled: true }
 
 export function FamilyList({ families, asked, suited, favourites, empty, onOpen }: Props): ReactElement {

@@ -7,6 +7,7 @@ import { useState } from 'react'
 import type { ReactElement } from 'react'
 import {
   Action,
+  DiscardGuard,
   EmptyState,
   LinkRow,
   Notice,
@@ -15,7 +16,6 @@ import {
   useLeaveFor,
   useToast,
 } from '../../../components'
-import { DiscardGuard } from '../../../components/DiscardGuard'
 import { useAthlete, useToday, useWrite } from '../../../store/hooks'
 import { readGoal } from '../Goal/goalAnswers'
 import type { GoalAnswers } from '../Goal/goalAnswers'

@@ -11,6 +11,7 @@ import { StyleSheet, View } from 'react-native'
 import {
   Action,
   Body,
+  DiscardGuard,
   Field,
   NextFrame,
   Notice,
@@ -19,7 +20,6 @@ import {
   useLeaveFor,
   useToast,
 } from '../../../components'
-import { DiscardGuard } from '../../../components/DiscardGuard'
 import { TargetPreview } from '../../../components/TargetPreview'
 import { VerdictTag } from '../../../components/VerdictTag'
 import { useAthlete, useToday } from '../../../store/hooks'
