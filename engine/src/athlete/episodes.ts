@@ -10,8 +10,9 @@ const SHORTEST_RETURN_DAY_MIN = 5
 
 const later = (a: Day, b: Day): Day => (a > b ? a : b)
 
-export function needsClearance(episode: HealthEpisode): boolean {
-  return episode.clearedOn === null && redFlagsIn(episode.symptoms).length > 0
+/** A finished return stays finished, even if a later release reads its words as a red flag. */
+export function needsClearance({ clearedOn, recoveredOn, symptoms }: HealthEpisode): boolean {
+  return clearedOn === null && recoveredOn === null && redFlagsIn(symptoms).length > 0
 }
 
 /** The first day of stage 1. Null while the plan is paused, which a red flag prolongs until a doctor's clearance. */

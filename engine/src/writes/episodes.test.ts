@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest'
-import { currentEpisode } from '../athlete'
+import { currentEpisode, needsClearance } from '../athlete'
 import { addDays, sevenDaysFrom } from '../calendar'
 import { plannedMinutes } from '../planning/reductions/testing'
 import { MONDAY, onboardedAthlete } from '../testing'
@@ -165,4 +165,62 @@ it('the week in which a return ends stays within the weekly hours', () => {
     const weeks = athlete.state.weeks.filter(({ phase, isOutline }) => phase !== 'race' && !isOutline)
     expect(Math.max(...weeks.map(({ plannedMinutes }) => plannedMinutes))).toBeLessThanOrEqual(360)
   }
+})
+
+describe('a report that arrives after its episode has ended', () => {
+  const madeAt = (minute) => ({ at: `${MONDAY}T09:${10 + minute}:00.000Z`, day: MONDAY })
+  /** The writes in their order of arrival, each with the minute at which it was made. */
+  function synced(symptoms, writes) {
+    const athlete = onboardedAthlete()
+    const episodeId = athlete.write('episodeStarted', { kind: 'sick', symptoms })
+    athlete.goTo(day(1))
+    for (const [minute, type, payload] of writes)
+      athlete.write(type, { episodeId, ...payload }, madeAt(minute))
+    return athlete
+  }
+  const report = (minute, symptom) => [minute, 'episodeStarted', { kind: 'sick', symptoms: [symptom] }]
+  const ended = (minute, availableMinutes = 20) => [minute, 'episodeEnded', { availableMinutes }]
+
+  it.each(['Fever', 'chest pain'])('joins it as if “%s” had come in time', (symptom) => {
+    const late = synced(['Cough'], [ended(2), report(1, symptom)])
+    const inTime = synced(['Cough'], [report(1, symptom), ended(2)]).state
+    expect(late.state.episodes).toEqual(inTime.episodes)
+    expect(late.state.episodes).toMatchObject([{ end: MONDAY, symptoms: ['Cough', symptom] }])
+    expect(plannedMinutes(late, day(1))).toBe(symptom === 'Fever' ? 18 : 0)
+  })
+
+  it('opens a new pause if it was made after the end, though before a change of minutes', () => {
+    const { state } = synced(['Cough'], [ended(1), ended(3, 30), report(2, 'Fever')])
+    expect(currentEpisode(state)).toMatchObject({ end: null, symptoms: ['Fever'] })
+  })
+
+  it('is covered by a later clearance of the same red flag, and of no other', () => {
+    const isHeld = (...writes) =>
+      synced(['Limping'], [ended(4), ...writes]).state.episodes.map(needsClearance)
+    expect(isHeld([2, 'episodeCleared'], report(1, 'still limping'))).toEqual([false])
+    expect(isHeld([2, 'episodeCleared'], report(1, 'chest pain'))).toEqual([true])
+    expect(isHeld([1, 'episodeCleared'], report(2, 'still limping'))).toEqual([true])
+    expect(isHeld(report(2, 'chest pain'), [1, 'episodeCleared'])).toEqual([true])
+  })
+
+  it('holds the plan for a red flag even when the return is over', () => {
+    const athlete = synced(['Cough'], [ended(2)])
+    live(athlete, Array(10).fill('ok'))
+    athlete.write('episodeStarted', { kind: 'sick', symptoms: ['Fever'] }, madeAt(1))
+    expect(currentEpisode(athlete.state)).toBeUndefined()
+    athlete.write('episodeStarted', { kind: 'sick', symptoms: ['Fainting'] }, madeAt(1))
+    expect(statusesFrom(athlete, athlete.today)).toEqual(new Set(['paused']))
+    athlete.write('episodeCleared', { episodeId: currentEpisode(athlete.state).id })
+    expect(live(athlete, ['ok'])).toEqual([18])
+  })
+})
+
+it('a finished return stays finished when its stored words become a red flag', () => {
+  const { athlete } = recovering()
+  live(athlete, Array(10).fill('ok'))
+  const episodes = athlete.state.episodes.map((episode) => ({ ...episode, symptoms: ['Limping'] }))
+  athlete.state = { ...athlete.state, episodes }
+  athlete.train(1)
+  athlete.write('episodeCleared', { episodeId: episodes[0].id })
+  expect(athlete.state.episodes).toEqual(episodes)
 })

@@ -1,10 +1,11 @@
-import { normalDayMinutes, redFlagsIn } from '../athlete'
+import { needsClearance, normalDayMinutes, redFlagsIn } from '../athlete'
+import type { RedFlag } from '../athlete'
 import { addDays, formatDay } from '../calendar'
 import { applyReductions, replan } from '../planning'
 import { dropRecords, putRecords, Refusal } from '../records'
 import type { AthleteState, Day, HealthEpisode, OnboardedState } from '../records'
-import { ifLatest, requireOnboarded, stamp } from './context'
-import type { Handler } from './context'
+import { ifLatest, isSuperseded, requireOnboarded, stamp } from './context'
+import type { Handler, WriteContext } from './context'
 import { episodeKey } from './stamps'
 
 const OLDEST_START_DAYS = 366
@@ -21,6 +22,29 @@ function replanned(state: OnboardedState, today: Day): OnboardedState {
   return replan(applyReductions(state, today), today)
 }
 
+/** The pause that a report belongs to: the open one, or one that the athlete ended only after making the report. */
+function episodeJoined(state: AthleteState, context: WriteContext): HealthEpisode | undefined {
+  return (
+    state.episodes.find(({ end }) => end === null) ??
+    state.episodes.find(({ id }) => isSuperseded(state, episodeKey(id, 'return'), context))
+  )
+}
+
+/** A clearance covers a red flag only if it was confirmed later, and with that flag on the episode. */
+function isCovered(
+  state: AthleteState,
+  episode: HealthEpisode,
+  flag: RedFlag,
+  context: WriteContext,
+): boolean {
+  return (
+    isSuperseded(state, episodeKey(episode.id, 'clearance'), context) &&
+    redFlagsIn(episode.symptoms).includes(flag)
+  )
+}
+
+const BEFORE_RETURN = { clearedOn: null, returnStep: 0, stageStarts: [], recoveredOn: null }
+
 /** Reporting again while the plan is paused adds to that episode, so that a new red flag is never lost. */
 export const episodeStarted: Handler<'episodeStarted'> = (unchecked, payload, context) => {
   const state = requireOnboarded(unchecked)
@@ -30,31 +54,29 @@ export const episodeStarted: Handler<'episodeStarted'> = (unchecked, payload, co
   if (start < addDays(context.day, -OLDEST_START_DAYS)) {
     throw new Refusal('That start date is over a year ago. Choose a later day.', 'invalid', 'start')
   }
-  const open = state.episodes.find(({ end }) => end === null)
+  const joined = episodeJoined(state, context)
   const reported = [payload.symptoms ?? []].flat().filter(Boolean)
-  const symptoms = [...new Set([...(open?.symptoms ?? []), ...reported])]
+  const symptoms = [...new Set([...(joined?.symptoms ?? []), ...reported])]
   if (symptoms.length > MOST_SYMPTOMS) {
     throw new Refusal(`An episode can list ${MOST_SYMPTOMS} symptoms at most.`, 'invalid', 'symptoms')
   }
-  const hasRedFlag = redFlagsIn(reported).length > 0
-  const episode: HealthEpisode = {
-    id: open?.id ?? context.writeId,
-    userId: state.user.id,
-    kind: payload.kind,
-    start: open && open.start < start ? open.start : start,
-    end: null,
-    symptoms,
-    clearedOn: hasRedFlag ? null : (open?.clearedOn ?? null),
-    returnStep: 0,
-    stageStarts: [],
-    normalDayMin: null,
-    recoveredOn: null,
-    availableMinutes: null,
+  const { kind } = payload
+  if (!joined) {
+    const unended = { end: null, normalDayMin: null, availableMinutes: null, ...BEFORE_RETURN }
+    const episode = { id: context.writeId, userId: state.user.id, kind, start, symptoms, ...unended }
+    return replanned(putRecords(state, 'episodes', episode), context.today)
   }
+  const hasNewFlag = redFlagsIn(reported).some((flag) => !isCovered(state, joined, flag, context))
+  let next = putRecords(state, 'episodes', {
+    ...joined,
+    ...(hasNewFlag && BEFORE_RETURN),
+    kind,
+    start: joined.start < start ? joined.start : start,
+    symptoms,
+  })
   // An end or a clearance from before this report says nothing about it.
-  let next = putRecords(state, 'episodes', episode)
-  if (open) next = stamp(next, episodeKey(open.id, 'end'), context)
-  if (open && hasRedFlag) next = stamp(next, episodeKey(open.id, 'clearance'), context)
+  next = stamp(next, episodeKey(joined.id, 'end'), context)
+  if (hasNewFlag) next = stamp(next, episodeKey(joined.id, 'clearance'), context)
   return replanned(next, context.today)
 }
 
@@ -73,8 +95,10 @@ export const episodeEnded: Handler<'episodeEnded'> = (unchecked, payload, contex
     const availableMinutes =
       payload.availableMinutes === undefined ? episode.availableMinutes : payload.availableMinutes
     const normalDayMin = episode.normalDayMin ?? normalDayMinutes(state, context.today)
+    // The stamp of the end moves with each change of minutes, and this one does not.
+    const begun = episode.end === null ? stamp(state, episodeKey(episode.id, 'return'), context) : state
     return replanned(
-      putRecords(state, 'episodes', { ...episode, end, availableMinutes, normalDayMin }),
+      putRecords(begun, 'episodes', { ...episode, end, availableMinutes, normalDayMin }),
       context.today,
     )
   })
@@ -83,7 +107,7 @@ export const episodeEnded: Handler<'episodeEnded'> = (unchecked, payload, contex
 export const episodeCleared: Handler<'episodeCleared'> = (unchecked, { episodeId }, context) => {
   const state = requireOnboarded(unchecked)
   const episode = findEpisode(state, episodeId)
-  if (episode.clearedOn !== null || redFlagsIn(episode.symptoms).length === 0) return state
+  if (!needsClearance(episode)) return state
   return ifLatest(state, episodeKey(episodeId, 'clearance'), context, (old) =>
     replanned(putRecords(old, 'episodes', { ...episode, clearedOn: context.day }), context.today),
   )

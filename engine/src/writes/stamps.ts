@@ -6,7 +6,8 @@ type Stamps = AthleteState['stamps']
 /** A record's key holds only its id, since its day can change. */
 export const sessionKey = (id: string, part: 'status' | 'date' | 'template' | 'deleted'): string =>
   `session:${part}:${id}`
-export const episodeKey = (id: string, part: 'end' | 'clearance'): string => `episode:${part}:${id}`
+export const episodeKey = (id: string, part: 'end' | 'return' | 'clearance'): string =>
+  `episode:${part}:${id}`
 export const resultKey = (id: string): string => `result:${id}`
 
 const RECORD_KEY = /^(?:session|episode|result):/
