@@ -8,7 +8,7 @@ import { ifLatest, requireOnboarded } from './context'
 import type { Handler, WriteContext } from './context'
 import { changeSession, findSession } from './findSession'
 import { unplannedImport } from './matching'
-import { forgetActivity, recordActivity, reopen, reopened, replanIfLate } from './recording'
+import { forgetActivity, isFormerRace, recordActivity, reopen, reopened, replanIfLate } from './recording'
 import { sessionKey } from './stamps'
 import { withMeasured } from './thresholds'
 
@@ -136,6 +136,12 @@ export const sessionSkipped: Handler<'sessionSkipped'> = (unchecked, payload, co
   })
 
 export const sessionReopened: Handler<'sessionReopened'> = (unchecked, { sessionId }, context) =>
-  changeSession(unchecked, { sessionId }, 'status', context, (state, session) =>
-    withoutCompletion(state, session, context),
-  )
+  changeSession(unchecked, { sessionId }, 'status', context, (state, session) => {
+    if (session.status === 'skipped' && isFormerRace(state, session)) {
+      throw new Refusal(
+        'Your goal has changed, so that race cannot go back in your plan. If you ran it, add the result in Race Control.',
+        'conflict',
+      )
+    }
+    return withoutCompletion(state, session, context)
+  })

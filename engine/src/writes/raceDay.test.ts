@@ -74,3 +74,26 @@ test('a novice who has not run most of the race’s time unbroken is told to tak
   expect(titles(30)).toContain('Walk breaks')
   expect(titles(50)).not.toContain('Walk breaks')
 })
+
+/** The race is marked done on its day, and then the athlete moves on. */
+function racedThen(type, payload) {
+  const athlete = onboardedAthlete({ goal: { distance: '10k', raceDate: MONDAY } })
+  const sessionId = athlete.sessionsOn(MONDAY)[0].id
+  const activityId = athlete.write('sessionDone', { sessionId, durationMin: 50, rpe: 9 })
+  athlete.write(type, payload)
+  const statusNow = () => athlete.state.sessions.find(({ id }) => id === sessionId).status
+  return { athlete, sessionId, activityId, statusNow }
+}
+
+test.each([
+  ['goalStarted', { type: 'offseason' }],
+  ['goalStarted', { type: 'race', distance: 'half', raceDate: addDays(MONDAY, 90) }],
+  ['raceEdited', { raceDate: addDays(MONDAY, 7) }],
+])('after %s %o, a race that is taken back counts as skipped', (type, payload) => {
+  for (const undo of ['sessionReopened', 'activityDeleted']) {
+    const { athlete, sessionId, activityId, statusNow } = racedThen(type, payload)
+    athlete.write(undo, undo === 'sessionReopened' ? { sessionId } : { activityId })
+    expect([statusNow(), athlete.state.activities]).toEqual(['skipped', []])
+    expect(() => athlete.write('sessionReopened', { sessionId })).toThrow(/goal has changed/)
+  }
+})

@@ -15,9 +15,15 @@ export function reopened({
   return { ...session, status: 'planned', steps: null }
 }
 
-/** Opens a finished session again, and takes back the thresholds that it set as a test. */
+/** A race that stayed on record, being finished, when the goal or its date was changed. */
+export function isFormerRace({ goal }: OnboardedState, { isRace, date }: PlannedSession): boolean {
+  return isRace && date !== goal.raceDate
+}
+
+/** Opens a finished session again, and takes back the thresholds that it set as a test. A former race is skipped. */
 export function reopen(state: OnboardedState, session: PlannedSession): OnboardedState {
-  return putRecords(withoutMeasured(state, session), 'sessions', reopened(session))
+  const status = isFormerRace(state, session) ? 'skipped' : 'planned'
+  return putRecords(withoutMeasured(state, session), 'sessions', { ...reopened(session), status })
 }
 
 /** Stores an activity, finishes the session that it matches, and analyses it. */
