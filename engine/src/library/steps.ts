@@ -2,8 +2,7 @@ import type { RepeatStep, SingleStep, Sport, Step } from '../records'
 import { METRES_PER_YARD } from '../units'
 import { DEFAULT_PACES } from './paces'
 import type { Paces } from './paces'
-import { RUN_ZONES, SWIM_ZONES } from './zones'
-import type { Band } from './zones'
+import { middle, RUN_ZONES, SWIM_ZONES } from './zones'
 
 export const SECONDS_PER_REP = 3
 /** Drills and kicking are slower than whole-stroke swimming at the same effort. */
@@ -11,8 +10,6 @@ const DRILL_SLOWDOWN = 1.3
 const BIKE_METRES_PER_SEC = 7.5
 const LONGEST_SPRINT_SEC = 20
 const LONGEST_SWIM_SPRINT_M = 25
-
-const middle = ([low, high]: Band) => (low + high) / 2
 
 export function isRepeat(step: Step): step is RepeatStep {
   return 'repeat' in step

@@ -3,6 +3,8 @@ import type { Paces } from './paces'
 
 export type Band = readonly [low: number, high: number]
 
+export const middle = ([low, high]: Band): number => (low + high) / 2
+
 export const ZONES: readonly Zone[] = [1, 2, 3, 4, 5]
 
 export const ZONE_NAMES: Record<Zone, string> = {

@@ -231,3 +231,26 @@ describe('a week’s sentence', () => {
     expect(reasonNow(athlete)).toBe('A deload at 60% of the 3 h that your recent training supports.')
   })
 })
+
+test.each([
+  [1200, 40, ['run-test-1']],
+  [1200, 30, []],
+  [1500, 40, []],
+])(
+  'a 5K in %i seconds is tested again on days of %i minutes only if the trial fits',
+  (timeSec, most, ids) => {
+    const availability = { mon: most, tue: most, wed: most, thu: most, sat: most, sun: most }
+    const athlete = onboardedAthlete({
+      profile: { weeklyHours: 4, availability },
+      goal: { distance: '10k' },
+      recentResult: { distanceM: 5000, timeSec },
+    })
+    const tests = new Set()
+    for (let week = 0; week < 16; week++) {
+      athlete.train(7)
+      for (const { templateId } of athlete.state.sessions)
+        if (templateId.startsWith('run-test')) tests.add(templateId)
+    }
+    expect([...tests]).toEqual(ids)
+  },
+)

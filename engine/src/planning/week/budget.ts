@@ -1,3 +1,4 @@
+import { middle, RUN_ZONES } from '../../library'
 import { isTriathlon } from '../../records'
 import type { TriDistance } from '../../records'
 import { LONG_RUN_CAP, LONG_RUN_NEEDED, longRunShare } from '../limits'
@@ -25,8 +26,7 @@ const LEARNING_TO_RUN = { swim: 0.25, bike: 0.39, run: 0.36 }
 /** In a smaller week, strength would take the place of a triathlete's second run or swim. */
 const TRI_STRENGTH_FROM_MINUTES = 200
 const LONGEST_RUN_KM = 34
-/** The middle of zone 2, against threshold speed. */
-const EASY_SPEED_SHARE = 0.825
+const EASY_SPEED_SHARE = middle(RUN_ZONES[2]) / 100
 const LONG_RIDE_CAP: Record<TriDistance, number> = {
   sprint: 120,
   olympic: 180,

@@ -1,19 +1,22 @@
 import { daysBetween } from '../../calendar'
+import { FAMILIES } from '../../library'
 import type { Sport } from '../../records'
+import { minutesRange } from '../../workout'
 import { monthsTrained } from '../experience'
 import type { Brief } from './brief'
 import type { PlanDay } from './days'
 
 const RETEST_WEEKS = 8
 const DAYS_CLEAR_OF_RACE = 9
-const SHORTEST_RUN_TEST = 45
+const RUN_TESTS = FAMILIES.get('run-test') ?? []
 const SHORTEST_BIKE_TEST = 35
 
 /** A test needs its whole warm-up and effort. It is a race effort, and the legs need time to get over it. */
 export function canTestOn({ state }: Brief, { date, minutes }: PlanDay, sport: Sport): boolean {
   const { raceDate } = state.goal
   const isClear = raceDate === null || daysBetween(date, raceDate) >= DAYS_CLEAR_OF_RACE
-  return isClear && minutes >= (sport === 'run' ? SHORTEST_RUN_TEST : SHORTEST_BIKE_TEST)
+  if (sport !== 'run') return isClear && minutes >= SHORTEST_BIKE_TEST
+  return isClear && RUN_TESTS.some((test) => minutesRange(test, state.profile).least <= minutes)
 }
 
 /** A test sets an unknown threshold by the third week, and checks a known one in the two weeks after a deload in the build. */
