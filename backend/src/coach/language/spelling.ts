@@ -51,7 +51,9 @@ function placeNames(): string[] {
   const names = [...countries, ...Intl.supportedValuesOf('timeZone')].join(' ').toLowerCase()
   return names.match(/[a-z]{4,}/g) ?? []
 }
-const PLACES = new Set(placeNames())
+let places: Set<string> | undefined
+/** Listing them takes 30 ms, so it waits for the first unknown word. */
+const isPlace = (word: string): boolean => (places ??= new Set(placeNames())).has(word)
 
 /** Whether a word is no ordinary English, and so is likeliest a name. */
 export const isName = (word: string): boolean => word.length > 2 && !COMMON.has(word) && !RARER.has(word)
@@ -142,7 +144,7 @@ export function standardWords(tokens: string[]): string[] {
   let typos = 0
   return tokens.map((token) => {
     let word = (Object.hasOwn(SLIPS, token) && SLIPS[token]) || token
-    const isTypo = isName(word) && !PLACES.has(word) && word.length <= LONGEST_RUN && /^[a-z]{3}/.test(word)
+    const isTypo = isName(word) && word.length <= LONGEST_RUN && /^[a-z]{3}/.test(word) && !isPlace(word)
     if (isTypo && typos++ < MOST_TYPOS) {
       word = unscrambled(word) ?? unglued(word) ?? nearestInVocabulary(word) ?? withLostLetter(word) ?? word
     }
