@@ -70,7 +70,8 @@ export class Athletes {
 
   /** The state as of now. With its `version` in the database, a cached state needs no further query. */
   async read(id: string, version?: string): Promise<Reading> {
-    const stored = this.cached(id, version) ?? (await this.database.snapshot(({ db }) => loadState(db, id)))
+    const stored =
+      this.cached(id, version) ?? (await this.database.snapshot((inside) => loadState(inside, id)))
     if (!stored) throw signedOut()
     this.cache.set(id, stored)
     const clock = clockAt(this.time.now(), stored.state.profile?.timezone)
@@ -89,7 +90,7 @@ export class Athletes {
     const writeId = key?.id ?? randomUUID()
     return this.database.write(async (transaction) => {
       const { db } = transaction
-      const stored = this.cached(id, await lockAthlete(transaction, id)) ?? (await loadState(db, id))
+      const stored = this.cached(id, await lockAthlete(transaction, id)) ?? (await loadState(transaction, id))
       if (!stored) throw signedOut()
       const now = this.time.now()
       const timezone = options.timezone ?? stored.state.profile?.timezone ?? 'UTC'

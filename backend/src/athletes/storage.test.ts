@@ -13,7 +13,7 @@ beforeEach(() => server.setClock(START))
 
 async function expectColdEqualsCached(athlete: TestClient) {
   const cached = await athlete.state()
-  expect((await loadState(database.db, cached.user.id))!.state).toEqual(cached)
+  expect((await loadState(database, cached.user.id))!.state).toEqual(cached)
   return cached
 }
 
@@ -48,6 +48,17 @@ test('text comes back from the tables as it was typed', async () => {
   expect(await expectColdEqualsCached(athlete)).toMatchObject({
     goal: { courseName },
     connections: [{ provider: courseName }],
+  })
+})
+
+test('stamps that release 0.1.0 stored load under their present keys', async () => {
+  const { user } = await (await server.onboard()).state()
+  const row = database.db.selectFrom('athletes').select('summary').where('id', '=', user.id)
+  const stamps = { 'session:date:added:2027-01-06': '2027-01-04T07:00:00.000Z' }
+  const summary = JSON.stringify({ ...JSON.parse((await row.executeTakeFirstOrThrow()).summary), stamps })
+  await database.db.updateTable('athletes').set({ summary }).where('id', '=', user.id).execute()
+  expect((await loadState(database, user.id))!.state.stamps).toEqual({
+    'session:date:added': '2027-01-04T07:00:00.000Z',
   })
 })
 

@@ -65,7 +65,7 @@ export function updateFor({ stored, widened = stored, after, today }: Change): {
     put: rowsOf(athleteId, name, changed[name]?.put ?? []),
     deletedKeys: deleted[name]?.removedKeys ?? [],
     retiredKeys: retired[name]?.removedKeys ?? [],
-  }))
+  })).filter(({ put, deletedKeys, retiredKeys }) => put.length + deletedKeys.length + retiredKeys.length > 0)
   if (stored.goal && stored.goal.id !== state.goal?.id) tables.push(archiving(stored.goal))
   const athlete = {
     revision: state.revision,

@@ -12,7 +12,7 @@ const recalculatedAt = async (now: string) => (await server.setClock(now)).recal
 
 /** Read from the tables, since a request would itself bring the state up to date. */
 async function activeWeek(id: string) {
-  const { state } = (await loadState(server.services.database.db, id))!
+  const { state } = (await loadState(server.services.database, id))!
   return state.weeks.find(({ status }) => status === 'active')?.weekStart
 }
 

@@ -21,7 +21,7 @@ function claimBatch({ database, time }: Services): Promise<Batch> {
     const now = time.now()
     const athletes = []
     for (const id of await claimDue(transaction, { now, until: now + RETRY_AFTER_MS, limit: BATCH })) {
-      athletes.push(await loadRows(transaction.db, id))
+      athletes.push(await loadRows(transaction, id))
     }
     return { athletes: athletes.filter((rows) => rows !== undefined), now }
   })

@@ -35,8 +35,9 @@ export const exportAccount = route({
   async handle(call) {
     const { athleteId, reply } = call
     const { clock } = await call.read()
-    const json = await call.services.database.snapshot(async ({ db }) => {
-      const stored = await loadState(db, athleteId)
+    const json = await call.services.database.snapshot(async (transaction) => {
+      const { db } = transaction
+      const stored = await loadState(transaction, athleteId)
       if (!stored) throw signedOut()
       const { writeIds, stamps, asOf, ...summary } = summaryOf(stored.state)
       // The records are stored as JSON, so years of them are joined as text, never parsed.

@@ -1,5 +1,6 @@
 import { COLLECTION_NAMES, emptyState, sortRecords } from '@coach/engine/records'
 import type { AthleteState, CollectionName, User } from '@coach/engine/records'
+import { withCurrentKeys } from '@coach/engine/writes'
 import type { AthleteRow, RecordRow, RecordTable } from '../../../db'
 
 export const TABLE_OF: Record<CollectionName, RecordTable> = {
@@ -59,6 +60,11 @@ export function stateFrom({ revision, version, ...json }: StateRows): StoredStat
   ])
   return {
     version,
-    state: { ...emptyState(summary.user), ...summary, ...Object.fromEntries(collections), revision },
+    state: withCurrentKeys({
+      ...emptyState(summary.user),
+      ...summary,
+      ...Object.fromEntries(collections),
+      revision,
+    }),
   }
 }

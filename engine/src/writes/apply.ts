@@ -19,7 +19,6 @@ import {
   swapUndone,
 } from './sessions'
 import { advance, settle } from './settle'
-import { withCurrentKeys } from './stamps'
 import { targetChanged } from './target'
 
 const HANDLERS: { [Type in WriteType]: Handler<Type> } = {
@@ -72,7 +71,7 @@ function handled<Type extends WriteType>(state: AthleteState, write: Write<Type>
     at: write.at < clock.now ? write.at : clock.now,
     day: write.day < clock.today ? write.day : clock.today,
   }
-  const current = advance(withCurrentKeys(state), clock)
+  const current = advance(state, clock)
   return { current, changed: HANDLERS[write.type](current, payload, context) }
 }
 

@@ -17,6 +17,7 @@ const MOST_OF_GONE_RECORDS = 200
 /** Release 0.1.0 put a day in the keys of episodes, and of sessions that the athlete added. */
 const FIRST_RELEASE_KEY = /^(session:\w+:.+):\d{4}-\d\d-\d\d$|^episode:\d{4}-\d\d-\d\d:(.+)$/
 
+/** For a state as it comes out of the database or a device's cache. */
 export function withCurrentKeys(state: AthleteState): AthleteState {
   if (!Object.keys(state.stamps).some((key) => FIRST_RELEASE_KEY.test(key))) return state
   const stamps: Stamps = {}
@@ -39,8 +40,7 @@ function dropStamps(state: AthleteState, keys: string[]): AthleteState {
  * A day's stamp goes two weeks after that day has left the window. A record's stamp stays with the record, and
  * after it for as long again as a day's. The others are few, and stay.
  */
-export function withoutOldStamps(stored: AthleteState, today: Day): AthleteState {
-  const state = withCurrentKeys(stored)
+export function withoutOldStamps(state: AthleteState, today: Day): AthleteState {
   const oldest = addDays(windowStart(today), -14)
   const ids = new Set<string>()
   for (const records of [state.sessions, state.episodes, state.efforts])

@@ -1,4 +1,5 @@
 import { stateSchema } from '@coach/engine/records'
+import { withCurrentKeys } from '@coach/engine/writes'
 import { combineSlices, configureStore } from '@reduxjs/toolkit'
 import type { Store } from '@reduxjs/toolkit'
 import {
@@ -38,7 +39,8 @@ export interface PersistedStore {
 async function migrate(stored: PersistedState): Promise<PersistedState> {
   if (stored?._persist.version !== CACHE_VERSION) return undefined
   const { cache: cached, ...rest } = stored as typeof stored & Partial<RootState>
-  return stateSchema.safeParse(cached?.state).success ? stored : rest
+  if (!cached?.state || !stateSchema.safeParse(cached.state).success) return rest
+  return Object.assign(rest, { cache: { ...cached, state: withCurrentKeys(cached.state) } })
 }
 
 /** The queue is not persisted here: redux-persist writes over a value that it failed to read. */

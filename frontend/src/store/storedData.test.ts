@@ -55,3 +55,13 @@ describe.each(readdirSync(FIXTURES))('the device data of %s', (file) => {
     expect(root.queue.writes.map(({ type }) => type)).toEqual(['checkedIn', 'sessionDone'])
   })
 })
+
+it('opens stamps that release 0.1.0 cached under their present keys', async () => {
+  const device = deviceFrom(readdirSync(FIXTURES)[0])
+  const stored = JSON.parse(device.disk.get(CACHE))
+  const cache = JSON.parse(stored.cache)
+  cache.state.stamps = { 'episode:2027-01-04:cold': '2027-01-04T07:00:00.000Z' }
+  device.disk.set(CACHE, JSON.stringify({ ...stored, cache: JSON.stringify(cache) }))
+  const { root } = await device.launch()
+  expect(root.cache.state.stamps).toEqual({ 'episode:end:cold': '2027-01-04T07:00:00.000Z' })
+})
