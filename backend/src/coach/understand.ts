@@ -1,3 +1,4 @@
+import { redFlagsIn } from '@coach/engine/athlete'
 import type { RedFlag } from '@coach/engine/athlete'
 import type { HealthEpisode } from '@coach/engine/records'
 import { GOAL_NOUN } from './goal/cues'
@@ -17,7 +18,6 @@ import { planIntent } from './plan/intent'
 import type { PlanIntent } from './plan/intent'
 import { subjectOf } from './plan/questions'
 import type { Subject } from './plan/questions'
-import { warningSignsIn } from './plan/warningSigns'
 import type { Situation } from './situation'
 
 type Ailment = HealthEpisode['kind']
@@ -100,7 +100,8 @@ function otherIntent(
 function read(typed: string, situation: Situation): Understanding {
   const message = parseMessage(typed)
   const ailment = ailmentIn(message)
-  const flags = warningSignsIn(typed, message)
+  // As typed for words that normalising drops, and normalised for typos.
+  const flags = redFlagsIn([typed, message.text])
   if (flags.length > 0) return { intent: { kind: 'redFlag', flags, ailment }, ailment, mentionedSec: null }
   const { judged, intent: timed, guess } = settle(message, situation)
   // A sore knee can be the reason for a day off. Sickness pauses the plan, whatever else is asked.
