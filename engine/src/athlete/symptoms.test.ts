@@ -1,15 +1,18 @@
 import { expect, it } from 'vitest'
 import { COMMON_SYMPTOMS, RED_FLAGS, redFlagAdvice, redFlagsIn } from '.'
 
-it('knows each red flag by its own label, at its own urgency', () => {
+it('knows each red flag by its own label, picked or typed, at its own urgency', () => {
   for (const flag of RED_FLAGS) {
-    expect(redFlagsIn([flag.label]), flag.label).toContainEqual(flag)
-    expect(redFlagsIn([flag.label])[0].urgency, flag.label).toBe(flag.urgency)
+    expect(redFlagsIn([flag.label])).toEqual([flag])
+    expect(redFlagsIn(flag.label.toLowerCase()), flag.label).toContainEqual(flag)
+    expect(redFlagsIn(flag.label.toLowerCase())[0].urgency, flag.label).toBe(flag.urgency)
   }
 })
 
 it('raises none for everyday symptoms, alone or together', () => {
-  expect(redFlagsIn(Object.values(COMMON_SYMPTOMS).flat())).toEqual([])
+  const picked = Object.values(COMMON_SYMPTOMS).flat()
+  expect(redFlagsIn(picked)).toEqual([])
+  expect(redFlagsIn(picked.map((label) => label.toLowerCase()))).toEqual([])
 })
 
 it.each([

@@ -16,7 +16,6 @@ export const COMMON_SYMPTOMS: Record<HealthEpisode['kind'], string[]> = {
   sick: ['Runny nose', 'Sore throat', 'Cough', 'Fever', 'Upset stomach', 'Aching all over'],
   injured: ['Sore muscle', 'Sore tendon', 'Joint pain', 'Back pain', 'Swelling', 'Blister or bruise'],
 }
-const HARMLESS = new Set(Object.values(COMMON_SYMPTOMS).flat())
 
 export interface RedFlag {
   label: string
@@ -25,9 +24,11 @@ export interface RedFlag {
 
 export const RED_FLAGS: readonly RedFlag[] = WORDINGS.map(([label, urgency]) => ({ label, urgency }))
 
+const PICKED = new Set([...Object.values(COMMON_SYMPTOMS).flat(), ...RED_FLAGS.map(({ label }) => label)])
+
 const patterns: RegExp[] = []
 
-/** Compiled at first use, which most starts of the app never reach. */
+/** Compiled for the first typed symptom, so most starts of the app compile none. */
 function patternOf(index: number): RegExp {
   return (patterns[index] ??= new RegExp(`\\b(?:${WORDINGS[index]?.slice(2).join('|')})\\b`, 'gm'))
 }
@@ -58,9 +59,12 @@ export function redFlagsIn(symptoms: string | readonly string[]): RedFlag[] {
   if (typeof symptoms === 'string') return redFlagsIn([symptoms])
   let flags = flagsBySymptoms.get(symptoms)
   if (!flags) {
-    const texts = [...new Set(symptoms.filter((symptom) => !HARMLESS.has(symptom)).map(plainText))]
+    const texts = [...new Set(symptoms.filter((symptom) => !PICKED.has(symptom)).map(plainText))]
     const forms = texts.map((text) => [text, text.replace(/,/g, ' ')] as const)
-    flags = RED_FLAGS.filter((_, index) => forms.some((form) => isReported(patternOf(index), ...form)))
+    flags = RED_FLAGS.filter(
+      ({ label }, index) =>
+        symptoms.includes(label) || forms.some((form) => isReported(patternOf(index), ...form)),
+    )
     flagsBySymptoms.set(symptoms, flags)
   }
   return flags

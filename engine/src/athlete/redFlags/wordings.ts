@@ -30,8 +30,8 @@ const VOMITING = 'vomit\\w*|puk\\w+|thr[eo]w(?:ing|n)? up|(?:been|being|was) sic
 const SWOLLEN = 'swell\\w*|swollen(?! glands)'
 
 /**
- * Each red flag with its medical and everyday wordings, as whole words of `plainText`, most urgent first. Each label
- * matches its own wordings, so picked and typed symptoms take one path. Hermes runs ES6 patterns and lookbehinds.
+ * Each red flag with its medical and everyday wordings, as whole words of `plainText`, most urgent first.
+ * They run on phones too, where Hermes supports ES6 patterns and lookbehinds.
  */
 export const WORDINGS: [label: string, urgency: Urgency, ...wordings: string[]][] = [
   [
