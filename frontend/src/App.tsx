@@ -12,6 +12,7 @@ import { ToastProvider } from './components/Toast'
 import { Navigation } from './navigation'
 import { reportCrash } from './platform/reportCrash'
 import { EngineWarmer } from './store/EngineWarmer'
+import { LullProvider } from './store/LullProvider'
 import { ReminderScheduler } from './store/ReminderScheduler'
 import { Snapshot } from './store/Snapshot'
 import { StoreProvider } from './store/StoreProvider'
@@ -42,20 +43,22 @@ export function App(): ReactElement {
         <ThemeProvider theme={elementsTheme}>
           <ErrorBoundary onError={showFailure}>
             <StoreProvider>
-              <ToastProvider>
-                {canDraw && (
-                  <Navigation
-                    theme={navigationTheme}
-                    linking={linking}
-                    documentTitle={documentTitle}
-                    onReady={SplashScreen.hide}
-                  />
-                )}
-                <ReminderScheduler />
-                <Snapshot isLive={false}>
-                  <EngineWarmer />
-                </Snapshot>
-              </ToastProvider>
+              <LullProvider>
+                <ToastProvider>
+                  {canDraw && (
+                    <Navigation
+                      theme={navigationTheme}
+                      linking={linking}
+                      documentTitle={documentTitle}
+                      onReady={SplashScreen.hide}
+                    />
+                  )}
+                  <Snapshot isLive={false}>
+                    <ReminderScheduler />
+                    <EngineWarmer />
+                  </Snapshot>
+                </ToastProvider>
+              </LullProvider>
             </StoreProvider>
           </ErrorBoundary>
         </ThemeProvider>

@@ -1,9 +1,10 @@
 import { useDeferredValue } from 'react'
 import type { ReactNode } from 'react'
+import { Deferred } from '../store/Snapshot'
 
 /** For what a phone shows only after scrolling. It is drawn, and redrawn, just after what is in sight. */
 export function BelowFold({ children }: { children: ReactNode }): ReactNode {
-  return useDeferredValue(children, null)
+  return <Deferred>{children}</Deferred>
 }
 
 /** For a long list in a scrolled screen. The first `inSight` rows are drawn at once, and the rest just after. */

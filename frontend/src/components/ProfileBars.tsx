@@ -1,4 +1,5 @@
 import { flattenSteps, MIDDLING_PACES, stepSeconds, ZONE_NAMES, ZONES } from '@coach/engine/library'
+import { isSame } from '@coach/engine/records'
 import type { Sport, Step, Zone } from '@coach/engine/records'
 import { memo } from 'react'
 import type { ReactElement } from 'react'
@@ -55,4 +56,4 @@ function Bars({ steps, sport, height = 56, decorative }: Props): ReactElement {
   )
 }
 
-export const ProfileBars = memo(Bars)
+export const ProfileBars = memo(Bars, isSame)

@@ -1,7 +1,9 @@
 import { isRepeat } from '@coach/engine/library'
+import { isSame } from '@coach/engine/records'
 import type { Sport, Step } from '@coach/engine/records'
 import { formatPoolTotal, sectionsOf } from '@coach/engine/workout'
 import type { Display } from '@coach/engine/workout'
+import { memo } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { useAthlete } from '../store/hooks'
@@ -48,10 +50,10 @@ function Rows({ steps, sport, display }: Props & { display: Display }): ReactEle
   )
 }
 
-export function StepList({ steps, sport }: Props): ReactElement {
-  const { profile } = useAthlete()
+/** Each write works the steps out anew, and most leave them as they were. */
+const Sections = memo(function Sections({ steps, sport, display }: Props & { display: Display }) {
   const sections = sectionsOf(steps)
-  const total = formatPoolTotal(steps, sport, profile.pool)
+  const total = formatPoolTotal(steps, sport, display.pool)
   return (
     <Stack gap={space.lg}>
       <LongList inSight={SECTIONS_IN_SIGHT}>
@@ -62,13 +64,18 @@ export function StepList({ steps, sport }: Props): ReactElement {
                 {section.name}
               </Caption>
             )}
-            <Rows steps={section.steps} sport={sport} display={profile} />
+            <Rows steps={section.steps} sport={sport} display={display} />
           </Stack>
         ))}
       </LongList>
       {total && <Caption bold>{`In all: ${total}`}</Caption>}
     </Stack>
   )
+}, isSame)
+
+export function StepList(props: Props): ReactElement {
+  const { units, pool } = useAthlete().profile
+  return <Sections {...props} display={{ units, pool }} />
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,5 @@
 import { formatDay } from '@coach/engine/calendar'
 import { useNavigation } from '@react-navigation/native'
-import moment from 'moment'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -25,7 +24,7 @@ export function TabHeader({ title }: { title?: string }): ReactElement {
       <Row style={styles.row}>
         <Grow>
           <Title aria-level={1} tone="light">
-            {title ?? greetingAt(moment(now).hour())}
+            {title ?? greetingAt(new Date(now).getHours())}
           </Title>
           <Caption tone="light" numberOfLines={1}>
             {goalLine(goal, today) ?? formatDay(today)}

@@ -2,16 +2,17 @@ import { useEffect } from 'react'
 import { useToast } from '../components/Toast'
 import { pushService } from '../services/push'
 import { useRuntime, useStoreSelector } from './context'
+import { useAthleteOrNull, useClock } from './hooks'
 import { plannedReminders } from './reminders'
 import { localTime } from './time'
 
 /** Keeps the scheduled reminders in step with the plan, and shows one when its hour has come. */
 export function ReminderScheduler(): null {
   const { select } = useRuntime()
-  const athlete = useStoreSelector(select.athlete)
-  const today = useStoreSelector(select.today)
+  const athlete = useAthleteOrNull()
+  const { now, today } = useClock()
   const hours = useStoreSelector((root) => root.preferences.reminders)
-  const hour = useStoreSelector((root) => localTime(root.view.nowMs, select.timezone(root)).hour)
+  const { hour } = localTime(Date.parse(now), useStoreSelector(select.timezone))
   const toast = useToast()
 
   useEffect(() => pushService.onMessage(({ text }) => toast(text)), [toast])

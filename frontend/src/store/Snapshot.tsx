@@ -1,37 +1,52 @@
 import type { AthleteState, Clock, Day } from '@coach/engine/records'
-import { createContext, startTransition, useEffect, useMemo, useState } from 'react'
+import { createContext, startTransition, useContext, useDeferredValue, useEffect, useState } from 'react'
 import type { ReactElement, ReactNode } from 'react'
 import { useRuntime, useStoreSelector } from './context'
-
-const CATCH_UP_MS = 500
+import { LullContext } from './LullProvider'
 
 export const AthleteContext = createContext<AthleteState | null>(null)
 export const ClockContext = createContext<Clock | null>(null)
 export const TodayContext = createContext<Day | null>(null)
 
-/**
- * Hands the athlete and the time to its children. Unless it `isLive`, it does so a moment later and in the background,
- * so that a tap renders only what is on show and the next tap can interrupt the rest.
- */
-export function Snapshot({ isLive, children }: { isLive: boolean; children: ReactNode }): ReactElement {
-  const { select } = useRuntime()
-  const athlete = useStoreSelector(select.athlete)
-  const clock = useStoreSelector(select.clock)
-  const latest = useMemo(() => ({ athlete, clock }), [athlete, clock])
-  const [shown, setShown] = useState(latest)
-  if (isLive && shown !== latest) setShown(latest)
+interface Props {
+  athlete: AthleteState | null
+  clock: Clock | null
+  children: ReactNode
+}
 
-  useEffect(() => {
-    if (shown === latest) return
-    const timer = setTimeout(() => startTransition(() => setShown(latest)), CATCH_UP_MS)
-    return () => clearTimeout(timer)
-  }, [shown, latest])
-
+function Provide({ athlete, clock, children }: Props): ReactElement {
   return (
-    <AthleteContext value={shown.athlete}>
-      <ClockContext value={shown.clock}>
-        <TodayContext value={shown.clock.today}>{children}</TodayContext>
+    <AthleteContext value={athlete}>
+      <ClockContext value={clock}>
+        <TodayContext value={clock && clock.today}>{children}</TodayContext>
       </ClockContext>
     </AthleteContext>
   )
+}
+
+/**
+ * Hands the athlete and the time to its children. Unless it `isLive`, it does so in the next lull and in the background,
+ * so that a tap renders only what is on show and the next tap can interrupt the rest.
+ */
+export function Snapshot({ isLive, children }: { isLive: boolean; children: ReactNode }): ReactElement {
+  const { store, select } = useRuntime()
+  const lull = useContext(LullContext)
+  const live = useStoreSelector((root) => (isLive ? select.snapshot(root) : null))
+  const [shown, setShown] = useState(() => select.snapshot(store.getState()))
+  if (live && shown !== live) setShown(live)
+
+  useEffect(() => {
+    if (isLive) return
+    if (shown !== select.snapshot(store.getState())) lull?.request()
+    return lull?.subscribe(() => startTransition(() => setShown(select.snapshot(store.getState()))))
+  }, [isLive, shown, lull, store, select])
+
+  return <Provide {...shown}>{children}</Provide>
+}
+
+/** Its children, and the athlete and the time that they read, follow just after what is around them. */
+export function Deferred({ children }: { children: ReactNode }): ReactNode {
+  const athlete = useContext(AthleteContext)
+  const clock = useContext(ClockContext)
+  return useDeferredValue(<Provide {...{ athlete, clock }}>{children}</Provide>, null)
 }

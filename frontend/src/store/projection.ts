@@ -18,12 +18,9 @@ function applied(state: AthleteState, write: QueuedWrite, today: Day): AthleteSt
   return trimState(applyWrite(state, write, { now: write.at, today }), today)
 }
 
-/** Keeps the identity of every record that has not changed, and of the whole if none has. */
-function reusing(old: AthleteState | null, state: AthleteState): AthleteState {
-  if (!old) return state
-  const shared = copyWithStructuralSharing(old, state)
-  const keys = Object.keys(shared) as (keyof AthleteState)[]
-  return keys.every((key) => BOOKKEEPING.includes(key) || shared[key] === old[key]) ? old : shared
+function looksTheSame(old: AthleteState, state: AthleteState): boolean {
+  const keys = Object.keys(state) as (keyof AthleteState)[]
+  return keys.every((key) => BOOKKEEPING.includes(key) || state[key] === old[key])
 }
 
 /** The state that screens show: the server's last, brought up to today, with the writes that it lacks on top. */
@@ -33,11 +30,15 @@ export class Projection {
 
   constructor(private readonly onFault: (error: unknown) => void) {}
 
+  /** Keeps the identity of every record that has not changed, and of the whole if none has. */
   of(server: AthleteState | null, writes: QueuedWrite[], clock: Clock): AthleteState | null {
     if (!server) return (this.replay = this.shown = null)
-    const { state } = this.replayed(server, writes, clock)
-    if (this.shown?.from !== state)
-      this.shown = { from: state, state: reusing(this.shown?.state ?? null, state) }
+    const replay = this.replayed(server, writes, clock)
+    if (this.shown?.from === replay.state) return this.shown.state
+    const old = this.shown?.state
+    // The next write starts from the shared records, so that it too is compared by identity.
+    const state = (replay.state = copyWithStructuralSharing(old, replay.state))
+    this.shown = { from: state, state: old && looksTheSame(old, state) ? old : state }
     return this.shown.state
   }
 

@@ -10,17 +10,12 @@ export interface Selectors {
   today(root: RootState): Day
   athlete(root: RootState): AthleteState | null
   clock(root: RootState): Clock
+  snapshot(root: RootState): { athlete: AthleteState | null; clock: Clock }
 }
 
 /** Null while the cache is empty or, just after a start, not yet known to be this account's. */
 export function selectServerState({ account, cache }: RootState): AthleteState | null {
   return cache.state?.user.id === account.userId ? cache.state : null
-}
-
-export function selectUnsent({ queue, cache }: RootState): QueuedWrite[] {
-  return queue.writes.filter(
-    ({ id }) => !queue.acknowledgedIds.includes(id) && !cache.state?.writeIds.includes(id),
-  )
 }
 
 const selectWrites = (root: RootState): QueuedWrite[] => root.queue.writes
@@ -33,6 +28,15 @@ const LAST_ONLY = {
   argsMemoize: lruMemoize,
   devModeChecks: { inputStabilityCheck: 'never', identityFunctionCheck: 'never' },
 } as const
+
+export const selectUnsent: (root: RootState) => QueuedWrite[] = selectLast(
+  [selectWrites, (root) => root.queue.acknowledgedIds, (root) => root.cache.state?.writeIds],
+  (writes, acknowledgedIds, storedIds = []) => {
+    const sent = new Set([...acknowledgedIds, ...storedIds])
+    return writes.filter(({ id }) => !sent.has(id))
+  },
+  LAST_ONLY,
+)
 
 export function createSelectors(projection: Projection): Selectors {
   const timezone = selectLast(
@@ -54,5 +58,6 @@ export function createSelectors(projection: Projection): Selectors {
     LAST_ONLY,
   )
   const clock = selectLast([now, today], (instant, day) => ({ now: instant, today: day }), LAST_ONLY)
-  return { timezone, today, athlete, clock }
+  const snapshot = selectLast([athlete, clock], (state, time) => ({ athlete: state, clock: time }), LAST_ONLY)
+  return { timezone, today, athlete, clock, snapshot }
 }

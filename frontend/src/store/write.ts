@@ -1,5 +1,6 @@
 import { parseOrRefuse, QUEUED_PAYLOADS, Refusal } from '@coach/engine/records'
 import type { AthleteState, Payload, QueuedWriteType } from '@coach/engine/records'
+import { SHOULD_AUTOBATCH } from '@reduxjs/toolkit'
 import type { QueuedWrite } from '../services/writes'
 import type { Core } from './core'
 import type { QueueStorage } from './queueStorage'
@@ -46,7 +47,8 @@ export async function storeWrites(core: Core, queue: QueueStorage, ...writes: Qu
 export function queueWrite(core: Core, type: QueuedWriteType, input: QueuedWrite['payload']): WriteResult {
   const { store, select, queue, device } = core
   const seenByAthlete = select.athlete(store.getState())
-  store.dispatch(clockRead({ nowMs: device.now() }))
+  // Subscribers hear of the time together with the write.
+  store.dispatch({ ...clockRead({ nowMs: device.now() }), meta: { [SHOULD_AUTOBATCH]: true } })
   const root = store.getState()
   const server = selectServerState(root)
   if (!queue || !server) return refused('Sign in to make this change.')
