@@ -16,7 +16,7 @@ export function Finish({ session }: { session: PlannedSession }): ReactElement {
   const payload = { sessionId: session.id }
   const reopen = () => {
     close()
-    change('sessionReopened', payload, 'Back in your plan')
+    change('sessionReopened', payload, session.status === 'done' ? 'Marked as not done' : 'Back in your plan')
   }
 
   if (session.status === 'skipped')
@@ -35,7 +35,7 @@ export function Finish({ session }: { session: PlannedSession }): ReactElement {
           destructive
           visible={asking === 'undo'}
           title="Mark as not done?"
-          message="The session goes back into your plan. What you entered for it is removed. An imported activity stays, as unplanned training."
+          message="What you entered for this session is removed. An imported activity stays, as unplanned training."
           confirmTitle="Yes, it’s not done"
           onConfirm={reopen}
           onCancel={close}
