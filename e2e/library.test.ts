@@ -182,14 +182,29 @@ test('out of sight the list draws no more cards, and it comes back where it was'
   const offset = () =>
     list.evaluate((main) => Math.max(...[...main.querySelectorAll('div')].map((div) => div.scrollTop)))
   await expect.poll(offset).toBe(3000)
+  await expect.poll(() => cards.count()).toBeGreaterThan(20)
+  const drawn = await cards.count()
+  expect(drawn).toBeLessThan(40)
 
   await press('Settings')
   await app.sees('does not replace medical')
-  expect(await cards.count()).toBeLessThan(30)
+  expect(await cards.count()).toBe(drawn)
   await press('Close')
   await app.sees(EVERYTHING)
   await expect.poll(offset).toBe(3000)
-  expect(await cards.count()).toBeLessThan(30)
+  expect(await cards.count()).toBe(drawn)
+})
+
+test('a jump to the end of the list shows its last family, and a filter starts it from the top', async () => {
+  const { app, press, cards } = await openLibrary()
+  await app.sees(EVERYTHING)
+  await expect.poll(() => cards.count()).toBeGreaterThan(5)
+  await cards.first().hover()
+  await app.page.mouse.wheel(0, 100_000)
+  await expect.poll(() => cards.count()).toBe(FAMILIES.size)
+  await press('Run')
+  await expect.poll(() => cards.count()).toBeLessThan(10)
+  await expect.poll(async () => (await cards.first().boundingBox()).y).toBeGreaterThan(0)
 })
 
 test('a link to an unknown session leads back to the library', async () => {

@@ -5,13 +5,13 @@ const { getDefaultConfig } = require('expo/metro-config')
 const config = getDefaultConfig(__dirname)
 
 const ICON_SET = /^@?react-native-vector-icons\//
-const WEB_PRIMITIVE = /^react-native-web\/dist\/exports\/(View|Text)$/
+const WEB_PRIMITIVE = /^react-native-web\/dist\/exports\/(View|Text|ScrollView|KeyboardAvoidingView)$/
 const PLAIN = join(__dirname, 'src/platform/plain')
 
 function redirected(name, importer) {
   // RNEUI asks for every icon font that it knows. The app ships one.
   if (ICON_SET.test(name)) return '@expo/vector-icons/MaterialCommunityIcons'
-  // On the web, every view and text goes through a quicker stand-in, which alone imports the real one.
+  // On the web, each of these goes through a quicker stand-in, which alone imports the real one.
   const primitive = WEB_PRIMITIVE.exec(name)?.[1]
   return primitive && !importer.startsWith(PLAIN) ? join(PLAIN, primitive) : name
 }

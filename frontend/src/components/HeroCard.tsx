@@ -4,7 +4,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { colors, CONTENT_WIDTH, radius, shadow, space } from '../theme'
 import { Action } from './Action'
 import type { Offer } from './Action'
-import { Scene } from './Scene'
+import { NextFrame } from './NextFrame'
+import { Scene, sceneFrame } from './Scene'
 import { Body, Caption, Title } from './Text'
 import { unbroken } from './unbroken'
 import { useIsNarrow } from './useIsNarrow'
@@ -26,7 +27,9 @@ export function HeroCard({ sport, eyebrow, title, detail, action, children }: Pr
   const width = Math.min(useWindowDimensions().width, CONTENT_WIDTH) - 2 * space.lg
   return (
     <View style={[styles.card, { minHeight: width * LOWEST_SHARE }]}>
-      <Scene sport={sport} />
+      <NextFrame>
+        <Scene sport={sport} />
+      </NextFrame>
       <View style={styles.words}>
         <Caption bold tone="light" style={styles.eyebrow}>
           {eyebrow}
@@ -44,13 +47,13 @@ export function HeroCard({ sport, eyebrow, title, detail, action, children }: Pr
 
 const styles = StyleSheet.create({
   card: {
+    ...sceneFrame,
     ...shadow,
     justifyContent: 'space-between',
     gap: space.lg,
     padding: space.lg,
     borderRadius: radius.card,
     backgroundColor: colors.dark,
-    overflow: 'hidden',
   },
   words: { maxWidth: '68%', marginRight: 100, gap: space.xs },
   eyebrow: { textTransform: 'uppercase', letterSpacing: 0.8 },

@@ -1,6 +1,7 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons'
 import type { ReactElement } from 'react'
-import { StyleSheet, Text } from 'react-native'
+import { StyleSheet } from 'react-native'
+import { textOf } from '../platform/primitives'
 import { colors } from '../theme'
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap
@@ -16,11 +17,12 @@ interface Props {
 /** Decoration only: screen readers skip it, so put a word or a label beside it. */
 export function Icon({ name, size = 22, color = colors.muted }: Props): ReactElement {
   // The library's own component is three deep, and each one asks again whether the font has loaded.
-  return (
-    <Text aria-hidden allowFontScaling={false} style={[styles.glyph, { fontSize: size, color }]}>
-      {String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name]))}
-    </Text>
-  )
+  return textOf({
+    'aria-hidden': true,
+    allowFontScaling: false,
+    style: [styles.glyph, { fontSize: size, color }],
+    children: String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name])),
+  })
 }
 
 const styles = StyleSheet.create({

@@ -2,6 +2,7 @@ import type { Sport } from '@coach/engine/records'
 import { useId } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
+import type { ViewStyle } from 'react-native'
 import { Circle, Defs, G, LinearGradient, Path, Rect, Stop, Svg } from '../platform/svg'
 import { colors, SCENE_COLORS } from '../theme'
 
@@ -93,6 +94,9 @@ export function Scene({ sport }: { sport: Sport }): ReactElement {
     </View>
   )
 }
+
+/** For the view that a scene fills. */
+export const sceneFrame = { position: 'relative', zIndex: 0, overflow: 'hidden' } satisfies ViewStyle
 
 const styles = StyleSheet.create({
   behind: { ...StyleSheet.absoluteFill, zIndex: -1 },

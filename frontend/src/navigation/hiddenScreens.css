@@ -3,7 +3,7 @@
  * it leaves a covered tab within reach of the keyboard. This keeps both laid out, unseen and out of reach.
  */
 
-#root div[aria-hidden='true']:has(main) {
+#root div[aria-hidden='true']:not(.plain-text, main *) {
   display: flex !important;
   content-visibility: hidden;
   /* It is inherited, so a change would restyle the whole screen. */
@@ -11,7 +11,7 @@
 }
 
 @supports not (content-visibility: hidden) {
-  #root div[aria-hidden='true']:has(main) {
+  #root div[aria-hidden='true']:not(.plain-text, main *) {
     visibility: hidden;
   }
 }

@@ -24,19 +24,29 @@ export const ATTRIBUTES = new Map<string, string | null>([
 // On the web, `StyleSheet` is also the function that turns styles into class names and an inline rest.
 const compile = StyleSheet as unknown as (styles: unknown[]) => [string, object | null]
 
-/** The answer for one list of styles, and the way to the lists that go on from it. */
+/** The answer for one list of styles, and the ways to the lists that go on from it. */
 interface Known {
   compiled?: ReturnType<typeof compile>
-  after?: WeakMap<object, Known>
+  byObject?: WeakMap<object, Known>
+  /** For a style that is made anew at each render, as all of RNEUI's are. */
+  byText?: Map<string, Known>
 }
 const known: Known = {}
+const MOST_TEXTS = 500
+
+function lookUpText(from: Known, text: string): Known {
+  if (!from.byText || from.byText.size > MOST_TEXTS) from.byText = new Map()
+  let next = from.byText.get(text)
+  if (!next) from.byText.set(text, (next = {}))
+  return next
+}
 
 function lookUp(from: Known, style: unknown): Known {
   if (!style) return from
   if (Array.isArray(style)) return style.reduce<Known>(lookUp, from)
-  from.after ??= new WeakMap()
-  let next = from.after.get(style)
-  if (!next) from.after.set(style, (next = {}))
+  from.byObject ??= new WeakMap()
+  let next = from.byObject.get(style)
+  if (!next) from.byObject.set(style, (next = lookUpText(from, JSON.stringify(style))))
   return next
 }
 

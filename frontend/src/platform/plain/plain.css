@@ -38,6 +38,19 @@
   font: inherit;
 }
 
+/* Each positioned box is a layer to paint and hit-test. In a screen, the parent of an absolute view asks to be one. */
+:where(main .plain-view, [role='dialog'] .plain-scroll .plain-view) {
+  position: static;
+  z-index: auto;
+}
+
+.plain-scroll {
+  position: relative;
+  z-index: 0;
+  flex: 1 1 auto;
+  overflow: hidden auto;
+}
+
 :where(.plain-tappable) {
   position: static;
   z-index: auto;

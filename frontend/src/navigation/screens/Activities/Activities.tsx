@@ -10,11 +10,10 @@ import { DeleteActivity } from './DeleteActivity'
 import { ImportCard } from './ImportCard'
 import { useOlderActivities } from './useOlderActivities'
 
-export function Activities(): ReactElement {
+function History(): ReactElement {
   const state = useAthlete()
   const older = useOlderActivities()
   const toast = useToast()
-  const isOpen = useNextFrame(true, false)
   const [doomed, setDoomed] = useState<Activity | null>(null)
   const activities = [...[...state.activities].reverse(), ...older.activities]
   const analyses = new Map(
@@ -48,13 +47,13 @@ export function Activities(): ReactElement {
   }
 
   return (
-    <Screen scroll={false} padded={false}>
+    <>
       <FlatList
-        data={isOpen ? activities : []}
+        data={activities}
         keyExtractor={({ id }) => id}
         contentContainerStyle={styles.list}
         ListHeaderComponent={<ImportCard onImported={older.reload} />}
-        ListFooterComponent={isOpen ? footer : null}
+        ListFooterComponent={footer}
         renderItem={({ item, index }) => (
           <ActivityRow
             activity={item}
@@ -72,6 +71,16 @@ export function Activities(): ReactElement {
           onCancel={() => setDoomed(null)}
         />
       )}
+    </>
+  )
+}
+
+/** The screen opens with its top. The list and its call to the server follow. */
+export function Activities(): ReactElement {
+  const isOpen = useNextFrame(true, false)
+  return (
+    <Screen scroll={false} padded={!isOpen}>
+      {isOpen ? <History /> : <ImportCard />}
     </Screen>
   )
 }

@@ -38,7 +38,7 @@ function FileRow({ name, progress, result }: FileImport): ReactElement {
   )
 }
 
-export function ImportCard({ onImported }: { onImported: () => void }): ReactElement {
+export function ImportCard({ onImported }: { onImported?: () => void }): ReactElement {
   const { files, isBusy, pickFiles } = useImports(onImported)
   const toast = useToast()
   const pick = () =>

@@ -1,11 +1,9 @@
 import type { FamilyListing, Listing } from '@coach/engine/advice'
 import type { SessionTemplate } from '@coach/engine/records'
-import { useScrollToTop } from '@react-navigation/native'
-import { FlashList } from '@shopify/flash-list'
-import type { FlashListRef } from '@shopify/flash-list'
-import { useCallback, useEffect, useRef, useState } from 'react'
+import { useCallback, useState } from 'react'
 import type { ReactElement } from 'react'
-import { Platform, StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
+import { CardList } from '../../../components/CardList'
 import { space } from '../../../theme'
 import { FamilyCard } from './FamilyCard'
 
@@ -19,14 +17,12 @@ interface Props {
   onOpen: (listing: Listing) => void
 }
 
-/** How far past the screen cards are drawn. Each one costs time at every keystroke. */
-const DRAW_AHEAD = 150
-/** A screenful, so that the first drawing is measured once. */
-const FIRST_BATCH = { initialDrawBatchSize: 4 }
-const NO_ANCHORING = { disabled: true }
+const CARD_HEIGHT = 148
+/** The header, the search, the filters and the tab bar. */
+const AROUND_THE_LIST = 270
 
 export function FamilyList({ families, asked, suited, favourites, empty, onOpen }: Props): ReactElement {
-  const list = useRef<FlashListRef<FamilyListing>>(null)
+  const { height } = useWindowDimensions()
   const [expanded, setExpanded] = useState<string[]>([])
   const toggle = useCallback(
     (family: string) =>
@@ -35,17 +31,11 @@ export function FamilyList({ families, asked, suited, favourites, empty, onOpen 
       ),
     [],
   )
-  const isScrolled = useRef(false)
-  useScrollToTop(list)
-  useEffect(() => {
-    if (isScrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false })
-  }, [asked])
 
   return (
-    <FlashList
-      ref={list}
-      data={families}
-      renderItem={({ item }) => (
+    <CardList
+      items={families}
+      cardOf={(item) => (
         <FamilyCard
           {...item}
           suited={suited}
@@ -55,15 +45,11 @@ export function FamilyList({ families, asked, suited, favourites, empty, onOpen 
           onOpen={onOpen}
         />
       )}
-      ListEmptyComponent={empty}
-      onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
-      drawDistance={DRAW_AHEAD}
-      overrideProps={FIRST_BATCH}
-      maintainVisibleContentPosition={NO_ANCHORING}
-      keyboardShouldPersistTaps="handled"
-      // The web takes any scroll for a drag, also the jump to the top while typing.
-      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-      contentContainerStyle={styles.cards}
+      cardHeight={CARD_HEIGHT}
+      inSight={Math.max(1, Math.ceil((height - AROUND_THE_LIST) / CARD_HEIGHT))}
+      asked={asked}
+      empty={empty}
+      contentStyle={styles.cards}
     />
   )
 }

@@ -47,10 +47,10 @@ export function Race(): ReactElement {
         <>
           <TargetPanel state={state} today={today} />
           <RacePlanLink />
-          <ForecastPanel state={state} />
         </>
       )}
       <BelowFold>
+        {!isOver && <ForecastPanel state={state} />}
         <ConsistencyPanel score={state.consistency} />
         {!isOver && <HistoryPanel state={state} />}
       </BelowFold>

@@ -140,7 +140,7 @@ export function TargetScale({ state, today, targetSec }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  marker: { flexDirection: 'row', zIndex: 1 },
+  marker: { position: 'relative', flexDirection: 'row', zIndex: 1 },
   flag: {
     paddingHorizontal: space.sm,
     paddingVertical: 2,

@@ -14,7 +14,7 @@ import {
   Stack,
   Title,
 } from '../../../components'
-import { Scene } from '../../../components/Scene'
+import { Scene, sceneFrame } from '../../../components/Scene'
 import { useAccount } from '../../../store/hooks'
 import type { Refused } from '../../../store/hooks'
 import { colors, radius, space } from '../../../theme'
@@ -129,7 +129,7 @@ export function Welcome(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  cover: { minHeight: 184, padding: space.lg, borderRadius: radius.card, overflow: 'hidden' },
+  cover: { ...sceneFrame, minHeight: 184, padding: space.lg, borderRadius: radius.card },
   pitch: { maxWidth: '70%', marginRight: 96 },
   error: {
     padding: space.md,

@@ -3,7 +3,7 @@ import type { Profile } from '@coach/engine/records'
 import { capitalised } from '@coach/engine/units'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Choices, Panel } from '../../../../components'
+import { Choices, NextFrame, Panel } from '../../../../components'
 import { useAthlete } from '../../../../store/hooks'
 import { space } from '../../../../theme'
 import { AvailabilityFields } from '../../Onboarding/fields/AvailabilityFields'
@@ -65,13 +65,15 @@ export function TrainingPanel(): ReactElement {
           </>
         )}
       </ProfileRow>
-      <ThresholdsRow />
-      {profile.sport === 'tri' && (
-        <FiguresRow icon="scale-bathroom" title="Weight" names={['weightKg']} whenUnknown="Not set" />
-      )}
-      <View style={styles.switch}>
-        <OffSeasonSwitch />
-      </View>
+      <NextFrame>
+        <ThresholdsRow />
+        {profile.sport === 'tri' && (
+          <FiguresRow icon="scale-bathroom" title="Weight" names={['weightKg']} whenUnknown="Not set" />
+        )}
+        <View style={styles.switch}>
+          <OffSeasonSwitch />
+        </View>
+      </NextFrame>
     </Panel>
   )
 }

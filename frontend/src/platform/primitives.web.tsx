@@ -1,0 +1,2 @@
+export { default as textOf } from './plain/Text'
+export { default as viewOf } from './plain/View'
