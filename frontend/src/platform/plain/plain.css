@@ -51,6 +51,13 @@
   overflow: hidden auto;
 }
 
+/* A change inside a screen then lays out nothing around it. A flex item can't be such a boundary. */
+main > .plain-scroll {
+  position: absolute;
+  inset: 0;
+  contain: strict;
+}
+
 :where(.plain-tappable) {
   position: static;
   z-index: auto;
