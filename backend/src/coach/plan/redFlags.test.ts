@@ -49,6 +49,13 @@ const FLAGGED = {
 }
 
 const NOT_PLAINLY_DENIED = [
+  'no more chest pain after I stopped running',
+  'I no longer have chest pain',
+  'my chest no longer hurts',
+  "my chest doesn't hurt anymore",
+  'no chest pain now',
+  'no chest pain since I sat down',
+  'No got chest pain at 5k',
   "I can't say my chest doesn't hurt",
   "I'd be lying if I said I had no chest pain",
   'I wish I had no chest pain',
@@ -94,7 +101,6 @@ const ASIDES = [
   "my chest doesn't hurt",
   'My chest does not hurt at all.',
   "chest isn't tight",
-  'my chest no longer hurts',
   'no pain in my chest',
   "I don't feel any chest pain",
   'no chest pain or shortness of breath',

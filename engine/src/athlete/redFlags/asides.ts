@@ -7,8 +7,8 @@ export interface Mention {
   after: string
 }
 
-const DENIAL =
-  '\\b(?:no|not(?<!can not|could not)|without|no longer)(?: (?:have|had|got|been|feel|felt|any|more|a))*'
+/** "No more" and "no longer" deny nothing: a pain that has passed still needs a doctor. */
+const DENIAL = '\\b(?:no|without|not(?<!can not|could not)(?: (?:have|had|got|been|feel|felt))*)(?: any| a)?'
 const DENIED_BEFORE = new RegExp(`${DENIAL}(?: (?:chest |sore )?\\w+ n?or(?: any| a)?)? $`)
 /** "Chest does not hurt" and "cough, no blood". In a few wordings, such as "no energy", the lack is the symptom. */
 const DENIED_WITHIN = new RegExp(`${DENIAL} (?:at |in )?(?!period|energy|reason|trying|meaning|dieting)\\w+$`)
@@ -18,7 +18,7 @@ const DOUBT =
   /\b(?:not|never|hardly|barely|rarely|unable|hard|impossible|struggl\w+|doubt|wish|hope|want|like|love|if|whether|why|how|when|pretend\w*|lie|lied|lying|say|said|told|thought|used)\b/
 /** So can what follows it, in its clause or later. */
 const LIMITED =
-  /^[\w ]*\b(?:like|this bad|so bad|as bad|as much|much|that|before|yesterday|earlier|last|at rest|at first|usually|normally|when|while|if|always|all the time)\b/
+  /^[\w ]*\b(?:like|this bad|so bad|as bad|as much|much|that|before|yesterday|earlier|last|at rest|at first|usually|normally|when|while|if|always|all the time|any ?more|any longer|now|today|again|since|after|once|this time)\b/
 const TAKEN_BACK =
   /\b(?:until|till|til|unless|except|apart from|other than|only (?:when|if|on|at|after|during)|(?:but|though|now|today)[ ,](?:\w+ ){0,4}(?:it|does|do|did|yes|there|now|back|some))\b/
 
