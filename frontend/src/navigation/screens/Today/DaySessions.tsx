@@ -34,22 +34,13 @@ export function DaySessions({ day }: { day: Day }): ReactElement {
       )}
       <ExtraActivities day={day} />
       <Row wrap spread style={styles.actions}>
-        {day >= today && isOff && (
+        {day >= today && (isOff || !isAllFinished) && (
           <Action
             kind="outline"
             compact
-            icon="undo"
-            title="Undo day off"
-            onPress={() => marks.set('daysOff', day, false)}
-          />
-        )}
-        {day >= today && !isOff && !isAllFinished && (
-          <Action
-            kind="outline"
-            compact
-            icon="sleep"
-            title="Day off"
-            onPress={() => marks.set('daysOff', day, true)}
+            icon={isOff ? 'undo' : 'sleep'}
+            title={isOff ? 'Undo day off' : 'Day off'}
+            onPress={() => marks.set('daysOff', day, !isOff)}
           />
         )}
         {day >= today && !isOff && (
