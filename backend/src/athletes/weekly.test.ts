@@ -1,7 +1,9 @@
-import { afterEach, beforeEach, expect, test, vi } from 'vitest'
+import { rmSync } from 'node:fs'
+import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest'
 import { loadState } from '../storage/states'
 import { testServer } from '../testing'
 import type { TestServer } from '../testing'
+import { tempFolder } from '../testing/process'
 import { recalculateDue } from './weekly'
 
 let server: TestServer
@@ -45,10 +47,26 @@ test('a new timezone moves the due time', async () => {
   expect(await recalculatedAt('2027-01-10T15:00:00Z')).toBe(1)
 })
 
-test('weeks missed during downtime are caught up, for enough athletes to start the threads', async () => {
+async function expectManyCaughtUp() {
   const ids = await Promise.all(Array.from({ length: 75 }, () => athleteIn('Europe/Paris')))
-  expect(await recalculatedAt('2027-02-03T12:00:00Z')).toBe(75)
+  server.services.time.set(Date.parse('2027-02-03T12:00:00Z'))
+  expect(await recalculateDue(server.services)).toBe(75)
   expect(new Set(await Promise.all(ids.map(activeWeek)))).toEqual(new Set(['2027-02-01']))
+}
+
+test(
+  'weeks missed during downtime are caught up, for enough athletes to start the threads',
+  expectManyCaughtUp,
+)
+
+test('the threads read a SQLite file themselves, and the server writes to it afterwards', async () => {
+  await server.close()
+  const dataDir = tempFolder()
+  server = await testServer({ standin: false, databaseUrl: null, dataDir, hasRateLimits: false })
+  onTestFinished(() => rmSync(dataDir, { recursive: true }))
+  expect(server.services.database.file).toContain(dataDir)
+  await expectManyCaughtUp()
+  expect((await (await server.onboard()).state()).asOf).toBe('2027-02-03')
 })
 
 test('an athlete whose request has turned the week is not recalculated again', async () => {
@@ -58,14 +76,17 @@ test('an athlete whose request has turned the week is not recalculated again', a
   expect(await recalculateDue(server.services)).toBe(0)
 })
 
-test('a write that lands while the week is being planned is kept', async () => {
+test.each([
+  ['claimed', 'write'],
+  ['read', 'snapshot'],
+])('a write that lands just after the athlete is %s is kept', async (_, step) => {
   const athlete = await server.onboard()
   const { database } = server.services
-  const write = database.write
-  vi.spyOn(database, 'write').mockImplementationOnce(async (claim) => {
-    const claimed = await write(claim)
+  const run = database[step]
+  vi.spyOn(database, step).mockImplementationOnce(async (work) => {
+    const result = await run(work)
     await athlete.ok('PUT', '/days-off/2027-01-12')
-    return claimed
+    return result
   })
   expect(await recalculatedAt('2027-01-11T06:00:00Z')).toBe(0)
   const state = await athlete.state()

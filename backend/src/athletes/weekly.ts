@@ -1,9 +1,10 @@
+import { availableParallelism } from 'node:os'
 import { Piscina } from 'piscina'
 import { logFault } from '../log'
 import type { Services } from '../services'
 import { claimDue, lockAthlete } from '../storage/athletes'
 import type { Database } from '../storage/database'
-import { loadRows, storeUpdate } from '../storage/states'
+import { loadManyRows, storeUpdate } from '../storage/states'
 import { workerEntry } from '../workers'
 import turnBatch from './weeklyWorker'
 import type { Batch, Turned } from './weeklyWorker'
@@ -14,18 +15,8 @@ const BATCH = 12
 const RETRY_AFTER_MS = 10 * 60_000
 /** A few athletes are planned sooner than threads start. */
 const BATCHES_WITHOUT_THREADS = 4
-const THREADS = 2
-
-function claimBatch({ database, time }: Services): Promise<Batch> {
-  return database.write(async (transaction) => {
-    const now = time.now()
-    const athletes = []
-    for (const id of await claimDue(transaction, { now, until: now + RETRY_AFTER_MS, limit: BATCH })) {
-      athletes.push(await loadRows(transaction, id))
-    }
-    return { athletes: athletes.filter((rows) => rows !== undefined), now }
-  })
-}
+/** One core is left for requests. A fourth thread would wait for the database, and each takes about 60 MB. */
+const THREADS = Math.max(1, Math.min(3, availableParallelism() - 1))
 
 /** Any write turns the week first, so an athlete who has written meanwhile needs nothing more. */
 function storeUnlessOvertaken(database: Database, { fromVersion, update }: Turned): Promise<boolean> {
@@ -36,19 +27,21 @@ function storeUnlessOvertaken(database: Database, { fromVersion, update }: Turne
   })
 }
 
-async function runUntilNoneDue(services: Services, signal?: AbortSignal): Promise<number> {
+async function runUntilNoneDue({ database, time }: Services, signal?: AbortSignal): Promise<number> {
   let count = 0
 
   /** Resolves to whether more athletes may be due. */
   async function runBatches(
-    plan: (batch: Batch) => Turned[] | Promise<Turned[]>,
+    plan: (ids: string[], now: number) => Promise<Turned[]>,
     most = Infinity,
   ): Promise<boolean> {
     for (let done = 0; done < most; done++) {
       if (signal?.aborted) return false
-      const batch = await claimBatch(services)
-      if (batch.athletes.length === 0) return false
-      const stores = (await plan(batch)).map((turned) => storeUnlessOvertaken(services.database, turned))
+      const now = time.now()
+      const claim = { now, until: now + RETRY_AFTER_MS, limit: BATCH }
+      const ids = await database.write((transaction) => claimDue(transaction, claim))
+      if (ids.length === 0) return false
+      const stores = (await plan(ids, now)).map((turned) => storeUnlessOvertaken(database, turned))
       for (const outcome of await Promise.allSettled(stores)) {
         if (outcome.status === 'rejected') logFault('Storing a weekly recalculation', outcome.reason)
         else if (outcome.value) count++
@@ -57,17 +50,20 @@ async function runUntilNoneDue(services: Services, signal?: AbortSignal): Promis
     return true
   }
 
-  if (!(await runBatches(turnBatch, BATCHES_WITHOUT_THREADS))) return count
+  const planHere = async (ids: string[], now: number): Promise<Turned[]> =>
+    turnBatch({ athletes: await loadManyRows(database, ids), now })
+  if (!(await runBatches(planHere, BATCHES_WITHOUT_THREADS))) return count
   const pool = new Piscina<Batch, Turned[]>({
     ...workerEntry('athletes/weeklyWorker'),
     minThreads: THREADS,
     maxThreads: THREADS,
-    resourceLimits: { maxOldGenerationSizeMb: 160, maxYoungGenerationSizeMb: 24 },
+    resourceLimits: { maxOldGenerationSizeMb: 160, maxYoungGenerationSizeMb: 16 },
   })
-  // While the threads plan their batches, this one reads and stores others.
-  const lanes = await Promise.allSettled(
-    Array.from({ length: THREADS * 2 }, () => runBatches((batch) => pool.run(batch))),
-  )
+  const { file } = database
+  const planInThread = async (ids: string[], now: number): Promise<Turned[]> =>
+    pool.run({ athletes: file ? { file, ids } : await loadManyRows(database, ids), now })
+  // While the threads plan their batches, this one stores others.
+  const lanes = await Promise.allSettled(Array.from({ length: THREADS * 2 }, () => runBatches(planInThread)))
   await pool.destroy()
   for (const lane of lanes) if (lane.status === 'rejected') throw lane.reason
   return count

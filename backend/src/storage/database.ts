@@ -15,6 +15,8 @@ export interface Database {
   /** For single statements. Inside `write` and `snapshot`, use the transaction's own. */
   db: Queries
   dialect: Transaction['dialect']
+  /** A SQLite database's file, which another thread can open to read. */
+  file?: string
   /** All or nothing, and on disk when it resolves. `work` may run again after a deadlock. */
   write<Result>(work: Work<Result>): Promise<Result>
   /** Reads that all see the same moment. */

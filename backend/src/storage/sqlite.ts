@@ -12,8 +12,8 @@ interface Waiting {
   reject: (error: unknown) => void
 }
 
-export function openSqlite(file: string): Database {
-  const sqlite = new Sqlite(file)
+export function openSqlite(file: string, options?: Sqlite.Options): Database {
+  const sqlite = new Sqlite(file, options)
   sqlite.pragma('journal_mode = WAL')
   sqlite.pragma('synchronous = FULL')
   sqlite.pragma('foreign_keys = ON')
@@ -21,6 +21,8 @@ export function openSqlite(file: string): Database {
   sqlite.pragma('temp_store = MEMORY')
   // The default of 1,000 pages makes the weekly job stop for a checkpoint every few athletes.
   sqlite.pragma('wal_autocheckpoint = 4000')
+  // The weekly job's readers see each athlete once, so a large cache would only take memory.
+  if (sqlite.readonly) sqlite.pragma('cache_size = 500')
 
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 600,
@@ -77,6 +79,7 @@ export function openSqlite(file: string): Database {
   return {
     db,
     dialect: 'sqlite',
+    file: sqlite.memory ? undefined : file,
     write: <Result>(work: Work<Result>) =>
       new Promise<Result>((resolve, reject) => {
         waiting.push({ work, resolve: (result) => resolve(result as Result), reject })

@@ -3,7 +3,7 @@ import { CompiledQuery } from 'kysely'
 import type { QueryResult } from 'kysely'
 import type { AthleteRow, RecordRow } from '../../../db'
 import { inChunks } from './database'
-import type { Queries, Transaction } from './database'
+import type { Database, Queries, Transaction } from './database'
 import { jsonArrayOf, stateFrom, TABLE_OF } from './rows'
 import type { StateRows, StateUpdate, StoredState, TableUpdate } from './rows'
 
@@ -33,7 +33,7 @@ const UPSERT = {
 }
 
 /** The transaction makes its two queries see the same moment. */
-export async function loadRows({ db, dialect }: Transaction, id: string): Promise<StateRows | undefined> {
+async function loadRows({ db, dialect }: Transaction, id: string): Promise<StateRows | undefined> {
   const {
     rows: [athlete],
   } = await run<Pick<AthleteRow, 'revision' | 'version' | 'summary'>>(
@@ -48,6 +48,15 @@ export async function loadRows({ db, dialect }: Transaction, id: string): Promis
     jsonArrayOf(rows.filter((row) => row.collection === index)),
   )
   return { ...athlete, collections }
+}
+
+/** Leaves out an athlete who has been deleted. */
+export function loadManyRows(database: Database, ids: string[]): Promise<StateRows[]> {
+  return database.snapshot(async (transaction) => {
+    const athletes = []
+    for (const id of ids) athletes.push(await loadRows(transaction, id))
+    return athletes.filter((rows) => rows !== undefined)
+  })
 }
 
 export async function loadState(transaction: Transaction, id: string): Promise<StoredState | undefined> {
