@@ -1,10 +1,12 @@
-import { useDeferredValue } from 'react'
+import { useContext, useDeferredValue } from 'react'
 import type { ReactNode } from 'react'
-import { Deferred } from '../store/Snapshot'
+import { AthleteContext, ClockContext, Provide } from '../store/Snapshot'
 
-/** For what a phone shows only after scrolling. It is drawn, and redrawn, just after what is in sight. */
+/** For what a phone shows only after scrolling. It is drawn, and given the athlete and the time, just after what is in sight. */
 export function BelowFold({ children }: { children: ReactNode }): ReactNode {
-  return <Deferred>{children}</Deferred>
+  const athlete = useContext(AthleteContext)
+  const clock = useContext(ClockContext)
+  return useDeferredValue(<Provide {...{ athlete, clock }}>{children}</Provide>, null)
 }
 
 /** For a long list in a scrolled screen. The first `inSight` rows are drawn at once, and the rest just after. */

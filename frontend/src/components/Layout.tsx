@@ -16,7 +16,7 @@ interface RowProps extends StackProps {
 
 const gaps = new Map<number, ViewStyle>()
 
-/** A registered style is compiled once. An inline one is worked out again for each view that has it. */
+/** On the web, a registered style is a class. An inline one is set again on each view that has it. */
 function gapOf(gap: number): ViewStyle {
   const style = gaps.get(gap) ?? StyleSheet.create({ spaced: { gap } }).spaced
   gaps.set(gap, style)

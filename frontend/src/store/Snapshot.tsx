@@ -1,5 +1,5 @@
 import type { AthleteState, Clock, Day } from '@coach/engine/records'
-import { createContext, startTransition, useContext, useDeferredValue, useEffect, useState } from 'react'
+import { createContext, startTransition, useContext, useEffect, useState } from 'react'
 import type { ReactElement, ReactNode } from 'react'
 import { useRuntime, useStoreSelector } from './context'
 import { LullContext } from './LullProvider'
@@ -14,7 +14,7 @@ interface Props {
   children: ReactNode
 }
 
-function Provide({ athlete, clock, children }: Props): ReactElement {
+export function Provide({ athlete, clock, children }: Props): ReactElement {
   return (
     <AthleteContext value={athlete}>
       <ClockContext value={clock}>
@@ -42,11 +42,4 @@ export function Snapshot({ isLive, children }: { isLive: boolean; children: Reac
   }, [isLive, shown, lull, store, select])
 
   return <Provide {...shown}>{children}</Provide>
-}
-
-/** Its children, and the athlete and the time that they read, follow just after what is around them. */
-export function Deferred({ children }: { children: ReactNode }): ReactNode {
-  const athlete = useContext(AthleteContext)
-  const clock = useContext(ClockContext)
-  return useDeferredValue(<Provide {...{ athlete, clock }}>{children}</Provide>, null)
 }
