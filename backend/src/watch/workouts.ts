@@ -1,5 +1,5 @@
 import { formatDay } from '@coach/engine/calendar'
-import { findTemplate, flattenSteps, isRepeat } from '@coach/engine/library'
+import { flattenSteps, isRepeat, templateOf } from '@coach/engine/library'
 import { formatLegPace, LEG_NAMES, racePlan } from '@coach/engine/race'
 import type { SportLeg } from '@coach/engine/race'
 import { DISTANCE_NAMES, isTriathlon, Refusal } from '@coach/engine/records'
@@ -27,9 +27,9 @@ function watchSteps(steps: Step[], sport: Sport, display: Display): WatchNode[] 
 }
 
 function watchSport(session: PlannedSession, steps: Step[]): WatchWorkout['sport'] {
-  if (findTemplate(session.templateId)?.role === 'walk') return 'walk'
+  if (templateOf(session)?.role === 'walk') return 'walk'
   if (session.sport !== 'swim') return session.sport
-  const isOpenWater = findTemplate(session.templateId)?.equipment.includes('open_water')
+  const isOpenWater = templateOf(session)?.equipment.includes('open_water')
   return isOpenWater && flattenSteps(steps).every(({ m }) => m === undefined) ? 'openWater' : 'pool'
 }
 

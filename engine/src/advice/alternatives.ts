@@ -1,4 +1,4 @@
-import { brokenLimits, FAMILIES, findTemplate, measureTemplate } from '../library'
+import { brokenLimits, FAMILIES, measureTemplate, templateOf } from '../library'
 import { suitedTemplates } from '../planning'
 import { equipmentOf } from '../records'
 import type { Equipment, OnboardedState, PlannedSession, Role, SessionTemplate } from '../records'
@@ -122,7 +122,7 @@ export function alternativesFor(
   wish: SwapWish,
 ): Alternative[] {
   const { templateId, durationMin } = session.prescribed
-  const original = findTemplate(templateId)
+  const original = templateOf(session.prescribed)
   if (!original) return []
   const wanted: Record<SwapWish, (template: SessionTemplate) => boolean> = {
     closest: () => true,

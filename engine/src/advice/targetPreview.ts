@@ -1,5 +1,5 @@
 import { addDays, formatDate } from '../calendar'
-import { findTemplate, flattenSteps, TEMPLATES } from '../library'
+import { flattenSteps, templateOf, TEMPLATES } from '../library'
 import { firstGoalPaceWeek, isNovice } from '../planning'
 import {
   assessTarget,
@@ -70,7 +70,7 @@ function rangeText(state: OnboardedState, sport: Sport): string | null {
 
 /** The sports in which a session rehearses the goal race's pace. */
 function rehearsedSports(state: OnboardedState, session: PlannedSession): Sport[] {
-  const template = findTemplate(session.templateId)
+  const template = templateOf(session)
   if (template?.raceDistance !== state.goal.distance) return []
   const steps = flattenSteps(template.steps).filter((step) => step.goalPace && !step.byEffort)
   return [...new Set(steps.map((step) => step.sport ?? template.sport))]

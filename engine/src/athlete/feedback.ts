@@ -1,4 +1,4 @@
-import { findTemplate } from '../library'
+import { templateOf } from '../library'
 import type { Activity, Analysis, OnboardedState, PlannedSession } from '../records'
 import { formatMinutes, formatTime } from '../units'
 import { isEndurance } from '../workout'
@@ -107,7 +107,5 @@ function onRace(state: OnboardedState, activity: Activity): Feedback {
 /** Planned against done. */
 export function onSession(state: OnboardedState, activity: Activity, session: PlannedSession): Feedback {
   if (session.isRace) return onRace(state, activity)
-  return findTemplate(session.templateId)?.role === 'test'
-    ? onTest(activity)
-    : onTraining(state, activity, session)
+  return templateOf(session)?.role === 'test' ? onTest(activity) : onTraining(state, activity, session)
 }

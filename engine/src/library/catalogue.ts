@@ -19,3 +19,17 @@ const byId = new Map(TEMPLATES.map((template) => [template.id, template]))
 export function findTemplate(id: string): SessionTemplate | undefined {
   return byId.get(id)
 }
+
+interface Prescribed {
+  templateId: string
+  own?: SessionTemplate
+}
+
+/**
+ * The template of a session, of its `prescribed` or of its `swappedFrom`. The athlete's own is the copy that the
+ * session carries, so editing or deleting the original never changes a finished session.
+ */
+export function templateOf(session: Prescribed & { prescribed?: Prescribed }): SessionTemplate | undefined {
+  const own = session.own ?? session.prescribed?.own
+  return own?.id === session.templateId ? own : templateOf(session)
+}

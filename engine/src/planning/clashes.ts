@@ -1,5 +1,5 @@
 import { daysBetween } from '../calendar'
-import { findTemplate } from '../library'
+import { findTemplate, templateOf } from '../library'
 import type { PlannedSession, SessionTemplate } from '../records'
 import { minutesRange } from '../workout'
 import { inWeek, isRunning, sumOf } from './history'
@@ -17,8 +17,8 @@ const EASY_INSTEAD: Record<string, string> = {
 }
 const LONGEST_STAND_IN = 60
 
-export const templateOf = (session: PlannedSession): SessionTemplate | undefined =>
-  findTemplate(session.prescribed.templateId)
+export const prescribedTemplate = (session: PlannedSession): SessionTemplate | undefined =>
+  templateOf(session.prescribed)
 const minutesOf = (sessions: PlannedSession[]): number => sumOf(sessions, ({ durationMin }) => durationMin)
 
 function prescribe(
@@ -42,7 +42,7 @@ export function trimTo(brief: Brief, sessions: PlannedSession[], limit: number):
   const items = sessions.map((session) => ({
     session,
     minutes: session.durationMin,
-    template: templateOf(session),
+    template: prescribedTemplate(session),
   }))
   return trim(
     items,
@@ -59,7 +59,7 @@ export function trimTo(brief: Brief, sessions: PlannedSession[], limit: number):
 
 /** Whether two sessions break a limit on spacing, or are the same sport's long session twice in a week. */
 export function clash(brief: Brief, a: PlannedSession, b: PlannedSession): boolean {
-  const [first, second] = [templateOf(a), templateOf(b)]
+  const [first, second] = [prescribedTemplate(a), prescribedTemplate(b)]
   if (!first || !second || first.sport === 'swim' || second.sport === 'swim') return false
   if (first.role === 'long' && second.role === 'long' && first.sport === second.sport)
     return inWeek([a, b], brief.weekStart).length === 2
@@ -73,13 +73,13 @@ function easeOrDrop(brief: Brief, fresh: PlannedSession[], standing: PlannedSess
   const { profile } = brief.state
   const thisWeek = inWeek(standing, brief.weekStart)
   const hardDays = new Set(
-    thisWeek.filter((each) => isHard(templateOf(each), profile)).map(({ date }) => date),
+    thisWeek.filter((each) => isHard(prescribedTemplate(each), profile)).map(({ date }) => date),
   )
   let strength = thisWeek.filter(({ sport }) => sport === 'strength').length
   return fresh.flatMap((session) => {
     const clashes = standing.some((other) => clash(brief, session, other))
     if (session.sport === 'strength') return clashes || ++strength > MOST_STRENGTH_SESSIONS ? [] : [session]
-    const hard = isHard(templateOf(session), profile)
+    const hard = isHard(prescribedTemplate(session), profile)
     const isOneTooMany = hard && !hasHardDayFor(hardDays, session.date, brief.hardDays)
     const easy = clashes || isOneTooMany ? findTemplate(EASY_INSTEAD[session.sport] ?? '') : undefined
     if (hard && !easy) hardDays.add(session.date)
@@ -101,7 +101,7 @@ function keepRestDay(fresh: PlannedSession[], standing: PlannedSession[]): Plann
 function keepRunLimit(brief: Brief, fresh: PlannedSession[], standing: PlannedSession[]): PlannedSession[] {
   if (brief.running.weekLimit === null) return fresh
   const isRun = (session: PlannedSession): boolean =>
-    isRunning({ sport: session.sport, template: templateOf(session) })
+    isRunning({ sport: session.sport, template: prescribedTemplate(session) })
   const left = brief.running.weekLimit - minutesOf(standing.filter(isRun))
   return [...fresh.filter((session) => !isRun(session)), ...trimTo(brief, fresh.filter(isRun), left)]
 }

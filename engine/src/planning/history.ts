@@ -1,5 +1,5 @@
 import { addDays, windowStart } from '../calendar'
-import { findTemplate } from '../library'
+import { templateOf } from '../library'
 import { WALKED_ROLES } from '../race'
 import { dropRecords } from '../records'
 import type { AthleteState, Day, OnboardedState, PlannedSession, SessionTemplate } from '../records'
@@ -34,7 +34,7 @@ export function trainingHistory(state: OnboardedState, today: Day): Trained[] {
       minutes,
       rpe,
       session,
-      template: session && findTemplate(session.templateId),
+      template: session && templateOf(session),
     })
   }
   for (const { date, sport, durationSec, rpe, matchedSessionId, isFlagged } of state.activities) {

@@ -1,6 +1,6 @@
 import { WEEKDAY_NAMES, weekdayOf } from '../calendar'
 import type { Day, PlannedSession } from '../records'
-import { clash, templateOf, trimTo } from './clashes'
+import { clash, prescribedTemplate, trimTo } from './clashes'
 import { inWeek, isUnwellOn, sumOf } from './history'
 import { availableMinutes, isHard } from './limits'
 import { hasHardDayFor, hasRestDay } from './spacing'
@@ -61,14 +61,14 @@ function canHost(
   day: PlanDay,
 ): boolean {
   const { brief, standing } = around
-  const hard = (session: PlannedSession): boolean => isHard(templateOf(session), brief.state.profile)
+  const hard = (session: PlannedSession): boolean => isHard(prescribedTemplate(session), brief.state.profile)
   const week = [...others, ...inWeek(standing, brief.weekStart)]
   const hardDays = new Set(week.filter(hard).map(({ date }) => date))
   const room = day.minutes - takenOn(around, day.date) - minutesOf(on(others, day.date))
   if (minutesOf(moving) > room || !hasRestDay([...week, day])) return false
   return moving.every((session) => {
     const moved = { ...session, date: day.date }
-    const isHeavy = session.sport === 'strength' || templateOf(session)?.role === 'long'
+    const isHeavy = session.sport === 'strength' || prescribedTemplate(session)?.role === 'long'
     return (
       (!hard(session) || (day.allowsHard && hasHardDayFor(hardDays, day.date, brief.hardDays))) &&
       (!isHeavy || day.allowsLong) &&
@@ -90,7 +90,7 @@ function newDayFor(
   const earlier = movedEarlier(brief, session)?.date
   if (days.some(({ date }) => date === earlier)) return earlier
 
-  const template = templateOf(session)
+  const template = prescribedTemplate(session)
   const isKey = template?.role === 'long' || isHard(template, brief.state.profile)
   const isReplaced = !isKey && on(kept, session.date).some(({ origin }) => origin === 'athlete')
   if (isReplaced || session.date < today || hasLostTime(brief, session.date)) return undefined

@@ -1,5 +1,5 @@
 import { addDays, daysBetween, mondayOf, sevenDaysFrom, WEEKDAY_NAMES, weekdayOf } from '../calendar'
-import { findTemplate } from '../library'
+import { templateOf } from '../library'
 import type { Day, OnboardedState, SessionTemplate } from '../records'
 import { formatMinutes } from '../units'
 import { inWeek, isRunning, isUnbrokenRun, sumOf, trainingHistory } from './history'
@@ -100,7 +100,7 @@ export function weekWarnings(state: OnboardedState, date: Day): string[] {
   const near = state.sessions.flatMap((session): Entry[] => {
     const isOn = (session.status === 'planned' || session.status === 'done') && !session.isRace
     if (!isOn || session.date < from || session.date > to) return []
-    const template = findTemplate(session.templateId)
+    const template = templateOf(session)
     return template
       ? [{ ...strainOf(template, profile), date: session.date, minutes: session.durationMin, template }]
       : []

@@ -1,4 +1,4 @@
-import { findTemplate } from '../library'
+import { templateOf } from '../library'
 import type { OnboardedState, PlannedSession, SessionTemplate, Step } from '../records'
 
 import { fitForm, fitSteps } from './fit'
@@ -28,7 +28,7 @@ function workScaleOf(state: OnboardedState, session: PlannedSession, template: S
 export function sessionSteps(state: OnboardedState, session: PlannedSession): Step[] {
   if (session.steps) return session.steps
   if (session.isRace) return raceSteps(state, session)
-  const template = findTemplate(session.templateId)
+  const template = templateOf(session)
   if (!template) {
     return withTargets(state, [{ ...easyStep(session), sec: session.durationMin * 60 }], session.sport, null)
   }

@@ -1,5 +1,5 @@
 import { addDays, daysBetween, formatDay, mondayOf, sevenDaysFrom } from '@coach/engine/calendar'
-import { findTemplate } from '@coach/engine/library'
+import { templateOf } from '@coach/engine/library'
 import { Refusal } from '@coach/engine/records'
 import type { Day, PlannedSession } from '@coach/engine/records'
 import type { PlanIntent } from '../plan/intent'
@@ -100,7 +100,7 @@ export function planChangeReply(intent: PlanIntent, scene: Scene): Reply {
     return { text, chips: ['How does my week look?'], topic: 'plan' }
   }
   if (intent.kind === 'move') return move(intent, session, scene)
-  const template = findTemplate(session.templateId)
+  const template = templateOf(session)
   if (!template) return { text: 'That is your race. Change its date or target in the Race tab.' }
   if (intent.kind === 'resize') return resize(intent, sessions, template, scene)
   if (intent.kind === 'easier') return easier(session, template, scene)

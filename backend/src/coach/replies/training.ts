@@ -1,6 +1,6 @@
 import { checkinChange, checkinOn, currentEpisode, readinessBand } from '@coach/engine/athlete'
 import { addDays, formatDay, mondayOf, sevenDaysFrom } from '@coach/engine/calendar'
-import { findTemplate, flattenSteps } from '@coach/engine/library'
+import { flattenSteps, templateOf } from '@coach/engine/library'
 import { doneMinutes, weekDays, weekReason } from '@coach/engine/planning'
 import { countsAsPlanned, PHASE_NAMES } from '@coach/engine/records'
 import type { Day, OnboardedState, PlannedSession } from '@coach/engine/records'
@@ -18,7 +18,7 @@ function explain(session: PlannedSession, state: OnboardedState): string {
   const main = work.find(({ zone }) => zone === session.zone) ?? work[0]
   const isPaced = main?.target && main.target.type !== 'rpe'
   const target = isPaced && formatStepTarget(main, main.sport ?? session.sport, state.profile)
-  const purpose = findTemplate(session.templateId)?.purpose
+  const purpose = templateOf(session)?.purpose
   return sentences(
     `${named(session)}${target ? `, at ${target}` : ''}.`,
     session.reduction?.note ?? session.why,
@@ -85,7 +85,7 @@ function dayLine(day: Day, sessions: PlannedSession[]): string {
   const weekday = formatDay(day).slice(0, 3)
   const [main, ...others] = sessions.toSorted((a, b) => b.durationMin - a.durationMin)
   if (!main) return `${weekday}: rest`
-  const names = [findTemplate(main.templateId)?.familyName ?? main.name, ...others.map(({ sport }) => sport)]
+  const names = [templateOf(main)?.familyName ?? main.name, ...others.map(({ sport }) => sport)]
   return `${weekday}, ${formatMinutes(minutesOf(sessions))}: ${names.join(' + ')}${main.status === 'planned' ? '' : ` (${main.status})`}`
 }
 

@@ -1,5 +1,5 @@
 import { mondayOf, sevenDaysFrom } from '../../calendar'
-import { findTemplate } from '../../library'
+import { templateOf } from '../../library'
 import type { Day, OnboardedState, PlannedSession, Profile } from '../../records'
 import { minutesRange } from '../../workout'
 import { inWeek, sumOf } from '../history'
@@ -30,7 +30,7 @@ export function shortenedAfterReturn(
   share: number,
   profile: Profile,
 ): PlannedSession {
-  const template = findTemplate(session.templateId)
+  const template = templateOf(session)
   if (!template || !isCoachs(session) || session.swappedFrom) return session
   const minutes = Math.floor(session.durationMin * share)
   const why = 'so that the week of your return stays within your hours.'

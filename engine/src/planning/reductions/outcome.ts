@@ -1,4 +1,4 @@
-import { findTemplate } from '../../library'
+import { templateOf } from '../../library'
 import { isSame } from '../../records'
 import type { PlannedSession, Profile, Reduction, SessionTemplate } from '../../records'
 import { fittedName } from '../../workout'
@@ -6,8 +6,8 @@ import { describe } from '../sessions'
 
 /** A session as prescribed, with no reduction. */
 export function restored(session: PlannedSession): PlannedSession {
-  const { templateId, durationMin } = session.prescribed
-  const template = findTemplate(templateId)
+  const { durationMin } = session.prescribed
+  const template = templateOf(session.prescribed)
   const described = template ? describe(template, durationMin) : { durationMin }
   return { ...session, ...described, intensityScale: 1, status: 'planned', reduction: null }
 }
@@ -39,7 +39,7 @@ export function replaced(
 
 /** A library name counts the efforts, so it would be wrong on a session that has lost some. */
 export function renamed(session: PlannedSession, profile: Profile): PlannedSession {
-  const template = findTemplate(session.templateId)
+  const template = templateOf(session)
   if (!template) return session
   const scale = session.status === 'planned' ? session.intensityScale : 1
   return { ...session, name: fittedName(template, profile, session.durationMin, scale) }

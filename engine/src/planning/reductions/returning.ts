@@ -1,6 +1,6 @@
 import { returnSchedule, STAGE_DAYS, STAGE_PERCENTS, stageMinutes } from '../../athlete'
 import { addDays, daysBetween, mondayOf, weekdayOf, windowStart } from '../../calendar'
-import { findTemplate } from '../../library'
+import { templateOf } from '../../library'
 import { equipmentOf, SHORTEST_TRAINING_DAY_MIN, WEEKDAYS } from '../../records'
 import type { Day, OnboardedState, PlannedSession, Profile, Reduction, SessionTemplate } from '../../records'
 import { isEndurance, minutesRange } from '../../workout'
@@ -59,7 +59,7 @@ function gentleTemplate(
   profile: Profile,
   isTravel: boolean,
 ): SessionTemplate | undefined {
-  const template = findTemplate(session.templateId)
+  const template = templateOf(session)
   if (!template || (isTravel && template.sport !== 'run'))
     return closestTemplate([WALK], day.minutes, profile, [])
   const { least, most } = minutesRange(template, profile)

@@ -1,5 +1,5 @@
 import { PREMENSTRUAL_SCALE, readinessBand } from '../../athlete'
-import { findTemplate } from '../../library'
+import { templateOf } from '../../library'
 import type { DailyCheckin, PlannedSession, Profile, Reduction, SessionTemplate } from '../../records'
 import { minutesRange } from '../../workout'
 import { isHard } from '../limits'
@@ -57,11 +57,9 @@ function shrunk(
 /** Shrinks a day's sessions. An exhausted athlete loses the hard ones, and a brick goes as a whole. */
 export function scaled(sessions: PlannedSession[], scale: Scale, profile: Profile): PlannedSession[] {
   const dropped =
-    scale.cause === 'exhausted'
-      ? sessions.filter((session) => isHard(findTemplate(session.templateId), profile))
-      : []
+    scale.cause === 'exhausted' ? sessions.filter((session) => isHard(templateOf(session), profile)) : []
   return sessions.map((session) => {
-    const template = findTemplate(session.templateId)
+    const template = templateOf(session)
     if (session.isRace || session.status !== 'planned' || !template) return session
     if (
       dropped.some(

@@ -1,5 +1,5 @@
 import { daysBetween } from '../../calendar'
-import { findTemplate } from '../../library'
+import { templateOf } from '../../library'
 import type { PlannedSession, Profile, SessionTemplate } from '../../records'
 import { minutesRange } from '../../workout'
 import { mainSession, removed, replaced } from './outcome'
@@ -17,7 +17,7 @@ function travelFamilies(template: SessionTemplate, session: PlannedSession): str
 }
 
 function packed(session: PlannedSession, profile: Profile): PlannedSession {
-  const template = findTemplate(session.templateId)
+  const template = templateOf(session)
   if (!template) return session
   const minutes = Math.min(session.durationMin, TRAVEL_DAY_MIN)
   if (template.equipment.length === 0 && minutes === session.durationMin && session.isPinned) return session

@@ -1,5 +1,5 @@
 import { addDays, daysBetween, weeksBetween } from '../../calendar'
-import { findTemplate } from '../../library'
+import { templateOf } from '../../library'
 import { equipmentOf } from '../../records'
 import type { Day, Equipment, OnboardedState, Role, SessionTemplate, TemplatePhase } from '../../records'
 import { isNovice } from '../experience'
@@ -54,7 +54,7 @@ const TRACKED_ROLES: Role[] = ['test', 'goalPace', 'brick']
 function plannedBefore(state: OnboardedState, weekStart: Day): { date: Day; template: SessionTemplate }[] {
   const earlier = []
   for (const { date, prescribed } of state.sessions) {
-    const template = date < weekStart ? findTemplate(prescribed.templateId) : undefined
+    const template = date < weekStart ? templateOf(prescribed) : undefined
     if (template) earlier.push({ date, template })
   }
   return earlier
