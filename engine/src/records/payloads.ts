@@ -114,6 +114,8 @@ const SERVER_PAYLOADS = {
         durationSec: true,
         distanceM: true,
         avgHr: true,
+        isSportUnknown: true,
+        detail: true,
       }),
     ),
     connectionId: idSchema.optional(),

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { daySchema, idSchema, instantSchema, SPORTS, wholeNumber } from './basics'
+import { activityDetailSchema } from './detail'
 
 export const activitySportSchema = z.enum([...SPORTS, 'other'])
 export type ActivitySport = z.infer<typeof activitySportSchema>
@@ -13,7 +14,7 @@ export const activitySchema = z.object({
   externalId: z.string().nullable(),
   sport: activitySportSchema,
   start: instantSchema,
-  /** The day that it counts on, in the athlete's timezone. */
+  /** The day that it counts on: where it was recorded if the import tells, else in the athlete's timezone. */
   date: daySchema,
   durationSec: z.number(),
   distanceM: z.number().nullable(),
@@ -22,6 +23,9 @@ export const activitySchema = z.object({
   matchedSessionId: idSchema.nullable(),
   /** Faster than a world best, or over 48 hours. It feeds neither forecast nor load. */
   isFlagged: z.boolean(),
+  /** Its file names no sport, so it is `other` until the athlete says which. */
+  isSportUnknown: z.boolean().optional(),
+  detail: activityDetailSchema.optional(),
 })
 export type Activity = z.infer<typeof activitySchema>
 
