@@ -31,5 +31,5 @@ interface Prescribed {
  */
 export function templateOf(session: Prescribed & { prescribed?: Prescribed }): SessionTemplate | undefined {
   const own = session.own ?? session.prescribed?.own
-  return own?.id === session.templateId ? own : templateOf(session)
+  return own?.id === session.templateId ? own : byId.get(session.templateId)
 }
