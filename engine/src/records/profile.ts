@@ -40,6 +40,11 @@ export const profileFieldsSchema = z.object({
   thresholdPaceSecPerKm: wholeNumber('Threshold pace', 150, 1200, 'seconds per km').nullable(),
   ftpW: wholeNumber('FTP', 40, 600, 'watts').nullable(),
   cssSecPer100m: wholeNumber('Swim threshold pace', 50, 360, 'seconds per 100 m').nullable(),
+  /** For running, in beats a minute. Without it, heart-rate ranges come from `maxHr`. */
+  thresholdHr: wholeNumber('Threshold heart rate', 100, 220, 'beats a minute').nullish(),
+  maxHr: wholeNumber('Maximum heart rate', 120, 240, 'beats a minute').nullish(),
+  /** A watch then follows heart rate in place of pace or power, in the steps that have such a range. */
+  prefersHeartRate: z.boolean().optional(),
   /** For display and input only: every stored figure is metric. */
   units: z.enum(['metric', 'imperial']),
   pool: z.enum(['25m', '50m', '25yd']),

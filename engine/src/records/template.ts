@@ -29,6 +29,8 @@ const singleStepSchema = z.object({
   sport: sportSchema.optional(),
   /** Present on personal steps only. */
   target: targetSchema.optional(),
+  /** Beats a minute, on a personal step that is long enough for the pulse to settle. */
+  heartRate: z.object({ low: z.number(), high: z.number() }).optional(),
 })
 export type SingleStep = z.infer<typeof singleStepSchema>
 
@@ -94,5 +96,11 @@ export const templateSchema = z.object({
   raceDistance: distanceSchema.nullable(),
   /** The template of the run that follows this ride in a brick. */
   followedBy: idSchema.nullable(),
+  /** Other names by which athletes ask for it. */
+  aliases: z.array(z.string()).optional(),
+  /** Known by name for its structure, which fitting therefore leaves whole. */
+  isClassic: z.literal(true).optional(),
+  /** The planner gives it only to an athlete who has made it a favourite. */
+  byChoice: z.literal(true).optional(),
 })
 export type SessionTemplate = z.infer<typeof templateSchema>
