@@ -5,11 +5,11 @@ import type { Tables } from './tables'
 
 export type * from './tables'
 
-/** Listed here, not read from the folder, so that they are part of the bundled server. */
-const MIGRATIONS: Record<string, Migration> = { '001_initial': initial }
-
-export async function migrate(db: Kysely<Tables>): Promise<void> {
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } })
+/** The server supplies `upgradeRecords`, since only the engine knows what is inside a record. */
+export async function migrate(db: Kysely<Tables>, upgradeRecords: Migration['up']): Promise<void> {
+  // Listed here, not read from the folder, so that they are part of the bundled server.
+  const migrations = { '001_initial': initial, '002_records': { up: upgradeRecords } }
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } })
   const { error } = await migrator.migrateToLatest()
   if (error) throw error
 }

@@ -51,17 +51,6 @@ test('text comes back from the tables as it was typed', async () => {
   })
 })
 
-test('stamps that release 0.1.0 stored load under their present keys', async () => {
-  const { user } = await (await server.onboard()).state()
-  const row = database.db.selectFrom('athletes').select('summary').where('id', '=', user.id)
-  const stamps = { 'session:date:added:2027-01-06': '2027-01-04T07:00:00.000Z' }
-  const summary = JSON.stringify({ ...JSON.parse((await row.executeTakeFirstOrThrow()).summary), stamps })
-  await database.db.updateTable('athletes').set({ summary }).where('id', '=', user.id).execute()
-  expect((await loadState(database, user.id))!.state.stamps).toEqual({
-    'session:date:added': '2027-01-04T07:00:00.000Z',
-  })
-})
-
 test('a write whose transaction fails at the end is neither served nor counted as a replay', async () => {
   const athlete = await server.onboard()
   const before = await athlete.state()

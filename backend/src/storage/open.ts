@@ -6,6 +6,7 @@ import type { Database } from './database'
 import { openMariaDb } from './mariadb'
 import { openSqlite } from './sqlite'
 import { seedTemplates } from './templates'
+import { upgradeRecords } from './upgrade'
 
 export const sqliteFileIn = (dataDir: string): string => join(dataDir, 'coach.sqlite')
 
@@ -27,7 +28,7 @@ function connect({ databaseUrl, standin, dataDir }: Settings): Database {
 export async function openDatabase(settings: Settings): Promise<Database> {
   const database = connect(settings)
   try {
-    await migrate(database.db)
+    await migrate(database.db, upgradeRecords)
     await seedTemplates(database)
     return database
   } catch (error) {

@@ -1,6 +1,5 @@
 import { COLLECTION_NAMES, emptyState, sortRecords } from '@coach/engine/records'
 import type { AthleteState, CollectionName, User } from '@coach/engine/records'
-import { withCurrentKeys } from '@coach/engine/writes'
 import type { AthleteRow, RecordRow, RecordTable } from '../../../db'
 
 export const TABLE_OF: Record<CollectionName, RecordTable> = {
@@ -60,11 +59,11 @@ export function stateFrom({ revision, version, ...json }: StateRows): StoredStat
   ])
   return {
     version,
-    state: withCurrentKeys({
+    state: {
       ...emptyState(summary.user),
       ...summary,
       ...Object.fromEntries(collections),
       revision,
-    }),
+    },
   }
 }

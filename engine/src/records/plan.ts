@@ -72,6 +72,7 @@ export const sessionSchema = z.object({
   origin: z.enum(['coach', 'athlete', 'return']),
   /** Moved, swapped or added by the athlete, so a recalculation keeps it. */
   isPinned: z.boolean(),
+  wasMoved: z.boolean().optional(),
   /** What a swap replaced, for undoing it. */
   swappedFrom: replacedSchema.nullable(),
   /** What the first swap replaced, once there has been another. */

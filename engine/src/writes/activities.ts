@@ -7,7 +7,7 @@ import type { Handler, WriteContext } from './context'
 import { earlierImport, markedDone, plannedMatch } from './matching'
 import type { Incoming } from './matching'
 import { forgetActivity, recordActivity, replanIfLate } from './recording'
-import { sessionKey } from './stamps'
+import { stampKey } from './stamps'
 
 /** The id of the activity that an import's entry becomes, unless it is a duplicate. */
 export function importedId(writeId: string, index: number): string {
@@ -89,5 +89,5 @@ export const activityDeleted: Handler<'activityDeleted'> = (unchecked, { activit
   const sessionId = activity.matchedSessionId
   return sessionId === null
     ? forget(state)
-    : ifLatest(state, sessionKey(sessionId, 'status'), context, forget)
+    : ifLatest(state, stampKey('session', 'status', sessionId), context, forget)
 }

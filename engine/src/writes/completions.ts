@@ -9,7 +9,7 @@ import type { Handler, WriteContext } from './context'
 import { changeSession, findSession } from './findSession'
 import { unplannedImport } from './matching'
 import { forgetActivity, isFormerRace, recordActivity, reopen, reopened, replanIfLate } from './recording'
-import { sessionKey } from './stamps'
+import { stampKey } from './stamps'
 import { withMeasured } from './thresholds'
 
 type Done = Payload<'sessionDone'>
@@ -80,7 +80,7 @@ function raceKept(state: OnboardedState, date: Day, payload: Done, context: Writ
   const watched = unplannedImport(state, { sport, templateId: RACE_TEMPLATE_ID }, manual)
   // It takes the race's id, so that marking the race done again corrects it.
   const activity = watched ? { ...watched, rpe: payload.rpe } : { ...manual, id: payload.sessionId }
-  return ifLatest(state, sessionKey(payload.sessionId, 'status'), context, (old) => {
+  return ifLatest(state, stampKey('session', 'status', payload.sessionId), context, (old) => {
     const recorded = withRunResult(recordActivity(old, activity), activity, payload, 'entered')
     return replanIfLate(recorded, [activity.date], context.today)
   })
@@ -93,7 +93,7 @@ export const sessionDone: Handler<'sessionDone'> = (unchecked, payload, context)
   if (seen?.templateId === RACE_TEMPLATE_ID && !current.sessions.some(({ id }) => id === sessionId))
     return raceKept(current, seen.date, payload, context)
   const session = inSportSeen(current, findSession(current, payload), payload)
-  return ifLatest(current, sessionKey(sessionId, 'status'), context, (state) => {
+  return ifLatest(current, stampKey('session', 'status', sessionId), context, (state) => {
     if (session.isRace && session.date > context.day) {
       throw new Refusal(`Your race is on ${formatDay(session.date)}. Mark it done once you have raced.`)
     }

@@ -1,5 +1,6 @@
 import { isOnboarded, Refusal } from '../records'
 import type { AthleteState, Clock, Day, Instant, OnboardedState, Payload, WriteType } from '../records'
+import type { StampKey } from './stamps'
 
 /** Check a write against `day`, when it was made. Plan from `today`, when it lands. */
 export interface WriteContext extends Clock {
@@ -20,11 +21,11 @@ export function requireOnboarded(state: AthleteState): OnboardedState {
 }
 
 /** Whether the athlete has written this record later. A tie goes to the later arrival. */
-export function isSuperseded(state: AthleteState, key: string, context: WriteContext): boolean {
+export function isSuperseded(state: AthleteState, key: StampKey, context: WriteContext): boolean {
   return (state.stamps[key] ?? '') > context.at
 }
 
-export function stamp<State extends AthleteState>(state: State, key: string, context: WriteContext): State {
+export function stamp<State extends AthleteState>(state: State, key: StampKey, context: WriteContext): State {
   return isSuperseded(state, key, context)
     ? state
     : { ...state, stamps: { ...state.stamps, [key]: context.at } }
@@ -33,7 +34,7 @@ export function stamp<State extends AthleteState>(state: State, key: string, con
 /** Last write wins: makes the change and stamps `key`, unless a later write has stamped it. */
 export function ifLatest<State extends AthleteState>(
   state: State,
-  key: string,
+  key: StampKey,
   context: WriteContext,
   change: (state: State) => State,
 ): State {

@@ -5,6 +5,7 @@ import { dropRecords, fingerprint, newMessage, putRecords, Refusal } from '../re
 import type { AthleteState, DailyCheckin, Day, OnboardedState } from '../records'
 import { ifLatest, requireOnboarded } from './context'
 import type { Handler, WriteContext } from './context'
+import { stampKey } from './stamps'
 
 const FURTHEST_MARK_DAYS = 731
 
@@ -39,7 +40,7 @@ export const checkedIn: Handler<'checkedIn'> = (unchecked, { date, feeling, hrvM
   if (date < windowStart(context.today)) {
     throw new Refusal('That day is over six weeks ago, which is too late for a check-in.', 'invalid', 'date')
   }
-  return ifLatest(requireOnboarded(unchecked), `checkin:${date}`, context, (state) => {
+  return ifLatest(requireOnboarded(unchecked), stampKey('checkin', date), context, (state) => {
     const answers = { date, feeling, hrvMs: hrvMs ?? null, sleepMin: sleepMin ?? null }
     const checkin = { ...answers, userId: state.user.id, readiness: readinessScore(state, answers) }
     return withIntervention(putRecords(state, 'checkins', checkin), checkin, context)
@@ -60,7 +61,7 @@ function marking(marks: Marks, what: string): MarkHandler {
         'date',
       )
     }
-    return ifLatest(requireOnboarded(unchecked), `${marks}:${date}`, context, (state) =>
+    return ifLatest(requireOnboarded(unchecked), stampKey(marks, date), context, (state) =>
       putRecords(state, marks, { userId: state.user.id, date }),
     )
   }
@@ -70,7 +71,7 @@ function unmarking(marks: Marks): MarkHandler {
   return (unchecked, { date }, context) => {
     // No such mark can exist, and a stamp for it would stay for as long.
     if (date > addDays(context.today, FURTHEST_MARK_DAYS)) return unchecked
-    return ifLatest(requireOnboarded(unchecked), `${marks}:${date}`, context, (state) =>
+    return ifLatest(requireOnboarded(unchecked), stampKey(marks, date), context, (state) =>
       dropRecords(state, marks, (day) => day.date === date),
     )
   }

@@ -6,7 +6,7 @@ import { dropRecords, putRecords, Refusal } from '../records'
 import type { AthleteState, Day, HealthEpisode, OnboardedState } from '../records'
 import { ifLatest, isSuperseded, requireOnboarded, stamp } from './context'
 import type { Handler, WriteContext } from './context'
-import { episodeKey } from './stamps'
+import { stampKey } from './stamps'
 
 const OLDEST_START_DAYS = 366
 const MOST_SYMPTOMS = 60
@@ -26,7 +26,7 @@ function replanned(state: OnboardedState, today: Day): OnboardedState {
 function episodeJoined(state: AthleteState, context: WriteContext): HealthEpisode | undefined {
   return (
     state.episodes.find(({ end }) => end === null) ??
-    state.episodes.find(({ id }) => isSuperseded(state, episodeKey(id, 'return'), context))
+    state.episodes.find(({ id }) => isSuperseded(state, stampKey('episode', 'return', id), context))
   )
 }
 
@@ -38,7 +38,7 @@ function isCovered(
   context: WriteContext,
 ): boolean {
   return (
-    isSuperseded(state, episodeKey(episode.id, 'clearance'), context) &&
+    isSuperseded(state, stampKey('episode', 'clearance', episode.id), context) &&
     redFlagsIn(episode.symptoms).includes(flag)
   )
 }
@@ -75,8 +75,8 @@ export const episodeStarted: Handler<'episodeStarted'> = (unchecked, payload, co
     symptoms,
   })
   // An end or a clearance from before this report says nothing about it.
-  next = stamp(next, episodeKey(joined.id, 'end'), context)
-  if (hasNewFlag) next = stamp(next, episodeKey(joined.id, 'clearance'), context)
+  next = stamp(next, stampKey('episode', 'end', joined.id), context)
+  if (hasNewFlag) next = stamp(next, stampKey('episode', 'clearance', joined.id), context)
   return replanned(next, context.today)
 }
 
@@ -91,12 +91,13 @@ export const episodeEnded: Handler<'episodeEnded'> = (unchecked, payload, contex
   }
   if (end > context.today)
     throw new Refusal('It cannot end in the future. End it once you feel well.', 'invalid', 'end')
-  return ifLatest(requireOnboarded(unchecked), episodeKey(episode.id, 'end'), context, (state) => {
+  return ifLatest(requireOnboarded(unchecked), stampKey('episode', 'end', episode.id), context, (state) => {
     const availableMinutes =
       payload.availableMinutes === undefined ? episode.availableMinutes : payload.availableMinutes
     const normalDayMin = episode.normalDayMin ?? normalDayMinutes(state, context.today)
     // The stamp of the end moves with each change of minutes, and this one does not.
-    const begun = episode.end === null ? stamp(state, episodeKey(episode.id, 'return'), context) : state
+    const begun =
+      episode.end === null ? stamp(state, stampKey('episode', 'return', episode.id), context) : state
     return replanned(
       putRecords(begun, 'episodes', { ...episode, end, availableMinutes, normalDayMin }),
       context.today,
@@ -108,7 +109,7 @@ export const episodeCleared: Handler<'episodeCleared'> = (unchecked, { episodeId
   const state = requireOnboarded(unchecked)
   const episode = findEpisode(state, episodeId)
   if (!needsClearance(episode)) return state
-  return ifLatest(state, episodeKey(episodeId, 'clearance'), context, (old) =>
+  return ifLatest(state, stampKey('episode', 'clearance', episodeId), context, (old) =>
     replanned(putRecords(old, 'episodes', { ...episode, clearedOn: context.day }), context.today),
   )
 }
@@ -116,7 +117,7 @@ export const episodeCleared: Handler<'episodeCleared'> = (unchecked, { episodeId
 /** For an episode that was entered by mistake: the plan is as if it had never been. */
 export const episodeRemoved: Handler<'episodeRemoved'> = (unchecked, { episodeId }, context) => {
   const episode = findEpisode(unchecked, episodeId)
-  return ifLatest(requireOnboarded(unchecked), episodeKey(episodeId, 'end'), context, (state) =>
+  return ifLatest(requireOnboarded(unchecked), stampKey('episode', 'end', episodeId), context, (state) =>
     replanned(
       dropRecords(state, 'episodes', (other) => other === episode),
       context.today,

@@ -1,10 +1,10 @@
 import { findTemplate } from '../library'
 import { describe, newSession } from '../planning'
-import { isFinished, Refusal } from '../records'
+import { fingerprint, isFinished, Refusal } from '../records'
 import type { AthleteState, OnboardedState, Payload, PlannedSession, SessionTemplate } from '../records'
 import { ifLatest, isSuperseded, requireOnboarded } from './context'
 import type { WriteContext } from './context'
-import { sessionKey } from './stamps'
+import { stampKey } from './stamps'
 
 type OnSession = Payload<'sessionSkipped'>
 
@@ -24,11 +24,12 @@ export function findSession(state: OnboardedState, { sessionId, seen }: OnSessio
   if (session && (!template || isFinished(session) || session.isPinned || isKnownAs(session, template)))
     return session
   if (!seen || !template) throw new Refusal('That session is no longer in your plan.', 'missing')
+  const isPlannersId = sessionId.startsWith(fingerprint(state.user.id))
   const fields = {
     id: sessionId,
     date: session?.date ?? seen.date,
     why: 'Kept as you saw it when you chose it.',
-    ...(sessionKey(sessionId, 'deleted') in state.stamps && { origin: 'athlete' as const, isPinned: true }),
+    ...(!isPlannersId && { origin: 'athlete' as const, isPinned: true }),
   }
   return newSession(state.user.id, describe(template, seen.durationMin, state.profile), fields)
 }
@@ -52,7 +53,7 @@ export function changeSession(
   const current = requireOnboarded(unchecked)
   const { sessionId } = payload
   const isGone = !current.sessions.some(({ id }) => id === sessionId)
-  if (isGone && isSuperseded(current, sessionKey(sessionId, 'deleted'), context)) return current
+  if (isGone && isSuperseded(current, stampKey('session', 'deleted', sessionId), context)) return current
   const session = findSession(current, payload)
-  return ifLatest(current, sessionKey(sessionId, part), context, (state) => change(state, session))
+  return ifLatest(current, stampKey('session', part, sessionId), context, (state) => change(state, session))
 }

@@ -4,6 +4,7 @@ import { isTriathlon, Refusal } from '../records'
 import type { AthleteState, Day, Goal, OnboardedState, Payload } from '../records'
 import { ifLatest, requireOnboarded } from './context'
 import type { Handler, WriteContext } from './context'
+import { stampKey } from './stamps'
 
 const FURTHEST_RACE_DAYS = 731
 const RACE_FIELDS = ['raceDate', 'courseName', 'courseElevationM'] as const
@@ -63,9 +64,9 @@ export function startGoal(state: OnboardedState, goal: Goal, today: Day): Onboar
 
 export const goalStarted: Handler<'goalStarted'> = (unchecked, payload, context) => {
   const goal = newGoal(requireOnboarded(unchecked), payload, context)
-  return ifLatest(requireOnboarded(unchecked), 'goal', context, (state) => {
+  return ifLatest(requireOnboarded(unchecked), stampKey('goal'), context, (state) => {
     // The new goal's fields date from this write, whenever those of the goal before were last changed.
-    const keys = ['goal:target', ...RACE_FIELDS.map((field) => `race:${field}`)]
+    const keys = [stampKey('goal', 'target'), ...RACE_FIELDS.map((field) => stampKey('race', field))]
     const stamps = { ...state.stamps, ...Object.fromEntries(keys.map((key) => [key, context.at])) }
     return startGoal({ ...state, stamps }, goal, context.today)
   })
@@ -84,7 +85,7 @@ export const raceEdited: Handler<'raceEdited'> = (unchecked, payload, context) =
   for (const field of RACE_FIELDS) {
     const value = payload[field] === '' ? null : payload[field]
     if (value === undefined) continue
-    state = ifLatest(state, `race:${field}`, context, (old) => ({
+    state = ifLatest(state, stampKey('race', field), context, (old) => ({
       ...old,
       goal: { ...old.goal, [field]: value },
     }))

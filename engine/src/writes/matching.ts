@@ -2,7 +2,7 @@ import { MINUTE_MS } from '../calendar'
 import { findTemplate } from '../library'
 import { activityOf } from '../records'
 import type { Activity, Instant, OnboardedState, Payload, PlannedSession } from '../records'
-import { sessionKey } from './stamps'
+import { stampKey } from './stamps'
 
 export type Incoming = Payload<'activitiesImported'>['activities'][number]
 
@@ -80,7 +80,7 @@ export function markedDone(state: OnboardedState, incoming: Incoming, now: Insta
     // A whole triathlon is marked done as one entry, and its last leg takes that entry's place.
     if (session?.isRace && old.sport === 'other')
       return incoming.sport === 'run' || incoming.sport === 'other'
-    const tappedAt = (session && state.stamps[sessionKey(session.id, 'status')]) ?? old.start
+    const tappedAt = (session && state.stamps[stampKey('session', 'status', session.id)]) ?? old.start
     const afterTapMs = Date.parse(incoming.start) - Date.parse(tappedAt) - old.durationSec * 1000
     return (
       (old.sport === incoming.sport || (session !== undefined && isSportOf(session, incoming))) &&

@@ -6,6 +6,7 @@ import { FAMILIES } from '../library'
 import { ifLatest, isSuperseded, requireOnboarded, stamp } from './context'
 import type { Handler } from './context'
 import { newGoal, startGoal } from './goals'
+import { stampKey } from './stamps'
 
 /** The fields that the planner never reads. A change to any other plans the open sessions again. */
 const OUTSIDE_THE_PLAN: (keyof ProfileFields)[] = [
@@ -54,7 +55,7 @@ export const onboarded: Handler<'onboarded'> = (state, payload, context) => {
     const wanted = profile.sport === 'tri' ? 'triathlon' : 'running'
     throw new Refusal(`Choose a ${wanted} distance, or change your sport.`, 'invalid', 'goal.distance')
   }
-  return ifLatest(state, 'goal', context, () => {
+  return ifLatest(state, stampKey('goal'), context, () => {
     const progress = { ...state.progress, startedOn: state.progress.startedOn ?? context.today }
     let next: OnboardedState = { ...state, profile, goal: state.goal ?? goal, progress }
     if (payload.recentResult) {
@@ -77,14 +78,14 @@ export const profileChanged: Handler<'profileChanged'> = (unchecked, payload, co
     throw new Refusal('To change your sport, set a new goal in that sport.', 'invalid', 'sport')
   }
   const fields = (Object.keys(given(payload)) as (keyof Payload<'profileChanged'>)[]).filter(
-    (field) => !isSuperseded(state, `profile:${field}`, context),
+    (field) => !isSuperseded(state, stampKey('profile', field), context),
   )
   const profile = withCycleLength({
     ...state.profile,
     ...Object.fromEntries(fields.map((field) => [field, payload[field]])),
   })
   checkCycle(profile, context.today, '')
-  for (const field of fields) state = stamp(state, `profile:${field}`, context)
+  for (const field of fields) state = stamp(state, stampKey('profile', field), context)
   state = { ...state, profile }
   return fields.every((field) => OUTSIDE_THE_PLAN.includes(field)) ? state : replan(state, context.today)
 }
@@ -92,7 +93,7 @@ export const profileChanged: Handler<'profileChanged'> = (unchecked, payload, co
 function favouriteWrite(isFavourite: boolean): Handler<'favouriteAdded'> & Handler<'favouriteRemoved'> {
   return (unchecked, { familyId }, context) => {
     if (!FAMILIES.has(familyId)) throw new Refusal('The library has no such session family.', 'missing')
-    return ifLatest(requireOnboarded(unchecked), `favourite:${familyId}`, context, (state) => {
+    return ifLatest(requireOnboarded(unchecked), stampKey('favourite', familyId), context, (state) => {
       const others = state.profile.favourites.filter((id) => id !== familyId)
       return {
         ...state,

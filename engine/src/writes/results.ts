@@ -4,7 +4,7 @@ import { Refusal } from '../records'
 import type { Day, OnboardedState } from '../records'
 import { ifLatest, isSuperseded, requireOnboarded } from './context'
 import type { Handler, WriteContext } from './context'
-import { resultKey } from './stamps'
+import { stampKey } from './stamps'
 
 function checkedDate(date: Day, context: WriteContext): Day {
   if (date > context.day) throw new Refusal('A result cannot be dated in the future.', 'invalid', 'date')
@@ -27,14 +27,14 @@ export const resultAdded: Handler<'resultAdded'> = (unchecked, { distanceM, time
 export const resultCorrected: Handler<'resultCorrected'> = (unchecked, payload, context) => {
   const current = requireOnboarded(unchecked)
   const { resultId, distanceM, timeSec } = payload
-  if (isSuperseded(current, resultKey(resultId), context)) return current
+  if (isSuperseded(current, stampKey('result', resultId), context)) return current
   const old = current.efforts.find(({ id, source }) => id === resultId && source !== 'run')
   if (!old) throw new Refusal('That result is no longer on your list. Add it again.', 'missing')
   const date =
     payload.date === undefined || payload.date === old.date ? old.date : checkedDate(payload.date, context)
   // The result from onboarding has no day of its own until the athlete gives it one.
   const source = old.source === 'onboarding' && date !== old.date ? 'entered' : old.source
-  return ifLatest(current, resultKey(resultId), context, (state) =>
+  return ifLatest(current, stampKey('result', resultId), context, (state) =>
     replanIfPacesMoved(
       state,
       putResult(state, { id: resultId, distanceM, timeSec, date, source }),
@@ -48,7 +48,7 @@ export const resultRemoved: Handler<'resultRemoved'> = (unchecked, { resultId },
   const current = requireOnboarded(unchecked)
   const effort = current.efforts.find(({ id }) => id === resultId)
   if (!effort) {
-    if (resultKey(resultId) in current.stamps) return current
+    if (stampKey('result', resultId) in current.stamps) return current
     throw new Refusal('That result is no longer on your list.', 'missing')
   }
   if (effort.source === 'run' && current.activities.some(({ id }) => id === resultId)) {
@@ -57,7 +57,7 @@ export const resultRemoved: Handler<'resultRemoved'> = (unchecked, { resultId },
       'conflict',
     )
   }
-  return ifLatest(current, resultKey(resultId), context, (state) =>
+  return ifLatest(current, stampKey('result', resultId), context, (state) =>
     replanIfPacesMoved(state, dropEffort(state, resultId), context.today),
   )
 }

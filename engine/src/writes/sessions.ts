@@ -7,7 +7,7 @@ import { minutesRange, sessionSteps } from '../workout'
 import { isSuperseded, requireOnboarded, stamp } from './context'
 import type { Handler } from './context'
 import { changeSession, findSession, requireTemplate } from './findSession'
-import { sessionKey } from './stamps'
+import { stampKey } from './stamps'
 
 const MOST_SESSIONS_A_DAY = 10
 const WEEKS_AHEAD = 8
@@ -108,16 +108,16 @@ function withBrick(state: OnboardedState, session: PlannedSession): PlannedSessi
 export const sessionDeleted: Handler<'sessionDeleted'> = (unchecked, { sessionId, seen }, context) => {
   const state = requireOnboarded(unchecked)
   if (seen && !state.sessions.some(({ id }) => id === sessionId))
-    return stamp(state, sessionKey(sessionId, 'deleted'), context)
+    return stamp(state, stampKey('session', 'deleted', sessionId), context)
   const session = findSession(state, { sessionId })
   if (session.origin !== 'athlete')
     throw new Refusal('Only a session that you added can be removed. Skip this one instead.', 'conflict')
   if (session.status === 'done') throw new Refusal("A session that is done can't be removed.", 'conflict')
   const parts = ['status', 'date', 'template'] as const
-  if (parts.some((part) => isSuperseded(state, sessionKey(sessionId, part), context))) return state
+  if (parts.some((part) => isSuperseded(state, stampKey('session', part, sessionId), context))) return state
   const going = withBrick(state, session)
   return going.reduce(
-    (next, { id }) => stamp(next, sessionKey(id, 'deleted'), context),
+    (next, { id }) => stamp(next, stampKey('session', 'deleted', id), context),
     dropRecords(state, 'sessions', (each) => going.includes(each)),
   )
 }
@@ -137,9 +137,15 @@ export const sessionMoved: Handler<'sessionMoved'> = (unchecked, payload, contex
       )
     }
     const weekId = weekIdOf(state.user.id, date)
-    const moved = withBrick(state, session).map((each) => ({ ...each, date, weekId, isPinned: true }))
+    const moved = withBrick(state, session).map((each) => ({
+      ...each,
+      date,
+      weekId,
+      isPinned: true,
+      wasMoved: true,
+    }))
     return moved.reduce(
-      (next, { id }) => stamp(next, sessionKey(id, 'date'), context),
+      (next, { id }) => stamp(next, stampKey('session', 'date', id), context),
       putRecords(state, 'sessions', ...moved),
     )
   })
@@ -169,7 +175,7 @@ export const swapUndone: Handler<'swapUndone'> = (unchecked, { sessionId }, cont
     return putRecords(state, 'sessions', {
       ...prescribed(state, session, requireTemplate(templateId), durationMin),
       why,
-      isPinned: isPinned || sessionKey(sessionId, 'date') in state.stamps,
+      isPinned: isPinned || session.wasMoved === true,
       swappedFrom: firstSwappedFrom ?? null,
     })
   })

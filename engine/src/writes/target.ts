@@ -3,6 +3,7 @@ import { isSame, Refusal } from '../records'
 import { ifLatest, requireOnboarded } from './context'
 import type { Handler } from './context'
 import { checkGoalSeen } from './goals'
+import { stampKey } from './stamps'
 
 const CHANGES_KEPT = 30
 
@@ -13,7 +14,7 @@ export const targetChanged: Handler<'targetChanged'> = (unchecked, payload, cont
   if (goal.status !== 'active' && context.day > (goal.raceDate ?? '')) {
     throw new Refusal('This race is over. Set a new goal first, then its target.', 'conflict')
   }
-  return ifLatest(current, 'goal:target', context, (state) => {
+  return ifLatest(current, stampKey('goal', 'target'), context, (state) => {
     const next = withTarget(state, payload)
     if (next.goal.targetTimeSec === goal.targetTimeSec && isSame(next.goal.pinnedLegs, goal.pinnedLegs))
       return state

@@ -3,6 +3,7 @@ import type { OnboardedState, PlannedSession } from '../records'
 import type { TestResult } from '../workout'
 import { ifLatest } from './context'
 import type { WriteContext } from './context'
+import { stampKey } from './stamps'
 
 const FIELDS = ['ftpW', 'cssSecPer100m'] as const
 
@@ -22,7 +23,7 @@ export function withMeasured(
       thresholdsBefore: { [field]: current.profile[field], ...session.thresholdsBefore },
       thresholdsMeasured: { ...session.thresholdsMeasured, [field]: value },
     })
-    return ifLatest(remembering, `profile:${field}`, context, (old) => ({
+    return ifLatest(remembering, stampKey('profile', field), context, (old) => ({
       ...old,
       profile: { ...old.profile, [field]: value },
     }))

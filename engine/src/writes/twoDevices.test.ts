@@ -3,7 +3,7 @@ import { expect, test } from 'vitest'
 import { addDays } from '../calendar'
 import { Refusal } from '../records'
 import { MONDAY, onboardedAthlete, TestAthlete } from '../testing'
-import { withCurrentKeys } from './stamps'
+import { upgradeState } from '../upgrade'
 
 const day = (offset) => addDays(MONDAY, offset)
 const madeAt = (minute, on = MONDAY) => ({ at: `${on}T09:${10 + minute}:00.000Z`, day: on })
@@ -90,7 +90,7 @@ test('stamps stored by release 0.1.0 still count', () => {
     [`session:date:${sessionId}:${day(3)}`]: madeAt(1).at,
     [`episode:${MONDAY}:${episodeId}`]: madeAt(3).at,
   }
-  athlete.state = withCurrentKeys({ ...athlete.state, stamps })
+  athlete.state = upgradeState({ ...athlete.state, stamps })
   const server = synced(athlete, [
     [2, 'sessionMoved', { sessionId, date: day(31) }],
     [2, 'episodeEnded', { episodeId, availableMinutes: 10 }],

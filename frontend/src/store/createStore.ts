@@ -1,5 +1,5 @@
 import { stateSchema } from '@coach/engine/records'
-import { withCurrentKeys } from '@coach/engine/writes'
+import { upgradeState } from '@coach/engine/upgrade'
 import { combineSlices, configureStore } from '@reduxjs/toolkit'
 import type { Store } from '@reduxjs/toolkit'
 import {
@@ -24,7 +24,7 @@ import { setup } from './slices/setup'
 import { view } from './slices/view'
 
 export const CACHE_KEY = 'coach.cache'
-const CACHE_VERSION = 1
+const CACHE_VERSION = 2
 
 const reducer = combineSlices(account, cache, queue, problems, preferences, setup, view)
 export type RootState = ReturnType<typeof reducer>
@@ -37,10 +37,16 @@ export interface PersistedStore {
 
 /** The cache is only a copy, so one that this release can't read is dropped and fetched again. */
 async function migrate(stored: PersistedState): Promise<PersistedState> {
-  if (stored?._persist.version !== CACHE_VERSION) return undefined
+  if (!stored || stored._persist.version > CACHE_VERSION) return undefined
   const { cache: cached, ...rest } = stored as typeof stored & Partial<RootState>
-  if (!cached?.state || !stateSchema.safeParse(cached.state).success) return rest
-  return Object.assign(rest, { cache: { ...cached, state: withCurrentKeys(cached.state) } })
+  try {
+    const isCurrent = stored._persist.version === CACHE_VERSION
+    const current = isCurrent || !cached?.state ? cached : { state: upgradeState(cached.state), etag: null }
+    stateSchema.parse(current?.state)
+    return Object.assign(rest, { cache: current })
+  } catch {
+    return rest
+  }
 }
 
 /** The queue is not persisted here: redux-persist writes over a value that it failed to read. */

@@ -1,0 +1,26 @@
+import { readFileSync } from 'node:fs'
+import { expect, test } from 'vitest'
+import { stateSchema } from '../records'
+import { upgradeState } from '.'
+
+function storedState() {
+  const file = new URL('../../../frontend/src/store/testing/fixtures/b58491d.json', import.meta.url)
+  const { disk } = JSON.parse(readFileSync(file, 'utf8'))
+  return JSON.parse(JSON.parse(disk['persist:coach.cache']).cache).state
+}
+
+test('a state of format 1 becomes a valid one with the same sessions, and stays so when upgraded again', () => {
+  const old = storedState()
+  const state = upgradeState(old)
+  expect(stateSchema.parse(state)).toEqual(state)
+  const shown = ({ id, date, name, durationMin, status }) => ({ id, date, name, durationMin, status })
+  expect(state.sessions.map(shown)).toEqual(old.sessions.map(shown))
+  expect(upgradeState(state)).toEqual(state)
+})
+
+test('a session whose day has a stamp was moved', () => {
+  const old = storedState()
+  old.stamps[`session:date:${old.sessions[1].id}`] = '2027-01-04T07:00:00.000Z'
+  const moved = upgradeState(old).sessions.filter(({ wasMoved }) => wasMoved)
+  expect(moved.map(({ id }) => id)).toEqual([old.sessions[1].id])
+})
