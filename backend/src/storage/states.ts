@@ -1,49 +1,28 @@
 import { COLLECTION_NAMES } from '@coach/engine/records'
-import { CompiledQuery } from 'kysely'
-import type { QueryResult } from 'kysely'
-import type { AthleteRow, RecordRow } from '../../../db'
+import { sql } from 'kysely'
+import type { RecordRow } from '../../../db'
 import { inChunks } from './database'
-import type { Database, Queries, Transaction } from './database'
+import type { Database, Transaction } from './database'
 import { jsonArrayOf, stateFrom, TABLE_OF } from './rows'
 import type { StateRows, StateUpdate, StoredState, TableUpdate } from './rows'
 
-/** Every write runs this file's statements. They are plain SQL, since building one costs more than SQLite takes to run it. */
-const run = <Row>(db: Queries, text: string, parameters: unknown[]): Promise<QueryResult<Row>> =>
-  db.executeQuery<Row>(CompiledQuery.raw(text, parameters))
-
-const marksFor = (values: unknown[]): string => `(${values.map(() => '?').join()})`
-
-const windowQuery = (data: string, ending = ''): string =>
-  COLLECTION_NAMES.map(
-    (name, index) =>
-      `select ${index} as collection, ${data} as data from ${TABLE_OF[name]} where athlete_id = ? and in_window = 1 ${ending}`,
-  ).join(' union all ')
-
-/** SQLite joins a table's rows itself. MariaDB would cut the result off at its `group_concat_max_len`. */
-const WINDOW_QUERY = {
-  sqlite: windowQuery('group_concat(data)', 'having count(*) > 0'),
-  mariadb: windowQuery('data'),
-}
-
-const UPSERT = {
-  sqlite: (columns: string[]) =>
-    `on conflict (athlete_id, record_key) do update set ${columns.map((name) => `${name} = excluded.${name}`).join()}`,
-  mariadb: (columns: string[]) =>
-    `on duplicate key update ${columns.map((name) => `${name} = values(${name})`).join()}`,
-}
-
 /** The transaction makes its two queries see the same moment. */
-async function loadRows({ db, dialect }: Transaction, id: string): Promise<StateRows | undefined> {
-  const {
-    rows: [athlete],
-  } = await run<Pick<AthleteRow, 'revision' | 'version' | 'summary'>>(
-    db,
-    'select revision, version, summary from athletes where id = ?',
-    [id],
-  )
+async function loadRows({ db }: Transaction, id: string): Promise<StateRows | undefined> {
+  const athlete = await db
+    .selectFrom('athletes')
+    .select(['revision', 'version', 'summary'])
+    .where('id', '=', id)
+    .executeTakeFirst()
   if (!athlete) return undefined
-  const ids = COLLECTION_NAMES.map(() => id)
-  const { rows } = await run<{ collection: number; data: string }>(db, WINDOW_QUERY[dialect], ids)
+  const rows = await COLLECTION_NAMES.map((name, index) =>
+    db
+      .selectFrom(TABLE_OF[name])
+      .select([sql.lit(index).as('collection'), 'data'])
+      .where('athlete_id', '=', id)
+      .where('in_window', '=', 1),
+  )
+    .reduce((all, one) => all.unionAll(one))
+    .execute()
   const collections = COLLECTION_NAMES.map((_, index) =>
     jsonArrayOf(rows.filter((row) => row.collection === index)),
   )
@@ -71,24 +50,28 @@ async function updateTable(
 ): Promise<void> {
   const changing: (keyof RecordRow)[] = ['day', 'in_window', 'data']
   if (table === 'activities') changing.push('external_id')
-  const columns = ['athlete_id' as const, 'record_key' as const, ...changing]
+  const incoming = Object.fromEntries(
+    changing.map((column) => [
+      column,
+      dialect === 'mariadb' ? sql`values(${sql.ref(column)})` : sql.ref(`excluded.${column}`),
+    ]),
+  )
   for (const rows of inChunks(put, 50)) {
-    const marks = Array(rows.length).fill(marksFor(columns)).join()
-    await run(
-      db,
-      `insert into ${table} (${columns.join()}) values ${marks} ${UPSERT[dialect](changing)}`,
-      rows.flatMap((row) => columns.map((column) => row[column] ?? null)),
-    )
+    const insert = db.insertInto(table).values(rows)
+    const upsert =
+      dialect === 'mariadb'
+        ? insert.onDuplicateKeyUpdate(incoming)
+        : insert.onConflict((conflict) =>
+            conflict.columns(['athlete_id', 'record_key']).doUpdateSet(incoming),
+          )
+    await upsert.execute()
   }
-  const runOnKeys = async (statement: string, allKeys: string[]): Promise<void> => {
-    for (const keys of inChunks(allKeys))
-      await run(db, `${statement} where athlete_id = ? and record_key in ${marksFor(keys)}`, [
-        athleteId,
-        ...keys,
-      ])
+  for (const keys of inChunks(deletedKeys))
+    await db.deleteFrom(table).where('athlete_id', '=', athleteId).where('record_key', 'in', keys).execute()
+  for (const keys of inChunks(retiredKeys)) {
+    const retire = db.updateTable(table).set({ in_window: 0 })
+    await retire.where('athlete_id', '=', athleteId).where('record_key', 'in', keys).execute()
   }
-  await runOnKeys(`delete from ${table}`, deletedKeys)
-  await runOnKeys(`update ${table} set in_window = 0`, retiredKeys)
 }
 
 /** The caller holds the athlete's lock. */
@@ -97,9 +80,5 @@ export async function storeUpdate(
   { athleteId, athlete, tables }: StateUpdate,
 ): Promise<void> {
   for (const update of tables) await updateTable(transaction, athleteId, update)
-  await run(
-    transaction.db,
-    'update athletes set revision = ?, version = ?, due_at = ?, summary = ? where id = ?',
-    [athlete.revision, athlete.version, athlete.due_at, athlete.summary, athleteId],
-  )
+  await transaction.db.updateTable('athletes').set(athlete).where('id', '=', athleteId).execute()
 }

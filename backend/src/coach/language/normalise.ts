@@ -126,12 +126,6 @@ const UNITS: Rewrite[] = [
 ]
 
 /**
- * ASCII cut from a text with one curly apostrophe is still stored at two bytes a character, and V8 compiles every pattern
- * again for that. Past 16 MB of code it stops optimising them, which made long messages up to three times slower.
- */
-const oneByte = (ascii: string): string => Buffer.from(ascii, 'latin1').toString('latin1')
-
-/**
  * Lower-case standard words, digits and the marks , . ? and /, with one space between and around them.
  * Everything after this works on that one form.
  */
@@ -143,6 +137,6 @@ export function normalise(text: string): string {
     .normalize('NFKD')
     .toLowerCase()
   const tokens = rewrite(plain, BEFORE_WORDS).match(TOKEN) ?? []
-  const words = oneByte(` ${standardWords(tokens.map(standardMark)).join(' ')} `)
+  const words = ` ${standardWords(tokens.map(standardMark)).join(' ')} `
   return rewrite(withDigits(rewrite(words, PHRASES)), UNITS)
 }
