@@ -1,5 +1,6 @@
 import { assessTarget, racePlan } from '@coach/engine/race'
 import {
+  courseLegSchema,
   goalSchema,
   isOnboarded,
   legSchema,
@@ -28,6 +29,10 @@ export function targetAnswer({ state, clock }: Committed): z.infer<typeof target
   }
   return { goal, ...assessTarget(state, goal.targetTimeSec, clock.today) }
 }
+
+export const courseQuerySchema = z.object({
+  leg: z.string().trim().toLowerCase().pipe(courseLegSchema).optional(),
+})
 
 const number = z.number()
 

@@ -20,7 +20,7 @@ import type { Committed } from '../athletes/athletes'
 import type { Call } from '../http/call'
 import { findRecord } from '../storage/records'
 import { knownTimezone } from '../time'
-import { targetAnswer, targetAnswerSchema } from './race'
+import { courseQuerySchema, targetAnswer, targetAnswerSchema } from './race'
 
 export const revisionSchema = z.object({ revision: z.number() })
 
@@ -38,6 +38,8 @@ interface Prepared<Given> {
 
 interface Details<Given> {
   summary: string
+  /** Fields of the payload that may come in the address. */
+  query?: z.ZodObject
   prepare?(payload: Given, call: Call): Prepared<Given> | Promise<Prepared<Given>>
   answer?: Answer<Given>
 }
@@ -93,7 +95,12 @@ export const WRITE_DETAILS: { [Type in QueuedWriteType]: Details<Payload<Type>> 
   favouriteAdded: { summary: 'Mark a session family as a favourite' },
   favouriteRemoved: { summary: 'Unmark a favourite' },
   goalStarted: { summary: 'Start a new race goal or the off-season', answer: theGoal },
-  raceEdited: { summary: "Change the race's date or course", answer: theGoal },
+  raceEdited: { summary: "Change the race's date, course, expected temperature or target", answer: theGoal },
+  courseRemoved: {
+    summary: "Remove the race's course, or one leg's",
+    query: courseQuerySchema,
+    answer: theGoal,
+  },
   targetChanged: {
     summary: 'Set or clear the target time',
     answer: { schema: targetAnswerSchema, of: targetAnswer },

@@ -8,7 +8,7 @@ import { revisionSchema, WRITE_DETAILS } from './writeDetails'
 
 function writeRoute<Type extends QueuedWriteType>(type: Type): Route {
   const { method, path } = WRITE_ROUTES[type]
-  const { summary, prepare, answer } = WRITE_DETAILS[type]
+  const { summary, query, prepare, answer } = WRITE_DETAILS[type]
   const schema: z.ZodObject = QUEUED_PAYLOADS[type]
   const inPath = Object.fromEntries([...path.matchAll(/:(\w+)/g)].map(([, name]) => [name, true as const]))
   const body: z.ZodObject = schema.omit(inPath)
@@ -16,10 +16,11 @@ function writeRoute<Type extends QueuedWriteType>(type: Type): Route {
     method,
     path,
     summary,
+    query,
     body: Object.keys(body.shape).length > 0 ? body : undefined,
     answer: answer?.schema ?? revisionSchema,
     async handle(call) {
-      const given = parseOrRefuse(schema, { ...call.body, ...call.params }) as Payload<Type>
+      const given = parseOrRefuse(schema, { ...call.query, ...call.body, ...call.params }) as Payload<Type>
       const { payload = given, ...options } = (await prepare?.(given, call)) ?? {}
       const committed = await call.commit(type, payload, options)
       return (await answer?.of(committed, payload, call)) ?? { revision: committed.state.revision }

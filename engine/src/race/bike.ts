@@ -1,4 +1,6 @@
 import type { Profile } from '../records'
+import { sumOver } from './course'
+import type { Terrain } from './course'
 
 const DRIVETRAIN = 0.975
 const AIR_KG_PER_M3 = 1.2
@@ -9,46 +11,76 @@ const USUAL_RIDER_KG = 75
 const DRAG_AREA_M2 = { road: 0.36, clip_ons: 0.32, triathlon: 0.28 }
 /** Corners and wind cost a twentieth of the speed on an ideal road. */
 const REAL_ROAD = 0.95
+const FASTEST_M_PER_SEC = 60 / 3.6
 const STRONG_WATTS_PER_KG = 4
+/** An even effort is a little more power uphill, where it buys the most time, and less downhill. */
+const PUSH = { perPercent: 0.02, least: 0.85, most: 1.08 }
+/** Past any human's steady power. It bounds the watts of an absurd target where no FTP does. */
+export const MOST_WATTS = 600
 
 type Rider = Pick<Profile, 'weightKg' | 'bikeKind' | 'ftpW'>
 
 export interface Ride {
   rider: Rider
-  metres: number
+  terrain: Terrain
+  /** Climbing that the terrain doesn't show, as where only the total is known. */
   elevationM: number
+  /** The most power that leaves a run. No climb is ridden harder. */
+  limitW: number
 }
 
-/** Power at the wheel is air × v³ + rolling × v. */
-function resistances({ weightKg, bikeKind }: Rider): { air: number; rolling: number } {
-  return {
-    air: 0.5 * AIR_KG_PER_M3 * DRAG_AREA_M2[bikeKind ?? 'road'],
-    rolling: ROLLING * ((weightKg ?? USUAL_RIDER_KG) + BIKE_KG) * GRAVITY,
+/** Metres a second on a still road. Power at the wheel is air × v³ + weight × v, which Newton's method solves. */
+export function idealSpeed(watts: number, { weightKg, bikeKind }: Rider, gradient = 0): number {
+  const air = 0.5 * AIR_KG_PER_M3 * DRAG_AREA_M2[bikeKind ?? 'road']
+  const weight = (ROLLING + gradient / 100) * ((weightKg ?? USUAL_RIDER_KG) + BIKE_KG) * GRAVITY
+  let speed = Math.cbrt((DRIVETRAIN * watts) / air) + Math.sqrt(Math.max(0, -weight) / air)
+  for (let step = speed; step > 1e-6; speed -= step)
+    step = (air * speed ** 3 + weight * speed - DRIVETRAIN * watts) / (3 * air * speed ** 2 + weight)
+  return speed
+}
+
+/** The power and the seconds a metre on any gradient. */
+export interface Riding {
+  wattsOn: (gradient: number) => number
+  secondsOn: (gradient: number) => number
+}
+
+const pushOn = (gradient: number): number =>
+  Math.max(PUSH.least, Math.min(PUSH.most, 1 + PUSH.perPercent * gradient))
+
+/** An even effort that averages `watts`. */
+export function ridingAt({ rider, terrain, limitW }: Ride, watts: number): Riding {
+  const secondsAt = (power: number, gradient: number): number =>
+    1 / Math.min(FASTEST_M_PER_SEC, REAL_ROAD * idealSpeed(power, rider, gradient))
+  let [seconds, pushed] = [0, 0]
+  for (const { gradient, metres } of terrain.slopes) {
+    const spent = metres * secondsAt(watts, gradient)
+    seconds += spent
+    pushed += spent * pushOn(gradient)
   }
-}
-
-/** Metres a second on a flat, still road: the cubic's one real root, by Cardano's formula. */
-export function flatSpeed(watts: number, rider: Rider): number {
-  const { air, rolling } = resistances(rider)
-  const half = (DRIVETRAIN * watts) / air / 2
-  const root = Math.sqrt(half ** 2 + (rolling / air / 3) ** 3)
-  return Math.cbrt(half + root) + Math.cbrt(half - root)
-}
-
-function climbingSec({ rider, elevationM }: Ride): number {
-  const isStrong = (rider.ftpW ?? 0) / (rider.weightKg ?? USUAL_RIDER_KG) >= STRONG_WATTS_PER_KG
-  return elevationM * (isStrong ? 1.2 : 2)
+  const wattsOn = (gradient: number): number =>
+    Math.min(Math.max(limitW, watts), (watts * pushOn(gradient) * seconds) / pushed)
+  return { wattsOn, secondsOn: (gradient) => secondsAt(wattsOn(gradient), gradient) }
 }
 
 export function rideSeconds(ride: Ride, watts: number): number {
-  return ride.metres / (flatSpeed(watts, ride.rider) * REAL_ROAD) + climbingSec(ride)
+  const { ftpW, weightKg } = ride.rider
+  const isStrong = (ftpW ?? 0) / (weightKg ?? USUAL_RIDER_KG) >= STRONG_WATTS_PER_KG
+  return sumOver(ride.terrain, ridingAt(ride, watts).secondsOn) + ride.elevationM * (isStrong ? 1.2 : 2)
 }
 
-/** The steady watts that a ride takes in `seconds`. Infinite where the climbing alone takes longer. */
+/** The average watts that a ride takes in `seconds`. Infinite where no human's would do. */
 export function rideWatts(ride: Ride, seconds: number): number {
-  const flatSec = seconds - climbingSec(ride)
-  if (flatSec <= 0) return Infinity
-  const speed = ride.metres / flatSec / REAL_ROAD
-  const { air, rolling } = resistances(ride.rider)
-  return (air * speed ** 3 + rolling * speed) / DRIVETRAIN
+  // Time is close to a power of the watts, so on logarithms the secant method needs only a few steps.
+  const tried = (logWatts: number): [number, number] => [
+    logWatts,
+    Math.log(rideSeconds(ride, Math.exp(logWatts)) / seconds),
+  ]
+  let [older, newer] = [tried(Math.log(MOST_WATTS + 1)), tried(Math.log(150))]
+  if (older[1] > 0) return Infinity
+  for (let step = 0; step < 20 && Math.abs(newer[1]) > 1e-6 && newer[1] !== older[1]; step++) {
+    const logWatts = newer[0] - (newer[1] * (newer[0] - older[0])) / (newer[1] - older[1])
+    ;[older, newer] = [newer, tried(Math.max(0, logWatts))]
+  }
+  return Math.exp(newer[0])
 }

@@ -1,18 +1,14 @@
-import { addDays, mondayOf } from '../calendar'
-import { findTemplate } from '../library'
+import { addDays } from '../calendar'
 import { isSame, Refusal } from '../records'
-import type { Activity, Day, Effort, OnboardedState, Performance, Role } from '../records'
+import type { Day, Effort, OnboardedState, Performance } from '../records'
 import { riegel, thresholdPaceFrom } from './riegel'
 import { impossibleResult } from './worldBests'
 
 const RESULTS_KEPT = 50
-const RUN_COUNTS_FOR_DAYS = 90
-const RUN_METRES_COUNTED = { least: 3000, most: 100_000 }
-/** Onboarding asks for a recent result and not for its day, so it is taken to be this old. */
-const ONBOARDING_RESULT_AGE_DAYS = 28
+const DAYS_BEFORE_SETUP = 28
 const THRESHOLD_PACES = { least: 150, most: 1200 }
 
-const isResult = (effort: Effort): boolean => effort.source !== 'run'
+export const isResult = (effort: Effort): boolean => effort.source !== 'run'
 
 /** Riegel's exponent is the same at every distance, so one distance ranks performances for all. */
 export function isFaster(a: Performance, b: Performance): boolean {
@@ -28,22 +24,31 @@ export function newestResult(efforts: Effort[]): Effort | null {
   return resultsOf(efforts).pop() ?? null
 }
 
-function dayOf(result: Effort | null): Day {
+/** The day from which a faster effort outranks a result. The four weeks before setup count against the one given there. */
+export function challengedFrom(result: Effort | null): Day {
   if (!result) return ''
-  return result.source === 'onboarding' ? addDays(result.date, -ONBOARDING_RESULT_AGE_DAYS) : result.date
+  return result.source === 'onboarding' ? addDays(result.date, -DAYS_BEFORE_SETUP) : result.date
+}
+
+/** The newest result, and the efforts since that predict faster, lapsed ones included. */
+export function effortsThatCount(efforts: Effort[]): Effort[] {
+  const result = newestResult(efforts)
+  if (!result) return efforts
+  const from = challengedFrom(result)
+  const isLater = (effort: Effort): boolean =>
+    effort.date >= from && (!isResult(effort) || effort.date < result.date)
+  return [result, ...efforts.filter((effort) => isLater(effort) && isFaster(effort, result))]
 }
 
 /** The newest result, or a later recorded run that predicts faster. So an easy run never worsens it. */
 export function bestEffort(efforts: Effort[]): Effort | null {
-  let best = newestResult(efforts)
-  const from = dayOf(best)
-  for (const effort of efforts) {
-    if (!isResult(effort) && effort.date >= from && (!best || isFaster(effort, best))) best = effort
-  }
+  let best: Effort | null = null
+  for (const effort of effortsThatCount(efforts))
+    if (!effort.hasLapsed && (!best || isFaster(effort, best))) best = effort
   return best
 }
 
-const byDate = (a: Effort, b: Effort): number => (dayOf(a) < dayOf(b) ? -1 : dayOf(a) > dayOf(b) ? 1 : 0)
+export const byDate = (a: Effort, b: Effort): number => (a.date < b.date ? -1 : a.date > b.date ? 1 : 0)
 
 function thresholdOf(result: Effort | null): number | null {
   const { least, most } = THRESHOLD_PACES
@@ -93,46 +98,4 @@ export function dropEffort(state: OnboardedState, id: string): OnboardedState {
   if (newest?.id !== id || hasTypedThreshold(state)) return { ...state, efforts }
   const { typedPaceBefore = thresholdOf(newestResult(efforts)) } = newest
   return withThreshold({ ...state, efforts }, typedPaceBefore)
-}
-
-export const WALKED_ROLES: (Role | undefined)[] = ['walk', 'intro', 'comeback']
-/** Anything faster was run, whatever was planned. */
-const RUNNING_SEC_PER_KM = 450
-
-/** The runs that were not planned as a walk or with walk breaks, whose pace and length say little of running. */
-export function unbrokenRuns({ activities, sessions }: OnboardedState): Activity[] {
-  const walked = new Set<string | null>()
-  for (const { id, templateId, status } of sessions)
-    if (status === 'done' && WALKED_ROLES.includes(findTemplate(templateId)?.role)) walked.add(id)
-  return activities.filter(({ sport, isFlagged, matchedSessionId, distanceM, durationSec }) => {
-    const wasRun = distanceM !== null && (durationSec * 1000) / distanceM < RUNNING_SEC_PER_KM
-    return sport === 'run' && !isFlagged && (wasRun || !walked.has(matchedSessionId))
-  })
-}
-
-function asEffort({ id, date, distanceM, durationSec }: Activity): Effort[] {
-  const metres = distanceM ?? 0
-  const counts = metres >= RUN_METRES_COUNTED.least && metres <= RUN_METRES_COUNTED.most
-  return counts ? [{ id, date, distanceM: metres, timeSec: Math.round(durationSec), source: 'run' }] : []
-}
-
-/**
- * Keeps each week's best recorded run for 90 days, which is longer than the state holds activities.
- * One a week, not one in all, so that deleting a faulty recording brings back the real best.
- */
-export function withRecordedRuns(state: OnboardedState, today: Day): OnboardedState {
-  const results = resultsOf(state.efforts)
-  const stated = new Set(results.map(({ id }) => id))
-  const inState = new Set(state.activities.map(({ id }) => id))
-  const remembered = state.efforts.filter((effort) => !isResult(effort) && !inState.has(effort.id))
-  const [oldest, afterResult] = [addDays(today, -RUN_COUNTS_FOR_DAYS), dayOf(newestResult(results))]
-  const bests = new Map<string, Effort>()
-  for (const run of [...remembered, ...unbrokenRuns(state).flatMap(asEffort)]) {
-    if (run.date < oldest || stated.has(run.id)) continue
-    const group = `${mondayOf(run.date)} ${run.date >= afterResult}`
-    const best = bests.get(group)
-    if (!best || isFaster(run, best)) bests.set(group, run)
-  }
-  const efforts = [...results, ...[...bests.values()].sort(byDate)]
-  return isSame(efforts, state.efforts) ? state : { ...state, efforts }
 }

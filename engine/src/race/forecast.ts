@@ -1,8 +1,8 @@
 import { fingerprint, isSame, newMessage, putRecords } from '../records'
 import type { Clock, Forecast, OnboardedState } from '../records'
 import { formatTime } from '../units'
-import { withRecordedRuns } from './efforts'
 import { forecastFor } from './prediction'
+import { withRecordedRuns } from './recordedRuns'
 import { allowanceOf, assessTarget, suggestTargets, verdictOf } from './verdict'
 
 function currentForecast(state: OnboardedState, clock: Clock): Forecast {

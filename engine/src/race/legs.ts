@@ -3,7 +3,7 @@ import type { Distance, Leg, LegTime, OnboardedState, PinnedLegs, Profile, TriDi
 import { formatPace, formatSwimPace, formatTime, unitMetres } from '../units'
 import { rideSeconds, rideWatts } from './bike'
 import { TRIATHLONS } from './distances'
-import { bikeLeg, forecastFor, totalOf } from './prediction'
+import { bikeLeg, forecastFor, hillSeconds, totalOf } from './prediction'
 
 export const SPORT_LEGS = ['swim', 'bike', 'run'] as const
 export type SportLeg = (typeof SPORT_LEGS)[number]
@@ -11,8 +11,6 @@ export type SportLeg = (typeof SPORT_LEGS)[number]
 export const LEG_NAMES: Record<Leg, string> = { swim: 'Swim', t1: 'T1', bike: 'Bike', t2: 'T2', run: 'Run' }
 
 const SHORTEST_LEG_SEC = 60
-/** Past any human's steady power. It bounds the watts of an absurd target where no FTP does. */
-const MOST_WATTS = 600
 
 export interface LegPlan extends LegTime {
   /** Zero for a transition. */
@@ -62,7 +60,7 @@ export function legSeconds(legs: LegTime[], leg: Leg): number {
   return legs.find((time) => time.leg === leg)?.timeSec ?? 0
 }
 
-/** Splits a finish time in the forecast's proportions. Transitions and pinned legs stay as they are. */
+/** Splits a finish time in the proportions of the forecast on the real course. Transitions and pinned legs stay as they are. */
 export function splitTriathlon(
   state: OnboardedState,
   distance: TriDistance,
@@ -70,14 +68,17 @@ export function splitTriathlon(
   pins: PinnedLegs,
 ): RaceLegs {
   const { metres, t1Sec, t2Sec, ftpPercent } = TRIATHLONS[distance]
-  const forecast = forecastFor(state, distance).legs ?? []
+  const forecast = (forecastFor(state, distance).legs ?? []).map((time) => ({
+    ...time,
+    timeSec: time.timeSec + hillSeconds(state, time),
+  }))
   const hasRoom = totalSec - t1Sec - t2Sec >= SHORTEST_LEG_SEC * SPORT_LEGS.length
   const fixed = hasRoom ? { ...pins, t1: t1Sec, t2: t2Sec } : {}
   let times = shareOut(forecast, totalSec, fixed)
 
   const { ftpW } = state.profile
-  const ride = bikeLeg(state, distance)
-  const limit = ftpW === null ? MOST_WATTS : Math.floor((ftpW * ftpPercent.most) / 100)
+  const ride = bikeLeg(state, distance, state.goal.courses.bike)
+  const limit = ride.limitW
   const needed = Math.round(rideWatts(ride, legSeconds(times, 'bike')))
   let powerNote: string | null = null
   if (needed > limit && ftpW !== null) {

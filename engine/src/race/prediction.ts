@@ -1,6 +1,7 @@
 import { DEFAULT_PACES } from '../library'
 import { isTriathlon } from '../records'
 import type {
+  Course,
   Distance,
   Effort,
   Forecast,
@@ -9,9 +10,10 @@ import type {
   Performance,
   TriDistance,
 } from '../records'
-import { rideSeconds } from './bike'
+import { MOST_WATTS, rideSeconds } from './bike'
 import type { Ride } from './bike'
-import { RUN_METRES, TRIATHLONS } from './distances'
+import { runningCost, sumOver, terrainOf } from './course'
+import { RUN_METRES, runMetres, TRIATHLONS } from './distances'
 import { bestEffort, isFaster, newestResult } from './efforts'
 import { isNovice } from './experience'
 import { spreadFor } from './realRunners'
@@ -41,12 +43,15 @@ function elevationOf({ goal }: OnboardedState, distance: Distance): number {
   return distance === goal.distance ? (goal.courseElevationM ?? 0) : 0
 }
 
-/** A triathlon's one elevation figure is taken as the bike leg's. */
-export function bikeLeg(state: OnboardedState, distance: TriDistance): Ride {
+/** The bike leg on a course, or else with the goal's one elevation figure, which is taken as the bike's. */
+export function bikeLeg(state: OnboardedState, distance: TriDistance, course: Course | undefined): Ride {
+  const { metres, ftpPercent } = TRIATHLONS[distance]
+  const { ftpW } = state.profile
   return {
     rider: state.profile,
-    metres: TRIATHLONS[distance].metres.bike,
-    elevationM: elevationOf(state, distance),
+    terrain: terrainOf(course, metres.bike),
+    elevationM: course ? 0 : elevationOf(state, distance),
+    limitW: ftpW === null ? MOST_WATTS : Math.floor((ftpW * ftpPercent.most) / 100),
   }
 }
 
@@ -68,7 +73,7 @@ function triathlonLegs(state: OnboardedState, distance: TriDistance, runner: Per
     { leg: 't1', timeSec: t1Sec },
     {
       leg: 'bike',
-      timeSec: Math.round(rideSeconds(bikeLeg(state, distance), forecastWatts(state, distance))),
+      timeSec: Math.round(rideSeconds(bikeLeg(state, distance, undefined), forecastWatts(state, distance))),
     },
     { leg: 't2', timeSec: t2Sec },
     { leg: 'run', timeSec: Math.round(riegel(runner, metres.run) * (1 + runSlowdown)) },
@@ -103,6 +108,20 @@ export function forecastFor(state: OnboardedState, distance: Distance): Predicti
     basis,
     legs,
   }
+}
+
+/** What the real course adds to a leg's forecast, which allows only for the total climb. It can be negative. */
+export function hillSeconds(state: OnboardedState, { leg, timeSec }: LegTime): number {
+  const { distance, courses } = state.goal
+  if (leg === 'bike' && courses.bike && isTriathlon(distance))
+    return (
+      Math.round(rideSeconds(bikeLeg(state, distance, courses.bike), forecastWatts(state, distance))) -
+      timeSec
+    )
+  if (leg !== 'run' || !courses.run) return 0
+  const climb = isTriathlon(distance) ? 0 : FLAT_METRES_PER_METRE_CLIMBED * elevationOf(state, distance)
+  const levelMetres = sumOver(terrainOf(courses.run, runMetres(distance)), runningCost)
+  return Math.round(riegel({ distanceM: runMetres(distance) + climb, timeSec }, levelMetres)) - timeSec
 }
 
 /** The time that the race is planned for: the target, or else the forecast. */

@@ -1,5 +1,6 @@
 import { isTriathlon } from '../records'
 import type { OnboardedState, Units } from '../records'
+import type { Tactic } from './conditions'
 import { feedsOf, fuelAdviceOf } from './fuelling'
 import type { Feed } from './fuelling'
 import type { LegPlan } from './legs'
@@ -7,7 +8,6 @@ import { totalOf } from './prediction'
 import { splitsOf } from './splits'
 import type { Split } from './splits'
 import { tacticsOf } from './tactics'
-import type { Tactic } from './tactics'
 import { raceLegs } from './target'
 
 export interface RacePlan {
@@ -30,7 +30,7 @@ export function racePlan(state: OnboardedState, units: Units = state.profile.uni
   return {
     goalId: state.goal.id,
     totalSec: totalOf(race.legs),
-    splits: splitsOf(race.legs, units),
+    splits: splitsOf(state, race.legs, units),
     ...(isTriathlon(state.goal.distance) && { legs: race.legs }),
     fueling: feedsOf(race.legs),
     fuelAdvice: fuelAdviceOf(race.legs, state.profile.weightKg, units),

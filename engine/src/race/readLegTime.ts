@@ -29,7 +29,7 @@ function secondsAtEffort(
   const watts = leg === 'bike' && /w/i.test(text) ? parseNumber(text, WATTS) : null
   if (!watts?.ok) return watts
   if (watts.value < 1) return unreadable('The power must be more than zero.')
-  return { ok: true, value: rideSeconds(bikeLeg(state, distance), watts.value) }
+  return { ok: true, value: rideSeconds(bikeLeg(state, distance, state.goal.courses.bike), watts.value) }
 }
 
 /** One leg's time, typed as a time or as "1:50/100m", "180 W", "32 km/h" or "5:30/km". */

@@ -1,8 +1,9 @@
-import type { Leg, RunDistance, Units } from '../records'
+import type { Leg, OnboardedState, Units } from '../records'
 import { unitMetres } from '../units'
-import { isSportLeg, paceOf } from './legs'
+import { heightAt } from './course'
+import { isSportLeg } from './legs'
 import type { LegPlan, SportLeg } from './legs'
-import { nearestRunDistance } from './riegel'
+import { pacingOf } from './pacing'
 
 export interface Split {
   leg: Leg
@@ -15,73 +16,48 @@ export interface Split {
   /** Seconds per km. Zero for a transition. */
   paceSec: number
   watts: number | null
+  /** How much higher the split ends than it starts, where the course is known. */
+  riseM?: number
 }
 
-/** The first stretch of a run, and how much slower than average pace it goes. */
-export interface Opening {
-  metres: number
-  slower: number
-}
-
-const EVEN: Opening = { metres: 0, slower: 0 }
-const OPENINGS: Record<RunDistance, Opening> = {
-  '5k': EVEN,
-  '10k': { metres: 1000, slower: 0.01 },
-  half: { metres: 3000, slower: 0.015 },
-  marathon: { metres: 5000, slower: 0.02 },
-}
-
-/** In whole kilometres or miles, so that the pace changes where a split ends. */
-export function openingOf({ leg, distanceM }: LegPlan, units: Units): Opening {
-  const { metres, slower } = leg === 'run' ? OPENINGS[nearestRunDistance(distanceM)] : EVEN
-  return { metres: Math.round(metres / unitMetres(units)) * unitMetres(units), slower }
-}
-
-/** Seconds per km in the opening stretch and after it. */
-export function pacesOf(plan: LegPlan, opening: Opening): { first: number; then: number } {
-  const first = paceOf(plan) * (1 + opening.slower)
-  const left = {
-    timeSec: plan.timeSec - (first * opening.metres) / 1000,
-    distanceM: plan.distanceM - opening.metres,
-  }
-  return { first, then: paceOf(left) }
-}
-
-function splitMetres(leg: SportLeg, units: Units): number {
-  return { swim: 500, bike: unitMetres(units) * (units === 'imperial' ? 5 : 10), run: unitMetres(units) }[leg]
+/** A ride's splits are shorter on a known course, so that they tell its hills apart. */
+function splitMetres(leg: SportLeg, units: Units, hasCourse: boolean): number {
+  const rideUnits = { metric: hasCourse ? 5 : 10, imperial: hasCourse ? 3 : 5 }[units]
+  return { swim: 500, bike: unitMetres(units) * rideUnits, run: unitMetres(units) }[leg]
 }
 
 const toMillimetres = (metres: number): number => Math.round(metres * 1000) / 1000
 
 /** The clock is rounded at each mark and a split is the difference, so the splits add up to the second. */
-function legSplits(plan: LegPlan, startSec: number, units: Units): Split[] {
+function legSplits(state: OnboardedState, plan: LegPlan, startSec: number, units: Units): Split[] {
   const { leg, distanceM, timeSec, watts } = plan
   if (!isSportLeg(leg))
     return [{ leg, km: 0, distanceM, timeSec, elapsedSec: startSec + timeSec, paceSec: 0, watts }]
-  const opening = openingOf(plan, units)
-  const { first, then } = pacesOf(plan, opening)
-  const clockAt = (metres: number): number =>
-    Math.round(
-      (first * Math.min(metres, opening.metres) + then * Math.max(0, metres - opening.metres)) / 1000,
-    )
-  const length = splitMetres(leg, units)
+  const course = leg === 'swim' ? undefined : state.goal.courses[leg]
+  const { secondsAt, wattsOver } = pacingOf(state, plan, units)
+  const length = splitMetres(leg, units, course !== undefined)
   return Array.from({ length: Math.ceil(distanceM / length) }, (_, index) => {
     const [from, to] = [index * length, Math.min(distanceM, (index + 1) * length)]
+    const [fromSec, toSec] = [secondsAt(from), secondsAt(to)]
     return {
       leg,
       km: Math.round(to * 10) / 10_000,
       distanceM: toMillimetres(to - from),
-      timeSec: clockAt(to) - clockAt(from),
-      elapsedSec: startSec + clockAt(to),
-      paceSec: Math.round((from + length / 2 < opening.metres ? first : then) * 10) / 10,
-      watts,
+      timeSec: Math.round(toSec) - Math.round(fromSec),
+      elapsedSec: startSec + Math.round(toSec),
+      paceSec: Math.round((10_000 * (toSec - fromSec)) / (to - from)) / 10,
+      watts: wattsOver?.(from, to) ?? watts,
+      ...(course && {
+        riseM: Math.round(heightAt(course, to / distanceM) - heightAt(course, from / distanceM)),
+      }),
     }
   })
 }
 
 /** Every split of the race in order, transitions included. */
-export function splitsOf(legs: LegPlan[], units: Units): Split[] {
+export function splitsOf(state: OnboardedState, legs: LegPlan[], units: Units): Split[] {
   const splits: Split[] = []
-  for (const plan of legs) splits.push(...legSplits(plan, splits[splits.length - 1]?.elapsedSec ?? 0, units))
+  for (const plan of legs)
+    splits.push(...legSplits(state, plan, splits[splits.length - 1]?.elapsedSec ?? 0, units))
   return splits
 }

@@ -1,17 +1,14 @@
 import { isTriathlon } from '../records'
 import type { Distance, OnboardedState, TriDistance, Units } from '../records'
-import { formatDistance, formatElevation, formatMinutes, formatPace, formatTime, unitMetres } from '../units'
-import { runMetres, TRIATHLONS } from './distances'
-import { unbrokenRuns } from './efforts'
+import { formatDistance, formatMinutes, formatPace, formatTime, unitMetres } from '../units'
+import { conditionTactics } from './conditions'
+import type { Tactic } from './conditions'
+import { TRIATHLONS } from './distances'
 import { isNovice } from './experience'
 import { formatLegPace, LEG_NAMES, paceOf } from './legs'
 import type { LegPlan, RaceLegs } from './legs'
-import { openingOf, pacesOf } from './splits'
-
-export interface Tactic {
-  title: string
-  text: string
-}
+import { runPacing } from './pacing'
+import { unbrokenRuns } from './recordedRuns'
 
 /** Where the run is decided, as a share of it, and what to do from there. */
 const FINISHES: Record<Distance, [number, string]> = {
@@ -25,52 +22,21 @@ const FINISHES: Record<Distance, [number, string]> = {
   full_ironman: [0.71, 'think only as far as the next split, and keep eating'],
 }
 
-const RIDING: Record<TriDistance, { advice: string; climbPercent: number | null }> = {
-  sprint: {
-    advice: 'Build up to it over the first minutes, and spin lightly before T2.',
-    climbPercent: null,
-  },
-  olympic: { advice: 'Keep the power steady: every surge comes out of your run.', climbPercent: null },
-  half_ironman: { advice: 'It should feel too easy for the first hour.', climbPercent: 90 },
-  full_ironman: { advice: 'It should feel too easy for the first half. Let others go.', climbPercent: 80 },
+const RIDING: Record<TriDistance, string> = {
+  sprint: 'Build up to it over the first minutes, and spin lightly before T2.',
+  olympic: 'Keep the power steady: every surge comes out of your run.',
+  half_ironman: 'It should feel too easy for the first hour.',
+  full_ironman: 'It should feel too easy for the first half. Let others go.',
 }
 
-/** Metres of climbing per km from which a course counts as hilly. */
-const HILLY = 10
-
-function courseTactic({ goal, profile }: OnboardedState, units: Units): Tactic {
-  const { distance, courseElevationM: climb } = goal
-  const name = goal.courseName ?? 'Your course'
-  const title = 'The course'
-  if (climb === null) {
-    return {
-      title,
-      text: `${name} has no elevation on record, so the plan takes it as flat. Add it in Edit race.`,
-    }
-  }
-  if (climb === 0) return { title, text: `${name} is flat, so you can go by the splits all the way.` }
-  const km = (isTriathlon(distance) ? TRIATHLONS[distance].metres.bike : runMetres(distance)) / 1000
-  const parts = [
-    `${name} climbs ${formatElevation(climb, units)}${isTriathlon(distance) ? ', counted on the bike' : ''}.`,
-  ]
-  parts.push(
-    climb / km >= HILLY
-      ? 'That is hilly. The splits are averages: hold your effort, not your pace, and let the descents give time back.'
-      : 'Hold your effort, not your pace, where the road rises.',
-  )
-  const percent = isTriathlon(distance) ? RIDING[distance].climbPercent : null
-  const watts = percent && profile.ftpW ? ` (${Math.round((profile.ftpW * percent) / 100)} W)` : ''
-  if (percent) parts.push(`Climb at no more than ${percent}% of your FTP${watts}.`)
-  return { title, text: parts.join(' ') }
-}
-
-function runText(run: LegPlan, distance: Distance, units: Units): string {
-  const opening = openingOf(run, units)
-  const { first, then } = pacesOf(run, opening)
+function runText(state: OnboardedState, run: LegPlan, units: Units): string {
+  const { distance, courses } = state.goal
+  const { openingM, first, then } = runPacing(state, run, units)
+  const level = courses.run ? ' on the level' : ''
   const start =
-    opening.metres === 0
-      ? `Run an even ${formatPace(then, units)}. It will feel too easy at first, so don't go faster.`
-      : `Run the first ${formatDistance(opening.metres, units)} at ${formatPace(first, units)}, then settle at ${formatPace(then, units)}.`
+    openingM === 0
+      ? `Run an even ${formatPace(then, units)}${level}. It will feel too easy at first, so don't go faster.`
+      : `Run the first ${formatDistance(openingM, units)} at ${formatPace(first, units)}${level}, then settle at ${formatPace(then, units)}.`
   const walk = distance === 'full_ironman' ? ' Walk while you eat and drink.' : ''
   return `${start}${walk}`
 }
@@ -115,13 +81,13 @@ function triathlonTactics(
     const pace = formatLegPace(plan.leg, paceOf(plan), { units, pool: state.profile.pool })
     if (plan.leg === 'swim')
       return `Start calmly, at the side if crowds unsettle you, then hold ${pace}. Sight often.`
-    if (plan.leg === 'run') return runText(plan, distance, units)
+    if (plan.leg === 'run') return runText(state, plan, units)
     if (plan.leg !== 'bike') return null
     const effort =
       state.profile.ftpW === null
         ? `Ride about ${pace}, by feel while your FTP is unknown`
-        : `Ride at ${plan.watts} W, about ${pace}`
-    return [`${effort}.`, RIDING[distance].advice, ...(race.powerNote ? [race.powerNote] : [])].join(' ')
+        : `Ride at ${plan.watts} W${state.goal.courses.bike ? ' on average' : ''}, about ${pace}`
+    return [`${effort}.`, RIDING[distance], ...(race.powerNote ? [race.powerNote] : [])].join(' ')
   }
   const transitions = `The plan allows ${formatTime(t1Sec)} for T1 and ${formatTime(t2Sec)} for T2. Lay out your kit in the order you need it, and walk the route to your place beforehand.`
   return [
@@ -133,20 +99,20 @@ function triathlonTactics(
   ]
 }
 
-/** Advice from the distance and the course's name and elevation, which are all that is known of it. */
+/** Advice from the distance and what the athlete has said of the course and the weather. Nothing else is assumed. */
 export function tacticsOf(state: OnboardedState, race: RaceLegs, units: Units): Tactic[] {
   const { distance } = state.goal
   const run = race.legs[race.legs.length - 1] as LegPlan
   const pacing = isTriathlon(distance)
     ? triathlonTactics(state, distance, race, units)
-    : [{ title: 'The start', text: runText(run, distance, units) }]
+    : [{ title: 'The start', text: runText(state, run, units) }]
   const behind =
     'If you fall behind, hold your effort and let the lost time go. Chasing it costs more than it wins.'
   return [
     ...pacing,
     ...walkTactics(state, run),
     finishTactic(run, distance, units),
-    courseTactic(state, units),
+    ...conditionTactics(state, race.legs, units),
     { title: 'On a hard day', text: behind },
   ]
 }

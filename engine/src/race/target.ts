@@ -34,9 +34,14 @@ export function targetHistory({ goal, targetChanges }: OnboardedState): TargetCh
   return targetChanges.filter(({ goalId }) => goalId === goal.id).reverse()
 }
 
-/** The write that takes back the last change, pinned legs included. Null when there is none. */
+/** The write that takes back the last change that still stands, pinned legs included. Null when there is none. */
 export function undoOf(state: OnboardedState): Payload<'targetChanged'> | null {
-  const [last] = targetHistory(state)
+  const standing: TargetChange[] = []
+  for (const change of targetHistory(state).reverse()) {
+    if (change.source === 'undo') standing.pop()
+    else standing.push(change)
+  }
+  const last = standing.pop()
   if (!last) return null
   return { goalId: last.goalId, targetTimeSec: last.fromSec, pinnedLegs: last.fromPinnedLegs, source: 'undo' }
 }

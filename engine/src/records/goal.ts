@@ -22,6 +22,26 @@ export type Verdict = z.infer<typeof verdictSchema>
 const courseNameSchema = z.string().trim().max(100, 'A race name can have 100 characters at most.')
 const courseElevationSchema = wholeNumber('Elevation gain', 0, 10000, 'metres')
 
+export const courseLegSchema = z.enum(['bike', 'run'], { error: 'The leg must be bike or run.' })
+export type CourseLeg = z.infer<typeof courseLegSchema>
+
+/** The profile of a race or of one of its legs. It holds no position. */
+export const courseSchema = z.object({
+  /** Smoothed, and evenly spaced from the start to the finish. */
+  heightsM: z.array(z.number()).min(2),
+  climbM: courseElevationSchema,
+  /** The elevation gain that this course replaced, for when it is removed. */
+  climbBeforeM: courseElevationSchema.nullable().optional(),
+})
+export type Course = z.infer<typeof courseSchema>
+
+const TEMPERATURES_C = { least: -20, most: 50 }
+const temperatureError = 'The temperature must be from −20 to 50 °C (−4 to 122 °F).'
+const temperatureSchema = z
+  .number({ error: temperatureError })
+  .min(TEMPERATURES_C.least, temperatureError)
+  .max(TEMPERATURES_C.most, temperatureError)
+
 export const goalSchema = z.object({
   id: idSchema,
   userId: idSchema,
@@ -32,6 +52,8 @@ export const goalSchema = z.object({
   raceDate: daySchema.nullable(),
   courseName: courseNameSchema.nullable(),
   courseElevationM: courseElevationSchema.nullable(),
+  courses: z.partialRecord(courseLegSchema, courseSchema),
+  expectedTempC: temperatureSchema.nullable(),
   targetTimeSec: targetTimeSchema.nullable(),
   pinnedLegs: pinnedLegsSchema,
   /** The verdict that the athlete last heard, so that the coach speaks only when it changes. */
@@ -69,6 +91,8 @@ export const effortSchema = performanceSchema.extend({
   source: z.enum(['onboarding', 'entered', 'test', 'run']),
   /** The threshold pace that the athlete had typed, or cleared, until this result replaced it. */
   typedPaceBefore: z.number().nullable().optional(),
+  /** A recorded run that is too old for the forecast. */
+  hasLapsed: z.boolean().optional(),
 })
 export type Effort = z.infer<typeof effortSchema>
 

@@ -3,7 +3,14 @@ import { connectionSchema, entitlementSchema } from './account'
 import { daySchema, distanceSchema, idSchema, instantSchema, wholeNumber } from './basics'
 import type { Day, Instant } from './basics'
 import { messageSchema } from './chat'
-import { goalSchema, performanceSchema, pinnedLegsSchema, targetSourceSchema } from './goal'
+import {
+  courseLegSchema,
+  courseSchema,
+  goalSchema,
+  performanceSchema,
+  pinnedLegsSchema,
+  targetSourceSchema,
+} from './goal'
 import { checkinSchema, episodeSchema } from './health'
 import { profileFieldsSchema } from './profile'
 import { activitySchema, rpeSchema } from './training'
@@ -11,7 +18,14 @@ import { activitySchema, rpeSchema } from './training'
 const minutes = wholeNumber('The duration', 1, 2880, 'minutes')
 
 const newGoal = goalSchema
-  .pick({ type: true, raceDate: true, courseName: true, courseElevationM: true, targetTimeSec: true })
+  .pick({
+    type: true,
+    raceDate: true,
+    courseName: true,
+    courseElevationM: true,
+    expectedTempC: true,
+    targetTimeSec: true,
+  })
   .extend({ distance: distanceSchema })
   .partial()
   .required({ type: true })
@@ -41,13 +55,17 @@ export const QUEUED_PAYLOADS = {
           .shape,
       ),
     goal: newGoal,
-    recentResult: performanceSchema.nullish(),
+    recentResult: performanceSchema.extend({ date: daySchema.optional() }).nullish(),
   }),
   profileChanged: profileFieldsSchema.partial(),
   favouriteAdded: z.object({ familyId: idSchema }),
   favouriteRemoved: z.object({ familyId: idSchema }),
   goalStarted: newGoal,
-  raceEdited: newGoal.pick({ raceDate: true, courseName: true, courseElevationM: true }).extend({ goalId }),
+  raceEdited: newGoal
+    .omit({ type: true, distance: true })
+    .extend({ pinnedLegs: pinnedLegsSchema.optional(), goalId }),
+  /** Without a leg, every course of the race goes. */
+  courseRemoved: z.object({ leg: courseLegSchema.optional(), goalId }),
   targetChanged: z.object({
     targetTimeSec: goalSchema.shape.targetTimeSec,
     pinnedLegs: pinnedLegsSchema.optional(),
@@ -103,6 +121,7 @@ export const QUEUED_PAYLOADS = {
 /** Writes that only the server makes, in answer to a call that needs it or on its own schedule. */
 const SERVER_PAYLOADS = {
   timePassed: nothing,
+  courseGiven: z.object({ leg: courseLegSchema, course: courseSchema, goalId }),
   sessionsPushed: z.object({ sessionIds: z.array(idSchema) }),
   activitiesImported: z.object({
     activities: z.array(

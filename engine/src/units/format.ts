@@ -56,3 +56,8 @@ export function formatElevation(metres: number, units: Units): string {
     ? `${Math.round(metres / METRES_PER_FOOT / 5) * 5} ft`
     : `${Math.round(metres)} m`
 }
+
+/** "28 °C" or "82 °F". */
+export function formatTemperature(celsius: number, units: Units): string {
+  return units === 'imperial' ? `${Math.round(celsius * 1.8 + 32)} °F` : `${Math.round(celsius)} °C`
+}

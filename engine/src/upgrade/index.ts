@@ -1,5 +1,5 @@
 import { emptyState } from '../records'
-import type { AthleteState, Goal, PlannedSession } from '../records'
+import type { AthleteState, Effort, Goal, PlannedSession } from '../records'
 import { upgradeStamps } from './stamps'
 
 function upgradeSession(session: PlannedSession, stamps: AthleteState['stamps']): PlannedSession {
@@ -7,7 +7,15 @@ function upgradeSession(session: PlannedSession, stamps: AthleteState['stamps'])
 }
 
 export function upgradeGoal(goal: Goal): Goal {
-  return goal
+  return { ...goal, courses: goal.courses ?? {}, expectedTempC: goal.expectedTempC ?? null }
+}
+
+/** The result from setup was ranked as four weeks old. Where another came after it so, it takes that one's day. */
+function upgradeEffort(effort: Effort, index: number, efforts: Effort[]): Effort {
+  const next = efforts[index + 1]
+  const wasOutranked =
+    effort.source === 'onboarding' && next && next.source !== 'run' && next.date < effort.date
+  return wasOutranked ? { ...effort, date: next.date } : effort
 }
 
 /**
@@ -21,6 +29,7 @@ export function upgradeState(old: AthleteState): AthleteState {
     ...old,
     stamps,
     goal: old.goal && upgradeGoal(old.goal),
+    efforts: old.efforts.map(upgradeEffort),
     sessions: old.sessions.map((session) => upgradeSession(session, stamps)),
   }
 }

@@ -7,8 +7,9 @@ import { sessionDone, sessionReopened, sessionSkipped } from './completions'
 import type { Handler } from './context'
 import { checkedIn, dayOffTaken, dayOffUndone, travelMarked, travelUnmarked } from './days'
 import { episodeCleared, episodeEnded, episodeRemoved, episodeStarted } from './episodes'
-import { goalStarted, raceEdited, weekRecalculated } from './goals'
+import { goalStarted, weekRecalculated } from './goals'
 import { favouriteAdded, favouriteRemoved, onboarded, profileChanged } from './profile'
+import { courseGiven, courseRemoved, raceEdited } from './race'
 import { resultAdded, resultCorrected, resultRemoved } from './results'
 import {
   sessionAdded,
@@ -28,6 +29,8 @@ const HANDLERS: { [Type in WriteType]: Handler<Type> } = {
   favouriteRemoved,
   goalStarted,
   raceEdited,
+  courseGiven,
+  courseRemoved,
   targetChanged,
   resultAdded,
   resultCorrected,

@@ -7,14 +7,14 @@ import type { Handler, WriteContext } from './context'
 import { stampKey } from './stamps'
 
 const FURTHEST_RACE_DAYS = 731
-const RACE_FIELDS = ['raceDate', 'courseName', 'courseElevationM'] as const
+export const RACE_FIELDS = ['raceDate', 'courseName', 'courseElevationM', 'expectedTempC'] as const
 
 export function checkGoalSeen({ goal }: OnboardedState, goalId: string | undefined, what: string): void {
   if (goalId !== undefined && goalId !== goal.id)
     throw new Refusal(`That ${what} was for your previous goal, so it was not saved.`, 'conflict')
 }
 
-function checkRaceDate(raceDate: Day | null | undefined, day: Day, field: string): Day {
+export function checkRaceDate(raceDate: Day | null | undefined, day: Day, field: string): Day {
   if (!raceDate) throw new Refusal('Choose the date of your race.', 'invalid', field)
   if (raceDate < day)
     throw new Refusal('The race date is in the past. Choose a day to come.', 'invalid', field)
@@ -46,6 +46,8 @@ export function newGoal(
     raceDate: isRace ? checkRaceDate(fields.raceDate, context.day, `${prefix}raceDate`) : null,
     courseName: (isRace && fields.courseName) || null,
     courseElevationM: isRace ? (fields.courseElevationM ?? null) : null,
+    courses: {},
+    expectedTempC: isRace ? (fields.expectedTempC ?? null) : null,
     targetTimeSec: isRace ? (fields.targetTimeSec ?? null) : null,
     pinnedLegs: {},
     verdict: null,
@@ -70,27 +72,6 @@ export const goalStarted: Handler<'goalStarted'> = (unchecked, payload, context)
     const stamps = { ...state.stamps, ...Object.fromEntries(keys.map((key) => [key, context.at])) }
     return startGoal({ ...state, stamps }, goal, context.today)
   })
-}
-
-export const raceEdited: Handler<'raceEdited'> = (unchecked, payload, context) => {
-  let state = requireOnboarded(unchecked)
-  checkGoalSeen(state, payload.goalId, 'change')
-  if (state.goal.type !== 'race' || state.goal.status !== 'active') {
-    throw new Refusal('There is no race to edit. Set a race goal first.', 'conflict')
-  }
-  const before = state.goal.raceDate
-  if (payload.raceDate !== undefined && payload.raceDate !== before) {
-    checkRaceDate(payload.raceDate, context.day, 'raceDate')
-  }
-  for (const field of RACE_FIELDS) {
-    const value = payload[field] === '' ? null : payload[field]
-    if (value === undefined) continue
-    state = ifLatest(state, stampKey('race', field), context, (old) => ({
-      ...old,
-      goal: { ...old.goal, [field]: value },
-    }))
-  }
-  return state.goal.raceDate === before ? state : replan(state, context.today)
 }
 
 export const weekRecalculated: Handler<'weekRecalculated'> = (state, _payload, context) =>

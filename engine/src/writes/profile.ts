@@ -6,6 +6,7 @@ import { FAMILIES } from '../library'
 import { ifLatest, isSuperseded, requireOnboarded, stamp } from './context'
 import type { Handler } from './context'
 import { newGoal, startGoal } from './goals'
+import { checkedDate } from './results'
 import { stampKey } from './stamps'
 
 /** The fields that the planner never reads. A change to any other plans the open sessions again. */
@@ -62,7 +63,7 @@ export const onboarded: Handler<'onboarded'> = (state, payload, context) => {
       next = putResult(next, {
         ...payload.recentResult,
         id: context.writeId,
-        date: context.day,
+        date: checkedDate(payload.recentResult.date ?? context.day, context, 'recentResult.date'),
         source: 'onboarding',
       })
     }

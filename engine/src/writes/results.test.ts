@@ -65,8 +65,24 @@ test('a recorded run is removed with its activity, or here once that has left th
   expect(athlete.state.forecast.predictedSec).toBe(1500)
 })
 
-test("last Sunday's race is newer than the undated result from onboarding", () => {
-  const athlete = onboardedAthlete()
-  athlete.write('resultAdded', { distanceM: 21_097.5, timeSec: 7500, date: '2027-01-03' })
-  expect(athlete.state.forecast.basis).toMatchObject({ source: 'entered', timeSec: 7500 })
+test('the result from setup is dated that day, so a slower one from before it stays behind until that date is changed', () => {
+  const athlete = fiveKRunner()
+  const [{ id: resultId, date }] = athlete.state.efforts
+  expect(date).toBe(MONDAY)
+  athlete.write('resultAdded', { distanceM: 5000, timeSec: 1620, date: '2026-12-20' })
+  expect(figures(athlete)).toEqual([1500, 315])
+  athlete.write('resultCorrected', { resultId, distanceM: 5000, timeSec: 1500, date: '2026-11-01' })
+  expect(athlete.state.forecast.basis).toMatchObject({ timeSec: 1620, date: '2026-12-20' })
+})
+
+test('a faster race from the four weeks before setup counts', () => {
+  const athlete = fiveKRunner()
+  athlete.write('resultAdded', { distanceM: 5000, timeSec: 1440, date: '2026-12-20' })
+  expect(athlete.state.forecast.predictedSec).toBe(1440)
+})
+
+test('setup takes the day of its result, and refuses one to come', () => {
+  const dated = (date) => onboardedAthlete({ recentResult: { distanceM: 5000, timeSec: 1500, date } })
+  expect(dated('2026-11-01').state.forecast.basis.date).toBe('2026-11-01')
+  expect(() => dated('2027-02-01')).toThrow(/future/)
 })

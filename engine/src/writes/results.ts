@@ -6,8 +6,8 @@ import { ifLatest, isSuperseded, requireOnboarded } from './context'
 import type { Handler, WriteContext } from './context'
 import { stampKey } from './stamps'
 
-function checkedDate(date: Day, context: WriteContext): Day {
-  if (date > context.day) throw new Refusal('A result cannot be dated in the future.', 'invalid', 'date')
+export function checkedDate(date: Day, context: WriteContext, field = 'date'): Day {
+  if (date > context.day) throw new Refusal('A result cannot be dated in the future.', 'invalid', field)
   return date
 }
 
@@ -32,7 +32,7 @@ export const resultCorrected: Handler<'resultCorrected'> = (unchecked, payload, 
   if (!old) throw new Refusal('That result is no longer on your list. Add it again.', 'missing')
   const date =
     payload.date === undefined || payload.date === old.date ? old.date : checkedDate(payload.date, context)
-  // The result from onboarding has no day of its own until the athlete gives it one.
+  // The result from setup is dated that day until the athlete gives it its own.
   const source = old.source === 'onboarding' && date !== old.date ? 'entered' : old.source
   return ifLatest(current, stampKey('result', resultId), context, (state) =>
     replanIfPacesMoved(

@@ -14,6 +14,7 @@ export const WRITE_ROUTES: Record<QueuedWriteType, WriteRoute> = {
   favouriteRemoved: { method: 'DELETE', path: '/favourites/:familyId' },
   goalStarted: { method: 'POST', path: '/goals' },
   raceEdited: { method: 'PATCH', path: '/goal' },
+  courseRemoved: { method: 'DELETE', path: '/goal/course' },
   targetChanged: { method: 'PUT', path: '/goal/target' },
   resultAdded: { method: 'POST', path: '/results' },
   resultCorrected: { method: 'PUT', path: '/results/:resultId' },

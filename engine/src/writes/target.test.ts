@@ -40,6 +40,19 @@ test('the history says from where, skips a repeat, and undo brings back a cleare
   ])
 })
 
+test('each undo goes one change further back, and never brings back an undone target', () => {
+  const athlete = onboardedAthlete({ goal: { targetTimeSec: 15_000 } })
+  const undo = () => {
+    athlete.write('targetChanged', undoOf(athlete.state))
+    return athlete.state.goal.targetTimeSec
+  }
+  for (const targetTimeSec of [14_800, 14_600]) athlete.write('targetChanged', { targetTimeSec })
+  expect(undo()).toBe(14_800)
+  athlete.write('targetChanged', { targetTimeSec: 14_700 })
+  expect([undo(), undo()]).toEqual([14_800, 15_000])
+  expect(undoOf(athlete.state)).toBeNull()
+})
+
 test('the history is bounded', () => {
   const athlete = onboardedAthlete()
   for (let count = 0; count < 40; count++) athlete.write('targetChanged', { targetTimeSec: 14_000 + count })

@@ -1,0 +1,4 @@
+export type { Track } from './fromTrack'
+export * from './goalCourse'
+export * from './hills'
+export * from './terrain'

@@ -1,0 +1,52 @@
+import { replan } from '../planning'
+import { withCourse, withoutCourse } from '../race'
+import { courseLegSchema, Refusal } from '../records'
+import type { AthleteState, OnboardedState } from '../records'
+import { ifLatest, requireOnboarded } from './context'
+import type { Handler } from './context'
+import { checkGoalSeen, checkRaceDate, RACE_FIELDS } from './goals'
+import { stampKey } from './stamps'
+import { targetChanged } from './target'
+
+export function requireRace(unchecked: AthleteState, goalId?: string): OnboardedState {
+  const state = requireOnboarded(unchecked)
+  checkGoalSeen(state, goalId, 'change')
+  if (state.goal.type !== 'race' || state.goal.status !== 'active')
+    throw new Refusal('There is no race to edit. Set a race goal first.', 'conflict')
+  return state
+}
+
+/** It takes the target too, so that any of the outlook's options for the goal is one write. */
+export const raceEdited: Handler<'raceEdited'> = (unchecked, payload, context) => {
+  let state = requireRace(unchecked, payload.goalId)
+  const before = state.goal.raceDate
+  if (payload.raceDate !== undefined && payload.raceDate !== before)
+    checkRaceDate(payload.raceDate, context.day, 'raceDate')
+  for (const field of RACE_FIELDS) {
+    const value = payload[field] === '' ? null : payload[field]
+    if (value === undefined) continue
+    state = ifLatest(state, stampKey('race', field), context, (old) => ({
+      ...old,
+      goal: { ...old.goal, [field]: value },
+    }))
+  }
+  if (state.goal.raceDate !== before) state = replan(state, context.today)
+  const { targetTimeSec, pinnedLegs } = payload
+  return targetTimeSec === undefined ? state : targetChanged(state, { targetTimeSec, pinnedLegs }, context)
+}
+
+export const courseGiven: Handler<'courseGiven'> = (unchecked, { leg, course, goalId }, context) =>
+  ifLatest(requireRace(unchecked, goalId), stampKey('race', 'courses'), context, (state) => ({
+    ...state,
+    goal: withCourse(state.goal, leg, course),
+  }))
+
+export const courseRemoved: Handler<'courseRemoved'> = (unchecked, payload, context) =>
+  (payload.leg ? [payload.leg] : courseLegSchema.options).reduce(
+    (current, leg) =>
+      ifLatest(current, stampKey('race', 'courses'), context, (state) => ({
+        ...state,
+        goal: withoutCourse(state.goal, leg),
+      })),
+    requireRace(unchecked, payload.goalId),
+  )
