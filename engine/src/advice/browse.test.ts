@@ -36,7 +36,7 @@ test('browsing opens on a mix of the athlete’s own sports', () => {
 
 test('leads with the athlete’s level when browsing, and with the best match when searching', () => {
   expect(leadOf({}, 'run-tempo').template.level).toBe(3)
-  expect(leadOf({ q: 'tempo 2x16' }, 'run-tempo').template.level).toBe(4)
+  expect(leadOf({ q: 'steady 2x16' }, 'run-tempo').template.level).toBe(4)
 })
 
 test('goes by the athlete’s own minutes, and gives an easy session the length asked for', () => {
@@ -58,9 +58,9 @@ test('narrows to what suits, or to favourites', () => {
 
 test('the first level has no easier one and the last no harder', () => {
   const around = (id) => Object.values(neighboursOf(findTemplate(id))).map((each) => each?.level)
-  expect(['run-tempo-1', 'run-tempo-3', 'run-tempo-5'].map(around)).toEqual([
+  expect(['run-tempo-1', 'run-tempo-3', 'run-tempo-8'].map(around)).toEqual([
     [undefined, 2],
     [2, 4],
-    [4, undefined],
+    [7, undefined],
   ])
 })

@@ -1,13 +1,18 @@
-import type { SessionTemplate } from '../records'
+import type { SessionTemplate, Step } from '../records'
 
 export interface Exercise {
   name: string
   howTo: string
 }
 
-type LevelField = 'name' | 'durationMin' | 'equipment' | 'indoors' | 'followedBy' | 'steps'
-export type BundledLevel = Pick<SessionTemplate, LevelField>
-export type BundledFamily = Omit<SessionTemplate, LevelField | 'id' | 'level'> & { levels: BundledLevel[] }
+type LevelField = 'name' | 'durationMin' | 'equipment' | 'indoors' | 'followedBy'
+export type BundledLevel = Pick<SessionTemplate, LevelField> & { mainSet: Step[] }
+
+export interface BundledFamily extends Omit<SessionTemplate, LevelField | 'id' | 'level' | 'steps'> {
+  before: Step[]
+  after: Step[]
+  levels: BundledLevel[]
+}
 
 /** The shape of library.json, which holds what a family's levels share only once. */
 export interface Bundle {
@@ -15,6 +20,12 @@ export interface Bundle {
   exercises: Record<string, Exercise>
 }
 
-export function templatesOf({ levels, ...shared }: BundledFamily): SessionTemplate[] {
-  return levels.map((level, at) => ({ id: `${shared.family}-${at + 1}`, level: at + 1, ...shared, ...level }))
+export function templatesOf({ levels, before, after, ...shared }: BundledFamily): SessionTemplate[] {
+  return levels.map(({ mainSet, ...level }, at) => ({
+    id: `${shared.family}-${at + 1}`,
+    level: at + 1,
+    ...shared,
+    ...level,
+    steps: [...before, ...mainSet, ...after],
+  }))
 }

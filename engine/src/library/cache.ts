@@ -1,6 +1,6 @@
 import type { SessionTemplate } from '../records'
 import type { Paces } from './paces'
-import { flattenSteps } from './steps'
+import { someStep } from './steps'
 
 /** Bounds memory on a server that sees every pace. */
 const MOST_PACES_A_TEMPLATE = 256
@@ -18,7 +18,7 @@ export function cachedByPaces<T>(
     let entry = cache.get(template)
     if (!entry) {
       entry = {
-        hasDistance: flattenSteps(template.steps).some((step) => step.m !== undefined),
+        hasDistance: someStep(template.steps, (step) => step.m !== undefined),
         results: new Map(),
       }
       cache.set(template, entry)

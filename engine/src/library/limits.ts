@@ -4,7 +4,7 @@ import { cachedByPaces } from './cache'
 import type { Paces } from './paces'
 import { repetitionsOf } from './repetitions'
 import type { Intensity, Repetition } from './repetitions'
-import { flattenSteps, isSprint, totalSeconds } from './steps'
+import { flattenSteps, isSprint, stepSeconds, totalSeconds } from './steps'
 import type { Band } from './zones'
 
 type EnduranceSport = 'run' | 'bike' | 'swim'
@@ -16,7 +16,7 @@ interface IntensityLimits {
   workToRest: Band
 }
 
-export const LONGEST_SESSION_MIN: Record<EnduranceSport, number> = { run: 180, bike: 360, swim: 100 }
+export const LONGEST_SESSION_MIN: Record<EnduranceSport, number> = { run: 195, bike: 360, swim: 100 }
 
 /** Common coaching practice for one workout. */
 export const INTENSITY_LIMITS: Record<Intensity, IntensityLimits> = {
@@ -46,6 +46,7 @@ export const INTENSITY_LIMITS: Record<Intensity, IntensityLimits> = {
   },
 }
 const MARATHON_PACE_MIN = 90
+const UNBROKEN_TEMPO_SEC: Band = [60, 2400]
 const SWIM_REST_SEC: Band = [10, 60]
 const STRENGTH = { minutes: [15, 45], exercises: [3, 7], mostSets: 5 } as const
 const MOBILITY = { minutes: [5, 30], holdSec: [20, 60] } as const
@@ -71,17 +72,36 @@ function* intensityFaults(
     if (totalSeconds(work, sport, paces) > most * 60) yield `More than ${most} minutes of ${name}.`
 
     const reps = all.filter((rep) => rep.intensity === intensity)
-    if (sport !== 'swim') yield* repetitionFaults(reps, limits, name)
+    const isTempoRun = sport === 'run' && intensity === 4 && reps.length === 1
+    if (template.isClassic) yield* classicFaults(work, sport, paces, limits, name)
+    else if (isTempoRun) yield* lengthFaults(reps, UNBROKEN_TEMPO_SEC, name)
+    else if (sport !== 'swim') yield* repetitionFaults(reps, limits, name)
     else if (reps.some((rep) => rep.m > 0 && outside(rep.m, limits.swimRepM))) {
       yield `A repetition of ${name} is outside ${limits.swimRepM.join(' to ')} m.`
     }
   }
 }
 
+/** A classic has its own short efforts and breaks. It stops suiting an athlete when their pace makes an effort too long. */
+function* classicFaults(
+  work: SingleStep[],
+  sport: EnduranceSport,
+  paces: Paces,
+  limits: IntensityLimits,
+  name: string,
+) {
+  const [, longest] = limits.repSec
+  if (sport !== 'swim' && work.some((step) => Math.round(stepSeconds(step, sport, paces)) > longest))
+    yield `An effort of ${name} lasts over ${formatTime(longest)}.`
+}
+
+function* lengthFaults(reps: Repetition[], repSec: Band, name: string) {
+  if (reps.some((rep) => outside(Math.round(rep.sec), repSec)))
+    yield `A repetition of ${name} lasts outside ${repSec.map(formatTime).join(' to ')}.`
+}
+
 function* repetitionFaults(reps: Repetition[], limits: IntensityLimits, name: string) {
-  if (reps.some((rep) => outside(Math.round(rep.sec), limits.repSec))) {
-    yield `A repetition of ${name} lasts outside ${limits.repSec.map(formatTime).join(' to ')}.`
-  }
+  yield* lengthFaults(reps, limits.repSec, name)
   const rested = reps.filter((rep) => rep.restSec > 0)
   if (rested.length === 0) return
   const ratio = sum(rested.map((rep) => rep.sec)) / sum(rested.map((rep) => rep.restSec))

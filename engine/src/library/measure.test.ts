@@ -29,9 +29,17 @@ test('a main set counts with its recoveries, and warm-up strides do not', () => 
     frameSec: 17 * 60,
     midSec: 30 * 60,
     highSec: 0,
+    workSec: 24 * 60,
+    goalPaceSec: 0,
+    topZone: 4,
     isHard: true,
   })
   expect(measure('run-vo2-1')).toMatchObject({ totalSec: 33 * 60, midSec: 0, highSec: 16 * 60, isHard: true })
+})
+
+test('goal pace counts in any zone, and a sprint only for the top zone', () => {
+  expect(measure('run-full-tri-pace-1')).toMatchObject({ workSec: 21 * 60, goalPaceSec: 21 * 60, topZone: 2 })
+  expect(measure('run-hill-sprints-1')).toMatchObject({ workSec: 0, highSec: 0, topZone: 5, isHard: false })
 })
 
 test('zone 3 is hard from 20 minutes of work', () => {

@@ -1,4 +1,4 @@
-import type { SessionTemplate, Sport, Step } from '../records'
+import type { SessionTemplate, Sport, Step, Zone } from '../records'
 import { cachedByPaces } from './cache'
 import type { Paces } from './paces'
 import { flattenSteps, isSprint, stepSeconds, totalSeconds } from './steps'
@@ -10,6 +10,11 @@ export interface Measure {
   highSec: number
   /** Seconds of warm-up and cool-down around an endurance main set. */
   frameSec: number
+  /** Seconds of efforts in zone 3 and above or at goal pace, without their breaks, and of those at goal pace. */
+  workSec: number
+  goalPaceSec: number
+  /** The highest zone of any work, strides and sprints included. */
+  topZone: Zone
   /** Zone 4 or 5 work, or 20 minutes of zone 3. Strides, sprints, openers, strength and mobility are not hard. */
   isHard: boolean
 }
@@ -19,28 +24,33 @@ const HARD_ZONE_3_SEC = 20 * 60
 /** Times steps at the athlete's zone paces, or at the default paces where a threshold is unknown. */
 export function measureSteps(steps: Step[], sport: Sport, paces: Paces): Measure {
   const totalSec = Math.round(totalSeconds(steps, sport, paces))
-  if (sport === 'strength' || sport === 'mobility')
-    return { totalSec, midSec: 0, highSec: 0, frameSec: 0, isHard: false }
-  let [midSec, highSec, steadySec, workZone, isHard] = [0, 0, 0, 0, false]
-  let frameSec = 0
-  for (const step of flattenSteps(steps)) {
-    if (step.kind === 'work') workZone = isSprint(step) ? 0 : step.zone
-    else if (step.kind === 'warmup' || step.kind === 'cooldown') {
-      workZone = 0
-      frameSec += stepSeconds(step, sport, paces)
-    }
-    if (workZone < 3) continue
+  let [midSec, highSec, frameSec, workSec, goalPaceSec, steadySec, workZone] = [0, 0, 0, 0, 0, 0, 0]
+  let topZone: Zone = 1
+  let isHard = false
+  for (const step of sport === 'strength' || sport === 'mobility' ? [] : flattenSteps(steps)) {
     const sec = stepSeconds(step, sport, paces)
+    if (step.kind === 'work') {
+      workZone = isSprint(step) ? 0 : step.zone
+      if (step.zone > topZone) topZone = step.zone
+      if (step.goalPace) goalPaceSec += sec
+      if (step.goalPace || workZone >= 3) workSec += sec
+      if (workZone === 3) steadySec += sec
+      if (workZone > 3) isHard = true
+    } else if (step.kind === 'warmup' || step.kind === 'cooldown') {
+      workZone = 0
+      frameSec += sec
+    }
     if (workZone === 5) highSec += sec
-    else midSec += sec
-    if (workZone > 3) isHard = true
-    else if (step.kind === 'work') steadySec += sec
+    else if (workZone >= 3) midSec += sec
   }
   return {
     totalSec,
     midSec: Math.round(midSec),
     highSec: Math.round(highSec),
     frameSec: Math.round(frameSec),
+    workSec: Math.round(workSec),
+    goalPaceSec: Math.round(goalPaceSec),
+    topZone,
     isHard: isHard || steadySec >= HARD_ZONE_3_SEC,
   }
 }

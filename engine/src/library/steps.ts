@@ -8,6 +8,8 @@ export const SECONDS_PER_REP = 3
 /** Drills and kicking are slower than whole-stroke swimming at the same effort. */
 const DRILL_SLOWDOWN = 1.3
 const BIKE_METRES_PER_SEC = 7.5
+const WALK_METRES_PER_SEC = 1.5
+const WALKING = /^(brisk )?walk/i
 const LONGEST_SPRINT_SEC = 20
 const LONGEST_SWIM_SPRINT_M = 25
 
@@ -22,6 +24,10 @@ export function flattenSteps(steps: readonly Step[], into: SingleStep[] = []): S
     else into.push(step)
   }
   return into
+}
+
+export function someStep(steps: readonly Step[], isWanted: (step: SingleStep) => boolean): boolean {
+  return steps.some((step) => (isRepeat(step) ? someStep(step.steps, isWanted) : isWanted(step)))
 }
 
 /** A stride or sprint: so short that it trains form and power without tiring. */
@@ -54,5 +60,21 @@ export function stepSeconds(step: Step, sport: Sport, paces: Paces): number {
 export function totalSeconds(steps: readonly Step[], sport: Sport, paces: Paces): number {
   let total = 0
   for (const step of steps) total += stepSeconds(step, sport, paces)
+  return total
+}
+
+/** True metres, where time counts at mid-zone pace. Only steps in `sport` count, and a pool's timed steps go nowhere. */
+export function totalMetres(steps: readonly Step[], sport: Sport, paces: Paces, inPool = false): number {
+  const unit = sport === 'swim' && paces.pool === '25yd' ? METRES_PER_YARD : 1
+  let total = 0
+  for (const step of steps) {
+    if (isRepeat(step)) total += step.repeat * totalMetres(step.steps, sport, paces, inPool)
+    else if (step.kind === 'rest' || (step.sport ?? sport) !== sport) continue
+    else if (step.m !== undefined) total += step.m * unit
+    else if (step.sec === undefined || inPool) continue
+    else if (sport === 'run' && step.byEffort && WALKING.test(step.label))
+      total += step.sec * WALK_METRES_PER_SEC
+    else total += (step.sec / secondsPerMetre(step, sport, paces)) * unit
+  }
   return total
 }

@@ -24,6 +24,9 @@ export const RUN_ZONES: Record<Zone, Band> = {
   5: [103, 115],
 }
 
+/** About mile race pace, at which repetitions of 400 m or less are run. By Riegel, 110 suits an 11-minute mile and 115 a 5-minute one. */
+export const MILE_PACE: Band = [110, 115]
+
 /** Percent of FTP (Coggan's levels). Zone 1 has no true floor; 40 makes it a range. */
 export const BIKE_ZONES: Record<Zone, Band> = {
   1: [40, 55],

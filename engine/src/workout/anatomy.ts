@@ -1,4 +1,4 @@
-import { flattenSteps, isRepeat, stepSeconds } from '../library'
+import { isRepeat, someStep, stepSeconds } from '../library'
 import type { Paces } from '../library'
 import type { SessionTemplate, SingleStep, Sport, Step } from '../records'
 
@@ -17,13 +17,20 @@ export function isBreak(step: Step | undefined): step is SingleStep {
   return step !== undefined && !isRepeat(step) && (step.kind === 'recovery' || step.kind === 'rest')
 }
 
+/** A test measures nothing unless it is done whole, and a classic is known by its structure. */
+export function keepsShape({ role, isClassic }: SessionTemplate): boolean {
+  return role === 'test' || isClassic === true
+}
+
 /** Easy time is what fitting trims and stretches: a plain warm-up or cool-down, or unbroken zone 1–2 work. */
 export function isEasyTime(template: SessionTemplate, steps: Step[], at: number): boolean {
   const step = steps[at]!
   if (isRepeat(step) || step.zone > 2 || step.goalPace || step.exercise || step.reps !== undefined)
     return false
   if (step.kind === 'warmup' || step.kind === 'cooldown') return true
-  if (step.kind !== 'work' || template.role === 'test' || !isEndurance(template.sport)) return false
+  // For a beginner, the easy running or swimming is the work.
+  if (step.kind !== 'work' || keepsShape(template) || template.role === 'intro') return false
+  if (!isEndurance(template.sport)) return false
   // Work before a break is a repetition, and so is the last of its set.
   const isLastOfSet =
     isBreak(steps[at - 1]) && (steps[at - 2] as SingleStep | undefined)?.label === step.label
@@ -69,8 +76,13 @@ export function isContinuous(template: SessionTemplate): boolean {
   return known
 }
 
+/** Its hours are its purpose, so it takes any length by more easy time before its efforts. */
+export function isLong({ role, zone }: SessionTemplate): boolean {
+  return role === 'long' || (role === 'brick' && zone <= 2)
+}
+
 export function isInPool(template: SessionTemplate): boolean {
-  return template.sport === 'swim' && flattenSteps(template.steps).some((step) => step.m !== undefined)
+  return template.sport === 'swim' && someStep(template.steps, (step) => step.m !== undefined)
 }
 
 /** A step's seconds or metres. */

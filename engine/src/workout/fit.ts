@@ -1,7 +1,7 @@
 import { cachedByPaces, LONGEST_SESSION_MIN, totalSeconds } from '../library'
 import type { Paces } from '../library'
 import type { Role, SessionTemplate, Step } from '../records'
-import { isContinuous, isEndurance } from './anatomy'
+import { isContinuous, isEndurance, isLong } from './anatomy'
 import { formsOf } from './lighten'
 import type { Form } from './lighten'
 import { stretched } from './stretch'
@@ -20,7 +20,7 @@ export interface MinutesRange {
 
 const SHORTEST_MIN = { run: 10, bike: 15, swim: 10, strength: 15, mobility: 5 }
 const SHORTEST_COMEBACK_MIN = 5
-const STRETCHY_ROLES: Role[] = ['easy', 'technique', 'intro', 'comeback', 'long', 'brick', 'goalPace']
+const STRETCHY_ROLES: Role[] = ['easy', 'technique', 'intro', 'comeback', 'brick', 'goalPace']
 /** Sessions that are short on purpose. */
 const BRIEF_ROLES: Role[] = ['express', 'opener', 'test', 'offBike']
 
@@ -51,7 +51,9 @@ function mostMinutes(template: SessionTemplate, natural: number): number {
   if (!isEndurance(sport)) return sport === 'strength' ? Math.min(45, natural + 5) : Math.min(30, natural * 2)
   const longest = LONGEST_SESSION_MIN[sport]
   if (BRIEF_ROLES.includes(role)) return Math.min(longest, natural + 10)
-  if (isContinuous(template)) return longest
+  if (role === 'intro' && sport === 'swim') return natural + 5
+  if (template.isClassic) return Math.min(longest, natural + 15)
+  if (isContinuous(template) || isLong(template)) return longest
   const extra = (sport === 'bike' ? 60 : 30) * (STRETCHY_ROLES.includes(role) ? 2 : 1)
   return Math.min(longest, natural + (sport === 'swim' ? extra / 2 : extra))
 }

@@ -1,4 +1,5 @@
 export { isContinuous, isEndurance } from './anatomy'
+export * from './distance'
 export * from './fit'
 export * from './sessionSteps'
 export { clampNoteOf, goesByEffort } from './targets'

@@ -6,6 +6,7 @@ import {
   effortPlaces,
   isBreak,
   isEndurance,
+  keepsShape,
   repeated,
   spliced,
   unitOf,
@@ -101,15 +102,13 @@ export interface Form {
   keepsPurpose: boolean
 }
 
-/** A session as written, then ever lighter forms of it. The order is the same for every athlete. */
-export function* formsOf(template: SessionTemplate): Generator<Form> {
+function* lighterForms(template: SessionTemplate): Generator<Form, undefined> {
   const written = workSeconds(template, template.steps, MIDDLING_PACES)
   const fewestExercises = isEndurance(template.sport)
     ? 0
     : Math.min(FEWEST_EXERCISES, exerciseCount(template.steps))
   let steps: Step[] | null = template.steps
-  // A test measures nothing unless it is done whole.
-  let keepsPurpose = template.role !== 'test'
+  let keepsPurpose = !keepsShape(template)
   yield { steps, workShare: 1, keepsPurpose: true }
   for (;;) {
     const next: Step[] | null = lighter(template, steps)
@@ -121,5 +120,18 @@ export function* formsOf(template: SessionTemplate): Generator<Form> {
       workShare >= LEAST_WORK_SHARE &&
       (fewestExercises === 0 || exerciseCount(steps) >= fewestExercises)
     yield { steps, workShare, keepsPurpose }
+  }
+}
+
+const knownForms = new WeakMap<SessionTemplate, { forms: Form[]; rest: Generator<Form, undefined> }>()
+
+/** A session as written, then ever lighter forms of it. They are the same for every athlete, so each is made once. */
+export function* formsOf(template: SessionTemplate): Generator<Form> {
+  let known = knownForms.get(template)
+  if (!known) knownForms.set(template, (known = { forms: [], rest: lighterForms(template) }))
+  for (let at = 0; ; at++) {
+    const form = known.forms[at] ?? known.rest.next().value
+    if (!form) return
+    yield (known.forms[at] = form)
   }
 }

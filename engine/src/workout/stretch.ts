@@ -7,6 +7,7 @@ import {
   isContinuous,
   isEasyTime,
   isInPool,
+  isLong,
   kindOf,
   repeated,
   spliced,
@@ -26,7 +27,7 @@ const EASY_STEPS: Record<Sport, SingleStep> = {
   mobility: { kind: 'cooldown', zone: 1, label: 'Slow breathing' },
 }
 
-/** A beginner, or someone back from sickness, gains walking and never running. */
+/** A beginner, or someone back from sickness, gains walking and never running. A new swimmer gains no lengths. */
 const isGentle = ({ role }: SessionTemplate) => role === 'intro' || role === 'comeback'
 
 /** Easy time in a session's sport, without its amount. */
@@ -37,6 +38,24 @@ export function easyStep(session: Pick<SessionTemplate, 'sport' | 'zone'>): Sing
 function fillerOf(template: SessionTemplate): SingleStep {
   const walks = template.sport === 'run' && (isGentle(template) || template.role === 'walk')
   return walks ? { kind: 'work', zone: 1, label: 'Brisk walk', byEffort: true } : easyStep(template)
+}
+
+/** The easy step of a kind that grows. Several in the main set are a pattern, which only a long session may change. */
+function growingStep(
+  template: SessionTemplate,
+  steps: Step[],
+  kind: SingleStep['kind'],
+): SingleStep | undefined {
+  const [step, another] = steps.filter(
+    (each, at): each is SingleStep =>
+      !isRepeat(each) && each.kind === kind && !each.sport && isEasyTime(template, steps, at),
+  )
+  return kind === 'work' && (isGentle(template) || (another && !isLong(template))) ? undefined : step
+}
+
+/** The easy step that a longer or shorter form of the session has more or less of. */
+export function elasticStep(template: SessionTemplate): SingleStep {
+  return growingStep(template, template.steps, 'work') ?? fillerOf(template)
 }
 
 function beforeCoolDown(steps: Step[], added: Step[]): Step[] {
@@ -53,12 +72,10 @@ export function stretched(template: SessionTemplate, given: Step[], paces: Paces
     Math.max(0, Math.floor((missing() * share + 29) / totalSeconds(added, sport, paces)))
   if (wholeMinutes() === 0) return steps
 
-  /** Lengthens the easy step of a kind by a share of what is missing. Several are a pattern, and stay as they are. */
+  /** Lengthens the easy step of a kind by a share of what is missing. */
   const grow = (kind: SingleStep['kind'], share: number) => {
-    const [step, another] = steps
-      .filter((each, at): each is SingleStep => isEasyTime(template, steps, at))
-      .filter((each) => each.kind === kind && !each.sport)
-    if (!step || (another && kind === 'work')) return
+    const step = growingStep(template, steps, kind)
+    if (!step) return
     const unit = unitOf(step, sport)
     const amount = amountOf(step) + timesThatFit([withAmount(step, unit)], share) * unit
     steps = spliced(steps, steps.indexOf(step), 1, withAmount(step, amount))
@@ -66,8 +83,8 @@ export function stretched(template: SessionTemplate, given: Step[], paces: Paces
 
   const inPool = isInPool(template)
   if (sport === 'mobility' && steps.length > 0) steps = withMoreRounds(steps, paces, seconds)
-  else if (!isGentle(template) && (!inPool || isContinuous(template))) grow('work', 1)
-  if (inPool) {
+  else if (!inPool || isContinuous(template)) grow('work', 1)
+  if (inPool && template.role !== 'intro') {
     const lengths = [{ ...fillerOf(template), m: easySwimMetres(template) }, WALL_REST]
     steps = beforeCoolDown(steps, repeated(timesThatFit(lengths), lengths))
   }
@@ -82,7 +99,7 @@ export function stretched(template: SessionTemplate, given: Step[], paces: Paces
   return filler.kind === 'cooldown' ? [...steps, filler] : beforeCoolDown(steps, [filler])
 }
 
-/** No easy swim is longer than a new or returning swimmer's shortest. */
+/** No easy swim is longer than a returning swimmer's shortest. */
 function easySwimMetres(template: SessionTemplate): number {
   if (!isGentle(template)) return 100
   return Math.min(100, ...flattenSteps(template.steps).flatMap((step) => step.m ?? []))

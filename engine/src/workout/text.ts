@@ -1,6 +1,13 @@
 import { flattenSteps, ZONE_TALK } from '../library'
 import type { Pool, Profile, SingleStep, Sport, Step, Target } from '../records'
-import { formatDistance, formatMinutes, formatPace, formatSwimPace, METRES_PER_YARD } from '../units'
+import {
+  formatDistance,
+  formatMinutes,
+  formatPace,
+  formatSwimPace,
+  METRES_PER_MILE,
+  METRES_PER_YARD,
+} from '../units'
 import { isEndurance, kindOf } from './anatomy'
 
 export type Display = Pick<Profile, 'units' | 'pool'>
@@ -51,11 +58,13 @@ function formatSeconds(sec: number): string {
   return sec < 120 ? `${sec} s` : `${Math.floor(sec / 60)} min ${sec % 60} s`
 }
 
-/** "10 min", "45 s", "800 m", "100 yd (4 lengths)" or "8 reps". */
+/** "10 min", "45 s", "800 m", "2 miles", "100 yd (4 lengths)" or "8 reps". */
 export function formatStepAmount(step: SingleStep, sport: Sport, { units, pool }: Display): string {
   if (step.sec !== undefined) return formatSeconds(step.sec)
   if (step.m === undefined) return `${step.reps} ${step.reps === 1 ? 'rep' : 'reps'}`
   if ((step.sport ?? sport) === 'swim') return formatPoolDistance(step.m, pool)
+  const miles = Math.round(step.m / METRES_PER_MILE)
+  if (Math.round(miles * METRES_PER_MILE) === step.m) return `${miles} ${miles === 1 ? 'mile' : 'miles'}`
   return step.m <= LONGEST_TRACK_REP_M ? `${step.m} m` : formatDistance(step.m, units)
 }
 

@@ -1,4 +1,4 @@
-import { flattenSteps, isRepeat, totalSeconds } from '../library'
+import { flattenSteps, isRepeat, someStep, stepSeconds, totalSeconds } from '../library'
 import type { Paces } from '../library'
 import type { SessionTemplate, SingleStep, Step } from '../records'
 import { amountOf, isContinuous, isEasyTime, isEndurance, unitOf, withAmount } from './anatomy'
@@ -7,8 +7,7 @@ import { amountOf, isContinuous, isEasyTime, isEndurance, unitOf, withAmount } f
 function frameMinima(template: SessionTemplate): Record<'sec' | 'm', [number, number]> {
   const hasEffort =
     isEndurance(template.sport) &&
-    (template.zone >= 3 ||
-      flattenSteps(template.steps).some((step) => step.kind === 'work' && step.zone >= 3))
+    (template.zone >= 3 || someStep(template.steps, (step) => step.kind === 'work' && step.zone >= 3))
   if (hasEffort) return { sec: template.role === 'express' ? [480, 240] : [600, 300], m: [200, 100] }
   return template.role === 'comeback' ? { sec: [120, 60], m: [50, 50] } : { sec: [300, 180], m: [100, 50] }
 }
@@ -47,19 +46,32 @@ export function trimmed(
   paces: Paces,
   mostSec: number,
 ): Step[] | null {
-  const isOver = (candidate: Step[]) => totalSeconds(candidate, template.sport, paces) >= mostSec
-  if (!isOver(steps)) return steps
+  const { sport } = template
+  let seconds = totalSeconds(steps, sport, paces)
+  if (seconds < mostSec) return steps
   const tight = tightened(template, steps)
-  if (isOver(tight)) return null
-  const result = [...steps]
-  const places = steps.flatMap((step, at) => (step === tight[at] ? [] : [at]))
-  const above = (list: Step[], at: number) =>
-    amountOf(list[at] as SingleStep) - amountOf(tight[at] as SingleStep)
-  const shareLeft = (at: number) => above(result, at) / above(steps, at)
-  while (isOver(result)) {
-    const at = places.reduce((best, place) => (shareLeft(place) > shareLeft(best) ? place : best))
-    const step = result[at] as SingleStep
-    result[at] = withAmount(step, amountOf(step) - unitOf(step, template.sport))
+  if (totalSeconds(tight, sport, paces) >= mostSec) return null
+  const parts = steps.flatMap((step, at) => {
+    if (step === tight[at] || isRepeat(step)) return []
+    const unit = unitOf(step, sport)
+    const spareUnits = (amountOf(step) - amountOf(tight[at] as SingleStep)) / unit
+    return {
+      at,
+      step,
+      unit,
+      unitSec: stepSeconds(withAmount(step, unit), sport, paces),
+      spareUnits,
+      taken: 0,
+    }
+  })
+  while (seconds >= mostSec) {
+    let fullest = parts[0]!
+    for (const part of parts)
+      if (part.taken / part.spareUnits < fullest.taken / fullest.spareUnits) fullest = part
+    fullest.taken++
+    seconds -= fullest.unitSec
   }
+  const result = [...steps]
+  for (const { at, step, unit, taken } of parts) result[at] = withAmount(step, amountOf(step) - taken * unit)
   return result
 }

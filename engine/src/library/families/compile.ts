@@ -23,12 +23,12 @@ function compileLevel(family: Family, level: Level): BundledLevel {
     equipment: [...new Set([...(level.equipment ?? family.equipment ?? []), ...needs])],
     indoors: level.indoors ?? family.indoors ?? false,
     followedBy: level.followedBy ?? null,
-    steps,
+    mainSet: level.mainSet,
   }
 }
 
 function compileFamily(family: Family): BundledFamily {
-  const { id, name, sport, role, zone, purpose, feel, tip, mistake, phases } = family
+  const { id, name, sport, role, zone, purpose, feel, tip, mistake, phases, before, after } = family
   return {
     family: id,
     familyName: name,
@@ -42,6 +42,11 @@ function compileFamily(family: Family): BundledFamily {
     phases,
     distances: family.distances ?? [...DISTANCES],
     raceDistance: family.raceDistance ?? null,
+    aliases: family.aliases,
+    isClassic: family.isClassic,
+    byChoice: family.byChoice,
+    before,
+    after,
     levels: family.levels.map((level) => compileLevel(family, level)),
   }
 }

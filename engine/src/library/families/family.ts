@@ -9,10 +9,9 @@ export interface Level extends Partial<Pick<SessionTemplate, 'equipment' | 'indo
 
 type Described = 'id' | 'name' | 'sport' | 'role' | 'zone' | 'purpose' | 'feel' | 'tip' | 'mistake' | 'phases'
 
-export interface Family
-  extends
-    Pick<SessionTemplate, Described>,
-    Partial<Pick<SessionTemplate, 'distances' | 'equipment' | 'indoors' | 'raceDistance'>> {
+type Optional = 'distances' | 'equipment' | 'indoors' | 'raceDistance' | 'aliases' | 'isClassic' | 'byChoice'
+
+export interface Family extends Pick<SessionTemplate, Described>, Partial<Pick<SessionTemplate, Optional>> {
   /** The warm-up and cool-down around every level's main set. */
   before: Step[]
   after: Step[]
@@ -22,6 +21,9 @@ export interface Family
 
 export const ANY_PHASE: Family['phases'] = ['base', 'build', 'peak', 'taper']
 export const RACE_PHASES: Family['phases'] = ['build', 'peak', 'taper']
+
+/** A session that is known by name keeps its shape, and is planned only for those who ask for it. */
+export const CLASSIC: Pick<Family, 'isClassic' | 'byChoice'> = { isClassic: true, byChoice: true }
 
 export function level(name: string, ...mainSet: Steps[]): Level {
   return { name, mainSet: mainSet.flat() }

@@ -1,7 +1,8 @@
 import type { RepeatStep, SingleStep, Step, Zone } from '../../records'
+import { METRES_PER_MILE } from '../../units'
 
-/** '6min', '90s', '400m', or a plain number of repetitions. */
-export type Amount = `${number}min` | `${number}s` | `${number}m` | number
+/** '6min', '90s', '400m', '3mi', or a plain number of repetitions. */
+export type Amount = `${number}min` | `${number}s` | `${number}m` | `${number}mi` | number
 export type Steps = Step | Step[]
 export type StepMaker = (amount: Amount) => SingleStep
 type Extras = Pick<SingleStep, 'goalPace' | 'byEffort' | 'percent' | 'exercise' | 'sport'>
@@ -13,6 +14,7 @@ function measured(amount: Amount): Pick<SingleStep, 'sec' | 'm' | 'reps'> {
   if (typeof amount === 'number') return { reps: amount }
   const value = parseFloat(amount)
   if (amount.endsWith('min')) return { sec: value * 60 }
+  if (amount.endsWith('mi')) return { m: Math.round(value * METRES_PER_MILE) }
   return amount.endsWith('s') ? { sec: value } : { m: value }
 }
 
@@ -38,4 +40,5 @@ export function ladder(effort: StepMaker, amounts: Amount[], between: SingleStep
 }
 
 export const minutes = (...values: number[]): Amount[] => values.map((value) => `${value}min` as const)
+export const seconds = (...values: number[]): Amount[] => values.map((value) => `${value}s` as const)
 export const metres = (...values: number[]): Amount[] => values.map((value) => `${value}m` as const)

@@ -123,12 +123,13 @@ export const EASY_RIDES: Family[] = [
   {
     ...STEADY_RIDE,
     id: 'bike-sprints',
-    name: 'Bike sprints',
+    name: 'Endurance ride with sprints',
+    aliases: ['bike sprints', 'neuromuscular', 'stomps', 'standing starts', 'town-sign sprints'],
     role: 'technique',
-    zone: 5,
+    zone: 2,
     phases: ['base'],
     purpose: 'Recruits muscle that steady riding never calls on, for corners and short rises.',
-    feel: 'All-out but brief, and fully recovered before the next.',
+    feel: 'An easy ride as a whole. Each sprint is all-out, and you recover fully before the next.',
     tip: 'Choose the gear first, check the road is clear, and keep your eyes up.',
     mistake: 'Changing gear under full power.',
     levels: [

@@ -29,6 +29,8 @@ export const HARD_RIDES: Family[] = [
       level('5-4-3-2-2 min', ladder(hard, minutes(5, 4, 3, 2, 2), spin('3min'))),
       level('5 × 4 min', times(5, hard('4min'), spin('3min'))),
       level('5 × 5 min', times(5, hard('5min'), spin('4min'))),
+      level('8 × 3 min', times(8, hard('3min'), spin('2min'))),
+      level('6 × 4 min', times(6, hard('4min'), spin('2min'))),
     ],
   },
   {

@@ -6,6 +6,7 @@ type Frame = Pick<Family, 'sport' | 'before' | 'after' | 'equipment'>
 export const endurance = work(2, 'Endurance riding')
 export const threshold = work(4, 'Threshold')
 export const spin = recovery(1, 'Easy spin')
+export const feed = recovery(1, 'Sit up, eat and drink')
 export const setBreak = recovery(1, 'Spin before the next set')
 
 const easyStart = warmUp(2, 'Easy riding, building gently')

@@ -1,21 +1,12 @@
 import { level, rehearsing } from '../family'
-import type { Family, Level } from '../family'
-import { BY_EFFORT, GOAL_PACE, ladder, minutes, recovery, times, work } from '../steps'
-import { endurance, HARD_RIDE, spin, STEADY_RIDE } from './parts'
+import type { Family } from '../family'
+import { GOAL_PACE, ladder, minutes, times, work } from '../steps'
+import { endurance, feed, HARD_RIDE, spin, STEADY_RIDE } from './parts'
 
 const sprint = work(4, 'Sprint-triathlon effort', GOAL_PACE)
 const olympic = work(3, 'Olympic-triathlon effort', GOAL_PACE)
 const half = work(3, 'Half-distance effort', GOAL_PACE)
 const full = work(2, 'Full-distance effort', GOAL_PACE)
-const feed = recovery(1, 'Sit up, eat and drink')
-const ride = work(4, 'Ride hard')
-const run = work(4, 'Change shoes and run', { sport: 'run' })
-const backOnBike = recovery(1, 'Back on the bike, easy spin', BY_EFFORT)
-const raceLike = work(2, 'Race position, upper endurance', { percent: [68, 75] })
-const thenRun = (runLevel: number, brick: Level): Level => ({
-  ...brick,
-  followedBy: `run-off-bike-${runLevel}`,
-})
 
 export const RACE_PACE_RIDES: Family[] = [
   {
@@ -34,6 +25,8 @@ export const RACE_PACE_RIDES: Family[] = [
       level('4 × 7 min', times(4, sprint('7min'), spin('2min'))),
       level('16 min, then 4 × 4 min', sprint('16min'), spin('4min'), times(4, sprint('4min'), spin('1min'))),
       level('3 × 12 min', times(3, sprint('12min'), spin('3min'))),
+      level('20-12-6 min', ladder(sprint, minutes(20, 12, 6), spin('3min'))),
+      level('4 × 10 min', times(4, sprint('10min'), spin('90s'))),
     ],
   },
   {
@@ -57,6 +50,8 @@ export const RACE_PACE_RIDES: Family[] = [
         spin('5min'),
         times(3, olympic('10min'), spin('2min')),
       ),
+      level('2 × 33 min', times(2, olympic('33min'), spin('4min'))),
+      level('45-15-10 min', ladder(olympic, minutes(45, 15, 10), spin('4min'))),
     ],
   },
   {
@@ -75,6 +70,8 @@ export const RACE_PACE_RIDES: Family[] = [
       level('30-20-15 min', ladder(half, minutes(30, 20, 15), feed('4min'))),
       level('3 × 30 min after an easy start', endurance('20min'), times(3, half('30min'), feed('5min'))),
       level('3 × 45 min', times(3, half('45min'), feed('5min'))),
+      level('60-45-30 min', ladder(half, minutes(60, 45, 30), feed('5min'))),
+      level('3 × 50 min after an easy start', endurance('30min'), times(3, half('50min'), feed('4min'))),
     ],
   },
   {
@@ -93,84 +90,8 @@ export const RACE_PACE_RIDES: Family[] = [
       level('30-40-50 min', ladder(full, minutes(30, 40, 50), feed('5min'))),
       level('6 × 28 min, feeding each time', times(6, full('28min'), feed('2min'))),
       level('4 × 60 min', times(4, full('60min'), feed('5min'))),
-    ],
-  },
-  {
-    ...STEADY_RIDE,
-    id: 'bike-repeat-brick',
-    name: 'Repeat brick',
-    role: 'brick',
-    zone: 4,
-    phases: ['build', 'peak'],
-    distances: ['sprint', 'olympic'],
-    purpose: 'Packs several bike-to-run changes into one session until they become automatic.',
-    feel: 'Hectic. Your running legs arrive sooner in each round.',
-    tip: 'Set up where the bike is safe while you run, and always do the change in the same order.',
-    mistake: 'Unclipping your helmet before the bike is racked, which earns a penalty in a race.',
-    levels: [
-      thenRun(
-        1,
-        level('2 × (8 min ride + 3 min run)', times(2, ride('8min'), run('3min'), backOnBike('3min'))),
-      ),
-      thenRun(
-        1,
-        level('3 × (7 min ride + 3 min run)', times(3, ride('7min'), run('3min'), backOnBike('3min'))),
-      ),
-      thenRun(
-        1,
-        level(
-          '12, 8 and 5 min rides, each with a run',
-          ...minutes(12, 8, 5).map((length) => [ride(length), run('4min'), backOnBike('3min')]),
-        ),
-      ),
-      thenRun(
-        2,
-        level('4 × (8 min ride + 3 min run)', times(4, ride('8min'), run('3min'), backOnBike('3min'))),
-      ),
-      thenRun(
-        2,
-        level('5 × (7 min ride + 4 min run)', times(5, ride('7min'), run('4min'), backOnBike('3min'))),
-      ),
-    ],
-  },
-  {
-    ...STEADY_RIDE,
-    id: 'bike-long-brick',
-    name: 'Long brick',
-    role: 'brick',
-    zone: 2,
-    phases: ['build', 'peak'],
-    distances: ['half_ironman', 'full_ironman'],
-    purpose: 'Shows whether your pacing and fuelling on the bike leave you able to run.',
-    feel: 'A patient long ride. You should get off wanting to run.',
-    tip: 'Finish eating 15 minutes before the end, and spin a lighter gear on the way in.',
-    mistake: 'Emptying yourself in the last half hour of the ride.',
-    levels: [
-      thenRun(1, level('race position to finish', endurance('40min'), raceLike('20min'))),
-      thenRun(
-        2,
-        level('2 × 25 min in race position', endurance('45min'), times(2, raceLike('25min'), feed('5min'))),
-      ),
-      thenRun(
-        3,
-        level(
-          '20-30-40 min in race position',
-          endurance('55min'),
-          ladder(raceLike, minutes(20, 30, 40), feed('5min')),
-        ),
-      ),
-      thenRun(
-        4,
-        level('4 × 35 min in race position', endurance('45min'), times(4, raceLike('35min'), feed('5min'))),
-      ),
-      thenRun(
-        5,
-        level(
-          '3 × 55 min in race position',
-          endurance('45min'),
-          times(3, raceLike('55min'), feed('5min'), endurance('10min')),
-        ),
-      ),
+      level('3 × 85 min', times(3, full('85min'), feed('5min'))),
+      level('120-90-60 min', ladder(full, minutes(120, 90, 60), feed('5min'))),
     ],
   },
 ]

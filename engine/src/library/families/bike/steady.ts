@@ -33,6 +33,8 @@ export const STEADY_RIDES: Family[] = [
         times(3, grind(70)('4min'), grind(62)('4min'), grind(55)('4min'), spin('3min')),
       ),
       level('5 × 8 min', times(5, grind(55)('8min'), spin('2min'))),
+      level('4 × 12 min', times(4, grind(58)('12min'), spin('3min'))),
+      level('3 × (15 min slow + 5 min quick)', times(3, grind(60)('15min'), release('5min'), spin('4min'))),
     ],
   },
   {
@@ -52,6 +54,9 @@ export const STEADY_RIDES: Family[] = [
       level('3 × 14 min', times(3, tempo('14min'), spin('3min'))),
       level('55 min unbroken', tempo('55min')),
       level('3 × 25 min', times(3, tempo('25min'), spin('5min'))),
+      level('40-30-20 min', ladder(tempo, minutes(40, 30, 20), spin('5min'))),
+      level('2 × 50 min', times(2, tempo('50min'), spin('6min'))),
+      level('3 × 40 min', times(3, tempo('40min'), spin('5min'))),
     ],
   },
   {
@@ -71,6 +76,9 @@ export const STEADY_RIDES: Family[] = [
       level('10-16-10 min', ladder(sweetSpot, minutes(10, 16, 10), spin('3min'))),
       level('2 × (16 + 8 min)', times(2, sweetSpot('16min'), spin('3min'), sweetSpot('8min'), spin('150s'))),
       level('3 × 20 min', times(3, sweetSpot('20min'), spin('5min'))),
+      level('2 × 30 min', times(2, sweetSpot('30min'), spin('5min'))),
+      level('5 × 15 min', times(5, sweetSpot('15min'), spin('3min'))),
+      level('2 × 45 min', times(2, sweetSpot('45min'), spin('8min'))),
     ],
   },
   {
@@ -90,6 +98,9 @@ export const STEADY_RIDES: Family[] = [
       level('4 × 8 min', times(4, threshold('8min'), spin('3min'))),
       level('2 × 20 min', times(2, threshold('20min'), spin('6min'))),
       level('3 × 16 min', times(3, threshold('16min'), spin('5min'))),
+      level('5 × 10 min', times(5, threshold('10min'), spin('2min'))),
+      level('20-15-10-10 min', ladder(threshold, minutes(20, 15, 10, 10), spin('4min'))),
+      level('3 × 20 min', times(3, threshold('20min'), spin('5min'))),
     ],
   },
   {
@@ -109,6 +120,8 @@ export const STEADY_RIDES: Family[] = [
       level('3 × 10 min, hard start', times(3, over('2min'), under('6min'), over('2min'), spin('4min'))),
       level('2 × 20 min', times(2, times(5, under('3min'), over('1min')), spin('6min'))),
       level('4 × 12 min', times(4, times(3, under('2min'), over('2min')), spin('5min'))),
+      level('3 × 18 min', times(3, times(6, under('2min'), over('1min')), spin('5min'))),
+      level('3 × 20 min', times(3, times(4, under('3min'), over('2min')), spin('6min'))),
     ],
   },
   {
@@ -131,6 +144,11 @@ export const STEADY_RIDES: Family[] = [
         times(4, times(2, seatedClimb('3min'), standingClimb('1min')), spin('4min')),
       ),
       level('5 × 8 min', times(5, seatedClimb('8min'), spin('4min'))),
+      level(
+        '4 × 12 min, standing finish',
+        times(4, seatedClimb('11min'), standingClimb('1min'), spin('5min')),
+      ),
+      level('3 × 18 min', times(3, seatedClimb('18min'), spin('7min'))),
     ],
   },
 ]

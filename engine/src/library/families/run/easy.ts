@@ -27,6 +27,11 @@ export const EASY_RUNS: Family[] = [
       level('2-3-5-5-3 min', ladder(relaxed, minutes(2, 3, 5, 5, 3), walk('90s'))),
       level('4 × 6 min', times(4, relaxed('6min'), walk('1min'))),
       level('3 × 10 min', times(3, relaxed('10min'), walk('1min'))),
+      level('2 × 14 min', times(2, relaxed('14min'), walk('1min'))),
+      level('18 + 6 + 6 min', ladder(relaxed, minutes(18, 6, 6), walk('1min'))),
+      level('22 + 8 min', ladder(relaxed, minutes(22, 8), walk('1min'))),
+      level('2 + 26 + 2 min', ladder(relaxed, minutes(2, 26, 2), walk('1min'))),
+      level('30 min unbroken', relaxed('30min')),
     ],
   },
   {

@@ -1,3 +1,4 @@
+import { MILE_PACE } from '../../zones'
 import { BY_EFFORT, coolDown, recovery, times, warmUp, work } from '../steps'
 import type { Family } from '../family'
 
@@ -6,8 +7,12 @@ type Frame = Pick<Family, 'sport' | 'before' | 'after'>
 export const easy = work(2, 'Easy running')
 export const steady = work(3, 'Steady')
 export const threshold = work(4, 'Threshold')
+export const hard = work(5, 'Hard', { percent: [103, 110] })
+export const milePace = work(5, 'Mile pace, relaxed', { percent: [...MILE_PACE] })
 export const stride = work(4, 'Stride', { ...BY_EFFORT, exercise: 'stride' })
 export const jog = recovery(1, 'Easy jog')
+export const float = recovery(2, 'Easy running')
+export const jogDown = recovery(1, 'Jog back down', BY_EFFORT)
 export const walk = recovery(1, 'Walk', BY_EFFORT)
 export const setBreak = recovery(1, 'Jog before the next set')
 

@@ -1,18 +1,12 @@
 import { level, rehearsing } from '../family'
 import type { Family } from '../family'
-import { BY_EFFORT, GOAL_PACE, ladder, metres, minutes, recovery, times, work } from '../steps'
-import { easy, FAST_RUN, jog, STEADY_RUN } from './parts'
+import { GOAL_PACE, ladder, metres, minutes, times, work } from '../steps'
+import { FAST_RUN, float, jog, STEADY_RUN } from './parts'
 
 const fiveK = work(5, '5K pace', GOAL_PACE)
 const tenK = work(4, '10K pace', GOAL_PACE)
 const half = work(4, 'Half-marathon pace', GOAL_PACE)
 const marathon = work(3, 'Marathon pace', GOAL_PACE)
-const sprint = work(4, 'Sprint-triathlon run pace', GOAL_PACE)
-const olympic = work(4, 'Olympic-triathlon run pace', GOAL_PACE)
-const halfTri = work(3, 'Half-distance run pace', GOAL_PACE)
-const fullTri = work(2, 'Full-distance run pace', GOAL_PACE)
-const float = recovery(2, 'Easy running')
-const aidStation = recovery(1, 'Walk and drink', BY_EFFORT)
 
 export const RACE_PACE_RUNS: Family[] = [
   {
@@ -31,6 +25,32 @@ export const RACE_PACE_RUNS: Family[] = [
       level('3 × (800 + 400 m)', times(3, fiveK('800m'), jog('300m'), fiveK('400m'), jog('200m'))),
       level('1000-1000-800-800-600 m', ladder(fiveK, metres(1000, 1000, 800, 800, 600), jog('400m'))),
       level('5 × 1000 m', times(5, fiveK('1000m'), jog('400m'))),
+      level('3 × (1200 + 600 m)', times(3, fiveK('1200m'), jog('400m'), fiveK('600m'), jog('200m'))),
+      level(
+        '1200-1200-1000-1000-800-800 m',
+        ladder(fiveK, metres(1200, 1200, 1000, 1000, 800, 800), jog('400m')),
+      ),
+    ],
+  },
+  {
+    ...FAST_RUN,
+    ...rehearsing('5k'),
+    id: 'run-5k-pace-timed',
+    name: '5K pace by the clock',
+    zone: 5,
+    purpose: 'Rehearses your 5K pace in timed pieces, which suit any speed and any road.',
+    feel: 'Brisk enough to silence you, and over before your form slips.',
+    tip: 'Take the first 15 seconds of each effort to find the pace.',
+    mistake: 'Sprinting when the watch beeps, then hanging on.',
+    levels: [
+      level('6 × 1 min', times(6, fiveK('1min'), jog('90s'))),
+      level('6 × 90 s', times(6, fiveK('90s'), jog('90s'))),
+      level('5 × 2 min', times(5, fiveK('2min'), jog('90s'))),
+      level('3 × (3 + 1 min)', times(3, fiveK('3min'), jog('2min'), fiveK('1min'), jog('1min'))),
+      level('5 × 3 min', times(5, fiveK('3min'), jog('2min'))),
+      level('4-4-3-3-2 min', ladder(fiveK, minutes(4, 4, 3, 3, 2), jog('2min'))),
+      level('3 × (4 + 2 min)', times(3, fiveK('4min'), jog('2min'), fiveK('2min'), jog('90s'))),
+      level('5 × 4 min', times(5, fiveK('4min'), jog('2min'))),
     ],
   },
   {
@@ -49,6 +69,29 @@ export const RACE_PACE_RUNS: Family[] = [
       level('2000-1600-1000-600 m', ladder(tenK, metres(2000, 1600, 1000, 600), jog('300m'))),
       level('4 × 1600 m', times(4, tenK('1600m'), jog('300m'))),
       level('4 × 2000 m', times(4, tenK('2000m'), jog('400m'))),
+      level('3000-2000-2000-1000 m', ladder(tenK, metres(3000, 2000, 2000, 1000), jog('400m'))),
+      level('3 × 3000 m', times(3, tenK('3000m'), jog('400m'))),
+      level('5 × 2000 m', times(5, tenK('2000m'), jog('400m'))),
+    ],
+  },
+  {
+    ...FAST_RUN,
+    ...rehearsing('10k'),
+    id: 'run-10k-pace-timed',
+    name: '10K pace by the clock',
+    zone: 4,
+    purpose: 'Gathers minutes at your 10K pace, with no need for a track or a measured route.',
+    feel: 'Quick but orderly. You get your breath back early in each break.',
+    tip: 'Run on ground like your race’s, and note how the pace feels on a rise.',
+    mistake: 'Stretching the breaks, which hides a pace that is too fast.',
+    levels: [
+      level('6 × 2 min', times(6, tenK('2min'), jog('1min'))),
+      level('3 × (3 + 2 min)', times(3, tenK('3min'), jog('1min'), tenK('2min'), jog('90s'))),
+      level('6 × 3 min', times(6, tenK('3min'), jog('75s'))),
+      level('4 × 5 min', times(4, tenK('5min'), jog('90s'))),
+      level('8-7-6-4 min', ladder(tenK, minutes(8, 7, 6, 4), jog('2min'))),
+      level('5 × 6 min', times(5, tenK('6min'), jog('90s'))),
+      level('4 × 9 min', times(4, tenK('9min'), jog('2min'))),
     ],
   },
   {
@@ -67,6 +110,28 @@ export const RACE_PACE_RUNS: Family[] = [
       level('14-10-6 min', ladder(half, minutes(14, 10, 6), jog('2min'))),
       level('2 × (13 + 6 min)', times(2, half('13min'), float('2min'), half('6min'), float('2min'))),
       level('3 × 16 min', times(3, half('16min'), jog('3min'))),
+      level('20-20-10 min', ladder(half, minutes(20, 20, 10), jog('3min'))),
+    ],
+  },
+  {
+    ...STEADY_RUN,
+    ...rehearsing('half'),
+    id: 'run-half-pace-km',
+    name: 'Half-marathon splits',
+    zone: 4,
+    purpose: 'Checks your half-marathon pace against measured kilometres, as the race will.',
+    feel: 'Like the middle of the race: settled, with something kept back.',
+    tip: 'Guess each split before you look at it.',
+    mistake: 'Making up for one slow kilometre in the very next.',
+    levels: [
+      level('2 × 1500 m', times(2, half('1500m'), jog('2min'))),
+      level('3 × 1500 m', times(3, half('1500m'), jog('2min'))),
+      level('2-2-1-1 km', ladder(half, metres(2000, 2000, 1000, 1000), jog('150s'))),
+      level('3 × 2500 m', times(3, half('2500m'), jog('150s'))),
+      level('3-3-2-1 km', ladder(half, metres(3000, 3000, 2000, 1000), jog('3min'))),
+      level('4-3-2-1 km', ladder(half, metres(4000, 3000, 2000, 1000), jog('3min'))),
+      level('4 × 3 km', times(4, half('3000m'), jog('3min'))),
+      level('3 × 4 km', times(3, half('4000m'), jog('3min'))),
     ],
   },
   {
@@ -89,87 +154,24 @@ export const RACE_PACE_RUNS: Family[] = [
     ],
   },
   {
-    ...FAST_RUN,
-    ...rehearsing('sprint'),
-    id: 'run-sprint-tri-pace',
-    name: 'Sprint-triathlon run pace',
-    zone: 4,
-    purpose: 'Rehearses the quick 5 km that ends a sprint triathlon.',
-    feel: 'Sharp, a shade easier than an open 5K.',
-    tip: 'Start each effort with short, quick steps, as you will out of transition.',
-    mistake: 'Aiming for your fresh 5K pace, which the bike leg will take away.',
-    levels: [
-      level('4 × 3 min', times(4, sprint('3min'), jog('90s'))),
-      level('5-4-3-3 min', ladder(sprint, minutes(5, 4, 3, 3), jog('90s'))),
-      level('3 × (4 + 2 min)', times(3, sprint('4min'), jog('1min'), sprint('2min'), jog('90s'))),
-      level('10 min, then 4 × 3 min', sprint('10min'), jog('2min'), times(4, sprint('3min'), jog('1min'))),
-      level(
-        '3 × 8 min, fast turnaround',
-        times(
-          3,
-          sprint('4min'),
-          work(4, 'Turn sharply and get back to pace', GOAL_PACE)('4min'),
-          jog('2min'),
-        ),
-      ),
-    ],
-  },
-  {
-    ...FAST_RUN,
-    ...rehearsing('olympic'),
-    id: 'run-olympic-pace',
-    name: 'Olympic-triathlon run pace',
-    zone: 4,
-    purpose: 'Rehearses an even 10 km at the pace that you can hold after 40 km of riding.',
-    feel: 'Pressing but repeatable, with the last effort as tidy as the first.',
-    tip: 'Running it the day after a ride gives a truer picture.',
-    mistake: 'A fast first minute in every effort.',
-    levels: [
-      level('3 × 5 min', times(3, olympic('5min'), jog('90s'))),
-      level('5-7-9 min', ladder(olympic, minutes(5, 7, 9), jog('2min'))),
-      level('4 × 7 min', times(4, olympic('7min'), jog('90s'))),
-      level('15 min, then 4 × 5 min', olympic('15min'), jog('3min'), times(4, olympic('5min'), jog('1min'))),
-      level('3 × 13 min', times(3, olympic('13min'), jog('2min'))),
-    ],
-  },
-  {
     ...STEADY_RUN,
-    ...rehearsing('half_ironman'),
-    id: 'run-half-tri-pace',
-    name: 'Half-distance run pace',
+    ...rehearsing('marathon'),
+    id: 'run-marathon-pace-km',
+    name: 'Marathon splits',
     zone: 3,
-    purpose: 'Sets the restrained rhythm of a half marathon run after 90 km on the bike.',
-    feel: 'Surprisingly comfortable on fresh legs. That is how it should be.',
-    tip: 'Drink in every break, and take a gel in the longer versions.',
-    mistake: 'Using your open half-marathon pace.',
+    purpose: 'Turns marathon pace into splits that you can repeat without thinking.',
+    feel: 'Even and a little dull, which is just how the first 30 km should be.',
+    tip: 'Use a measured loop, and leave a bottle on it to practise drinking on the move.',
+    mistake: 'Trusting the watch’s instant pace over the split.',
     levels: [
-      level('2 × 9 min', times(2, halfTri('9min'), jog('2min'))),
-      level('4 × 7 min with drink stops', times(4, halfTri('7min'), aidStation('30s'))),
-      level('8-12-16 min', ladder(halfTri, minutes(8, 12, 16), jog('2min'))),
-      level('2 × 22 min after an easy start', easy('15min'), times(2, halfTri('22min'), jog('3min'))),
-      level('3 × 20 min', times(3, halfTri('20min'), jog('3min'))),
-    ],
-  },
-  {
-    ...STEADY_RUN,
-    ...rehearsing('full_ironman'),
-    id: 'run-full-tri-pace',
-    name: 'Full-distance run pace',
-    zone: 2,
-    purpose: 'Rehearses running from one aid station to the next and walking while you drink.',
-    feel: 'Easy enough to keep up all day, and to digest food.',
-    tip: 'Walk briskly and restart on a count, so that the breaks stay short.',
-    mistake: 'Saving the walks until you need them. By then they no longer help.',
-    levels: [
-      level('3 × 7 min', times(3, fullTri('7min'), aidStation('30s'))),
-      level('5 × 9 min', times(5, fullTri('9min'), aidStation('1min'))),
-      level('5 × 14 min', times(5, fullTri('14min'), aidStation('1min'))),
-      level(
-        '3 × 19 min, then 4 × 9 min',
-        times(3, fullTri('19min'), aidStation('1min')),
-        times(4, fullTri('9min'), aidStation('1min')),
-      ),
-      level('13 × 9 min', times(13, fullTri('9min'), aidStation('1min'))),
+      level('2 × 2 km', times(2, marathon('2000m'), float('2min'))),
+      level('3 × 2 km', times(3, marathon('2000m'), float('2min'))),
+      level('2 × 4 km', times(2, marathon('4000m'), float('3min'))),
+      level('5-3-2 km', ladder(marathon, metres(5000, 3000, 2000), float('3min'))),
+      level('4 × 3 km', times(4, marathon('3000m'), float('3min'))),
+      level('3 × 5 km', times(3, marathon('5000m'), float('1000m'))),
+      level('2 × 8 km', times(2, marathon('8000m'), float('1000m'))),
+      level('6-5-4-3-2 km', ladder(marathon, metres(6000, 5000, 4000, 3000, 2000), float('700m'))),
     ],
   },
 ]

@@ -1,11 +1,9 @@
 import { level } from '../family'
 import type { Family } from '../family'
-import { BY_EFFORT, ladder, metres, minutes, recovery, times, work } from '../steps'
-import { FAST_RUN, jog, setBreak } from './parts'
+import { BY_EFFORT, ladder, metres, minutes, times, work } from '../steps'
+import { FAST_RUN, hard, jog, jogDown, milePace, setBreak } from './parts'
 
 const uphill = work(5, 'Hard uphill', BY_EFFORT)
-const jogDown = recovery(1, 'Jog back down', BY_EFFORT)
-const hard = work(5, 'Hard', { percent: [103, 110] })
 const fast = work(5, 'Fast and relaxed', { percent: [108, 115] })
 const rungs = (...lengths: number[]) =>
   lengths.flatMap((length) => [hard(`${length}min`), jog(`${Math.min(length, 3)}min`)])
@@ -39,6 +37,9 @@ export const SPEED_RUNS: Family[] = [
       ),
       level('2 sets of 4 × 90 s', times(2, times(4, uphill('90s'), jogDown('2min')), setBreak('2min'))),
       level('8 × 2 min', times(8, uphill('2min'), jogDown('150s'))),
+      level('6 × 3 min', times(6, uphill('3min'), jogDown('210s'))),
+      level('10 × 2 min', times(10, uphill('2min'), jogDown('150s'))),
+      level('4 × (3, 2, 1 min)', times(4, ladder(uphill, minutes(3, 2, 1), jogDown('3min')), jogDown('90s'))),
     ],
   },
   {
@@ -54,13 +55,17 @@ export const SPEED_RUNS: Family[] = [
     mistake: 'Winning the first lap and surviving the rest.',
     levels: [
       level('4 × 600 m', times(4, hard('600m'), jog('300m'))),
-      level('3 × (600 + 400 m)', times(3, hard('600m'), jog('300m'), hard('400m'), jog('200m'))),
+      level('3 × (600 + 400 m)', times(3, hard('600m'), jog('300m'), milePace('400m'), jog('200m'))),
       level('5 × 800 m', times(5, hard('800m'), jog('400m'))),
       level(
         '2 × (1000, 800, 600 m)',
         times(2, ladder(hard, metres(1000, 800, 600), jog('400m')), jog('400m')),
       ),
       level('7 × 800 m', times(7, hard('800m'), jog('400m'))),
+      level('6 × 1000 m', times(6, hard('1000m'), jog('400m'))),
+      level('5 × 1200 m', times(5, hard('1200m'), jog('400m'))),
+      level('7 × 1000 m', times(7, hard('1000m'), jog('400m'))),
+      level('10 × 800 m', times(10, hard('800m'), jog('400m'))),
     ],
   },
   {
@@ -80,6 +85,8 @@ export const SPEED_RUNS: Family[] = [
       level('4-3-2-1-1 min', rungs(4, 3, 2, 1, 1)),
       level('2 × (1, 2, 4 min)', times(2, rungs(1, 2, 4))),
       level('1-2-3-4-3-2-1 min', rungs(1, 2, 3, 4, 3, 2, 1)),
+      level('2 × (4, 3, 2, 1 min)', times(2, rungs(4, 3, 2, 1))),
+      level('1-2-3-4-5-4-3-2-1 min', rungs(1, 2, 3, 4, 5, 4, 3, 2, 1)),
     ],
   },
   {
@@ -99,6 +106,9 @@ export const SPEED_RUNS: Family[] = [
       level('4 × 4 min', times(4, hard('4min'), jog('3min'))),
       level('5-5-4-3-3 min', ladder(hard, minutes(5, 5, 4, 3, 3), jog('3min'))),
       level('4 × (4 + 2 min)', times(4, hard('4min'), jog('150s'), hard('2min'), jog('2min'))),
+      level('5 × 5 min', times(5, hard('5min'), jog('3min'))),
+      level('9 × 3 min', times(9, hard('3min'), jog('2min'))),
+      level('7 × 4 min', times(7, hard('4min'), jog('150s'))),
     ],
   },
   {
@@ -110,14 +120,23 @@ export const SPEED_RUNS: Family[] = [
     phases: ['base', 'build', 'peak', 'taper'],
     purpose: 'Makes fast running economical, so that race pace feels unhurried.',
     feel: 'Quick and light. The legs work harder than the lungs.',
-    tip: 'Run tall with loose hands, and end the set if your form goes.',
+    tip: 'Aim for the pace that you could race a mile at, and end the set if your form goes.',
     mistake: 'Racing the clock on the last one and straining a hamstring.',
     levels: [
-      level('6 × 200 m', times(6, fast('200m'), jog('200m'))),
-      level('6 × 300 m', times(6, fast('300m'), jog('200m'))),
-      level('3 × (200, 200, 400 m)', times(3, ladder(fast, metres(200, 200, 400), jog('200m')), jog('300m'))),
-      level('8 × 400 m', times(8, fast('400m'), jog('300m'))),
-      level('4 × (500, 300, 200 m)', times(4, ladder(fast, metres(500, 300, 200), jog('300m')), jog('200m'))),
+      level('6 × 200 m', times(6, milePace('200m'), jog('200m'))),
+      level('6 × 300 m', times(6, milePace('300m'), jog('200m'))),
+      level(
+        '3 × (200, 200, 400 m)',
+        times(3, ladder(milePace, metres(200, 200, 400), jog('200m')), jog('300m')),
+      ),
+      level('8 × 400 m', times(8, milePace('400m'), jog('300m'))),
+      level(
+        '4 × (500, 300, 200 m)',
+        times(4, fast('500m'), jog('300m'), ladder(milePace, metres(300, 200), jog('300m')), jog('200m')),
+      ),
+      level('10 × 400 m', times(10, milePace('400m'), jog('400m'))),
+      level('3 sets of 5 × 300 m', times(3, times(5, milePace('300m'), jog('200m')), setBreak('2min'))),
+      level('12 × 400 m', times(12, milePace('400m'), jog('400m'))),
     ],
   },
 ]

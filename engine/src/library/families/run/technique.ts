@@ -37,12 +37,13 @@ export const RUN_TECHNIQUE: Family[] = [
   {
     ...STEADY_RUN,
     id: 'run-hill-sprints',
-    name: 'Hill sprints',
+    name: 'Easy run with hill sprints',
+    aliases: ['hill sprints', 'hill strides', 'short hills', 'alactic sprints'],
     role: 'technique',
-    zone: 5,
+    zone: 2,
     phases: ['base'],
-    purpose: 'Builds power and tougher calves, with less impact than sprinting on the flat.',
-    feel: 'Explosive, but too brief to burn. Every sprint is as good as the first.',
+    purpose: 'Adds power and tougher calves to an easy day, with less impact than sprinting on the flat.',
+    feel: 'Easy as a whole. Each sprint is flat out, but too brief to burn or to tire you.',
     tip: 'Find a slope of about 6 to 10 percent, and hold the first sprint back a little.',
     mistake: 'Cutting the recovery short, which turns power work into a slog.',
     levels: [

@@ -1,16 +1,19 @@
 import { level } from '../family'
 import type { Family } from '../family'
 import { BY_EFFORT, ladder, metres, minutes, recovery, times, work } from '../steps'
-import { easy, FAST_RUN, jog, setBreak, STEADY_RUN, steady, threshold } from './parts'
+import { easy, FAST_RUN, float, jog, setBreak, STEADY_RUN, steady, threshold } from './parts'
 
-const tempo = work(3, 'Tempo')
 const lowSteady = work(3, 'Lift the pace', { percent: [88, 91] })
 const highSteady = work(3, 'Lift it again', { percent: [91, 94] })
+const gears = (first: number, second: number, top: number) => [
+  work(3, 'First gear', { percent: [88, 90] })(`${first}min`),
+  work(3, 'Second gear', { percent: [90, 92] })(`${second}min`),
+  work(3, 'Top gear', { percent: [92, 94] })(`${top}min`),
+]
 const cruise = work(4, 'Cruise')
 const under = work(4, 'Under: just below threshold', { percent: [95, 97] })
 const over = work(4, 'Over: just above threshold', { percent: [100, 102] })
 const surge = work(4, 'Surge', BY_EFFORT)
-const float = recovery(2, 'Easy running')
 const climb = work(3, 'Steady climb', BY_EFFORT)
 const descend = recovery(1, 'Relax on the flat or downhill', BY_EFFORT)
 
@@ -31,32 +34,32 @@ export const THRESHOLD_RUNS: Family[] = [
       level('two gears, 5 + 5 min', easy('12min'), lowSteady('5min'), highSteady('5min')),
       level('two gears, 10 + 5 min', easy('15min'), lowSteady('10min'), highSteady('5min')),
       level('twice through the gears', times(2, easy('8min'), lowSteady('6min'), highSteady('4min'))),
-      level(
-        'three gears, 10 + 9 + 6 min',
-        easy('15min'),
-        work(3, 'First gear', { percent: [88, 90] })('10min'),
-        work(3, 'Second gear', { percent: [90, 92] })('9min'),
-        work(3, 'Top gear', { percent: [92, 94] })('6min'),
-      ),
+      level('three gears, 10 + 9 + 6 min', easy('15min'), gears(10, 9, 6)),
+      level('three gears, 15 + 12 + 8 min', easy('15min'), gears(15, 12, 8)),
+      level('three gears, 20 + 15 + 10 min', easy('15min'), gears(20, 15, 10)),
     ],
   },
   {
     ...STEADY_RUN,
     id: 'run-tempo',
-    name: 'Tempo run',
+    name: 'Steady run',
+    aliases: ['aerobic threshold', 'steady state', 'sub-threshold', 'moderate run'],
     role: 'quality',
     zone: 3,
     phases: ['base', 'build', 'peak'],
     purpose: 'Raises the pace that you can hold for a long time without strain.',
     feel: 'Purposeful and rhythmic. You could speak, but would rather not.',
     tip: 'Choose a route without crossings so that you can lock into a rhythm.',
-    mistake: 'Turning it into a time trial. Faster is a different session, not a better one.',
+    mistake: 'Creeping up to tempo pace. Faster is a different session, not a better one.',
     levels: [
-      level('2 × 8 min', times(2, tempo('8min'), jog('2min'))),
-      level('3 × 7 min', times(3, tempo('7min'), jog('90s'))),
-      level('12-9-6 min', ladder(tempo, minutes(12, 9, 6), jog('2min'))),
-      level('2 × 16 min', times(2, tempo('16min'), jog('3min'))),
-      level('40 min unbroken', tempo('40min')),
+      level('2 × 8 min', times(2, steady('8min'), jog('2min'))),
+      level('3 × 7 min', times(3, steady('7min'), jog('90s'))),
+      level('12-9-6 min', ladder(steady, minutes(12, 9, 6), jog('2min'))),
+      level('2 × 16 min', times(2, steady('16min'), jog('3min'))),
+      level('40 min unbroken', steady('40min')),
+      level('3 × 15 min', times(3, steady('15min'), jog('2min'))),
+      level('25-15-10 min', ladder(steady, minutes(25, 15, 10), jog('2min'))),
+      level('2 × 30 min', times(2, steady('30min'), jog('3min'))),
     ],
   },
   {
@@ -84,6 +87,8 @@ export const THRESHOLD_RUNS: Family[] = [
         ),
       ),
       level('3 × 12 min', times(3, climb('12min'), descend('4min'))),
+      level('10-14-18 min', ladder(climb, minutes(10, 14, 18), descend('3min'))),
+      level('5 × 10 min', times(5, climb('10min'), descend('3min'))),
     ],
   },
   {
@@ -103,6 +108,9 @@ export const THRESHOLD_RUNS: Family[] = [
       level('4 × 6 min', times(4, cruise('6min'), jog('90s'))),
       level('4 × 8 min', times(4, cruise('8min'), jog('2min'))),
       level('2 × (12 + 8 min)', times(2, cruise('12min'), jog('2min'), cruise('8min'), jog('2min'))),
+      level('7 × 6 min', times(7, cruise('6min'), jog('1min'))),
+      level('3 × 15 min', times(3, cruise('15min'), jog('3min'))),
+      level('5 × 10 min', times(5, cruise('10min'), jog('2min'))),
     ],
   },
   {
@@ -122,6 +130,8 @@ export const THRESHOLD_RUNS: Family[] = [
       level('4 × (600 + 400 m)', times(4, ladder(threshold, metres(600, 400), jog('100m')), jog('200m'))),
       level('13 × 400 m', times(13, threshold('400m'), jog('100m'))),
       level('3 sets of 6 × 400 m', times(3, times(6, threshold('400m'), jog('100m')), setBreak('1min'))),
+      level('20 × 400 m', times(20, threshold('400m'), jog('100m'))),
+      level('5 sets of 5 × 400 m', times(5, times(5, threshold('400m'), jog('100m')), setBreak('1min'))),
     ],
   },
   {
@@ -144,6 +154,8 @@ export const THRESHOLD_RUNS: Family[] = [
         times(3, over('2min'), under('6min'), over('2min'), jog('3min')),
       ),
       level('3 × 12 min', times(3, times(3, under('2min'), over('2min')), jog('3min'))),
+      level('2 × 20 min', times(2, times(4, under('3min'), over('2min')), jog('4min'))),
+      level('3 × 15 min', times(3, times(5, under('2min'), over('1min')), jog('3min'))),
     ],
   },
   {
@@ -163,6 +175,9 @@ export const THRESHOLD_RUNS: Family[] = [
       level('5-4-3-2-1 min', ladder(surge, minutes(5, 4, 3, 2, 1), float('90s'))),
       level('3 × (3, 2, 1 min)', times(3, ladder(surge, minutes(3, 2, 1), float('1min')), float('1min'))),
       level('8 × 3 min', times(8, surge('3min'), float('90s'))),
+      level('1-2-3-4-5-4-3-2-1 min', ladder(surge, minutes(1, 2, 3, 4, 5, 4, 3, 2, 1), float('1min'))),
+      level('15 × 2 min', times(15, surge('2min'), float('1min'))),
+      level('4 × (5, 3, 1 min)', times(4, ladder(surge, minutes(5, 3, 1), float('1min')), float('2min'))),
     ],
   },
 ]

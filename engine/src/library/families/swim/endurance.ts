@@ -29,6 +29,8 @@ export const ENDURANCE_SWIMS: Family[] = [
       level('4 × (300 + 100)', times(4, series(easy, [300, 100], 20))),
       level('3 × 400, then 5 × 200', set(3, easy, 400, 30), set(5, easy, 200, 15)),
       level('6 × 500', set(6, easy, 500, 30)),
+      level('4 × 800', set(4, easy, 800, 30)),
+      level('1000-900-800-600-500', series(easy, [1000, 900, 800, 600, 500], 30)),
     ],
   },
   {
@@ -89,6 +91,7 @@ export const ENDURANCE_SWIMS: Family[] = [
       level('400-300-300-200', series(pull, [400, 300, 300, 200], 25)),
       level('2 × (400 + 4 × 100)', times(2, pull('400m'), rest('30s'), set(4, pull, 100, 15))),
       level('5 × 400', set(5, pull, 400, 30)),
+      level('3 × 800', set(3, pull, 800, 40)),
     ],
   },
   {
@@ -108,6 +111,7 @@ export const ENDURANCE_SWIMS: Family[] = [
       level('twice up to 200', times(2, series(steady, [100, 150, 200, 150], 20))),
       level('up to 400', series(steady, [100, 200, 300, 400, 300, 200, 100], 20)),
       level('down from 400 and back', series(steady, [400, 300, 200, 100, 200, 300, 400], 20)),
+      level('up to 500', series(steady, [100, 200, 300, 400, 500, 400, 300, 200, 100], 20)),
     ],
   },
   {

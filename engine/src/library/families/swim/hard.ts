@@ -27,6 +27,8 @@ export const HARD_SWIMS: Family[] = [
       level('10 × 100', set(10, css, 100, 15)),
       level('5 × 150, then 7 × 100', set(5, css, 150, 20), set(7, css, 100, 15)),
       level('18 × 100', set(18, css, 100, 15)),
+      level('20 × 100', set(20, css, 100, 15)),
+      level('4 sets of 6 × 100', times(4, set(6, css, 100, 10), loosen('50m'))),
     ],
   },
   {
@@ -46,6 +48,8 @@ export const HARD_SWIMS: Family[] = [
       level('4 × 300', set(4, css, 300, 30)),
       level('2 × (400 + 2 × 200)', times(2, css('400m'), rest('40s'), set(2, css, 200, 20))),
       level('5 × 400', set(5, css, 400, 40)),
+      level('10 × 200', set(10, css, 200, 20)),
+      level('8 × 300', set(8, css, 300, 25)),
     ],
   },
   {
@@ -92,6 +96,7 @@ export const HARD_SWIMS: Family[] = [
       level('3 × (75, 50, 25)', times(3, series(fast, [75, 50, 25], 35), loosen('100m'))),
       level('3 × (100 + 2 × 50)', times(3, fast('100m'), rest('60s'), set(2, fast, 50, 35), loosen('100m'))),
       level('2 sets of 8 × 50', times(2, set(8, fast, 50, 35), loosen('200m'))),
+      level('10 × 100', set(10, fast, 100, 50)),
     ],
   },
   {

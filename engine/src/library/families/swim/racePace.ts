@@ -7,6 +7,7 @@ const sprint = work(4, 'Sprint-triathlon pace', GOAL_PACE)
 const olympic = work(4, 'Olympic-triathlon pace', GOAL_PACE)
 const half = work(3, 'Half-distance pace', GOAL_PACE)
 const full = work(2, 'Full-distance pace', GOAL_PACE)
+const unbroken = work(2, 'Even and unbroken')
 const start = work(4, 'Race start, no push-off', BY_EFFORT)
 
 export const RACE_PACE_SWIMS: Family[] = [
@@ -26,6 +27,8 @@ export const RACE_PACE_SWIMS: Family[] = [
       level('a broken 750', series(sprint, [300, 200, 150, 100], 15)),
       level('3 × 300 from a race start', times(3, start('50m'), sprint('250m'), rest('40s'))),
       level('4 × 250', set(4, sprint, 250, 25)),
+      level('3 × 400 from a race start', times(3, start('50m'), sprint('350m'), rest('45s'))),
+      level('two broken 750s', times(2, series(sprint, [350, 250, 150], 15), rest('45s'))),
     ],
   },
   {
@@ -44,6 +47,7 @@ export const RACE_PACE_SWIMS: Family[] = [
       level('4 × 300 from a race start', times(4, start('50m'), olympic('250m'), rest('30s'))),
       level('a broken 1500', series(olympic, [400, 400, 300, 200, 200], 15)),
       level('6 × 300', set(6, olympic, 300, 25)),
+      level('5 × 400 from a race start', times(5, start('100m'), olympic('300m'), rest('30s'))),
     ],
   },
   {
@@ -62,6 +66,8 @@ export const RACE_PACE_SWIMS: Family[] = [
       level('2 × 750 from a race start', times(2, start('100m'), half('650m'), rest('45s'))),
       level('a broken 1900', series(half, [700, 500, 400, 300], 20)),
       level('4 × 500', set(4, half, 500, 25)),
+      level('2 × 1000', set(2, half, 1000, 30)),
+      level('3 × 800 from a race start', times(3, start('100m'), half('700m'), rest('40s'))),
     ],
   },
   {
@@ -80,6 +86,28 @@ export const RACE_PACE_SWIMS: Family[] = [
       level('3 × (600 + 200)', times(3, series(full, [600, 200], 20))),
       level('1500, then 4 × 400', full('1500m'), rest('45s'), set(4, full, 400, 20)),
       level('4 × 950', set(4, full, 950, 30)),
+      level('2 × 1900', set(2, full, 1900, 45)),
+    ],
+  },
+  {
+    ...STEADY_SWIM,
+    id: 'swim-race-distance',
+    name: 'Race distance unbroken',
+    aliases: ['straight swim', 'non-stop swim', 'distance swim', 'swim the distance'],
+    role: 'long',
+    zone: 2,
+    phases: ['build', 'peak'],
+    isClassic: true,
+    purpose: 'Takes the doubt out of the swim: you have done all of it before race day.',
+    feel: 'Patient. The middle third is the longest, and the end comes sooner than you expect.',
+    tip: 'Count in sets of ten lengths, and touch and go at each wall without a rest.',
+    mistake: 'Racing the first 200 because the whole is on your mind.',
+    levels: [
+      level('750 for a sprint triathlon', unbroken('750m')),
+      level('1500 for an Olympic triathlon', unbroken('1500m')),
+      level('1900 for a half-distance triathlon', unbroken('1900m')),
+      level('3000 as a last step up', unbroken('3000m')),
+      level('3800 for a full-distance triathlon', unbroken('3800m')),
     ],
   },
 ]
