@@ -1,17 +1,17 @@
 import { randomUUID } from 'node:crypto'
-import { putRecords, Refusal } from '@coach/engine/records'
+import { Refusal } from '@coach/engine/records'
 import type { AthleteState, Clock, Day, Instant, Payload, WriteType } from '@coach/engine/records'
 import { advance, applyWrite, hasLapsed, isStale } from '@coach/engine/writes'
 import { signedOut } from '../http/errors'
 import { lockAthlete } from '../storage/athletes'
-import type { Database, Queries } from '../storage/database'
-import { retiredOn } from '../storage/records'
+import type { Database } from '../storage/database'
 import type { StoredState } from '../storage/rows'
 import { loadState, storeUpdate } from '../storage/states'
 import { noteWrite } from '../storage/writes'
 import { clockAt, dayAt } from '../time'
 import type { ServerTime } from '../time'
 import { createStateCache } from './cache'
+import { withHistory } from './history'
 import { updateFor } from './update'
 
 export const WRITE_IDS_IN_STATE = 50
@@ -26,8 +26,9 @@ export interface CommitOptions {
   writtenAt?: number
   /** The timezone to use in place of the profile's. */
   timezone?: string
-  /** Days whose activities and analyses the write must see even if they have left the window. */
+  /** Days whose activities the write must see even if they have left the window, and a session that it names. */
   withDays?: Day[]
+  withSessionId?: string | null
 }
 
 export interface Reading {
@@ -44,12 +45,6 @@ export interface Committed {
   clock: Clock
   writeId: string
   isReplay: boolean
-}
-
-async function widen(db: Queries, state: AthleteState, days: Day[]): Promise<AthleteState> {
-  const activities = await retiredOn(db, state.user.id, 'activities', days)
-  const analyses = await retiredOn(db, state.user.id, 'analyses', days)
-  return putRecords(putRecords(state, 'activities', ...activities), 'analyses', ...analyses)
 }
 
 /** A stamp is never later than now, or a clock that was set back would drop every write until it had caught up. */
@@ -85,7 +80,7 @@ export class Athletes {
     id: string,
     type: Type,
     input: PayloadOrMaker<Type>,
-    { key, withDays, ...options }: CommitOptions = {},
+    { key, withDays, withSessionId, ...options }: CommitOptions = {},
   ): Promise<Committed> {
     const writeId = key?.id ?? randomUUID()
     return this.database.write(async (transaction) => {
@@ -95,7 +90,7 @@ export class Athletes {
       const now = this.time.now()
       const timezone = options.timezone ?? stored.state.profile?.timezone ?? 'UTC'
       const clock = clockAt(now, timezone)
-      const widened = withDays ? await widen(db, stored.state, withDays) : stored.state
+      const widened = withDays ? await withHistory(db, stored.state, withDays, withSessionId) : stored.state
 
       const earlier = key ? await noteWrite(db, id, key.id, key.digest) : null
       if (earlier !== null) {

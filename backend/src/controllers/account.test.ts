@@ -110,6 +110,7 @@ test('history pages newest first without a gap or a repeat, and an old activity 
   expect(await athlete.ok('GET', '/activities?before=2026-01-01')).toEqual({
     activities: [],
     analyses: [],
+    sessions: [],
     next: null,
   })
   expect((await athlete.ok('GET', '/account/export')).analyses).toHaveLength(4)

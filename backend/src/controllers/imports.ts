@@ -1,5 +1,5 @@
 import { activitySchema, Refusal } from '@coach/engine/records'
-import type { Day } from '@coach/engine/records'
+import type { Clock } from '@coach/engine/records'
 import { importProblem } from '@coach/engine/writes'
 import { z } from 'zod'
 import type { Call } from '../http/call'
@@ -30,19 +30,19 @@ const answerSchema = z.object({
 function screen(
   entries: Entry[],
   timezone: string,
-  today: Day,
+  clock: Clock,
 ): { accepted: DatedEntry[]; problems: string[] } {
   const dated = entries.map((entry) => ({ ...entry, date: dayAt(entry.start, timezone) }))
   return {
-    accepted: dated.filter(({ date }) => !importProblem(date, today)),
-    problems: [...new Set(dated.flatMap(({ date }) => importProblem(date, today) ?? []))],
+    accepted: dated.filter((entry) => !importProblem(entry, clock)),
+    problems: [...new Set(dated.flatMap((entry) => importProblem(entry, clock) ?? []))],
   }
 }
 
 async function importList(call: Call, entries: Entry[] | undefined): Promise<Outcome> {
   if (!entries) throw new Refusal(NO_ACTIVITIES, 'invalid', 'activities')
   const { state, clock } = await call.readOnboarded()
-  const { accepted, problems } = screen(entries, state.profile.timezone, clock.today)
+  const { accepted, problems } = screen(entries, state.profile.timezone, clock)
   if (problems[0]) throw new Refusal(problems[0], 'invalid', 'activities')
   return storeEntries(call, accepted)
 }
@@ -60,7 +60,7 @@ async function importFiles(call: Call): Promise<z.infer<typeof answerSchema>> {
       ...summary,
       externalId: `file:${summary.sport}:${summary.start}:${summary.durationSec}`,
     }))
-    const { accepted, problems } = screen(entries, state.profile.timezone, clock.today)
+    const { accepted, problems } = screen(entries, state.profile.timezone, clock)
     const { imported, duplicates } =
       accepted.length > 0 ? await storeEntries(call, accepted) : { imported: [], duplicates: 0 }
     answer.imported.push(...imported)

@@ -1,5 +1,6 @@
 import { needsClearance, redFlagAdvice } from '@coach/engine/athlete'
 import {
+  activitySchema,
   checkinSchema,
   COLLECTIONS,
   episodeSchema,
@@ -34,6 +35,7 @@ interface Prepared<Given> {
   payload?: Given
   timezone?: string
   withDays?: Day[]
+  withSessionId?: string | null
 }
 
 interface Details<Given> {
@@ -75,6 +77,16 @@ const theEpisode: Answer<{ episodeId: string }> = {
   of: async (made, { episodeId }, call) => advised(await recordIn(made, call, 'episodes', episodeId)),
 }
 const theGoal: Answer<unknown> = { schema: goalSchema, of: ({ state }) => state.goal }
+
+/** The server can load an activity of any age, so what the athlete saw of it plays no part here. */
+async function withItsHistory(
+  { seen, ...payload }: Payload<'activityCorrected'>,
+  { services, athleteId }: Call,
+): Promise<Prepared<Payload<'activityCorrected'>>> {
+  const activity = await findRecord(services.database.db, athleteId, 'activities', payload.activityId)
+  const withDays = [activity?.date, payload.date].filter((day) => day !== undefined)
+  return { payload, withDays, withSessionId: payload.matchedSessionId }
+}
 
 /** What the server adds to each queued write: checks and lookups that the engine cannot make, and the answer. */
 export const WRITE_DETAILS: { [Type in QueuedWriteType]: Details<Payload<Type>> } = {
@@ -123,13 +135,23 @@ export const WRITE_DETAILS: { [Type in QueuedWriteType]: Details<Payload<Type>> 
   sessionMoved: { summary: 'Move a session to another day', answer: theSession },
   sessionSwapped: { summary: 'Swap a session for another, or fit it to other minutes', answer: theSession },
   swapUndone: { summary: 'Undo a swap', answer: theSession },
-  activityDeleted: {
-    summary: 'Delete an activity of any age',
-    async prepare({ activityId }, { services, athleteId }) {
-      const activity = await findRecord(services.database.db, athleteId, 'activities', activityId)
-      return { withDays: activity && [activity.date] }
+  activityLogged: {
+    summary: 'Log a workout that was not planned',
+    prepare: ({ date }) => ({ withDays: [date] }),
+    answer: {
+      schema: activitySchema,
+      of: (made, _payload, call) => recordIn(made, call, 'activities', made.writeId),
     },
   },
+  activityCorrected: {
+    summary: 'Correct an activity of any age: its sport, its figures or its session',
+    prepare: withItsHistory,
+    answer: {
+      schema: activitySchema,
+      of: (made, { activityId }, call) => recordIn(made, call, 'activities', activityId),
+    },
+  },
+  activityDeleted: { summary: 'Delete an activity of any age', prepare: withItsHistory },
   checkedIn: {
     summary: 'Check in for a day',
     answer: { schema: checkinSchema, of: (made, { date }, call) => recordIn(made, call, 'checkins', date) },

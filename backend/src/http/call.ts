@@ -68,7 +68,10 @@ export class Call<Body = unknown, Query = unknown> {
   async commit<Type extends WriteType>(
     type: Type,
     payload: PayloadOrMaker<Type>,
-    { uploaded, ...options }: Pick<CommitOptions, 'withDays' | 'timezone'> & { uploaded?: string[] } = {},
+    {
+      uploaded,
+      ...options
+    }: Pick<CommitOptions, 'withDays' | 'withSessionId' | 'timezone'> & { uploaded?: string[] } = {},
   ): Promise<Committed> {
     const { 'idempotency-key': id, 'x-written-at': at } = parseOrRefuse(
       writeHeadersSchema,

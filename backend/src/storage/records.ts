@@ -19,22 +19,23 @@ export async function findRecord<Name extends CollectionName>(
   return parseRows<RecordOf<Name>>(await query.execute())[0]
 }
 
-/** The records of these days that have left the state's window. */
-export async function retiredOn<Name extends CollectionName>(
+/** The records with these days or keys that have left the state's window. */
+export async function retiredBy<Name extends CollectionName>(
   db: Queries,
   athleteId: string,
   name: Name,
-  allDays: Day[],
+  column: 'day' | 'record_key',
+  values: string[],
 ): Promise<RecordOf<Name>[]> {
   const table: RecordTable = TABLE_OF[name]
   const found: RecordOf<Name>[][] = []
-  for (const days of inChunks([...new Set(allDays)])) {
+  for (const chunk of inChunks([...new Set(values)])) {
     const query = db
       .selectFrom(table)
       .select('data')
       .where('athlete_id', '=', athleteId)
       .where('in_window', '=', 0)
-    found.push(parseRows(await query.where('day', 'in', days).execute()))
+    found.push(parseRows(await query.where(column, 'in', chunk).execute()))
   }
   return found.flat()
 }

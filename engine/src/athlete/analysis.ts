@@ -1,8 +1,11 @@
+import { formatDay } from '../calendar'
 import { formatLegPace } from '../race'
+import { activitiesOf } from '../records'
 import type { Activity, ActivitySport, Analysis, OnboardedState, PlannedSession, Profile } from '../records'
 import { formatDistance, formatMinutes, formatPace, formatTime, METRES_PER_YARD } from '../units'
 import { AFTER_A_RACE, onSession, paceOf } from './feedback'
 import type { Feedback } from './feedback'
+import { wholeOf } from './parts'
 import { isRaceLeg, triathlonSeconds } from './triathlon'
 
 export const ACTIVITY_NAMES: Record<ActivitySport, string> = {
@@ -59,6 +62,12 @@ function unplanned(state: OnboardedState, activity: Activity): Feedback {
         'Your plan was paused that day. Rest until you are well, then start the return on the Health screen.',
     }
   }
+  if (activity.isSportUnknown) {
+    return {
+      worked: 'It is saved, but its file does not say which sport it was.',
+      change: 'Choose the sport, so that it can finish a session and count towards your forecast.',
+    }
+  }
   if (sport === 'other') {
     return {
       worked: 'Moving in other ways adds to your fitness.',
@@ -76,15 +85,46 @@ function feedback(state: OnboardedState, activity: Activity, session: PlannedSes
     return {
       worked:
         'It is saved, but its speed or length is not possible, so it is left out of your forecast and training.',
-      change: 'Check the sport and distance on your watch, then delete this and add it again.',
+      change: 'Correct its sport, time or distance.',
     }
   }
   return session ? onSession(state, activity, session) : unplanned(state, activity)
 }
 
+/** The session that an activity finished, and the workout that it is a part of. */
+function workoutOf(state: OnboardedState, activity: Activity) {
+  const session = state.sessions.find(({ id }) => id === activity.matchedSessionId)
+  const parts =
+    session && !activity.isFlagged
+      ? activitiesOf(state, session).filter(({ isFlagged }) => !isFlagged)
+      : [activity]
+  return { session, whole: wholeOf(parts), partCount: parts.length }
+}
+
+function factsOf(state: OnboardedState, activity: Activity): string {
+  const { session, whole, partCount } = workoutOf(state, activity)
+  const { forecastMove: move, isLeftOut } = activity
+  const sentences = [
+    summary(state, whole, session),
+    partCount > 1 && `It was recorded in ${partCount} parts.`,
+    session && session.date !== whole.date && `It was planned for ${formatDay(session.date)}.`,
+    move && `It moved your forecast from ${formatTime(move.fromSec)} to ${formatTime(move.toSec)}.`,
+    isLeftOut && 'It is left out of your forecast.',
+  ]
+  return sentences.filter(Boolean).join(' ')
+}
+
 /** What worked and what to change. The state already holds the activity and its matched session, done. */
 export function analyse(state: OnboardedState, activity: Activity): Analysis {
-  const session = state.sessions.find(({ id }) => id === activity.matchedSessionId)
-  const text = summary(state, activity, session)
-  return { activityId: activity.id, date: activity.date, text, ...feedback(state, activity, session) }
+  const { session, whole } = workoutOf(state, activity)
+  const text = factsOf(state, activity)
+  return { activityId: activity.id, date: activity.date, text, ...feedback(state, whole, session) }
+}
+
+/** The analyses with their facts in the athlete's present units. What was made of them stands, and names no unit. */
+export function rewordedAnalyses(state: OnboardedState): Analysis[] {
+  return state.analyses.map((analysis) => {
+    const activity = state.activities.find(({ id }) => id === analysis.activityId)
+    return activity ? { ...analysis, text: factsOf(state, activity) } : analysis
+  })
 }

@@ -1,5 +1,5 @@
 import { addDays, mondayOf } from '../calendar'
-import { countsAsPlanned, isFinished } from '../records'
+import { countsAsPlanned } from '../records'
 import type { Day, OnboardedState } from '../records'
 
 const WEEKS = 6
@@ -18,15 +18,20 @@ export function consistencyScore(state: OnboardedState, today: Day): number | nu
   }))
   const weekOf = (day: Day) => weeks.find(({ first }) => first <= day)
 
+  const sessions = new Map(state.sessions.map((session) => [session.id, session]))
   for (const session of state.sessions) {
-    const isDue = session.date < today || (session.date === today && isFinished(session))
-    const week = isDue && countsAsPlanned(session) && weekOf(session.date)
+    const { date, status } = session
+    const isDue = date < today || status === 'done' || (date === today && status === 'skipped')
+    const week = isDue && countsAsPlanned(session) && weekOf(date)
     if (week) week.planned += session.durationMin
   }
-  for (const { date, isFlagged, sport, matchedSessionId, durationSec } of state.activities) {
-    const isTraining = !isFlagged && (sport !== 'other' || matchedSessionId !== null)
-    const week = isTraining && date <= today && date >= (state.progress.startedOn ?? date) && weekOf(date)
-    if (week) week.done += durationSec / 60
+  for (const activity of state.activities) {
+    const session = sessions.get(activity.matchedSessionId ?? '')
+    // A session done a day early or late counts in the week that asked for it.
+    const { date } = session ?? activity
+    const isTraining = !activity.isFlagged && (activity.sport !== 'other' || session !== undefined)
+    const week = isTraining && date >= (state.progress.startedOn ?? date) && weekOf(date)
+    if (week) week.done += activity.durationSec / 60
   }
 
   const planned = weeks.reduce((sum, week) => sum + week.weight * week.planned, 0)

@@ -89,10 +89,11 @@ export function returnSchedule(episode: HealthEpisode, today: Day): Day[] {
   return starts
 }
 
-/** The episode that governs today: one that pauses the plan, or else the latest return under way. */
+/** The episode that governs today: one that awaits a doctor, one that pauses the plan, or else the latest return under way. */
 export function currentEpisode({ episodes }: AthleteState): HealthEpisode | undefined {
   const active = episodes.filter(({ recoveredOn }) => recoveredOn === null)
   return (
+    active.find(needsClearance) ??
     active.find(({ end }) => end === null) ??
     active.find(({ returnStep }) => returnStep === 0) ??
     active.at(-1)

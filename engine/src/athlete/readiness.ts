@@ -19,14 +19,18 @@ const LOW: ReadinessBand = { id: 'low', name: 'Low', intensityScale: 0.6 }
 const MODERATE: ReadinessBand = { id: 'moderate', name: 'Moderate', intensityScale: 0.85 }
 const GOOD: ReadinessBand = { id: 'good', name: 'Good', intensityScale: 1 }
 
+const TOP_OF_LOW = 39
+const TOP_OF_MODERATE = 65
+
 export function readinessBand(score: number): ReadinessBand {
-  return score < 40 ? LOW : score <= 65 ? MODERATE : GOOD
+  return score <= TOP_OF_LOW ? LOW : score <= TOP_OF_MODERATE ? MODERATE : GOOD
 }
 
 const BASELINE_DAYS = 28
 const FEWEST_HRV_READINGS = 3
 const FEWEST_LOAD_DAYS = 14
-const EXHAUSTED_CEILING = 39
+const LEAST_SLEEP_MIN = 270
+const FULL_SLEEP_MIN = 420
 const FEELING_AS_SLEEP: Record<Feeling, number> = { great: 1, ok: 0.7, tired: 0.2, exhausted: 0 }
 
 type Answers = Omit<DailyCheckin, 'userId' | 'readiness'>
@@ -64,14 +68,23 @@ function loadPart(state: AthleteState, date: Day): number {
   return weeklyMean === 0 ? 1 : ramp(secondsInLast(7) / weeklyMean, 2, 1)
 }
 
+/** Good figures never overrule an athlete who says that they are tired. */
+function ceilingOf({ feeling, sleepMin }: Answers): number {
+  const isSleepless = sleepMin !== null && sleepMin < LEAST_SLEEP_MIN
+  if (feeling === 'exhausted' || (feeling === 'tired' && isSleepless)) return TOP_OF_LOW
+  return feeling === 'tired' ? TOP_OF_MODERATE : 100
+}
+
 /** 0 to 100: HRV weighs 0.4, sleep 0.3 and load 0.3. Without an HRV baseline the other two share its weight. */
 export function readinessScore(state: AthleteState, answers: Answers): number {
   const hrv = hrvPart(state, answers)
   const sleep =
-    answers.sleepMin === null ? FEELING_AS_SLEEP[answers.feeling] : ramp(answers.sleepMin, 270, 420)
+    answers.sleepMin === null
+      ? FEELING_AS_SLEEP[answers.feeling]
+      : ramp(answers.sleepMin, LEAST_SLEEP_MIN, FULL_SLEEP_MIN)
   const rest = 0.3 * sleep + 0.3 * loadPart(state, answers.date)
   const score = Math.round(100 * (hrv === null ? rest / 0.6 : 0.4 * hrv + rest))
-  return answers.feeling === 'exhausted' ? Math.min(score, EXHAUSTED_CEILING) : score
+  return Math.min(score, ceilingOf(answers))
 }
 
 export function checkinOn(state: AthleteState, day: Day): DailyCheckin | undefined {

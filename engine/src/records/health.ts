@@ -16,6 +16,10 @@ export const checkinSchema = z.object({
 })
 export type DailyCheckin = z.infer<typeof checkinSchema>
 
+/** The figures that a check-in may carry. */
+export const VITALS = ['hrvMs', 'sleepMin'] as const
+export type Vital = (typeof VITALS)[number]
+
 export const episodeSchema = z.object({
   id: idSchema,
   userId: idSchema,

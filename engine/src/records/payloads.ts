@@ -11,9 +11,10 @@ import {
   pinnedLegsSchema,
   targetSourceSchema,
 } from './goal'
-import { checkinSchema, episodeSchema } from './health'
+import { checkinSchema, episodeSchema, VITALS } from './health'
 import { profileFieldsSchema } from './profile'
-import { activitySchema, rpeSchema } from './training'
+import { seenActivitySchema, seenSessionSchema } from './seen'
+import { activitySchema, correctionSchema, loggedActivitySchema, typedFiguresSchema } from './training'
 
 const minutes = wholeNumber('The duration', 1, 2880, 'minutes')
 
@@ -30,11 +31,8 @@ const newGoal = goalSchema
   .partial()
   .required({ type: true })
 
-const onSession = z.object({
-  sessionId: idSchema,
-  /** The session as the athlete saw it, so that the write still lands if it was replaced meanwhile. */
-  seen: z.object({ date: daySchema, templateId: idSchema, durationMin: minutes }).optional(),
-})
+const onSession = z.object({ sessionId: idSchema, seen: seenSessionSchema.optional() })
+const onActivity = z.object({ activityId: idSchema, seen: seenActivitySchema.optional() })
 
 /** The goal that the athlete saw, so that a change made offline never lands on a goal started since. */
 const goalId = idSchema.optional()
@@ -79,9 +77,7 @@ export const QUEUED_PAYLOADS = {
   sessionAdded: z.object({ templateId: idSchema, date: daySchema, durationMin: minutes.optional() }),
   sessionDeleted: onSession,
   sessionDone: onSession.extend({
-    durationMin: minutes,
-    rpe: rpeSchema,
-    distanceM: z.number().positive('The distance must be more than zero.').max(1_000_000).nullish(),
+    ...typedFiguresSchema.shape,
     /** What a test session measured, or as `run` a running race's finish. */
     test: z
       .object({
@@ -97,10 +93,14 @@ export const QUEUED_PAYLOADS = {
   /** Also fits a session to other minutes, when `templateId` is its own. */
   sessionSwapped: onSession.extend({ templateId: idSchema, durationMin: minutes.optional() }),
   swapUndone: onSession,
-  activityDeleted: z.object({ activityId: idSchema }),
+  activityLogged: loggedActivitySchema,
+  activityCorrected: onActivity.extend(correctionSchema.shape),
+  activityDeleted: onActivity,
+  /** A figure that is null or left out stays as it was. Only `cleared` removes one. */
   checkedIn: checkinSchema
     .pick({ date: true, feeling: true, hrvMs: true, sleepMin: true })
-    .partial({ hrvMs: true, sleepMin: true }),
+    .partial({ hrvMs: true, sleepMin: true })
+    .extend({ cleared: z.array(z.enum(VITALS)).optional() }),
   dayOffTaken: onDay,
   dayOffUndone: onDay,
   travelMarked: onDay,

@@ -52,12 +52,21 @@ export function isOnboarded(state: AthleteState): state is OnboardedState {
   return state.profile !== null && state.goal !== null
 }
 
-/** The activity that finished a session. */
-export function activityOf(
+/** The activities that finished a session, in order of start: several where a workout was saved in parts. */
+export function activitiesOf(
   { activities }: Pick<AthleteState, 'activities'>,
   session: { id: string },
+): Activity[] {
+  return activities.filter(({ matchedSessionId }) => matchedSessionId === session.id)
+}
+
+/** The main activity of a session, which holds what the athlete entered for it: the one with an effort, else the longest. */
+export function activityOf(
+  state: Pick<AthleteState, 'activities'>,
+  session: { id: string },
 ): Activity | undefined {
-  return activities.find(({ matchedSessionId }) => matchedSessionId === session.id)
+  const parts = activitiesOf(state, session).sort((a, b) => b.durationSec - a.durationSec)
+  return parts.find(({ rpe }) => rpe !== null) ?? parts[0]
 }
 
 /** The present, for whoever runs the engine. */

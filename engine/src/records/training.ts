@@ -1,8 +1,11 @@
 import { z } from 'zod'
 import { daySchema, idSchema, instantSchema, SPORTS, wholeNumber } from './basics'
 import { activityDetailSchema } from './detail'
+import { sessionSchema } from './plan'
 
-export const activitySportSchema = z.enum([...SPORTS, 'other'])
+export const activitySportSchema = z.enum([...SPORTS, 'other'], {
+  error: `Choose a sport: ${SPORTS.join(', ')} or other.`,
+})
 export type ActivitySport = z.infer<typeof activitySportSchema>
 
 export const rpeSchema = wholeNumber('Effort (RPE)', 1, 10)
@@ -20,7 +23,18 @@ export const activitySchema = z.object({
   distanceM: z.number().nullable(),
   avgHr: z.number().nullable(),
   rpe: rpeSchema.nullable(),
+  /** A workout that was saved in parts is several activities with one session. */
   matchedSessionId: idSchema.nullable(),
+  /** The athlete said which session it was, or that it was none, so matching leaves it alone. */
+  isMatchChosen: z.boolean().optional(),
+  /** The athlete put its sport or figures right, so no second recording changes them. */
+  isCorrected: z.boolean().optional(),
+  /** When a typed entry was made. Its `start` is only that time of day. */
+  enteredAt: instantSchema.optional(),
+  /** It counts as training, and says nothing of fitness: the athlete left it out of the forecast. */
+  isLeftOut: z.boolean().optional(),
+  /** Where saving it moved the forecast by over 3%. */
+  forecastMove: z.object({ fromSec: z.number(), toSec: z.number() }).optional(),
   /** Faster than a world best, or over 48 hours. It feeds neither forecast nor load. */
   isFlagged: z.boolean(),
   /** Its file names no sport, so it is `other` until the athlete says which. */
@@ -28,6 +42,44 @@ export const activitySchema = z.object({
   detail: activityDetailSchema.optional(),
 })
 export type Activity = z.infer<typeof activitySchema>
+
+export const LONGEST_TYPED_METRES = 1_000_000
+
+/** What the athlete types of a workout. Its time is in minutes, or in seconds where they matter. */
+export const typedFiguresSchema = z.object({
+  durationMin: wholeNumber('The duration', 1, 2880, 'minutes'),
+  durationSec: wholeNumber('The duration', 1, 172_800, 'seconds').optional(),
+  rpe: rpeSchema,
+  distanceM: z
+    .number({ error: 'The distance must be a number of metres.' })
+    .positive('The distance must be more than zero.')
+    .max(LONGEST_TYPED_METRES, 'The distance can be 1,000 km (621 mi) at most.')
+    .nullish(),
+})
+
+export const loggedActivitySchema = typedFiguresSchema.extend({
+  sport: activitySportSchema,
+  date: daySchema,
+  avgHr: wholeNumber('The average heart rate', 30, 240, 'beats a minute').nullish(),
+})
+
+/** Null clears a figure, and as the session it makes the activity an unplanned one. */
+export const correctionSchema = loggedActivitySchema
+  .extend({ rpe: rpeSchema.nullable(), matchedSessionId: idSchema.nullable(), isLeftOut: z.boolean() })
+  .partial()
+export type Correction = z.infer<typeof correctionSchema>
+export type CorrectedField = Exclude<keyof Correction, 'durationMin'>
+
+/** As much of a session as it takes to say which one an activity was. */
+export const pastSessionSchema = sessionSchema.pick({
+  id: true,
+  date: true,
+  sport: true,
+  name: true,
+  durationMin: true,
+  status: true,
+})
+export type PastSession = z.infer<typeof pastSessionSchema>
 
 export const analysisSchema = z.object({
   activityId: idSchema,

@@ -1,5 +1,6 @@
 import { emptyState } from '../records'
 import type { AthleteState, Effort, Goal, PlannedSession } from '../records'
+import { upgradeActivity } from './activities'
 import { upgradeStamps } from './stamps'
 
 function upgradeSession(session: PlannedSession, stamps: AthleteState['stamps']): PlannedSession {
@@ -28,6 +29,11 @@ export function upgradeState(old: AthleteState): AthleteState {
     ...emptyState(old.user),
     ...old,
     stamps,
+    profile:
+      old.profile?.cycleTracking === false
+        ? { ...old.profile, lastPeriodStart: null, cycleLength: null }
+        : old.profile,
+    activities: old.activities.map((activity) => upgradeActivity(activity, stamps)),
     goal: old.goal && upgradeGoal(old.goal),
     efforts: old.efforts.map(upgradeEffort),
     sessions: old.sessions.map((session) => upgradeSession(session, stamps)),

@@ -24,3 +24,13 @@ test('a session whose day has a stamp was moved', () => {
   const moved = upgradeState(old).sessions.filter(({ wasMoved }) => wasMoved)
   expect(moved.map(({ id }) => id)).toEqual([old.sessions[1].id])
 })
+
+test('a session that was marked done keeps its activity, and a cycle that is not tracked is removed', () => {
+  const old = storedState()
+  old.profile = { ...old.profile, cycleTracking: false, lastPeriodStart: '2027-01-01' }
+  old.activities = [{ id: 'a', source: 'manual', rpe: 4, matchedSessionId: 's' }]
+  old.stamps['session:status:s'] = '2027-01-04T07:00:00.000Z'
+  const { activities, profile } = upgradeState(old)
+  expect(activities).toMatchObject([{ isMatchChosen: true, enteredAt: '2027-01-04T07:00:00.000Z' }])
+  expect(profile.lastPeriodStart).toBeNull()
+})

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest'
 import { TEMPLATES } from '../library'
 import { testProtocolOf } from './testResult'
-import { readDistance, readMinutes, readTest } from './typed'
+import { readDistance, readDuration, readMinutes, readTest } from './typed'
 
 const METRIC = { units: 'metric', pool: '25m' }
 const IMPERIAL = { units: 'imperial', pool: '25yd' }
@@ -36,6 +36,15 @@ test('a bare swim distance is in the unit of the pool', () => {
   expect(readDistance('10,5', 'run', METRIC).value).toBe(10500)
 })
 
+test('a duration keeps its seconds', () => {
+  expect(['23:30', '1:02:15', '45'].map((text) => readDuration(text).value)).toEqual([1410, 3735, 2700])
+})
+
+test("a distance that is too far is named in the athlete's unit", () => {
+  expect(readDistance('8000', 'run', IMPERIAL).message).toMatch(/^8000 mi is too far.*8000 m\.$/)
+  expect(readDistance('8000 m', 'run', IMPERIAL).value).toBe(8000)
+})
+
 describe("the library's tests", () => {
   const protocols = TEMPLATES.flatMap((template) => testProtocolOf(template) ?? [])
   const asking = (words) => protocols.find(({ questions }) => questions[0].label.includes(words))
@@ -53,6 +62,16 @@ describe("the library's tests", () => {
     ['1000', ['20:00'], METRIC, 'Your swim threshold pace becomes 2:00/100 m.'],
   ])('turn the answer to “%s”, %j, into a threshold', (words, texts, display, summary) => {
     expect(readTest(asking(words), texts, display).summary).toBe(summary)
+  })
+
+  test.each([
+    ['pace of the last 20', ['2:00'], 'threshold pace 2:01/mi'],
+    ['pace of the last 20', ['4:05'], 'threshold pace 4:05/mi'],
+    ['pace of the last 20', ['45:00'], 'threshold pace 45:00/mi'],
+    ['power of the 20', ['2000'], 'FTP 1900 W'],
+    ['1000', ['7:00'], 'swim threshold pace 0:42/100 yd'],
+  ])('refuse the answer to “%s”, %j, that no profile could hold', (words, texts, threshold) => {
+    expect(readTest(asking(words), texts, IMPERIAL).message).toContain(threshold)
   })
 
   test('refuse swim times that contradict each other, or one left out', () => {

@@ -1,7 +1,9 @@
-import { readResultTime, thresholdPaceFrom } from '../race'
-import type { Sport } from '../records'
+import { impossibleResult, readResultTime, thresholdPaceFrom } from '../race'
+import { LONGEST_EFFORT_SEC, LONGEST_TYPED_METRES, profileFieldsSchema } from '../records'
+import type { ActivitySport } from '../records'
 import {
   durationReadings,
+  formatDistance,
   formatPace,
   formatSwimPace,
   parseDistance,
@@ -14,13 +16,11 @@ import type { Parsed } from '../units'
 import type { TestProtocol, TestQuestion, TestResult } from './testResult'
 import type { Display } from './text'
 
-const LONGEST_MIN = 2880
-
 /**
- * Whole minutes from what was typed for a session's length: "45", "45,5", "45 min", "1h30" or "1:30".
+ * Seconds from what was typed for a workout's length: "45", "45,5", "45 min", "1h30" or "1:30".
  * "12:30" is hours or minutes, whichever is nearer to `expectedMin`.
  */
-export function readMinutes(text: string, expectedMin = 60): Parsed<number> {
+export function readDuration(text: string, expectedMin = 60): Parsed<number> {
   const readings = durationReadings(text)
   if (!readings.ok) return text.trim() ? readings : unreadable('Enter the minutes, such as 45.')
   const bare = /^\d+([.,]\d+)?$/.test(text.trim()) ? Number(text.replace(',', '.')) : undefined
@@ -31,18 +31,31 @@ export function readMinutes(text: string, expectedMin = 60): Parsed<number> {
   }
   const offBy = (sec: number) => Math.abs(Math.log(sec / 60 / expectedMin))
   const [nearest = 0] = [...readings.value.seconds].sort((a, b) => offBy(a) - offBy(b))
-  const minutes = Math.round(bare ?? nearest / 60)
-  if (minutes < 1 || minutes > LONGEST_MIN) return unreadable('A session lasts from 1 minute to 48 hours.')
-  return { ok: true, value: minutes }
+  const sec = Math.round(bare === undefined ? nearest : bare * 60)
+  if (sec < 60 || sec > LONGEST_EFFORT_SEC) return unreadable('A session lasts from 1 minute to 48 hours.')
+  return { ok: true, value: sec }
 }
 
-/** Metres from a typed distance. A bare number is in the athlete's unit, and for a swim in the pool's. */
-export function readDistance(text: string, sport: Sport, { units, pool }: Display): Parsed<number> {
+/** The same, in whole minutes. */
+export function readMinutes(text: string, expectedMin = 60): Parsed<number> {
+  const sec = readDuration(text, expectedMin)
+  return sec.ok ? { ok: true, value: Math.round(sec.value / 60) } : sec
+}
+
+function metresIn(text: string, sport: ActivitySport, { units, pool }: Display): Parsed<number> {
   if (sport !== 'swim' || /[a-z]/i.test(text)) return parseDistance(text, units)
   const unit = pool === '25yd' ? 'yd' : 'm'
   const metres = parseDistance(`${text.trim()} ${unit}`, units)
   if (metres.ok && metres.value >= 20) return metres
   return unreadable(`Enter the swim in ${unit}, such as 1500, or add a unit, as in 1.5 km.`)
+}
+
+/** Metres from a typed distance. A bare number is in the athlete's unit, and for a swim in the pool's. */
+export function readDistance(text: string, sport: ActivitySport, display: Display): Parsed<number> {
+  const metres = metresIn(text, sport, display)
+  if (!metres.ok || metres.value <= LONGEST_TYPED_METRES) return metres
+  const typed = formatDistance(metres.value, display.units)
+  return unreadable(`${typed} is too far for one workout. If you mean metres, add the unit, as in 8000 m.`)
 }
 
 function readAnswer({ answer }: TestQuestion, text: string, { units }: Display): Parsed<number> {
@@ -53,6 +66,23 @@ function readAnswer({ answer }: TestQuestion, text: string, { units }: Display):
   if (answer.type === 'swimTime')
     return parseTime(text, { least: answer.distance * 0.4, most: answer.distance * 5 })
   return answer.type === 'pace' ? parsePace(text, units) : parseNumber(text, /w|watts?/)
+}
+
+/** The threshold that a test's result sets, as it is stored. */
+function thresholdOf({ run, ftpW = 0, cssSecPer100m }: TestResult, { units, pool }: Display) {
+  if (run) {
+    const value = Math.round(thresholdPaceFrom(run))
+    return {
+      field: 'thresholdPaceSecPerKm',
+      name: 'threshold pace',
+      value,
+      text: formatPace(value, units),
+    } as const
+  }
+  if (cssSecPer100m === undefined)
+    return { field: 'ftpW', name: 'FTP', value: ftpW, text: `${ftpW} W` } as const
+  const text = formatSwimPace(cssSecPer100m, pool)
+  return { field: 'cssSecPer100m', name: 'swim threshold pace', value: cssSecPer100m, text } as const
 }
 
 export type TestReading =
@@ -69,10 +99,14 @@ export function readTest(protocol: TestProtocol, texts: string[], display: Displ
   const problem = protocol.problemWith?.(answers)
   if (problem) return { ok: false, message: problem, at: answers.length - 1 }
   const result = protocol.resultOf(answers, display.pool)
-  const summary = result.run
-    ? `Your threshold pace becomes ${formatPace(thresholdPaceFrom(result.run), display.units)}.`
-    : result.cssSecPer100m === undefined
-      ? `Your FTP becomes ${result.ftpW} W.`
-      : `Your swim threshold pace becomes ${formatSwimPace(result.cssSecPer100m, display.pool)}.`
-  return { ok: true, result, summary }
+  const { field, name, value, text } = thresholdOf(result, display)
+  const isPossible =
+    profileFieldsSchema.shape[field].safeParse(value).success && !(result.run && impossibleResult(result.run))
+  return isPossible
+    ? { ok: true, result, summary: `Your ${name} becomes ${text}.` }
+    : {
+        ok: false,
+        message: `That would make your ${name} ${text}, which can't be right.`,
+        at: answers.length - 1,
+      }
 }

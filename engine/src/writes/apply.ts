@@ -1,13 +1,14 @@
 import { parseOrRefuse, PAYLOADS, Refusal } from '../records'
 import type { AthleteState, Clock, Write, WriteType } from '../records'
 import { connectionAdded, connectionRevoked, entitlementChanged, timePassed } from './account'
-import { activitiesImported, activityDeleted } from './activities'
+import { activityCorrected, activityDeleted, activityLogged } from './activities'
 import { messagesPosted, proposalApplied, proposalDismissed } from './chat'
 import { sessionDone, sessionReopened, sessionSkipped } from './completions'
 import type { Handler } from './context'
 import { checkedIn, dayOffTaken, dayOffUndone, travelMarked, travelUnmarked } from './days'
 import { episodeCleared, episodeEnded, episodeRemoved, episodeStarted } from './episodes'
 import { goalStarted, weekRecalculated } from './goals'
+import { activitiesImported } from './imports'
 import { favouriteAdded, favouriteRemoved, onboarded, profileChanged } from './profile'
 import { courseGiven, courseRemoved, raceEdited } from './race'
 import { resultAdded, resultCorrected, resultRemoved } from './results'
@@ -46,6 +47,8 @@ const HANDLERS: { [Type in WriteType]: Handler<Type> } = {
   swapUndone,
   sessionsPushed,
   activitiesImported,
+  activityLogged,
+  activityCorrected,
   activityDeleted,
   checkedIn,
   dayOffTaken,

@@ -1,147 +1,179 @@
-import { DAY_MS, daysBetween, formatDay } from '../calendar'
-import { findTemplate } from '../library'
-import { describe } from '../planning'
-import { dropEffort, putResult } from '../race'
-import { activityOf, isTriathlon, putRecords, RACE_TEMPLATE_ID, Refusal } from '../records'
-import type { Activity, Day, OnboardedState, Payload, PlannedSession } from '../records'
-import { ifLatest, requireOnboarded } from './context'
+import { formatDay } from '../calendar'
+import { templateOf } from '../library'
+import { putResult } from '../race'
+import { activitiesOf, activityOf, isTriathlon, putRecords, RACE_TEMPLATE_ID, Refusal } from '../records'
+import type { Activity, ActivitySport, Day, OnboardedState, Payload, PlannedSession } from '../records'
+import { typedActivity } from './activities'
+import { ifLatest, isSuperseded, requireOnboarded } from './context'
 import type { Handler, WriteContext } from './context'
-import { changeSession, findSession } from './findSession'
-import { unplannedImport } from './matching'
-import { forgetActivity, isFormerRace, recordActivity, reopen, reopened, replanIfLate } from './recording'
+import { recordingOf } from './duplicates'
+import { asSeen, changeSession, findSession } from './findSession'
+import { afterRecording, forgetActivity, isFormerRace, recordActivities, reopen } from './recording'
 import { stampKey } from './stamps'
 import { withMeasured } from './thresholds'
 
 type Done = Payload<'sessionDone'>
-type Entry = Omit<Activity, 'isFlagged'>
 
 /** A session marked done on a later day counts on its own day; one done early counts on the day it was done. */
-function manualActivity(
+function entryOf(
   state: OnboardedState,
-  session: Pick<Activity, 'date' | 'sport'> & { id: string | null; isRace: boolean },
-  { durationMin, rpe, distanceM, test }: Done,
-  context: WriteContext,
-): Entry {
-  const date = session.date < context.day ? session.date : context.day
-  const finish = session.isRace ? test?.run : undefined
-  return {
-    id: context.writeId,
-    userId: state.user.id,
-    source: 'manual',
-    externalId: null,
-    sport: session.sport,
-    start: new Date(Date.parse(context.at) - daysBetween(date, context.day) * DAY_MS).toISOString(),
-    date,
-    durationSec: finish?.timeSec ?? durationMin * 60,
-    distanceM: finish?.distanceM ?? distanceM ?? null,
-    avgHr: null,
-    rpe,
-    matchedSessionId: session.id,
-  }
-}
-
-/** A watch's own figures stay, and gain the effort. */
-function activityFor(
-  state: OnboardedState,
-  session: PlannedSession,
+  session: { date: Day; sport: ActivitySport; isRace: boolean },
   payload: Done,
   context: WriteContext,
-): Entry {
-  const sport = session.isRace && isTriathlon(state.goal.distance) ? 'other' : session.sport
-  const manual = manualActivity(state, { ...session, sport }, payload, context)
-  const earlier = activityOf(state, session) ?? unplannedImport(state, session, manual)
-  if (!earlier) return manual
-  return earlier.source === 'import'
-    ? { ...earlier, rpe: payload.rpe, matchedSessionId: session.id }
-    : { ...manual, id: earlier.id, start: earlier.start, date: earlier.date }
+): Activity {
+  const date = session.date < context.day ? session.date : context.day
+  const finish = session.isRace ? payload.test?.run : undefined
+  const figures = finish && { durationSec: finish.timeSec, distanceM: finish.distanceM }
+  return typedActivity(state, { ...payload, ...figures, sport: session.sport, date }, context)
 }
 
-/** The athlete did the sport that they saw, even if another device has swapped it since. */
-function inSportSeen(state: OnboardedState, session: PlannedSession, { seen }: Done): PlannedSession {
-  const template = seen && findTemplate(seen.templateId)
-  if (!template || template.sport === session.sport || activityOf(state, session)?.source === 'import')
-    return session
-  return { ...session, ...describe(template, seen.durationMin, state.profile), steps: null }
+/** The activities that a completion stands for, the main one first. A watch's figures stay, and gain the effort. */
+function activitiesFor(
+  state: OnboardedState,
+  entry: Activity,
+  session?: PlannedSession,
+): [Activity, ...Activity[]] {
+  const held = session && activityOf(state, session)
+  const [main, ...others] = held ? [held] : recordingOf(state, entry, session)
+  const match = { matchedSessionId: session?.id ?? null, isMatchChosen: true }
+  if (!main) return [{ ...entry, ...match }]
+  const { id, start, date, avgHr, isLeftOut } = main
+  const completed =
+    main.source === 'import'
+      ? { ...main, rpe: entry.rpe, distanceM: main.distanceM ?? (others.length > 0 ? null : entry.distanceM) }
+      : { ...entry, id, start, date, avgHr, isLeftOut, distanceM: entry.distanceM ?? main.distanceM }
+  return [{ ...completed, ...match }, ...others.map((part) => ({ ...part, ...match }))]
 }
 
 function withRunResult(
   state: OnboardedState,
-  { id, date }: Entry,
+  { id, date }: Activity,
   { test }: Done,
   source: 'entered' | 'test',
 ): OnboardedState {
   return test?.run ? putResult(state, { ...test.run, id, date, source }) : state
 }
 
-/** A race can't be rebuilt once its goal has changed, so it is kept as an activity alone. */
-function raceKept(state: OnboardedState, date: Day, payload: Done, context: WriteContext): OnboardedState {
-  const sport = payload.test?.run ? 'run' : 'other'
-  const manual = manualActivity(state, { id: null, date, sport, isRace: true }, payload, context)
-  const watched = unplannedImport(state, { sport, templateId: RACE_TEMPLATE_ID }, manual)
-  // It takes the race's id, so that marking the race done again corrects it.
-  const activity = watched ? { ...watched, rpe: payload.rpe } : { ...manual, id: payload.sessionId }
-  return ifLatest(state, stampKey('session', 'status', payload.sessionId), context, (old) => {
-    const recorded = withRunResult(recordActivity(old, activity), activity, payload, 'entered')
-    return replanIfLate(recorded, [activity.date], context.today)
-  })
+/**
+ * The sport of a completion that no session can take any more, or undefined where one can: its race or its template is
+ * gone, or the session was meanwhile done in another sport, or skipped later. A test's result needs its session.
+ */
+function orphanedSport(
+  state: OnboardedState,
+  { sessionId, seen, test }: Done,
+  context: WriteContext,
+): ActivitySport | undefined {
+  const session = state.sessions.find(({ id }) => id === sessionId)
+  const isSkippedLater =
+    session?.status === 'skipped' &&
+    !test &&
+    isSuperseded(state, stampKey('session', 'skip', sessionId), context)
+  if (!seen) return isSkippedLater ? session.sport : undefined
+  if (seen.templateId === RACE_TEMPLATE_ID) return session ? undefined : test?.run ? 'run' : 'other'
+  const template = templateOf({ templateId: seen.templateId, prescribed: session?.prescribed })
+  const sport = template?.sport ?? seen.sport
+  if (!session) return template ? undefined : sport
+  const isTaken = sport !== session.sport && (session.status === 'done' || !template)
+  return isTaken || isSkippedLater ? sport : undefined
 }
 
-/** Marking a done session again corrects it. A completion outlives its session's deletion, since it did happen. */
-export const sessionDone: Handler<'sessionDone'> = (unchecked, payload, context) => {
-  const current = requireOnboarded(unchecked)
-  const { sessionId, seen } = payload
-  if (seen?.templateId === RACE_TEMPLATE_ID && !current.sessions.some(({ id }) => id === sessionId))
-    return raceKept(current, seen.date, payload, context)
-  const session = inSportSeen(current, findSession(current, payload), payload)
-  return ifLatest(current, stampKey('session', 'status', sessionId), context, (state) => {
-    if (session.isRace && session.date > context.day) {
-      throw new Refusal(`Your race is on ${formatDay(session.date)}. Mark it done once you have raced.`)
-    }
-    const activity = activityFor(state, session, payload, context)
-    const recorded = recordActivity(putRecords(state, 'sessions', session), activity)
-    const measured = withMeasured(recorded, sessionId, payload.test ?? {}, context)
-    const tested = withRunResult(measured, activity, payload, session.isRace ? 'entered' : 'test')
-    // A race is analysed against its result.
-    return replanIfLate(
-      session.isRace ? recordActivity(tested, activity) : tested,
-      [activity.date],
-      context.today,
+/** It takes the session's id, so that marking that session done again corrects it. */
+function keptAlone(
+  state: OnboardedState,
+  sport: ActivitySport,
+  payload: Done,
+  context: WriteContext,
+): OnboardedState {
+  const { sessionId: id, seen } = payload
+  const isRace = seen?.templateId === RACE_TEMPLATE_ID
+  const entry = entryOf(state, { date: seen?.date ?? context.day, sport, isRace }, payload, context)
+  return ifLatest(state, stampKey('activity', 'durationSec', id), context, (old) => {
+    const activities = activitiesFor(old, { ...entry, id })
+    return withRunResult(
+      recordActivities(old, ...activities),
+      activities[0],
+      payload,
+      isRace ? 'entered' : 'test',
     )
   })
 }
 
-/** Takes back a completion and what was entered for it. An imported activity did happen, so it stays as unplanned. */
-function withoutCompletion(
-  state: OnboardedState,
-  session: PlannedSession,
-  context: WriteContext,
-): OnboardedState {
-  const activity = activityOf(state, session)
-  if (!activity) return reopen(state, session)
-  const open =
-    activity.source === 'manual'
-      ? forgetActivity(state, activity)
-      : recordActivity(reopen(dropEffort(state, activity.id), session), {
-          ...activity,
-          rpe: null,
-          matchedSessionId: null,
-        })
-  return replanIfLate(open, [activity.date], context.today)
+function completed(current: OnboardedState, payload: Done, context: WriteContext): OnboardedState {
+  const session = asSeen(current, findSession(current, payload), payload)
+  return ifLatest(current, stampKey('session', 'status', session.id), context, (state) => {
+    const { isRace } = session
+    if (isRace && session.date > context.day) {
+      throw new Refusal(`Your race is on ${formatDay(session.date)}. Mark it done once you have raced.`)
+    }
+    const sport = isRace && isTriathlon(state.goal.distance) ? 'other' : session.sport
+    const entry = entryOf(
+      state,
+      { date: payload.seen?.date ?? session.date, sport, isRace },
+      payload,
+      context,
+    )
+    const activities = activitiesFor(state, entry, session)
+    const recorded = recordActivities(putRecords(state, 'sessions', session), ...activities)
+    const measured = withMeasured(recorded, session.id, payload.test ?? {}, context)
+    const tested = withRunResult(measured, activities[0], payload, isRace ? 'entered' : 'test')
+    // A race is analysed against its result.
+    return isRace ? recordActivities(tested, activities[0]) : tested
+  })
+}
+
+/** Marking a done session again corrects it. A completion is kept whatever became of its session, since it did happen. */
+export const sessionDone: Handler<'sessionDone'> = (unchecked, payload, context) => {
+  const state = requireOnboarded(unchecked)
+  const sport = orphanedSport(state, payload, context)
+  const recorded = sport ? keptAlone(state, sport, payload, context) : completed(state, payload, context)
+  return afterRecording(state, recorded, context.today)
 }
 
 export const sessionSkipped: Handler<'sessionSkipped'> = (unchecked, payload, context) =>
-  changeSession(unchecked, payload, 'status', context, (state, session) => {
-    const open = session.status === 'done' ? withoutCompletion(state, session, context) : state
-    return putRecords(open, 'sessions', { ...reopened(session), status: 'skipped' })
+  changeSession(unchecked, payload, 'skip', context, (state, session) => {
+    if (isSuperseded(state, stampKey('session', 'status', session.id), context)) return state
+    if (session.status === 'done') {
+      const message =
+        'That session is done, and its workout is on record. To skip it, mark it as not done first.'
+      throw new Refusal(message, 'conflict')
+    }
+    return putRecords(state, 'sessions', { ...session, status: 'skipped' })
   })
 
-export const sessionReopened: Handler<'sessionReopened'> = (unchecked, { sessionId }, context) =>
-  changeSession(unchecked, { sessionId }, 'status', context, (state, session) => {
-    if (session.status === 'skipped' && isFormerRace(state, session)) {
-      throw new Refusal(
-        'Your goal has changed, so that race cannot go back in your plan. If you ran it, add the result in Race Control.',
-        'conflict',
-      )
-    }
-    return withoutCompletion(state, session, context)
-  })
+/** Takes back a completion and what was entered for it. An imported activity did happen, so it stays as unplanned. */
+function withoutCompletion(state: OnboardedState, session: PlannedSession, today: Day): OnboardedState {
+  const activities = activitiesOf(state, session)
+  if (activities.length === 0) return reopen(state, session)
+  const open = activities.reduce(
+    (next, activity) =>
+      activity.source === 'manual'
+        ? forgetActivity(next, activity)
+        : recordActivities(next, { ...activity, rpe: null, matchedSessionId: null, isMatchChosen: true }),
+    state,
+  )
+  return afterRecording(state, open, today)
+}
+
+function withoutSkip(state: OnboardedState, session: PlannedSession): OnboardedState {
+  if (!isFormerRace(state, session)) return reopen(state, session)
+  throw new Refusal(
+    'Your goal has changed, so that race cannot go back in your plan. If you ran it, add the result in Race Control.',
+    'conflict',
+  )
+}
+
+/** Takes back only what the athlete saw, so undoing a skip never removes a completion made on another device. */
+export const sessionReopened: Handler<'sessionReopened'> = (unchecked, { sessionId, seen }, context) => {
+  const undone = seen?.status ?? unchecked.sessions.find(({ id }) => id === sessionId)?.status
+  return changeSession(
+    unchecked,
+    { sessionId },
+    undone === 'done' ? 'status' : 'skip',
+    context,
+    (state, session) => {
+      if (session.status !== undone) return state
+      if (undone === 'done') return withoutCompletion(state, session, context.today)
+      return undone === 'skipped' ? withoutSkip(state, session) : state
+    },
+  )
+}

@@ -1,9 +1,9 @@
-import { checkinChange, readinessScore } from '../athlete'
+import { checkinChange, checkinOn, readinessScore } from '../athlete'
 import { addDays, formatDay, windowStart } from '../calendar'
 import { applyReductions } from '../planning'
-import { dropRecords, fingerprint, newMessage, putRecords, Refusal } from '../records'
+import { dropRecords, fingerprint, newMessage, putRecords, Refusal, VITALS } from '../records'
 import type { AthleteState, DailyCheckin, Day, OnboardedState } from '../records'
-import { ifLatest, requireOnboarded } from './context'
+import { ifLatest, isSuperseded, requireOnboarded, stamp } from './context'
 import type { Handler, WriteContext } from './context'
 import { stampKey } from './stamps'
 
@@ -35,16 +35,26 @@ function withIntervention(
   return putRecords(state, 'messages', message)
 }
 
-export const checkedIn: Handler<'checkedIn'> = (unchecked, { date, feeling, hrvMs, sleepMin }, context) => {
+/** The feeling and each figure are written on their own, so a plain check-in never wipes what was typed elsewhere. */
+export const checkedIn: Handler<'checkedIn'> = (unchecked, payload, context) => {
+  const { date, cleared = [] } = payload
   if (date > context.day) throw new Refusal('You cannot check in for a day in the future.', 'invalid', 'date')
   if (date < windowStart(context.today)) {
     throw new Refusal('That day is over six weeks ago, which is too late for a check-in.', 'invalid', 'date')
   }
-  return ifLatest(requireOnboarded(unchecked), stampKey('checkin', date), context, (state) => {
-    const answers = { date, feeling, hrvMs: hrvMs ?? null, sleepMin: sleepMin ?? null }
-    const checkin = { ...answers, userId: state.user.id, readiness: readinessScore(state, answers) }
-    return withIntervention(putRecords(state, 'checkins', checkin), checkin, context)
-  })
+  let state = requireOnboarded(unchecked)
+  const answers = { date, feeling: payload.feeling, hrvMs: null, sleepMin: null, ...checkinOn(state, date) }
+  if (!isSuperseded(state, stampKey('checkin', date), context)) answers.feeling = payload.feeling
+  state = stamp(state, stampKey('checkin', date), context)
+  for (const vital of VITALS) {
+    const key = stampKey('checkin', vital, date)
+    const value = payload[vital] ?? null
+    if ((value === null && !cleared.includes(vital)) || isSuperseded(state, key, context)) continue
+    answers[vital] = value
+    state = stamp(state, key, context)
+  }
+  const checkin = { ...answers, userId: state.user.id, readiness: readinessScore(state, answers) }
+  return withIntervention(putRecords(state, 'checkins', checkin), checkin, context)
 }
 
 type Marks = 'daysOff' | 'travelDays'

@@ -22,10 +22,14 @@ function replanned(state: OnboardedState, today: Day): OnboardedState {
   return replan(applyReductions(state, today), today)
 }
 
-/** The pause that a report belongs to: the open one, or one that the athlete ended only after making the report. */
+/**
+ * The pause that a report belongs to: the open one, one that awaits a doctor's clearance, or one that the athlete
+ * ended only after making the report.
+ */
 function episodeJoined(state: AthleteState, context: WriteContext): HealthEpisode | undefined {
   return (
     state.episodes.find(({ end }) => end === null) ??
+    state.episodes.find(needsClearance) ??
     state.episodes.find(({ id }) => isSuperseded(state, stampKey('episode', 'return', id), context))
   )
 }
@@ -67,8 +71,10 @@ export const episodeStarted: Handler<'episodeStarted'> = (unchecked, payload, co
     return replanned(putRecords(state, 'episodes', episode), context.today)
   }
   const hasNewFlag = redFlagsIn(reported).some((flag) => !isCovered(state, joined, flag, context))
+  const hasEndedSince = isSuperseded(state, stampKey('episode', 'return', joined.id), context)
   let next = putRecords(state, 'episodes', {
     ...joined,
+    ...(!hasEndedSince && { end: null }),
     ...(hasNewFlag && BEFORE_RETURN),
     kind,
     start: joined.start < start ? joined.start : start,

@@ -1,4 +1,4 @@
-import { findTemplate } from '../library'
+import { findTemplate, templateOf } from '../library'
 import { describe, newSession } from '../planning'
 import { fingerprint, isFinished, Refusal } from '../records'
 import type { AthleteState, OnboardedState, Payload, PlannedSession, SessionTemplate } from '../records'
@@ -7,6 +7,8 @@ import type { WriteContext } from './context'
 import { stampKey } from './stamps'
 
 type OnSession = Payload<'sessionSkipped'>
+
+const KEPT_AS_SEEN = 'Kept as you saw it when you chose it.'
 
 export function requireTemplate(templateId: string): SessionTemplate {
   const template = findTemplate(templateId)
@@ -28,7 +30,7 @@ export function findSession(state: OnboardedState, { sessionId, seen }: OnSessio
   const fields = {
     id: sessionId,
     date: session?.date ?? seen.date,
-    why: 'Kept as you saw it when you chose it.',
+    why: KEPT_AS_SEEN,
     ...(!isPlannersId && { origin: 'athlete' as const, isPinned: true }),
   }
   return newSession(state.user.id, describe(template, seen.durationMin, state.profile), fields)
@@ -42,11 +44,31 @@ function isKnownAs(session: PlannedSession, template: SessionTemplate): boolean 
   )
 }
 
+/** A session with the workout that the athlete saw, whatever a recalculation, a swap or a reduction has made of it since. */
+export function asSeen(state: OnboardedState, session: PlannedSession, { seen }: OnSession): PlannedSession {
+  const template = seen && templateOf({ templateId: seen.templateId, prescribed: session.prescribed })
+  if (!seen || !template) return session
+  const isSameWorkout = template.id === session.templateId
+  const { durationMin, intensityScale = isSameWorkout ? session.intensityScale : 1 } = seen
+  if (isSameWorkout && durationMin === session.durationMin && intensityScale === session.intensityScale)
+    return session
+  return {
+    ...session,
+    ...describe(template, durationMin, state.profile),
+    ...(seen.name && { name: seen.name }),
+    ...(seen.prescribed && !session.isPinned && { prescribed: seen.prescribed }),
+    intensityScale,
+    reduction: intensityScale < 1 ? session.reduction : null,
+    why: isSameWorkout ? session.why : KEPT_AS_SEEN,
+    steps: null,
+  }
+}
+
 /** Changes one part of a session, unless a later write has changed that part or deleted the session. */
 export function changeSession(
   unchecked: AthleteState,
   payload: OnSession,
-  part: 'status' | 'date' | 'template',
+  part: 'status' | 'skip' | 'date' | 'template',
   context: WriteContext,
   change: (state: OnboardedState, session: PlannedSession) => OnboardedState,
 ): OnboardedState {

@@ -1,6 +1,7 @@
+import { rewordedAnalyses } from '../athlete'
 import { replan } from '../planning'
 import { putResult } from '../race'
-import { isTriathlon, PROFILE_DEFAULTS, Refusal } from '../records'
+import { isOnboarded, isTriathlon, PROFILE_DEFAULTS, Refusal } from '../records'
 import type { Day, OnboardedState, Payload, Profile, ProfileFields } from '../records'
 import { FAMILIES } from '../library'
 import { ifLatest, isSuperseded, requireOnboarded, stamp } from './context'
@@ -38,17 +39,23 @@ function given<Fields extends object>(fields: Fields): Fields {
   return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)) as Fields
 }
 
-function withCycleLength(profile: Profile): Profile {
-  return profile.cycleTracking && profile.cycleLength === null ? { ...profile, cycleLength: 28 } : profile
+/** A cycle is on record only while it is tracked. */
+function withCycle(profile: Profile): Profile {
+  if (!profile.cycleTracking) return { ...profile, lastPeriodStart: null, cycleLength: null }
+  return { ...profile, cycleLength: profile.cycleLength ?? 28 }
 }
 
 export const onboarded: Handler<'onboarded'> = (state, payload, context) => {
-  const favourites = state.profile?.favourites ?? []
-  const profile = withCycleLength({
+  if (isOnboarded(state))
+    throw new Refusal(
+      'Your plan is already set up, and stays as it is. You can change it in Settings.',
+      'conflict',
+    )
+  const profile = withCycle({
     ...PROFILE_DEFAULTS,
     ...given(payload.profile),
     userId: state.user.id,
-    favourites,
+    favourites: [],
   })
   checkCycle(profile, context.day, 'profile.')
   const goal = newGoal(state, payload.goal, context, 'goal.')
@@ -57,8 +64,8 @@ export const onboarded: Handler<'onboarded'> = (state, payload, context) => {
     throw new Refusal(`Choose a ${wanted} distance, or change your sport.`, 'invalid', 'goal.distance')
   }
   return ifLatest(state, stampKey('goal'), context, () => {
-    const progress = { ...state.progress, startedOn: state.progress.startedOn ?? context.today }
-    let next: OnboardedState = { ...state, profile, goal: state.goal ?? goal, progress }
+    const progress = { ...state.progress, startedOn: context.today }
+    let next: OnboardedState = { ...state, profile, goal, progress }
     if (payload.recentResult) {
       next = putResult(next, {
         ...payload.recentResult,
@@ -81,13 +88,15 @@ export const profileChanged: Handler<'profileChanged'> = (unchecked, payload, co
   const fields = (Object.keys(given(payload)) as (keyof Payload<'profileChanged'>)[]).filter(
     (field) => !isSuperseded(state, stampKey('profile', field), context),
   )
-  const profile = withCycleLength({
+  const profile = withCycle({
     ...state.profile,
     ...Object.fromEntries(fields.map((field) => [field, payload[field]])),
   })
   checkCycle(profile, context.today, '')
   for (const field of fields) state = stamp(state, stampKey('profile', field), context)
   state = { ...state, profile }
+  if (fields.includes('units') || fields.includes('pool'))
+    state = { ...state, analyses: rewordedAnalyses(state) }
   return fields.every((field) => OUTSIDE_THE_PLAN.includes(field)) ? state : replan(state, context.today)
 }
 

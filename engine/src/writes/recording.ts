@@ -1,17 +1,14 @@
-import { analyse } from '../athlete'
+import { analyse, forecastMover } from '../athlete'
 import { mondayOf, windowStart } from '../calendar'
 import { replan } from '../planning'
 import { dropEffort, isImpossible } from '../race'
-import { dropRecords, putRecords } from '../records'
+import { activityOf, dropRecords, putRecords } from '../records'
 import type { Activity, Day, OnboardedState, PlannedSession } from '../records'
 import { sessionSteps } from '../workout'
+import { rematched } from './matching'
 import { withoutMeasured } from './thresholds'
 
-export function reopened({
-  thresholdsBefore,
-  thresholdsMeasured,
-  ...session
-}: PlannedSession): PlannedSession {
+function reopened({ thresholdsBefore, thresholdsMeasured, ...session }: PlannedSession): PlannedSession {
   return { ...session, status: 'planned', steps: null }
 }
 
@@ -26,30 +23,59 @@ export function reopen(state: OnboardedState, session: PlannedSession): Onboarde
   return putRecords(withoutMeasured(state, session), 'sessions', { ...reopened(session), status })
 }
 
-/** Stores an activity, finishes the session that it matches, and analyses it. */
-export function recordActivity(state: OnboardedState, fields: Omit<Activity, 'isFlagged'>): OnboardedState {
-  const activity = { ...fields, isFlagged: isImpossible(fields) }
-  const session = state.sessions.find(({ id }) => id === activity.matchedSessionId)
-  let next = putRecords(state, 'activities', activity)
-  if (session)
-    next = putRecords(next, 'sessions', { ...session, status: 'done', steps: sessionSteps(state, session) })
-  return putRecords(next, 'analyses', analyse(next, activity))
-}
-
-/** Removes an activity with its analysis and its part in the forecast, and reopens its session. */
-export function forgetActivity(state: OnboardedState, activity: Activity): OnboardedState {
-  const session = state.sessions.find(({ id }) => id === activity.matchedSessionId)
-  let next = dropRecords(state, 'activities', ({ id }) => id === activity.id)
-  next = dropEffort(
-    dropRecords(next, 'analyses', ({ activityId }) => activityId === activity.id),
-    activity.id,
+/** A session is done for as long as it has an activity, and an analysis speaks of all of its session's. */
+function withSessionsAndAnalyses(state: OnboardedState, touched: Activity[]): OnboardedState {
+  const sessionIds = new Set(touched.flatMap(({ matchedSessionId }) => matchedSessionId ?? []))
+  let next = state
+  for (const session of state.sessions.filter(({ id }) => sessionIds.has(id))) {
+    next = activityOf(state, session)
+      ? putRecords(next, 'sessions', { ...session, status: 'done', steps: sessionSteps(state, session) })
+      : reopen(next, session)
+  }
+  const affected = next.activities.filter(
+    (activity) => touched.includes(activity) || sessionIds.has(activity.matchedSessionId ?? ''),
   )
-  return session ? reopen(next, session) : next
+  return putRecords(next, 'analyses', ...affected.map((activity) => analyse(next, activity)))
 }
 
-/** Training that is recorded or removed after its week has closed changes what the open sessions rest on. */
-export function replanIfLate(state: OnboardedState, dates: Day[], today: Day): OnboardedState {
-  return dates.some((date) => date < mondayOf(today) && date >= windowStart(today))
-    ? replan(state, today)
-    : state
+/** Stores new or changed activities. One that leaves its session takes back the result that was entered with it. */
+export function recordActivities(state: OnboardedState, ...given: Activity[]): OnboardedState {
+  if (given.length === 0) return state
+  const activities = given.map((activity) => ({ ...activity, isFlagged: isImpossible(activity) }))
+  const sessionOf = new Map(activities.map(({ id, matchedSessionId }) => [id, matchedSessionId]))
+  const left = state.activities.filter(
+    ({ id, matchedSessionId }) =>
+      matchedSessionId !== null && sessionOf.has(id) && sessionOf.get(id) !== matchedSessionId,
+  )
+  const stored = left.reduce(
+    (next, { id }) => dropEffort(next, id),
+    putRecords(state, 'activities', ...activities),
+  )
+  return withSessionsAndAnalyses(stored, [...left, ...activities])
+}
+
+/** Removes an activity with its analysis and its part in the forecast. */
+export function forgetActivity(state: OnboardedState, activity: Activity): OnboardedState {
+  let next = dropRecords(state, 'activities', ({ id }) => id === activity.id)
+  next = dropRecords(next, 'analyses', ({ activityId }) => activityId === activity.id)
+  return withSessionsAndAnalyses(dropEffort(next, activity.id), [activity])
+}
+
+function notIn(others: Activity[], activities: Activity[]): Activity[] {
+  const known = new Set(others)
+  return activities.filter((activity) => !known.has(activity))
+}
+
+/**
+ * What follows once a write has recorded, changed or removed its activities: their days are matched again, a large move
+ * of the forecast is noted on the run behind it, and a change to a closed week plans the open sessions again.
+ */
+export function afterRecording(before: OnboardedState, after: OnboardedState, today: Day): OnboardedState {
+  const fresh = notIn(before.activities, after.activities)
+  const dates = [...fresh, ...notIn(after.activities, before.activities)].map(({ date }) => date)
+  let state = recordActivities(after, ...rematched(after, dates))
+  const mover = forecastMover(state, new Set(fresh.map(({ id }) => id)), today)
+  if (mover) state = recordActivities(state, mover)
+  const isLate = dates.some((date) => date < mondayOf(today) && date >= windowStart(today))
+  return isLate ? replan(state, today) : state
 }

@@ -28,6 +28,8 @@ export const WRITE_ROUTES: Record<QueuedWriteType, WriteRoute> = {
   sessionMoved: { method: 'POST', path: '/sessions/:sessionId/move' },
   sessionSwapped: { method: 'POST', path: '/sessions/:sessionId/swap' },
   swapUndone: { method: 'POST', path: '/sessions/:sessionId/unswap' },
+  activityLogged: { method: 'POST', path: '/activities' },
+  activityCorrected: { method: 'PATCH', path: '/activities/:activityId' },
   activityDeleted: { method: 'DELETE', path: '/activities/:activityId' },
   checkedIn: { method: 'PUT', path: '/checkins/:date' },
   dayOffTaken: { method: 'PUT', path: '/days-off/:date' },

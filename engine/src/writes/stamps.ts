@@ -1,5 +1,5 @@
 import { addDays, windowStart } from '../calendar'
-import type { AthleteState, Day, Goal, ProfileFields } from '../records'
+import type { AthleteState, CorrectedField, Day, Goal, ProfileFields, Vital } from '../records'
 
 /** Each thing that has its own stamp for last-write-wins. Its day or id comes last. */
 type Stamped =
@@ -9,7 +9,9 @@ type Stamped =
   | ['profile', keyof ProfileFields]
   | ['favourite', familyId: string]
   | ['checkin' | 'daysOff' | 'travelDays', Day]
-  | ['session', 'status' | 'date' | 'template' | 'deleted', id: string]
+  | ['checkin', Vital, Day]
+  | ['activity', CorrectedField | 'deleted', id: string]
+  | ['session', 'status' | 'skip' | 'date' | 'template' | 'deleted', id: string]
   | ['episode', 'end' | 'return' | 'clearance', id: string]
   | ['result', id: string]
 
@@ -20,18 +22,20 @@ export function stampKey(...parts: Stamped): StampKey {
 }
 
 /** What a kind of stamp lasts as long as: its day, a record in one of the state's lists, or the account. */
-const LIFETIMES: Record<Stamped[0], 'day' | 'account' | 'sessions' | 'episodes' | 'efforts'> = {
-  goal: 'account',
-  race: 'account',
-  profile: 'account',
-  favourite: 'account',
-  checkin: 'day',
-  daysOff: 'day',
-  travelDays: 'day',
-  session: 'sessions',
-  episode: 'episodes',
-  result: 'efforts',
-}
+const LIFETIMES: Record<Stamped[0], 'day' | 'account' | 'sessions' | 'activities' | 'episodes' | 'efforts'> =
+  {
+    goal: 'account',
+    race: 'account',
+    profile: 'account',
+    favourite: 'account',
+    checkin: 'day',
+    daysOff: 'day',
+    travelDays: 'day',
+    session: 'sessions',
+    activity: 'activities',
+    episode: 'episodes',
+    result: 'efforts',
+  }
 
 const MOST_OF_GONE_RECORDS = 200
 

@@ -90,7 +90,7 @@ describe('a check-in', () => {
     expect(athlete.state.messages).toMatchObject([
       { role: 'coach', isFree: true, text: expect.stringContaining('The hard session is off the plan') },
     ])
-    checkIn(athlete, 'great')
+    checkIn(athlete, 'great', { cleared: ['sleepMin'] })
     expect(athlete.state.sessions).toEqual(before)
     expect(athlete.state.messages).toEqual([])
   })
