@@ -107,7 +107,10 @@ function factsOf(state: OnboardedState, activity: Activity): string {
   const sentences = [
     summary(state, whole, session),
     partCount > 1 && `It was recorded in ${partCount} parts.`,
-    session && session.date !== whole.date && `It was planned for ${formatDay(session.date)}.`,
+    session &&
+      !session.isRace &&
+      session.date !== whole.date &&
+      `It was planned for ${formatDay(session.date)}.`,
     move && `It moved your forecast from ${formatTime(move.fromSec)} to ${formatTime(move.toSec)}.`,
     isLeftOut && 'It is left out of your forecast.',
   ]
