@@ -29,6 +29,7 @@ function weekRecord(
     weekStart,
     isDeload,
     plannedMinutes: size.minutes,
+    optionalMinutes: 0,
     status: 'draft',
     isOutline: true,
     phase,

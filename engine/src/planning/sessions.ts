@@ -42,6 +42,8 @@ export function newSession(
     durationMin: described.durationMin,
     weekId: weekIdOf(userId, fields.date),
     prescribed: { templateId: described.templateId, durationMin: described.durationMin },
+    distanceM: null,
+    isOptional: false,
     intensityScale: 1,
     status: 'planned',
     reduction: null,

@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { daySchema, distanceSchema, idSchema, sportSchema, zoneSchema } from './basics'
-import { stepSchema } from './template'
+import type { Distance } from './basics'
+import { stepSchema, templateSchema } from './template'
 
 const phaseSchema = z.enum(['base', 'build', 'peak', 'taper', 'race', 'recovery', 'offseason'])
 export type Phase = z.infer<typeof phaseSchema>
@@ -20,8 +21,10 @@ export const weekSchema = z.object({
   userId: idSchema,
   weekStart: daySchema,
   isDeload: z.boolean(),
-  /** The sum of the week's sessions that are neither removed nor paused; in an outline, the expected size. */
+  /** The sum of the week's sessions that are not optional, removed or paused; in an outline, the expected size. */
   plannedMinutes: z.number(),
+  /** What the week offers beyond that. */
+  optionalMinutes: z.number(),
   status: z.enum(['draft', 'active', 'past']),
   /** A week after next: it has a phase and a size, and no sessions from the coach yet. */
   isOutline: z.boolean(),
@@ -37,7 +40,12 @@ export const weekSchema = z.object({
 })
 export type PlanWeek = z.infer<typeof weekSchema>
 
-const prescriptionSchema = z.object({ templateId: idSchema, durationMin: z.number() })
+const prescriptionSchema = z.object({
+  templateId: idSchema,
+  durationMin: z.number(),
+  /** A copy of the template, where it is the athlete's own. */
+  own: templateSchema.optional(),
+})
 
 const reductionSchema = z.object({
   cause: z.enum(['dayOff', 'episode', 'return', 'afterReturn', 'travel', 'exhausted', 'readiness', 'cycle']),
@@ -64,10 +72,16 @@ export const sessionSchema = z.object({
   name: z.string(),
   zone: zoneSchema,
   durationMin: z.number(),
+  /** Of a run or a swim, at the athlete's paces. */
+  distanceM: z.number().nullable(),
+  /** Offered and not asked for: it is never missed, and counts if it is done. */
+  isOptional: z.boolean(),
   intensityScale: z.number(),
   status: z.enum(['planned', 'done', 'skipped', 'removed', 'paused']),
   reduction: reductionSchema.nullable(),
+  /** The goal race, or a tune-up race. */
   isRace: z.boolean(),
+  raceDistance: distanceSchema.optional(),
   /** `return` marks a session that exists only while a return to training needs it. */
   origin: z.enum(['coach', 'athlete', 'return']),
   /** Moved, swapped or added by the athlete, so a recalculation keeps it. */
@@ -96,9 +110,23 @@ export function isFinished(session: PlannedSession): boolean {
   return session.status === 'done' || session.status === 'skipped'
 }
 
-/** Whether a session's minutes belong in its week's total. */
-export function countsAsPlanned(session: PlannedSession): boolean {
+/** Whether no day off, pause or other reduction has taken a session out of its week. */
+export function isOffered(session: PlannedSession): boolean {
   return session.status !== 'removed' && session.status !== 'paused'
+}
+
+/** Whether a session's minutes belong in its week's planned total. */
+export function countsAsPlanned(session: PlannedSession): boolean {
+  return isOffered(session) && !session.isOptional
+}
+
+/** A race on the way to the goal, which the athlete added. */
+export function isTuneUp(session: PlannedSession): boolean {
+  return session.isRace && session.origin === 'athlete'
+}
+
+export function raceDistanceOf(state: { goal: { distance: Distance } }, race: PlannedSession): Distance {
+  return race.raceDistance ?? state.goal.distance
 }
 
 const familyLevelSchema = z.object({ level: z.number(), changedOn: daySchema })

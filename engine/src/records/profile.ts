@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { daySchema, equipmentSchema, idSchema, instantSchema, WEEKDAYS, wholeNumber } from './basics'
+import { daySchema, equipmentSchema, idSchema, instantSchema, SPORTS, WEEKDAYS, wholeNumber } from './basics'
 import type { Equipment } from './basics'
 
 export const userSchema = z.object({
@@ -21,6 +21,24 @@ const availabilitySchema = z
     `Choose at least one available day with ${SHORTEST_TRAINING_DAY_MIN} minutes or more.`,
   )
 export type Availability = z.infer<typeof availabilitySchema>
+
+const weekdaySchema = z.enum(WEEKDAYS, { error: `Choose a weekday: ${WEEKDAYS.join(', ')}.` })
+
+export const MOST_FIXED_SESSIONS = 10
+
+/** A session that the athlete has every week, such as a club night. */
+const fixedSessionSchema = z.object({
+  weekday: weekdaySchema,
+  sport: z.enum(SPORTS, { error: `Choose a sport: ${SPORTS.join(', ')}.` }),
+  durationMin: wholeNumber("A weekly session's length", 10, 360, 'minutes'),
+  isHard: z.boolean({ error: 'Say whether the weekly session is hard: true or false.' }),
+  name: z
+    .string({ error: 'A weekly session needs a name.' })
+    .trim()
+    .min(1, 'A weekly session needs a name.')
+    .max(60, "A weekly session's name can have 60 characters at most."),
+})
+export type FixedSession = z.infer<typeof fixedSessionSchema>
 
 export const PLAN_MODES = ['linear', 'block', 'polarized', 'pyramidal'] as const
 export type PlanMode = (typeof PLAN_MODES)[number]
@@ -50,6 +68,16 @@ export const profileFieldsSchema = z.object({
   pool: z.enum(['25m', '50m', '25yd']),
   trainingMonths: wholeNumber('Months of training', 0, 1000).nullable(),
   longestRunMin: wholeNumber('Your longest recent run', 0, 600, 'minutes').nullable(),
+  /** What the athlete trained in a week before the plan began. Null means about the weekly hours. */
+  currentWeeklyMin: wholeNumber('Your present training', 0, 3000, 'minutes a week').nullable(),
+  /** With no break. */
+  longestSwimM: wholeNumber('Your longest unbroken swim', 0, 20_000, 'metres').nullable(),
+  longRunDay: weekdaySchema.nullable(),
+  longRideDay: weekdaySchema.nullable(),
+  strength: z.boolean({ error: 'Strength is on or off: true or false.' }),
+  fixedSessions: z
+    .array(fixedSessionSchema)
+    .max(MOST_FIXED_SESSIONS, `You can have ${MOST_FIXED_SESSIONS} weekly sessions at most.`),
   equipment: z.array(equipmentSchema).max(30),
   weightKg: z
     .number({ error: 'Weight must be a number.' })
@@ -82,6 +110,12 @@ export const PROFILE_DEFAULTS: Omit<ProfileFields, 'sport' | 'weeklyHours' | 'av
   pool: '25m',
   trainingMonths: null,
   longestRunMin: null,
+  currentWeeklyMin: null,
+  longestSwimM: null,
+  longRunDay: null,
+  longRideDay: null,
+  strength: true,
+  fixedSessions: [],
   equipment: [],
   weightKg: null,
   bikeKind: null,

@@ -1,11 +1,8 @@
 import { emptyState } from '../records'
-import type { AthleteState, Effort, Goal, PlannedSession } from '../records'
+import type { AthleteState, Effort, Goal } from '../records'
 import { upgradeActivity } from './activities'
+import { upgradeProfile, upgradeSession, upgradeWeek } from './plan'
 import { upgradeStamps } from './stamps'
-
-function upgradeSession(session: PlannedSession, stamps: AthleteState['stamps']): PlannedSession {
-  return { ...(`session:date:${session.id}` in stamps && { wasMoved: true }), ...session }
-}
 
 export function upgradeGoal(goal: Goal): Goal {
   return { ...goal, courses: goal.courses ?? {}, expectedTempC: goal.expectedTempC ?? null }
@@ -29,13 +26,11 @@ export function upgradeState(old: AthleteState): AthleteState {
     ...emptyState(old.user),
     ...old,
     stamps,
-    profile:
-      old.profile?.cycleTracking === false
-        ? { ...old.profile, lastPeriodStart: null, cycleLength: null }
-        : old.profile,
+    profile: old.profile && upgradeProfile(old.profile),
     activities: old.activities.map((activity) => upgradeActivity(activity, stamps)),
     goal: old.goal && upgradeGoal(old.goal),
     efforts: old.efforts.map(upgradeEffort),
-    sessions: old.sessions.map((session) => upgradeSession(session, stamps)),
+    weeks: old.weeks.map(upgradeWeek),
+    sessions: old.sessions.map((session) => upgradeSession(session, { stamps, profile: old.profile })),
   }
 }
