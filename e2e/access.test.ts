@@ -11,7 +11,7 @@ const LONG_NAME = 'Internationaler Donaudampfschifffahrtsgesellschaftsmarathon a
 function overflowing() {
   const scrollsSideways = (node: Element | null): boolean =>
     node !== null && (getComputedStyle(node).overflowX === 'auto' || scrollsSideways(node.parentElement))
-  const parts = [...document.querySelectorAll('.plain-text, [dir="auto"], input, select, button')]
+  const parts = [...document.querySelectorAll('[dir="auto"], input, select, button')]
   return parts
     .filter((node) => {
       const { left, right, width } = node.getBoundingClientRect()
@@ -22,7 +22,7 @@ function overflowing() {
 
 /** Text that a picture is drawn over. */
 function buried() {
-  return [...document.querySelectorAll('.plain-text, [dir="auto"]')]
+  return [...document.querySelectorAll('[dir="auto"]')]
     .filter((node) => {
       if (!node.checkVisibility()) return false
       const { left, top, width, height } = node.getBoundingClientRect()

@@ -16,7 +16,7 @@ async function tabStops({ page }: App) {
 
 test('the keyboard reaches the screen on show, and none that it covers', async () => {
   const app = await world.open(await world.newAthlete())
-  await app.page.getByLabel('Later week').waitFor({ state: 'attached' })
+  for (const tab of ['Week', 'Library', 'Today']) await app.tab(tab).click()
   const onToday = await tabStops(app)
   expect(onToday).toEqual(expect.arrayContaining(['Open session', 'Tired', 'Week']))
   expect(onToday).not.toContain('Later week')
@@ -47,7 +47,7 @@ test('a button dims while it is held, and the space bar picks a day', async () =
   const tired = app.button('Tired')
   await tired.hover()
   await app.page.mouse.down()
-  expect(await tired.evaluate((button) => getComputedStyle(button).opacity)).toBe('0.6')
+  await expect.poll(() => tired.evaluate((button) => getComputedStyle(button).opacity)).toBe('0.6')
   await app.page.mouse.up()
   const tuesday = app.page.getByRole('radio', { name: /^Tue/ })
   await tuesday.press('Space')

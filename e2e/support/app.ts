@@ -66,9 +66,4 @@ export class App {
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`))
   }
-
-  async slowCpu(rate: number) {
-    const session = await this.page.context().newCDPSession(this.page)
-    await session.send('Emulation.setCPUThrottlingRate', { rate })
-  }
 }

@@ -81,17 +81,25 @@ export class World {
     context.on('weberror', (failure) =>
       this.pageErrors.push(failure.error().stack ?? String(failure.error())),
     )
+    context.on('console', (message) => {
+      // Tests refuse and drop calls on purpose, and the browser notes each one.
+      if (
+        ['error', 'warning'].includes(message.type()) &&
+        !message.text().startsWith('Failed to load resource')
+      )
+        this.pageErrors.push(message.text())
+    })
     await context.addInitScript(`${TSX_HELPER}; ${AFTER_FRAME}; ${shiftClock(this.offsetMs)}`)
     const page = await context.newPage()
     await page.goto(path)
     return new App(page)
   }
 
-  /** Closes every open app, and throws if any of them met an uncaught error. */
+  /** Closes every open app, and throws if any of them met an uncaught error or logged a warning. */
   async closeApps() {
     await Promise.all(this.contexts.splice(0).map((context) => context.close()))
     const errors = this.pageErrors.splice(0)
-    if (errors.length > 0) throw new Error(`The page threw:\n${errors.join('\n')}`)
+    if (errors.length > 0) throw new Error(`The page reported:\n${errors.join('\n')}`)
   }
 
   async close() {

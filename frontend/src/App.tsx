@@ -3,7 +3,7 @@ import { useFonts } from 'expo-font'
 import * as SplashScreen from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
 import type { ReactElement } from 'react'
-import { Platform, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { ErrorBoundary } from './components/ErrorBoundary'
@@ -11,10 +11,7 @@ import { ICON_FONT } from './components/Icon'
 import { ToastProvider } from './components/Toast'
 import { Navigation } from './navigation'
 import { reportCrash } from './platform/reportCrash'
-import { EngineWarmer } from './store/EngineWarmer'
-import { LullProvider } from './store/LullProvider'
 import { ReminderScheduler } from './store/ReminderScheduler'
-import { Snapshot } from './store/Snapshot'
 import { StoreProvider } from './store/StoreProvider'
 import { colors, elementsTheme, navigationTheme } from './theme'
 
@@ -34,8 +31,7 @@ function showFailure(error: Error): void {
 
 export function App(): ReactElement {
   const [hasIcons, iconFailure] = useFonts(ICON_FONT)
-  // A browser redraws the icons when their font arrives. A phone does not.
-  const canDraw = hasIcons || iconFailure !== null || Platform.OS === 'web'
+  const canDraw = hasIcons || iconFailure !== null
   return (
     <GestureHandlerRootView style={styles.root}>
       <StatusBar style="light" />
@@ -43,22 +39,17 @@ export function App(): ReactElement {
         <ThemeProvider theme={elementsTheme}>
           <ErrorBoundary onError={showFailure}>
             <StoreProvider>
-              <LullProvider>
-                <ToastProvider>
-                  {canDraw && (
-                    <Navigation
-                      theme={navigationTheme}
-                      linking={linking}
-                      documentTitle={documentTitle}
-                      onReady={SplashScreen.hide}
-                    />
-                  )}
-                  <Snapshot isLive={false}>
-                    <ReminderScheduler />
-                    <EngineWarmer />
-                  </Snapshot>
-                </ToastProvider>
-              </LullProvider>
+              <ToastProvider>
+                {canDraw && (
+                  <Navigation
+                    theme={navigationTheme}
+                    linking={linking}
+                    documentTitle={documentTitle}
+                    onReady={SplashScreen.hide}
+                  />
+                )}
+                <ReminderScheduler />
+              </ToastProvider>
             </StoreProvider>
           </ErrorBoundary>
         </ThemeProvider>

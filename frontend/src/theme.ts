@@ -86,11 +86,11 @@ export const shadow = {
 /** A column that fills a phone and is centred in a larger window. */
 export const column = { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' } satisfies ViewStyle
 
-export const PRESSED = {
-  dim: { opacity: 0.6 },
-  tint: { backgroundColor: colors.greenTint },
-  none: {},
-} satisfies Record<string, ViewStyle>
+const BUTTON = {
+  // Android's ripple needs the clipping, which in a browser would hide the focus ring.
+  containerStyle: { overflow: Platform.OS === 'android' ? 'hidden' : 'visible' },
+  titleStyle: { fontFamily: undefined },
+} as const
 
 export const elementsTheme = createTheme({
   mode: 'light',
@@ -104,6 +104,7 @@ export const elementsTheme = createTheme({
     success: colors.green,
     error: colors.red,
   },
+  components: { Button: BUTTON, Chip: BUTTON },
 })
 
 // On the web, React Navigation would pick another typeface than the screens' own.

@@ -1,9 +1,9 @@
+import { CheckBox } from '@rneui/themed'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { colors, space, TOUCH_SIZE } from '../theme'
+import { pressOnSpace } from './access'
 import { Icon } from './Icon'
-import { Grow } from './Layout'
-import { Tappable } from './Tappable'
 import { Body } from './Text'
 
 interface Props {
@@ -14,21 +14,28 @@ interface Props {
 }
 
 export function Checkbox({ label, value, onChange, dark }: Props): ReactElement {
-  const tick = dark ? colors.brightGreen : colors.green
+  const toggle = () => onChange(!value)
   return (
-    <Tappable role="checkbox" aria-checked={value} onPress={() => onChange(!value)} style={styles.row}>
-      <Icon
-        name={value ? 'checkbox-marked' : 'checkbox-blank-outline'}
-        size={26}
-        color={value ? tick : colors.border}
-      />
-      <Grow>
-        <Body tone={dark ? 'light' : 'plain'}>{label}</Body>
-      </Grow>
-    </Tappable>
+    <CheckBox
+      title={
+        <Body tone={dark ? 'light' : 'plain'} style={styles.label}>
+          {label}
+        </Body>
+      }
+      checked={value}
+      aria-checked={value}
+      onPress={toggle}
+      {...pressOnSpace('checkbox', toggle)}
+      checkedIcon={<Icon name="checkbox-marked" size={26} color={dark ? colors.brightGreen : colors.green} />}
+      uncheckedIcon={<Icon name="checkbox-blank-outline" size={26} color={colors.border} />}
+      containerStyle={styles.box}
+      wrapperStyle={styles.row}
+    />
   )
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  box: { margin: 0, marginLeft: 0, marginRight: 0, padding: 0, backgroundColor: 'transparent' },
+  row: { minHeight: TOUCH_SIZE, gap: space.sm },
+  label: { flex: 1 },
 })

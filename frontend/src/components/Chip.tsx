@@ -1,11 +1,10 @@
+import { Chip as ElementsChip } from '@rneui/themed'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { colors, radius, space, TOUCH_SIZE } from '../theme'
+import { colors, radius, space, TOUCH_SIZE, type } from '../theme'
 import { Icon } from './Icon'
 import type { IconName } from './Icon'
-import { pressedState } from './pressedState'
-import { Tappable } from './Tappable'
-import { Body } from './Text'
+import { pressedState, pressOnSpace } from './access'
 
 export interface ChipProps {
   label: string
@@ -18,37 +17,35 @@ export interface ChipProps {
 export function Chip({ label, onPress, selected, icon, role = 'button' }: ChipProps): ReactElement {
   const state = role === 'button' ? pressedState(selected) : { 'aria-checked': Boolean(selected) }
   return (
-    <Tappable
+    <ElementsChip
+      title={label}
+      icon={icon && <Icon name={icon} size={18} color={selected ? colors.white : colors.green} />}
       role={role}
+      accessibilityRole={role}
       aria-label={label}
       {...state}
-      onPress={onPress}
-      style={[styles.chip, selected && styles.selected]}
-    >
-      {icon && <Icon name={icon} size={18} color={selected ? colors.white : colors.green} />}
-      <Body tone={selected ? 'light' : 'plain'} style={styles.label}>
-        {label}
-      </Body>
-    </Tappable>
+      {...pressOnSpace(role, onPress)}
+      onPress={() => onPress()}
+      radius={radius.pill}
+      containerStyle={styles.frame}
+      buttonStyle={[styles.chip, selected && styles.selected]}
+      titleStyle={[styles.label, { color: selected ? colors.white : colors.text }]}
+    />
   )
 }
 
 const styles = StyleSheet.create({
+  frame: { maxWidth: '100%' },
   chip: {
     minHeight: TOUCH_SIZE,
     minWidth: TOUCH_SIZE,
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
     gap: 6,
     paddingHorizontal: 14,
     paddingVertical: space.xs,
     borderWidth: 1,
-    borderRadius: radius.pill,
     borderColor: colors.softBorder,
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.green, backgroundColor: colors.green },
-  label: { flexShrink: 1, fontSize: 15, fontWeight: '500' },
+  label: { ...type.body, flexShrink: 1, paddingHorizontal: 0, fontSize: 15, fontWeight: '500' },
 })

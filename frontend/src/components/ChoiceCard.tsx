@@ -3,9 +3,7 @@ import { StyleSheet } from 'react-native'
 import { colors, radius, space } from '../theme'
 import type { ChipProps } from './Chip'
 import { Icon } from './Icon'
-import { Grow } from './Layout'
-import { Tappable } from './Tappable'
-import { Body, Caption } from './Text'
+import { ListRow } from './ListRow'
 
 /** A choice that needs a sentence of explanation. */
 export function ChoiceCard({
@@ -21,30 +19,25 @@ export function ChoiceCard({
       ? (['checkbox-marked', 'checkbox-blank-outline'] as const)
       : (['check-circle', 'circle-outline'] as const)
   return (
-    <Tappable
+    <ListRow
+      title={label}
+      detail={detail}
+      left={icon && <Icon name={icon} size={28} color={colors.green} />}
+      right={<Icon name={selected ? on : off} size={24} color={selected ? colors.green : colors.border} />}
       role={role}
       aria-checked={Boolean(selected)}
       aria-label={label}
       accessibilityHint={detail}
       onPress={onPress}
-      style={[styles.card, selected && styles.selected]}
-    >
-      {icon && <Icon name={icon} size={28} color={colors.green} />}
-      <Grow gap={2}>
-        <Body bold>{label}</Body>
-        {detail ? <Caption>{detail}</Caption> : null}
-      </Grow>
-      <Icon name={selected ? on : off} size={24} color={selected ? colors.green : colors.border} />
-    </Tappable>
+      feedback="dim"
+      containerStyle={[styles.card, selected && styles.selected]}
+    />
   )
 }
 
 const styles = StyleSheet.create({
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.lg,
+    paddingRight: space.lg,
     paddingVertical: 14,
     borderWidth: 1.5,
     borderRadius: radius.card,

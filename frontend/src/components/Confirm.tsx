@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react'
-import { Action } from './Action'
+import { Button } from './Button'
 import { Sheet } from './Sheet'
 import { Body } from './Text'
 
@@ -30,13 +30,13 @@ export function Confirm(props: Props): ReactElement {
   } = props
   const buttons = (
     <>
-      <Action
+      <Button
         kind={destructive ? 'destructive' : 'primary'}
         title={confirmTitle}
         busy={busy}
         onPress={onConfirm}
       />
-      <Action kind="quiet" title={cancelTitle} onPress={onCancel} />
+      <Button kind="quiet" title={cancelTitle} onPress={onCancel} />
     </>
   )
   return (

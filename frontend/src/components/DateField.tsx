@@ -6,7 +6,7 @@ import { useToday } from '../store/hooks'
 import { DatePicker } from './DatePicker'
 import { Labelled } from './Labelled'
 import type { LabelProps } from './Labelled'
-import { Opener } from './Opener'
+import { PickerButton } from './PickerButton'
 import { Sheet } from './Sheet'
 
 interface Props extends LabelProps {
@@ -25,7 +25,7 @@ export function DateField({ value, onChange, min, max, ...labelled }: Props): Re
   }
   return (
     <Labelled {...labelled}>
-      <Opener
+      <PickerButton
         label={labelled.label}
         text={value ? `${formatDay(value)} ${value.slice(0, 4)}` : undefined}
         placeholder="Choose a date"

@@ -6,11 +6,11 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Calendar } from 'react-native-calendars'
 import { colors, radius, space, TOUCH_SIZE } from '../theme'
-import { Action } from './Action'
+import { Button } from './Button'
 import { IconButton } from './IconButton'
 import { Row } from './Layout'
 import { MonthGrid } from './MonthGrid'
-import { pressedState } from './pressedState'
+import { pressedState } from './access'
 import { Tappable } from './Tappable'
 import { Body, Caption } from './Text'
 
@@ -84,7 +84,7 @@ export function DatePicker({
     <View style={styles.picker}>
       <Row spread>
         {arrow(-1)}
-        <Action
+        <Button
           kind="quiet"
           icon={unit === 'month' ? 'menu-down' : 'menu-up'}
           title={title}

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native'
 import { useAthlete, useToday } from '../store/hooks'
 import { colors, space } from '../theme'
 import { Icon } from './Icon'
-import { LinkRow } from './LinkRow'
+import { ListRow } from './ListRow'
 
 interface Props {
   days?: Day[]
@@ -36,7 +36,7 @@ export function DayChooser({ days, selected, onChoose, refusalOf }: Props): Reac
       {(days ?? comingDays(today)).map((day) => {
         const refusal = refusalOf?.(day) ?? null
         return (
-          <LinkRow
+          <ListRow
             key={day}
             title={day === today ? `${formatDay(day)} (today)` : formatDay(day)}
             detail={refusal ?? (contentsOf(day) || 'Nothing planned')}

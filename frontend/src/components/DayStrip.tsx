@@ -1,9 +1,13 @@
 import { formatDay } from '@coach/engine/calendar'
-import { countsAsPlanned, isSame } from '@coach/engine/records'
-import type { Day, Zone } from '@coach/engine/records'
-import { memo } from 'react'
+import { countsAsPlanned } from '@coach/engine/records'
+import type { Day } from '@coach/engine/records'
+import moment from 'moment'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
+import type { DateData } from 'react-native-calendars'
+import type { BasicDayProps } from 'react-native-calendars/src/calendar/day/basic'
+// The library's WeekCalendar is this row in a pager of fixed height, which keeps eleven weeks mounted.
+import Week from 'react-native-calendars/src/expandableCalendar/week'
 import { useAthlete, useToday } from '../store/hooks'
 import { colors, radius, space, ZONE_COLORS } from '../theme'
 import { Tappable } from './Tappable'
@@ -18,80 +22,79 @@ interface Props {
 
 const MOST_DOTS = 3
 
-interface DayProps {
-  day: Day
-  isToday: boolean
-  isSelected: boolean
-  zones: Zone[]
-  onSelect: (day: Day) => void
-}
+type DayProps = Omit<BasicDayProps, 'date'> & { date?: DateData }
 
-const StripDay = memo(function StripDay({ day, isToday, isSelected, zones, onSelect }: DayProps) {
-  const count = zones.length === 1 ? '1 session' : `${zones.length || 'no'} sessions`
+function StripDay({ date, marking = {}, onPress }: DayProps) {
+  if (!date) return null
+  const { selected, today, dots = [], accessibilityLabel } = marking
   return (
     <Tappable
       role="radio"
-      aria-checked={isSelected}
-      aria-label={`${formatDay(day)}${isToday ? ', today' : ''}, ${count}`}
-      onPress={() => onSelect(day)}
+      aria-checked={selected}
+      aria-label={accessibilityLabel}
+      onPress={() => onPress?.(date)}
       style={styles.day}
     >
-      <Caption bold={isToday} tone={isToday ? 'green' : 'muted'} maxFontSizeMultiplier={1.3}>
-        {formatDay(day).slice(0, 3)}
+      <Caption bold={today} tone={today ? 'green' : 'muted'} maxFontSizeMultiplier={1.3}>
+        {formatDay(date.dateString).slice(0, 3)}
       </Caption>
-      <View style={[styles.circle, isToday && styles.today, isSelected && styles.selected]}>
+      <View style={[styles.circle, today && styles.today, selected && styles.selected]}>
         <Body bold maxFontSizeMultiplier={1.3}>
-          {Number(day.slice(8))}
+          {date.day}
         </Body>
       </View>
       <View style={styles.dots}>
-        {zones.slice(0, MOST_DOTS).map((zone, index) => (
-          <View key={index} style={[styles.dot, { backgroundColor: ZONE_COLORS[zone] }]} />
+        {dots.slice(0, MOST_DOTS).map(({ color }, index) => (
+          <View key={index} style={[styles.dot, { backgroundColor: color }]} />
         ))}
       </View>
     </Tappable>
   )
-}, isSame)
+}
 
 export function DayStrip({ days, selected, onSelect }: Props): ReactElement {
   const { sessions } = useAthlete()
   const today = useToday()
   const isNarrow = useIsNarrow()
+  const markingOf = (day: Day) => {
+    const planned = sessions.filter((session) => session.date === day && countsAsPlanned(session))
+    const count = planned.length === 1 ? '1 session' : `${planned.length || 'no'} sessions`
+    return {
+      selected: day === selected,
+      today: day === today,
+      dots: planned.map(({ zone }) => ({ color: ZONE_COLORS[zone] })),
+      accessibilityLabel: `${formatDay(day)}${day === today ? ', today' : ''}, ${count}`,
+    }
+  }
   return (
     <View role="radiogroup" aria-label="Day" style={isNarrow ? styles.edgeToEdge : styles.strip}>
-      {days.map((day) => (
-        <StripDay
-          key={day}
-          day={day}
-          isToday={day === today}
-          isSelected={day === selected}
-          zones={sessions
-            .filter((each) => each.date === day && countsAsPlanned(each))
-            .map(({ zone }) => zone)}
-          onSelect={onSelect}
-        />
-      ))}
+      <Week
+        current={days[0]}
+        firstDay={moment(days[0]).day()}
+        markedDates={Object.fromEntries(days.map((day) => [day, markingOf(day)]))}
+        dayComponent={StripDay}
+        onDayPress={({ dateString }) => onSelect(dateString)}
+        style={styles.week}
+      />
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   strip: {
-    flexDirection: 'row',
+    overflow: 'hidden',
     borderWidth: 1,
     borderRadius: radius.control,
     borderColor: colors.green,
-    backgroundColor: colors.card,
   },
   edgeToEdge: {
-    flexDirection: 'row',
     margin: -space.lg,
     marginBottom: 0,
     borderBottomWidth: 1,
     borderColor: colors.green,
-    backgroundColor: colors.card,
   },
-  day: { flex: 1, alignItems: 'center', gap: 3, paddingVertical: space.sm },
+  week: { marginTop: 0, marginBottom: 0, paddingLeft: 0, paddingRight: 0 },
+  day: { alignSelf: 'stretch', alignItems: 'center', gap: 3, paddingVertical: space.sm },
   circle: {
     width: 34,
     height: 34,

@@ -1,10 +1,4 @@
-import {
-  CommonActions,
-  getFocusedRouteNameFromRoute,
-  StackActions,
-  useNavigation,
-  usePreventRemove,
-} from '@react-navigation/native'
+import { CommonActions, useNavigation, usePreventRemove } from '@react-navigation/native'
 import type { NavigationAction } from '@react-navigation/native'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
@@ -14,13 +8,7 @@ import { Confirm } from './Confirm'
 export function useLeaveFor(tab: 'Week' | 'Race'): () => void {
   const navigation = useNavigation()
   return () => {
-    const bottom = navigation.getState()?.routes[0]
-    // Naming the tab redraws every navigator, so it is named only when it must change.
-    const action =
-      bottom && getFocusedRouteNameFromRoute(bottom) === tab
-        ? StackActions.popToTop()
-        : CommonActions.navigate('Tabs', { screen: tab }, { pop: true })
-    const saved = { ...action, isSaved: true }
+    const saved = { ...CommonActions.navigate('Tabs', { screen: tab }, { pop: true }), isSaved: true }
     navigation.dispatch(saved)
   }
 }

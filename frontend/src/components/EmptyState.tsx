@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { colors, radius, space } from '../theme'
-import { Action } from './Action'
-import type { Offer } from './Action'
+import { Button } from './Button'
+import type { ButtonAction } from './Button'
 import { Icon } from './Icon'
 import type { IconName } from './Icon'
 import { Body, Title } from './Text'
@@ -11,7 +11,7 @@ interface Props {
   icon: IconName
   title: string
   message: string
-  action?: Offer
+  action?: ButtonAction
 }
 
 export function EmptyState({ icon, title, message, action }: Props): ReactElement {
@@ -26,7 +26,7 @@ export function EmptyState({ icon, title, message, action }: Props): ReactElemen
       </Body>
       {action && (
         <View style={styles.action}>
-          <Action {...action} />
+          <Button {...action} />
         </View>
       )}
     </View>

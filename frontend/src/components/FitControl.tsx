@@ -2,7 +2,7 @@ import { fitOffer } from '@coach/engine/advice'
 import type { SessionTemplate } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
 import { minutesRange, readMinutes } from '@coach/engine/workout'
-import { useMemo, useState } from 'react'
+import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { useAthlete } from '../store/hooks'
@@ -26,10 +26,7 @@ interface Props {
 export function FitControl({ template, minutes, onChange, onPick }: Props): ReactElement {
   const state = useAthlete()
   const { least, most } = minutesRange(template, state.profile)
-  const { fits, message, instead } = useMemo(
-    () => fitOffer(state, template, minutes),
-    [state, template, minutes],
-  )
+  const { fits, message, instead } = fitOffer(state, template, minutes)
   // What was typed stays as typed, until something else changes the minutes.
   const [typed, setTyped] = useState({ text: String(minutes), minutes })
   const text = typed.minutes === minutes ? typed.text : String(minutes)

@@ -2,12 +2,11 @@ import type { Sport } from '@coach/engine/records'
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { colors, CONTENT_WIDTH, radius, shadow, space } from '../theme'
-import { Action } from './Action'
-import type { Offer } from './Action'
-import { NextFrame } from './NextFrame'
-import { Scene, sceneFrame } from './Scene'
+import { Button } from './Button'
+import type { ButtonAction } from './Button'
+import { Scene } from './Scene'
 import { Body, Caption, Title } from './Text'
-import { unbroken } from './unbroken'
+import { keepSetsTogether } from './keepSetsTogether'
 import { useIsNarrow } from './useIsNarrow'
 
 /** The least height, as a share of the width, at which the picture shows its athlete whole. */
@@ -18,7 +17,7 @@ interface Props {
   eyebrow: string
   title: string
   detail?: string
-  action?: Offer
+  action?: ButtonAction
   children?: ReactNode
 }
 
@@ -27,27 +26,25 @@ export function HeroCard({ sport, eyebrow, title, detail, action, children }: Pr
   const width = Math.min(useWindowDimensions().width, CONTENT_WIDTH) - 2 * space.lg
   return (
     <View style={[styles.card, { minHeight: width * LOWEST_SHARE }]}>
-      <NextFrame>
-        <Scene sport={sport} />
-      </NextFrame>
+      <Scene sport={sport} />
       <View style={styles.words}>
         <Caption bold tone="light" style={styles.eyebrow}>
           {eyebrow}
         </Caption>
         <Title tone="light" numberOfLines={isNarrow ? 4 : 3}>
-          {unbroken(title)}
+          {keepSetsTogether(title)}
         </Title>
         {detail ? <Body tone="light">{isNarrow ? detail.replace(' · ', '\n') : detail}</Body> : null}
         {children}
       </View>
-      {action && <Action kind="onDark" compact {...action} />}
+      {action && <Button kind="onDark" compact {...action} />}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   card: {
-    ...sceneFrame,
+    overflow: 'hidden',
     ...shadow,
     justifyContent: 'space-between',
     gap: space.lg,

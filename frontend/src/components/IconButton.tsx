@@ -1,9 +1,9 @@
+import { Button } from '@rneui/themed'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { colors, radius, TOUCH_SIZE } from '../theme'
 import { Icon } from './Icon'
 import type { IconName } from './Icon'
-import { Tappable } from './Tappable'
 
 interface Props {
   icon: IconName
@@ -23,25 +23,21 @@ export function IconButton({
   tinted,
 }: Props): ReactElement {
   return (
-    <Tappable
+    <Button
+      type="clear"
+      icon={<Icon name={icon} size={24} color={color} />}
       aria-label={label}
       disabled={disabled}
-      onPress={onPress}
-      style={[styles.button, tinted && styles.tinted, disabled && styles.off]}
-    >
-      <Icon name={icon} size={24} color={color} />
-    </Tappable>
+      onPress={() => onPress()}
+      radius={radius.pill}
+      buttonStyle={[styles.button, tinted && styles.tinted]}
+      disabledStyle={styles.off}
+    />
   )
 }
 
 const styles = StyleSheet.create({
-  button: {
-    width: TOUCH_SIZE,
-    height: TOUCH_SIZE,
-    borderRadius: radius.pill,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  button: { width: TOUCH_SIZE, height: TOUCH_SIZE, padding: 0, paddingHorizontal: 0 },
   tinted: { borderWidth: 1, borderColor: colors.softBorder, backgroundColor: colors.greenTint },
   off: { opacity: 0.3 },
 })

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { ViewStyle } from 'react-native'
 import { colors, radius, space } from '../theme'
-import { useRevealed } from './reveal'
+import { useScrollIntoView } from './scrollIntoView'
 import { Body, Caption } from './Text'
 
 export interface LabelProps {
@@ -27,7 +27,7 @@ export const inputBox = {
 /** A label above a control, and its error or hint below. */
 export function Labelled(props: LabelProps & { children: ReactNode; isFocused?: boolean }): ReactElement {
   const { label, hint, error, hideLabel, dark, isFocused, children } = props
-  const ref = useRevealed(Boolean(error), isFocused)
+  const ref = useScrollIntoView(Boolean(error), isFocused)
   return (
     <View ref={ref} collapsable={false} style={styles.group}>
       {!hideLabel && (

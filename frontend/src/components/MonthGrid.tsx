@@ -3,7 +3,7 @@ import moment from 'moment'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { space } from '../theme'
-import { Action } from './Action'
+import { Button } from './Button'
 
 interface Props {
   /** The first day of the month in view. Its year is the one shown. */
@@ -20,7 +20,7 @@ export function MonthGrid({ month, isInRange, onChoose }: Props): ReactElement {
         const day = first.format('YYYY-MM-DD')
         return (
           <View key={name} style={styles.cell}>
-            <Action
+            <Button
               kind={day === month ? 'outline' : 'quiet'}
               title={name}
               label={first.format('MMM YYYY')}

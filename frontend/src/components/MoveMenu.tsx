@@ -5,7 +5,7 @@ import { comingDays, DayChooser } from './DayChooser'
 import { Sheet } from './Sheet'
 import { Body } from './Text'
 import { useMoveSession } from './useMoveSession'
-import { useTrial } from './useTrial'
+import { useRefusalOf } from './useRefusalOf'
 
 interface Props {
   session: PlannedSession
@@ -15,7 +15,7 @@ interface Props {
 
 export function MoveMenu({ session, visible, onClose }: Props): ReactElement {
   const today = useToday()
-  const trial = useTrial()
+  const refusalOf = useRefusalOf()
   const move = useMoveSession()
   return (
     <Sheet visible={visible} title="Move to" onClose={onClose}>
@@ -24,7 +24,7 @@ export function MoveMenu({ session, visible, onClose }: Props): ReactElement {
       </Body>
       <DayChooser
         days={comingDays(today).filter((day) => day !== session.date)}
-        refusalOf={(date) => trial('sessionMoved', { sessionId: session.id, date })?.message ?? null}
+        refusalOf={(date) => refusalOf('sessionMoved', { sessionId: session.id, date })?.message ?? null}
         onChoose={(date: Day) => {
           onClose()
           move(session, date)

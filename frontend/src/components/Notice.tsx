@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { colors, radius, space } from '../theme'
-import { Action } from './Action'
-import type { Offer } from './Action'
+import { Button } from './Button'
+import type { ButtonAction } from './Button'
 import { Icon } from './Icon'
 import { Grow } from './Layout'
 import { Body } from './Text'
@@ -17,7 +17,7 @@ const KINDS = {
 interface Props {
   kind?: keyof typeof KINDS
   title?: string
-  action?: Offer
+  action?: ButtonAction
   /** Text. */
   children?: ReactNode
 }
@@ -32,7 +32,7 @@ export function Notice({ kind = 'info', title, action, children }: Props): React
         {children ? <Body style={styles.text}>{children}</Body> : null}
         {action && (
           <View style={styles.action}>
-            <Action kind="outline" compact {...action} />
+            <Button kind="outline" compact {...action} />
           </View>
         )}
       </Grow>

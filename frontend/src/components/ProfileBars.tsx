@@ -1,10 +1,8 @@
 import { flattenSteps, MIDDLING_PACES, stepSeconds, ZONE_NAMES, ZONES } from '@coach/engine/library'
-import { isSame } from '@coach/engine/records'
 import type { Sport, Step, Zone } from '@coach/engine/records'
-import { memo } from 'react'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
-import { Path, Svg } from '../platform/svg'
+import { Path, Svg } from 'react-native-svg'
 import { ZONE_COLORS } from '../theme'
 
 const WIDTH = 1000
@@ -39,7 +37,7 @@ interface Props {
   decorative?: boolean
 }
 
-function Bars({ steps, sport, height = 56, decorative }: Props): ReactElement {
+export function ProfileBars({ steps, sport, height = 56, decorative }: Props): ReactElement {
   const paths = pathsOf(steps, sport)
   const zones = ZONES.filter((zone) => paths.has(zone))
   const label = `Effort over the session: ${zones.map((zone) => ZONE_NAMES[zone].toLowerCase()).join(', ')}`
@@ -55,5 +53,3 @@ function Bars({ steps, sport, height = 56, decorative }: Props): ReactElement {
     </View>
   )
 }
-
-export const ProfileBars = memo(Bars, isSame)

@@ -2,8 +2,7 @@ import type { Sport } from '@coach/engine/records'
 import { useId } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import type { ViewStyle } from 'react-native'
-import { Circle, Defs, G, LinearGradient, Path, Rect, Stop, Svg } from '../platform/svg'
+import { Circle, Defs, G, LinearGradient, Path, Rect, Stop, Svg } from 'react-native-svg'
 import { colors, SCENE_COLORS } from '../theme'
 
 const HILLS = [
@@ -65,7 +64,7 @@ export function Scene({ sport }: { sport: Sport }): ReactElement {
   const { sky, land } = SCENE_COLORS[sport]
   const picture = PICTURES[sport]
   return (
-    <View aria-hidden style={styles.behind}>
+    <View aria-hidden style={StyleSheet.absoluteFill}>
       <Svg width="100%" height="100%" viewBox="0 0 360 184" preserveAspectRatio="xMaxYMax slice">
         <Defs>
           <LinearGradient id={`sky${id}`} x1="0" y1="0" x2="0" y2="1">
@@ -94,10 +93,3 @@ export function Scene({ sport }: { sport: Sport }): ReactElement {
     </View>
   )
 }
-
-/** For the view that a scene fills. */
-export const sceneFrame = { position: 'relative', zIndex: 0, overflow: 'hidden' } satisfies ViewStyle
-
-const styles = StyleSheet.create({
-  behind: { ...StyleSheet.absoluteFill, zIndex: -1 },
-})

@@ -1,10 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
-import { useContext, useEffect, useRef, useState } from 'react'
+import { useContext, useRef, useState } from 'react'
 import type { ReactElement, ReactNode, RefObject } from 'react'
-import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors, column, space } from '../theme'
-import { RevealContext, useRevealer } from './reveal'
+import { ScrollIntoViewContext, useScrollFrame } from './scrollIntoView'
 import { ToastOutlet, ToastRoom } from './Toast'
 import { useKeyboardOffset } from './useKeyboardOffset'
 
@@ -19,14 +19,13 @@ interface Props {
   dark?: boolean
   onRefresh?: () => Promise<unknown>
   scrollRef?: RefObject<ScrollView | null>
-  onScroll?: (offsetY: number) => void
 }
 
 export function Screen(props: Props): ReactElement {
-  const { children, footer, scroll = true, padded = true, dark, onRefresh, onScroll } = props
+  const { children, footer, scroll = true, padded = true, dark, onRefresh } = props
   const ownRef = useRef<ScrollView>(null)
   const scrollRef = props.scrollRef ?? ownRef
-  const { frameRef, onScroll: noteOffset, reveal } = useRevealer(scrollRef)
+  const { frameRef, onScroll, scrollIntoView } = useScrollFrame(scrollRef)
   const insets = useSafeAreaInsets()
   const [keyboardOffset, measure] = useKeyboardOffset()
   const homeBar = useContext(BottomTabBarHeightContext) === undefined ? insets.bottom : 0
@@ -37,11 +36,6 @@ export function Screen(props: Props): ReactElement {
     setRefreshing(true)
     onRefresh?.().then(stop, stop)
   }
-
-  useEffect(() => {
-    // A browser lays out a hidden screen only when asked for its size. Asking now spares the tap that shows it.
-    if (Platform.OS === 'web') frameRef.current?.measureInWindow(() => {})
-  }, [frameRef, children])
 
   const content = [styles.content, padded && styles.padded]
   return (
@@ -56,18 +50,15 @@ export function Screen(props: Props): ReactElement {
           <ScrollView
             ref={scrollRef}
             tabIndex={0}
-            onScroll={({ nativeEvent: { contentOffset } }) => {
-              noteOffset(contentOffset.y)
-              onScroll?.(contentOffset.y)
-            }}
+            onScroll={onScroll}
             scrollEventThrottle={16}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.scrolled, { paddingBottom: underContent + space.sm }]}
             refreshControl={onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
           >
-            <RevealContext value={reveal}>
+            <ScrollIntoViewContext value={scrollIntoView}>
               <View style={[content, styles.scrolled]}>{children}</View>
-            </RevealContext>
+            </ScrollIntoViewContext>
             <ToastRoom />
           </ScrollView>
         ) : (

@@ -3,11 +3,11 @@ import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { Platform, StyleSheet, View } from 'react-native'
 import { colors, space, type } from '../theme'
-import { Action } from './Action'
+import { Button } from './Button'
 import type { Option } from './Choices'
 import { inputBox, Labelled } from './Labelled'
 import type { LabelProps } from './Labelled'
-import { Opener } from './Opener'
+import { PickerButton } from './PickerButton'
 import { Sheet } from './Sheet'
 
 interface Props<Value> extends LabelProps {
@@ -50,7 +50,7 @@ export function Select<Value>({ options, value, onChange, ...labelled }: Props<V
   const text = options.find((option) => option.value === value)?.label
   return (
     <Labelled {...labelled}>
-      <Opener
+      <PickerButton
         label={label}
         text={text}
         placeholder="Choose"
@@ -58,7 +58,7 @@ export function Select<Value>({ options, value, onChange, ...labelled }: Props<V
         isInvalid={!!error}
         onPress={() => setOpen(true)}
       />
-      <Sheet visible={isOpen} title={label} onClose={close} footer={<Action title="Done" onPress={close} />}>
+      <Sheet visible={isOpen} title={label} onClose={close} footer={<Button title="Done" onPress={close} />}>
         {picker}
       </Sheet>
     </Labelled>

@@ -6,12 +6,12 @@ import { saveFile } from '../platform/saveFile'
 import { failureOf } from '../services/client'
 import { useAthlete, usePremium, useRefresh, useToday } from '../store/hooks'
 import { space } from '../theme'
-import { Action } from './Action'
+import { Button } from './Button'
 import { Stack } from './Layout'
 import { Notice } from './Notice'
 import { Caption } from './Text'
-import { parcelOf } from './watchParcel'
-import type { Parcel, WatchSubject } from './watchParcel'
+import { watchFileOf } from './watchFile'
+import type { WatchFile, WatchSubject } from './watchFile'
 
 export const HOW_IT_REACHES_THE_WATCH =
   'You get a FIT workout file. Copy it to the Garmin/NewFiles folder of a Garmin watch with a USB cable. Nothing is sent wirelessly.'
@@ -21,7 +21,7 @@ interface Outcome {
   text: string
 }
 
-async function deliver({ fetch, markSent, fileName, mimeType }: Parcel): Promise<Outcome> {
+async function deliver({ fetch, markSent, fileName, mimeType }: WatchFile): Promise<Outcome> {
   const bytes = await fetch()
   try {
     await saveFile(fileName, bytes, mimeType)
@@ -42,11 +42,11 @@ export function SendToWatch(subject: WatchSubject): ReactElement | null {
   const state = useAthlete()
   const isPremium = usePremium()
   const refresh = useRefresh()
-  const parcel = parcelOf(subject, state, useToday())
+  const file = watchFileOf(subject, state, useToday())
   const [isBusy, setBusy] = useState(false)
   const [last, setLast] = useState<(Outcome & { fileName: string }) | null>(null)
 
-  const { sessions, fileName } = parcel
+  const { sessions, fileName } = file
   if (sessions?.length === 0) return null
   const changed = sessions?.filter((session) => needsResending(state, session)).length ?? 0
   const isSent = changed === 0 && Boolean(sessions?.every((session) => session.pushedToWatch))
@@ -61,7 +61,7 @@ export function SendToWatch(subject: WatchSubject): ReactElement | null {
     setLast(null)
     // The server makes the file, so it must first have every change that is still queued.
     await refresh()
-    const ended = await deliver(parcel).catch((error): Outcome => ({
+    const ended = await deliver(file).catch((error): Outcome => ({
       kind: 'error',
       text: failureOf(error).message,
     }))
@@ -73,10 +73,10 @@ export function SendToWatch(subject: WatchSubject): ReactElement | null {
   return (
     <Stack gap={space.sm}>
       {changed > 0 && !isBusy && <Notice kind="warning">{`${what} changed since you sent the file.`}</Notice>}
-      <Action
+      <Button
         kind="outline"
         icon="watch"
-        title={changed > 0 ? 'Send again' : parcel.title}
+        title={changed > 0 ? 'Send again' : file.title}
         busy={isBusy}
         onPress={send}
       />

@@ -7,13 +7,11 @@ import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { useAthlete, useToday } from '../store/hooks'
 import { colors, space } from '../theme'
-import { Icon } from './Icon'
-import { Grow, Row } from './Layout'
+import { Row } from './Layout'
+import { ListRow } from './ListRow'
 import { SportIcon } from './SportIcon'
 import { Tag } from './Tag'
-import { Tappable } from './Tappable'
-import { Body, Caption } from './Text'
-import { unbroken } from './unbroken'
+import { Caption } from './Text'
 import { ZoneTag } from './ZoneTag'
 
 const STATUS_TAGS = {
@@ -45,46 +43,37 @@ export function SessionRow({ session, onPress, right }: Props): ReactElement {
   const doneLabel = doneMin === session.durationMin ? null : `Done: ${formatMinutes(doneMin)}`
   return (
     <Row gap={0} testID="session">
-      <Tappable
+      <ListRow
+        title={session.name}
+        left={<SportIcon sport={session.sport} muted={isOff} />}
+        right={right ? false : undefined}
         onPress={onPress ?? (() => navigation.navigate('Session', { sessionId: session.id }))}
-        feedback="tint"
-        style={styles.row}
+        style={styles.grow}
+        containerStyle={styles.row}
+        titleStyle={[isOff && styles.off, session.status === 'removed' && styles.struck]}
       >
-        <SportIcon sport={session.sport} muted={isOff} />
-        <Grow gap={2}>
-          <Body bold tone={isOff ? 'muted' : 'plain'} style={session.status === 'removed' && styles.struck}>
-            {unbroken(session.name)}
-          </Body>
-          <Row wrap style={styles.facts}>
-            <Caption>{formatMinutes(session.durationMin)}</Caption>
-            {!isOff && !session.isRace && <ZoneTag zone={session.zone} />}
-            {session.isRace && <Tag kind="warning" label="Race" />}
-            {session.brickId !== null && <Tag label="Brick" />}
-            {isReduced && (
-              <Tag kind="warning" label={`Reduced to ${Math.round(session.intensityScale * 100)}%`} />
-            )}
-            {needsResending(state, session) && <Tag kind="warning" label="Changed since sent" />}
-            {status && <Tag {...status} label={doneLabel ?? status.label} />}
-          </Row>
-          {session.reduction && <Caption>{session.reduction.note}</Caption>}
-        </Grow>
-        {!right && <Icon name="chevron-right" color={colors.border} />}
-      </Tappable>
+        <Row wrap style={styles.facts}>
+          <Caption>{formatMinutes(session.durationMin)}</Caption>
+          {!isOff && !session.isRace && <ZoneTag zone={session.zone} />}
+          {session.isRace && <Tag kind="warning" label="Race" />}
+          {session.brickId !== null && <Tag label="Brick" />}
+          {isReduced && (
+            <Tag kind="warning" label={`Reduced to ${Math.round(session.intensityScale * 100)}%`} />
+          )}
+          {needsResending(state, session) && <Tag kind="warning" label="Changed since sent" />}
+          {status && <Tag {...status} label={doneLabel ?? status.label} />}
+        </Row>
+        {session.reduction && <Caption>{session.reduction.note}</Caption>}
+      </ListRow>
       {right}
     </Row>
   )
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingLeft: space.lg,
-    paddingRight: space.sm,
-    paddingVertical: 10,
-  },
+  grow: { flex: 1 },
+  row: { paddingRight: space.sm },
+  off: { color: colors.muted },
   facts: { rowGap: 2 },
   struck: { textDecorationLine: 'line-through' },
 })

@@ -5,10 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors, column, space } from '../theme'
 import { IconButton } from './IconButton'
 import { Grow, Row } from './Layout'
-import { RevealContext, useRevealer } from './reveal'
+import { ScrollIntoViewContext, useScrollFrame } from './scrollIntoView'
 import { Tappable } from './Tappable'
 import { Title } from './Text'
-import { unbroken } from './unbroken'
+import { keepSetsTogether } from './keepSetsTogether'
 
 // On the web a modal takes its dialog role, and the focus, only when its animation has ended.
 const ENTRANCE = Platform.OS === 'web' ? 'none' : 'fade'
@@ -23,18 +23,18 @@ interface Props {
 
 function SheetBody({ children }: { children: ReactNode }) {
   const scrollRef = useRef<ScrollView>(null)
-  const { frameRef, onScroll, reveal } = useRevealer(scrollRef)
+  const { frameRef, onScroll, scrollIntoView } = useScrollFrame(scrollRef)
   return (
     <View ref={frameRef} collapsable={false} style={styles.frame}>
       <ScrollView
         ref={scrollRef}
         tabIndex={0}
-        onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}
+        onScroll={onScroll}
         scrollEventThrottle={16}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.body}
       >
-        <RevealContext value={reveal}>{children}</RevealContext>
+        <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
       </ScrollView>
     </View>
   )
@@ -62,7 +62,7 @@ export function Sheet({ visible, title, onClose, children, footer }: Props): Rea
         <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <Row style={styles.head}>
             <Grow>
-              <Title>{unbroken(title)}</Title>
+              <Title>{keepSetsTogether(title)}</Title>
             </Grow>
             <IconButton icon="close" label="Close" color={colors.muted} onPress={onClose} />
           </Row>

@@ -1,21 +1,15 @@
 import { isRepeat } from '@coach/engine/library'
-import { isSame } from '@coach/engine/records'
 import type { Sport, Step } from '@coach/engine/records'
 import { formatPoolTotal, sectionsOf } from '@coach/engine/workout'
 import type { Display } from '@coach/engine/workout'
-import { memo } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { useAthlete } from '../store/hooks'
 import { colors, radius, space } from '../theme'
-import { LongList } from './BelowFold'
 import { Icon } from './Icon'
 import { Grow, Row, Stack } from './Layout'
 import { StepRow } from './StepRow'
 import { Body, Caption } from './Text'
-
-const SECTIONS_IN_SIGHT = 2
-const STEPS_IN_SIGHT = 3
 
 interface Props {
   /** Personal steps, with their targets. */
@@ -26,56 +20,48 @@ interface Props {
 function Rows({ steps, sport, display }: Props & { display: Display }): ReactElement {
   return (
     <Stack>
-      <LongList inSight={STEPS_IN_SIGHT}>
-        {steps.map((step, index) =>
-          isRepeat(step) ? (
-            <Stack key={index} gap={space.sm} style={styles.group}>
-              <Row gap={space.xs}>
-                <Icon name="repeat" size={18} color={colors.green} />
-                <Grow>
-                  <Body bold tone="green">
-                    {`${step.repeat} ${sport === 'strength' ? 'sets' : 'times'}`}
-                  </Body>
-                </Grow>
-                <Caption>{formatPoolTotal([step], sport, display.pool)}</Caption>
-              </Row>
-              <Rows steps={step.steps} sport={sport} display={display} />
-            </Stack>
-          ) : (
-            <StepRow key={`${index} ${step.label}`} step={step} sport={sport} display={display} />
-          ),
-        )}
-      </LongList>
+      {steps.map((step, index) =>
+        isRepeat(step) ? (
+          <Stack key={index} gap={space.sm} style={styles.group}>
+            <Row gap={space.xs}>
+              <Icon name="repeat" size={18} color={colors.green} />
+              <Grow>
+                <Body bold tone="green">
+                  {`${step.repeat} ${sport === 'strength' ? 'sets' : 'times'}`}
+                </Body>
+              </Grow>
+              <Caption>{formatPoolTotal([step], sport, display.pool)}</Caption>
+            </Row>
+            <Rows steps={step.steps} sport={sport} display={display} />
+          </Stack>
+        ) : (
+          <StepRow key={`${index} ${step.label}`} step={step} sport={sport} display={display} />
+        ),
+      )}
     </Stack>
   )
 }
 
-/** Each write works the steps out anew, and most leave them as they were. */
-const Sections = memo(function Sections({ steps, sport, display }: Props & { display: Display }) {
+export function StepList({ steps, sport }: Props): ReactElement {
+  const { units, pool } = useAthlete().profile
+  const display = { units, pool }
   const sections = sectionsOf(steps)
   const total = formatPoolTotal(steps, sport, display.pool)
   return (
     <Stack gap={space.lg}>
-      <LongList inSight={SECTIONS_IN_SIGHT}>
-        {sections.map((section) => (
-          <Stack key={section.name} gap={space.sm}>
-            {sections.length > 1 && (
-              <Caption bold role="heading" aria-level={3} style={styles.section}>
-                {section.name}
-              </Caption>
-            )}
-            <Rows steps={section.steps} sport={sport} display={display} />
-          </Stack>
-        ))}
-      </LongList>
+      {sections.map((section) => (
+        <Stack key={section.name} gap={space.sm}>
+          {sections.length > 1 && (
+            <Caption bold role="heading" aria-level={3} style={styles.section}>
+              {section.name}
+            </Caption>
+          )}
+          <Rows steps={section.steps} sport={sport} display={display} />
+        </Stack>
+      ))}
       {total && <Caption bold>{`In all: ${total}`}</Caption>}
     </Stack>
   )
-}, isSame)
-
-export function StepList(props: Props): ReactElement {
-  const { units, pool } = useAthlete().profile
-  return <Sections {...props} display={{ units, pool }} />
 }
 
 const styles = StyleSheet.create({

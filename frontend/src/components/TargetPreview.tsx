@@ -3,11 +3,9 @@ import { formatDay } from '@coach/engine/calendar'
 import { formatChance, VERDICT_NAMES } from '@coach/engine/race'
 import type { Verdict } from '@coach/engine/records'
 import { formatTime } from '@coach/engine/units'
-import { memo } from 'react'
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { colors, space } from '../theme'
-import { BelowFold } from './BelowFold'
 import { Grow, Row, Stack } from './Layout'
 import { Notice } from './Notice'
 import { SportIcon } from './SportIcon'
@@ -45,8 +43,7 @@ function linesOf({ sec, legs, assessment }: PreviewSide): Line[] {
 
 type CellProps = Omit<Line, 'label'> & { isNew?: boolean }
 
-// The editor draws this at every keystroke, so the parts that it leaves alone are memoised.
-const Cell = memo(function Cell({ text, detail, verdict, isNew }: CellProps) {
+function Cell({ text, detail, verdict, isNew }: CellProps) {
   const isNarrow = useIsNarrow()
   return (
     <View role="cell" style={styles.cell}>
@@ -60,40 +57,28 @@ const Cell = memo(function Cell({ text, detail, verdict, isNew }: CellProps) {
       {detail ? <Caption>{isNarrow ? detail.replace(' · ', '\n') : detail}</Caption> : null}
     </View>
   )
-})
-
-const RowHeader = memo(function RowHeader({ label }: { label: string }) {
-  return (
-    <Caption role="rowheader" style={[styles.label, styles.level]}>
-      {label}
-    </Caption>
-  )
-})
-
-const ColumnHeaders = memo(function ColumnHeaders() {
-  return (
-    <Row role="row" style={styles.head}>
-      <View role="cell" style={styles.label} />
-      {['Now', 'New'].map((title) => (
-        <Caption key={title} bold role="columnheader" style={styles.cell}>
-          {title}
-        </Caption>
-      ))}
-    </Row>
-  )
-})
+}
 
 function Comparison({ before, after }: Pick<Preview, 'before' | 'after'>) {
   const newLines = linesOf(after)
   return (
     <View role="table" aria-label="Old against new">
-      <ColumnHeaders />
+      <Row role="row" style={styles.head}>
+        <View role="cell" style={styles.label} />
+        {['Now', 'New'].map((title) => (
+          <Caption key={title} bold role="columnheader" style={styles.cell}>
+            {title}
+          </Caption>
+        ))}
+      </Row>
       {linesOf(before).map((old, index) => {
         const line = newLines[index] ?? old
         if (old.text === NONE && line.text === NONE) return null
         return (
           <Row key={old.label} role="row" style={styles.line}>
-            <RowHeader label={old.label} />
+            <Caption role="rowheader" style={[styles.label, styles.level]}>
+              {old.label}
+            </Caption>
             <Cell {...old} />
             <Cell {...line} isNew />
           </Row>
@@ -145,20 +130,18 @@ export function TargetPreview({ preview, showsWarning = true, children }: Props)
         </Caption>
       )}
       {testOffer ? <Notice>{testOffer}</Notice> : null}
-      <BelowFold>
-        <Stack gap={space.sm} style={styles.training}>
-          <Body bold>In your training</Body>
-          {sessions.map((session) => (
-            <ChangedSession key={session.id} {...session} />
-          ))}
-          <Body style={styles.small}>{training}</Body>
-          {clampNotes.map((note) => (
-            <Caption key={note} tone="warning">
-              {note}
-            </Caption>
-          ))}
-        </Stack>
-      </BelowFold>
+      <Stack gap={space.sm} style={styles.training}>
+        <Body bold>In your training</Body>
+        {sessions.map((session) => (
+          <ChangedSession key={session.id} {...session} />
+        ))}
+        <Body style={styles.small}>{training}</Body>
+        {clampNotes.map((note) => (
+          <Caption key={note} tone="warning">
+            {note}
+          </Caption>
+        ))}
+      </Stack>
     </Stack>
   )
 }

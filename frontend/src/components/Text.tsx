@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, Text } from 'react-native'
 import type { TextProps } from 'react-native'
-import { textOf } from '../platform/primitives'
 import { colors, type } from '../theme'
 
 interface Props extends TextProps {
@@ -11,7 +10,7 @@ interface Props extends TextProps {
 }
 
 function styled(variant: keyof typeof type, { tone = 'plain', bold, style, ...rest }: Props): ReactElement {
-  return textOf({ ...rest, style: [styles[variant], tones[tone], bold && styles.bold, style] })
+  return <Text {...rest} style={[styles[variant], tones[tone], bold && styles.bold, style]} />
 }
 
 export function Figure(props: Props): ReactElement {

@@ -1,14 +1,13 @@
 import { useIsFocused } from '@react-navigation/native'
-import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react'
+import { createContext, useContext, useEffect, useState } from 'react'
 import type { ReactElement, ReactNode } from 'react'
 import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 import { useStoreSelector } from '../store/context'
 import { colors, column, radius, shadow, space } from '../theme'
-import { Action } from './Action'
+import { Button } from './Button'
 import { Icon } from './Icon'
 import { IconButton } from './IconButton'
 import { Grow, Row } from './Layout'
-import { useNextFrame } from './NextFrame'
 import { Body } from './Text'
 
 interface Options {
@@ -27,17 +26,16 @@ const ShownContext = createContext<Shown | null>(null)
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [message, setMessage] = useState<Message | null>(null)
-  const show = useCallback<ShowToast>((text, options) => setMessage({ text, ...options }), [])
-  // The change itself is drawn first, and the message about it follows. A dismissed one goes at once.
-  const ready = useNextFrame(message)
-  const shown = useMemo(
-    () => message && ready && { message: ready, dismiss: () => setMessage(null) },
-    [message, ready],
-  )
+  const show: ShowToast = (text, options) => setMessage({ text, ...options })
+  const shown = message && { message, dismiss: () => setMessage(null) }
 
   // A message, and above all its Undo, must not outlive the sign-in that it belongs to.
   const userId = useStoreSelector((root) => root.account.userId)
-  useEffect(() => setMessage(null), [userId])
+  const [lastUserId, setLastUserId] = useState(userId)
+  if (userId !== lastUserId) {
+    setLastUserId(userId)
+    setMessage(null)
+  }
 
   useEffect(() => {
     if (!message) return
@@ -84,7 +82,7 @@ function Toast({ shown, bottom }: { shown: Shown; bottom: number }) {
         </Grow>
         {undo && (
           <View>
-            <Action kind="quietOnDark" compact title="Undo" onPress={undoOnce} />
+            <Button kind="quietOnDark" compact title="Undo" onPress={undoOnce} />
           </View>
         )}
         <IconButton icon="close" label="Hide message" color={colors.mutedOnDark} onPress={shown.dismiss} />

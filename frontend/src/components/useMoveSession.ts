@@ -1,7 +1,6 @@
 import { limitsBrokenBy } from '@coach/engine/advice'
 import { formatDay } from '@coach/engine/calendar'
 import type { Day, PlannedSession } from '@coach/engine/records'
-import { useCallback } from 'react'
 import { useAthlete, useClock, useWrite } from '../store/hooks'
 import { useToast } from './Toast'
 
@@ -11,17 +10,14 @@ export function useMoveSession(): (session: PlannedSession, date: Day) => void {
   const toast = useToast()
   const state = useAthlete()
   const clock = useClock()
-  return useCallback(
-    (session, date) => {
-      const moveTo = (day: Day) => {
-        const result = write('sessionMoved', { sessionId: session.id, date: day })
-        if (!result.ok) toast(result.message, { isError: true })
-        return result.ok
-      }
-      const undo = session.date >= clock.today ? () => moveTo(session.date) : undefined
-      const [warning] = limitsBrokenBy(state, clock, 'sessionMoved', { sessionId: session.id, date })
-      if (moveTo(date)) toast(`Moved to ${formatDay(date)}${warning ? `. ${warning}` : ''}`, { undo })
-    },
-    [write, toast, state, clock],
-  )
+  return (session, date) => {
+    const moveTo = (day: Day) => {
+      const result = write('sessionMoved', { sessionId: session.id, date: day })
+      if (!result.ok) toast(result.message, { isError: true })
+      return result.ok
+    }
+    const undo = session.date >= clock.today ? () => moveTo(session.date) : undefined
+    const [warning] = limitsBrokenBy(state, clock, 'sessionMoved', { sessionId: session.id, date })
+    if (moveTo(date)) toast(`Moved to ${formatDay(date)}${warning ? `. ${warning}` : ''}`, { undo })
+  }
 }

@@ -1,12 +1,12 @@
 import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs'
-import { Platform, StyleSheet, View } from 'react-native'
-import { Icon, Tappable } from '../components'
+import { PlatformPressable } from '@react-navigation/elements'
+import { StyleSheet, View } from 'react-native'
+import { Icon } from '../components'
 import type { IconName } from '../components'
-import type { TappableProps } from '../components/tappableProps'
 import { colors, column } from '../theme'
 import { dayParam } from './params'
-import { LiveWhileFocused, screenFrame } from './screenFrame'
+import { screenFrame } from './screenFrame'
 import { Coach } from './screens/Coach/Coach'
 import { Library } from './screens/Library/Library'
 import { Race } from './screens/Race/Race'
@@ -24,12 +24,7 @@ function tab(
   return {
     title: name,
     tabBarAccessibilityLabel: name,
-    header: () => (
-      <LiveWhileFocused>
-        <TabHeader title={heading} />
-      </LiveWhileFocused>
-    ),
-    tabBarButton: (props) => <Tappable {...(props as TappableProps)} />,
+    header: () => <TabHeader title={heading} />,
     tabBarIcon: ({ focused, color }) => <Icon name={focused ? active : idle} size={26} color={color} />,
   }
 }
@@ -38,18 +33,17 @@ export const Tabs = createBottomTabNavigator({
   screenLayout: screenFrame,
   tabBar: (props) => (
     <View role="navigation" style={styles.band}>
-      <BottomTabBar {...props} />
+      <BottomTabBar {...props} style={{ height: HEIGHT_WITHOUT_HOME_BAR + props.insets.bottom }} />
     </View>
   ),
-  // Each value keeps its identity, or every switch would redraw all five tabs and their headers.
-  screenOptions: () => ({
-    // Each tab is ready before its first visit.
-    lazy: false,
+  screenOptions: {
+    freezeOnBlur: true,
+    tabBarButton: (props) => <PlatformPressable {...props} pressOpacity={0.6} />,
     tabBarInactiveTintColor: colors.muted,
     tabBarLabelPosition: 'below-icon',
-    tabBarLabelStyle: styles.label,
-    tabBarStyle: styles.bar,
-  }),
+    tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+    tabBarStyle: { ...column, borderTopWidth: 0, elevation: 0 },
+  },
   screens: {
     Today: {
       screen: Today,
@@ -73,11 +67,4 @@ export const Tabs = createBottomTabNavigator({
 
 const styles = StyleSheet.create({
   band: { borderTopWidth: 1, borderTopColor: colors.line, backgroundColor: colors.card },
-  bar: {
-    ...column,
-    borderTopWidth: 0,
-    elevation: 0,
-    ...(Platform.OS === 'web' && { height: HEIGHT_WITHOUT_HOME_BAR }),
-  },
-  label: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
 })

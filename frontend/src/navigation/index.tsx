@@ -2,11 +2,10 @@ import { createStaticNavigation } from '@react-navigation/native'
 import type { StaticParamList } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack'
-import { Platform } from 'react-native'
+import { enableScreens } from 'react-native-screens'
 import { useIsOnboarded, useIsSignedIn } from '../store/hooks'
 import { colors } from '../theme'
 import { BackButton } from './BackButton'
-import './hiddenScreens.css'
 import { dayParam, featureParam } from './params'
 import { screenFrame } from './screenFrame'
 import { Activities } from './screens/Activities/Activities'
@@ -24,8 +23,10 @@ import { Session } from './screens/Session/Session'
 import { Swap } from './screens/Session/Swap'
 import { Settings } from './screens/Settings/Settings'
 import { Welcome } from './screens/Welcome/Welcome'
-import { StackHeader } from './StackHeader'
 import { Tabs } from './Tabs'
+
+// On by default on a phone. In a browser it takes a covered tab out of the keyboard's reach.
+enableScreens()
 
 function useIsSignedOut(): boolean {
   return !useIsSignedIn()
@@ -55,7 +56,7 @@ const RootStack = createNativeStackNavigator({
     headerTitleStyle: { fontWeight: '700' },
     headerShadowVisible: false,
     headerLeft: ({ canGoBack }) => <BackButton canGoBack={canGoBack} />,
-    header: Platform.OS === 'web' ? (props) => <StackHeader {...props} /> : undefined,
+    freezeOnBlur: true,
   },
   groups: {
     SignedOut: {

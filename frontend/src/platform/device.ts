@@ -6,8 +6,6 @@ import { crashReporter } from './crashReporter'
 import { newId } from './newId'
 import { deviceTimezone } from './timezone'
 
-const FRAME_MS = 16
-
 export const device: Device = {
   api,
   credentials,
@@ -18,7 +16,6 @@ export const device: Device = {
   timezone: deviceTimezone,
   newId,
   random: Math.random,
-  afterFrame: (task) => void requestAnimationFrame(() => setTimeout(task, FRAME_MS)),
   after(ms, task) {
     const timer = setTimeout(task, ms)
     return () => clearTimeout(timer)

@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar'
 import { useEffect } from 'react'
 import type { ReactElement } from 'react'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
-import { Action } from '../components/Action'
+import { Button } from '../components/Button'
 import { EmptyState } from '../components/EmptyState'
 import { colors, space } from '../theme'
 import { useRuntime, useStoreSelector } from './context'
@@ -26,7 +26,7 @@ export function PlanLoading(): ReactElement {
             message="It is not on this device yet. Check your connection; the app keeps trying."
             action={{ title: 'Try again', onPress: refresh }}
           />
-          <Action kind="quiet" title="Sign out" onPress={account.signOut} />
+          <Button kind="quiet" title="Sign out" onPress={account.signOut} />
         </>
       ) : (
         <ActivityIndicator size="large" color={colors.green} aria-label="Loading your plan" />

@@ -21,6 +21,4 @@ export interface Device {
   random(): number
   /** Runs a task later, and returns the way to cancel it. */
   after(ms: number, task: () => void): () => void
-  /** Runs a task once the next frame has been drawn. */
-  afterFrame(task: () => void): void
 }

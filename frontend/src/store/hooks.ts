@@ -1,14 +1,11 @@
 import { isOnboarded, isPremium } from '@coach/engine/records'
 import type { AthleteState, Clock, Day, OnboardedState } from '@coach/engine/records'
-import { useCallback, useContext, useMemo, useRef } from 'react'
-import type { Context } from 'react'
 import type { AccountActions } from './accountActions'
 import { useRuntime, useStoreSelector } from './context'
 import { selectUnsent } from './selectors'
 import { problemDismissed } from './slices/problems'
 import type { Problem } from './slices/problems'
 import { daySelected } from './slices/view'
-import { AthleteContext, ClockContext, TodayContext } from './Snapshot'
 import type { MakeWrite } from './write'
 
 export type { AccountResult } from './accountActions'
@@ -17,31 +14,29 @@ export type { MakeWrite, Refused, WriteResult } from './write'
 
 /** The server's last state with the queued writes on top, or null when nobody is signed in. */
 export function useAthleteOrNull(): AthleteState | null {
-  return useContext(AthleteContext)
+  return useStoreSelector(useRuntime().select.athlete)
 }
+
+const hasPlan = (athlete: AthleteState | null): athlete is OnboardedState =>
+  athlete !== null && isOnboarded(athlete)
 
 /** For screens behind onboarding. One that is closing after a sign-out keeps the state that it last had. */
 export function useAthlete(): OnboardedState {
-  const athlete = useAthleteOrNull()
-  const last = useRef<OnboardedState | null>(null)
-  if (athlete && isOnboarded(athlete)) last.current = athlete
-  if (!last.current) throw new Error('This screen needs an athlete who has finished onboarding.')
-  return last.current
+  const athlete = useStoreSelector(
+    useRuntime().select.athlete,
+    (last, next) => last === next || !hasPlan(next),
+  )
+  if (!hasPlan(athlete)) throw new Error('This screen needs an athlete who has finished onboarding.')
+  return athlete
 }
 
-function useTime<Value>(context: Context<Value | null>): Value {
-  const value = useContext(context)
-  if (value === null) throw new Error('This component must be inside a Snapshot.')
-  return value
-}
-
-/** Changes every minute. Where the day is enough, `useToday` renders less. */
+/** Changes every minute, and with each write. Where the day is enough, `useToday` renders less. */
 export function useClock(): Clock {
-  return useTime(ClockContext)
+  return useStoreSelector(useRuntime().select.clock)
 }
 
 export function useToday(): Day {
-  return useTime(TodayContext)
+  return useStoreSelector(useRuntime().select.today)
 }
 
 /** The day that the tabs share. It is today until the athlete picks another. */
@@ -51,11 +46,7 @@ export function useSelectedDay(): [Day, (day: Day) => void] {
   const selected = useStoreSelector(({ view }) =>
     view.selection?.madeOn === today ? view.selection.day : today,
   )
-  const select = useCallback(
-    (day: Day) => void store.dispatch(daySelected({ day, madeOn: today })),
-    [store, today],
-  )
-  return [selected, select]
+  return [selected, (day) => void store.dispatch(daySelected({ day, madeOn: today }))]
 }
 
 /** Holds offline until the entitlement expires. */
@@ -73,10 +64,7 @@ export function useIsSignedIn(): boolean {
 
 export function useIsOnboarded(): boolean {
   const { select } = useRuntime()
-  return useStoreSelector((root) => {
-    const athlete = select.athlete(root)
-    return athlete !== null && isOnboarded(athlete)
-  })
+  return useStoreSelector((root) => hasPlan(select.athlete(root)))
 }
 
 export interface SyncStatus {
@@ -92,7 +80,7 @@ export function useSyncStatus(): SyncStatus {
   const waiting = useStoreSelector((root) => (root.queue.isDelayed ? selectUnsent(root).length : 0))
   const isOffline = useStoreSelector((root) => root.queue.isOffline)
   const problems = useStoreSelector((root) => root.problems)
-  const dismissProblem = useCallback((id: string) => void store.dispatch(problemDismissed(id)), [store])
+  const dismissProblem = (id: string) => void store.dispatch(problemDismissed(id))
   return { waiting, isOffline, problems, dismissProblem }
 }
 
@@ -110,5 +98,5 @@ export function useRefresh(): () => Promise<void> {
 export function useAccount(): AccountActions & { hasExpired: boolean } {
   const { account } = useRuntime()
   const hasExpired = useStoreSelector((root) => root.account.hasExpired)
-  return useMemo(() => ({ ...account, hasExpired }), [account, hasExpired])
+  return { ...account, hasExpired }
 }

@@ -31,7 +31,7 @@ export function createRuntime(device: Device): Runtime {
 
   const write: MakeWrite = (type, payload) => {
     const result = queueWrite(core, type, payload)
-    if (result.ok) device.afterFrame(() => void sync.run())
+    if (result.ok) void sync.run()
     return result
   }
 

@@ -10,7 +10,6 @@ export interface Selectors {
   today(root: RootState): Day
   athlete(root: RootState): AthleteState | null
   clock(root: RootState): Clock
-  snapshot(root: RootState): { athlete: AthleteState | null; clock: Clock }
 }
 
 /** Null while the cache is empty or, just after a start, not yet known to be this account's. */
@@ -58,6 +57,5 @@ export function createSelectors(projection: Projection): Selectors {
     LAST_ONLY,
   )
   const clock = selectLast([now, today], (instant, day) => ({ now: instant, today: day }), LAST_ONLY)
-  const snapshot = selectLast([athlete, clock], (state, time) => ({ athlete: state, clock: time }), LAST_ONLY)
-  return { timezone, today, athlete, clock, snapshot }
+  return { timezone, today, athlete, clock }
 }

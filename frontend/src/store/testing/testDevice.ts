@@ -113,7 +113,6 @@ export class TestDevice {
       timezone: () => this.timezone,
       newId: randomUUID,
       random: () => 1,
-      afterFrame: (task) => task(),
       after: (ms, task) => {
         const timer = { dueMs: this.nowMs + ms, task }
         if (launch === this.launches) this.timers.add(timer)

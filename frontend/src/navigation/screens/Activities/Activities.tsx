@@ -2,7 +2,7 @@ import type { Activity } from '@coach/engine/records'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { FlatList, StyleSheet } from 'react-native'
-import { Action, EmptyState, Notice, Screen, useNextFrame, useToast } from '../../../components'
+import { Button, EmptyState, Notice, Screen, useToast } from '../../../components'
 import { useAthlete } from '../../../store/hooks'
 import { space } from '../../../theme'
 import { ActivityRow } from './ActivityRow'
@@ -10,11 +10,11 @@ import { DeleteActivity } from './DeleteActivity'
 import { ImportCard } from './ImportCard'
 import { useOlderActivities } from './useOlderActivities'
 
-function History(): ReactElement {
+export function Activities(): ReactElement {
   const state = useAthlete()
   const older = useOlderActivities()
   const toast = useToast()
-  const [doomed, setDoomed] = useState<Activity | null>(null)
+  const [deleting, setDeleting] = useState<Activity | null>(null)
   const activities = [...[...state.activities].reverse(), ...older.activities]
   const analyses = new Map(
     [...state.analyses, ...older.analyses].map((analysis) => [analysis.activityId, analysis]),
@@ -22,7 +22,7 @@ function History(): ReactElement {
 
   function onDeleted(id: string) {
     older.forget(id)
-    setDoomed(null)
+    setDeleting(null)
     toast('Activity deleted')
   }
 
@@ -39,7 +39,7 @@ function History(): ReactElement {
     )
   } else if (older.next) {
     footer = (
-      <Action kind="quiet" title="Show older activities" busy={older.isLoading} onPress={older.loadMore} />
+      <Button kind="quiet" title="Show older activities" busy={older.isLoading} onPress={older.loadMore} />
     )
   } else if (activities.length === 0) {
     const message = 'Import a file from your watch, or mark a session done, and its analysis appears here.'
@@ -47,7 +47,7 @@ function History(): ReactElement {
   }
 
   return (
-    <>
+    <Screen scroll={false} padded={false}>
       <FlatList
         data={activities}
         keyExtractor={({ id }) => id}
@@ -60,27 +60,17 @@ function History(): ReactElement {
             analysis={analyses.get(item.id)}
             display={state.profile}
             isNewest={index === 0}
-            onDelete={() => setDoomed(item)}
+            onDelete={() => setDeleting(item)}
           />
         )}
       />
-      {doomed && (
+      {deleting && (
         <DeleteActivity
-          activity={doomed}
-          onDeleted={() => onDeleted(doomed.id)}
-          onCancel={() => setDoomed(null)}
+          activity={deleting}
+          onDeleted={() => onDeleted(deleting.id)}
+          onCancel={() => setDeleting(null)}
         />
       )}
-    </>
-  )
-}
-
-/** The screen opens with its top. The list and its call to the server follow. */
-export function Activities(): ReactElement {
-  const isOpen = useNextFrame(true, false)
-  return (
-    <Screen scroll={false} padded={!isOpen}>
-      {isOpen ? <History /> : <ImportCard />}
     </Screen>
   )
 }

@@ -6,7 +6,7 @@ import type { Display } from '@coach/engine/workout'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { Action, Icon, LinkRow, Panel, SportIcon, Stack } from '../../../components'
+import { Button, Icon, ListRow, Card, SportIcon, Stack } from '../../../components'
 import { AnalysisText } from '../../../components/AnalysisText'
 import { colors, space } from '../../../theme'
 
@@ -29,8 +29,8 @@ export function ActivityRow({ activity, analysis, display, isNewest, onDelete }:
     isFlagged && 'not counted',
   ]
   return (
-    <Panel flush>
-      <LinkRow
+    <Card flush>
+      <ListRow
         title={`${ACTIVITY_NAMES[sport]}, ${formatDay(date)} ${date.slice(0, 4)}`}
         detail={facts.filter(Boolean).join(' · ')}
         left={<SportIcon sport={sport} muted={isFlagged} />}
@@ -40,7 +40,7 @@ export function ActivityRow({ activity, analysis, display, isNewest, onDelete }:
       {isOpen && (
         <Stack style={styles.analysis}>
           {analysis && <AnalysisText analysis={analysis} />}
-          <Action
+          <Button
             kind="destructive"
             compact
             title="Delete activity"
@@ -49,7 +49,7 @@ export function ActivityRow({ activity, analysis, display, isNewest, onDelete }:
           />
         </Stack>
       )}
-    </Panel>
+    </Card>
   )
 }
 

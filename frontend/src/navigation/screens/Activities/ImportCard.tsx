@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { Action, Body, Caption, Grow, Icon, Panel, ProgressBar, Row, useToast } from '../../../components'
+import { Button, Body, Caption, Grow, Icon, Card, ProgressBar, Row, useToast } from '../../../components'
 import type { FileResult } from '../../../services/imports'
 import { colors, space } from '../../../theme'
 import { useImports } from './useImports'
@@ -38,21 +38,21 @@ function FileRow({ name, progress, result }: FileImport): ReactElement {
   )
 }
 
-export function ImportCard({ onImported }: { onImported?: () => void }): ReactElement {
+export function ImportCard({ onImported }: { onImported: () => void }): ReactElement {
   const { files, isBusy, pickFiles } = useImports(onImported)
   const toast = useToast()
   const pick = () =>
     pickFiles().catch(() => toast('Those files could not be opened. Try again.', { isError: true }))
   return (
-    <Panel title="Import from your watch">
+    <Card title="Import from your watch">
       <Body tone="muted">
         FIT, TCX or GPX files from your watch, Garmin Connect or Strava, also zipped, up to 50 MB each. Your
         route is never stored.
       </Body>
-      <Action title="Choose files" icon="file-upload-outline" busy={isBusy} onPress={pick} />
+      <Button title="Choose files" icon="file-upload-outline" busy={isBusy} onPress={pick} />
       {files.map((file, index) => (
         <FileRow key={index} {...file} />
       ))}
-    </Panel>
+    </Card>
   )
 }

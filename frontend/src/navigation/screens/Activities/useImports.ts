@@ -20,7 +20,7 @@ interface Imports {
 }
 
 /** Sends the picked files one at a time, so that each has its own progress and a refusal stops no other. */
-export function useImports(onImported?: () => void): Imports {
+export function useImports(onImported: () => void): Imports {
   const { user } = useAthlete()
   const refresh = useRefresh()
   const [files, setFiles] = useState<FileImport[]>([])
@@ -48,7 +48,7 @@ export function useImports(onImported?: () => void): Imports {
     }
     await refresh()
     setBusy(false)
-    onImported?.()
+    onImported()
   }
 
   return { files, isBusy, pickFiles }

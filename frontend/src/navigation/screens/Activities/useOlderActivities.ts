@@ -1,6 +1,6 @@
 import { windowStart } from '@coach/engine/calendar'
 import type { Day } from '@coach/engine/records'
-import { useCallback, useEffect, useRef, useState } from 'react'
+import { useEffect, useState } from 'react'
 import { failureOf } from '../../../services/client'
 import { fetchActivities } from '../../../services/imports'
 import type { ActivityPage } from '../../../services/imports'
@@ -18,39 +18,41 @@ interface Older extends ActivityPage {
 export function useOlderActivities(): Older {
   const first = windowStart(useToday())
   const [pages, setPages] = useState<ActivityPage>({ activities: [], analyses: [], next: first })
-  const [status, setStatus] = useState({ isLoading: true, error: null as string | null })
-  const latestCall = useRef(0)
+  // A new object for each call, so that the same page can be asked for again.
+  const [asked, setAsked] = useState({ before: first, first })
+  if (asked.first !== first) setAsked({ before: first, first })
+  const [ended, setEnded] = useState<{ asked: object; error: string | null } | null>(null)
 
-  const load = useCallback(
-    async (before: Day) => {
-      const call = ++latestCall.current
-      setStatus({ isLoading: true, error: null })
-      try {
-        const page = await fetchActivities(before)
-        if (call !== latestCall.current) return
-        const isNewer = ({ date }: { date: Day }) => date >= before && date < first
+  useEffect(() => {
+    let isLatest = true
+    const { before, first } = asked
+    const isNewer = ({ date }: { date: Day }) => date >= before && date < first
+    fetchActivities(before).then(
+      (page) => {
+        if (!isLatest) return
         setPages((old) => ({
           activities: [...old.activities.filter(isNewer), ...page.activities],
           analyses: [...old.analyses.filter(isNewer), ...page.analyses],
           next: page.next,
         }))
-        setStatus({ isLoading: false, error: null })
-      } catch (error) {
-        if (call !== latestCall.current) return
+        setEnded({ asked, error: null })
+      },
+      (error: unknown) => {
+        if (!isLatest) return
         setPages((old) => ({ ...old, next: before }))
-        setStatus({ isLoading: false, error: failureOf(error).message })
-      }
-    },
-    [first],
-  )
+        setEnded({ asked, error: failureOf(error).message })
+      },
+    )
+    return () => void (isLatest = false)
+  }, [asked])
 
-  useEffect(() => void load(first), [load, first])
-
+  const isLoading = ended?.asked !== asked
   return {
     ...pages,
-    ...status,
-    loadMore: () => void load(pages.next ?? first),
-    reload: () => void load(first),
+    isLoading,
+    error: isLoading ? null : ended.error,
+    loadMore: () => setAsked({ before: pages.next ?? first, first }),
+    reload: () => setAsked({ before: first, first }),
     forget: (id) =>
       setPages((old) => ({ ...old, activities: old.activities.filter((other) => other.id !== id) })),
   }

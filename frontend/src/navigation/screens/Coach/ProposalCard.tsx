@@ -1,9 +1,9 @@
 import { previewTarget } from '@coach/engine/advice'
 import type { ChatMessage, ProposedChange } from '@coach/engine/records'
 import { proposalProblem } from '@coach/engine/writes'
-import { useMemo, useState } from 'react'
+import { useState } from 'react'
 import type { ReactElement } from 'react'
-import { Action, Body, Caption, Figure, Grow, Icon, Notice, Panel, Row, Tag } from '../../../components'
+import { Button, Body, Caption, Figure, Grow, Icon, Notice, Card, Row, Tag } from '../../../components'
 import { TargetPreview } from '../../../components/TargetPreview'
 import { decideProposal } from '../../../services/chat'
 import type { Decision } from '../../../services/chat'
@@ -27,10 +27,7 @@ export function ProposalCard({ message, change }: Props): ReactElement {
   const isDecided = message.applied || message.dismissed
   const problem = isDecided ? null : proposalProblem(state, message, today)
   const isOpen = !isDecided && !problem
-  const preview = useMemo(
-    () => (isOpen && change.type === 'targetTime' ? previewTarget(state, change, today) : null),
-    [isOpen, change, state, today],
-  )
+  const preview = isOpen && change.type === 'targetTime' ? previewTarget(state, change, today) : null
 
   async function decide(decision: Decision): Promise<void> {
     setDeciding(decision)
@@ -47,7 +44,7 @@ export function ProposalCard({ message, change }: Props): ReactElement {
       {error && <Notice kind="error">{error}</Notice>}
       <Row>
         <Grow>
-          <Action
+          <Button
             kind="outline"
             title="Dismiss"
             onPress={() => void decide('dismiss')}
@@ -56,7 +53,7 @@ export function ProposalCard({ message, change }: Props): ReactElement {
           />
         </Grow>
         <Grow>
-          <Action
+          <Button
             title="Apply"
             onPress={() => void decide('apply')}
             busy={deciding === 'apply'}
@@ -67,7 +64,7 @@ export function ProposalCard({ message, change }: Props): ReactElement {
     </>
   )
   return (
-    <Panel>
+    <Card>
       <Row gap={space.md} testID="proposal">
         <Icon name={icon} size={26} color={isOpen || message.applied ? colors.green : colors.muted} />
         <Grow>
@@ -83,6 +80,6 @@ export function ProposalCard({ message, change }: Props): ReactElement {
       {message.applied && change.type === 'targetTime' && (
         <UndoTarget message={message} targetSec={change.targetTimeSec} />
       )}
-    </Panel>
+    </Card>
   )
 }

@@ -1,7 +1,7 @@
 import { formatDay } from '@coach/engine/calendar'
 import type { ChatMessage } from '@coach/engine/records'
 import moment from 'moment'
-import { memo, useRef } from 'react'
+import { useRef } from 'react'
 import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 import { Caption, Chip, Row, Stack } from '../../../components'
@@ -21,21 +21,11 @@ const STARTERS = [
 
 const dayOf = ({ createdAt }: ChatMessage): string => moment(createdAt).format('YYYY-MM-DD')
 
-/** Typing renders the thread on every key, and this keeps its messages out of that. */
-const Entry = memo(function Entry({ message }: { message: ChatMessage }) {
-  return (
-    <>
-      <Bubble role={message.role} text={message.text} />
-      {message.proposedChange && <ProposalCard message={message} change={message.proposedChange} />}
-    </>
-  )
-})
-
 export function Thread({ messages, isWaiting, send }: Conversation): ReactElement {
   const today = useToday()
   const scroller = useRef<ScrollView>(null)
   const last = messages.at(-1)
-  const tops = useRef(new Map<string, number>()).current
+  const tops = useRef(new Map<string, number>())
   const isFresh = last !== undefined && dayOf(last) >= today
   const isSettled = last?.applied || last?.dismissed
   const chips =
@@ -44,7 +34,7 @@ export function Thread({ messages, isWaiting, send }: Conversation): ReactElemen
   // A long answer is read from its top.
   const showLatest = () =>
     last?.role === 'coach'
-      ? scroller.current?.scrollTo({ y: (tops.get(last.id) ?? 0) - space.md, animated: false })
+      ? scroller.current?.scrollTo({ y: (tops.current.get(last.id) ?? 0) - space.md, animated: false })
       : scroller.current?.scrollToEnd({ animated: false })
 
   return (
@@ -66,14 +56,15 @@ export function Thread({ messages, isWaiting, send }: Conversation): ReactElemen
             key={message.id}
             gap={space.sm}
             onLayout={({ nativeEvent }) => {
-              tops.set(message.id, nativeEvent.layout.y)
+              tops.current.set(message.id, nativeEvent.layout.y)
               if (message.id === last?.id) showLatest()
             }}
           >
             {(!previous || dayOf(previous) !== day) && (
               <Caption style={styles.day}>{day === today ? 'Today' : formatDay(day)}</Caption>
             )}
-            <Entry message={message} />
+            <Bubble role={message.role} text={message.text} />
+            {message.proposedChange && <ProposalCard message={message} change={message.proposedChange} />}
           </Stack>
         )
       })}

@@ -2,7 +2,7 @@ import { targetHistory, undoOf } from '@coach/engine/race'
 import type { ChatMessage } from '@coach/engine/records'
 import { formatTime } from '@coach/engine/units'
 import type { ReactElement } from 'react'
-import { Action, Caption, Grow, Row, useToast } from '../../../components'
+import { Button, Caption, Grow, Row, useToast } from '../../../components'
 import { useAthlete, useWrite } from '../../../store/hooks'
 
 interface Props {
@@ -39,7 +39,7 @@ export function UndoTarget({ message, targetSec }: Props): ReactElement | null {
       <Grow>
         <Caption>Your goal-pace sessions and race plan follow it.</Caption>
       </Grow>
-      <Action kind="outline" compact icon="undo" title="Undo" onPress={takeBack} />
+      <Button kind="outline" compact icon="undo" title="Undo" onPress={takeBack} />
     </Row>
   )
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { Action, Body, Panel, useToast } from '../../../components'
+import { Button, Body, Card, useToast } from '../../../components'
 import { useWrite } from '../../../store/hooks'
 
 export function GoalPrompt(): ReactElement {
@@ -12,12 +12,12 @@ export function GoalPrompt(): ReactElement {
     toast(result.ok ? 'Off-season has started' : result.message, { isError: !result.ok })
   }
   return (
-    <Panel title="What comes next?">
+    <Card title="What comes next?">
       <Body tone="muted">
         Your race is behind you. Choose the next one, or keep your base with no date to chase.
       </Body>
-      <Action title="Set a new goal" onPress={() => navigation.navigate('NewGoal')} />
-      <Action kind="outline" title="Start off-season" onPress={startOffSeason} />
-    </Panel>
+      <Button title="Set a new goal" onPress={() => navigation.navigate('NewGoal')} />
+      <Button kind="outline" title="Start off-season" onPress={startOffSeason} />
+    </Card>
   )
 }

@@ -3,14 +3,14 @@ import { DISTANCE_NAMES, DISTANCES } from '@coach/engine/records'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
 import {
-  Action,
+  Button,
   Confirm,
   DiscardGuard,
   Notice,
   Screen,
   useLeaveFor,
   useToast,
-  useTrial,
+  useRefusalOf,
 } from '../../../components'
 import { useAthlete, useToday, useWrite } from '../../../store/hooks'
 import { NO_GOAL, readGoal } from './goalAnswers'
@@ -27,7 +27,7 @@ export function NewGoal(): ReactElement {
   const state = useAthlete()
   const today = useToday()
   const write = useWrite()
-  const trial = useTrial()
+  const refusalOf = useRefusalOf()
   const toast = useToast()
   const { goal, profile } = state
   const [answers, setAnswers] = useState<GoalAnswers>({ ...NO_GOAL, distance: goal.distance })
@@ -48,7 +48,7 @@ export function NewGoal(): ReactElement {
   }
   const submit = () => {
     const refusal = read.ok
-      ? trial('goalStarted', read.value)
+      ? refusalOf('goalStarted', read.value)
       : { field: 'courseElevationM', message: read.message }
     if (refusal) setProblem(refusal)
     else if (replacesRace) setConfirming(true)
@@ -58,7 +58,7 @@ export function NewGoal(): ReactElement {
   const footer = (
     <>
       {problem && !problem.field && <Notice kind="error">{problem.message}</Notice>}
-      <Action title={isRace ? 'Build my plan' : 'Start off-season'} onPress={submit} />
+      <Button title={isRace ? 'Build my plan' : 'Start off-season'} onPress={submit} />
     </>
   )
   return (

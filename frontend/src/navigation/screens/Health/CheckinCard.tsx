@@ -5,7 +5,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { Action, Body, Caption, Field, Grow, Notice, Panel, Row } from '../../../components'
+import { Button, Body, Caption, Field, Grow, Notice, Card, Row } from '../../../components'
 import { useAthlete, useWrite } from '../../../store/hooks'
 import { space } from '../../../theme'
 import { FeelingButtons } from './FeelingButtons'
@@ -63,7 +63,7 @@ export function CheckinCard({ date }: { date: Day }): ReactElement {
     onChangeText: (text: string) => setTyped({ ...vitals, [name]: text }),
   })
   const opener = (
-    <Action
+    <Button
       kind="quiet"
       compact
       title="HRV and sleep"
@@ -73,7 +73,7 @@ export function CheckinCard({ date }: { date: Day }): ReactElement {
   )
 
   return (
-    <Panel title="Readiness" action={!typed && opener}>
+    <Card title="Readiness" action={!typed && opener}>
       {checkin && <ReadinessLine score={checkin.readiness} />}
       <Body role="status">{checkin ? checkinChange(state, date) : "Check in to get today's score"}</Body>
       {typed && (
@@ -94,12 +94,12 @@ export function CheckinCard({ date }: { date: Day }): ReactElement {
       )}
       {typed && !checkin && <Caption>Then tap how you feel to save.</Caption>}
       {typed && checkin && (
-        <Action kind="outline" title="Update score" onPress={() => checkIn(checkin.feeling)} />
+        <Button kind="outline" title="Update score" onPress={() => checkIn(checkin.feeling)} />
       )}
       <FeelingButtons value={checkin?.feeling} onPick={checkIn} />
       {!typed && checkin && vitalsLine(checkin) ? <Caption>Recorded: {vitalsLine(checkin)}.</Caption> : null}
       {errors.other && <Notice kind="error">{errors.other}</Notice>}
-    </Panel>
+    </Card>
   )
 }
 

@@ -2,7 +2,7 @@ import { CYCLE_PHASE_NAMES, cycleOn } from '@coach/engine/athlete'
 import { formatDay } from '@coach/engine/calendar'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
-import { Notice, Panel } from '../../../components'
+import { Notice, Card } from '../../../components'
 import { useAthlete, useToday, useWrite } from '../../../store/hooks'
 import { CycleFields } from '../Onboarding/fields/CycleFields'
 import type { Cycle } from '../Onboarding/fields/CycleFields'
@@ -23,7 +23,7 @@ export function CycleCard(): ReactElement {
   }
 
   return (
-    <Panel title="Cycle">
+    <Card title="Cycle">
       <CycleFields value={{ ...profile, ...unsaved }} onChange={change} errors={{ lastPeriodStart: error }} />
       {cycle && (
         <Notice title={CYCLE_PHASE_NAMES[cycle.phase]}>
@@ -31,6 +31,6 @@ export function CycleCard(): ReactElement {
           update the date when it starts.
         </Notice>
       )}
-    </Panel>
+    </Card>
   )
 }

@@ -3,7 +3,7 @@ import { formatDate, formatDay } from '@coach/engine/calendar'
 import type { HealthEpisode } from '@coach/engine/records'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
-import { Action, Body, Caption, Confirm, Notice, Panel, Row, Tag, useToast } from '../../../components'
+import { Button, Body, Caption, Confirm, Notice, Card, Row, Tag, useToast } from '../../../components'
 import { useWrite } from '../../../store/hooks'
 import { ReportForm } from './ReportForm'
 
@@ -40,10 +40,7 @@ export function EpisodeCard({ episode }: { episode: HealthEpisode }): ReactEleme
   const flags = redFlagsIn(symptoms).map(({ label }) => label)
   return (
     <>
-      <Panel
-        title={`${what} ${when}`}
-        action={returnStep === 0 && <Tag kind="warning" label="Plan paused" />}
-      >
+      <Card title={`${what} ${when}`} action={returnStep === 0 && <Tag kind="warning" label="Plan paused" />}>
         {symptoms.length > 0 && <Body>{symptoms.join(' · ')}</Body>}
         {needsClearance(episode) && (
           <Notice
@@ -57,9 +54,9 @@ export function EpisodeCard({ episode }: { episode: HealthEpisode }): ReactEleme
         {clearedOn && <Caption>You confirmed a doctor's clearance on {formatDay(clearedOn)}.</Caption>}
         <Row wrap spread>
           {end === null && !isAdding && (
-            <Action kind="quiet" compact title="Add symptoms" onPress={() => setAdding(true)} />
+            <Button kind="quiet" compact title="Add symptoms" onPress={() => setAdding(true)} />
           )}
-          <Action
+          <Button
             kind="quiet"
             compact
             title="Entered by mistake"
@@ -74,7 +71,7 @@ export function EpisodeCard({ episode }: { episode: HealthEpisode }): ReactEleme
             onCancel={() => setAsking(null)}
           />
         )}
-      </Panel>
+      </Card>
       {isAdding && end === null && <ReportForm addingTo={episode} onDone={() => setAdding(false)} />}
     </>
   )

@@ -9,7 +9,7 @@ import {
 import type { HealthEpisode } from '@coach/engine/records'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { LinkRow, Notice, Panel } from '../../../components'
+import { ListRow, Notice, Card } from '../../../components'
 import { useAthlete, useToday } from '../../../store/hooks'
 
 function EpisodeNotice({ episode, onOpen }: { episode: HealthEpisode; onOpen: () => void }): ReactElement {
@@ -28,14 +28,14 @@ function EpisodeNotice({ episode, onOpen }: { episode: HealthEpisode; onOpen: ()
     )
   }
   return (
-    <Panel flush>
-      <LinkRow
+    <Card flush>
+      <ListRow
         icon="stairs-up"
         title={`Return to training: stage ${episode.returnStep} of 4`}
         detail="A Great or OK check-in moves you on after two days."
         onPress={onOpen}
       />
-    </Panel>
+    </Card>
   )
 }
 
@@ -52,14 +52,14 @@ export function HealthBanner(): ReactElement {
     <>
       {episode && <EpisodeNotice episode={episode} onOpen={open} />}
       {cycle && (
-        <Panel flush>
-          <LinkRow
+        <Card flush>
+          <ListRow
             icon="calendar-sync-outline"
             title={CYCLE_PHASE_NAMES[cycle.phase]}
             detail={`Estimated day ${cycle.dayOfCycle} of your cycle.${isEased ? ' Sessions are lighter.' : ''}`}
             onPress={open}
           />
-        </Panel>
+        </Card>
       )}
     </>
   )

@@ -3,7 +3,7 @@ import type { HealthEpisode } from '@coach/engine/records'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
 import {
-  Action,
+  Button,
   Body,
   Choices,
   DateField,
@@ -11,7 +11,7 @@ import {
   Field,
   MultiChoices,
   Notice,
-  Panel,
+  Card,
   useToast,
 } from '../../../components'
 import { useToday, useWrite } from '../../../store/hooks'
@@ -66,7 +66,7 @@ export function ReportForm({ addingTo, onDone }: Props): ReactElement {
   }
 
   return (
-    <Panel title={addingTo ? 'Add symptoms' : 'Sick or injured?'}>
+    <Card title={addingTo ? 'Add symptoms' : 'Sick or injured?'}>
       {!addingTo && (
         <>
           <Body tone="muted">Your plan pauses until you feel better, then brings you back step by step.</Body>
@@ -93,7 +93,7 @@ export function ReportForm({ addingTo, onDone }: Props): ReactElement {
               onChange={pickSigns}
             />
           ) : (
-            <Action
+            <Button
               kind="outline"
               icon="stethoscope"
               title="Check signs that need a doctor"
@@ -107,11 +107,11 @@ export function ReportForm({ addingTo, onDone }: Props): ReactElement {
             </Notice>
           )}
           {refusal && refusal.field !== 'start' && <Notice kind="error">{refusal.message}</Notice>}
-          <Action title={addingTo ? 'Save symptoms' : 'Pause my plan'} onPress={() => save(kind)} />
-          {addingTo && <Action kind="quiet" title="Cancel" onPress={() => onDone?.()} />}
+          <Button title={addingTo ? 'Save symptoms' : 'Pause my plan'} onPress={() => save(kind)} />
+          {addingTo && <Button kind="quiet" title="Cancel" onPress={() => onDone?.()} />}
         </>
       )}
       <DiscardGuard when={symptoms.length > 0} />
-    </Panel>
+    </Card>
   )
 }

@@ -5,7 +5,7 @@ import { parseTime } from '@coach/engine/units'
 import type { Parsed } from '@coach/engine/units'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
-import { Action, Body, Caption, Field, Panel, useToast } from '../../../components'
+import { Button, Body, Caption, Field, Card, useToast } from '../../../components'
 import { useAthlete, useToday, useWrite } from '../../../store/hooks'
 import { StageList } from './StageList'
 
@@ -47,7 +47,7 @@ export function ReturnCard({ episode }: { episode: HealthEpisode }): ReactElemen
   }
 
   return (
-    <Panel title="Return to training">
+    <Card title="Return to training">
       <Body tone="muted">
         Four stages of easy training, at up to 30, 50, 70 and 90% of a normal day. After two days in a stage,
         a Great or OK check-in moves you on.
@@ -62,13 +62,13 @@ export function ReturnCard({ episode }: { episode: HealthEpisode }): ReactElemen
         onChangeText={setText}
         error={error}
       />
-      {!hasEnded && <Action title="Start my return" onPress={save} />}
+      {!hasEnded && <Button title="Start my return" onPress={save} />}
       {!hasEnded && episode.kind === 'sick' && (
         <Caption>Never train with a fever. Wait until it has gone.</Caption>
       )}
       {hasEnded && valid !== episode.availableMinutes && (
-        <Action kind="outline" title="Save minutes" onPress={save} />
+        <Button kind="outline" title="Save minutes" onPress={save} />
       )}
-    </Panel>
+    </Card>
   )
 }

@@ -4,10 +4,19 @@ import { formatDay } from '@coach/engine/calendar'
 import type { Day } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
 import { fittedName } from '@coach/engine/workout'
-import { useMemo, useState } from 'react'
+import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { ScrollView, useWindowDimensions } from 'react-native'
-import { Action, Body, comingDays, DayChooser, Notice, Sheet, useToast, useTrial } from '../../../components'
+import {
+  Button,
+  Body,
+  comingDays,
+  DayChooser,
+  Notice,
+  Sheet,
+  useToast,
+  useRefusalOf,
+} from '../../../components'
 import { useAthlete, useClock, useWrite } from '../../../store/hooks'
 import { useChange } from '../Session/useSession'
 
@@ -23,7 +32,7 @@ interface Props extends Listing {
 export function AddSheet({ template, minutes, date, onClose }: Props): ReactElement {
   const state = useAthlete()
   const clock = useClock()
-  const trial = useTrial()
+  const refusalOf = useRefusalOf()
   const write = useWrite()
   const change = useChange()
   const toast = useToast()
@@ -31,17 +40,12 @@ export function AddSheet({ template, minutes, date, onClose }: Props): ReactElem
   const [day, setDay] = useState(date)
   const [failure, setFailure] = useState<string | null>(null)
 
-  const session = useMemo(() => ({ templateId: template.id, durationMin: minutes }), [template, minutes])
-  const refusals = useMemo(() => {
-    const days = [...comingDays(clock.today), ...(date ? [date] : [])].sort()
-    return new Map(
-      days.map((each) => [each, trial('sessionAdded', { ...session, date: each })?.message ?? null]),
-    )
-  }, [clock.today, date, session, trial])
-  const warnings = useMemo(
-    () => (day ? limitsBrokenBy(state, clock, 'sessionAdded', { ...session, date: day }) : []),
-    [state, clock, session, day],
+  const session = { templateId: template.id, durationMin: minutes }
+  const days = [...comingDays(clock.today), ...(date ? [date] : [])].sort()
+  const refusals = new Map(
+    days.map((each) => [each, refusalOf('sessionAdded', { ...session, date: each })?.message ?? null]),
   )
+  const warnings = day ? limitsBrokenBy(state, clock, 'sessionAdded', { ...session, date: day }) : []
   const refusal = failure ?? (day && refusals.get(day))
 
   const choose = (next: Day) => {
@@ -67,7 +71,7 @@ export function AddSheet({ template, minutes, date, onClose }: Props): ReactElem
           </Notice>
         </ScrollView>
       )}
-      <Action
+      <Button
         title={day ? `Add to ${formatDay(day)}${warnings.length > 0 ? ' anyway' : ''}` : 'Choose a day'}
         disabled={!day || Boolean(refusal)}
         onPress={add}

@@ -8,7 +8,7 @@ import {
 } from '@coach/engine/records'
 import type { Distance, SessionTemplate } from '@coach/engine/records'
 import type { ReactElement, ReactNode } from 'react'
-import { Caption, Panel, Row, Stack, Tag } from '../../../components'
+import { Caption, Card, Row, Stack, Tag } from '../../../components'
 import { useAthlete } from '../../../store/hooks'
 import { space } from '../../../theme'
 import { phaseName } from './words'
@@ -31,7 +31,7 @@ function Fact({ title, children }: { title: string; children: ReactNode }) {
 export function Facts({ template }: { template: SessionTemplate }): ReactElement {
   const owned = equipmentOf(useAthlete().profile)
   return (
-    <Panel title="What it needs and suits">
+    <Card title="What it needs and suits">
       <Fact title="Equipment">
         {template.equipment.length === 0 && <Tag label="None" />}
         {template.equipment.map((item) =>
@@ -52,6 +52,6 @@ export function Facts({ template }: { template: SessionTemplate }): ReactElement
           <Tag key={name} label={name} />
         ))}
       </Fact>
-    </Panel>
+    </Card>
   )
 }

@@ -2,10 +2,9 @@ import type { FamilyListing, Listing } from '@coach/engine/advice'
 import { FAMILIES } from '@coach/engine/library'
 import type { SessionTemplate } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
-import { memo } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Caption, Grow, Icon, LinkRow, Row, SportIcon, Tappable, ZoneTag } from '../../../components'
+import { Caption, Grow, Icon, ListRow, Row, SportIcon, Tappable, ZoneTag } from '../../../components'
 import { ProfileBars } from '../../../components/ProfileBars'
 import { colors, radius, shadow, space, TOUCH_SIZE } from '../../../theme'
 import { LevelRow } from './LevelRow'
@@ -26,13 +25,21 @@ function levelsLine(levels: Listing[], family: string): string {
   return `${count} · ${least === most ? least : `${least}–${most}`} min`
 }
 
-function Card({ lead, levels, suited, isFavourite, isExpanded, onToggle, onOpen }: Props): ReactElement {
+export function FamilyCard({
+  lead,
+  levels,
+  suited,
+  isFavourite,
+  isExpanded,
+  onToggle,
+  onOpen,
+}: Props): ReactElement {
   const { name, family, familyName, sport, zone, steps } = lead.template
   const line = levelsLine(levels, family)
   return (
     <View testID="family" style={styles.card}>
       <View style={styles.clip}>
-        <LinkRow title={name} left={<SportIcon sport={sport} />} onPress={() => onOpen(lead)}>
+        <ListRow title={name} left={<SportIcon sport={sport} />} onPress={() => onOpen(lead)}>
           <Row wrap style={styles.facts}>
             <Caption>{formatMinutes(lead.minutes)}</Caption>
             <ZoneTag zone={zone} />
@@ -43,7 +50,7 @@ function Card({ lead, levels, suited, isFavourite, isExpanded, onToggle, onOpen 
             )}
           </Row>
           <ProfileBars decorative steps={steps} sport={sport} height={26} />
-        </LinkRow>
+        </ListRow>
         {levels.length > 1 && (
           <Tappable
             aria-label={`${familyName}: ${line}`}
@@ -74,19 +81,6 @@ function Card({ lead, levels, suited, isFavourite, isExpanded, onToggle, onOpen 
     </View>
   )
 }
-
-const isSame = (a: Listing, b?: Listing) => a.template === b?.template && a.minutes === b.minutes
-
-/** Each keystroke makes new listings, but most cards still show the same sessions. */
-export const FamilyCard = memo(Card, ({ lead, levels, ...before }, after) => {
-  const keys = Object.keys(before) as (keyof typeof before)[]
-  return (
-    isSame(lead, after.lead) &&
-    levels.length === after.levels.length &&
-    levels.every((level, at) => isSame(level, after.levels[at])) &&
-    keys.every((key) => before[key] === after[key])
-  )
-})
 
 const styles = StyleSheet.create({
   card: { ...shadow, marginBottom: space.md, borderRadius: radius.card, backgroundColor: colors.card },

@@ -1,9 +1,9 @@
 import type { FamilyListing, Listing } from '@coach/engine/advice'
 import type { SessionTemplate } from '@coach/engine/records'
-import { useCallback, useState } from 'react'
+import { useScrollToTop } from '@react-navigation/native'
+import { useRef, useState } from 'react'
 import type { ReactElement } from 'react'
-import { StyleSheet, useWindowDimensions } from 'react-native'
-import { CardList } from '../../../components/CardList'
+import { FlatList, StyleSheet } from 'react-native'
 import { space } from '../../../theme'
 import { FamilyCard } from './FamilyCard'
 
@@ -17,25 +17,25 @@ interface Props {
   onOpen: (listing: Listing) => void
 }
 
-const CARD_HEIGHT = 148
-/** The header, the search, the filters and the tab bar. */
-const AROUND_THE_LIST = 270
+const CARDS_ON_A_SCREEN = 5
+const SCREENS_KEPT = 5
 
 export function FamilyList({ families, asked, suited, favourites, empty, onOpen }: Props): ReactElement {
-  const { height } = useWindowDimensions()
+  const list = useRef<FlatList<FamilyListing>>(null)
+  useScrollToTop(list)
   const [expanded, setExpanded] = useState<string[]>([])
-  const toggle = useCallback(
-    (family: string) =>
-      setExpanded((open) =>
-        open.includes(family) ? open.filter((other) => other !== family) : [...open, family],
-      ),
-    [],
-  )
+  const toggle = (family: string) =>
+    setExpanded((open) =>
+      open.includes(family) ? open.filter((other) => other !== family) : [...open, family],
+    )
 
   return (
-    <CardList
-      items={families}
-      cardOf={(item) => (
+    <FlatList
+      key={asked}
+      ref={list}
+      data={families}
+      keyExtractor={({ lead }) => lead.template.family}
+      renderItem={({ item }) => (
         <FamilyCard
           {...item}
           suited={suited}
@@ -45,11 +45,13 @@ export function FamilyList({ families, asked, suited, favourites, empty, onOpen 
           onOpen={onOpen}
         />
       )}
-      cardHeight={CARD_HEIGHT}
-      inSight={Math.max(1, Math.ceil((height - AROUND_THE_LIST) / CARD_HEIGHT))}
-      asked={asked}
-      empty={empty}
-      contentStyle={styles.cards}
+      ListEmptyComponent={empty}
+      initialNumToRender={CARDS_ON_A_SCREEN}
+      maxToRenderPerBatch={CARDS_ON_A_SCREEN}
+      windowSize={SCREENS_KEPT}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.cards}
     />
   )
 }

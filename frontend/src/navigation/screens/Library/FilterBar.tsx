@@ -1,5 +1,4 @@
 import type { Sport } from '@coach/engine/records'
-import { memo } from 'react'
 import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 import { Chip, SPORT_ICONS, SPORT_NAMES } from '../../../components'
@@ -15,7 +14,7 @@ interface Props {
   onMore: () => void
 }
 
-function Chips({ filters, onChange, onMore }: Props): ReactElement {
+export function FilterBar({ filters, onChange, onMore }: Props): ReactElement {
   const { onlySuited } = filters
   const count = hiddenCount(filters)
   return (
@@ -49,8 +48,6 @@ function Chips({ filters, onChange, onMore }: Props): ReactElement {
     </ScrollView>
   )
 }
-
-export const FilterBar = memo(Chips)
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },

@@ -1,7 +1,7 @@
 import { ZONE_NAMES, ZONES } from '@coach/engine/library'
 import { EQUIPMENT, EQUIPMENT_NAMES, templatePhaseSchema } from '@coach/engine/records'
 import type { ReactElement } from 'react'
-import { Action, Choices, Grow, Row, Sheet, SPORT_NAMES } from '../../../components'
+import { Button, Choices, Grow, Row, Sheet, SPORT_NAMES } from '../../../components'
 import type { Option } from '../../../components'
 import { SPORT_ORDER } from './FilterBar'
 import { LENGTHS } from './filters'
@@ -55,9 +55,9 @@ interface Props {
 export function FilterSheet({ filters, matches, onChange, onClose }: Props): ReactElement {
   const footer = (
     <Row>
-      <Action kind="quiet" title="Reset" onPress={() => onChange({})} />
+      <Button kind="quiet" title="Reset" onPress={() => onChange({})} />
       <Grow>
-        <Action title={matches > 0 ? `Show ${sessionCount(matches)}` : 'Nothing matches'} onPress={onClose} />
+        <Button title={matches > 0 ? `Show ${sessionCount(matches)}` : 'Nothing matches'} onPress={onClose} />
       </Grow>
     </Row>
   )

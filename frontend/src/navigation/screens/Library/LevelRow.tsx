@@ -2,7 +2,7 @@ import type { Listing } from '@coach/engine/advice'
 import { formatMinutes } from '@coach/engine/units'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Body, Caption, Icon, LinkRow, Row, Tag } from '../../../components'
+import { Body, Caption, Icon, ListRow, Row, Tag } from '../../../components'
 import { ProfileBars } from '../../../components/ProfileBars'
 import { colors, radius } from '../../../theme'
 import { levelName } from './words'
@@ -22,7 +22,7 @@ export function LevelRow({ template, minutes, isSuited, isOpen, onPress }: Props
     </View>
   )
   return (
-    <LinkRow
+    <ListRow
       title={levelName(template)}
       left={badge}
       right={isOpen ? <Icon name="check" color={colors.green} /> : undefined}
@@ -33,7 +33,7 @@ export function LevelRow({ template, minutes, isSuited, isOpen, onPress }: Props
         {isSuited && <Tag kind="success" label="Suits you" />}
       </Row>
       <ProfileBars decorative steps={template.steps} sport={template.sport} height={20} />
-    </LinkRow>
+    </ListRow>
   )
 }
 

@@ -2,7 +2,7 @@ import { neighboursOf } from '@coach/engine/advice'
 import { FAMILIES, minutesOf } from '@coach/engine/library'
 import type { SessionTemplate } from '@coach/engine/records'
 import type { ReactElement } from 'react'
-import { Action, Grow, Panel, Row } from '../../../components'
+import { Button, Grow, Card, Row } from '../../../components'
 import { useAthlete } from '../../../store/hooks'
 import { LevelRow } from './LevelRow'
 
@@ -17,7 +17,7 @@ export function EasierHarder({ template, onShow }: Props): ReactElement | null {
   // A family's tests are other ways to measure the same thing, and none is easier.
   if (template.role === 'test') {
     return (
-      <Action
+      <Button
         kind="outline"
         icon="swap-horizontal"
         title="The other way to test"
@@ -28,7 +28,7 @@ export function EasierHarder({ template, onShow }: Props): ReactElement | null {
   return (
     <Row>
       <Grow>
-        <Action
+        <Button
           kind="outline"
           icon="arrow-down"
           title="Easier"
@@ -37,7 +37,7 @@ export function EasierHarder({ template, onShow }: Props): ReactElement | null {
         />
       </Grow>
       <Grow>
-        <Action
+        <Button
           kind="outline"
           icon="arrow-up"
           title="Harder"
@@ -58,7 +58,7 @@ export function Levels({
   const levels = FAMILIES.get(template.family) ?? []
   if (levels.length < 2) return null
   return (
-    <Panel flush title="All levels">
+    <Card flush title="All levels">
       {levels.map((level) => (
         <LevelRow
           key={level.id}
@@ -69,6 +69,6 @@ export function Levels({
           onPress={() => onShow(level)}
         />
       ))}
-    </Panel>
+    </Card>
   )
 }

@@ -1,10 +1,9 @@
 import { browseLibrary } from '@coach/engine/advice'
 import type { Listing } from '@coach/engine/advice'
 import { formatDay } from '@coach/engine/calendar'
-import { prepareSearch } from '@coach/engine/library'
 import { useNavigation } from '@react-navigation/native'
 import type { NavigationProp, StaticScreenProps } from '@react-navigation/native'
-import { useCallback, useEffect, useMemo, useState } from 'react'
+import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { Caption, EmptyState, Grow, IconButton, Row, Screen } from '../../../components'
@@ -21,9 +20,6 @@ import { familyCount, sessionCount } from './words'
 
 type Params = { date?: string } | undefined
 
-/** Long enough for the list to be drawn first, and too short to start typing. */
-const INDEXING_DELAY_MS = 150
-
 export function Library({ route }: StaticScreenProps<Params>): ReactElement {
   const navigation = useNavigation()
   const { setParams } = useNavigation<NavigationProp<{ Library: Params }>>()
@@ -35,21 +31,10 @@ export function Library({ route }: StaticScreenProps<Params>): ReactElement {
   const [isFiltering, setFiltering] = useState(false)
   const date = route.params?.date && route.params.date >= today ? route.params.date : undefined
 
-  useEffect(() => {
-    const timer = setTimeout(prepareSearch, INDEXING_DELAY_MS)
-    return () => clearTimeout(timer)
-  }, [])
-  const families = useMemo(
-    () => browseLibrary(profile, suited, browsingOf(query, filters, profile)),
-    [profile, suited, query, filters],
-  )
+  const families = browseLibrary(profile, suited, browsingOf(query, filters, profile))
   const matches = families.reduce((sum, { levels }) => sum + levels.length, 0)
-  const openFilters = useCallback(() => setFiltering(true), [])
-  const open = useCallback(
-    ({ template, minutes }: Listing) =>
-      navigation.navigate('Template', { templateId: template.id, minutes, ...(date && { date }) }),
-    [navigation, date],
-  )
+  const open = ({ template, minutes }: Listing) =>
+    navigation.navigate('Template', { templateId: template.id, minutes, ...(date && { date }) })
 
   const { onlyFavourites } = filters
   const isFiltered = Object.values(filters).some(Boolean)
@@ -91,7 +76,7 @@ export function Library({ route }: StaticScreenProps<Params>): ReactElement {
           onPress={() => setFilters({ ...filters, onlyFavourites: !onlyFavourites })}
         />
       </Row>
-      <FilterBar filters={filters} onChange={setFilters} onMore={openFilters} />
+      <FilterBar filters={filters} onChange={setFilters} onMore={() => setFiltering(true)} />
       <Row spread style={styles.summary}>
         <Caption testID="match-count" aria-live="polite">
           {sessionCount(matches) + (matches > 0 ? ` in ${familyCount(families.length, onlyFavourites)}` : '')}

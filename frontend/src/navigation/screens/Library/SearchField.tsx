@@ -1,4 +1,4 @@
-import { LONGEST_QUERY } from '@coach/engine/library'
+import { LONGEST_QUERY, prepareSearch } from '@coach/engine/library'
 import { SearchBar } from '@rneui/themed'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
@@ -22,7 +22,10 @@ export function SearchField({ value, onChange }: Props): ReactElement {
       placeholderTextColor={colors.muted}
       value={value}
       onChangeText={onChange}
-      onFocus={() => setFocused(true)}
+      onFocus={() => {
+        setFocused(true)
+        prepareSearch()
+      }}
       onBlur={() => setFocused(false)}
       maxLength={LONGEST_QUERY}
       autoCapitalize="none"

@@ -3,20 +3,18 @@ import { brokenLimits, FAMILIES, findTemplate, minutesOf, ZONE_NAMES } from '@co
 import type { Day, SessionTemplate } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
 import { fittedName, minutesRange, templateSteps } from '@coach/engine/workout'
-import { useMemo, useRef, useState } from 'react'
+import { useRef, useState } from 'react'
 import type { ReactElement } from 'react'
 import type { ScrollView } from 'react-native'
 import {
-  Action,
-  BelowFold,
+  Button,
   Body,
   Grow,
   HeroCard,
   IconButton,
-  LinkRow,
-  NextFrame,
+  ListRow,
   Notice,
-  Panel,
+  Card,
   Row,
   Screen,
   SPORT_NAMES,
@@ -56,8 +54,8 @@ export function TemplateDetail({ template, minutes, date, onShow, onOpen }: Prop
   const { least, natural, most } = minutesRange(template, profile)
   const fits = minutes >= least && minutes <= most
   const shownMinutes = fits ? minutes : natural
-  const steps = useMemo(() => templateSteps(state, template, shownMinutes), [state, template, shownMinutes])
-  const pastLimits = useMemo(() => brokenLimits({ ...template, steps }, profile), [template, steps, profile])
+  const steps = templateSteps(state, template, shownMinutes)
+  const pastLimits = brokenLimits({ ...template, steps }, profile)
   const levelCount = FAMILIES.get(family)?.length ?? 1
   const run = template.followedBy ? findTemplate(template.followedBy) : undefined
 
@@ -80,7 +78,7 @@ export function TemplateDetail({ template, minutes, date, onShow, onOpen }: Prop
         onPress={toggleFavourite}
       />
       <Grow>
-        <Action icon="calendar-plus" title="Add to a day" disabled={!fits} onPress={() => setAdding(true)} />
+        <Button icon="calendar-plus" title="Add to a day" disabled={!fits} onPress={() => setAdding(true)} />
       </Grow>
     </Row>
   )
@@ -99,48 +97,42 @@ export function TemplateDetail({ template, minutes, date, onShow, onOpen }: Prop
           </Row>
         )}
       </HeroCard>
-      <Panel>
+      <Card>
         <Body>{template.purpose}</Body>
         <ProfileBars steps={steps} sport={sport} height={72} />
-        <NextFrame>
-          <ZoneTimes steps={steps} sport={sport} />
-          <EasierHarder template={template} onShow={onShow} />
-        </NextFrame>
-      </Panel>
-      <NextFrame>
-        <Panel>
-          <FitControl
-            template={template}
-            minutes={minutes}
-            onChange={(next) => onShow(template, next)}
-            onPick={showFromTop}
+        <ZoneTimes steps={steps} sport={sport} />
+        <EasierHarder template={template} onShow={onShow} />
+      </Card>
+      <Card>
+        <FitControl
+          template={template}
+          minutes={minutes}
+          onChange={(next) => onShow(template, next)}
+          onPick={showFromTop}
+        />
+      </Card>
+      {pastLimits.length > 0 && (
+        <Notice kind="warning" title="For you, this is outside the usual limits">
+          {pastLimits.join('\n')}
+        </Notice>
+      )}
+      <Card title="Steps">
+        <StepList steps={steps} sport={sport} />
+        <TargetNotes template={template} />
+      </Card>
+      {run && (
+        <Card flush title="Straight afterwards">
+          <ListRow
+            title={run.name}
+            detail={formatMinutes(minutesOf(run, profile))}
+            left={<SportIcon sport="run" />}
+            onPress={() => onOpen(run)}
           />
-        </Panel>
-        <BelowFold>
-          {pastLimits.length > 0 && (
-            <Notice kind="warning" title="For you, this is outside the usual limits">
-              {pastLimits.join('\n')}
-            </Notice>
-          )}
-          <Panel title="Steps">
-            <StepList steps={steps} sport={sport} />
-            <TargetNotes template={template} />
-          </Panel>
-          {run && (
-            <Panel flush title="Straight afterwards">
-              <LinkRow
-                title={run.name}
-                detail={formatMinutes(minutesOf(run, profile))}
-                left={<SportIcon sport="run" />}
-                onPress={() => onOpen(run)}
-              />
-            </Panel>
-          )}
-          <About template={template} withoutPurpose />
-          <Facts template={template} />
-          <Levels template={template} suited={suited} onShow={showFromTop} />
-        </BelowFold>
-      </NextFrame>
+        </Card>
+      )}
+      <About template={template} withoutPurpose />
+      <Facts template={template} />
+      <Levels template={template} suited={suited} onShow={showFromTop} />
       {isAdding && (
         <AddSheet template={template} minutes={minutes} date={date} onClose={() => setAdding(false)} />
       )}

@@ -1,7 +1,7 @@
 import { PHASE_NAMES } from '@coach/engine/records'
 import type { SessionTemplate, TemplatePhase } from '@coach/engine/records'
 import { capitalised } from '@coach/engine/units'
-import { unbroken } from '../../../components/unbroken'
+import { keepSetsTogether } from '../../../components/keepSetsTogether'
 
 export function phaseName(phase: TemplatePhase): string {
   return phase === 'return' ? 'Return from illness' : PHASE_NAMES[phase]
@@ -18,5 +18,5 @@ export function familyCount(count: number, areFavourites = false): string {
 /** What sets a level apart, for a list that has already named the family. */
 export function levelName({ name, familyName }: SessionTemplate): string {
   const own = name.slice(familyName.length).replace(/^:? /, '')
-  return unbroken(capitalised(own))
+  return keepSetsTogether(capitalised(own))
 }

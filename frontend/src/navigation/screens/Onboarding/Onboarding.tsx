@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { BackHandler, Keyboard, Platform } from 'react-native'
 import type { ScrollView } from 'react-native'
 import {
-  Action,
+  Button,
   Body,
   Caption,
   Figure,
@@ -13,7 +13,7 @@ import {
   Row,
   Screen,
   Stack,
-  useTrial,
+  useRefusalOf,
 } from '../../../components'
 import { deviceTimezone } from '../../../platform/timezone'
 import { useAccount, useWrite } from '../../../store/hooks'
@@ -27,7 +27,7 @@ const LAST = STEPS.length - 1
 
 export function Onboarding(): ReactElement | null {
   const write = useWrite()
-  const trial = useTrial()
+  const refusalOf = useRefusalOf()
   const { signOut } = useAccount()
   const scroller = useRef<ScrollView>(null)
   const { index, setIndex, answers, setAnswers } = useSetup()
@@ -51,8 +51,8 @@ export function Onboarding(): ReactElement | null {
 
   const next = () => {
     const { payload, problems: found } = readAnswers(answers, deviceTimezone())
-    const refusal = trial('onboarded', payload)
-    if (refusal) found[refusal.field ?? ''] ??= refusal.message
+    const refusal = refusalOf('onboarded', payload)
+    if (refusal && !found[refusal.field ?? '']) found[refusal.field ?? ''] = refusal.message
     const firstAtFault = Math.min(...Object.keys(found).map(stepOf))
     setProblems(firstAtFault <= index ? found : {})
     if (firstAtFault <= index) return setIndex(firstAtFault)
@@ -70,12 +70,12 @@ export function Onboarding(): ReactElement | null {
       {problem && index === LAST && <Notice kind="error">{problem}</Notice>}
       <Row>
         {index > 0 ? (
-          <Action kind="quiet" title="Back" onPress={() => setIndex(index - 1)} />
+          <Button kind="quiet" title="Back" onPress={() => setIndex(index - 1)} />
         ) : (
-          <Action kind="quiet" title="Sign out" onPress={signOut} />
+          <Button kind="quiet" title="Sign out" onPress={signOut} />
         )}
         <Grow>
-          <Action title={index === LAST ? 'Build my plan' : 'Continue'} onPress={next} />
+          <Button title={index === LAST ? 'Build my plan' : 'Continue'} onPress={next} />
         </Grow>
       </Row>
     </>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { Body, Caption, Grow, Icon, Panel, Row, Stack, Tag, Title } from '../../../components'
+import { Body, Caption, Grow, Icon, Card, Row, Stack, Tag, Title } from '../../../components'
 import { colors, space } from '../../../theme'
 import { PREMIUM_FEATURES } from './features'
 import type { PremiumFeature } from './features'
@@ -11,7 +11,7 @@ export function InlinePaywall({ feature }: { feature: PremiumFeature }): ReactEl
   const asked = PREMIUM_FEATURES[feature]
   const features = [asked, ...Object.values(PREMIUM_FEATURES).filter((other) => other !== asked)]
   return (
-    <Panel>
+    <Card>
       <Stack gap={space.lg} testID="paywall">
         <Stack gap={space.sm} style={styles.top}>
           <Tag kind="success" label="Premium" />
@@ -28,7 +28,7 @@ export function InlinePaywall({ feature }: { feature: PremiumFeature }): ReactEl
         ))}
         <Offers />
       </Stack>
-    </Panel>
+    </Card>
   )
 }
 

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { ActivityIndicator } from 'react-native'
-import { Action, Caption, Choices, Notice, Stack } from '../../../components'
+import { Button, Caption, Choices, Notice, Stack } from '../../../components'
 import { colors } from '../../../theme'
 import { buy, restore, useBillingActions, useOffers } from './useBilling'
 
@@ -36,8 +36,8 @@ export function Offers(): ReactElement {
         <Notice>Premium is not on sale on this server.</Notice>
       )}
       {note && <Notice kind={note.kind}>{note.text}</Notice>}
-      {offerId && <Action title="Start premium" busy={isBusy} onPress={() => run(() => buy(offerId))} />}
-      <Action kind="quiet" title="Restore purchase" disabled={isBusy} onPress={() => run(restore)} />
+      {offerId && <Button title="Start premium" busy={isBusy} onPress={() => run(() => buy(offerId))} />}
+      <Button kind="quiet" title="Restore purchase" disabled={isBusy} onPress={() => run(restore)} />
     </Stack>
   )
 }

@@ -2,7 +2,7 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native'
 import moment from 'moment'
 import { useCallback, useState } from 'react'
 import type { ReactElement } from 'react'
-import { Action, Body, Caption, Choices, Notice, Panel, Tag } from '../../../components'
+import { Button, Body, Caption, Choices, Notice, Card, Tag } from '../../../components'
 import { localBilling } from '../../../platform/billing'
 import { useAthlete, usePremium } from '../../../store/hooks'
 import { restore, useBillingActions, useOffers } from './useBilling'
@@ -36,7 +36,7 @@ export function SubscriptionCard(): ReactElement {
   useFocusEffect(useCallback(() => setNextOutcome(localBilling.nextOutcome), []))
 
   return (
-    <Panel
+    <Card
       title="Subscription"
       action={<Tag kind={isPremium ? 'success' : 'neutral'} label={isPremium ? 'Premium' : 'Free'} />}
     >
@@ -47,16 +47,16 @@ export function SubscriptionCard(): ReactElement {
       </Body>
       {note && <Notice kind={note.kind}>{note.text}</Notice>}
       {!isPremium && (
-        <Action title="See premium" onPress={() => navigation.navigate('Paywall', { feature: 'chat' })} />
+        <Button title="See premium" onPress={() => navigation.navigate('Paywall', { feature: 'chat' })} />
       )}
-      <Action kind="outline" title="Restore purchase" busy={isBusy} onPress={() => run(restore)} />
+      <Button kind="outline" title="Restore purchase" busy={isBusy} onPress={() => run(restore)} />
       {canSimulate && <Caption>This server takes test purchases: no money is charged.</Caption>}
       {canSimulate && isPremium && (
-        <Action kind="quiet" title="Simulate expiry" disabled={isBusy} onPress={() => run(expire)} />
+        <Button kind="quiet" title="Simulate expiry" disabled={isBusy} onPress={() => run(expire)} />
       )}
       {canSimulate && !isPremium && (
         <Choices label="The next test purchase" options={OUTCOMES} value={nextOutcome} onChange={simulate} />
       )}
-    </Panel>
+    </Card>
   )
 }

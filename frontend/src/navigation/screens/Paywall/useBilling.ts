@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react'
+import { useEffect, useState } from 'react'
 import { billing } from '../../../platform/billing'
 import type { BillingOffer } from '../../../platform/billingService'
 import { failureOf } from '../../../services/client'
@@ -14,12 +14,10 @@ interface Offers {
 export function useOffers(): Offers {
   const [offers, setOffers] = useState<BillingOffer[] | null>(null)
   const [error, setError] = useState<string | null>(null)
-  const reload = useCallback(() => {
-    setError(null)
-    billing.getOffers().then(setOffers, (failure) => setError(failureOf(failure).message))
-  }, [])
-  useEffect(reload, [reload])
-  return { offers, error, reload }
+  useEffect(() => {
+    if (error === null) billing.getOffers().then(setOffers, (failure) => setError(failureOf(failure).message))
+  }, [error])
+  return { offers, error, reload: () => setError(null) }
 }
 
 export interface BillingNote {

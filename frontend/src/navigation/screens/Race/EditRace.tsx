@@ -6,12 +6,12 @@ import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
 import {
-  Action,
+  Button,
   DiscardGuard,
   EmptyState,
-  LinkRow,
+  ListRow,
   Notice,
-  Panel,
+  Card,
   Screen,
   useLeaveFor,
   useToast,
@@ -59,8 +59,8 @@ function RaceForm({ state }: { state: OnboardedState }) {
   }
 
   return (
-    <Screen footer={<Action title="Save race" onPress={save} />}>
-      <Panel>
+    <Screen footer={<Button title="Save race" onPress={save} />}>
+      <Card>
         <RaceFields
           value={answers}
           units={profile.units}
@@ -70,21 +70,21 @@ function RaceForm({ state }: { state: OnboardedState }) {
             setFault(null)
           }}
         />
-      </Panel>
+      </Card>
       {!fault && after !== before && (
         <Notice>{`Your forecast goes from ${formatTime(before)} to ${formatTime(after)}.`}</Notice>
       )}
       {answers.raceDate !== goal.raceDate && (
         <Notice>Your coming weeks and the taper are planned again for the new date.</Notice>
       )}
-      <Panel flush>
-        <LinkRow
+      <Card flush>
+        <ListRow
           icon="swap-horizontal"
           title="Another distance, or off-season"
           detail="Starts a new goal"
           onPress={() => navigation.navigate('NewGoal')}
         />
-      </Panel>
+      </Card>
       <DiscardGuard when={Object.keys(edits).length > 0} />
     </Screen>
   )

@@ -1,7 +1,7 @@
 import { needsNewGoal } from '@coach/engine/planning'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { BelowFold, LinkRow, Panel, Screen, Tag } from '../../../components'
+import { ListRow, Card, Screen, Tag } from '../../../components'
 import { useAthlete, usePremium, useRefresh, useToday } from '../../../store/hooks'
 import { GoalPrompt } from '../Goal/GoalPrompt'
 import { AfterRacePanel } from './control/AfterRacePanel'
@@ -15,8 +15,8 @@ function RacePlanLink() {
   const navigation = useNavigation()
   const isPremium = usePremium()
   return (
-    <Panel flush>
-      <LinkRow
+    <Card flush>
+      <ListRow
         icon="map-marker-distance"
         title="Race plan"
         detail="Splits, fuelling and tactics"
@@ -27,7 +27,7 @@ function RacePlanLink() {
             : navigation.navigate('Paywall', { feature: 'racePlan' })
         }
       />
-    </Panel>
+    </Card>
   )
 }
 
@@ -49,11 +49,9 @@ export function Race(): ReactElement {
           <RacePlanLink />
         </>
       )}
-      <BelowFold>
-        {!isOver && <ForecastPanel state={state} />}
-        <ConsistencyPanel score={state.consistency} />
-        {!isOver && <HistoryPanel state={state} />}
-      </BelowFold>
+      {!isOver && <ForecastPanel state={state} />}
+      <ConsistencyPanel score={state.consistency} />
+      {!isOver && <HistoryPanel state={state} />}
     </Screen>
   )
 }

@@ -2,7 +2,7 @@ import { racePlan } from '@coach/engine/race'
 import type { OnboardedState } from '@coach/engine/records'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
-import { Body, Choices, Panel, Screen } from '../../../components'
+import { Body, Choices, Card, Screen } from '../../../components'
 import { useAthlete, usePremium } from '../../../store/hooks'
 import { InlinePaywall } from '../Paywall/InlinePaywall'
 import { Fuelling } from './plan/Fuelling'
@@ -27,9 +27,9 @@ function Plan({ state }: { state: OnboardedState }) {
       {part === 'fuelling' && <Fuelling plan={plan} />}
       {part === 'tactics' &&
         plan.tacticsByTopic.map(({ title, text }) => (
-          <Panel key={title} title={title}>
+          <Card key={title} title={title}>
             <Body>{text}</Body>
-          </Panel>
+          </Card>
         ))}
     </>
   )

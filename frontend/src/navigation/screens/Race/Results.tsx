@@ -6,13 +6,13 @@ import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
 import {
-  Action,
+  Button,
   Body,
   Caption,
   Confirm,
   EmptyState,
   Figure,
-  Panel,
+  Card,
   Screen,
   Stack,
   useToast,
@@ -49,20 +49,20 @@ export function Results(): ReactElement {
   }
 
   return (
-    <Screen footer={<Action icon="plus" title="Add a result" onPress={() => setOpen({ kind: 'add' })} />}>
-      <Panel>
+    <Screen footer={<Button icon="plus" title="Add a result" onPress={() => setOpen({ kind: 'add' })} />}>
+      <Card>
         <Stack gap={2}>
           <Caption bold>{`${DISTANCE_NAMES[state.goal.distance]} forecast`}</Caption>
           <Figure>{formatTime(predictedSec)}</Figure>
         </Stack>
         <Body>{describeBasis(state)}</Body>
-      </Panel>
+      </Card>
       {state.profile.sport === 'tri' && (
-        <Panel flush>
+        <Card flush>
           <ThresholdsRow />
-        </Panel>
+        </Card>
       )}
-      <Panel flush title={efforts.length > 0 ? 'Running results' : undefined}>
+      <Card flush title={efforts.length > 0 ? 'Running results' : undefined}>
         {efforts.length === 0 && (
           <EmptyState
             icon="medal-outline"
@@ -79,7 +79,7 @@ export function Results(): ReactElement {
             onPress={() => pick(effort)}
           />
         ))}
-      </Panel>
+      </Card>
       <Caption>
         Your newest result sets the forecast and your training paces. A later run that is faster improves the
         forecast, and an easy one never worsens it.

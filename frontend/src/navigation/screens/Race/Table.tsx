@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Body, Caption, LongList, Row } from '../../../components'
+import { Body, Caption, Row } from '../../../components'
 import { colors, space } from '../../../theme'
 
 export interface Column {
@@ -16,8 +16,6 @@ interface Props {
   rows: { cells: string[]; isMarked?: boolean }[]
 }
 
-const ROWS_IN_SIGHT = 10
-
 /** Words sit at the left and figures at the right. */
 export function Table({ label, columns, rows }: Props): ReactElement {
   const looks = columns.map(({ flex = 1, isText }) => [{ flex }, !isText && styles.figure])
@@ -30,17 +28,15 @@ export function Table({ label, columns, rows }: Props): ReactElement {
           </Caption>
         ))}
       </Row>
-      <LongList inSight={ROWS_IN_SIGHT}>
-        {rows.map(({ cells, isMarked }, row) => (
-          <Row key={row} role="row" style={[styles.row, isMarked && styles.marked]}>
-            {cells.map((cell, index) => (
-              <Body key={index} role="cell" bold={isMarked} style={[styles.cell, looks[index]]}>
-                {cell}
-              </Body>
-            ))}
-          </Row>
-        ))}
-      </LongList>
+      {rows.map(({ cells, isMarked }, row) => (
+        <Row key={row} role="row" style={[styles.row, isMarked && styles.marked]}>
+          {cells.map((cell, index) => (
+            <Body key={index} role="cell" bold={isMarked} style={[styles.cell, looks[index]]}>
+              {cell}
+            </Body>
+          ))}
+        </Row>
+      ))}
     </View>
   )
 }

@@ -5,17 +5,15 @@ import type { TimeReading } from '@coach/engine/race'
 import { isTriathlon } from '@coach/engine/records'
 import type { OnboardedState } from '@coach/engine/records'
 import { formatPace, formatTime } from '@coach/engine/units'
-import { useDeferredValue, useMemo } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import {
-  Action,
+  Button,
   Body,
   DiscardGuard,
   Field,
-  NextFrame,
   Notice,
-  Panel,
+  Card,
   Screen,
   useLeaveFor,
   useToast,
@@ -30,7 +28,6 @@ import type { Choice } from './editor/draft'
 import { PinnedLegsPanel } from './editor/PinnedLegsPanel'
 import { QuickPicks } from './editor/QuickPicks'
 import { useDraft } from './editor/useDraft'
-import { useSteadyCallback } from './editor/useSteadyCallback'
 import { OptionChips } from './OptionChips'
 import { TargetScale } from './TargetScale'
 import { useSaveTarget } from './useSaveTarget'
@@ -48,7 +45,7 @@ function Meaning({ state, shown }: { state: OnboardedState; shown: Choice | null
   const today = useToday()
   const preview = shown && previewTarget(state, shown, today)
   return (
-    <Panel title="What it means">
+    <Card title="What it means">
       {preview ? (
         <TargetPreview preview={preview} showsWarning={false} />
       ) : (
@@ -57,7 +54,7 @@ function Meaning({ state, shown }: { state: OnboardedState; shown: Choice | null
           day, likely is your fitness today, and stretch counts on your training going well.
         </Body>
       )}
-    </Panel>
+    </Card>
   )
 }
 
@@ -68,26 +65,22 @@ function Editor({ state }: { state: OnboardedState }) {
   const leave = useLeaveFor('Race')
   const { draft, edit, time, pins, misfit, choice, shown, isChanged, showsFaults, showFaults } =
     useDraft(state)
-  const suggestions = useMemo(() => suggestTargets(state, today), [state, today])
-  // The field and the figures answer a key first, and the picture follows.
-  const pictured = useDeferredValue(shown?.targetTimeSec ?? null)
+  const suggestions = suggestTargets(state, today)
   const { warning, verdict } =
     (choice && assessTarget(withTarget(state, choice), choice.targetTimeSec, today)) ?? {}
   const fault = showsFaults && !time.ok ? time : null
   const isTri = isTriathlon(state.goal.distance)
 
-  const save = useSteadyCallback(() => {
+  const save = () => {
     if (choice) return (!isChanged || saveTarget(choice)) && leave()
     showFaults()
     // The legs' fields may be scrolled out of view.
     if (time.ok) toast(misfit ?? 'A pinned leg needs a time.', { isError: true })
-  })
-  const saveTitle = warning ? 'Save anyway' : 'Save target'
-  const footer = useMemo(() => <Action title={saveTitle} onPress={save} />, [saveTitle, save])
+  }
 
   return (
-    <Screen footer={footer}>
-      <Panel>
+    <Screen footer={<Button title={warning ? 'Save anyway' : 'Save target'} onPress={save} />}>
+      <Card>
         <Field
           label={isTri ? 'Finish time' : 'Finish time or pace'}
           keypad="time"
@@ -113,20 +106,16 @@ function Editor({ state }: { state: OnboardedState }) {
           sec={shown?.targetTimeSec ?? (time.ok ? time.sec : null)}
           onPick={(sec) => edit({ time: fieldText(state, sec) })}
         />
-        <NextFrame>
-          <TargetScale state={state} today={today} targetSec={pictured} />
-        </NextFrame>
-      </Panel>
-      <NextFrame>
-        {isTri && (
-          <PinnedLegsPanel
-            {...{ state, pins, misfit, shown, showsFaults }}
-            texts={draft.pins}
-            onChange={(texts) => edit({ pins: texts })}
-          />
-        )}
-        <Meaning state={state} shown={shown} />
-      </NextFrame>
+        <TargetScale state={state} today={today} targetSec={shown?.targetTimeSec ?? null} />
+      </Card>
+      {isTri && (
+        <PinnedLegsPanel
+          {...{ state, pins, misfit, shown, showsFaults }}
+          texts={draft.pins}
+          onChange={(texts) => edit({ pins: texts })}
+        />
+      )}
+      <Meaning state={state} shown={shown} />
       <DiscardGuard when={isChanged} />
     </Screen>
   )

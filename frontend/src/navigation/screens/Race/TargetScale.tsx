@@ -2,12 +2,11 @@ import { allowanceOf, forecastFor, VERDICT_NAMES, verdictLimits } from '@coach/e
 import type { Prediction, VerdictLimits } from '@coach/engine/race'
 import type { Day, OnboardedState, Verdict } from '@coach/engine/records'
 import { formatTime } from '@coach/engine/units'
-import { memo, useMemo } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { TextStyle } from 'react-native'
 import { Caption, Row, useIsNarrow } from '../../../components'
-import { Circle, Line, Rect, Svg } from '../../../platform/svg'
+import { Circle, Line, Rect, Svg } from 'react-native-svg'
 import { colors, radius, space, ZONE_COLORS } from '../../../theme'
 
 const BANDS: [Verdict, string][] = [
@@ -50,8 +49,7 @@ function under(share: number): TextStyle {
   }
 }
 
-/** Everything that stays still while a target is typed. */
-const Track = memo(function Track({ axis }: { axis: Axis }) {
+function Track({ axis }: { axis: Axis }) {
   const { predictedSec, lowSec, highSec, likelySec, limits } = axis
   const at = (sec: number) => shareOf(axis, sec)
   const x = (sec: number) => percent(at(sec))
@@ -99,7 +97,7 @@ const Track = memo(function Track({ axis }: { axis: Axis }) {
       </Row>
     </>
   )
-})
+}
 
 /** The flag slides by the same share as its pin, and so never leaves the picture. */
 function Marker({ axis, sec }: { axis: Axis; sec: number }) {
@@ -125,7 +123,7 @@ interface Props {
 
 /** Where a target sits against the forecast's range, the likely time and the verdicts. Faster is to the left. */
 export function TargetScale({ state, today, targetSec }: Props): ReactElement {
-  const axis = useMemo(() => axisOf(state, today), [state, today])
+  const axis = axisOf(state, today)
   const summary = [
     targetSec !== null && `Target ${formatTime(targetSec)}`,
     `Forecast ${formatTime(axis.predictedSec)}, from ${formatTime(axis.lowSec)} to ${formatTime(axis.highSec)}`,
@@ -140,7 +138,7 @@ export function TargetScale({ state, today, targetSec }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  marker: { position: 'relative', flexDirection: 'row', zIndex: 1 },
+  marker: { flexDirection: 'row', zIndex: 1 },
   flag: {
     paddingHorizontal: space.sm,
     paddingVertical: 2,

@@ -16,13 +16,12 @@ export function useSaveTarget(): (change: Change) => boolean {
   const write = useWrite()
   const toast = useToast()
 
-  function save(change: Change): boolean {
+  const save = (change: Change, undo?: () => void) => {
     const result = write('targetChanged', { goalId: goal.id, ...change })
-    const undo = () =>
-      save({ targetTimeSec: goal.targetTimeSec, pinnedLegs: goal.pinnedLegs, source: 'undo' })
-    if (result.ok) toast(outcomeOf(change), change.source === 'undo' ? {} : { undo })
+    if (result.ok) toast(outcomeOf(change), { undo })
     else toast(result.message, { isError: true })
     return result.ok
   }
-  return save
+  const undo = () => save({ targetTimeSec: goal.targetTimeSec, pinnedLegs: goal.pinnedLegs, source: 'undo' })
+  return (change) => save(change, change.source === 'undo' ? undefined : undo)
 }

@@ -1,6 +1,6 @@
 import type { SessionTemplate } from '@coach/engine/records'
 import type { ReactElement } from 'react'
-import { Body, Caption, Panel, Stack } from '../../../components'
+import { Body, Caption, Card, Stack } from '../../../components'
 
 const TOPICS = {
   purpose: 'Purpose',
@@ -17,13 +17,13 @@ interface Props {
 
 export function About({ template, withoutPurpose }: Props): ReactElement {
   return (
-    <Panel title="About this session">
+    <Card title="About this session">
       {(Object.keys(TOPICS) as (keyof typeof TOPICS)[]).slice(withoutPurpose ? 1 : 0).map((topic) => (
         <Stack key={topic} gap={2}>
           <Caption bold>{TOPICS[topic]}</Caption>
           <Body>{template[topic]}</Body>
         </Stack>
       ))}
-    </Panel>
+    </Card>
   )
 }

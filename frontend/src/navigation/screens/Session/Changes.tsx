@@ -5,7 +5,7 @@ import { formatMinutes } from '@coach/engine/units'
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
-import { LinkRow, MoveMenu, Panel } from '../../../components'
+import { ListRow, MoveMenu, Card } from '../../../components'
 import { useAthlete, useToday } from '../../../store/hooks'
 import { SwapSheet } from './SwapSheet'
 import { useChange } from './useSession'
@@ -23,14 +23,14 @@ export function Changes({ session }: { session: PlannedSession }): ReactElement 
   if (isFinished(session) || session.origin === 'return' || session.reduction?.cause === 'return') return null
   if (session.isRace) {
     return goal.raceDate === date ? (
-      <Panel flush>
-        <LinkRow
+      <Card flush>
+        <ListRow
           icon="flag-checkered"
           title="Race plan"
           detail="Splits, fuelling, tactics and files for your watch"
           onPress={() => navigation.navigate('RacePlan')}
         />
-      </Panel>
+      </Card>
     ) : null
   }
 
@@ -43,16 +43,16 @@ export function Changes({ session }: { session: PlannedSession }): ReactElement 
       navigation.goBack()
   }
   return (
-    <Panel flush title="Change it">
+    <Card flush title="Change it">
       {canSwap && (
         <>
-          <LinkRow
+          <ListRow
             icon="timer-outline"
             title="I only have…"
             detail="Fit it to the minutes at hand"
             onPress={() => setOpen('fit')}
           />
-          <LinkRow
+          <ListRow
             icon="swap-horizontal"
             title="Swap"
             detail="Shorter, indoors, no equipment or another sport"
@@ -60,9 +60,9 @@ export function Changes({ session }: { session: PlannedSession }): ReactElement 
           />
         </>
       )}
-      <LinkRow icon="calendar-arrow-right" title="Move to" onPress={() => setOpen('move')} />
+      <ListRow icon="calendar-arrow-right" title="Move to" onPress={() => setOpen('move')} />
       {swappedFrom && (
-        <LinkRow
+        <ListRow
           icon="undo"
           title="Undo the swap"
           detail={`Back to ${before?.name ?? 'the session as planned'}, ${formatMinutes(swappedFrom.durationMin)}`}
@@ -70,7 +70,7 @@ export function Changes({ session }: { session: PlannedSession }): ReactElement 
         />
       )}
       {session.origin === 'athlete' && (
-        <LinkRow destructive icon="trash-can-outline" title="Remove from plan" onPress={remove} />
+        <ListRow destructive icon="trash-can-outline" title="Remove from plan" onPress={remove} />
       )}
       <MoveMenu session={session} visible={open === 'move'} onClose={close} />
       {canSwap && open === 'fit' && (
@@ -81,6 +81,6 @@ export function Changes({ session }: { session: PlannedSession }): ReactElement 
           onSwapped={close}
         />
       )}
-    </Panel>
+    </Card>
   )
 }

@@ -2,7 +2,7 @@ import type { PlannedSession } from '@coach/engine/records'
 import { lacksTestResult } from '@coach/engine/workout'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
-import { Action, Confirm, Grow, Row } from '../../../components'
+import { Button, Confirm, Grow, Row } from '../../../components'
 import { useAthlete } from '../../../store/hooks'
 import { MarkDone } from './MarkDone'
 import { useChange } from './useSession'
@@ -20,17 +20,17 @@ export function Finish({ session }: { session: PlannedSession }): ReactElement {
   }
 
   if (session.status === 'skipped')
-    return <Action kind="outline" icon="undo" title="Undo skip" onPress={reopen} />
+    return <Button kind="outline" icon="undo" title="Undo skip" onPress={reopen} />
   if (session.status === 'done') {
     return (
       <>
         {lacksTestResult(state, session) && (
           <>
-            <Action icon="check" title="Enter the result" onPress={() => setAsking('done')} />
+            <Button icon="check" title="Enter the result" onPress={() => setAsking('done')} />
             <MarkDone session={session} visible={asking === 'done'} onClose={close} />
           </>
         )}
-        <Action kind="outline" icon="undo" title="Mark as not done" onPress={() => setAsking('undo')} />
+        <Button kind="outline" icon="undo" title="Mark as not done" onPress={() => setAsking('undo')} />
         <Confirm
           destructive
           visible={asking === 'undo'}
@@ -47,14 +47,14 @@ export function Finish({ session }: { session: PlannedSession }): ReactElement {
   return (
     <Row>
       {isPlanned && (
-        <Action
+        <Button
           kind="outline"
           title="Skip"
           onPress={() => change('sessionSkipped', payload, 'Session skipped', reopen)}
         />
       )}
       <Grow>
-        <Action
+        <Button
           kind={isPlanned ? 'primary' : 'outline'}
           icon="check"
           title="Mark done"

@@ -5,7 +5,7 @@ import { unitName } from '@coach/engine/units'
 import { isEndurance, readDistance, readMinutes, readTest, testProtocolOf } from '@coach/engine/workout'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
-import { Action, Caption, Field, Notice, Sheet, useToast } from '../../../components'
+import { Button, Caption, Field, Notice, Sheet, useToast } from '../../../components'
 import { useAthlete, useWrite } from '../../../store/hooks'
 import { FinishTime, raceMetresOf, readFinish } from './FinishTime'
 import { RpePicker } from './RpePicker'
@@ -68,7 +68,7 @@ export function MarkDone({ session, visible, onClose }: Props): ReactElement {
   const footer = (
     <>
       {refusal && <Notice kind="error">{refusal}</Notice>}
-      <Action title="Save" onPress={save} />
+      <Button title="Save" onPress={save} />
     </>
   )
   return (

@@ -1,7 +1,7 @@
 import { activityOf } from '@coach/engine/records'
 import type { PlannedSession } from '@coach/engine/records'
 import type { ReactElement } from 'react'
-import { Panel, Tag } from '../../../components'
+import { Card, Tag } from '../../../components'
 import { AnalysisText } from '../../../components/AnalysisText'
 import { useAthlete } from '../../../store/hooks'
 
@@ -11,8 +11,8 @@ export function Outcome({ session }: { session: PlannedSession }): ReactElement 
   const activity = activityOf(state, session)
   const analysis = state.analyses.find(({ activityId }) => activityId === activity?.id)
   return (
-    <Panel title="How it went" action={<Tag kind="success" label="Done" />}>
+    <Card title="How it went" action={<Tag kind="success" label="Done" />}>
       {analysis && <AnalysisText analysis={analysis} />}
-    </Panel>
+    </Card>
   )
 }

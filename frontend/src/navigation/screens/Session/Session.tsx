@@ -2,17 +2,7 @@ import { formatDay } from '@coach/engine/calendar'
 import { findTemplate } from '@coach/engine/library'
 import type { StaticScreenProps } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import {
-  BelowFold,
-  Body,
-  HeroCard,
-  NextFrame,
-  Notice,
-  Panel,
-  Screen,
-  SessionRow,
-  SPORT_NAMES,
-} from '../../../components'
+import { Body, HeroCard, Notice, Card, Screen, SessionRow, SPORT_NAMES } from '../../../components'
 import { SendToWatch } from '../../../components/SendToWatch'
 import { useAthlete, useToday } from '../../../store/hooks'
 import { About } from './About'
@@ -55,23 +45,19 @@ export function Session({ route }: StaticScreenProps<{ sessionId: string }>): Re
         </Notice>
       )}
       {session.why && !(isRace && status === 'done') ? (
-        <Panel title="Why it’s here">
+        <Card title="Why it’s here">
           <Body>{session.why}</Body>
-        </Panel>
+        </Card>
       ) : null}
-      <NextFrame>
-        <Steps session={session} template={template} />
-        <BelowFold>
-          {otherHalf ? (
-            <Panel flush title="The other half of this brick">
-              <SessionRow session={otherHalf} />
-            </Panel>
-          ) : null}
-          {status === 'planned' && !isRace && <SendToWatch session={session} />}
-          <Changes session={session} />
-          {template && <About template={template} />}
-        </BelowFold>
-      </NextFrame>
+      <Steps session={session} template={template} />
+      {otherHalf ? (
+        <Card flush title="The other half of this brick">
+          <SessionRow session={otherHalf} />
+        </Card>
+      ) : null}
+      {status === 'planned' && !isRace && <SendToWatch session={session} />}
+      <Changes session={session} />
+      {template && <About template={template} />}
     </Screen>
   )
 }

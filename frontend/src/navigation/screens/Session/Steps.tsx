@@ -1,8 +1,7 @@
 import type { PlannedSession, SessionTemplate } from '@coach/engine/records'
 import { fitNoteOf, sessionSteps } from '@coach/engine/workout'
-import { useMemo } from 'react'
 import type { ReactElement } from 'react'
-import { Caption, Panel } from '../../../components'
+import { Caption, Card } from '../../../components'
 import { ProfileBars } from '../../../components/ProfileBars'
 import { StepList } from '../../../components/StepList'
 import { TargetNotes } from '../../../components/TargetNotes'
@@ -15,15 +14,15 @@ interface Props {
 
 export function Steps({ session, template }: Props): ReactElement {
   const state = useAthlete()
-  const steps = useMemo(() => sessionSteps(state, session), [state, session])
+  const steps = sessionSteps(state, session)
   const open = session.status === 'planned' ? template : undefined
   const fitNote = open && fitNoteOf(state, session, open)
   return (
-    <Panel title="Steps">
+    <Card title="Steps">
       <ProfileBars steps={steps} sport={session.sport} />
       {fitNote && <Caption>{fitNote}</Caption>}
       <StepList steps={steps} sport={session.sport} />
       {open && <TargetNotes template={open} />}
-    </Panel>
+    </Card>
   )
 }

@@ -7,7 +7,7 @@ import { formatMinutes } from '@coach/engine/units'
 import { fitSteps, fittedName } from '@coach/engine/workout'
 import { useNavigation } from '@react-navigation/native'
 import type { StaticScreenProps } from '@react-navigation/native'
-import { useMemo, useState } from 'react'
+import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import {
@@ -15,15 +15,13 @@ import {
   Caption,
   Choices,
   EmptyState,
-  LinkRow,
-  LongList,
-  NextFrame,
-  Panel,
+  ListRow,
+  Card,
   Row,
   Screen,
   SportIcon,
   Tag,
-  unbroken,
+  keepSetsTogether,
   ZoneTag,
 } from '../../../components'
 import { ProfileBars } from '../../../components/ProfileBars'
@@ -41,14 +39,13 @@ const WISH_NAMES: Record<SwapWish, string> = {
   otherSport: 'Another sport',
 }
 const WISHES = SWAP_WISHES.map((value) => ({ value, label: WISH_NAMES[value] }))
-const ROWS_IN_SIGHT = 6
 
 function AlternativeRow({ alternative, onPress }: { alternative: Alternative; onPress: () => void }) {
   const { profile } = useAthlete()
   const { template, minutes, missing } = alternative
-  const steps = useMemo(() => fitSteps(template, profile, minutes), [template, profile, minutes])
+  const steps = fitSteps(template, profile, minutes)
   return (
-    <LinkRow
+    <ListRow
       title={fittedName(template, profile, minutes)}
       left={<SportIcon sport={template.sport} />}
       onPress={onPress}
@@ -63,7 +60,7 @@ function AlternativeRow({ alternative, onPress }: { alternative: Alternative; on
       <View style={styles.bars}>
         <ProfileBars decorative steps={steps} sport={template.sport} height={24} />
       </View>
-    </LinkRow>
+    </ListRow>
   )
 }
 
@@ -85,15 +82,13 @@ function Alternatives({ session, wish, onChoose }: ListProps) {
     )
   }
   return (
-    <Panel flush>
-      <LongList inSight={ROWS_IN_SIGHT}>
-        {alternatives.map((alternative, index) => (
-          <View key={alternative.template.id} style={index > 0 && styles.divided}>
-            <AlternativeRow alternative={alternative} onPress={() => onChoose(alternative)} />
-          </View>
-        ))}
-      </LongList>
-    </Panel>
+    <Card flush>
+      {alternatives.map((alternative, index) => (
+        <View key={alternative.template.id} style={index > 0 && styles.divided}>
+          <AlternativeRow alternative={alternative} onPress={() => onChoose(alternative)} />
+        </View>
+      ))}
+    </Card>
   )
 }
 
@@ -112,12 +107,10 @@ export function Swap({ route }: StaticScreenProps<{ sessionId: string }>): React
   return (
     <Screen>
       <Body tone="muted">
-        {`In place of ${unbroken(session.name)}, ${formatMinutes(session.durationMin)} on ${formatDay(session.date)}.`}
+        {`In place of ${keepSetsTogether(session.name)}, ${formatMinutes(session.durationMin)} on ${formatDay(session.date)}.`}
       </Body>
       <Choices label="What you need" hideLabel options={WISHES} value={wish} onChange={setWish} />
-      <NextFrame>
-        <Alternatives session={session} wish={wish} onChoose={setChosen} />
-      </NextFrame>
+      <Alternatives session={session} wish={wish} onChoose={setChosen} />
       {chosen && (
         <SwapSheet
           session={session}

@@ -3,9 +3,9 @@ import { EQUIPMENT_NAMES } from '@coach/engine/records'
 import type { PlannedSession, SessionTemplate } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
 import { fittedName, minutesRange, templateSteps } from '@coach/engine/workout'
-import { useMemo, useState } from 'react'
+import { useState } from 'react'
 import type { ReactElement } from 'react'
-import { Action, Body, Caption, Notice, Sheet, useTrial } from '../../../components'
+import { Button, Body, Caption, Notice, Sheet, useRefusalOf } from '../../../components'
 import { FitControl } from '../../../components/FitControl'
 import { ProfileBars } from '../../../components/ProfileBars'
 import { StepList } from '../../../components/StepList'
@@ -28,7 +28,7 @@ interface Props {
 export function SwapSheet({ session, first, onClose, onSwapped }: Props): ReactElement {
   const state = useAthlete()
   const clock = useClock()
-  const trial = useTrial()
+  const refusalOf = useRefusalOf()
   const change = useChange()
   const [{ template, minutes }, setChoice] = useState(first)
 
@@ -36,21 +36,13 @@ export function SwapSheet({ session, first, onClose, onSwapped }: Props): ReactE
   const { least, most } = minutesRange(template, state.profile)
   const isOwn = template.id === session.prescribed.templateId
   const isUnchanged = isOwn && minutes === session.prescribed.durationMin
-  const payload = useMemo(
-    () => ({ sessionId, templateId: template.id, durationMin: minutes }),
-    [sessionId, template, minutes],
-  )
+  const payload = { sessionId, templateId: template.id, durationMin: minutes }
   // While it doesn't fit, the nearest length that does stays on show, so the sheet holds still under the thumb.
   const shownMinutes = Math.min(most, Math.max(least, minutes))
-  const steps = useMemo(() => templateSteps(state, template, shownMinutes), [state, template, shownMinutes])
+  const steps = templateSteps(state, template, shownMinutes)
   const isChange = shownMinutes === minutes && !isUnchanged
-  const { refusal, warnings } = useMemo(
-    () => ({
-      refusal: isChange ? trial('sessionSwapped', payload) : null,
-      warnings: isChange ? limitsBrokenBy(state, clock, 'sessionSwapped', payload) : [],
-    }),
-    [isChange, state, clock, payload, trial],
-  )
+  const refusal = isChange ? refusalOf('sessionSwapped', payload) : null
+  const warnings = isChange ? limitsBrokenBy(state, clock, 'sessionSwapped', payload) : []
   const name = fittedName(template, state.profile, shownMinutes)
 
   const swap = () => {
@@ -67,7 +59,7 @@ export function SwapSheet({ session, first, onClose, onSwapped }: Props): ReactE
           {warnings.join('\n')}
         </Notice>
       )}
-      <Action
+      <Button
         title={warnings.length > 0 ? `${title} anyway` : title}
         disabled={!isChange || refusal !== null}
         onPress={swap}

@@ -1,6 +1,6 @@
 import type { Payload } from '@coach/engine/records'
 import type { ReactElement } from 'react'
-import { Choices, Notice, Panel, useToast } from '../../../components'
+import { Choices, Notice, Card, useToast } from '../../../components'
 import { deviceTimezone } from '../../../platform/timezone'
 import { useAthlete, useWrite } from '../../../store/hooks'
 import { POOL_OPTIONS } from '../Onboarding/fields/options'
@@ -20,7 +20,7 @@ export function DisplayPanel(): ReactElement {
     if (!result.ok) toast(result.message, { isError: true })
   }
   return (
-    <Panel title="Units">
+    <Card title="Units">
       <Choices
         label="Distance and pace"
         options={UNITS}
@@ -38,6 +38,6 @@ export function DisplayPanel(): ReactElement {
           Your days follow {profile.timezone}. This device is set to {timezone}.
         </Notice>
       )}
-    </Panel>
+    </Card>
   )
 }

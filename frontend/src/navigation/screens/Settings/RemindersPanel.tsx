@@ -1,6 +1,6 @@
 import { Fragment, useState } from 'react'
 import type { ReactElement } from 'react'
-import { Caption, Notice, Panel, Select, Toggle } from '../../../components'
+import { Caption, Notice, Card, Select, Toggle } from '../../../components'
 import { pushService } from '../../../services/push'
 import { useRuntime, useStoreSelector } from '../../../store/context'
 import { remindersChanged } from '../../../store/slices/preferences'
@@ -28,7 +28,7 @@ export function RemindersPanel(): ReactElement {
   }
 
   return (
-    <Panel title="Reminders">
+    <Card title="Reminders">
       {REMINDERS.map(({ kind, label, timeLabel, usualHour }) => (
         <Fragment key={kind}>
           <Toggle
@@ -52,6 +52,6 @@ export function RemindersPanel(): ReactElement {
         </Notice>
       )}
       <Caption>Reminders show inside the app, while it is open.</Caption>
-    </Panel>
+    </Card>
   )
 }

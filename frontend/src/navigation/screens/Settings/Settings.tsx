@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { BelowFold, Caption, LinkRow, Panel, Screen } from '../../../components'
+import { Caption, ListRow, Card, Screen } from '../../../components'
 import { useAthlete, useToday } from '../../../store/hooks'
 import { goalLine } from '../Goal/goalLine'
 import { SubscriptionCard } from '../Paywall/SubscriptionCard'
@@ -16,38 +16,36 @@ export function Settings(): ReactElement {
   const goalNow = goalLine(goal, useToday())
   return (
     <Screen>
-      <Panel flush>
-        <LinkRow
+      <Card flush>
+        <ListRow
           icon="heart-pulse"
           title="Health"
           detail="Sickness, injury and cycle"
           onPress={() => navigate('Health')}
         />
-        <LinkRow
+        <ListRow
           icon="history"
           title="Activities"
           detail="Past training and file imports"
           onPress={() => navigate('Activities')}
         />
-        <LinkRow
+        <ListRow
           icon="flag-checkered"
           title="New goal"
           detail={goalNow ? `Now: ${goalNow}` : 'Choose what to train for next'}
           onPress={() => navigate('NewGoal')}
         />
-      </Panel>
+      </Card>
       <TrainingPanel />
-      <BelowFold>
-        <DisplayPanel />
-        <RemindersPanel />
-        <ConnectionsPanel />
-        <SubscriptionCard />
-        <AccountPanel />
-        <Caption>
-          This coach does not replace medical, sports-medical or physiotherapy advice. You train at your own
-          responsibility.
-        </Caption>
-      </BelowFold>
+      <DisplayPanel />
+      <RemindersPanel />
+      <ConnectionsPanel />
+      <SubscriptionCard />
+      <AccountPanel />
+      <Caption>
+        This coach does not replace medical, sports-medical or physiotherapy advice. You train at your own
+        responsibility.
+      </Caption>
     </Screen>
   )
 }

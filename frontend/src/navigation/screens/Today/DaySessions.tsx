@@ -3,7 +3,7 @@ import { isFinished } from '@coach/engine/records'
 import type { Day } from '@coach/engine/records'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { Action, Body, Panel, Row, SessionRow, Tag } from '../../../components'
+import { Button, Body, Card, Row, SessionRow, Tag } from '../../../components'
 import { useAthlete, useToday } from '../../../store/hooks'
 import { space } from '../../../theme'
 import { ExtraActivities } from '../Week/ExtraActivities'
@@ -19,7 +19,7 @@ export function DaySessions({ day }: { day: Day }): ReactElement {
   const isAllFinished = sessions.length > 0 && sessions.every(isFinished)
   const tag = isOff ? 'Day off' : marks.has('travelDays', day) && 'Travel'
   return (
-    <Panel
+    <Card
       flush
       title={day === today ? 'Today’s training' : formatDay(day)}
       action={tag && <Tag kind="warning" label={tag} />}
@@ -35,7 +35,7 @@ export function DaySessions({ day }: { day: Day }): ReactElement {
       <ExtraActivities day={day} />
       <Row wrap spread style={styles.actions}>
         {day >= today && (isOff || !isAllFinished) && (
-          <Action
+          <Button
             kind="outline"
             compact
             icon={isOff ? 'undo' : 'sleep'}
@@ -44,10 +44,10 @@ export function DaySessions({ day }: { day: Day }): ReactElement {
           />
         )}
         {day >= today && !isOff && (
-          <Action kind="quiet" compact icon="plus" title="Add session" onPress={() => addSession(day)} />
+          <Button kind="quiet" compact icon="plus" title="Add session" onPress={() => addSession(day)} />
         )}
       </Row>
-    </Panel>
+    </Card>
   )
 }
 

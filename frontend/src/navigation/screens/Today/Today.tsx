@@ -1,7 +1,7 @@
 import { mondayOf, sevenDaysFrom } from '@coach/engine/calendar'
 import { needsNewGoal, weekDays } from '@coach/engine/planning'
 import type { ReactElement } from 'react'
-import { Action, DayStrip, Screen } from '../../../components'
+import { Button, DayStrip, Screen } from '../../../components'
 import { useAthlete, useRefresh, useSelectedDay, useToday } from '../../../store/hooks'
 import { GoalPrompt } from '../Goal/GoalPrompt'
 import { CheckinCard } from '../Health/CheckinCard'
@@ -21,7 +21,7 @@ export function Today(): ReactElement {
     <Screen onRefresh={refresh}>
       <DayStrip days={days} selected={day} onSelect={select} />
       {!days.includes(today) && (
-        <Action kind="quiet" icon="arrow-u-left-top" title="Back to today" onPress={() => select(today)} />
+        <Button kind="quiet" icon="arrow-u-left-top" title="Back to today" onPress={() => select(today)} />
       )}
       <ReconnectBanner />
       <HealthBanner />

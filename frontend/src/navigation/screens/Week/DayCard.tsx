@@ -27,7 +27,7 @@ export function DayCard({ day, drag, isClosed, isOutline, onOptions, onMove }: P
   const state = useAthlete()
   const today = useToday()
   const marks = useDayMarks()
-  const { controls, dragged, over } = drag
+  const { dragged, over, setDayView } = drag
   const sessions = state.sessions.filter(({ date }) => date === day)
   const [planned, done] = [plannedMinutes(sessions, [day]), doneMinutes(state, [day])]
   const isSource = dragged?.date === day
@@ -35,7 +35,7 @@ export function DayCard({ day, drag, isClosed, isOutline, onOptions, onMove }: P
   const plannedText = planned > 0 ? formatMinutes(planned) : sessions.length === 0 && restText
   return (
     <View
-      ref={(view) => controls.setDayView(day, view)}
+      ref={(view) => setDayView(day, view)}
       collapsable={false}
       role="group"
       aria-label={formatDay(day)}
@@ -64,13 +64,7 @@ export function DayCard({ day, drag, isClosed, isOutline, onOptions, onMove }: P
       </Row>
       {sessions.map((session) =>
         session.status === 'planned' && !session.isRace ? (
-          <MovableSession
-            key={session.id}
-            session={session}
-            controls={controls}
-            isLifted={dragged?.id === session.id}
-            onMenu={() => onMove(session)}
-          />
+          <MovableSession key={session.id} session={session} drag={drag} onMenu={() => onMove(session)} />
         ) : (
           <SessionRow key={session.id} session={session} />
         ),

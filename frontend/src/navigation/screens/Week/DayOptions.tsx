@@ -2,7 +2,7 @@ import { formatDay } from '@coach/engine/calendar'
 import type { Day } from '@coach/engine/records'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { LinkRow, Sheet } from '../../../components'
+import { ListRow, Sheet } from '../../../components'
 import { space } from '../../../theme'
 import { useAddSession } from './useAddSession'
 import { useDayMarks } from './useDayMarks'
@@ -19,14 +19,14 @@ export function DayOptions({ day, onClose }: { day: Day; onClose: () => void }):
     <Sheet visible title={formatDay(day)} onClose={onClose}>
       <View style={styles.rows}>
         {!isOff && (
-          <LinkRow
+          <ListRow
             icon="plus"
             title="Add a session"
             detail="Pick one from the library."
             onPress={closing(() => addSession(day))}
           />
         )}
-        <LinkRow
+        <ListRow
           icon="sleep"
           right={false}
           title={isOff ? 'Undo day off' : 'Day off'}
@@ -37,7 +37,7 @@ export function DayOptions({ day, onClose }: { day: Day; onClose: () => void }):
           }
           onPress={closing(() => marks.set('daysOff', day, !isOff))}
         />
-        <LinkRow
+        <ListRow
           icon="airplane"
           right={false}
           title={isTravel ? 'Undo travel day' : 'Travel day'}

@@ -3,7 +3,7 @@ import type { Day } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { LinkRow, SPORT_NAMES, SportIcon } from '../../../components'
+import { ListRow, SPORT_NAMES, SportIcon } from '../../../components'
 import { useAthlete } from '../../../store/hooks'
 
 /** Training on a day that no planned session accounts for. */
@@ -16,7 +16,7 @@ export function ExtraActivities({ day }: { day: Day }): ReactElement {
   return (
     <>
       {extras.map((activity) => (
-        <LinkRow
+        <ListRow
           key={activity.id}
           left={<SportIcon sport={activity.sport} />}
           title={SPORT_NAMES[activity.sport]}

@@ -4,7 +4,7 @@ import type { Day, PlanWeek } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Caption, LinkRow, Panel, Stack } from '../../../components'
+import { Caption, ListRow, Card, Stack } from '../../../components'
 import { PHASE_COLORS, radius, space } from '../../../theme'
 import { stretchesOf } from './weekFacts'
 
@@ -17,7 +17,7 @@ export function Outline({ weeks, onShow }: Props): ReactElement {
   const largest = Math.max(1, ...weeks.map(({ plannedMinutes }) => plannedMinutes))
   const hasDeloads = weeks.some(({ isDeload }) => isDeload)
   return (
-    <Panel flush title="Outline to race day">
+    <Card flush title="Outline to race day">
       <Stack gap={space.sm} style={styles.chart}>
         <View
           accessible
@@ -39,7 +39,7 @@ export function Outline({ weeks, onShow }: Props): ReactElement {
         <Caption>{`One bar a week, up to ${formatMinutes(largest)}.${hasDeloads ? ' Pale bars are lighter weeks for recovery.' : ''}`}</Caption>
       </Stack>
       {stretchesOf(weeks).map(({ phase, weekStart, weeks: count }) => (
-        <LinkRow
+        <ListRow
           key={weekStart}
           left={<View style={[styles.dot, { backgroundColor: PHASE_COLORS[phase] }]} />}
           title={PHASE_NAMES[phase]}
@@ -47,7 +47,7 @@ export function Outline({ weeks, onShow }: Props): ReactElement {
           onPress={() => onShow(weekStart)}
         />
       ))}
-    </Panel>
+    </Card>
   )
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { Action, Caption, Stack, useToast } from '../../../components'
+import { Button, Caption, Stack, useToast } from '../../../components'
 import { useWrite } from '../../../store/hooks'
 import { space } from '../../../theme'
 
@@ -13,7 +13,7 @@ export function Recalculate(): ReactElement {
   }
   return (
     <Stack gap={space.xs}>
-      <Action kind="outline" icon="refresh" title="Recalculate" onPress={recalculate} />
+      <Button kind="outline" icon="refresh" title="Recalculate" onPress={recalculate} />
       <Caption style={styles.note}>
         Plans the open sessions again. What you moved, swapped or added stays.
       </Caption>

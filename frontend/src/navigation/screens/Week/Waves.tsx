@@ -4,7 +4,7 @@ import type { PlanWeek } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Caption, Grow, Panel, Row } from '../../../components'
+import { Caption, Grow, Card, Row } from '../../../components'
 import { useAthlete } from '../../../store/hooks'
 import { colors, radius, space } from '../../../theme'
 import { waveName } from './weekFacts'
@@ -13,7 +13,7 @@ export function Waves({ weeks }: { weeks: PlanWeek[] }): ReactElement {
   const { goal } = useAthlete()
   const largest = Math.max(1, ...weeks.map(({ plannedMinutes }) => plannedMinutes))
   return (
-    <Panel title="Off-season waves">
+    <Card title="Off-season waves">
       <Caption>{`Two weeks build and one is easy. Your distance stays: ${DISTANCE_NAMES[goal.distance]}.`}</Caption>
       <View role="list" aria-label="Off-season waves" style={styles.list}>
         {weeks.map((week) => (
@@ -35,7 +35,7 @@ export function Waves({ weeks }: { weeks: PlanWeek[] }): ReactElement {
           </Row>
         ))}
       </View>
-    </Panel>
+    </Card>
   )
 }
 

@@ -1,15 +1,16 @@
 import { addDays, mondayOf, sevenDaysFrom } from '@coach/engine/calendar'
 import { needsNewGoal, weekDays } from '@coach/engine/planning'
 import type { Day } from '@coach/engine/records'
-import { useMemo, useState } from 'react'
+import { useState } from 'react'
 import type { ReactElement } from 'react'
-import { BelowFold, Notice, Screen, useNextFrame } from '../../../components'
+import type { ScrollView } from 'react-native'
+import { useAnimatedRef } from 'react-native-reanimated'
+import { Notice, Screen } from '../../../components'
 import { SendToWatch } from '../../../components/SendToWatch'
 import { useAthlete, useRefresh, useToday } from '../../../store/hooks'
 import { GoalPrompt } from '../Goal/GoalPrompt'
 import { Outline } from './Outline'
 import { Recalculate } from './Recalculate'
-import { useDayDrag } from './useDayDrag'
 import { Waves } from './Waves'
 import { WeekDays } from './WeekDays'
 import { WeekSummary } from './WeekSummary'
@@ -18,8 +19,7 @@ export function Week(): ReactElement {
   const state = useAthlete()
   const today = useToday()
   const refresh = useRefresh()
-  const drag = useDayDrag()
-  const { scrollRef, onScroll } = drag.controls
+  const scrollRef = useAnimatedRef<ScrollView>()
   // A new week or a new goal brings the screen back to the present.
   const thisMonday = mondayOf(today)
   const period = `${thisMonday} ${state.goal.id}`
@@ -27,12 +27,9 @@ export function Week(): ReactElement {
   const monday = chosen?.period === period ? chosen.monday : thisMonday
 
   const first = monday === thisMonday ? (weekDays(state, today)[0] ?? monday) : monday
-  const days = useMemo(() => sevenDaysFrom(first), [first])
-  // The summary answers the pager first, and the days follow.
-  const listedFirst = useNextFrame(first)
-  const listedDays = useMemo(() => sevenDaysFrom(listedFirst), [listedFirst])
-  const isOutline = state.weeks.some((week) => week.weekStart === mondayOf(listedFirst) && week.isOutline)
-  const isOpen = !isOutline && addDays(listedFirst, 6) >= today
+  const days = sevenDaysFrom(first)
+  const isOutline = state.weeks.some((week) => week.weekStart === monday && week.isOutline)
+  const isOpen = !isOutline && addDays(first, 6) >= today
   const coming = state.weeks.filter(({ weekStart }) => weekStart >= thisMonday)
   const isRaceOver = needsNewGoal(state, today)
 
@@ -41,7 +38,7 @@ export function Week(): ReactElement {
     scrollRef.current?.scrollTo({ y: 0 })
   }
   return (
-    <Screen onRefresh={refresh} scrollRef={scrollRef} onScroll={onScroll}>
+    <Screen onRefresh={refresh} scrollRef={scrollRef}>
       {isRaceOver && <GoalPrompt />}
       <WeekSummary first={first} days={days} onShow={show} />
       {isOutline && (
@@ -49,16 +46,14 @@ export function Week(): ReactElement {
           This week gets its sessions the week before. You can already mark days off and travel.
         </Notice>
       )}
-      <WeekDays days={listedDays} drag={drag} isOutline={isOutline} />
-      <BelowFold>
-        {isOpen && <Recalculate />}
-        {isOpen && <SendToWatch weekFrom={listedFirst} />}
-        {state.goal.type === 'offseason' ? (
-          <Waves weeks={coming} />
-        ) : (
-          !isRaceOver && <Outline weeks={coming} onShow={show} />
-        )}
-      </BelowFold>
+      <WeekDays days={days} scrollRef={scrollRef} isOutline={isOutline} />
+      {isOpen && <Recalculate />}
+      {isOpen && <SendToWatch weekFrom={first} />}
+      {state.goal.type === 'offseason' ? (
+        <Waves weeks={coming} />
+      ) : (
+        !isRaceOver && <Outline weeks={coming} onShow={show} />
+      )}
     </Screen>
   )
 }

@@ -1,52 +1,47 @@
 import type { Day, PlannedSession } from '@coach/engine/records'
-import { useMemo, useState } from 'react'
+import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { Caption, LongList, MoveMenu, Stack, useTrial } from '../../../components'
+import type { ScrollView } from 'react-native'
+import type { AnimatedRef } from 'react-native-reanimated'
+import { Caption, MoveMenu, Stack, useRefusalOf } from '../../../components'
 import { useAthlete } from '../../../store/hooks'
 import { space } from '../../../theme'
 import { DayCard } from './DayCard'
 import { DayOptions } from './DayOptions'
-import type { DayDrag } from './useDayDrag'
-
-const DAYS_IN_SIGHT = 3
+import { useDayDrag } from './useDayDrag'
 
 interface Props {
   days: Day[]
-  drag: DayDrag
+  scrollRef: AnimatedRef<ScrollView>
   isOutline: boolean
 }
 
-export function WeekDays({ days, drag, isOutline }: Props): ReactElement {
-  const trial = useTrial()
+export function WeekDays({ days, scrollRef, isOutline }: Props): ReactElement {
+  const refusalOf = useRefusalOf()
   const [optionsDay, setOptionsDay] = useState<Day | null>(null)
   const [moving, setMoving] = useState<PlannedSession | null>(null)
   const hasOpenSessions = useAthlete().sessions.some(
     ({ date, status }) => status === 'planned' && days.includes(date),
   )
+  const drag = useDayDrag(scrollRef)
   const { dragged } = drag
-  const closedDays = useMemo(
-    () =>
-      days.filter(
-        (date) => dragged && date !== dragged.date && trial('sessionMoved', { sessionId: dragged.id, date }),
-      ),
-    [days, dragged, trial],
+  const closedDays = days.filter(
+    (date) => dragged && date !== dragged.date && refusalOf('sessionMoved', { sessionId: dragged.id, date }),
   )
   return (
     <Stack gap={space.sm} style={styles.aboveOtherCards}>
-      <LongList key={days[0]} inSight={DAYS_IN_SIGHT}>
-        {days.map((day) => (
-          <DayCard
-            key={day}
-            day={day}
-            drag={drag}
-            isClosed={closedDays.includes(day)}
-            isOutline={isOutline}
-            onOptions={() => setOptionsDay(day)}
-            onMove={setMoving}
-          />
-        ))}
-      </LongList>
+      {days.map((day) => (
+        <DayCard
+          key={day}
+          day={day}
+          drag={drag}
+          isClosed={closedDays.includes(day)}
+          isOutline={isOutline}
+          onOptions={() => setOptionsDay(day)}
+          onMove={setMoving}
+        />
+      ))}
       {hasOpenSessions && (
         <Caption style={styles.hint}>
           Drag a session by its handle, or tap the handle to choose a day.

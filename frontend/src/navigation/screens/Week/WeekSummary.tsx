@@ -6,13 +6,13 @@ import { formatMinutes } from '@coach/engine/units'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import {
-  Action,
+  Button,
   Caption,
   Figure,
   Grow,
   Heading,
   IconButton,
-  Panel,
+  Card,
   ProgressBar,
   Row,
   Tag,
@@ -39,7 +39,7 @@ export function WeekSummary({ first, days, onShow }: Props): ReactElement {
   const done = doneMinutes(state, days)
   const isOffSeason = week?.phase === 'offseason'
   return (
-    <Panel>
+    <Card>
       <Row gap={0} style={styles.pager}>
         <IconButton
           icon="chevron-left"
@@ -86,14 +86,14 @@ export function WeekSummary({ first, days, onShow }: Props): ReactElement {
         </>
       )}
       {monday !== mondayOf(today) && (
-        <Action
+        <Button
           kind="quiet"
           icon="arrow-u-left-top"
           title="Back to this week"
           onPress={() => onShow(mondayOf(today))}
         />
       )}
-    </Panel>
+    </Card>
   )
 }
 

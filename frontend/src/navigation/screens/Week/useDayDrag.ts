@@ -1,110 +1,109 @@
 import type { Day, PlannedSession } from '@coach/engine/records'
 import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs'
 import { useHeaderHeight } from '@react-navigation/elements'
-import { useEffect, useMemo, useRef, useState } from 'react'
-import type { RefObject } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { useWindowDimensions } from 'react-native'
 import type { ScrollView, View } from 'react-native'
-import { useSharedValue } from 'react-native-reanimated'
-import type { SharedValue } from 'react-native-reanimated'
+import { Gesture } from 'react-native-gesture-handler'
+import type { PanGesture } from 'react-native-gesture-handler'
+import {
+  scrollTo,
+  useAnimatedReaction,
+  useDerivedValue,
+  useFrameCallback,
+  useScrollOffset,
+  useSharedValue,
+} from 'react-native-reanimated'
+import type { AnimatedRef, DerivedValue } from 'react-native-reanimated'
+import { scheduleOnRN } from 'react-native-worklets'
 
 const EDGE = 44
-const SCROLL_STEP = 8
-const FRAME_MS = 16
+const SCROLL_PER_MS = 0.5
 
-export interface DragControls {
-  /** How far the dragged row is from its place. */
-  shift: SharedValue<number>
-  scrollRef: RefObject<ScrollView | null>
-  onScroll: (offsetY: number) => void
-  setDayView: (day: Day, view: View | null) => void
-  /** The positions are the finger's, down the window. */
-  lift: (session: PlannedSession, y: number) => void
-  follow: (y: number) => void
-  /** Ends the drag, and gives the day under the finger. */
-  release: () => Day | null
-}
+/** A day's card, down the scrolled content. */
+type Span = { day: Day; from: number; to: number }
 
 export interface DayDrag {
-  controls: DragControls
   dragged: PlannedSession | null
   over: Day | null
+  /** How far the dragged row is from its place. */
+  shift: DerivedValue<number>
+  setDayView: (day: Day, view: View | null) => void
+  /** `onDrop` gets the day under the finger, or null. */
+  gestureFor: (session: PlannedSession, onDrop: (day: Day | null) => void) => PanGesture
 }
 
-/** Tracks a session dragged over the week's days, and scrolls when it is held at an edge. */
-export function useDayDrag(): DayDrag {
+function dayAt(spans: Span[], position: number): Day | null {
+  'worklet'
+  return spans.find(({ from, to }) => position >= from && position <= to)?.day ?? null
+}
+
+/** Follows a dragged session on the UI thread, and scrolls while it is held at an edge. React hears only of the day. */
+export function useDayDrag(scrollRef: AnimatedRef<ScrollView>): DayDrag {
   const [dragged, setDragged] = useState<PlannedSession | null>(null)
   const [over, setOver] = useState<Day | null>(null)
-  const shift = useSharedValue(0)
-  const scrollRef = useRef<ScrollView>(null)
-  const live = useRef({ startY: 0, y: 0, startOffset: 0, offset: 0, endY: 0, isActive: false }).current
+  const views = useRef(new Map<Day, View | null>())
+  const offset = useScrollOffset(scrollRef)
+  const spans = useSharedValue<Span[]>([])
+  const start = useSharedValue<{ y: number; offset: number } | null>(null)
+  const fingerY = useSharedValue(0)
   const top = useHeaderHeight() + EDGE
   const bottom = useWindowDimensions().height - useBottomTabBarHeight() - EDGE
 
-  const controls = useMemo((): DragControls => {
-    const views = new Map<Day, View>()
-    const spans = new Map<Day, { from: number; to: number }>()
-    // The days are measured at the lift, so the finger is placed as if nothing had scrolled since.
-    const position = () => live.y + live.offset - live.startOffset
-    const dayUnder = () =>
-      [...spans].find(([, { from, to }]) => position() >= from && position() <= to)?.[0] ?? null
-    const measure = (view: View, day: Day) =>
-      view.measureInWindow((_x, top, _width, height) => {
-        const from = top + live.offset - live.startOffset
-        spans.set(day, { from, to: from + height })
-        live.endY = Math.max(live.endY, from + height)
+  const shift = useDerivedValue(() => {
+    const from = start.get()
+    return from ? fingerY.get() - from.y + offset.get() - from.offset : 0
+  })
+  useAnimatedReaction(
+    () => start.get() && dayAt(spans.get(), fingerY.get() + offset.get()),
+    (day, before) => day !== before && scheduleOnRN(setOver, day),
+  )
+
+  const { setActive: watchEdges } = useFrameCallback(({ timeSincePreviousFrame }) => {
+    'worklet'
+    const [from, y, scrolled] = [start.get(), fingerY.get(), offset.get()]
+    if (!from) return
+    const hasDaysBelow = spans.get().some(({ to }) => to - scrolled > bottom - EDGE)
+    const direction = y < Math.min(top, from.y) ? -1 : Number(hasDaysBelow && y > Math.max(bottom, from.y))
+    const step = direction * SCROLL_PER_MS * (timeSincePreviousFrame ?? 0)
+    if (step) scrollTo(scrollRef, 0, Math.max(0, scrolled + step), false)
+  }, false)
+  useEffect(() => watchEdges(dragged !== null), [dragged, watchEdges])
+
+  const gestureFor: DayDrag['gestureFor'] = (session, onDrop) => {
+    const lift = () => {
+      const measured: Span[] = []
+      views.current.forEach((view, day) =>
+        view?.measureInWindow((_x, y, _width, height) => {
+          measured.push({ day, from: y + offset.get(), to: y + offset.get() + height })
+          spans.set([...measured])
+        }),
+      )
+      setDragged(session)
+    }
+    const drop = (day: Day | null) => {
+      // A browser ends a drag with a click on the row, which must still find it lifted.
+      setTimeout(() => setDragged(null))
+      onDrop(day)
+    }
+    return Gesture.Pan()
+      .onStart(({ absoluteY, translationY }) => {
+        'worklet'
+        spans.set([])
+        fingerY.set(absoluteY)
+        start.set({ y: absoluteY - translationY, offset: offset.get() })
+        scheduleOnRN(lift)
       })
-    const follow = (y: number) => {
-      if (!live.isActive) return
-      live.y = y
-      shift.set(position() - live.startY)
-      setOver(dayUnder())
-    }
-    return {
-      shift,
-      scrollRef,
-      follow,
-      onScroll(offset) {
-        live.offset = offset
-        follow(live.y)
-      },
-      setDayView(day, view) {
-        if (!view) return void views.delete(day)
-        views.set(day, view)
-        // The later days are drawn a moment after the first, when a drag may have begun.
-        if (live.isActive) measure(view, day)
-      },
-      lift(session, y) {
-        Object.assign(live, { startY: y, y, startOffset: live.offset, endY: 0, isActive: true })
-        spans.clear()
-        views.forEach(measure)
-        shift.set(0)
-        setDragged(session)
-      },
-      release() {
-        live.isActive = false
-        shift.set(0)
-        setDragged(null)
-        setOver(null)
-        return dayUnder()
-      },
-    }
-  }, [live, shift])
+      .onUpdate(({ absoluteY }) => {
+        'worklet'
+        fingerY.set(absoluteY)
+      })
+      .onEnd((_event, isDropped) => {
+        'worklet'
+        start.set(null)
+        scheduleOnRN(drop, isDropped ? dayAt(spans.get(), fingerY.get() + offset.get()) : null)
+      })
+  }
 
-  useEffect(() => {
-    if (!dragged) return
-    const timer = setInterval(() => {
-      const hasDaysBelow = live.endY - (live.offset - live.startOffset) > bottom - EDGE
-      const isAtFoot = hasDaysBelow && live.y > Math.max(bottom, live.startY)
-      const direction = live.y < Math.min(top, live.startY) ? -1 : Number(isAtFoot)
-      if (direction)
-        scrollRef.current?.scrollTo({
-          y: Math.max(0, live.offset + direction * SCROLL_STEP),
-          animated: false,
-        })
-    }, FRAME_MS)
-    return () => clearInterval(timer)
-  }, [dragged, live, top, bottom])
-
-  return useMemo(() => ({ controls, dragged, over }), [controls, dragged, over])
+  return { dragged, over, shift, gestureFor, setDayView: (day, view) => void views.current.set(day, view) }
 }

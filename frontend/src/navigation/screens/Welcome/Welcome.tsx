@@ -2,7 +2,7 @@ import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import {
-  Action,
+  Button,
   Body,
   Field,
   Figure,
@@ -14,7 +14,7 @@ import {
   Stack,
   Title,
 } from '../../../components'
-import { Scene, sceneFrame } from '../../../components/Scene'
+import { Scene } from '../../../components/Scene'
 import { useAccount } from '../../../store/hooks'
 import type { Refused } from '../../../store/hooks'
 import { colors, radius, space } from '../../../theme'
@@ -117,8 +117,8 @@ export function Welcome(): ReactElement {
         </Row>
       )}
       <Stack gap={space.xs}>
-        <Action kind="onDark" title={isNew ? 'Create account' : 'Sign in'} busy={isBusy} onPress={submit} />
-        <Action
+        <Button kind="onDark" title={isNew ? 'Create account' : 'Sign in'} busy={isBusy} onPress={submit} />
+        <Button
           kind="quietOnDark"
           title={isNew ? 'I already have an account' : 'New here? Register'}
           onPress={() => thenClear(setNew)(!isNew)}
@@ -129,7 +129,7 @@ export function Welcome(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  cover: { ...sceneFrame, minHeight: 184, padding: space.lg, borderRadius: radius.card },
+  cover: { overflow: 'hidden', minHeight: 184, padding: space.lg, borderRadius: radius.card },
   pitch: { maxWidth: '70%', marginRight: 96 },
   error: {
     padding: space.md,

@@ -1,6 +1,6 @@
 import { RUN_DISTANCES, TRI_DISTANCES } from '@coach/engine/records'
 import type { ComponentType } from 'react'
-import { Panel } from '../../../../components'
+import { Card } from '../../../../components'
 import { GoalFields } from '../../Goal/GoalFields'
 import { AvailabilityFields } from '../fields/AvailabilityFields'
 import { CycleFields } from '../fields/CycleFields'
@@ -67,13 +67,13 @@ export const STEPS: Step[] = [
     lead: 'Optional. If this is not for you, just continue.',
     fields: ['profile.lastPeriodStart'],
     Fields: ({ answers, problems, onChange }) => (
-      <Panel>
+      <Card>
         <CycleFields
           value={answers}
           onChange={onChange}
           errors={{ lastPeriodStart: problems['profile.lastPeriodStart'] }}
         />
-      </Panel>
+      </Card>
     ),
   },
   {

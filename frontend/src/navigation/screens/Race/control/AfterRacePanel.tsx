@@ -4,7 +4,7 @@ import type { OnboardedState } from '@coach/engine/records'
 import { formatTime } from '@coach/engine/units'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
-import { Action, Body, Panel } from '../../../../components'
+import { Button, Body, Card } from '../../../../components'
 import { ResultSheet } from '../results/ResultSheet'
 
 /** A finished run's own time is the best ground for the next forecast. */
@@ -15,14 +15,14 @@ export function AfterRacePanel({ state }: { state: OnboardedState }): ReactEleme
   const result = state.efforts.find(({ date, source }) => date === raceDate && source === 'entered')
   const aim = targetTimeSec === null ? '' : ` Your target was ${formatTime(targetTimeSec)}.`
   return (
-    <Panel title="How did it go?">
+    <Card title="How did it go?">
       <Body>
         {result
           ? `You ran ${formatTime(result.timeSec)}.${aim}`
           : `Add your time, and your next forecast starts from it.${aim}`}
       </Body>
       {!result && (
-        <Action kind="outline" icon="timer-outline" title="Add your result" onPress={() => setAdding(true)} />
+        <Button kind="outline" icon="timer-outline" title="Add your result" onPress={() => setAdding(true)} />
       )}
       {isAdding && (
         <ResultSheet
@@ -30,6 +30,6 @@ export function AfterRacePanel({ state }: { state: OnboardedState }): ReactEleme
           onClose={() => setAdding(false)}
         />
       )}
-    </Panel>
+    </Card>
   )
 }

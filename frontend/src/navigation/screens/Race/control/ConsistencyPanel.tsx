@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react'
-import { Body, Caption, Panel, ProgressBar } from '../../../../components'
+import { Body, Caption, Card, ProgressBar } from '../../../../components'
 
 export function ConsistencyPanel({ score }: { score: number | null }): ReactElement {
   const figure =
     score === null ? <Body tone="muted">No data yet</Body> : <Body bold>{`${score} of 100`}</Body>
   return (
-    <Panel title="Consistency" action={figure}>
+    <Card title="Consistency" action={figure}>
       {score !== null && <ProgressBar value={score / 100} label="Consistency" />}
       <Caption>
         {score === null
           ? 'Mark a session done, and this shows how much of your plan you complete.'
           : 'How much of the last six weeks’ plan you completed. Recent weeks count most.'}
       </Caption>
-    </Panel>
+    </Card>
   )
 }

@@ -3,7 +3,7 @@ import { isTriathlon } from '@coach/engine/records'
 import type { OnboardedState } from '@coach/engine/records'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { Action, Body, Panel } from '../../../../components'
+import { Button, Body, Card } from '../../../../components'
 import { LegTable } from '../LegTable'
 
 export function ForecastPanel({ state }: { state: OnboardedState }): ReactElement {
@@ -11,18 +11,18 @@ export function ForecastPanel({ state }: { state: OnboardedState }): ReactElemen
   const isTri = isTriathlon(state.goal.distance)
   const likely = describeLikely(state)
   return (
-    <Panel title="Behind the forecast">
+    <Card title="Behind the forecast">
       {isTri && (
         <LegTable legs={raceLegs(withTarget(state, { targetTimeSec: null })).legs} display={state.profile} />
       )}
       <Body>{describeBasis(state)}</Body>
       {likely ? <Body tone="muted">{likely}</Body> : null}
-      <Action
+      <Button
         kind="outline"
         icon="timer-outline"
         title={isTri ? 'Results and thresholds' : 'Add or correct a result'}
         onPress={() => navigation.navigate('Results')}
       />
-    </Panel>
+    </Card>
   )
 }

@@ -4,7 +4,7 @@ import { formatTime } from '@coach/engine/units'
 import moment from 'moment'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
-import { Action, Body, Caption, Grow, Icon, Panel, Row } from '../../../../components'
+import { Button, Body, Caption, Grow, Icon, Card, Row } from '../../../../components'
 import type { IconName } from '../../../../components'
 import { space } from '../../../../theme'
 import { useSaveTarget } from '../useSaveTarget'
@@ -31,7 +31,7 @@ export function HistoryPanel({ state }: { state: OnboardedState }): ReactElement
   const hasTarget = state.goal.targetTimeSec !== null
   if (!undo && !hasTarget) return null
   return (
-    <Panel title="Target history">
+    <Card title="Target history">
       {history.length === 0 && <Caption>You set this target with your goal.</Caption>}
       {(showsAll ? history : history.slice(0, SHOWN_AT_FIRST)).map((change) => (
         <Row key={change.id} gap={space.md}>
@@ -43,12 +43,12 @@ export function HistoryPanel({ state }: { state: OnboardedState }): ReactElement
         </Row>
       ))}
       {!showsAll && history.length > SHOWN_AT_FIRST && (
-        <Action kind="quiet" title={`Show all ${history.length} changes`} onPress={() => setShowsAll(true)} />
+        <Button kind="quiet" title={`Show all ${history.length} changes`} onPress={() => setShowsAll(true)} />
       )}
       <Row wrap>
-        {undo && <Action kind="outline" compact title="Undo last change" onPress={() => saveTarget(undo)} />}
+        {undo && <Button kind="outline" compact title="Undo last change" onPress={() => saveTarget(undo)} />}
         {hasTarget && (
-          <Action
+          <Button
             kind="destructive"
             compact
             title="Clear target"
@@ -56,6 +56,6 @@ export function HistoryPanel({ state }: { state: OnboardedState }): ReactElement
           />
         )}
       </Row>
-    </Panel>
+    </Card>
   )
 }

@@ -5,7 +5,7 @@ import { formatPace, formatTime } from '@coach/engine/units'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { Action, Body, Caption, Figure, Grow, Notice, Panel, Row, Tag } from '../../../../components'
+import { Button, Body, Caption, Figure, Grow, Notice, Card, Row, Tag } from '../../../../components'
 import { VerdictTag } from '../../../../components/VerdictTag'
 import { space } from '../../../../theme'
 import { TargetScale } from '../TargetScale'
@@ -18,7 +18,7 @@ export function TargetPanel({ state, today }: { state: OnboardedState; today: Da
   const pace = (sec: number) => formatPace((sec * 1000) / runMetres(distance), state.profile.units)
   const pins = SPORT_LEGS.flatMap((leg) => (pinnedLegs[leg] ? `${leg} ${formatTime(pinnedLegs[leg])}` : []))
   return (
-    <Panel>
+    <Card>
       <Row style={styles.top}>
         <Grow gap={2} role="group" aria-label="Forecast" style={styles.top}>
           <Caption bold>Forecast</Caption>
@@ -42,7 +42,7 @@ export function TargetPanel({ state, today }: { state: OnboardedState; today: Da
       {assessment?.warning ? <Notice kind="warning">{assessment.warning}</Notice> : null}
       {pins.length > 0 && <Caption>{`Pinned: ${pins.join(', ')}`}</Caption>}
       <TargetScale state={state} today={today} targetSec={targetSec} />
-      <Action
+      <Button
         icon="flag-checkered"
         title={targetSec === null ? 'Set a target' : 'Change target'}
         onPress={() => navigation.navigate('TargetEditor')}
@@ -62,7 +62,7 @@ export function TargetPanel({ state, today }: { state: OnboardedState; today: Da
           {assessment.testOffer}
         </Notice>
       ) : null}
-    </Panel>
+    </Card>
   )
 }
 

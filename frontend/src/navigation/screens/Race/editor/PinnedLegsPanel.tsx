@@ -1,14 +1,12 @@
 import { LEG_NAMES, legSeconds, raceLegs, SPORT_LEGS, withTarget } from '@coach/engine/race'
 import type { SportLeg } from '@coach/engine/race'
 import type { OnboardedState } from '@coach/engine/records'
-import { useMemo } from 'react'
 import type { ReactElement } from 'react'
-import { Field, MultiChoices, Notice, Panel, Stack } from '../../../../components'
+import { Field, MultiChoices, Notice, Card, Stack } from '../../../../components'
 import { space } from '../../../../theme'
 import { OptionChips } from '../OptionChips'
 import { fieldText } from './draft'
 import type { ByLeg, Choice, ReadDraft } from './draft'
-import { useSteadyCallback } from './useSteadyCallback'
 
 const OPTIONS = SPORT_LEGS.map((leg) => ({ value: leg, label: LEG_NAMES[leg], icon: 'pin-outline' as const }))
 
@@ -35,17 +33,17 @@ export function PinnedLegsPanel({
   showsFaults,
   onChange,
 }: Props): ReactElement {
-  const pinned = useMemo(() => SPORT_LEGS.filter((leg) => texts[leg] !== undefined), [texts])
-  const pin = useSteadyCallback((chosen: SportLeg[]) => {
+  const pinned = SPORT_LEGS.filter((leg) => texts[leg] !== undefined)
+  const pin = (chosen: SportLeg[]) => {
     const { legs } = raceLegs(shown ? withTarget(state, shown) : state)
     onChange(
       Object.fromEntries(
         chosen.map((leg) => [leg, texts[leg] ?? fieldText(state, legSeconds(legs, leg), leg)]),
       ),
     )
-  })
-  const chips = useMemo(
-    () => (
+  }
+  return (
+    <Card>
       <MultiChoices
         label="Pin a leg"
         hint="A pinned leg keeps its time, and the others adjust."
@@ -53,12 +51,6 @@ export function PinnedLegsPanel({
         values={pinned}
         onChange={pin}
       />
-    ),
-    [pinned, pin],
-  )
-  return (
-    <Panel>
-      {chips}
       {pinned.map((leg) => {
         const reading = pins[leg]
         const fault = showsFaults && reading && !reading.ok ? reading : null
@@ -79,6 +71,6 @@ export function PinnedLegsPanel({
         )
       })}
       {showsFaults && misfit ? <Notice kind="error">{misfit}</Notice> : null}
-    </Panel>
+    </Card>
   )
 }

@@ -2,12 +2,10 @@ import { roundingFor } from '@coach/engine/race'
 import type { Suggestions } from '@coach/engine/race'
 import { LONGEST_EFFORT_SEC } from '@coach/engine/records'
 import { formatTime, spellTime } from '@coach/engine/units'
-import { memo } from 'react'
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { Body, Caption, pressedState, Row, Stack, Tappable } from '../../../../components'
 import { colors, radius, space, TOUCH_SIZE } from '../../../../theme'
-import { useSteadyCallback } from './useSteadyCallback'
 
 const SUGGESTED = [
   ['safe', 'Safe'],
@@ -37,14 +35,16 @@ function Key({ label, isChosen, onPress, children }: KeyProps) {
   )
 }
 
-interface KeysProps {
+interface Props {
   suggestions: Suggestions
-  chosenSec: number | null
-  onNudge: (bySec: number) => void
+  /** The time in the field. Without one, a nudge starts from the likely time. */
+  sec: number | null
   onPick: (sec: number) => void
 }
 
-const Keys = memo(function Keys({ suggestions, chosenSec, onNudge, onPick }: KeysProps) {
+export function QuickPicks({ suggestions, sec, onPick }: Props): ReactElement {
+  const nudge = (by: number) =>
+    onPick(Math.min(LONGEST_EFFORT_SEC, Math.max(1, (sec ?? suggestions.likely) + by)))
   const small = roundingFor(suggestions.likely)
   const large = LARGE_NUDGES[small] ?? small * 5
   return (
@@ -54,7 +54,7 @@ const Keys = memo(function Keys({ suggestions, chosenSec, onNudge, onPick }: Key
           <Key
             key={by}
             label={`${spellTime(Math.abs(by))} ${by < 0 ? 'faster' : 'slower'}`}
-            onPress={() => onNudge(by)}
+            onPress={() => nudge(by)}
           >
             <Body
               bold
@@ -69,7 +69,7 @@ const Keys = memo(function Keys({ suggestions, chosenSec, onNudge, onPick }: Key
           <Key
             key={kind}
             label={`${name} ${formatTime(suggestions[kind])}`}
-            isChosen={chosenSec === suggestions[kind]}
+            isChosen={sec === suggestions[kind]}
             onPress={() => onPick(suggestions[kind])}
           >
             <Caption>{name}</Caption>
@@ -79,22 +79,6 @@ const Keys = memo(function Keys({ suggestions, chosenSec, onNudge, onPick }: Key
       </Row>
     </Stack>
   )
-})
-
-interface Props {
-  suggestions: Suggestions
-  /** The time in the field. Without one, a nudge starts from the likely time. */
-  sec: number | null
-  onPick: (sec: number) => void
-}
-
-export function QuickPicks({ suggestions, sec, onPick }: Props): ReactElement {
-  const pick = useSteadyCallback(onPick)
-  const nudge = useSteadyCallback((by: number) =>
-    onPick(Math.min(LONGEST_EFFORT_SEC, Math.max(1, (sec ?? suggestions.likely) + by))),
-  )
-  const isSuggested = SUGGESTED.some(([kind]) => suggestions[kind] === sec)
-  return <Keys suggestions={suggestions} chosenSec={isSuggested ? sec : null} onNudge={nudge} onPick={pick} />
 }
 
 const styles = StyleSheet.create({

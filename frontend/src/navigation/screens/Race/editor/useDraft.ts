@@ -1,6 +1,6 @@
 import { isSame } from '@coach/engine/records'
 import type { OnboardedState } from '@coach/engine/records'
-import { useCallback, useEffect, useMemo, useState } from 'react'
+import { useEffect, useEffectEvent, useState } from 'react'
 import { readDraft, savedDraft } from './draft'
 import type { Choice, Draft, ReadDraft } from './draft'
 
@@ -21,25 +21,23 @@ export function useDraft(state: OnboardedState): DraftState {
   // Only what was touched is held, so the rest follows a change that arrives from another device.
   const [edits, setEdits] = useState<Partial<Draft>>({})
   const [pausedOn, setPausedOn] = useState<Draft | null>(null)
-  const saved = useMemo(() => savedDraft(state), [state])
-  const draft = useMemo(() => ({ ...saved, ...edits }), [saved, edits])
-  const read = useMemo(() => readDraft(state, draft), [state, draft])
+  const draft = { ...savedDraft(state), ...edits }
+  const read = readDraft(state, draft)
   const isBlank = draft.time.trim() === ''
 
   const [lastChoice, setLastChoice] = useState(read.choice)
-  const edit = useCallback(
-    (change: Partial<Draft>) => {
-      setEdits((old) => ({ ...old, ...change }))
-      setLastChoice((old) => read.choice ?? old)
-    },
-    [read.choice],
-  )
+  const edit = (change: Partial<Draft>) => {
+    setEdits((old) => ({ ...old, ...change }))
+    setLastChoice((old) => read.choice ?? old)
+  }
 
+  const pause = useEffectEvent(() => setPausedOn(draft))
+  const isAtFault = !read.choice && !isBlank
   useEffect(() => {
-    if (read.choice || isBlank) return
-    const timer = setTimeout(() => setPausedOn(draft), PAUSE_MS)
+    if (!isAtFault) return
+    const timer = setTimeout(pause, PAUSE_MS)
     return () => clearTimeout(timer)
-  }, [draft, isBlank, read.choice])
+  }, [edits, isAtFault])
 
   const showsFaults = isSame(pausedOn, draft)
   const { targetTimeSec, pinnedLegs } = state.goal

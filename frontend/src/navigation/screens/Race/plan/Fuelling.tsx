@@ -2,7 +2,7 @@ import { LEG_NAMES } from '@coach/engine/race'
 import type { RacePlan } from '@coach/engine/race'
 import { formatTime } from '@coach/engine/units'
 import type { ReactElement } from 'react'
-import { Body, Panel } from '../../../../components'
+import { Body, Card } from '../../../../components'
 import { Table } from '../Table'
 
 const COLUMNS = [
@@ -14,11 +14,11 @@ const COLUMNS = [
 export function Fuelling({ plan }: { plan: RacePlan }): ReactElement {
   return (
     <>
-      <Panel title="Food and drink">
+      <Card title="Food and drink">
         {plan.fuelAdvice.map((advice) => (
           <Body key={advice}>{advice}</Body>
         ))}
-      </Panel>
+      </Card>
       {(['bike', 'run'] as const).map((leg) => {
         const feeds = plan.fueling.filter((feed) => feed.leg === leg)
         if (feeds.length === 0) return null
@@ -28,9 +28,9 @@ export function Fuelling({ plan }: { plan: RacePlan }): ReactElement {
         }))
         const total = `${feeds.reduce((sum, { carbsG }) => sum + carbsG, 0)} g in all`
         return (
-          <Panel key={leg} title={title} action={<Body tone="muted">{total}</Body>}>
+          <Card key={leg} title={title} action={<Body tone="muted">{total}</Body>}>
             <Table label={title} columns={COLUMNS} rows={rows} />
-          </Panel>
+          </Card>
         )
       })}
     </>

@@ -3,7 +3,7 @@ import type { RacePlan, Split, SportLeg } from '@coach/engine/race'
 import type { Profile } from '@coach/engine/records'
 import { formatTime, unitMetres, unitName } from '@coach/engine/units'
 import type { ReactElement } from 'react'
-import { BelowFold, Panel } from '../../../../components'
+import { Card } from '../../../../components'
 import { SendToWatch } from '../../../../components/SendToWatch'
 import { LegTable } from '../LegTable'
 import { Table } from '../Table'
@@ -35,29 +35,23 @@ function SplitTable({ leg, splits, display }: { leg: SportLeg; splits: Split[]; 
 export function Pacing({ plan, display }: { plan: RacePlan; display: Display }): ReactElement {
   if (!plan.legs) {
     return (
-      <Panel title="Splits">
+      <Card title="Splits">
         <SendToWatch racePlan />
         <SplitTable leg="run" splits={plan.splits} display={display} />
-      </Panel>
+      </Card>
     )
   }
   return (
     <>
-      <Panel title="Legs">
+      <Card title="Legs">
         <LegTable legs={plan.legs} display={display} />
-      </Panel>
-      <BelowFold>
-        {SPORT_LEGS.map((leg) => (
-          <Panel key={leg} title={`${LEG_NAMES[leg]} splits`}>
-            <SendToWatch racePlan leg={leg} />
-            <SplitTable
-              leg={leg}
-              splits={plan.splits.filter((split) => split.leg === leg)}
-              display={display}
-            />
-          </Panel>
-        ))}
-      </BelowFold>
+      </Card>
+      {SPORT_LEGS.map((leg) => (
+        <Card key={leg} title={`${LEG_NAMES[leg]} splits`}>
+          <SendToWatch racePlan leg={leg} />
+          <SplitTable leg={leg} splits={plan.splits.filter((split) => split.leg === leg)} display={display} />
+        </Card>
+      ))}
     </>
   )
 }

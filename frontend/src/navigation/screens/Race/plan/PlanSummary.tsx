@@ -10,7 +10,7 @@ import { DISTANCE_NAMES } from '@coach/engine/records'
 import type { OnboardedState } from '@coach/engine/records'
 import { formatPace, formatTime } from '@coach/engine/units'
 import type { ReactElement } from 'react'
-import { Body, Caption, Figure, Notice, Panel, Row, Stack } from '../../../../components'
+import { Body, Caption, Figure, Notice, Card, Row, Stack } from '../../../../components'
 import { VerdictTag } from '../../../../components/VerdictTag'
 import { useToday } from '../../../../store/hooks'
 import { useSaveTarget } from '../useSaveTarget'
@@ -30,7 +30,7 @@ export function PlanSummary({ state }: { state: OnboardedState }): ReactElement 
   })
   const title = `${courseName ?? DISTANCE_NAMES[distance]}, planned for your ${hasTarget ? 'target' : 'forecast'}`
   return (
-    <Panel>
+    <Card>
       <Stack gap={2}>
         <Caption bold>{title}</Caption>
         <Row wrap>
@@ -50,6 +50,6 @@ export function PlanSummary({ state }: { state: OnboardedState }): ReactElement 
         </Notice>
       )}
       {powerNote ? <Notice>{powerNote}</Notice> : null}
-    </Panel>
+    </Card>
   )
 }

@@ -3,7 +3,7 @@ import { runLengthName, testedPace } from '@coach/engine/race'
 import type { Effort, Units } from '@coach/engine/records'
 import { formatPace, formatTime } from '@coach/engine/units'
 import type { ReactElement } from 'react'
-import { LinkRow, Row, Tag } from '../../../../components'
+import { ListRow, Row, Tag } from '../../../../components'
 import type { IconName } from '../../../../components'
 
 const SOURCES: Record<Effort['source'], { name: string; icon: IconName }> = {
@@ -31,7 +31,7 @@ export function EffortRow({ effort, units, isBasis, onPress }: Props): ReactElem
   const { name, icon } = SOURCES[effort.source]
   const pace = formatPace((effort.timeSec * 1000) / effort.distanceM, units)
   return (
-    <LinkRow
+    <ListRow
       icon={icon}
       title={effortTitle(effort, units)}
       detail={`${name} · ${formatDate(effort.date)} ${effort.date.slice(0, 4)} · ${pace}`}
@@ -42,6 +42,6 @@ export function EffortRow({ effort, units, isBasis, onPress }: Props): ReactElem
           <Tag label="Sets the forecast" kind="success" />
         </Row>
       )}
-    </LinkRow>
+    </ListRow>
   )
 }

@@ -4,7 +4,7 @@ import type { Effort } from '@coach/engine/records'
 import { formatPace, parseDistance, unitMetres, unitName } from '@coach/engine/units'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
-import { Action, Body, Choices, DateField, Field, Notice, Sheet, useToast } from '../../../../components'
+import { Button, Body, Choices, DateField, Field, Notice, Sheet, useToast } from '../../../../components'
 import { useAthlete, useToday, useWrite } from '../../../../store/hooks'
 import { OptionChips } from '../OptionChips'
 
@@ -79,15 +79,15 @@ export function ResultSheet({ start, onClose, onRemove }: Props): ReactElement {
   const footer = asked ? (
     <>
       <Body bold>{QUESTIONS[asked].text}</Body>
-      <Action
+      <Button
         kind="destructive"
         title={QUESTIONS[asked].yes}
         onPress={asked === 'remove' && onRemove ? onRemove : onClose}
       />
-      <Action kind="quiet" title="Keep editing" onPress={() => setAsked(null)} />
+      <Button kind="quiet" title="Keep editing" onPress={() => setAsked(null)} />
     </>
   ) : (
-    <Action title="Save result" onPress={save} />
+    <Button title="Save result" onPress={save} />
   )
   return (
     <Sheet
@@ -130,7 +130,7 @@ export function ResultSheet({ start, onClose, onRemove }: Props): ReactElement {
       />
       {fault && !FIELDS.includes(fault.field ?? '') && <Notice kind="error">{fault.message}</Notice>}
       {onRemove && !asked && (
-        <Action
+        <Button
           kind="destructive"
           icon="trash-can-outline"
           title="Remove result"

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { Caption, Panel } from '../../../../components'
+import { Caption, Card } from '../../../../components'
 import { useAthlete } from '../../../../store/hooks'
 import { space } from '../../../../theme'
 import { DeleteRow } from './DeleteRow'
@@ -11,13 +11,13 @@ import { SignOutRow } from './SignOutRow'
 export function AccountPanel(): ReactElement {
   const { email } = useAthlete().user
   return (
-    <Panel flush title="Account">
+    <Card flush title="Account">
       <Caption style={styles.email}>{email}</Caption>
       <PasswordRow />
       <DownloadRow />
       <SignOutRow />
       <DeleteRow />
-    </Panel>
+    </Card>
   )
 }
 

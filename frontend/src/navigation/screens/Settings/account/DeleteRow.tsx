@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import type { ReactElement } from 'react'
-import { Confirm, LinkRow, Notice, useToast } from '../../../../components'
+import { Confirm, ListRow, Notice, useToast } from '../../../../components'
 import { deleteAccount } from '../../../../services/account'
 import { useAccount } from '../../../../store/hooks'
 import { useServerCall } from '../useServerCall'
@@ -24,7 +24,7 @@ export function DeleteRow(): ReactElement {
 
   return (
     <>
-      <LinkRow icon="trash-can-outline" title="Delete my data" destructive onPress={() => setAsking(true)} />
+      <ListRow icon="trash-can-outline" title="Delete my data" destructive onPress={() => setAsking(true)} />
       <Confirm
         visible={isAsking}
         title="Delete your account and data?"

@@ -1,6 +1,6 @@
 import { useEffect } from 'react'
 import type { ReactElement } from 'react'
-import { LinkRow, useToast } from '../../../../components'
+import { ListRow, useToast } from '../../../../components'
 import { saveFile } from '../../../../platform/saveFile'
 import { fetchExport } from '../../../../services/account'
 import { useRefresh, useToday } from '../../../../store/hooks'
@@ -26,7 +26,7 @@ export function DownloadRow(): ReactElement {
     })
 
   return (
-    <LinkRow
+    <ListRow
       icon="download-outline"
       title="Download my data"
       detail={isBusy ? 'Preparing the file…' : 'Everything stored about you, as one JSON file'}

@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import type { ReactElement } from 'react'
-import { Action, Field, LinkRow, Notice, Sheet, Toggle, useToast } from '../../../../components'
+import { Button, Field, ListRow, Notice, Sheet, Toggle, useToast } from '../../../../components'
 import { changePassword } from '../../../../services/account'
 import { useServerCall } from '../useServerCall'
 
@@ -37,12 +37,12 @@ export function PasswordRow(): ReactElement {
   } as const
   return (
     <>
-      <LinkRow icon="lock-outline" title="Change password" onPress={() => setOpen(true)} />
+      <ListRow icon="lock-outline" title="Change password" onPress={() => setOpen(true)} />
       <Sheet
         visible={isOpen}
         title="Change password"
         onClose={close}
-        footer={<Action title="Save password" busy={isBusy} onPress={save} />}
+        footer={<Button title="Save password" busy={isBusy} onPress={save} />}
       >
         <Field
           {...secret}

@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import type { ReactElement } from 'react'
-import { Confirm, LinkRow } from '../../../../components'
+import { Confirm, ListRow } from '../../../../components'
 import { useStoreSelector } from '../../../../store/context'
 import { useAccount } from '../../../../store/hooks'
 import { selectUnsent } from '../../../../store/selectors'
@@ -17,7 +17,7 @@ export function SignOutRow(): ReactElement {
   const [isAsking, setAsking] = useState(false)
   return (
     <>
-      <LinkRow icon="logout" title="Sign out" onPress={() => (waiting > 0 ? setAsking(true) : signOut())} />
+      <ListRow icon="logout" title="Sign out" onPress={() => (waiting > 0 ? setAsking(true) : signOut())} />
       <Confirm
         visible={isAsking}
         title="Sign out now?"

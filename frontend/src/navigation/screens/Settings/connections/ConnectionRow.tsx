@@ -4,7 +4,7 @@ import type { Connection, Instant } from '@coach/engine/records'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { Action, Body, Caption, Confirm, Grow, Notice, Row, Stack, Tag } from '../../../../components'
+import { Button, Body, Caption, Confirm, Grow, Notice, Row, Stack, Tag } from '../../../../components'
 import { revokeConnection } from '../../../../services/connections'
 import { useAthlete, useClock, useRefresh } from '../../../../store/hooks'
 import { localTime } from '../../../../store/time'
@@ -58,9 +58,9 @@ export function ConnectionRow({
       {status !== 'revoked' && (
         <Row wrap>
           {status === 'expired' && (
-            <Action compact title="Reconnect" label={`Reconnect ${provider}`} onPress={onRenew} />
+            <Button compact title="Reconnect" label={`Reconnect ${provider}`} onPress={onRenew} />
           )}
-          <Action
+          <Button
             compact
             kind="destructive"
             title="Revoke"

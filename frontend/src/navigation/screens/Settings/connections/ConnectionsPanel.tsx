@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import type { ReactElement } from 'react'
-import { Action, Caption, Panel } from '../../../../components'
+import { Button, Caption, Card } from '../../../../components'
 import { useAthlete } from '../../../../store/hooks'
 import { ConnectionRow } from './ConnectionRow'
 import { NewKeySheet } from './NewKeySheet'
@@ -9,7 +9,7 @@ export function ConnectionsPanel(): ReactElement {
   const { connections } = useAthlete()
   const [sheet, setSheet] = useState<{ renewing?: string } | null>(null)
   return (
-    <Panel title="Connections">
+    <Card title="Connections">
       <Caption>
         A connection is a key that lets a script or a phone shortcut import your activities, and do nothing
         else. It does not link a Garmin or Strava account.
@@ -21,8 +21,8 @@ export function ConnectionsPanel(): ReactElement {
           onRenew={() => setSheet({ renewing: connection.provider })}
         />
       ))}
-      <Action kind="outline" icon="key-plus" title="Add a connection" onPress={() => setSheet({})} />
+      <Button kind="outline" icon="key-plus" title="Add a connection" onPress={() => setSheet({})} />
       <NewKeySheet visible={sheet !== null} renewing={sheet?.renewing} onClose={() => setSheet(null)} />
-    </Panel>
+    </Card>
   )
 }

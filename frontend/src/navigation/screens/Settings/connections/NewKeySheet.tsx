@@ -2,7 +2,7 @@ import { setStringAsync } from 'expo-clipboard'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { Action, Body, Caption, Choices, Field, Notice, Sheet } from '../../../../components'
+import { Button, Body, Caption, Choices, Field, Notice, Sheet } from '../../../../components'
 import { createConnection, IMPORT_ADDRESS } from '../../../../services/connections'
 import { useRefresh } from '../../../../store/hooks'
 import { colors, radius, space } from '../../../../theme'
@@ -43,12 +43,12 @@ function KeyActions({ secret, onDone }: { secret: string; onDone: () => void }) 
       {isCopied === false && (
         <Notice kind="error">Copying failed. Select the key and copy it by hand.</Notice>
       )}
-      <Action
+      <Button
         icon={isCopied ? 'check' : 'content-copy'}
         title={isCopied ? 'Copied' : 'Copy key'}
         onPress={() => setStringAsync(secret).then(setCopied, () => setCopied(false))}
       />
-      <Action kind="quiet" title="Done" onPress={onDone} />
+      <Button kind="quiet" title="Done" onPress={onDone} />
     </>
   )
 }
@@ -86,7 +86,7 @@ export function NewKeySheet({ visible, renewing, onClose }: Props): ReactElement
       visible={visible}
       title={renewing ? `New key for ${renewing}` : 'New connection'}
       onClose={close}
-      footer={<Action title="Make key" busy={isBusy} onPress={create} />}
+      footer={<Button title="Make key" busy={isBusy} onPress={create} />}
     >
       {!renewing && (
         <Field

@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import type { ReactElement } from 'react'
-import { Action, Caption, Field, LinkRow, Notice, Sheet, useToast } from '../../../../components'
+import { Button, Caption, Field, ListRow, Notice, Sheet, useToast } from '../../../../components'
 import type { IconName } from '../../../../components'
 import { useAthlete, useWrite } from '../../../../store/hooks'
 import { FIGURES, figureText, readFigure } from './figures'
@@ -49,7 +49,7 @@ export function FiguresRow({ icon, title, names, whenUnknown, note }: Props): Re
   const known = names.map((name) => figureText(name, profile)).filter(Boolean)
   return (
     <>
-      <LinkRow
+      <ListRow
         icon={icon}
         title={title}
         detail={known.join(' · ') || whenUnknown}
@@ -59,7 +59,7 @@ export function FiguresRow({ icon, title, names, whenUnknown, note }: Props): Re
         visible={isOpen}
         title={title}
         onClose={() => setOpen(false)}
-        footer={<Action title="Save" onPress={save} />}
+        footer={<Button title="Save" onPress={save} />}
       >
         {names.map((name) => {
           const { label, hint, keypad, example, format } = FIGURES[name]

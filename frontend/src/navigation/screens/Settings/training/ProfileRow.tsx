@@ -1,7 +1,7 @@
 import type { Payload, Profile } from '@coach/engine/records'
 import { useState } from 'react'
 import type { ReactElement, ReactNode } from 'react'
-import { Action, LinkRow, Notice, Sheet, useToast } from '../../../../components'
+import { Button, ListRow, Notice, Sheet, useToast } from '../../../../components'
 import type { IconName } from '../../../../components'
 import { useAthlete, useWrite } from '../../../../store/hooks'
 
@@ -40,12 +40,12 @@ export function ProfileRow({ icon, title, detail, children }: Props): ReactEleme
   const footer = (
     <>
       {error && <Notice kind="error">{error}</Notice>}
-      <Action title="Save" onPress={save} />
+      <Button title="Save" onPress={save} />
     </>
   )
   return (
     <>
-      <LinkRow icon={icon} title={title} detail={detail} onPress={() => edit({})} />
+      <ListRow icon={icon} title={title} detail={detail} onPress={() => edit({})} />
       <Sheet visible={changes !== null} title={title} onClose={() => edit(null)} footer={footer}>
         {changes && children({ ...profile, ...changes }, (fields) => edit({ ...changes, ...fields }))}
       </Sheet>

@@ -3,7 +3,7 @@ import type { Profile } from '@coach/engine/records'
 import { capitalised } from '@coach/engine/units'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Choices, NextFrame, Panel } from '../../../../components'
+import { Choices, Card } from '../../../../components'
 import { useAthlete } from '../../../../store/hooks'
 import { space } from '../../../../theme'
 import { AvailabilityFields } from '../../Onboarding/fields/AvailabilityFields'
@@ -30,7 +30,7 @@ function equipmentLine(profile: Profile): string {
 export function TrainingPanel(): ReactElement {
   const { profile } = useAthlete()
   return (
-    <Panel flush title="Training">
+    <Card flush title="Training">
       <ProfileRow icon="calendar-clock" title="Time to train" detail={timeLine(profile)}>
         {({ weeklyHours, availability }, change) => (
           <AvailabilityFields weeklyHours={weeklyHours} availability={availability} onChange={change} />
@@ -65,16 +65,14 @@ export function TrainingPanel(): ReactElement {
           </>
         )}
       </ProfileRow>
-      <NextFrame>
-        <ThresholdsRow />
-        {profile.sport === 'tri' && (
-          <FiguresRow icon="scale-bathroom" title="Weight" names={['weightKg']} whenUnknown="Not set" />
-        )}
-        <View style={styles.switch}>
-          <OffSeasonSwitch />
-        </View>
-      </NextFrame>
-    </Panel>
+      <ThresholdsRow />
+      {profile.sport === 'tri' && (
+        <FiguresRow icon="scale-bathroom" title="Weight" names={['weightKg']} whenUnknown="Not set" />
+      )}
+      <View style={styles.switch}>
+        <OffSeasonSwitch />
+      </View>
+    </Card>
   )
 }
 

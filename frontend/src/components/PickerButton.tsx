@@ -18,7 +18,7 @@ interface Props {
 }
 
 /** Looks like a field, and opens the sheet in which its value is chosen. */
-export function Opener({ label, text, placeholder, icon, isInvalid, onPress }: Props): ReactElement {
+export function PickerButton({ label, text, placeholder, icon, isInvalid, onPress }: Props): ReactElement {
   return (
     <Tappable
       aria-label={`${label}: ${text ?? placeholder}`}

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { unbroken } from './unbroken'
+import { keepSetsTogether } from './keepSetsTogether'
 
 test.each([
   ['Strides 4 × 15 s', 'Strides 4_×_15_s'],
@@ -10,5 +10,5 @@ test.each([
   ['Easy run with strides 2 sets of 4 × 15 s', 'Easy run with strides 2_sets of 4_×_15_s'],
   ['Mobility: 6 stretches', 'Mobility: 6 stretches'],
 ])('%s wraps only between its parts', (name, wrapped) => {
-  expect(unbroken(name).replaceAll('\u00a0', '_')).toBe(wrapped)
+  expect(keepSetsTogether(name).replaceAll('\u00a0', '_')).toBe(wrapped)
 })

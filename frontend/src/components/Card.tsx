@@ -1,4 +1,4 @@
-import { Card } from '@rneui/themed'
+import { Card as ElementsCard } from '@rneui/themed'
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import type { StyleProp, ViewStyle } from 'react-native'
@@ -16,9 +16,9 @@ interface Props {
   style?: StyleProp<ViewStyle>
 }
 
-export function Panel({ children, title, action, flush, style }: Props): ReactElement {
+export function Card({ children, title, action, flush, style }: Props): ReactElement {
   return (
-    <Card containerStyle={[styles.card, style]} wrapperStyle={flush ? styles.flush : styles.padded}>
+    <ElementsCard containerStyle={[styles.card, style]} wrapperStyle={flush ? styles.flush : styles.padded}>
       {title ? (
         <Row style={flush && styles.flushTitle}>
           <Grow>
@@ -28,7 +28,7 @@ export function Panel({ children, title, action, flush, style }: Props): ReactEl
         </Row>
       ) : null}
       {children}
-    </Card>
+    </ElementsCard>
   )
 }
 

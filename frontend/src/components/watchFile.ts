@@ -18,7 +18,7 @@ export type WatchSubject =
   { session: PlannedSession } | { weekFrom: Day } | { racePlan: true; leg?: 'swim' | 'bike' | 'run' }
 
 /** One file on its way to the watch. */
-export interface Parcel {
+export interface WatchFile {
   title: string
   fileName: string
   mimeType: string
@@ -28,7 +28,7 @@ export interface Parcel {
   markSent?: () => Promise<void>
 }
 
-export function parcelOf(subject: WatchSubject, state: OnboardedState, today: Day): Parcel {
+export function watchFileOf(subject: WatchSubject, state: OnboardedState, today: Day): WatchFile {
   if ('session' in subject) {
     const { session } = subject
     return {

@@ -6,7 +6,7 @@ const LONGEST_SET = 18
 const glued = (text: string): string => text.replace(/ /g, '\u00a0')
 
 /** A name whose set, such as "4 × 6 min", stays on one line. A set too long for that breaks between its parts. */
-export function unbroken(name: string): string {
+export function keepSetsTogether(name: string): string {
   return name.replace(SET, (set) =>
     set.length <= LONGEST_SET ? glued(set) : set.replace(/ × | \+| (?:min|s|m)\b/g, glued),
   )

@@ -1,11 +1,9 @@
-import { Button } from '@rneui/themed'
-import type { Component, ReactElement } from 'react'
+import { Button as ElementsButton } from '@rneui/themed'
+import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { colors, radius, space, TOUCH_SIZE } from '../theme'
+import { colors, radius, space, TOUCH_SIZE, type } from '../theme'
 import { Icon } from './Icon'
 import type { IconName } from './Icon'
-import { Tappable } from './Tappable'
-import { Body } from './Text'
 
 const KINDS = {
   primary: { fill: colors.green, edge: colors.green, ink: colors.white },
@@ -17,12 +15,12 @@ const KINDS = {
 }
 
 /** The one button that a card, a notice or an empty state offers. */
-export interface Offer {
+export interface ButtonAction {
   title: string
   onPress: () => void
 }
 
-interface Props extends Offer {
+interface Props extends ButtonAction {
   kind?: keyof typeof KINDS
   icon?: IconName
   busy?: boolean
@@ -33,7 +31,7 @@ interface Props extends Offer {
   label?: string
 }
 
-export function Action({
+export function Button({
   title,
   onPress,
   kind = 'primary',
@@ -46,33 +44,29 @@ export function Action({
   const { fill, edge, ink } = KINDS[kind]
   const look = { backgroundColor: fill, borderColor: edge }
   return (
-    <Button
-      TouchableComponent={Tappable as unknown as typeof Component}
-      style={styles.touchable}
+    <ElementsButton
+      title={title}
+      icon={icon && <Icon name={icon} size={20} color={ink} />}
       aria-label={label ?? title}
       aria-busy={busy}
-      onPress={onPress}
+      onPress={() => onPress()}
       loading={busy}
-      loadingProps={{ color: ink, 'aria-label': 'Working' }}
+      loadingProps={{ color: ink, accessibilityLabel: 'Working' }}
       disabled={disabled}
       radius={radius.control}
       containerStyle={compact && styles.hug}
       buttonStyle={[styles.button, look, compact && styles.compact]}
+      titleStyle={[styles.title, { color: ink }]}
       disabledStyle={[look, styles.off]}
-    >
-      {icon && <Icon name={icon} size={20} color={ink} />}
-      <Body bold style={[styles.title, { color: ink }]}>
-        {title}
-      </Body>
-    </Button>
+      disabledTitleStyle={{ color: ink }}
+    />
   )
 }
 
 const styles = StyleSheet.create({
-  touchable: { borderRadius: radius.control },
   button: { minHeight: 48, paddingHorizontal: space.lg, gap: space.sm, borderWidth: 1.5 },
   compact: { minHeight: TOUCH_SIZE, paddingHorizontal: space.md },
   hug: { alignSelf: 'flex-start', maxWidth: '100%' },
-  title: { flexShrink: 1, textAlign: 'center' },
+  title: { ...type.body, flexShrink: 1, paddingVertical: 0, fontWeight: '600' },
   off: { opacity: 0.4 },
 })
