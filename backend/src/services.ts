@@ -1,4 +1,5 @@
 import { Athletes } from './athletes/athletes'
+import { ImportQueue } from './imports/queue'
 import { Readers } from './imports/readers'
 import { signingKeyFor } from './security/signingKey'
 import { Tokens } from './security/tokens'
@@ -14,6 +15,7 @@ export interface Services {
   time: ServerTime
   athletes: Athletes
   tokens: Tokens
+  imports: ImportQueue
   readers: Readers
 }
 
@@ -21,5 +23,13 @@ export async function openServices(settings: Settings): Promise<Services> {
   const database = await openDatabase(settings)
   const time = new ServerTime()
   const tokens = await Tokens.signedWith(await signingKeyFor(settings, database))
-  return { settings, database, time, athletes: new Athletes(database, time), tokens, readers: new Readers() }
+  return {
+    settings,
+    database,
+    time,
+    athletes: new Athletes(database, time),
+    tokens,
+    imports: new ImportQueue(),
+    readers: new Readers(),
+  }
 }

@@ -1,6 +1,6 @@
 import { afterAll, expect, it } from 'vitest'
 import { MOST_FILE_BYTES } from '../imports/limits'
-import { fit, FIT_SPORTS, formOf, gpx, tcx } from '../imports/testing/files'
+import { fit, FIT_SPORTS, formOf, gpx, gpxSegment, tcx } from '../imports/testing/files'
 import { clientOf, testServer } from '../testing'
 
 const server = await testServer()
@@ -49,6 +49,59 @@ it('answers a repeated upload alike, and refuses another file under the same key
 it("counts an activity on the athlete's own day", async () => {
   const { body } = await post(await server.onboard(), { ...RUN, start: '2026-12-31T23:10:00Z' })
   expect(body.imported[0].date).toBe('2027-01-01')
+})
+
+it('counts an activity abroad on the day where it was recorded', async () => {
+  const start = '2027-01-04T00:10:00.000Z'
+  const inTokyo = [
+    { activities: [{ ...RUN, start: '2027-01-04T09:10:00+09:00' }] },
+    formOf({ 'run.fit': fit([{ start }], { offsetMin: 540 }) }),
+    formOf({
+      'run.gpx': gpx(undefined, gpxSegment({ start })).replace(/T00(:\d\d:\d\d).000Z/g, 'T09$1+09:00'),
+    }),
+  ]
+  const inUtc = { activities: [{ ...RUN, start: '2027-01-04T00:10:00+00:00' }] }
+  const days = []
+  for (const body of [...inTokyo, inUtc]) {
+    const athlete = await server.onboard({ profile: { timezone: 'America/Los_Angeles' } })
+    days.push((await athlete.ok('POST', '/imports', body)).imported[0].date)
+  }
+  expect(days).toEqual(['2027-01-04', '2027-01-04', '2027-01-04', '2027-01-03'])
+})
+
+it('leaves the forecast alone after an easy run with a GPS spike and a ride home', async () => {
+  const athlete = await server.onboard()
+  const before = (await athlete.state()).forecast.predictedSec
+  const parts = [
+    { seconds: 2880, metres: 8000 },
+    { seconds: 600, metres: 7000 },
+  ]
+  const file = gpx(undefined, gpxSegment({ parts, every: 10, strays: { 100: 1500 } }))
+  await athlete.ok('POST', '/imports', formOf({ 'run.gpx': file }))
+  const { activities, forecast } = await athlete.state()
+  expect(activities).toMatchObject([{ distanceM: 8000, detail: { steady: { avgHr: 150 } } }])
+  expect(forecast.predictedSec).toBe(before)
+})
+
+it("decodes a phone's file name, and reads the sport from it", async () => {
+  const files = { 'Course%20%C3%A0%20pied.gpx': gpx(''), '100% fit.fit': fit() }
+  const { files: results, imported } = await (await server.onboard()).ok('POST', '/imports', formOf(files))
+  expect(results.map(({ name }) => name)).toEqual(['Course à pied.gpx', '100% fit.fit'])
+  expect(imported[0].sport).toBe('run')
+})
+
+it('stores nothing of a list that the last six weeks have no room for', async () => {
+  const athlete = await server.onboard()
+  const many = Array.from({ length: 2100 }, (_, index) => ({
+    ...RUN,
+    externalId: `m${index}`,
+    start: new Date(Date.parse(RUN.start) - index * 1_500_000).toISOString(),
+  }))
+  expect(await post(athlete, ...many)).toMatchObject({
+    status: 400,
+    body: { message: expect.stringMatching(/^Nothing was imported/) },
+  })
+  expect((await athlete.state()).activities).toEqual([])
 })
 
 it('takes what scripts really send', async () => {
@@ -109,7 +162,7 @@ it('gives a result for each file, imports the rest of a batch, and keeps no posi
     { name: 'same.tcx', imported: 0, duplicates: 1, problems: [] },
     { name: 'same.gpx', imported: 0, duplicates: 1, problems: [] },
   ])
-  expect(String((await athlete.call('GET', '/account/export')).bytes)).not.toMatch(/48\.0\d{3}|2\.35\b/)
+  expect(String((await athlete.call('GET', '/account/export')).bytes)).not.toMatch(/48\.0\d{3}|2\.350*\b/)
 })
 
 it('fails an upload in which nothing can be read', async () => {

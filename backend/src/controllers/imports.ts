@@ -1,16 +1,17 @@
+import { MINUTE_MS } from '@coach/engine/calendar'
 import { activitySchema, Refusal } from '@coach/engine/records'
 import type { Clock } from '@coach/engine/records'
 import { importProblem } from '@coach/engine/writes'
 import { z } from 'zod'
 import type { Call } from '../http/call'
-import { HttpError } from '../http/errors'
 import { route } from '../http/route'
 import { importBodySchema, NO_ACTIVITIES } from '../imports/json'
-import type { Entry } from '../imports/json'
-import { MOST_JSON_BYTES, TOO_LARGE } from '../imports/limits'
-import { storeEntries } from '../imports/store'
+import { MOST_JSON_BYTES } from '../imports/limits'
+import { checkRoom, storeEntries } from '../imports/store'
 import type { DatedEntry, Outcome } from '../imports/store'
-import { readFiles } from '../imports/uploads'
+import type { Summary } from '../imports/summary'
+import { nothingRead, readFiles } from '../imports/uploads'
+import { utcOffsetOf } from '../imports/utcOffset'
 import { dayAt } from '../time'
 
 const fileResultSchema = z.object({
@@ -26,58 +27,65 @@ const answerSchema = z.object({
   files: z.array(fileResultSchema).optional(),
 })
 
-/** Gives each entry its day in the athlete's timezone, and sets aside those that can't be imported. */
+type Answer = z.infer<typeof answerSchema>
+type Entry = Summary & { externalId: string }
+
+/** An entry counts on the day where it was recorded. An offset of 0 tells nothing, since it is how UTC is written. */
+function dated({ utcOffsetMin, ...entry }: Entry, timezone: string): DatedEntry {
+  const date = utcOffsetMin
+    ? dayAt(Date.parse(entry.start) + utcOffsetMin * MINUTE_MS, 'UTC')
+    : dayAt(entry.start, timezone)
+  return { ...entry, date }
+}
+
+/** Gives each entry its day, and sets aside those that can't be imported. */
 function screen(
   entries: Entry[],
   timezone: string,
   clock: Clock,
 ): { accepted: DatedEntry[]; problems: string[] } {
-  const dated = entries.map((entry) => ({ ...entry, date: dayAt(entry.start, timezone) }))
+  const all = entries.map((entry) => dated(entry, timezone))
   return {
-    accepted: dated.filter((entry) => !importProblem(entry, clock)),
-    problems: [...new Set(dated.flatMap((entry) => importProblem(entry, clock) ?? []))],
+    accepted: all.filter((entry) => !importProblem(entry, clock)),
+    problems: [...new Set(all.flatMap((entry) => importProblem(entry, clock) ?? []))],
   }
 }
 
-async function importList(call: Call, entries: Entry[] | undefined): Promise<Outcome> {
-  if (!entries) throw new Refusal(NO_ACTIVITIES, 'invalid', 'activities')
+async function importList(call: Call, list: Entry[] | undefined): Promise<Outcome> {
+  if (!list) throw new Refusal(NO_ACTIVITIES, 'invalid', 'activities')
   const { state, clock } = await call.readOnboarded()
+  const entries = list.map((entry) => ({ ...entry, utcOffsetMin: utcOffsetOf(entry.start) }))
   const { accepted, problems } = screen(entries, state.profile.timezone, clock)
   if (problems[0]) throw new Refusal(problems[0], 'invalid', 'activities')
+  checkRoom(state, accepted, clock.today)
   return storeEntries(call, accepted)
 }
 
+const withId = (summary: Summary): Entry => ({
+  ...summary,
+  externalId: `file:${summary.sport}:${summary.start}:${summary.durationSec}`,
+})
+
 /** A refused file doesn't stop the others. The request fails only when none of its files could be read. */
-async function importFiles(call: Call): Promise<z.infer<typeof answerSchema>> {
+async function importFiles(call: Call): Promise<Answer> {
   const { state, clock } = await call.readOnboarded()
-  const answer = {
-    imported: [] as Outcome['imported'],
-    duplicates: 0,
-    files: [] as z.infer<typeof fileResultSchema>[],
-  }
-  for (const { name, summaries, problems: unread } of await readFiles(call.request, call.services.readers)) {
-    const entries = summaries.map((summary) => ({
-      ...summary,
-      externalId: `file:${summary.sport}:${summary.start}:${summary.durationSec}`,
-    }))
-    const { accepted, problems } = screen(entries, state.profile.timezone, clock)
+  const read = (await readFiles(call, { as: 'activities' })).map(({ name, found, problems: unread }) => {
+    const { accepted, problems } = screen(found.map(withId), state.profile.timezone, clock)
+    return { name, accepted, problems: [...unread, ...problems] }
+  })
+  const entries = read.flatMap(({ accepted }) => accepted)
+  if (entries.length === 0) throw nothingRead(read)
+  checkRoom(state, entries, clock.today)
+
+  const answer: Required<Answer> = { imported: [], duplicates: 0, files: [] }
+  for (const { name, accepted, problems } of read) {
     const { imported, duplicates } =
       accepted.length > 0 ? await storeEntries(call, accepted) : { imported: [], duplicates: 0 }
     answer.imported.push(...imported)
     answer.duplicates += duplicates
-    answer.files.push({ name, imported: imported.length, duplicates, problems: [...unread, ...problems] })
+    answer.files.push({ name, imported: imported.length, duplicates, problems })
   }
-  if (answer.imported.length + answer.duplicates > 0) return answer
-
-  const { files } = answer
-  if (files.length === 0) throw new Refusal('The upload holds no file. Send each one as a part named file.')
-  const messages = files.map(
-    ({ name, problems }) => (files.length > 1 ? `${name}: ` : '') + problems.join(' '),
-  )
-  throw new HttpError(
-    files.every(({ problems }) => problems[0] === TOO_LARGE) ? 413 : 400,
-    messages.join(' '),
-  )
+  return answer
 }
 
 export const importActivities = route({
@@ -85,8 +93,12 @@ export const importActivities = route({
   path: '/imports',
   summary: 'Import activities as JSON, or as multipart FIT, TCX and GPX files: plain, gzipped or zipped',
   access: 'import',
+  takesFiles: true,
   body: importBodySchema,
   answer: answerSchema,
   bodyLimit: MOST_JSON_BYTES,
-  handle: (call) => (call.request.isMultipart() ? importFiles(call) : importList(call, call.body.activities)),
+  handle: (call) =>
+    call.services.imports.inTurn(call.athleteId, (): Promise<Answer> =>
+      call.request.isMultipart() ? importFiles(call) : importList(call, call.body.activities),
+    ),
 })

@@ -59,7 +59,7 @@ export async function mountRoutes(app: FastifyInstance, services: Services, rout
       },
       async handler(request, reply) {
         await limitTries?.(request)
-        if (access !== 'import' && request.isMultipart()) throw notJson()
+        if (!route.takesFiles && request.isMultipart()) throw notJson()
         const sent = request.body ?? {}
         const body = route.body ? parseOrRefuse(route.body, tidy(route.body, sent)) : sent
         const query = route.query ? parseOrRefuse(route.query, request.query) : {}

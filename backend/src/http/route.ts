@@ -13,6 +13,8 @@ export interface Route<Body = unknown, Query = unknown> {
   /** Describes the answer in the OpenAPI document. */
   answer?: z.ZodType
   bodyLimit?: number
+  /** Takes multipart form data, which `handle` reads itself. */
+  takesFiles?: boolean
   /** A rate limit of its own: for each athlete, or on a public route for each address. */
   perMinute?: number
   /** Checks a password, so tries at one account are limited too. */

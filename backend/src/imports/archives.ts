@@ -5,7 +5,7 @@ import yauzl from 'yauzl'
 import type { Entry, Options, ZipFile } from 'yauzl'
 import { Refusal } from '@coach/engine/records'
 import { MEGABYTE, MOST_ENTRIES, MOST_FILE_BYTES, MOST_UNPACKED_BYTES, OverLimit } from './limits'
-import { CUT_OFF } from './summary'
+import { CUT_OFF } from './recording'
 
 /** What one upload may still unpack. */
 export class Allowance {

@@ -3,7 +3,8 @@ import { z } from 'zod'
 import { numberFromText, tidyInstant } from '../http/tidy'
 import { MOST_ACTIVITIES } from './limits'
 import { sportNamed } from './sports'
-import { EARLIEST_START_MS, HEART_RATES } from './summary'
+import { EARLIEST_START_MS } from './summary'
+import { HEART_RATES } from './tracks/track'
 
 const LONGEST_SEC = 30 * 86_400
 const FURTHEST_M = 10_000_000
@@ -49,7 +50,6 @@ const entrySchema = z.object({
     HEART_RATES.highest,
   ),
 })
-export type Entry = z.output<typeof entrySchema>
 
 export const NO_ACTIVITIES = 'Send a list named activities as JSON, or files as multipart form data.'
 

@@ -16,6 +16,15 @@ export const DEEPEST_XML = 50
 /** From one uploaded file or one JSON body. */
 export const MOST_ACTIVITIES = 5000
 export const LONGEST_READ_SEC = 120
+/** Decoding takes some 25 times a FIT file's size in memory. Of a larger one, days long, only the totals are read. */
+export const LARGEST_DECODED_FIT_BYTES = 6 * MEGABYTE
+/** One athlete's imports take turns, and this many may wait. */
+export const MOST_WAITING_FOR_ATHLETE = 30
+/** Athletes whose imports are under way, each with one file on disk, and those who may wait for a place. */
+export const MOST_AT_ONCE = 16
+export const MOST_WAITING = 200
+/** From a client that is sending a file. */
+export const LONGEST_SILENCE_SEC = 30
 
 /** A refusal that ends the reading of the whole upload, and not only of one file inside it. */
 export class OverLimit extends Refusal {}

@@ -3,7 +3,7 @@ import fc from 'fast-check'
 import { zipSync } from 'fflate'
 import { describe, expect, it } from 'vitest'
 import { MOST_ENTRIES, MOST_FILE_BYTES } from './limits'
-import { readUpload } from './readUpload'
+import { readActivities } from './readUpload'
 import { sportNamed } from './sports'
 import { fit, FIT_SPORTS, FIT_TYPES, gpx, gpxSegment, tcx, tcxActivity } from './testing/files'
 
@@ -16,7 +16,10 @@ const RUN = {
 }
 const LATER = '2027-01-04T07:00:00.000Z'
 
-const read = (content, name = 'upload.bin') => readUpload({ name, bytes: Buffer.from(content) })
+async function read(content, name = 'upload.bin') {
+  const { found, problems } = await readActivities({ name, bytes: Buffer.from(content) })
+  return { summaries: found.map(({ detail, utcOffsetMin, ...totals }) => totals), problems }
+}
 const zip = (files) =>
   zipSync(Object.fromEntries(Object.entries(files).map(([name, content]) => [name, Buffer.from(content)])))
 
@@ -32,8 +35,13 @@ describe('one run in every wrapping', () => {
     ['TCX with padding after the end', `${tcx()}\0\0`],
     ['TCX with empty lap totals', tcx(tcxActivity('Running', {}, { seconds: 0, metres: 0, hr: 0 }))],
     ['TCX with a lap distance in kilometres', tcx(tcxActivity('Running', {}, { metres: 6 }))],
+    ['TCX with a lap time in minutes', tcx(tcxActivity('Running', {}, { seconds: 30 }))],
     ['TCX with decimal commas', tcx().replace('>1800<', '>1800,2<')],
     ['GPX', gpx()],
+    [
+      'GPX in Latin-1',
+      Buffer.from(gpx('<name>Lauf am Rhein, schön</name>').replace('UTF-8', 'ISO-8859-1'), 'latin1'),
+    ],
     ['GPX with a numeric type', gpx('<name>Lunch</name><type>9</type>')],
     ['GPX with the sport in its name', gpx('<name><![CDATA[Morning Run]]></name>')],
     ['GPX with no Z on its times', gpx().replaceAll('.000Z', '')],
@@ -77,6 +85,11 @@ describe('sports and legs', () => {
     [{ sport: FIT_SPORTS.training, subSport: 43 }, 'mobility'],
     [{ sport: FIT_SPORTS.gym, subSport: 1 }, 'run'],
     [{ sport: FIT_SPORTS.bike, subSport: 28 }, 'other'],
+    [{ sport: FIT_SPORTS.generic, subSport: 3 }, 'run'],
+    [{ sport: FIT_SPORTS.generic, subSport: 7 }, 'bike'],
+    [{ sport: FIT_SPORTS.generic, subSport: 46 }, 'bike'],
+    [{ sport: FIT_SPORTS.generic, subSport: 18 }, 'swim'],
+    [{ sport: FIT_SPORTS.gym, subSport: 15 }, 'other'],
     [{ sport: 200 }, 'other'],
   ])('reads FIT sport %j as %s', async (leg, sport) => {
     expect((await read(fit([leg]))).summaries).toEqual([{ ...RUN, sport }])
@@ -88,7 +101,21 @@ describe('sports and legs', () => {
     ['OPEN_WATER_SWIMMING', 'swim'],
     ['WeightTraining', 'strength'],
     ['EBikeRide', 'other'],
-    ['Ride to parkrun', 'other'],
+    ['Ride to parkrun', undefined],
+    ['Lauf am Morgen', 'run'],
+    ['Ochtendrit', 'bike'],
+    ['Carrera por la mañana', 'run'],
+    ['Natação matinal', 'swim'],
+    ['Löpning på kvällen', 'run'],
+    ['Poranne pływanie', 'swim'],
+    ['Утренний забег', 'run'],
+    ['朝のランニング', 'run'],
+    ['晨间骑行', 'bike'],
+    ['아침 달리기', 'run'],
+    ['Randonnée le matin', 'other'],
+    ['フランス', undefined],
+    ['Skilanglauf', undefined],
+    ['10K course', undefined],
     ['Course à pied', 'run'],
     ['Brunch', undefined],
   ])('takes "%s" for %s', (name, sport) => {
@@ -99,6 +126,55 @@ describe('sports and legs', () => {
     expect((await read(gpx('<name>Ski run</name><type>10</type>'))).summaries[0].sport).toBe('other')
     expect((await read(gpx('<name>Untitled</name>'))).summaries[0].sport).toBe('other')
     expect((await read(gpx(''), 'Evening_Ride.gpx')).summaries[0].sport).toBe('bike')
+  })
+
+  it('says that the sport is unknown only where the file does not tell', async () => {
+    const files = [
+      gpx(''),
+      fit([{ sport: FIT_SPORTS.generic }]),
+      tcx(tcxActivity('Other')),
+      gpx('<type>walking</type>'),
+    ]
+    const readings = await Promise.all(files.map((file) => read(file)))
+    expect(readings.map(({ summaries }) => summaries[0].isSportUnknown)).toEqual([
+      true,
+      true,
+      true,
+      undefined,
+    ])
+  })
+
+  it.each([
+    [
+      'lengths of 25 m with rests',
+      [
+        [400, 400],
+        [30, 0],
+        [70, 100],
+      ],
+      'swim',
+    ],
+    ['lengths of 25 yards without a rest', [[1200, 914.4]], 'swim'],
+    [
+      'a walk on a treadmill',
+      [
+        [700, 1000],
+        [300, 431],
+      ],
+      'other',
+    ],
+    [
+      'rowing with rests',
+      [
+        [120, 500],
+        [60, 0],
+        [120, 500],
+      ],
+      'other',
+    ],
+  ])('reads an indoor TCX of sport Other with %s', async (_, laps, sport) => {
+    const file = tcx(tcxActivity('Other', { parts: laps.map(([seconds, metres]) => ({ seconds, metres })) }))
+    expect((await read(file.replace(/<Position>.*?<\/Position>/g, ''))).summaries[0].sport).toBe(sport)
   })
 
   it('leaves out the pause between two GPX segments', async () => {
@@ -113,11 +189,32 @@ describe('sports and legs', () => {
   })
 })
 
+const planned = (creator = '', outing = {}) =>
+  gpx(undefined, gpxSegment({ hr: 0, ...outing })).replace('<gpx ', `<gpx creator="${creator}" `)
+
+it("takes Komoot's recorded tour", async () => {
+  expect((await read(planned('https://www.komoot.de'))).summaries).toEqual([{ ...RUN, avgHr: null }])
+})
+
 describe('refusals name their cause', () => {
   const flipped = fit().map((byte, index, all) => (index === all.length - 6 ? byte ^ 0xff : byte))
   const huge = gzipSync(Buffer.alloc(MOST_FILE_BYTES + 1))
   it.each([
     ['a route', gpx().replace(/<time>.*?<\/time>/g, ''), /route with no recorded times/],
+    [
+      'a route with times',
+      planned()
+        .replaceAll('trkpt', 'rtept')
+        .replace(/<\/?trkseg>/g, '')
+        .replaceAll('trk>', 'rte>'),
+      /planned route/,
+    ],
+    ["a planner's track", planned('BRouter-1.7'), /planned route/],
+    ['a track with a made-up start', planned('any', { start: '2010-01-01T00:00:00Z' }), /planned route/],
+    ["Komoot's planned tour", planned('https://www.komoot.de', { every: 7.3 }), /planned route/],
+    ['UTF-16', Buffer.from(`\uFEFF${gpx()}`, 'utf16le'), /UTF-16/],
+    ['UTF-16, big-endian', Buffer.from(`\uFEFF${tcx()}`, 'utf16le').swap16(), /UTF-16/],
+    ['UTF-16 without a mark', Buffer.from(gpx(), 'utf16le'), /UTF-16/],
     ['a FIT course', fit([{}], { type: FIT_TYPES.course, hasSessions: false }), /course/],
     ['a FIT workout', fit([], { type: FIT_TYPES.workout }), /planned workout/],
     ['a TCX course', tcx('').replace('<Activities>', '<Courses><Course/></Courses><Activities>'), /course/],

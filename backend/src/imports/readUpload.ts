@@ -1,20 +1,25 @@
 import { Refusal } from '@coach/engine/records'
+import type { ActivitySport } from '@coach/engine/records'
 import { Allowance, gunzip, isGzip, isZip, zipEntries } from './archives'
-import { isFit, readFit } from './fit'
-import { gpxReader } from './gpx'
+import { profileOf } from './course'
+import type { Profile } from './course'
+import { isFit, readFit } from './formats/fit'
+import { gpxReader } from './formats/gpx'
+import { tcxReader } from './formats/tcx'
+import { isXml, readXml } from './formats/xml'
 import { DEEPEST_ARCHIVE, MOST_ACTIVITIES, OverLimit } from './limits'
-import { NotAnActivity } from './summary'
+import { NotAnActivity } from './recording'
+import type { Recording } from './recording'
+import { summarise } from './summary'
 import type { Summary } from './summary'
-import { tcxReader } from './tcx'
-import { readXml } from './xml'
 
 export interface Upload {
   name: string
-  bytes: Uint8Array
+  bytes: Buffer
 }
 
-export interface Reading {
-  summaries: Summary[]
+export interface Reading<Item> {
+  found: Item[]
   /** Why the upload, or files inside it, could not be read. */
   problems: string[]
 }
@@ -24,10 +29,10 @@ const ANOTHER_KIND = 'This is not a FIT, TCX or GPX file, nor a zip or gzip of o
 
 const baseName = (path: string): string => path.slice(path.lastIndexOf('/') + 1, path.lastIndexOf('/') + 101)
 
-function readActivityFile(name: string, bytes: Buffer): Promise<Summary[]> | Summary[] {
+function recordingsIn(name: string, bytes: Buffer): Promise<Recording[]> | Recording[] {
   if (bytes.length === 0) throw new Refusal('This file is empty.')
   if (isFit(bytes)) return readFit(bytes)
-  if (!bytes.toString('utf8', 0, 1024).trimStart().startsWith('<')) throw new NotAnActivity(ANOTHER_KIND)
+  if (!isXml(bytes)) throw new NotAnActivity(ANOTHER_KIND)
   return readXml(bytes, (root) => {
     if (root === 'gpx') return gpxReader(baseName(name))
     if (root === 'TrainingCenterDatabase') return tcxReader()
@@ -35,9 +40,11 @@ function readActivityFile(name: string, bytes: Buffer): Promise<Summary[]> | Sum
   })
 }
 
-class UploadReader {
-  readonly reading: Reading = { summaries: [], problems: [] }
+class UploadReader<Item> {
+  readonly reading: Reading<Item> = { found: [], problems: [] }
   private readonly allowance = new Allowance()
+
+  constructor(private readonly keep: (recordings: Recording[]) => Item[]) {}
 
   /** Files are told apart by content: platforms and phones rename them freely. */
   async read(name: string, bytes: Buffer, depth: number): Promise<void> {
@@ -46,11 +53,11 @@ class UploadReader {
     }
     if (isGzip(bytes)) return this.read(name, gunzip(bytes, this.allowance), depth + 1)
     if (isZip(bytes)) return this.readZip(bytes, depth + 1)
-    const summaries = await readActivityFile(name, bytes)
-    if (this.reading.summaries.length + summaries.length > MOST_ACTIVITIES) {
+    const items = this.keep(await recordingsIn(name, bytes))
+    if (this.reading.found.length + items.length > MOST_ACTIVITIES) {
       throw new OverLimit(`This file is over the limit of ${MOST_ACTIVITIES} activities. Split it up.`)
     }
-    this.reading.summaries.push(...summaries)
+    this.reading.found.push(...items)
   }
 
   private async readZip(bytes: Buffer, depth: number): Promise<void> {
@@ -66,19 +73,27 @@ class UploadReader {
   }
 }
 
-/** The activities in one uploaded file. A file in an archive that can't be read doesn't stop the others. */
-export async function readUpload({ name, bytes }: Upload): Promise<Reading> {
-  const reader = new UploadReader()
+/** What `keep` makes of each file in an upload. A file in an archive that can't be read doesn't stop the others. */
+async function readUpload<Item>(
+  { name, bytes }: Upload,
+  keep: (recordings: Recording[]) => Item[],
+): Promise<Reading<Item>> {
+  const reader = new UploadReader(keep)
   try {
-    await reader.read(name, Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength), 0)
+    await reader.read(name, bytes, 0)
   } catch (error) {
-    if (error instanceof Refusal) return { summaries: [], problems: [error.message] }
+    if (error instanceof Refusal) return { found: [], problems: [error.message] }
     throw error
   }
-  const { summaries, problems } = reader.reading
-  if (summaries.length + problems.length === 0)
+  const { found, problems } = reader.reading
+  if (found.length + problems.length === 0)
     problems.push('This archive holds no activity in FIT, TCX or GPX.')
   const unlisted = problems.splice(MOST_PROBLEMS_LISTED).length
   if (unlisted > 0) problems.push(`${unlisted} more of its files could not be read.`)
   return reader.reading
 }
+
+export const readActivities = (upload: Upload): Promise<Reading<Summary>> => readUpload(upload, summarise)
+
+export const readProfiles = (upload: Upload, sport: ActivitySport): Promise<Reading<Profile>> =>
+  readUpload(upload, (recordings) => [profileOf(recordings, sport)])

@@ -27,7 +27,7 @@ export const activityDetailSchema = z.object({
    * is not downhill, or 200 m or more of a pool swim.
    */
   bestStretch: stretchSchema.optional(),
-  /** The minutes of a run that were even and level, after warming up. Null where its track shows too few. */
+  /** The even and level minutes of a run's first hour, after warming up. Null where its track shows too few. */
   steady: stretchSchema.extend({ avgHr: z.number().nullable() }).nullable().optional(),
 })
 export type ActivityDetail = z.infer<typeof activityDetailSchema>

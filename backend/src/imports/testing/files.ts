@@ -1,32 +1,14 @@
 import { FitBaseType, FitEncoder } from 'fit-file-parser/encoder'
+import { DEFAULTS, record } from './outings'
+import type { Outing, Part } from './outings'
 
-export interface Outing {
-  start?: string
-  seconds?: number
-  metres?: number
-  hr?: number
-  /** Seconds between points. */
-  every?: number
-}
-
-const DEFAULTS = { start: '2027-01-04T06:00:00.000Z', seconds: 1800, metres: 6000, hr: 150, every: 60 }
-const METRES_PER_DEGREE = 111_195
-
-/** Points along a meridian at an even pace. */
-function points(outing: Outing) {
-  const { start, seconds, metres, hr, every } = { ...DEFAULTS, ...outing }
-  return Array.from({ length: seconds / every + 1 }, (_, index) => {
-    const distance = (metres * index * every) / seconds
-    const time = new Date(Date.parse(start) + index * every * 1000)
-    return { time, distance, hr, lat: (48 + distance / METRES_PER_DEGREE).toFixed(7) }
-  })
-}
+const element = (name: string, value: unknown) => (value ? `<${name}>${value}</${name}>` : '')
 
 export function gpxSegment(outing: Outing = {}) {
-  const body = points(outing).map(
-    ({ time, lat, hr }) =>
-      `<trkpt lat="${lat}" lon="2.35"><ele>30</ele><time>${time.toISOString()}</time><extensions>` +
-      `<ns3:TrackPointExtension><ns3:hr>${hr}</ns3:hr></ns3:TrackPointExtension></extensions></trkpt>`,
+  const body = record(outing).points.map(
+    ({ time, lat, lon, height, hr, watts }) =>
+      `<trkpt lat="${lat}" lon="${lon}"><ele>${height}</ele><time>${time.toISOString()}</time><extensions>` +
+      `${element('power', watts)}<ns3:TrackPointExtension>${element('ns3:hr', hr)}</ns3:TrackPointExtension></extensions></trkpt>`,
   )
   return `<trkseg>\n${body.join('\n')}\n</trkseg>`
 }
@@ -39,17 +21,24 @@ export function gpx(head = '<type>running</type>', segments = gpxSegment()) {
 `
 }
 
-export function tcxActivity(sport = 'Running', outing: Outing = {}, lap: Outing = outing) {
-  const { start, seconds, metres, hr } = { ...DEFAULTS, ...outing, ...lap }
-  const track = points(outing).map(
-    (point) =>
-      `<Trackpoint><Time>${point.time.toISOString()}</Time><Position><LatitudeDegrees>${point.lat}</LatitudeDegrees>` +
-      `<LongitudeDegrees>2.35</LongitudeDegrees></Position><DistanceMeters>${point.distance}</DistanceMeters>` +
-      `<HeartRateBpm><Value>${point.hr}</Value></HeartRateBpm></Trackpoint>`,
-  )
-  return `<Activity Sport="${sport}"><Id>${start}</Id><Lap StartTime="${start}">
+/** `stated` replaces what each lap says of itself. */
+export function tcxActivity(sport = 'Running', outing: Outing = {}, stated: Partial<Part> = {}) {
+  const { start, laps } = record(outing)
+  const written = laps.map((lap) => {
+    const { startTime, seconds, metres, hr, watts, isRest, points } = { ...lap, ...stated }
+    const track = points.map(
+      (point) =>
+        `<Trackpoint><Time>${point.time.toISOString()}</Time><Position><LatitudeDegrees>${point.lat}</LatitudeDegrees>` +
+        `<LongitudeDegrees>${point.lon}</LongitudeDegrees></Position><AltitudeMeters>${point.height}</AltitudeMeters>` +
+        `<DistanceMeters>${point.distance}</DistanceMeters><HeartRateBpm><Value>${point.hr}</Value></HeartRateBpm>` +
+        `${element('Extensions', element('TPX', element('Watts', point.watts)))}</Trackpoint>`,
+    )
+    return `<Lap StartTime="${startTime.toISOString()}">
 <TotalTimeSeconds>${seconds}</TotalTimeSeconds><DistanceMeters>${metres}</DistanceMeters>
-<AverageHeartRateBpm><Value>${hr}</Value></AverageHeartRateBpm><Track>\n${track.join('\n')}\n</Track></Lap></Activity>`
+<AverageHeartRateBpm><Value>${hr}</Value></AverageHeartRateBpm><Intensity>${isRest ? 'Resting' : 'Active'}</Intensity>
+<Track>\n${track.join('\n')}\n</Track>${element('Extensions', element('LX', element('AvgWatts', watts)))}</Lap>`
+  })
+  return `<Activity Sport="${sport}"><Id>${start}</Id>${written.join('')}</Activity>`
 }
 
 export function tcx(activities = tcxActivity()) {
@@ -73,7 +62,16 @@ export const FIT_SPORTS = {
 export const FIT_TYPES = { activity: 4, workout: 5, course: 6, monitoring: 32 }
 
 const choice = (number: number, value: number) => ({ number, size: 1, baseType: FitBaseType.Enum, value })
-const byte = (number: number, value: number) => ({ number, size: 1, baseType: FitBaseType.Uint8, value })
+const byte = (number: number, value: number) => ({
+  ...long(number, value),
+  size: 1,
+  baseType: FitBaseType.Uint8,
+})
+const word = (number: number, value = 0xffff) => ({
+  ...long(number, value),
+  size: 2,
+  baseType: FitBaseType.Uint16,
+})
 const long = (number: number, value: number) => ({
   number,
   size: 4,
@@ -89,24 +87,48 @@ const stamp = (number: number, time: Date) => long(number, FitEncoder.toFitTimes
 export interface FitLeg extends Outing {
   sport?: number
   subSport?: number
+  /** Replaces what the session says of itself. */
+  stated?: Partial<Part> & { elapsed?: number }
+  isIndoors?: boolean
 }
 
-export function fit(legs: FitLeg[] = [{}], { type = FIT_TYPES.activity, hasSessions = true } = {}) {
+export function fit(
+  legs: FitLeg[] = [{}],
+  { type = FIT_TYPES.activity, hasSessions = true, offsetMin = 0 } = {},
+) {
   const encoder = new FitEncoder().writeMessage(0, [choice(0, type)])
-  for (const leg of legs) {
-    const { start, seconds, metres, hr, sport = FIT_SPORTS.run, subSport = 0 } = { ...DEFAULTS, ...leg }
+  const times = (start: Date, elapsed: number, { seconds, metres }: Part) => [
+    stamp(2, start),
+    long(7, elapsed * 1000),
+    long(8, seconds * 1000),
+    long(9, metres * 100),
+  ]
+  for (const { sport = FIT_SPORTS.run, subSport = 0, stated, isIndoors, ...outing } of legs) {
+    const { start, laps, points, totals } = record(outing)
     encoder.writeMessage(12, [choice(0, sport), choice(1, subSport)])
-    for (const { time, lat, distance } of points(leg)) {
+    for (const { time, lat, lon, height, distance, hr, watts } of points) {
+      const place = isIndoors ? [] : [position(0, +lat), position(1, +lon), word(2, 5 * (height + 500))]
       encoder.writeMessage(
         20,
-        [stamp(253, time), position(0, +lat), position(1, 2.35), long(5, distance * 100), byte(3, hr)],
+        [stamp(253, time), ...place, long(5, distance * 100), byte(3, hr), word(7, watts)],
         1,
       )
     }
-    const totals = [long(7, seconds * 1000), long(8, seconds * 1000), long(9, metres * 100), byte(16, hr)]
+    for (const lap of laps) {
+      const effort = [byte(15, lap.hr), word(19, lap.watts), choice(23, lap.isRest ? 1 : 0)]
+      encoder.writeMessage(19, [...times(lap.startTime, lap.seconds, lap), ...effort])
+    }
+    const session = { ...totals, ...stated }
+    const kind = [choice(5, sport), choice(6, subSport)]
     if (hasSessions)
-      encoder.writeMessage(18, [stamp(2, new Date(start)), choice(5, sport), choice(6, subSport), ...totals])
+      encoder.writeMessage(18, [
+        ...times(new Date(start), session.elapsed, session),
+        ...kind,
+        byte(16, session.hr),
+      ])
   }
+  const end = Date.parse(DEFAULTS.start)
+  encoder.writeMessage(34, [stamp(253, new Date(end)), stamp(5, new Date(end + offsetMin * 60_000))])
   return Buffer.from(encoder.close())
 }
 

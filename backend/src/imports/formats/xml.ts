@@ -1,15 +1,17 @@
+import { StringDecoder } from 'node:string_decoder'
 import { SaxesParser } from 'saxes'
 import { Refusal } from '@coach/engine/records'
-import { DEEPEST_XML } from './limits'
-import type { Summary } from './summary'
+import { DEEPEST_XML } from '../limits'
+import type { Recording } from '../recording'
 
-/** Takes a document's elements as they stream past, so that no track is held. Names come without their prefix. */
+/** Takes a document's elements as they stream past, so that no document is held. Names come without their prefix. */
 export interface XmlReader {
   open(name: string, attributes: Record<string, string>): void
   close(name: string, text: string, parents: readonly string[]): void
-  finish(): Summary[]
+  finish(): Recording[]
 }
 
+const CHUNK_BYTES = 64 * 1024
 const HAS_OFFSET = /(?:Z|[+-]\d\d:?\d\d)$/i
 const ISO_TIME = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d/
 
@@ -29,8 +31,16 @@ export function xmlNumber(text: string | undefined): number | undefined {
   return Number.isNaN(value) ? undefined : value
 }
 
+/** Whether these bytes begin as XML. Text in a wider encoding than UTF-8 is refused by that name. */
+export function isXml(bytes: Buffer): boolean {
+  const wide = /^(?:\0*\xfe\xff|\xff\xfe)?\0*<\0(\0\0)?/.exec(bytes.toString('latin1', 0, 12))
+  if (wide)
+    throw new Refusal(`This file is saved as UTF-${wide[1] ? 32 : 16}. Save it as UTF-8, or export it again.`)
+  return bytes.toString('utf8', 0, 1024).trimStart().startsWith('<')
+}
+
 /** Reads a document with the reader that `readerFor` gives for its root element. */
-export function readXml(bytes: Buffer, readerFor: (root: string) => XmlReader): Summary[] {
+export function readXml(bytes: Buffer, readerFor: (root: string) => XmlReader): Recording[] {
   const parser = new SaxesParser()
   const parents: string[] = []
   let reader: XmlReader | undefined
@@ -59,7 +69,10 @@ export function readXml(bytes: Buffer, readerFor: (root: string) => XmlReader): 
       throw new Refusal(`This file is cut off or damaged at line ${parser.line}. Export it again.`)
   })
 
+  const decoder = new StringDecoder()
   // Strava's export puts spaces before the XML declaration, which XML forbids.
-  parser.write(new TextDecoder().decode(bytes).trimStart()).close()
+  for (let at = bytes.indexOf('<'); at < bytes.length; at += CHUNK_BYTES)
+    parser.write(decoder.write(bytes.subarray(at, at + CHUNK_BYTES)))
+  parser.close()
   return reader?.finish() ?? []
 }

@@ -4,7 +4,8 @@ import { fitTimestampToUnixMilliseconds, readFitMessages, readFitUnsignedField }
 import type { FitRawMessage } from 'fit-file-parser/raw'
 import { FitBaseType } from 'fit-file-parser/encoder'
 import { Refusal } from '@coach/engine/records'
-import { CUT_OFF } from './summary'
+import { LARGEST_DECODED_FIT_BYTES } from '../limits'
+import { CUT_OFF } from '../recording'
 
 /** The fields read here. The parser gives instants as dates, and an unknown sport as its number. */
 export interface Message {
@@ -17,10 +18,21 @@ export interface Message {
   total_elapsed_time?: number
   total_distance?: number
   avg_heart_rate?: number
+  avg_power?: number
+  intensity?: string | number
+  swim_stroke?: string | number
+  local_timestamp?: Date
+  position_lat?: number
+  position_long?: number
+  altitude?: number
+  enhanced_altitude?: number
   distance?: number
   heart_rate?: number
+  power?: number
 }
-export type Messages = Partial<Record<'file_id' | 'session' | 'lap' | 'record' | 'sport', Message[]>>
+export type Messages = Partial<
+  Record<'file_id' | 'activity' | 'session' | 'lap' | 'record' | 'sport', Message[]>
+>
 
 const MESSAGE = { fileId: 0, session: 18 }
 const SESSION = { start: 2, sport: 5, subSport: 6, timerMs: 8, distanceCm: 9, avgHr: 16 }
@@ -47,11 +59,8 @@ function sessionOf(message: FitRawMessage): Message {
   }
 }
 
-/**
- * An activity's sessions, skipping the track, in under half the time of a full decode. The library's raw reader
- * takes only single, strictly valid files, so this is empty for any other.
- */
-export function sessionsOnly(bytes: Buffer): Message[] {
+/** An activity's sessions, without its track. The library's raw reader takes only single, strictly valid files. */
+function sessionsOnly(bytes: Buffer): Message[] {
   try {
     const [fileId, ...sessions] = readFitMessages(bytes, { messageNumbers: Object.values(MESSAGE) }).messages
     const isActivity =
@@ -62,8 +71,10 @@ export function sessionsOnly(bytes: Buffer): Message[] {
   }
 }
 
-/** Every message of each FIT file chained in these bytes. Checksums are checked. */
-export async function allMessages(bytes: Buffer): Promise<Messages[]> {
+/** The messages of each FIT file chained in these bytes. Checksums are checked. */
+export async function decode(bytes: Buffer): Promise<Messages[]> {
+  const session = bytes.length > LARGEST_DECODED_FIT_BYTES ? sessionsOnly(bytes) : []
+  if (session.length > 0) return [{ session }]
   const files = await new FitParser({ force: false })
     .parseFilesAsync(bytes as Buffer<ArrayBuffer>)
     .catch(() => {
