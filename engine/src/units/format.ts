@@ -61,3 +61,17 @@ export function formatElevation(metres: number, units: Units): string {
 export function formatTemperature(celsius: number, units: Units): string {
   return units === 'imperial' ? `${Math.round(celsius * 1.8 + 32)} °F` : `${Math.round(celsius)} °C`
 }
+
+/** "2.5%" for 0.025. */
+export function formatPercent(share: number): string {
+  return `${Number((100 * share).toFixed(1))}%`
+}
+
+/** The size of a difference in time: "45 s", "2 min 10 s", or from five minutes "12 min" and "1 h 5 min". */
+export function formatGap(sec: number): string {
+  const whole = Math.round(Math.abs(sec))
+  if (whole < 60) return `${whole} s`
+  return whole < 300 && whole % 60
+    ? `${Math.floor(whole / 60)} min ${whole % 60} s`
+    : formatMinutes(whole / 60)
+}

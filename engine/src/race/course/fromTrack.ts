@@ -10,8 +10,6 @@ export interface Track {
 
 const LENGTH_LEEWAY = 0.1
 const FINE_STEP_M = 20
-/** Each height is the median of 100 m, which drops a spike, and then the mean of 180 m. */
-const REACH = { median: 2, mean: 4 }
 const LEAST_RISE_M = 3
 const KEPT = { stepM: 100, mostSteps: 600 }
 const MOST_CLIMB_M = 10_000
@@ -29,11 +27,12 @@ function resampled({ distancesM, heightsM }: Track, steps: number): number[] {
   })
 }
 
-/** The window narrows at both ends, so that a slope there keeps its height. */
-function smoothed(heights: number[], reach: number, summary: (window: number[]) => number): number[] {
+/** Sums up the `overM` around each height, or at either end the nearest that there are. */
+function smoothed(heights: number[], overM: number, summary: (window: number[]) => number): number[] {
+  const reach = Math.floor(overM / FINE_STEP_M / 2)
   return heights.map((_, index) => {
-    const side = Math.min(reach, index, heights.length - 1 - index)
-    return summary(heights.slice(index - side, index + side + 1))
+    const centre = Math.max(reach, Math.min(index, heights.length - 1 - reach))
+    return summary(heights.slice(centre - reach, centre + reach + 1))
   })
 }
 
@@ -54,6 +53,18 @@ function climbOf(heights: number[]): number {
   return Math.round(climb)
 }
 
+/**
+ * A median drops spikes and keeps a long slope as it is. Heights from a watch's GPS drift by tens of metres for minutes
+ * on end, and show it by losing climb at every wider smoothing, so theirs takes in a whole kilometre.
+ */
+function cleaned(raw: number[]): number[] {
+  const [climb = 0, over100 = 0, over300 = 0] = [0, 100, 300].map((overM) =>
+    climbOf(smoothed(raw, overM, mean)),
+  )
+  const isDrifting = over100 < 0.85 * climb && over300 < 0.7 * over100
+  return smoothed(smoothed(raw, isDrifting ? 1000 : 100, median), isDrifting ? 300 : 180, mean)
+}
+
 /** A track's profile, stretched to the race's `metres`. `race` names what it is for, as in "your marathon". */
 export function courseFromTrack(track: Track, metres: number, race: string, units: Units): Course {
   const length = track.distancesM[track.distancesM.length - 1] ?? 0
@@ -69,8 +80,7 @@ export function courseFromTrack(track: Track, metres: number, race: string, unit
       'file',
     )
 
-  const raw = resampled(track, Math.round(length / FINE_STEP_M))
-  const fine = smoothed(smoothed(raw, REACH.median, median), REACH.mean, mean)
+  const fine = cleaned(resampled(track, Math.round(length / FINE_STEP_M)))
   const climbM = climbOf(fine)
   if (climbM > MOST_CLIMB_M)
     throw new Refusal(
