@@ -9,23 +9,27 @@ import { ROUTES } from './routes'
 import { addSecurityHeaders } from './security/headers'
 import { LIMITS } from './security/limits'
 import type { Services } from './services'
+import { blaming } from './settingErrors'
 import { setClock } from './standin/clock'
 import { addFaults } from './standin/faults'
 
 export async function buildApp(services: Services): Promise<FastifyInstance> {
   const { settings } = services
-  const app = Fastify({
-    bodyLimit: LIMITS.bodyBytes,
-    requestTimeout: 300_000,
-    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
-    forceCloseConnections: settings.standin || 'idle',
-    frameworkErrors: sendError,
-  })
+  // Of these options, only the proxies come from the operator.
+  const app = await blaming('TRUSTED_PROXIES', () =>
+    Fastify({
+      bodyLimit: LIMITS.bodyBytes,
+      requestTimeout: 300_000,
+      trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+      forceCloseConnections: settings.standin || 'idle',
+      frameworkErrors: sendError,
+    }),
+  )
   app.setErrorHandler(sendError)
   await addSecurityHeaders(app, settings.corsOrigins)
   await addBodyParsers(app)
   await addOpenApi(app)
   await mountRoutes(app, services, settings.standin ? [...ROUTES, setClock, addFaults(app)] : ROUTES)
-  await addWebApp(app, settings.webDir)
+  await blaming('WEB_DIR', () => addWebApp(app, settings.webDir))
   return app
 }

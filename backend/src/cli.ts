@@ -14,12 +14,12 @@ const USAGE = `Usage: ${name} [command]
 
   serve                  Serve the API and the web app (the default)
   serve --standin        The same in memory, with a sample account, a settable clock and faults
-  reset-password EMAIL   Give an account a new password and sign it out everywhere
+  reset-password EMAIL   Give an account a new password, sign it out everywhere and revoke its keys
   backup FILE            Copy the SQLite database, also while the server runs
   restore [FILE]         Restore a backup into an empty DATA_DIR; without FILE after loading a MariaDB dump
 
 Settings come from the environment or a .env file: PORT, HOST, DATA_DIR, DATABASE_URL, BILLING,
-SIGNING_KEY, CORS_ORIGINS, TRUSTED_PROXIES, RATE_LIMITS and WEB_DIR.`
+SIGNUP_CODE, SIGNING_KEY, CORS_ORIGINS, TRUSTED_PROXIES, RATE_LIMITS and WEB_DIR.`
 
 async function run(): Promise<string> {
   const flag = { type: 'boolean' } as const
@@ -49,6 +49,6 @@ async function run(): Promise<string> {
 }
 
 run().then(console.log, (error: unknown) => {
-  console.error(error instanceof Error ? error.message || String('code' in error && error.code) : error)
+  console.error(error instanceof Error ? error.message : error)
   process.exitCode = 1
 })

@@ -3,9 +3,10 @@ import { ImportQueue } from './imports/queue'
 import { Readers } from './imports/readers'
 import { signingKeyFor } from './security/signingKey'
 import { Tokens } from './security/tokens'
+import { blaming } from './settingErrors'
 import type { Settings } from './settings'
 import type { Database } from './storage/database'
-import { openDatabase } from './storage/open'
+import { openServingDatabase, storageSetting } from './storage/open'
 import { ServerTime } from './time'
 
 /** What one running server holds. Nothing here is needed by another replica. */
@@ -20,9 +21,11 @@ export interface Services {
 }
 
 export async function openServices(settings: Settings): Promise<Services> {
-  const database = await openDatabase(settings)
+  const database = await openServingDatabase(settings)
   const time = new ServerTime()
-  const tokens = await Tokens.signedWith(await signingKeyFor(settings, database))
+  const tokens = await Tokens.signedWith(
+    await blaming(storageSetting(settings), () => signingKeyFor(settings, database)),
+  )
   return {
     settings,
     database,

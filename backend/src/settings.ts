@@ -11,6 +11,8 @@ export interface Settings {
   /** `local` accepts test purchases. */
   billing: 'local' | 'none'
   webDir: string | null
+  /** Without it, anyone can register. */
+  signUpCode: string | null
   signingKey: string | null
   corsOrigins: string[]
   /** The addresses of proxies whose X-Forwarded-For is believed. */
@@ -29,6 +31,7 @@ export const DEFAULT_SETTINGS: Settings = {
   databaseUrl: null,
   billing: 'none',
   webDir: null,
+  signUpCode: null,
   signingKey: null,
   corsOrigins: [],
   trustedProxies: [],
@@ -69,6 +72,7 @@ const environmentSchema = z
     }),
     BILLING: oneOf('local', 'none'),
     WEB_DIR: path,
+    SIGNUP_CODE: z.string(),
     SIGNING_KEY: z.string().min(32, 'must have at least 32 characters'),
     CORS_ORIGINS: list,
     TRUSTED_PROXIES: list,
@@ -97,6 +101,7 @@ export function settingsFrom(environment: NodeJS.ProcessEnv): Settings {
     databaseUrl: given.DATABASE_URL ?? null,
     billing: given.BILLING ?? DEFAULT_SETTINGS.billing,
     webDir: given.WEB_DIR ?? null,
+    signUpCode: given.SIGNUP_CODE ?? null,
     signingKey: given.SIGNING_KEY ?? null,
     corsOrigins: given.CORS_ORIGINS ?? [],
     trustedProxies: given.TRUSTED_PROXIES ?? [],

@@ -2,7 +2,10 @@ import { randomUUID } from 'node:crypto'
 import { hashPassword } from '../security/passwords'
 import type { Services } from '../services'
 import { insertAthlete, setPasswordHash } from '../storage/athletes'
+import type { Database } from '../storage/database'
 import { endSignIns } from '../storage/signIns'
+import { ServerTime } from '../time'
+import { Athletes } from './athletes'
 
 export async function createAccount(
   { database, settings, time }: Services,
@@ -34,4 +37,13 @@ export async function replacePassword(
     await setPasswordHash(db, athleteId, passwordHash)
     await endSignIns(db, athleteId, keptSignInId)
   })
+}
+
+/** For the operator's commands. It goes through the write path, so that Settings shows the keys as revoked. */
+export async function revokeKeys(database: Database, athleteIds: string[]): Promise<void> {
+  const athletes = new Athletes(database, new ServerTime())
+  for (const athleteId of athleteIds) {
+    for (const { id, status } of (await athletes.read(athleteId)).state.connections)
+      if (status === 'connected') await athletes.commit(athleteId, 'connectionRevoked', { connectionId: id })
+  }
 }

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto'
 import { loginSchema, parseOrRefuse } from '@coach/engine/records'
-import { replacePassword } from '../athletes/accounts'
+import { replacePassword, revokeKeys } from '../athletes/accounts'
 import type { Settings } from '../settings'
 import { findCredentials } from '../storage/athletes'
 import { openExistingDatabase } from '../storage/open'
@@ -14,7 +14,8 @@ export async function resetPassword(settings: Settings, typedEmail: string): Pro
     if (!account) throw new Error(`No account has the address ${email}.`)
     const password = randomBytes(9).toString('hex')
     await replacePassword({ database, settings }, account.id, password)
-    return `${email} is signed out everywhere. The new password, to be changed in Settings, is: ${password}`
+    await revokeKeys(database, [account.id])
+    return `${email} is signed out everywhere, and its connection keys are revoked. The new password, to be changed in Settings, is: ${password}`
   } finally {
     await database.close()
   }

@@ -5,10 +5,7 @@ import { SAMPLE_ACCOUNT } from '../standin/sample'
 const LONGEST_SHUTDOWN_MS = 5000
 
 export async function serve(settings: Settings): Promise<string> {
-  const server = await startServer(settings).catch((error: unknown) => {
-    if (!(error instanceof Error && 'code' in error && error.code === 'EADDRINUSE')) throw error
-    throw new Error(`Port ${settings.port} is in use. Set PORT to another.`)
-  })
+  const server = await startServer(settings)
   let isStopping = false
   const stop = (): void => {
     if (isStopping) return

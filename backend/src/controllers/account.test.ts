@@ -50,9 +50,10 @@ test('after deletion no table holds a row of the athlete, and their tokens and k
   await athlete.ok('DELETE', '/account')
   expect((await tablesHolding(user.id)).holding).toEqual([])
   expect((await tablesHolding(user.email)).holding).toEqual([])
-  expect((await athlete.call('GET', '/state')).status).toBe(401)
-  expect((await server.call('POST', '/auth/refresh', { refreshToken: athlete.refreshToken })).status).toBe(
-    401,
+  const deleted = { status: 401, body: { isAccountDeleted: true } }
+  expect(await athlete.call('GET', '/state')).toMatchObject(deleted)
+  expect(await server.call('POST', '/auth/refresh', { refreshToken: athlete.refreshToken })).toMatchObject(
+    deleted,
   )
   expect((await importWith(key)).status).toBe(401)
   expect(await other.state()).toEqual(untouched)
@@ -88,6 +89,25 @@ test('the export holds the whole history and replaced goals, and no secret', asy
   })
   expect(String(bytes)).not.toContain(key)
   expect(String(bytes)).not.toContain('$2b$')
+})
+
+test('the export holds every record in every table of the athlete, and none of another', async () => {
+  const [athlete, other] = [await server.onboard(), await server.onboard()]
+  await fillEveryTable(athlete)
+  await fillEveryTable(other)
+  const exported = String((await athlete.call('GET', '/account/export')).bytes)
+  const { db } = server.services.database
+  const tables = (await db.introspection.getTables()).filter(({ columns }) =>
+    columns.some(({ name }) => name === 'record_key'),
+  )
+  const { user } = await athlete.state()
+  for (const { name } of tables) {
+    const rows = await db.selectFrom(name).select('data').where('athlete_id', '=', user.id).execute()
+    expect(rows, name).not.toEqual([])
+    for (const { data } of rows) expect(exported).toContain(data)
+  }
+  expect(tables.length).toBeGreaterThan(10)
+  expect(exported).not.toContain((await other.state()).user.id)
 })
 
 test('history pages newest first without a gap or a repeat, and an old activity can be deleted', async () => {
@@ -130,6 +150,13 @@ test("a connection's key is stored hashed, imports, and stops when it is revoked
     status: 401,
     body: { message: expect.stringContaining('revoked') },
   })
+})
+
+test('a repeated request for a key gives a key that works, in place of the lost one', async () => {
+  const athlete = await server.onboard()
+  const make = () => athlete.ok('POST', '/connections', { name: 'Script' }, { 'idempotency-key': 'make-key' })
+  const [lost, again] = [await make(), await make()]
+  expect([(await importWith(lost.key)).status, (await importWith(again.key)).status]).toEqual([401, 200])
 })
 
 test('a key expires, the state says so, and a new key of that name reconnects', async () => {

@@ -3,7 +3,7 @@ import { z } from 'zod'
 import { replacePassword } from '../athletes/accounts'
 import { signedOut } from '../http/errors'
 import { route } from '../http/route'
-import { isPasswordRight } from '../security/passwords'
+import { isPasswordRight, refuseCommonPassword } from '../security/passwords'
 import { deleteAthlete, findCredentials } from '../storage/athletes'
 import { allRecordsAsJson } from '../storage/records'
 import { summaryOf, TABLE_OF } from '../storage/rows'
@@ -22,6 +22,7 @@ export const changePassword = route({
     ) {
       throw new Refusal('That is not your current password.', 'invalid', 'currentPassword')
     }
+    await refuseCommonPassword(body.newPassword, 'newPassword')
     await replacePassword(services, athleteId, body.newPassword, caller?.signInId)
     return {}
   },

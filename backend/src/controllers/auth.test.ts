@@ -1,4 +1,4 @@
-import { afterAll, afterEach, expect, test, vi } from 'vitest'
+import { afterAll, afterEach, expect, onTestFinished, test, vi } from 'vitest'
 import { clientOf, PASSWORD, testServer } from '../testing'
 
 const server = await testServer()
@@ -97,4 +97,47 @@ test('changing the password needs the old one, and signs out the other devices',
   expect((await refresh(laptop.refreshToken)).status).toBe(401)
   expect((await login(phone.email)).status).toBe(401)
   expect((await login(phone.email, 'a new password')).status).toBe(200)
+})
+
+test.each([
+  'password',
+  '12345678',
+  'Password1',
+  'QWERTYUIOP',
+  '88888888',
+  '123123123',
+  '987654321',
+  'marathon',
+])('the password %s is refused as too common, when registering and when changing', async (password) => {
+  const account = { email: 'common@example.com', password, disclaimerAccepted: true }
+  const change = { currentPassword: PASSWORD, newPassword: password }
+  const message = expect.stringContaining('too common')
+  expect((await server.call('POST', '/auth/register', account)).body).toMatchObject({
+    message,
+    field: 'password',
+  })
+  const athlete = await server.register()
+  expect((await athlete.call('POST', '/account/password', change)).body).toMatchObject({
+    message,
+    field: 'newPassword',
+  })
+})
+
+test('a server with a sign-up code registers only those who have it', async () => {
+  const club = await testServer({ signUpCode: 'Harriers-27' })
+  onTestFinished(club.close)
+  const account = { email: 'member@example.com', password: PASSWORD, disclaimerAccepted: true }
+  const register = (signUpCode) => club.call('POST', '/auth/register', { ...account, signUpCode })
+  for (const code of [undefined, '', 'harriers'])
+    expect(await register(code)).toMatchObject({ status: 400, body: { field: 'signUpCode' } })
+  expect((await register(' harriers 27 ')).status).toBe(200)
+  expect((await register(undefined)).status).toBe(400)
+  await club.ok('POST', '/auth/login', account)
+})
+
+test('an ended sign-in is not taken for a deleted account', async () => {
+  const { refreshToken } = await server.register()
+  await server.ok('POST', '/auth/logout', { refreshToken })
+  const { status, body } = await server.call('POST', '/auth/refresh', { refreshToken })
+  expect([status, body.isAccountDeleted]).toEqual([401, undefined])
 })

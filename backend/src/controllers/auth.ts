@@ -4,8 +4,10 @@ import { z } from 'zod'
 import { createAccount } from '../athletes/accounts'
 import { HttpError, signedOut } from '../http/errors'
 import { route } from '../http/route'
+import { whyEnded } from '../security/guard'
 import { LIMITS } from '../security/limits'
-import { isPasswordRight } from '../security/passwords'
+import { isPasswordRight, refuseCommonPassword } from '../security/passwords'
+import { checkSignUpCode } from '../security/signUp'
 import { REFRESH_MS } from '../security/tokens'
 import type { TokenPair } from '../security/tokens'
 import type { Services } from '../services'
@@ -42,6 +44,8 @@ export const register = route({
   body: registrationSchema,
   answer: tokenPair,
   async handle({ services, body }) {
+    checkSignUpCode(services.settings.signUpCode, body.signUpCode)
+    await refuseCommonPassword(body.password, 'password')
     const { id, passwordHash } = await createAccount(services, body.email, body.password).catch(
       (error: unknown) => {
         if (!isDuplicateKey(error)) throw error
@@ -87,7 +91,7 @@ export const refresh = route({
     if (!held) throw signedOut()
     const until = Date.now() + REFRESH_MS
     if (!(await database.write(({ db }) => advanceSignIn(db, held.signInId, held.generation, until))))
-      throw signedOut()
+      throw await whyEnded(database.db, held.athleteId)
     return tokens.issue({ ...held, generation: held.generation + 1 })
   },
 })

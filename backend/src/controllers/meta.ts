@@ -1,18 +1,16 @@
-import { sql } from 'kysely'
 import { z } from 'zod'
-import { HttpError } from '../http/errors'
+import { unavailable } from '../http/errors'
 import { route } from '../http/route'
+import { isWritable } from '../storage/health'
 
 export const health = route({
   method: 'GET',
   path: '/health',
-  summary: 'Whether the server and its database are ready',
+  summary: 'Whether the server is ready and its database takes writes',
   access: 'public',
   answer: z.object({ status: z.literal('ok') }),
   async handle({ services }) {
-    await sql`select 1`.execute(services.database.db).catch(() => {
-      throw new HttpError(503, 'The database does not answer.')
-    })
+    if (!(await isWritable(services.database))) throw unavailable()
     return { status: 'ok' }
   },
 })

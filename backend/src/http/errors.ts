@@ -3,9 +3,15 @@ import { Refusal } from '@coach/engine/records'
 import type { RefusalKind } from '@coach/engine/records'
 import type { FastifyReply, FastifyRequest } from 'fastify'
 import { z } from 'zod'
-import { logFault } from '../log'
+import { codeOf, logFault } from '../log'
+import { isOutage } from '../storage/database'
 
-export const errorSchema = z.object({ error: z.string(), message: z.string(), field: z.string().optional() })
+export const errorSchema = z.object({
+  error: z.string(),
+  message: z.string(),
+  field: z.string().optional(),
+  isAccountDeleted: z.literal(true).optional(),
+})
 
 /** A failure that is no rule of the engine's. Its message is for the athlete to read. */
 export class HttpError extends Error {
@@ -20,6 +26,17 @@ export class HttpError extends Error {
 
 export const signedOut = (): HttpError => new HttpError(401, 'Your sign-in has ended. Sign in again.')
 
+export class AccountDeleted extends HttpError {
+  constructor() {
+    super(401, 'This account has been deleted.')
+  }
+}
+
+export const unavailable = (): HttpError =>
+  new HttpError(503, 'The server cannot reach its storage just now. Try again shortly.', {
+    'retry-after': '5',
+  })
+
 const REFUSAL_STATUS: Record<RefusalKind, number> = {
   invalid: 400,
   premium: 402,
@@ -31,7 +48,7 @@ function explain(error: unknown, request: FastifyRequest): HttpError {
   if (error instanceof HttpError) return error
   if (error instanceof Refusal) return new HttpError(REFUSAL_STATUS[error.kind], error.message)
   if (error instanceof Error && 'statusCode' in error && Number(error.statusCode) < 500) {
-    if (!('code' in error) || error.code !== 'FST_ERR_CTP_BODY_TOO_LARGE') {
+    if (codeOf(error) !== 'FST_ERR_CTP_BODY_TOO_LARGE') {
       return new HttpError(Number(error.statusCode), error.message.replace(/\.?$/, '.'))
     }
     return new HttpError(
@@ -40,12 +57,15 @@ function explain(error: unknown, request: FastifyRequest): HttpError {
     )
   }
   logFault(`${request.method} ${request.routeOptions.url}`, error)
-  return new HttpError(500, 'Something went wrong on the server. Try again.')
+  return isOutage(error)
+    ? unavailable()
+    : new HttpError(500, 'Something went wrong on the server. Try again.')
 }
 
 export function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
   const { status, message, headers } = explain(error, request)
   const field = (error instanceof Refusal && error.field) || undefined
+  const isAccountDeleted = error instanceof AccountDeleted || undefined
   reply.removeHeader('content-disposition').code(status).headers(headers).type('application/json')
-  reply.send({ error: STATUS_CODES[status] ?? 'Error', message, field })
+  reply.send({ error: STATUS_CODES[status] ?? 'Error', message, field, isAccountDeleted })
 }

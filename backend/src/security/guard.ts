@@ -1,7 +1,9 @@
 import { connectionStatus, isPremium, Refusal } from '@coach/engine/records'
-import { HttpError, signedOut } from '../http/errors'
+import { AccountDeleted, HttpError, signedOut } from '../http/errors'
 import type { Services } from '../services'
+import { findCredentials } from '../storage/athletes'
 import { findKeyOwner } from '../storage/connectionKeys'
+import type { Queries } from '../storage/database'
 import { findRecord } from '../storage/records'
 import { versionBehind } from '../storage/signIns'
 import { hashConnectionKey, isConnectionKey } from './connectionKeys'
@@ -28,6 +30,11 @@ async function keyHolder({ database, time }: Services, key: string): Promise<Cal
   throw new HttpError(401, `That connection key is ${status}. Make a new one in Settings.`)
 }
 
+/** Only the holder of a genuine token is told that its account is gone, so that their device can erase its copy. */
+export async function whyEnded(db: Queries, athleteId: string): Promise<HttpError> {
+  return (await findCredentials(db, 'id', athleteId)) ? signedOut() : new AccountDeleted()
+}
+
 /** Says who is calling, or refuses. Ending a sign-in or deleting the account stops its tokens at once. */
 export async function admit(services: Services, access: Access, authorization = ''): Promise<Caller> {
   const credential = /^bearer +(\S+)$/i.exec(authorization)?.[1]
@@ -38,7 +45,8 @@ export async function admit(services: Services, access: Access, authorization = 
   }
   const signIn = await services.tokens.readAccess(credential)
   const version = signIn && (await versionBehind(services.database.db, signIn.signInId))
-  if (!signIn || !version) throw signedOut()
+  if (!signIn) throw signedOut()
+  if (!version) throw await whyEnded(services.database.db, signIn.athleteId)
   const caller = { athleteId: signIn.athleteId, signInId: signIn.signInId, version }
   if (access !== 'premium') return caller
   const { state, clock, stored } = await services.athletes.read(caller.athleteId, version)

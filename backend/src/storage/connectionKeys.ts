@@ -28,3 +28,8 @@ export function findKeyOwner(db: Queries, keyHash: string): Promise<KeyOwner | u
     .where('key_hash', '=', keyHash)
     .executeTakeFirst()
 }
+
+export async function athletesWithKeys(db: Queries): Promise<string[]> {
+  const rows = await db.selectFrom('connection_keys').select('athlete_id').distinct().execute()
+  return rows.map(({ athlete_id }) => athlete_id)
+}

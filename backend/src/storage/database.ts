@@ -1,5 +1,6 @@
 import type { Kysely } from 'kysely'
 import type { Tables } from '../../../db'
+import { codeOf } from '../log'
 
 export type Queries = Kysely<Tables>
 
@@ -21,15 +22,26 @@ export interface Database {
   write<Result>(work: Work<Result>): Promise<Result>
   /** Reads that all see the same moment. */
   snapshot<Result>(work: Work<Result>): Promise<Result>
-  /** Removes the copies of deleted rows that the database's own log still holds, where it can. */
+  /** Removes the copies of deleted rows that the database's own log still holds: now, or once a backup ends. */
   scrub(): Promise<void>
   close(): Promise<void>
 }
 
 export function isDuplicateKey(error: unknown): boolean {
-  const code = error instanceof Error && 'code' in error ? error.code : null
+  return /^(?:ER_DUP_ENTRY|SQLITE_CONSTRAINT_(?:UNIQUE|PRIMARYKEY))$/.test(codeOf(error))
+}
+
+const OUTAGES = [
+  /^(?:ENOSPC|EDQUOT|EFBIG|EROFS)$/,
+  /^SQLITE_(?:FULL|IOERR|READONLY|BUSY|CORRUPT|NOTADB|CANTOPEN)/,
+  /^ER_(?:DISK_FULL|RECORD_FILE_FULL|LOCK_WAIT_TIMEOUT|OPTION_PREVENTS_STATEMENT|SERVER_SHUTDOWN|CON_COUNT_ERROR)$/,
+]
+
+/** Whether the database or a disk failed, and not the request. mysql2 marks every loss of a connection as fatal. */
+export function isOutage(error: unknown): boolean {
   return (
-    code === 'ER_DUP_ENTRY' || code === 'SQLITE_CONSTRAINT_UNIQUE' || code === 'SQLITE_CONSTRAINT_PRIMARYKEY'
+    (error instanceof Error && 'fatal' in error && !!error.fatal) ||
+    OUTAGES.some((codes) => codes.test(codeOf(error)))
   )
 }
 

@@ -1,18 +1,14 @@
 import { Kysely, MysqlDialect } from 'kysely'
-import type { IsolationLevel, MysqlPool } from 'kysely'
-import { createPool } from 'mysql2'
+import type { IsolationLevel } from 'kysely'
 import type { Tables } from '../../../db'
+import { codeOf } from '../log'
 import type { Database, Work } from './database'
+import { openPool } from './mariadbPool'
 
 const ATTEMPTS = 4
 
-const isDeadlock = (error: unknown): boolean =>
-  error instanceof Error && 'code' in error && error.code === 'ER_LOCK_DEADLOCK'
-
-export function openMariaDb(url: string): Database {
-  const pool = createPool({ uri: url, connectionLimit: 20, charset: 'utf8mb4_bin' })
-  // Kysely's description of the pool is narrower than the overloads in mysql2's own types.
-  const db = new Kysely<Tables>({ dialect: new MysqlDialect({ pool: pool as unknown as MysqlPool }) })
+export function openMariaDb(url: string, { isPatient = false } = {}): Database {
+  const db = new Kysely<Tables>({ dialect: new MysqlDialect({ pool: openPool(url, isPatient) }) })
 
   const transact = <Result>(level: IsolationLevel, work: Work<Result>): Promise<Result> =>
     db
@@ -29,7 +25,7 @@ export function openMariaDb(url: string): Database {
         try {
           return await transact('read committed', work)
         } catch (error) {
-          if (attempt === ATTEMPTS || !isDeadlock(error)) throw error
+          if (attempt === ATTEMPTS || codeOf(error) !== 'ER_LOCK_DEADLOCK') throw error
         }
       }
     },

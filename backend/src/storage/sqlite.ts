@@ -1,10 +1,12 @@
 import Sqlite from 'better-sqlite3'
-import { Kysely, sql, SqliteDialect } from 'kysely'
+import { Kysely, SqliteDialect } from 'kysely'
 import { LRUCache } from 'lru-cache'
 import type { Tables } from '../../../db'
+import { logFault } from '../log'
 import type { Database, Work } from './database'
 
 const LARGEST_GROUP = 32
+const SCRUB_AGAIN_MS = 250
 
 interface Waiting {
   work: Work<unknown>
@@ -12,10 +14,27 @@ interface Waiting {
   reject: (error: unknown) => void
 }
 
+export function makeDurable(sqlite: Sqlite.Database): void {
+  sqlite.pragma('synchronous = FULL')
+  // On macOS a plain fsync leaves the data in the drive's cache.
+  sqlite.pragma('fullfsync = ON')
+}
+
+/** False while another process reads the log. Waiting for it would hold up every request. */
+function emptyLog(sqlite: Sqlite.Database): boolean {
+  const patienceMs = sqlite.pragma('busy_timeout', { simple: true }) as number
+  sqlite.pragma('busy_timeout = 0')
+  try {
+    return sqlite.pragma('wal_checkpoint(truncate)', { simple: true }) === 0
+  } finally {
+    sqlite.pragma(`busy_timeout = ${patienceMs}`)
+  }
+}
+
 export function openSqlite(file: string, options?: Sqlite.Options): Database {
   const sqlite = new Sqlite(file, options)
   sqlite.pragma('journal_mode = WAL')
-  sqlite.pragma('synchronous = FULL')
+  makeDurable(sqlite)
   sqlite.pragma('foreign_keys = ON')
   sqlite.pragma('secure_delete = ON')
   sqlite.pragma('temp_store = MEMORY')
@@ -76,6 +95,18 @@ export function openSqlite(file: string, options?: Sqlite.Options): Database {
     flushing = null
   }
 
+  let nextScrub: NodeJS.Timeout | undefined
+
+  async function scrub(): Promise<void> {
+    try {
+      const isEmpty = await db.connection().execute(async () => emptyLog(sqlite))
+      clearTimeout(nextScrub)
+      if (!isEmpty) nextScrub = setTimeout(() => void (sqlite.open && scrub()), SCRUB_AGAIN_MS).unref()
+    } catch (error) {
+      logFault("Emptying the database's log", error)
+    }
+  }
+
   return {
     db,
     dialect: 'sqlite',
@@ -86,7 +117,7 @@ export function openSqlite(file: string, options?: Sqlite.Options): Database {
         flushing ??= flush()
       }),
     snapshot: (work) => db.transaction().execute((inside) => work({ db: inside, dialect: 'sqlite' })),
-    scrub: async () => void (await sql`pragma wal_checkpoint(truncate)`.execute(db)),
+    scrub,
     async close() {
       await flushing
       await db.destroy()

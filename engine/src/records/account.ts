@@ -26,6 +26,8 @@ export const registrationSchema = z.object({
   email: emailSchema,
   password: newPasswordSchema,
   disclaimerAccepted: z.literal(true, { error: 'Accept the medical disclaimer to continue.' }),
+  /** Only where the server's operator asks for one. */
+  signUpCode: z.string({ error: 'A sign-up code is text.' }).trim().optional(),
 })
 
 export const connectionSchema = z.object({
