@@ -34,6 +34,7 @@ export type RecordTable =
   | 'travel_days'
   | 'messages'
   | 'connections'
+  | 'own_templates'
   | 'past_goals'
 
 export type Tables = Record<RecordTable, RecordRow> & {

@@ -22,7 +22,7 @@ import {
   pushSession,
   pushWeek,
 } from './controllers/watch'
-import { listTemplates } from './controllers/templates'
+import { listTemplates, readTemplate } from './controllers/templates'
 import { queuedWrites } from './controllers/writes'
 import type { Route } from './http/route'
 
@@ -36,6 +36,7 @@ export const ROUTES: Route[] = [
   getState,
   ...queuedWrites,
   listTemplates,
+  readTemplate,
   getSession,
   getRacePlan,
   getSessionWorkout,

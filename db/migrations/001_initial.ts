@@ -19,8 +19,14 @@ const JSON_TEXT = sql`mediumtext`
 const required = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder => column.notNull()
 const primary = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder => column.notNull().primaryKey()
 
+interface Builders {
+  table(name: string): CreateTableBuilder<string, string>
+  athleteTable(name: string): CreateTableBuilder<string, string>
+  index(name: string, on: string, columns: string[]): Promise<void>
+}
+
 // MariaDB cannot roll a schema change back, so every step may be run again after a crash.
-export async function up(db: Kysely<unknown>): Promise<void> {
+function buildersFor(db: Kysely<unknown>): Builders {
   const table = (name: string): CreateTableBuilder<string, string> => {
     const builder = db.schema.createTable(name).ifNotExists()
     // Keys are compared by their bytes, as in SQLite.
@@ -36,7 +42,24 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       )
   const index = (name: string, on: string, columns: string[]): Promise<void> =>
     db.schema.createIndex(name).ifNotExists().on(on).columns(columns).execute()
+  return { table, athleteTable, index }
+}
 
+export async function createRecordTable(db: Kysely<unknown>, name: string): Promise<void> {
+  const { athleteTable, index } = buildersFor(db)
+  await athleteTable(name)
+    .$call((builder) => (name === 'activities' ? builder.addColumn('external_id', 'varchar(200)') : builder))
+    .addColumn('record_key', 'varchar(160)', required)
+    .addColumn('day', 'varchar(10)', required)
+    .addColumn('in_window', 'smallint', required)
+    .addColumn('data', JSON_TEXT, required)
+    .addPrimaryKeyConstraint(`${name}_key`, ['athlete_id', 'record_key'])
+    .execute()
+  await index(`${name}_window`, name, ['athlete_id', 'in_window', 'day'])
+}
+
+export async function up(db: Kysely<unknown>): Promise<void> {
+  const { table, athleteTable, index } = buildersFor(db)
   await table('athletes')
     .addColumn('id', 'varchar(36)', primary)
     .addColumn('email', 'varchar(254)', (column) => column.notNull().unique())
@@ -48,19 +71,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .execute()
   await index('athletes_due', 'athletes', ['due_at'])
 
-  for (const name of RECORD_TABLES) {
-    await athleteTable(name)
-      .$call((builder) =>
-        name === 'activities' ? builder.addColumn('external_id', 'varchar(200)') : builder,
-      )
-      .addColumn('record_key', 'varchar(160)', required)
-      .addColumn('day', 'varchar(10)', required)
-      .addColumn('in_window', 'smallint', required)
-      .addColumn('data', JSON_TEXT, required)
-      .addPrimaryKeyConstraint(`${name}_key`, ['athlete_id', 'record_key'])
-      .execute()
-    await index(`${name}_window`, name, ['athlete_id', 'in_window', 'day'])
-  }
+  for (const name of RECORD_TABLES) await createRecordTable(db, name)
   await index('activities_external', 'activities', ['athlete_id', 'external_id'])
 
   await athleteTable('writes')

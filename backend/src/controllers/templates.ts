@@ -1,5 +1,13 @@
 import { searchTemplates } from '@coach/engine/library'
-import { SPORTS, templateSchema, wholeNumber } from '@coach/engine/records'
+import { readShorthand, shorthandContext } from '@coach/engine/own'
+import {
+  Refusal,
+  shorthandSchema,
+  SPORTS,
+  stepSchema,
+  templateSchema,
+  wholeNumber,
+} from '@coach/engine/records'
 import { z } from 'zod'
 import { route } from '../http/route'
 
@@ -26,5 +34,22 @@ export const listTemplates = route({
     maxMin: filter(number.pipe(wholeNumber('maxMin', 0, 100_000, 'minutes'))),
   }),
   answer: z.array(templateSchema),
-  handle: async ({ query }) => searchTemplates(query),
+  async handle(call) {
+    const { templates } = (await call.read()).state
+    return [...searchTemplates(call.query, templates), ...searchTemplates(call.query)]
+  },
+})
+
+export const readTemplate = route({
+  method: 'POST',
+  path: '/templates/read',
+  summary: 'Read a session as athletes write it, without saving it',
+  body: shorthandSchema,
+  answer: z.object({ steps: z.array(stepSchema) }),
+  async handle(call) {
+    const { sport, text } = call.body
+    const read = readShorthand(text, shorthandContext((await call.read()).state, sport))
+    if (!read.ok) throw new Refusal(read.message, 'invalid', 'text')
+    return { steps: read.steps }
+  },
 })

@@ -1,10 +1,12 @@
 import { needsClearance, redFlagAdvice } from '@coach/engine/athlete'
+import { ownTemplateId } from '@coach/engine/own'
 import {
   activitySchema,
   checkinSchema,
   COLLECTIONS,
   episodeSchema,
   goalSchema,
+  ownTemplateSchema,
   profileSchema,
   sessionSchema,
 } from '@coach/engine/records'
@@ -121,6 +123,21 @@ export const WRITE_DETAILS: { [Type in QueuedWriteType]: Details<Payload<Type>> 
   resultCorrected: { summary: 'Correct a result' },
   resultRemoved: { summary: 'Remove a result' },
   weekRecalculated: { summary: 'Plan the open sessions again' },
+  templateAdded: {
+    summary: "Save a session of the athlete's own, from text or from steps",
+    answer: {
+      schema: ownTemplateSchema,
+      of: (made, _payload, call) => recordIn(made, call, 'templates', ownTemplateId(made.writeId)),
+    },
+  },
+  templateEdited: {
+    summary: 'Replace an own session. Those planned from it and still to do follow',
+    answer: {
+      schema: ownTemplateSchema,
+      of: (made, { templateId }, call) => recordIn(made, call, 'templates', templateId),
+    },
+  },
+  templateDeleted: { summary: 'Delete an own session. Those planned from it stay' },
   sessionAdded: {
     summary: 'Add a session from the library',
     answer: {

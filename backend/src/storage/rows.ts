@@ -13,6 +13,7 @@ export const TABLE_OF: Record<CollectionName, RecordTable> = {
   travelDays: 'travel_days',
   messages: 'messages',
   connections: 'connections',
+  templates: 'own_templates',
 }
 
 export interface StoredState {

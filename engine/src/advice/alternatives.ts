@@ -1,4 +1,5 @@
 import { brokenLimits, FAMILIES, measureTemplate, templateOf } from '../library'
+import { isOwn } from '../own'
 import { suitedTemplates } from '../planning'
 import { equipmentOf } from '../records'
 import type { Equipment, OnboardedState, PlannedSession, Role, SessionTemplate } from '../records'
@@ -86,12 +87,13 @@ export function similarSessions(
   const suited = suitedTemplates(state, state.asOf ?? state.goal.startedOn)
   const suitedLevels = new Map(suited.map(({ family, level }) => [family, level]))
   /** What the planner would not give this athlete now comes later, and most of all a level that they haven't reached. */
-  const unsuited = ({ family, level }: SessionTemplate) => {
+  const unsuited = ({ id, family, level }: SessionTemplate) => {
+    if (isOwn({ id })) return 0
     const reached = family === original.family ? original.level : suitedLevels.get(family)
     return reached === undefined ? 2 + level / 4 : Math.max(0, level - reached)
   }
 
-  const ranked = [...FAMILIES.values()].flatMap(
+  const ranked = [...FAMILIES.values(), ...state.templates.map((own) => [own])].flatMap(
     (levels) =>
       levels
         .flatMap((template) => {
@@ -110,7 +112,10 @@ export function similarSessions(
           return { alternative, gap: distance(state, original, wanted, alternative) + unsuited(template) }
         })
         .sort((a, b) => a.gap - b.gap)
-        .find(({ alternative }) => brokenLimits(alternative.template, state.profile).length === 0) ?? [],
+        .find(
+          ({ alternative }) =>
+            isOwn(alternative.template) || brokenLimits(alternative.template, state.profile).length === 0,
+        ) ?? [],
   )
   return ranked.sort((a, b) => a.gap - b.gap).map(({ alternative }) => alternative)
 }

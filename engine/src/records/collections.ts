@@ -11,6 +11,7 @@ export const COLLECTION_NAMES = [
   'travelDays',
   'messages',
   'connections',
+  'templates',
 ] as const
 export type CollectionName = (typeof COLLECTION_NAMES)[number]
 export type RecordOf<Name extends CollectionName> = AthleteState[Name][number]
@@ -34,6 +35,7 @@ export const COLLECTIONS: { [Name in CollectionName]: Collection<RecordOf<Name>>
   travelDays: byDate,
   messages: { key: (message) => message.id, order: (message) => message.createdAt },
   connections: { key: (connection) => connection.id, order: (connection) => connection.expiresAt },
+  templates: { key: (template) => template.id, order: (template) => template.createdAt },
 }
 
 const compare = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0)

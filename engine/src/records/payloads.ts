@@ -12,6 +12,7 @@ import {
   targetSourceSchema,
 } from './goal'
 import { checkinSchema, episodeSchema, VITALS } from './health'
+import { ownDraftSchema } from './own'
 import { profileFieldsSchema } from './profile'
 import { seenActivitySchema, seenSessionSchema } from './seen'
 import { activitySchema, correctionSchema, loggedActivitySchema, typedFiguresSchema } from './training'
@@ -74,6 +75,9 @@ export const QUEUED_PAYLOADS = {
   resultCorrected: performanceSchema.extend({ resultId: idSchema, date: daySchema.optional() }),
   resultRemoved: z.object({ resultId: idSchema }),
   weekRecalculated: nothing,
+  templateAdded: ownDraftSchema,
+  templateEdited: ownDraftSchema.extend({ templateId: idSchema }),
+  templateDeleted: z.object({ templateId: idSchema }),
   sessionAdded: z.object({ templateId: idSchema, date: daySchema, durationMin: minutes.optional() }),
   sessionDeleted: onSession,
   sessionDone: onSession.extend({

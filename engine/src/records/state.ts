@@ -6,6 +6,7 @@ import { messageSchema } from './chat'
 import { effortSchema, forecastSchema, goalSchema, targetChangeSchema } from './goal'
 import type { Goal } from './goal'
 import { checkinSchema, episodeSchema, markedDaySchema } from './health'
+import { ownTemplateSchema } from './own'
 import { progressSchema, sessionSchema, weekSchema } from './plan'
 import { profileSchema, userSchema } from './profile'
 import type { Profile, User } from './profile'
@@ -42,6 +43,8 @@ export const stateSchema = z.object({
   travelDays: z.array(markedDaySchema),
   messages: z.array(messageSchema),
   connections: z.array(connectionSchema),
+  /** The athlete's own sessions, of any age. */
+  templates: z.array(ownTemplateSchema),
 })
 export type AthleteState = z.infer<typeof stateSchema>
 
@@ -100,5 +103,6 @@ export function emptyState(user: User): AthleteState {
     travelDays: [],
     messages: [],
     connections: [],
+    templates: [],
   }
 }

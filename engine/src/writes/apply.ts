@@ -22,6 +22,7 @@ import {
 } from './sessions'
 import { advance, settle } from './settle'
 import { targetChanged } from './target'
+import { templateAdded, templateDeleted, templateEdited } from './templates'
 
 const HANDLERS: { [Type in WriteType]: Handler<Type> } = {
   onboarded,
@@ -37,6 +38,9 @@ const HANDLERS: { [Type in WriteType]: Handler<Type> } = {
   resultCorrected,
   resultRemoved,
   weekRecalculated,
+  templateAdded,
+  templateEdited,
+  templateDeleted,
   sessionAdded,
   sessionDeleted,
   sessionDone,

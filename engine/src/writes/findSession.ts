@@ -1,4 +1,5 @@
 import { findTemplate, templateOf } from '../library'
+import { templateFor } from '../own'
 import { describe, newSession } from '../planning'
 import { fingerprint, isFinished, Refusal } from '../records'
 import type { AthleteState, OnboardedState, Payload, PlannedSession, SessionTemplate } from '../records'
@@ -10,8 +11,8 @@ type OnSession = Payload<'sessionSkipped'>
 
 const KEPT_AS_SEEN = 'Kept as you saw it when you chose it.'
 
-export function requireTemplate(templateId: string): SessionTemplate {
-  const template = findTemplate(templateId)
+export function requireTemplate(state: OnboardedState, templateId: string): SessionTemplate {
+  const template = templateFor(state, templateId)
   if (!template) throw new Refusal('The library has no such session.', 'missing', 'templateId')
   return template
 }

@@ -1,4 +1,6 @@
 import { addDays, formatDay, mondayOf, WEEKDAY_NAMES, weekdayOf } from '../calendar'
+import { templateOf } from '../library'
+import { prescriptionOf } from '../own'
 import { availableMinutes, describe, newSession, weekIdOf } from '../planning'
 import { dropRecords, fingerprint, isFinished, putRecords, Refusal } from '../records'
 import type { Day, OnboardedState, PlannedSession, SessionTemplate } from '../records'
@@ -46,7 +48,7 @@ function checkOpen(session: PlannedSession, verb: string): void {
   }
 }
 
-function prescribed(
+export function prescribed(
   state: OnboardedState,
   session: PlannedSession,
   template: SessionTemplate,
@@ -55,7 +57,7 @@ function prescribed(
   return {
     ...session,
     ...describe(template, durationMin, state.profile),
-    prescribed: { templateId: template.id, durationMin },
+    prescribed: prescriptionOf(template, durationMin),
   }
 }
 
@@ -66,7 +68,7 @@ export const sessionAdded: Handler<'sessionAdded'> = (
   context,
 ) => {
   const state = requireOnboarded(unchecked)
-  const template = requireTemplate(templateId)
+  const template = requireTemplate(state, templateId)
   checkDay(state, date, context.day)
   const id = context.writeId
   const brickId = template.followedBy === null ? null : id
@@ -77,18 +79,16 @@ export const sessionAdded: Handler<'sessionAdded'> = (
     isPinned: true,
     why: 'You added this from the library.',
   }
+  const minutes = checkedMinutes(state, template, durationMin)
   const added = [
-    newSession(
-      state.user.id,
-      describe(template, checkedMinutes(state, template, durationMin), state.profile),
-      {
-        ...fields,
-        id,
-      },
-    ),
+    newSession(state.user.id, describe(template, minutes, state.profile), {
+      ...fields,
+      id,
+      prescribed: prescriptionOf(template, minutes),
+    }),
   ]
   if (template.followedBy !== null) {
-    const run = requireTemplate(template.followedBy)
+    const run = requireTemplate(state, template.followedBy)
     added.push(
       newSession(state.user.id, describe(run, checkedMinutes(state, run, undefined)), {
         ...fields,
@@ -150,12 +150,12 @@ export const sessionMoved: Handler<'sessionMoved'> = (unchecked, payload, contex
     )
   })
 
-export const sessionSwapped: Handler<'sessionSwapped'> = (unchecked, payload, context) => {
-  const template = requireTemplate(payload.templateId)
-  return changeSession(unchecked, payload, 'template', context, (state, session) => {
+export const sessionSwapped: Handler<'sessionSwapped'> = (unchecked, payload, context) =>
+  changeSession(unchecked, payload, 'template', context, (state, session) => {
+    const isFit = payload.templateId === session.prescribed.templateId
+    const template = (isFit && templateOf(session.prescribed)) || requireTemplate(state, payload.templateId)
     checkOpen(session, 'swapped')
     const { why, isPinned, swappedFrom, firstSwappedFrom = swappedFrom } = session
-    const isFit = template.id === session.prescribed.templateId
     return putRecords(state, 'sessions', {
       ...prescribed(state, session, template, checkedMinutes(state, template, payload.durationMin)),
       isPinned: true,
@@ -164,7 +164,6 @@ export const sessionSwapped: Handler<'sessionSwapped'> = (unchecked, payload, co
       why: isFit ? why : `You chose this in place of ${session.name}.`,
     })
   })
-}
 
 /** Takes back the last swap. One more undo then leads to the session as it was planned. */
 export const swapUndone: Handler<'swapUndone'> = (unchecked, { sessionId }, context) =>
@@ -173,7 +172,12 @@ export const swapUndone: Handler<'swapUndone'> = (unchecked, { sessionId }, cont
     if (!session.swappedFrom) throw new Refusal('This session has no swap to undo.', 'conflict')
     const { templateId, durationMin, why, isPinned } = session.swappedFrom
     return putRecords(state, 'sessions', {
-      ...prescribed(state, session, requireTemplate(templateId), durationMin),
+      ...prescribed(
+        state,
+        session,
+        templateOf(session.swappedFrom) ?? requireTemplate(state, templateId),
+        durationMin,
+      ),
       why,
       isPinned: isPinned || session.wasMoved === true,
       swappedFrom: firstSwappedFrom ?? null,

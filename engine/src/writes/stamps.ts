@@ -13,7 +13,7 @@ type Stamped =
   | ['activity', CorrectedField | 'deleted', id: string]
   | ['session', 'status' | 'skip' | 'date' | 'template' | 'deleted', id: string]
   | ['episode', 'end' | 'return' | 'clearance', id: string]
-  | ['result', id: string]
+  | ['result' | 'template', id: string]
 
 export type StampKey = string & { readonly isStampKey: true }
 
@@ -22,20 +22,23 @@ export function stampKey(...parts: Stamped): StampKey {
 }
 
 /** What a kind of stamp lasts as long as: its day, a record in one of the state's lists, or the account. */
-const LIFETIMES: Record<Stamped[0], 'day' | 'account' | 'sessions' | 'activities' | 'episodes' | 'efforts'> =
-  {
-    goal: 'account',
-    race: 'account',
-    profile: 'account',
-    favourite: 'account',
-    checkin: 'day',
-    daysOff: 'day',
-    travelDays: 'day',
-    session: 'sessions',
-    activity: 'activities',
-    episode: 'episodes',
-    result: 'efforts',
-  }
+const LIFETIMES: Record<
+  Stamped[0],
+  'day' | 'account' | 'sessions' | 'activities' | 'episodes' | 'efforts' | 'templates'
+> = {
+  goal: 'account',
+  race: 'account',
+  profile: 'account',
+  favourite: 'account',
+  checkin: 'day',
+  daysOff: 'day',
+  travelDays: 'day',
+  session: 'sessions',
+  activity: 'activities',
+  episode: 'episodes',
+  result: 'efforts',
+  template: 'templates',
+}
 
 const MOST_OF_GONE_RECORDS = 200
 

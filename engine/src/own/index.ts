@@ -1,0 +1,4 @@
+export * from './limits'
+export * from './shorthand'
+export * from './template'
+export * from './lookup'

@@ -1,0 +1,22 @@
+import { findTemplate } from '../library'
+import type { AthleteState, PlannedSession, SessionTemplate } from '../records'
+
+const OWN_PREFIX = 'own-'
+
+/** The id of the template that a write adds. */
+export const ownTemplateId = (writeId: string): string => `${OWN_PREFIX}${writeId}`
+
+export const isOwn = ({ id }: Pick<SessionTemplate, 'id'>): boolean => id.startsWith(OWN_PREFIX)
+
+/** A template by its id: the library's, or one that the athlete has now. For a session's, use `templateOf`. */
+export function templateFor(
+  { templates }: Pick<AthleteState, 'templates'>,
+  id: string,
+): SessionTemplate | undefined {
+  return findTemplate(id) ?? templates.find((template) => template.id === id)
+}
+
+/** What a session holds of its template: the id, and a copy where the athlete could change or delete it. */
+export function prescriptionOf(template: SessionTemplate, durationMin: number): PlannedSession['prescribed'] {
+  return { templateId: template.id, durationMin, ...(isOwn(template) && { own: template }) }
+}

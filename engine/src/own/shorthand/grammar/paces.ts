@@ -1,0 +1,148 @@
+import { METRES_PER_MILE, unitMetres } from '../../../units'
+import { poolMetres } from '../../../workout'
+import { Unread } from '../context'
+import { ofRace, ofSwimOffset, ofTarget } from '../figures'
+import { EXACTNESS } from '../intensities'
+import type { Token } from '../tokens'
+import { asTerm, bandOf, isLead, isRestful } from './term'
+import type { Rule, Scan, TermBody } from './term'
+
+function pace(time: Token, metres: number, { context, span }: Scan): TermBody {
+  const isSwim = context.sport === 'swim'
+  const [low, high] = bandOf(time).map((sec) => (sec * (isSwim ? 100 : 1000)) / metres) as [number, number]
+  const intensity =
+    context.sport === 'bike' ? null : ofTarget(isSwim ? 'swimPace' : 'pace', [low, high], context)
+  if (!intensity) throw new Unread(span, `is not a pace for a ${context.sport}.`)
+  return { type: 'intensity', intensity }
+}
+
+function metresOf(count: Token | undefined, unit: Token | undefined, { context }: Scan): number {
+  if (context.sport === 'swim') return poolMetres(count?.value ?? 100, context.profile.pool)
+  if (unit?.unit === 'laps') return 400
+  if (unit?.unit === 'm' && !count) return METRES_PER_MILE
+  return (count?.upper ?? count?.value ?? 1) * (unit?.value ?? 1)
+}
+
+/** "5k pace" is an intensity, but "5 x 1k efforts" and "2 mile effort" are lengths. */
+function racePace(
+  count: Token | undefined,
+  unit: Token | undefined,
+  word: Token | undefined,
+  scan: Scan,
+): TermBody | null {
+  const { context, before, hasAmount } = scan
+  const isDistance = unit
+    ? unit.unit === 'metres' || unit.unit === 'm'
+    : word !== undefined && count!.value! >= 200
+  const isLed =
+    isLead(before, 'at') || (before?.type === 'link' && before.link === 'slash' && word !== undefined)
+  const isPace = word?.tag === 'pace' || word?.intensity?.goalPace
+  const isLast =
+    !scan.ahead() || ['close', 'comma', 'line', 'with', 'off', 'stop', 'num'].includes(scan.ahead()!.tag)
+  const isBareRace =
+    !word && hasAmount && isLast && ['3', '5', '10'].includes(count?.text ?? '') && unit?.text === 'k'
+  if (
+    !isDistance ||
+    before?.type === 'count' ||
+    !(
+      isPace ||
+      isLed ||
+      (word && (hasAmount || (scan.hasSet && unit?.text === 'k' && count!.value! > 2))) ||
+      isBareRace
+    )
+  )
+    return null
+  const metres = metresOf(count, unit, scan)
+  if (context.sport === 'run') return metres < 200 ? null : asTerm(ofRace(metres, context))
+  const isShort = context.sport === 'swim' && (count?.value ?? 1) * (unit?.value ?? 1) <= 400
+  return asTerm({ exactness: EXACTNESS.name, zone: isShort ? 5 : 4 })
+}
+
+/** "CSS + 5" or "MP - 10s". A runner's offset has no unit of length to rely on, so that step goes by effort. */
+function offset([name, sign, sec]: Token[], scan: Scan): TermBody | null {
+  const { intensity } = name!
+  const isPace =
+    intensity!.exactness === EXACTNESS.name && intensity!.use === undefined && !intensity!.byEffort
+  const next = scan.ahead()
+  const isOther = isRestful(next) || next?.tag === 'x' || next?.tag === 'unit' || next?.tag === 'percent'
+  if (!isPace || isOther || sec!.value! > 30 || (sign!.tag === 'plus' && sign!.text !== '+')) return null
+  // More than a zone or two slower is the rest at the wall.
+  if (scan.context.sport === 'swim')
+    return sec!.value! > 14 ? null : asTerm(ofSwimOffset((sign!.text === '+' ? 1 : -1) * sec!.value!))
+  return asTerm({
+    ...(intensity!.raceM ? ofRace(intensity!.raceM, scan.context) : intensity!),
+    goalPace: undefined,
+    byEffort: true,
+  })
+}
+
+const PACE = "pace|'effort'|'race_pace'|'race_effort'|'rp'|'goal_pace'"
+
+/** Paces, as figures and as races. */
+export const PACE_RULES: Rule[] = [
+  [
+    "clock 'min'|'mins'? slash|per num? unit? pace?",
+    ([time, , , count, unit], scan) => {
+      const isPer = count
+        ? [100, 400, 500].includes(count.value!) && !isRestful(scan.ahead())
+        : unit && unit.unit !== 'sec'
+      return isPer && (!count || scan.hasAmount) ? pace(time!, metresOf(count, unit, scan), scan) : null
+    },
+  ],
+  [
+    "num 'min'|'mins' slash|per unit pace?",
+    ([time, , , unit], scan) =>
+      unit!.unit === 'metres'
+        ? pace({ ...time!, value: time!.value! * 60, upper: undefined }, unit!.value!, scan)
+        : null,
+  ],
+  [
+    'clock pace',
+    ([time], scan) => {
+      const { sport, profile } = scan.context
+      return pace(
+        time!,
+        sport === 'swim' ? metresOf(undefined, undefined, scan) : unitMetres(profile.units),
+        scan,
+      )
+    },
+  ],
+  [
+    "intensity pace? plus|dash num 's'|'sec'|'secs'? slash|per num|unit unit?",
+    ([name, , ...rest], scan) => offset([name!, ...rest], scan),
+  ],
+  [
+    "intensity pace? plus|dash num 's'|'sec'|'secs'|'seconds'?",
+    ([name, , ...rest], scan) => offset([name!, ...rest], scan),
+  ],
+  [
+    `num unit? dash|slash|'to' num unit ${PACE}?`,
+    ([low, lowUnit, , count, unit, word], scan) =>
+      (word || isLead(scan.before, 'at')) &&
+      low!.value! < 50 &&
+      unit!.unit === 'metres' &&
+      (!lowUnit || lowUnit.unit === 'metres') &&
+      (scan.hasAmount || word)
+        ? racePace(count, unit, word, scan)
+        : null,
+  ],
+  [
+    "num 'k'|'km' dash|slash|'to' intensity pace|'effort'?",
+    ([, , , race], { context, before }) =>
+      race!.intensity!.raceM && before?.type !== 'count'
+        ? asTerm(ofRace(race!.intensity!.raceM, context))
+        : null,
+  ],
+  [`num unit? ${PACE}?`, ([count, unit, word], scan) => racePace(count, unit, word, scan)],
+  [
+    `unit ${PACE}?`,
+    ([unit, word], scan) => (unit!.value! > 1000 ? racePace(undefined, unit, word, scan) : null),
+  ],
+  [
+    `fraction`,
+    ([half], { before, context, ahead }) =>
+      context.sport === 'run' && half!.text === 'half' && isLead(before, 'at') && ahead()?.tag !== 'unit'
+        ? asTerm(ofRace(21_097.5, context))
+        : null,
+  ],
+]

@@ -1,0 +1,88 @@
+import { hasBody, isCounted, isPlain } from '../clauses'
+import type { Clause } from '../clauses'
+import { isEasy } from './items'
+
+const LEAST_TOTAL_M = 500
+
+/** "(plus 10 min wu and 10 min cd)" holds steps like any others. */
+function withoutFrameBrackets(clauses: Clause[]): Clause[] {
+  const isFrame = (clause: Clause): boolean =>
+    !isCounted(clause) && clause.countsAfter.length === 0 && clause.group!.some(({ section }) => section)
+  return clauses.flatMap((clause) => (clause.group && isFrame(clause) ? clause.group : clause))
+}
+
+/** "Main set 1500", "Warm-up (400):" and "200 cd (1,950 m)" state a total, which is no step. */
+function withoutTotals(clauses: Clause[]): Clause[] {
+  const hasMain = clauses.some(({ section }) => section === 'main')
+  return clauses.flatMap((clause, at): Clause[] => {
+    if (isCounted(clause)) return [clause]
+    const [before, next] = [clauses[at - 1], clauses[at + 1]]
+    const isHeading = clause.opensSection && next && hasBody(next) && !next.section
+    if (
+      isHeading &&
+      clause.section === 'main' &&
+      next.lines > 0 &&
+      clause.amount &&
+      clause.words.length === 0
+    )
+      return [{ ...clause, amount: undefined }]
+    const [inside, more] = clause.group ?? []
+    if (!inside?.amount || more || !isPlain(inside) || isCounted(inside)) return [clause]
+    if (isHeading && (next.link === 'colon' || next.indent > clause.indent || (next.lines > 0 && hasMain)))
+      return [{ ...clause, group: undefined }]
+    const { value, scale } = inside.amount
+    const endsLine = clause.link === 'none' && (!next || next.lines > 0)
+    return endsLine && scale === 1 && value >= LEAST_TOTAL_M && value > (before?.amount?.value ?? Infinity)
+      ? []
+      : [clause]
+  })
+}
+
+/** In "8 x 400 (4 at 10k, 4 at 5k)" the numbers in brackets share out the repetitions. */
+function withRemarks(clauses: Clause[]): Clause[] {
+  return clauses.map((clause, at) => {
+    const shares = clause.group?.reduce(
+      (sum, each) => sum + (each.amount && !each.amount.unit && !isPlain(each) ? each.amount.value : NaN),
+      0,
+    )
+    return shares !== undefined && shares === clauses[at - 1]?.counts.at(-1)?.count
+      ? { ...clause, group: undefined, isPart: true }
+      : clause
+  })
+}
+
+/** A warm-up that is mentioned after the efforts still comes first. */
+function withWarmUpFirst(clauses: Clause[]): Clause[] {
+  const at = clauses.findIndex(({ section }) => section === 'warmup')
+  const warmUp = clauses[at]
+  if (!warmUp?.amount) return clauses
+  const isEffort = (each: Clause): boolean =>
+    isCounted(each) || (hasBody(each) && !isEasy(each) && !isPlain(each) && warmUp.lines === 0)
+  const isLate =
+    clauses.slice(0, at).some(isEffort) &&
+    clauses.slice(at + 1).every((each) => each.section === 'cooldown' || !hasBody(each))
+  return isLate ? [warmUp, ...clauses.filter((each) => each !== warmUp)] : clauses
+}
+
+/** "2 km wu and cd" is the first step and the last. */
+function withBothEnds(clauses: Clause[]): Clause[] {
+  const both = clauses.find((clause) => clause.section === 'bothEnds' && hasBody(clause))
+  const others = clauses.filter((clause) => clause.section !== 'bothEnds')
+  if (!both) return others
+  const end = (section: 'warmup' | 'cooldown'): Clause => ({
+    ...both,
+    section,
+    opensSection: false,
+    link: 'stop',
+  })
+  return [
+    end('warmup'),
+    ...others.map((clause, at) => (at === 0 ? { ...clause, link: 'stop' as const } : clause)),
+    end('cooldown'),
+  ]
+}
+
+/** The clauses in the order in which they are done, without those that only look like steps. */
+export function tidied(clauses: Clause[]): Clause[] {
+  return withWarmUpFirst(withBothEnds(withRemarks(withoutTotals(withoutFrameBrackets(clauses)))))
+}

@@ -1,0 +1,40 @@
+import { Unread } from './context'
+import { intensityOf, isBlock, leavesOf } from './sets/items'
+import type { Item, Leaf } from './sets/items'
+
+const isLoneStep = (item: Item): item is Leaf =>
+  !isBlock(item) && !item.isBreak && item.stage !== 'warmup' && item.stage !== 'cooldown'
+
+/** A bare length that trails a set on its line, as the last of "8 x 100 on 1:45 1:30". */
+function trailsSet({ clause, size }: Leaf, before: Item[]): boolean {
+  const effort = leavesOf(before.slice(-1)).findLast((leaf) => !leaf.isBreak)
+  if (!effort?.leadsSet || clause.lines > 0 || clause.words.some((word) => word.intensity)) return false
+  const isOtherMeasure = clause.link === 'comma' && effort.size.measure !== size.measure
+  return clause.link === 'none' || isOtherMeasure || clause.words.some((word) => word.isUnknown)
+}
+
+/** A length in a sentence about something else, as in "meet 10 minutes early". */
+function isProse({ clause: { words } }: Leaf, isAlone: boolean): boolean {
+  const unknown = words.filter((word) => word.isUnknown).length
+  const known = words.filter((word) => word.intensity).length
+  return unknown > (intensityOf(words) ? 2 * known + 1 : isAlone ? 0 : 1)
+}
+
+/** Refuses a length that would become a step only because nothing else claimed it. */
+export function checkStrays(items: Item[]): void {
+  const lone = items.filter(isLoneStep)
+  const isUncounted = !items.some(isBlock) && lone.every(({ clause }) => clause.isPlural)
+  for (const leaf of lone) {
+    if (isUncounted) throw new Unread(leaf.clause, 'needs a number of repetitions, as in 8 x 400.')
+    if (trailsSet(leaf, items.slice(0, items.indexOf(leaf))))
+      throw new Unread(
+        leaf.clause,
+        'could be an effort, a recovery or a target. Add a word such as “fast” or “jog”.',
+      )
+    if (!leaf.clause.section && isProse(leaf, items.length === 1))
+      throw new Unread(
+        leaf.clause,
+        'doesn’t read as a step. Give a length and how hard it is, as in 20 min easy.',
+      )
+  }
+}
