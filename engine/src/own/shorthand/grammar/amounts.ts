@@ -2,8 +2,8 @@ import { METRES_PER_MILE } from '../../../units'
 import { Unread } from '../context'
 import { STILL_BREAK } from '../intensities'
 import type { Token } from '../tokens'
-import { isBreakWord, isRestful } from './term'
-import type { Amount, Rule, Scan, TermBody } from './term'
+import { isBreakWord, isRestful, rules } from './term'
+import type { Amount, Scan, TermBody } from './term'
 
 const SUFFIXES = ['x', 'percent', 'figure', 'sets', 'reps', 'watts', 'rpe']
 const REST: TermBody = { type: 'intensity', intensity: STILL_BREAK }
@@ -53,7 +53,7 @@ function compound([large, unit, small, smallUnit]: Token[], { ahead, before }: S
     : seconds((large!.value! + small!.value! / 60) * scale)
 }
 
-export const AMOUNT_RULES: Rule[] = [
+export const AMOUNT_RULES = rules([
   ['num unit num unit?', compound],
   [
     "num? '1' slash '2'|'4' 'mile'|'miles'|'mi'|'lap'",
@@ -147,4 +147,4 @@ export const AMOUNT_RULES: Rule[] = [
         : null
     },
   ],
-]
+])

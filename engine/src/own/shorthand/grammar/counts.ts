@@ -2,8 +2,8 @@ import { isEndurance } from '../../../workout'
 import { Unread } from '../context'
 import type { Token } from '../tokens'
 import { amount, length, said, seconds } from './amounts'
-import { isRestful } from './term'
-import type { Count, Rule, Scan, TermBody } from './term'
+import { isRestful, rules } from './term'
+import type { Count, Scan, TermBody } from './term'
 
 const STRIDE_SEC = 20
 
@@ -30,7 +30,7 @@ const isFigureAhead = ({ ahead }: Scan): boolean =>
   ['num', 'clock', 'open', 'unit', 'fraction'].includes(ahead()?.tag ?? '')
 
 /** Counts, and the phrases that hold both a count and a length. */
-export const COUNT_RULES: Rule[] = [
+export const COUNT_RULES = rules([
   [
     "repeat filler? x? num 'more' times|x|sets?",
     ([, , , times], scan) => count(times!, scan, { isAfter: true, isRepeat: true }, 1),
@@ -125,4 +125,4 @@ export const COUNT_RULES: Rule[] = [
     "num x? 'quarters'",
     ([times], scan) => [count(times!, scan), length({ value: 400, unit: 'metres', scale: 1 })],
   ],
-]
+])

@@ -4,8 +4,8 @@ import { Unread } from '../context'
 import { ofRace, ofSwimOffset, ofTarget } from '../figures'
 import { EXACTNESS } from '../intensities'
 import type { Token } from '../tokens'
-import { asTerm, bandOf, isLead, isRestful } from './term'
-import type { Rule, Scan, TermBody } from './term'
+import { asTerm, bandOf, isLead, isRestful, rules } from './term'
+import type { Scan, TermBody } from './term'
 
 function pace(time: Token, metres: number, { context, span }: Scan): TermBody {
   const isSwim = context.sport === 'swim'
@@ -79,7 +79,7 @@ function offset([name, sign, sec]: Token[], scan: Scan): TermBody | null {
 const PACE = "pace|'effort'|'race_pace'|'race_effort'|'rp'|'goal_pace'"
 
 /** Paces, as figures and as races. */
-export const PACE_RULES: Rule[] = [
+export const PACE_RULES = rules([
   [
     "clock 'min'|'mins'? slash|per num? unit? pace?",
     ([time, , , count, unit], scan) => {
@@ -145,4 +145,4 @@ export const PACE_RULES: Rule[] = [
         ? asTerm(ofRace(21_097.5, context))
         : null,
   ],
-]
+])

@@ -1,12 +1,11 @@
 import type { Token } from '../tokens'
-import { isBreakWord, NOTE } from './term'
-import type { Rule } from './term'
+import { isBreakWord, NOTE, rules } from './term'
 
 const MEASURES = ['unit', 'x', 'sets', 'reps', 'times', 'percent']
 const isMeasured = (token: Token | undefined): boolean => MEASURES.includes(token?.tag ?? '')
 
 /** Figures that are neither a length nor a count. They stay in the step's label. */
-export const REMARK_RULES: Rule[] = [
+export const REMARK_RULES = rules([
   [
     "num|clock plus? figure|'cadence'|'cad'",
     ([, , word], { ahead }) => (word!.tag === 'numbered' && ahead()?.tag === 'num' ? null : NOTE),
@@ -77,4 +76,4 @@ export const REMARK_RULES: Rule[] = [
     ([, , word], { before }) => (word!.text === '=' || before?.type === 'count' ? null : []),
   ],
   ["num 's'|'sec'|'secs'|'seconds' 'faster'|'quicker'|'slower'", () => NOTE],
-]
+])

@@ -3,8 +3,8 @@ import { Unread } from '../context'
 import { ofFeltPercent, ofPercent, ofPulse, ofRace, ofRpe, ofTarget, ofZone } from '../figures'
 import type { Token } from '../tokens'
 import { PACE_RULES } from './paces'
-import { asTerm, bandOf, isBreakWord, isLead, NOTE } from './term'
-import type { Rule, Scan, TermBody } from './term'
+import { asTerm, bandOf, isBreakWord, isLead, NOTE, rules } from './term'
+import type { Scan, TermBody } from './term'
 
 function percent(low: Token, high: Token | undefined, of: Token | undefined, scan: Scan): TermBody | null {
   const band = bandOf(low, high)
@@ -17,7 +17,7 @@ function percent(low: Token, high: Token | undefined, of: Token | undefined, sca
 const OF = "slope|pulse|'hr'|'ftp'|'cp'|'threshold'|'effort'|pace?"
 
 /** Figures that say how hard a step is. */
-export const TARGET_RULES: Rule[] = [
+export const TARGET_RULES = rules([
   [
     `num percent dash|'to' num percent of? ${OF}`,
     ([low, , , high, , , of], scan) => percent(low!, high, of, scan),
@@ -85,4 +85,4 @@ export const TARGET_RULES: Rule[] = [
     ([word], { context }) =>
       asTerm(word!.intensity!.raceM ? ofRace(word!.intensity!.raceM, context) : word!.intensity!),
   ],
-]
+])

@@ -60,6 +60,8 @@ export interface Scan {
  */
 export type Rule = [pattern: string, read: (found: Token[], scan: Scan) => TermBody | TermBody[] | null]
 
+export const rules = (list: Rule[]): Rule[] => list
+
 export const NOTE: TermBody = { type: 'note', isKnown: true }
 
 export const bandOf = ({ value = 0, upper = value }: Token, last?: Token): Band => [
