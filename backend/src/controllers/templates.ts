@@ -1,4 +1,4 @@
-import { searchTemplates } from '@coach/engine/library'
+import { searchTemplates, TEMPLATES } from '@coach/engine/library'
 import { readShorthand, shorthandContext } from '@coach/engine/own'
 import {
   Refusal,
@@ -36,7 +36,7 @@ export const listTemplates = route({
   answer: z.array(templateSchema),
   async handle(call) {
     const { templates } = (await call.read()).state
-    return [...searchTemplates(call.query, templates), ...searchTemplates(call.query)]
+    return searchTemplates(call.query, templates.length > 0 ? [...templates, ...TEMPLATES] : TEMPLATES)
   },
 })
 
