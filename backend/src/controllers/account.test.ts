@@ -36,6 +36,7 @@ async function fillEveryTable(athlete: TestClient) {
   await athlete.ok('PUT', '/days-off/2027-01-06')
   await athlete.ok('PUT', '/travel-days/2027-01-07')
   await athlete.ok('POST', '/health-episodes', { kind: 'sick', symptoms: ['cough'] })
+  await athlete.ok('POST', '/templates', { sport: 'run', text: '6 x 800, 2 min jog' })
   return (await athlete.ok('POST', '/connections', { name: 'Shortcut' })).key
 }
 
