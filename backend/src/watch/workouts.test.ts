@@ -80,7 +80,7 @@ test('4 × 100 in a yard pool is 400 yd and 16 lengths', async () => {
   const steps = [{ repeat: 4, steps: [{ kind: 'work', zone: 2, label: 'Swim', m: 100 }] }]
   const session = {
     ...sessionOf(
-      TEMPLATES.find(({ equipment }) => equipment.includes('pool')),
+      TEMPLATES.find(({ sport }) => sport === 'swim'),
       10,
     ),
     steps,

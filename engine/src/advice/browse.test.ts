@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest'
 import { FAMILIES, findTemplate, minutesOf, TEMPLATES } from '../library'
 import { onboardedAthlete } from '../testing'
-import { minutesRange } from '../workout'
+import { distanceAt, minutesRange } from '../workout'
 import { browseLibrary, neighboursOf } from './browse'
 
 const { profile } = onboardedAthlete({ recentResult: { distanceM: 5000, timeSec: 2100 } }).state
@@ -46,6 +46,13 @@ test('goes by the athlete’s own minutes, and gives an easy session the length 
   expect(leadOf({ q: '45 min ride' }, 'bike-endurance').minutes).toBe(45)
   expect(leadOf({ maxMin: 30 }, 'run-easy').minutes).toBe(30)
   expect(leadOf({ maxMin: 30 }, 'run-long')).toBeUndefined()
+})
+
+test('opens a search by distance at that distance, in the athlete’s own minutes', () => {
+  const { minutes, distanceM } = leadOf({ q: '10 mile run' }, 'run-long')
+  expect(distanceM).toBe(16_093)
+  expect(Math.abs(distanceAt(findTemplate('run-long-1'), profile, minutes) - 16_093)).toBeLessThan(70)
+  expect(leadOf({ q: 'steady run' }, 'run-tempo').template.level).toBe(3)
 })
 
 test('narrows to what suits, or to favourites', () => {

@@ -1,6 +1,15 @@
-import { FAMILIES, groupByFamily, minutesAsked, minutesOf, searchTemplates, usualLength } from '../library'
-import type { FamilyMatches, TemplateQuery } from '../library'
+import {
+  FAMILIES,
+  groupByFamily,
+  minutesOf,
+  searchTemplates,
+  sizeAsked,
+  suitsDistance,
+  usualLength,
+} from '../library'
+import type { Asked, FamilyMatches, TemplateQuery } from '../library'
 import type { Profile, SessionTemplate, Sport } from '../records'
+import { minutesFor, minutesRange } from '../workout'
 
 export interface Browsing extends Omit<TemplateQuery, 'paces'> {
   onlySuited?: boolean
@@ -11,10 +20,12 @@ export interface Listing {
   template: SessionTemplate
   /** At the athlete's own paces; an easy session of any length takes the one asked for. */
   minutes: number
+  /** The distance that was asked for, where the session can be set to exactly that. */
+  distanceM?: number
 }
 
 export interface FamilyListing {
-  /** The best match, or without a query the athlete's own level. */
+  /** The best match, or the athlete's own level where the query leaves that open. */
   lead: Listing
   levels: Listing[]
 }
@@ -36,18 +47,32 @@ function mixedBySport(families: FamilyMatches[], profile: Profile): FamilyMatche
     .map(({ family }) => family)
 }
 
+function listed(
+  template: SessionTemplate,
+  profile: Profile,
+  { minutes, metres }: Asked,
+  least: number,
+  most: number,
+): Listing {
+  if (metres !== undefined && (template.role === 'long' || suitsDistance(template, metres, profile))) {
+    const needed = Math.max(1, Math.round(minutesFor(template, profile, metres)))
+    if (suitsDistance(template, metres, profile)) return { template, minutes: needed, distanceM: metres }
+    const range = minutesRange(template, profile)
+    return { template, minutes: Math.min(Math.max(needed, range.whole), range.most) }
+  }
+  const natural = minutesOf(template, profile)
+  const wanted = Math.min(Math.max(minutes ?? natural, least), most)
+  return { template, minutes: wanted === natural ? natural : (usualLength(template, wanted) ?? natural) }
+}
+
 /** The Library's list: the families that match, best first. `suited` is `suitedTemplates`. */
 export function browseLibrary(
   profile: Profile,
   suited: ReadonlySet<SessionTemplate>,
   { onlySuited, onlyFavourites, minMin = 0, maxMin = Infinity, ...query }: Browsing,
 ): FamilyListing[] {
-  const asked = minutesAsked(query.q ?? '')
-  const listingOf = (template: SessionTemplate): Listing => {
-    const natural = minutesOf(template, profile)
-    const wanted = Math.min(Math.max(asked ?? natural, minMin), maxMin)
-    return { template, minutes: wanted === natural ? natural : (usualLength(template, wanted) ?? natural) }
-  }
+  const asked = sizeAsked(query.q ?? '')
+  const listingOf = (template: SessionTemplate) => listed(template, profile, asked, minMin, maxMin)
   const matches = searchTemplates({ ...query, paces: profile }).filter((template) => {
     if (onlySuited && !suited.has(template)) return false
     if (onlyFavourites && !profile.favourites.includes(template.family)) return false
@@ -57,7 +82,10 @@ export function browseLibrary(
   const isSearch = Boolean(query.q?.trim())
   const families = groupByFamily(matches)
   return (isSearch ? families : mixedBySport(families, profile)).map(({ best, levels }) => {
-    const own = isSearch ? undefined : levels.find((template) => suited.has(template))
+    // A search that says nothing of the level matches them all alike.
+    const isAnyLevel =
+      best.level === 1 && !best.isClassic && levels.length === FAMILIES.get(best.family)?.length
+    const own = isSearch && !isAnyLevel ? undefined : levels.find((template) => suited.has(template))
     return { lead: listingOf(own ?? best), levels: levels.map(listingOf) }
   })
 }

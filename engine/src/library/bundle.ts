@@ -6,7 +6,8 @@ export interface Exercise {
 }
 
 type LevelField = 'name' | 'durationMin' | 'equipment' | 'indoors' | 'followedBy'
-export type BundledLevel = Pick<SessionTemplate, LevelField> & { mainSet: Step[] }
+/** Any other field that a level has stands in for its family's. */
+export type BundledLevel = Pick<SessionTemplate, LevelField> & Partial<SessionTemplate> & { mainSet: Step[] }
 
 export interface BundledFamily extends Omit<SessionTemplate, LevelField | 'id' | 'level' | 'steps'> {
   before: Step[]

@@ -71,12 +71,12 @@ describe('variety', () => {
     },
   )
 
-  test('there are over 650 structures in over 120 families, and only unbroken efforts share one', () => {
+  test('there are over 650 structures in over 120 families, and only unbroken efforts and one classic share one', () => {
     const signatures = TEMPLATES.map(signatureOf)
     expect(new Set(signatures).size).toBeGreaterThan(650)
     expect(FAMILIES.size).toBeGreaterThan(120)
     const repeated = TEMPLATES.filter((_, at) => signatures.indexOf(signatures[at]) !== at)
-    expect(ids(repeated.filter((template) => workOf(template).length > 2))).toEqual([])
+    expect(ids(repeated.filter((template) => workOf(template).length > 2))).toEqual(['run-yasso-4'])
     expect(repeated.length).toBeLessThan(25)
   })
 
@@ -129,7 +129,7 @@ describe('each session', () => {
     }
   })
 
-  test('that is a brick leads to a run off the bike', () => {
+  test('that is a brick leads to its second half', () => {
     for (const { id, role, followedBy } of TEMPLATES) {
       expect(followedBy && findTemplate(followedBy).role, id).toBe(role === 'brick' ? 'offBike' : null)
     }
@@ -195,6 +195,15 @@ describe('families', () => {
     for (const { percent } of short.filter(({ m }) => m <= 400)) expect(percent).toEqual([110, 115])
   })
 
+  test('a session that is headed zone 4 or 5 is a hard day, openers aside', () => {
+    const headedHard = TEMPLATES.filter(
+      ({ zone, role }) => zone >= 4 && !['opener', 'strength'].includes(role),
+    )
+    expect(ids(headedHard.filter((template) => !measureTemplate(template, MIDDLING_PACES).isHard))).toEqual(
+      [],
+    )
+  })
+
   test('a session that is no hard day is not headed as one', () => {
     expect(ids(TEMPLATES.filter(({ role, zone }) => role === 'technique' && zone > 2))).toEqual([])
   })
@@ -211,6 +220,6 @@ describe('families', () => {
       levels.every(({ equipment }) => equipment.length === 0),
     )
     const count = (sport) => bare.filter(([first]) => first.sport === sport).length
-    expect([count('strength'), count('mobility')]).toEqual([8, 9])
+    expect([count('strength'), count('mobility')]).toEqual([13, 14])
   })
 })

@@ -52,6 +52,17 @@ describe('the library', () => {
     },
   )
 
+  test('lets a classic keep its short breaks, and withholds it where the athlete’s pace makes it too long', () => {
+    expect(
+      ['bike-tabata-1', 'run-mona-fartlek-2', 'run-michigan-2', 'run-yasso-2'].map((id) =>
+        isUsable(findTemplate(id), 'middling'),
+      ),
+    ).not.toContain(false)
+    expect(brokenLimits(findTemplate('run-yasso-1'), { ...ATHLETES.slow, pool: '25m' })).toEqual([
+      'An effort of zone 5 lasts over 5:00.',
+    ])
+  })
+
   test('withholds from a slow runner the 1000s that would last over five minutes', () => {
     expect(brokenLimits(findTemplate('run-5k-pace-5'), DEFAULT_PACES)).toEqual([
       'A repetition of zone 5 lasts outside 0:30 to 5:00.',

@@ -1,4 +1,4 @@
-import type { SessionTemplate, SingleStep } from '../records'
+import type { SessionTemplate, SingleStep, Sport } from '../records'
 import { formatTime } from '../units'
 import { cachedByPaces } from './cache'
 import type { Paces } from './paces'
@@ -16,6 +16,13 @@ interface IntensityLimits {
   workToRest: Band
 }
 
+export const SHORTEST_SESSION_MIN: Record<Sport, number> = {
+  run: 10,
+  bike: 15,
+  swim: 10,
+  strength: 15,
+  mobility: 5,
+}
 export const LONGEST_SESSION_MIN: Record<EnduranceSport, number> = { run: 195, bike: 360, swim: 100 }
 
 /** Common coaching practice for one workout. */

@@ -55,10 +55,11 @@ export function measureSteps(steps: Step[], sport: Sport, paces: Paces): Measure
   }
 }
 
-/** `measureSteps` of a whole template, cached. Only this one knows that an opener is not hard. */
+/** `measureSteps` of a whole template, cached. Only this one knows that an opener is never hard, and a set of sprints meant as quality always is. */
 export const measureTemplate: (template: SessionTemplate, paces: Paces) => Measure = cachedByPaces(
   (template, paces) => {
     const measure = measureSteps(template.steps, template.sport, paces)
-    return template.role === 'opener' ? { ...measure, isHard: false } : measure
+    const { role, zone } = template
+    return { ...measure, isHard: role !== 'opener' && (measure.isHard || (role === 'quality' && zone >= 4)) }
   },
 )

@@ -12,7 +12,7 @@ describe('on Sunday the draft', () => {
     athlete.train(2)
     athlete.goTo(addDays(MONDAY, 6))
     const [draft, [, size, outlined]] = [nextWeek(athlete), sizes(athlete)]
-    expect([size, outlined]).toEqual([264, 290])
+    expect([size, outlined]).toEqual([275, 302])
     athlete.train(1)
     expect(nextWeek(athlete)).toEqual(draft)
   })

@@ -61,6 +61,8 @@ export const EQUIPMENT_NAMES = {
   open_water: 'Open water',
   pull_buoy: 'Pull buoy',
   kickboard: 'Kickboard',
+  paddles: 'Hand paddles',
+  fins: 'Fins',
   treadmill: 'Treadmill',
   weights: 'Weights',
   band: 'Resistance band',

@@ -81,6 +81,10 @@ export function isLong({ role, zone }: SessionTemplate): boolean {
   return role === 'long' || (role === 'brick' && zone <= 2)
 }
 
+export function isAquaJog({ sport, equipment }: SessionTemplate): boolean {
+  return sport === 'run' && equipment.includes('pool')
+}
+
 export function isInPool(template: SessionTemplate): boolean {
   return template.sport === 'swim' && someStep(template.steps, (step) => step.m !== undefined)
 }

@@ -1,14 +1,13 @@
 import { totalMetres, totalSeconds } from '../library'
 import type { Paces } from '../library'
 import type { SessionTemplate, Step } from '../records'
-import { isInPool } from './anatomy'
+import { isAquaJog, isInPool } from './anatomy'
 import { fitSteps, minutesRange } from './fit'
 import { inWholeLengths } from './pool'
 import { elasticStep } from './stretch'
 
-/** Aqua jogging is a run that goes nowhere. */
-export function coversGround({ sport, equipment }: SessionTemplate): boolean {
-  return sport === 'swim' || (sport === 'run' && !equipment.includes('pool'))
+function coversGround(template: SessionTemplate): boolean {
+  return template.sport === 'swim' || (template.sport === 'run' && !isAquaJog(template))
 }
 
 /** The whole metres of a run's or swim's steps, and null for any other session. */

@@ -70,6 +70,7 @@ const step = (kind, zone, minutes) => ({ kind, zone, label: kind, sec: minutes *
 const cruise = {
   sport: 'run',
   role: 'quality',
+  equipment: [],
   zone: 4,
   steps: [
     step('warmup', 2, 20),
@@ -101,6 +102,15 @@ describe('a 75-minute interval run', () => {
   test('has fewer efforts when reduced', () => {
     expect(workSeconds(cruise, fitSteps(cruise, MIDDLING_PACES, 75, 0.6), MIDDLING_PACES)).toBe(3 * 360)
   })
+})
+
+test('a classic keeps all of its work at every length in its range', () => {
+  const classics = TEMPLATES.filter(({ isClassic }) => isClassic)
+  expect(classics.length).toBeGreaterThan(100)
+  for (const template of classics) {
+    const { least, whole } = minutesRange(template, MIDDLING_PACES)
+    expect([least, fitForm(template, MIDDLING_PACES, least).workShare], template.id).toEqual([whole, 1])
+  }
 })
 
 test('a beginner or a returning runner gains walking, never running', () => {

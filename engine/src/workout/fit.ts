@@ -1,4 +1,4 @@
-import { cachedByPaces, LONGEST_SESSION_MIN, totalSeconds } from '../library'
+import { cachedByPaces, LONGEST_SESSION_MIN, SHORTEST_SESSION_MIN, totalSeconds } from '../library'
 import type { Paces } from '../library'
 import type { Role, SessionTemplate, Step } from '../records'
 import { isContinuous, isEndurance, isLong } from './anatomy'
@@ -18,7 +18,6 @@ export interface MinutesRange {
   most: number
 }
 
-const SHORTEST_MIN = { run: 10, bike: 15, swim: 10, strength: 15, mobility: 5 }
 const SHORTEST_COMEBACK_MIN = 5
 const STRETCHY_ROLES: Role[] = ['easy', 'technique', 'intro', 'comeback', 'brick', 'goalPace']
 /** Sessions that are short on purpose. */
@@ -42,8 +41,11 @@ function shortestForm(template: SessionTemplate): Step[] {
 function leastMinutes(template: SessionTemplate, paces: Paces): number {
   const { sport } = template
   if (template.role === 'comeback') return SHORTEST_COMEBACK_MIN
-  if (isContinuous(template)) return SHORTEST_MIN[sport]
-  return Math.max(SHORTEST_MIN[sport], Math.round(totalSeconds(shortestForm(template), sport, paces) / 60))
+  if (isContinuous(template)) return SHORTEST_SESSION_MIN[sport]
+  return Math.max(
+    SHORTEST_SESSION_MIN[sport],
+    Math.round(totalSeconds(shortestForm(template), sport, paces) / 60),
+  )
 }
 
 function mostMinutes(template: SessionTemplate, natural: number): number {

@@ -4,6 +4,7 @@ import type { SessionTemplate, SingleStep, Sport, Step } from '../records'
 import {
   amountOf,
   effortEnd,
+  isAquaJog,
   isContinuous,
   isEasyTime,
   isInPool,
@@ -36,6 +37,7 @@ export function easyStep(session: Pick<SessionTemplate, 'sport' | 'zone'>): Sing
 }
 
 function fillerOf(template: SessionTemplate): SingleStep {
+  if (isAquaJog(template)) return { kind: 'work', zone: 2, label: 'Easy aqua jogging', byEffort: true }
   const walks = template.sport === 'run' && (isGentle(template) || template.role === 'walk')
   return walks ? { kind: 'work', zone: 1, label: 'Brisk walk', byEffort: true } : easyStep(template)
 }

@@ -1,5 +1,3 @@
-import { findTemplate, flattenSteps } from '../library'
-import { RUN_METRES } from '../race'
 import { activityOf } from '../records'
 import type { OnboardedState, Payload, PlannedSession, Pool, SessionTemplate } from '../records'
 import { poolMetres } from './text'
@@ -21,9 +19,11 @@ export interface TestProtocol {
   problemWith?: (answers: number[]) => string | null
 }
 
-const RUN_5K: TestProtocol = {
-  questions: [{ label: 'Your 5K time', answer: { type: 'runTime', metres: RUN_METRES['5k'] } }],
-  resultOf: ([sec = 0]) => ({ run: { distanceM: RUN_METRES['5k'], timeSec: Math.round(sec) } }),
+function runTrial(name: string, metres: number): TestProtocol {
+  return {
+    questions: [{ label: `Your ${name} time`, answer: { type: 'runTime', metres } }],
+    resultOf: ([sec = 0]) => ({ run: { distanceM: metres, timeSec: Math.round(sec) } }),
+  }
 }
 
 /** The pace of the last 20 minutes is threshold pace, which is by definition that of a one-hour race. */
@@ -38,8 +38,6 @@ function powerTest(label: string, ftpShare: number): TestProtocol {
     resultOf: ([watts = 0]) => ({ ftpW: Math.round(watts * ftpShare) }),
   }
 }
-const BIKE_20_MINUTES = powerTest('Average power of the 20 minutes', 0.95)
-const BIKE_RAMP = powerTest('Power of your best minute', 0.75)
 
 const swimTime = (distance: number): TestQuestion => ({
   label: `Your ${distance} time`,
@@ -60,23 +58,25 @@ const SWIM_1000: TestProtocol = {
   resultOf: ([sec = 0], pool) => css(sec, 1000, pool),
 }
 
-/** How a test session's result becomes a threshold. Null for any other session. */
-export function testProtocolOf(template: SessionTemplate): TestProtocol | null {
-  if (template.role !== 'test') return null
-  const work = flattenSteps(template.steps).filter((step) => step.kind === 'work')
-  const has = (measure: 'm' | 'sec', amount: number) => work.some((step) => step[measure] === amount)
-  if (template.sport === 'run') return has('m', RUN_METRES['5k']) ? RUN_5K : RUN_30_MINUTES
-  if (template.sport === 'bike') return has('sec', 1200) ? BIKE_20_MINUTES : BIKE_RAMP
-  return has('m', 1000) ? SWIM_1000 : SWIM_400_200
+const PROTOCOLS: Record<string, TestProtocol> = {
+  'run-test-1': runTrial('5K', 5000),
+  'run-test-2': RUN_30_MINUTES,
+  'run-trial-3': runTrial('3 km', 3000),
+  'run-trial-4': runTrial('10 km', 10_000),
+  'bike-test-1': powerTest('Average power of the 20 minutes', 0.95),
+  'bike-test-2': powerTest('Power of your best minute', 0.75),
+  'swim-test-1': SWIM_400_200,
+  'swim-test-2': SWIM_1000,
+}
+
+/** How a test's result becomes a threshold. Null for any other session, and for a trial that sets none. */
+export function testProtocolOf({ id }: Pick<SessionTemplate, 'id'>): TestProtocol | null {
+  return PROTOCOLS[id] ?? null
 }
 
 /** A test that is done, as by an import, and whose result has not been entered. */
 export function lacksTestResult(state: OnboardedState, session: PlannedSession): boolean {
-  if (
-    session.status !== 'done' ||
-    session.thresholdsBefore ||
-    findTemplate(session.templateId)?.role !== 'test'
-  )
+  if (session.status !== 'done' || session.thresholdsBefore || !testProtocolOf({ id: session.templateId }))
     return false
   const activity = activityOf(state, session)
   return !state.efforts.some(({ id, source }) => id === activity?.id && source === 'test')

@@ -18,12 +18,13 @@ function compileLevel(family: Family, level: Level): BundledLevel {
     exercise ? (EXERCISE_SOURCE[exercise as ExerciseId].needs ?? []) : [],
   )
   return {
+    ...level,
     name: sessionName(family, level),
     durationMin: Math.round(totalSeconds(steps, family.sport, MIDDLING_PACES) / 60),
     equipment: [...new Set([...(level.equipment ?? family.equipment ?? []), ...needs])],
     indoors: level.indoors ?? family.indoors ?? false,
     followedBy: level.followedBy ?? null,
-    mainSet: level.mainSet,
+    ...(level.aliases && { aliases: [...level.aliases, ...(family.aliases ?? [])] }),
   }
 }
 

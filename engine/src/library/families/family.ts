@@ -1,7 +1,9 @@
 import type { SessionTemplate, Step } from '../../records'
 import type { Steps } from './steps'
 
-export interface Level extends Partial<Pick<SessionTemplate, 'equipment' | 'indoors' | 'followedBy'>> {
+type LevelsOwn = 'equipment' | 'indoors' | 'followedBy' | 'aliases' | 'zone' | 'distances' | 'raceDistance'
+
+export interface Level extends Partial<Pick<SessionTemplate, LevelsOwn>> {
   /** Follows the family's name: "4 × 6 min" gives "Cruise intervals 4 × 6 min". */
   name: string
   mainSet: Step[]
@@ -27,6 +29,11 @@ export const CLASSIC: Pick<Family, 'isClassic' | 'byChoice'> = { isClassic: true
 
 export function level(name: string, ...mainSet: Steps[]): Level {
   return { name, mainSet: mainSet.flat() }
+}
+
+/** A level with names of its own. */
+export function alsoCalled(aliases: string[], named: Level): Level {
+  return { ...named, aliases }
 }
 
 /** What every race-pace family has in common. */

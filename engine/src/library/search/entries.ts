@@ -4,21 +4,93 @@ import { DISTANCE_TERMS, EQUIPMENT_WORDS, NAME_WORDS, ROLE_WORDS, SPORT_WORDS, Z
 import { plainText, wordsOf } from './words'
 
 /** How much it says about a session that a word stands in each place. */
-export const WEIGHTS = { sport: 12, role: 11, family: 10, alias: 8, name: 6, trait: 5, step: 3, mention: 1 }
+export const WEIGHTS = {
+  effort: 18,
+  sport: 12,
+  role: 11,
+  family: 10,
+  alias: 8,
+  name: 6,
+  trait: 5,
+  step: 3,
+  mention: 1,
+}
 
-const ANY_SPORT_WORD = new Set(wordsOf(Object.values(SPORT_WORDS).join(' ')))
-const ANY_ZONE_WORD = new Set(wordsOf(Object.values(ZONE_WORDS).join(' ')))
+export const ANY_SPORT_WORD = new Set(wordsOf(Object.values(SPORT_WORDS).join(' ')))
+const ANY_ZONE_WORD = new Set(wordsOf(`${Object.values(ZONE_WORDS).join(' ')} tempo`))
 
-type Add = (key: string, weight: number) => void
+export type Add = (key: string, weight: number) => void
 
-function addAmounts(step: SingleStep, counts: number[], add: Add): void {
-  const amount = step.sec ? `${step.sec}s` : step.m ? `${step.m}m` : `${step.reps}r`
-  const isMain = step.zone >= 3 && counts.length > 0
-  add(`rep:${amount}`, isMain ? WEIGHTS.alias : WEIGHTS.trait)
-  for (const count of counts) {
-    add(`set:${count}x${amount}`, WEIGHTS.family)
-    add(`count:${count}`, WEIGHTS.trait)
+const knownWords = new Map<string, string[]>()
+const MOST_KNOWN_TEXTS = 5000
+
+/** Labels and synonyms come up again and again, so each is split once. */
+function words(text = ''): string[] {
+  let known = knownWords.get(text)
+  if (!known) {
+    known = wordsOf(plainText(text))
+    if (knownWords.size < MOST_KNOWN_TEXTS) knownWords.set(text, known)
   }
+  return known
+}
+
+/** "Run" in a ride's name must not put the ride among the runs. */
+function addText(add: Add, text: string | undefined, weight: number): void {
+  for (const word of words(text)) add(word, ANY_SPORT_WORD.has(word) ? WEIGHTS.mention : weight)
+}
+
+/** Nor does an easy start make a hard session an easy one. */
+function addDetail(add: Add, text: string, weight: number): void {
+  for (const word of words(text)) {
+    if (!ANY_SPORT_WORD.has(word)) add(word, ANY_ZONE_WORD.has(word) ? WEIGHTS.mention : weight)
+  }
+}
+
+const isEndurance = ({ sport }: SessionTemplate) => sport !== 'strength' && sport !== 'mobility'
+
+/** Whether `addFamilyEntries` gives the same for both. */
+export function isAlike(one: SessionTemplate, other: SessionTemplate): boolean {
+  return (
+    one.family === other.family &&
+    one.zone === other.zone &&
+    one.raceDistance === other.raceDistance &&
+    one.aliases === other.aliases &&
+    one.indoors === other.indoors &&
+    one.equipment.join() === other.equipment.join()
+  )
+}
+
+/** What a session is found by that it usually shares with its family, each with its weight. */
+export function addFamilyEntries(template: SessionTemplate, add: Add): void {
+  const { sport, role, zone, raceDistance, equipment } = template
+  const text = (words: string | undefined, weight: number) => addText(add, words, weight)
+  for (const word of words(SPORT_WORDS[sport])) add(word, WEIGHTS.sport)
+  add(`zone:${zone}`, WEIGHTS.sport)
+  text(template.familyName, WEIGHTS.family)
+  text(ROLE_WORDS[role], WEIGHTS.alias)
+  text(ROLE_WORDS[role]?.split(' ')[0], WEIGHTS.role)
+  text(template.phases.join(' '), WEIGHTS.step)
+  addDetail(add, template.purpose, WEIGHTS.mention)
+  for (const alias of template.aliases ?? []) if (!alias.includes('no ')) addDetail(add, alias, WEIGHTS.trait)
+  for (const word of words(template.familyName)) text(NAME_WORDS[word], WEIGHTS.alias)
+  for (const item of equipment) text(EQUIPMENT_WORDS[item], WEIGHTS.alias)
+  for (const distance of template.distances) {
+    text(DISTANCE_TERMS[distance], distance === raceDistance ? WEIGHTS.role : WEIGHTS.mention)
+  }
+  if (template.isClassic) text('classic famous', WEIGHTS.alias)
+  if (template.indoors) text('indoor inside', isEndurance(template) ? WEIGHTS.alias : WEIGHTS.step)
+  else text('outdoor outside', WEIGHTS.step)
+  if (!isEndurance(template)) {
+    text(`${SPORT_WORDS.run} ${SPORT_WORDS.bike} ${SPORT_WORDS.swim}`, WEIGHTS.mention)
+    if (equipment.length === 0) text('bodyweight home', WEIGHTS.trait)
+    return
+  }
+  text(ZONE_WORDS[zone], WEIGHTS.trait)
+  // To a runner tempo is threshold pace, and to a cyclist the zone below.
+  if (zone === (sport === 'run' ? 4 : 3)) text('tempo', WEIGHTS.step)
+  if (sport === 'run' && zone === 5 && role !== 'test') text('speedwork', WEIGHTS.trait)
+  if (sport === 'bike' && zone === 4) text('ftp', WEIGHTS.trait)
+  if (sport === 'bike') text(`spin ${EQUIPMENT_WORDS.trainer} indoor`, WEIGHTS.mention)
 }
 
 function visitWork(
@@ -33,62 +105,26 @@ function visitWork(
   }
 }
 
-/** Everything by which a session can be found, each with its weight. `words` splits text, and may remember. */
-export function entriesOf(template: SessionTemplate, words: (text: string) => string[]): Map<string, number> {
-  const entries = new Map<string, number>()
-  const add: Add = (key, weight) => entries.set(key, Math.max(weight, entries.get(key) ?? 0))
-  // "Run" in a ride's name must not put the ride among the runs.
-  const addText = (text: string | undefined, weight: number) => {
-    for (const word of words(text ?? '')) add(word, ANY_SPORT_WORD.has(word) ? WEIGHTS.mention : weight)
-  }
-  // Nor does an easy start make a hard session an easy one.
-  const addDetail = (text: string, weight: number) => {
-    for (const word of words(text)) {
-      if (!ANY_SPORT_WORD.has(word)) add(word, ANY_ZONE_WORD.has(word) ? WEIGHTS.mention : weight)
-    }
-  }
-  const { sport, zone, raceDistance, equipment } = template
-  const isEndurance = sport !== 'strength' && sport !== 'mobility'
+const amountOf = (step: SingleStep) => (step.sec ? `${step.sec}s` : step.m ? `${step.m}m` : `${step.reps}r`)
 
-  for (const word of words(SPORT_WORDS[sport])) add(word, WEIGHTS.sport)
-  add(`zone:${zone}`, WEIGHTS.sport)
-  addText(template.familyName, WEIGHTS.family)
-  addDetail(template.name, WEIGHTS.name)
-  addText(ROLE_WORDS[template.role], WEIGHTS.alias)
-  addText(ROLE_WORDS[template.role]?.split(' ')[0], WEIGHTS.role)
-  addText(template.phases.join(' '), WEIGHTS.step)
-  addDetail(template.purpose, WEIGHTS.mention)
-  for (const word of words(template.familyName)) addText(NAME_WORDS[word], WEIGHTS.alias)
-  for (const item of equipment) addText(EQUIPMENT_WORDS[item], WEIGHTS.alias)
-  for (const distance of template.distances) {
-    addText(DISTANCE_TERMS[distance], distance === raceDistance ? WEIGHTS.role : WEIGHTS.mention)
-  }
-  if (template.indoors) addText('indoor inside', isEndurance ? WEIGHTS.alias : WEIGHTS.step)
-  else addText('outdoor outside', WEIGHTS.step)
-  if (isEndurance) addText(ZONE_WORDS[zone], WEIGHTS.trait)
-  else addText(`${SPORT_WORDS.run} ${SPORT_WORDS.bike} ${SPORT_WORDS.swim}`, WEIGHTS.mention)
-  if (!isEndurance && equipment.length === 0) addText('bodyweight home', WEIGHTS.trait)
-  if (sport === 'bike' && zone === 4) addText('ftp', WEIGHTS.trait)
-  if (sport === 'bike') addText(`spin ${EQUIPMENT_WORDS.trainer} indoor`, WEIGHTS.mention)
-
-  let efforts = 0
+/** What one level is found by: its name, steps, repetitions and sets. */
+export function addLevelEntries(template: SessionTemplate, add: Add): void {
+  const { sport, role, zone } = template
+  addDetail(add, template.name, WEIGHTS.name)
+  let [efforts, last]: [number, SingleStep?] = [0]
   visitWork(template.steps, [], (step, counts) => {
-    addDetail(step.label, WEIGHTS.step)
-    if (sport !== 'mobility' && (isEndurance || step.reps)) addAmounts(step, counts, add)
+    if (step.label !== last?.label) addDetail(add, step.label, WEIGHTS.step)
     efforts += counts[0] ?? 1
+    last = step
+    if (sport === 'mobility' || (sport === 'strength' && !step.reps)) return
+    add(`rep:${amountOf(step)}`, step.zone >= 3 && counts.length > 0 ? WEIGHTS.alias : WEIGHTS.trait)
+    for (const count of counts) {
+      add(`set:${count}x${amountOf(step)}`, WEIGHTS.family)
+      add(`count:${count}`, WEIGHTS.trait)
+    }
   })
-  if (isEndurance && efforts > 2)
-    addText(
-      'interval repeat rep set',
-      zone >= 3 && template.role !== 'technique' ? zone + 1 : WEIGHTS.mention,
-    )
-  return entries
-}
-
-export function rememberingWords(): (text: string) => string[] {
-  const known = new Map<string, string[]>()
-  return (text) => {
-    if (!known.has(text)) known.set(text, wordsOf(plainText(text)))
-    return known.get(text)!
-  }
+  if (!isEndurance(template)) return
+  // "20 minute tempo" names the effort, where "20 minute run" names the whole.
+  if (last && efforts === 1 && zone >= 3 && role !== 'test') add(`rep:${amountOf(last)}`, WEIGHTS.effort)
+  if (efforts > 1) addText(add, 'interval repeat rep set', zone >= 3 ? zone + 1 : WEIGHTS.mention)
 }

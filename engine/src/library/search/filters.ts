@@ -12,7 +12,7 @@ export interface TemplateFilters {
   uses?: Equipment
 }
 
-export function passes(template: SessionTemplate, filters: TemplateFilters): boolean {
+function passes(template: SessionTemplate, filters: TemplateFilters): boolean {
   const { sport, zone, minMin = 0, maxMin = Infinity, phase, equipment, uses } = filters
   return (
     (!sport || template.sport === sport) &&
@@ -23,4 +23,9 @@ export function passes(template: SessionTemplate, filters: TemplateFilters): boo
     (!uses || template.equipment.includes(uses)) &&
     (!equipment || template.equipment.every((item) => equipment.includes(item)))
   )
+}
+
+export function filtered(templates: SessionTemplate[], filters: TemplateFilters): SessionTemplate[] {
+  const isFiltered = Object.values(filters).some((filter) => filter !== undefined)
+  return isFiltered ? templates.filter((template) => passes(template, filters)) : templates
 }

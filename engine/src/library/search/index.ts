@@ -1,4 +1,5 @@
 export type { TemplateFilters } from './filters'
-export { LONGEST_QUERY, minutesAsked } from './query'
+export { LONGEST_QUERY, sizeAsked } from './query'
+export type { Asked } from './query'
 export * from './lengths'
 export * from './search'

@@ -5,14 +5,23 @@ import {
   flattenSteps,
   groupByFamily,
   MIDDLING_PACES,
-  minutesAsked,
   minutesOf,
+  searchLibrary,
   searchTemplates,
+  sizeAsked,
   TEMPLATES,
 } from '..'
 
 const search = (q, filters = {}) => searchTemplates({ q, ...filters })
 const families = (q) => groupByFamily(search(q)).map(({ best }) => best.family)
+const ownNamed = (name) => ({
+  ...findTemplate('run-cruise-1'),
+  id: name,
+  family: name,
+  name,
+  familyName: name,
+  aliases: undefined,
+})
 const ids = (q) => search(q).map(({ id }) => id)
 
 describe('what athletes type', () => {
@@ -72,7 +81,7 @@ describe('what athletes type', () => {
     ['yoga', { sport: 'mobility' }],
     ['vo2', { zone: 5 }],
     ['turbo', { equipment: ['trainer'] }],
-    ['indoor run', { equipment: ['treadmill'] }],
+    ['indoor run', { sport: 'run', indoors: true }],
   ])('"%s" finds only %o', (q, wanted) => {
     expect(search(q).length).toBeGreaterThan(10)
     for (const template of search(q)) expect(template).toMatchObject(wanted)
@@ -117,14 +126,17 @@ describe('what athletes type', () => {
     ['1 hr 30 mins', 90],
     ['hour and a half', 90],
     ['two hour ride', 120],
+    ['forty five minute ride', 45],
+    ['Forty-Five min run', 45],
+    ['two and a half hours', 150],
   ])('"%s" means %i minutes', (q, minutes) => {
-    expect(minutesAsked(q)).toBe(minutes)
+    expect(sizeAsked(q)).toEqual({ minutes })
     expect(Math.abs(search(q)[0].durationMin - minutes)).toBeLessThanOrEqual(1)
   })
 
   test('a length also finds the easy sessions that take any length, and can be a bound', () => {
     expect(families('45 min ride').slice(0, 6)).toContain('bike-endurance')
-    expect(minutesAsked('4x8 min')).toBeNull()
+    expect(sizeAsked('4x8 min')).toEqual({})
     const lengths = (q) => search(q).map(({ durationMin }) => durationMin)
     expect(Math.max(...lengths('swim under 30 min'))).toBe(30)
     expect(Math.min(...lengths('ride over 2 hours'))).toBe(120)
@@ -153,11 +165,34 @@ describe('ranking', () => {
   })
 
   test('an exact word beats a longer one, and a near spelling counts only without either', () => {
-    const named = (name) => ({ ...findTemplate('run-easy-1'), name: `${name} loop`, familyName: name })
-    const list = ['Canel', 'Canalside', 'Canal'].map(named)
-    const names = (q) => searchTemplates({ q }, list).map(({ familyName }) => familyName)
+    const own = ['Canel', 'Canalside', 'Canal'].map(ownNamed)
+    const names = (q) => searchTemplates({ q, own }).map(({ familyName }) => familyName)
     expect(names('canal')).toEqual(['Canal', 'Canalside'])
     expect(names('canil')).toEqual(['Canel', 'Canal'])
+  })
+
+  test('the athlete’s own sessions are found with the library’s, and lead among equals', () => {
+    const own = [ownNamed('Club night')]
+    expect(search('club nite', { own })[0].id).toBe('Club night')
+    expect(
+      search('4x4 run', { own })
+        .slice(0, 2)
+        .map(({ id }) => id),
+    ).toEqual(['Club night', 'run-cruise-1'])
+    expect(search('', { own })).toEqual([...own, ...TEMPLATES])
+    expect(search('swim', { own })).toEqual(search('swim'))
+  })
+
+  test('a word that was passed over is named as it was typed', () => {
+    const passedOver = (q, filters) => searchLibrary({ q, ...filters }).passedOver
+    expect(passedOver('zumbas run')).toEqual(['zumbas'])
+    expect(passedOver('norwegian swim')).toEqual(['norwegian'])
+    expect(search('norwegian swim')).toEqual(search('swim'))
+    expect([
+      passedOver('treshold run'),
+      passedOver('the Michigan'),
+      passedOver('tabata ride', { sport: 'run' }),
+    ]).toEqual([[], [], []])
   })
 
   test('nonsense finds nothing, no words find everything, and no text breaks it', () => {

@@ -3,7 +3,7 @@ import type { Distance, Equipment, Role, Sport, Zone } from '../../records'
 export const SPORT_WORDS: Record<Sport, string> = {
   run: 'run running runner jog jogging',
   bike: 'bike biking ride riding cycle cycling cyclist bicycle',
-  swim: 'swim swimming swimmer freestyle',
+  swim: 'swim swimming swimmer freestyle crawl',
   strength: 'strength gym lifting conditioning resistance',
   mobility: 'mobility stretch stretching yoga flexibility',
 }
@@ -11,7 +11,7 @@ export const SPORT_WORDS: Record<Sport, string> = {
 export const ZONE_WORDS: Record<Zone, string> = {
   1: 'recovery easy gentle light',
   2: 'easy aerobic endurance conversational',
-  3: 'steady tempo moderate',
+  3: 'steady moderate',
   4: 'threshold lactate lt hard',
   5: 'hard vo2 speed fast hiit anaerobic',
 }
@@ -50,6 +50,8 @@ export const EQUIPMENT_WORDS: Partial<Record<Equipment, string>> = {
   pool: 'pool',
   open_water: 'ows lake sea ocean wetsuit',
   pull_buoy: 'buoy',
+  paddles: 'paddle',
+  fins: 'fin',
   treadmill: 'treadmill',
   weights: 'weights dumbbell barbell kettlebell',
   band: 'band',
@@ -75,7 +77,6 @@ export const NAME_WORDS: Record<string, string> = {
   cadence: 'rpm',
   low: 'torque force',
   step: 'cadence',
-  track: 'speedwork',
   jump: 'plyo plyometric',
   core: 'abs trunk',
   calve: 'calf achilles',

@@ -1,25 +1,28 @@
 const FILLER = new Set(
-  `a an and any at by do for from i in is it me my of on or some the then to with x want need find show
+  `a an and any at by do for from i in is it me my of on or some the then to with x want need find show give like please something today tomorrow
   session workout training exercise min minute`.split(/\s+/),
 )
 
 /** Spellings of one idea that would otherwise fall apart into unrelated words. */
 const PHRASES: [RegExp, string][] = [
   [/\bv[o0] ?2(?: ?max)?\b/g, 'vo2'],
+  [/(?<![\d-])(15|20|30|40)[ :-](10|15|20|30)(?=s?\b(?! ?(?:min|-)))/g, '$1/$2'],
   [/\bsweet[ -]?spots?\b/g, 'sweet spot'],
   [/\b(?:over|under)s?[ /-]?(?:under|over)s?\b/g, 'overunder'],
   [/\b(?:pre|before(?: a| the)?)[ -]?run\b/g, 'prerun'],
   [/\b(?:post|after(?: a| the)?)[ -]?run\b/g, 'postrun'],
   [/\boff (?:the )?bike\b/g, 'offbike'],
-  [/\b(?:no|without)[ -](?:equipment|kit|gear|weights|gym)\b|\bbody[ -]?weight\b/g, 'bodyweight'],
+  [/\b(?:without|not|no)(?: (?:an?|any|the|using|[io]n (?:an?|the)))?[ -](?=\p{L})/gu, 'no '],
+  [/\bspeed[ -]?(?:work|session|training|workout)s?\b/g, 'speedwork'],
+  [/\bno (?:equipment|kit|gear|weights|gym)\b|\bbody[ -]?weight\b/g, 'bodyweight'],
   [/\bhalf[ -]?(?:iron ?man|im|distance)\b|\b70\.3\b/g, 'halfdistance'],
   [/\b(?:full[ -])?iron ?man\b|\bfull[ -]distance\b|\b140\.6\b/g, 'ironman'],
-  [/\bhalf[ -]?marathon\b|\b(?:13\.1|21(?:\.1)? ?km?)\b/g, 'halfmarathon'],
-  [/\b(?:26\.2|42(?:\.2)? ?km?)\b/g, 'marathon'],
+  [/\bhalf[ -]?marathon\b|\b13\.1\b(?![ -]?mi)/g, 'halfmarathon'],
+  [/\b26\.2\b(?![ -]?mi)/g, 'marathon'],
   [/\b(5|10) ?km?\b/g, '$1k'],
   [/\bwarm[ -]?up\b/g, 'warmup'],
   [/\bcool[ -]?down\b/g, 'cooldown'],
-  [/\btime[ -]trial\b/g, 'timetrial'],
+  [/\btime[ -]trials?\b/g, 'timetrial'],
 ]
 
 function folded(text: string): string {
@@ -29,8 +32,9 @@ function folded(text: string): string {
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f'’]/g, '')
+    .replace(/ø/g, 'o')
     .replace(/[×*]/g, 'x')
-    .replace(/(\d),(\d{3})\b/g, '$1$2')
+    .replace(/(\d),(\d{3})(?!\d)/g, '$1$2')
     .replace(/(\d),(\d)/g, '$1.$2')
     .replace(/\s+/g, ' ')
 }
@@ -50,9 +54,22 @@ function singular(word: string): string {
   return /[a-z]{2}[^su\d]s$|\/\d+s$/.test(word) ? word.slice(0, -1) : word
 }
 
+export function tokensOf(plain: string): string[] {
+  return plain.match(/\d+\/\d+s?|[\p{L}\d]+/gu) ?? []
+}
+
 /** The searchable words of plain text. */
 export function wordsOf(plain: string): string[] {
-  return (plain.match(/\d+\/\d+s?|[\p{L}\d]+/gu) ?? []).map(singular).filter((word) => !FILLER.has(word))
+  return tokensOf(plain)
+    .map(singular)
+    .filter((word) => !FILLER.has(word))
+}
+
+/** A name without its filler, plurals and spacing: "the Yasso 800" and "Yasso 800s" are one phrase. */
+export function phraseOf(plain: string): string {
+  return wordsOf(plain)
+    .join(' ')
+    .replace(/(?<=\d)(?:s\b|x|\/)| /g, '')
 }
 
 /** Whether `typed` is within `most` slips (a letter added, dropped, changed or swapped) of `word`. */

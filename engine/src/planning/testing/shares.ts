@@ -62,6 +62,7 @@ function exchangesFor(brief: Brief, week: Week, session: PlannedSession): Week {
       ({ id, family }) => id === template.id || (state.profile.sport === 'tri' && family === template.family),
     )
   return [...FAMILIES.values()].flat().flatMap((template) => {
+    if (template.byChoice) return []
     if (template.sport !== session.sport || !['quality', 'express'].includes(template.role)) return []
     if (brief.intensity.mid === 0 && template.zone < 5) return []
     const below = levelFor(brief, template) - template.level

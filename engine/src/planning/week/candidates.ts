@@ -15,8 +15,6 @@ const ANY_PHASE: Role[] = ['intro', 'walk', 'recovery', 'easy', 'offBike', 'test
 
 /** The top levels of hard work wait for the build. */
 const TOP_BASE_LEVEL = 4
-/** A warm-up for the athlete to add, and no session of its own. */
-const NOT_PLANNED = 'mobility-pre-run'
 
 export interface Wanted {
   sport: Sport
@@ -82,7 +80,7 @@ export function candidatesFor(brief: Brief, wanted: Wanted): Candidate[] {
     for (const levels of familiesByJob.get(`${wanted.sport}:${role}`) ?? []) {
       const top =
         role === 'test' || role === 'opener' ? levels.length : levelFor(brief, levels[0] as SessionTemplate)
-      if (levels[0]?.family === NOT_PLANNED) continue
+      if (levels[0]?.byChoice && !profile.favourites.includes(levels[0].family)) continue
       let found = 0
       for (let level = top; level >= 1 && found < (wanted.levels ?? 3); level--) {
         const template = levels[level - 1] as SessionTemplate

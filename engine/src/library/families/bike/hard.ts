@@ -1,4 +1,4 @@
-import { ANY_PHASE, level } from '../family'
+import { alsoCalled, ANY_PHASE, level } from '../family'
 import type { Family } from '../family'
 import { BY_EFFORT, ladder, minutes, times, work } from '../steps'
 import { HARD_RIDE, ON_TRAINER, setBreak, SHORT_RIDE, spin, STEADY_RIDE, threshold } from './parts'
@@ -16,6 +16,7 @@ export const HARD_RIDES: Family[] = [
     ...HARD_RIDE,
     id: 'bike-vo2',
     name: 'VO2 max ride',
+    aliases: ['aerobic power', 'MAP intervals'],
     role: 'quality',
     zone: 5,
     phases: ['build', 'peak'],
@@ -65,6 +66,7 @@ export const HARD_RIDES: Family[] = [
     ...HARD_RIDE,
     id: 'bike-punches',
     name: 'Punchy efforts',
+    aliases: ['anaerobic intervals', 'attacks', 'power intervals'],
     role: 'quality',
     zone: 5,
     phases: ['base', 'build', 'peak'],
@@ -75,7 +77,10 @@ export const HARD_RIDES: Family[] = [
     levels: [
       level('6 × 1 min', times(6, punch('1min'), spin('2min'))),
       level('3 × (40, 60, 80 s)', times(3, ladder(punch, ['40s', '60s', '80s'], spin('80s')), spin('2min'))),
-      level('2 sets of 8 × 40/20', times(2, times(8, punch('40s'), spin('20s')), setBreak('5min'))),
+      alsoCalled(
+        ['40/20s'],
+        level('2 sets of 8 × 40/20', times(2, times(8, punch('40s'), spin('20s')), setBreak('5min'))),
+      ),
       level('9 × 90 s', times(9, punch('90s'), spin('2min'))),
       level(
         '4 × (2 min + 4 × 30 s)',
@@ -108,6 +113,7 @@ export const HARD_RIDES: Family[] = [
     ...ON_TRAINER,
     id: 'bike-hotel',
     name: 'Hotel bike',
+    aliases: ['spin class', 'gym bike', 'exercise bike'],
     role: 'travel',
     zone: 3,
     phases: ANY_PHASE,

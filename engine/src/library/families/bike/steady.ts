@@ -1,4 +1,4 @@
-import { level } from '../family'
+import { alsoCalled, level } from '../family'
 import type { Family } from '../family'
 import { BY_EFFORT, ladder, minutes, times, work } from '../steps'
 import { HARD_RIDE, spin, STEADY_RIDE, threshold } from './parts'
@@ -17,6 +17,7 @@ export const STEADY_RIDES: Family[] = [
     ...STEADY_RIDE,
     id: 'bike-low-cadence',
     name: 'Low cadence',
+    aliases: ['big gear', 'over-gear', 'torque', 'SFR', 'muscle tension', 'strength endurance', 'grinds'],
     role: 'quality',
     zone: 3,
     phases: ['base', 'build'],
@@ -41,6 +42,7 @@ export const STEADY_RIDES: Family[] = [
     ...STEADY_RIDE,
     id: 'bike-tempo',
     name: 'Tempo ride',
+    aliases: ['muscular endurance'],
     role: 'quality',
     zone: 3,
     phases: ['base', 'build', 'peak'],
@@ -85,6 +87,7 @@ export const STEADY_RIDES: Family[] = [
     ...HARD_RIDE,
     id: 'bike-threshold',
     name: 'Threshold ride',
+    aliases: ['FTP intervals', 'lactate threshold', 'cruise intervals'],
     role: 'quality',
     zone: 4,
     phases: ['build', 'peak', 'taper'],
@@ -95,7 +98,7 @@ export const STEADY_RIDES: Family[] = [
     levels: [
       level('4 × 4 min', times(4, threshold('4min'), spin('90s'))),
       level('10-8-6 min', ladder(threshold, minutes(10, 8, 6), spin('3min'))),
-      level('4 × 8 min', times(4, threshold('8min'), spin('3min'))),
+      alsoCalled(['Seiler 4x8'], level('4 × 8 min', times(4, threshold('8min'), spin('3min')))),
       level('2 × 20 min', times(2, threshold('20min'), spin('6min'))),
       level('3 × 16 min', times(3, threshold('16min'), spin('5min'))),
       level('5 × 10 min', times(5, threshold('10min'), spin('2min'))),
@@ -107,6 +110,7 @@ export const STEADY_RIDES: Family[] = [
     ...HARD_RIDE,
     id: 'bike-over-unders',
     name: 'Over-under ride',
+    aliases: ['crisscross'],
     role: 'quality',
     zone: 4,
     phases: ['build'],
@@ -128,6 +132,7 @@ export const STEADY_RIDES: Family[] = [
     ...HARD_RIDE,
     id: 'bike-climbs',
     name: 'Climbing repeats',
+    aliases: ['hill repeats', 'hill reps', 'hill ride'],
     role: 'quality',
     zone: 4,
     phases: ['build', 'peak'],

@@ -45,77 +45,52 @@ export const DRILLS = {
     'Race position',
     'Rest on the aero bars or the drops with loose shoulders and a long back. Keep your eyes on the road.',
   ),
-  'wall-bubbles': both(
-    'Bubbles at the wall',
-    'Hold the wall, put your face in and hum the air out. Turn your head to breathe in, and repeat.',
+  downhill: both(
+    'Downhill running',
+    'Lean slightly with the slope, land under your hips with quick steps, and let your arms go wide for balance.',
   ),
-  'front-glide': both(
-    'Glide and kick',
-    'Push off face down with your arms ahead and kick gently. Take a stroke whenever you want to breathe.',
+  'hill-bound': both(
+    'Hill bounding',
+    'Push off hard into long, high strides, straightening the back leg fully and driving the front knee up.',
   ),
-  'side-kick': both(
-    'Side kick',
-    'Kick on your side, lower arm ahead and eyes down. Turn your head to breathe, and swap sides halfway.',
+  'hill-spring': both(
+    'Hill springing',
+    'Bounce upwards from the ankles with short steps, gaining height on each and very little ground.',
   ),
-  'six-kick-switch': both(
-    'Six-kick switch',
-    'Kick six times on one side, take one stroke to roll to the other, breathe, and repeat.',
+  'power-hike': both(
+    'Power hiking',
+    'Lean into the slope from the ankles and take firm, even steps. Press on your thighs where it is steep.',
   ),
-  'three-stroke-switch': both(
-    'Three-stroke switch',
-    'Kick six times on your side, take three full strokes, and settle on the other side.',
+  'flying-sprint': both(
+    'Flying sprint',
+    'Build speed for the first half, run as fast as you can stay relaxed for the second, and slow down gradually.',
   ),
-  fist: both('Fist drill', 'Swim freestyle with closed hands, so that the forearm has to hold the water.'),
-  'front-scull': both(
-    'Front scull',
-    'Arms ahead, fingertips below wrists and wrists below elbows, sweep your hands out and in. Lift your chin to breathe.',
+  'aqua-jog': both(
+    'Aqua jogging',
+    'Stay upright in deep water. Lift each knee, then drive the foot down and back, with arms swinging as on land.',
   ),
-  'dog-paddle': both(
-    'Long dog paddle',
-    'Reach forward under water, tip the fingers down and press back to your hip. The arms never leave the water.',
+  'single-leg-pedal': both(
+    'Single-leg pedalling',
+    'On a trainer, unclip one foot and rest it clear of the wheel. Pedal full, quiet circles with the other.',
   ),
-  'single-arm': both(
-    'Single arm',
-    'Stroke with one arm while the other stays ahead. Roll fully, and change arms every length.',
+  cornering: both(
+    'Cornering',
+    'Brake before the turn, press on the outside pedal and look through to the exit.',
   ),
-  'catch-up': both(
-    'Catch-up',
-    'Leave one hand ahead until the other draws level with it, shoulder-width apart, then pull.',
+  braking: both(
+    'Hard braking',
+    'Ride straight, move your weight back and squeeze both brakes, the front one gradually harder.',
   ),
-  'fingertip-drag': both(
-    'Fingertip drag',
-    'Trail your fingertips along the surface as the arm comes forward, with a high, relaxed elbow.',
+  'bottle-drill': both(
+    'Bottle practice',
+    'Keep your eyes ahead and hold a straight line while you take the bottle out, drink and put it back.',
   ),
-  'stroke-count': both(
-    'Stroke counting',
-    'Count each hand entry for a length. Lower the count by reaching and rolling, not by kicking harder.',
+  'first-transition': both(
+    'First transition',
+    'Fasten your helmet before you touch the bike. Run it by the saddle, and mount after the line.',
   ),
-  'back-kick': both(
-    'Kick on your back',
-    'Lie back with ears under and hips up. Kick from the hips, keeping your knees below the surface.',
-  ),
-  'front-kick': both(
-    'Kick on your front',
-    'Stretch your arms ahead, with or without a board, and kick small and quick. Breathe whenever you need to.',
-  ),
-  backstroke: both(
-    'Easy backstroke',
-    'Look straight up, roll from side to side and let each hand enter little finger first.',
-  ),
-  pull: both(
-    'Pull with a buoy',
-    'Hold a pull buoy high between your thighs and swim freestyle without kicking.',
-  ),
-  sighting: both(
-    'Sighting',
-    'Lift only your eyes above the water as your lead arm extends, then turn your head to breathe as usual.',
-  ),
-  'head-up': both(
-    'Head-up freestyle',
-    'Swim with your chin on the water and your eyes ahead, using short strokes. Put your face down when your neck tires.',
-  ),
-  'buoy-turn': both(
-    'Buoy turn',
-    'Turn round a real or imagined buoy with short, wide strokes of the outside arm, then kick back up to speed.',
+  'second-transition': both(
+    'Second transition',
+    'Get off before the line, rack the bike, and only then undo your helmet. Pull on your shoes and go.',
   ),
 }

@@ -83,7 +83,7 @@ export const LONG_RUNS: Family[] = [
     ...STEADY_RUN,
     id: 'run-medium-long',
     name: 'Medium-long run',
-    aliases: ['midweek long run', 'MLR', 'semi-long run', 'general aerobic', 'sorta long run'],
+    aliases: ['Pfitzinger', 'midweek long run', 'MLR', 'semi-long run', 'general aerobic', 'sorta long run'],
     role: 'easy',
     zone: 2,
     phases: ['base', 'build', 'peak'],

@@ -1,4 +1,4 @@
-import { ANY_PHASE, level } from '../family'
+import { alsoCalled, ANY_PHASE, level } from '../family'
 import type { Family } from '../family'
 import { BY_EFFORT, ladder, minutes, recovery, times, work } from '../steps'
 import { FAST_RUN, jog, SHORT_RUN, STEADY_RUN, stride, threshold } from './parts'
@@ -35,6 +35,7 @@ export const OCCASION_RUNS: Family[] = [
     ...TREADMILL,
     id: 'run-treadmill',
     name: 'Treadmill incline',
+    aliases: ['incline run', 'treadmill hills'],
     role: 'travel',
     zone: 3,
     phases: ['base', 'build'],
@@ -94,6 +95,7 @@ export const OCCASION_RUNS: Family[] = [
     ...FAST_RUN,
     id: 'run-test',
     name: 'Run test',
+    aliases: ['field test', 'threshold test', 'LTHR test', 'heart rate test'],
     role: 'test',
     zone: 4,
     phases: ['base', 'build'],
@@ -102,7 +104,10 @@ export const OCCASION_RUNS: Family[] = [
     tip: 'Use the same flat route each time, come rested, and enter the result afterwards.',
     mistake: 'A fast first five minutes, which makes the result read too slow.',
     levels: [
-      level('5K time trial', work(4, '5 km, as fast as you can hold evenly', BY_EFFORT)('5000m')),
+      alsoCalled(
+        ['5K time trial'],
+        level('5K time trial', work(4, '5 km, as fast as you can hold evenly', BY_EFFORT)('5000m')),
+      ),
       level(
         '30 min time trial',
         work(4, 'Settle into your best even effort', BY_EFFORT)('10min'),
@@ -114,6 +119,7 @@ export const OCCASION_RUNS: Family[] = [
     ...STEADY_RUN,
     id: 'run-opener',
     name: 'Pre-race opener run',
+    aliases: ['pre-race shakeout', 'day before the race'],
     role: 'opener',
     zone: 4,
     phases: ['taper'],

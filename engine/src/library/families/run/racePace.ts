@@ -99,6 +99,7 @@ export const RACE_PACE_RUNS: Family[] = [
     ...rehearsing('half'),
     id: 'run-half-pace',
     name: 'Half-marathon pace',
+    aliases: ['HMP'],
     zone: 4,
     purpose: 'Makes half-marathon pace feel like a groove that you can stay in.',
     feel: 'Strong and controlled, with deep but regular breathing.',

@@ -1,4 +1,4 @@
-import { level } from '../family'
+import { alsoCalled, ANY_PHASE, CLASSIC, level } from '../family'
 import type { Family } from '../family'
 import { BY_EFFORT, ladder, metres, minutes, times, work } from '../steps'
 import { FAST_RUN, hard, jog, jogDown, milePace, setBreak } from './parts'
@@ -13,6 +13,7 @@ export const SPEED_RUNS: Family[] = [
     ...FAST_RUN,
     id: 'run-hill-repeats',
     name: 'Hill repeats',
+    aliases: ['hill reps', 'hills', 'hill intervals'],
     role: 'quality',
     zone: 5,
     phases: ['base', 'build'],
@@ -46,6 +47,7 @@ export const SPEED_RUNS: Family[] = [
     ...FAST_RUN,
     id: 'run-track',
     name: 'Track intervals',
+    aliases: ['speed work', 'track session', '5K intervals', 'I pace'],
     role: 'quality',
     zone: 5,
     phases: ['build', 'peak'],
@@ -72,6 +74,7 @@ export const SPEED_RUNS: Family[] = [
     ...FAST_RUN,
     id: 'run-ladder',
     name: 'Ladder run',
+    aliases: ['pyramid run', 'timed pyramid'],
     role: 'quality',
     zone: 5,
     phases: ['build', 'peak'],
@@ -93,6 +96,7 @@ export const SPEED_RUNS: Family[] = [
     ...FAST_RUN,
     id: 'run-vo2',
     name: 'VO2 max run',
+    aliases: ['aerobic power', 'speed work'],
     role: 'quality',
     zone: 5,
     phases: ['base', 'build', 'peak'],
@@ -103,7 +107,7 @@ export const SPEED_RUNS: Family[] = [
     levels: [
       level('4 × 2 min', times(4, hard('2min'), jog('2min'))),
       level('4 × 3 min', times(4, hard('3min'), jog('2min'))),
-      level('4 × 4 min', times(4, hard('4min'), jog('3min'))),
+      alsoCalled(['Norwegian 4x4', 'Helgerud'], level('4 × 4 min', times(4, hard('4min'), jog('3min')))),
       level('5-5-4-3-3 min', ladder(hard, minutes(5, 5, 4, 3, 3), jog('3min'))),
       level('4 × (4 + 2 min)', times(4, hard('4min'), jog('150s'), hard('2min'), jog('2min'))),
       level('5 × 5 min', times(5, hard('5min'), jog('3min'))),
@@ -115,6 +119,7 @@ export const SPEED_RUNS: Family[] = [
     ...FAST_RUN,
     id: 'run-short-reps',
     name: 'Short repeats',
+    aliases: ['speed work', 'mile pace', 'R pace', 'speed endurance', 'quarters'],
     role: 'quality',
     zone: 5,
     phases: ['base', 'build', 'peak', 'taper'],
@@ -138,5 +143,22 @@ export const SPEED_RUNS: Family[] = [
       level('3 sets of 5 × 300 m', times(3, times(5, milePace('300m'), jog('200m')), setBreak('2min'))),
       level('12 × 400 m', times(12, milePace('400m'), jog('400m'))),
     ],
+  },
+  {
+    ...FAST_RUN,
+    ...CLASSIC,
+    id: 'run-200s',
+    name: 'Two hundreds',
+    aliases: ['200 repeats', 'rhythm 200s', 'R pace', 'repetitions', 'sharpeners'],
+    role: 'quality',
+    zone: 5,
+    phases: ANY_PHASE,
+    purpose: 'Keeps mile speed in your legs all year, at almost no cost in tiredness.',
+    feel: 'Quick, tall and tidy, and finished before it gets hard.',
+    tip: 'Jog across the infield and run the same bend each time, with the wind behind you.',
+    mistake: 'Sprinting. You should be able to do four more.',
+    levels: [8, 10, 12, 16].map((count) =>
+      level(`${count} × 200 m`, times(count, milePace('200m'), jog('200m'))),
+    ),
   },
 ]

@@ -59,6 +59,7 @@ export const TRUNK_STRENGTH: Family[] = [
     ...light.frame,
     id: 'strength-shoulders',
     name: 'Swimmer’s shoulders',
+    aliases: ['dryland', 'rotator cuff', 'swim cords', 'no pool', 'swim no pool'],
     phases: ['base', 'build'],
     distances: ['sprint', 'olympic', 'half_ironman', 'full_ironman'],
     purpose: 'Strengthens the pull and the small muscles that keep a swimming shoulder centred.',

@@ -5,14 +5,13 @@ import { drill, easy, GENTLE_SWIM, series, set, STEADY_SWIM } from './parts'
 
 const calm = work(1, 'Calm freestyle', BY_EFFORT)
 const breathe = (pattern: string) => work(2, `Breathe ${pattern}`, BY_EFFORT)
-const counted = work(2, 'Count strokes', { exercise: 'stroke-count' })
-const fewer = work(2, 'One stroke fewer a length', { exercise: 'stroke-count' })
 
 export const SWIM_TECHNIQUE: Family[] = [
   {
     ...GENTLE_SWIM,
     id: 'swim-balance',
     name: 'Balance drills',
+    aliases: ['body position', '6-1-6', '6-3-6', 'rotation drills', 'side kick'],
     role: 'technique',
     zone: 1,
     phases: ['base'],
@@ -66,6 +65,7 @@ export const SWIM_TECHNIQUE: Family[] = [
     ...STEADY_SWIM,
     id: 'swim-catch',
     name: 'Catch drills',
+    aliases: ['sculling', 'high elbow', 'early vertical forearm', 'EVF', 'fist drill'],
     role: 'technique',
     zone: 2,
     phases: ANY_PHASE,
@@ -101,6 +101,7 @@ export const SWIM_TECHNIQUE: Family[] = [
     ...STEADY_SWIM,
     id: 'swim-breathing',
     name: 'Both-sides breathing',
+    aliases: ['bilateral breathing', 'breathing drills'],
     role: 'technique',
     zone: 2,
     phases: ['base'],
@@ -141,6 +142,7 @@ export const SWIM_TECHNIQUE: Family[] = [
     ...STEADY_SWIM,
     id: 'swim-kick',
     name: 'Kick set',
+    aliases: ['kickboard', 'legs only'],
     role: 'technique',
     zone: 2,
     phases: ['base'],
@@ -170,31 +172,6 @@ export const SWIM_TECHNIQUE: Family[] = [
       ),
       level('50-100-100-50', series(drill('front-kick'), [50, 100, 100, 50], 25), set(3, easy, 200, 20)),
       level('10 × 50', set(10, drill('front-kick'), 50, 20), set(2, easy, 300, 20)),
-    ],
-  },
-  {
-    ...STEADY_SWIM,
-    id: 'swim-stroke-length',
-    name: 'Stroke length',
-    role: 'technique',
-    zone: 2,
-    phases: ['base', 'build', 'taper'],
-    purpose: 'Gets more distance from each stroke, and shows you when tiredness is shortening it.',
-    feel: 'Long and rhythmic, with no dead spot at the front.',
-    tip: 'Push off the same way every time so that the counts compare.',
-    mistake: 'Gliding to a halt just to lower the count.',
-    levels: [
-      level('4 × (50 counted + 50 longer)', times(4, counted('50m'), rest('15s'), fewer('50m'), rest('20s'))),
-      level('catch-up into counting', set(4, drill('catch-up'), 50, 15), set(5, counted, 100, 20)),
-      level(
-        'fingertip drag into counting',
-        times(4, drill('fingertip-drag')('50m'), counted('100m'), fewer('100m'), rest('25s')),
-      ),
-      level(
-        'hold the count, 100 to 400',
-        set(4, drill('catch-up'), 50, 15),
-        series(counted, [100, 200, 300, 400], 25),
-      ),
     ],
   },
 ]
