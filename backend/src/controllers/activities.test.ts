@@ -35,6 +35,7 @@ it('logs a workout and corrects it', async () => {
 
 it.each([
   ['deleted', 'DELETE', undefined],
+  ['left out', 'PATCH', { isLeftOut: true }],
   ['found to be a ride', 'PATCH', { sport: 'bike' }],
 ])(
   "gives way to its week's real best when a faulty run from two months ago is %s",
@@ -78,4 +79,21 @@ it('logs a workout from before the last six weeks', async () => {
     rpe: 4,
   })
   expect((await athlete.ok('GET', '/activities')).activities).toMatchObject([{ id, date: '2026-08-01' }])
+})
+
+it('puts a race abroad on the day where it was run, while it is still the day before at home', async () => {
+  const athlete = await server.onboard({
+    profile: { timezone: 'America/Los_Angeles' },
+    goal: { raceDate: '2027-01-10' },
+  })
+  await server.setClock('2027-01-10T05:00:00Z')
+  const [race] = await importAll(athlete, {
+    ...run('2027-01-10', 14_300, 42_400),
+    start: '2027-01-10T09:10:00+09:00',
+  })
+  const { sessions } = await athlete.state()
+  expect(race.date).toBe('2027-01-10')
+  expect(sessions.filter(({ status }) => status === 'done')).toMatchObject([
+    { id: race.matchedSessionId, isRace: true },
+  ])
 })

@@ -24,10 +24,10 @@ export function unbrokenRuns({ activities, sessions }: OnboardedState): Activity
 }
 
 /** A track's best stretch is timed by the clock. Its totals leave out every stop of the watch, and so can flatter. */
-function asEffort({ id, date, distanceM, durationSec, detail }: Activity): Effort[] {
+function asEffort({ id, date, distanceM, durationSec, detail, isLeftOut }: Activity): Effort[] {
   const run = detail?.bestStretch ?? { distanceM: distanceM ?? 0, timeSec: Math.round(durationSec) }
   const counts = run.distanceM >= RUN_METRES_COUNTED.least && run.distanceM <= RUN_METRES_COUNTED.most
-  return counts ? [{ id, date, ...run, source: 'run' }] : []
+  return counts && !isLeftOut ? [{ id, date, ...run, source: 'run' }] : []
 }
 
 /**

@@ -149,7 +149,7 @@ it('deleting an activity reopens its session', () => {
 })
 
 describe('a run that moves the forecast', () => {
-  it.skip('says so from 3%, and can be left out and taken in again', () => {
+  it('says so from 3%, and can be left out and taken in again', () => {
     const { athlete, correct, activity, statuses } = imported(
       recording(1, '06:00', 45, { distanceM: 14_000 }),
     )

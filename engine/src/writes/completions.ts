@@ -1,7 +1,15 @@
 import { formatDay } from '../calendar'
 import { templateOf } from '../library'
 import { putResult } from '../race'
-import { activitiesOf, activityOf, isTriathlon, putRecords, RACE_TEMPLATE_ID, Refusal } from '../records'
+import {
+  activitiesOf,
+  activityOf,
+  isTriathlon,
+  putRecords,
+  RACE_TEMPLATE_ID,
+  raceDistanceOf,
+  Refusal,
+} from '../records'
 import type { Activity, ActivitySport, Day, OnboardedState, Payload, PlannedSession } from '../records'
 import { typedActivity } from './activities'
 import { ifLatest, isSuperseded, requireOnboarded } from './context'
@@ -105,7 +113,7 @@ function completed(current: OnboardedState, payload: Done, context: WriteContext
     if (isRace && session.date > context.day) {
       throw new Refusal(`Your race is on ${formatDay(session.date)}. Mark it done once you have raced.`)
     }
-    const sport = isRace && isTriathlon(state.goal.distance) ? 'other' : session.sport
+    const sport = isRace && isTriathlon(raceDistanceOf(state, session)) ? 'other' : session.sport
     const entry = entryOf(
       state,
       { date: payload.seen?.date ?? session.date, sport, isRace },

@@ -1,7 +1,7 @@
 import { daysBetween } from '../calendar'
 import { templateOf } from '../library'
 import { RUN_METRES, TRIATHLONS } from '../race'
-import { isTriathlon } from '../records'
+import { isTriathlon, raceDistanceOf } from '../records'
 import type { Activity, OnboardedState, PlannedSession, Profile } from '../records'
 
 /** How far two lengths are apart, as a share that is the same both ways: about 0.1 for 10%. */
@@ -60,8 +60,8 @@ function trainingMisfit(profile: Profile, session: PlannedSession, workout: Acti
 }
 
 /** A race is told by its distance, and of two runs of that distance it is the faster. */
-function raceMisfit({ goal }: OnboardedState, race: PlannedSession, workout: Activity): number | null {
-  const { distance } = goal
+function raceMisfit(state: OnboardedState, race: PlannedSession, workout: Activity): number | null {
+  const distance = raceDistanceOf(state, race)
   const { sport, distanceM, durationSec, date } = workout
   const isWholeTriathlon = isTriathlon(distance) && sport === 'other'
   if (sport !== 'run' && !isWholeTriathlon) return null

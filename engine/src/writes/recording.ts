@@ -2,7 +2,7 @@ import { analyse, forecastMover } from '../athlete'
 import { mondayOf, windowStart } from '../calendar'
 import { replan } from '../planning'
 import { dropEffort, isImpossible } from '../race'
-import { activityOf, dropRecords, putRecords } from '../records'
+import { activityOf, dropRecords, isTuneUp, putRecords } from '../records'
 import type { Activity, Day, OnboardedState, PlannedSession } from '../records'
 import { sessionSteps } from '../workout'
 import { rematched } from './matching'
@@ -13,8 +13,8 @@ function reopened({ thresholdsBefore, thresholdsMeasured, ...session }: PlannedS
 }
 
 /** A race that stayed on record, being finished, when the goal or its date was changed. */
-export function isFormerRace({ goal }: OnboardedState, { isRace, date }: PlannedSession): boolean {
-  return isRace && date !== goal.raceDate
+export function isFormerRace({ goal }: OnboardedState, session: PlannedSession): boolean {
+  return session.isRace && !isTuneUp(session) && session.date !== goal.raceDate
 }
 
 /** Opens a finished session again, and takes back the thresholds that it set as a test. A former race is skipped. */
