@@ -6,6 +6,7 @@ import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { useAthlete } from '../store/hooks'
+import { useAnnouncement } from './announce'
 import { Field } from './Field'
 import { IconButton } from './IconButton'
 import { Grow, Row, Stack } from './Layout'
@@ -31,6 +32,9 @@ export function FitControl({ template, minutes, onChange, onPick }: Props): Reac
   const [typed, setTyped] = useState({ text: String(minutes), minutes })
   const text = typed.minutes === minutes ? typed.text : String(minutes)
   const reading = readMinutes(text)
+  const fitsText = `${message} It works in ${formatMinutes(least)} to ${formatMinutes(most)}.`
+  const announcedError = useAnnouncement(reading.ok ? null : reading.message, 'error')
+  const announcedFit = useAnnouncement(fits ? fitsText : null, 'value')
 
   const type = (next: string) => {
     const read = readMinutes(next)
@@ -69,11 +73,11 @@ export function FitControl({ template, minutes, onChange, onPick }: Props): Reac
         />
       </Row>
       {!reading.ok ? (
-        <Caption role="alert" tone="error">
+        <Caption {...announcedError} tone="error">
           {reading.message}
         </Caption>
       ) : fits ? (
-        <Caption aria-live="polite">{`${message} It works in ${formatMinutes(least)} to ${formatMinutes(most)}.`}</Caption>
+        <Caption {...announcedFit}>{fitsText}</Caption>
       ) : (
         <Notice
           kind="warning"

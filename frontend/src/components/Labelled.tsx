@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { ViewStyle } from 'react-native'
 import { colors, radius, space } from '../theme'
+import { useAnnouncement } from './announce'
 import { useScrollIntoView } from './scrollIntoView'
 import { Body, Caption } from './Text'
 
@@ -28,6 +29,7 @@ export const inputBox = {
 export function Labelled(props: LabelProps & { children: ReactNode; isFocused?: boolean }): ReactElement {
   const { label, hint, error, hideLabel, dark, isFocused, children } = props
   const ref = useScrollIntoView(Boolean(error), isFocused)
+  const announced = useAnnouncement(error, 'error')
   return (
     <View ref={ref} collapsable={false} style={styles.group}>
       {!hideLabel && (
@@ -37,7 +39,7 @@ export function Labelled(props: LabelProps & { children: ReactNode; isFocused?: 
       )}
       {children}
       {error ? (
-        <Caption role="alert" bold tone="error" style={dark && styles.errorOnDark}>
+        <Caption {...announced} bold tone="error" style={dark && styles.errorOnDark}>
           {error}
         </Caption>
       ) : hint ? (

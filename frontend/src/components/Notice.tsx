@@ -1,6 +1,8 @@
+import { Children } from 'react'
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { colors, radius, space } from '../theme'
+import { useAnnouncement } from './announce'
 import { Button } from './Button'
 import type { ButtonAction } from './Button'
 import { Icon } from './Icon'
@@ -24,8 +26,12 @@ interface Props {
 
 export function Notice({ kind = 'info', title, action, children }: Props): ReactElement {
   const { icon, ink, fill } = KINDS[kind]
+  const announced = useAnnouncement(
+    [title, Children.toArray(children).join('')].filter(Boolean).join('. '),
+    kind === 'error' ? 'error' : 'message',
+  )
   return (
-    <View role={kind === 'error' ? 'alert' : 'status'} style={[styles.notice, { backgroundColor: fill }]}>
+    <View {...announced} style={[styles.notice, { backgroundColor: fill }]}>
       <Icon name={icon} color={ink} />
       <Grow gap={space.xs}>
         {title ? <Body bold>{title}</Body> : null}

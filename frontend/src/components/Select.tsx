@@ -24,7 +24,7 @@ export function Select<Value>({ options, value, onChange, ...labelled }: Props<V
   const pick = (_text: string, index: number) => options[index] && onChange(options[index].value)
   const picker = (
     <Picker
-      aria-label={label}
+      accessibilityLabel={label}
       selectedValue={String(value)}
       onValueChange={pick}
       style={!isWheel && styles.picker}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { space } from '../theme'
+import { useAnnouncement } from './announce'
 import { IconButton } from './IconButton'
 import { Labelled } from './Labelled'
 import type { LabelProps } from './Labelled'
@@ -27,6 +28,7 @@ export function Stepper({
 }: Props): ReactElement {
   const { label, hideLabel } = labelled
   const change = (by: number) => onChange(Math.min(max, Math.max(min, value + by)))
+  const announced = useAnnouncement(format(value), 'value')
   return (
     <Labelled {...labelled} hideLabel>
       <Row role="group" aria-label={label} gap={space.xs}>
@@ -42,7 +44,7 @@ export function Stepper({
           disabled={value <= min}
           onPress={() => change(-step)}
         />
-        <Body bold aria-live="polite" style={styles.value}>
+        <Body bold {...announced} style={styles.value}>
           {format(value)}
         </Body>
         <IconButton

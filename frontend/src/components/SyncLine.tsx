@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSyncStatus } from '../store/hooks'
 import { colors, column, space } from '../theme'
+import { useAnnouncement } from './announce'
 import { Icon } from './Icon'
 import { IconButton } from './IconButton'
 import { Grow, Row } from './Layout'
@@ -13,16 +14,18 @@ export function SyncLine(): ReactElement {
   const status = [isOffline && 'Offline', waiting > 0 && changes].filter(Boolean).join(' · ')
   // One at a time, so that a long offline spell can't bury the screen.
   const [problem] = problems
+  const announcedStatus = useAnnouncement(status, 'value')
+  const announcedProblem = useAnnouncement(problem?.message, 'error')
   return (
     <>
       {status ? (
-        <Row role="status" style={styles.quiet}>
+        <Row {...announcedStatus} style={styles.quiet}>
           <Icon name={isOffline ? 'cloud-off-outline' : 'cloud-upload-outline'} size={16} />
           <Caption>{status}</Caption>
         </Row>
       ) : null}
       {problem && (
-        <View role="alert" style={styles.problem}>
+        <View {...announcedProblem} style={styles.problem}>
           <Row style={styles.problemRow}>
             <Icon name="alert-circle-outline" color={colors.red} />
             <Grow>

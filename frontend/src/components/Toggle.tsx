@@ -24,7 +24,7 @@ export function Toggle({ label, hint, value, onChange, disabled }: Props): React
         {hint ? <Caption>{hint}</Caption> : null}
       </Tappable>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={value}
         disabled={disabled}
         onValueChange={onChange}

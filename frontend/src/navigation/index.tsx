@@ -2,6 +2,7 @@ import { createStaticNavigation } from '@react-navigation/native'
 import type { StaticParamList } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack'
+import { Platform } from 'react-native'
 import { enableScreens } from 'react-native-screens'
 import { useIsOnboarded, useIsSignedIn } from '../store/hooks'
 import { colors } from '../theme'
@@ -26,7 +27,7 @@ import { Welcome } from './screens/Welcome/Welcome'
 import { Tabs } from './Tabs'
 
 // On by default on a phone. In a browser it takes a covered tab out of the keyboard's reach.
-enableScreens()
+if (Platform.OS === 'web') enableScreens()
 
 function useIsSignedOut(): boolean {
   return !useIsSignedIn()

@@ -29,7 +29,7 @@ export function PlanLoading(): ReactElement {
           <Button kind="quiet" title="Sign out" onPress={account.signOut} />
         </>
       ) : (
-        <ActivityIndicator size="large" color={colors.green} aria-label="Loading your plan" />
+        <ActivityIndicator size="large" color={colors.green} accessibilityLabel="Loading your plan" />
       )}
     </View>
   )

@@ -1,5 +1,16 @@
 import type { ReactElement } from 'react'
-import { Button, Body, Caption, Grow, Icon, Card, ProgressBar, Row, useToast } from '../../../components'
+import {
+  Button,
+  Body,
+  Caption,
+  Grow,
+  Icon,
+  Card,
+  ProgressBar,
+  Row,
+  useToast,
+  useAnnouncement,
+} from '../../../components'
 import type { FileResult } from '../../../services/imports'
 import { colors, space } from '../../../theme'
 import { useImports } from './useImports'
@@ -18,8 +29,12 @@ function outcome({ imported, duplicates }: FileResult): string {
 function FileRow({ name, progress, result }: FileImport): ReactElement {
   const isRefused = result !== null && result.problems.length > 0
   const icon = result ? (isRefused ? 'alert-circle-outline' : 'check-circle-outline') : 'file-upload-outline'
+  const announced = useAnnouncement(
+    result && [`${name}:`, outcome(result), ...result.problems].filter(Boolean).join(' '),
+    'message',
+  )
   return (
-    <Row role="status" gap={space.md}>
+    <Row {...announced} gap={space.md}>
       <Icon name={icon} color={isRefused ? colors.red : colors.green} />
       <Grow gap={space.xs}>
         <Body numberOfLines={1} ellipsizeMode="middle">

@@ -23,7 +23,7 @@ export function Bubble({ role, text }: Pick<ChatMessage, 'role' | 'text'>): Reac
 export function WaitingBubble(): ReactElement {
   return (
     <View style={[styles.bubble, styles.coach]}>
-      <ActivityIndicator color={colors.green} aria-label="The coach is answering" />
+      <ActivityIndicator color={colors.green} accessibilityLabel="The coach is answering" />
     </View>
   )
 }

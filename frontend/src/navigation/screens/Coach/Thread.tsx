@@ -4,7 +4,7 @@ import moment from 'moment'
 import { useRef } from 'react'
 import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
-import { Caption, Chip, Row, Stack } from '../../../components'
+import { Caption, Chip, Row, Stack, useAnnouncement } from '../../../components'
 import { useToday } from '../../../store/hooks'
 import { space } from '../../../theme'
 import { Bubble, WaitingBubble } from './Bubble'
@@ -30,6 +30,8 @@ export function Thread({ messages, isWaiting, send }: Conversation): ReactElemen
   const isSettled = last?.applied || last?.dismissed
   const chips =
     isFresh && !isSettled && (last.chips.length > 0 || last.proposedChange) ? last.chips : STARTERS
+  // A browser reads a log's new entries by itself.
+  useAnnouncement(last?.role === 'coach' ? last.text : null, 'value')
 
   // A long answer is read from its top.
   const showLatest = () =>
@@ -45,7 +47,7 @@ export function Thread({ messages, isWaiting, send }: Conversation): ReactElemen
       onContentSizeChange={showLatest}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.thread}
-      aria-live="polite"
+      role="log"
     >
       <Introduction />
       {messages.map((message, index) => {

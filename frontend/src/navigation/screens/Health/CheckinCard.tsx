@@ -5,7 +5,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { Button, Body, Caption, Field, Grow, Notice, Card, Row } from '../../../components'
+import { Button, Body, Caption, Field, Grow, Notice, Card, Row, useAnnouncement } from '../../../components'
 import { useAthlete, useWrite } from '../../../store/hooks'
 import { space } from '../../../theme'
 import { FeelingButtons } from './FeelingButtons'
@@ -38,6 +38,8 @@ export function CheckinCard({ date }: { date: Day }): ReactElement {
   /** Null while the two optional fields are closed. */
   const [typed, setTyped] = useState<Vitals | null>(null)
   const [errors, setErrors] = useState<Errors>({})
+  const outcome = checkin ? checkinChange(state, date) : "Check in to get today's score"
+  const announced = useAnnouncement(checkin && `Readiness ${checkin.readiness}. ${outcome}`, 'value')
 
   function checkIn(feeling: Feeling) {
     const { hrvMs, sleepMin } = typed ?? vitalsOf(checkin)
@@ -75,7 +77,7 @@ export function CheckinCard({ date }: { date: Day }): ReactElement {
   return (
     <Card title="Readiness" action={!typed && opener}>
       {checkin && <ReadinessLine score={checkin.readiness} />}
-      <Body role="status">{checkin ? checkinChange(state, date) : "Check in to get today's score"}</Body>
+      <Body {...announced}>{outcome}</Body>
       {typed && (
         <Row gap={space.md} style={styles.fields}>
           <Grow>

@@ -6,7 +6,7 @@ import type { NavigationProp, StaticScreenProps } from '@react-navigation/native
 import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { Caption, EmptyState, Grow, IconButton, Row, Screen } from '../../../components'
+import { Caption, EmptyState, Grow, IconButton, Row, Screen, useAnnouncement } from '../../../components'
 import { useAthlete, useToday } from '../../../store/hooks'
 import { colors, space } from '../../../theme'
 import { FamilyList } from './FamilyList'
@@ -37,6 +37,9 @@ export function Library({ route }: StaticScreenProps<Params>): ReactElement {
     navigation.navigate('Template', { templateId: template.id, minutes, ...(date && { date }) })
 
   const { onlyFavourites } = filters
+  const count =
+    sessionCount(matches) + (matches > 0 ? ` in ${familyCount(families.length, onlyFavourites)}` : '')
+  const announced = useAnnouncement(count, 'value')
   const isFiltered = Object.values(filters).some(Boolean)
   const clear = isFiltered
     ? { title: 'Clear filters', onPress: () => setFilters({}) }
@@ -78,8 +81,8 @@ export function Library({ route }: StaticScreenProps<Params>): ReactElement {
       </Row>
       <FilterBar filters={filters} onChange={setFilters} onMore={() => setFiltering(true)} />
       <Row spread style={styles.summary}>
-        <Caption testID="match-count" aria-live="polite">
-          {sessionCount(matches) + (matches > 0 ? ` in ${familyCount(families.length, onlyFavourites)}` : '')}
+        <Caption testID="match-count" {...announced}>
+          {count}
         </Caption>
         {date && (
           <Row gap={0}>

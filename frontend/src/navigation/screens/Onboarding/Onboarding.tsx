@@ -14,6 +14,7 @@ import {
   Screen,
   Stack,
   useRefusalOf,
+  useAnnouncement,
 } from '../../../components'
 import { deviceTimezone } from '../../../platform/timezone'
 import { useAccount, useWrite } from '../../../store/hooks'
@@ -62,9 +63,10 @@ export function Onboarding(): ReactElement | null {
   }
 
   const step = STEPS[index]
+  const progress = `Step ${index + 1} of ${STEPS.length}`
+  const announced = useAnnouncement(`${progress}. ${step?.title}`, 'value')
   if (!step) return null
   const problem = Object.entries(problems).find(([field]) => stepOf(field) === index)?.[1]
-  const progress = `Step ${index + 1} of ${STEPS.length}`
   const footer = (
     <>
       {problem && index === LAST && <Notice kind="error">{problem}</Notice>}
@@ -86,7 +88,7 @@ export function Onboarding(): ReactElement | null {
         <Grow>
           <ProgressBar label={progress} value={(index + 1) / STEPS.length} />
         </Grow>
-        <Caption aria-live="polite">{progress}</Caption>
+        <Caption {...announced}>{progress}</Caption>
       </Row>
       <Stack gap={space.xs}>
         <Figure role="heading" aria-level={2}>

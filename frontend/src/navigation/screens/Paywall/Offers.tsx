@@ -17,7 +17,7 @@ export function Offers(): ReactElement {
       </Notice>
     )
   }
-  if (!offers) return <ActivityIndicator aria-label="Loading the offers" color={colors.green} />
+  if (!offers) return <ActivityIndicator accessibilityLabel="Loading the offers" color={colors.green} />
   const offerId = chosen ?? offers[0]?.id
   return (
     <Stack>

@@ -17,6 +17,7 @@ import {
   Row,
   Tag,
   Title,
+  useAnnouncement,
 } from '../../../components'
 import { useAthlete, useToday } from '../../../store/hooks'
 import { space } from '../../../theme'
@@ -38,6 +39,9 @@ export function WeekSummary({ first, days, onShow }: Props): ReactElement {
   const planned = week?.isOutline ? week.plannedMinutes : plannedMinutes(state.sessions, days)
   const done = doneMinutes(state, days)
   const isOffSeason = week?.phase === 'offseason'
+  const name = first === monday ? weekName(first, today) : 'Your first seven days'
+  const dates = `${formatDate(first)} – ${formatDate(addDays(first, 6))}`
+  const announced = useAnnouncement(`${name}, ${dates}`, 'value')
   return (
     <Card>
       <Row gap={0} style={styles.pager}>
@@ -47,9 +51,9 @@ export function WeekSummary({ first, days, onShow }: Props): ReactElement {
           disabled={!earlier}
           onPress={() => earlier && onShow(earlier.weekStart)}
         />
-        <Grow aria-live="polite" style={styles.centred}>
-          <Heading>{first === monday ? weekName(first, today) : 'Your first seven days'}</Heading>
-          <Caption>{`${formatDate(first)} – ${formatDate(addDays(first, 6))}`}</Caption>
+        <Grow {...announced} style={styles.centred}>
+          <Heading>{name}</Heading>
+          <Caption>{dates}</Caption>
         </Grow>
         <IconButton
           icon="chevron-right"

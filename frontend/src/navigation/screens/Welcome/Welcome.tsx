@@ -13,6 +13,7 @@ import {
   Screen,
   Stack,
   Title,
+  useAnnouncement,
 } from '../../../components'
 import { Scene } from '../../../components/Scene'
 import { useAccount } from '../../../store/hooks'
@@ -25,6 +26,7 @@ const NOT_ACCEPTED: Refused = {
   field: 'disclaimerAccepted',
   message: 'Accept the medical disclaimer to continue.',
 }
+const EXPIRED = 'Your sign-in has expired. Sign in again, and any waiting changes will be sent.'
 
 export function Welcome(): ReactElement {
   const { signIn, register, hasExpired } = useAccount()
@@ -55,6 +57,8 @@ export function Welcome(): ReactElement {
     }
   const errorOf = (field: string) => (problem?.field === field ? problem.message : null)
   const isBesideField = problem?.field === 'email' || problem?.field === 'password'
+  const announcedExpiry = useAnnouncement(hasExpired ? EXPIRED : null, 'message')
+  const announcedProblem = useAnnouncement(isBesideField ? null : problem?.message, 'error')
 
   return (
     <Screen dark>
@@ -69,8 +73,8 @@ export function Welcome(): ReactElement {
       </View>
       <Title tone="light">{isNew ? 'Create your account' : 'Welcome'}</Title>
       {hasExpired && !isNew && (
-        <Body role="status" tone="lightMuted">
-          Your sign-in has expired. Sign in again, and any waiting changes will be sent.
+        <Body {...announcedExpiry} tone="lightMuted">
+          {EXPIRED}
         </Body>
       )}
       <Field
@@ -109,7 +113,7 @@ export function Welcome(): ReactElement {
         onChange={thenClear(setAccepted)}
       />
       {problem && !isBesideField && (
-        <Row role="alert" style={styles.error}>
+        <Row {...announcedProblem} style={styles.error}>
           <Icon name="alert-circle" color={colors.redOnDark} />
           <Grow>
             <Body tone="light">{problem.message}</Body>
