@@ -24,32 +24,44 @@ function noteTests({ testResults }) {
   }
 }
 
-async function runSuite(title, projects, { env, workers = availableParallelism() } = {}) {
-  console.log(`\n== ${title}`)
+/** Runs a test runner whose `argsFor` ask for a report in Jest's format, which Vitest writes too. */
+async function run(title, argsFor, env) {
+  console.log(`
+== ${title}`)
   const folder = mkdtempSync(join(tmpdir(), 'coach-test-'))
   const report = join(folder, 'report.json')
-  const args = [
-    join(ROOT, 'node_modules/vitest/vitest.mjs'),
+  const runner = spawn(process.execPath, argsFor(report), {
+    cwd: ROOT,
+    stdio: 'inherit',
+    env: { ...environment, ...env },
+  })
+  const [status] = await once(runner, 'exit')
+  if (status !== 0) failed.push(title)
+  if (existsSync(report)) noteTests(JSON.parse(readFileSync(report, 'utf8')))
+  rmSync(folder, { recursive: true })
+}
+
+function runSuite(title, projects, { env, workers = availableParallelism() } = {}) {
+  const argsFor = (report) => [
+    'node_modules/vitest/vitest.mjs',
     'run',
     ...projects.map((project) => `--project=${project}`),
     `--maxWorkers=${workers}`,
     ...['--reporter=default', '--reporter=json', `--outputFile.json=${report}`],
   ]
-  const vitest = spawn(process.execPath, args, {
-    cwd: ROOT,
-    stdio: 'inherit',
-    env: { ...environment, ...env },
-  })
-  const [status] = await once(vitest, 'exit')
-  if (status !== 0) failed.push(title)
-  if (existsSync(report)) noteTests(JSON.parse(readFileSync(report, 'utf8')))
-  rmSync(folder, { recursive: true })
+  return run(title, argsFor, env)
 }
 
 const runOnMariaDb = (url) => runSuite('API on MariaDB', ['api'], { env: { TEST_DATABASE_URL: url } })
 
 installIfMissing()
 await runSuite('Engine, app and API on SQLite', ['engine', 'app', 'api'])
+await run('The app as iOS and as Android', (report) => [
+  'node_modules/jest/bin/jest.js',
+  '--config=frontend/jest.config.js',
+  `--maxWorkers=${availableParallelism()}`,
+  ...['--json', `--outputFile=${report}`],
+])
 
 const mariaDb = findMariaDb()
 if (TEST_DATABASE_URL) await runOnMariaDb(TEST_DATABASE_URL)

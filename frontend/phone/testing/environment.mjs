@@ -1,0 +1,21 @@
+import ReactNativeEnvironment from '@react-native/jest-preset/jest/react-native-env.js'
+import { tsImport } from 'tsx/esm/api'
+
+// Loaded once for each worker, and outside Jest's sandbox, which resolves packages as a phone does.
+const backend = tsImport('../../../backend/src/testing/index.ts', import.meta.url)
+
+/** React Native's environment, with a stand-in server for each test file and Node's way to reach it. */
+export default class extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup()
+    const { START, testServer } = await backend
+    this.server = await testServer({ databaseUrl: null })
+    this.global.process.env.EXPO_PUBLIC_API_URL = this.server.url
+    this.global.outside = { server: this.server, START, fetch, FormData, Blob }
+  }
+
+  async teardown() {
+    await this.server?.close()
+    await super.teardown()
+  }
+}
