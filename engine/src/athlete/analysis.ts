@@ -5,6 +5,8 @@ import type { Activity, ActivitySport, Analysis, OnboardedState, PlannedSession,
 import { formatDistance, formatMinutes, formatPace, formatTime, METRES_PER_YARD } from '../units'
 import { AFTER_A_RACE, onSession, paceOf } from './feedback'
 import type { Feedback } from './feedback'
+import { effortsDone, lapsFeedback, lapsText, verdictOf } from './laps'
+import type { Verdict } from './laps'
 import { wholeOf } from './parts'
 import { isRaceLeg, triathlonSeconds } from './triathlon'
 
@@ -80,6 +82,11 @@ function unplanned(state: OnboardedState, activity: Activity): Feedback {
   }
 }
 
+function lapsVerdict(state: OnboardedState, session: PlannedSession | undefined): Verdict | undefined {
+  const efforts = session && effortsDone(state, session)
+  return efforts ? verdictOf(efforts, session.sport) : undefined
+}
+
 function feedback(state: OnboardedState, activity: Activity, session: PlannedSession | undefined): Feedback {
   if (activity.isFlagged) {
     return {
@@ -88,7 +95,9 @@ function feedback(state: OnboardedState, activity: Activity, session: PlannedSes
       change: 'Correct its sport, time or distance.',
     }
   }
-  return session ? onSession(state, activity, session) : unplanned(state, activity)
+  if (!session) return unplanned(state, activity)
+  const verdict = lapsVerdict(state, session)
+  return { ...onSession(state, activity, session), ...(verdict && lapsFeedback(verdict)) }
 }
 
 /** The session that an activity finished, and the workout that it is a part of. */
@@ -104,8 +113,10 @@ function workoutOf(state: OnboardedState, activity: Activity) {
 function factsOf(state: OnboardedState, activity: Activity): string {
   const { session, whole, partCount } = workoutOf(state, activity)
   const { forecastMove: move, isLeftOut } = activity
+  const verdict = lapsVerdict(state, session)
   const sentences = [
     summary(state, whole, session),
+    session && verdict && lapsText(verdict, session.sport, state.profile),
     partCount > 1 && `It was recorded in ${partCount} parts.`,
     session &&
       !session.isRace &&

@@ -1,0 +1,3 @@
+export * from './efforts'
+export * from './verdict'
+export * from './words'
