@@ -24,6 +24,7 @@ import type { Call } from '../http/call'
 import { findRecord } from '../storage/records'
 import { knownTimezone } from '../time'
 import { courseQuerySchema, targetAnswer, targetAnswerSchema } from './race'
+import { tuneUpAnswer } from './season'
 
 export const revisionSchema = z.object({ revision: z.number() })
 
@@ -138,6 +139,11 @@ export const WRITE_DETAILS: { [Type in QueuedWriteType]: Details<Payload<Type>> 
     },
   },
   templateDeleted: { summary: 'Delete an own session. Those planned from it stay' },
+  tuneUpAdded: { summary: 'Add a race on the way to the goal', answer: tuneUpAnswer },
+  tuneUpRemoved: { summary: 'Remove a tune-up race' },
+  changeUndone: {
+    summary: 'Take back a recent change, named by its Idempotency-Key or its id in `undoable`',
+  },
   sessionAdded: {
     summary: 'Add a session from the library',
     answer: {

@@ -75,6 +75,14 @@ export const QUEUED_PAYLOADS = {
   resultCorrected: performanceSchema.extend({ resultId: idSchema, date: daySchema.optional() }),
   resultRemoved: z.object({ resultId: idSchema }),
   weekRecalculated: nothing,
+  tuneUpAdded: z.object({
+    date: daySchema,
+    distance: distanceSchema,
+    name: goalSchema.shape.courseName.optional(),
+  }),
+  tuneUpRemoved: z.object({ sessionId: idSchema }),
+  /** `changeId` is the id of the write to take back. */
+  changeUndone: z.object({ changeId: idSchema }),
   templateAdded: ownDraftSchema,
   templateEdited: ownDraftSchema.extend({ templateId: idSchema }),
   templateDeleted: z.object({ templateId: idSchema }),

@@ -7,11 +7,13 @@ import { effortSchema, forecastSchema, goalSchema, targetChangeSchema } from './
 import type { Goal } from './goal'
 import { checkinSchema, episodeSchema, markedDaySchema } from './health'
 import { ownTemplateSchema } from './own'
-import { progressSchema, sessionSchema, weekSchema } from './plan'
+import { sessionSchema, weekSchema } from './plan'
+import { NO_PROGRESS, progressSchema } from './progress'
 import { profileSchema, userSchema } from './profile'
 import type { Profile, User } from './profile'
 import { activitySchema, analysisSchema } from './training'
 import type { Activity } from './training'
+import { undoableSchema } from './undo'
 
 /** The engine's whole input, on the phone and on the server: the last six weeks and the future. */
 export const stateSchema = z.object({
@@ -23,6 +25,8 @@ export const stateSchema = z.object({
   asOf: daySchema.nullable(),
   /** When the athlete last wrote each record, for last-write-wins. A deletion keeps its stamp. */
   stamps: z.record(z.string(), instantSchema),
+  /** The latest changes that can be taken back, oldest first. */
+  undoable: z.array(undoableSchema),
   user: userSchema,
   profile: profileSchema.nullable(),
   goal: goalSchema.nullable(),
@@ -84,13 +88,14 @@ export function emptyState(user: User): AthleteState {
     writeIds: [],
     asOf: null,
     stamps: {},
+    undoable: [],
     user,
     profile: null,
     goal: null,
     forecast: null,
     consistency: null,
     entitlement: { userId: user.id, premium: false, expiresAt: null },
-    progress: { startedOn: null, levels: {}, levelsUntil: null, reference: null, lastRace: null },
+    progress: NO_PROGRESS,
     efforts: [],
     targetChanges: [],
     weeks: [],

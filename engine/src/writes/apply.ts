@@ -23,6 +23,8 @@ import {
 import { advance, settle } from './settle'
 import { targetChanged } from './target'
 import { templateAdded, templateDeleted, templateEdited } from './templates'
+import { tuneUpAdded, tuneUpRemoved } from './tuneUps'
+import { changeUndone, withUndo } from './undo'
 
 const HANDLERS: { [Type in WriteType]: Handler<Type> } = {
   onboarded,
@@ -38,6 +40,9 @@ const HANDLERS: { [Type in WriteType]: Handler<Type> } = {
   resultCorrected,
   resultRemoved,
   weekRecalculated,
+  tuneUpAdded,
+  tuneUpRemoved,
+  changeUndone,
   templateAdded,
   templateEdited,
   templateDeleted,
@@ -95,7 +100,7 @@ export function applyWrite<Type extends WriteType>(
   clock: Clock,
 ): AthleteState {
   const { current, changed } = handled(state, write, clock)
-  return changed === current ? current : settle(changed, clock)
+  return changed === current ? current : withUndo(current, settle(changed, clock), write)
 }
 
 /** What `applyWrite` would refuse this write with, or null. It is much cheaper than applying it. */

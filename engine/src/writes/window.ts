@@ -2,6 +2,7 @@ import { withinWindow } from '../planning'
 import { COLLECTION_NAMES, COLLECTIONS, isSame } from '../records'
 import type { AthleteState, CollectionName, Day, RecordOf } from '../records'
 import { withoutOldStamps } from './stamps'
+import { withoutOldUndo } from './undo'
 
 const MESSAGES_IN_STATE = 60
 
@@ -11,7 +12,7 @@ export function trimState(state: AthleteState, today: Day): AthleteState {
   if (trimmed.messages.length > MESSAGES_IN_STATE) {
     trimmed = { ...trimmed, messages: trimmed.messages.slice(-MESSAGES_IN_STATE) }
   }
-  return withoutOldStamps(trimmed, today)
+  return withoutOldUndo(withoutOldStamps(trimmed, today), today)
 }
 
 export type Changes = { [Name in CollectionName]?: { put: RecordOf<Name>[]; removedKeys: string[] } }

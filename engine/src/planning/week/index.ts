@@ -1,8 +1,7 @@
 import { addDays, daysBetween, mondayOf } from '../../calendar'
-import { forecastFor } from '../../race'
-import { DISTANCE_NAMES, RACE_TEMPLATE_ID } from '../../records'
-import type { Distance, OnboardedState, PlannedSession, Zone } from '../../records'
+import type { PlannedSession } from '../../records'
 import { sumOf } from '../history'
+import { goalRace } from '../races'
 import { isNormalWeek } from '../season'
 import { describe, newSession, sessionIdOf } from '../sessions'
 import { balance } from './balance'
@@ -19,36 +18,6 @@ import { addSupport } from './support'
 import { whyOf } from './why'
 
 const FIXED_JOBS: Job[] = ['long', 'brickRun', 'strength']
-
-const RACE_ZONES: Record<Distance, Zone> = {
-  '5k': 5,
-  '10k': 4,
-  half: 4,
-  marathon: 3,
-  sprint: 4,
-  olympic: 4,
-  half_ironman: 3,
-  full_ironman: 2,
-}
-
-/** Its length is the forecast's and not the target's, since a target never changes a week's volume. */
-function raceSession(state: OnboardedState, date: string): PlannedSession {
-  const { distance, courseName } = state.goal
-  const described = {
-    templateId: RACE_TEMPLATE_ID,
-    sport: 'run' as const,
-    name: `Race day: ${courseName ?? DISTANCE_NAMES[distance]}`,
-    zone: RACE_ZONES[distance],
-    durationMin: Math.round(forecastFor(state, distance).predictedSec / 60),
-  }
-  const why = 'This is what you trained for. Start calmly and follow your pacing.'
-  return newSession(state.user.id, described, {
-    id: sessionIdOf(state.user.id, date, 'race'),
-    date,
-    why,
-    isRace: true,
-  })
-}
 
 /** The key session comes first in its day, with a brick's run right after its ride. */
 function orderInDay(slot: Slot): number {
@@ -80,8 +49,7 @@ function startOnFirstDay({ days, index }: Brief, slots: Slot[]): void {
 export function planWeek(brief: Brief): PlannedSession[] {
   const { state } = brief
   const { raceDate } = state.goal
-  const race =
-    raceDate !== null && mondayOf(raceDate) === brief.weekStart ? [raceSession(state, raceDate)] : []
+  const race = raceDate !== null && mondayOf(raceDate) === brief.weekStart ? [goalRace(state, raceDate)] : []
   if (brief.minutes === 0) return race
 
   const budget = budgetFor(brief)

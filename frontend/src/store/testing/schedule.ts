@@ -1,5 +1,6 @@
 import { addDays } from '@coach/engine/calendar'
 import { TEMPLATES } from '@coach/engine/library'
+import { isTuneUp } from '@coach/engine/records'
 import type { Day, OnboardedState } from '@coach/engine/records'
 import fc from 'fast-check'
 import type { MakeWrite } from '../write'
@@ -37,7 +38,9 @@ export function someWrite(athlete: OnboardedState, today: Day, pick: number): Pa
   const detail = Math.floor(pick / 10)
   const near = athlete.sessions.filter(({ date }) => date >= today && date <= addDays(today, 1))
   const sessionId = near[detail % near.length]?.id ?? 'none'
-  const ownId = athlete.sessions.findLast(({ origin }) => origin === 'athlete')?.id ?? 'none'
+  const ownId =
+    athlete.sessions.findLast(({ origin, isRace }) => origin === 'athlete' && !isRace)?.id ?? 'none'
+  const tuneUpId = athlete.sessions.findLast(isTuneUp)?.id
   const date = addDays(today, detail % 3)
   const writes: Parameters<MakeWrite>[] = [
     ['checkedIn', { date: today, feeling: FEELINGS[detail % 4]!, sleepMin: detail }],
@@ -50,6 +53,11 @@ export function someWrite(athlete: OnboardedState, today: Day, pick: number): Pa
     ['sessionDone', { sessionId, durationMin: 20 + (detail % 60), rpe: 4 }],
     ['sessionMoved', { sessionId, date }],
     detail % 3 ? ['sessionSkipped', { sessionId }] : ['weekRecalculated', {}],
+    !tuneUpId
+      ? ['tuneUpAdded', { date: addDays(today, 20 + (detail % 2)), distance: '10k' }]
+      : detail % 2
+        ? ['tuneUpRemoved', { sessionId: tuneUpId }]
+        : ['changeUndone', { changeId: tuneUpId }],
   ]
-  return writes[pick % 10]!
+  return writes[pick % writes.length]!
 }
