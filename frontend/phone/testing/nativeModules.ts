@@ -31,3 +31,8 @@ jest.mock('expo-secure-store', () => {
   }
 })
 jest.mock('react-native/Libraries/Utilities/BackHandler', () => jest.requireActual('./backButton'))
+jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn(async () => {}) }))
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}))
