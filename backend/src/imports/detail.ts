@@ -39,8 +39,7 @@ function stretchesOf({ sport, laps = [], track }: Recording, steps: Step[], metr
   if ((sport && sport !== 'run') || trackedM === 0) return {}
   // A treadmill run's total is calibrated afterwards, and its points are not.
   const scale = Math.min(1, metres / trackedM)
-  const scaled = steps.map((step) => ({ ...step, metres: step.metres * scale }))
-  return { bestStretch: bestStretch(scaled), steady: steadyPart(scaled) }
+  return { bestStretch: bestStretch(steps, scale), steady: steadyPart(steps, scale) }
 }
 
 /** What is kept beside an activity's totals, in whole numbers and with nothing for what was not measured. */

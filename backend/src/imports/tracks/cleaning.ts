@@ -37,16 +37,16 @@ interface Usual {
 function usualIn(steps: Step[], { held }: Speeds): Usual | undefined {
   const moving = steps.filter((step) => !step.isGap && speedOf(step) > STANDING.speed && speedOf(step) < held)
   const speed = median(moving.map(speedOf))
-  return speed === undefined ? undefined : { speed, hr: median(moving.flatMap(({ hr }) => hr ?? [])) }
+  return speed === undefined ? undefined : { speed, hr: median(moving.map(({ hr }) => hr ?? NaN)) }
 }
 
-function markGaps(steps: Step[], usual: Usual | undefined): void {
-  for (const step of steps) {
+function withGapsMarked(steps: Step[], usual: Usual | undefined): Step[] {
+  return steps.map((step) => {
     const share = speedOf(step) / (usual?.speed ?? Infinity)
-    if (!step.isGap || step.sec < PAUSE_SEC) continue
-    if (share < IN_A_TUNNEL.least || share > IN_A_TUNNEL.most) step.kind = 'pause'
-    if (share > IN_A_TUNNEL.most) step.metres = 0
-  }
+    const isTunnel = share >= IN_A_TUNNEL.least && share <= IN_A_TUNNEL.most
+    if (!step.isGap || step.sec < PAUSE_SEC || isTunnel) return { ...step }
+    return { ...step, kind: 'pause', metres: share > IN_A_TUNNEL.most ? 0 : step.metres }
+  })
 }
 
 /** The steps that lie in any run of `leastSec` that passes the test. */
@@ -123,16 +123,15 @@ function markStanding(steps: Step[]): void {
 export function cleaned(recorded: Step[], sport: ActivitySport): Step[] {
   const speeds = sport === 'run' ? RUNNING : ANY_SPORT
   const usual = usualIn(recorded, speeds)
-  const withGaps = recorded.map((step) => ({ ...step }))
-  markGaps(withGaps, usual)
-  if (!usual) return withGaps
+  const steps = withGapsMarked(recorded, usual)
+  if (!usual) return steps
 
-  const steps = withGaps.map((step) => ({ ...step }))
   const timed = steps.filter(isActive)
   const tooFast = tooFastIn(timed, usual, speeds)
   markLifts(timed, tooFast)
   mendJumps(timed.filter(isActive), tooFast, usual)
   if (usual.speed >= BRISK_WALK) markStanding(timed.filter(isActive))
   const left = timed.filter(isActive)
-  return left.length === timed.length || sumOf(left, ({ sec }) => sec) >= LEAST_WORKOUT_SEC ? steps : withGaps
+  const isWorkout = left.length === timed.length || sumOf(left, ({ sec }) => sec) >= LEAST_WORKOUT_SEC
+  return isWorkout ? steps : withGapsMarked(recorded, usual)
 }

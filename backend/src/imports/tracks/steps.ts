@@ -26,7 +26,7 @@ export const speedOf = ({ metres, sec }: Pick<Step, 'metres' | 'sec'>): number =
 export const isActive = ({ kind }: Step): boolean => kind === 'active'
 
 function gapSecIn({ ms }: Track): number {
-  const intervals = ms.map((each, index) => each - (ms[index - 1] ?? NaN)).filter((each) => each > 0)
+  const intervals = ms.map((each, index) => each - (ms[index - 1] ?? NaN) || NaN)
   return Math.max(GAP.leastSec, (GAP.timesUsual * (median(intervals) ?? 0)) / 1000)
 }
 

@@ -14,29 +14,34 @@ const EVEN = { within: 0.15, leastShare: 0.75 }
 export const rankOf = (performance: Performance): number => riegel(performance, 1000)
 
 /** The part of a run that predicts the fastest race. Stops in it count, so intervals don't pass for one effort. */
-export function bestStretch(steps: Step[]): Performance | undefined {
+export function bestStretch(steps: Step[], scale: number): Performance | undefined {
   const count = steps.length
   const sec = between(steps, (step) => step.sec)
-  const metres = between(steps, (step) => (isActive(step) ? step.metres : 0))
+  const metres = between(steps, (step) => (isActive(step) ? scale * step.metres : 0))
   const heightAt = (index: number): number => steps[Math.max(0, index - 1)]?.heightM ?? NaN
   let best = { from: 0, to: 0, rank: Infinity }
 
+  const counts = (from: number, to: number): boolean =>
+    metres(from, to) >= STRETCH.leastM &&
+    !(heightAt(from) - heightAt(to) > STRETCH.steepestDescent * metres(from, to))
+
   function consider(from: number, to: number): void {
-    const distanceM = metres(from, to)
-    if (distanceM < STRETCH.leastM || heightAt(from) - heightAt(to) > STRETCH.steepestDescent * distanceM)
-      return
-    const rank = rankOf({ distanceM, timeSec: sec(from, to) })
+    const rank = counts(from, to) ? rankOf({ distanceM: metres(from, to), timeSec: sec(from, to) }) : Infinity
     if (rank < best.rank) best = { from, to, rank }
   }
 
-  // A few lengths find the place, and then each end is moved to its best. Every pair of ends would be too slow.
-  for (let length = STRETCH.leastM; length <= metres(0, count); length *= STRETCH.nextLength)
-    eachWindow(count, metres, length, consider)
-  if (best.rank === Infinity) return undefined
-  for (let round = 0; round < 2; round++) {
-    for (let to = best.from; to <= count; to++) consider(best.from, to)
-    for (let from = 0; from < best.to; from++) consider(from, best.to)
+  // The fastest of a few lengths finds the place, and then each end is moved. Every pair of ends would be too slow.
+  for (let length = STRETCH.leastM; length <= metres(0, count); length *= STRETCH.nextLength) {
+    let fastest = { from: 0, to: 0, speed: 0 }
+    eachWindow(count, metres, length, (from, to) => {
+      const speed = metres(from, to) / sec(from, to)
+      if (speed > fastest.speed && counts(from, to)) fastest = { from, to, speed }
+    })
+    consider(fastest.from, fastest.to)
   }
+  if (best.rank === Infinity) return undefined
+  for (let to = best.from; to <= count; to++) consider(best.from, to)
+  for (let from = 0; from < best.to; from++) consider(from, best.to)
   return { distanceM: metres(best.from, best.to), timeSec: sec(best.from, best.to) }
 }
 
@@ -84,7 +89,7 @@ function isLevel(_piece: Piece, index: number, pieces: Piece[]): boolean {
 }
 
 /** The level half-minutes near a run's usual speed. Null where its speed changes too much, as in intervals. */
-export function steadyPart(steps: Step[]): NonNullable<ActivityDetail['steady']> | null {
+export function steadyPart(steps: Step[], scale: number): NonNullable<ActivityDetail['steady']> | null {
   const level = piecesOf(steps.filter(isActive))
     .filter(isLevel)
     .filter(({ atSec }) => atSec >= STEADY.fromSec)
@@ -95,5 +100,5 @@ export function steadyPart(steps: Step[]): NonNullable<ActivityDetail['steady']>
   if (even.length < EVEN.leastShare * level.length || timeSec < STEADY.leastSec) return null
   const hasHr = kept.filter(({ hr }) => hr).length >= EVEN.leastShare * kept.length
   const avgHr = hasHr ? meanOf(kept, ({ hr }) => hr) : undefined
-  return { distanceM: sumOf(kept, ({ metres }) => metres), timeSec, avgHr: avgHr ?? null }
+  return { distanceM: scale * sumOf(kept, ({ metres }) => metres), timeSec, avgHr: avgHr ?? null }
 }

@@ -34,8 +34,13 @@ export function meanOf<Item extends Timed>(
   return mean.value
 }
 
+const MEDIAN_SAMPLE = 500
+
+/** Passes over NaN. Of many values, an even sample will do. */
 export function median(values: number[]): number | undefined {
-  return Float64Array.from(values).sort()[values.length >> 1]
+  const stride = Math.ceil(values.length / MEDIAN_SAMPLE)
+  const sample = values.filter((value, index) => index % stride === 0 && !Number.isNaN(value))
+  return Float64Array.from(sample).sort()[sample.length >> 1]
 }
 
 /** The sum over the items from one index up to, but not including, another. */
