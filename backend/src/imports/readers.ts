@@ -6,7 +6,7 @@ import { LONGEST_READ_SEC } from './limits'
 import type { Reading } from './readUpload'
 
 const THREADS = 2
-const HEAP = { maxOldGenerationSizeMb: 192, maxYoungGenerationSizeMb: 48 }
+const HEAP = { maxOldGenerationSizeMb: 160, maxYoungGenerationSizeMb: 48 }
 
 /** Worker threads that decode uploads, so that a large one holds up nobody's requests. They start on first use. */
 export class Readers {

@@ -195,4 +195,6 @@ it('reads only the totals of a FIT file that is too large to decode', async () =
   const file = fit([{ seconds: 300_000, metres: 500_000, every: 1 }])
   expect(file.length).toBeGreaterThan(LARGEST_DECODED_FIT_BYTES)
   expect(await read(file)).toMatchObject({ durationSec: 300_000, distanceM: 500_000, detail: undefined })
+  const { problems } = await readActivities({ name: 'cut', bytes: file.subarray(0, -9) })
+  expect(problems).toEqual([expect.stringContaining('over 6 MB')])
 })

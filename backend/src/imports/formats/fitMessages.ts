@@ -4,7 +4,7 @@ import { fitTimestampToUnixMilliseconds, readFitMessages, readFitUnsignedField }
 import type { FitRawMessage } from 'fit-file-parser/raw'
 import { FitBaseType } from 'fit-file-parser/encoder'
 import { Refusal } from '@coach/engine/records'
-import { LARGEST_DECODED_FIT_BYTES } from '../limits'
+import { LARGEST_DECODED_FIT_BYTES, MEGABYTE } from '../limits'
 import { CUT_OFF } from '../recording'
 
 /** The fields read here. The parser gives instants as dates, and an unknown sport as its number. */
@@ -73,8 +73,14 @@ function sessionsOnly(bytes: Buffer): Message[] {
 
 /** The messages of each FIT file chained in these bytes. Checksums are checked. */
 export async function decode(bytes: Buffer): Promise<Messages[]> {
-  const session = bytes.length > LARGEST_DECODED_FIT_BYTES ? sessionsOnly(bytes) : []
-  if (session.length > 0) return [{ session }]
+  if (bytes.length > LARGEST_DECODED_FIT_BYTES) {
+    const session = sessionsOnly(bytes)
+    if (session.length > 0) return [{ session }]
+    const size = `${LARGEST_DECODED_FIT_BYTES / MEGABYTE} MB`
+    throw new Refusal(
+      `Of a FIT file over ${size} only the totals are read, and here they are missing or damaged.`,
+    )
+  }
   const files = await new FitParser({ force: false })
     .parseFilesAsync(bytes as Buffer<ArrayBuffer>)
     .catch(() => {

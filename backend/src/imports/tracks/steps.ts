@@ -3,6 +3,8 @@ import type { Track } from './track'
 
 /** Long enough to even out a receiver's jitter, and short enough to show a jump. */
 const STEP_SEC = 5
+/** A track of many days gets longer steps, so that memory stays bounded. */
+const MOST_STEPS = 40_000
 const GAP = { leastSec: 20, timesUsual: 4 }
 /** A clock that goes back further than this was set, and the recording goes on from there. */
 const SLIP_SEC = 60
@@ -25,14 +27,15 @@ export interface Step {
 export const speedOf = ({ metres, sec }: Pick<Step, 'metres' | 'sec'>): number => metres / sec
 export const isActive = ({ kind }: Step): boolean => kind === 'active'
 
-function gapSecIn({ ms }: Track): number {
-  const intervals = ms.map((each, index) => each - (ms[index - 1] ?? NaN) || NaN)
-  return Math.max(GAP.leastSec, (GAP.timesUsual * (median(intervals) ?? 0)) / 1000)
+function usualIntervalSec({ ms }: Track): number {
+  return (median(ms.map((each, index) => each - (ms[index - 1] ?? NaN) || NaN)) ?? 0) / 1000
 }
 
 /** A track's timed points as steps. What the file itself marks as stopped is a pause. */
 export function stepsOf(track: Track): Step[] {
-  const [ways, gapSec] = [track.metres, gapSecIn(track)]
+  const [ways, intervalSec] = [track.metres, usualIntervalSec(track)]
+  const gapSec = Math.max(GAP.leastSec, GAP.timesUsual * intervalSec)
+  const stepMs = 1000 * Math.max(STEP_SEC, (ways.length * intervalSec) / MOST_STEPS)
   const steps: Step[] = []
   let [startMs, lastMs, metres, heightM, hr, watts] = [NaN, NaN, 0, NaN, new Mean(), new Mean()]
   let [untimedM, isStopped] = [0, false]
@@ -58,7 +61,7 @@ export function stepsOf(track: Track): Step[] {
     }
     heightM = track.heightsM[index] as number
     lastMs = ms
-    if (standsAlone || lastMs - startMs >= STEP_SEC * 1000) endStep(isStopped ? 'pause' : 'active', isGap)
+    if (standsAlone || lastMs - startMs >= stepMs) endStep(isStopped ? 'pause' : 'active', isGap)
     untimedM = 0
     isStopped = false
   })
