@@ -18,6 +18,7 @@ import { getState } from './controllers/state'
 import {
   getRaceWorkout,
   getSessionWorkout,
+  getTrainerWorkout,
   getWeekWorkouts,
   pushSession,
   pushWeek,
@@ -40,6 +41,7 @@ export const ROUTES: Route[] = [
   getSession,
   getRacePlan,
   getSessionWorkout,
+  getTrainerWorkout,
   pushSession,
   getWeekWorkouts,
   pushWeek,

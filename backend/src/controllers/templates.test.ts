@@ -91,3 +91,15 @@ describe('own sessions', () => {
     expect((await owner.call('POST', '/templates', `{"sport":"run","steps":${steps}}`)).status).toBe(400)
   })
 })
+
+test('a search by distance gives that distance to add, and names the words that it passed over', async () => {
+  const athlete = await server.onboard({ premium: true })
+  const { body, headers } = await athlete.call(
+    'GET',
+    `/templates?q=${encodeURIComponent('10 mile run zumbá 水')}`,
+  )
+  expect(headers.get('x-passed-over')).toBe('zumba,%E6%B0%B4')
+  const [{ id, distanceM }] = body
+  const session = await athlete.ok('POST', '/sessions', { templateId: id, date: '2027-01-05', distanceM })
+  expect((await athlete.ok('GET', `/sessions/${session.id}`)).steps).toMatchObject([{ m: 16_093 }])
+})

@@ -1,4 +1,4 @@
-import { searchTemplates, TEMPLATES } from '@coach/engine/library'
+import { searchLibrary, sizeAsked, suitsDistance } from '@coach/engine/library'
 import { readShorthand, shorthandContext } from '@coach/engine/own'
 import {
   Refusal,
@@ -33,10 +33,16 @@ export const listTemplates = route({
     zone: filter(number.pipe(zone)),
     maxMin: filter(number.pipe(wholeNumber('maxMin', 0, 100_000, 'minutes'))),
   }),
-  answer: z.array(templateSchema),
+  answer: z.array(templateSchema.extend({ distanceM: z.number().optional() })),
   async handle(call) {
     const { templates } = (await call.read()).state
-    return searchTemplates(call.query, templates.length > 0 ? [...templates, ...TEMPLATES] : TEMPLATES)
+    const { matches, passedOver } = searchLibrary({ ...call.query, own: templates })
+    if (passedOver.length > 0)
+      call.reply.header('x-passed-over', passedOver.map(encodeURIComponent).join(','))
+    const { metres } = sizeAsked(call.query.q ?? '')
+    return matches.map((match) =>
+      metres && suitsDistance(match, metres) ? { ...match, distanceM: metres } : match,
+    )
   },
 })
 

@@ -1,4 +1,4 @@
-import { needsResending } from '@coach/engine/workout'
+import { needsResending, withdrawnFromWatch } from '@coach/engine/workout'
 import { unzipSync } from 'fflate'
 import { afterAll, expect, test } from 'vitest'
 import { testServer } from '../testing'
@@ -14,6 +14,7 @@ test('every watch route needs premium', async () => {
   const { id } = await athlete.ok('POST', '/sessions', EASY_RUN)
   const routes = [
     `GET /sessions/${id}/workout.fit`,
+    `GET /sessions/${id}/workout.zwo`,
     `POST /sessions/${id}/push`,
     'GET /weeks/workouts.zip',
     'POST /weeks/push',
@@ -43,6 +44,43 @@ test('a session is a FIT file, and needs sending again only once it has changed'
   expect(await isOutdated()).toBe(true)
   await athlete.ok('POST', `/sessions/${id}/push`)
   expect(await isOutdated()).toBe(false)
+})
+
+test('a ride is a trainer file, and a run is refused one', async () => {
+  const athlete = await server.onboard({ premium: true })
+  const ride = await athlete.ok('POST', '/sessions', { ...EASY_RUN, templateId: 'bike-endurance-1' })
+  const { headers, bytes } = await athlete.call('GET', `/sessions/${ride.id}/workout.zwo`)
+  expect(headers.get('content-disposition')).toBe('attachment; filename="2027-01-05-bike-endurance-1.zwo"')
+  expect(Buffer.from(bytes).toString()).toContain('<SteadyState Duration="2400" Power="0.655">')
+  const run = await athlete.ok('POST', '/sessions', EASY_RUN)
+  expect((await athlete.call('GET', `/sessions/${run.id}/workout.zwo`)).status).toBe(400)
+})
+
+test('a week that was sent needs sending again after a move, a day off or a removal, until that is undone', async () => {
+  const athlete = await server.onboard({ premium: true })
+  const { id } = await athlete.ok('POST', '/sessions', EASY_RUN)
+  const outdated = async () => {
+    const state = await athlete.state()
+    const changed = state.sessions.filter((session) => needsResending(state, session))
+    return {
+      changed: changed.map((session) => session.id),
+      withdrawn: withdrawnFromWatch(state, state.asOf, state.asOf),
+    }
+  }
+  await athlete.ok('POST', '/weeks/push', {})
+  await athlete.ok('POST', `/sessions/${id}/move`, { date: '2027-01-06' })
+  expect((await outdated()).changed).toContain(id)
+  await athlete.ok('POST', '/weeks/push', {})
+  expect(await outdated()).toEqual({ changed: [], withdrawn: [] })
+
+  await athlete.ok('PUT', '/days-off/2027-01-06')
+  expect((await outdated()).withdrawn).toContain('2027-01-06')
+  await athlete.ok('DELETE', '/days-off/2027-01-06')
+  expect(await outdated()).toEqual({ changed: [], withdrawn: [] })
+  await athlete.ok('DELETE', `/sessions/${id}`)
+  expect((await outdated()).withdrawn).toEqual(['2027-01-06'])
+  await athlete.ok('POST', '/weeks/push', {})
+  expect(await outdated()).toEqual({ changed: [], withdrawn: [] })
 })
 
 test("another athlete's session can be neither fetched nor pushed", async () => {

@@ -5,6 +5,7 @@ import {
   FIT_TYPE,
   raceFileName,
   sessionsForWatch,
+  TRAINER_TYPE,
   weekFileName,
   workoutFileName,
 } from '@coach/engine/workout'
@@ -13,6 +14,7 @@ import { z } from 'zod'
 import type { Call } from '../http/call'
 import { route } from '../http/route'
 import { encodeWorkout } from '../watch/encode'
+import { trainerFile } from '../watch/trainer'
 import { raceWorkout, sessionWorkout } from '../watch/workouts'
 
 /** Seven days from today, unless another first day is given. */
@@ -54,6 +56,19 @@ export const getSessionWorkout = route({
       FIT_TYPE,
       encodeWorkout(sessionWorkout(state, session), clock.now),
     )
+  },
+})
+
+export const getTrainerWorkout = route({
+  method: 'GET',
+  path: '/sessions/:sessionId/workout.zwo',
+  summary: 'A ride as a .zwo file for an indoor trainer',
+  access: 'premium',
+  async handle(call) {
+    const { state } = await call.readOnboarded()
+    const session = sessionOf(state, call.params.sessionId)
+    const bytes = Buffer.from(trainerFile(state, session))
+    return file(call, workoutFileName(session, 'zwo'), `${TRAINER_TYPE}; charset=utf-8`, bytes)
   },
 })
 
@@ -101,11 +116,10 @@ export const pushWeek = route({
   answer: z.object({ sessionIds: z.array(z.string()) }),
   async handle(call) {
     const { state, clock } = await call.readOnboarded()
-    const pushed = {
-      sessionIds: weekOf(state, call.body.from ?? clock.today, clock.today).map(({ id }) => id),
-    }
-    await call.commit('sessionsPushed', pushed)
-    return pushed
+    const weekFrom = call.body.from ?? clock.today
+    const sessionIds = weekOf(state, weekFrom, clock.today).map(({ id }) => id)
+    await call.commit('sessionsPushed', { sessionIds, weekFrom })
+    return { sessionIds }
   },
 })
 

@@ -1,36 +1,77 @@
 import { formatDay } from '@coach/engine/calendar'
-import { flattenSteps, isRepeat, templateOf } from '@coach/engine/library'
+import { isRepeat, someStep, templateOf } from '@coach/engine/library'
 import { formatLegPace, LEG_NAMES, racePlan } from '@coach/engine/race'
 import type { SportLeg } from '@coach/engine/race'
 import { DISTANCE_NAMES, isTriathlon, Refusal } from '@coach/engine/records'
-import type { OnboardedState, PlannedSession, Sport, Step } from '@coach/engine/records'
+import type { OnboardedState, PlannedSession, Profile, SingleStep, Step } from '@coach/engine/records'
 import { formatDistance, formatTime } from '@coach/engine/units'
 import {
   formatStepAmount,
+  formatStepHeartRate,
   formatStepTarget,
+  isAquaJog,
+  isEndurance,
   poolMetres,
   raceTarget,
   sessionSteps,
 } from '@coach/engine/workout'
-import type { Display } from '@coach/engine/workout'
 import type { WatchNode, WatchStep, WatchWorkout } from './encode'
+import { strokeOf } from './strokes'
 
-function watchSteps(steps: Step[], sport: Sport, display: Display): WatchNode[] {
+/** Heart rate leads for those who prefer it, and for anyone whose only other range is felt effort. */
+function watchTarget({ target, heartRate }: SingleStep, { prefersHeartRate }: Profile): WatchStep['target'] {
+  return heartRate && (prefersHeartRate || target?.type === 'rpe')
+    ? { type: 'heartRate', ...heartRate }
+    : target
+}
+
+/** In a pool a watch times only rests. So time at the wall is a rest, and a timed swim ends on the lap button. */
+function inPool(step: SingleStep, sent: WatchStep): WatchStep {
+  if (step.sec === undefined) return { ...sent, ...strokeOf(step) }
+  const isAtWall = step.kind === 'rest' || (step.zone === 1 && step.byEffort)
+  return isAtWall
+    ? { ...sent, kind: 'rest', target: undefined }
+    : { ...sent, ...strokeOf(step), sec: undefined }
+}
+
+function watchSteps(
+  steps: Step[],
+  session: PlannedSession,
+  as: WatchWorkout['sport'],
+  profile: Profile,
+): WatchNode[] {
+  const { sport } = session
   return steps.map((step) => {
-    if (isRepeat(step)) return { repeat: step.repeat, steps: watchSteps(step.steps, sport, display) }
-    const { label, kind, sec, m, reps, target } = step
-    // A name is cut short and felt effort has no field, so the notes say it all in words.
-    const words = [label, formatStepAmount(step, sport, display), formatStepTarget(step, sport, display)]
-    const metres = m !== undefined && (step.sport ?? sport) === 'swim' ? poolMetres(m, display.pool) : m
-    return { name: label, notes: words.filter(Boolean).join('. '), kind, sec, m: metres, reps, target }
+    if (isRepeat(step)) return { repeat: step.repeat, steps: watchSteps(step.steps, session, as, profile) }
+    const { label, kind, sec, m, reps } = step
+    // A name is cut short and a step has one target, so the notes say it all in words.
+    const words = [
+      label,
+      formatStepAmount(step, sport, profile),
+      formatStepTarget(step, sport, profile),
+      formatStepHeartRate(step),
+    ]
+    const sent: WatchStep = {
+      name: label,
+      notes: words.filter(Boolean).join('. '),
+      kind,
+      sec,
+      m: m !== undefined && (step.sport ?? sport) === 'swim' ? poolMetres(m, profile.pool) : m,
+      reps,
+      target: watchTarget(step, profile),
+      isExercise: !isEndurance(sport) && kind !== 'rest',
+    }
+    return as === 'pool' ? inPool(step, sent) : sent
   })
 }
 
 function watchSport(session: PlannedSession, steps: Step[]): WatchWorkout['sport'] {
-  if (templateOf(session)?.role === 'walk') return 'walk'
+  const template = templateOf(session)
+  if (template && isAquaJog(template)) return 'cardio'
+  if (template?.role === 'walk') return 'walk'
   if (session.sport !== 'swim') return session.sport
-  const isOpenWater = templateOf(session)?.equipment.includes('open_water')
-  return isOpenWater && flattenSteps(steps).every(({ m }) => m === undefined) ? 'openWater' : 'pool'
+  const isOpenWater = template?.equipment.includes('open_water')
+  return isOpenWater && !someStep(steps, ({ m }) => m !== undefined) ? 'openWater' : 'pool'
 }
 
 export function sessionWorkout(state: OnboardedState, session: PlannedSession): WatchWorkout {
@@ -42,7 +83,7 @@ export function sessionWorkout(state: OnboardedState, session: PlannedSession): 
     name: `${formatDay(session.date).split(' ', 2).join(' ')} ${session.name}`,
     sport,
     pool: sport === 'pool' ? state.profile.pool : undefined,
-    steps: watchSteps(steps, session.sport, state.profile),
+    steps: watchSteps(steps, session, sport, state.profile),
   }
 }
 

@@ -1,7 +1,7 @@
 import { templateOf } from '../library'
 import type { Activity, Analysis, OnboardedState, PlannedSession } from '../records'
 import { formatMinutes, formatTime } from '../units'
-import { isEndurance } from '../workout'
+import { isEndurance, testProtocolOf } from '../workout'
 import { triathlonSeconds } from './triathlon'
 
 export type Feedback = Pick<Analysis, 'worked' | 'change'>
@@ -82,9 +82,11 @@ function onTraining({ profile }: OnboardedState, activity: Activity, session: Pl
 }
 
 /** A test is meant to be all out, and is over when its effort is. */
-function onTest({ rpe }: Activity): Feedback {
+function onTest({ rpe }: Activity, { templateId }: PlannedSession): Feedback {
   return {
-    worked: 'You took the test. Its result, once entered, sets your zones and forecast.',
+    worked: testProtocolOf({ id: templateId })
+      ? 'You took the test. Its result, once entered, sets your zones and forecast.'
+      : 'You took the test. Note the result, to compare with the next time.',
     change:
       rpe !== null && rpe < LEAST_TEST_EFFORT
         ? 'It felt easy for a test, so it may undersell you. Go closer to your limit next time.'
@@ -107,5 +109,7 @@ function onRace(state: OnboardedState, activity: Activity): Feedback {
 /** Planned against done. */
 export function onSession(state: OnboardedState, activity: Activity, session: PlannedSession): Feedback {
   if (session.isRace) return onRace(state, activity)
-  return templateOf(session)?.role === 'test' ? onTest(activity) : onTraining(state, activity, session)
+  return templateOf(session)?.role === 'test'
+    ? onTest(activity, session)
+    : onTraining(state, activity, session)
 }

@@ -1,5 +1,6 @@
 import { findTemplate } from '../library'
 import type { AthleteState, PlannedSession, SessionTemplate } from '../records'
+import type { SessionSize } from '../workout'
 
 const OWN_PREFIX = 'own-'
 
@@ -17,6 +18,14 @@ export function templateFor(
 }
 
 /** What a session holds of its template: the id, and a copy where the athlete could change or delete it. */
-export function prescriptionOf(template: SessionTemplate, durationMin: number): PlannedSession['prescribed'] {
-  return { templateId: template.id, durationMin, ...(isOwn(template) && { own: template }) }
+export function prescriptionOf(
+  template: SessionTemplate,
+  { durationMin, distanceM }: SessionSize,
+): PlannedSession['prescribed'] {
+  return {
+    templateId: template.id,
+    durationMin,
+    ...(distanceM && { distanceM }),
+    ...(isOwn(template) && { own: template }),
+  }
 }

@@ -38,6 +38,15 @@ const onActivity = z.object({ activityId: idSchema, seen: seenActivitySchema.opt
 /** The goal that the athlete saw, so that a change made offline never lands on a goal started since. */
 const goalId = idSchema.optional()
 
+/** How long a library session is to be, or in place of that how far. */
+const size = {
+  durationMin: minutes.optional(),
+  distanceM: z
+    .number({ error: 'The distance must be a number of metres.' })
+    .positive('The distance must be more than zero.')
+    .optional(),
+}
+
 const onDay = z.object({ date: daySchema })
 const onEpisode = z.object({ episodeId: idSchema })
 const onMessage = z.object({ messageId: idSchema })
@@ -86,7 +95,7 @@ export const QUEUED_PAYLOADS = {
   templateAdded: ownDraftSchema,
   templateEdited: ownDraftSchema.extend({ templateId: idSchema }),
   templateDeleted: z.object({ templateId: idSchema }),
-  sessionAdded: z.object({ templateId: idSchema, date: daySchema, durationMin: minutes.optional() }),
+  sessionAdded: z.object({ templateId: idSchema, date: daySchema, ...size }),
   sessionDeleted: onSession,
   sessionDone: onSession.extend({
     ...typedFiguresSchema.shape,
@@ -96,6 +105,7 @@ export const QUEUED_PAYLOADS = {
         run: performanceSchema.optional(),
         ftpW: profileFieldsSchema.shape.ftpW.unwrap().optional(),
         cssSecPer100m: profileFieldsSchema.shape.cssSecPer100m.unwrap().optional(),
+        thresholdHr: profileFieldsSchema.shape.thresholdHr.unwrap().unwrap().optional(),
       })
       .optional(),
   }),
@@ -103,7 +113,7 @@ export const QUEUED_PAYLOADS = {
   sessionReopened: onSession,
   sessionMoved: onSession.extend({ date: daySchema }),
   /** Also fits a session to other minutes, when `templateId` is its own. */
-  sessionSwapped: onSession.extend({ templateId: idSchema, durationMin: minutes.optional() }),
+  sessionSwapped: onSession.extend({ templateId: idSchema, ...size }),
   swapUndone: onSession,
   activityLogged: loggedActivitySchema,
   activityCorrected: onActivity.extend(correctionSchema.shape),
@@ -134,7 +144,7 @@ export const QUEUED_PAYLOADS = {
 const SERVER_PAYLOADS = {
   timePassed: nothing,
   courseGiven: z.object({ leg: courseLegSchema, course: courseSchema, goalId }),
-  sessionsPushed: z.object({ sessionIds: z.array(idSchema) }),
+  sessionsPushed: z.object({ sessionIds: z.array(idSchema), weekFrom: daySchema.optional() }),
   activitiesImported: z.object({
     activities: z.array(
       activitySchema.pick({

@@ -43,6 +43,8 @@ export type PlanWeek = z.infer<typeof weekSchema>
 const prescriptionSchema = z.object({
   templateId: idSchema,
   durationMin: z.number(),
+  /** Set where the athlete chose an unbroken session by its distance. Its one step is then measured in metres. */
+  distanceM: z.number().optional(),
   /** A copy of the template, where it is the athlete's own. */
   own: templateSchema.optional(),
 })
@@ -58,7 +60,11 @@ export const RACE_TEMPLATE_ID = 'race'
 
 const replacedSchema = prescriptionSchema.extend({ why: z.string(), isPinned: z.boolean() })
 const thresholdsSchema = z
-  .object({ ftpW: z.number().nullable(), cssSecPer100m: z.number().nullable() })
+  .object({
+    ftpW: z.number().nullable(),
+    cssSecPer100m: z.number().nullable(),
+    thresholdHr: z.number().nullable(),
+  })
   .partial()
 
 export const sessionSchema = z.object({

@@ -49,6 +49,8 @@ export const stateSchema = z.object({
   connections: z.array(connectionSchema),
   /** The athlete's own sessions, of any age. */
   templates: z.array(ownTemplateSchema),
+  /** The files on the watch, each with the day that it is named for. They outlast a session that moves or goes. */
+  sentToWatch: z.array(z.object({ sessionId: idSchema, date: daySchema })),
 })
 export type AthleteState = z.infer<typeof stateSchema>
 
@@ -109,5 +111,6 @@ export function emptyState(user: User): AthleteState {
     messages: [],
     connections: [],
     templates: [],
+    sentToWatch: [],
   }
 }

@@ -30,6 +30,9 @@ export function upgradeState(old: AthleteState): AthleteState {
     activities: old.activities.map((activity) => upgradeActivity(activity, stamps)),
     goal: old.goal && upgradeGoal(old.goal),
     efforts: old.efforts.map(upgradeEffort),
+    sentToWatch:
+      old.sentToWatch ??
+      old.sessions.flatMap(({ id, date, pushedToWatch }) => (pushedToWatch ? { sessionId: id, date } : [])),
     weeks: old.weeks.map(upgradeWeek),
     sessions: old.sessions.map((session) => upgradeSession(session, { stamps, profile: old.profile })),
   }

@@ -1,10 +1,11 @@
 import { totalMetres, totalSeconds } from '../library'
 import type { Paces } from '../library'
-import type { SessionTemplate, Step } from '../records'
+import type { PlannedSession, SessionTemplate, Step } from '../records'
 import { isAquaJog, isInPool } from './anatomy'
 import { fitSteps, minutesRange } from './fit'
 import { inWholeLengths } from './pool'
 import { elasticStep } from './stretch'
+import { lengthOf, poolLengthM } from './text'
 
 function coversGround(template: SessionTemplate): boolean {
   return template.sport === 'swim' || (template.sport === 'run' && !isAquaJog(template))
@@ -44,4 +45,19 @@ export function minutesFor(template: SessionTemplate, paces: Paces, metres: numb
   const { sport, steps } = template
   const missing = metres - totalMetres(steps, sport, paces, isInPool(template))
   return (totalSeconds(steps, sport, paces) + missing / easyMetresPerSec(template, paces)) / 60
+}
+
+/** An unbroken session's one step over `metres`, or in a pool over the nearest whole lengths. */
+export function stepsOver(template: SessionTemplate, paces: Paces, metres: number): Step[] {
+  const { sec: _, ...step } = elasticStep(template)
+  if (!isInPool(template)) return [{ ...step, m: Math.round(metres) }]
+  const lengths = Math.max(1, Math.round(metres / poolLengthM(paces.pool)))
+  return [{ ...step, m: lengths * lengthOf(paces.pool) }]
+}
+
+/** The distance that the athlete chose for a session, unless a reduction has changed the session since. */
+export function chosenDistance({ prescribed, templateId, durationMin }: PlannedSession): number | undefined {
+  return templateId === prescribed.templateId && durationMin === prescribed.durationMin
+    ? prescribed.distanceM
+    : undefined
 }

@@ -1,6 +1,6 @@
 import { templateOf } from '../library'
 import type { OnboardedState, PlannedSession, SessionTemplate, Step } from '../records'
-
+import { chosenDistance, stepsOver } from './distance'
 import { fitForm, fitSteps } from './fit'
 import { inWholeLengths, stopsMidPool } from './pool'
 import { raceSteps } from './raceSteps'
@@ -11,8 +11,14 @@ function personal(state: OnboardedState, { sport, raceDistance }: SessionTemplat
   return withTargets(state, inWholeLengths(steps, sport, state.profile.pool), sport, raceDistance)
 }
 
-/** A library session with the athlete's own targets: as written, or fitted to `minutes`. */
-export function templateSteps(state: OnboardedState, template: SessionTemplate, minutes?: number): Step[] {
+/** A library session with the athlete's own targets: as written, fitted to `minutes`, or unbroken over `metres`. */
+export function templateSteps(
+  state: OnboardedState,
+  template: SessionTemplate,
+  minutes?: number,
+  metres?: number,
+): Step[] {
+  if (metres !== undefined) return personal(state, template, stepsOver(template, state.profile, metres))
   const steps = minutes === undefined ? template.steps : fitSteps(template, state.profile, minutes)
   return personal(state, template, steps)
 }
@@ -32,6 +38,8 @@ export function sessionSteps(state: OnboardedState, session: PlannedSession): St
   if (!template) {
     return withTargets(state, [{ ...easyStep(session), sec: session.durationMin * 60 }], session.sport, null)
   }
+  const metres = chosenDistance(session)
+  if (metres !== undefined) return templateSteps(state, template, undefined, metres)
   const steps = fitSteps(template, state.profile, session.durationMin, workScaleOf(state, session, template))
   return personal(state, template, steps)
 }

@@ -8,12 +8,16 @@ export type TestResult = NonNullable<Payload<'sessionDone'>['test']>
 export interface TestQuestion {
   label: string
   answer:
-    { type: 'runTime'; metres: number } | { type: 'swimTime'; distance: number } | { type: 'pace' | 'watts' }
+    | { type: 'runTime'; metres: number }
+    | { type: 'swimTime'; distance: number }
+    | { type: 'pace' | 'watts' | 'heartRate' }
+  /** It may be left empty, and is then 0 among the answers. */
+  isOptional?: true
 }
 
 export interface TestProtocol {
   questions: TestQuestion[]
-  /** From the answers in the questions' order: seconds, seconds per km or watts. */
+  /** From the answers in the questions' order: seconds, seconds per km, watts or beats a minute. */
   resultOf: (answers: number[], pool: Pool) => TestResult
   /** Why the answers can't both be right. */
   problemWith?: (answers: number[]) => string | null
@@ -28,8 +32,18 @@ function runTrial(name: string, metres: number): TestProtocol {
 
 /** The pace of the last 20 minutes is threshold pace, which is by definition that of a one-hour race. */
 const RUN_30_MINUTES: TestProtocol = {
-  questions: [{ label: 'Average pace of the last 20 minutes', answer: { type: 'pace' } }],
-  resultOf: ([secPerKm = 0]) => ({ run: { distanceM: Math.round(3_600_000 / secPerKm), timeSec: 3600 } }),
+  questions: [
+    { label: 'Average pace of the last 20 minutes', answer: { type: 'pace' } },
+    {
+      label: 'Average heart rate of the last 20 minutes (optional)',
+      answer: { type: 'heartRate' },
+      isOptional: true,
+    },
+  ],
+  resultOf: ([secPerKm = 0, beats = 0]) => ({
+    run: { distanceM: Math.round(3_600_000 / secPerKm), timeSec: 3600 },
+    ...(beats > 0 && { thresholdHr: beats }),
+  }),
 }
 
 function powerTest(label: string, ftpShare: number): TestProtocol {

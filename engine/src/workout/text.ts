@@ -18,7 +18,8 @@ const LONGEST_TRACK_REP_M = 2000
 /** A shorter effort is over before breathing has caught up with it. */
 const SHORTEST_TALK_SEC = 30
 
-const lengthOf = (pool: Pool) => (pool === '50m' ? 50 : 25)
+/** One length, in the pool's own unit. */
+export const lengthOf = (pool: Pool): number => (pool === '50m' ? 50 : 25)
 
 /** A pool distance in true metres. Swims keep their round numbers in a yard pool: a 100 is 100 yd. */
 export function poolMetres(distance: number, pool: Pool): number {
@@ -83,4 +84,9 @@ export function formatStepTarget(step: SingleStep, sport: Sport, display: Displa
   const hasCue =
     step.target.type === 'rpe' && isEndurance(sport) && (step.sec ?? Infinity) >= SHORTEST_TALK_SEC
   return hasCue ? `${range}. ${ZONE_TALK[step.zone]}` : range
+}
+
+/** "140–148 bpm", where the step has such a range. */
+export function formatStepHeartRate({ heartRate }: SingleStep): string | null {
+  return heartRate ? `${heartRate.low}–${heartRate.high} bpm` : null
 }

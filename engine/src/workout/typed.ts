@@ -58,7 +58,18 @@ export function readDistance(text: string, sport: ActivitySport, display: Displa
   return unreadable(`${typed} is too far for one workout. If you mean metres, add the unit, as in 8000 m.`)
 }
 
-function readAnswer({ answer }: TestQuestion, text: string, { units }: Display): Parsed<number> {
+/** Beats a minute from "165" or "165 bpm", within the limits of a profile's field. */
+export function readHeartRate(text: string, field: 'thresholdHr' | 'maxHr'): Parsed<number> {
+  const beats = parseNumber(text, /bpm|beats?(?: (?:a|per) min(?:ute)?)?/)
+  if (!beats.ok) return beats
+  const value = Math.round(beats.value)
+  const [issue] = profileFieldsSchema.shape[field].safeParse(value).error?.issues ?? []
+  return issue ? unreadable(issue.message) : { ok: true, value }
+}
+
+function readAnswer({ answer, isOptional }: TestQuestion, text: string, { units }: Display): Parsed<number> {
+  if (isOptional && !text.trim()) return { ok: true, value: 0 }
+  if (answer.type === 'heartRate') return readHeartRate(text, 'thresholdHr')
   if (answer.type === 'runTime') {
     const time = readResultTime(text, answer.metres, units)
     return time.ok ? { ok: true, value: time.sec } : time
@@ -102,11 +113,12 @@ export function readTest(protocol: TestProtocol, texts: string[], display: Displ
   const { field, name, value, text } = thresholdOf(result, display)
   const isPossible =
     profileFieldsSchema.shape[field].safeParse(value).success && !(result.run && impossibleResult(result.run))
+  const pulse = result.thresholdHr ? `, and your threshold heart rate ${result.thresholdHr} bpm` : ''
   return isPossible
-    ? { ok: true, result, summary: `Your ${name} becomes ${text}.` }
+    ? { ok: true, result, summary: `Your ${name} becomes ${text}${pulse}.` }
     : {
         ok: false,
         message: `That would make your ${name} ${text}, which can't be right.`,
-        at: answers.length - 1,
+        at: protocol.questions.findLastIndex(({ isOptional }) => !isOptional),
       }
 }

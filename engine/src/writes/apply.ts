@@ -12,19 +12,13 @@ import { activitiesImported } from './imports'
 import { favouriteAdded, favouriteRemoved, onboarded, profileChanged } from './profile'
 import { courseGiven, courseRemoved, raceEdited } from './race'
 import { resultAdded, resultCorrected, resultRemoved } from './results'
-import {
-  sessionAdded,
-  sessionDeleted,
-  sessionMoved,
-  sessionsPushed,
-  sessionSwapped,
-  swapUndone,
-} from './sessions'
+import { sessionAdded, sessionDeleted, sessionMoved, sessionSwapped, swapUndone } from './sessions'
 import { advance, settle } from './settle'
 import { targetChanged } from './target'
 import { templateAdded, templateDeleted, templateEdited } from './templates'
 import { tuneUpAdded, tuneUpRemoved } from './tuneUps'
 import { changeUndone, withUndo } from './undo'
+import { sessionsPushed } from './watch'
 
 const HANDLERS: { [Type in WriteType]: Handler<Type> } = {
   onboarded,

@@ -20,6 +20,9 @@ const OUTSIDE_THE_PLAN: (keyof ProfileFields)[] = [
   'reducePremenstrual',
   'weightKg',
   'bikeKind',
+  'thresholdHr',
+  'maxHr',
+  'prefersHeartRate',
 ]
 
 function checkCycle(profile: Profile, day: Day, prefix: string): void {
@@ -32,6 +35,13 @@ function checkCycle(profile: Profile, day: Day, prefix: string): void {
       'invalid',
       `${prefix}lastPeriodStart`,
     )
+  }
+}
+
+function checkHeartRates({ thresholdHr, maxHr }: Profile, field: string): void {
+  if (thresholdHr && maxHr && thresholdHr >= maxHr) {
+    const message = `Your threshold heart rate (${thresholdHr}) must be under your maximum (${maxHr}).`
+    throw new Refusal(message, 'invalid', field)
   }
 }
 
@@ -58,6 +68,7 @@ export const onboarded: Handler<'onboarded'> = (state, payload, context) => {
     favourites: [],
   })
   checkCycle(profile, context.day, 'profile.')
+  checkHeartRates(profile, 'profile.thresholdHr')
   const goal = newGoal(state, payload.goal, context, 'goal.')
   if (isTriathlon(goal.distance) !== (profile.sport === 'tri')) {
     const wanted = profile.sport === 'tri' ? 'triathlon' : 'running'
@@ -93,6 +104,8 @@ export const profileChanged: Handler<'profileChanged'> = (unchecked, payload, co
     ...Object.fromEntries(fields.map((field) => [field, payload[field]])),
   })
   checkCycle(profile, context.today, '')
+  const pulseField = fields.find((field) => field === 'thresholdHr' || field === 'maxHr')
+  if (pulseField) checkHeartRates(profile, pulseField)
   for (const field of fields) state = stamp(state, stampKey('profile', field), context)
   state = { ...state, profile }
   if (fields.includes('units') || fields.includes('pool'))

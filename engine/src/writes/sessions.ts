@@ -2,10 +2,10 @@ import { addDays, formatDay, mondayOf, WEEKDAY_NAMES, weekdayOf } from '../calen
 import { templateOf } from '../library'
 import { prescriptionOf } from '../own'
 import { availableMinutes, describe, newSession, weekIdOf } from '../planning'
-import { dropRecords, fingerprint, isFinished, putRecords, Refusal } from '../records'
+import { dropRecords, isFinished, putRecords, Refusal } from '../records'
 import type { Day, OnboardedState, PlannedSession, SessionTemplate } from '../records'
-import { formatMinutes } from '../units'
-import { minutesRange, sessionSteps } from '../workout'
+import { checkedSize, minutesRange } from '../workout'
+import type { SessionSize } from '../workout'
 import { isSuperseded, requireOnboarded, stamp } from './context'
 import type { Handler } from './context'
 import { changeSession, findSession, requireTemplate } from './findSession'
@@ -28,17 +28,6 @@ function checkDay(state: OnboardedState, date: Day, madeOn: Day): void {
   }
 }
 
-function checkedMinutes(state: OnboardedState, template: SessionTemplate, asked: number | undefined): number {
-  const { least, natural, most } = minutesRange(template, state.profile)
-  if (asked === undefined || (asked >= least && asked <= most)) return asked ?? natural
-  const range = `${formatMinutes(least)} to ${formatMinutes(most)}`
-  throw new Refusal(
-    `${template.name} keeps its purpose from ${range}, so it can't take ${formatMinutes(asked)}.`,
-    'invalid',
-    'durationMin',
-  )
-}
-
 function checkOpen(session: PlannedSession, verb: string): void {
   if (session.isRace) throw new Refusal(`The race can't be ${verb}. Edit it in Race Control.`, 'conflict')
   if (isFinished(session))
@@ -52,21 +41,17 @@ export function prescribed(
   state: OnboardedState,
   session: PlannedSession,
   template: SessionTemplate,
-  durationMin: number,
+  size: SessionSize,
 ): PlannedSession {
   return {
     ...session,
-    ...describe(template, durationMin, state.profile),
-    prescribed: prescriptionOf(template, durationMin),
+    ...describe(template, size.durationMin, state.profile),
+    prescribed: prescriptionOf(template, size),
   }
 }
 
 /** Adding a brick's ride adds its run too. */
-export const sessionAdded: Handler<'sessionAdded'> = (
-  unchecked,
-  { templateId, date, durationMin },
-  context,
-) => {
+export const sessionAdded: Handler<'sessionAdded'> = (unchecked, { templateId, date, ...asked }, context) => {
   const state = requireOnboarded(unchecked)
   const template = requireTemplate(state, templateId)
   checkDay(state, date, context.day)
@@ -79,18 +64,18 @@ export const sessionAdded: Handler<'sessionAdded'> = (
     isPinned: true,
     why: 'You added this from the library.',
   }
-  const minutes = checkedMinutes(state, template, durationMin)
+  const size = checkedSize(template, state.profile, asked)
   const added = [
-    newSession(state.user.id, describe(template, minutes, state.profile), {
+    newSession(state.user.id, describe(template, size.durationMin, state.profile), {
       ...fields,
       id,
-      prescribed: prescriptionOf(template, minutes),
+      prescribed: prescriptionOf(template, size),
     }),
   ]
   if (template.followedBy !== null) {
     const run = requireTemplate(state, template.followedBy)
     added.push(
-      newSession(state.user.id, describe(run, checkedMinutes(state, run, undefined)), {
+      newSession(state.user.id, describe(run, minutesRange(run, state.profile).natural), {
         ...fields,
         id: `${id}-run`,
       }),
@@ -157,7 +142,7 @@ export const sessionSwapped: Handler<'sessionSwapped'> = (unchecked, payload, co
     checkOpen(session, 'swapped')
     const { why, isPinned, swappedFrom, firstSwappedFrom = swappedFrom } = session
     return putRecords(state, 'sessions', {
-      ...prescribed(state, session, template, checkedMinutes(state, template, payload.durationMin)),
+      ...prescribed(state, session, template, checkedSize(template, state.profile, payload)),
       isPinned: true,
       swappedFrom: { ...session.prescribed, why, isPinned },
       ...(firstSwappedFrom && { firstSwappedFrom }),
@@ -170,25 +155,16 @@ export const swapUndone: Handler<'swapUndone'> = (unchecked, { sessionId }, cont
   changeSession(unchecked, { sessionId }, 'template', context, (state, { firstSwappedFrom, ...session }) => {
     checkOpen(session, 'swapped back')
     if (!session.swappedFrom) throw new Refusal('This session has no swap to undo.', 'conflict')
-    const { templateId, durationMin, why, isPinned } = session.swappedFrom
+    const { templateId, why, isPinned } = session.swappedFrom
     return putRecords(state, 'sessions', {
       ...prescribed(
         state,
         session,
         templateOf(session.swappedFrom) ?? requireTemplate(state, templateId),
-        durationMin,
+        session.swappedFrom,
       ),
       why,
       isPinned: isPinned || session.wasMoved === true,
       swappedFrom: firstSwappedFrom ?? null,
     })
   })
-
-export const sessionsPushed: Handler<'sessionsPushed'> = (unchecked, { sessionIds }) => {
-  const state = requireOnboarded(unchecked)
-  const pushed = sessionIds.map((sessionId) => {
-    const session = findSession(state, { sessionId })
-    return { ...session, pushedToWatch: true, pushedSteps: fingerprint(sessionSteps(state, session)) }
-  })
-  return putRecords(state, 'sessions', ...pushed)
-}

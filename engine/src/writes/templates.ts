@@ -36,12 +36,9 @@ function following(state: OnboardedState, template: OwnTemplate, today: Day): Pl
     const [own, { durationMin }] = [templateOf(session.prescribed), session.prescribed]
     if (own?.id !== template.id || isFinished(session) || session.date < today) return []
     const wasFitted = durationMin !== minutesRange(own, state.profile).natural
-    return prescribed(
-      state,
-      session,
-      template,
-      wasFitted ? Math.min(most, Math.max(least, durationMin)) : natural,
-    )
+    return prescribed(state, session, template, {
+      durationMin: wasFitted ? Math.min(most, Math.max(least, durationMin)) : natural,
+    })
   })
 }
 

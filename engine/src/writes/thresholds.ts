@@ -5,9 +5,9 @@ import { ifLatest } from './context'
 import type { WriteContext } from './context'
 import { stampKey } from './stamps'
 
-const FIELDS = ['ftpW', 'cssSecPer100m'] as const
+const FIELDS = ['ftpW', 'cssSecPer100m', 'thresholdHr'] as const
 
-/** Sets the FTP and swim threshold that a test measured. Its session remembers what they replaced. */
+/** Sets the FTP, swim threshold and threshold heart rate that a test measured. Its session remembers what they replaced. */
 export function withMeasured(
   state: OnboardedState,
   sessionId: string,
@@ -20,7 +20,7 @@ export function withMeasured(
     if (value === undefined || !session) return current
     const remembering = putRecords(current, 'sessions', {
       ...session,
-      thresholdsBefore: { [field]: current.profile[field], ...session.thresholdsBefore },
+      thresholdsBefore: { [field]: current.profile[field] ?? null, ...session.thresholdsBefore },
       thresholdsMeasured: { ...session.thresholdsMeasured, [field]: value },
     })
     return ifLatest(remembering, stampKey('profile', field), context, (old) => ({

@@ -4,14 +4,18 @@ const KINDS = { active: 'work', rest: 'rest', warmup: 'warmup', cooldown: 'coold
 
 function stepOf(message) {
   const { duration_type: type, duration_value: value } = message
-  const [low, high] = [message.custom_target_value_low, message.custom_target_value_high]
+  const prefix = message.target_type === 'swim_stroke' ? 'secondary_' : ''
+  const [target, low, high] = ['target_type', 'custom_target_value_low', 'custom_target_value_high'].map(
+    (field) => message[prefix + field],
+  )
   return {
     kind: KINDS[message.intensity],
     ...(type === 'time' && { sec: value / 1000 }),
     ...(type === 'distance' && { m: value / 100 }),
     ...(type === 'reps' && { reps: value }),
-    ...(message.target_type === 'power' && { watts: [low - 1000, high - 1000] }),
-    ...(message.target_type === 'speed' && { speed: [low / 1000, high / 1000] }),
+    ...(target === 'power' && { watts: [low - 1000, high - 1000] }),
+    ...(target === 'heart_rate' && { beats: [low - 100, high - 100] }),
+    ...(target === 'speed' && { speed: [low / 1000, high / 1000] }),
   }
 }
 
@@ -30,5 +34,11 @@ export async function decodeWorkout(bytes: Uint8Array) {
       { first, step: { repeat: message.target_value, steps } },
     ]
   })
-  return { file: messages.file_id[0], workout: messages.workout[0], raw, steps: open.map(({ step }) => step) }
+  return {
+    file: messages.file_id[0],
+    workout: messages.workout[0],
+    titles: messages.exercise_title,
+    raw,
+    steps: open.map(({ step }) => step),
+  }
 }

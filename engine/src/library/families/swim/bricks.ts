@@ -3,7 +3,7 @@ import type { Family, Level } from '../family'
 import { BY_EFFORT, recovery, times, work } from '../steps'
 import { HARD_SWIM, set, steady, STEADY_SWIM } from './parts'
 
-const kickHome = work(3, 'Kick harder to wake your legs', BY_EFFORT)
+const kickHome = work(3, 'Strong legs, to wake them', BY_EFFORT)
 const climbOut = recovery(1, 'Climb out, stand, and get back in', BY_EFFORT)
 const thenRide = (rideLevel: number, swim: Level): Level => ({
   ...swim,
