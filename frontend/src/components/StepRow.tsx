@@ -1,6 +1,6 @@
 import { EXERCISES } from '@coach/engine/library'
 import type { SingleStep, Sport } from '@coach/engine/records'
-import { formatStepAmount, formatStepTarget, isEndurance } from '@coach/engine/workout'
+import { formatStepAmount, formatStepHeartRate, formatStepTarget, isEndurance } from '@coach/engine/workout'
 import type { Display } from '@coach/engine/workout'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
@@ -21,7 +21,9 @@ interface Props {
 export function StepRow({ step, sport, display }: Props): ReactElement {
   const [isOpen, setOpen] = useState(false)
   const exercise = step.exercise ? EXERCISES[step.exercise] : undefined
-  const target = formatStepTarget(step, sport, display)
+  const target = [formatStepTarget(step, sport, display), formatStepHeartRate(step)]
+    .filter(Boolean)
+    .join(' · ')
   const zone = isEndurance(sport) && !step.goalPace ? `Z${step.zone} · ` : ''
   const amount = formatStepAmount(step, sport, display)
   const isNarrow = useIsNarrow()
@@ -43,7 +45,7 @@ export function StepRow({ step, sport, display }: Props): ReactElement {
             {isNarrow ? amount.replace(' (', '\n(') : amount}
           </Body>
         </Row>
-        {target && <Caption>{`${zone}${target}`}</Caption>}
+        {target !== '' && <Caption>{`${zone}${target}`}</Caption>}
         {exercise && (
           <Row gap={2}>
             <Caption bold tone="green">

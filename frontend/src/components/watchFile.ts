@@ -3,38 +3,67 @@ import {
   FIT_TYPE,
   raceFileName,
   sessionsForWatch,
+  TRAINER_TYPE,
   weekFileName,
+  withdrawnFromWatch,
   workoutFileName,
 } from '@coach/engine/workout'
 import {
   fetchRaceWorkout,
   fetchSessionWorkout,
+  fetchTrainerWorkout,
   fetchWeekWorkouts,
   pushSession,
   pushWeek,
 } from '../services/watch'
+import type { IconName } from './Icon'
 
 export type WatchSubject =
-  { session: PlannedSession } | { weekFrom: Day } | { racePlan: true; leg?: 'swim' | 'bike' | 'run' }
+  | { session: PlannedSession; forTrainer?: boolean }
+  | { weekFrom: Day }
+  | { racePlan: true; leg?: 'swim' | 'bike' | 'run' }
 
-/** One file on its way to the watch. */
+/** One file on its way to the watch or to a trainer's app. */
 export interface WatchFile {
   title: string
+  icon: IconName
   fileName: string
   mimeType: string
-  /** The sessions inside it. The race plan has none. */
+  /** What to do with it. */
+  advice: string
+  /** The sessions inside it, where sending them is recorded. */
   sessions: PlannedSession[] | null
+  /** The days of files on the watch that the plan has dropped since. */
+  withdrawn?: Day[]
   fetch: () => Promise<Uint8Array>
   markSent?: () => Promise<void>
 }
 
+const TO_WATCH = {
+  icon: 'watch',
+  mimeType: FIT_TYPE,
+  advice: 'Copy it to Garmin/NewFiles on your watch over USB.',
+} as const
+
 export function watchFileOf(subject: WatchSubject, state: OnboardedState, today: Day): WatchFile {
   if ('session' in subject) {
     const { session } = subject
+    if (subject.forTrainer) {
+      return {
+        title: 'Save for a trainer',
+        icon: 'bike',
+        fileName: workoutFileName(session, 'zwo'),
+        mimeType: TRAINER_TYPE,
+        advice:
+          'Import it in your trainer’s app. For Zwift, copy it to your folder in Documents/Zwift/Workouts.',
+        sessions: null,
+        fetch: () => fetchTrainerWorkout(session.id),
+      }
+    }
     return {
+      ...TO_WATCH,
       title: 'Send to watch',
       fileName: workoutFileName(session),
-      mimeType: FIT_TYPE,
       sessions: [session],
       fetch: () => fetchSessionWorkout(session.id),
       markSent: () => pushSession(session.id),
@@ -44,18 +73,21 @@ export function watchFileOf(subject: WatchSubject, state: OnboardedState, today:
     const { weekFrom } = subject
     return {
       title: 'Send week to watch',
+      icon: 'watch',
       fileName: weekFileName(weekFrom),
       mimeType: 'application/zip',
+      advice: 'Unzip it and copy the files to Garmin/NewFiles on your watch over USB.',
       sessions: sessionsForWatch(state, weekFrom, today),
+      withdrawn: withdrawnFromWatch(state, weekFrom, today),
       fetch: () => fetchWeekWorkouts(weekFrom),
       markSent: () => pushWeek(weekFrom),
     }
   }
   const { leg } = subject
   return {
+    ...TO_WATCH,
     title: leg ? `Send ${leg} to watch` : 'Send to watch',
     fileName: raceFileName(leg),
-    mimeType: FIT_TYPE,
     sessions: null,
     fetch: () => fetchRaceWorkout(leg),
   }

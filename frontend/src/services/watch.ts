@@ -7,6 +7,10 @@ export function fetchSessionWorkout(sessionId: string): Promise<Uint8Array> {
   return download(`${sessionPath(sessionId)}/workout.fit`)
 }
 
+export function fetchTrainerWorkout(sessionId: string): Promise<Uint8Array> {
+  return download(`${sessionPath(sessionId)}/workout.zwo`)
+}
+
 export function fetchWeekWorkouts(from: Day): Promise<Uint8Array> {
   return download('/weeks/workouts.zip', { params: { from } })
 }

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react'
 import { MultiChoices } from '../../../../components'
 
 const NOT_ASKED: Record<Profile['sport'], Equipment[]> = {
-  run: ['pool', 'open_water', 'pull_buoy', 'kickboard'],
+  run: ['pool', 'open_water', 'pull_buoy', 'kickboard', 'paddles', 'fins'],
   tri: ['bike', 'pool'],
 }
 

@@ -11,9 +11,11 @@ import {
   unreadable,
 } from '@coach/engine/units'
 import type { Parsed } from '@coach/engine/units'
+import { readHeartRate } from '@coach/engine/workout'
 
 /** The profile's fields that are typed, not chosen. */
-export type FigureName = 'thresholdPaceSecPerKm' | 'ftpW' | 'cssSecPer100m' | 'weightKg'
+export type FigureName =
+  'thresholdPaceSecPerKm' | 'ftpW' | 'cssSecPer100m' | 'weightKg' | 'thresholdHr' | 'maxHr'
 
 interface Figure {
   label: string
@@ -50,6 +52,22 @@ export const FIGURES: Record<FigureName, Figure> = {
     format: (value, { pool }) => formatSwimPace(value, pool),
     parse: (text, { pool }) => parseSwimPace(text, pool),
   },
+  thresholdHr: {
+    label: 'Threshold heart rate',
+    hint: 'Your average in the last 20 minutes of the 30-minute run test.',
+    keypad: 'number',
+    example: 165,
+    format: (value) => `${value} bpm`,
+    parse: (text) => readHeartRate(text, 'thresholdHr'),
+  },
+  maxHr: {
+    label: 'Maximum heart rate',
+    hint: 'The highest that you have measured. A formula from your age is too rough.',
+    keypad: 'number',
+    example: 185,
+    format: (value) => `${value} bpm`,
+    parse: (text) => readHeartRate(text, 'maxHr'),
+  },
   weightKg: {
     label: 'Your weight',
     hint: 'For the bike forecast and race fuelling.',
@@ -62,7 +80,7 @@ export const FIGURES: Record<FigureName, Figure> = {
 
 export function figureText(name: FigureName, profile: Profile): string {
   const value = profile[name]
-  return value === null ? '' : FIGURES[name].format(value, profile)
+  return value ? FIGURES[name].format(value, profile) : ''
 }
 
 /** The stored value of what was typed. An empty field means that the figure is unknown. */
@@ -70,7 +88,7 @@ export function readFigure(name: FigureName, text: string, profile: Profile): Pa
   if (text.trim() === '') return { ok: true, value: null }
   const { parse, format } = FIGURES[name]
   const parsed = parse(text, profile)
-  if (!parsed.ok) return parsed
+  if (!parsed.ok || name === 'thresholdHr' || name === 'maxHr') return parsed
   const schema = profileFieldsSchema.shape[name].unwrap()
   const checked = schema.safeParse(schema.isInt ? Math.round(parsed.value) : parsed.value)
   if (checked.success) return { ok: true, value: checked.data }
