@@ -81,3 +81,29 @@ it('says that an import needs the server when there is none', async () => {
   await pick(app, { 'run.fit': fit() })
   await app.sees('1 activity imported')
 })
+
+it('shows the progress and the refusals of a batch after leaving Activities and coming back', async () => {
+  const app = await world.open(await world.newAthlete(), '/settings')
+  let release
+  const released = new Promise((resolve) => (release = resolve))
+  await app.page.route('**/imports', (route) => released.then(() => route.continue()))
+  const leaveAndReturn = async () => {
+    await app.button('Back').click()
+    await app.button('Choose files').waitFor({ state: 'hidden' })
+    await app.button('Activities').click()
+  }
+  await app.button('Activities').click()
+  await pick(app, {
+    'old.fit': fit([{ start: '2026-05-04T06:00:00Z' }]),
+    'wide.gpx': Buffer.from(gpx(), 'utf16le'),
+  })
+  await app.sees('wide.gpx')
+  await leaveAndReturn()
+  await app.page.getByRole('progressbar', { name: 'Sending old.fit' }).waitFor()
+  await app.screenshot('activities-sending')
+  release()
+  await app.sees('Run, Mon 4 May 2026')
+  await leaveAndReturn()
+  await app.sees('saved as UTF-16')
+  await app.screenshot('activities-refused')
+})

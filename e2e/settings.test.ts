@@ -201,7 +201,7 @@ test('the athlete downloads their data, then deletes it from the server and the 
   await app.setOffline(true)
   await app.button('Delete my data').click()
   await inSheet('Delete everything')
-  await app.sees('The server cannot be reached')
+  await app.sees('The server did not confirm it')
   await app.setOffline(false)
   await inSheet('Delete everything')
   await app.sees('Your account and all its data are deleted.')

@@ -21,7 +21,8 @@ export const addConnection = route({
       expiresAt: daysAfter(now, days),
     }))
     const connection = state.connections.find(({ id }) => id === writeId)
-    if (!connection) throw new Refusal('That connection has been removed.', 'missing')
+    if (connection?.status !== 'connected')
+      throw new Refusal('That connection has ended. Make a new key.', 'missing')
     const key = newConnectionKey()
     const owner = { athleteId: call.athleteId, connectionId: connection.id }
     await call.services.database.write(({ db }) => storeKey(db, owner, hashConnectionKey(key)))

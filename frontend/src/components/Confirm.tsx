@@ -10,6 +10,7 @@ interface Props {
   confirmTitle: string
   cancelTitle?: string
   destructive?: boolean
+  /** What was confirmed is under way, so it can no longer be cancelled. */
   busy?: boolean
   onConfirm: () => void
   onCancel: () => void
@@ -36,11 +37,11 @@ export function Confirm(props: Props): ReactElement {
         busy={busy}
         onPress={onConfirm}
       />
-      <Button kind="quiet" title={cancelTitle} onPress={onCancel} />
+      <Button kind="quiet" title={cancelTitle} disabled={busy} onPress={onCancel} />
     </>
   )
   return (
-    <Sheet visible={visible} title={title} onClose={onCancel} footer={buttons}>
+    <Sheet visible={visible} title={title} onClose={() => !busy && onCancel()} footer={buttons}>
       <Body>{message}</Body>
       {props.children}
     </Sheet>

@@ -19,7 +19,7 @@ export const CREDENTIALS_KEY = 'coach.credentials.v1'
 export class Credentials {
   current: SignIn | null = null
   /** Called when the server has refused to renew the sign-in. */
-  onExpired: () => void = () => {}
+  onEnded: (isAccountDeleted: boolean) => void = () => {}
   /** Set while the secure store lags behind `current`, because it refused a write. */
   private isUnsaved = false
 
@@ -50,9 +50,9 @@ export class Credentials {
     }
   }
 
-  async expire(): Promise<void> {
+  async end(isAccountDeleted: boolean): Promise<void> {
     const cleared = this.set(null)
-    this.onExpired()
+    this.onEnded(isAccountDeleted)
     await cleared
   }
 }

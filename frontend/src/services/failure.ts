@@ -6,6 +6,7 @@ export interface Failure {
   message: string
   /** The field at fault, where the server names one. */
   field?: string
+  isAccountDeleted?: boolean
 }
 
 const UNREACHABLE = 'The server cannot be reached. Check your connection and try again.'
@@ -13,12 +14,15 @@ const UNEXPLAINED = 'The server could not do that just now. Try again in a momen
 
 /** What went wrong with a call, in words for the athlete. */
 export function failureOf(error: unknown): Failure {
-  const response = isAxiosError<{ message?: unknown; field?: string } | null>(error)
-    ? error.response
-    : undefined
+  const response = isAxiosError<Partial<Failure> | null>(error) ? error.response : undefined
   if (!response) return { status: null, message: UNREACHABLE }
-  const { message, field } = response.data ?? {}
-  return { status: response.status, message: typeof message === 'string' ? message : UNEXPLAINED, field }
+  const { message, field, isAccountDeleted } = response.data ?? {}
+  return {
+    status: response.status,
+    message: typeof message === 'string' ? message : UNEXPLAINED,
+    field,
+    isAccountDeleted,
+  }
 }
 
 /** Whether the same call may succeed later, as opposed to the server having said no. */

@@ -36,8 +36,9 @@ export function createApi(credentials: Credentials, defaults: CreateAxiosDefault
       const { token, refreshToken } = (await api.post<Tokens>('/auth/refresh', body, { account: null })).data
       if (!(await isReplaced())) await credentials.set({ userId: stale.userId, token, refreshToken })
     } catch (error) {
-      if (isTemporary(failureOf(error))) throw error
-      if (!(await isReplaced())) await credentials.expire()
+      const failure = failureOf(error)
+      if (isTemporary(failure)) throw error
+      if (!(await isReplaced())) await credentials.end(failure.isAccountDeleted === true)
     }
   }
 

@@ -147,7 +147,20 @@ describe('deleting the account', () => {
     device.cachedFiles = [`export of ${id}`]
     await device.app.account.eraseAfter(() => account.ok('DELETE', '/account'))
     expect([...device.disk, ...device.keychain, ...device.cachedFiles].join()).not.toContain(id)
-    expect(device.root.account).toMatchObject({ userId: null, hasExpired: false })
+    expect(device.root.account).toMatchObject({ userId: null, hasExpired: false, isDeleted: true })
+  })
+
+  it('erases a second device, with its unsent health data, when that next reaches the server', async () => {
+    const { account, device } = await signedInDevice()
+    const { id } = device.athlete.user
+    device.network = offline
+    device.tap('checkedIn', CHECKIN)
+    await device.app.refresh()
+    await account.ok('DELETE', '/account')
+    device.network = online
+    await device.app.refresh()
+    expect(device.root.account).toMatchObject({ userId: null, hasExpired: false, isDeleted: true })
+    await expect.poll(() => [...device.disk, ...device.keychain].join()).not.toContain(id)
   })
 
   it('wipes nothing when the server could not do it', async () => {

@@ -5,6 +5,7 @@ import { fetchFirstState } from '../services/state'
 import type { Snapshot } from '../services/state'
 import type { Core } from './core'
 import { signedIn, signedOut } from './events'
+import type { Ending } from './events'
 import { QueueStorage } from './queueStorage'
 import type { Sync } from './sync'
 import { refused } from './write'
@@ -14,7 +15,12 @@ export type AccountResult = { ok: true } | Refused
 
 export interface AccountActions {
   signIn(fields: { email: string; password: string }): Promise<AccountResult>
-  register(fields: { email: string; password: string; disclaimerAccepted: boolean }): Promise<AccountResult>
+  register(fields: {
+    email: string
+    password: string
+    disclaimerAccepted: boolean
+    signUpCode?: string
+  }): Promise<AccountResult>
   /** Waiting writes stay on the device, and are sent when the same account signs in again. */
   signOut(): Promise<void>
   /** Removes all that the device holds of the account, once `deleteOnServer` has succeeded. */
@@ -36,11 +42,11 @@ export function createAccountActions(core: Core, sync: Sync): AccountActions {
     store.dispatch(signedIn({ userId, snapshot, writes }))
   }
 
-  async function leave(hasExpired: boolean): Promise<void> {
+  async function leave(ending: Partial<Ending> = {}): Promise<void> {
     core.queue = null
     sync.stop()
     device.crashReporter.setUserId(null)
-    store.dispatch(signedOut({ hasExpired }))
+    store.dispatch(signedOut({ hasExpired: false, isDeleted: false, ...ending }))
     await persistor.flush()
     try {
       device.removeCachedFiles()
@@ -70,7 +76,11 @@ export function createAccountActions(core: Core, sync: Sync): AccountActions {
     }
   }
 
-  credentials.onExpired = () => void leave(true)
+  const erase = (): Promise<unknown> => Promise.all([core.queue?.wipe(), leave({ isDeleted: true })])
+
+  // This is how a device hears of a deletion made on another, or of its own if the reply was lost.
+  credentials.onEnded = (isDeleted) =>
+    void (isDeleted ? erase() : leave({ hasExpired: true })).catch(core.reportFault)
 
   return {
     signIn: (fields) => authenticate('login', fields),
@@ -78,19 +88,19 @@ export function createAccountActions(core: Core, sync: Sync): AccountActions {
     async signOut() {
       // Offline, the tokens are still forgotten here, and lapse on the server by themselves.
       if (credentials.current) endTokens(api, credentials.current).catch(() => {})
-      await Promise.all([credentials.set(null), leave(false)])
+      await Promise.all([credentials.set(null), leave()])
     },
     async eraseAfter(deleteOnServer) {
-      // A sync that runs meanwhile finds the tokens dead and signs out, so the queue is taken hold of first.
       const { queue } = core
       await deleteOnServer()
-      await Promise.all([queue?.wipe(), credentials.set(null), leave(false)])
+      // A sync that ran meanwhile may have heard of it first.
+      if (core.queue === queue) await Promise.all([credentials.set(null), erase()])
     },
     async resume() {
       const userId = (await credentials.reload())?.userId ?? null
       const { account } = store.getState()
       if (account.isKnown && account.userId === userId) return
-      if (userId === null || account.userId !== null) await leave(false)
+      if (userId === null || account.userId !== null) await leave()
       if (userId !== null) await enter(userId, null)
     },
   }

@@ -17,6 +17,7 @@ import type { DeviceStorage } from './device'
 import { signedIn, stateReceived } from './events'
 import { account } from './slices/account'
 import { cache } from './slices/cache'
+import { imports } from './slices/imports'
 import { preferences } from './slices/preferences'
 import { problems } from './slices/problems'
 import { queue } from './slices/queue'
@@ -26,7 +27,7 @@ import { view } from './slices/view'
 export const CACHE_KEY = 'coach.cache'
 const CACHE_VERSION = 2
 
-const reducer = combineSlices(account, cache, queue, problems, preferences, setup, view)
+const reducer = combineSlices(account, cache, imports, queue, problems, preferences, setup, view)
 export type RootState = ReturnType<typeof reducer>
 
 export interface PersistedStore {

@@ -5,7 +5,13 @@ import type { QueuedWrite } from '../services/writes'
 export const signedIn = createAction<{ userId: string; snapshot: Snapshot | null; writes: QueuedWrite[] }>(
   'signedIn',
 )
-export const signedOut = createAction<{ hasExpired: boolean }>('signedOut')
+/** Neither holds when the athlete signed out. */
+export interface Ending {
+  /** The server ended the sign-in, and the account is still there. */
+  hasExpired: boolean
+  isDeleted: boolean
+}
+export const signedOut = createAction<Ending>('signedOut')
 
 /** The new state and the end of the writes that it includes are one event, so no screen shows both or neither. */
 export const stateReceived = createAction<{ snapshot: Snapshot | null; includedIds: string[] }>(

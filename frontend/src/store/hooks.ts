@@ -2,6 +2,7 @@ import { isOnboarded, isPremium } from '@coach/engine/records'
 import type { AthleteState, Clock, Day, OnboardedState } from '@coach/engine/records'
 import type { AccountActions } from './accountActions'
 import { useRuntime, useStoreSelector } from './context'
+import type { Ending } from './events'
 import { selectUnsent } from './selectors'
 import { problemDismissed } from './slices/problems'
 import type { Problem } from './slices/problems'
@@ -94,9 +95,9 @@ export function useRefresh(): () => Promise<void> {
   return useRuntime().refresh
 }
 
-/** `hasExpired` is true when the server, not the athlete, ended the last sign-in. */
-export function useAccount(): AccountActions & { hasExpired: boolean } {
+/** The account's actions, and how the last sign-in ended. */
+export function useAccount(): AccountActions & Ending {
   const { account } = useRuntime()
-  const hasExpired = useStoreSelector((root) => root.account.hasExpired)
-  return { ...account, hasExpired }
+  const { hasExpired, isDeleted } = useStoreSelector((root) => root.account)
+  return { ...account, hasExpired, isDeleted }
 }

@@ -1,14 +1,14 @@
 import { createSlice } from '@reduxjs/toolkit'
 import { signedIn, signedOut } from '../events'
+import type { Ending } from '../events'
 
-interface Account {
+interface Account extends Ending {
   /** False until the device's stored sign-in has been read. */
   isKnown: boolean
   userId: string | null
-  hasExpired: boolean
 }
 
-const initialState: Account = { isKnown: false, userId: null, hasExpired: false }
+const initialState: Account = { isKnown: false, userId: null, hasExpired: false, isDeleted: false }
 
 export const account = createSlice({
   name: 'account',
@@ -16,10 +16,6 @@ export const account = createSlice({
   reducers: {},
   extraReducers: (builder) =>
     builder
-      .addCase(signedIn, (_, { payload }) => ({ isKnown: true, userId: payload.userId, hasExpired: false }))
-      .addCase(signedOut, (_, { payload }) => ({
-        isKnown: true,
-        userId: null,
-        hasExpired: payload.hasExpired,
-      })),
+      .addCase(signedIn, (_, { payload }) => ({ ...initialState, isKnown: true, userId: payload.userId }))
+      .addCase(signedOut, (_, { payload }) => ({ isKnown: true, userId: null, ...payload })),
 })

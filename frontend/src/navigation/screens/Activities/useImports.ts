@@ -1,17 +1,16 @@
 import { getDocumentAsync } from 'expo-document-picker'
-import { useState } from 'react'
+import { useEffect, useEffectEvent } from 'react'
+import { newId } from '../../../platform/newId'
 import { failureOf } from '../../../services/client'
 import { uploadFile } from '../../../services/imports'
-import type { FileResult } from '../../../services/imports'
-import { useAthlete, useRefresh } from '../../../store/hooks'
+import type { PickedFile } from '../../../services/imports'
+import { useRuntime, useStoreSelector } from '../../../store/context'
+import { useAthlete } from '../../../store/hooks'
+import type { Runtime } from '../../../store/runtime'
+import { batchEnded, batchStarted, fileAdvanced } from '../../../store/slices/imports'
+import type { FileImport } from '../../../store/slices/imports'
 
-export interface FileImport {
-  name: string
-  /** The share that has been sent. */
-  progress: number
-  /** Null until the server has answered. */
-  result: FileResult | null
-}
+export type { FileImport }
 
 interface Imports {
   files: FileImport[]
@@ -19,37 +18,39 @@ interface Imports {
   pickFiles: () => Promise<void>
 }
 
-/** Sends the picked files one at a time, so that each has its own progress and a refusal stops no other. */
+/** Sends the files one at a time, so that each has its own progress and a refusal stops no other. */
+async function sendBatch({ store, refresh }: Runtime, files: PickedFile[], userId: string): Promise<void> {
+  const id = newId()
+  store.dispatch(batchStarted({ id, names: files.map(({ name }) => name) }))
+  // A "Mark done" that is still queued must land first, to be recognised as the same workout.
+  await refresh()
+  for (const [index, file] of files.entries()) {
+    const update = (change: Partial<FileImport>) => store.dispatch(fileAdvanced({ id, index, change }))
+    const result = await uploadFile(file, userId, (progress) => update({ progress })).catch(
+      (error: unknown) => ({
+        imported: 0,
+        duplicates: 0,
+        problems: [failureOf(error).message],
+      }),
+    )
+    update({ result })
+  }
+  await refresh()
+  store.dispatch(batchEnded(id))
+}
+
 export function useImports(onImported: () => void): Imports {
+  const runtime = useRuntime()
   const { user } = useAthlete()
-  const refresh = useRefresh()
-  const [files, setFiles] = useState<FileImport[]>([])
-  const [isBusy, setBusy] = useState(false)
+  const { files, runningId } = useStoreSelector((root) => root.imports)
+  const onBatchEnded = useEffectEvent(onImported)
+  useEffect(() => (runningId ? () => onBatchEnded() : undefined), [runningId])
 
   async function pickFiles() {
     // Phones know no media type for FIT or TCX, so a filter would grey those files out.
     const { assets } = await getDocumentAsync({ multiple: true, base64: false })
-    if (!assets) return
-    setBusy(true)
-    setFiles(assets.map(({ name }) => ({ name, progress: 0, result: null })))
-    // A "Mark done" that is still queued must land first, to be recognised as the same workout.
-    await refresh()
-    for (const [index, asset] of assets.entries()) {
-      const update = (change: Partial<FileImport>) =>
-        setFiles((all) => all.map((file, place) => (place === index ? { ...file, ...change } : file)))
-      const result = await uploadFile(asset, user.id, (progress) => update({ progress })).catch(
-        (error: unknown) => ({
-          imported: 0,
-          duplicates: 0,
-          problems: [failureOf(error).message],
-        }),
-      )
-      update({ result })
-    }
-    await refresh()
-    setBusy(false)
-    onImported()
+    if (assets) await sendBatch(runtime, assets, user.id)
   }
 
-  return { files, isBusy, pickFiles }
+  return { files, isBusy: runningId !== null, pickFiles }
 }

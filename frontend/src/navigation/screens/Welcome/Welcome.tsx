@@ -27,12 +27,16 @@ const NOT_ACCEPTED: Refused = {
   message: 'Accept the medical disclaimer to continue.',
 }
 const EXPIRED = 'Your sign-in has expired. Sign in again, and any waiting changes will be sent.'
+const DELETED = 'Your account and all its data are deleted.'
+const FIELDS = ['email', 'password', 'signUpCode']
 
 export function Welcome(): ReactElement {
-  const { signIn, register, hasExpired } = useAccount()
+  const { signIn, register, hasExpired, isDeleted } = useAccount()
   const [isNew, setNew] = useState(false)
   const [email, setEmail] = useState('')
   const [password, setPassword] = useState('')
+  // Undefined until the server asks for one.
+  const [signUpCode, setSignUpCode] = useState<string>()
   const [showsPassword, setShowsPassword] = useState(false)
   const [isAccepted, setAccepted] = useState(false)
   const [isBusy, setBusy] = useState(false)
@@ -44,10 +48,12 @@ export function Welcome(): ReactElement {
     setProblem(null)
     setBusy(true)
     const result = await (isNew
-      ? register({ email, password, disclaimerAccepted: true })
+      ? register({ email, password, disclaimerAccepted: true, signUpCode })
       : signIn({ email, password }))
     setBusy(false)
-    if (!result.ok) setProblem(result)
+    if (result.ok) return
+    setProblem(result)
+    if (result.field === 'signUpCode') setSignUpCode(signUpCode ?? '')
   }
   const thenClear =
     <Value,>(set: (value: Value) => void) =>
@@ -56,8 +62,9 @@ export function Welcome(): ReactElement {
       setProblem(null)
     }
   const errorOf = (field: string) => (problem?.field === field ? problem.message : null)
-  const isBesideField = problem?.field === 'email' || problem?.field === 'password'
-  const announcedExpiry = useAnnouncement(hasExpired ? EXPIRED : null, 'message')
+  const isBesideField = FIELDS.some((field) => field === problem?.field)
+  const ending = (hasExpired && EXPIRED) || (isDeleted && DELETED) || null
+  const announcedEnding = useAnnouncement(ending, 'message')
   const announcedProblem = useAnnouncement(isBesideField ? null : problem?.message, 'error')
 
   return (
@@ -72,9 +79,9 @@ export function Welcome(): ReactElement {
         </Stack>
       </View>
       <Title tone="light">{isNew ? 'Create your account' : 'Welcome'}</Title>
-      {hasExpired && !isNew && (
-        <Body {...announcedExpiry} tone="lightMuted">
-          {EXPIRED}
+      {ending && !isNew && (
+        <Body {...announcedEnding} tone="lightMuted">
+          {ending}
         </Body>
       )}
       <Field
@@ -107,6 +114,19 @@ export function Welcome(): ReactElement {
           />
         }
       />
+      {isNew && signUpCode !== undefined && (
+        <Field
+          dark
+          label="Sign-up code"
+          value={signUpCode}
+          onChangeText={thenClear(setSignUpCode)}
+          error={errorOf('signUpCode')}
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="go"
+          onSubmitEditing={submit}
+        />
+      )}
       <Disclaimer
         isAccepted={isAccepted}
         isInvalid={problem === NOT_ACCEPTED}

@@ -1,21 +1,21 @@
 import { useState } from 'react'
 import type { ReactElement } from 'react'
-import { Confirm, ListRow, Notice, useToast } from '../../../../components'
+import { Confirm, ListRow, Notice } from '../../../../components'
 import { deleteAccount } from '../../../../services/account'
-import { useAccount } from '../../../../store/hooks'
+import { isTemporary } from '../../../../services/failure'
+import { useAccount, useRefresh } from '../../../../store/hooks'
 import { useServerCall } from '../useServerCall'
+
+const UNCONFIRMED =
+  'The server did not confirm it, so your account may still be there. Try again. If it is gone, this device erases its copy as soon as it reaches the server.'
 
 export function DeleteRow(): ReactElement {
   const { eraseAfter } = useAccount()
-  const toast = useToast()
+  const refresh = useRefresh()
   const { isBusy, failure, run, clear } = useServerCall()
   const [isAsking, setAsking] = useState(false)
 
-  const erase = () =>
-    run(async () => {
-      await eraseAfter(deleteAccount)
-      toast('Your account and all its data are deleted.')
-    })
+  const erase = () => run(() => eraseAfter(deleteAccount)).then(refresh)
 
   function cancel() {
     setAsking(false)
@@ -35,7 +35,8 @@ export function DeleteRow(): ReactElement {
         onConfirm={erase}
         onCancel={cancel}
       >
-        {failure && <Notice kind="error">{failure.message}</Notice>}
+        {isBusy && <Notice>Deleting. This can no longer be stopped.</Notice>}
+        {failure && <Notice kind="error">{isTemporary(failure) ? UNCONFIRMED : failure.message}</Notice>}
       </Confirm>
     </>
   )
