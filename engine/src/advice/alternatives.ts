@@ -1,4 +1,4 @@
-import { brokenLimits, FAMILIES, measureTemplate, templateOf } from '../library'
+import { brokenLimits, measureTemplate, TEMPLATES, templateOf } from '../library'
 import { isOwn } from '../own'
 import { suitedTemplates } from '../planning'
 import { equipmentOf } from '../records'
@@ -31,8 +31,29 @@ function strain(template: SessionTemplate, state: OnboardedState): number {
   return midSec + 2 * highSec
 }
 
-/** How far an alternative is from `original` in `minutes`. Harder counts as further than easier. */
-function distance(
+/** How far a template is from `original` in kind, which takes no fitting to tell. Harder counts as further than easier. */
+function kindGap(
+  state: OnboardedState,
+  original: SessionTemplate,
+  template: SessionTemplate,
+  lacksEquipment: boolean,
+): number {
+  const { family, role, sport } = template
+  const zoneGap = template.zone - original.zone
+  let gap = (zoneGap > 0 ? 2.5 * zoneGap : -1.5 * zoneGap) + Math.abs(template.level - original.level) / 4
+  if (family !== original.family) gap += 1
+  if (role !== original.role && !(role === 'long' && original.role === 'brick'))
+    gap += SPECIAL_ROLES.includes(role) ? 6 : 1
+  if (sport !== original.sport) gap += 5
+  if (isEndurance(sport) !== isEndurance(original.sport)) gap += 4
+  if (!template.distances.includes(state.goal.distance)) gap += 4
+  if (lacksEquipment) gap += sport === 'swim' ? 6 : 2
+  if (original.role === 'intro' && sport === original.sport && !GENTLE_ROLES.includes(role)) gap += 6
+  return gap
+}
+
+/** How much further an alternative is from `original` in `minutes` for its strain and length. Never negative. */
+function sizeGap(
   state: OnboardedState,
   original: SessionTemplate,
   minutes: number,
@@ -41,31 +62,12 @@ function distance(
   const { template } = other
   const { natural } = minutesRange(template, state.profile)
   const strainGap = (strain(template, state) - strain(original, state)) / 600
-  const zoneGap = template.zone - original.zone
-  const penalties: [boolean, number][] = [
-    [template.family !== original.family, 1],
-    [
-      template.role !== original.role && !(template.role === 'long' && original.role === 'brick'),
-      SPECIAL_ROLES.includes(template.role) ? 6 : 1,
-    ],
-    [template.sport !== original.sport, 5],
-    [isEndurance(template.sport) !== isEndurance(original.sport), 4],
-    [!template.distances.includes(state.goal.distance), 4],
-    [other.missing.length > 0, template.sport === 'swim' ? 6 : 2],
-    [template.role === 'long' && original.role !== 'long' && minutes < natural, 4],
-    [
-      original.role === 'intro' && template.sport === original.sport && !GENTLE_ROLES.includes(template.role),
-      6,
-    ],
-  ]
   return (
-    penalties.reduce((sum, [applies, points]) => sum + (applies ? points : 0), 0) +
-    (zoneGap > 0 ? 2.5 * zoneGap : -1.5 * zoneGap) +
+    (template.role === 'long' && original.role !== 'long' && minutes < natural ? 4 : 0) +
     (strainGap > 0 ? 2 * strainGap : -0.5 * strainGap) +
     (6 * Math.abs(other.minutes - minutes)) / minutes +
     // Of two that fit, the one that needs less fitting keeps more of its character.
-    (isContinuous(template) ? 0 : (2 * Math.abs(other.minutes - natural)) / natural) +
-    Math.abs(template.level - original.level) / 4
+    (isContinuous(template) ? 0 : (2 * Math.abs(other.minutes - natural)) / natural)
   )
 }
 
@@ -76,13 +78,12 @@ function equalMinutes(original: SessionTemplate, other: SessionTemplate, minutes
   return Math.min(minutes, Math.max(EQUAL_UP_TO_MIN, Math.round((minutes * 0.6) / 5) * 5))
 }
 
-/** The best level of each family, closest first, at `minutes` or as near under it as each allows. */
-export function similarSessions(
-  state: OnboardedState,
-  original: SessionTemplate,
-  minutes: number,
-  isWanted: (alternative: Alternative) => boolean,
-): Alternative[] {
+interface Candidate extends Omit<Alternative, 'minutes'> {
+  gap: number
+}
+
+/** What could stand in for `original`, nearest in kind first. */
+function candidatesFor(state: OnboardedState, original: SessionTemplate): Candidate[] {
   const owned = equipmentOf(state.profile)
   const suited = suitedTemplates(state, state.asOf ?? state.goal.startedOn)
   const suitedLevels = new Map(suited.map(({ family, level }) => [family, level]))
@@ -92,32 +93,55 @@ export function similarSessions(
     const reached = family === original.family ? original.level : suitedLevels.get(family)
     return reached === undefined ? 2 + level / 4 : Math.max(0, level - reached)
   }
+  const isOffered = ({ family, role, followedBy, byChoice }: SessionTemplate) =>
+    (!byChoice || family === original.family || state.profile.favourites.includes(family)) &&
+    // Half of a brick makes sense only in place of the same half.
+    (role === original.role || (followedBy === null && role !== 'offBike'))
 
-  const ranked = [...FAMILIES.values(), ...state.templates.map((own) => [own])].flatMap(
-    (levels) =>
-      levels
-        .flatMap((template) => {
-          // Half of a brick makes sense only in place of the same half.
-          const isBrickHalf = template.followedBy !== null || template.role === 'offBike'
-          if (isBrickHalf && template.role !== original.role) return []
-          const { least, natural, most } = minutesRange(template, state.profile)
-          const wanted = equalMinutes(original, template, minutes)
-          const missing = template.equipment.filter((item) => !owned.includes(item))
-          const longest =
-            template.role === original.role ? most : Math.max(least, LONGEST_MIN[template.role] ?? most)
-          const alternative = { template, minutes: Math.min(wanted, most, longest), missing }
-          const isLongInNameOnly =
-            template.role === 'long' && original.role !== 'long' && wanted < natural / 2
-          if (least > wanted || isLongInNameOnly || !isWanted(alternative)) return []
-          return { alternative, gap: distance(state, original, wanted, alternative) + unsuited(template) }
-        })
-        .sort((a, b) => a.gap - b.gap)
-        .find(
-          ({ alternative }) =>
-            isOwn(alternative.template) || brokenLimits(alternative.template, state.profile).length === 0,
-        ) ?? [],
-  )
-  return ranked.sort((a, b) => a.gap - b.gap).map(({ alternative }) => alternative)
+  return [...TEMPLATES, ...state.templates]
+    .filter(isOffered)
+    .map((template) => {
+      const missing = template.equipment.filter((item) => !owned.includes(item))
+      return {
+        template,
+        missing,
+        gap: kindGap(state, original, template, missing.length > 0) + unsuited(template),
+      }
+    })
+    .sort((a, b) => a.gap - b.gap)
+}
+
+/** The `count` closest families at their best level, at `minutes` or as near under it as each allows. */
+export function similarSessions(
+  state: OnboardedState,
+  original: SessionTemplate,
+  minutes: number,
+  count: number,
+  isWanted: (template: SessionTemplate) => boolean,
+  fits: (alternative: Alternative) => boolean = () => true,
+): Alternative[] {
+  let best: { alternative: Alternative; gap: number }[] = []
+  for (const { template, missing, gap: leastGap } of candidatesFor(state, original)) {
+    // Fitting is the costly part, and it can only widen a gap.
+    if (leastGap >= (best[count - 1]?.gap ?? Infinity)) break
+    const rival = best.find(({ alternative }) => alternative.template.family === template.family)
+    if (leastGap >= (rival?.gap ?? Infinity) || !isWanted(template)) continue
+    const { least, natural, most } = minutesRange(template, state.profile)
+    const wanted = equalMinutes(original, template, minutes)
+    const longest =
+      template.role === original.role ? most : Math.max(least, LONGEST_MIN[template.role] ?? most)
+    const alternative = { template, minutes: Math.min(wanted, most, longest), missing }
+    const isLongInNameOnly = template.role === 'long' && original.role !== 'long' && wanted < natural / 2
+    if (least > wanted || isLongInNameOnly || !fits(alternative)) continue
+    const gap = leastGap + sizeGap(state, original, wanted, alternative)
+    if (
+      gap >= (rival?.gap ?? Infinity) ||
+      (!isOwn(template) && brokenLimits(template, state.profile).length > 0)
+    )
+      continue
+    best = [...best.filter((each) => each !== rival), { alternative, gap }].sort((a, b) => a.gap - b.gap)
+  }
+  return best.slice(0, count).map(({ alternative }) => alternative)
 }
 
 /** What a planned session can be swapped for, closest first. None takes longer than the session does. */
@@ -142,9 +166,9 @@ export function alternativesFor(
   const otherHalf = state.sessions.find(
     ({ id, brickId }) => brickId !== null && brickId === session.brickId && id !== session.id,
   )
-  const isWanted = ({ template }: Alternative) =>
+  const isWanted = (template: SessionTemplate) =>
     (template.sport !== otherHalf?.sport || template.sport === original.sport) &&
     wanted[wish](template) &&
     (wish === 'shorter' || template.id !== templateId)
-  return similarSessions(state, original, minutes, isWanted).slice(0, MOST_ALTERNATIVES)
+  return similarSessions(state, original, minutes, MOST_ALTERNATIVES, isWanted)
 }

@@ -110,7 +110,7 @@ const amountOf = (step: SingleStep) => (step.sec ? `${step.sec}s` : step.m ? `${
 /** What one level is found by: its name, steps, repetitions and sets. */
 export function addLevelEntries(template: SessionTemplate, add: Add): void {
   const { sport, role, zone } = template
-  addDetail(add, template.name, WEIGHTS.name)
+  addDetail(add, template.name.replace(template.familyName, ''), WEIGHTS.name)
   let [efforts, last]: [number, SingleStep?] = [0]
   visitWork(template.steps, [], (step, counts) => {
     if (step.label !== last?.label) addDetail(add, step.label, WEIGHTS.step)

@@ -1,15 +1,14 @@
 import type { SessionTemplate, Sport } from '../../records'
 import { LONGEST_SESSION_MIN, SHORTEST_SESSION_MIN } from '../limits'
-import { measureTemplate } from '../measure'
 import { MIDDLING_PACES } from '../paces'
 import type { Paces } from '../paces'
-import { isRepeat, totalMetres } from '../steps'
+import { isRepeat, totalMetres, totalSeconds } from '../steps'
 
 /** The farthest that an unbroken session can be set to. */
 export const FARTHEST_M: Partial<Record<Sport, number>> = { run: 60_000, bike: 300_000, swim: 10_000 }
 
 export function minutesOf(template: SessionTemplate, paces?: Paces): number {
-  return paces ? Math.round(measureTemplate(template, paces).totalSec / 60) : template.durationMin
+  return paces ? Math.round(totalSeconds(template.steps, template.sport, paces) / 60) : template.durationMin
 }
 
 /** One easy effort and nothing else, which can take any length or distance. */

@@ -39,9 +39,15 @@ function folded(text: string): string {
     .replace(/\s+/g, ' ')
 }
 
+/** Most text has none of the phrases, and one test tells. */
+const ANY_PHRASE = new RegExp(PHRASES.map(([{ source }]) => source).join('|'), 'u')
+
 /** Lower case, with accents, typographic signs and spelling variants made plain. */
 export function plainText(text: string): string {
-  return PHRASES.reduce((result, [phrase, word]) => result.replace(phrase, word), folded(text)).trim()
+  const plain = folded(text).trim()
+  return ANY_PHRASE.test(plain)
+    ? PHRASES.reduce((result, [phrase, word]) => result.replace(phrase, word), plain)
+    : plain
 }
 
 /** A name or query with nothing but its letters and digits, so that spacing and punctuation don't matter. */
