@@ -25,6 +25,9 @@ module.exports = {
   experiments: { reactCompiler: true },
   plugins: [
     'expo-font',
+    // Plugins change the native files in reverse order, so this one has the last word.
+    './withoutRemotePush',
+    ['expo-notifications', { icon: './assets/mark.png', color: GREEN }],
     'expo-secure-store',
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: GREEN }],
     ...(firebase.android || firebase.ios ? ['./withFirebase'] : []),

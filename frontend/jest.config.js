@@ -10,8 +10,16 @@ const SCRIPTS = '\\.[jt]sx?$'
 function project(platformPreset, displayName) {
   const { watchPlugins, ...preset } = platformPreset
   const [transformer, { caller }] = preset.transform[SCRIPTS]
-  const configFile = require.resolve('./babel.config.js')
-  const babel = (more) => [transformer, { configFile, caller: { ...caller, engine: 'hermes', ...more } }]
+  const onHermes = { ...caller, engine: 'hermes' }
+  const forApp = {
+    configFile: require.resolve('./babel.config.js'),
+    caller: { ...onHermes, supportsReactCompiler: true },
+  }
+  const forLibraries = (options) => ({
+    configFile: false,
+    presets: [[require.resolve('babel-preset-expo'), options]],
+    caller: onHermes,
+  })
   return {
     ...preset,
     displayName,
@@ -22,9 +30,14 @@ function project(platformPreset, displayName) {
     setupFilesAfterEnv: ['<rootDir>/phone/testing/warnings.ts', '<rootDir>/phone/testing/nativeModules.ts'],
     transform: {
       // The app's own code goes through the React Compiler, as it does in a build.
-      '/frontend/src/.+tsx?$': babel({ supportsReactCompiler: true }),
+      '/frontend/src/.+tsx?$': [transformer, forApp],
+      'node_modules/react-native-(reanimated|worklets|gesture-handler)/.+[jt]sx?$': [
+        transformer,
+        forLibraries({}),
+      ],
       ...preset.transform,
-      [SCRIPTS]: babel({ isNodeModule: true }),
+      // Looking for worklets doubles the time that a file takes.
+      [SCRIPTS]: [transformer, forLibraries({ worklets: false, reanimated: false })],
     },
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED})`, ...preset.transformIgnorePatterns.slice(1)],
   }

@@ -1,8 +1,9 @@
 import ReactNativeEnvironment from '@react-native/jest-preset/jest/react-native-env.js'
-import { tsImport } from 'tsx/esm/api'
+import { register } from 'tsx/esm/api'
 
 // Loaded once for each worker, and outside Jest's sandbox, which resolves packages as a phone does.
-const backend = tsImport('../../../backend/src/testing/index.ts', import.meta.url)
+register()
+const backend = import('../../../backend/src/testing/index.ts')
 
 /** React Native's environment, with a stand-in server for each test file and Node's way to reach it. */
 export default class extends ReactNativeEnvironment {

@@ -36,3 +36,4 @@ jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(async () => {}),
 }))
+jest.mock('expo-notifications', () => jest.requireActual('./notificationCentre'))

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import NetInfo from '@react-native-community/netinfo'
-import { act, cleanup, fireEvent, render } from '@testing-library/react-native/pure'
+import { act, cleanupAsync, fireEvent, render } from '@testing-library/react-native/pure'
 import { getDocumentAsync } from 'expo-document-picker'
 import { File, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
@@ -38,7 +38,7 @@ export async function until<Found>(find: () => Found | Promise<Found>, wanted = 
 export const phone = {
   /** Starts the app, or kills it and starts it again. Storage stays. */
   async launch(path?: string) {
-    cleanup()
+    await cleanupAsync()
     jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? `trainingcoach:/${path}` : null)
     render(createElement(App))
     await until(() => textsOnShow().length > 0, 'the first screen')

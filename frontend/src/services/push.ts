@@ -12,16 +12,18 @@ export interface PushService {
   requestPermission(): Promise<boolean>
   /** Null without permission. */
   getToken(): Promise<string | null>
-  /** Returns the way to stop listening. */
-  onMessage(handler: (reminder: Reminder) => void): () => void
+  /** For a reminder that comes while the app is open. Returns the way to stop listening. */
+  onMessage(handler: (message: { text: string }) => void): () => void
   /** Replaces all that is scheduled. */
-  schedule(reminders: Reminder[]): void
+  schedule(reminders: Reminder[]): Promise<void>
+  /** Only for a version that has no clock of its own. */
+  fire?(day: Day, hour: number): void
 }
 
 const labelOf = ({ kind, day, hour }: Reminder): string => `${kind} on ${day} at ${hour}:00`
 
-/** Needs no vendor: it prints what is scheduled, and fires it when told to. */
-export class LocalPushService implements PushService {
+/** For the web and tests: it prints what is scheduled, and fires it when told to. */
+export class PrintingPushService implements PushService {
   /** Set it to false to see the app as it is after a refusal. */
   grantsPermission = true
   private scheduled: Reminder[] = []
@@ -43,7 +45,7 @@ export class LocalPushService implements PushService {
     return () => void this.handlers.delete(handler)
   }
 
-  schedule(reminders: Reminder[]): void {
+  async schedule(reminders: Reminder[]): Promise<void> {
     const known = this.scheduled.map(labelOf)
     this.scheduled = this.grantsPermission ? reminders : []
     // The text names the athlete's training, so it stays out of the log.
@@ -60,5 +62,3 @@ export class LocalPushService implements PushService {
     }
   }
 }
-
-export const pushService = new LocalPushService(console.info)

@@ -1,7 +1,9 @@
-import { Fragment, useState } from 'react'
+import { Fragment, useEffect, useState } from 'react'
 import type { ReactElement } from 'react'
+import { Linking, Platform } from 'react-native'
 import { Caption, Notice, Card, Select, Toggle } from '../../../components'
-import { pushService } from '../../../services/push'
+import { pushService } from '../../../platform/push'
+import { onWakeUp } from '../../../platform/wakeUps'
 import { useRuntime, useStoreSelector } from '../../../store/context'
 import { remindersChanged } from '../../../store/slices/preferences'
 import type { ReminderHours } from '../../../store/slices/preferences'
@@ -20,6 +22,15 @@ export function RemindersPanel(): ReactElement {
   const { store } = useRuntime()
   const hours = useStoreSelector((root) => root.preferences.reminders)
   const [isRefused, setRefused] = useState(false)
+  const isOn = hours.checkin !== null || hours.session !== null
+
+  // The permission can be given or taken away in the phone's own settings.
+  useEffect(() => {
+    if (!isOn && !isRefused) return
+    const check = () => void pushService.getToken().then((token) => setRefused(token === null))
+    check()
+    return onWakeUp(check)
+  }, [isOn, isRefused])
 
   async function setHour(kind: keyof ReminderHours, hour: number | null) {
     const isAllowed = hour === null || (await pushService.requestPermission())
@@ -34,7 +45,7 @@ export function RemindersPanel(): ReactElement {
           <Toggle
             label={label}
             value={hours[kind] !== null}
-            onChange={(isOn) => setHour(kind, isOn ? usualHour : null)}
+            onChange={(turnsOn) => setHour(kind, turnsOn ? usualHour : null)}
           />
           {hours[kind] !== null && (
             <Select
@@ -47,11 +58,18 @@ export function RemindersPanel(): ReactElement {
         </Fragment>
       ))}
       {isRefused && (
-        <Notice kind="warning">
+        <Notice
+          kind="warning"
+          action={{ title: 'Open phone settings', onPress: () => Linking.openSettings() }}
+        >
           Reminders are not allowed on this device. Everything else works as usual.
         </Notice>
       )}
-      <Caption>Reminders show inside the app, while it is open.</Caption>
+      <Caption>
+        {Platform.OS === 'web'
+          ? 'In a browser, reminders show only while the app is open.'
+          : 'Reminders also come while the app is closed, for up to two weeks after you last opened it.'}
+      </Caption>
     </Card>
   )
 }
