@@ -1,11 +1,18 @@
 import type { ChatMessage } from '@coach/engine/records'
 import type { ReactElement } from 'react'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
-import { Body } from '../../../components'
+import { Body, useAnnouncement } from '../../../components'
 import { colors, radius, shadow, space } from '../../../theme'
 
-export function Bubble({ role, text }: Pick<ChatMessage, 'role' | 'text'>): ReactElement {
+interface Props extends Pick<ChatMessage, 'role' | 'text'> {
+  /** It came while the thread was open. */
+  isNew?: boolean
+}
+
+export function Bubble({ role, text, isNew }: Props): ReactElement {
   const isOwn = role === 'user'
+  // A browser reads the thread's new entries by itself, as it is a log.
+  useAnnouncement(isNew && !isOwn ? text : null, 'message')
   return (
     <View
       testID={`${role}-message`}

@@ -1,10 +1,10 @@
 import { formatDay } from '@coach/engine/calendar'
 import type { ChatMessage } from '@coach/engine/records'
 import moment from 'moment'
-import { useRef } from 'react'
+import { useRef, useState } from 'react'
 import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
-import { Caption, Chip, Row, Stack, useAnnouncement } from '../../../components'
+import { Caption, Chip, Row, Stack } from '../../../components'
 import { useToday } from '../../../store/hooks'
 import { space } from '../../../theme'
 import { Bubble, WaitingBubble } from './Bubble'
@@ -30,8 +30,7 @@ export function Thread({ messages, isWaiting, send }: Conversation): ReactElemen
   const isSettled = last?.applied || last?.dismissed
   const chips =
     isFresh && !isSettled && (last.chips.length > 0 || last.proposedChange) ? last.chips : STARTERS
-  // A browser reads a log's new entries by itself.
-  useAnnouncement(last?.role === 'coach' ? last.text : null, 'value')
+  const [earlierIds] = useState(() => new Set(messages.map(({ id }) => id)))
 
   // A long answer is read from its top.
   const showLatest = () =>
@@ -65,7 +64,7 @@ export function Thread({ messages, isWaiting, send }: Conversation): ReactElemen
             {(!previous || dayOf(previous) !== day) && (
               <Caption style={styles.day}>{day === today ? 'Today' : formatDay(day)}</Caption>
             )}
-            <Bubble role={message.role} text={message.text} />
+            <Bubble role={message.role} text={message.text} isNew={!earlierIds.has(message.id)} />
             {message.proposedChange && <ProposalCard message={message} change={message.proposedChange} />}
           </Stack>
         )
