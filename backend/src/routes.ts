@@ -3,6 +3,7 @@ import { listActivities } from './controllers/activities'
 import { login, logout, refresh, register } from './controllers/auth'
 import { applyProposal, dismissProposal, sendChat } from './controllers/chat'
 import { addConnection, revokeConnection } from './controllers/connections'
+import { putCourse } from './controllers/course'
 import {
   expireEntitlement,
   getEntitlement,
@@ -39,6 +40,7 @@ export const ROUTES: Route[] = [
   listTemplates,
   readTemplate,
   getSession,
+  putCourse,
   getRacePlan,
   getSessionWorkout,
   getTrainerWorkout,

@@ -1,6 +1,5 @@
 import { assessTarget, racePlan } from '@coach/engine/race'
 import {
-  courseLegSchema,
   goalSchema,
   isOnboarded,
   legSchema,
@@ -29,10 +28,6 @@ export function targetAnswer({ state, clock }: Committed): z.infer<typeof target
   }
   return { goal, ...assessTarget(state, goal.targetTimeSec, clock.today) }
 }
-
-export const courseQuerySchema = z.object({
-  leg: z.string().trim().toLowerCase().pipe(courseLegSchema).optional(),
-})
 
 const number = z.number()
 

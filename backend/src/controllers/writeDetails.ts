@@ -23,7 +23,8 @@ import type { Committed } from '../athletes/athletes'
 import type { Call } from '../http/call'
 import { findRecord } from '../storage/records'
 import { knownTimezone } from '../time'
-import { courseQuerySchema, targetAnswer, targetAnswerSchema } from './race'
+import { courseQuerySchema } from './course'
+import { targetAnswer, targetAnswerSchema } from './race'
 import { tuneUpAnswer } from './season'
 
 export const revisionSchema = z.object({ revision: z.number() })
@@ -91,6 +92,11 @@ async function withItsHistory(
   return { payload, withDays, withSessionId: payload.matchedSessionId }
 }
 
+/** A race's result, like a recorded run, has its activity's id. */
+async function withItsRace({ resultId }: { resultId: string }, call: Call): Promise<Prepared<never>> {
+  return { withDays: (await withItsHistory({ activityId: resultId }, call)).withDays }
+}
+
 /** What the server adds to each queued write: checks and lookups that the engine cannot make, and the answer. */
 export const WRITE_DETAILS: { [Type in QueuedWriteType]: Details<Payload<Type>> } = {
   onboarded: {
@@ -121,8 +127,11 @@ export const WRITE_DETAILS: { [Type in QueuedWriteType]: Details<Payload<Type>> 
     answer: { schema: targetAnswerSchema, of: targetAnswer },
   },
   resultAdded: { summary: 'Add a race result' },
-  resultCorrected: { summary: 'Correct a result' },
-  resultRemoved: { summary: 'Remove a result' },
+  resultCorrected: { summary: 'Correct a result', prepare: withItsRace },
+  resultRemoved: {
+    summary: 'Remove a result, or leave a recorded run out of the forecast',
+    prepare: withItsRace,
+  },
   weekRecalculated: { summary: 'Plan the open sessions again' },
   templateAdded: {
     summary: "Save a session of the athlete's own, from text or from steps",

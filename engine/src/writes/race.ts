@@ -36,7 +36,7 @@ export const raceEdited: Handler<'raceEdited'> = (unchecked, payload, context) =
 }
 
 export const courseGiven: Handler<'courseGiven'> = (unchecked, { leg, course, goalId }, context) =>
-  ifLatest(requireRace(unchecked, goalId), stampKey('race', 'courses'), context, (state) => ({
+  ifLatest(requireRace(unchecked, goalId), stampKey('course', leg), context, (state) => ({
     ...state,
     goal: withCourse(state.goal, leg, course),
   }))
@@ -44,7 +44,7 @@ export const courseGiven: Handler<'courseGiven'> = (unchecked, { leg, course, go
 export const courseRemoved: Handler<'courseRemoved'> = (unchecked, payload, context) =>
   (payload.leg ? [payload.leg] : courseLegSchema.options).reduce(
     (current, leg) =>
-      ifLatest(current, stampKey('race', 'courses'), context, (state) => ({
+      ifLatest(current, stampKey('course', leg), context, (state) => ({
         ...state,
         goal: withoutCourse(state.goal, leg),
       })),

@@ -1,11 +1,12 @@
 import { addDays, windowStart } from '../calendar'
-import type { AthleteState, CorrectedField, Day, Goal, ProfileFields, Vital } from '../records'
+import type { AthleteState, CorrectedField, CourseLeg, Day, Goal, ProfileFields, Vital } from '../records'
 
 /** Each thing that has its own stamp for last-write-wins. Its day or id comes last. */
 type Stamped =
   | ['goal']
   | ['goal', 'target']
   | ['race', keyof Goal]
+  | ['course', CourseLeg]
   | ['profile', keyof ProfileFields]
   | ['favourite', familyId: string]
   | ['checkin' | 'daysOff' | 'travelDays', Day]
@@ -28,6 +29,7 @@ const LIFETIMES: Record<
 > = {
   goal: 'account',
   race: 'account',
+  course: 'account',
   profile: 'account',
   favourite: 'account',
   checkin: 'day',
