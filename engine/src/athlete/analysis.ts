@@ -7,8 +7,9 @@ import { AFTER_A_RACE, onSession, paceOf } from './feedback'
 import type { Feedback } from './feedback'
 import { effortsDone, lapsFeedback, lapsText, verdictOf } from './laps'
 import type { Verdict } from './laps'
+import { finishOf } from './finish'
 import { wholeOf } from './parts'
-import { isRaceLeg, triathlonSeconds } from './triathlon'
+import { isRaceLeg } from './triathlon'
 
 export const ACTIVITY_NAMES: Record<ActivitySport, string> = {
   run: 'Run',
@@ -45,7 +46,7 @@ function summary(state: OnboardedState, activity: Activity, session: PlannedSess
     rpe && `effort ${rpe} out of 10`,
   ]
   const isLastLeg = session?.isRace && isRaceLeg(state, activity)
-  const whole = isLastLeg && triathlonSeconds(state, activity)
+  const whole = isLastLeg && finishOf(state, session)
   const lead = `${whole ? `${formatTime(whole)} from start to finish. ` : ''}${isLastLeg ? 'The run: ' : ''}`
   return `${session?.name ?? ACTIVITY_NAMES[sport]}. ${lead}${facts.filter(Boolean).join(', ')}.`
 }

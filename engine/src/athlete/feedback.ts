@@ -1,8 +1,8 @@
 import { templateOf } from '../library'
 import type { Activity, Analysis, OnboardedState, PlannedSession } from '../records'
-import { formatMinutes, formatTime } from '../units'
+import { formatMinutes } from '../units'
 import { isEndurance, testProtocolOf } from '../workout'
-import { triathlonSeconds } from './triathlon'
+import { againstTarget, finishOf } from './finish'
 
 export type Feedback = Pick<Analysis, 'worked' | 'change'>
 
@@ -94,21 +94,19 @@ function onTest({ rpe }: Activity, { templateId }: PlannedSession): Feedback {
   }
 }
 
-function onRace(state: OnboardedState, activity: Activity): Feedback {
-  const { goal, efforts } = state
-  const change = AFTER_A_RACE
-  const result = efforts.find(({ id, source }) => id === activity.id && source === 'entered')
-  const finishSec = result?.timeSec ?? triathlonSeconds(state, activity)
-  if (!finishSec || goal.targetTimeSec === null)
-    return { worked: 'You raced. This is what the training was for.', change }
-  const gap = finishSec - goal.targetTimeSec
-  const against = gap === 0 ? 'exactly on' : `${formatTime(Math.abs(gap))} ${gap < 0 ? 'under' : 'over'}`
-  return { worked: `You finished, ${against} your target of ${formatTime(goal.targetTimeSec)}.`, change }
+function onRace(state: OnboardedState, race: PlannedSession): Feedback {
+  const { raceDate, targetTimeSec } = state.goal
+  const finishSec = finishOf(state, race)
+  const worked =
+    finishSec && targetTimeSec && race.date === raceDate
+      ? `You finished, ${againstTarget(finishSec, targetTimeSec)}.`
+      : 'You raced. This is what the training was for.'
+  return { worked, change: AFTER_A_RACE }
 }
 
 /** Planned against done. */
 export function onSession(state: OnboardedState, activity: Activity, session: PlannedSession): Feedback {
-  if (session.isRace) return onRace(state, activity)
+  if (session.isRace) return onRace(state, session)
   return templateOf(session)?.role === 'test'
     ? onTest(activity, session)
     : onTraining(state, activity, session)

@@ -15,12 +15,12 @@ export function forecastMover(state: OnboardedState, ids: Set<string>, today: Da
   const forecastOf = (facts: OnboardedState) =>
     forecastFor(withRecordedRuns(facts, today), state.goal.distance)
   const { basis, predictedSec: toSec } = forecastOf(state)
-  const mover = basis?.source === 'run' ? fresh.find(({ id }) => id === basis.id) : undefined
+  const mover = basis?.source !== 'test' ? fresh.find(({ id }) => id === basis?.id) : undefined
   if (!mover) return undefined
   const fromSec = forecastOf({
     ...state,
     activities: state.activities.filter(({ id }) => !ids.has(id)),
-    efforts: state.efforts.filter(({ id, source }) => source !== 'run' || !ids.has(id)),
+    efforts: state.efforts.filter(({ id, source }) => source === 'test' || !ids.has(id)),
   }).predictedSec
   return isNotableMove(fromSec, toSec) ? { ...mover, forecastMove: { fromSec, toSec } } : undefined
 }

@@ -1,10 +1,21 @@
 import { isTriathlon } from '../records'
-import type { Activity, OnboardedState } from '../records'
+import type { Activity, Day, Distance, OnboardedState } from '../records'
+
+/** The distance of the race on a day: a tune-up, the goal, or the goal before. */
+export function distanceRacedOn({ goal, progress, sessions }: OnboardedState, day: Day): Distance | null {
+  const tuneUp = sessions.find(({ date, raceDistance }) => date === day && raceDistance)
+  if (tuneUp?.raceDistance) return tuneUp.raceDistance
+  return goal.raceDate === day
+    ? goal.distance
+    : progress.lastRace?.date === day
+      ? progress.lastRace.distance
+      : null
+}
 
 /** A watch records a triathlon as three activities, of which only the run finishes the race's session. */
-export function isRaceLeg({ goal, progress }: OnboardedState, { date, sport }: Activity): boolean {
-  const race = goal.raceDate === date ? goal : progress.lastRace?.date === date ? progress.lastRace : null
-  return race !== null && isTriathlon(race.distance) && ['swim', 'bike', 'run'].includes(sport)
+export function isRaceLeg(state: OnboardedState, { date, sport }: Activity): boolean {
+  const distance = distanceRacedOn(state, date)
+  return distance !== null && isTriathlon(distance) && ['swim', 'bike', 'run'].includes(sport)
 }
 
 /** From the start of the swim to the end of this run, transitions included. Null unless all three legs are on record. */

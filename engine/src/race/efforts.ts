@@ -63,13 +63,17 @@ function withThreshold(state: OnboardedState, thresholdPaceSecPerKm: number | nu
   return { ...state, profile: { ...state.profile, thresholdPaceSecPerKm } }
 }
 
+export function checkResult(result: Performance): void {
+  const problem = impossibleResult(result)
+  if (problem) throw new Refusal(problem, 'invalid', 'timeSec')
+}
+
 /**
  * Adds a result, or replaces the one with its id. A threshold pace that the athlete typed stays until the newest
  * result changes, and that result remembers it.
  */
 export function putResult(state: OnboardedState, result: Effort): OnboardedState {
-  const problem = impossibleResult(result)
-  if (problem) throw new Refusal(problem, 'invalid', 'timeSec')
+  checkResult(result)
   const known = resultsOf(state.efforts)
   const old = known.find(({ id }) => id === result.id)
   const put = { ...old, ...result }

@@ -5,7 +5,7 @@ import { formatPace, formatTime, spellTime, unitMetres, unmistakableTime } from 
 import { PLAUSIBLE_SECONDS, RUN_METRES } from './distances'
 import { splitTriathlon } from './legs'
 import { readLegTime } from './readLegTime'
-import { readRaceTime, readResultTime, writeTime } from './readTime'
+import { paceAlsoMeant, readRaceTime, readResultTime, writeTime } from './readTime'
 import { triathlete } from './testing'
 
 const seeded = { seed: 4, numRuns: 1000 }
@@ -191,4 +191,14 @@ describe('round trips', () => {
       { ...seeded, numRuns: 5000 },
     )
   })
+})
+
+test.each([
+  ['5:20', 'marathon', 'metric', '5:20/km'],
+  ['5:20', 'marathon', 'imperial', null],
+  ['3:45', 'marathon', 'metric', null],
+  ['5:20:00', 'marathon', 'metric', null],
+  ['5:20', 'half_ironman', 'metric', null],
+])('“%s” for a %s in %s units also offers the pace %s to a 4-hour runner', (text, distance, units, pace) => {
+  expect(paceAlsoMeant(text, distance, units, 14_400)).toBe(pace)
 })

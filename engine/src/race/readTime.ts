@@ -105,3 +105,18 @@ export function writeTime(sec: number, read: (text: string) => TimeReading): str
   const reading = read(formatTime(sec))
   return reading.ok && reading.sec === sec ? formatTime(sec) : unmistakableTime(sec)
 }
+
+/** A pace that makes a time this near the forecast may be what was meant. */
+const NEAR_THE_FORECAST = 0.2
+
+/** "5:20" is a fair marathon time, and a fair marathon pace. This gives the pace where it suits the athlete too. */
+export function paceAlsoMeant(
+  text: string,
+  distance: Distance,
+  units: Units,
+  forecastSec: number,
+): string | null {
+  const pace = readRaceTime(text, distance, units).ok ? paceOffered(text, units) : null
+  const reading = pace ? readRaceTime(pace, distance, units) : null
+  return reading?.ok && Math.abs(reading.sec / forecastSec - 1) <= NEAR_THE_FORECAST ? pace : null
+}

@@ -33,6 +33,8 @@ export const activitySchema = z.object({
   enteredAt: instantSchema.optional(),
   /** It counts as training, and says nothing of fitness: the athlete left it out of the forecast. */
   isLeftOut: z.boolean().optional(),
+  /** A race's finish time as the athlete gave it, which outranks a watch's. */
+  finishSec: z.number().optional(),
   /** Where saving it moved the forecast by over 3%. */
   forecastMove: z.object({ fromSec: z.number(), toSec: z.number() }).optional(),
   /** Faster than a world best, or over 48 hours. It feeds neither forecast nor load. */

@@ -4,6 +4,7 @@ import { Refusal } from '../records'
 import type { Activity, CorrectedField, Correction, Day, OnboardedState, Payload } from '../records'
 import { isSuperseded, requireOnboarded, stamp } from './context'
 import type { Handler, WriteContext } from './context'
+import { isWholeRace } from './finishes'
 import { findSession } from './findSession'
 import { afterRecording, forgetActivity, recordActivities } from './recording'
 import { stampKey } from './stamps'
@@ -24,7 +25,15 @@ const shifted = (instant: string, days: number): string =>
 /** An activity as the athlete typed it, which finishes no session yet. */
 export function typedActivity(
   { user }: OnboardedState,
-  { sport, date, durationMin, durationSec, distanceM, avgHr, rpe }: Payload<'activityLogged'>,
+  {
+    sport,
+    date,
+    durationMin,
+    durationSec,
+    distanceM,
+    avgHr,
+    rpe,
+  }: Omit<Payload<'activityLogged'>, 'rpe'> & Pick<Activity, 'rpe'>,
   context: WriteContext,
 ): Activity {
   const figures = { sport, durationSec: durationSec ?? durationMin * 60, distanceM: distanceM ?? null }
@@ -129,6 +138,9 @@ export const activityCorrected: Handler<'activityCorrected'> = (unchecked, paylo
     FIELDS.filter((field) => !isSuperseded(before, keyOf(field), context)),
   )
   const activity = corrected(old, changes)
+  // A new time for a whole race is its new finish, and a finish goes to no other session.
+  if (old.finishSec && isWholeRace(before, old)) activity.finishSec = activity.durationSec
+  if (activity.matchedSessionId !== old.matchedSessionId) delete activity.finishSec
   const [sessionId, hasNewDate] = [activity.matchedSessionId, activity.date !== old.date]
   const hasNewSession = sessionId !== old.matchedSessionId
   if (hasNewDate) checkDate(activity.date, context)

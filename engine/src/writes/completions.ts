@@ -1,6 +1,6 @@
 import { formatDay } from '../calendar'
 import { templateOf } from '../library'
-import { putResult } from '../race'
+import { checkResult, putResult } from '../race'
 import {
   activitiesOf,
   activityOf,
@@ -32,7 +32,10 @@ function entryOf(
   const date = session.date < context.day ? session.date : context.day
   const finish = session.isRace ? payload.test?.run : undefined
   const figures = finish && { durationSec: finish.timeSec, distanceM: finish.distanceM }
-  return typedActivity(state, { ...payload, ...figures, sport: session.sport, date }, context)
+  const entry = typedActivity(state, { ...payload, ...figures, sport: session.sport, date }, context)
+  const finishSec =
+    finish?.timeSec ?? (session.isRace && !payload.distanceM ? payload.durationSec : undefined)
+  return finishSec ? { ...entry, finishSec } : entry
 }
 
 /** The activities that a completion stands for, the main one first. A watch's figures stay, and gain the effort. */
@@ -50,7 +53,13 @@ function activitiesFor(
     main.source === 'import'
       ? { ...main, rpe: entry.rpe, distanceM: main.distanceM ?? (others.length > 0 ? null : entry.distanceM) }
       : { ...entry, id, start, date, avgHr, isLeftOut, distanceM: entry.distanceM ?? main.distanceM }
-  return [{ ...completed, ...match }, ...others.map((part) => ({ ...part, ...match }))]
+  // The same race given again in minutes is no correction of its finish.
+  const stands = main.source === 'import' || Math.abs(entry.durationSec - main.durationSec) < 60
+  const finishSec = entry.finishSec ?? (stands ? main.finishSec : undefined)
+  return [
+    { ...completed, ...match, ...(finishSec && { finishSec }) },
+    ...others.map((part) => ({ ...part, ...match })),
+  ]
 }
 
 function withRunResult(
@@ -120,12 +129,11 @@ function completed(current: OnboardedState, payload: Done, context: WriteContext
       payload,
       context,
     )
+    if (payload.test?.run) checkResult(payload.test.run)
     const activities = activitiesFor(state, entry, session)
     const recorded = recordActivities(putRecords(state, 'sessions', session), ...activities)
     const measured = withMeasured(recorded, session.id, payload.test ?? {}, context)
-    const tested = withRunResult(measured, activities[0], payload, isRace ? 'entered' : 'test')
-    // A race is analysed against its result.
-    return isRace ? recordActivities(tested, activities[0]) : tested
+    return isRace ? measured : withRunResult(measured, activities[0], payload, 'test')
   })
 }
 
@@ -156,7 +164,13 @@ function withoutCompletion(state: OnboardedState, session: PlannedSession, today
     (next, activity) =>
       activity.source === 'manual'
         ? forgetActivity(next, activity)
-        : recordActivities(next, { ...activity, rpe: null, matchedSessionId: null, isMatchChosen: true }),
+        : recordActivities(next, {
+            ...activity,
+            rpe: null,
+            finishSec: undefined,
+            matchedSessionId: null,
+            isMatchChosen: true,
+          }),
     state,
   )
   return afterRecording(state, open, today)

@@ -31,10 +31,10 @@ function importOne(state: OnboardedState, incoming: Activity, now: Instant): Onb
   }
   const entry = entryFor(state, incoming, now)
   if (!entry) return recordActivities(state, incoming)
-  const { id, rpe, matchedSessionId, isLeftOut, distanceM, avgHr } = entry
+  const { id, rpe, matchedSessionId, isLeftOut, finishSec, distanceM, avgHr } = entry
   return recordActivities(state, {
     ...incoming,
-    ...{ id, rpe, matchedSessionId, isLeftOut, isMatchChosen: true, isSportUnknown: undefined },
+    ...{ id, rpe, matchedSessionId, isLeftOut, finishSec, isMatchChosen: true, isSportUnknown: undefined },
     // A typed distance is the whole workout's, and the recording may be one part of it.
     distanceM: incoming.distanceM ?? (incoming.durationSec > 0.7 * entry.durationSec ? distanceM : null),
     avgHr: incoming.avgHr ?? avgHr,

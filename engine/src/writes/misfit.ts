@@ -1,3 +1,4 @@
+import { isRaceLength } from '../athlete'
 import { daysBetween } from '../calendar'
 import { templateOf } from '../library'
 import { RUN_METRES, TRIATHLONS } from '../race'
@@ -17,8 +18,6 @@ const OFF_ITS_DAY = {
   race: { within: 0.2, handicap: 0.2 },
 }
 
-/** A GPS track of a race is seldom short, and often a little long. */
-const RACE_LENGTH = { least: 0.93, most: 1.12 }
 /** Anything longer on race day was no warm-up, so it is a race that was given up. */
 const LONGEST_WARM_UP_SEC = 45 * 60
 const RUN_SHARE_OF_TRIATHLON = 1 / 3
@@ -69,7 +68,7 @@ function raceMisfit(state: OnboardedState, race: PlannedSession, workout: Activi
   const expectedSec = race.durationMin * 60 * (isLeg ? RUN_SHARE_OF_TRIATHLON : 1)
   const metres = isTriathlon(distance) ? TRIATHLONS[distance].metres.run : RUN_METRES[distance]
   const share = sport === 'run' && distanceM ? distanceM / metres : null
-  const isItsDistance = share !== null && share >= RACE_LENGTH.least && share <= RACE_LENGTH.most
+  const isItsDistance = share !== null && isRaceLength(share * metres, metres)
   // A file without a UTC offset puts a race abroad on the day before or after.
   if (date !== race.date) return isItsDistance ? offItsDay('race', apart(durationSec, expectedSec)) : null
   if (isItsDistance) return Math.log(durationSec / share / expectedSec) - 1

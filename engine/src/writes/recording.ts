@@ -5,6 +5,7 @@ import { dropEffort, isImpossible } from '../race'
 import { activityOf, dropRecords, isTuneUp, putRecords } from '../records'
 import type { Activity, Day, OnboardedState, PlannedSession } from '../records'
 import { sessionSteps } from '../workout'
+import { withFinish } from './finishes'
 import { rematched } from './matching'
 import { withoutMeasured } from './thresholds'
 
@@ -31,6 +32,7 @@ function withSessionsAndAnalyses(state: OnboardedState, touched: Activity[]): On
     next = activityOf(state, session)
       ? putRecords(next, 'sessions', { ...session, status: 'done', steps: sessionSteps(state, session) })
       : reopen(next, session)
+    if (session.isRace) next = withFinish(next, session)
   }
   const affected = next.activities.filter(
     (activity) => touched.includes(activity) || sessionIds.has(activity.matchedSessionId ?? ''),

@@ -56,13 +56,13 @@ test('a correction made before a removal does not bring the result back', () => 
   expect(athlete.state.forecast.predictedSec).toBe(1500)
 })
 
-test('a recorded run is removed with its activity, or here once that has left the state', () => {
+test.each([0, 60])('removing a recorded run of %i days ago leaves it out of the forecast', (days) => {
   const athlete = fiveKRunner()
   const resultId = recordRun(athlete, 5000, 1000)
-  expect(() => athlete.write('resultRemoved', { resultId })).toThrow(/activities/)
-  athlete.goTo(addDays(MONDAY, 60))
+  athlete.goTo(addDays(MONDAY, days))
   athlete.write('resultRemoved', { resultId })
   expect(athlete.state.forecast.predictedSec).toBe(1500)
+  expect(athlete.state.activities.map(({ isLeftOut }) => isLeftOut)).toEqual(days ? [] : [true])
 })
 
 test('the result from setup is dated that day, so a slower one from before it stays behind until that date is changed', () => {
