@@ -65,6 +65,11 @@ describe.each(Object.entries(FORMATS))('%s', (_, fileOf) => {
     expect((await read(fileOf({ parts, every: 1 }))).distanceM).toEqual(near(distanceM))
   })
 
+  it('tells a slow ride after a brisk run by its low heart rate', async () => {
+    const { distanceM } = await read(fileOf({ parts: [at(40, 285), drive(15, 20)], every: 5 }))
+    expect(distanceM).toEqual(near(8421))
+  })
+
   it('leaves a run that is impossible from start to finish as it is, to be flagged', async () => {
     expect(await read(fileOf({ seconds: 1200, metres: 10_000, every: 5 }))).toMatchObject({
       distanceM: 10_000,

@@ -9,14 +9,12 @@ interface Speeds {
   burst: number
   /** Beyond anyone for minutes. */
   held: number
-  /** From here on, a held speed far over the workout's usual one needs a raised heart rate to be believed. */
+  /** From here on, a held speed is judged against the workout's usual speed and heart rate. */
   doubted: number
 }
 
 const RUNNING: Speeds = { burst: 10, held: 7.2, doubted: 5 }
 const ANY_SPORT: Speeds = { burst: 35, held: 25, doubted: 25 }
-const FAR_OVER_USUAL = 1.8
-const RAISED_BEATS = 5
 const HELD_SEC = 180
 
 const STANDING = { speed: 0.4, sec: 300, jitter: 1 }
@@ -66,18 +64,25 @@ function inWindows(
   return found
 }
 
+/** How many times their usual speed an athlete is believed to hold, by how far their heart rate rose. */
+function believedAt(beatsOverUsual: number): number {
+  if (beatsOverUsual >= 5) return Infinity
+  return beatsOverUsual <= -10 ? 1.3 : 1.8
+}
+
 function tooFastIn(steps: Step[], usual: Usual, { burst, held, doubted }: Speeds): Set<Step> {
-  const limit = Math.min(held, Math.max(doubted, FAR_OVER_USUAL * usual.speed))
-  const isEarned = (window: Step[]): boolean =>
-    (meanOf(window, ({ hr }) => hr) ?? 0) >= (usual.hr ?? Infinity) + RAISED_BEATS
+  const limitAt = (beats: number): number =>
+    Math.min(held, Math.max(doubted, believedAt(beats) * usual.speed))
+  const lowest = limitAt(-Infinity)
+  const beatsIn = (window: Step[]): number => (meanOf(window, ({ hr }) => hr) ?? NaN) - (usual.hr ?? NaN)
   const inDoubt = inWindows(
     steps,
     HELD_SEC,
-    (speed, window) => speed > held || (speed > limit && !isEarned(window())),
+    (speed, window) => speed > lowest && speed > limitAt(beatsIn(window())),
   )
   return new Set([
     ...steps.filter((step) => speedOf(step) > (step.isGap ? IN_A_TUNNEL.most * usual.speed : burst)),
-    ...inDoubt.filter((step) => speedOf(step) > limit),
+    ...inDoubt.filter((step) => speedOf(step) > lowest),
   ])
 }
 
