@@ -1,3 +1,4 @@
+export * from './edit'
 export * from './limits'
 export * from './shorthand'
 export * from './template'

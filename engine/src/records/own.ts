@@ -8,6 +8,7 @@ export const LONGEST_LABEL = 80
 export const LONGEST_NAME = 60
 export const MOST_NESTING = 3
 export const MOST_REPEATS = 100
+export const MOST_REPS = 500
 export const MOST_WRITTEN_STEPS = 80
 
 /** A session that the athlete wrote. It is a family of its own, with one level. */
@@ -31,7 +32,7 @@ const givenStepSchema = z
       .default(''),
     sec: wholeNumber('A step’s time', 1, 12 * 3600, 'seconds').optional(),
     m: wholeNumber('A step’s distance', 1, 300_000, 'metres').optional(),
-    reps: wholeNumber('A step’s repetitions', 1, 500).optional(),
+    reps: wholeNumber('A step’s repetitions', 1, MOST_REPS).optional(),
     goalPace: z.literal(true).optional(),
     byEffort: z.literal(true).optional(),
     percent: z.tuple([z.number().min(10).max(310), z.number().min(10).max(310)]).optional(),

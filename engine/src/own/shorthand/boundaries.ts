@@ -36,7 +36,8 @@ function wordsLeadAnother(clause: Clause, cursor: Cursor): boolean {
   const isEffort =
     isCounted(clause) || clause.words.some(({ intensity }) => !intensity?.use && (intensity?.zone ?? 0) > 2)
   const endsEffort = isEffort && words.every(({ use }) => use !== undefined && use !== 'preparation')
-  const [next, afterNext] = [terms[end], terms[end + 1]]
+  const next = terms[end]
+  const afterNext = terms[end + 1]
   if (endsEffort && words.some(({ use }) => use === 'break') && !hasUse(clause, 'break'))
     return words[0]!.use === 'break' || next?.type !== 'amount' || afterNext?.type !== 'intensity'
   if (next?.type !== 'amount' || !isEndurance(cursor.context.sport)) return false
@@ -50,7 +51,9 @@ function wordsLeadAnother(clause: Clause, cursor: Cursor): boolean {
 
 /** Whether the term at the cursor starts another clause. Words between two lengths go with the first, unless they plainly lead the second. */
 export function startsAnother(clause: Clause, cursor: Cursor): boolean {
-  const [term, next, afterNext] = cursor.terms.slice(cursor.at, cursor.at + 3) as [Term, Term?, Term?]
+  const term = cursor.terms[cursor.at]!
+  const next = cursor.terms[cursor.at + 1]
+  const afterNext = cursor.terms[cursor.at + 2]
   const leadsLength = term.type === 'lead' && next?.type === 'amount'
   if (!hasBody(clause)) {
     const saysEnough = isCounted(clause) || clause.isPart || (clause.isAboutAll && clause.words.length > 0)

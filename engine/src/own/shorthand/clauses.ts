@@ -28,6 +28,8 @@ export interface Clause extends Span {
   /** It may only name the session: "60 min turbo session", "Yasso 800s". */
   isTitle?: boolean
   isPlural?: boolean
+  /** It names a day or a meeting. */
+  isNews?: boolean
   /** The first half of "30 on, 30 off". */
   isOn?: boolean
   /** It says "all", and so speaks of every set before it. */

@@ -49,6 +49,7 @@ function take(clause: Clause, term: Term, cursor: Cursor): void {
     Object.assign(clause, { section: term.section, opensSection: !hasBody(clause) })
   else if (term.type === 'between') clause.between = term.between
   else if (term.type === 'all') clause.isAboutAll = true
+  else if (term.type === 'occasion') clause.isNews = true
   else if (term.type === 'title') clause.isTitle = true
   else if (term.type === 'plural') clause.isPlural = clause.isTitle = true
   else if (term.type === 'part') clause.isPart = next?.type !== 'count'

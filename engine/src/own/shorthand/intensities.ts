@@ -89,7 +89,7 @@ const RUN: Table = {
   ...ON_LAND,
   ...triathlon(2, 3, 4),
   'jog|jogs|jogging|jg|trot|shuffle|recovery run': feel(1, GENTLE),
-  'walk|walks|walking|brisk walk|fast walk|power walk': named(1, { ...BY_EFFORT, use: 'walk' }),
+  'walk|walks|walking': named(1, { ...BY_EFFORT, use: 'walk' }),
   'jog back|jog down|jog back down|jogback|jogdown|jog the downhill|jogging back|jogging down|jog to the bottom':
     manner({ ...BREAK, share: 1.5 }),
   'walk back|walk down|walk back down|walkback|walking back|walking down': manner({

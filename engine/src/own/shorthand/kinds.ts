@@ -61,7 +61,8 @@ export function kindsOf(items: Item[], isProgression: boolean, context: Context)
     for (const leaf of leaves[at]!) if (rankOf(leaf, all) >= Math.min(rank, RANK.preparation)) work.add(leaf)
     return true
   })
-  const [first, last] = [holdsWork.indexOf(true), holdsWork.lastIndexOf(true)]
+  const first = holdsWork.indexOf(true)
+  const last = holdsWork.lastIndexOf(true)
   const stages = items.map((item, at): Stage => {
     if (at < first) return 'warmup'
     const isLastBreak = at === last + 1 && ranks[at] === RANK.break && item.stage !== 'cooldown'

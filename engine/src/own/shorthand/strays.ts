@@ -7,17 +7,17 @@ const isLoneStep = (item: Item): item is Leaf =>
 
 /** A bare length that trails a set on its line, as the last of "8 x 100 on 1:45 1:30". */
 function trailsSet({ clause, size }: Leaf, before: Item[]): boolean {
-  const effort = leavesOf(before.slice(-1)).findLast((leaf) => !leaf.isBreak)
+  const effort = leavesOf(before).findLast((leaf) => !leaf.isBreak)
   if (!effort?.leadsSet || clause.lines > 0 || clause.words.some((word) => word.intensity)) return false
   const isOtherMeasure = clause.link === 'comma' && effort.size.measure !== size.measure
   return clause.link === 'none' || isOtherMeasure || clause.words.some((word) => word.isUnknown)
 }
 
 /** A length in a sentence about something else, as in "meet 10 minutes early". */
-function isProse({ clause: { words } }: Leaf, isAlone: boolean): boolean {
+function isProse({ clause: { words } }: Leaf, isInLadder: boolean): boolean {
   const unknown = words.filter((word) => word.isUnknown).length
   const known = words.filter((word) => word.intensity).length
-  return unknown > (intensityOf(words) ? 2 * known + 1 : isAlone ? 0 : 1)
+  return unknown > (intensityOf(words) ? 2 * known + 1 : isInLadder ? 1 : 0)
 }
 
 /** Refuses a length that would become a step only because nothing else claimed it. */
@@ -31,7 +31,7 @@ export function checkStrays(items: Item[]): void {
         leaf.clause,
         'could be an effort, a recovery or a target. Add a word such as “fast” or “jog”.',
       )
-    if (!leaf.clause.section && isProse(leaf, items.length === 1))
+    if (!leaf.clause.section && isProse(leaf, items.length > 1 && !items.some(isBlock)))
       throw new Unread(
         leaf.clause,
         'doesn’t read as a step. Give a length and how hard it is, as in 20 min easy.',

@@ -5,30 +5,49 @@ import type { Rule, Scan, Term, TermBody } from './grammar'
 import type { Token } from './tokens'
 
 interface Atom {
-  names: Set<string>
+  tags: Set<string>
+  words: Set<string>
   isOptional: boolean
 }
 interface Compiled {
   atoms: Atom[]
   read: Rule[1]
-  order: number
 }
 
-/** The rules, by each tag or word that they can start with. */
-const byStart = new Map<string, Compiled[]>()
-RULES.forEach(([pattern, read], order) => {
-  const atoms = pattern.split(' ').map((atom) => ({
-    names: new Set(atom.replace(/\?$/, '').replaceAll('_', ' ').split('|')),
-    isOptional: atom.endsWith('?'),
-  }))
-  const starts = atoms.slice(0, atoms.findIndex(({ isOptional }) => !isOptional) + 1)
-  for (const name of new Set(starts.flatMap(({ names }) => [...names])))
-    byStart.set(name, [...(byStart.get(name) ?? []), { atoms, read, order }])
-})
+function atomOf(written: string): Atom {
+  const names = written.replace(/\?$/, '').split('|')
+  const words = names
+    .filter((name) => name.startsWith("'"))
+    .map((name) => name.slice(1, -1).replaceAll('_', ' '))
+  return { tags: new Set(names), words: new Set(words), isOptional: written.endsWith('?') }
+}
 
-function rulesFor({ tag, text }: Token): Compiled[] {
-  const [ofTag = [], ofWord] = [byStart.get(tag), byStart.get(`'${text}'`)]
-  return ofWord ? [...ofTag, ...ofWord].sort((a, b) => a.order - b.order) : ofTag
+const COMPILED: Compiled[] = RULES.map(([pattern, read]) => ({ atoms: pattern.split(' ').map(atomOf), read }))
+const QUOTED_WORDS = new Set(COMPILED.flatMap(({ atoms }) => atoms.flatMap(({ words }) => [...words])))
+
+const takes = (atom: Atom, token: Token | undefined): boolean =>
+  token !== undefined && (atom.tags.has(token.tag) || atom.words.has(token.text))
+
+/** Whether a rule can start with these tokens, whatever follows them. */
+function canStart(atoms: Atom[], tokens: (Token | undefined)[], at = 0, taken = 0): boolean {
+  const atom = atoms[at]
+  if (!atom || taken === tokens.length) return true
+  return takes(atom, tokens[taken])
+    ? canStart(atoms, tokens, at + 1, taken + 1)
+    : atom.isOptional && canStart(atoms, tokens, at + 1, taken)
+}
+
+const classOf = (token: Token | undefined): string =>
+  !token ? '' : QUOTED_WORDS.has(token.text) ? `${token.tag} ${token.text}` : token.tag
+const rulesByStart = new Map<string, Compiled[]>()
+
+/** Most rules start with a number, so the second token is what narrows them down. */
+function rulesFor(first: Token, second: Token | undefined): Compiled[] {
+  const key = `${classOf(first)}|${classOf(second)}`
+  let found = rulesByStart.get(key)
+  if (!found)
+    rulesByStart.set(key, (found = COMPILED.filter(({ atoms }) => canStart(atoms, [first, second]))))
+  return found
 }
 
 /** The tokens that a rule takes at `start`, with a gap for each optional one that is missing. */
@@ -36,9 +55,8 @@ function match(atoms: Atom[], tokens: Token[], start: number): { found: Token[];
   const found: Token[] = []
   let end = start
   for (let at = 0; at < atoms.length; at++) {
-    const [{ names, isOptional }, token] = [atoms[at]!, tokens[end]]
-    if (token && (names.has(token.tag) || names.has(`'${token.text}'`))) found[at] = tokens[end++]!
-    else if (!isOptional) return null
+    if (takes(atoms[at]!, tokens[end])) found[at] = tokens[end++]!
+    else if (!atoms[at]!.isOptional) return null
   }
   return { found, end }
 }
@@ -46,15 +64,16 @@ function match(atoms: Atom[], tokens: Token[], start: number): { found: Token[];
 /** Reads tokens from left to right, by the first rule of the grammar that fits. */
 export function termsOf(tokens: Token[], context: Context): Term[] {
   const terms: Term[] = []
-  let [hasAmount, hasSet] = [false, false]
+  let hasAmount = false
+  let hasSet = false
   const add = (body: TermBody, span: Span): void => {
-    terms.push({ ...span, ...body })
+    terms.push(Object.assign({ from: span.from, to: span.to }, body))
     if (body.type === 'count') hasSet = true
     if (body.type === 'amount' || body.type === 'link') hasAmount = body.type === 'amount'
   }
   for (let at = 0; at < tokens.length;) {
     const start = at
-    for (const { atoms, read } of rulesFor(tokens[at]!)) {
+    for (const { atoms, read } of rulesFor(tokens[at]!, tokens[at + 1])) {
       const matched = match(atoms, tokens, at)
       if (!matched) continue
       const span = across(tokens[at]!, tokens[matched.end - 1]!)

@@ -28,7 +28,7 @@ function plain(text: string): string {
   return simple
     .replace(/[\uff01-\uff5e\u2082]/g, (wide) => wide.normalize('NFKC'))
     .replace(/[A-Z]+/g, (capitals) => capitals.toLowerCase())
-    .replace(/(\d ?)\*(?= ?[\d(])/g, '$1x')
+    .replace(/([\da-z)\]'"] ?)\*(?= ?[\d([])/g, '$1x')
     .replace(/''/g, '" ')
 }
 
@@ -105,15 +105,17 @@ function withMeanings(raw: Token[], { meanings, beginnings }: Vocabulary, sport:
   for (let at = 0; at < raw.length; at++) {
     const first = raw[at]!
     const isWatts = sport === 'bike' && first.text === 'w' && first.isGlued
-    let [phrase, text, last] = [first.text, first.text, at]
+    let phrase = first.text
+    let text = first.text
+    let last = at
     for (let end = at + 1; !isWatts && end < raw.length && beginnings.has(phrase); end++) {
       phrase += ` ${raw[end]!.text}`
-      // "w/ up to" is no warm-up, and the 2 of "LT 2 min" is no part of a name.
+      // The 2 of "LT 2 min" is no part of a name.
       const isCut = raw[end]!.tag === 'num' && !raw[end]!.isGlued && first.text !== 'group'
       if (meanings.has(phrase) && !isCut) [text, last] = [phrase, end]
     }
     const meaning = meanings.get(text)
-    tokens.push(meaning ? { ...first, ...meaning, text, to: raw[last]!.to } : first)
+    tokens.push(meaning ? Object.assign(first, meaning, { text, to: raw[last]!.to }) : first)
     at = last
   }
   return tokens
@@ -125,7 +127,9 @@ const isFigure = (token?: Token): token is Token => token?.tag === 'num' || toke
 function withRanges(tokens: Token[]): Token[] {
   const joined: Token[] = []
   for (let at = 0; at < tokens.length; at++) {
-    const [low, link, high] = [tokens[at]!, tokens[at + 1], tokens[at + 2]]
+    const low = tokens[at]!
+    const link = tokens[at + 1]
+    const high = tokens[at + 2]
     const isPair = isFigure(low) && high?.tag === low.tag && (link?.tag === 'dash' || link?.text === 'to')
     const isLadder =
       isPair &&

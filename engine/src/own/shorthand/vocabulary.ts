@@ -70,7 +70,7 @@ const WORDS: Record<string, string> = {
     'wu|w / u|w up|w / up|wup|warm up|warmup|warming up|warm|to warm up|pre set|preset|pre main|prep set|activation|build set|drill set',
   main: 'main|main set|mainset|main session|main sets|main part',
   cooldown:
-    'cd|c / d|wd|w / d|cool down|cooldown|cool|cool off|warm down|warmdown|swim down|swimdown|to cool down|to warm down|cooling down|loosen down',
+    'cd|c / d|wd|w / d|cool down|cooldown|cool|cool off|w / down|w down|w / dn|s / d|c / down|warm dn|cool dn|warm down|warmdown|swim down|swimdown|to cool down|to warm down|cooling down|loosen down',
   bothEnds:
     'either side|each end|either end|before and after|wu / cd|wu + cd|wu and cd|warm up and cool down|warm up / cool down|warmup / cooldown|warmup and cooldown|warm up and down',
   betweenSets:

@@ -26,7 +26,10 @@ const STRUCTURE_RULES: Rule[] = [
   ],
   ["'w'", () => link('with')],
   ['comma|slash|stop|plus|then|with|including|as', ([word]) => link(word!.tag as Link)],
-  ['open|close|title|all', ([word]) => ({ type: word!.tag as 'open' | 'close' | 'title' | 'all' })],
+  [
+    'open|close|title|all|occasion',
+    ([word]) => ({ type: word!.tag as 'open' | 'close' | 'title' | 'all' | 'occasion' }),
+  ],
   ['part', (_, { context }) => (isEndurance(context.sport) ? { type: 'part' } : NOTE)],
   ['warmup|main|cooldown|bothEnds', ([word]) => ({ type: 'section', section: word!.tag as Section })],
   [
@@ -74,7 +77,15 @@ const STRUCTURE_RULES: Rule[] = [
       return []
     },
   ],
-  ['filler|occasion|sets|reps', () => []],
+  // "Pace: 5k"
+  [
+    'pace colon?',
+    (_, { ahead, hasAmount }) =>
+      !hasAmount && FIGURES.includes(ahead()?.tag ?? '') && ahead(1)?.tag !== 'x'
+        ? { type: 'lead', lead: 'at' }
+        : null,
+  ],
+  ['filler|sets|reps', () => []],
 ]
 
 /** The first rule that fits wins. A token that fits none is a remark. */

@@ -1,11 +1,17 @@
+import type { Sport } from '../../../records'
 import { METRES_PER_MILE, unitMetres } from '../../../units'
 import { poolMetres } from '../../../workout'
 import { Unread } from '../context'
 import { ofRace, ofSwimOffset, ofTarget } from '../figures'
 import { EXACTNESS } from '../intensities'
+import type { Intensity } from '../intensities'
 import type { Token } from '../tokens'
 import { asTerm, bandOf, isLead, isRestful, rules } from './term'
 import type { Scan, TermBody } from './term'
+
+/** In a pool, more than this is the rest at the wall. */
+const LONGEST_OFFSET_SEC: Record<Sport, number> = { run: 20, swim: 14, bike: 0, strength: 0, mobility: 0 }
+const SHIFTED: Intensity = { exactness: EXACTNESS.feel, byEffort: true, isRelative: true }
 
 function pace(time: Token, metres: number, { context, span }: Scan): TermBody {
   const isSwim = context.sport === 'swim'
@@ -58,22 +64,19 @@ function racePace(
   return asTerm({ exactness: EXACTNESS.name, zone: isShort ? 5 : 4 })
 }
 
-/** "CSS + 5" or "MP - 10s". A runner's offset has no unit of length to rely on, so that step goes by effort. */
-function offset([name, sign, sec]: Token[], scan: Scan): TermBody | null {
-  const { intensity } = name!
-  const isPace =
-    intensity!.exactness === EXACTNESS.name && intensity!.use === undefined && !intensity!.byEffort
-  const next = scan.ahead()
-  const isOther = isRestful(next) || next?.tag === 'x' || next?.tag === 'unit' || next?.tag === 'percent'
-  if (!isPace || isOther || sec!.value! > 30 || (sign!.tag === 'plus' && sign!.text !== '+')) return null
-  // More than a zone or two slower is the rest at the wall.
-  if (scan.context.sport === 'swim')
-    return sec!.value! > 14 ? null : asTerm(ofSwimOffset((sign!.text === '+' ? 1 : -1) * sec!.value!))
-  return asTerm({
-    ...(intensity!.raceM ? ofRace(intensity!.raceM, scan.context) : intensity!),
-    goalPace: undefined,
-    byEffort: true,
-  })
+/** After a named pace: "CSS + 5", "MP - 10s". A runner's has no unit of length to rely on, so that step goes by effort. */
+function offset([sign, sec]: Token[], { before, ahead, context }: Scan): TermBody | null {
+  const named = before?.type === 'intensity' ? before.intensity : undefined
+  if (named?.exactness !== EXACTNESS.name || named.use || named.byEffort) return null
+  if (
+    isRestful(ahead()) ||
+    ['x', 'unit', 'percent'].includes(ahead()?.tag ?? '') ||
+    sec!.value! > LONGEST_OFFSET_SEC[context.sport]
+  )
+    return null
+  return asTerm(
+    context.sport === 'swim' ? ofSwimOffset(sign!.text === '+' ? sec!.value! : -sec!.value!) : SHIFTED,
+  )
 }
 
 const PACE = "pace|'effort'|'race_pace'|'race_effort'|'rp'|'goal_pace'"
@@ -107,14 +110,8 @@ export const PACE_RULES = rules([
       )
     },
   ],
-  [
-    "intensity pace? plus|dash num 's'|'sec'|'secs'? slash|per num|unit unit?",
-    ([name, , ...rest], scan) => offset([name!, ...rest], scan),
-  ],
-  [
-    "intensity pace? plus|dash num 's'|'sec'|'secs'|'seconds'?",
-    ([name, , ...rest], scan) => offset([name!, ...rest], scan),
-  ],
+  ["'+'|dash num 's'|'sec'|'secs'? slash|per num|unit unit?", offset],
+  ["'+'|dash num 's'|'sec'|'secs'|'seconds'?", offset],
   [
     `num unit? dash|slash|'to' num unit ${PACE}?`,
     ([low, lowUnit, , count, unit, word], scan) =>

@@ -22,6 +22,7 @@ export const REMARK_RULES = rules([
   ],
   ['numbered every? num slash num', ([, , , , last]) => (last!.value! < 10 ? NOTE : null)],
   ["numbered every|of|at|colon? num figure|'s'?", (_, { ahead }) => (isMeasured(ahead()) ? null : NOTE)],
+  ["'one'", (_, { ahead }) => (isMeasured(ahead()) ? null : [])],
   ['every num figure', () => NOTE],
   [
     "'by'|per|'each'|every '25'|'50'|'100' 's'|'m'?",

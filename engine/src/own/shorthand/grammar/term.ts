@@ -39,7 +39,7 @@ export type TermBody =
   | { type: 'link'; link: Link; indent?: number }
   | { type: 'lead'; lead: Lead }
   | { type: 'note'; isKnown: boolean }
-  | { type: 'open' | 'close' | 'title' | 'plural' | 'part' | 'all' }
+  | { type: 'open' | 'close' | 'title' | 'plural' | 'part' | 'all' | 'occasion' }
 export type Term = TermBody & Span
 
 /** What a rule can see around its tokens. */

@@ -30,9 +30,9 @@ export function lastEfforts(items: Item[], about?: Clause): Leaf[] {
 export function afterEach(items: Item[], efforts: Leaf[], make: (effort: Leaf) => Leaf): void {
   for (let at = items.length - 1; at >= 0; at--) {
     const item = items[at]!
-    if (isBlock(item)) afterEach(item.items, efforts, make)
-    else if (efforts.includes(item) && !isRestful(items[at + 1]))
-      items.splice(at + 1, 0, { ...make(item), stage: item.stage })
+    if (isBlock(item) && !item.isOneEffort) afterEach(item.items, efforts, make)
+    else if (efforts.includes(leavesOf([item])[0]!) && !isRestful(items[at + 1]))
+      items.splice(at + 1, 0, { ...make(leavesOf([item])[0]!), stage: item.stage })
   }
 }
 
@@ -52,7 +52,7 @@ function betweenSets(items: Item[], rest: Leaf): void {
 /** The innermost repeat at the end that has no break yet. */
 function lackingBreak(items: Item[]): Item[] | undefined {
   const last = items.at(-1)
-  if (!last || !isBlock(last)) return undefined
+  if (!last || !isBlock(last) || last.isOneEffort) return undefined
   return lackingBreak(last.items) ?? (endsInBreak(last.items) ? undefined : last.items)
 }
 

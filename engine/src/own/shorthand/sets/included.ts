@@ -69,7 +69,8 @@ export function readIncluded(level: Level, whole: Leaf, reading: Reading): void 
 
 /** "last 3 km at MP" is the end of a long step, and a remark on a repetition. False where it is a step like any other. */
 export function readPart({ clauses, at, items, count }: Level, { habits, context }: Reading): boolean {
-  const [clause, host] = [clauses[at]!, items.at(-1)]
+  const clause = clauses[at]!
+  const host = items.at(-1)
   if (!host) return !clause.amount
   if (isBlock(host) && isEasy(clause) && (clause.amount?.scale ?? 1) >= 60) return false
   if (

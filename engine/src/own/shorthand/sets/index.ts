@@ -37,10 +37,12 @@ function readBrackets(level: Level, reading: Reading): void {
 
 /** Words with no length: a heading, a break such as "walk back", or more about the efforts before them. */
 function readWords({ clauses, at, items }: Level): void {
-  const [clause, next] = [clauses[at]!, clauses[at + 1]]
+  const clause = clauses[at]!
+  const next = clauses[at + 1]
   const share = clause.words.find(({ intensity }) => intensity?.share)?.intensity?.share
   if (share) return addSharedBreak(items, clause, share)
-  const isHeading = next !== undefined && (next.link === 'colon' || clause.lines > 0)
+  const isHeading =
+    next !== undefined && (next.link === 'colon' || (clause.lines > 0 && !isBreak(next) && !next.section))
   const isRestful = isBreak(clause) || (isEasy(clause) && clause.link !== 'none' && !clause.isAboutAll)
   if (isRestful && leavesOf(items).at(-1)?.isBreak) return
   if (clause.section || isHeading || clause.link === 'then') return
@@ -51,7 +53,8 @@ function readWords({ clauses, at, items }: Level): void {
 
 /** "60 min turbo session" on top of the sets themselves. */
 function isTitle({ clauses, at, items }: Level): boolean {
-  const [clause, next] = [clauses[at]!, clauses[at + 1]]
+  const clause = clauses[at]!
+  const next = clauses[at + 1]
   if (!clause.isTitle || !clause.amount || !next || items.length > 0 || clause.countsAfter.length > 0)
     return false
   const standsApart = next.lines > 0 || next.link === 'colon' || isCounted(next)

@@ -28,6 +28,8 @@ export interface Leaf extends Placed {
 export interface Block extends Placed {
   count: number
   items: Item[]
+  /** Its rounds make up one effort, as in an over-under block, and take no break between them. */
+  isOneEffort?: boolean
 }
 export type Item = Leaf | Block
 

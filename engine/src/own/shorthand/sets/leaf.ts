@@ -24,7 +24,9 @@ const goesOn = (clause?: Clause): boolean =>
 function sharedUnit({ clauses, at }: Level): Amount | undefined {
   let end = at
   while (!clauses[end]!.amount!.unit && isPlain(clauses[end]!) && goesOn(clauses[end + 1])) end++
-  const [before, clause, last] = [clauses[at - 1], clauses[at]!, clauses[end]!]
+  const before = clauses[at - 1]
+  const clause = clauses[at]!
+  const last = clauses[end]!
   if (last.amount!.unit && !isBreak(last) && (last.link === 'slash' || !isEasy(last))) return last.amount
   if (clause.link === 'slash' && before && isTime(before)) return PAIRED
   const opensPair = end === at + 1 && last.link === 'slash'
@@ -34,7 +36,9 @@ function sharedUnit({ clauses, at }: Level): Amount | undefined {
 
 /** "30/30", "3 min hard/2 min": the second of exactly two times around a slash. */
 function closesOnOff({ clauses, at }: Level, effort: Leaf): boolean {
-  const [before, clause, next] = [clauses[at - 1], clauses[at]!, clauses[at + 1]]
+  const before = clauses[at - 1]
+  const clause = clauses[at]!
+  const next = clauses[at + 1]
   const isTwo =
     clause.link === 'slash' && before?.link !== 'slash' && !(next?.link === 'slash' && next.amount)
   return (
@@ -44,13 +48,15 @@ function closesOnOff({ clauses, at }: Level, effort: Leaf): boolean {
 
 /** A length with no word of its own is the break where it follows an effort: "w/ 90s", "(2 min)", "6 x 800, 90s". */
 function isBareBreak(level: Level, { sport }: Context): boolean {
-  const [clause, last] = [level.clauses[level.at]!, level.items.at(-1)]
+  const clause = level.clauses[level.at]!
+  const last = level.items.at(-1)
   if (!last || !isEndurance(sport) || clause.lines > 0) return false
   const effort = leavesOf([last]).at(-1)!
   if (effort.isBreak || effort.stage === 'warmup') return false
   if (!isBlock(last) && closesOnOff(level, effort)) return true
   if (!isPlain(clause) || clause.countsAfter.length > 0) return false
   if ((level.isAside && level.at === 0) || clause.link === 'with') return true
+  if (clause.words.filter((word) => word.isUnknown).length > 1) return false
   const { value, scale, unit } = clause.amount!
   if (
     isTime(clause) &&
@@ -64,7 +70,8 @@ function isBareBreak(level: Level, { sport }: Context): boolean {
 
 /** The "200 jog" or "2 easy" after an effort is measured like a break, except among miles or kilometres. */
 function isBareRecovery(level: Level, { context, habits }: Reading): boolean {
-  const [clause, last] = [level.clauses[level.at]!, level.items.at(-1)]
+  const clause = level.clauses[level.at]!
+  const last = level.items.at(-1)
   const followsEffort =
     last !== undefined && (level.count > 1 || isBlock(last)) && !clause.section && clause.lines === 0
   const { value, unit } = clause.amount!

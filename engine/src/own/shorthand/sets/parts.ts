@@ -20,7 +20,7 @@ export function partsEnd(clauses: Clause[], start: number, withBreaks = false): 
   const endsList = ({ lines, indent }: Clause): boolean => lines > 1 || (lines > 0 && indent < first.indent)
   const endsIt = (clause: Clause): boolean =>
     clause.section !== undefined ||
-    (clause.between !== undefined && !withBreaks) ||
+    ((clause.between ?? clause.lead) !== undefined && !withBreaks) ||
     (first.lines > 0 ? endsList(clause) : clause.lines > 0 || clause.link === 'stop')
   const end = clauses.findIndex((clause, at) => at > start && endsIt(clause))
   return end < 0 ? clauses.length : end
@@ -38,7 +38,9 @@ function holdsParts(whole: Clause, brackets: Clause): boolean {
 
 /** Whether the clauses after `at` spell out its parts. */
 export function spellsOut(clauses: Clause[], at: number, { sport }: Context): boolean {
-  const [whole, next, after] = [clauses[at]!, clauses[at + 1], clauses[at + 2]]
+  const whole = clauses[at]!
+  const next = clauses[at + 1]
+  const after = clauses[at + 2]
   if (!next || !isEndurance(sport) || isBreak(whole)) return false
   if (next.link === 'as' || next.link === 'colon') return hasBody(next) && !isBreak(next) && !next.section
   if (next.group) return holdsParts(whole, next)
@@ -59,11 +61,12 @@ function filledBy(whole: Leaf, parts: Item[], context: Context): Item[] | null {
   const rounds = whole.size.value / lengthOf(parts, whole.size.measure, context)
   const count = Math.round(rounds)
   if (!(count >= 1 && Math.abs(rounds / count - 1) <= (count > 1 ? 0.001 : TOTAL_LEEWAY))) return null
+  if (count > 1 && parts.length < 2) return null
   if (context.sport === 'swim' && !parts.some((part) => isBlock(part) || part.isBreak))
     return [{ ...whole, words: [...whole.words, across(parts[0]!.clause, parts.at(-1)!.clause)] }]
   for (const leaf of leavesOf(parts))
     if (!leaf.isBreak && !intensityOf(leaf.words)) leaf.words.push(...whole.words)
-  return count > 1 ? [{ clause: whole.clause, count, items: parts }] : parts
+  return count > 1 ? [{ clause: whole.clause, count, items: parts, isOneEffort: true }] : parts
 }
 
 /** A break at the end may be one of the parts, or come after the whole. Null where neither adds up. */

@@ -17,7 +17,8 @@ const isLoneEffort = (clause: Clause | undefined): clause is Clause =>
 
 /** Under "3 rounds:" come the lines up to a blank line, a heading or a smaller indent. */
 function linesReach(clauses: Clause[], at: number): number {
-  const [heading, first] = [clauses[at]!, clauses[at + 1]!]
+  const heading = clauses[at]!
+  const first = clauses[at + 1]!
   const end = clauses.findIndex((clause, place) => {
     if (place <= at + 1) return false
     if (clause.section || clause.between === 'sets') return true
@@ -63,7 +64,8 @@ function stepReach(clauses: Clause[], at: number, { sport }: Context): number {
     !clause.section
   if (first.group || !isEndurance(sport)) return end
   while (isTied(clauses[end]) && clauses[end]!.between !== 'sets') end++
-  const [next, after] = [clauses[end], clauses[end + 1]]
+  const next = clauses[end]
+  const after = clauses[end + 1]
   if (end > at + 1 || !isLoneEffort(next) || next.lines > 0) return end
   const isAlike = (next.amount!.unit === 'sec') === (first.amount!.unit === 'sec')
   if (next.link === 'none' && sport !== 'swim' && isAlike && !isPlain(next) && !isPlain(first)) return end + 1
@@ -108,7 +110,8 @@ export function reachBack(items: Item[], clause: Clause, isWhole: boolean): numb
   if (!isWhole && hasBody(clause) && !isRestful(last.clause) && last.clause.link !== 'slash' && !endsLadder)
     return start
   for (; start > 0; start--) {
-    const [before, { link, lines }] = [items[start - 1]!, items[start]!.clause]
+    const before = items[start - 1]!
+    const { link, lines } = items[start]!.clause
     const isCut = isAlone ? lines > 1 : lines > 0 || link === 'stop' || (link === 'then' && !isWhole)
     const isRepeated = isBlock(before) && (before.clause.countsAfter.length > 0 || !hasBody(before.clause))
     if (isCut || before.stage !== last.stage || before.clause.section || isRepeated) break

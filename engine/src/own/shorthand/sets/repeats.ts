@@ -21,7 +21,8 @@ function block(clause: Clause, count: number, items: Item[], stage: Item['stage'
 
 /** Whether a count that stands alone, such as "3 rounds" or "x 4", is about what follows it. */
 export function opensRepeat({ clauses, at, items }: Level): boolean {
-  const [clause, next] = [clauses[at]!, clauses[at + 1]]
+  const clause = clauses[at]!
+  const next = clauses[at + 1]
   if (!next || !(hasBody(next) || isCounted(next)) || next.lead || next.section || isBreak(next)) return false
   const isHeading =
     next.link === 'colon' || next.link === 'as' || next.indent > clause.indent || clause.section !== undefined

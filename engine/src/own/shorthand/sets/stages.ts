@@ -14,7 +14,8 @@ export interface Outline {
 
 /** How far a warm-up heading reaches where no "main set" ends it: over its line, or over its indented or spaced block. */
 function warmUpEnd(clauses: Clause[], at: number): number {
-  const [heading, next] = [clauses[at]!, clauses[at + 1]]
+  const heading = clauses[at]!
+  const next = clauses[at + 1]
   const isBlock = !hasBody(heading) && next !== undefined && next.lines > 0
   const endsIt = (clause: Clause): boolean =>
     isBlock
@@ -26,7 +27,9 @@ function warmUpEnd(clauses: Clause[], at: number): number {
 
 /** A mark on its own belongs to a neighbour: "Warm-up: 400", "10 min easy - warm up". But "warm up, 6 x 800" gives it no length. */
 function isBesideWarmUpMark(clauses: Clause[], at: number): boolean {
-  const [before, clause, next] = [clauses[at - 1], clauses[at]!, clauses[at + 1]]
+  const before = clauses[at - 1]
+  const clause = clauses[at]!
+  const next = clauses[at + 1]
   const isMark = (each?: Clause): boolean => each?.section === 'warmup' && !hasBody(each)
   if (isMark(next) && next!.lines === 0 && !isCounted(clause)) return true
   if (!isMark(before) || clause.section) return false

@@ -29,7 +29,8 @@ function markBreakPair(clause: Clause, next: Clause | undefined, last: Item | un
 }
 
 function readBreak({ clauses, at, items, count }: Level, leaf: Leaf): void {
-  const [clause, next] = [clauses[at]!, clauses[at + 1]]
+  const clause = clauses[at]!
+  const next = clauses[at + 1]
   const goesOn =
     next?.amount && next.lines === 0 && !next.section && !isCounted(next) && !isEasy(next) && !isBreak(next)
   if (

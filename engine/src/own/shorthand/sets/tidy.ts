@@ -1,6 +1,6 @@
 import { hasBody, isCounted, isPlain } from '../clauses'
 import type { Clause } from '../clauses'
-import { isEasy } from './items'
+import { intensityOf, isEasy } from './items'
 
 const LEAST_TOTAL_M = 500
 
@@ -16,7 +16,8 @@ function withoutTotals(clauses: Clause[]): Clause[] {
   const hasMain = clauses.some(({ section }) => section === 'main')
   return clauses.flatMap((clause, at): Clause[] => {
     if (isCounted(clause)) return [clause]
-    const [before, next] = [clauses[at - 1], clauses[at + 1]]
+    const before = clauses[at - 1]
+    const next = clauses[at + 1]
     const isHeading = clause.opensSection && next && hasBody(next) && !next.section
     if (
       isHeading &&
@@ -82,7 +83,19 @@ function withBothEnds(clauses: Clause[]): Clause[] {
   ]
 }
 
+/** The time in "meet at the track 6:45" is a time of day. */
+const isTimeOfDay = (clause: Clause): boolean =>
+  clause.isNews === true &&
+  !isCounted(clause) &&
+  clause.amount?.unit === 'clock' &&
+  clause.amount.value >= 5 * 60 &&
+  !intensityOf(clause.words)
+
 /** The clauses in the order in which they are done, without those that only look like steps. */
 export function tidied(clauses: Clause[]): Clause[] {
-  return withWarmUpFirst(withBothEnds(withRemarks(withoutTotals(withoutFrameBrackets(clauses)))))
+  return withWarmUpFirst(
+    withBothEnds(
+      withRemarks(withoutTotals(withoutFrameBrackets(clauses.filter((clause) => !isTimeOfDay(clause))))),
+    ),
+  )
 }
