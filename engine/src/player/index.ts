@@ -1,0 +1,3 @@
+export * from './cues'
+export * from './playback'
+export * from './stations'
