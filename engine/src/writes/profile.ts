@@ -49,10 +49,10 @@ function given<Fields extends object>(fields: Fields): Fields {
   return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)) as Fields
 }
 
-/** A cycle is on record only while it is tracked. */
-function withCycle(profile: Profile): Profile {
-  if (!profile.cycleTracking) return { ...profile, lastPeriodStart: null, cycleLength: null }
-  return { ...profile, cycleLength: profile.cycleLength ?? 28 }
+/** A write that switches tracking off also removes the cycle. */
+function withCycle(profile: Profile, written: Partial<ProfileFields>): Profile {
+  if (written.cycleTracking === false) return { ...profile, lastPeriodStart: null, cycleLength: null }
+  return profile.cycleTracking ? { ...profile, cycleLength: profile.cycleLength ?? 28 } : profile
 }
 
 export const onboarded: Handler<'onboarded'> = (state, payload, context) => {
@@ -61,12 +61,15 @@ export const onboarded: Handler<'onboarded'> = (state, payload, context) => {
       'Your plan is already set up, and stays as it is. You can change it in Settings.',
       'conflict',
     )
-  const profile = withCycle({
-    ...PROFILE_DEFAULTS,
-    ...given(payload.profile),
-    userId: state.user.id,
-    favourites: [],
-  })
+  const profile = withCycle(
+    {
+      ...PROFILE_DEFAULTS,
+      ...given(payload.profile),
+      userId: state.user.id,
+      favourites: [],
+    },
+    payload.profile,
+  )
   checkCycle(profile, context.day, 'profile.')
   checkHeartRates(profile, 'profile.thresholdHr')
   const goal = newGoal(state, payload.goal, context, 'goal.')
@@ -99,10 +102,8 @@ export const profileChanged: Handler<'profileChanged'> = (unchecked, payload, co
   const fields = (Object.keys(given(payload)) as (keyof Payload<'profileChanged'>)[]).filter(
     (field) => !isSuperseded(state, stampKey('profile', field), context),
   )
-  const profile = withCycle({
-    ...state.profile,
-    ...Object.fromEntries(fields.map((field) => [field, payload[field]])),
-  })
+  const written = Object.fromEntries(fields.map((field) => [field, payload[field]]))
+  const profile = withCycle({ ...state.profile, ...written }, written)
   checkCycle(profile, context.today, '')
   const pulseField = fields.find((field) => field === 'thresholdHr' || field === 'maxHr')
   if (pulseField) checkHeartRates(profile, pulseField)
