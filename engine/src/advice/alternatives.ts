@@ -116,23 +116,22 @@ export function similarSessions(
   state: OnboardedState,
   original: SessionTemplate,
   minutes: number,
-  count: number,
-  isWanted: (template: SessionTemplate) => boolean,
-  fits: (alternative: Alternative) => boolean = () => true,
+  isWanted: (alternative: Alternative) => boolean,
+  count = MOST_ALTERNATIVES,
 ): Alternative[] {
   let best: { alternative: Alternative; gap: number }[] = []
   for (const { template, missing, gap: leastGap } of candidatesFor(state, original)) {
     // Fitting is the costly part, and it can only widen a gap.
     if (leastGap >= (best[count - 1]?.gap ?? Infinity)) break
     const rival = best.find(({ alternative }) => alternative.template.family === template.family)
-    if (leastGap >= (rival?.gap ?? Infinity) || !isWanted(template)) continue
+    if (leastGap >= (rival?.gap ?? Infinity)) continue
     const { least, natural, most } = minutesRange(template, state.profile)
     const wanted = equalMinutes(original, template, minutes)
     const longest =
       template.role === original.role ? most : Math.max(least, LONGEST_MIN[template.role] ?? most)
     const alternative = { template, minutes: Math.min(wanted, most, longest), missing }
     const isLongInNameOnly = template.role === 'long' && original.role !== 'long' && wanted < natural / 2
-    if (least > wanted || isLongInNameOnly || !fits(alternative)) continue
+    if (least > wanted || isLongInNameOnly || !isWanted(alternative)) continue
     const gap = leastGap + sizeGap(state, original, wanted, alternative)
     if (
       gap >= (rival?.gap ?? Infinity) ||
@@ -166,9 +165,9 @@ export function alternativesFor(
   const otherHalf = state.sessions.find(
     ({ id, brickId }) => brickId !== null && brickId === session.brickId && id !== session.id,
   )
-  const isWanted = (template: SessionTemplate) =>
+  const isWanted = ({ template }: Alternative) =>
     (template.sport !== otherHalf?.sport || template.sport === original.sport) &&
     wanted[wish](template) &&
     (wish === 'shorter' || template.id !== templateId)
-  return similarSessions(state, original, minutes, MOST_ALTERNATIVES, isWanted)
+  return similarSessions(state, original, minutes, isWanted)
 }

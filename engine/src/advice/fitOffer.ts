@@ -28,7 +28,7 @@ export function fitOffer(state: OnboardedState, template: SessionTemplate, minut
     return { fits: true, message: whatChanged(state, template, minutes), instead: null }
   }
   const fitsExactly = (other: Alternative) => other.minutes === minutes && other.missing.length === 0
-  const [instead = null] = similarSessions(state, template, minutes, 1, () => true, fitsExactly)
+  const [instead = null] = similarSessions(state, template, minutes, fitsExactly, 1)
   const reason =
     minutes < least
       ? `This session needs at least ${formatMinutes(least)} to do its job.`
