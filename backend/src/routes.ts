@@ -14,6 +14,7 @@ import {
 import { importActivities } from './controllers/imports'
 import { health, openApiDocument } from './controllers/meta'
 import { getRacePlan } from './controllers/race'
+import { getSeason } from './controllers/season'
 import { getSession } from './controllers/sessions'
 import { getState } from './controllers/state'
 import {
@@ -39,6 +40,7 @@ export const ROUTES: Route[] = [
   ...queuedWrites,
   listTemplates,
   readTemplate,
+  getSeason,
   getSession,
   putCourse,
   getRacePlan,

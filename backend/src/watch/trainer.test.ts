@@ -1,4 +1,4 @@
-import { findTemplate, TEMPLATES } from '@coach/engine/library'
+import { findTemplate, TEMPLATES, MIDDLING_PACES } from '@coach/engine/library'
 import { describe as describeSession, newSession } from '@coach/engine/planning'
 import { onboardedAthlete } from '@coach/engine/testing'
 import { SaxesParser } from 'saxes'
@@ -9,7 +9,7 @@ const stateOf = (profile) =>
   onboardedAthlete({ profile: { sport: 'tri', ...profile }, goal: { distance: 'olympic' } }).state
 const state = stateOf({ ftpW: 250 })
 const sessionOf = (template) =>
-  newSession('athlete-1', describeSession(template, template.durationMin), {
+  newSession('athlete-1', describeSession(template, template.durationMin, MIDDLING_PACES), {
     id: 'a',
     date: '2027-01-05',
     why: '',

@@ -1,4 +1,4 @@
-import { findTemplate, flattenSteps, TEMPLATES } from '@coach/engine/library'
+import { findTemplate, flattenSteps, TEMPLATES, MIDDLING_PACES } from '@coach/engine/library'
 import { describe as describeSession, newSession } from '@coach/engine/planning'
 import { racePlan } from '@coach/engine/race'
 import { DISTANCES, isTriathlon } from '@coach/engine/records'
@@ -14,7 +14,7 @@ const TRI = { sport: 'tri', ftpW: 220, cssSecPer100m: 110 }
 const stateOf = (profile, more = {}) =>
   onboardedAthlete({ profile, goal: { distance: 'olympic' }, ...more }).state
 const sessionOf = (template, minutes) =>
-  newSession('athlete-1', describeSession(template, minutes), {
+  newSession('athlete-1', describeSession(template, minutes, MIDDLING_PACES), {
     id: template.id,
     date: '2027-01-05',
     why: '',

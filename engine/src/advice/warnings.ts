@@ -1,7 +1,20 @@
+import { formatDay } from '../calendar'
 import { weekWarnings } from '../planning'
 import { Refusal } from '../records'
-import type { Clock, OnboardedState, Payload } from '../records'
+import type { Clock, OnboardedState, Payload, PlannedSession } from '../records'
 import { applyWrite } from '../writes'
+
+const TRIAL_ID = 'trial'
+
+/** What the day itself will do to a session, or would have done had the athlete not chosen it. */
+function dayWarnings({ reduction, chosenDespite = [], date }: PlannedSession): string[] {
+  const overruled = chosenDespite.map((cause) =>
+    cause === 'travel'
+      ? `${formatDay(date)} is a travel day.`
+      : `Your readiness calls for a lighter day on ${formatDay(date)}.`,
+  )
+  return reduction ? [reduction.note, ...overruled] : overruled
+}
 
 /**
  * The week limits that an add, a swap or a move would break and that aren't broken already, as sentences.
@@ -14,12 +27,18 @@ export function limitsBrokenBy<Type extends 'sessionAdded' | 'sessionSwapped' | 
   payload: Payload<Type>,
 ): string[] {
   const given: Payload<'sessionAdded' | 'sessionSwapped' | 'sessionMoved'> = payload
-  const date = 'date' in given ? given.date : state.sessions.find(({ id }) => id === given.sessionId)?.date
-  if (!date) return []
   try {
-    const after = applyWrite(state, { id: 'trial', at: clock.now, day: clock.today, type, payload }, clock)
-    const known = weekWarnings(state, date)
-    return weekWarnings(after as OnboardedState, date).filter((warning) => !known.includes(warning))
+    const write = { id: TRIAL_ID, at: clock.now, day: clock.today, type, payload }
+    const after = applyWrite(state, write, clock) as OnboardedState
+    const session = after.sessions.find(
+      ({ id }) => id === ('sessionId' in given ? given.sessionId : TRIAL_ID),
+    )
+    if (!session) return []
+    const known = weekWarnings(state, session.date)
+    return [
+      ...dayWarnings(session),
+      ...weekWarnings(after, session.date).filter((each) => !known.includes(each)),
+    ]
   } catch (error) {
     if (error instanceof Refusal) return []
     throw error

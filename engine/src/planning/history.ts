@@ -1,48 +1,67 @@
-import { addDays, windowStart } from '../calendar'
+import { windowStart } from '../calendar'
 import { templateOf } from '../library'
-import { WALKED_ROLES } from '../race'
 import { dropRecords } from '../records'
 import type { AthleteState, Day, OnboardedState, PlannedSession, SessionTemplate } from '../records'
 
-/** Training that the plan builds on. */
+/** Training that the plan builds on. A session that was recorded in parts is one. */
 export interface Trained {
   date: Day
   sport: string
   minutes: number
+  distanceM: number | null
   rpe: number | null
+  isDone: boolean
   session: PlannedSession | undefined
   template: SessionTemplate | undefined
 }
 
 /**
- * Everything done so far, and the open sessions from today on as if they will be done as planned. So the draft
- * week of an athlete who does it all is the week that they get.
+ * Everything done so far, and the open sessions from today until before `until` as if they will be done. So the
+ * draft week of an athlete who does it all is the week that they get.
  */
-export function trainingHistory(state: OnboardedState, today: Day): Trained[] {
-  const sessions = new Map(state.sessions.map((session) => [session.id, session]))
+export function trainingHistory(state: OnboardedState, today: Day, until: Day): Trained[] {
   const history: Trained[] = []
-  const add = (
-    date: Day,
-    sport: string,
-    minutes: number,
-    rpe: number | null,
-    session?: PlannedSession,
-  ): void => {
-    history.push({
+  const done = new Map<string | null, Trained>()
+  for (const { date, sport, durationSec, distanceM, rpe, matchedSessionId, isFlagged } of state.activities) {
+    if (isFlagged) continue
+    const minutes = durationSec / 60
+    const part = matchedSessionId === null ? undefined : done.get(matchedSessionId)
+    if (part) {
+      part.minutes += minutes
+      part.distanceM = part.distanceM && distanceM && part.distanceM + distanceM
+      continue
+    }
+    const trained = {
       date,
       sport,
       minutes,
+      distanceM,
       rpe,
-      session,
-      template: session && templateOf(session),
-    })
-  }
-  for (const { date, sport, durationSec, rpe, matchedSessionId, isFlagged } of state.activities) {
-    if (!isFlagged) add(date, sport, durationSec / 60, rpe, sessions.get(matchedSessionId ?? ''))
+      isDone: true,
+      session: undefined,
+      template: undefined,
+    }
+    done.set(matchedSessionId, trained)
+    history.push(trained)
   }
   for (const session of state.sessions) {
-    if (session.status !== 'planned' || session.date < today) continue
-    add(session.date, session.sport, session.durationMin, null, session)
+    const { id, date, sport, durationMin: minutes, distanceM, status } = session
+    const trained = done.get(id)
+    if (trained) {
+      trained.session = session
+      trained.template = templateOf(session)
+    } else if (status === 'planned' && date >= today && date < until) {
+      history.push({
+        date,
+        sport,
+        minutes,
+        distanceM,
+        rpe: null,
+        isDone: false,
+        session,
+        template: templateOf(session),
+      })
+    }
   }
   return history
 }
@@ -55,24 +74,6 @@ export function withinWindow<State extends AthleteState>(state: State, today: Da
     inside = dropRecords(inside, name, (item) => item.date < first)
   }
   return dropRecords(inside, 'episodes', ({ recoveredOn }) => recoveredOn !== null && recoveredOn < first)
-}
-
-export function inWeek<Item extends { date: Day }>(items: readonly Item[], weekStart: Day): Item[] {
-  const end = addDays(weekStart, 6)
-  return items.filter(({ date }) => date >= weekStart && date <= end)
-}
-
-export function sumOf<Item>(items: readonly Item[], amount: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + amount(item), 0)
-}
-
-/** Walking fills hours, and stays outside the limits on running. */
-export function isRunning({ sport, template }: Pick<Trained, 'sport' | 'template'>): boolean {
-  return sport === 'run' && template?.role !== 'walk'
-}
-
-export function isUnbrokenRun(template: SessionTemplate | undefined): boolean {
-  return template?.sport === 'run' && !WALKED_ROLES.includes(template.role)
 }
 
 /** Whether a day falls in a sickness or an injury, or in the return from it. */

@@ -1,10 +1,14 @@
 import { mondayOf, sevenDaysFrom } from '../calendar'
 import { FAMILIES } from '../library'
-import type { Day, OnboardedState, PlanWeek, Reduction, SessionTemplate } from '../records'
-import { inWeek, isUnbrokenRun, isUnwellOn, sumOf, trainingHistory } from './history'
-import { weekShape } from './season'
-import { briefFor, hasGoalPace } from './week/brief'
-import { levelFor, suitsAthlete } from './week/candidates'
+import { isTuneUp } from '../records'
+import type { Day, OnboardedState, SessionTemplate } from '../records'
+import { sumOf } from './amounts'
+import { WALKED_ROLES } from './experience'
+import { isUnwellOn } from './history'
+import { levelOf } from './levels'
+import { seasonOf } from './season'
+import { briefFor, isUsable, LIBRARY_PHASES } from './week/brief'
+import { isBuilding } from './week/goalPace'
 
 /** The days that Week opens on: the first seven until the first Monday, and then Monday to Sunday. */
 export function weekDays({ progress }: OnboardedState, today: Day): Day[] {
@@ -19,52 +23,31 @@ export function doneMinutes(state: OnboardedState, days: Day[]): number {
   return Math.round(sumOf(done, ({ durationSec }) => durationSec) / 60)
 }
 
-const CHANGED_BY: Record<Reduction['cause'], string> = {
-  episode: 'the pause',
-  return: 'your return to training',
-  afterReturn: 'your return to training',
-  travel: 'travel',
-  dayOff: 'time off',
-  exhausted: 'low readiness',
-  readiness: 'low readiness',
-  cycle: 'your cycle',
-}
-
-/** Why the week has the size that it shows: as it was planned, and what has changed it since. */
-export function weekReason(state: OnboardedState, week: PlanWeek): string {
-  const sessions = inWeek(state.sessions, week.weekStart)
-  if (sessions.length > 0 && sessions.every(({ status }) => status === 'paused'))
-    return 'Your plan is paused until your return to training begins.'
-  const causes = new Set(
-    sessions.flatMap(({ reduction, isRace }) => (reduction && !isRace ? CHANGED_BY[reduction.cause] : [])),
-  )
-  if (causes.size === 0) return week.reason
-  return `${week.reason} Adjusted since for ${[...causes].join(', ').replace(/, (?!.*, )/, ' and ')}.`
-}
-
 /** Of each family that suits the athlete's phase, distance and equipment, the level that they have reached. */
 export function suitedTemplates(state: OnboardedState, today: Day): SessionTemplate[] {
-  const brief = briefFor(state, trainingHistory(state, today), mondayOf(today))
-  const phase = isUnwellOn(state, today) ? 'return' : brief.libraryPhase
-  const isGentleOnly = brief.phase === 'recovery' || brief.running.isRunWalk
-  return [...FAMILIES.values()].flatMap((levels) => {
-    const suited = levels.findLast(
-      (template) =>
-        template.level <= levelFor(brief, template) &&
-        template.phases.includes(phase) &&
-        (template.zone <= 2 || !isGentleOnly) &&
-        !(brief.running.isRunWalk && isUnbrokenRun(template)) &&
-        (template.role !== 'intro' || brief.isNovice) &&
-        suitsAthlete(brief, template),
+  const [row] = seasonOf(state, today, 1)
+  if (!row) return []
+  const brief = briefFor(state, row, today)
+  const { distance } = state.goal
+  const phase = isUnwellOn(state, today) ? 'return' : LIBRARY_PHASES[row.phase]
+  const suits = (template: SessionTemplate): boolean => {
+    const { sport, role } = template
+    const rung = sport === 'run' || sport === 'swim' ? row.rungs[sport] : undefined
+    return (
+      template.level <=
+        levelOf(brief.levels, template) - (row.share < 1 && template.level > 1 && role !== 'intro' ? 1 : 0) &&
+      template.phases.includes(phase) &&
+      template.distances.includes(distance) &&
+      (role === 'intro' ? rung !== undefined : !rung || sport === 'swim' || WALKED_ROLES.includes(role)) &&
+      isUsable(brief, template)
     )
-    return suited ? [suited] : []
-  })
+  }
+  return [...FAMILIES.values()].flatMap((levels) => levels.findLast(suits) ?? [])
 }
 
-/** The Monday of the first week from now on that is due a goal-pace session. */
+/** The Monday of the first week from now on in which goal pace can come. */
 export function firstGoalPaceWeek(state: OnboardedState, today: Day): Day | null {
-  const coming = state.weeks.filter(({ weekStart }) => weekStart >= mondayOf(today))
-  return coming.find(({ weekStart }) => hasGoalPace(weekShape(state, weekStart)))?.weekStart ?? null
+  return state.weeks.find((week) => week.weekStart >= mondayOf(today) && isBuilding(week))?.weekStart ?? null
 }
 
 /** Whether the race is over, so that the app should ask what comes next. */
@@ -72,6 +55,6 @@ export function needsNewGoal({ goal, sessions }: OnboardedState, today: Day): bo
   if (goal.status !== 'active' || (goal.raceDate !== null && goal.raceDate < today)) return true
   return (
     goal.raceDate === today &&
-    sessions.some(({ isRace, date, status }) => isRace && date === today && status === 'done')
+    sessions.some((each) => each.isRace && !isTuneUp(each) && each.date === today && each.status === 'done')
   )
 }

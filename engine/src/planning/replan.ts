@@ -1,54 +1,56 @@
-import { addDays, mondayOf, weeksBetween, windowStart } from '../calendar'
-import { forecastFor } from '../race'
-import { countsAsPlanned, isSame, putRecords, sortRecords } from '../records'
-import type { Day, OnboardedState, PlanWeek } from '../records'
-import { formatMinutes } from '../units'
-import { inWeek, sumOf, trainingHistory, withinWindow } from './history'
-import { carryOver, fitBesideKept, isKept } from './merge'
+import { addDays, mondayOf, windowStart } from '../calendar'
+import { countsAsPlanned, isFinished, isOffered, isSame, putRecords, sortRecords } from '../records'
+import type { Day, OnboardedState, PlannedSession, PlanWeek } from '../records'
+import { inWeek } from './amounts'
+import { withinWindow } from './history'
+import { raceMinutes } from './races'
+import { reasonOf } from './reason'
 import { applyReductions } from './reductions'
-import { isGoalOver, isNormalWeek, OFFSEASON_OUTLINE_WEEKS, weekShape } from './season'
-import type { WeekShape } from './season'
+import { keptIfSame, redescribed } from './reductions/outcome'
+import { seasonOf } from './season'
+import type { SeasonWeek } from './season'
+import { isGoalOver } from './season/calendar'
 import { weekIdOf } from './sessions'
-import { referenceBefore, weekSize } from './volume'
-import type { WeekSize } from './volume'
-import { afterFirstPartWeek, planWeek } from './week'
+import { planWeek } from './week'
 import { briefFor } from './week/brief'
-import type { Brief } from './week/brief'
-import { capacityOf, usualDays } from './week/days'
+import { isKept } from './week/merge'
 
-const NOTABLE_SHORTFALL = 0.93
-
-function weekRecord(
-  state: OnboardedState,
-  { weekStart, isDeload, phase }: WeekShape,
-  size: WeekSize,
-): PlanWeek {
+/** A week as the table has it, before it has sessions. */
+export function outlineOf(state: OnboardedState, row: SeasonWeek, today: Day): PlanWeek {
+  const {
+    weekStart,
+    isDeload,
+    phase,
+    normalMinutes,
+    capMinutes,
+    isPartial,
+    runLimitMinutes,
+    restartShare,
+    minutes,
+  } = row
+  const race =
+    state.goal.raceDate && mondayOf(state.goal.raceDate) === weekStart
+      ? raceMinutes(state, state.goal.distance)
+      : 0
+  const asked = Math.min(minutes, capMinutes)
   return {
     id: weekIdOf(state.user.id, weekStart),
     userId: state.user.id,
     weekStart,
     isDeload,
-    plannedMinutes: size.minutes,
-    optionalMinutes: 0,
+    plannedMinutes: asked + race,
+    optionalMinutes: minutes - asked,
     status: 'draft',
     isOutline: true,
     phase,
-    normalMinutes: size.normalMinutes,
-    isPartial: state.goal.startedOn > weekStart,
-    runLimitMinutes: null,
-    reason: size.reason,
+    normalMinutes,
+    capMinutes,
+    restartShare,
+    isPartial,
+    runLimitMinutes,
+    reason: reasonOf(state, row, today, minutes, asked),
+    notes: [],
   }
-}
-
-function reasonOf(brief: Brief, minutes: number): string {
-  if (!isNormalWeek(brief)) return brief.reason
-  if (minutes < brief.minutes * NOTABLE_SHORTFALL) {
-    if (brief.days.some((day) => !day.allowsLong)) return 'The days closest to your race are kept short.'
-    return `Your available days safely hold ${formatMinutes(minutes)}; more days would fit more of your hours.`
-  }
-  return brief.state.goal.startedOn > brief.weekStart
-    ? `${brief.reason.slice(0, -1)}, counted over any seven days.`
-    : brief.reason
 }
 
 function closedBefore(weeks: PlanWeek[], day: Day): PlanWeek[] {
@@ -56,33 +58,37 @@ function closedBefore(weeks: PlanWeek[], day: Day): PlanWeek[] {
   return over.map((week) => (week.status === 'past' ? week : { ...week, status: 'past' }))
 }
 
-function planOne(state: OnboardedState, weekStart: Day, today: Day): OnboardedState {
-  const brief = briefFor(state, trainingHistory(state, today), weekStart)
-  const planned = planWeek(afterFirstPartWeek(brief))
-  const open = new Map(
-    inWeek(state.sessions, weekStart)
-      .filter((each) => !isKept(each, today))
-      .map((each) => [each.id, each]),
-  )
-  const fresh = fitBesideKept(
-    brief,
-    planned,
-    state.sessions.filter((each) => isKept(each, today)),
-    today,
-  )
+/** An unchanged session keeps its record, and a changed one remembers that it was sent to the watch. */
+function carryOver(session: PlannedSession, old: PlannedSession | undefined): PlannedSession {
+  if (!old) return session
+  const facts = ({ prescribed, date, why, brickId, isOptional, isRace, name }: PlannedSession) => [
+    prescribed,
+    date,
+    why,
+    brickId,
+    isOptional,
+    isRace && name,
+  ]
+  if (isSame(facts(old), facts(session)) && (old.reduction || old.distanceM === session.distanceM)) return old
+  return { ...session, pushedToWatch: old.pushedToWatch, pushedSteps: old.pushedSteps }
+}
+
+function planOne(state: OnboardedState, [row, next]: SeasonWeek[], today: Day): OnboardedState {
+  if (!row) return state
+  const kept = state.sessions.filter((session) => isKept(session, today))
+  const planned = planWeek(briefFor(state, row, today), kept, today, next?.long.run?.date)
+  const stored = new Map(inWeek(state.sessions, row.weekStart).map((session) => [session.id, session]))
+  const fresh = new Set(planned.sessions.map(({ id }) => id))
   const sessions = [
-    ...state.sessions.filter(({ id }) => !open.has(id)),
-    ...fresh.map((each) => carryOver(each, open.get(each.id))),
+    ...state.sessions.filter((each) => !fresh.has(each.id) && (!stored.has(each.id) || isKept(each, today))),
+    ...planned.sessions.map((each) => carryOver(each, stored.get(each.id))),
   ]
   const week: PlanWeek = {
-    ...weekRecord(state, brief, brief),
-    status: weekStart <= today ? 'active' : 'draft',
+    ...outlineOf(state, row, today),
+    status: row.weekStart <= today ? 'active' : 'draft',
     isOutline: false,
-    runLimitMinutes: brief.running.weekLimit,
-    reason: reasonOf(
-      brief,
-      sumOf(planned, ({ durationMin }) => durationMin),
-    ),
+    reason: reasonOf(state, row, today, planned.offeredMin, planned.askedMin),
+    notes: planned.notes,
   }
   return applyReductions(
     putRecords({ ...state, sessions: sortRecords('sessions', sessions) }, 'weeks', week),
@@ -90,41 +96,41 @@ function planOne(state: OnboardedState, weekStart: Day, today: Day): OnboardedSt
   )
 }
 
-/** The weeks after the draft, sized as if all goes to plan. */
-function outline(state: OnboardedState, draft: PlanWeek, today: Day): PlanWeek[] {
-  const { raceDate, distance } = state.goal
-  const count = raceDate === null ? OFFSEASON_OUTLINE_WEEKS - 2 : weeksBetween(draft.weekStart, raceDate) + 1
-  const first = addDays(draft.weekStart, 7)
-  const capacity = capacityOf(usualDays(state, weekShape(state, first)))
-  let reference = referenceBefore(state, trainingHistory(state, today), first)
-  return Array.from({ length: Math.max(0, count) }, (_, offset) => {
-    const shape = weekShape(state, addDays(first, offset * 7))
-    const size = weekSize(state, shape, capacity, reference)
-    const isGrowing =
-      isNormalWeek(shape) && size.normalMinutes < Math.min(capacity, state.profile.weeklyHours * 60)
-    if (isNormalWeek(shape)) reference = { weekStart: shape.weekStart, minutes: size.minutes }
-    const race = shape.phase === 'race' ? Math.round(forecastFor(state, distance).predictedSec / 60) : 0
-    const reason = isGrowing ? 'Up to 10% more than the last normal week, if that goes to plan.' : size.reason
-    return weekRecord(state, shape, { ...size, minutes: size.minutes + race, reason })
-  })
+/** The goal's race on a date that it no longer has, unless it was run or given up. */
+function isPostponed({ goal }: OnboardedState, session: PlannedSession): boolean {
+  const { isRace, origin, date } = session
+  return (
+    isRace && origin === 'coach' && !isFinished(session) && date >= goal.startedOn && date !== goal.raceDate
+  )
 }
 
 /** Plans the draft week and the outline, and with `isWhole` this week first. */
 function replanWindow(state: OnboardedState, today: Day, isWhole: boolean): OnboardedState {
   const monday = mondayOf(today)
-  const [nextMonday, outlineStart] = [addDays(monday, 7), addDays(monday, 14)]
-  const active = state.weeks.filter(({ weekStart }) => !isWhole && weekStart === monday)
-  const weeks = [...closedBefore(state.weeks, monday), ...active]
-  const sessions = state.sessions.filter((session) => session.date < outlineStart || isKept(session, today))
-  const status = isGoalOver(state, today) ? 'done' : 'active'
-  const goal =
-    state.goal.status === status ? state.goal : { ...state.goal, status: status as 'done' | 'active' }
+  const weeks = [
+    ...closedBefore(state.weeks, monday),
+    ...state.weeks.filter(({ weekStart }) => weekStart === monday),
+  ]
+  const sessions = state.sessions
+    .filter(
+      (session) =>
+        (session.date < addDays(monday, 14) || isKept(session, today)) && !isPostponed(state, session),
+    )
+    .map((session) =>
+      session.isPinned && !isFinished(session)
+        ? keptIfSame([session], redescribed(session, state.profile))
+        : session,
+    )
+  const status: 'done' | 'active' = isGoalOver(state, today) ? 'done' : 'active'
+  const goal = state.goal.status === status ? state.goal : { ...state.goal, status }
 
-  const cleared = { ...state, goal, weeks, sessions }
-  const next = planOne(isWhole ? planOne(cleared, monday, today) : cleared, nextMonday, today)
+  let next = { ...state, goal, weeks, sessions }
+  if (isWhole) next = planOne(next, seasonOf(next, today, 2), today)
+  const season = seasonOf(next, today)
+  next = planOne(next, season.slice(1), today)
   const all = totalWeeks({
     ...next,
-    weeks: [...next.weeks, ...outline(next, next.weeks.at(-1) as PlanWeek, today)],
+    weeks: [...next.weeks, ...season.slice(2).map((row) => outlineOf(next, row, today))],
   })
   const before = new Map(state.weeks.map((week) => [week.id, week]))
   return {
@@ -157,20 +163,23 @@ export function replanDraft(state: OnboardedState, today: Day): OnboardedState {
   return planInWindow(state, today, false)
 }
 
-/** A week's total is the sum of its sessions. */
+/** A week's totals are the sums of its sessions. */
 export function totalWeeks(state: OnboardedState): OnboardedState {
-  const totals = new Map<string, number>()
+  const totals = new Map<string, Pick<PlanWeek, 'plannedMinutes' | 'optionalMinutes'>>()
+  for (const { id, isOutline } of state.weeks)
+    if (!isOutline) totals.set(id, { plannedMinutes: 0, optionalMinutes: 0 })
   for (const session of state.sessions) {
-    if (countsAsPlanned(session))
-      totals.set(session.weekId, (totals.get(session.weekId) ?? 0) + session.durationMin)
+    const total = totals.get(session.weekId)
+    if (total && isOffered(session))
+      total[countsAsPlanned(session) ? 'plannedMinutes' : 'optionalMinutes'] += session.durationMin
   }
-  const isRight = (week: PlanWeek): boolean =>
-    week.isOutline || week.plannedMinutes === (totals.get(week.id) ?? 0)
+  const isRight = (week: PlanWeek): boolean => {
+    const { plannedMinutes, optionalMinutes } = totals.get(week.id) ?? week
+    return week.plannedMinutes === plannedMinutes && week.optionalMinutes === optionalMinutes
+  }
   if (state.weeks.every(isRight)) return state
   return {
     ...state,
-    weeks: state.weeks.map((week) =>
-      isRight(week) ? week : { ...week, plannedMinutes: totals.get(week.id) ?? 0 },
-    ),
+    weeks: state.weeks.map((week) => (isRight(week) ? week : { ...week, ...totals.get(week.id) })),
   }
 }

@@ -1,28 +1,46 @@
 import { mondayOf } from '../calendar'
+import { measureTemplate } from '../library'
 import type { Paces } from '../library'
 import { fingerprint } from '../records'
 import type { Day, PlannedSession, SessionTemplate } from '../records'
-import { fittedName } from '../workout'
+import { distanceAt, fittedName } from '../workout'
+
+let lastUser = { id: '', mark: '' }
+
+function markOf(userId: string): string {
+  if (lastUser.id !== userId) lastUser = { id: userId, mark: fingerprint(userId) }
+  return lastUser.mark
+}
 
 export function weekIdOf(userId: string, day: Day): string {
-  return `${fingerprint(userId)}-week-${mondayOf(day)}`
+  return `${markOf(userId)}-week-${mondayOf(day)}`
 }
 
 /** The phone and the server plan alike, so an id made of athlete, date and slot names the same session on both. */
 export function sessionIdOf(userId: string, date: Day, slot: string): string {
-  return `${fingerprint(userId)}-${date}-${slot}`
+  return `${markOf(userId)}-${date}-${slot}`
 }
 
-type Described = Pick<PlannedSession, 'templateId' | 'sport' | 'name' | 'zone' | 'durationMin'>
+export function isHard(template: SessionTemplate | undefined, paces: Paces): boolean {
+  return template !== undefined && measureTemplate(template, paces).isHard
+}
 
-/** The fields of a session that come from its template. With `paces`, its name drops a count of efforts that no longer fit. */
-export function describe(template: SessionTemplate, durationMin: number, paces?: Paces): Described {
+type Described = Pick<PlannedSession, 'templateId' | 'sport' | 'name' | 'zone' | 'durationMin' | 'distanceM'>
+
+/** The fields of a session that come from its template. Its name drops a count of efforts that no longer fit. */
+export function describe(
+  template: SessionTemplate,
+  durationMin: number,
+  paces: Paces,
+  workScale = 1,
+): Described {
   return {
     templateId: template.id,
     sport: template.sport,
-    name: paces ? fittedName(template, paces, durationMin) : template.name,
+    name: fittedName(template, paces, durationMin, workScale),
     zone: template.zone,
     durationMin,
+    distanceM: distanceAt(template, paces, durationMin, workScale),
   }
 }
 
@@ -40,9 +58,9 @@ export function newSession(
     name: described.name,
     zone: described.zone,
     durationMin: described.durationMin,
+    distanceM: described.distanceM,
     weekId: weekIdOf(userId, fields.date),
     prescribed: { templateId: described.templateId, durationMin: described.durationMin },
-    distanceM: null,
     isOptional: false,
     intensityScale: 1,
     status: 'planned',

@@ -29,14 +29,20 @@ export const weekSchema = z.object({
   /** A week after next: it has a phase and a size, and no sessions from the coach yet. */
   isOutline: z.boolean(),
   phase: phaseSchema,
-  /** The size of a normal week at this point, before any deload or taper. */
+  /** The full week: the size of a normal week at this point, before any deload or taper. */
   normalMinutes: z.number(),
-  /** The goal began after this week's Monday. */
+  /** The most that the week may ask for. What it holds beyond that is optional. */
+  capMinutes: z.number(),
+  /** Under 1 where the week restarts the plan after a lay-off. */
+  restartShare: z.number(),
+  /** The goal began after this week's Monday, or a race bends its days. */
   isPartial: z.boolean(),
   /** The most running that the week may hold while a new runner builds up. */
   runLimitMinutes: z.number().nullable(),
   /** One sentence on why the week has its size. */
   reason: z.string(),
+  /** What gave way to the athlete's own changes when the week was last planned, a sentence each. */
+  notes: z.array(z.string()),
 })
 export type PlanWeek = z.infer<typeof weekSchema>
 
@@ -58,7 +64,8 @@ export type Reduction = z.infer<typeof reductionSchema>
 /** The `templateId` of the race itself, which the library does not hold. */
 export const RACE_TEMPLATE_ID = 'race'
 
-const replacedSchema = prescriptionSchema.extend({ why: z.string(), isPinned: z.boolean() })
+const chosenDespite = z.array(reductionSchema.shape.cause).optional()
+const replacedSchema = prescriptionSchema.extend({ why: z.string(), isPinned: z.boolean(), chosenDespite })
 const thresholdsSchema = z
   .object({
     ftpW: z.number().nullable(),
@@ -92,7 +99,12 @@ export const sessionSchema = z.object({
   origin: z.enum(['coach', 'athlete', 'return']),
   /** Moved, swapped or added by the athlete, so a recalculation keeps it. */
   isPinned: z.boolean(),
-  wasMoved: z.boolean().optional(),
+  /** The day that it was first planned or added on, while it stands on another. */
+  movedFrom: daySchema.optional(),
+  /** What a moved session was, while it is eased for the sake of a more important one. */
+  easedFrom: prescriptionSchema.extend({ why: z.string() }).optional(),
+  /** The reductions that held on its day when the athlete chose it, and so leave it alone. */
+  chosenDespite,
   /** What a swap replaced, for undoing it. */
   swappedFrom: replacedSchema.nullable(),
   /** What the first swap replaced, once there has been another. */

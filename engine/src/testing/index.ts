@@ -1,6 +1,6 @@
 import { addDays } from '../calendar'
 import { emptyState } from '../records'
-import type { OnboardedState, Payload, WriteType } from '../records'
+import type { OnboardedState, Payload, PlannedSession, WriteType } from '../records'
 import { advance, applyWrite, trimState } from '../writes'
 
 export const MONDAY = '2027-01-04'
@@ -47,11 +47,13 @@ export class TestAthlete {
     return this.state.sessions.filter((session) => session.date === day)
   }
 
-  /** Does every planned session as told, for this many days. */
-  train(days: number) {
+  /** Does the open sessions as told for this many days: all of them, or those that `does` picks. */
+  train(days: number, does: (session: PlannedSession) => boolean = () => true) {
     for (let count = 0; count < days; count++) {
-      for (const { id, durationMin, zone, status } of this.sessionsOn(this.today)) {
-        if (status === 'planned') this.write('sessionDone', { sessionId: id, durationMin, rpe: zone * 2 - 1 })
+      for (const session of this.sessionsOn(this.today)) {
+        const { id: sessionId, durationMin, zone, status } = session
+        if (status === 'planned' && does(session))
+          this.write('sessionDone', { sessionId, durationMin, rpe: zone * 2 - 1 })
       }
       this.goTo(addDays(this.today, 1))
     }

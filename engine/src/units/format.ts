@@ -75,3 +75,9 @@ export function formatGap(sec: number): string {
     ? `${Math.floor(whole / 60)} min ${whole % 60} s`
     : formatMinutes(whole / 60)
 }
+
+/** A swim's true metres in the pool's own unit, to the nearest 50: "1,900 m" or "2,100 yd". */
+export function formatSwimDistance(metres: number, pool: Pool): string {
+  const length = Math.round(metres / (pool === '25yd' ? METRES_PER_YARD : 1) / 50) * 50
+  return `${`${length}`.replace(/\B(?=\d{3}$)/, ',')} ${pool === '25yd' ? 'yd' : 'm'}`
+}

@@ -1,7 +1,7 @@
 import { emptyState } from '../records'
 import type { AthleteState, Effort, Goal } from '../records'
 import { upgradeActivity } from './activities'
-import { upgradeProfile, upgradeSession, upgradeWeek } from './plan'
+import { upgradeProfile, upgradeProgress, upgradeSession, upgradeWeek } from './plan'
 import { upgradeStamps } from './stamps'
 
 export function upgradeGoal(goal: Goal): Goal {
@@ -33,7 +33,8 @@ export function upgradeState(old: AthleteState): AthleteState {
     sentToWatch:
       old.sentToWatch ??
       old.sessions.flatMap(({ id, date, pushedToWatch }) => (pushedToWatch ? { sessionId: id, date } : [])),
+    progress: upgradeProgress(old.progress),
     weeks: old.weeks.map(upgradeWeek),
-    sessions: old.sessions.map((session) => upgradeSession(session, { stamps, profile: old.profile })),
+    sessions: old.sessions.map((session) => upgradeSession(session, old.profile)),
   }
 }

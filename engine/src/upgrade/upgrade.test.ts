@@ -18,11 +18,13 @@ test('a state of format 1 becomes a valid one with the same sessions, and stays 
   expect(upgradeState(state)).toEqual(state)
 })
 
-test('a session whose day has a stamp was moved', () => {
+test('a session that stands on another day than its id names was moved from there', () => {
   const old = storedState()
-  old.stamps[`session:date:${old.sessions[1].id}`] = '2027-01-04T07:00:00.000Z'
-  const moved = upgradeState(old).sessions.filter(({ wasMoved }) => wasMoved)
-  expect(moved.map(({ id }) => id)).toEqual([old.sessions[1].id])
+  const { id, date } = old.sessions[1]
+  old.sessions[1].date = '2027-01-17'
+  const moved = upgradeState(old).sessions.filter(({ movedFrom }) => movedFrom)
+  expect(moved).toContainEqual(expect.objectContaining({ id, movedFrom: date }))
+  expect(moved.every(({ isPinned, id: other }) => isPinned || other === id)).toBe(true)
 })
 
 test('a session that was marked done keeps its activity, and a cycle that is not tracked is removed', () => {

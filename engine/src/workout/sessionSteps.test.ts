@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { flattenSteps, TEMPLATES, totalSeconds, zoneTarget } from '../library'
+import { flattenSteps, TEMPLATES, totalSeconds, zoneTarget, MIDDLING_PACES } from '../library'
 import { describe as describeSession, newSession } from '../planning'
 import { onboardedAthlete } from '../testing'
 import { workSeconds } from './anatomy'
@@ -9,7 +9,7 @@ import { sessionSteps, templateSteps } from './sessionSteps'
 const triathlete = (profile, more) =>
   onboardedAthlete({ profile: { sport: 'tri', ...profile }, goal: { distance: 'olympic' }, ...more }).state
 const sessionOf = (template, minutes, fields) =>
-  newSession('athlete-1', describeSession(template, minutes), {
+  newSession('athlete-1', describeSession(template, minutes, MIDDLING_PACES), {
     id: 'a',
     date: '2027-01-05',
     why: '',
@@ -60,7 +60,7 @@ test('a reduction shrinks the work that was prescribed, and changes no pace', ()
 
 test('a session whose template has left the library is easy time of its length', () => {
   const { state } = onboardedAthlete()
-  const session = sessionOf({ id: 'gone-1', sport: 'run', name: 'Gone', zone: 4 }, 40)
+  const session = sessionOf({ ...findTemplate('run-cruise-1'), id: 'gone-1' }, 40)
   expect(sessionSteps(state, session)).toMatchObject([{ zone: 2, sec: 2400, target: { type: 'pace' } }])
 })
 

@@ -58,9 +58,9 @@ describe('sick mode', () => {
 })
 
 describe('the return', () => {
-  it('runs four stages of two days at 30, 50, 70 and 90%, in zones 1 and 2', () => {
+  it('runs four stages of two days at 30, 50, 70 and 90%, in zones 1 and 2, and rests on the rest day', () => {
     const { athlete } = recovering()
-    expect(live(athlete, Array(8).fill('ok'))).toEqual([18, 18, 30, 30, 42, 42, 54, 54])
+    expect(live(athlete, Array(8).fill('ok'))).toEqual([18, 18, 30, 30, 42, 0, 54, 54])
     expect(
       Math.max(...athlete.state.sessions.filter(({ status }) => status === 'done').map(({ zone }) => zone)),
     ).toBeLessThanOrEqual(2)
@@ -77,7 +77,9 @@ describe('the return', () => {
     }
     const { athlete } = recovering({ availableMinutes: 25, profile })
     athlete.write('travelMarked', { date: day(6) })
-    expect(live(athlete, ['exhausted', 'ok', 'ok', 'tired', 'ok', 'ok'])).toEqual([18, 18, 25, 25, 25, 25])
+    expect(live(athlete, ['exhausted', 'ok', 'ok', 'tired', 'ok', 'ok', 'ok'])).toEqual([
+      18, 18, 25, 25, 25, 0, 25,
+    ])
   })
 
   it('uses only available days, within their minutes', () => {
@@ -92,7 +94,7 @@ describe('the return', () => {
   it('moves on only with a Great or OK check-in, and a corrected one takes that back', () => {
     const { athlete } = recovering()
     expect(live(athlete, ['great', null, null, 'tired', 'exhausted', 'great', 'ok'])).toEqual([
-      18, 18, 18, 18, 18, 30, 30,
+      18, 18, 18, 18, 18, 0, 30,
     ])
     expect(currentEpisode(athlete.state).returnStep).toBe(3)
     checkIn(athlete, 'tired')
@@ -115,7 +117,7 @@ describe('the return', () => {
       sessionId: athlete.sessionsOn(day(2)).find(({ status }) => status === 'planned').id,
     })
     expect([2, 3].map((offset) => plannedMinutes(athlete, day(offset)))).toEqual([0, 18])
-    for (const date of sevenDaysFrom(day(3))) {
+    for (const date of [3, 4, 5, 6, 8, 9].map(day)) {
       athlete.write('dayOffTaken', { date })
       expect(new Set(athlete.sessionsOn(date).map(({ status }) => status))).toEqual(new Set(['removed']))
     }
@@ -138,7 +140,7 @@ describe('a red flag', () => {
     expect(live(athlete, ['great', 'great', 'great'])).toEqual([0, 0, 0])
     expect(statusesFrom(athlete, MONDAY)).toEqual(new Set(['paused']))
     athlete.write('episodeCleared', { episodeId })
-    expect(live(athlete, ['great', 'great', 'great'])).toEqual([18, 18, 30])
+    expect(live(athlete, ['great', 'great', 'great', 'great'])).toEqual([18, 18, 0, 30])
   })
 
   it('that is reported later joins the open episode, and needs a new clearance', () => {

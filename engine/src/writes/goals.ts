@@ -1,6 +1,6 @@
-import { addDays } from '../calendar'
+import { addDays, formatDay } from '../calendar'
 import { replan } from '../planning'
-import { isTriathlon, Refusal } from '../records'
+import { isTriathlon, isTuneUp, Refusal } from '../records'
 import type { AthleteState, Day, Goal, OnboardedState, Payload } from '../records'
 import { ifLatest, requireOnboarded } from './context'
 import type { Handler, WriteContext } from './context'
@@ -26,6 +26,20 @@ export function checkRaceDate(raceDate: Day | null | undefined, day: Day, field:
     )
   }
   return raceDate
+}
+
+export function checkTuneUps(state: AthleteState, raceDate: Day, field: string): void {
+  const tuneUp = state.sessions.find(
+    (session) => isTuneUp(session) && session.date >= raceDate && session.status !== 'done',
+  )
+  if (tuneUp) {
+    const when = `${tuneUp.name} is on ${formatDay(tuneUp.date)}`
+    throw new Refusal(
+      `${when}, and a tune-up comes before the goal race. Remove it first, or choose a later day.`,
+      'invalid',
+      field,
+    )
+  }
 }
 
 export function newGoal(
@@ -57,15 +71,17 @@ export function newGoal(
 
 export function startGoal(state: OnboardedState, goal: Goal, today: Day): OnboardedState {
   const sport = isTriathlon(goal.distance) ? 'tri' : 'run'
+  const longRideDay = sport === 'tri' ? state.profile.longRideDay : null
   const race = state.sessions.find(({ isRace, date }) => isRace && date === state.goal.raceDate)
   const hasRaced = race && (race.status === 'done' || (race.status === 'planned' && race.date < today))
   const lastRace = hasRaced ? { date: race.date, distance: state.goal.distance } : state.progress.lastRace
-  const progress = { ...state.progress, lastRace }
-  return replan({ ...state, goal, progress, profile: { ...state.profile, sport } }, today)
+  const progress = { ...state.progress, lastRace, timesPlanned: {} }
+  return replan({ ...state, goal, progress, profile: { ...state.profile, sport, longRideDay } }, today)
 }
 
 export const goalStarted: Handler<'goalStarted'> = (unchecked, payload, context) => {
   const goal = newGoal(requireOnboarded(unchecked), payload, context)
+  if (goal.raceDate !== null) checkTuneUps(unchecked, goal.raceDate, 'raceDate')
   return ifLatest(requireOnboarded(unchecked), stampKey('goal'), context, (state) => {
     // The new goal's fields date from this write, whenever those of the goal before were last changed.
     const keys = [stampKey('goal', 'target'), ...RACE_FIELDS.map((field) => stampKey('race', field))]

@@ -1,12 +1,14 @@
-import { rewordedAnalyses } from '../athlete'
+import { normalDayMinutes, rewordedAnalyses } from '../athlete'
 import { replan } from '../planning'
 import { putResult } from '../race'
-import { isOnboarded, isTriathlon, PROFILE_DEFAULTS, Refusal } from '../records'
+import { isOnboarded, isSame, isTriathlon, PROFILE_DEFAULTS, putRecords, Refusal } from '../records'
 import type { Day, OnboardedState, Payload, Profile, ProfileFields } from '../records'
 import { FAMILIES } from '../library'
 import { ifLatest, isSuperseded, requireOnboarded, stamp } from './context'
 import type { Handler } from './context'
 import { newGoal, startGoal } from './goals'
+import { checkHabits } from './habits'
+import { offClosedDays } from './moves'
 import { checkedDate } from './results'
 import { stampKey } from './stamps'
 
@@ -18,7 +20,6 @@ const OUTSIDE_THE_PLAN: (keyof ProfileFields)[] = [
   'lastPeriodStart',
   'cycleLength',
   'reducePremenstrual',
-  'weightKg',
   'bikeKind',
   'thresholdHr',
   'maxHr',
@@ -55,6 +56,20 @@ function withCycle(profile: Profile, written: Partial<ProfileFields>): Profile {
   return profile.cycleTracking ? { ...profile, cycleLength: profile.cycleLength ?? 28 } : profile
 }
 
+/** The stages of a return that is under way are shares of the new hours. */
+function withReturnsResized(state: OnboardedState, before: Profile, today: Day): OnboardedState {
+  const { weeklyHours, availability } = state.profile
+  if (weeklyHours === before.weeklyHours && isSame(availability, before.availability)) return state
+  const returning = state.episodes.filter(
+    ({ normalDayMin, recoveredOn }) => normalDayMin !== null && recoveredOn === null,
+  )
+  return putRecords(
+    state,
+    'episodes',
+    ...returning.map((episode) => ({ ...episode, normalDayMin: normalDayMinutes(state, today) })),
+  )
+}
+
 export const onboarded: Handler<'onboarded'> = (state, payload, context) => {
   if (isOnboarded(state))
     throw new Refusal(
@@ -71,6 +86,7 @@ export const onboarded: Handler<'onboarded'> = (state, payload, context) => {
     payload.profile,
   )
   checkCycle(profile, context.day, 'profile.')
+  checkHabits(profile, 'profile.')
   checkHeartRates(profile, 'profile.thresholdHr')
   const goal = newGoal(state, payload.goal, context, 'goal.')
   if (isTriathlon(goal.distance) !== (profile.sport === 'tri')) {
@@ -105,13 +121,21 @@ export const profileChanged: Handler<'profileChanged'> = (unchecked, payload, co
   const written = Object.fromEntries(fields.map((field) => [field, payload[field]]))
   const profile = withCycle({ ...state.profile, ...written }, written)
   checkCycle(profile, context.today, '')
+  checkHabits(profile)
   const pulseField = fields.find((field) => field === 'thresholdHr' || field === 'maxHr')
   if (pulseField) checkHeartRates(profile, pulseField)
   for (const field of fields) state = stamp(state, stampKey('profile', field), context)
-  state = { ...state, profile }
+  const before = state.profile
+  const longestRunOn = profile.longestRunMin === before.longestRunMin ? undefined : context.day
+  state = { ...state, profile, ...(longestRunOn && { progress: { ...state.progress, longestRunOn } }) }
   if (fields.includes('units') || fields.includes('pool'))
     state = { ...state, analyses: rewordedAnalyses(state) }
-  return fields.every((field) => OUTSIDE_THE_PLAN.includes(field)) ? state : replan(state, context.today)
+  if (fields.every((field) => OUTSIDE_THE_PLAN.includes(field))) return state
+  return withReturnsResized(
+    replan(offClosedDays(state, before, context.today), context.today),
+    before,
+    context.today,
+  )
 }
 
 function favouriteWrite(isFavourite: boolean): Handler<'favouriteAdded'> & Handler<'favouriteRemoved'> {

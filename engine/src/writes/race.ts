@@ -4,7 +4,7 @@ import { courseLegSchema, Refusal } from '../records'
 import type { AthleteState, OnboardedState } from '../records'
 import { ifLatest, requireOnboarded } from './context'
 import type { Handler } from './context'
-import { checkGoalSeen, checkRaceDate, RACE_FIELDS } from './goals'
+import { checkGoalSeen, checkRaceDate, checkTuneUps, RACE_FIELDS } from './goals'
 import { stampKey } from './stamps'
 import { targetChanged } from './target'
 
@@ -21,7 +21,7 @@ export const raceEdited: Handler<'raceEdited'> = (unchecked, payload, context) =
   let state = requireRace(unchecked, payload.goalId)
   const before = state.goal.raceDate
   if (payload.raceDate !== undefined && payload.raceDate !== before)
-    checkRaceDate(payload.raceDate, context.day, 'raceDate')
+    checkTuneUps(state, checkRaceDate(payload.raceDate, context.day, 'raceDate'), 'raceDate')
   for (const field of RACE_FIELDS) {
     const value = payload[field] === '' ? null : payload[field]
     if (value === undefined) continue
@@ -30,7 +30,14 @@ export const raceEdited: Handler<'raceEdited'> = (unchecked, payload, context) =
       goal: { ...old.goal, [field]: value },
     }))
   }
-  if (state.goal.raceDate !== before) state = replan(state, context.today)
+  if (state.goal.raceDate !== before) {
+    // A race that was run on its old date still needs its recovery.
+    const run = state.sessions.find(
+      ({ isRace, date, status }) => isRace && date === before && status === 'done',
+    )
+    const lastRace = run ? { date: run.date, distance: state.goal.distance } : state.progress.lastRace
+    state = replan({ ...state, progress: { ...state.progress, lastRace } }, context.today)
+  }
   const { targetTimeSec, pinnedLegs } = payload
   return targetTimeSec === undefined ? state : targetChanged(state, { targetTimeSec, pinnedLegs }, context)
 }

@@ -1,5 +1,5 @@
 import { withConsistency, withReadiness } from '../athlete'
-import { applyReductions, resizeDraft, totalWeeks, turnWeeks } from '../planning'
+import { applyReductions, keepInStep, totalWeeks, turnWeeks } from '../planning'
 import { withForecast } from '../race'
 import { isOnboarded } from '../records'
 import type { AthleteState, Clock } from '../records'
@@ -8,7 +8,7 @@ import type { AthleteState, Clock } from '../records'
 export function settle(state: AthleteState, clock: Clock): AthleteState {
   if (!isOnboarded(state)) return state
   const reduced = totalWeeks(
-    resizeDraft(applyReductions(withReadiness(state, clock.today), clock.today), clock.today),
+    keepInStep(applyReductions(withReadiness(state, clock.today), clock.today), clock.today),
   )
   return { ...withForecast(withConsistency(reduced, clock.today), clock), asOf: clock.today }
 }

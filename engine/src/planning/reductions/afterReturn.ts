@@ -2,7 +2,7 @@ import { mondayOf, sevenDaysFrom } from '../../calendar'
 import { templateOf } from '../../library'
 import type { Day, OnboardedState, PlannedSession, Profile } from '../../records'
 import { minutesRange } from '../../workout'
-import { inWeek, sumOf } from '../history'
+import { inWeek, sumOf } from '../amounts'
 import { removed, replaced } from './outcome'
 import type { ReturnDay } from './returning'
 
@@ -10,7 +10,7 @@ const isCoachs = ({ origin, isRace }: PlannedSession): boolean => origin === 'co
 
 /**
  * Return days can hold more than the short weekdays that they replace. This is the share of their minutes that
- * the days after them keep, so that the week stays within the athlete's hours.
+ * the days after them keep, so that the week stays within its size.
  */
 export function sharesAfterReturn(state: OnboardedState, returns: Map<Day, ReturnDay>): Map<Day, number> {
   const shares = new Map<Day, number>()
@@ -19,7 +19,8 @@ export function sharesAfterReturn(state: OnboardedState, returns: Map<Day, Retur
     const last = days.findLast((day) => returns.has(day)) as Day
     const after = inWeek(state.sessions, monday).filter((session) => isCoachs(session) && session.date > last)
     const wanted = sumOf(after, ({ prescribed }) => prescribed.durationMin)
-    const left = state.profile.weeklyHours * 60 - sumOf(days, (day) => returns.get(day)?.minutes ?? 0)
+    const full = state.weeks.find(({ weekStart }) => weekStart === monday)?.normalMinutes ?? Infinity
+    const left = full - sumOf(days, (day) => returns.get(day)?.minutes ?? 0)
     if (wanted > left) for (const { date } of after) shares.set(date, Math.max(0, left) / wanted)
   }
   return shares
@@ -33,7 +34,7 @@ export function shortenedAfterReturn(
   const template = templateOf(session)
   if (!template || !isCoachs(session) || session.swappedFrom) return session
   const minutes = Math.floor(session.durationMin * share)
-  const why = 'so that the week of your return stays within your hours.'
+  const why = 'so that the week of your return stays within its size.'
   return minutes < minutesRange(template, profile).least
     ? removed(session, { cause: 'afterReturn', note: `Left out, ${why}` })
     : replaced(session, template, minutes, { cause: 'afterReturn', note: `Shorter, ${why}` })

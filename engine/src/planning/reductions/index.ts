@@ -1,4 +1,4 @@
-import { isEasedForCycle, returnStart, withReturnStages } from '../../athlete'
+import { checkinOn, isEasedForCycle, returnStart, withReturnStages } from '../../athlete'
 import { isFinished, sortRecords } from '../../records'
 import type {
   DailyCheckin,
@@ -9,12 +9,13 @@ import type {
   Reduction,
 } from '../../records'
 import { sharesAfterReturn, shortenedAfterReturn } from './afterReturn'
-import { isUnreduced, keptIfSame, removed, renamed, restored } from './outcome'
+import { isUnreduced, keptIfSame, removed, redescribed, restored } from './outcome'
 import { returnDays, returning, returnSession } from './returning'
 import type { ReturnDay } from './returning'
 import { scaled, scaleOf } from './scales'
 import { travelling } from './travel'
 
+export { redescribed, reshaped, restored } from './outcome'
 export { TRAVEL_DAY_MIN } from './travel'
 
 interface Facts {
@@ -40,12 +41,33 @@ function returnDaySessions(
   isTravel: boolean,
 ): PlannedSession[] {
   const hasTrained = all.some(isFinished)
-  if (open.length > 0 || hasTrained)
-    return returning(open.map(restored), day, { hasTrained, isTravel }, state.profile)
-  const added = returnSession(state, day, isTravel)
-  if (!added) return []
+  const sessions = returning(open.map(restored), day, { hasTrained, isTravel }, state.profile)
+  const isEmpty = !hasTrained && open.every(({ isOptional }) => isOptional)
+  const added = isEmpty && returnSession(state, day, isTravel)
+  if (!added) return sessions
   const old = all.find(({ id }) => id === added.id)
-  return [old ? { ...added, pushedToWatch: old.pushedToWatch, pushedSteps: old.pushedSteps } : added]
+  return [
+    ...sessions,
+    old ? { ...added, pushedToWatch: old.pushedToWatch, pushedSteps: old.pushedSteps } : added,
+  ]
+}
+
+/** What the athlete put on a day while a reduction already held there stands as they chose it. */
+function unlessChosen(
+  sessions: PlannedSession[],
+  cause: Reduction['cause'],
+  reduce: (others: PlannedSession[]) => PlannedSession[],
+): PlannedSession[] {
+  const chosen = sessions.filter(({ chosenDespite }) => chosenDespite?.includes(cause))
+  return [...chosen, ...reduce(sessions.filter((session) => !chosen.includes(session)))]
+}
+
+/** Travel and low readiness, where they hold on a day: the athlete's own choice overrules these and no others. */
+export function reductionsOn(state: OnboardedState, date: Day): Pick<PlannedSession, 'chosenDespite'> {
+  const scale = scaleOf(checkinOn(state, date), false)
+  const chosenDespite = scale ? [scale.cause] : []
+  if (state.travelDays.some((day) => day.date === date)) chosenDespite.push('travel')
+  return chosenDespite.length > 0 ? { chosenDespite } : {}
 }
 
 /** A day's unfinished sessions, or null when they already stand as prescribed. The first fact that applies wins. */
@@ -81,8 +103,13 @@ function derive(
   let sessions = open.map(restored)
   if (share < 1 && !isTravel)
     sessions = sessions.map((each) => shortenedAfterReturn(each, share, state.profile))
-  if (isTravel) sessions = travelling(sessions, all.some(isFinished), state.profile)
-  return scale ? scaled(sessions, scale, state.profile) : sessions
+  if (isTravel)
+    sessions = unlessChosen(sessions, 'travel', (others) =>
+      travelling(others, all.some(isFinished), state.profile),
+    )
+  return scale
+    ? unlessChosen(sessions, scale.cause, (others) => scaled(others, scale, state.profile))
+    : sessions
 }
 
 /**
@@ -118,7 +145,7 @@ export function applyReductions(unstaged: OnboardedState, today: Day): Onboarded
     if (!derived) continue
     const next = [
       ...all.filter(isFinished),
-      ...derived.map((session) => keptIfSame(all, renamed(session, state.profile))),
+      ...derived.map((session) => keptIfSame(all, redescribed(session, state.profile))),
     ]
     if (next.length === all.length && next.every((session) => all.includes(session))) continue
     byDay.set(date, next)

@@ -1,15 +1,23 @@
 import { templateOf } from '../../library'
 import { isSame } from '../../records'
 import type { PlannedSession, Profile, Reduction, SessionTemplate } from '../../records'
-import { fittedName } from '../../workout'
 import { describe } from '../sessions'
+
+/** With another template or length. Its name and distance follow in `redescribed`. */
+export function reshaped(
+  session: PlannedSession,
+  { id, sport, zone }: SessionTemplate,
+  durationMin: number,
+): PlannedSession {
+  return { ...session, templateId: id, sport, zone, durationMin }
+}
 
 /** A session as prescribed, with no reduction. */
 export function restored(session: PlannedSession): PlannedSession {
   const { durationMin } = session.prescribed
   const template = templateOf(session.prescribed)
-  const described = template ? describe(template, durationMin) : { durationMin }
-  return { ...session, ...described, intensityScale: 1, status: 'planned', reduction: null }
+  const whole = template ? reshaped(session, template, durationMin) : { ...session, durationMin }
+  return { ...whole, intensityScale: 1, status: 'planned', reduction: null }
 }
 
 export function isUnreduced({
@@ -34,15 +42,19 @@ export function replaced(
   minutes: number,
   reduction: Reduction,
 ): PlannedSession {
-  return template ? { ...session, ...describe(template, minutes), reduction } : removed(session, reduction)
+  return template ? { ...reshaped(session, template, minutes), reduction } : removed(session, reduction)
 }
 
-/** A library name counts the efforts, so it would be wrong on a session that has lost some. */
-export function renamed(session: PlannedSession, profile: Profile): PlannedSession {
+/** With the name and the distance of its present template and length. */
+export function redescribed(session: PlannedSession, profile: Profile): PlannedSession {
   const template = templateOf(session)
   if (!template) return session
   const scale = session.status === 'planned' ? session.intensityScale : 1
-  return { ...session, name: fittedName(template, profile, session.durationMin, scale) }
+  const described = describe(template, session.durationMin, profile, scale)
+  const { templateId, durationMin, distanceM } = session.prescribed
+  const isAsChosen =
+    distanceM !== undefined && templateId === template.id && durationMin === session.durationMin
+  return { ...session, ...described, ...(isAsChosen && { distanceM }) }
 }
 
 /** Keeps a record's identity when deriving it again gave the same. */

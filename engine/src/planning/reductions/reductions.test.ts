@@ -156,7 +156,7 @@ describe('travel', () => {
 describe('every session of the library', () => {
   const { state } = onboardedAthlete({ profile: { equipment: EQUIPMENT } })
   const reduced = (template, facts) => {
-    const session = newSession(state.user.id, described(template, template.durationMin), {
+    const session = newSession(state.user.id, described(template, template.durationMin, state.profile), {
       id: 'one',
       date: MONDAY,
       why: '',

@@ -1,9 +1,10 @@
-import { returnSchedule, STAGE_DAYS, STAGE_PERCENTS, stageMinutes } from '../../athlete'
-import { addDays, daysBetween, mondayOf, weekdayOf, windowStart } from '../../calendar'
+import { returnSchedule, stageMinutes } from '../../athlete'
+import { addDays, daysBetween, mondayOf, weekdayIndex, windowStart } from '../../calendar'
 import { templateOf } from '../../library'
-import { equipmentOf, SHORTEST_TRAINING_DAY_MIN, WEEKDAYS } from '../../records'
+import { equipmentOf } from '../../records'
 import type { Day, OnboardedState, PlannedSession, Profile, Reduction, SessionTemplate } from '../../records'
 import { isEndurance, minutesRange } from '../../workout'
+import { availableMinutes, restDayOf } from '../season/days'
 import { describe, newSession, sessionIdOf } from '../sessions'
 import { mainSession, removed, replaced } from './outcome'
 import { closestTemplate, easyFamilies, equipmentFor, isEasy, WALK } from './standIns'
@@ -16,11 +17,14 @@ export interface ReturnDay {
   minutes: number
   /** The check-in that unlocks this stage is still to come. */
   isExpected: boolean
-  /** Days since the return began. */
-  age: number
 }
 
-const hasTime = (minutes = 0): boolean => minutes >= SHORTEST_TRAINING_DAY_MIN
+/** Someone who is free all week keeps the plan's rest day. Where the return begins on it, it comes on the fourth day. */
+function isRestDay(profile: Profile, first: Day, date: Day): boolean {
+  const rest = restDayOf(profile)
+  const isPutOff = rest === weekdayIndex(first) && daysBetween(first, date) < 7
+  return isPutOff ? daysBetween(first, date) === 3 : rest === weekdayIndex(date)
+}
 
 /** Every day in the window that falls in a return. Where two returns overlap, the later episode sets the day. */
 export function returnDays({ episodes, profile }: OnboardedState, today: Day): Map<Day, ReturnDay> {
@@ -33,15 +37,8 @@ export function returnDays({ episodes, profile }: OnboardedState, today: Day): M
     stageMinutes(episode.normalDayMin ?? 0, episode.availableMinutes).forEach((cap, index) => {
       const [from, until] = starts.slice(index) as [Day, Day]
       for (let date = from < oldest ? oldest : from; date < until; date = addDays(date, 1)) {
-        const free = profile.availability[weekdayOf(date)] ?? 0
-        const minutes = hasTime(free) ? Math.min(cap, free) : 0
-        days.set(date, {
-          date,
-          stage: index + 1,
-          minutes,
-          isExpected: from > today,
-          age: daysBetween(first, date),
-        })
+        const minutes = isRestDay(profile, first, date) ? 0 : Math.min(cap, availableMinutes(profile, date))
+        days.set(date, { date, stage: index + 1, minutes, isExpected: from > today })
       }
     })
   }
@@ -89,31 +86,32 @@ export function returning(
   profile: Profile,
 ): PlannedSession[] {
   const isOver = hasTrained || day.minutes === 0 || sessions.some(({ isRace }) => isRace)
-  const kept = isOver ? undefined : mainSession(sessions, ({ sport }) => isEndurance(sport))
+  const kept = isOver
+    ? undefined
+    : mainSession(
+        sessions.filter(({ isOptional }) => !isOptional),
+        ({ sport }) => isEndurance(sport),
+      )
   return sessions.map((session) => {
     if (session.isRace) {
       const note = 'You are still returning to training. Ask a doctor before you race.'
       return { ...session, reduction: { cause: 'return', note } }
     }
     if (session !== kept)
-      return removed(session, { cause: 'return', note: 'A return day has one easy session.' })
+      return removed(session, {
+        cause: 'return',
+        note: day.minutes === 0 ? 'A rest day in your return.' : 'A return day has one easy session.',
+      })
     return replaced(session, gentleTemplate(session, day, profile, isTravel), day.minutes, reductionOn(day))
   })
 }
 
 /** Whether a return day that the planner left empty gets a session. */
-function needsSession(
-  { profile, weeks, goal, progress }: OnboardedState,
-  { date, minutes, age }: ReturnDay,
-): boolean {
+function needsSession({ weeks, goal, progress }: OnboardedState, { date, minutes }: ReturnDay): boolean {
   const monday = mondayOf(date)
   const week = weeks.find(({ weekStart }) => weekStart === monday)
   if (minutes === 0 || !week || week.isOutline || date < (progress.startedOn ?? date)) return false
-  if (goal.raceDate !== null && date > goal.raceDate) return false
-  // A return that drags on must not take the only rest days of someone who is free all week.
-  return (
-    age < STAGE_PERCENTS.length * STAGE_DAYS || !WEEKDAYS.every((day) => hasTime(profile.availability[day]))
-  )
+  return goal.raceDate === null || date <= goal.raceDate
 }
 
 /** The session for an empty return day: a walk, or for a triathlete an easy ride, so that it adds no running. */
@@ -128,7 +126,7 @@ export function returnSession(
     profile.sport === 'tri' ? ['bike-comeback', 'bike-recovery', 'bike-endurance', WALK] : [WALK]
   const template = closestTemplate(families, day.minutes, profile, isTravel ? [] : equipmentOf(profile))
   if (!template) return undefined
-  return newSession(user.id, describe(template, day.minutes), {
+  return newSession(user.id, describe(template, day.minutes, profile), {
     id: sessionIdOf(user.id, day.date, 'return'),
     date: day.date,
     origin: 'return',

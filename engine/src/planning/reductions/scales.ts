@@ -2,9 +2,8 @@ import { PREMENSTRUAL_SCALE, readinessBand } from '../../athlete'
 import { templateOf } from '../../library'
 import type { DailyCheckin, PlannedSession, Profile, Reduction, SessionTemplate } from '../../records'
 import { minutesRange } from '../../workout'
-import { isHard } from '../limits'
-import { describe } from '../sessions'
-import { removed } from './outcome'
+import { isHard } from '../sessions'
+import { removed, reshaped } from './outcome'
 import { closestTemplate, easyFamilies, equipmentFor, isEasy } from './standIns'
 
 export interface Scale extends Reduction {
@@ -51,7 +50,7 @@ function shrunk(
     session.durationMin,
     Math.max(least, chosen === template ? wanted : Math.min(wanted, most)),
   )
-  return { ...session, ...describe(chosen, minutes), intensityScale: scale.value, reduction }
+  return { ...reshaped(session, chosen, minutes), intensityScale: scale.value, reduction }
 }
 
 /** Shrinks a day's sessions. An exhausted athlete loses the hard ones, and a brick goes as a whole. */

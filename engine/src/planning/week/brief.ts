@@ -1,45 +1,101 @@
-import { addDays, daysBetween, weeksBetween } from '../../calendar'
-import { templateOf } from '../../library'
+import { addDays, mondayOf, weekdayIndex, windowStart } from '../../calendar'
+import { brokenLimits, FAMILIES, findTemplate, measureTemplate, templateOf } from '../../library'
 import { equipmentOf } from '../../records'
-import type { Day, Equipment, OnboardedState, Role, SessionTemplate, TemplatePhase } from '../../records'
-import { isNovice } from '../experience'
-import type { Trained } from '../history'
-import { intensityOf } from '../intensity'
-import type { Intensity } from '../intensity'
-import { levelsBefore } from '../levels'
+import type {
+  Day,
+  Equipment,
+  OnboardedState,
+  Phase,
+  Role,
+  SessionTemplate,
+  Sport,
+  TemplatePhase,
+} from '../../records'
+import { minutesRange } from '../../workout'
+import { trainingHistory } from '../history'
+import { levelOf, levelsBefore } from '../levels'
 import type { Levels } from '../levels'
-import { hardDayLimit, NOVICE_WEEKS_WITHOUT_ZONE_5 } from '../limits'
-import { weekShape } from '../season'
-import type { WeekShape } from '../season'
-import { strainOf } from '../spacing'
-import type { Strain } from '../spacing'
-import { referenceBefore, weekSize } from '../volume'
-import type { WeekSize } from '../volume'
-import { aroundRaces, capacityOf, usualDays } from './days'
-import type { PlanDay } from './days'
-import { runningFor } from './running'
-import type { Running } from './running'
+import { basisOf } from '../season'
+import type { SeasonWeek } from '../season'
+import { allowsZone5 } from './limits'
 
-/** Everything that one week's plan rests on. It reads only the weeks before, so a week doesn't shift as it is lived. */
-export interface Brief extends WeekShape, WeekSize {
-  state: OnboardedState
-  history: Trained[]
-  days: PlanDay[]
-  libraryPhase: TemplatePhase
-  intensity: Intensity
-  levels: Levels
-  equipment: Equipment[]
-  isNovice: boolean
-  allowsZone5: boolean
-  hardDays: number
-  running: Running
-  /** Weeks since each template and each family was last in the plan. */
-  weeksSince: Map<string, number>
-  lastSunday: Strain[]
-  isGoalPaceDue: boolean
+/** What the season has held so far. */
+export interface Memory {
+  /** How often each template has been planned. */
+  times: Map<string, number>
+  /** The latest of each family, and of each `<sport>:<role>`, where goal pace in a long session counts as `goalPace`. */
+  last: Map<string, { week: Day; template: SessionTemplate }>
+  /** The latest Sunday's sessions. */
+  sunday: { date: Day; templates: SessionTemplate[] }
 }
 
-const LIBRARY_PHASES: Record<WeekShape['phase'], TemplatePhase> = {
+/** Everything that one week's plan rests on. It reads only the weeks before, so a week doesn't shift as it is lived. */
+export interface Brief {
+  state: OnboardedState
+  row: SeasonWeek
+  levels: Levels
+  memory: Memory
+  equipment: Equipment[]
+}
+
+export function remember(
+  { times, last, sunday }: Memory,
+  date: Day,
+  template: SessionTemplate,
+  isSeasons = true,
+): void {
+  const met = { week: mondayOf(date), template }
+  if (isSeasons) times.set(template.id, (times.get(template.id) ?? 0) + 1)
+  last
+    .set(template.family, met)
+    .set(`${template.sport}:${template.raceDistance ? 'goalPace' : template.role}`, met)
+  if (weekdayIndex(date) < 6) return
+  sunday.templates = [...(sunday.date === date ? sunday.templates : []), template]
+  sunday.date = date
+}
+
+export function memoryBefore({ sessions, progress, goal }: OnboardedState, until: Day): Memory {
+  const memory = {
+    times: new Map(Object.entries(progress.timesPlanned)),
+    last: new Map(),
+    sunday: { date: '', templates: [] },
+  }
+  for (const { date, prescribed } of sessions) {
+    const template = date < until && date >= (progress.levelsUntil ?? '') ? templateOf(prescribed) : undefined
+    if (template) remember(memory, date, template, date >= goal.startedOn && !prescribed.own)
+  }
+  return forgetBefore(memory, until)
+}
+
+/** The latest sessions are remembered for as long as the state holds them, so that a forecast is what comes. */
+export function forgetBefore(memory: Memory, weekStart: Day): Memory {
+  const oldest = windowStart(weekStart)
+  for (const [key, { week }] of memory.last) if (week < oldest) memory.last.delete(key)
+  return memory
+}
+
+export function briefFor(state: OnboardedState, row: SeasonWeek, today: Day): Brief {
+  const basis = basisOf(state, row.weekStart)
+  const levels = levelsBefore(state, trainingHistory(state, today, basis), basis, addDays(row.weekStart, 7))
+  const memory = memoryBefore(state, basis)
+  if (basis !== row.weekStart) memory.sunday = memoryBefore(state, row.weekStart).sunday
+  return { state, row, levels, memory, equipment: equipmentOf(state.profile) }
+}
+
+export function builtIn(id: string): SessionTemplate {
+  const template = findTemplate(id)
+  if (!template) throw new Error(`The library has no ${id}.`)
+  return template
+}
+
+export type Family = readonly [SessionTemplate, ...SessionTemplate[]]
+const familiesByRole = new Map<string, Family[]>()
+for (const family of FAMILIES.values() as Iterable<Family>) {
+  const key = `${family[0].sport}:${family[0].role}`
+  familiesByRole.set(key, [...(familiesByRole.get(key) ?? []), family])
+}
+
+export const LIBRARY_PHASES: Record<Phase, TemplatePhase> = {
   base: 'base',
   build: 'build',
   peak: 'peak',
@@ -49,59 +105,69 @@ const LIBRARY_PHASES: Record<WeekShape['phase'], TemplatePhase> = {
   offseason: 'base',
 }
 
-const TRACKED_ROLES: Role[] = ['test', 'goalPace', 'brick']
-
-function plannedBefore(state: OnboardedState, weekStart: Day): { date: Day; template: SessionTemplate }[] {
-  const earlier = []
-  for (const { date, prescribed } of state.sessions) {
-    const template = date < weekStart ? templateOf(prescribed) : undefined
-    if (template) earlier.push({ date, template })
-  }
-  return earlier
+/** The families of a role that suit the athlete's race. Some are planned only for those who made them favourites. */
+export function familiesFor({ state }: Brief, sport: Sport, role: Role): Family[] {
+  const { goal, profile } = state
+  return (familiesByRole.get(`${sport}:${role}`) ?? []).filter(
+    ([{ distances, byChoice, family }]) =>
+      distances.includes(goal.distance) && (!byChoice || profile.favourites.includes(family)),
+  )
 }
 
-/** Goal pace comes every second week of the build, and every week from the peak on. */
-export function hasGoalPace({ phase, phaseIndex }: WeekShape): boolean {
-  return phase === 'build' ? phaseIndex % 2 === 0 : phase === 'peak' || phase === 'taper' || phase === 'race'
+export function isUsable(brief: Brief, template: SessionTemplate): boolean {
+  const { state, row, equipment } = brief
+  if (template.equipment.length > 0 && !template.equipment.every((item) => equipment.includes(item)))
+    return false
+  if (template.isClassic && row.isNovice) return false
+  if (template.raceDistance !== null && template.raceDistance !== state.goal.distance) return false
+  const isGentle = template.sport === 'run' ? row.isRunEasy : row.isEasy
+  if (isGentle || (row.isNovice && template.sport !== 'swim' && !allowsZone5(brief))) {
+    const topZone =
+      template.sport === 'strength' ? template.zone - 1 : measureTemplate(template, state.profile).topZone
+    if (topZone > (isGentle ? 2 : 4)) return false
+  }
+  return brokenLimits(template, state.profile).length === 0
 }
 
-export function briefFor(state: OnboardedState, history: Trained[], weekStart: Day): Brief {
-  const { profile, goal, progress } = state
-  const shape = weekShape(state, weekStart)
-  const usual = usualDays(state, shape)
-  const size = weekSize(state, shape, capacityOf(usual), referenceBefore(state, history, weekStart))
-  const levels = levelsBefore(state, history, weekStart, addDays(weekStart, 7))
-  const novice = isNovice(state, weekStart)
-
-  const earlier = plannedBefore(state, weekStart)
-  const weeksSince = new Map<string, number>()
-  for (const { date, template } of earlier) {
-    const weeks = weeksBetween(date, weekStart)
-    weeksSince.set(template.id, weeks).set(template.family, weeks)
-    if (TRACKED_ROLES.includes(template.role)) weeksSince.set(`${template.sport}:${template.role}`, weeks)
-    if (template.role === 'goalPace') weeksSince.set('goalPace', weeks)
-    if (template.zone === 5 && template.role !== 'technique') weeksSince.set('zone5', weeks)
+/** The highest level that the athlete has earned and that fits. A taper takes only what they have met. */
+export function bestLevel(
+  brief: Brief,
+  family: Family,
+  room: number,
+  top = levelOf(brief.levels, family[0]),
+): SessionTemplate | undefined {
+  const { state, row, memory } = brief
+  const isTaper = LIBRARY_PHASES[row.phase] === 'taper'
+  for (let level = Math.min(top, family.length); level >= 1; level--) {
+    const template = family[level - 1] as SessionTemplate
+    if (isTaper && !memory.times.has(template.id)) continue
+    if (minutesRange(template, state.profile).whole <= room && isUsable(brief, template)) return template
   }
-  const lastDay = addDays(weekStart, -1)
-  const isCatchingUp = shape.phase === 'build' && weeksSince.get('goalPace') !== 1
+  return undefined
+}
 
-  return Object.assign(shape, size, {
-    state,
-    history,
-    days: aroundRaces(state, shape, usual),
-    libraryPhase: LIBRARY_PHASES[shape.phase],
-    intensity: intensityOf(profile.planMode, goal.distance, shape),
-    levels,
-    equipment: equipmentOf(profile),
-    isNovice: novice,
-    allowsZone5:
-      !novice || daysBetween(progress.startedOn ?? weekStart, weekStart) >= NOVICE_WEEKS_WITHOUT_ZONE_5 * 7,
-    hardDays: shape.phase === 'recovery' ? 0 : hardDayLimit(state, weekStart),
-    running: runningFor(state, history, levels, weekStart, size.normalMinutes),
-    weeksSince,
-    lastSunday: earlier
-      .filter(({ date }) => date === lastDay)
-      .map(({ template }) => strainOf(template, profile)),
-    isGoalPaceDue: hasGoalPace(shape) || isCatchingUp,
-  })
+/** Of a role's families in this phase, the one that has waited longest. A favourite comes round sooner. */
+export function nextInTurn(
+  brief: Brief,
+  sport: Sport,
+  role: Role,
+  room: number,
+  taken: Set<string>,
+): SessionTemplate | undefined {
+  const { state, row, memory } = brief
+  const lastWeek = ([{ family }]: Family): Day => {
+    const week = memory.last.get(family)?.week
+    return week && state.profile.favourites.includes(family) ? addDays(week, -21) : (week ?? '')
+  }
+  const waiting = familiesFor(brief, sport, role)
+    .filter(([{ phases, family }]) => phases.includes(LIBRARY_PHASES[row.phase]) && !taken.has(family))
+    .map((family) => ({ family, week: lastWeek(family) }))
+    .sort((a, b) => (a.week < b.week ? -1 : a.week > b.week ? 1 : 0))
+  for (const { family } of waiting) {
+    const template = bestLevel(brief, family, room)
+    if (!template) continue
+    taken.add(template.family)
+    return template
+  }
+  return undefined
 }

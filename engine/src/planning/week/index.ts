@@ -1,100 +1,104 @@
-import { addDays, daysBetween, mondayOf } from '../../calendar'
-import type { PlannedSession } from '../../records'
-import { sumOf } from '../history'
+import { addDays, mondayOf } from '../../calendar'
+import type { Day, PlannedSession } from '../../records'
 import { goalRace } from '../races'
-import { isNormalWeek } from '../season'
 import { describe, newSession, sessionIdOf } from '../sessions'
-import { balance } from './balance'
-import { briefFor } from './brief'
+import { minutesOf, rankOf } from './board'
+import type { Board, Entry } from './board'
 import type { Brief } from './brief'
-import { budgetFor } from './budget'
-import { chooseTemplates } from './choose'
-import { keySessions } from './keySessions'
-import { trainingDays } from './place'
-import { holdShares } from './shares'
-import { slotsOn } from './slots'
-import type { Job, Slot } from './slots'
-import { addSupport } from './support'
+import { fillWeek } from './fill'
+import { boardFor, FIXED_FAMILY } from './fixed'
+import { chooseHard, hardSports, placeHard } from './hard'
+import { placeBrick, placeLong, placeOpeners } from './long'
+import { besideKept } from './merge'
+import type { Draft } from './merge'
+import { applyCap } from './optional'
+import { addVariety, placeNeeded, placeSupport } from './support'
+import { testFor } from './tests'
 import { whyOf } from './why'
 
-const FIXED_JOBS: Job[] = ['long', 'brickRun', 'strength']
-
-/** The key session comes first in its day, with a brick's run right after its ride. */
-function orderInDay(slot: Slot): number {
-  if (slot.after) return orderInDay(slot.after) + 0.5
-  if (slot.sport === 'strength' || slot.sport === 'mobility') return slot.sport === 'strength' ? 5 : 6
-  return slot.job === 'long'
-    ? 0
-    : slot.job === 'filler'
-      ? 4
-      : slot.mayBeHard && slot.sport !== 'swim'
-        ? 1
-        : slot.sport === 'swim'
-          ? 3
-          : 2
-}
-
-/** A week close to a race can be so small that nothing lands on the plan's first day. An easy session moves there. */
-function startOnFirstDay({ days, index }: Brief, slots: Slot[]): void {
-  const first = days.find(({ isFirst }) => isFirst)
-  if (index > 1 || !first || slotsOn(slots, first).length > 0) return
-  const movable = slots.filter(
-    ({ mayBeHard, job, minutes }) => !mayBeHard && !FIXED_JOBS.includes(job) && minutes <= first.minutes,
-  )
-  const [slot] = movable.sort((a, b) => a.day.weekday - b.day.weekday)
-  if (slot) slot.day = first
+/** Where only the long run's day holds a first test, the test takes its place for a week. */
+function givesWayToTest(brief: Brief): boolean {
+  const { state, row } = brief
+  if (state.profile.thresholdPaceSecPerKm !== null || !hardSports(brief).includes('run')) return false
+  const [most = 0, next = 0] = row.days.map(({ free }) => free).sort((a, b) => b - a)
+  return !testFor(brief, 'run', next) && testFor(brief, 'run', most) !== undefined
 }
 
 /** All seven days as the coach would plan them, whatever has happened in the week since it began. */
-export function planWeek(brief: Brief): PlannedSession[] {
-  const { state } = brief
-  const { raceDate } = state.goal
-  const race = raceDate !== null && mondayOf(raceDate) === brief.weekStart ? [goalRace(state, raceDate)] : []
-  if (brief.minutes === 0) return race
-
-  const budget = budgetFor(brief)
-  const laidOut = keySessions(brief, budget)
-  const days = trainingDays(brief, laidOut)
-  addSupport(brief, laidOut, days, budget)
-  const balanced = balance(brief, chooseTemplates(brief, laidOut, budget), days, budget)
-  const slots = holdShares(brief, balanced, budget)
-
-  startOnFirstDay(brief, slots)
-
-  const sessions = brief.days.flatMap((day) => {
-    const ordered = slotsOn(slots, day).sort((a, b) => orderInDay(a) - orderInDay(b))
-    const idOf = (slot: Slot): string => sessionIdOf(state.user.id, day.date, `${ordered.indexOf(slot) + 1}`)
-    return ordered.flatMap((slot) => {
-      const { template, minutes, after } = slot
-      if (!template) return []
-      const ride = after ?? (ordered.some((other) => other.after === slot) ? slot : undefined)
-      const fields = {
-        id: idOf(slot),
-        date: day.date,
-        why: whyOf(brief, slot, template),
-        brickId: ride ? idOf(ride) : null,
-      }
-      return [newSession(state.user.id, describe(template, minutes, state.profile), fields)]
-    })
-  })
-  return [...sessions, ...race]
+function idealWeek(brief: Brief, nextLongRun: Day | undefined): Board {
+  const board = boardFor(brief, nextLongRun)
+  if (brief.row.minutes === 0) return board
+  if (!givesWayToTest(brief)) placeLong(brief, board, 'run')
+  placeLong(brief, board, 'bike')
+  placeLong(brief, board, 'swim')
+  placeOpeners(brief, board)
+  placeHard(brief, board)
+  placeBrick(brief, board)
+  placeNeeded(brief, board)
+  placeSupport(brief, board)
+  chooseHard(brief, board)
+  fillWeek(brief, board)
+  addVariety(brief, board)
+  applyCap(brief, board, brief.row.capMinutes, [...board.entries], () => true)
+  return board
 }
 
-/**
- * A plan that began mid-week has its first seven days in two weeks. The second takes the first's minutes for
- * each weekday, so that any seven days in a row come to a whole week.
- */
-export function afterFirstPartWeek(brief: Brief): Brief {
-  const { state, history, weekStart } = brief
-  const daysIn = daysBetween(state.progress.startedOn ?? weekStart, weekStart)
-  if (daysIn < 1 || daysIn > 6 || !isNormalWeek(brief)) return brief
-  const first = planWeek(briefFor(state, history, addDays(weekStart, -7)))
-  const days = brief.days.flatMap((day) => {
-    const minutes = sumOf(first, ({ date, durationMin }) =>
-      date === addDays(day.date, -7) ? durationMin : 0,
-    )
-    const leeway = 5 - (minutes % 5 || (brief.minutes >= 300 ? 0 : 5))
-    return minutes > 0 ? [{ ...day, minutes: Math.min(day.minutes, minutes + leeway) }] : []
+/** The key session comes first in its day, with a brick's run right after its ride. */
+const orderInDay = (entry: Entry): number => (entry.after ? orderInDay(entry.after) + 0.5 : rankOf(entry))
+
+function draftsOf(brief: Brief, { entries }: Board): Draft[] {
+  const ordered = entries
+    .filter(({ template }) => template)
+    .sort((a, b) => a.day - b.day || orderInDay(a) - orderInDay(b))
+  let slot = 0
+  return ordered.map((entry, at) => {
+    slot = ordered[at - 1]?.day === entry.day ? slot + 1 : 1
+    const id = sessionIdOf(brief.state.user.id, addDays(brief.row.weekStart, entry.day), `${slot}`)
+    return { entry, id, day: entry.day, note: '' }
   })
-  return { ...brief, days }
+}
+
+function sessionOf(brief: Brief, { entry, id, day, note }: Draft, drafts: Draft[]): PlannedSession[] {
+  const { state, row } = brief
+  const { template, minutes, isOptional } = entry
+  if (!template) return []
+  const brick = drafts.find((run) => run.entry.after && (run.entry === entry || run.entry.after === entry))
+  const ride =
+    brick && drafts.find((each) => each.entry === brick.entry.after && each.entry.day === brick.entry.day)
+  const session = newSession(state.user.id, describe(template, minutes, state.profile), {
+    id,
+    date: addDays(row.weekStart, entry.day),
+    why: `${note} ${whyOf(brief, entry, template)}`.trim(),
+    brickId: ride?.id ?? null,
+    isOptional,
+  })
+  if (template.family === FIXED_FAMILY) session.prescribed.own = template
+  if (entry.day !== day) session.movedFrom = addDays(row.weekStart, day)
+  return [session]
+}
+
+export interface PlannedWeek {
+  /** The coach's open sessions, and those of the kept ones that have changed. */
+  sessions: PlannedSession[]
+  /** What gave way to the athlete's own choices, as sentences. */
+  notes: string[]
+  /** The untouched week's minutes, with and without the optional ones. */
+  offeredMin: number
+  askedMin: number
+}
+
+/** Plans a week's sessions from today on, beside those that a recalculation keeps. */
+export function planWeek(brief: Brief, kept: PlannedSession[], today: Day, nextLongRun?: Day): PlannedWeek {
+  const { state, row } = brief
+  const board = idealWeek(brief, nextLongRun)
+  const offeredMin = minutesOf(board.entries)
+  const askedMin = minutesOf(board.entries.filter(({ isOptional }) => !isOptional))
+  const { drafts, changed, notes } = besideKept(brief, board, draftsOf(brief, board), kept, today)
+  const sessions = [...changed, ...drafts.flatMap((draft) => sessionOf(brief, draft, drafts))]
+  const { raceDate } = state.goal
+  if (raceDate !== null && raceDate >= today && mondayOf(raceDate) === row.weekStart) {
+    const race = goalRace(state, raceDate)
+    if (kept.every(({ id }) => id !== race.id)) sessions.push(race)
+  }
+  return { sessions, notes, offeredMin, askedMin }
 }

@@ -1,102 +1,126 @@
-import type { Role, Sport } from '../../records'
-import { clashOf } from '../spacing'
-import type { Strain } from '../spacing'
-import type { Brief } from './brief'
-import { bestOf, capacityOf, daysApart, daysFrom } from './days'
-import type { PlanDay } from './days'
-import { clamp, isLongRun, minutesOf, roomOn, SHORTEST_SESSION, slotsOn } from './slots'
-import type { Job, Slot } from './slots'
+import type { Sport } from '../../records'
+import { minutesOf } from './board'
+import type { Board, Entry } from './board'
+import { roomFor } from './limits'
 
-/** Whether a session on `day` keeps the limits on spacing beside the other slots and last Sunday's sessions. */
-export function isWellSpaced(brief: Brief, others: Slot[], day: PlanDay, strain: Strain): boolean {
-  if (day.weekday === 0 && brief.lastSunday.some((earlier) => clashOf(earlier, strain, 1))) return false
-  return others.every(
-    ({ sport, mayBeHard, job, day: other }) =>
-      !clashOf(strain, { sport, isHard: mayBeHard, isLong: job === 'long' }, daysFrom(day, other)),
-  )
+/** How well each weekday, Monday first, suits a hard session where the minutes are equal. */
+const SUITS_HARD = [1, 5, 3, 4, 2, 1, 0]
+const STEP = 5
+
+/**
+ * The days that could take a session, best first: those with room for it, with little else on, and away from its
+ * sport's other days. Mobility joins a day that has training, and anything goes to an empty `firstDay`.
+ */
+export function daysFor({ row, entries }: Board, entry: Entry, firstDay = -1): number[] {
+  const { sport, wish, isRun, isHard } = entry
+  const left = row.days.map(({ free }) => free)
+  const scores = left.map((free, day) =>
+    free === 0
+      ? -Infinity
+      : Math.min(free, 120) / 30 + (SUITS_HARD[day] ?? 0) * (isHard ? 1 : -0.3) + (day === firstDay ? 60 : 0),
+  ) as [number, ...number[]]
+  for (const other of entries) {
+    const { day } = other
+    if (!other.isChosen) left[day]! -= other.wish
+    scores[day]! -=
+      (day === firstDay ? 60 : 0) +
+      (sport === 'mobility' ? -6 : other.job === 'long' ? 35 : other.job === 'strength' ? 5 : 20)
+    if (other.sport !== sport) continue
+    scores[day]! -= other.isRun === isRun ? Infinity : 30
+    if (other.isRun !== isRun) continue
+    scores[(day + 1) % 7]! -= 8
+    scores[(day + 6) % 7]! -= 8
+  }
+  const days = []
+  for (let day = 0; day < 7; day++) {
+    scores[day]! += (Math.min(left[day]!, wish) / wish) * 60
+    if (scores[day]! > -Infinity) days.push(day)
+  }
+  return days.sort((a, b) => scores[b]! - scores[a]!)
 }
 
-/** The days to train on: few enough that sessions are worth changing for, and enough to hold the minutes. */
-export function trainingDays(brief: Brief, key: Slot[]): PlanDay[] {
-  const isTri = brief.state.profile.sport === 'tri'
-  const usual = clamp(Math.round(brief.normalMinutes / (isTri ? 50 : 72)), 4, 6)
-  const wanted = Math.min(
-    usual,
-    Math.max(
-      brief.minutes >= 75 ? 3 : 2,
-      Math.round(brief.minutes / (isTri || brief.phase === 'race' ? 35 : 48)),
+/** Puts a session on the first of these days that every limit allows. */
+export function placeOn(board: Board, entry: Entry, days: number[]): Entry | undefined {
+  for (const day of days) {
+    entry.day = day
+    if (roomFor(board, entry) < entry.minutes) continue
+    board.entries.push(entry)
+    return entry
+  }
+  return undefined
+}
+
+/** Gives as many hard sessions as can be a day of their own, the earlier ones first, trying other days for one where that makes way for the next. */
+export function placeTogether(board: Board, [entry, ...rest]: Entry[]): Entry[] {
+  if (!entry) return []
+  const count = board.entries.length
+  const days = daysFor(board, entry).filter((day) =>
+    board.entries.every(
+      (other) => other.day !== day || !(other.isHard || (other.job === 'long' && entry.job === 'quality')),
     ),
   )
-  const chosen = brief.days.filter((day) => day.isFirst || slotsOn(key, day).length > 0)
-  const holds = (day: PlanDay): number =>
-    Math.min(day.minutes, Math.max(minutesOf(slotsOn(key, day)), isTri ? 150 : 100))
-  while (
-    chosen.length < wanted ||
-    capacityOf(chosen.map((day) => ({ ...day, minutes: holds(day) }))) < brief.minutes
-  ) {
-    const next = bestOf(
-      brief.days.filter((day) => !chosen.includes(day)),
-      (day) => {
-        const crowding = chosen.filter((other) => daysApart(other, day) === 1).length
-        const isEveOfLongRun = key.some((slot) => isLongRun(slot) && slot.day.weekday === day.weekday + 1)
-        return (
-          Math.min(day.minutes, 60) -
-          crowding * 4 -
-          (isEveOfLongRun ? 4 : 0) -
-          (day.weekday === 0 || day.weekday === 4 ? 3 : 0)
-        )
-      },
-    )
-    if (!next) break
-    chosen.push(next)
+  let best: { day: number; placed: number } | undefined
+  for (const day of days) {
+    if (!placeOn(board, entry, [day])) continue
+    const placed = placeTogether(board, rest)
+    if (placed.length === rest.length) return [entry, ...placed]
+    if (!best || placed.length > best.placed) best = { day, placed: placed.length }
+    board.entries.length = count
   }
-  return chosen.sort((a, b) => a.weekday - b.weekday)
+  const first = best && placeOn(board, entry, [best.day])
+  return [...(first ? [first] : []), ...placeTogether(board, rest)]
 }
 
-interface Wish {
-  sport: Sport
-  job: Job
-  roles: Role[]
-  minutes: number
-  most: number
-  least?: number
-  mayBeHard?: boolean
+/** Shares minutes among sessions of one sport, the shortest first, and gives those that found no room. */
+function growSport(board: Board, entries: Entry[], minutes: number, ceiling: number): number {
+  const rooms = entries.map((entry) => Math.min(entry.most, Math.floor(ceiling), roomFor(board, entry)))
+  const running = entries[0]?.isRun ? minutesOf(board.entries.filter(({ isRun }) => isRun)) : -Infinity
+  const allowed = Math.min(minutes, board.row.mostRunMin - running)
+  let left = allowed
+  while (left > 0) {
+    let shortest = -1
+    for (let at = 0; at < entries.length; at++) {
+      const { minutes: length } = entries[at] as Entry
+      if (length < rooms[at]! && (shortest < 0 || length < entries[shortest]!.minutes)) shortest = at
+    }
+    const entry = entries[shortest]
+    if (!entry) break
+    const more = Math.min(left, STEP - (entry.minutes % STEP), rooms[shortest]! - entry.minutes)
+    entry.minutes += more
+    left -= more
+  }
+  return minutes - Math.max(0, allowed - left)
 }
 
-/** Puts a session on the day that suits it best: empty, roomy and away from its own sport. */
-export function place(
-  slots: Slot[],
-  days: PlanDay[],
-  wish: Wish,
-  liking: (day: PlanDay) => number = () => 0,
-): Slot | undefined {
-  const { least = SHORTEST_SESSION, mayBeHard = false, sport, job, roles, most } = wish
-  const open = days.filter(
-    (day) =>
-      roomOn(slots, day) >= Math.min(least, day.minutes) &&
-      !slotsOn(slots, day).some((slot) => slot.sport === sport),
-  )
-  const day = bestOf(open, (each) => {
-    const sameSportNear = slots.filter(
-      (slot) => slot.sport === wish.sport && daysApart(slot.day, each) === 1,
-    ).length
-    const isBesideLong = slots.some(
-      (slot) => slot.sport === sport && slot.job === 'long' && daysApart(slot.day, each) === 1,
+/** Lengthens sessions by up to `minutes` in all, a sport at a time and none past `ceiling`. Gives what is left over. */
+export function grow(board: Board, entries: Entry[], minutes: number, ceiling = Infinity): number {
+  let left = minutes
+  let open = entries.filter((entry) => entry.minutes < entry.most && entry.minutes < ceiling)
+  while (open.length > 0 && left > 0) {
+    const { sport, isRun } = open[0] as Entry
+    const isAlike = (entry: { sport: Sport; isRun: boolean }): boolean =>
+      entry.sport === sport && entry.isRun === isRun
+    left = growSport(board, open.filter(isAlike), left, ceiling)
+    open = open.filter((entry) => !isAlike(entry))
+  }
+  return left
+}
+
+export const spareOf = (entries: Entry[]): number =>
+  entries.reduce((sum, { minutes, least }) => sum + minutes - least, 0)
+
+/** Shortens sessions by up to `minutes` in all, those with most to spare first. Gives what could not be taken. */
+export function shrink(entries: Entry[], minutes: number): number {
+  let left = minutes
+  while (left > 0) {
+    const entry = entries.reduce(
+      (a, b) => (b.minutes - b.least > a.minutes - a.least ? b : a),
+      entries[0] as Entry,
     )
-    const taken = slotsOn(slots, each)
-    const emptiness =
-      taken.length === 0 ? 40 + (each.isFirst ? 40 : 0) : -minutesOf(taken) / 8 - taken.length * 10
-    return (
-      Math.min(roomOn(slots, each), wish.minutes) +
-      emptiness -
-      sameSportNear * 8 -
-      (isBesideLong ? 10 : 0) +
-      liking(each)
-    )
-  })
-  if (!day) return undefined
-  const minutes = Math.min(Math.round(wish.minutes), roomOn(slots, day))
-  const slot = { day, job, sport, roles, mayBeHard, minutes, most }
-  slots.push(slot)
-  return slot
+    if (!entry || entry.minutes <= entry.least) break
+    const cut = Math.min(left, entry.minutes % STEP || STEP, entry.minutes - entry.least)
+    entry.minutes -= cut
+    left -= cut
+  }
+  return left
 }

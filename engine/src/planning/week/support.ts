@@ -1,144 +1,158 @@
-import { daysBetween } from '../../calendar'
-import type { Role, Sport } from '../../records'
-import { NOVICE_RUNS } from '../limits'
-import { hasHardDayFor } from '../spacing'
+import { daysBetween, weeksBetween } from '../../calendar'
+import type { SessionTemplate } from '../../records'
+import { minutesRange } from '../../workout'
+import { clamp } from '../amounts'
+import { basisOf } from '../season'
+import { firstDayOf } from '../season/days'
+import { ENDURANCE_SPORTS, FOUR_RUNS_FROM_MIN } from '../season/demands'
+import type { EnduranceSport } from '../season/demands'
+import { newEntry, setTemplate } from './board'
+import type { Board, Entry, Job } from './board'
+import { builtIn, nextInTurn } from './brief'
 import type { Brief } from './brief'
-import { isLongCourse } from './budget'
-import type { Budget } from './budget'
-import { capacityOf } from './days'
-import type { PlanDay } from './days'
-import { hardDaysOf } from './keySessions'
-import { place } from './place'
-import { clamp, minutesOf, SHORTEST_SESSION, slotsOn } from './slots'
-import type { Job, Slot } from './slots'
-import { addStrength } from './strength'
-import { isTestDue } from './tests'
+import { EASY, minutesLeft } from './hard'
+import { roomFor } from './limits'
+import { levelHeldBy } from './long'
+import { daysFor, placeOn } from './place'
 
-const LONGEST_EASY_RUN = 90
-const USUAL_MINUTES = { swim: 45, bike: 75, run: 50 }
-const MOST_SESSIONS = { swim: 4, bike: 4, run: 4 }
+const USUAL_MIN = { run: 52, bike: 75, swim: 42 }
+const TRIATHLETES_RUN_MIN = 48
+/** A sport needs this many minutes left for one more session. */
+const WORTHWHILE_MIN = { run: 30, bike: 40, swim: 25 }
+const MOST_SESSIONS = 4
+const LONGEST_RECOVERY_MIN = { run: 30, bike: 45, swim: 25 }
 
-function addOpener(brief: Brief, slots: Slot[], sport: Sport): void {
-  const { raceDate } = brief.state.goal
-  const days = brief.days.filter(
-    ({ date }) => raceDate !== null && [1, 2, 3].includes(daysBetween(date, raceDate)),
-  )
-  place(
-    slots,
-    days,
-    { sport, job: 'opener', roles: ['opener'], minutes: 25, most: 35 },
-    (day) => day.weekday * 3,
-  )
+/** In the plan's first two weeks, the weekday of its first day, which always gets a session. */
+export function firstWeekday({ state, row }: Brief): number {
+  const basis = basisOf(state, row.weekStart)
+  const first = weeksBetween(state.progress.startedOn ?? basis, basis) === 0 && firstDayOf(state)
+  return first ? daysBetween(basis, first) % 7 : -1
 }
 
-function addBrickRun(brief: Brief, slots: Slot[], budget: Budget): void {
-  const ride = slots.find(({ sport, job }) => sport === 'bike' && job === 'long')
-  const isSpecific = (brief.phase === 'build' || brief.phase === 'peak') && !brief.isDeload
-  const { isRunWalk, runLimit } = brief.running
-  const isItsTurn = isRunWalk ? brief.phase === 'peak' : brief.weeksSince.get('run-off-bike') !== 1
-  const isDue = ride?.template?.role === 'brick' || (isSpecific && isItsTurn)
-  if (!ride || !isDue || slotsOn(slots, ride.day).length > 1) return
-  const usual = clamp(Math.round(budget.run * (isLongCourse(brief) ? 0.15 : 0.1)), 10, Math.min(40, runLimit))
-  const minutes = isRunWalk ? SHORTEST_SESSION : usual
-  if (ride.day.minutes - minutes < SHORTEST_SESSION) return
-  ride.minutes = ride.most = Math.min(ride.minutes, ride.day.minutes - minutes)
-  slots.push({
-    day: ride.day,
-    job: 'brickRun',
-    sport: 'run',
-    roles: [isRunWalk ? 'intro' : 'offBike'],
-    mayBeHard: false,
-    minutes,
-    most: minutes + 5,
-    after: ride,
-  })
+export function add(
+  brief: Brief,
+  board: Board,
+  job: Job,
+  template: SessionTemplate,
+  wish: number,
+): Entry | undefined {
+  const entry = newEntry(job, template, brief.state.profile, wish)
+  return placeOn(board, entry, daysFor(board, entry, firstWeekday(brief)))
 }
 
-function addSwims(brief: Brief, slots: Slot[], days: PlanDay[], budget: Budget): void {
-  const left = budget.swim - minutesOf(slots.filter(({ sport }) => sport === 'swim'))
-  const count =
-    left < 10
-      ? 0
-      : clamp(Math.round(left / (brief.isNovice ? 32 : USUAL_MINUTES.swim)), 1, MOST_SESSIONS.swim)
-  const most = brief.isNovice ? 45 : 80
-  const wish = { sport: 'swim' as const, minutes: clamp(left / count, 25, most), most }
-  const isLearning =
-    brief.isNovice && brief.state.profile.cssSecPer100m === null && brief.index < 4 && brief.running.isRunWalk
-  const easy: Role[] = isLearning
-    ? ['intro', 'technique']
-    : [brief.phase === 'recovery' ? 'recovery' : 'easy', 'technique']
-  const isDistanceDue = isLongCourse(brief) ? brief.index % 2 === 1 : brief.index % 4 === 1
-  const isLongDue = isDistanceDue && (brief.phase === 'build' || brief.phase === 'peak')
-
-  const hardDays = hardDaysOf(slots)
-  const open = days.filter((day) => day.allowsHard && hasHardDayFor(hardDays, day, brief.hardDays))
-  const job: Job = isTestDue(brief, 'swim')
-    ? 'test'
-    : brief.isGoalPaceDue && brief.phase !== 'build'
-      ? 'goalPace'
-      : 'hard'
-  const roles: Role[] = job === 'hard' ? ['quality', 'express'] : [job === 'test' ? 'test' : 'goalPace']
-  const wantsHard =
-    count > 0 && !isLearning && brief.hardDays > 0 && (count > 1 || job === 'test' || brief.index % 2 === 0)
-  const awayFromTests = (day: PlanDay): number =>
-    slotsOn(slots, day).some((slot) => slot.job === 'test') ? -100 : 0
-  const hard =
-    wantsHard && place(slots, open, { ...wish, job, roles, mayBeHard: true, least: 30 }, awayFromTests)
-
-  for (let placed = hard ? 1 : 0; placed < count; placed++) {
-    const isEndurance = (placed + (count <= 2 ? brief.index : 1)) % 2 === 0
-    if (isLearning && placed === 0) place(slots, days, { ...wish, job: 'easy', roles: ['intro'] })
-    else if (isEndurance)
-      place(slots, days, { ...wish, job: 'easy', roles: isLongDue && placed < 2 ? ['long', 'easy'] : easy })
-    else place(slots, days, { ...wish, job: 'technique', roles: isLearning ? easy : ['technique', 'easy'] })
+/** A learner's session is their rung, and is never lengthened. After the race, anyone's is a short recovery session. */
+export function addEasy(brief: Brief, board: Board, sport: EnduranceSport, wish: number): Entry | undefined {
+  const { state, row } = brief
+  const rung = sport === 'bike' ? undefined : row.rungs[sport]
+  const entry = newEntry('easy', rung ?? builtIn(EASY[sport]), state.profile, wish)
+  const days = daysFor(board, entry, firstWeekday(brief))
+  if (rung) {
+    const { least, natural } = minutesRange(rung, state.profile)
+    entry.most = entry.wish = natural
+    if (placeOn(board, entry, days)) return entry
+    entry.minutes = entry.least = Math.max(least, 20)
   }
-}
-
-function addEasy(brief: Brief, slots: Slot[], days: PlanDay[], sport: 'run' | 'bike', budget: Budget): void {
-  const { running, state } = brief
-  const existing = slots.filter((slot) => slot.sport === sport)
-  const left = budget[sport] - minutesOf(existing)
-  const isRunner = state.profile.sport === 'run'
-  const isLimited =
-    sport === 'run' && running.weekLimit !== null && (brief.isNovice || budget.run < brief.minutes * 0.6)
-  const most = sport === 'run' ? Math.min(LONGEST_EASY_RUN, running.runLimit) : 150
-  const usualLimit = isLimited ? NOVICE_RUNS : isRunner ? days.length : MOST_SESSIONS[sport]
-  const limit = (sport === 'run' && budget.hasFewRuns) || (isLimited && budget.run < 150) ? 3 : usualLimit
-  const usual = isRunner || isLimited ? Math.min(most, 33) : Math.min(most, USUAL_MINUTES[sport])
-  const least = existing.length === 0 && left > 0 ? 1 : 0
-  const count = clamp(Math.round(left / usual), least, Math.max(0, limit - existing.length))
-
-  for (let placed = 0; placed < count; placed++) {
-    const wish = { sport, minutes: clamp(left / count, SHORTEST_SESSION, most), most }
-    if (sport === 'run' && running.isRunWalk) place(slots, days, { ...wish, job: 'easy', roles: ['intro'] })
-    else if (brief.phase === 'recovery')
-      place(slots, days, { ...wish, job: 'easy', roles: ['recovery'], most: sport === 'run' ? 30 : 45 })
-    else if (placed === 0 && (count > 1 || brief.index % 2 === 0))
-      place(slots, days, { ...wish, job: 'technique', roles: ['technique', 'easy'] })
-    else place(slots, days, { ...wish, job: 'easy', roles: ['easy'] })
+  if (!placeOn(board, entry, days)) return undefined
+  const isAfterRace =
+    row.phase === 'recovery' ||
+    board.entries.some(({ job, day, minutes }) => job === 'race' && minutes === 0 && day < entry.day)
+  if (isAfterRace && !rung) {
+    entry.template = builtIn(`${sport}-recovery-1`)
+    entry.most = Math.max(entry.minutes, LONGEST_RECOVERY_MIN[sport])
   }
+  return entry
 }
 
-/** Adds everything around the key sessions. */
-export function addSupport(brief: Brief, slots: Slot[], days: PlanDay[], budget: Budget): void {
-  const sports = brief.state.profile.sport === 'tri' ? (['run', 'bike', 'swim'] as const) : (['run'] as const)
-  if (!brief.running.isEasyOnly) for (const sport of sports) addOpener(brief, slots, sport)
-  addBrickRun(brief, slots, budget)
-  // Rides need whole evenings, so they choose first where there is time to spare. Otherwise swims would lose out.
-  const isRoomy = capacityOf(days) >= brief.minutes * 1.2
-  if (isRoomy) addEasy(brief, slots, days, 'bike', budget)
-  addSwims(brief, slots, days, budget)
-  addEasy(brief, slots, days, 'run', budget)
-  if (!isRoomy) addEasy(brief, slots, days, 'bike', budget)
-  addStrength(brief, slots, days, budget)
-  if (budget.mobility > 0) {
-    const wish = {
-      sport: 'mobility' as const,
-      job: 'mobility' as const,
-      minutes: budget.mobility,
-      most: 20,
-      least: 10,
-    }
-    place(slots, days, { ...wish, roles: ['mobility'] })
+/** The least and the usual number of sessions in a sport. A taper keeps the number, and shortens each. */
+function countsOf(
+  { state, row }: Brief,
+  board: Board,
+  sport: EnduranceSport,
+): [least: number, usual: number] {
+  const isTri = state.profile.sport === 'tri'
+  const minutes = row.sports[sport]
+  const rung = sport === 'bike' ? undefined : row.rungs[sport]
+  if (minutes < 15) return [0, 0]
+  if (rung) return [2, clamp(Math.round(minutes / minutesRange(rung, state.profile).natural), 2, 3)]
+  const long = board.entries.find((entry) => entry.sport === sport && entry.job === 'long')?.minutes ?? 0
+  const each = sport === 'run' && isTri ? TRIATHLETES_RUN_MIN : USUAL_MIN[sport]
+  const usual = Math.min(
+    each * (row.isDeload ? 1 : Math.max(0.6, row.share)),
+    long ? Math.max(40, long * 0.9) : Infinity,
+  )
+  const least = { run: isTri ? 2 : 3, bike: 1, swim: row.leastSwims }[sport]
+  const most = sport === 'run' && minutes < FOUR_RUNS_FROM_MIN ? 3 : isTri ? MOST_SESSIONS : 6
+  return [least, clamp(Math.sign(long) + Math.round((minutes - long) / usual), least, most)]
+}
+
+function addUpTo(brief: Brief, board: Board, sport: EnduranceSport, count: number, isNeeded: boolean): void {
+  let has = board.entries.filter(
+    (entry) => entry.sport === sport && entry.minutes > 0 && !(isNeeded && entry.after),
+  ).length
+  const wish = clamp(
+    (brief.row.sports[sport] - (brief.row.long[sport]?.minutes ?? 0)) / Math.max(1, count - 1),
+    20,
+    120,
+  )
+  while (
+    has++ < count &&
+    (isNeeded || minutesLeft(board, sport) >= WORTHWHILE_MIN[sport]) &&
+    addEasy(brief, board, sport, wish)
+  );
+}
+
+/** The sessions that no week goes without, such as a triathlete's second swim. */
+export function placeNeeded(brief: Brief, board: Board): void {
+  const isNearRace = brief.row.phase === 'race' || brief.row.phase === 'recovery'
+  for (const sport of ['swim', 'run', 'bike'] as const)
+    addUpTo(brief, board, sport, countsOf(brief, board, sport)[0], !isNearRace)
+}
+
+export function addGym(
+  brief: Brief,
+  board: Board,
+  sport: 'strength' | 'mobility',
+  minutes: number,
+): Entry | undefined {
+  const taken = new Set(board.entries.map(({ template }) => template?.family ?? ''))
+  for (const room of [minutes, sport === 'strength' ? 17 : 8]) {
+    const template = nextInTurn(brief, sport, sport, Math.min(room, minutes), taken)
+    const entry = template && add(brief, board, sport, template, minutes)
+    if (entry) return entry
+  }
+  return undefined
+}
+
+/** Strength, and each sport's other easy sessions. */
+export function placeSupport(brief: Brief, board: Board): void {
+  const { row } = brief
+  for (let count = 0; count < row.strengthSessions; count++) addGym(brief, board, 'strength', row.strengthMin)
+  for (const sport of ['bike', 'run', 'swim'] as const)
+    addUpTo(brief, board, sport, countsOf(brief, board, sport)[1], false)
+}
+
+/** Gives one easy session in each sport some skill work, and each other swim the repeats that fit its minutes. */
+export function addVariety(brief: Brief, board: Board): void {
+  const { state, row } = brief
+  const taken = new Set<string>()
+  const hasHills = board.entries.some(
+    ({ template }) => template && /^run-(hill|long-climbs)/.test(template.family),
+  )
+  if (hasHills) taken.add('run-hill-sprints')
+  for (const sport of ENDURANCE_SPORTS) {
+    const plain = board.entries.filter(({ template, job }) => job === 'easy' && template?.id === EASY[sport])
+    plain.forEach((entry, at) => {
+      const { minutes } = entry
+      const isSkilled = at === 0 && !!row.days[entry.day]?.allowsHard
+      const skill = isSkilled ? nextInTurn(brief, sport, 'technique', minutes, taken) : undefined
+      const template =
+        skill && minutesRange(skill, state.profile).most >= minutes
+          ? skill
+          : sport === 'swim' && levelHeldBy(brief, 'swim-aerobic', minutes)
+      if (!template || roomFor(board, { ...entry, template }) < 0) return
+      setTemplate(entry, template, state.profile)
+      entry.minutes = minutes
+      entry.least = Math.min(entry.least, minutes)
+    })
   }
 }
