@@ -60,7 +60,7 @@ test('a reduction shrinks the work that was prescribed, and changes no pace', ()
 
 test('a session whose template has left the library is easy time of its length', () => {
   const { state } = onboardedAthlete()
-  const session = sessionOf({ ...findTemplate('run-cruise-1'), id: 'gone-1' }, 40)
+  const session = sessionOf({ ...TEMPLATES.find(({ id }) => id === 'run-cruise-1'), id: 'gone-1' }, 40)
   expect(sessionSteps(state, session)).toMatchObject([{ zone: 2, sec: 2400, target: { type: 'pace' } }])
 })
 
