@@ -13,7 +13,7 @@ import {
 import { FAMILY_SOURCE } from './families'
 import { compileLibrary } from './families/compile'
 import bundled from './library.json'
-import { signatureOf } from './testing/signature'
+import { publishedLine, signatureOf } from './testing/signature'
 
 const ids = (templates) => templates.map(({ id }) => id)
 const workOf = (template) => flattenSteps(template.steps).filter((step) => step.kind === 'work')
@@ -23,9 +23,9 @@ describe('the bundle', () => {
     expect(bundled).toEqual(compileLibrary(FAMILY_SOURCE))
   })
 
-  test('has every id that was ever published, and no other', () => {
+  test('has every id that was ever published, with the structure that it had, and no other', () => {
     const published = readFileSync(new URL('families/published-ids.txt', import.meta.url), 'utf8')
-    expect(ids(TEMPLATES).sort()).toEqual(published.trim().split('\n'))
+    expect(TEMPLATES.map(publishedLine).sort()).toEqual(published.trim().split('\n'))
   })
 
   test('holds only valid templates, each step measured in exactly one way', () => {

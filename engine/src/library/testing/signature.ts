@@ -1,3 +1,4 @@
+import { fingerprint } from '../../records'
 import type { SessionTemplate, Step } from '../../records'
 import { isRepeat } from '../steps'
 
@@ -20,4 +21,9 @@ function shape(steps: Step[], countsLength: boolean): string[] {
 export function signatureOf({ sport, steps }: SessionTemplate): string {
   const efforts = steps.filter((step) => !isRepeat(step) && step.kind === 'work')
   return `${sport} ${shape(steps, efforts.length >= 3).join(' ')}`
+}
+
+/** A session's line in published-ids.txt: its id, and a fingerprint of its structure. */
+export function publishedLine(template: SessionTemplate): string {
+  return `${template.id} ${fingerprint(signatureOf(template))}`
 }
