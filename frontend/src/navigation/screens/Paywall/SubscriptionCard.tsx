@@ -1,6 +1,6 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native'
 import moment from 'moment'
-import { useCallback, useState } from 'react'
+import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { Button, Body, Caption, Choices, Notice, Card, Tag } from '../../../components'
 import { localBilling } from '../../../platform/billing'
@@ -33,7 +33,7 @@ export function SubscriptionCard(): ReactElement {
     localBilling.nextOutcome = outcome
     setNextOutcome(outcome)
   }
-  useFocusEffect(useCallback(() => setNextOutcome(localBilling.nextOutcome), []))
+  useFocusEffect(() => setNextOutcome(localBilling.nextOutcome))
 
   return (
     <Card

@@ -64,7 +64,7 @@ export function DayCard({ day, drag, isClosed, isOutline, onOptions, onMove }: P
       </Row>
       {sessions.map((session) =>
         session.status === 'planned' && !session.isRace ? (
-          <MovableSession key={session.id} session={session} drag={drag} onMenu={() => onMove(session)} />
+          <MovableSession key={session.id} session={session} drag={drag} onMenu={onMove} />
         ) : (
           <SessionRow key={session.id} session={session} />
         ),

@@ -13,7 +13,7 @@ const HOLD_MS = 300
 interface Props {
   session: PlannedSession
   drag: DayDrag
-  onMenu: () => void
+  onMenu: (session: PlannedSession) => void
 }
 
 /** Drag the handle, or hold the row and drag. A tap on the handle opens the "Move to" menu. */
@@ -36,7 +36,7 @@ export function MovableSession({ session, drag, onMenu }: Props): ReactElement {
           icon="drag-horizontal-variant"
           label={`Move ${session.name}`}
           color={colors.muted}
-          onPress={() => isLifted || onMenu()}
+          onPress={() => isLifted || onMenu(session)}
         />
       </View>
     </GestureDetector>
