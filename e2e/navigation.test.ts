@@ -14,6 +14,20 @@ it('drops a toast and its Undo at sign-out', async () => {
   await expect.poll(() => app.page.getByRole('button', { name: 'Undo' }).count()).toBe(0)
 })
 
+it('keeps titles clear of the notch, and tab labels above the home bar', async () => {
+  const app = await world.open(await world.newAthlete())
+  const browser = await app.page.context().newCDPSession(app.page)
+  await browser.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 34 } })
+  const titleTop = async () => (await app.page.getByRole('heading', { level: 1 }).boundingBox())!.y
+  await expect.poll(titleTop).toBeGreaterThan(47)
+  const label = (await app.tab('Week').getByText('Week').boundingBox())!
+  expect(label.height).toBeGreaterThanOrEqual(16)
+  expect(label.y + label.height).toBeLessThanOrEqual(844 - 34)
+  await app.button('Open session').click()
+  await app.button('Mark done').waitFor()
+  await expect.poll(titleTop).toBeGreaterThan(47)
+})
+
 describe('links', () => {
   it('opens a linked session, keeps it over a reload, and has a way back', async () => {
     const athlete = await world.newAthlete()

@@ -1,4 +1,3 @@
-import { cleanupAsync } from '@testing-library/react-native/pure'
 import { Linking, Platform } from 'react-native'
 import { openApp, phone, server, setClock, until } from './testing'
 import { centre } from './testing/notificationCentre'
@@ -26,7 +25,7 @@ test('session reminders follow the plan, reach a closed phone, and go with a sig
   await until(() => times().join() === evenings('06', '09', '11', '13', '16'), 'none on the day off')
   await phone.synced()
 
-  await cleanupAsync()
+  await phone.kill()
   await setClock('2027-01-06T17:00:00Z')
   centre.deliver()
   expect(centre.shown).toEqual([expect.stringContaining(name)])

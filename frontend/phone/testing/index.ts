@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { cleanupAsync } from '@testing-library/react-native/pure'
 import type { TestClient, TestServer } from '../../../backend/src/testing'
 import { api, credentials } from '../../src/services/client'
 import { network, sendCall } from './network'
@@ -44,7 +43,7 @@ export async function openApp(athlete: TestClient | null, path?: string) {
 beforeEach(() => setClock(outside.START))
 
 afterEach(async () => {
-  await cleanupAsync()
+  await phone.kill()
   network.isOffline = false
   await credentials.set(null)
   await AsyncStorage.clear()

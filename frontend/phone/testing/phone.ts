@@ -36,9 +36,14 @@ export async function until<Found>(find: () => Found | Promise<Found>, wanted = 
 
 /** The real app on one phone. Controls are found by the name that a screen reader gets. */
 export const phone = {
+  async kill() {
+    await cleanupAsync()
+    network.kills++
+  },
+
   /** Starts the app, or kills it and starts it again. Storage stays. */
   async launch(path?: string) {
-    await cleanupAsync()
+    await phone.kill()
     jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? `trainingcoach:/${path}` : null)
     render(createElement(App))
     await until(() => textsOnShow().length > 0, 'the first screen')
