@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { ErrorBoundary } from './components/ErrorBoundary'
 import { ICON_FONT } from './components/Icon'
+import { TapGuard } from './components/TapGuard'
 import { ToastProvider } from './components/Toast'
 import { Navigation } from './navigation'
 import { reportCrash } from './platform/reportCrash'
@@ -41,12 +42,14 @@ export function App(): ReactElement {
             <StoreProvider>
               <ToastProvider>
                 {canDraw && (
-                  <Navigation
-                    theme={navigationTheme}
-                    linking={linking}
-                    documentTitle={documentTitle}
-                    onReady={SplashScreen.hide}
-                  />
+                  <TapGuard>
+                    <Navigation
+                      theme={navigationTheme}
+                      linking={linking}
+                      documentTitle={documentTitle}
+                      onReady={SplashScreen.hide}
+                    />
+                  </TapGuard>
                 )}
                 <ReminderScheduler />
               </ToastProvider>

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native'
 import { colors, radius, space, TOUCH_SIZE, type } from '../theme'
 import { Icon } from './Icon'
 import type { IconName } from './Icon'
+import { useGuardedPress } from './TapGuard'
 
 const KINDS = {
   primary: { fill: colors.green, edge: colors.green, ink: colors.white },
@@ -41,6 +42,7 @@ export function Button({
   compact,
   label,
 }: Props): ReactElement {
+  const press = useGuardedPress(onPress)
   const { fill, edge, ink } = KINDS[kind]
   const look = { backgroundColor: fill, borderColor: edge }
   return (
@@ -49,7 +51,7 @@ export function Button({
       icon={icon && <Icon name={icon} size={20} color={ink} />}
       aria-label={label ?? title}
       aria-busy={busy}
-      onPress={() => onPress()}
+      onPress={press}
       loading={busy}
       loadingProps={{ color: ink, accessibilityLabel: 'Working' }}
       disabled={disabled}

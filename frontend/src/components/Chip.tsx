@@ -5,6 +5,7 @@ import { colors, radius, space, TOUCH_SIZE, type } from '../theme'
 import { Icon } from './Icon'
 import type { IconName } from './Icon'
 import { pressedState, pressOnSpace } from './access'
+import { useGuardedPress } from './TapGuard'
 
 export interface ChipProps {
   label: string
@@ -15,6 +16,7 @@ export interface ChipProps {
 }
 
 export function Chip({ label, onPress, selected, icon, role = 'button' }: ChipProps): ReactElement {
+  const press = useGuardedPress(onPress)
   const state = role === 'button' ? pressedState(selected) : { 'aria-checked': Boolean(selected) }
   return (
     <ElementsChip
@@ -25,7 +27,7 @@ export function Chip({ label, onPress, selected, icon, role = 'button' }: ChipPr
       aria-label={label}
       {...state}
       {...pressOnSpace(role, onPress)}
-      onPress={() => onPress()}
+      onPress={press}
       radius={radius.pill}
       containerStyle={styles.frame}
       buttonStyle={[styles.chip, selected && styles.selected]}

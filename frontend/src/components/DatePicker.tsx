@@ -50,6 +50,7 @@ export function DatePicker({
   const shifted = (count: number) => clamp(moment(month).add(count, unit).format('YYYY-MM-DD'))
   const arrow = (count: 1 | -1) => (
     <IconButton
+      repeats
       icon={count < 0 ? 'chevron-left' : 'chevron-right'}
       label={`${count < 0 ? 'Previous' : 'Next'} ${unit}`}
       disabled={moment(shifted(count)).isSame(month, unit)}

@@ -58,6 +58,7 @@ export function FitControl({ template, minutes, onChange, onPick }: Props): Reac
           />
         </Grow>
         <IconButton
+          repeats
           tinted
           icon="minus"
           label="5 minutes less"
@@ -65,6 +66,7 @@ export function FitControl({ template, minutes, onChange, onPick }: Props): Reac
           onPress={() => nudge(Math.ceil, -NUDGE_MIN)}
         />
         <IconButton
+          repeats
           tinted
           icon="plus"
           label="5 minutes more"

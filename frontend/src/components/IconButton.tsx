@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native'
 import { colors, radius, TOUCH_SIZE } from '../theme'
 import { Icon } from './Icon'
 import type { IconName } from './Icon'
+import { useGuardedPress } from './TapGuard'
 
 interface Props {
   icon: IconName
@@ -12,6 +13,8 @@ interface Props {
   color?: string
   disabled?: boolean
   tinted?: boolean
+  /** Each of several quick taps counts. */
+  repeats?: boolean
 }
 
 export function IconButton({
@@ -21,14 +24,16 @@ export function IconButton({
   color = colors.green,
   disabled,
   tinted,
+  repeats,
 }: Props): ReactElement {
+  const press = useGuardedPress(onPress, repeats)
   return (
     <Button
       type="clear"
       icon={<Icon name={icon} size={24} color={color} />}
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={press}
       radius={radius.pill}
       buttonStyle={[styles.button, tinted && styles.tinted]}
       disabledStyle={styles.off}

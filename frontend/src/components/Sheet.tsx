@@ -6,6 +6,7 @@ import { colors, column, space } from '../theme'
 import { IconButton } from './IconButton'
 import { Grow, Row } from './Layout'
 import { ScrollIntoViewContext, useScrollFrame } from './scrollIntoView'
+import { TapCover } from './TapGuard'
 import { Tappable } from './Tappable'
 import { Title } from './Text'
 import { keepSetsTogether } from './keepSetsTogether'
@@ -70,6 +71,7 @@ export function Sheet({ visible, title, onClose, children, footer }: Props): Rea
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
+      <TapCover />
     </Modal>
   )
 }

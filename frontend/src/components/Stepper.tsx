@@ -38,6 +38,7 @@ export function Stepper({
           </Grow>
         )}
         <IconButton
+          repeats
           tinted
           icon="minus"
           label={`Decrease ${label}`}
@@ -48,6 +49,7 @@ export function Stepper({
           {format(value)}
         </Body>
         <IconButton
+          repeats
           tinted
           icon="plus"
           label={`Increase ${label}`}

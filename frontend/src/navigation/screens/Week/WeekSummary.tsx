@@ -46,6 +46,7 @@ export function WeekSummary({ first, days, onShow }: Props): ReactElement {
     <Card>
       <Row gap={0} style={styles.pager}>
         <IconButton
+          repeats
           icon="chevron-left"
           label="Earlier week"
           disabled={!earlier}
@@ -56,6 +57,7 @@ export function WeekSummary({ first, days, onShow }: Props): ReactElement {
           <Caption>{dates}</Caption>
         </Grow>
         <IconButton
+          repeats
           icon="chevron-right"
           label="Later week"
           disabled={!later}

@@ -25,6 +25,7 @@ interface KeyProps {
 function Key({ label, isChosen, onPress, children }: KeyProps) {
   return (
     <Tappable
+      repeats
       aria-label={label}
       {...pressedState(isChosen)}
       onPress={onPress}
