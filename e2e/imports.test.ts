@@ -52,7 +52,7 @@ it('check 7: an imported file gets an analysis at once, and the forecast follows
 
 it('lists and deletes activities from before the last six weeks, a page at a time', async () => {
   const athlete = await world.newAthlete()
-  const activities = Array.from({ length: 51 }, (_, age) => ({
+  const activities = Array.from({ length: 52 }, (_, age) => ({
     externalId: `ride-${age}`,
     sport: 'bike',
     start: new Date(Date.UTC(2026, 8, 30 - age, 9)).toISOString(),
@@ -64,11 +64,12 @@ it('lists and deletes activities from before the last six weeks, a page at a tim
   await app.button('Delete activity').click()
   await app.page.getByRole('button', { name: 'Delete', exact: true }).click()
   await app.text('Ride, Wed 30 Sep 2026').waitFor({ state: 'hidden' })
-  expect((await athlete.ok('GET', '/activities?limit=200')).activities).toHaveLength(50)
+  await app.synced()
+  expect((await athlete.ok('GET', '/activities?limit=200')).activities).toHaveLength(51)
   await app.button('Show older activities').click()
   await app.button('Show older activities').waitFor({ state: 'hidden' })
   await app.page.mouse.wheel(0, 10_000)
-  await app.sees('Ride, Tue 11 Aug 2026')
+  await app.sees('Ride, Mon 10 Aug 2026')
 })
 
 it('says that an import needs the server when there is none', async () => {

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '../calendar'
-import type { Activity } from '../records'
+import { activitiesOf } from '../records'
+import type { Activity, AthleteState, PlannedSession } from '../records'
 
 /** Long enough for a coffee stop, or for the wait between a warm-up and a club's start. */
 const LONGEST_BREAK_MS = 30 * MINUTE_MS
@@ -40,4 +41,10 @@ export function wholeOf(parts: Activity[]): Activity {
       detail: undefined,
     }
   })
+}
+
+/** The time that a session took, over all of its parts. Undefined while it has no activity. */
+export function secondsDone(state: AthleteState, session: PlannedSession): number | undefined {
+  const parts = activitiesOf(state, session)
+  return parts.length > 0 ? wholeOf(parts).durationSec : undefined
 }

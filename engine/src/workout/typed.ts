@@ -6,10 +6,13 @@ import {
   formatDistance,
   formatPace,
   formatSwimPace,
+  METRES_PER_YARD,
   parseDistance,
   parseNumber,
   parsePace,
   parseTime,
+  unitMetres,
+  unitName,
   unreadable,
 } from '../units'
 import type { Parsed } from '../units'
@@ -42,15 +45,27 @@ export function readMinutes(text: string, expectedMin = 60): Parsed<number> {
   return sec.ok ? { ok: true, value: Math.round(sec.value / 60) } : sec
 }
 
-function metresIn(text: string, sport: ActivitySport, { units, pool }: Display): Parsed<number> {
+/** What a bare number means in a distance field: the athlete's unit, and for a swim the pool's. */
+export function typedUnitOf(sport: ActivitySport, { units, pool }: Display): string {
+  return sport !== 'swim' ? unitName(units) : pool === '25yd' ? 'yd' : 'm'
+}
+
+/** A distance as a number to put in such a field. */
+export function distanceText(metres: number, sport: ActivitySport, { units, pool }: Display): string {
+  if (sport !== 'swim') return String(Number((metres / unitMetres(units)).toFixed(2)))
+  return String(Math.round(pool === '25yd' ? metres / METRES_PER_YARD : metres))
+}
+
+function metresIn(text: string, sport: ActivitySport, display: Display): Parsed<number> {
+  const { units } = display
   if (sport !== 'swim' || /[a-z]/i.test(text)) return parseDistance(text, units)
-  const unit = pool === '25yd' ? 'yd' : 'm'
+  const unit = typedUnitOf(sport, display)
   const metres = parseDistance(`${text.trim()} ${unit}`, units)
   if (metres.ok && metres.value >= 20) return metres
   return unreadable(`Enter the swim in ${unit}, such as 1500, or add a unit, as in 1.5 km.`)
 }
 
-/** Metres from a typed distance. A bare number is in the athlete's unit, and for a swim in the pool's. */
+/** Metres from a typed distance. */
 export function readDistance(text: string, sport: ActivitySport, display: Display): Parsed<number> {
   const metres = metresIn(text, sport, display)
   if (!metres.ok || metres.value <= LONGEST_TYPED_METRES) return metres

@@ -51,11 +51,12 @@ interface Subject {
   date?: Day
 }
 
-/** Which change a write was, for an athlete who made it a while ago: "Moving a session (Easy run, Tue 2 Mar)". */
+/** Which change a write was, for an athlete who made it a while ago: "moving a session (Easy run, Tue 2 Mar)". */
 export function nameOfChange({ type, payload }: Write<QueuedWriteType>): string {
   const { seen, ...own } = payload as Subject & { seen?: Subject }
   const { name, templateId, sport, date } = seen ?? own
   const what = name ?? findTemplate(templateId ?? '')?.name ?? (sport && ACTIVITY_NAMES[sport])
   const subject = [what, date && formatDay(date)].filter(Boolean).join(', ')
-  return subject ? `${NAMES[type]} (${subject})` : NAMES[type]
+  const change = NAMES[type].charAt(0).toLowerCase() + NAMES[type].slice(1)
+  return subject ? `${change} (${subject})` : change
 }

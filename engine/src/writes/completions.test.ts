@@ -138,11 +138,11 @@ it.each([
   [
     'sessionMoved',
     { date: day(3), seen: { name: 'Tempo run', date: day(1) } },
-    'Moving a session (Tempo run, Tue 5 Jan)',
+    'moving a session (Tempo run, Tue 5 Jan)',
   ],
-  ['activityLogged', { sport: 'bike', date: day(1) }, 'Logging a workout (Ride, Tue 5 Jan)'],
-  ['dayOffTaken', { date: day(2) }, 'Your day off (Wed 6 Jan)'],
-  ['targetChanged', { targetTimeSec: 1 }, 'A change to your target time'],
+  ['activityLogged', { sport: 'bike', date: day(1) }, 'logging a workout (Ride, Tue 5 Jan)'],
+  ['dayOffTaken', { date: day(2) }, 'your day off (Wed 6 Jan)'],
+  ['targetChanged', { targetTimeSec: 1 }, 'a change to your target time'],
 ])('a refused %s is named', (type, payload, name) => expect(nameOfChange({ type, payload })).toBe(name))
 
 it('the advice to see a doctor outlasts a later, milder report', () => {

@@ -38,7 +38,7 @@ function Group<Value>({
     <View role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={label.label} style={styles[layout]}>
       {options.map(({ value, ...option }) => (
         <Item
-          key={option.label}
+          key={String(value)}
           {...option}
           role={role}
           selected={isChosen(value)}

@@ -1,4 +1,5 @@
-import { activityOf, countsAsPlanned } from '@coach/engine/records'
+import { secondsDone } from '@coach/engine/athlete'
+import { countsAsPlanned } from '@coach/engine/records'
 import type { PlannedSession } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
 import { needsResending } from '@coach/engine/workout'
@@ -38,8 +39,8 @@ export function SessionRow({ session, onPress, right }: Props): ReactElement {
   const status = STATUS_TAGS[session.status === 'planned' && session.date < today ? 'missed' : session.status]
   const isOff = !countsAsPlanned(session) || session.status === 'skipped'
   const isReduced = session.status === 'planned' && session.intensityScale < 1
-  const done = session.status === 'done' && activityOf(state, session)
-  const doneMin = done ? Math.round(done.durationSec / 60) : session.durationMin
+  const doneSec = session.status === 'done' && secondsDone(state, session)
+  const doneMin = doneSec ? Math.round(doneSec / 60) : session.durationMin
   const doneLabel = doneMin === session.durationMin ? null : `Done: ${formatMinutes(doneMin)}`
   return (
     <Row gap={0} testID="session">

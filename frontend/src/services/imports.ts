@@ -1,4 +1,3 @@
-import type { Activity, Analysis, Day } from '@coach/engine/records'
 import { api } from './client'
 
 /** A picked file: a `File` in a browser, and an address on a phone. */
@@ -13,12 +12,6 @@ export interface FileResult {
   imported: number
   duplicates: number
   problems: string[]
-}
-
-export interface ActivityPage {
-  activities: Activity[]
-  analyses: Analysis[]
-  next: Day | null
 }
 
 /** A platform's whole export can take minutes to send and read. */
@@ -40,13 +33,4 @@ export async function uploadFile(
     onUploadProgress: ({ progress = 0 }) => onProgress(progress),
   })
   return data.files[0]
-}
-
-export async function fetchActivities(before: Day): Promise<ActivityPage> {
-  return (await api.get<ActivityPage>('/activities', { params: { before } })).data
-}
-
-/** For an activity from before the six weeks that the device holds, which a queued write can't reach. */
-export async function deleteOlderActivity(id: string): Promise<void> {
-  await api.delete(`/activities/${encodeURIComponent(id)}`)
 }

@@ -1,3 +1,4 @@
+import { nameOfChange } from '@coach/engine/writes'
 import { failureOf, isTemporary, retryAfterMs } from '../services/failure'
 import { fetchState } from '../services/state'
 import { sendWrite } from '../services/writes'
@@ -95,7 +96,8 @@ export class Sync {
       } catch (error) {
         const failure = failureOf(error)
         if (isTemporary(failure) || failure.status === 401 || this.core.queue !== queue) throw error
-        store.dispatch(writeRefused({ id: write.id, message: failure.message }))
+        const message = `A change was not saved: ${nameOfChange(write)}. ${failure.message}`
+        store.dispatch(writeRefused({ id: write.id, message }))
         await this.forget(queue, [write.id])
       }
     }

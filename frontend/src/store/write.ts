@@ -1,4 +1,4 @@
-import { parseOrRefuse, QUEUED_PAYLOADS, Refusal } from '@coach/engine/records'
+import { parseOrRefuse, QUEUED_PAYLOADS, Refusal, seenOf } from '@coach/engine/records'
 import type { AthleteState, Payload, QueuedWriteType } from '@coach/engine/records'
 import { SHOULD_AUTOBATCH } from '@reduxjs/toolkit'
 import type { QueuedWrite } from '../services/writes'
@@ -34,8 +34,7 @@ function withSeen(
   if (type === 'raceEdited') return { goalId: athlete?.goal?.id, ...payload }
   const session = 'sessionId' in payload && athlete?.sessions.find(({ id }) => id === payload.sessionId)
   if (!session || ('seen' in payload && payload.seen)) return payload
-  const { date, templateId, durationMin } = session
-  return { ...payload, seen: { date, templateId, durationMin: Math.max(1, Math.round(durationMin)) } }
+  return { ...payload, seen: seenOf(session) }
 }
 
 export async function storeWrites(core: Core, queue: QueueStorage, ...writes: QueuedWrite[]): Promise<void> {

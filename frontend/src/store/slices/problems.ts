@@ -27,10 +27,7 @@ export const problems = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(writeRefused, (list, { payload }) => [
-        ...without(list, payload.id),
-        { id: payload.id, message: `A change was not saved. ${payload.message}` },
-      ])
+      .addCase(writeRefused, (list, { payload }) => [...without(list, payload.id), payload])
       .addCase(signedOut, () => []),
 })
 

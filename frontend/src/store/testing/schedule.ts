@@ -41,6 +41,7 @@ export function someWrite(athlete: OnboardedState, today: Day, pick: number): Pa
   const ownId =
     athlete.sessions.findLast(({ origin, isRace }) => origin === 'athlete' && !isRace)?.id ?? 'none'
   const tuneUpId = athlete.sessions.findLast(isTuneUp)?.id
+  const activityId = athlete.activities.at(-1)?.id
   const date = addDays(today, detail % 3)
   const writes: Parameters<MakeWrite>[] = [
     ['checkedIn', { date: today, feeling: FEELINGS[detail % 4]!, sleepMin: detail }],
@@ -53,6 +54,11 @@ export function someWrite(athlete: OnboardedState, today: Day, pick: number): Pa
     ['sessionDone', { sessionId, durationMin: 20 + (detail % 60), rpe: 4 }],
     ['sessionMoved', { sessionId, date }],
     detail % 3 ? ['sessionSkipped', { sessionId }] : ['weekRecalculated', {}],
+    !activityId || detail % 3 === 0
+      ? ['activityLogged', { sport: 'bike', date: today, durationMin: 30 + (detail % 60), rpe: 4 }]
+      : detail % 3 === 1
+        ? ['activityCorrected', { activityId, rpe: 1 + (detail % 10) }]
+        : ['activityDeleted', { activityId }],
     !tuneUpId
       ? ['tuneUpAdded', { date: addDays(today, 20 + (detail % 2)), distance: '10k' }]
       : detail % 2

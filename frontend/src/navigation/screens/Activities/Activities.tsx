@@ -1,11 +1,13 @@
 import type { Activity } from '@coach/engine/records'
+import { corrected } from '@coach/engine/writes'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { FlatList, StyleSheet } from 'react-native'
-import { Button, EmptyState, Notice, Screen, useToast } from '../../../components'
+import { Button, EmptyState, Notice, Screen, Stack, useToast } from '../../../components'
 import { useAthlete } from '../../../store/hooks'
 import { space } from '../../../theme'
 import { ActivityRow } from './ActivityRow'
+import { ActivitySheet } from './ActivitySheet'
 import { DeleteActivity } from './DeleteActivity'
 import { ImportCard } from './ImportCard'
 import { useOlderActivities } from './useOlderActivities'
@@ -15,13 +17,14 @@ export function Activities(): ReactElement {
   const older = useOlderActivities()
   const toast = useToast()
   const [deleting, setDeleting] = useState<Activity | null>(null)
+  const [isLogging, setLogging] = useState(false)
   const activities = [...[...state.activities].reverse(), ...older.activities]
   const analyses = new Map(
     [...state.analyses, ...older.analyses].map((analysis) => [analysis.activityId, analysis]),
   )
 
-  function onDeleted(id: string) {
-    older.forget(id)
+  function onDeleted(activity: Activity) {
+    older.replace(activity, null)
     setDeleting(null)
     toast('Activity deleted')
   }
@@ -42,7 +45,8 @@ export function Activities(): ReactElement {
       <Button kind="quiet" title="Show older activities" busy={older.isLoading} onPress={older.loadMore} />
     )
   } else if (activities.length === 0) {
-    const message = 'Import a file from your watch, or mark a session done, and its analysis appears here.'
+    const message =
+      'Import a file from your watch, log a workout or mark a session done, and its analysis appears here.'
     footer = <EmptyState icon="history" title="No activities yet" message={message} />
   }
 
@@ -50,9 +54,15 @@ export function Activities(): ReactElement {
     <Screen scroll={false} padded={false}>
       <FlatList
         data={activities}
+        keyboardShouldPersistTaps="handled"
         keyExtractor={({ id }) => id}
         contentContainerStyle={styles.list}
-        ListHeaderComponent={<ImportCard onImported={older.reload} />}
+        ListHeaderComponent={
+          <Stack>
+            <Button kind="outline" icon="plus" title="Log a workout" onPress={() => setLogging(true)} />
+            <ImportCard onImported={older.reload} />
+          </Stack>
+        }
         ListFooterComponent={footer}
         renderItem={({ item, index }) => (
           <ActivityRow
@@ -60,14 +70,19 @@ export function Activities(): ReactElement {
             analysis={analyses.get(item.id)}
             display={state.profile}
             isNewest={index === 0}
+            pastSessions={older.sessions}
+            onCorrected={(changes) => older.replace(item, corrected(item, changes))}
             onDelete={() => setDeleting(item)}
           />
         )}
       />
+      {isLogging && (
+        <ActivitySheet onClose={() => setLogging(false)} onSaved={({ date }) => older.reloadFrom(date)} />
+      )}
       {deleting && (
         <DeleteActivity
           activity={deleting}
-          onDeleted={() => onDeleted(deleting.id)}
+          onDeleted={() => onDeleted(deleting)}
           onCancel={() => setDeleting(null)}
         />
       )}

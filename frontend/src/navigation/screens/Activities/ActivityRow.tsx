@@ -1,6 +1,6 @@
 import { ACTIVITY_NAMES, formatActivityDistance } from '@coach/engine/athlete'
 import { formatDay } from '@coach/engine/calendar'
-import type { Activity, Analysis } from '@coach/engine/records'
+import type { Activity, Analysis, Correction, PastSession } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
 import type { Display } from '@coach/engine/workout'
 import { useState } from 'react'
@@ -9,20 +9,30 @@ import { StyleSheet } from 'react-native'
 import { Button, Icon, ListRow, Card, SportIcon, Stack } from '../../../components'
 import { AnalysisText } from '../../../components/AnalysisText'
 import { colors, space } from '../../../theme'
+import { ActivityActions } from './ActivityActions'
 
 interface Props {
   activity: Activity
   analysis: Analysis | undefined
   display: Display
-  /** The newest activity shows its analysis without a tap. */
+  /** The newest activity is open without a tap, like any that needs a look. */
   isNewest: boolean
+  pastSessions: PastSession[]
+  onCorrected: (changes: Correction) => void
   onDelete: () => void
 }
 
-export function ActivityRow({ activity, analysis, display, isNewest, onDelete }: Props): ReactElement {
-  const { sport, date, durationSec, isFlagged } = activity
+export function ActivityRow({
+  activity,
+  analysis,
+  display,
+  isNewest,
+  onDelete,
+  ...editing
+}: Props): ReactElement {
+  const { sport, date, durationSec, isFlagged, isSportUnknown, forecastMove } = activity
   const [chosen, setOpen] = useState<boolean | null>(null)
-  const isOpen = chosen ?? isNewest
+  const isOpen = chosen ?? Boolean(isNewest || isSportUnknown || forecastMove)
   const facts = [
     formatMinutes(durationSec / 60),
     formatActivityDistance(activity, display),
@@ -40,13 +50,15 @@ export function ActivityRow({ activity, analysis, display, isNewest, onDelete }:
       {isOpen && (
         <Stack style={styles.analysis}>
           {analysis && <AnalysisText analysis={analysis} />}
-          <Button
-            kind="destructive"
-            compact
-            title="Delete activity"
-            icon="trash-can-outline"
-            onPress={onDelete}
-          />
+          <ActivityActions activity={activity} {...editing}>
+            <Button
+              kind="destructive"
+              compact
+              title="Delete activity"
+              icon="trash-can-outline"
+              onPress={onDelete}
+            />
+          </ActivityActions>
         </Stack>
       )}
     </Card>

@@ -1,5 +1,6 @@
 import { checkinChange, checkinOn, readHrv, readSleep } from '@coach/engine/athlete'
-import type { DailyCheckin, Day, Feeling } from '@coach/engine/records'
+import { VITALS } from '@coach/engine/records'
+import type { DailyCheckin, Day, Feeling, Vital } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
@@ -22,6 +23,13 @@ function vitalsOf({ hrvMs = null, sleepMin = null }: Partial<DailyCheckin> = {})
     hrvMs: hrvMs === null ? '' : `${hrvMs}`,
     sleepMin: sleepMin === null ? '' : sleepMin === 0 ? '0' : formatMinutes(sleepMin),
   }
+}
+
+/** Only what was changed here is sent, so that a figure typed on another device stays. */
+function changedVitals(typed: Pick<DailyCheckin, Vital>, checkin: DailyCheckin | undefined) {
+  const changed = VITALS.filter((vital) => typed[vital] !== (checkin?.[vital] ?? null))
+  const cleared = changed.filter((vital) => typed[vital] === null)
+  return { ...Object.fromEntries(changed.map((vital) => [vital, typed[vital]])), cleared }
 }
 
 function vitalsLine({ hrvMs, sleepMin }: DailyCheckin): string {
@@ -50,7 +58,11 @@ export function CheckinCard({ date }: { date: Day }): ReactElement {
         sleepMin: sleep.ok ? undefined : sleep.message,
       })
     }
-    const result = write('checkedIn', { date, feeling, hrvMs: hrv.value, sleepMin: sleep.value })
+    const result = write('checkedIn', {
+      date,
+      feeling,
+      ...changedVitals({ hrvMs: hrv.value, sleepMin: sleep.value }, checkin),
+    })
     if (!result.ok)
       return setErrors(result.field === 'hrvMs' ? { hrvMs: result.message } : { other: result.message })
     setErrors({})

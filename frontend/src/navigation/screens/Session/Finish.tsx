@@ -1,3 +1,4 @@
+import { templateOf } from '@coach/engine/library'
 import type { PlannedSession } from '@coach/engine/records'
 import { lacksTestResult } from '@coach/engine/workout'
 import { useState } from 'react'
@@ -22,11 +23,17 @@ export function Finish({ session }: { session: PlannedSession }): ReactElement {
   if (session.status === 'skipped')
     return <Button kind="outline" icon="undo" title="Undo skip" onPress={reopen} />
   if (session.status === 'done') {
+    const lacksResult = lacksTestResult(state, session)
     return (
       <>
-        {lacksTestResult(state, session) && (
+        {templateOf(session)?.role === 'test' && (
           <>
-            <Button icon="check" title="Enter the result" onPress={() => setAsking('done')} />
+            <Button
+              kind={lacksResult ? 'primary' : 'outline'}
+              icon="check"
+              title={lacksResult ? 'Enter the result' : 'Correct the result'}
+              onPress={() => setAsking('done')}
+            />
             <MarkDone session={session} visible={asking === 'done'} onClose={close} />
           </>
         )}

@@ -1,26 +1,34 @@
-import { findTemplate } from '@coach/engine/library'
+import { templateOf } from '@coach/engine/library'
 import { activityOf } from '@coach/engine/records'
 import type { PlannedSession } from '@coach/engine/records'
-import { unitName } from '@coach/engine/units'
-import { isEndurance, readDistance, readMinutes, readTest, testProtocolOf } from '@coach/engine/workout'
+import { formatMinutes, unitName } from '@coach/engine/units'
+import {
+  isEndurance,
+  readDistance,
+  readMinutes,
+  readTest,
+  testProtocolOf,
+  typedUnitOf,
+} from '@coach/engine/workout'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
-import { Button, Caption, Field, Notice, Sheet, useToast } from '../../../components'
-import { useAthlete, useWrite } from '../../../store/hooks'
+import { Caption, CheckedSave, Field, Notice, Sheet, useToast } from '../../../components'
+import { useAthlete } from '../../../store/hooks'
 import { FinishTime, raceMetresOf, readFinish } from './FinishTime'
 import { RpePicker } from './RpePicker'
 
 interface Props {
   session: PlannedSession
+  /** What the duration opens with, where the session was timed. */
+  minutes?: number
   visible: boolean
   onClose: () => void
 }
 
 /** Stays mounted while hidden, so that closing the sheet loses nothing that was typed. */
-export function MarkDone({ session, visible, onClose }: Props): ReactElement {
+export function MarkDone({ session, minutes: timedMinutes, visible, onClose }: Props): ReactElement {
   const state = useAthlete()
   const { profile } = state
-  const write = useWrite()
   const toast = useToast()
   // A test that is already done comes here only for its result.
   const done = activityOf(state, session)
@@ -30,46 +38,41 @@ export function MarkDone({ session, visible, onClose }: Props): ReactElement {
   const [finishText, setFinish] = useState('')
   const [answers, setAnswers] = useState<string[]>([])
   const [hasTried, setTried] = useState(false)
-  const [refusal, setRefusal] = useState<string | null>(null)
 
-  const template = findTemplate(session.templateId)
+  const template = templateOf(session)
   const protocol = template && testProtocolOf(template)
   const raceMetres = raceMetresOf(state, session)
   const finish = readFinish(finishText, raceMetres, profile.units)
   const run = finish?.ok && raceMetres !== null ? { distanceM: raceMetres, timeSec: finish.sec } : undefined
   // A race's planned minutes are a forecast, which nobody should save by accident.
   const usualMinutes = done ? Math.max(1, Math.round(done.durationSec / 60)) : session.durationMin
-  const minutesText = typedMinutes ?? (session.isRace ? '' : String(usualMinutes))
+  const minutesText = typedMinutes ?? String(timedMinutes ?? (session.isRace ? '' : usualMinutes))
   const minutes = readMinutes(run ? String(Math.round(run.timeSec / 60)) : minutesText, session.durationMin)
   const distance = !finish && distanceText.trim() ? readDistance(distanceText, session.sport, profile) : null
   const test = protocol && answers.some((text) => text.trim()) ? readTest(protocol, answers, profile) : null
   const errorOf = (reading: { ok: true } | { ok: false; message: string } | null) =>
     hasTried && reading?.ok === false ? reading.message : undefined
-  const swimUnit = profile.pool === '25yd' ? 'yd' : 'm'
 
-  const save = () => {
-    setTried(true)
-    setRefusal(null)
-    if (!minutes.ok || rpe === null || finish?.ok === false || distance?.ok === false || test?.ok === false)
-      return
-    const payload = {
-      sessionId: session.id,
-      durationMin: minutes.value,
-      rpe,
-      distanceM: distance?.value ?? done?.distanceM,
-      test: run ? { run } : test?.result,
-    }
-    const result = write('sessionDone', payload)
-    if (!result.ok) return setRefusal(result.message)
+  const isValid =
+    minutes.ok && rpe !== null && finish?.ok !== false && distance?.ok !== false && test?.ok !== false
+  const payload = isValid
+    ? {
+        sessionId: session.id,
+        durationMin: minutes.value,
+        // Entering a test's result changes none of the figures on record.
+        durationSec: done && Math.round(done.durationSec),
+        rpe,
+        distanceM: distance?.value,
+        test: run ? { run } : test?.result,
+      }
+    : null
+  const onSaved = () => {
     onClose()
-    toast(test?.summary.replace('becomes', 'is now') ?? 'Marked done')
+    toast(test?.ok ? test.summary.replace('becomes', 'is now') : 'Marked done')
   }
 
   const footer = (
-    <>
-      {refusal && <Notice kind="error">{refusal}</Notice>}
-      <Button title="Save" onPress={save} />
-    </>
+    <CheckedSave type="sessionDone" payload={payload} onTry={() => setTried(true)} onSaved={onSaved} />
   )
   return (
     <Sheet visible={visible} title={done ? 'Test result' : 'Mark done'} onClose={onClose} footer={footer}>
@@ -84,6 +87,11 @@ export function MarkDone({ session, visible, onClose }: Props): ReactElement {
           selectTextOnFocus
           value={minutesText}
           onChangeText={setMinutes}
+          hint={
+            minutes.ok && minutesText !== String(minutes.value)
+              ? `Read as ${formatMinutes(minutes.value)}.`
+              : undefined
+          }
           error={errorOf(minutes)}
         />
       )}
@@ -96,7 +104,7 @@ export function MarkDone({ session, visible, onClose }: Props): ReactElement {
         <Field
           label="Distance (optional)"
           keypad="decimal"
-          unit={session.sport === 'swim' ? swimUnit : unitName(profile.units)}
+          unit={typedUnitOf(session.sport, profile)}
           value={distanceText}
           onChangeText={setDistance}
           error={errorOf(distance)}

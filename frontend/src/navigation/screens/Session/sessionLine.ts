@@ -1,6 +1,6 @@
+import { secondsDone } from '@coach/engine/athlete'
 import { effortTarget, ZONE_NAMES } from '@coach/engine/library'
 import { raceSeconds } from '@coach/engine/race'
-import { activityOf } from '@coach/engine/records'
 import type { OnboardedState, PlannedSession } from '@coach/engine/records'
 import { formatMinutes, formatTime } from '@coach/engine/units'
 import { formatTarget, isEndurance } from '@coach/engine/workout'
@@ -9,7 +9,7 @@ import { formatTarget, isEndurance } from '@coach/engine/workout'
 export function sessionLine(state: OnboardedState, session: PlannedSession): string {
   const { goal, profile } = state
   const { sport, zone, date, isRace, durationMin } = session
-  const doneSec = activityOf(state, session)?.durationSec
+  const doneSec = secondsDone(state, session)
   if (isRace && doneSec !== undefined) return `Your time ${formatTime(doneSec)}`
   if (isRace && goal.raceDate === date)
     return `${goal.targetTimeSec === null ? 'Forecast' : 'Target'} ${formatTime(raceSeconds(state))}`
