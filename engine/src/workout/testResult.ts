@@ -79,6 +79,7 @@ const PROTOCOLS: Record<string, TestProtocol> = {
   'run-trial-4': runTrial('10 km', 10_000),
   'bike-test-1': powerTest('Average power of the 20 minutes', 0.95),
   'bike-test-2': powerTest('Power of your best minute', 0.75),
+  'bike-short-test-1': powerTest('Average power of the better effort', 0.9),
   'swim-test-1': SWIM_400_200,
   'swim-test-2': SWIM_1000,
 }

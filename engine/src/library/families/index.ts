@@ -12,6 +12,7 @@ import { MOBILITY_AREAS } from './mobility/areas'
 import { MOBILITY_OCCASIONS } from './mobility/occasions'
 import { MOBILITY_RESETS } from './mobility/resets'
 import { MOBILITY_ROUTINES } from './mobility/routines'
+import { CLUB_CLASSICS } from './run/clubClassics'
 import { EASY_RUNS } from './run/easy'
 import { LONG_RUNS } from './run/long'
 import { LOW_IMPACT_RUNS } from './run/lowImpact'
@@ -58,6 +59,7 @@ export const FAMILY_SOURCE: Family[] = [
   OCCASION_RUNS,
   TRACK_CLASSICS,
   ROAD_CLASSICS,
+  CLUB_CLASSICS,
   RUN_TRIALS,
   TERRAIN_RUNS,
   LOW_IMPACT_RUNS,

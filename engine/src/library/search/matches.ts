@@ -14,7 +14,7 @@ export function matchesOf(word: string, { parts }: SearchIndex): Match[] {
   const sameInitial = parts.flatMap(({ wordsByInitial }) => wordsByInitial.get(word[0]!) ?? [])
   const begun = sameInitial.filter((known) => known.startsWith(word))
   if (begun.length > 0) return begun.map((known) => [known, known === word ? EXACT : PREFIX])
-  if (word.length < 3 || /\d/.test(word)) return []
+  if (word.length < 4 || /\d/.test(word)) return []
   for (const slips of word.length >= 8 ? [1, 2] : [1]) {
     const isNear = (known: string) => isWithinSlips(word, known, slips)
     const whole = sameInitial.filter(isNear)
@@ -23,7 +23,7 @@ export function matchesOf(word: string, { parts }: SearchIndex): Match[] {
     const mayBeNear = (known: string) => known[1] === word[1] || known[0] === word[1] || known[1] === word[0]
     const others = slips > 1 ? [] : parts.flatMap(({ words }) => words.filter(mayBeNear).filter(isNear))
     if (others.length > 0) return others.map((known) => [known, FUZZY / 2])
-    if (slips > 1 || word.length < 4) continue
+    if (slips > 1) continue
     const isStart = (known: string, more: number) =>
       isWithinSlips(word, known.slice(0, word.length + more), 1)
     const started = sameInitial.filter((known) => isStart(known, 0) || isStart(known, 1))

@@ -33,6 +33,8 @@ describe('a session that is asked for by name', () => {
       'swim bike brick': 'swim-to-bike-1',
       '40x100': 'swim-hundreds-4',
       'broken 1500': 'swim-olympic-pace-4',
+      '8 min ftp test': 'bike-short-test-1',
+      'tabata run': 'run-tabata-1',
       T30: 'swim-timed-trial-2',
     }),
   )('"%s" is %s', (q, id) => {
@@ -63,6 +65,8 @@ describe('a distance', () => {
     ['40 km ride', 40_000, 'bike-endurance-1'],
     ['a hundred mile ride', 160_934, 'bike-long-1'],
     ['1,500m swim', 1500, 'swim-continuous-1'],
+    ['swim 2500', 2500, 'swim-continuous-1'],
+    ['12 mi easy', 19_312, 'run-long-1'],
     ['mile swim', 1609, 'swim-continuous-1'],
   ])('in "%s" is %i m of %s', (q, metres, id) => {
     expect([sizeAsked(q), search(q)[0].id]).toEqual([{ metres }, id])

@@ -18,6 +18,10 @@ const OUTING_WORDS = new Set([
   'tempo',
   'steady',
   'threshold',
+  'water',
+  'pool',
+  'treadmill',
+  'trail',
 ])
 const SET_WORDS = new Set([
   'rep',
@@ -34,13 +38,14 @@ const RACE_NAMES: Record<number, string> = { 5: '5k', 10: '10k', 21: 'halfmarath
 const RACES = Object.values(RACE_NAMES)
 
 /** One thing asked for. `keys` are the index entries that it may mean, likeliest first, and `looseKeys` the next best. */
-export type Term =
-  | { type: 'word'; word: string; typed: string }
-  | { type: 'without'; word: string; typed: string }
+type Meaning =
+  | { type: 'word'; word: string }
+  | { type: 'without'; word: string }
   | { type: 'distance'; metres: number; keys: string[] }
   | { type: 'keys'; keys: string[]; looseKeys?: string[] }
   | { type: 'length'; minutes: number; keys: string[] }
   | { type: 'between'; least: number; most: number }
+export type Term = Meaning & { typed: string }
 
 const NUMBER = String.raw`(\d+(?:\.\d+)?)`
 const UNIT = String.raw`(min(?:ute)?s?|s(?:ec(?:ond)?s?)?|mi(?:le[rs]?)?|m(?:et(?:er|re)s?|s)?|y(?:ar)?ds?|k(?:ilomet(?:er|re)s?|ms?|s)?|reps?)`
@@ -64,25 +69,26 @@ function metresOf(value: number, unit: string): number | null {
   if (/^mi(?!n)/.test(unit)) return value * METRES_PER_MILE
   if (unit.startsWith('k')) return value * 1000
   if (unit.startsWith('y')) return value * METRES_PER_YARD
+  if (unit === '') return value >= 1000 ? value : null
   return /^m(?!i)/.test(unit) && value >= 100 ? value : null
 }
 
-function amountTerm(digits: string, unit = ''): Term {
+function amountTerm(digits: string, unit = ''): Meaning {
   const value = Number(digits)
   const keys = amountsOf(value, unit).map((amount) => `rep:${amount}`)
+  if (unit === '') keys.push(digits)
   const metres = metresOf(value, unit)
   if (metres !== null) {
     const race = unit.startsWith('k') ? RACE_NAMES[Math.floor(metres / 1000)] : undefined
     return { type: 'distance', metres: Math.round(metres), keys: race ? [race, ...keys] : keys }
   }
   const isMinutes = unit.startsWith('min') || ((unit === '' || unit === 'm') && value < 100)
-  if (unit === '') keys.push(digits)
   return isMinutes && value >= SHORTEST_SESSION_MIN
     ? { type: 'length', minutes: value, keys }
     : { type: 'keys', keys }
 }
 
-function setTerm(count: string, digits: string, unit?: string): Term {
+function setTerm(count: string, digits: string, unit?: string): Meaning {
   const amounts = amountsOf(Number(digits), unit)
   return {
     type: 'keys',
@@ -91,9 +97,9 @@ function setTerm(count: string, digits: string, unit?: string): Term {
   }
 }
 
-const between = (least: number, most: number): Term => ({ type: 'between', least, most })
+const between = (least: number, most: number): Meaning => ({ type: 'between', least, most })
 
-const READERS: [RegExp, (...groups: string[]) => Term][] = [
+const READERS: [RegExp, (...groups: string[]) => Meaning][] = [
   [/\bz(?:one)? ?([1-5])\b/g, (zone) => ({ type: 'keys', keys: [`zone:${zone}`] })],
   [pattern(String.raw`\b(\d+) ?x ?${NUMBER}(?: ?${UNIT})?\b`), setTerm],
   [/\b(\d+) ?x(?= |$)/g, (count) => ({ type: 'keys', keys: [`count:${count}`] })],
@@ -111,7 +117,7 @@ const READERS: [RegExp, (...groups: string[]) => Term][] = [
   ],
   [pattern(String.raw`(?<![\w/.])${NUMBER}(?:[ -]?${UNIT})?(?![\w/])`), amountTerm],
   [/\bmiles?\b/g, () => amountTerm('1', 'mi')],
-  [/\bno (\p{L}+)/gu, (typed) => ({ type: 'without', word: wordsOf(typed)[0] ?? typed, typed })],
+  [/\bno (\p{L}+)/gu, (word) => ({ type: 'without', word: wordsOf(word)[0] ?? word })],
 ]
 
 /** Without a sport, "10k" is a race and "1000 m" a repetition. With one, or with "easy", they are how far to go. */
@@ -123,7 +129,7 @@ function settled(term: Term, terms: Term[]): Term {
   )
   const isSet = terms.some((other) => other.type === 'word' && SET_WORDS.has(other.word))
   const isWhole = metres > LONGEST_REPETITION_M && !keys.some((key) => RACES.includes(key))
-  return !isSet && (isOuting || isWhole) ? term : { type: 'keys', keys }
+  return !isSet && (isOuting || isWhole) ? term : { type: 'keys', keys, typed: term.typed }
 }
 
 /** What search reads of a query, made plain. */
@@ -135,8 +141,8 @@ export function termsOf(plain: string): Term[] {
   const terms: Term[] = []
   let rest = withFigures(plain)
   for (const [reader, term] of READERS) {
-    rest = rest.replace(reader, (_, ...groups: unknown[]) => {
-      terms.push(term(...(groups.slice(0, -2) as string[])))
+    rest = rest.replace(reader, (typed, ...groups: unknown[]) => {
+      terms.push({ ...term(...(groups.slice(0, -2) as string[])), typed })
       return ' '
     })
   }

@@ -187,6 +187,10 @@ describe('ranking', () => {
     const passedOver = (q, filters) => searchLibrary({ q, ...filters }).passedOver
     expect(passedOver('zumbas run')).toEqual(['zumbas'])
     expect(passedOver('norwegian swim')).toEqual(['norwegian'])
+    expect([passedOver('mona 90 min'), search('mona 90 min')[0].family]).toEqual([
+      ['90 min'],
+      'run-mona-fartlek',
+    ])
     expect(search('norwegian swim')).toEqual(search('swim'))
     expect([
       passedOver('treshold run'),

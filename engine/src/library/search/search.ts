@@ -78,7 +78,7 @@ function ranked(
   return matches
 }
 
-/** A word that no session has is passed over. So is one more, from the end, where no session has them all. */
+/** A word that no session has is passed over. Where no session has all the rest, so is the least telling one. */
 export function searchLibrary({ q = '', paces, own = [], ...filters }: TemplateQuery): SearchResult {
   const plain = plainQuery(q)
   const terms = termsOf(plain)
@@ -99,7 +99,7 @@ export function searchLibrary({ q = '', paces, own = [], ...filters }: TemplateQ
     const unused = named ? [] : all.filter((each) => !used.includes(each))
     return {
       matches: filtered(found, filters),
-      passedOver: unused.flatMap(({ term }) => ('typed' in term ? term.typed : [])),
+      passedOver: unused.map(({ term }) => term.typed),
     }
   }
   const exact = scored(WEIGHTS.step)
@@ -107,13 +107,22 @@ export function searchLibrary({ q = '', paces, own = [], ...filters }: TemplateQ
   // A passing mention counts only when nothing is really about what was asked for.
   const whole = strict.matches.length > 0 ? strict : resultOf(scored(WEIGHTS.mention))
   if (isUnderstood) return whole
-  for (const term of terms
-    .filter((each) => each.type === 'word' && !ANY_SPORT_WORD.has(each.word))
-    .reverse()) {
-    const result = resultOf(exact, term)
-    if (isUnderstood) return result
-  }
-  return whole
+  // First goes a word that was only guessed at or mentioned, and else the one whose loss widens the search least.
+  const [best] = exact
+    .filter(
+      ({ term, scores }) =>
+        scores && term.type !== 'without' && !(term.type === 'word' && ANY_SPORT_WORD.has(term.word)),
+    )
+    .map(({ term, scores }) => ({
+      result: resultOf(exact, term),
+      isTelling: term.type !== 'word' || scores!.some((score) => score >= WEIGHTS.trait),
+    }))
+    .filter(({ result }) => result.matches.length > 0)
+    .sort(
+      (a, b) =>
+        Number(a.isTelling) - Number(b.isTelling) || a.result.matches.length - b.result.matches.length,
+    )
+  return best?.result ?? whole
 }
 
 export function searchTemplates(query: TemplateQuery): SessionTemplate[] {

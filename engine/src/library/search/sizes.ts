@@ -6,6 +6,8 @@ import { FARTHEST_M, isUnbroken, minutesOf, suitsDistance, usualLength } from '.
 import type { SearchIndex } from './searchIndex'
 
 const BEST = 20
+/** Every athlete here runs, so a distance without a sport is a run's first. */
+const RUN_LEAD = 7
 /** How far a session may be from the length or distance that was asked for. */
 const LEEWAY = 0.12
 /** Seldom what someone who only names a length is after. */
@@ -103,7 +105,9 @@ export function distanceScores(
     const { template } = size
     if (size.isUnbroken) {
       const isEveryday = template.role === 'easy' || template.role === 'long'
-      return suitsDistance(template, wanted, paces) ? BEST - (isEveryday ? 0 : 0.5) : 0
+      return suitsDistance(template, wanted, paces)
+        ? BEST - (isEveryday ? 0 : 0.5) + (template.sport === 'run' ? RUN_LEAD : 0)
+        : 0
     }
     const { metres, effortMetres, farthest } = (size.reach ??= reachOf(template, paces))
     const stretched = wanted > metres && wanted < farthest ? 9 : 0

@@ -102,6 +102,7 @@ export const EASY_RIDES: Family[] = [
     ...ON_TRAINER,
     id: 'bike-indoor-endurance',
     name: 'Trainer endurance',
+    aliases: ['rollers'],
     role: 'travel',
     zone: 2,
     phases: ANY_PHASE,

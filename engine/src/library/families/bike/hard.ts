@@ -113,7 +113,7 @@ export const HARD_RIDES: Family[] = [
     ...ON_TRAINER,
     id: 'bike-hotel',
     name: 'Hotel bike',
-    aliases: ['spin class', 'gym bike', 'exercise bike'],
+    aliases: ['Peloton', 'spin class', 'gym bike', 'exercise bike'],
     role: 'travel',
     zone: 3,
     phases: ANY_PHASE,

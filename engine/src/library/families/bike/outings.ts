@@ -1,7 +1,7 @@
 import { alsoCalled, CLASSIC, level } from '../family'
 import type { Family } from '../family'
 import { BY_EFFORT, ladder, metres, recovery, times, work } from '../steps'
-import { HARD_RIDE, PLAIN_RIDE, setBreak, STEADY_RIDE } from './parts'
+import { HARD_RIDE, PLAIN_RIDE, setBreak, spin, STEADY_RIDE } from './parts'
 
 const inBunch = work(2, 'In the group', BY_EFFORT)
 const turn = work(3, 'Your turn on the front', BY_EFFORT)
@@ -135,6 +135,26 @@ export const RIDE_OUTINGS: Family[] = [
           trial('Your best even effort')('27000m'),
           trial('Empty the tank')('5000m'),
         ),
+      ),
+    ],
+  },
+  {
+    ...HARD_RIDE,
+    ...CLASSIC,
+    id: 'bike-short-test',
+    name: 'Eight-minute FTP test',
+    aliases: ['8 minute test', '8 min FTP test', '2x8 test'],
+    role: 'test',
+    zone: 5,
+    phases: ['base', 'build'],
+    purpose: 'Estimates your FTP from two short efforts, where no road is clear for twenty minutes.',
+    feel: 'Harder than the long test from the start, and over much sooner.',
+    tip: 'FTP is about 90% of the better effort. It flatters riders with a strong sprint.',
+    mistake: 'Sprinting the first minute.',
+    levels: [
+      level(
+        '',
+        times(2, work(5, 'Best even effort: note your average power', BY_EFFORT)('8min'), spin('10min')),
       ),
     ],
   },

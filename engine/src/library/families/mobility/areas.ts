@@ -54,6 +54,7 @@ export const MOBILITY_AREAS: Family[] = [
     ...MOBILITY,
     id: 'mobility-ankles',
     name: 'Ankle mobility',
+    aliases: ['tight calves'],
     phases: ANY_PHASE,
     purpose: 'Gives the ankles room to bend for running and to point for swimming.',
     feel: 'A stretch low in the calf or along the shin, never a block at the front of the joint.',

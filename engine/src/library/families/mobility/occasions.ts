@@ -68,7 +68,7 @@ export const MOBILITY_OCCASIONS: Family[] = [
     ...MOBILITY,
     id: 'mobility-lower-back',
     name: 'Lower-back mobility',
-    aliases: ['stiff back', 'lumbar', 'spine'],
+    aliases: ['back pain', 'stiff back', 'lumbar', 'spine'],
     phases: ANY_PHASE,
     purpose: 'Eases a back that is stiff from the saddle or the desk.',
     feel: 'Slow and soothing, well short of any pain.',

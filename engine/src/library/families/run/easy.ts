@@ -104,6 +104,7 @@ export const EASY_RUNS: Family[] = [
     ...STEADY_RUN,
     id: 'run-fast-finish',
     name: 'Fast-finish long run',
+    aliases: ['fast finish'],
     role: 'long',
     zone: 3,
     phases: ['build', 'peak'],

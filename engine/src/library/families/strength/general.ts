@@ -10,7 +10,7 @@ export const GENERAL_STRENGTH: Family[] = [
     ...light.frame,
     id: 'strength-foundation',
     name: 'Foundation strength',
-    aliases: ['general strength', 'S&C', 'strength for runners'],
+    aliases: ['full body', 'general strength', 'S&C', 'strength for runners'],
     phases: ['base', 'build'],
     purpose: 'Teaches the squat, hinge, push and brace that all later strength work builds on.',
     feel: 'Deliberate and well within yourself. Stop each set with at least two good repetitions left.',

@@ -93,7 +93,7 @@ export const KIT_STRENGTH: Family[] = [
     ...light.frame,
     id: 'strength-band',
     name: 'Band strength',
-    aliases: ['mini band', 'resistance band', 'monster walks', 'glute activation', 'theraband'],
+    aliases: ['bands', 'mini band', 'resistance band', 'monster walks', 'glute activation', 'theraband'],
     phases: ['base', 'build', 'peak'],
     byChoice: true,
     purpose: 'Works hips and upper back with kit that fits in a pocket.',

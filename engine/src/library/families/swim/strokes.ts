@@ -53,7 +53,7 @@ export const SWIM_STROKES: Family[] = [
     ...STEADY_SWIM,
     id: 'swim-medley',
     name: 'Individual medley',
-    aliases: ['IM', 'four strokes', 'butterfly', 'mixed strokes'],
+    aliases: ['fly', 'IM set', '200 IM', '400 IM', 'IM', 'four strokes', 'butterfly', 'mixed strokes'],
     role: 'technique',
     zone: 2,
     phases: ['base'],
