@@ -52,8 +52,8 @@ test('Mark done asks before a slip moves the forecast, and one figure can then b
 
 test('a workout is logged offline, and then named as a session', async () => {
   const { athlete, id } = await withRun(world.today, { profile: { units: 'imperial' } })
-  const app = await world.open(athlete, '/history')
-  await app.sees('No activities yet')
+  const app = await world.open(athlete)
+  await app.sees('Readiness')
   await app.setOffline(true)
   await press(app, 'Log a workout')
   await press(app, 'Save')
@@ -66,10 +66,12 @@ test('a workout is logged offline, and then named as a session', async () => {
   await press(app, 'Keep editing')
   await app.screenshot('activity-log')
   await press(app, 'Save')
+  await app.screenshot('today-logged')
+  await app.button(/outside the plan/).click()
   await app.sees('It was not in your plan')
 
   await press(app, 'Edit')
-  await choose(app, /Mon 4 Jan: Easy run.*45 min/)
+  await choose(app, /^Mon 4 Jan, 45 min: Easy run$/)
   await app.screenshot('activity-which-session')
   await press(app, 'Save')
   await app.sees('45 min of 45 min planned, 4 mi')
@@ -103,7 +105,7 @@ test('an activity from months ago is corrected offline', async () => {
   await app.setOffline(true)
   await press(app, 'Edit')
   await app.field('Duration').fill('45')
-  await choose(app, /Mon 4 Jan: Easy run.*45 min/)
+  await choose(app, /^Mon 4 Jan, 45 min: Easy run$/)
   await press(app, 'Save')
   await app.page.getByText('45 min', { exact: true }).waitFor()
   await app.setOffline(false)

@@ -25,7 +25,7 @@ test('a workout is logged and then corrected offline', async () => {
   await phone.type('Duration', '45')
   await phone.tap('Save')
   await phone.tap('Edit')
-  await phone.tap(/Mon 4 Jan: Easy run.*45 min/)
+  await phone.tap(/^Mon 4 Jan, 45 min: Easy run$/)
   await phone.tap('Leave out of my forecast')
   await phone.tap('Save')
   await phone.sees('45 min of 45 min planned')

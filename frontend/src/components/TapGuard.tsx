@@ -7,33 +7,34 @@ import type { GestureResponderEvent } from 'react-native'
 const DOUBLE_TAP_MS = 500
 const DRIFT = 24
 
-interface Spot {
+interface Tap {
   x: number
   y: number
+  repeats: boolean
 }
-type Admit = (spot: Spot, repeats: boolean) => boolean
+type Admit = (tap: Tap) => boolean
 
 const AdmitContext = createContext<Admit>(() => true)
-const SpotContext = createContext<Spot | null>(null)
+const CoveredContext = createContext<Tap | null>(null)
 
 /** Lies over the spot just tapped, for controls that aren't ours, such as a tab or a switch. A modal needs its own. */
 export function TapCover(): ReactElement | null {
-  const spot = useContext(SpotContext)
+  const spot = useContext(CoveredContext)
   return spot && <View style={[styles.cover, { left: spot.x - DRIFT, top: spot.y - DRIFT }]} />
 }
 
 /** A double tap is one action: its second half reaches nothing, whatever has taken the first control's place. */
 export function TapGuard({ children }: { children: ReactNode }): ReactElement {
-  const last = useRef<Spot | null>(null)
-  const [covered, setCovered] = useState<Spot | null>(null)
-  const admit: Admit = (spot, repeats) => {
+  const last = useRef<Tap | null>(null)
+  const [covered, setCovered] = useState<Tap | null>(null)
+  const admit: Admit = (tap) => {
     const before = last.current
-    if (before && Math.max(Math.abs(spot.x - before.x), Math.abs(spot.y - before.y)) <= DRIFT) return false
-    if (repeats) return true
-    last.current = spot
-    setCovered(spot)
+    const isSecondHalf = before && Math.max(Math.abs(tap.x - before.x), Math.abs(tap.y - before.y)) <= DRIFT
+    if (isSecondHalf && !(before.repeats && tap.repeats)) return false
+    last.current = tap
+    setCovered(tap.repeats ? null : tap)
     setTimeout(() => {
-      if (last.current !== spot) return
+      if (last.current !== tap) return
       last.current = null
       setCovered(null)
     }, DOUBLE_TAP_MS)
@@ -41,10 +42,10 @@ export function TapGuard({ children }: { children: ReactNode }): ReactElement {
   }
   return (
     <AdmitContext value={admit}>
-      <SpotContext value={covered}>
+      <CoveredContext value={covered}>
         {children}
         <TapCover />
-      </SpotContext>
+      </CoveredContext>
     </AdmitContext>
   )
 }
@@ -58,7 +59,7 @@ export function useGuardedPress(
   return (event) => {
     // A press by keyboard or screen reader has no spot.
     const { pageX: x, pageY: y } = event?.nativeEvent ?? {}
-    if (!x || !y || admit({ x, y }, repeats)) onPress()
+    if (!x || !y || admit({ x, y, repeats })) onPress()
   }
 }
 

@@ -4,20 +4,20 @@ import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { FlatList, StyleSheet } from 'react-native'
 import { Button, EmptyState, Notice, Screen, Stack, useToast } from '../../../components'
-import { useAthlete } from '../../../store/hooks'
+import { useAthlete, useToday } from '../../../store/hooks'
 import { space } from '../../../theme'
 import { ActivityRow } from './ActivityRow'
-import { ActivitySheet } from './ActivitySheet'
 import { DeleteActivity } from './DeleteActivity'
 import { ImportCard } from './ImportCard'
+import { LogWorkout } from './LogWorkout'
 import { useOlderActivities } from './useOlderActivities'
 
 export function Activities(): ReactElement {
   const state = useAthlete()
+  const today = useToday()
   const older = useOlderActivities()
   const toast = useToast()
   const [deleting, setDeleting] = useState<Activity | null>(null)
-  const [isLogging, setLogging] = useState(false)
   const activities = [...[...state.activities].reverse(), ...older.activities]
   const analyses = new Map(
     [...state.analyses, ...older.analyses].map((analysis) => [analysis.activityId, analysis]),
@@ -59,7 +59,7 @@ export function Activities(): ReactElement {
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <Stack>
-            <Button kind="outline" icon="plus" title="Log a workout" onPress={() => setLogging(true)} />
+            <LogWorkout day={today} onLogged={older.reloadFrom} />
             <ImportCard onImported={older.reload} />
           </Stack>
         }
@@ -76,9 +76,6 @@ export function Activities(): ReactElement {
           />
         )}
       />
-      {isLogging && (
-        <ActivitySheet onClose={() => setLogging(false)} onSaved={({ date }) => older.reloadFrom(date)} />
-      )}
       {deleting && (
         <DeleteActivity
           activity={deleting}

@@ -1,26 +1,27 @@
-import type { Activity, Correction, PastSession } from '@coach/engine/records'
+import type { Activity, Correction, Day, PastSession } from '@coach/engine/records'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { Body, Button, Caption, CheckedSave, Sheet, useToast } from '../../../components'
-import { useAthlete, useToday } from '../../../store/hooks'
+import { useAthlete } from '../../../store/hooks'
 import { ActivityFields } from './ActivityFields'
 import { CountsAs } from './CountsAs'
 import { loggedFrom, onActivity, readDraft } from './draft'
 import type { Draft } from './draft'
 
 interface Props {
-  /** Without one, the sheet logs a new workout. */
+  /** Without one, the sheet logs a new workout on `day`. */
   activity?: Activity
+  day?: Day
   pastSessions?: PastSession[]
   onSaved?: (changes: Correction) => void
   onClose: () => void
 }
 
-export function ActivitySheet({ activity, pastSessions = [], onSaved, onClose }: Props): ReactElement {
+export function ActivitySheet({ activity, day, pastSessions = [], onSaved, onClose }: Props): ReactElement {
   const { profile } = useAthlete()
-  const today = useToday()
   const toast = useToast()
-  const [draft, setDraft] = useState<Draft>({})
+  const [blank] = useState<Draft>(day ? { date: day } : {})
+  const [draft, setDraft] = useState(blank)
   const [hasTried, setTried] = useState(false)
   const [isLeaving, setLeaving] = useState(false)
   const { changes, errors } = readDraft(draft, activity, profile)
@@ -47,7 +48,7 @@ export function ActivitySheet({ activity, pastSessions = [], onSaved, onClose }:
       {...saving}
     />
   ) : (
-    <CheckedSave type="activityLogged" payload={isValid ? loggedFrom(changes, today) : null} {...saving} />
+    <CheckedSave type="activityLogged" payload={isValid ? loggedFrom(changes) : null} {...saving} />
   )
   // Asked in the sheet's own footer, since iOS can't swap one sheet for another in a single step.
   if (isLeaving) {
@@ -64,7 +65,7 @@ export function ActivitySheet({ activity, pastSessions = [], onSaved, onClose }:
     <Sheet
       visible
       title={activity ? 'Edit activity' : 'Log a workout'}
-      onClose={() => (Object.keys(draft).length > 0 ? setLeaving(true) : onClose())}
+      onClose={() => (draft === blank ? onClose() : setLeaving(true))}
       footer={footer}
     >
       {!activity && (

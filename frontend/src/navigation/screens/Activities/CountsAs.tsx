@@ -35,7 +35,7 @@ export function CountsAs({ activity, draft, pastSessions, onChange }: Props): Re
     .sort((a, b) => a.date.localeCompare(b.date))
     .map(({ id, name, date: day, durationMin, status }) => ({
       value: id,
-      label: `${formatDay(day)}: ${name}, ${formatMinutes(durationMin)}`,
+      label: `${formatDay(day)}, ${formatMinutes(durationMin)}: ${name}`,
       detail: status === 'done' && id !== activity.matchedSessionId ? 'Already done' : undefined,
     }))
   // A race's or a test's result is in the forecast as a result, which Race Control lists.

@@ -1,5 +1,5 @@
 import { loggedActivitySchema } from '@coach/engine/records'
-import type { Activity, Correction, Day, Payload } from '@coach/engine/records'
+import type { Activity, Correction, Payload } from '@coach/engine/records'
 import { parseNumber, unreadable } from '@coach/engine/units'
 import type { Parsed } from '@coach/engine/units'
 import { readDistance, readDuration } from '@coach/engine/workout'
@@ -46,14 +46,18 @@ export function readDraft(
   return { changes, errors }
 }
 
-export function loggedFrom(
-  { sport, date, durationSec, rpe, distanceM, avgHr }: Correction,
-  today: Day,
-): Payload<'activityLogged'> | null {
-  if (!sport || !durationSec || !rpe) return null
+export function loggedFrom({
+  sport,
+  date,
+  durationSec,
+  rpe,
+  distanceM,
+  avgHr,
+}: Correction): Payload<'activityLogged'> | null {
+  if (!sport || !date || !durationSec || !rpe) return null
   return {
     sport,
-    date: date ?? today,
+    date,
     durationMin: Math.round(durationSec / 60),
     durationSec,
     rpe,

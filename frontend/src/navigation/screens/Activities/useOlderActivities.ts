@@ -12,7 +12,7 @@ interface Older extends ActivityPage {
   loadMore: () => void
   reload: () => void
   /** Asks again for the page that holds a day, after a write to it. */
-  reloadFrom: (day: Day | undefined) => void
+  reloadFrom: (day: Day) => void
   /** Shows a queued correction or deletion at once, also offline. */
   replace: (old: Activity, by: Activity | null) => void
 }
@@ -62,28 +62,22 @@ export function useOlderActivities(): Older {
     return () => void (isLatest = false)
   }, [asked, refresh])
 
-  function reloadFrom(day: Day | undefined) {
-    if (day === undefined || day >= first) return
-    // From a week later, since the days around it may have been matched again.
-    const [, before = first] = [pages.next ?? '', addDays(day, 7), first].sort()
-    setAsked({ before, first })
+  function reloadFrom(...days: Day[]) {
+    const day = days.sort().findLast((each) => each < first)
+    if (!day) return
+    // From a week later, since the days around it may have been matched again, but with no gap in the list.
+    const from = pages.next && pages.next > addDays(day, 7) ? pages.next : addDays(day, 7)
+    setAsked({ before: from < first ? from : first, first })
   }
 
   function replace(old: Activity, by: Activity | null) {
-    if (old.date < first) {
-      const kept = by && by.date < first ? [by] : []
-      setPages((page) => ({
-        ...page,
-        activities: page.activities.flatMap((each) => (each.id === old.id ? kept : each)),
-        analyses: page.analyses.filter(({ activityId }) => activityId !== old.id),
-      }))
-    }
-    reloadFrom(
-      [old.date, by?.date ?? '']
-        .filter((day) => day && day < first)
-        .sort()
-        .at(-1),
-    )
+    const kept = by && by.date < first ? [by] : []
+    setPages((page) => ({
+      ...page,
+      activities: page.activities.flatMap((each) => (each.id === old.id ? kept : each)),
+      analyses: page.analyses.filter(({ activityId }) => activityId !== old.id),
+    }))
+    reloadFrom(old.date, (by ?? old).date)
   }
 
   const isLoading = ended?.asked !== asked

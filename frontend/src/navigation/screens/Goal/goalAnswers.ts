@@ -1,5 +1,6 @@
+import { goalSchema } from '@coach/engine/records'
 import type { Day, Distance, Goal, Payload, Units } from '@coach/engine/records'
-import { METRES_PER_FOOT, parseNumber } from '@coach/engine/units'
+import { formatElevation, METRES_PER_FOOT, parseNumber, unreadable } from '@coach/engine/units'
 import type { Parsed } from '@coach/engine/units'
 
 export interface GoalAnswers {
@@ -20,9 +21,12 @@ export const NO_GOAL: GoalAnswers = {
 
 function parseElevation(text: string, units: Units): Parsed<number> {
   const parsed = parseNumber(text, units === 'imperial' ? /ft|feet/ : /m|met(?:er|re)s/)
-  return parsed.ok
-    ? { ok: true, value: Math.round(parsed.value * (units === 'imperial' ? METRES_PER_FOOT : 1)) }
-    : parsed
+  if (!parsed.ok) return parsed
+  const value = Math.round(parsed.value * (units === 'imperial' ? METRES_PER_FOOT : 1))
+  const most = goalSchema.shape.courseElevationM.unwrap().maxValue ?? Infinity
+  return value <= most
+    ? { ok: true, value }
+    : unreadable(`The elevation gain can be ${formatElevation(most, units)} at most.`)
 }
 
 /** The goal as the engine takes it, or why the elevation can't be read. The engine judges the rest. */

@@ -26,6 +26,16 @@ describe('reading the onboarding answers', () => {
     expect(read({ longestRun }).payload.profile.longestRunMin).toBe(minutes)
   })
 
+  it("asks whether 1.5 is hours or minutes, and gives a limit in the athlete's unit", () => {
+    expect(
+      read({ longestRun: '1.5', css: '8:00' }, { units: 'imperial', pool: '25yd' }, '40000').problems,
+    ).toEqual({
+      'profile.longestRunMin': expect.stringContaining('could be hours or minutes'),
+      'profile.cssSecPer100m': 'Enter a value from 0:46/100 yd to 5:29/100 yd.',
+      'goal.courseElevationM': 'The elevation gain can be 32810 ft at most.',
+    })
+  })
+
   it('stores imperial answers as metric', () => {
     const { payload, problems } = read(
       { weight: '154 lb', css: '1:40' },

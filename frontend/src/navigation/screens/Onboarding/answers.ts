@@ -2,10 +2,13 @@ import { impossibleResult, readResultTime } from '@coach/engine/race'
 import type { TimeReading } from '@coach/engine/race'
 import { PAYLOADS, PROFILE_DEFAULTS } from '@coach/engine/records'
 import type { Payload, ProfileFields } from '@coach/engine/records'
-import { KG_PER_POUND, parseNumber, parseSwimPace, parseTime, unreadable } from '@coach/engine/units'
+import { unreadable } from '@coach/engine/units'
 import type { Parsed } from '@coach/engine/units'
+import { readMinutes } from '@coach/engine/workout'
 import { NO_GOAL, readGoal } from '../Goal/goalAnswers'
 import type { GoalAnswers } from '../Goal/goalAnswers'
+import { readFigure } from '../Settings/training/figures'
+import type { FigureName } from '../Settings/training/figures'
 import { suggestedTime } from './fields/availability'
 
 /** What is chosen is held as the engine takes it, and what is typed as it was typed. */
@@ -36,15 +39,9 @@ export function readResult({ resultMetres, typed, units }: Answers): TimeReading
   return fault ? unreadable(fault) : time
 }
 
-function scaled(parsed: Parsed<number>, factor: number, decimals = 0): Parsed<number> {
-  return parsed.ok ? { ok: true, value: Number((parsed.value * factor).toFixed(decimals)) } : parsed
-}
-
-/** A bare whole number is minutes, as the field says. "1:30" and "1h30" are read too. */
+/** A new runner's longest run is 0, which no session's length can be. */
 function parseRunMinutes(text: string): Parsed<number> {
-  return /^\s*\d+\s*$/.test(text)
-    ? parseNumber(text)
-    : scaled(parseTime(text, { least: 360, most: 21_599 }), 1 / 60)
+  return Number(text) === 0 ? { ok: true, value: 0 } : readMinutes(text)
 }
 
 export function readAnswers(
@@ -53,18 +50,21 @@ export function readAnswers(
 ): { payload: Payload<'onboarded'>; problems: Problems } {
   const { goal: goalAnswers, resultMetres, typed, ...chosen } = answers
   const problems: Problems = {}
-  const optional = (field: string, text: string, parse: (text: string) => Parsed<number>): number | null => {
+  const optional = (
+    field: string,
+    text: string,
+    parse: (text: string) => Parsed<number | null>,
+  ): number | null => {
     const parsed = text.trim() ? parse(text) : null
     if (parsed && !parsed.ok) problems[`profile.${field}`] = parsed.message
     return parsed?.ok ? parsed.value : null
   }
-  const [weightUnit, kgEach] = chosen.units === 'imperial' ? [/lbs?|pounds/, KG_PER_POUND] : [/kgs?|kilos/, 1]
+  const figure = (name: FigureName, text: string) =>
+    optional(name, text, () => readFigure(name, text, chosen))
   const triathlete = () => ({
-    weightKg: optional('weightKg', typed.weight, (text) => scaled(parseNumber(text, weightUnit), kgEach, 1)),
-    ftpW: optional('ftpW', typed.ftp, (text) => scaled(parseNumber(text, /w|watts?/), 1)),
-    cssSecPer100m: optional('cssSecPer100m', typed.css, (text) =>
-      scaled(parseSwimPace(text, chosen.pool), 1),
-    ),
+    weightKg: figure('weightKg', typed.weight),
+    ftpW: figure('ftpW', typed.ftp),
+    cssSecPer100m: figure('cssSecPer100m', typed.css),
   })
   const profile = {
     ...chosen,

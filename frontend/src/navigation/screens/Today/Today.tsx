@@ -3,6 +3,7 @@ import { needsNewGoal, weekDays } from '@coach/engine/planning'
 import type { ReactElement } from 'react'
 import { Button, DayStrip, Screen } from '../../../components'
 import { useAthlete, useRefresh, useSelectedDay, useToday } from '../../../store/hooks'
+import { LogWorkout } from '../Activities/LogWorkout'
 import { GoalPrompt } from '../Goal/GoalPrompt'
 import { CheckinCard } from '../Health/CheckinCard'
 import { HealthBanner } from '../Health/HealthBanner'
@@ -29,6 +30,7 @@ export function Today(): ReactElement {
       <SessionHero day={day} />
       {day === today && <CheckinCard date={today} />}
       <DaySessions day={day} />
+      {day <= today && <LogWorkout day={day} />}
     </Screen>
   )
 }

@@ -11,6 +11,7 @@ import {
   unreadable,
 } from '@coach/engine/units'
 import type { Parsed } from '@coach/engine/units'
+import type { Display } from '@coach/engine/workout'
 import { readHeartRate } from '@coach/engine/workout'
 
 /** The profile's fields that are typed, not chosen. */
@@ -23,8 +24,8 @@ interface Figure {
   keypad: 'time' | 'number' | 'decimal'
   example: number
   /** With its unit, and readable by `parse`. */
-  format(value: number, profile: Profile): string
-  parse(text: string, profile: Profile): Parsed<number>
+  format(value: number, display: Display): string
+  parse(text: string, display: Display): Parsed<number>
 }
 
 export const FIGURES: Record<FigureName, Figure> = {
@@ -84,16 +85,16 @@ export function figureText(name: FigureName, profile: Profile): string {
 }
 
 /** The stored value of what was typed. An empty field means that the figure is unknown. */
-export function readFigure(name: FigureName, text: string, profile: Profile): Parsed<number | null> {
+export function readFigure(name: FigureName, text: string, display: Display): Parsed<number | null> {
   if (text.trim() === '') return { ok: true, value: null }
   const { parse, format } = FIGURES[name]
-  const parsed = parse(text, profile)
+  const parsed = parse(text, display)
   if (!parsed.ok || name === 'thresholdHr' || name === 'maxHr') return parsed
   const schema = profileFieldsSchema.shape[name].unwrap()
   const checked = schema.safeParse(schema.isInt ? Math.round(parsed.value) : parsed.value)
   if (checked.success) return { ok: true, value: checked.data }
   if (!schema.isInt) return unreadable(checked.error.issues[0]?.message ?? '')
   // The schema's own message counts in seconds, which is not how the athlete typed it.
-  const [least, most] = [schema.minValue, schema.maxValue].map((limit) => format(limit ?? 0, profile))
+  const [least, most] = [schema.minValue, schema.maxValue].map((limit) => format(limit ?? 0, display))
   return unreadable(`Enter a value from ${least} to ${most}.`)
 }
