@@ -1,8 +1,10 @@
 import { expect, it } from 'vitest'
 import { TEMPLATES } from '../library'
-import { ownDraftSchema } from '../records'
+import { isSame, ownDraftSchema } from '../records'
 import { onboardedAthlete } from '../testing'
+import { fitSteps, minutesRange } from '../workout'
 import { inZone, nudged, previewOf, withStepReplaced } from '.'
+import { EXAMPLES } from './shorthand/testing/examples'
 
 const step = (more) => ({ kind: 'work', zone: 5, label: '5K pace', ...more })
 
@@ -12,6 +14,21 @@ it('saves a copy of any library session with its steps unchanged', () => {
     const preview = previewOf(state, ownDraftSchema.parse({ sport, steps, raceDistance }))
     expect(preview.template?.steps, `${id}: ${preview.message}`).toEqual(steps)
   }
+})
+
+it('plans any typed session with the steps that were typed', () => {
+  const { state } = onboardedAthlete()
+  const changed = EXAMPLES.filter(({ sport, text }) => {
+    const { template } = previewOf(state, { sport, text })
+    return (
+      template &&
+      !isSame(
+        fitSteps(template, state.profile, minutesRange(template, state.profile).natural),
+        template.steps,
+      )
+    )
+  })
+  expect(changed.map(({ text }) => text)).toEqual([])
 })
 
 it.each([

@@ -124,6 +124,8 @@ export function ownTemplate(
   const work = all.filter(({ kind }) => kind === 'work')
   const field = draft.steps ? 'steps' : 'text'
   if (work.length === 0) throw new Refusal('A session needs at least one step of work.', 'invalid', field)
+  const minutes = totalSeconds(steps, sport, MIDDLING_PACES) / 60
+  if (minutes < 1) throw new Refusal('A session must last a minute or more.', 'invalid', field)
   const zone = mainZone(work, sport)
   const familyName =
     draft.name ||
@@ -144,7 +146,7 @@ export function ownTemplate(
     sport,
     name: draft.name || cut(mainSet),
     zone,
-    durationMin: Math.max(1, Math.round(totalSeconds(steps, sport, MIDDLING_PACES) / 60)),
+    durationMin: Math.round(minutes),
     steps,
     purpose: 'One of your own sessions.',
     feel: isEndurance(sport) ? `${ZONE_TALK[zone]}.` : '',

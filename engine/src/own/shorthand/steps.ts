@@ -64,9 +64,12 @@ function singleStep(leaf: Leaf, stage: Stage, finished: Finished): SingleStep {
   const unstated =
     kind === 'work' ? unstatedZone(leaf, typed, finished) : kind === 'warmup' && !leaf.isBreak ? 2 : 1
   const zone = kind === 'recovery' && intensity?.use === 'gentle' ? 1 : (stated ?? unstated)
+  const breakName = leaf.clause.between === 'sets' ? 'Break between sets' : KIND_LABELS.recovery
   const plainName =
     kind !== 'work'
-      ? KIND_LABELS[leaf.isBreak ? 'recovery' : kind]
+      ? leaf.isBreak
+        ? breakName
+        : KIND_LABELS[kind]
       : stated || zone < 3
         ? ZONE_NAMES[zone]
         : 'Effort'
