@@ -56,6 +56,8 @@ it.each([
   ['/week', 'Options for'],
   ['/library', 'Filters'],
   ['/library/:template', 'Add to a day'],
+  ['/own-session'],
+  ['/own-session?templateId=:template'],
   ['/race'],
   ['/race/target'],
   ['/race/plan'],

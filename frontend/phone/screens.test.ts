@@ -16,6 +16,8 @@ test.each(
     ['/week', 'Planned', 'Options for'],
     ['/library', 'families', 'Filters'],
     ['/library/:template', 'Steps', 'Add to a day'],
+    ['/own-session', 'Type or paste it'],
+    ['/own-session?templateId=:template', 'Tap a step'],
     ['/race', 'Race plan'],
     ['/race/target', 'What it means'],
     ['/race/plan', 'Pacing'],

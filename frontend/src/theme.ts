@@ -73,6 +73,21 @@ export const type = {
     fontVariant: ['tabular-nums'],
     letterSpacing: -0.4,
   },
+  /** The player's figure, to be read from two metres away. */
+  clock: {
+    fontSize: 96,
+    lineHeight: 104,
+    fontWeight: '700',
+    fontVariant: ['tabular-nums'],
+    letterSpacing: -2,
+  },
+  longClock: {
+    fontSize: 68,
+    lineHeight: 104,
+    fontWeight: '700',
+    fontVariant: ['tabular-nums'],
+    letterSpacing: -1,
+  },
   title: { fontSize: 20, lineHeight: 26, fontWeight: '700', letterSpacing: -0.2 },
   heading: { fontSize: 16, lineHeight: 22, fontWeight: '700' },
   body: { fontSize: 16, lineHeight: 22 },

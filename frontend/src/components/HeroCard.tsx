@@ -17,7 +17,8 @@ interface Props {
   eyebrow: string
   title: string
   detail?: string
-  action?: ButtonAction
+  /** Its one button, or a component that draws one. */
+  action?: ButtonAction | ReactElement
   children?: ReactNode
 }
 
@@ -37,7 +38,7 @@ export function HeroCard({ sport, eyebrow, title, detail, action, children }: Pr
         {detail ? <Body tone="light">{isNarrow ? detail.replace(' · ', '\n') : detail}</Body> : null}
         {children}
       </View>
-      {action && <Button kind="onDark" compact {...action} />}
+      {action && 'title' in action ? <Button kind="onDark" compact {...action} /> : action}
     </View>
   )
 }

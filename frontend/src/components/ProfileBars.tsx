@@ -12,18 +12,18 @@ const GAP = 4
 const NARROWEST_SHARE = 0.008
 
 /** One path a zone, so that a session of sixty steps costs no more views than one of five. */
-function pathsOf(steps: Step[], sport: Sport): Map<Zone, string> {
+function pathsOf(steps: Step[], sport: Sport, isDrawn: (at: number) => boolean): Map<Zone, string> {
   const bars = flattenSteps(steps).map((step) => ({ step, sec: stepSeconds(step, sport, MIDDLING_PACES) }))
   const narrowest = bars.reduce((sum, { sec }) => sum + sec, 0) * NARROWEST_SHARE
   const scale = WIDTH / bars.reduce((sum, { sec }) => sum + Math.max(sec, narrowest), 0)
   const paths = new Map<Zone, string>()
   let left = 0
-  for (const { step, sec } of bars) {
+  for (const [at, { step, sec }] of bars.entries()) {
     const width = Math.max(sec, narrowest) * scale
     const drawn = (width - Math.min(GAP, width / 4)).toFixed(1)
     const height = step.kind === 'rest' ? 8 : 10 + step.zone * 18
     const bar = `M${left.toFixed(1)} ${HEIGHT}v-${height}h${drawn}v${height}z`
-    paths.set(step.zone, (paths.get(step.zone) ?? '') + bar)
+    if (isDrawn(at)) paths.set(step.zone, (paths.get(step.zone) ?? '') + bar)
     left += width
   }
   return paths
@@ -35,10 +35,13 @@ interface Props {
   height?: number
   /** Hidden from screen readers, for a row that already says the zone in words. */
   decorative?: boolean
+  /** In a session under way, the place of the present step. Those still to come are dimmed. */
+  reached?: number
 }
 
-export function ProfileBars({ steps, sport, height = 56, decorative }: Props): ReactElement {
-  const paths = pathsOf(steps, sport)
+export function ProfileBars({ steps, sport, height = 56, decorative, reached }: Props): ReactElement {
+  const paths = pathsOf(steps, sport, (at) => reached === undefined || at <= reached)
+  const ahead = reached === undefined ? [] : [...pathsOf(steps, sport, (at) => at > reached)]
   const zones = ZONES.filter((zone) => paths.has(zone))
   const label = `Effort over the session: ${zones.map((zone) => ZONE_NAMES[zone].toLowerCase()).join(', ')}`
   return (
@@ -48,6 +51,9 @@ export function ProfileBars({ steps, sport, height = 56, decorative }: Props): R
       <Svg width="100%" height={height} viewBox={`0 0 ${WIDTH} ${HEIGHT}`} preserveAspectRatio="none">
         {zones.map((zone) => (
           <Path key={zone} d={paths.get(zone)} fill={ZONE_COLORS[zone]} />
+        ))}
+        {ahead.map(([zone, path]) => (
+          <Path key={`ahead ${zone}`} d={path} fill={ZONE_COLORS[zone]} opacity={0.3} />
         ))}
       </Svg>
     </View>

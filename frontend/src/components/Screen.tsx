@@ -67,7 +67,7 @@ export function Screen(props: Props): ReactElement {
         <ToastOutlet bottom={underContent} />
       </View>
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: homeBar }]}>
+        <View style={[styles.footer, dark && styles.darkFooter, { paddingBottom: homeBar }]}>
           <View style={styles.footerContent}>{footer}</View>
         </View>
       ) : null}
@@ -82,5 +82,6 @@ const styles = StyleSheet.create({
   content: column,
   padded: { padding: space.lg, gap: space.lg },
   footer: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.line },
+  darkFooter: { backgroundColor: colors.dark, borderTopWidth: 0 },
   footerContent: { ...column, paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.sm },
 })

@@ -15,7 +15,10 @@ import { Health } from './screens/Health/Health'
 import { Template } from './screens/Library/Template'
 import { NotFound } from './screens/NotFound'
 import { Onboarding } from './screens/Onboarding/Onboarding'
+import { OwnEditor } from './screens/Own/OwnEditor'
 import { Paywall } from './screens/Paywall/Paywall'
+import { Player } from './screens/Player/Player'
+import { PlayerCues } from './screens/Player/PlayerCues'
 import { EditRace } from './screens/Race/EditRace'
 import { RacePlan } from './screens/Race/RacePlan'
 import { Results } from './screens/Race/Results'
@@ -50,6 +53,12 @@ function modal(title: string): NativeStackNavigationOptions {
 const RootStack = createNativeStackNavigator({
   // A link that is opened while signed out is followed after sign-in.
   UNSTABLE_routeNamesChangeBehavior: 'lastUnhandled',
+  layout: ({ children }) => (
+    <>
+      {children}
+      <PlayerCues />
+    </>
+  ),
   screenOptions: {
     headerStyle: { backgroundColor: colors.green },
     headerTintColor: colors.white,
@@ -90,6 +99,11 @@ const RootStack = createNativeStackNavigator({
           linking: { path: 'library/:templateId', parse: { date: dayParam } },
           options: { title: 'Library session' },
         },
+        OwnEditor: {
+          screen: OwnEditor,
+          linking: { path: 'own-session', parse: { date: dayParam } },
+          options: { title: 'Your own session' },
+        },
         TargetEditor: { screen: TargetEditor, linking: 'race/target', options: { title: 'Target time' } },
         RacePlan: { screen: RacePlan, linking: 'race/plan', options: { title: 'Race plan' } },
         EditRace: { screen: EditRace, linking: 'race/edit', options: { title: 'Edit race' } },
@@ -103,6 +117,16 @@ const RootStack = createNativeStackNavigator({
           linking: { path: 'premium', parse: { feature: featureParam } },
           initialParams: { feature: 'chat' },
           options: modal('Premium'),
+        },
+      },
+    },
+    Playing: {
+      if: useIsOnboarded,
+      screens: {
+        Player: {
+          screen: Player,
+          linking: 'player',
+          options: { headerShown: false, animation: 'slide_from_bottom' },
         },
       },
     },

@@ -18,6 +18,7 @@ import { signedIn, stateReceived } from './events'
 import { account } from './slices/account'
 import { cache } from './slices/cache'
 import { imports } from './slices/imports'
+import { player } from './slices/player'
 import { preferences } from './slices/preferences'
 import { problems } from './slices/problems'
 import { queue } from './slices/queue'
@@ -27,7 +28,7 @@ import { view } from './slices/view'
 export const CACHE_KEY = 'coach.cache'
 const CACHE_VERSION = 2
 
-const reducer = combineSlices(account, cache, imports, queue, problems, preferences, setup, view)
+const reducer = combineSlices(account, cache, imports, queue, problems, player, preferences, setup, view)
 export type RootState = ReturnType<typeof reducer>
 
 export interface PersistedStore {
@@ -52,7 +53,7 @@ async function migrate(stored: PersistedState): Promise<PersistedState> {
 
 /** The queue is not persisted here: redux-persist writes over a value that it failed to read. */
 export function createStore(storage: DeviceStorage): PersistedStore {
-  const whitelist = [cache.name, problems.name, preferences.name, setup.name]
+  const whitelist = [cache.name, problems.name, player.name, preferences.name, setup.name]
   const config = { key: CACHE_KEY, version: CACHE_VERSION, storage, whitelist, migrate, timeout: 0 }
   const store = configureStore({
     reducer: persistReducer(config, reducer),

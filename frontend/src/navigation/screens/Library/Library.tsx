@@ -23,7 +23,7 @@ type Params = { date?: string } | undefined
 export function Library({ route }: StaticScreenProps<Params>): ReactElement {
   const navigation = useNavigation()
   const { setParams } = useNavigation<NavigationProp<{ Library: Params }>>()
-  const { profile } = useAthlete()
+  const { profile, templates } = useAthlete()
   const today = useToday()
   const suited = useSuited()
   const [query, setQuery] = useState('')
@@ -31,7 +31,7 @@ export function Library({ route }: StaticScreenProps<Params>): ReactElement {
   const [isFiltering, setFiltering] = useState(false)
   const date = route.params?.date && route.params.date >= today ? route.params.date : undefined
 
-  const families = browseLibrary(profile, suited, browsingOf(query, filters, profile))
+  const families = browseLibrary(profile, suited, { ...browsingOf(query, filters, profile), own: templates })
   const matches = families.reduce((sum, { levels }) => sum + levels.length, 0)
   const open = ({ template, minutes }: Listing) =>
     navigation.navigate('Template', { templateId: template.id, minutes, ...(date && { date }) })
@@ -77,6 +77,12 @@ export function Library({ route }: StaticScreenProps<Params>): ReactElement {
           color={onlyFavourites ? colors.red : colors.green}
           label={onlyFavourites ? 'Stop showing only favourites' : 'Show only favourites'}
           onPress={() => setFilters({ ...filters, onlyFavourites: !onlyFavourites })}
+        />
+        <IconButton
+          tinted
+          icon="plus"
+          label="New session of your own"
+          onPress={() => navigation.navigate('OwnEditor', date ? { date } : undefined)}
         />
       </Row>
       <FilterBar filters={filters} onChange={setFilters} onMore={() => setFiltering(true)} />

@@ -1,4 +1,5 @@
-import { findTemplate, minutesOf } from '@coach/engine/library'
+import { minutesOf } from '@coach/engine/library'
+import { templateFor } from '@coach/engine/own'
 import type { SessionTemplate } from '@coach/engine/records'
 import { readMinutes } from '@coach/engine/workout'
 import { StackActions, useNavigation } from '@react-navigation/native'
@@ -14,11 +15,11 @@ type Params = { templateId: string; date?: string; minutes?: number }
 export function Template({ route }: StaticScreenProps<Params>): ReactElement {
   const navigation = useNavigation()
   const { setParams } = useNavigation<NavigationProp<{ Template: Params }>>()
-  const { profile } = useAthlete()
+  const { profile, templates } = useAthlete()
   const { templateId, date } = route.params
   // Typed minutes stay out of the route, where each keystroke would redraw the navigator.
   const [fit, setFit] = useState<{ templateId: string; minutes?: number } | null>(null)
-  const template = findTemplate(templateId)
+  const template = templateFor({ templates }, templateId)
 
   if (!template) {
     const toLibrary = () => navigation.navigate('Tabs', { screen: 'Library' }, { pop: true })

@@ -1,5 +1,6 @@
 import type { Listing } from '@coach/engine/advice'
 import { brokenLimits, FAMILIES, findTemplate, minutesOf, ZONE_NAMES } from '@coach/engine/library'
+import { isOwn } from '@coach/engine/own'
 import type { Day, SessionTemplate } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
 import { fittedName, minutesRange, templateSteps } from '@coach/engine/workout'
@@ -27,6 +28,8 @@ import { StepList } from '../../../components/StepList'
 import { TargetNotes } from '../../../components/TargetNotes'
 import { useAthlete } from '../../../store/hooks'
 import { colors } from '../../../theme'
+import { OwnActions } from '../Own/OwnActions'
+import { StartButton } from '../Player/StartButton'
 import { About } from '../Session/About'
 import { useChange } from '../Session/useSession'
 import { AddSheet } from './AddSheet'
@@ -70,13 +73,15 @@ export function TemplateDetail({ template, minutes, date, onShow, onOpen }: Prop
   }
   const footer = (
     <Row>
-      <IconButton
-        tinted
-        icon={isFavourite ? 'heart' : 'heart-outline'}
-        color={isFavourite ? colors.red : colors.green}
-        label={isFavourite ? 'Remove from favourites' : 'Add to favourites'}
-        onPress={toggleFavourite}
-      />
+      {!isOwn(template) && (
+        <IconButton
+          tinted
+          icon={isFavourite ? 'heart' : 'heart-outline'}
+          color={isFavourite ? colors.red : colors.green}
+          label={isFavourite ? 'Remove from favourites' : 'Add to favourites'}
+          onPress={toggleFavourite}
+        />
+      )}
       <Grow>
         <Button icon="calendar-plus" title="Add to a day" disabled={!fits} onPress={() => setAdding(true)} />
       </Grow>
@@ -90,6 +95,7 @@ export function TemplateDetail({ template, minutes, date, onShow, onOpen }: Prop
         eyebrow={SPORT_NAMES[sport] + (levelCount > 1 ? ` · Level ${template.level} of ${levelCount}` : '')}
         title={fittedName(template, profile, shownMinutes)}
         detail={`${formatMinutes(shownMinutes)} · Z${zone} ${ZONE_NAMES[zone]}`}
+        action={<StartButton template={template} minutes={shownMinutes} />}
       >
         {suited.has(template) && (
           <Row>
@@ -130,8 +136,9 @@ export function TemplateDetail({ template, minutes, date, onShow, onOpen }: Prop
           />
         </Card>
       )}
+      <OwnActions template={template} minutes={shownMinutes} date={date} />
       <About template={template} withoutPurpose />
-      <Facts template={template} />
+      {!isOwn(template) && <Facts template={template} />}
       <Levels template={template} suited={suited} onShow={showFromTop} />
       {isAdding && (
         <AddSheet template={template} minutes={minutes} date={date} onClose={() => setAdding(false)} />

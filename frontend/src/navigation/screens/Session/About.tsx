@@ -15,10 +15,14 @@ interface Props {
   withoutPurpose?: boolean
 }
 
-export function About({ template, withoutPurpose }: Props): ReactElement {
+export function About({ template, withoutPurpose }: Props): ReactElement | null {
+  const topics = (Object.keys(TOPICS) as (keyof typeof TOPICS)[])
+    .slice(withoutPurpose ? 1 : 0)
+    .filter((topic) => template[topic])
+  if (topics.length === 0) return null
   return (
     <Card title="About this session">
-      {(Object.keys(TOPICS) as (keyof typeof TOPICS)[]).slice(withoutPurpose ? 1 : 0).map((topic) => (
+      {topics.map((topic) => (
         <Stack key={topic} gap={2}>
           <Caption bold>{TOPICS[topic]}</Caption>
           <Body>{template[topic]}</Body>

@@ -1,4 +1,4 @@
-import { findTemplate } from '@coach/engine/library'
+import { templateOf } from '@coach/engine/library'
 import { isFinished } from '@coach/engine/records'
 import type { PlannedSession } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
@@ -34,9 +34,9 @@ export function Changes({ session }: { session: PlannedSession }): ReactElement 
     ) : null
   }
 
-  const template = findTemplate(prescribed.templateId)
+  const template = templateOf(prescribed)
   const canSwap = template && session.status === 'planned' && date >= today
-  const before = swappedFrom && findTemplate(swappedFrom.templateId)
+  const before = swappedFrom && templateOf(swappedFrom)
   const remove = () => {
     const addAgain = () => change('sessionAdded', { ...prescribed, date }, 'Back in your plan')
     if (change('sessionDeleted', { sessionId }, 'Session removed', addAgain) && navigation.canGoBack())
@@ -57,6 +57,12 @@ export function Changes({ session }: { session: PlannedSession }): ReactElement 
             title="Swap"
             detail="Shorter, indoors, no equipment or another sport"
             onPress={() => navigation.navigate('Swap', { sessionId })}
+          />
+          <ListRow
+            icon="tune-variant"
+            title="Change the steps"
+            detail="Repetitions, lengths and zones"
+            onPress={() => navigation.navigate('OwnEditor', { sessionId })}
           />
         </>
       )}

@@ -1,12 +1,14 @@
 import { formatDay } from '@coach/engine/calendar'
-import { findTemplate } from '@coach/engine/library'
+import { templateOf } from '@coach/engine/library'
 import type { StaticScreenProps } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { Body, HeroCard, Notice, Card, Screen, SessionRow, SPORT_NAMES } from '../../../components'
 import { SendToWatch } from '../../../components/SendToWatch'
 import { useAthlete, useToday } from '../../../store/hooks'
+import { StartButton } from '../Player/StartButton'
 import { About } from './About'
 import { Changes } from './Changes'
+import { EffortsDone } from './EffortsDone'
 import { Finish } from './Finish'
 import { MissingSession } from './MissingSession'
 import { Outcome } from './Outcome'
@@ -24,7 +26,7 @@ export function Session({ route }: StaticScreenProps<{ sessionId: string }>): Re
   if (!session) return <MissingSession />
 
   const { id, sport, date, status, reduction, brickId, isRace } = session
-  const template = findTemplate(session.templateId)
+  const template = templateOf(session)
   const otherHalf = brickId && sessions.find((other) => other.brickId === brickId && other.id !== id)
   return (
     // A brick's other half opens in the same screen, which must not keep this one's typed text.
@@ -34,11 +36,13 @@ export function Session({ route }: StaticScreenProps<{ sessionId: string }>): Re
         eyebrow={`${date === today ? 'Today' : formatDay(date)} · ${isRace ? 'Race' : SPORT_NAMES[sport]}`}
         title={session.name}
         detail={sessionLine(state, session)}
+        action={status === 'planned' && !isRace ? <StartButton session={session} /> : undefined}
       />
       {status === 'skipped' && (
         <Notice title="Skipped">Nothing is added to later days to make up for it.</Notice>
       )}
       {status === 'done' && <Outcome session={session} />}
+      <EffortsDone session={session} />
       {reduction && status !== 'done' && status !== 'skipped' && (
         <Notice kind="warning" title={HELD_TITLES[status]}>
           {reduction.note}

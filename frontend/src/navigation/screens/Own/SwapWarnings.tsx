@@ -1,0 +1,27 @@
+import { limitsBrokenBy } from '@coach/engine/advice'
+import type { OwnTemplate } from '@coach/engine/records'
+import type { ReactElement } from 'react'
+import { Notice } from '../../../components'
+import { useAthlete, useClock } from '../../../store/hooks'
+
+/** The week's limits that a draft would break in place of a planned session. */
+export function SwapWarnings({
+  sessionId,
+  template,
+}: {
+  sessionId: string
+  template: OwnTemplate
+}): ReactElement | null {
+  const state = useAthlete()
+  const clock = useClock()
+  const warnings = limitsBrokenBy({ ...state, templates: [template] }, clock, 'sessionSwapped', {
+    sessionId,
+    templateId: template.id,
+  })
+  if (warnings.length === 0) return null
+  return (
+    <Notice kind="warning" title="This breaks a limit of your week">
+      {warnings.join('\n')}
+    </Notice>
+  )
+}
