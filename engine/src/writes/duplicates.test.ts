@@ -12,6 +12,7 @@ describe('two recordings', () => {
     ['a watch that was started late', recording(0, '06:15', 24), [40]],
     ['a watch that was started earlier', recording(0, '05:45', 55, { distanceM: 11_000 }), [55]],
     ['a platform that counts the pauses', recording(0, '06:00', 58, { distanceM: 8040 }), [40]],
+    ['a platform that leaves out the pauses', recording(0, '06:00', 35, { distanceM: 8040 }), [35]],
     ['a format with no word for the sport', recording(0, '06:00', 41, { sport: 'other' }), [40]],
     ['the same run again in the evening', recording(0, '17:00', 40, { distanceM: 8000 }), [40, 40]],
     ['a run straight after it, by a clock that is a little slow', recording(0, '06:38', 40), [40, 40]],

@@ -39,12 +39,13 @@ export function earlierImports({ activities }: OnboardedState, incoming: Activit
   )
 }
 
-/** A longer time over the same distance is only a platform that counts the pauses. */
+/** The longer one, unless both went as far: then the extra time is pauses, or a device that was left running. */
 function isFuller(a: Activity, b: Activity): boolean {
   if (a.isFlagged !== b.isFlagged) return b.isFlagged
   if (a.sport !== b.sport) return b.sport === 'other'
+  if (isNear(a.durationSec, b.durationSec, 0.05)) return false
   const isSameWay = !!a.distanceM && !!b.distanceM && isNear(a.distanceM, b.distanceM, 0.05)
-  return !isSameWay && a.durationSec > b.durationSec && !isNear(a.durationSec, b.durationSec, 0.05)
+  return isSameWay ? a.durationSec < b.durationSec : a.durationSec > b.durationSec
 }
 
 /** One activity from two recordings: the fuller one's figures, and the other's where it has none. */
