@@ -64,7 +64,7 @@ describe('the coach chat', () => {
 
     await app.tab('Coach').click()
     await app.button('Undo').click()
-    await app.sees('Your target is now 4:00:00')
+    await app.sees('Undone')
     await app.synced()
     expect(await target()).toBe(14_400)
   })

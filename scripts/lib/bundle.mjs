@@ -8,7 +8,7 @@ import { buildIfChanged } from './stamp.mjs'
 const DIST = join(ROOT, 'dist')
 export const COMMAND = join(DIST, 'cli.js')
 
-/** Bundles the server and its worker threads, with the engine inlined. */
+/** Bundles the server and its worker threads, with the engine inlined and the coach's data beside them. */
 export async function bundleServer(outdir, moreEntries = {}) {
   const { build } = await import('esbuild')
   const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'))
@@ -29,6 +29,7 @@ export async function bundleServer(outdir, moreEntries = {}) {
     external: Object.keys(dependencies),
     logLevel: 'warning',
   })
+  cpSync(join(ROOT, 'backend/src/coach/data'), join(outdir, 'data'), { recursive: true })
 }
 
 /** Makes dist/: the server with the engine inlined, and the web app beside it. */

@@ -16,6 +16,19 @@ function dayWarnings({ reduction, chosenDespite = [], date }: PlannedSession): s
   return reduction ? [reduction.note, ...overruled] : overruled
 }
 
+/** What to tell an athlete who has just placed this session: of its day, and of limits that its week newly breaks. */
+export function newWarnings(
+  before: OnboardedState,
+  after: OnboardedState,
+  session: PlannedSession,
+): string[] {
+  const known = weekWarnings(before, session.date)
+  return [
+    ...dayWarnings(session),
+    ...weekWarnings(after, session.date).filter((each) => !known.includes(each)),
+  ]
+}
+
 /**
  * The week limits that an add, a swap or a move would break and that aren't broken already, as sentences.
  * They only warn: the choice stays the athlete's. A write that would be refused breaks none.
@@ -33,12 +46,7 @@ export function limitsBrokenBy<Type extends 'sessionAdded' | 'sessionSwapped' | 
     const session = after.sessions.find(
       ({ id }) => id === ('sessionId' in given ? given.sessionId : TRIAL_ID),
     )
-    if (!session) return []
-    const known = weekWarnings(state, session.date)
-    return [
-      ...dayWarnings(session),
-      ...weekWarnings(after, session.date).filter((each) => !known.includes(each)),
-    ]
+    return session ? newWarnings(state, after, session) : []
   } catch (error) {
     if (error instanceof Refusal) return []
     throw error

@@ -12,6 +12,10 @@ export const messageTextSchema = z
   .min(1, 'Write a message first.')
   .max(LONGEST_MESSAGE, 'That message is too long. A message can have 2,000 characters at most.')
 
+/** A write that waits for Apply. Its payload is checked then, as any write's is. */
+const heldWriteSchema = z.object({ type: z.string(), payload: z.record(z.string(), z.unknown()) })
+
+/** Any list of writes, or the short form of a common one. */
 const proposedChangeSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('targetTime'), targetTimeSec: targetTimeSchema.nullable() }),
   z.object({ type: z.literal('result'), ...performanceSchema.shape, date: daySchema }),
@@ -25,6 +29,7 @@ const proposedChangeSchema = z.discriminatedUnion('type', [
     start: daySchema,
     symptoms: z.array(z.string()),
   }),
+  z.object({ type: z.literal('writes'), writes: z.array(heldWriteSchema) }),
 ])
 export type ProposedChange = z.infer<typeof proposedChangeSchema>
 
@@ -35,12 +40,19 @@ export const messageSchema = z.object({
   text: z.string(),
   createdAt: instantSchema,
   proposedChange: proposedChangeSchema.nullable(),
-  /** A fingerprint of what the proposal was made against, to tell when the plan has outdated it. */
+  /** A fingerprint of the target or the sessions that the proposal names, as they were. */
   proposedAgainst: z.string().nullable(),
+  /** Everything that the proposal changes, a sentence each. */
+  effects: z.array(z.string()).optional(),
   applied: z.boolean(),
+  /** The id of the write that applied it, which `changeUndone` takes back. */
+  changeId: idSchema.optional(),
+  undone: z.boolean().optional(),
   dismissed: z.boolean(),
   /** Readable without premium: safety advice is never behind the paywall. */
   isFree: z.boolean(),
+  /** The coach declines, or asks what was meant. */
+  isUnsure: z.boolean().optional(),
   /** Replies that the athlete can tap. */
   chips: z.array(z.string()),
   /** The time under discussion, which a follow-up such as "ok, do it" refers to. */
@@ -59,6 +71,7 @@ export function newMessage(fields: MessageCore & Partial<ChatMessage>): ChatMess
     applied: false,
     dismissed: false,
     isFree: false,
+    isUnsure: false,
     chips: [],
     discussedSec: null,
     topic: null,

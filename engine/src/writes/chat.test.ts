@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest'
-import { addDays } from '../calendar'
-import { newMessage } from '../records'
+import { addDays, formatDay } from '../calendar'
+import { fingerprint, newMessage } from '../records'
 import type { ProposedChange } from '../records'
 import { MONDAY, onboardedAthlete } from '../testing'
 import type { TestAthlete } from '../testing'
-import { proposalBasis } from './proposals'
+import { tryProposal } from './proposals'
 
 const message = (athlete: TestAthlete, id: string, fields = {}) =>
   newMessage({
@@ -18,9 +18,13 @@ const message = (athlete: TestAthlete, id: string, fields = {}) =>
 
 function propose(athlete: TestAthlete, proposedChange: ProposedChange) {
   const id = `card-${athlete.state.messages.length}`
-  const proposedAgainst = proposalBasis(athlete.state, proposedChange)
-  athlete.write('messagesPosted', { messages: [message(athlete, id, { proposedChange, proposedAgainst })] })
+  const { effects, proposedAgainst } = tryProposal(athlete.state, proposedChange, athlete.clock)
+  athlete.write('messagesPosted', {
+    messages: [message(athlete, id, { proposedChange, effects, proposedAgainst })],
+  })
   return {
+    effects,
+    message: () => athlete.state.messages.find((each) => each.id === id),
     apply: () => athlete.write('proposalApplied', { messageId: id }),
     dismiss: () => athlete.write('proposalDismissed', { messageId: id }),
   }
@@ -85,7 +89,7 @@ describe('a proposal', () => {
     athlete.write('sessionMoved', { sessionId, date: addDays(MONDAY, 3) })
     expect(swap.apply).toThrow('session has changed')
     athlete.goTo(addDays(MONDAY, 1))
-    expect(dayOff.apply).toThrow('Mon 4 Jan has passed')
+    expect(dayOff.apply).toThrow('Mon 4 Jan is in the past')
   })
 
   it('marks every day of a trip', () => {
@@ -93,5 +97,59 @@ describe('a proposal', () => {
     const dates = [addDays(MONDAY, 1), addDays(MONDAY, 2)]
     propose(athlete, { type: 'travel', dates }).apply()
     expect(athlete.state.travelDays.map(({ date }) => date)).toEqual(dates)
+  })
+
+  it('names the sessions that its writes change, and is refused once it would change others', () => {
+    const athlete = onboardedAthlete()
+    const { date, name } = athlete.state.sessions.find(({ date }) => date > MONDAY)
+    const card = propose(athlete, { type: 'dayOff', dates: [date] })
+    expect(card.effects).toEqual(
+      expect.arrayContaining([`Day off on ${formatDay(date)}.`, `${formatDay(date)} loses ${name}.`]),
+    )
+    athlete.write('sessionAdded', { templateId: 'run-easy-1', date })
+    expect(card.apply).toThrow('no longer do what it says')
+  })
+
+  it('makes all of its writes or none', () => {
+    const athlete = onboardedAthlete()
+    const [first, second] = [1, 2].map((days) => addDays(MONDAY, days))
+    const writes = [first, second].map((date) => ({
+      type: 'sessionAdded',
+      payload: { templateId: 'run-easy-1', date },
+    }))
+    const card = propose(athlete, { type: 'writes', writes })
+    athlete.write('dayOffTaken', { date: second })
+    expect(card.apply).toThrow('day off')
+    athlete.write('dayOffUndone', { date: second })
+    card.apply()
+    expect(
+      athlete.state.sessions.filter(({ origin }) => origin === 'athlete').map(({ date }) => date),
+    ).toEqual([first, second])
+  })
+
+  it('is marked undone by the undo of its Apply', () => {
+    const athlete = onboardedAthlete()
+    const card = propose(athlete, {
+      type: 'writes',
+      writes: [{ type: 'profileChanged', payload: { weeklyHours: 8 } }],
+    })
+    expect(card.effects[0]).toBe('Weekly hours: 8 h, was 6 h.')
+    card.apply()
+    athlete.write('changeUndone', { changeId: card.message().changeId })
+    expect([athlete.state.profile.weeklyHours, card.message().undone]).toEqual([6, true])
+  })
+
+  it('still applies, or is still out of date, when it was stored with no list of effects', () => {
+    const athlete = onboardedAthlete()
+    const stored = (id: string, targetThen: number | null) => {
+      const proposedAgainst = fingerprint([athlete.state.goal.id, targetThen])
+      athlete.write('messagesPosted', {
+        messages: [message(athlete, id, { proposedChange: target(13_500), proposedAgainst })],
+      })
+      return () => athlete.write('proposalApplied', { messageId: id })
+    }
+    expect(stored('outdated', 15_000)).toThrow('goal has changed')
+    stored('open', null)()
+    expect(athlete.state.goal.targetTimeSec).toBe(13_500)
   })
 })

@@ -1,13 +1,9 @@
 import { putRecords, Refusal } from '../records'
 import type { AthleteState, ChatMessage, ProposedChange } from '../records'
 import { requireOnboarded } from './context'
-import type { Handler, WriteContext } from './context'
-import { dayOffTaken, travelMarked } from './days'
-import { episodeStarted } from './episodes'
+import type { Handler } from './context'
+import { carryOut } from './heldWrites'
 import { proposalProblem } from './proposals'
-import { resultAdded } from './results'
-import { sessionMoved, sessionSwapped } from './sessions'
-import { targetChanged } from './target'
 
 /** A thread is sorted by time, so each new message is placed after the last, whatever the clock says. */
 export const messagesPosted: Handler<'messagesPosted'> = (state, { messages }) =>
@@ -29,39 +25,18 @@ function findProposal(state: AthleteState, messageId: string): [ChatMessage, Pro
   return [message, message.proposedChange]
 }
 
-function carryOut(state: AthleteState, change: ProposedChange, context: WriteContext): AthleteState {
-  switch (change.type) {
-    case 'targetTime':
-      return targetChanged(state, { targetTimeSec: change.targetTimeSec, source: 'chat' }, context)
-    case 'result':
-      return resultAdded(state, change, context)
-    case 'dayOff':
-      return change.dates.reduce((current, date) => dayOffTaken(current, { date }, context), state)
-    case 'travel':
-      return change.dates.reduce((current, date) => travelMarked(current, { date }, context), state)
-    case 'move':
-      return sessionMoved(state, change, context)
-    case 'swap':
-      return sessionSwapped(state, change, context)
-    case 'episode':
-      return episodeStarted(state, change, context)
-  }
-}
-
 export const proposalApplied: Handler<'proposalApplied'> = (unchecked, { messageId }, context) => {
   const state = requireOnboarded(unchecked)
   const [message, change] = findProposal(state, messageId)
   const problem = message.dismissed
     ? 'You dismissed that proposal. Ask again if you want it.'
-    : proposalProblem(state, message, context.today)
+    : proposalProblem(state, message, context)
   if (problem) throw new Refusal(problem, 'conflict')
-  // Apply is checked against the plan as it stands, so no stamp in that plan may outrank it.
-  const at = Object.values(state.stamps).reduce(
-    (latest, stamp) => (stamp > latest ? stamp : latest),
-    context.now,
-  )
-  const changed = carryOut(state, change, { ...context, at, day: context.today })
-  return putRecords(changed, 'messages', { ...message, applied: true })
+  return putRecords(carryOut(state, change, context), 'messages', {
+    ...message,
+    applied: true,
+    changeId: context.writeId,
+  })
 }
 
 export const proposalDismissed: Handler<'proposalDismissed'> = (state, { messageId }) => {

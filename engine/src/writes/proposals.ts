@@ -1,62 +1,74 @@
-import { formatDay } from '../calendar'
-import { fingerprint } from '../records'
-import type { ChatMessage, Day, OnboardedState, ProposedChange } from '../records'
+import { fingerprint, isSame, Refusal } from '../records'
+import type { ChatMessage, Clock, OnboardedState, ProposedChange } from '../records'
 import { formatTime } from '../units'
+import { effectsOf } from './effects'
+import { carryOut, writesOf } from './heldWrites'
+import { settle } from './settle'
 
-/** The facts that a proposal was worked out from. If they change, its card no longer tells the truth. */
-export function proposalBasis(state: OnboardedState, change: ProposedChange): string | null {
-  if (change.type === 'targetTime') return fingerprint([state.goal.id, state.goal.targetTimeSec])
-  if (change.type !== 'move' && change.type !== 'swap') return null
-  const session = state.sessions.find(({ id }) => id === change.sessionId)
-  return fingerprint([
-    session?.date,
-    session?.status,
-    session?.templateId,
-    session?.durationMin,
-    session?.reduction?.cause,
-  ])
-}
-
-function firstDayOf(state: OnboardedState, change: ProposedChange): Day | undefined {
-  if (change.type === 'dayOff' || change.type === 'travel') return change.dates[0]
-  if (change.type === 'swap') return state.sessions.find(({ id }) => id === change.sessionId)?.date
-  return change.type === 'move' ? change.date : undefined
-}
-
-function isReplaced(state: OnboardedState, message: ChatMessage, change: ProposedChange): boolean {
-  const subject = (each: ProposedChange | null): string | null =>
-    each && ('sessionId' in each ? each.type + each.sessionId : each.type === 'targetTime' ? each.type : null)
-  return state.messages.some(
-    (other) =>
-      other.createdAt > message.createdAt &&
-      subject(change) !== null &&
-      subject(other.proposedChange) === subject(change),
+/** The target, or each session, that a card names. A later card for the same takes its place. */
+function subjectsOf(change: ProposedChange | null): string[] {
+  return (change ? writesOf(change) : []).flatMap(({ type, payload }) =>
+    'sessionId' in payload ? payload.sessionId : type === 'targetChanged' ? 'target' : [],
   )
 }
 
-/** Why a card that is still open can no longer be applied, or null if it can. */
-export function proposalProblem(state: OnboardedState, message: ChatMessage, today: Day): string | null {
-  const change = message.proposedChange
-  if (!change) return 'That message proposes no change.'
-  if (isReplaced(state, message, change)) return 'A newer proposal has replaced this one.'
-  const firstDay = firstDayOf(state, change)
-  if (firstDay !== undefined && firstDay < today)
-    return `${formatDay(firstDay)} has passed, so ask again for the day you mean.`
-  if (change.type === 'result') {
-    const isKnown = state.efforts.some(
-      ({ distanceM, timeSec, date }) =>
-        distanceM === change.distanceM && timeSec === change.timeSec && date === change.date,
-    )
-    return isKnown ? 'That result is already on your list.' : null
+function basisOf({ goal, sessions }: OnboardedState, change: ProposedChange): string | null {
+  const facts = subjectsOf(change).flatMap((subject): unknown[] => {
+    if (subject === 'target') return [goal.id, goal.targetTimeSec]
+    const session = sessions.find(({ id }) => id === subject)
+    return [
+      session?.date,
+      session?.status,
+      session?.templateId,
+      session?.durationMin,
+      session?.reduction?.cause,
+    ]
+  })
+  return facts.length > 0 ? fingerprint(facts) : null
+}
+
+export interface Trial extends Pick<ChatMessage, 'proposedAgainst'> {
+  after: OnboardedState
+  effects: string[]
+}
+
+/** What Apply would give, or why it would be refused. */
+export function tryProposal(
+  state: OnboardedState,
+  change: ProposedChange,
+  { now, today }: Clock,
+): Trial | Refusal {
+  try {
+    const changed = carryOut(state, change, { now, today, writeId: 'trial', at: now, day: today })
+    const after = settle(changed, { now, today }) as OnboardedState
+    return { after, effects: effectsOf(state, after), proposedAgainst: basisOf(state, change) }
+  } catch (error) {
+    if (error instanceof Refusal) return error
+    throw error
   }
-  if (change.type === 'episode') {
-    const isOver = state.episodes.some(({ end }) => end !== null && end > change.start)
-    return isOver ? 'You have ended a pause since then. Tell me again if you are still unwell.' : null
-  }
-  if (proposalBasis(state, change) === message.proposedAgainst) return null
-  if (change.type !== 'targetTime') return 'That session has changed since this was proposed. Ask again.'
-  const { targetTimeSec } = state.goal
+}
+
+function changedSince({ goal: { targetTimeSec } }: OnboardedState, change: ProposedChange): string {
+  if (!subjectsOf(change).includes('target'))
+    return 'That session has changed since this was proposed. Ask again.'
   const now =
     targetTimeSec === null ? 'you have no target now' : `your target is now ${formatTime(targetTimeSec)}`
   return `Your goal has changed since this was proposed: ${now}. Ask again if you still want it.`
+}
+
+/** Why an open card can no longer be applied, or null if Apply would still do just what the card says. */
+export function proposalProblem(state: OnboardedState, message: ChatMessage, clock: Clock): string | null {
+  const change = message.proposedChange
+  if (!change) return 'That message proposes no change.'
+  const own = subjectsOf(change)
+  const later = state.messages.filter(({ createdAt }) => createdAt > message.createdAt)
+  if (later.some(({ proposedChange }) => subjectsOf(proposedChange).some((subject) => own.includes(subject))))
+    return 'A newer proposal has replaced this one.'
+  if (basisOf(state, change) !== message.proposedAgainst) return changedSince(state, change)
+  const trial = tryProposal(state, change, clock)
+  if (trial instanceof Refusal) return trial.message
+  const isAsSaid = trial.effects.length > 0 && isSame(trial.effects, message.effects ?? trial.effects)
+  return isAsSaid
+    ? null
+    : 'Your plan has changed since this was proposed, so it would no longer do what it says. Ask again.'
 }

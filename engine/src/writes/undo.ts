@@ -1,6 +1,6 @@
 import { addDays } from '../calendar'
 import { replan } from '../planning'
-import { COLLECTIONS, fingerprint, isFinished, isSame, Refusal, sortRecords } from '../records'
+import { COLLECTIONS, fingerprint, isFinished, isSame, putRecords, Refusal, sortRecords } from '../records'
 import type {
   AthleteState,
   CollectionName,
@@ -35,7 +35,16 @@ const UNDOABLE_WRITES: WriteType[] = [
 const MOST_REMEMBERED = 3
 const DAYS_REMEMBERED = 7
 
-const LISTS = ['weeks', 'sessions', 'activities', 'analyses', 'episodes', 'daysOff', 'travelDays'] as const
+const LISTS = [
+  'weeks',
+  'sessions',
+  'activities',
+  'analyses',
+  'checkins',
+  'episodes',
+  'daysOff',
+  'travelDays',
+] as const
 const OBJECTS = ['profile', 'goal', 'progress', 'state'] as const
 type Part = (typeof LISTS)[number] | (typeof OBJECTS)[number]
 type Entries = Map<string, unknown>
@@ -147,5 +156,7 @@ export const changeUndone: Handler<'changeUndone'> = (unchecked, { changeId }, c
     state = withEntries(state, part, entries)
   }
   for (const key of change.stampKeys) state = stamp(state, key as StampKey, context)
+  const card = state.messages.find((message) => message.changeId === changeId)
+  if (card) state = putRecords(state, 'messages', { ...card, undone: true })
   return hasMovedOn ? replan(requireOnboarded(state), context.today) : state
 }

@@ -58,15 +58,3 @@ export const CLEAR =
     (?:my|the|any) (?:race |time |current )?(?:goal|target|finish)(?: time)?(?: altogether| completely| entirely| please| for now)?$|
   (?:not|no longer) (?:want|need) (?:a|any|to have a) (?:time )?(?:goal|target)|
   ^no (?:more )?(?:time )?(?:goal|target)|without a (?:time )?(?:goal|target)`)
-
-export const SUGGEST =
-  anywhere(`(?:what|which|how fast)(?: \\w+){0,4} (?:should|could|can|would|do you)(?: \\w+){0,4}
-    (?:aim|aiming|target|targeting|goal|go for|shoot|set|finish|expect|suggest|recommend|run (?:it|the|my race|on race))|
-  (?:what|which|me|suggest|need)(?: \\w+){0,4} (?:good|realistic|sensible|reasonable|achievable|right|safe|stretch|best|better|suitable)
-    (?:\\w+ )?(?:goal|target|time|finish)|(?:suggest|recommend|pick|choose)(?: \\w+){0,3} (?:goal|target|time)|
-  what (?:is|would be) (?:realistic|achievable|possible)|capable of|what (?:should|would) (?:my|the) (?:goal|target)|
-  what do you (?:suggest|recommend)`)
-
-export const DISCONTENT =
-  anywhere(`too \\w+|not (?:right|realistic|happy|sure)|unrealistic|wrong|soft|new|different|another|
-  rethink|revisit|reconsider|review|harder|easier|tougher|faster|slower|quicker|ambitious|aggressive|conservative|needs?|off`)

@@ -22,7 +22,7 @@ export type GoalIntent =
   | { kind: 'badTarget'; message: string }
   | { kind: 'askTarget'; direction: Direction | null }
   | { kind: 'takeSuggestion'; which: Suggestion }
-  | { kind: 'clearTarget' | 'suggest' | 'showTarget' | 'keep' | 'undo' | 'repeatOffer' }
+  | { kind: 'clearTarget' | 'keep' | 'undo' | 'repeatOffer' }
 
 function intentOf(reading: Reading, kind: 'setTarget' | 'assess' | 'confirmTarget'): GoalIntent {
   if (reading.kind === 'time') return { kind, sec: reading.sec }

@@ -33,6 +33,7 @@ const DAY = new RegExp(
     `(?<weekOn2>a week (?:on|from) )?(?:(?<which>last|next|this|the)(?: coming)? )?(?<weekday>${WEEKDAY}|weekend)(?<afterNext> after next)?(?:(?: of)? (?<week>next|this) week)?`,
     '(?<rest>(?:the )?rest of (?:the|this) week|(?:all|this|the whole) weeks?)',
     '(?<nextWeek>next weeks?|(?:the )?week after next)',
+    '(?<lastWeek>last week)',
     '(?<ago>\\d\\d?|a) (?<agoUnit>days?|weeks?) ago',
     '(?:(?:for )?(?:the )?next|for) (?<count>\\d\\d?|a) (?<unit>days?|nights?|weeks?)(?! off)',
     '(?<count2>[2-9]|1\\d|(?:a|1)(?= week)) (?<unit2>days|weeks?)(?= off| from| starting| rest| of rest)',
@@ -108,6 +109,7 @@ function daysOf(parts: Parts, today: Day, tense: Tense): Day[] {
   if (parts.rest) return daysFrom(today, 7 - weekdayIndex(today))
   if (parts.nextWeek)
     return sevenDaysFrom(addDays(mondayOf(today), parts.nextWeek.includes('after') ? 14 : 7))
+  if (parts.lastWeek) return sevenDaysFrom(addDays(mondayOf(today), -7))
   if (parts.ago) return [addDays(today, -inDays(parts.ago, parts.agoUnit))]
   return daysFrom(today, inDays(parts.count ?? parts.count2, parts.unit ?? parts.unit2))
 }
@@ -121,10 +123,11 @@ function formOf(parts: Parts): Form {
     return (parts.which ?? parts.week ?? parts.afterNext ?? parts.weekOn2) ? 'exact' : 'weekday'
   if (parts.date3 ?? parts.date4) return 'date'
   if (parts.count ?? parts.count2) return 'length'
-  return (parts.rest ?? parts.nextWeek) ? 'week' : 'exact'
+  return (parts.rest ?? parts.nextWeek ?? parts.lastWeek) ? 'week' : 'exact'
 }
 
 export interface NamedDays {
+  name: string
   /** None for a date that does not exist or could be read in two ways. */
   days: Day[]
   form: Form
@@ -156,6 +159,6 @@ export function daysNamedIn(text: string, today: Day, tense: Tense = 'future'): 
     known.set(name, read)
     const lead = padded.slice(end, index)
     end = index + name.length
-    return { days: read.days, form: read.form, lead, trail: padded.slice(end, matches[place + 1]?.index) }
+    return { name, ...read, lead, trail: padded.slice(end, matches[place + 1]?.index) }
   })
 }

@@ -38,7 +38,7 @@ const CONTRACTIONS: Rewrite[] = [
   [/(day|tomorrow|tonight|week|year|morning|minute|hour)'s\b/g, '$1'],
   [/'s\b/g, ' s'],
   [
-    /ill (?<=(?:^|[,.!] |\b(?:and|but|so|ok|think|then|guess|maybe|actually) )ill )(?!with|since|today|again|at|in|for|and)(?=[a-z])/g,
+    /\bill (?<!\b(?:am|is|are|be|been|being|was|feel\w*|felt|get\w*|got|fell|bit|quite|very|really|still|im|not|when|while) ill )(?!with|since|today|again|at|in|for|and|all|this|last|on|so|but|now)(?=[a-z])/g,
     'i will ',
   ],
 ]
@@ -74,6 +74,13 @@ const NUMERALS: Rewrite[] = [
   [/\b([ap])\.m\b\.?/g, '$1m'],
   [/\b(mins?|hrs?|secs?|approx|vs)\.(?= (?:\d|faster|slower|quicker|off|per|less|more|to|for|and))/g, '$1'],
   [/\bt([12])\b/g, 'transition'],
+  [/\bv[o0] ?2(?: ?max)?\b/g, 'vomax'],
+  [/\b([2-8]00|1[026]00)'?s\b/g, '$1 metres reps'],
+  // "On Tuesdays" is a habit, and "Tuesdays run" lacks an apostrophe.
+  [
+    /\b((?:mon|tues|wednes|thurs|fri|satur|sun)day|weekend)s\b(?= *(?:$|[,.!?]|(?:and|or|are|off|free|from|any|now|anymore|i|going|only|do|work|for|at|to|instead|so|but|because|permanently|please)\b))(?<!(?:with|for|and) \w+(?= *[.!?]?$))/g,
+    'every $1',
+  ],
   [/\bp\/(?=k|m)/g, '/'],
   [/\b2(?:day|nite|night)\b/g, 'today'],
   [/\b2(?:moro|morrow|moz|mrw)\b/g, 'tomorrow'],

@@ -1,30 +1,15 @@
 import { createRequire } from 'node:module'
-import { WORD_FORMS } from './wordForms'
+import { readData, wordsIn } from '../data'
 
-const wordsIn = (text: string): string[] => text.split(/\s+/)
+type Lists = Record<'vocabulary' | 'small' | 'known', string> &
+  Record<'slips' | 'forms', Record<string, string>>
+const { vocabulary, small, known, slips, forms } = readData<Lists>('spelling.yaml')
 
-/** The words that carry most meaning for the coach. Where a typo is as near to two of them, the earlier one wins. */
-const VOCABULARY =
-  wordsIn(`goal target change minutes minute mins hours hour seconds secs time faster slower quicker
-  make want pace race under break below finish update set new aim aiming instead actually please marathon half sub add
-  take off knock shave cut drop reduce increase lower raise ease extra more less than another percent per mile miles
-  kilometre kilometer kilometres kilometers adjust switch move bump going like would could should what from that this
-  the and not meant realistic possible achievable ambitious three four five six seven eight nine ten eleven twelve
-  thirteen fourteen fifteen sixteen seventeen eighteen nineteen twenty thirty forty fifty sixty seventy eighty ninety
-  hundred quarter today tomorrow tonight yesterday monday tuesday wednesday thursday friday saturday sunday weekend
-  week weeks session workout interval intervals tempo long run running swim bike ride training friend brother sister
-  husband slept sleep starts start last year finished cancel never mind keep leave forget clear remove current forecast
-  readiness pacing fuelling fueling nutrition course shorter easier travel travelling traveling sick injured fever
-  chest pain dizzy parkrun ironman triathlon olympic sprint think thinking need rather back down improve beat inside
-  before plan same warm swollen swelling breathe breathing breath palpitations fainted headache temperature vomiting
-  weight urine ankle achilles hamstring injury stomach throat nauseous diarrhea holiday vacation reschedule postpone`)
-
-const SMALL_WORDS = new Set(wordsIn('my to it me an in for of by is go do be one two'))
-const KNOWN_TOO =
-  wordsIn(`lets pb km kph mph hrv ftp css rpe bpm kg lbs bq carbs carb gels covid garmin strava fartlek
-  taper deload pacer pacers cutoff warmup cooldown halfway brick reps physio achilles itb doable hubby mum turbo zwift
-  dnf ultra app sept dave mike jake nate kate pete matt mick rick nick june april someday hols vacay hammy niggle wee pee peed peeing weeing piss
-  puke puking puked strep noro norovirus fasciitis rhabdo arsed temp lightheaded heatstroke manflu lurgy`)
+const VOCABULARY = wordsIn(vocabulary)
+const SMALL_WORDS = new Set(wordsIn(small))
+const WORD_FORMS = new Map(
+  Object.entries(forms).flatMap(([standard, others]) => wordsIn(others).map((other) => [other, standard])),
+)
 
 function english(...sizes: number[]): string[] {
   const load = createRequire(import.meta.url)
@@ -34,13 +19,9 @@ function english(...sizes: number[]): string[] {
 }
 
 /** SCOWL's commonest 11,000 words, which a typo may be corrected to. */
-const COMMON = new Set([
-  ...english(10, 20),
-  ...VOCABULARY,
-  ...KNOWN_TOO,
-  ...SMALL_WORDS,
-  ...WORD_FORMS.keys(),
-])
+const COMMON = new Set(
+  [english(10, 20), VOCABULARY, wordsIn(known), [...SMALL_WORDS, ...WORD_FORMS.keys()]].flat(),
+)
 /** With these, 40,000 words that are never "corrected": a shower is not slower. */
 const RARER = new Set(english(35))
 /** Countries and the cities that name a timezone, so that Spain is not "corrected" to pain. */
@@ -57,20 +38,6 @@ const isPlace = (word: string): boolean => (places ??= new Set(placeNames())).ha
 
 /** Whether a word is no ordinary English, and so is likeliest a name. */
 export const isName = (word: string): boolean => word.length > 2 && !COMMON.has(word) && !RARER.has(word)
-
-/** Real words that are far likelier to be a slip here. */
-const SLIPS: Record<string, string> = {
-  thee: 'three',
-  tree: 'three',
-  beak: 'break',
-  bellow: 'below',
-  fater: 'faster',
-  sped: 'speed',
-  gal: 'goal',
-  goat: 'goal',
-  fur: 'four',
-  pice: 'pace',
-}
 
 const RANK = new Map(VOCABULARY.map((word, rank) => [word, rank]))
 const LONGEST_WORD = 12
@@ -94,15 +61,15 @@ function unscrambled(typed: string): string | undefined {
     (head, tail) => head + tail.slice(1, 2) + tail.charAt(0) + tail.slice(2),
   )
   const single = atEachLetter(typed, (head, tail) => head + tail.replace(/^(.)\1+/, '$1'))
-  const forms = [
+  const tries = [
     typed.replace(/(.)\1{2,}/g, '$1'),
     typed.replace(/(.)\1{2,}/g, '$1$1'),
     ...single,
     ...swapped,
   ]
   return (
-    forms.find((form) => RANK.has(form)) ??
-    forms.find((form) => form.length > 1 && typed.length > 3 && COMMON.has(form))
+    tries.find((form) => RANK.has(form)) ??
+    tries.find((form) => form.length > 1 && typed.length > 3 && COMMON.has(form))
   )
 }
 
@@ -143,7 +110,7 @@ const MOST_TYPOS = 10
 export function standardWords(tokens: string[]): string[] {
   let typos = 0
   return tokens.map((token) => {
-    let word = (Object.hasOwn(SLIPS, token) && SLIPS[token]) || token
+    let word = (Object.hasOwn(slips, token) && slips[token]) || token
     const isTypo = isName(word) && word.length <= LONGEST_RUN && /^[a-z]{3}/.test(word) && !isPlace(word)
     if (isTypo && typos++ < MOST_TYPOS) {
       word = unscrambled(word) ?? unglued(word) ?? nearestInVocabulary(word) ?? withLostLetter(word) ?? word

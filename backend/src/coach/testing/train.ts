@@ -47,7 +47,7 @@ function exampleOf({ distance, currentSec, expectSec }: Phrase, text: string): E
 }
 
 /** Park and Miller's generator, so that each run gives the same weights. */
-function seeded(): () => number {
+export function seeded(): () => number {
   let seed = 1
   return () => (seed = (seed * 48271) % 2147483647) / 2147483647
 }

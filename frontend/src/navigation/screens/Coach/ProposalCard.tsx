@@ -1,6 +1,7 @@
 import { previewTarget } from '@coach/engine/advice'
 import type { ChatMessage, ProposedChange } from '@coach/engine/records'
-import { proposalProblem } from '@coach/engine/writes'
+import { formatTime } from '@coach/engine/units'
+import { isUndo, nameOfChange, proposalProblem, writesOf } from '@coach/engine/writes'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { Button, Body, Caption, Figure, Grow, Icon, Notice, Card, Row, Tag } from '../../../components'
@@ -8,10 +9,11 @@ import { TargetPreview } from '../../../components/TargetPreview'
 import { decideProposal } from '../../../services/chat'
 import type { Decision } from '../../../services/chat'
 import { failureOf } from '../../../services/client'
-import { useAthlete, useRefresh, useToday } from '../../../store/hooks'
+import { useAthlete, useClock, useRefresh } from '../../../store/hooks'
 import { colors, space } from '../../../theme'
-import { proposalText } from './proposalText'
-import { UndoTarget } from './UndoTarget'
+import { cardKind } from './cardKind'
+import { Effects } from './Effects'
+import { UndoCard } from './UndoCard'
 
 interface Props {
   message: ChatMessage
@@ -20,14 +22,14 @@ interface Props {
 
 export function ProposalCard({ message, change }: Props): ReactElement {
   const state = useAthlete()
-  const today = useToday()
+  const clock = useClock()
   const refresh = useRefresh()
   const [deciding, setDeciding] = useState<Decision | null>(null)
   const [error, setError] = useState<string | null>(null)
   const isDecided = message.applied || message.dismissed
-  const problem = isDecided ? null : proposalProblem(state, message, today)
+  const problem = isDecided ? null : proposalProblem(state, message, clock)
   const isOpen = !isDecided && !problem
-  const preview = isOpen && change.type === 'targetTime' ? previewTarget(state, change, today) : null
+  const preview = isOpen && change.type === 'targetTime' ? previewTarget(state, change, clock.today) : null
 
   async function decide(decision: Decision): Promise<void> {
     setDeciding(decision)
@@ -38,7 +40,10 @@ export function ProposalCard({ message, change }: Props): ReactElement {
     setDeciding(null)
   }
 
-  const { icon, kind, headline } = proposalText(change, state)
+  const [title, icon] = cardKind(change)
+  const target =
+    change.type === 'targetTime' && (change.targetTimeSec ? formatTime(change.targetTimeSec) : 'No target')
+  const stands = message.applied && !message.undone
   const decision = isOpen && (
     <>
       {error && <Notice kind="error">{error}</Notice>}
@@ -66,20 +71,29 @@ export function ProposalCard({ message, change }: Props): ReactElement {
   return (
     <Card>
       <Row gap={space.md} testID="proposal">
-        <Icon name={icon} size={26} color={isOpen || message.applied ? colors.green : colors.muted} />
+        <Icon name={icon} size={26} color={isOpen || stands ? colors.green : colors.muted} />
         <Grow>
-          <Caption>{kind}</Caption>
-          {preview ? <Figure>{headline}</Figure> : <Body bold>{headline}</Body>}
+          {target ? <Caption>{title}</Caption> : <Body bold>{title}</Body>}
+          {target && (preview ? <Figure>{target}</Figure> : <Body bold>{target}</Body>)}
         </Grow>
-        {message.applied && <Tag kind="success" label="Applied" />}
+        {stands && <Tag kind="success" label="Applied" />}
+        {message.undone && <Tag label="Undone" />}
         {message.dismissed && <Tag label="Dismissed" />}
         {problem && <Tag label="Out of date" />}
       </Row>
+      {!target && (
+        <Effects
+          lines={
+            message.effects ??
+            writesOf(change).map((write) =>
+              nameOfChange({ ...write, id: message.id, at: clock.now, day: clock.today }),
+            )
+          }
+        />
+      )}
       {problem && <Caption>{problem}</Caption>}
       {preview ? <TargetPreview preview={preview}>{decision}</TargetPreview> : decision}
-      {message.applied && change.type === 'targetTime' && (
-        <UndoTarget message={message} targetSec={change.targetTimeSec} />
-      )}
+      {message.changeId && !isUndo(change) && <UndoCard changeId={message.changeId} />}
     </Card>
   )
 }

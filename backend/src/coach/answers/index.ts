@@ -1,0 +1,42 @@
+import { needsNewGoal } from '@coach/engine/planning'
+import * as days from '../cards/days'
+import * as habits from '../cards/habits'
+import * as races from '../cards/race'
+import * as recording from '../cards/record'
+import * as changes from '../cards/sessions'
+import type { Answer, Reply, Scene } from '../reply'
+import * as figures from './figures'
+import { HEALTH } from './health'
+import * as outlook from './outlook'
+import * as race from './race'
+import * as record from './record'
+import * as season from './season'
+import * as sessions from './sessions'
+import { keep, showTarget, target, undo } from './target'
+import { suggest } from './verdicts'
+
+/** Once the race is run, its target, pacing and outlook are no longer true of anything. */
+export function raceIsOver({ state, today }: Scene): Reply | null {
+  const text = 'Your race is over. Name your next one and its date, or take an off-season.'
+  return needsNewGoal(state, today) ? { text, chips: ['Start off-season'] } : null
+}
+
+const chips = ['What is today’s session?', 'How does my week look?', 'Am I on track?']
+
+const TALK: Record<string, Answer> = {
+  starters: () => ({ text: '', chips }),
+  decline: () => ({ text: '', chips, isUnsure: true }),
+  thanks: ({ situation: { offer, topic } }) => ({
+    text: offer ? 'The card waits for you.' : 'Any time.',
+    topic,
+  }),
+}
+
+const ofTheRace = Object.entries<Answer>({ ...race, ...outlook, suggest, showTarget, target })
+
+/** What a topic's `then` can name. */
+export const ANSWERS = new Map<string, Answer>([
+  ...Object.entries({ ...days, ...habits, ...races, ...recording, ...changes, keep, undo }),
+  ...Object.entries({ ...figures, ...HEALTH, ...record, ...season, ...sessions, ...TALK }),
+  ...ofTheRace.map(([name, answer]) => [name, (scene: Scene) => raceIsOver(scene) ?? answer(scene)] as const),
+])

@@ -1,0 +1,127 @@
+import { EQUIPMENT, PLAN_MODES, WEEKDAYS } from '@coach/engine/records'
+import type { Payload, Weekday } from '@coach/engine/records'
+import { KG_PER_POUND, parseSwimPace } from '@coach/engine/units'
+import { changedBy, hintIn, hoursIn, minutesIn, paceIn, weekdaysIn } from '../details'
+import { anywhere } from '../language/pattern'
+import { askFor } from '../reply'
+import type { Answer, Scene } from '../reply'
+import { dayOff, move } from './days'
+import { changeProfile } from './propose'
+
+type Fields = Payload<'profileChanged'>
+
+export const hours: Answer = (scene) => {
+  const { availability, weeklyHours: now } = scene.state.profile
+  const weeklyHours = hoursIn(scene)
+  const text = `Your plan is built on ${now} hours a week. How many do you want? If it is the paces that feel wrong, give me a recent race result.`
+  if (!weeklyHours) return askFor(text, ...[now - 1, now + 1].map((each) => `Set my weekly hours to ${each}`))
+  const isTight = weeklyHours * 60 > Object.values(availability).reduce((sum, minutes) => sum + minutes, 0)
+  return changeProfile(
+    scene,
+    { weeklyHours },
+    isTight ? 'Your days hold less, so tell me which has more time.' : '',
+  )
+}
+
+const NO_MORE = anywhere('not|no|never|stop|remove|off|out|rest|rid|sold|without|own|keep (?:\\w+ )+free')
+const AS_A_RULE =
+  /every|each|any ?more|now|n?ever|always|only|no (?:more|longer)|forward|perm|for good|weekly|weekdays|a week|(?:runs|rides)\b|(?:run|ride|rest|training) day/
+const USUAL_DAY_MIN = 60
+const EVERY_WEEK = 'That holds for every week.'
+
+const lengthIn = ({ text, message }: Scene): number | undefined =>
+  /\d (?:minutes|hours)/.test(text) ? minutesIn(message) : undefined
+
+export const weekdays: Answer = (scene) => {
+  const { text, state } = scene
+  const [days, minutes] = [weekdaysIn(text), lengthIn(scene)]
+  if (days.length === 0) return askFor('Which days can you train? Say “only Tuesday, Thursday and Sunday”.')
+  if (!AS_A_RULE.test(text)) return NO_MORE.test(text) ? dayOff(scene) : null
+  const isOnly = /\bonly\b/.test(text) && !minutes && !NO_MORE.test(text)
+  const minutesOn = (day: Weekday, now = state.profile.availability[day] ?? 0): number =>
+    days.includes(day) ? (minutes ?? (NO_MORE.test(text) ? 0 : now || USUAL_DAY_MIN)) : isOnly ? 0 : now
+  const availability = Object.fromEntries(WEEKDAYS.map((day) => [day, minutesOn(day)]))
+  return changeProfile(scene, { availability }, EVERY_WEEK)
+}
+
+export const longDay: Answer = (scene) => {
+  const day = weekdaysIn(scene.text.replace(/\b(?:instead of|not|than|from) (?:every |on )*\w+day/, '')).at(
+    -1,
+  )
+  if (!AS_A_RULE.test(scene.text)) return move(scene)
+  const field = hintIn(scene.text).sport === 'bike' ? 'longRideDay' : 'longRunDay'
+  return day ? changeProfile(scene, { [field]: day }, EVERY_WEEK) : askFor('Which weekday suits it?')
+}
+
+const HARD = anywhere('track|intervals?|tempo|hard|speed|hills?|reps|parkrun|football|spin|club')
+
+export const fixedSession: Answer = (scene) => {
+  const { text, state } = scene
+  const { fixedSessions: all, availability: free } = state.profile
+  const [[weekday], { sport = 'run' }] = [weekdaysIn(text), hintIn(text)]
+  if (!weekday) return askFor('On which weekday is it?')
+  const isHard = HARD.test(text) && !/\b(?:easy|social)\b/.test(text)
+  const name = /parkrun/.test(text) ? 'Parkrun' : `Club ${sport.replace('bike', 'ride')}`
+  const durationMin = lengthIn(scene) ?? USUAL_DAY_MIN
+  const others = all.filter((each) => each.weekday !== weekday || each.sport !== sport)
+  const fixedSessions = [...others, { weekday, sport, durationMin, isHard, name }]
+  const availability = { ...free, [weekday]: Math.max(durationMin, free[weekday] ?? 0) }
+  const note = 'The plan is built around it every week. Tell me again if its length or effort differs.'
+  return changeProfile(scene, { fixedSessions, availability }, note)
+}
+
+export const noFixedSession: Answer = (scene) => {
+  const all = scene.state.profile.fixedSessions
+  const fixedSessions = all.filter(({ weekday }) => all[1] && !weekdaysIn(scene.text).includes(weekday))
+  if (fixedSessions.length < all.length) return changeProfile(scene, { fixedSessions })
+  return all[0] ? askFor('On which weekday is that one?') : 'You have no fixed weekly session.'
+}
+
+export const strength: Answer = (scene) => changeProfile(scene, { strength: !NO_MORE.test(scene.text) })
+
+export const figure: Answer = (scene) => {
+  const { text, state } = scene
+  const { ftpW, pool, units } = state.profile
+  const figures = text.replace(/(?:per|\/) 100|\d+ minutes test|from \d+/g, '').match(/\b\d[\d:.]*/g)
+  const typed = figures?.at(-1) ?? ''
+  const [value, css, pace] = [Number(typed), parseSwimPace(typed, pool), paceIn(scene)]
+  const isPounds = /\b(?:lb|pound)/.test(text) || (units === 'imperial' && !/\b(?:kg|kilo)/.test(text))
+  const readings: [RegExp, Fields | false | 0 | undefined][] = [
+    [/\bcss|swim/, css.ok && { cssSecPer100m: Math.round(css.value) }],
+    [/\bftp|watts|ramp/, value && { ftpW: changedBy(ftpW ?? 0, value, text) }],
+    [/\bmax/, value && { maxHr: value }],
+    [/heart|lthr|bpm/, !/rest/.test(text) && value && { thresholdHr: value }],
+    [/threshold/, pace && { thresholdPaceSecPerKm: Math.round(pace) }],
+    [/weigh|kg|kilo|lb|pounds/, value && { weightKg: +(value * (isPounds ? KG_PER_POUND : 1)).toFixed(1) }],
+  ]
+  const fields = readings.find(([words]) => words.test(text))?.[1]
+  return fields ? changeProfile(scene, fields) : null
+}
+
+const GEAR: Record<string, string> = {
+  trainer: 'turbo|trainer',
+  weights: 'gym|weights|dumbbells',
+  band: 'bands?',
+}
+
+export const setting: Answer = (scene) => {
+  const text = scene.text
+    .replace(/\b(?:not|from|instead of) (?=miles|km|[lbp])\w+/, '')
+    .replace('ised', 'ized')
+  const unit = /\b(?:miles|imperial|km|metric)\b/.exec(text)?.[0]
+  const planMode = PLAN_MODES.find((mode) => text.includes(mode))
+  const deloadEvery = Number(
+    /\b(\d)(?: \w\w)? weeks?/.exec(text.replace('third', '3').replace('fourth', '4'))?.[1],
+  )
+  const items = EQUIPMENT.filter((item) =>
+    anywhere(GEAR[item] ?? `an? ${item.replace(/_/g, ' ')}`).test(text),
+  )
+  const others = scene.state.profile.equipment.filter((item) => !items.includes(item))
+  const fields: Fields = {
+    ...(unit && { units: unit === 'miles' || unit === 'imperial' ? 'imperial' : 'metric' }),
+    ...(planMode && { planMode }),
+    ...(deloadEvery && { deloadEvery }),
+    ...(items[0] && { equipment: NO_MORE.test(text) ? others : [...others, ...items] }),
+  }
+  return Object.keys(fields).length > 0 ? changeProfile(scene, fields) : null
+}

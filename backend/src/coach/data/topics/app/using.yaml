@@ -1,0 +1,181 @@
+- ask: How do I send a session to my watch?
+  say: >-
+    Open the session and tap Send to watch, or send the whole week from Week. That makes a workout file, which
+    you copy to Garmin/NewFiles on the watch over USB. The race plan can be sent too, and a ride comes as a
+    .zwo file for indoor trainers. Other watch brands can’t take the files.
+  like: |
+    can i get workouts on my garmin
+    export the workout to my watch
+    push todays session to my watch
+    does this work with apple watch or coros
+    how do i get the ride into zwift
+    download a fit file
+    put this weeks workouts on my garmin
+    i cant get my watch to sync
+    how do i get my workouts onto my watch
+    can you send this to my garmin
+    sync the plan to my watch
+    can i export rides to zwift
+
+- ask: How do I import my activities?
+  say: >-
+    In Settings, open Activities and pick FIT, TCX or GPX files, also zipped, as exported from Garmin, Strava
+    or any other platform. Each is matched to its session. There is no direct link to those services, but a
+    connection key in Settings lets a script or phone shortcut import for you.
+  like: |
+    can i connect strava
+    does it sync with garmin connect
+    how do i upload a run
+    my run didnt show up in the app
+    import a gpx file
+    link apple health
+    why isnt my activity syncing
+    can you pull my data from strava
+    how do i connect my garmin
+    can i sync with strava
+    how do i import a run from my watch
+    my activity isnt showing
+
+- ask: How do I record or correct a workout?
+  say: >-
+    Open the session and tap Mark done, or tell me, as in “I ran 40 minutes today”. To correct or delete one,
+    open it under Activities in Settings: you can change its sport, its figures and which session it was.
+  like: |
+    how do i mark a session as done
+    where do i log a workout
+    i logged the wrong distance
+    how do i delete an activity
+    edit a run i entered by mistake
+    theres a duplicate activity
+    how do i add a run manually
+    i marked the wrong session done
+    how do i log a run
+    how do i edit a workout i logged
+    how do i fix a wrong entry
+    delete yesterdays activity, it was a mistake
+
+- ask: How is my readiness worked out?
+  say: >-
+    Readiness is a score out of 100 from your morning check-in: HRV against your own four-week average, sleep
+    against seven hours, and your last week’s training against what you are used to. Without figures, your
+    feeling stands in. From 65 down the day is trimmed, and under 40 hard work becomes easy.
+  then: readiness
+  like: |
+    what does the readiness score mean
+    how does the check in work
+    what goes into readiness
+    why should i check in every day
+    what happens if i say im tired in the check in
+    how do you calculate readiness
+    what is the readiness score
+    how is readiness calculated
+    what does the check in do
+
+- ask: How does the plan adapt?
+  say: >-
+    Each Monday the week is planned again from your goal, your hours and what you really did, growing by a
+    tenth at most. Check-ins lighten a day, missed work is never made up, and results and tests set your
+    paces. What you move, swap or add stays.
+  like: |
+    how does this plan work
+    does the plan change if i miss things
+    how do you decide my training
+    when does the plan update
+    why did my plan change
+    is the plan personalised
+    how do you work out my paces
+    why does next week say draft
+    when will my paces get updated
+    how does the plan adjust
+    will the plan adapt if i get fitter
+    how is my plan made
+    how often does the plan change
+
+- ask: What are optional sessions?
+  say: >-
+    The plan asks for at most a tenth more than you did in your last normal week, and offers the rest of your
+    full week as optional. Do those if you have the time and feel fresh. Left out, they never count as missed.
+  then: optional
+  like: |
+    what does optional mean on a session
+    do i have to do the optional run
+    why is this workout marked optional
+    does skipping optional ones hurt my consistency
+    which sessions are optional
+    which sessions can i drop this week
+    what does optional mean
+    should i do the optional sessions
+    why is my run optional
+
+- ask: How do I find or make a session?
+  say: >-
+    The Library tab has every session: search as you would say it, fit one to your minutes and add it to a
+    day. You can also type your own there, as it stands on the club’s whiteboard. Start on a session’s page
+    plays it step by step.
+  like: |
+    can i create my own workout
+    where is the session library
+    how do i build a custom session
+    how do i search for workouts
+    is there a timer that guides me through the workout
+    how do i favourite a session
+    how do i make my own session
+    can i add a custom workout
+
+- ask: How do I manage my subscription?
+  say: >-
+    Chat, the race plan and Send to watch need Premium, and everything else is free. Settings shows your
+    subscription and can restore a purchase. Prices, cancelling and refunds go through the store that you
+    bought it in. I can’t change any of that from here.
+  like: |
+    how do i cancel premium
+    how much does this app cost
+    i want a refund
+    what do i get with premium
+    cancel my subscription
+    restore my purchase
+    was i charged twice
+    how do i cancel my subscription
+    whats the price of premium
+    how do i get my money back
+
+- ask: How do I manage my account and data?
+  say: >-
+    In Settings, behind the round button at the top right, you can change your password, download everything
+    that is stored about you, sign out, or delete your account for good. I can’t do those from chat.
+  like: |
+    delete my account
+    how do i change my password
+    export my data
+    how do i log out
+    is my data private
+    who can see my training
+    change my email address
+    how do i delete my data
+    i forgot my password
+    how do i sign out
+
+- ask: Does the app work offline?
+  say: >-
+    Yes. Your plan, check-ins, Mark done and changes all work without a network, and sync when it returns.
+    Chat, imports and Send to watch need the server. Reminders for sessions and check-ins are set in Settings.
+  like: |
+    can i use this with no signal
+    will it work in airplane mode
+    how do i turn on reminders
+    turn off notifications
+    can the app remind me about sessions
+    does the app need internet
+    how do i change notifications
+
+- ask: How do I add my race’s course?
+  say: >-
+    On the Race tab, pick the race’s GPX, TCX or FIT file. The splits, bike power and tactics then follow its
+    real hills. Without a file, tell me the total climb and I allow for that.
+  like: |
+    can i upload the course gpx
+    how do i load the route of my race
+    where do i enter the course profile
+    import the race route
+    how do i add the course
+    can i import the race gpx

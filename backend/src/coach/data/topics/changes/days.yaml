@@ -1,0 +1,374 @@
+- ask: I need a day off
+  then: dayOff
+  like: |
+    i cant train tomorrow
+    take friday off
+    give me thursday and friday off
+    no training on saturday
+    cant run today
+    i need the weekend off
+    working late tomorrow so no run
+    rest day today please
+    make tomorrow a rest day
+    im not available on wednesday
+    friday is a write off
+    wedding on saturday so i cant train
+    clear my sunday
+    cant make it tomorrow
+    im tied up all day thursday
+    no time to train today
+    i need a few days off
+    cant train from 9 to 12 april
+    block out next tuesday
+    kids are sick, today isnt happening
+    i wont be able to run on monday
+    nothing on friday please
+    can i have today off
+    can we leave friday empty
+    i want to rest tomorrow
+    tomorrow is out
+    no chance of training on thursday
+    i cant fit anything in on saturday
+    meetings all day, wont get out today
+    count me out for tuesday
+    need 3 days off from tomorrow
+    no running tue or wed
+    i can train tuesday but not wednesday
+    cant do friday, saturday is fine
+    take next week off completely
+    im having a day off
+    moving house this weekend so no training
+    something came up, cant do tonight
+    i have a hospital appointment on the 12th and cant exercise
+    cancel everything on sunday
+    too busy today
+    were hosting on friday so training is off
+    im on holiday next week and wont train at all
+    mark the 20th as a day off
+    cant make it
+    tomorrow off
+    not going to manage a workout today, sorry
+    i cant train in march
+    i can't run tomorrow
+    i need today off
+    can i take tomorrow off
+    can't train on thursday
+    no run today, work is mad
+    i won't be able to train this weekend
+    give me a rest day today
+    i'm taking friday off
+    cant do saturday
+    today's not going to happen
+    i've got no time tomorrow
+    stuck in meetings, can't train today
+    family stuff on sunday so i can't run
+    can we make wednesday a rest day
+    i'm busy on thursday
+    i cant train for the next 3 days
+    not able to train monday or tuesday
+    need a rest day
+    take tomorrow out
+    i can't get out tonight
+    i'm working all weekend, no training
+    daughter's birthday saturday so no training
+    can't do anything on the 14th
+    skip tomorrow
+    cancel today
+    i'd like a day off tomorrow
+    got a funeral on friday, need it off
+    wont make todays run
+    no training from monday to wednesday
+    i have to work late, can't do tonight's session
+    sorry, something's come up and i can't train tomorrow
+    kids are off school on friday so i won't get a run in
+    i'm working a double shift on thursday, no chance of training
+    can i get saturday off, it's my mum's birthday
+    not gonna make it today
+    no can do tomorrow
+    need to take monday off
+    i'm not going to be able to run today
+    can you clear wednesday for me
+    day off today pls
+    i can't train from the 9th to the 12th
+    i won't have time on tuesday
+    my shin hurts, can i have tomorrow off
+    calf is a bit tight so ill rest today
+    knee is sore, give me friday off
+    no running friday to sunday next week
+    theres no way i can run on tuesday
+    i need a day off sometime next month
+    i want a day off soon
+    i need some time off
+
+- ask: I am travelling
+  then: travel
+  like: |
+    im away tuesday to friday
+    travelling next week
+    work trip from monday to wednesday
+    in paris from the 18th for 3 days
+    on holiday 3 to 10 may
+    ill be in a hotel thursday and friday with no gym
+    going to spain on thursday for 2 days
+    i have a trip coming up
+    out of town this weekend
+    conference in berlin next tue to thu, only have my running shoes
+    vacation next week, can you adjust
+    flying to new york on friday, back on monday
+    away from 18 jan until 20 jan
+    mark tomorrow as a travel day
+    visiting my parents saturday and sunday, no bike with me
+    on the road all week for work
+    ill be abroad for two weeks from the 5th
+    away next week with no access to a pool or bike
+    im in london fri-sun
+    business travel wed to fri, keep it short
+    were going camping this weekend
+    off skiing from the 12th to the 16th
+    leaving friday for a trip, back sunday
+    i'm travelling thursday to sunday
+    i'm away next week
+    going on holiday from the 10th to the 17th
+    work trip tuesday to thursday, hotel gym only
+    i'll be away this weekend
+    i'm out of town monday through wednesday
+    on vacation april 5-12
+    traveling for work next week, can only run
+    i'm in madrid from friday until monday
+    away on business for 3 days from tomorrow
+    going away for the weekend with no bike
+    i've got a conference next wednesday and thursday
+    heading abroad 2 to 9 may, adjust my plan
+    i'll be on a trip, no pool, from the 20th to the 24th
+    i am travelling tomorrow
+    i've got a work trip next week, tuesday to thursday, and will only have my trainers
+    we're going to italy from 3 to 10 april, can you plan around it
+    i'm away wednesday to friday with no access to a bike
+    heads up, i'm travelling this weekend
+    i'll be in chicago monday to thursday
+    on holiday next week but can still run a bit
+
+- ask: I can train that day after all
+  then: backOn
+  like: |
+    cancel my day off on friday
+    i can train tomorrow after all
+    remove the day off
+    my trip is cancelled
+    im no longer away next week
+    put saturday back on
+    plans changed, im free on thursday again
+    undo fridays rest day
+    take off the travel days
+    bring back the session i skipped
+    unskip todays run
+    restore tomorrows workout
+    not travelling any more
+    give me my sunday session back
+    actually i can run on friday
+    cancel the day off
+    trip's off, i'm home next week after all
+    i don't need tomorrow off any more
+    put thursday's run back
+    i'm available on saturday again
+    remove the travel days
+    reinstate today's session
+
+- ask: Move a session
+  then: move
+  like: |
+    move the long run to saturday
+    push todays run to tomorrow
+    can i do sundays long run on saturday instead
+    shift the intervals to wednesday
+    reschedule tomorrows swim to friday
+    id rather do the tempo on thursday
+    bump tomorrows run to saturday
+    can i do the long run a day early
+    push thursday back a day
+    cant do thursday, move it to friday
+    long run on saturday this week please
+    move my ride to sunday
+    postpone todays workout
+    can you move the run on wednesday
+    bring fridays session forward to today
+    ill do the tempo on wednesday instead of today
+    change the long run to friday this week
+    put the strength on monday
+    can sundays run go on saturday
+    move it to friday
+    do todays session tomorrow
+    move next weeks long run to saturday
+    got a party saturday night so can we do the long one on friday
+    pool is shut tomorrow, move the swim to thursday
+    its going to storm on sunday, can the long ride be saturday
+    delay the intervals until friday
+    can i do tomorrows run today
+    move my ftp test to friday
+    im working sunday so i need the long run on another day
+    slide the hills to friday
+    find another day for todays run
+    move gym to tomorrow
+    stick the brick on sunday this weekend
+    can we do the intervals tomorrow instead
+    can i move my long run to saturday
+    move today's run to tomorrow
+    move tomorrow's workout to friday
+    can we do the long run on friday instead
+    shift today's session to wednesday
+    push the intervals to tomorrow
+    i want to do my long ride on sunday this week
+    reschedule thursday's run
+    can i do today's workout on thursday
+    move the swim from monday to tuesday
+    could the tempo go on friday
+    bring the long run forward to saturday
+    i'd like to do sunday's run on monday
+    put today's strength on thursday
+    move my intervals a day later
+    can't do the long run sunday, can it be saturday
+    switch the long run to saturday this week
+    let's do the ride tomorrow
+    can i push it to tomorrow
+    move wednesday to friday
+    long run friday this week
+    do the swim on thursday instead of wednesday
+    i have a wedding sunday, move the long run
+    can you put my long run on the 17th
+    i've got a thing on sunday, could we do the long run on saturday
+    can today's intervals go to tomorrow, i'm stuck at work
+    any chance of moving the swim to thursday
+    it's going to pour on saturday so shift the ride to sunday
+    mv long run to sat
+    could i do tomorrow's session on friday
+    push tonight's run back to tomorrow
+    put the long run on monday this time
+    i'd prefer to do the intervals thursday
+    can you move the ride on friday
+    move thursday's run
+
+- ask: Swap two days
+  then: swapDays
+  like: |
+    swap tuesday and wednesday
+    switch today and tomorrow
+    can i swap saturday with sunday
+    flip thursday and friday
+    swap the long run and the long ride
+    trade todays session with thursdays
+    switch my swim and run days this week
+    can we do tomorrows workout today and todays tomorrow
+    swap the weekend around
+    exchange wednesdays run with fridays
+    swap the intervals with the easy run
+    switch sat and sun round
+    do the weekend the other way round
+    swap todays and tomorrows runs
+    swap today and tomorrow
+    can i swap thursday and friday
+    switch saturday and sunday
+    swap tuesday's and wednesday's sessions
+    can we flip the weekend
+    swap my long run with saturday's session
+    switch tomorrow's swim with thursday's ride
+    swap today's run with tomorrow's
+    can i do thursday's session today and today's on thursday
+    swap the bike and run days
+    switch around wed and thu
+
+- ask: Skip a session
+  then: skip
+  like: |
+    skip todays run
+    im skipping strength today
+    cancel tomorrows swim
+    drop the intervals this week
+    remove fridays ride
+    cant swim tomorrow, pool is shut
+    take out the gym session on thursday
+    im not doing the mobility today
+    bin the long run this weekend
+    leave out the tempo
+    delete saturdays brick
+    skip it
+    mark yesterdays run as skipped
+    can i skip tonights session
+    scrap the second session today
+    bike is in the shop so no ride on wednesday
+    get rid of the hills on thursday
+    just the run today, no strength
+    i wont do the swim this week
+    ditch tomorrows easy run
+    no swimming this week, the pool is closed
+    skip today's strength
+    i'm going to skip the swim today
+    skip tomorrow's run
+    cancel today's ride
+    drop thursday's session
+    remove the strength session this week
+    can i skip the intervals today
+    i don't want to do the mobility, take it off
+    skip the long run this week
+    take today's swim off the plan
+    not doing the gym tonight
+    delete tomorrow's easy run
+    forget the bike today
+    i'll skip the run
+    mark today's run as skipped
+    can't get to the pool today
+    i'm not going to do the strength today
+    just skip the mobility tonight
+    can we drop the swim on friday
+    take the gym session out today
+    cancel the easy run on wednesday
+    i want to skip tomorrow's ride
+
+- ask: Add a session
+  then: add
+  like: |
+    add an easy run on friday
+    can i add a swim tomorrow
+    put in a 30 minute run today
+    i want an extra ride on sunday
+    add yoga on monday
+    give me a strength session for tonight
+    schedule a 45 min easy bike on thursday
+    i have a spare hour tomorrow, add something
+    squeeze in another run this week
+    add a tempo run on saturday
+    can you put some intervals in on wednesday
+    id like to do a 10k easy run on my rest day friday
+    add a core workout today
+    stick a recovery jog on monday
+    throw in some hill repeats next tuesday
+    book me a mobility session tomorrow
+    add yasso 800s on thursday
+    i want to run on friday too
+    add an ftp test on saturday
+    im free today and fancy a short run, can you give me one
+    plan an open water swim for sunday
+    add a 2 hour ride on saturday
+    one more swim this week please
+    add a run tomorrow
+    add a 30 min easy run on monday
+    can you add a swim on friday
+    i'd like an extra run this week
+    add a strength session on thursday
+    put a bike ride on sunday
+    can i add a short run today
+    add a 5k easy on saturday
+    schedule a yoga session for tomorrow
+    give me an extra session on friday
+    add an hour on the bike wednesday
+    can i get another swim in this week
+    put a recovery run in on monday
+    i want to add a long ride on saturday
+    add some mobility tonight
+    fit in a 20 minute jog on friday
+    add a hill session next week
+    i've got some free time on monday, can you add an easy run
+    could you put an extra swim in on sunday
+    i'd like to add 30 minutes of strength on friday
+    can i have a short bike on thursday as well
+    add an easy 40 min run to friday
+    please add a rest day jog on monday

@@ -1,0 +1,252 @@
+- ask: Change my weekly hours
+  then: hours
+  like: |
+    i can train 8 hours a week now
+    drop me to 5 hours a week
+    set my weekly hours to 7
+    i only have 4 hours per week from now on
+    increase to 10 hrs a week
+    new job, cut my training to 5h weekly
+    make it 9 hours a week
+    add an hour a week
+    i have more time now, up to 12 hours
+    reduce my plan by 2 hours a week
+    change hours to 6
+    lets go with 8 hours
+    cant manage 9 hours any more, 7 is realistic
+    bump my weekly training time to ten hours
+    from next month i can only do 5 hours a week
+    change my hours to 8 a week
+    i can only do 5 hours a week now
+    increase my training to 10 hours per week
+    i want to train 7 hours a week
+    drop my weekly hours to 4
+    set me to 9 hours
+    i've got time for 12 hours a week now
+    cut me down to 6 hrs weekly
+    can we go up to 8 hours a week
+    reduce weekly hours to five
+    up my hours to 10
+    from now on 5h a week
+    work's calmed down so i can do 8 hours a week
+    new baby, need to drop to 4 hours a week
+    can you bump me up to 9 hours
+    i'd like to go down to 5 hours per week
+    let's do 7 hours a week from now on
+    i can manage 10h/week now
+
+- ask: Change my training days
+  then: weekdays
+  like: |
+    i cant run on tuesdays anymore
+    no more training on mondays
+    make friday my rest day every week
+    i can train on wednesdays now
+    i only have 45 minutes on thursdays from now on
+    never schedule anything on sundays
+    i want mondays off permanently
+    add saturday as a training day
+    weekdays i only have an hour
+    i now have 3 hours on saturdays
+    keep fridays free going forward
+    i can only train tuesday thursday and sunday
+    my shifts changed, wednesdays are out for good
+    take thursday out of my available days
+    i work every saturday now
+    fridays are free again each week
+    limit tuesdays to 30 mins
+    i want to train 4 days a week
+    can i run only three days per week
+    change my rest day to monday
+    no weekends from now on
+    i can't train on mondays any more
+    i can no longer run on thursdays
+    make monday my rest day
+    i want fridays off every week
+    wednesdays don't work for me now
+    i can run on fridays now too
+    no training on sundays from now on
+    i only have 30 minutes on tuesdays
+    stop putting runs on wednesdays
+    i can't do weekends anymore
+    i have 2 hours available on saturdays now
+    always keep sunday free
+    i want to run 4 days a week
+    can i go down to 5 days a week
+    remove tuesdays from my schedule
+    i've started a course on monday nights so i can't train mondays
+    thursdays are no good for me from now on
+    i can't ever run on fridays
+    i can train on mondays now as well
+    tuesdays i only ever have 40 minutes
+    can we keep saturdays free every week
+
+- ask: Change my long-run day
+  then: longDay
+  like: |
+    i want my long run on saturdays
+    always put the long run on friday
+    make sunday my long ride day
+    long runs on saturday from now on
+    can my long run be on saturday every week
+    switch my long run day to thursday permanently
+    i prefer long rides on sundays
+    move all my long runs to saturday
+    sundays dont work for long runs any more, use saturdays
+    set long ride day to saturday
+    going forward do the long one on mondays
+    can my long runs be on saturdays
+    i want to do long runs on friday from now on
+    change my long run day to saturday
+    make saturday my long run day
+    long rides on sundays please
+    always do the long ride on saturday
+    i'd prefer my long run on sunday every week
+    move my long run to saturdays permanently
+    sundays are family day, can the long run always be saturday
+    i'd like my long runs on fridays going forward
+    from now on put the long ride on sunday
+
+- ask: Add a weekly club session
+  then: fixedSession
+  like: |
+    i have run club every tuesday
+    i do track with my club on thursdays, 60 minutes hard
+    masters swim every monday night
+    i ride with a group each saturday for 3 hours
+    add parkrun every saturday
+    build the plan around my wednesday club run
+    i have a spin class on tuesdays
+    put a weekly yoga class on fridays
+    i run with friends every sunday, easy hour
+    my tri club swims thursday evenings, keep that in
+    standing session: intervals with the club each wed
+    i see a personal trainer for strength every monday
+    i joined a running club that meets on tuesday nights, can you fit that in
+    i play football every thursday, work around it
+    i run with my club every tuesday
+    i have track every wednesday evening
+    i do a group ride every sunday
+    club run on thursdays, can you include it
+    i swim with a masters group on mondays
+    every saturday i do parkrun, put it in the plan
+    tuesday is club night each week
+    i go to a spin class every friday, 45 mins
+    can you plan around my thursday club intervals
+    i've joined a tri club, they swim every tuesday for an hour
+    i have a weekly tempo with my running group on wednesdays
+    i've started going to a club session on tuesday nights, can you work it in each week
+    my club does intervals every thursday
+    every sunday i ride with a group for 2 hours
+    i coach and run with the club on wednesdays
+
+- ask: Remove my club session
+  then: noFixedSession
+  like: |
+    i left the running club
+    no more club night on tuesdays
+    take out my weekly group ride
+    stop scheduling the masters swim
+    remove the fixed session
+    club has finished for the season
+    i quit the club, remove tuesday track
+    remove my weekly club run
+    i'm not going to masters any more
+    delete the recurring session
+
+- ask: Turn strength off
+  then: strength
+  like: |
+    no more strength sessions
+    remove all the gym work from my plan
+    i dont want strength training
+    stop giving me strength
+    i do my own lifting so take strength out
+    put strength back in my plan
+    turn strength on
+    i want strength sessions again
+    get rid of the weights sessions for good
+    add strength training to my plan every week
+    remove strength from my plan
+    i don't want any strength sessions
+    turn off strength training
+    no gym work please, ever
+    can you take out all the strength
+    stop scheduling strength
+    add strength back in
+    i don't want to do strength anymore
+
+- ask: Update my FTP, CSS or heart rate
+  then: figure
+  like: |
+    my ftp is now 260
+    set ftp to 215
+    new ftp 250 watts
+    did a ramp test and got 238
+    update my css to 1:45
+    my swim threshold is 1:52 per 100
+    my max heart rate is 188
+    set my threshold hr to 168
+    my lthr is 171
+    i weigh 72 kg now
+    update my weight to 165 lbs
+    change my threshold pace to 4:50 per km
+    zwift says my ftp went up to 270
+    css is now 1:58
+    bump ftp by 10 watts
+    lower my ftp to 220
+    max hr 192
+    im down to 68 kilos, please update
+    ftp 255
+    my threshold is 7:45 per mile now
+    my ftp is 250 now
+    update my ftp to 235
+    set my ftp at 265
+    new ftp is 280
+    ftp test came out at 242
+    change my css to 1:50
+    my css is 1:48 now
+    my max hr is 185
+    set max heart rate to 190
+    threshold heart rate is 165
+    i weigh 80kg
+    my weight is 150 pounds now
+    set threshold pace to 5:05/km
+    just tested, ftp 248w
+    please put my ftp up to 240
+    new css 1:55/100m
+    did a test on zwift last night, ftp is now 255
+    can you change my ftp to 220, 230 feels too high
+    my css came out at 1:42
+    i've lost a bit, weight is 70kg now
+    my watch says my max hr is 194, can you use that
+
+- ask: Change a setting
+  then: setting
+  like: |
+    switch to miles
+    use kilometres please
+    show everything in imperial
+    change to metric
+    i want polarized training
+    switch my plan to pyramidal
+    use block mode
+    deload every 3 weeks
+    give me a recovery week every third week
+    change the deload rhythm to 5 weeks
+    i bought a treadmill
+    i have a turbo trainer now
+    i joined a gym
+    i dont have dumbbells any more
+    i prefer miles not km
+    i have resistance bands at home
+    change units to miles
+    can you use km instead
+    i want paces in miles from now on
+    switch me to polarized
+    change plan mode to linear
+    i want a deload every 4 weeks
+    make recovery weeks every 3 weeks
+    i now have a treadmill at home
+    i've got access to a gym now
+    i sold my turbo

@@ -1,0 +1,123 @@
+- ask: Add a tune-up race
+  then: tuneUp
+  like: |
+    i have a half marathon on april 18, can you put it in the plan
+    add a 10k race on 2 may
+    signed up for a 5k next saturday
+    im racing a sprint tri on june 6
+    put a tune up half in on the 25th
+    ive entered a local 10k in three weeks
+    theres an olympic triathlon on 13 june i want to do as a b race
+    add parkrun as a race this saturday
+    doing a half on sunday as a practice race
+    can you fit in a 10k race on may 9th
+    i got a place in a half marathon on 16 may, work it in
+    i want to race a 5k on the 20th
+    schedule a warm up race
+    my club has a 10k on the 11th and im running it
+    include a b race, half marathon 30 may
+    also i am doing a 10k on 3 april
+    i've signed up for a half marathon on may 2
+    add a 10k on april 11
+    i'm running a 5k race on saturday
+    can you add a tune up race on 6 june, it's a half
+    i have a sprint triathlon on may 23
+    i entered a 10k on the 18th, can you work it into the plan
+    put in a half marathon for 9 may
+    there's a local 10k on sunday i want to race
+    i'm doing an olympic tri on june 20 as practice
+    add a race: 5k, 24 april
+    got a half coming up on the 2nd of may
+    racing a 10k next sunday
+    a friend talked me into a half marathon on 16 may, can you add it
+    i've got a 10k race on the 25th of april
+    there's a sprint tri on june 13 i'd like to do, can it go in the plan
+    just entered a 5k on 3 april
+    i'm doing a half on april 18
+
+- ask: Remove my tune-up race
+  then: noTuneUp
+  like: |
+    im not doing the 10k race any more
+    cancel the tune up
+    take the half out of my plan
+    my b race was cancelled
+    remove the race on 18 april
+    ive pulled out of the warm up race
+    remove the tune up race
+    i'm not running the half on the 18th after all
+    take the 10k race off my plan
+    cancel my 5k race
+    delete my b race
+
+- ask: Change my race date
+  then: raceDate
+  like: |
+    my race has moved to 6 june
+    change the race date to october 10
+    the marathon is actually on 2 may
+    race got postponed by two weeks
+    push my race back a week
+    wrong date, it should be the 25th of july
+    they rescheduled my triathlon to 12 september
+    set race day to 1 august
+    move my race to may 30
+    my race is a week earlier than i thought
+    i deferred to a later marathon on 17 october
+    the event is on saturday 24th not sunday
+    update my race day
+    my race date changed to august 8
+    the race has been moved to 3 october
+    change my race to september 12
+    i got the date wrong, the marathon is on july 18
+    race is now on the 1st of august
+    my marathon was postponed to november 7
+    can you move the race date to 20 june
+    they moved my race a week later
+    race day is actually 11 july
+    update the race date to oct 17
+    the organisers have moved the race to 15 august
+    oops i entered the wrong date, my marathon is on 25 july
+    race is a week later than i told you
+    can you change my race date to sept 5
+
+- ask: Set a new goal race
+  then: newGoal
+  like: |
+    i want to switch to the half marathon instead
+    change my race to a 10k
+    im dropping down from the full to the half
+    new goal race: marathon on 10 october
+    i want to train for an olympic triathlon on 5 september now
+    switch me to off season
+    my race is cancelled, i just want to maintain
+    start off season
+    im not racing any more
+    change distance to 70.3
+    set up my next race, a half on 3 october
+    i want to do a marathon instead
+    train me for a 5k instead
+    i want to do the half instead of the full
+    switch my goal to a half marathon
+    change my race to an olympic distance
+    i've decided to do a 10k instead
+    put me in off season mode
+    i'm not doing the marathon anymore
+    i want to train for a different race
+    can i switch from the marathon to the half
+
+- ask: Fix one leg’s time
+  then: pinLeg
+  like: |
+    i want to do the bike in 3:20
+    set my run split to 1:55
+    pin the swim at 38 minutes
+    make my bike target 2:50
+    my goal for the run leg is 2 hours
+    lock the bike leg at 3 hours
+    aim for a 35 min swim in the race
+    change the bike split to 2:55
+    set my bike split to 2:50
+    i want to swim 36 minutes in the race
+    make my run target 1:50 for the tri
+    pin the bike at 2:45

@@ -1,0 +1,418 @@
+- ask: Make a session shorter or longer
+  then: resize
+  like: |
+    i only have 40 minutes today
+    make tomorrow shorter
+    cut sunday to 15k
+    shorten the long run to 90 minutes
+    make todays run 10 minutes shorter
+    can only do half an hour tonight
+    squeeze todays run into 35 minutes
+    extend saturdays ride to 3 hours
+    make the long run 18 miles
+    im short on time today
+    tomorrow i can do 30 minutes
+    the long run is too long, make it 2 hours
+    add 15 minutes to tomorrows run
+    i want to run longer on sunday
+    cap thursday at 45 min
+    ive got an hour max tomorrow
+    reduce the swim to 30 mins
+    can you trim todays session
+    need something quick today
+    make it shorter
+    45 minutes is all i have on wednesday
+    2 hour meeting today so only 40 minutes to run
+    can i make tomorrows easy run 10k
+    cant train for more than 30 min tomorrow
+    halve the long run this week
+    lunch break is 25 mins, fit todays workout into that
+    change fridays run to 50 minutes
+    i have more time on saturday, make the ride longer
+    bump the long run up to 25 km
+    keep sundays ride under 2 hours
+    knock 20 minutes off tonight
+    slept 5 hours, only have 40 minutes today
+    make it 40 minutes
+    can todays be 5 miles instead
+    i've only got 30 minutes today
+    only have 45 mins tomorrow
+    can you shorten today's run
+    make sunday's long run 2 hours
+    cut today's session to 20 minutes
+    shorten saturday's ride to 2 hours
+    i only have an hour for the long run
+    make tomorrow's run 8k
+    can the long run be shorter this week
+    reduce sunday to 10 miles
+    make today's run longer
+    extend tomorrow to an hour
+    i want to do 25k on sunday
+    not much time today, 25 min max
+    cut the swim down to half an hour
+    can i do 60 minutes instead of 90
+    limited to 40 min on thursday
+    long run needs to be under 90 mins this weekend
+    pressed for time, shorter version please
+    add 10 mins to today's run
+    make saturday's bike 3 hours
+    got 20 mins, what can i do today
+    trim tomorrow by 15 minutes
+    meeting ran over and i've only got 35 minutes, can you fit today's run into that
+    can sunday be 16k instead
+    i need tomorrow's ride to be an hour max
+    could we make the long run a bit shorter
+    today has to be quick, 20 mins
+    make saturday 90 minutes
+    can the swim be 30 mins today
+    i'd like to stretch sunday to 2 and a half hours
+
+- ask: Make a session easier
+  then: easier
+  like: |
+    make today easier
+    can tomorrow be an easy run instead
+    swap the intervals for an easy run
+    im not up for tempo today, something gentle please
+    tone down thursdays session
+    legs are heavy, lighten todays workout
+    ran hard yesterday, make today easier
+    no hard stuff today please
+    turn tonights session into a recovery jog
+    dial back the ride tomorrow
+    too tired for intervals, can i just jog
+    todays workout looks too hard
+    take the intensity out of friday
+    make it easier
+    swap today for a recovery spin
+    i slept badly, go easy on me today
+    less intense tomorrow please
+    can we do fewer reps today
+    feeling flat, change the hills to easy
+    im sore, can we make todays run a gentle one
+    replace the threshold session with zone 2
+    ease off the long run this weekend
+    can you make today easier
+    make tomorrow's session easier
+    i'm tired, can today be easy
+    change today's intervals to an easy run
+    can i just do an easy run instead today
+    legs are sore, make today lighter
+    i don't feel up to the workout, give me something easier
+    can we go easy tomorrow
+    turn thursday into an easy day
+    dial it down today
+    today's session is too hard
+    take it down a notch for tonight
+    make the ride easy today
+    feeling rough, easy version please
+    swap the tempo for something easy
+    knackered, can we tone today down
+    i didn't sleep and my legs are toast, can today be easy instead
+    not feeling the intervals today, can we do something lighter
+    can you ease up tomorrow's session
+    make today an easy run
+    i'm still sore from sunday, go easier today please
+    can we skip the hard bit and just run easy today
+
+- ask: Make a session harder
+  then: harder
+  like: |
+    make today harder
+    i feel great, give me a tougher session
+    tomorrows workout looks too easy, step it up
+    can i have more reps on thursday
+    level up the intervals
+    make it more challenging
+    i want a harder run today
+    bump up the intensity on friday
+    give me something harder tomorrow
+    push me more in tonights session
+    can you make the tempo tougher
+    can you make tomorrow harder
+    today's session is too easy
+    give me a harder workout today
+    i feel strong, can we step up thursday
+    make the intervals harder
+    more reps please today
+    can today be more intense
+    i want to push harder in tomorrow's run
+
+- ask: Do another session instead
+  then: replace
+  like: |
+    can i swim instead of running today
+    swap tomorrows run for a bike ride
+    replace the intervals with hill repeats
+    change todays ride to a run
+    id rather do a fartlek than the track session
+    can i do yoga instead of strength today
+    pool is closed, give me a run instead
+    switch fridays swim to a ride
+    i want to cycle today rather than run
+    turn thursday into a tempo run
+    can i do a tempo in place of the 400s
+    give me an indoor version of tomorrows ride
+    substitute the run on wednesday with a swim
+    give me a different workout today
+    i dont fancy hills, something else please
+    make todays session a treadmill one
+    can i walk instead of todays run
+    do a turbo session instead of the long run
+    change tomorrows easy run to intervals
+    knee needs a break from impact, bike instead tomorrow
+    no gym today, need a bodyweight alternative
+    can i ride instead of run today
+    swap today's run for a swim
+    replace tomorrow's run with a bike
+    can i do the elliptical instead of today's run
+    change the swim to a run
+    i'd like to do hills instead of intervals
+    can i cycle tomorrow instead
+    turn today's ride into a run
+    replace the strength with yoga
+    can't swim today, can i bike instead
+    do a tempo instead of the fartlek on thursday
+    can i swap my run for a spin
+    give me something else instead of the track session
+    switch tomorrow to a swim
+    can i do a different session today
+    the pool's closed, can i run instead today
+    could i swap tomorrow's easy run for a bike ride
+    i'd rather swim than run on friday
+    can we replace today's intervals with a tempo
+    my bike's broken, change today's ride to a run
+
+- ask: Make this week easier
+  then: easierWeek
+  like: |
+    i need a lighter week
+    make next week easier
+    can we take it easy this week
+    this week is too much, cut it back
+    give me a recovery week now
+    work is crazy this week, reduce the training
+    tone down the rest of the week
+    can next week be a deload
+    scale this week back
+    i only have 3 hours this week
+    next week i can only train 4 hours
+    no hard sessions this week please
+    im exhausted, back off for a few days
+    busy week coming, shorten everything
+    can you make this week easier
+    i need an easy week
+    make next week lighter
+    this week is too hard
+    can i have a recovery week this week
+    i'm swamped this week, cut the training down
+    reduce this week's volume
+    only got 4 hours this week
+    can we dial back next week
+    take it easy on me this week
+
+- ask: Make my plan harder or easier
+  then: hours
+  like: |
+    the plan is too easy
+    this plan is too hard for me
+    i want to train more
+    can you increase my volume
+    its all too much, i cant keep up
+    i want more mileage
+    make my training harder overall
+    the training feels too light in general
+    i need to train less
+    can you push me harder in general
+    reduce my training load
+    i want to change my weekly hours
+    my plan is too easy
+    the training is too hard
+    can you make the plan harder
+    make my plan easier
+    i want more volume
+    i'd like to run more each week
+    this is too much training for me
+    can you give me more miles
+
+- ask: Log a workout
+  then: log
+  like: |
+    i ran 40 minutes today
+    did 8k easy this morning
+    just finished todays run
+    mark today as done
+    log a 1 hour ride yesterday
+    i swam 1500m in 35 minutes
+    done
+    long run done
+    finished the intervals, felt like an 8
+    i ran 10k in 62 minutes today
+    went for a 30 min jog last night, please add it
+    record 45 mins of yoga
+    completed my swim
+    did the gym session
+    tick off yesterdays run
+    i did an extra 5 miles on sunday
+    rode 60km in 2h10 on saturday
+    i did the long run on saturday
+    add yesterdays 50 minute bike ride
+    played football for an hour last night, log it
+    workout complete
+    forgot to log mondays run, 45 min easy
+    20 minute easy jog done
+    just got back from 2 hours on the bike
+    mobility ✅
+    ive done todays session rpe 6
+    hiked for 3 hours yesterday can you count that
+    smashed the tempo this morning, mark it complete
+    got my run in, 55 mins
+    i did an easy 10k in 62 minutes
+    did a spin class today 45 min
+    ran 6 miles at lunch
+    can you log that i walked an hour today
+    i already did tomorrows run today
+    i ran 5k this morning
+    did 45 minutes easy today
+    just did my run
+    today's run is done
+    mark today's session complete
+    log 30 min run
+    i did a 90 minute ride yesterday
+    swam 2k this morning
+    ran 8 miles yesterday in 75 minutes
+    finished my long run
+    log yesterday's swim, 40 mins
+    done with today's workout
+    i went for an extra run yesterday, 35 mins
+    did my intervals
+    add a 10k run i did on sunday in 58 min
+    completed the strength session
+    i cycled 40km today
+    just ran 12k in 1:10
+    intervals done, rpe 8
+    yesterday i did an hour of yoga, can you log it
+    swim done
+    did the ride this morning, 60 min, felt easy
+    record a 25 min treadmill run from last night
+    i did today's session already
+    run complete 👍
+    got the 400s done
+    went for a 2 hour hike today
+    went out for 50 minutes this morning, felt easy
+    ran 7k yesterday in 42 minutes, can you log it
+    i did the strength session
+    today's done
+    just finished, 55 mins, about a 6
+    i rode for 2 hours on sunday, please record that
+    did an unplanned 5k with a friend last night, 30 min
+    mark the swim as done
+    did it
+    finished today's intervals
+    i swam for 45 minutes this morning
+    log a 10k run, 55 minutes, yesterday
+    i have done my core exercises
+    ive done the calf raises and squats
+
+- ask: Record a race result
+  then: result
+  like: |
+    i raced a 10k in 47:30 today
+    ran parkrun in 23:10 on saturday
+    finished my half yesterday in 1h49
+    new 5k pb 22:45
+    my half last autumn took 1:56
+    i got 48:10 in a 10k race
+    just set a pb of 1:42 for the half marathon
+    add a race result
+    did a 5k time trial in 24:02
+    my latest 10k time is 49:30, update my paces
+    raced on sunday, 10 miles in 1:21
+    i ran a 21:50 5k at the weekend all out
+    my marathon pb is 3:52
+    log my 10k race result 51:12
+    i ran 48:10
+    came in at 1:47:20 in my tune up half
+    parkrun 24:30 this morning
+    i ran a 10k race in 45 minutes
+    i ran a 10k race in 48:30 on sunday
+    got a new 5k pb, 23:15
+    did parkrun in 24:10 yesterday
+    ran a half marathon last weekend in 1:52
+    my 10k pb is now 47:50
+    raced a 5k today 22:58
+    i just ran 1:48 in a half, update my forecast
+    add my result: 10k 49:05
+    finished the 10k race in 50:20
+    pb'd my half! 1:44:30
+
+- ask: I feel tired
+  then: checkIn
+  like: |
+    im exhausted
+    feeling really tired today
+    i am worn out
+    absolutely shattered this morning
+    no energy today
+    feeling great today
+    check me in as ok
+    slept 5 hours and feel rough
+    im knackered
+    feel drained
+    check in tired, 6 hours sleep
+    my hrv was 45 this morning and i feel ok
+    feeling fresh and strong this morning
+    wiped out today
+    so tired
+    legs are dead today
+    i feel good today
+    i'm so tired today
+    feeling exhausted
+    i feel great
+    really tired this morning
+    i'm wiped
+    feel awful, no energy
+    my legs are shot
+    slept terribly and i'm shattered
+    feeling good
+    i'm feeling pretty fatigued
+    totally drained after work
+    check in: great
+
+- ask: Undo that
+  then: undo
+  like: |
+    undo
+    undo the last change
+    revert that
+    put it back how it was
+    take that back
+    oops i didnt mean to apply that
+    change it back
+    reverse what you just did
+    that was a mistake, undo it
+    go back to how it was before
+    can you undo the move
+    roll back the last thing
+    undo that please
+    undo it
+    can you undo that
+    revert the last change
+    put it back
+    cancel that change
+    actually undo that
+    switch it back
+    i changed my mind, reverse that
+    undo what you just did
+    oops, undo
+
+- ask: Recalculate my week
+  then: recalculate
+  like: |
+    replan this week
+    recalculate
+    rebuild my plan
+    can you redo the rest of the week
+    refresh my schedule
+    regenerate the week
+    reshuffle my week

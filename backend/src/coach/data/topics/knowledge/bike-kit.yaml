@@ -1,0 +1,170 @@
+- ask: Do I need a triathlon bike?
+  say: >-
+    No. A road bike is fine for any distance, and any safe bike will do for a first sprint. A good fit and
+    clip-on aero bars give most of the gain of a TT bike, which is about 1 to 2 km/h on a flat course.
+  like: |
+    road bike or tt bike
+    is a tri bike worth it
+    can i use a hybrid or mountain bike for my first triathlon
+    can i race an ironman on a road bike
+    how much faster is a time trial bike
+    what bike should i buy
+    is a gravel bike ok for a tri
+    do i need an expensive bike
+    do i need a tt bike
+    is a road bike ok for a half ironman
+    should i buy a triathlon bike
+    whats the difference between a tri bike and a road bike
+    can i use my normal bike
+    ive only got an old aluminium road bike, is that going to be ok for the race
+
+- ask: Are aero bars worth it?
+  say: >-
+    Yes: clip-on aero bars are the cheapest real speed, about 1 to 2 km/h. Have the position fitted, and build
+    up from five-minute spells on quiet roads or the trainer. Come off them for bends, descents, traffic and
+    groups.
+  like: |
+    should i get clip ons
+    how do i get comfortable in the aero position
+    i cant stay in aero for long
+    how much time do tri bars save
+    i feel unstable on the aerobars
+    when should i sit up
+    should i put aero bars on my road bike
+    do clip on bars make a difference
+    how do i get used to aero bars
+
+- ask: Which bike upgrades matter?
+  say: >-
+    In order of speed for the money: your position, a snug suit, fast tyres with latex or TPU tubes, a clean
+    chain, an aero helmet, and last of all deep wheels. Weight matters little unless the course is very hilly.
+  like: |
+    are carbon wheels worth it
+    should i buy an aero helmet
+    best upgrade for my bike
+    do deep section wheels make a difference
+    is a disc wheel faster
+    does bike weight matter
+    should i shave my legs
+    is an aero helmet worth it
+    do race wheels matter
+    what should i upgrade first on my bike
+
+- ask: Do I need a bike fit?
+  say: >-
+    It is worth it for long races, aero bars, or any ache or numbness. As a start, set the saddle so that your
+    knee is slightly bent at the bottom of the stroke. Pain at the front of the knee often means too low, and
+    numb hands too much weight on the bars. Change a few millimetres at a time.
+  like: |
+    how high should my saddle be
+    is a professional bike fit worth the money
+    my hands go numb when i ride
+    why do my knees ache when cycling
+    feet get numb on the bike
+    how do i know my bike is the right size
+    should i get a bike fit
+    how do i set my saddle height
+    is a bike fit worth it
+    why do my hands go numb cycling
+
+- ask: How do I stop saddle soreness?
+  say: >-
+    Wear good padded shorts with no underwear, use chamois cream, stand up every ten minutes, and change and
+    wash straight afterwards. Numbness means that the saddle or its angle is wrong, so try others or get a
+    fit. Rest a sore, and see a doctor if it looks infected.
+  like: |
+    my bum hurts on long rides
+    saddle sores help
+    what is chamois cream
+    which saddle should i get
+    numb crotch on the bike
+    my butt is killing me after an hour in the saddle
+    bike seat is so uncomfortable
+    how do i stop getting saddle sore
+    my saddle is so painful
+    sore bum from cycling any tips
+    should i use chamois cream
+    after 2 hours on the bike i can barely sit down, what can i do about it
+
+- ask: Do I need clip-in pedals?
+  say: >-
+    No, but clipless pedals hold your feet securely and help a little. Set the release tension low, practise
+    on a trainer or grass, and unclip early before each stop. Flat pedals and running shoes are fine for a
+    first race, and quick in transition.
+  like: |
+    should i go clipless
+    im scared of falling with cleats
+    are cycling shoes necessary
+    can i ride in my running shoes
+    how do i learn to clip in and out
+    tri shoes vs road shoes
+    do i need clipless pedals
+    should i get cleats
+    are clip in pedals worth it
+
+- ask: How do I fix a puncture?
+  say: >-
+    Take the wheel off, lever off one side of the tyre, pull out the tube and feel for what caused it. Fit a
+    slightly inflated new tube, push the tyre back without pinching, and inflate. Carry two tubes, levers, a
+    pump or CO2 and a multi-tool. Practise at home, since in a race you fix it yourself.
+  like: |
+    what if i get a flat in the race
+    how to change an inner tube
+    what spares should i carry on the bike
+    co2 or mini pump
+    what goes in a saddle bag
+    flat tire help
+    what if i have a mechanical
+    how do i change a flat tyre
+    what happens if i puncture in the race
+    what should be in my repair kit
+    how do i use co2
+    ive never changed a tube and im worried about getting a flat on race day
+
+- ask: What tyre pressure should I use?
+  say: >-
+    For a rider of 75 kg (165 lb), about 85 psi (5.9 bar) in 25 mm tyres and 70 psi (4.8 bar) in 28 mm. Use
+    less if you are lighter, tubeless, or on wet or rough roads, and never pass the limit on the tyre or rim.
+    Check before each ride.
+  like: |
+    how much psi in my tires
+    how hard should i pump my tyres
+    is tubeless worth it
+    25 or 28mm tyres
+    what pressure for race day
+    what pressure should my tyres be
+    what psi for a road bike
+    should i go tubeless
+
+- ask: How do I look after my bike?
+  say: >-
+    Before each ride check tyres, brakes and that the wheels are tight. Wipe and oil the chain every 200 to
+    300 km and after rain, and replace it when worn. Have the bike serviced two or three weeks before a race,
+    and ride it afterwards.
+  like: |
+    how often should i lube my chain
+    basic bike maintenance
+    should i get my bike serviced before the race
+    my gears keep skipping
+    how do i clean my bike
+    chain came off what do i do
+    how do i maintain my bike
+    how often should i service my bike
+    how do i clean and lube the chain
+
+- ask: What is drafting?
+  say: >-
+    Drafting is riding in another’s slipstream, and most age-group triathlons ban it. Stay 12 m behind, about
+    six bike lengths, finish a pass within 25 seconds, and drop back once you are passed. It costs a time
+    penalty. Distances vary, so read your race’s rules.
+  like: |
+    what are the drafting rules
+    how far behind another bike do i need to be
+    what does draft legal mean
+    how do i overtake legally on the bike
+    what is the penalty tent
+    what is blocking
+    what is drafting in triathlon
+    is drafting allowed on the bike
+    how big is the draft zone
+    how do i avoid a drafting penalty

@@ -1,0 +1,220 @@
+- ask: What is FTP?
+  say: >-
+    FTP is functional threshold power: about the most watts that you can hold for an hour. Your bike zones and
+    race power are shares of it. It is 95% of a 20-minute all-out test, or 75% of the best minute of a ramp
+    test.
+  then: paces
+  of: bike
+  like: |
+    what does ftp mean
+    explain functional threshold power
+    how do i test my ftp
+    ramp test or 20 minute test
+    how do i pace an ftp test
+    how is ftp worked out
+    what does ftp stand for
+    whats ftp
+    what is ftp in cycling
+    how do i find my ftp
+    how does an ftp test work
+    why does ftp matter
+
+- ask: How do I get stronger on the bike?
+  say: >-
+    Ride three times a week: one long easy ride, one with sweet-spot or threshold intervals, and one easy or
+    with short hard efforts. FTP rises over six to eight weeks. For speed, a lower position, snug kit and good
+    tyres give as much as months of training.
+  like: |
+    how do i raise my ftp
+    how can i ride faster
+    my cycling is weak how do i improve
+    best way to increase bike power
+    how to improve my average speed on the bike
+    cheapest ways to get more aero
+    how do i improve my bike split
+    how do i increase my ftp
+    how do i get faster on the bike
+    how can i improve my cycling
+    what workouts improve bike power
+
+- ask: What is sweet spot?
+  say: >-
+    Sweet spot is riding at about 88 to 94% of FTP, just under threshold: hard, yet steady enough for blocks
+    of 10 to 30 minutes. It gives most of the gain of threshold work with less tiredness.
+  then: paces
+  of: bike
+  like: |
+    explain sweet spot training
+    what does sweetspot mean
+    sweet spot vs threshold
+    how should sweet spot feel
+    why so much sweet spot
+    whats sweet spot
+    what is sweet spot training for
+    how hard is sweet spot
+
+- ask: What are watts per kilo and normalised power?
+  say: >-
+    Watts per kilo is FTP divided by body weight, and matters most on climbs: 2 to 3 is usual for recreational
+    riders, and 4 is strong. Normalised power is an average that gives surges more weight. Intensity factor is
+    that divided by FTP.
+  like: |
+    what is a good w/kg
+    what is normalized power
+    np vs average power
+    what does intensity factor mean
+    is 200 watts a good ftp
+    what is power to weight
+    what is variability index
+    what does normalized power mean
+    whats a good ftp
+    what are watts per kg
+    is my ftp good
+
+- ask: Do I need a power meter?
+  say: >-
+    No. It is the best tool for pacing a long race and for intervals, but heart rate and feel work well. A
+    smart trainer measures power indoors. Without an FTP, your rides here go by effort.
+  like: |
+    is a power meter worth it
+    how do i train on the bike without power
+    i dont have watts on my bike
+    can i use heart rate instead of power for rides
+    single or dual sided power pedals
+    do i need a power meter
+    can i train without a power meter
+    should i buy a power meter
+
+- ask: What cadence should I ride at?
+  say: >-
+    About 80 to 95 rpm on the flat suits most triathletes, and 70 or more on climbs. Spinning spares the legs
+    for the run, while grinding a big gear tires them. Low-cadence intervals are for strength, and only where
+    a session asks for them.
+  like: |
+    best cycling cadence
+    what rpm should i pedal at
+    is it better to spin or grind
+    why low cadence work
+    my bike cadence is 70 is that too low
+    how do i pedal more smoothly
+    what cadence should i cycle at
+    whats a good bike cadence
+    is high or low cadence better on the bike
+    what rpm is best for triathlon
+
+- ask: Is the indoor trainer as good as the road?
+  say: >-
+    For fitness, yes, and an hour on it is worth a little more, since you never coast. Use a big fan and drink
+    more. Power is often 5 to 10% lower indoors. ERG mode holds the watts for you. Ride outside now and then
+    for handling, above all before a race.
+  like: |
+    can i do all my rides on zwift
+    turbo vs outdoors
+    why is my power lower indoors
+    what is erg mode
+    can i do the long ride on the trainer
+    is a spin bike or gym bike ok
+    do i need a smart trainer
+    how do i survive long turbo sessions
+    can i do my bike session inside
+    is the turbo as good as riding outside
+    can i do my long ride indoors
+    is zwift good for triathlon training
+    why is indoor riding harder
+    should i use erg mode
+    is an hour on the trainer equal to an hour outside
+    turbo
+    zwift
+    indoor cycling
+    erg mode
+    trainer or outside
+    its too dark to ride outside, am i missing anything doing it all on the turbo
+
+- ask: How do I climb on the bike?
+  say: >-
+    Shift down before you need to, stay seated, spin at 70 rpm or more, and start easier than feels right. In
+    a race, keep climbs under about 90% of FTP in a half distance and 80% in a full, and keep pedalling over
+    the top.
+  like: |
+    tips for cycling up hills
+    should i stand or sit on climbs
+    how do i pace a hilly bike course
+    i get dropped on every climb
+    how do i use my gears
+    when should i change gear
+    what cassette for hills
+    how do i get better at climbing on the bike
+    how should i ride hills in a triathlon
+    what gear should i be in on hills
+
+- ask: How do I descend and corner?
+  say: >-
+    Look far ahead, with hands on the drops or base bar and never the aero bars. Brake before the bend with
+    both brakes, then let go, with your outside pedal down and weighted. In the wet, brake earlier and avoid
+    paint and drain covers. Build speed gradually on a hill that you know.
+  like: |
+    im scared of descending
+    cornering tips on the bike
+    how do i improve bike handling
+    nervous going downhill fast on my bike
+    riding in the rain safely
+    how do i brake properly
+    how do i get more confident descending
+    how do i corner faster
+    tips for riding downhill
+    descending
+    cornering
+    riding downhill
+    bike handling
+
+- ask: How do I ride safely in traffic or a group?
+  say: >-
+    Wear a helmet, use lights by day too, ride a metre from the kerb and parked cars, signal, and carry a
+    phone and ID. In a group, hold your line, never overlap wheels, point out hazards, and stay off the aero
+    bars. Do intervals on quiet roads or indoors.
+  like: |
+    im nervous about cars when cycling
+    road safety tips for riding
+    group ride etiquette
+    do i need bike lights
+    first club ride what should i know
+    how do i stay safe cycling on roads
+    what are the rules of group riding
+
+- ask: How do I eat and drink on the bike?
+  say: >-
+    The bike is the place to fuel: 60 to 90 g of carbohydrate and 500 to 800 ml an hour in a long race, a
+    little every 15 to 20 minutes. Carry it in bottles and a top-tube bag, with wrappers opened. Practise
+    reaching for a bottle on a quiet road, with your eyes ahead.
+  like: |
+    i wobble when i reach for my bottle
+    how do i carry nutrition on the bike
+    solids or liquids on the bike leg
+    where do i store gels on my bike
+    how many bottle cages do i need
+    i forget to eat when riding
+    what is a bento box
+    how do i drink while riding
+    how do i eat on the bike without crashing
+    how do i carry enough bottles
+    drink while riding
+    eat while cycling
+    bottle on bike
+    i cant take a hand off the bars to get my bottle, any tips
+
+- ask: What should I wear on the bike?
+  say: >-
+    Padded shorts with nothing under them, a snug jersey, a helmet and glasses. In the cold add a base layer,
+    a windproof jacket, full gloves and overshoes, since you chill far more than when running.
+  like: |
+    what to wear cycling in winter
+    do i need bib shorts
+    my feet freeze on the bike
+    do you wear underwear with cycling shorts
+    cold weather riding kit
+    what should i wear cycling
+    what do i wear for a cold ride
+    are padded shorts necessary
+    padded shorts
+    cycling clothes
+    cold ride clothing

@@ -1,0 +1,144 @@
+- ask: How do I train in the heat?
+  say: >-
+    Slow down and go by effort: heat and humidity raise your heart rate and can cost 10 to 30 seconds a km. Go
+    early, find shade, wear light kit, and drink with some salt. You adapt in 10 to 14 days. Stop and cool
+    down if you feel dizzy, sick or chilled.
+  like: |
+    tips for running in hot weather
+    its so humid and my pace has tanked
+    is it too hot to run
+    how do i acclimatise to heat
+    summer running is killing me
+    should i slow down when its 30 degrees
+    how to prepare for a hot race
+    why am i slower in the heat
+    i cant run in the heat
+    heatwave this week how should i adjust
+    how do i keep cool during a race
+    what is heat training
+    how do i run in the heat
+    any tips for hot weather running
+    how should i adjust my runs when its hot
+    why is running in humidity so hard
+    is it safe to run when its 90f
+    how long does heat acclimation take
+    its 32 degrees today should i still run
+    how do i cope with summer training
+    how do i train for a hot race
+    hot weather
+    humidity
+    summer running
+    heat acclimation
+    heat exhaustion signs
+    its been 30+ here all week and every run feels awful, any advice
+    how do i not overheat on long runs in july
+
+- ask: How do I handle wind?
+  say: >-
+    Hold the effort and forget the pace: a headwind costs more than a tailwind gives back. Start into the wind
+    and come home with it, and shelter behind others in a running race. On a bike, stay low, keep your power
+    steady, and hold the base bar in gusts.
+  like: |
+    running into a headwind tips
+    its really windy should i adjust my pace
+    how to ride in crosswinds
+    what if race day is windy
+    does wind slow you down much
+    gusts scare me on the bike
+    how do i run in strong wind
+    any tips for a windy race
+    how do i deal with headwinds on the bike
+
+- ask: Can I run on snow and ice?
+  say: >-
+    Fresh snow is fine in trail shoes, with short steps and by effort. Ice is not worth a fall: use spikes or
+    grips, or take the treadmill, above all for fast sessions.
+  like: |
+    its icy outside what should i do
+    running in snow tips
+    pavements are slippery and frozen
+    do yaktrax work
+    is it safe to do intervals on frosty roads
+    is it safe to run on ice
+    how do i run in the snow
+    roads are icy, should i run
+
+- ask: How does altitude affect me?
+  say: >-
+    Above about 1,200 m (4,000 ft) you are slower at the same effort, by roughly 2% for each further 300 m. Go
+    by effort, keep the first days easy and drink more. Adapting takes two to three weeks. Altitude masks
+    don’t copy the effect.
+  like: |
+    running at altitude tips
+    my race is at high elevation and i live at sea level
+    why is it so hard to run in the mountains thin air
+    does altitude training work
+    do elevation masks work
+    going to denver will my pace suffer
+    how does altitude affect running
+    im going to be at 7000 feet how should i adjust
+    how long to acclimatise to altitude
+
+- ask: Should I train in polluted air?
+  say: >-
+    With an air quality index under 100, train as usual. From 100 to 150 keep it short and easy, and above 150
+    or in wildfire smoke go indoors. Stay off busy roads. With asthma, be more careful and follow your
+    doctor’s plan.
+  like: |
+    is it safe to run with bad air quality
+    wildfire smoke and running
+    what aqi is too high
+    running next to traffic fumes
+    smog today should i go out
+    should i run when the air quality is bad
+    is it ok to run in smoke or pollution
+
+- ask: Can I train with hay fever or asthma?
+  say: >-
+    Usually, yes. Warm up gradually, cover your mouth in cold air, avoid high pollen, and shower afterwards.
+    Carry your inhaler if you have one. Wheezing or coughing with exercise deserves a doctor’s check, and ask
+    a doctor or pharmacist about any medicine.
+  like: |
+    pollen is making my runs miserable
+    running with allergies tips
+    i have asthma is running ok
+    i cough after hard runs in winter
+    exercise induced asthma advice
+    hayfever and training
+    why does my nose run when i run
+    hay fever is ruining my runs any tips
+    can i run with asthma
+    how do i deal with pollen when training
+
+- ask: How do I keep training while travelling?
+  say: >-
+    Pack shoes, run early, and keep it short and easy: 20 to 30 minutes every other day holds your fitness. A
+    hotel treadmill or a bodyweight circuit will do. Give me the dates, and those days get short sessions that
+    need no equipment.
+  like: |
+    tips for training on holiday
+    how do i stay on plan on work trips
+    hotel room workout ideas
+    should i run on vacation
+    how do people train when they travel a lot
+    how do i keep up training on vacation
+    any tips for training while travelling
+    what workouts can i do in a hotel
+
+- ask: How do I travel to a race?
+  say: >-
+    Arrive two days early, or about a day for each time zone crossed. Keep shoes and race kit in your hand
+    luggage, bring your own breakfast and gels, drink and walk about on the way, and get daylight on arrival.
+    Save the sightseeing for afterwards.
+  like: |
+    how do i deal with jet lag before a race
+    flying to my marathon any tips
+    how early should i arrive for a race abroad
+    destination race advice
+    is it ok to fly right after a marathon
+    how do i fly with my bike
+    bike box or bag
+    how do i handle jet lag for a race
+    tips for travelling to a marathon
+    when should i fly in for my race
+    how do i get my bike to a race abroad

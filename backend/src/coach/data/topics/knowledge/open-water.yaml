@@ -1,0 +1,246 @@
+- ask: How do I stay calm in open water?
+  say: >-
+    Fear is common, and practice cures it. Get in slowly, wet your face and breathe out long before you start.
+    Begin at the side or back, easily. If panic comes, roll onto your back or swim breaststroke until your
+    breathing settles, and raise an arm for help. Never swim alone.
+  like: |
+    i panic in open water
+    im terrified of the lake swim
+    scared of deep dark water
+    what if i have a panic attack in the swim
+    open water anxiety
+    the sea swim freaks me out
+    i hyperventilate at the start of the swim
+    afraid of what is under me in the water
+    im scared of open water swimming
+    how do i stop panicking in the swim
+    how do i get over my fear of open water
+    i freak out when i cant see the bottom
+    what do i do if i panic during the swim
+    swim panic
+    panicking in the swim
+    open water fear
+    scared of swim
+    did my first lake swim and totally freaked out after 50m, how do i get past that
+
+- ask: How do I start open-water swimming?
+  say: >-
+    Never swim in open water alone: use a supervised venue, a bright cap and a tow float. Enter slowly and
+    stay near the shore at first. With no walls or lines, and with cold and chop, it feels harder than a pool,
+    so fit in three or four swims in your wetsuit before a race.
+  like: |
+    tips for my first open water swim
+    how is open water different from the pool
+    how many lake swims before my race
+    can i train only in the pool
+    is it safe to swim alone in a lake
+    do i need a tow float
+    why am i slower in open water
+    no open water near me how do i prepare
+    any tips for open water swimming
+    ive never swum in open water what should i know
+    how often should i practise in open water
+    how do i go from pool to open water
+    open water tips
+    open water practice
+    first lake swim
+
+- ask: How do I sight?
+  say: >-
+    Every six to ten strokes, lift just your eyes above the water, like a crocodile, then turn to breathe as
+    usual. Aim at something tall behind the buoy, and don’t trust the feet ahead. Practise a few times a
+    length in the pool.
+  like: |
+    how do i swim straight in open water
+    what is sighting
+    i zigzag all over the lake
+    how often should i look up for the buoys
+    i keep going off course in the swim
+    how do i turn round a buoy
+    how do i sight in open water
+    how often should i sight
+    i cant swim in a straight line
+    what does sighting mean
+    sighting
+    swim straight
+    buoy turns
+
+- ask: How do I survive the swim start?
+  say: >-
+    Seed yourself honestly, at the side or back if you are unsure, and swim the first 200 m easily. Bumps are
+    accidents, so keep your rhythm and go wide at buoys. In a rolling start your time begins as you enter.
+    Following someone’s feet or hip is legal, and saves energy.
+  like: |
+    mass start tips
+    worried about getting kicked in the swim
+    where should i position myself at the swim start
+    what is a rolling start
+    how do i draft in the swim
+    how to handle the washing machine
+    people swimming over me
+    how do i handle the mass start
+    where should i start in the swim
+    how do i avoid getting kicked in the face
+    is drafting allowed in the swim
+
+- ask: How do I swim in waves or current?
+  say: >-
+    Breathe away from the waves, shorten and quicken your stroke, and sight from the top of a swell. Dive
+    under breaking surf. In a current, aim upstream of the buoy. Ask the lifeguards about tides, and stay out
+    if in doubt.
+  like: |
+    tips for choppy water
+    sea swimming advice
+    how to deal with swell
+    ocean swim vs lake
+    swimming against a current
+    i get seasick swimming
+    how do i swim in choppy water
+    any tips for a sea swim
+
+- ask: How do I cope with cold water?
+  say: >-
+    Below about 16 °C (61 °F), wear a wetsuit with a neoprene cap or two caps, and earplugs. Enter slowly,
+    splash your face, and wait until the gasping passes before you swim. Keep it short, never go alone, and
+    dress warmly at once afterwards.
+  like: |
+    how cold is too cold to swim
+    what is cold water shock
+    the lake is 14 degrees any tips
+    my face and feet freeze in open water
+    are neoprene gloves and booties allowed
+    how do i deal with cold water
+    how do i prepare for a cold swim
+
+- ask: Do I need a wetsuit?
+  say: >-
+    In most open-water races it is worth it: it keeps you warm, lifts your legs and saves 5 to 10 seconds each
+    100 m. It is usually required below about 16 °C (61 °F), and banned above 22 to 24.5 °C (72–76 °F). The
+    organiser’s guide has your race’s rule. Hiring one is fine.
+  like: |
+    are wetsuits compulsory
+    what does wetsuit legal mean
+    how much faster is a wetsuit
+    what temperature are wetsuits banned
+    can i use a surf wetsuit
+    should i rent or buy a wetsuit
+    sleeveless or full sleeve
+    what if its a non wetsuit swim
+    what is a swimskin
+    do i have to wear a wetsuit
+    is a wetsuit worth it
+    when are wetsuits allowed
+    what wetsuit should i get
+    do i need a wetsuit for a 70.3
+    does a wetsuit make you faster
+    what water temp is wetsuit legal
+    the lake will be about 19 degrees, do i need a wetsuit for that
+    is it worth buying a wetsuit for one race
+
+- ask: How should a wetsuit fit?
+  say: >-
+    Very snug when dry, with no gaps, yet free at the shoulders. Pull it high into the crotch and armpits, and
+    put lubricant on your neck, wrists and ankles. To get it off, unzip and strip to the waist as you run,
+    then push it down and step on it. Rinse it, and dry it in the shade.
+  like: |
+    how do i get my wetsuit off quickly
+    wetsuit feels tight round my neck
+    wetsuit rubs my neck raw
+    how do i put a wetsuit on
+    shoulders get tired in my wetsuit
+    how to look after a wetsuit
+    i get stuck in my wetsuit in t1
+    how tight should a wetsuit be
+    whats the fastest way to take off a wetsuit
+    how do i stop wetsuit chafing
+    tips for getting out of a wetsuit
+    wetsuit removal
+    wetsuit fit
+    get out of wetsuit
+    wetsuit strippers
+
+- ask: How do I stop goggles fogging or leaking?
+  say: >-
+    Good goggles stay on for a moment without the strap, so choose by fit and don’t overtighten. Against fog,
+    use anti-fog spray or a trace of baby shampoo, and never rub the inside. Take tinted lenses for sun and
+    clear ones for dull days, and wear the strap under your cap in a race.
+  like: |
+    my goggles keep fogging up
+    which goggles for open water
+    goggles leak all the time
+    what if my goggles get knocked off
+    tinted or clear lenses
+    can i swim with contact lenses
+    how do i stop my goggles fogging
+    why do my goggles leak
+    what goggles should i buy
+    best goggles for triathlon
+    my goggles steam up after 2 lengths, any tricks
+
+- ask: Which swim aids are useful?
+  say: >-
+    A pull buoy lifts the legs so that you can work on your arms, fins help in drills, and a snorkel lets you
+    forget breathing. Small paddles build strength, but strain the shoulders if overused. Keep aids to about a
+    third of a swim. None is allowed in a race.
+  like: |
+    what is a pull buoy for
+    should i use paddles
+    are fins cheating
+    why am i faster with a pull buoy
+    what swim gear do i need
+    is a swim snorkel worth it
+    do i need a kickboard
+    should i use a pull buoy
+    are hand paddles useful
+    what are fins for
+    what pool toys do i need
+
+- ask: How do pool sessions work?
+  say: >-
+    A length is one way, so 100 m is four lengths of a 25 m pool, and 1,500 m is sixty. Yards are about a
+    tenth shorter. “8 x 100 on 2:00” means starting one every two minutes, while “20 s rest” is a fixed pause.
+    Pick a lane of your speed, follow its direction, and let faster swimmers by at the wall.
+  like: |
+    how many lengths is 1500m
+    what does on 2:00 mean in a swim set
+    lane etiquette
+    yards vs metres pool
+    is a lap one length or two
+    why is the swim broken into short repeats instead of continuous
+    what does descend or build mean in a swim set
+    i lose count of lengths
+    how many laps is 1.9k
+    how many lengths is 1900m
+    how many laps in a mile swim
+    how do i read a swim set
+    whats the etiquette for sharing a lane
+
+- ask: What can I do without a pool?
+  say: >-
+    A week or two out of the water costs little. Keep the feel with band pulls, rows, push-ups and shoulder
+    mobility, 15 minutes three times a week, and give the time to easy riding or running. The Library has
+    swimmer’s shoulder sessions.
+  like: |
+    dryland exercises for swimming
+    how do i keep swim fitness with no pool access
+    do swim cords work
+    what can replace swimming when the pool is shut for weeks
+    how can i train for the swim without a pool
+    what dryland work helps swimming
+
+- ask: How do I look after my shoulders and ears?
+  say: >-
+    Sore shoulders often come from crossing the middle, entering thumb first, paddles or a jump in distance.
+    Roll more, enter fingertips first, and do band rotations and rows. For ears, wear plugs and dry them
+    afterwards. Plugs also help if you are unsteady on standing up.
+  then: niggle
+  like: |
+    how to prevent swimmers shoulder
+    why do my shoulders ache after swimming
+    water stuck in my ears after swimming
+    should i wear earplugs or a nose clip
+    wobbly when i stand up out of the water
+    chlorine makes me sneeze and itch
+    how do i avoid shoulder pain from swimming
+    how do i get water out of my ears
+    why do i get dizzy coming out of the swim

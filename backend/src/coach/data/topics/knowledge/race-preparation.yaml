@@ -1,0 +1,104 @@
+- ask: What should I do in the last days before a race?
+  say: >-
+    Train little, with a few short efforts at race pace. Sleep well, stay off your feet, eat familiar food
+    with more carbohydrate for the last two days, and drink normally. Check your kit, the route, the start
+    time and your travel. Try nothing new.
+  then: taper
+  like: |
+    how should i spend race week
+    any tips for the week before the marathon
+    how do i prepare in the final days
+    what should i avoid the week of the race
+    two days before the race what do i do
+    last minute race prep
+    how do i get ready for race day
+
+- ask: Should I rehearse race day?
+  say: >-
+    Yes. Three to five weeks out, do one long session as a dress rehearsal: the same dinner, breakfast, start
+    time, kit and fuel, with some of it at race pace. Whatever goes wrong then won’t on the day.
+  like: |
+    what is a race simulation
+    should i do a dress rehearsal
+    should i practise my race day routine
+    do i need to run the course beforehand
+    is it worth doing a course recce
+
+- ask: How hard should I run a tune-up race?
+  say: >-
+    Four or more weeks before your goal, race it fully: the result sharpens your forecast and paces. Closer
+    than that, or if it is long, run it at goal pace as a workout. The plan eases the two days before it, and
+    gives easy days afterwards.
+  like: |
+    should i go all out in my tune up half
+    do i race my b race or treat it as training
+    should i taper for a tune up race
+    can i use a half marathon as a long run
+    should i run the 10k at full effort
+
+- ask: How do I cope with crowds in a race?
+  say: >-
+    Don’t weave: it wastes energy and adds distance. Accept a slow first kilometre, hold your line, take the
+    shortest way through bends, and look before you move across or walk. Signal, and keep to the side when you
+    slow down.
+  like: |
+    how do i deal with a crowded start
+    race etiquette
+    should i weave around slower runners
+    what if i get boxed in
+    where should my family watch the race
+    tips for spectators
+
+- ask: Is it OK to be slow?
+  say: >-
+    Yes. Effort and time build fitness, whatever the pace, and most races have walkers at the back and cheer
+    them loudest. Other people’s paces online show their best days. Compare yourself only with last month’s
+    you.
+  like: |
+    im so slow its embarrassing
+    everyone on strava is faster than me
+    am i too slow to be a real runner
+    is a 12 minute mile too slow
+    i feel self conscious running in public
+    how do i stop comparing myself with others
+
+- ask: What if I am injured close to the race?
+  say: >-
+    Stop running on it and have it seen soon. Two or three weeks out, the fitness is already there, and
+    pain-free cycling or swimming holds it. Start only if you can run easily without pain or a change of
+    stride, with a gentler goal. There is always another race.
+  then: niggle
+  like: |
+    should i still race with an injury
+    what if i get injured two weeks before the marathon
+    should i defer my race
+    how do i decide whether to pull out of the race
+    can i run a marathon undertrained
+
+- ask: How do I pace a triathlon in general?
+  say: >-
+    Swim calmly, and ride steadily and a little easier than you want to: about 90% of FTP in a sprint, 85% in
+    an Olympic, 76% in a half and 68% in a full. Start the run slowly. A ride that is five minutes too fast
+    can cost twenty on the run.
+  then: legs
+  like: |
+    how hard should you ride in a half ironman
+    what intensity is a sprint triathlon
+    how do i avoid overbiking
+    should i hold back on the bike to save the run
+    how hard should i swim in a triathlon
+    is it ok to walk the aid stations in an ironman run
+
+- ask: How many grams of carbohydrate can I take?
+  say: >-
+    The gut absorbs about 60 g an hour of glucose, and up to 90 g when fructose is mixed in, as in most modern
+    gels and drinks. More than that is for well-practised athletes. Build up by about 10 g an hour each week
+    or two in long sessions.
+  like: |
+    is 90g of carbs an hour too much
+    what is the glucose fructose ratio
+    should i try 120 grams per hour
+    what is high carb fuelling
+    how many carbs are in a gel or a banana
+    can i make my own sports drink
+    what is maltodextrin

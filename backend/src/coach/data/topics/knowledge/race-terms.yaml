@@ -1,0 +1,214 @@
+- ask: How do I recover after a race?
+  say: >-
+    Walk, eat, drink and get warm. Then rest: about a day after a 5K, two after a 10K, three after a half,
+    five after a marathon and a week after a full distance. Go on with easy training only, and leave hard work
+    for 4, 7, 12, 21 and 28 days. Feeling flat or low for a while is normal.
+  like: |
+    how long after a marathon can i run again
+    what should i do the week after my race
+    recovery time after a half
+    how many days off after an ironman
+    post marathon blues
+    what to do right after crossing the finish line
+    when can i train hard again after racing
+    what is a reverse taper
+    what should i eat after the marathon
+    how long should i rest after a marathon
+    how do i recover from a marathon
+    when can i start running after the race
+    how long does it take to recover from a 70.3
+    what do i do after the marathon
+    how much time off after a half
+    recover from marathon
+    post race recovery
+    recover from ironman
+    recover from 70.3
+    rest after race
+    once the marathon is done how long should i leave it before running again
+
+- ask: How long is each race?
+  say: >-
+    A 5K is 3.1 miles and a 10K 6.2. A half marathon is 21.1 km (13.1 miles), and a marathon 42.195 km (26.2
+    miles). Anything longer is an ultra. A mile is 1.609 km.
+  like: |
+    how far is a marathon
+    how many miles is a 10k
+    half marathon distance in km
+    how many km in a mile
+    what is 5k in miles
+    why is a marathon 26.2 miles
+    what counts as an ultra
+    how long is a marathon
+    how many km is a half marathon
+    how far is 10k in miles
+    how many miles is a marathon
+
+- ask: What is a good finish time?
+  say: >-
+    Typical recreational finishers take about 30 to 35 minutes for a 5K, an hour for a 10K, 2:00 to 2:15 for a
+    half and 4:20 to 4:45 for a marathon. Middle-of-the-field triathletes take about 1:30 for a sprint, 3:00
+    for an Olympic, 6:00 for a half and 12:30 for a full. Age, sex and course matter a lot.
+  like: |
+    whats the average marathon time
+    is 25 minutes a good 5k
+    what is a decent half marathon time for a beginner
+    average 70.3 finish time
+    am i slow compared with other people
+    whats a respectable 10k for my age
+    how long does an ironman take most people
+    is a 4 hour marathon good
+    whats a good marathon time
+    whats a good time for a first half ironman
+    what is the average 5k time
+    is 2 hours a good half marathon
+    is my time any good
+    good time
+    average time
+    decent time for first
+    typical finish time
+
+- ask: What are chip time and gun time?
+  say: >-
+    Gun time runs from the start signal, and chip or net time from when you cross the start line. Chip time is
+    your real result, so there is no need to push forward. Start in the pen, corral or wave that matches your
+    honest pace.
+  like: |
+    chip vs gun time
+    what is net time
+    which corral should i start in
+    what is a wave start
+    where should i line up
+    how does the timing chip work
+    what do start pens mean
+    whats the difference between chip time and gun time
+    what is a corral
+    which start pen should i pick
+
+- ask: What do PB, DNF and BQ mean?
+  say: >-
+    PB or PR is a personal best or record, and SB a season’s best. DNF is did not finish, DNS did not start,
+    and DQ disqualified. BQ is a Boston qualifying time, and GFA is London’s good for age.
+  like: |
+    what does dnf stand for
+    whats a pb
+    pr vs pb
+    what is dns
+    meaning of dq
+    running acronyms
+    what does pb mean
+    what does bq stand for
+    whats a dnf
+
+- ask: How do I qualify for Boston?
+  say: >-
+    Run a certified marathon, within the qualifying window, under the standard for your age and sex. The
+    standards change, and in most years you need some minutes to spare, so check the organiser’s current
+    table. The same goes for London’s good for age and for championship slots in triathlon.
+  like: |
+    what is the bq time for my age
+    boston qualifying standard
+    what time do i need for good for age
+    how do i get into the london marathon
+    how do you qualify for kona
+    what are the marathon majors
+    how do ballots work
+    what time do i need to qualify for boston
+    how does boston qualifying work
+    what is a bq time for a 40 year old man
+    how do i qualify for 70.3 worlds
+
+- ask: What are cut-off times?
+  say: >-
+    A cut-off is the time after which a course closes. Marathons often allow six to seven hours. A half
+    distance usually allows 1:10 for the swim, 5:30 to the end of the bike and 8:30 in all, and a full
+    distance 2:20, 10:30 and 17:00. Your organiser’s guide has the real ones.
+  like: |
+    what is the time limit for a marathon
+    70.3 cutoff times
+    will i make the cut off
+    ironman swim cutoff
+    what happens if im too slow and get swept
+    is there a time limit
+    what are the cutoffs for a half ironman
+    whats the cut off time for the marathon
+    how long do you get to finish an ironman
+    what is the swim cut off in a 70.3
+
+- ask: How do I choose a race?
+  say: >-
+    For a fast time, pick a flat, certified course in a cool season, far enough away to train for. For a first
+    race, pick one near home with good support and a generous cut-off, and for a first triathlon a pool or
+    calm lake swim.
+  like: |
+    which marathon should i enter
+    whats a good first triathlon
+    fastest courses for a pb
+    spring or autumn marathon
+    recommend a race for me
+    what distance should i start with
+    how do i pick a marathon
+    whats a good marathon for beginners
+
+- ask: How do I stay strong when it hurts?
+  say: >-
+    Expect the hard part and plan for it. Shrink the race to the next marker, repeat a short phrase, relax
+    your face and shoulders, count steps, and take some fuel, since low mood is often low sugar. Practise this
+    in hard sessions. Sharp pain is different: stop for that.
+  like: |
+    mental tips for the last 10k
+    how do i build mental toughness
+    my head gives up before my legs
+    good mantras for racing
+    how to push through when i want to stop
+    does visualisation work
+    how do i deal with negative thoughts mid race
+    mind games for the late miles
+    how do i stay mentally strong in a race
+    any mental tricks for when it gets hard
+    how do i get through the last 6 miles
+    what do i tell myself when i want to quit mid race
+    how do i cope with the pain late in a marathon
+
+- ask: How do I stay motivated?
+  say: >-
+    Lean on habit more than on mood: a fixed time, kit laid out, and a deal that you may stop after ten
+    minutes. Company, a new route or a small race help. A dip in the middle of a plan is normal. If it comes
+    with lasting tiredness, you need rest and not willpower.
+  like: |
+    ive lost my motivation
+    cant be bothered to train lately
+    how do i get out the door
+    im not enjoying running any more
+    give me a pep talk
+    lost my mojo
+    how do i stay consistent
+    i feel like quitting
+    training feels like a chore
+    motivate me
+    struggling to get up for early sessions
+    im bored of training
+    how do i stay motivated
+    i have no motivation to run
+    i just dont feel like training lately
+    struggling with motivation
+    i need some encouragement
+    i dont want to run today, convince me
+    how do i keep going when i cant be bothered
+    motivation
+    cant be bothered
+    dont feel like it
+    pep talk
+    encouragement
+    ive really lost the will to train this week, everything feels like a slog
+    its dark and cold and i just dont want to go out, help
+
+- ask: What is a runner’s high?
+  say: >-
+    It is a calm, light feeling that some people get in or after a longer steady run, probably from the body’s
+    own endocannabinoids and endorphins. Many runners rarely feel it, and gain just as much.
+  like: |
+    is runners high real
+    why do i never get the endorphin rush
+    why do i feel so good after running
+    what is runners high
+    how do you get a runners high

@@ -1,0 +1,246 @@
+- ask: What is good running form?
+  say: >-
+    Run tall with a slight lean from the ankles, eyes ahead, shoulders loose and elbows swinging back. Land
+    with your foot under you, with quick, quiet steps. There is no single perfect form, so change one thing at
+    a time. Strides, hills and strength improve it by themselves.
+  like: |
+    how do i improve my running technique
+    tips on posture when running
+    should i lean forward
+    my form falls apart when im tired
+    how should i run properly
+    where should i look when running
+    i bounce a lot when i run
+    am i running wrong
+    what is vertical oscillation and ground contact time
+    i shuffle and scuff my feet
+    how can i improve my running form
+    what does good running technique look like
+    any tips on form
+    how should my posture be when i run
+    how do i keep good form when tired
+
+- ask: What should my running cadence be?
+  say: >-
+    There is no magic 180. Most runners take 160 to 180 steps a minute, fewer when slow or tall. If you are
+    under about 160 and overstride or get sore knees, raise it by 5% with a metronome or music, for a few
+    minutes at a time.
+  like: |
+    is 180 spm necessary
+    how do i increase my cadence
+    my cadence is 158 is that too low
+    what is cadence
+    ideal steps per minute
+    does step rate matter
+    should i take shorter quicker steps
+    stride length or turnover
+    what cadence should i run at
+    is 180 cadence important
+    how do i improve my cadence
+    my cadence is around 160 is that bad
+    whats a good running cadence
+    does cadence matter
+    should i lengthen my stride
+    cadence
+    steps per minute
+    spm
+    turnover
+    my garmin says i average 162 steps a minute and i read it should be 180, do i need to change
+    cadance tips
+
+- ask: Does foot strike matter?
+  say: >-
+    Not much. Most runners land on the heel, and no foot strike is safer or faster: changing to the forefoot
+    only moves the load to the calf and Achilles. What matters is to avoid overstriding, so land close under
+    your hips with a slightly quicker step.
+  like: |
+    should i land on my forefoot
+    is heel striking a problem
+    midfoot vs heel
+    how should my foot land
+    do i need to stop landing on my heels
+    should i run on my toes
+    what is overstriding
+    how do i stop overstriding
+    is heel striking bad
+    should i switch to forefoot running
+    i land on my heels should i change
+    whats the best foot strike
+    should i land midfoot
+    am i overstriding
+    forefoot
+    midfoot
+    heel strike
+    heel striker
+    footstrike
+    overstride
+    saw a race photo and im clearly landing heel first, should i try to fix that
+
+- ask: What should my arms do when I run?
+  say: >-
+    Bend the elbows to about 90 degrees and swing them back and forth, not across your body. Keep hands loose
+    and shoulders low. If your neck or shoulders tense up, shake your arms out and breathe out fully every few
+    minutes.
+  like: |
+    how should i hold my arms
+    arm swing tips
+    my shoulders get tense when running
+    arms cross my body is that bad
+    what do i do with my hands when i run
+    neck and shoulders tighten up on long runs
+    what should i do with my arms when running
+    how should my arms swing
+    why do my shoulders get tight when i run
+
+- ask: How should I breathe when running?
+  say: >-
+    Through mouth and nose together, deep into the belly, in whatever rhythm comes naturally: often three
+    steps in and three out when easy, and two and two when hard. Nose-only breathing is just a way to keep it
+    slow. If you are gasping, slow down.
+  like: |
+    nose or mouth breathing
+    breathing technique for running
+    is nasal breathing better
+    how do i control my breathing on a run
+    what is rhythmic breathing
+    i get puffed quickly any breathing tips
+    should i match breaths to steps
+    do nose strips help
+    how should i breathe when i run
+    should i breathe through my nose or mouth
+    any breathing tips for running
+    whats the best breathing pattern
+    why do i get out of breath so quickly running
+    someone told me i should only breathe through my nose when running, is that right
+
+- ask: How do I run uphill?
+  say: >-
+    Keep the effort even and let the pace drop. Shorten your stride, keep your steps quick, stay tall and
+    drive with your arms. Walk the steepest parts if that is as fast, and pick the pace up again over the top.
+  like: |
+    tips for running up hills
+    hills kill me
+    how do i get better at hills
+    uphill technique
+    should i slow down on climbs
+    how to pace hills in a race
+    do i keep the same pace going uphill
+    my route is hilly so i cant hold the target pace
+    what is grade adjusted pace
+    how do i run hills better
+    whats the best way to run up a hill
+    how should i tackle hills in a race
+    any tips for hills
+    i struggle on hills
+
+- ask: How do I run downhill?
+  say: >-
+    Lean slightly with the slope, take short quick steps and land softly under your body without braking. Look
+    ahead and use your arms for balance. Downhills make the quads sore, so add them gradually, and practise if
+    your race has many.
+  like: |
+    downhill technique
+    my quads get trashed on descents
+    how to go faster downhill without hurting myself
+    tips for running down steep hills
+    how do i prepare for a downhill marathon
+    how should i run downhill
+    any tips for downhills
+    how do i save my quads on downhills
+    whats the right way to run down a hill
+
+- ask: Are running drills worth doing?
+  say: >-
+    They help coordination and a quick, springy step. Do A-skips, high knees, heel flicks and straight-leg
+    runs for 20 m each, twice, after the warm-up once or twice a week. The Library has form drills with a
+    how-to for each.
+  like: |
+    which running drills should i do
+    what are form drills for
+    do drills improve technique
+    how often should i do drills for running
+    what are running drills
+    should i be doing drills
+    are form drills useful
+
+- ask: What is pronation?
+  say: >-
+    Pronation is the foot’s normal inward roll as it absorbs the landing. Flat feet or overpronation rarely
+    need correcting, and comfort is the best guide to a shoe. Stability shoes, insoles or a gait analysis are
+    worth trying if you keep getting the same injury.
+  like: |
+    i overpronate do i need stability shoes
+    neutral or support shoes
+    should i get a gait analysis
+    i have flat feet can i run
+    do i need orthotics
+    are insoles worth it
+    what is supination
+    high arches which shoes
+    what is overpronation
+    do i need stability shoes
+    is gait analysis worth it
+    do flat feet matter for running
+    should i use insoles
+
+- ask: Is the treadmill as good as running outside?
+  say: >-
+    Nearly: the fitness is the same, and any session can be done on it. Set about 1% incline, use a fan, and
+    go by effort, since its speed and your watch may both be off. Do some long runs outside before a road
+    race.
+  like: |
+    can i do my runs on a treadmill
+    should i set the treadmill to 1 percent
+    why does the treadmill feel harder
+    is it ok to do the long run indoors on the dreadmill
+    treadmill vs road
+    can i do intervals on the treadmill
+    watch and treadmill distance dont agree
+    cant run outside tomorrow is the treadmill ok
+    can i do thursdays run on a treadmill
+    does treadmill running count
+    what incline should i use
+    is treadmill running as good as outside
+    can i do my long run on the treadmill
+    what incline on the treadmill equals outdoors
+    is it ok to train mostly on a treadmill
+    is the treadmill easier than the road
+    does it matter if i use the treadmill
+    weather is awful all week so ill be on the treadmill, does that change anything
+    is the tredmill ok for tempo runs
+
+- ask: Which surface is best to run on?
+  say: >-
+    No surface is proven safer, since legs adjust to each. Variety is best: road for race rhythm, and grass or
+    trail for a change of load. Bring in sand, track or steep camber gradually, and do most long runs on what
+    you will race on.
+  like: |
+    is concrete bad for my joints
+    grass or tarmac
+    is running on pavement harmful
+    is beach running good
+    are softer surfaces better
+    asphalt vs trail for injuries
+    is running on concrete bad
+    is grass better than road
+    whats the best surface to run on
+    is running on sand good
+
+- ask: How do I start trail running?
+  say: >-
+    Go by effort and time, since the pace will be slower. Take short steps, look a few metres ahead and walk
+    steep climbs. Use shoes with grip on mud or rock, and carry water, a phone and a layer. Easy and long runs
+    suit trails well.
+  like: |
+    can i do my long run on trails
+    tips for running off road
+    do i need trail shoes
+    why am i so much slower on trails
+    does trail running help road racing
+    how do i train for an ultra
+    can this plan do a 50k ultramarathon
+    should i use poles
+    is trail running good for marathon training
+    any trail running tips
+    can i do easy runs on trails
+    how is trail different from road running

@@ -1,0 +1,218 @@
+- ask: How do I warm up?
+  say: >-
+    Before a hard session, jog easily for 10 to 15 minutes, add leg swings, lunges or drills, then three or
+    four strides. Before an easy run, a slow first ten minutes is enough. Keep long static stretches for
+    afterwards.
+  like: |
+    do i need to warm up before easy runs
+    best warm up routine
+    can i skip the warm up
+    what should i do before intervals to get ready
+    how long should a warmup be
+    dynamic warm up ideas
+    is warming up necessary
+    what are good pre run exercises
+    skip the warm up today?
+    does the warm up count in the session time
+    whats a good warm up before a run
+    should i warm up before running
+    how should i warm up for intervals
+    do i have to do the warm up
+    what warm up do you recommend
+    5 minute warm up routine
+
+- ask: Do I need to cool down?
+  say: >-
+    Five to ten minutes of easy jogging or walking after hard work lets your heart rate settle and adds a
+    little easy volume. It does little for soreness, so it is the first thing to trim when time is short. Easy
+    runs need none.
+  like: |
+    is a cooldown necessary
+    how long should i cool down for
+    can i skip the cool down
+    whats the point of cooling down
+    what should i do right after a hard run
+    warm down needed?
+    do i have to cool down
+    why do a cool down
+    whats a good cool down
+    is it bad to skip the cooldown
+    cool down
+    warm down after session
+
+- ask: What is a progression run?
+  say: >-
+    A progression run starts easy and gets faster in stages, ending near threshold or race pace. It teaches
+    patience and finishing strongly on tired legs. The usual mistake is to start too fast.
+  like: |
+    what does progressive run mean
+    how do i pace a progression
+    explain progression runs
+    how fast should the end of a progression be
+    whats a progression run
+    how does a progression run work
+    what are progression runs good for
+
+- ask: What is a steady run?
+  say: >-
+    Steady is zone 3: quicker than easy and slower than threshold, about marathon effort. You can speak in
+    short sentences, at 5 or 6 out of 10.
+  like: |
+    what does steady mean
+    steady vs easy
+    how hard is steady state
+    what is zone 3
+    what does moderate effort mean
+    difference between steady and tempo
+    whats a steady run
+    how fast is steady
+    what does steady pace mean
+
+- ask: How do I read a session such as 6 x 800?
+  say: >-
+    The first number is the repetitions and the second their length, so 6 x 800 is six efforts of 800 m, each
+    followed by the stated recovery. “@ 5K” gives the pace, and “off 90” or “r90” the rest in seconds. WU and
+    CD are warm-up and cool-down. A set is a group of repetitions.
+  like: |
+    what does 6x800 mean
+    what does 4 x 5 min mean
+    what do wu and cd stand for
+    i dont understand the workout notation
+    what is a rep and what is a set
+    what does off 90 seconds mean
+    what does @ 10k pace mean
+    what does mp stand for in a workout
+    how to read interval shorthand
+    what does 5x1k mean
+    what does 8 x 400 with 90s rec mean
+    what does wu mean
+    how do i read the workout
+    what do the numbers in the session mean
+
+- ask: Do I need a track?
+  say: >-
+    No. Any flat, unbroken path will do, with your watch or with time in place of distance: 400 m is about two
+    minutes for many runners. On a track, one lap of lane 1 is 400 m and four laps are about a mile. Run
+    anticlockwise, and leave the inside lane to faster runners when you jog.
+  like: |
+    i dont have access to a track
+    can i do intervals on the road
+    how many laps is a mile
+    how long is one lap of a track
+    track etiquette
+    which lane should i use
+    how do i measure 400m without a track
+    where should i do my reps
+    how far is 800m on a track
+    do i have to do intervals on a track
+    how many laps of the track is 5k
+    no track near me, how do i do 400s
+    how far is one lap
+    can i do track workouts on a path
+
+- ask: What is RPE?
+  say: >-
+    RPE is the rate of perceived exertion: how hard it felt, out of 10. 1–2 is effortless, 3–4 easy
+    conversation, 5–6 short sentences, 7–8 a few words, and 9–10 too hard to talk. When you mark a session
+    done, rate the session as a whole.
+  like: |
+    what does rpe mean
+    how do i rate effort out of 10
+    explain perceived exertion
+    what is a 7 out of 10 effort
+    how do i run by feel
+    what number do i put for effort
+    rpe scale
+    what does by effort mean
+    how hard is rpe 6
+    whats rpe
+    what does rpe 7 feel like
+    how do i judge effort
+    how does the 1 to 10 effort scale work
+    what is perceived effort
+
+- ask: What are training zones?
+  say: >-
+    Zones are five bands of effort, set from your threshold: 1 recovery, 2 easy, 3 steady, 4 threshold and 5
+    hard. Each trains something different, and most of the week belongs in 1 and 2.
+  then: paces
+  like: |
+    explain the zones
+    what do the 5 zones mean
+    what is zone 4
+    what does z5 mean
+    how do training zones work
+    what is zone 1
+    how are zones calculated
+    why are my watch zones different from yours
+    what do the zones mean
+    explain heart rate zones
+    whats the difference between zone 2 and zone 4
+    what are the different training zones
+    what is zone 5
+
+- ask: Should I go by pace, heart rate or feel?
+  say: >-
+    Use feel and heart rate for easy and long sessions, and for hills and heat. Use pace or power for
+    intervals, since heart rate lags by a minute or two. When they disagree, take the one that tells you to
+    ease off.
+  like: |
+    pace or heart rate which should i follow
+    is it better to train by hr or pace
+    my pace and heart rate zones dont match
+    should i trust feel over the watch
+    heart rate vs power on the bike
+    should i race by heart rate
+    which matters more pace or effort
+    is heart rate training better
+    should i run by heart rate or pace
+    do i follow pace or hr on easy runs
+    hr says slow down but pace says ok, which one wins
+    is it better to go by feel
+    should i use power or heart rate on the bike
+
+- ask: What is the difference between aerobic and anaerobic?
+  say: >-
+    Aerobic work uses oxygen and can go on for hours. Anaerobic work makes energy faster than oxygen allows,
+    and lasts seconds to a few minutes. Even a 5K is over 90% aerobic, which is why easy volume matters so
+    much.
+  like: |
+    what does aerobic mean
+    what is anaerobic training
+    aerobic vs anaerobic
+    what are slow twitch and fast twitch fibres
+    what are energy systems
+    what do mitochondria have to do with running
+    whats the difference between aerobic and anaerobic
+    what does anaerobic mean
+    what is aerobic exercise
+
+- ask: What is running economy?
+  say: >-
+    Running economy is how much energy you use at a given pace. It improves with years of easy running,
+    strides, hills, heavy strength work and jumps, and with light, springy shoes.
+  like: |
+    how do i become a more efficient runner
+    explain running economy
+    how to improve efficiency when running
+    what makes a runner economical
+    whats running economy
+    how do i run more efficiently
+
+- ask: What is a shakeout run?
+  say: >-
+    A shakeout, or opener, is 10 to 20 easy minutes with a few strides on the day before a race. It loosens
+    the legs and settles nerves without tiring you. Resting is fine too, if that suits you better.
+  like: |
+    should i run the day before a race
+    what are openers
+    rest or jog the day before the marathon
+    is a shake out necessary
+    what should i do the day before my race
+    should i train the day before a triathlon
+    can i do parkrun the day before my half
+    whats a shakeout run
+    do i run the day before the marathon
+    is it better to rest the day before a race
+    how long should a shakeout be
+    what do i do the day before the race

@@ -1,0 +1,214 @@
+- ask: How do I breathe in freestyle?
+  say: >-
+    Breathe out steadily under water, so that you only need to breathe in when you turn. Roll with your body,
+    keep one goggle in the water, and sip air from the trough beside your head without lifting it. Every two
+    strokes is fine. Holding your breath is what makes you gasp.
+  like: |
+    i keep swallowing water when i swim
+    front crawl breathing tips
+    i cant get the breathing right in the pool
+    how often should i breathe swimming
+    should i exhale underwater
+    water goes up my nose
+    i lift my head to breathe
+    struggling to get air when swimming crawl
+    how do i breathe when swimming
+    i run out of air doing freestyle
+    any tips for breathing in the pool
+    how do i stop swallowing water
+    when do i breathe in front crawl
+    swim breathing
+    breathing freestyle
+    swallow water
+    exhale underwater
+
+- ask: Should I breathe to both sides?
+  say: >-
+    It is useful and not required. Bilateral breathing evens out your stroke, and lets you turn away from
+    waves or sun. Practise both sides in easy swims, and race on whichever side gives you enough air, usually
+    every two strokes.
+  like: |
+    is bilateral breathing necessary
+    i can only breathe to my right
+    breathe every 2 or 3 strokes
+    how do i learn to breathe on my weak side
+    is one sided breathing bad
+    what is bilateral breathing
+    should i learn bilateral breathing
+    do i need to breathe both sides when swimming
+    is it ok to only breathe on one side
+    should i breathe every 3 strokes
+    i can only breathe to the left when i swim, does that matter for the race
+
+- ask: How do I stop my legs sinking?
+  say: >-
+    Look down and not forward, press your chest gently into the water, and your hips and legs rise. Breathe
+    out under water, don’t lift your head for air, and keep a small, light kick from the hips. Side-kick and
+    balance drills teach it, and a wetsuit helps on race day.
+  like: |
+    my hips drop when i swim
+    how do i improve body position in the water
+    sinky legs
+    i feel like im dragging my lower half
+    where should my head be in freestyle
+    how do i float flatter
+    my feet drag along low in the pool
+    why do my legs sink when i swim
+    how do i keep my hips up in the water
+    my legs drag in the pool
+    how do i get a better body position swimming
+    the coach at the pool says my legs are too low, how do i sort that out
+
+- ask: Why am I exhausted after a few lengths?
+  say: >-
+    Nearly always from technique and not fitness: holding your breath, kicking too hard or going too fast.
+    Slow right down, breathe out under water, and kick lightly. Swim short repeats with 15 to 20 seconds of
+    rest, two or three times a week, and lengthen them gradually.
+  like: |
+    i can run for hours but cant swim 100m
+    out of breath after two lengths
+    how do i swim further without stopping
+    im a really weak swimmer where do i start
+    how do i build swim endurance
+    i can barely swim
+    learning front crawl as an adult
+    gassed after 50m in the pool
+    why do i get so tired swimming
+    i can only swim 2 lengths before stopping
+    how do i swim longer without getting out of breath
+    im terrible at swimming help
+    tired swimming
+    out of breath swimming
+    weak swimmer
+    swim endurance
+    i can run a half marathon but im gasping after 100m of front crawl, why
+
+- ask: How do I swim faster?
+  say: >-
+    Technique first: a level body, a steady breath out and a good catch. Swim two or three times a week, with
+    drills and repeats of 100 to 200 near your CSS pace. A few lessons or a video of your stroke give more
+    than extra lengths do.
+  like: |
+    how can i improve my swim
+    im so slow in the water
+    stuck at 2:15 per 100
+    freestyle technique tips
+    should i get swimming lessons
+    is a masters swim squad worth it
+    my swim isnt improving
+    how do i get better at front crawl
+    how do i get faster at swimming
+    how do i improve my freestyle
+    any tips to improve my swim technique
+    should i get a swim coach
+    why am i so slow at swimming
+
+- ask: What is the catch?
+  say: >-
+    The catch is the start of the pull, where you tip your fingertips down and keep the elbow high, so that
+    hand and forearm press water backwards. Enter in line with your shoulder, without crossing the middle, and
+    roll hips and shoulders together. Sculling and fist drills teach it.
+  like: |
+    what does high elbow mean
+    how do i improve my pull
+    what is early vertical forearm
+    how should my hand enter the water
+    my arms cross over when i swim
+    how much should i rotate in freestyle
+    how do i get a feel for the water
+    what is the catch in swimming
+    how do i get a better catch
+    explain high elbow catch
+
+- ask: How should I kick?
+  say: >-
+    Small and relaxed, from the hips, with loose ankles and nearly straight knees. In a triathlon the kick is
+    for balance more than speed, so a light two-beat kick, one for each arm stroke, saves your legs.
+  like: |
+    how much should i kick in a triathlon swim
+    i go nowhere with a kickboard
+    what is a two beat kick
+    my kick is terrible
+    should i save my legs in the swim
+    how do i fix a scissor kick
+    how should i kick in freestyle
+    do i need to kick much in triathlon
+    how do i improve my kick
+    swim kick
+    freestyle kick
+    kicking
+
+- ask: Which swim drills should I do?
+  say: >-
+    Side kick and six-kick switch for balance, catch-up for timing, and fist drill and sculling for the catch.
+    Do a length of drill and then a length of full stroke, slowly, for about ten minutes of each swim. The
+    Library has a how-to for each.
+  like: |
+    best drills for freestyle
+    why do swim drills
+    are drills worth the time in the pool
+    good swimming drills for beginners
+    what swim drills should i do
+    which drills help freestyle most
+    whats the point of swim drills
+
+- ask: What is CSS?
+  say: >-
+    CSS is critical swim speed: your threshold pace for 100 m, about what you could hold for 1,500 m. Swim a
+    400 and, after a rest, a 200, both all out. Half the difference between the times is your CSS, and your
+    swim zones come from it.
+  then: paces
+  of: swim
+  like: |
+    what does css mean
+    explain critical swim speed
+    how do i do a css test
+    how do i work out my swim threshold
+    how is css calculated
+    whats css
+    what is critical swim speed
+    how do i find my css
+    what does css stand for in swimming
+
+- ask: What are SWOLF and stroke rate?
+  say: >-
+    Stroke rate is strokes a minute, about 50 to 70 for most triathletes, and a little higher in choppy water.
+    SWOLF adds a length’s seconds to its strokes, and lower is more efficient. Compare only with yourself, and
+    don’t glide so long that you stall.
+  like: |
+    what is swolf
+    how many strokes per length should i take
+    whats a good stroke rate
+    should i glide more
+    distance per stroke
+    whats swolf
+    what stroke rate should i have
+    how do i lower my stroke count
+
+- ask: Do I need tumble turns?
+  say: >-
+    No. There are no walls in open water, and a quick touch turn is fine. Tumble or flip turns keep your
+    rhythm in the pool, so learn them if you enjoy it.
+  like: |
+    should i learn flip turns
+    are open turns ok
+    how do i do a tumble turn
+    do triathletes need to flip turn
+    do i need to do flip turns
+    are tumble turns worth learning
+
+- ask: Can I swim breaststroke in a triathlon?
+  say: >-
+    Yes, any stroke is allowed, though some races restrict backstroke, as it can look like a call for help.
+    Breaststroke is slower and tires the legs, so start at the side or back. You may also rest on a kayak or
+    buoy, as long as it doesn’t move you forward.
+  like: |
+    do i have to swim front crawl in the race
+    is breaststroke allowed
+    can i switch to backstroke if i get tired
+    can i stop and rest during the swim
+    should i practise other strokes
+    can i hold on to a kayak
+    can i do breaststroke in a tri
+    is it ok to swim breaststroke in the race
+    what if i need a rest in the swim

@@ -1,0 +1,122 @@
+- ask: What are cruise intervals and over-unders?
+  say: >-
+    Cruise intervals are threshold efforts of three to ten minutes with short jogs between: the gain of a
+    tempo run in easier pieces. Over-unders alternate just above and just below threshold, and teach you to
+    recover while still working.
+  then: paces
+  of: tempo run
+  like: |
+    what are cruise intervals
+    explain over unders
+    whats an over under workout
+    what are threshold intervals
+    why are the rests so short in threshold reps
+    broken tempo vs continuous tempo
+
+- ask: What is marathon pace or race pace?
+  say: >-
+    Race pace, or goal pace, is the average pace of your target time. Marathon pace should feel steady and
+    controlled in training, at 5 or 6 out of 10, and half-marathon pace just under threshold. It often feels
+    hard on tired legs, and easier after the taper.
+  then: paceOfTime
+  like: |
+    what does race pace mean
+    how should marathon pace feel
+    goal pace feels really hard in training is that normal
+    what does goal pace mean in my session
+    how hard is half marathon effort
+    should race pace feel easy by now
+    i cant imagine holding marathon pace for 26 miles
+
+- ask: How do I choose a goal time?
+  say: >-
+    Start from a recent race and your weekly training, and not from a round number. Pick a time that you would
+    reach more often than not, keep a safer one in reserve, and look again after a tune-up race.
+  then: suggest
+  like: |
+    how do you set a realistic race goal
+    how should i decide on a target time
+    should i have a time goal for my first marathon
+    is it ok to just aim to finish
+    is doubling my half time and adding ten minutes right
+
+- ask: Can I change the order of my week?
+  say: >-
+    Yes. Keep an easy day or a rest between hard days, and between a hard run and the long run, and any order
+    works. Drag a session on Week, or tell me what to move, and I warn you if it breaks a limit.
+  like: |
+    does it matter which day i do each run
+    can i rearrange the sessions in a week
+    does the long run have to be on the weekend
+    is it ok to shuffle workouts around
+    how do i move a session in the app
+    do i have to follow the plan exactly
+    is it bad to do the long run midweek
+    how strict do i need to be with the schedule
+
+- ask: Which sessions matter most in a busy week?
+  say: >-
+    When time or energy is short, keep the long session first, then one hard one, and drop strength and easy
+    sessions before those. Shortening beats skipping. One thin week costs nothing, and none of it is made up
+    later.
+  like: |
+    which sessions should i drop when im busy
+    what should i prioritise on a busy week
+    if i can only train twice this week what do i keep
+    better to shorten a run or skip it
+    whats the least important session
+    which workouts are the priority
+
+- ask: What is a medium-long run?
+  say: >-
+    It is a midweek easy run of about 75 to 100 minutes, some two thirds of the long run. It adds endurance
+    for a marathon without the long run’s recovery time, and suits those who run five or more times a week.
+  like: |
+    what is a midweek long run
+    do i need a medium long run
+    whats a sorta long run
+
+- ask: Should I train with extra weight?
+  say: >-
+    No. Weighted vests and ankle weights change your stride and add impact for little gain. Hills and strength
+    work do that job better. Do practise with the pack or belt that you will race in.
+  like: |
+    should i run with a weighted vest
+    are ankle weights good for running
+    does rucking help
+    is running with a backpack bad
+
+- ask: Do other plans work better?
+  say: >-
+    Well-known plans, such as Higdon’s, Pfitzinger’s, Hansons or Daniels’, all rest on the same things: steady
+    easy volume, a long run, one or two quality sessions and a taper. The best is the one that you can follow
+    for months. Don’t mix two, since the hard days add up.
+  like: |
+    is hal higdon a good plan
+    pfitz or hansons
+    should i follow another plan as well
+    how does this compare with runna
+    do i need a real coach
+    can i combine this with my club's plan
+
+- ask: How do I know that I am getting fitter?
+  say: >-
+    The signs are a faster pace at the same heart rate or effort, quicker recovery between efforts, long runs
+    that take less out of you, and better test or race times. Compare month with month, and never day with
+    day.
+  then: progress
+  like: |
+    what are the signs of improving fitness
+    how do you measure progress in running
+    how can you tell if training is working
+    what should i track to see improvement
+
+- ask: Why does my pace vary from day to day?
+  say: >-
+    Sleep, heat, wind, hills, stress, food and yesterday’s training each move it, together by 30 seconds a km
+    or more. That is why easy paces are a wide range. Keep the effort the same, and take whatever pace comes.
+  like: |
+    why is my easy pace slower some days
+    same effort but slower today why
+    why am i faster on some days than others
+    my pace was slower than usual should i care

@@ -1,0 +1,211 @@
+- ask: What are the triathlon distances?
+  say: >-
+    Swim, bike and run, in that order. Sprint: 750 m, 20 km and 5 km. Olympic: 1.5, 40 and 10 km. Half
+    distance or 70.3: 1.9, 90 and 21.1 km (1.2, 56 and 13.1 miles). Full distance: 3.8, 180 and 42.2 km (2.4,
+    112 and 26.2 miles).
+  like: |
+    how long is a sprint triathlon
+    what is a 70.3
+    how far is an ironman
+    olympic distance lengths
+    how far is the swim in a half ironman
+    what order are the events in a triathlon
+    what does 140.6 mean
+    what is middle distance
+    what are the distances in a 70.3
+    how long is an olympic triathlon
+    how far is each leg of an ironman
+    whats the difference between sprint and olympic
+
+- ask: What is a brick?
+  say: >-
+    A brick is a ride with a run straight after it, so that your legs learn the change before race day. Ten to
+    thirty minutes of running is enough, once every week or two from the build on. Change quickly, and start
+    with short, quick steps.
+  like: |
+    what does brick session mean
+    why do brick workouts
+    how often should i do bricks
+    how long should the run off the bike be
+    how soon after the ride do i have to run
+    explain bricks
+    are brick runs necessary
+    what is a transition run
+    what is a brick workout
+    why are bricks important
+    what does brick mean in triathlon
+    how do i do a brick session
+    do i need to do bricks every week
+
+- ask: Why do my legs feel like jelly off the bike?
+  say: >-
+    Your legs need five to ten minutes to change from pedalling to running, and bricks shorten that. Spin an
+    easier gear for the last few minutes, then start with short quick steps and check your pace, which is
+    often faster than it feels. If it lasts, you rode too hard or ate too little.
+  like: |
+    how do i run better off the bike
+    legs are like bricks when i start the run
+    i always blow up on the run in triathlons
+    wobbly legs after cycling
+    how much slower will i run after the bike
+    i go out too fast out of t2
+    how do i save my legs for the run
+    why do my legs feel so weird running after the bike
+    how do i get used to running off the bike
+    jelly legs in the run, how do i fix it
+    tips for the run off the bike
+    jelly legs
+    run off the bike
+    heavy legs off bike
+    did my first brick and my legs felt like they belonged to someone else, does that get better
+
+- ask: How do transitions work?
+  say: >-
+    T1 is swim to bike: wetsuit off, helmet on and fastened before you touch the bike, then mount after the
+    line. T2 is bike to run: dismount before the line, rack the bike, then helmet off and shoes on. Both count
+    in your time. Lay out little, in order, note where your rack is, and rehearse.
+  like: |
+    what are t1 and t2
+    how do i get faster transitions
+    how should i set up my transition area
+    transition tips
+    how do i practise transitions
+    does transition time count
+    how do i find my bike in transition
+    what is the mount line
+    should i learn a flying mount
+    what are elastic laces for
+    how long should t1 take
+    how do i speed up my transitions
+    what happens in transition
+    what is t1
+    how do i lay out transition
+    any tips for t2
+    what order do i do things in t1
+    should i practice transitions
+    transition
+    t1
+    t2
+    rack bike
+    my last t1 took 7 minutes, how do i cut that down
+    ive never done a transition, what actually happens
+
+- ask: What do I wear in a triathlon?
+  say: >-
+    A tri suit, worn from start to finish and under the wetsuit. It dries quickly and has a thin pad that you
+    can run in. Add a race belt for your number: on the back for the bike and the front for the run. Socks are
+    optional in short races and wise in long ones.
+  like: |
+    do i need a trisuit
+    do i change clothes between swim and bike
+    what goes under the wetsuit
+    one piece or two piece tri kit
+    should i wear socks in a triathlon
+    what is a race belt
+    can i wear bike shorts for the whole race
+    what should i wear for a triathlon
+    is a tri suit necessary
+    do i wear the trisuit under my wetsuit
+    do people change in transition
+    socks or no socks for the tri
+    do i really wear the same thing for the swim, bike and run
+
+- ask: What do I need for a triathlon?
+  say: >-
+    Swim: tri suit, goggles, wetsuit, cap and timing chip. Bike: a checked bike, helmet, shoes, glasses,
+    bottles, fuel and a puncture kit. Run: shoes, socks, race belt and cap. Add lubricant, sunscreen, a small
+    towel, ID and warm clothes. Long races also let you leave special-needs bags on the course.
+  like: |
+    triathlon packing list
+    what gear do i need for my first tri
+    70.3 race day checklist
+    what should i bring to transition
+    what goes in special needs bags
+    minimum equipment for triathlon
+    what kit do i need for a triathlon
+    what should i pack for my 70.3
+    what equipment do i need for a first tri
+
+- ask: Any tips for a first triathlon?
+  say: >-
+    Swim in open water and in your wetsuit beforehand, rehearse transitions, and read the race guide. On the
+    day, start the swim calmly at the side, ride easier than you want to, eat and drink on the bike, and begin
+    the run slowly. Try nothing new.
+  like: |
+    first triathlon advice
+    what should i expect at my first 70.3
+    common beginner triathlon mistakes
+    im new to triathlon what should i know
+    first ironman tips
+    any advice for my first triathlon
+    tips for a first half ironman
+    what do first time triathletes get wrong
+
+- ask: Which triathlon rules should I know?
+  say: >-
+    Fasten your helmet before you touch the bike, and keep it on until it is racked. Mount and dismount at the
+    lines. No drafting, headphones, littering or outside help, and keep your torso covered. Rules vary, so
+    read the guide and go to the briefing.
+  like: |
+    what can get me disqualified in a triathlon
+    main rules of triathlon
+    can my family hand me things during the race
+    what are the helmet rules
+    how do penalties work
+    can i carry my phone in an ironman
+    what are the rules in triathlon
+    what gets you a penalty in a tri
+    when do i have to have my helmet on
+
+- ask: How should I divide my time between the sports?
+  say: >-
+    About half on the bike, a third running and the rest swimming, with at least two sessions of each a week
+    where time allows. The bike is half of the race, and sets up the run. Your weakest sport deserves a little
+    more than its share.
+  like: |
+    how many swims a week do i need
+    which discipline should i focus on
+    should i work on my weakest sport
+    why is there so much cycling in my plan
+    is swimming once a week enough
+    how do i balance swim bike and run
+    how many rides per week for a 70.3
+    which leg matters most
+    how many times a week should i swim
+    which sport should i spend most time on
+    how should i split my training between the three
+    should i focus on my weakness
+    swims per week
+    how often swim
+    how often ride
+    weakest discipline
+
+- ask: How many hours does a triathlon need?
+  say: >-
+    At the peak, at least about 3 hours a week for a sprint, 5 for an Olympic, 7 for a half distance and 11
+    for a full. Many people do half as much again. The longest ride is about 3 hours or more for a half, and
+    over 5 for a full.
+  like: |
+    how much training does an ironman take
+    typical weekly hours for a 70.3
+    how long should the longest ride be for a half ironman
+    do i need to ride the full 180k in training
+    should i do the whole triathlon distance before the race
+    how much do age groupers train
+    how many hours a week do people train for a half ironman
+    how much training do you need for an olympic triathlon
+    do you need to ride 56 miles before a 70.3
+
+- ask: What are duathlon and aquabike?
+  say: >-
+    A duathlon is run, bike, run. An aquathlon is swim and run, an aquabike swim and bike, and in a relay each
+    leg has its own athlete. This app plans for running races and triathlons, and a triathlon plan prepares
+    you well for these too.
+  like: |
+    what is a duathlon
+    what is an aquathlon
+    how does a triathlon relay work
+    can i train for a duathlon with this
+    what is swimrun
+    whats a duathlon
+    what is aquabike

@@ -1,0 +1,495 @@
+- ask: What is today’s session?
+  then: session
+  like: |
+    what am i doing today
+    whats on tomorrow
+    today?
+    tomorrow
+    what have i got on saturday
+    what do i have on thursday
+    whats the plan for today
+    anything planned for friday
+    am i running tomorrow
+    do i train today
+    is wednesday a rest day
+    do i have a run on the 14th
+    what is on 12 may
+    remind me what sundays session is
+    how long is tomorrows run
+    how far is my long run this week
+    how far am i running on sunday
+    when is my long run
+    what day is the long ride
+    when is my next swim
+    whats my next session
+    what is next
+    whats coming up
+    when are my next intervals
+    when is my next hard session
+    what does the weekend look like
+    whats on this weekend
+    how long is saturdays ride
+    do i have strength this week
+    which day is the tempo
+    todays workout please
+    just woke up, what do you have for me this morning
+    need to plan my evening, how long will tonights session take
+    what am i meant to be doing tmrw
+    is there a swim on friday
+    when do i next have a brick
+    when is my first brick session
+    when do intervals start in my plan
+    when does marathon pace work begin
+    when is my first open water swim
+    how many km is todays run
+    whats the long run next weekend
+    how long is next weeks long run
+    what do i run the day before the race
+    whats scheduled for next tuesday
+    is tomorrow hard or easy
+    do i have anything hard tomorrow
+    am i off on friday
+    any hills coming up in the plan
+    when do i next ride
+    what is my long run on 9 may
+    how many metres is the swim tomorrow
+    do i have gym today
+    what training is on for tonight
+    whats my workout today
+    what do i have tomorrow
+    what am i running today
+    whats todays run
+    whats on the plan for thursday
+    what should i do today
+    what training do i have tonight
+    do i have anything on today
+    is there a run tomorrow
+    how long is my long run this weekend
+    when's my next long run
+    what's saturday
+    whats sunday's long run
+    how long do i need for tomorrow
+    what's the session on wednesday
+    is today a rest day
+    is tomorrow a rest day
+    when do i swim next
+    when is my next bike ride
+    when is my next tempo run
+    whats my next hard workout
+    what day are intervals this week
+    how far is sundays run
+    how many miles is my long run
+    whats tomorrow look like
+    what's next on the plan
+    do i run on friday
+    what have i got this weekend
+    what is planned for april 14
+    what am i doing on the 3rd of june
+    when do i start doing speed work
+    when are hills in my plan
+    when's my next strength session
+    how long is today's swim
+    what distance is tomorrow
+    when does race pace training start
+    when do i get my first tempo
+    remind me whats on today
+    morning! whats on the menu today
+    what do i have after tomorrow
+    how long is the long ride this week
+    whats my long run in 3 weeks
+    do i have a brick this week
+    which days do i swim this week
+    what days am i running this week
+    morning, just checking what ive got on today
+    cant remember what tomorrow is, can you tell me
+    wat do i have 2day
+    whats on tmrw
+    i need to book the pool, when are my swims this week
+    trying to plan the weekend, how long is the long run
+    what's my run on thursday
+    how long will sunday take
+    whats the workout tonight
+    is there anything on monday
+    what's today
+    what am i doing saturday and sunday
+    when's the next interval session
+    what's my first session next week
+    do i have a long run this weekend
+    when are the first bricks
+    when does speed work start
+    what pace is tomorrow's run
+    what watts today
+    how fast today
+    what's the target pace for today's intervals
+    how many reps tomorrow
+    when is my next easy run
+    what's the plan for the day after tomorrow
+
+- ask: Talk me through today’s session
+  then: session
+  like: |
+    what pace for todays run
+    how fast should i do tomorrows intervals
+    what are the steps for thursdays workout
+    explain todays session
+    break down tomorrows ride for me
+    what power should i hold on saturdays ride
+    how many reps today
+    whats the recovery between the reps today
+    what exercises are in todays strength
+    what is the main set for tomorrows swim
+    what heart rate for todays run
+    target pace for tonights tempo
+    how hard should today be
+    what zone is tomorrows run
+    details of fridays session
+    can you explain the run on thursday
+    what do i actually do in the mobility session
+    what watts for the intervals tomorrow
+    how do i do todays workout
+    what pace should sundays long run be
+    what is the warm up for today
+    whats in the gym session on tuesday
+    i dont understand todays workout
+    what speed do i set the treadmill to for todays session
+    why am i doing hills today
+    whats the purpose of tomorrows session
+    why wednesdays run
+    what is todays workout for
+    why is todays run so short
+    why did todays session change
+    any tips for tomorrows session
+    what effort for the climbs on thursday
+    how long are the efforts today
+    what pace are the 400s today
+    what pace should i run today
+    how fast should todays run be
+    what are today's intervals exactly
+    what pace for tomorrows easy run
+    how many intervals do i have today
+    what power for today's ride
+    walk me through tomorrow's workout
+    what does today's session involve
+    how much rest between reps in todays session
+    what's the structure of thursday's run
+    what target for the tempo tomorrow
+    what watts should i do on saturday
+    what's in today's strength workout
+    what are the sets in tomorrow's swim
+    why do i have intervals today
+    what's the point of today's run
+    what hr should i keep on sunday's run
+    how fast are the reps tonight
+    what pace should i do my long run at this weekend
+    explain thursdays fartlek
+    what zone should tomorrows ride be in
+    describe the next session
+    how should today's run feel
+    why is there a long run on sunday
+    what exercises do i have today
+    how hard is tomorrows session
+
+- ask: When is my next rest day?
+  then: restDay
+  like: |
+    when do i get a day off
+    next rest day?
+    which days am i off this week
+    do i have a rest day this week
+    when can i rest next
+    what day is my rest day
+    how many rest days do i have
+    am i getting any days off next week
+    when is my next free day
+    which day has no training
+    whens my next day off
+    what days are rest days
+    do i get a rest day soon
+    which day do i rest this week
+    when do i have nothing planned
+    is there a rest day next week
+
+- ask: How does my week look?
+  then: week
+  like: |
+    whats on this week
+    show me my week
+    this weeks plan
+    what does next week look like
+    give me an overview of the week
+    whats left this week
+    what have i still got to do this week
+    how many hours am i training this week
+    how many km are planned this week
+    whats my mileage next week
+    how many sessions this week
+    how many runs do i have next week
+    summarise the week ahead
+    what about next week
+    my schedule please
+    whats the week of 10 may like
+    what does week 12 look like
+    what am i doing in three weeks
+    show me race week
+    what is planned the week before the race
+    how many hard sessions are there this week
+    how much swimming is there this week
+    how many hours on the bike next week
+    is next week heavier than this one
+    list my workouts for the next 7 days
+    what are the key sessions this week
+    weekly total planned
+    what does the first week of june look like
+    whats the training for the week after next
+    how many miles am i down for this week
+    why is this week so light
+    why is next week smaller
+    why has my volume dropped this week
+    why only 4 hours this week
+    is this a big week
+    what is the focus this week
+    my week
+    how much time do i need for training next week
+    whats in the last week before my marathon
+    what does my week look like
+    whats the plan this week
+    what's on next week
+    show me next week
+    run me through this week
+    what's the rest of the week
+    how many miles this week
+    how many hours is next week
+    how much training do i have this week
+    what's my total for this week planned
+    whats coming up this week
+    can i see the schedule
+    what sessions are left this week
+    how many runs this week
+    how many swims do i have this week
+    what does the week of june 14 look like
+    what will i be doing in week 10
+    what does race week look like
+    what's planned two weeks from now
+    is next week harder
+    why is this week easier than last week
+    why is next week so big
+    how far am i running this week in total
+    give me the week
+    whats my weekly mileage at the moment
+    what have i got over the next few days
+    how much cycling next week
+    how many hard days this week
+    can you list everything i've got this week
+    give me a summary of next week's training
+    what does the rest of my week look like
+    how much running is there this week
+    how many hours this week
+    whats this weeks mileage
+    what have i got lined up next week
+    how heavy is next week
+    what's the week of april 19 looking like
+    how many sessions do i have left this week
+    what's planned for the last week of june
+    how many km next week
+    what's the plan for race week
+
+- ask: When is my next deload?
+  then: deload
+  like: |
+    when is my next easy week
+    is this a recovery week
+    when do i get a lighter week
+    next down week?
+    is next week a deload
+    how long until a rest week
+    when is the next cutback
+    when does it ease off
+    which weeks are recovery weeks in my plan
+    im knackered, when is the next easier week coming
+    how often are my deloads
+    whens my next recovery week
+    is this week a deload
+    when is the next rest week
+    when do i get a break in the plan
+    how many weeks until my next easy week
+    is next week an easy week
+    when's the next lighter week
+
+- ask: When does the taper begin?
+  then: taper
+  like: |
+    when do i start tapering
+    what date is my taper
+    how long is my taper
+    when do i begin winding down for the race
+    how many weeks until taper
+    am i tapering yet
+    what does my taper look like
+    which week does the taper kick in
+    when does the taper start
+    when is my taper
+    when do i taper
+    how many weeks of taper do i have
+    when does my mileage start dropping before the race
+    what date does tapering begin
+
+- ask: Which phase am I in?
+  then: phases
+  like: |
+    what phase is this
+    am i still in base
+    when does the build phase start
+    when does it get harder
+    give me an overview of my whole plan
+    what week of the plan am i on
+    how many weeks is my plan
+    when does peak training begin
+    outline the season for me
+    how does my training progress from here
+    how far through the plan am i
+    what block am i in now
+    when does base end
+    what do the next few months look like
+    what phase am i in
+    what training phase is it now
+    when does build start
+    when do i move out of base
+    what week am i in
+    how is my plan structured
+    how long is the base phase
+    when does the hard training start
+    show me the whole plan
+    when is the peak phase
+    how many weeks have i done
+
+- ask: What is my peak week?
+  then: biggestWeek
+  like: |
+    when is my heaviest week
+    whats the most hours i will do in a week
+    what is my peak mileage
+    highest volume week in my plan
+    how big does the training get
+    whats the max weekly distance in the plan
+    which week is the hardest
+    how many km a week will i get up to
+    when does my volume peak
+    what will my biggest training week be
+    whats my peak week
+    when is my highest mileage week
+    how many hours is my biggest week
+    what's the most i'll run in a week
+    when is the hardest week of the plan
+    what does my mileage peak at
+    how high do the hours go
+
+- ask: What is my longest session?
+  then: longest
+  like: |
+    whats the longest run in my plan
+    how far is my longest long run
+    when is my longest ride
+    how long do the long runs get
+    do i ever run 30k in this plan
+    will i ride 90km before race day
+    whats the furthest i will run before the marathon
+    when is my last long run
+    how many runs over 18 miles do i have
+    longest swim in the plan?
+    does my plan go up to 20 miles
+    when is the big 32k run
+    how long will my longest bike be
+    when do i first run 2 hours
+    list my long runs
+    how do my long runs build up
+    will i swim the full distance in my plan
+    when will i hit half marathon distance in training
+    is there a 3 hour run in there
+    what does my long run peak at
+    whats my longest run
+    when is my longest run
+    how long will my longest run be
+    how far does the long run go
+    do i have a 20 miler in the plan
+    what's the longest ride in my plan
+    when do i do my longest long run
+    how many 30k runs are there
+    will i run a half marathon distance before the race
+    whats the longest i'll swim
+    when's the last big long run
+    how long does the long ride get
+    do i ever ride 100k
+    what is the max long run
+    how far will i have run before race day
+    show me all my long runs until the race
+    how long is my longest run and when is it
+    what's the longest long run you have me doing
+    does the plan have me running 20 miles
+    will there be a 32k
+    how far do the long runs go up to
+    whats the longest bike ride before the race
+    when is my peak long run
+    do i get up to 3 hours
+
+- ask: When is my next test?
+  then: nextTest
+  like: |
+    do i have a fitness test coming
+    when do i retest my ftp
+    is there a time trial in my plan
+    when is my css test
+    when will i be tested again
+    next threshold test date
+    when's my next ftp test
+    do i have a test soon
+    when will you test my fitness
+    is there a threshold test planned
+
+- ask: When is my race?
+  then: countdown
+  like: |
+    how many days until my race
+    how many weeks to go
+    how long until the marathon
+    what date is my race
+    countdown
+    which race am i training for
+    how long have i got left to train
+    what day is the triathlon
+    weeks left till race day
+    remind me when my event is
+    how far away is race day
+    what races do i have in the plan
+    do i have any tune up races scheduled
+    when is my tune up
+    how long until race day
+    how many weeks until my marathon
+    when is the race again
+    how many days to go
+    whats my race date
+    how many weeks left
+    when's my 70.3
+    what am i training for
+    how much time until the big day
+    days till race?
+
+- ask: What are my settings?
+  then: settings
+  like: |
+    how many hours a week is my plan set to
+    which days am i available
+    what plan mode am i on
+    what weight do you have for me
+    what days do i train
+    what is my long run day
+    show my profile
+    how much time did i say i have on tuesdays
+    what equipment do you think i have
+    what are my weekly hours
+    what do you know about me
+    how many hours am i set to
+    what are my available days
+    what's my weight in the app
+    which plan mode do i have
+    what did i put for my weekly hours
+    how many days a week am i training

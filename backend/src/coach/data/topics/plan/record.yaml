@@ -1,0 +1,301 @@
+- ask: How much have I trained?
+  then: totals
+  like: |
+    how far did i run last week
+    how many km have i done this week
+    total mileage this month
+    how many hours have i trained so far
+    what was my volume last week
+    how much have i cycled in the last month
+    weekly total so far
+    how many miles have i run in the last 4 weeks
+    how many sessions did i complete last week
+    how far have i swum this week
+    whats my average weekly distance
+    how did last week go
+    recap last week
+    did i do everything last week
+    how much training have i logged since i started
+    how many runs have i done
+    summary of my last two weeks
+    how much did i ride last week
+    did i hit my hours last week
+    my stats for this month
+    how does this week compare with last week
+    time spent training in the past fortnight
+    how many miles did i run last week
+    how much did i train last week
+    how many km so far this week
+    whats my total distance this month
+    how many hours have i done this week
+    how much have i run in total
+    what was my mileage last week
+    how far have i ridden this month
+    how many workouts have i done so far
+    how much swimming did i do last week
+    how was last week
+    did i complete all my sessions last week
+    what have i done so far this week
+    how many km did i run in march
+    how much training have i done in the past 2 weeks
+    total hours since the start
+    how much did i actually do last week
+    how many km have i run in the last two weeks
+    what's my total running so far
+    how many hours did i train last week
+    how far did i go last week in total
+    how many miles have i done this month
+
+- ask: How was my last session?
+  then: lastSession
+  like: |
+    what did i do yesterday
+    how did my run go on sunday
+    what was my last workout
+    did i train on monday
+    how far did i run on saturday
+    what pace did i run yesterday
+    analyse my last run
+    how was yesterdays ride
+    when did i last swim
+    any feedback on this mornings session
+    how long was my last long run
+    remind me what i did on tuesday
+    did i do my intervals last week
+    what did i run last sunday
+    was my tempo ok yesterday
+    when was my last hard session
+    have i done todays session
+    what was on the plan yesterday
+    did my run get logged
+    what did i do on sunday
+    how was my last run
+    what did i run yesterday
+    how did i do in yesterday's session
+    what was my last long run
+    how fast was my last run
+    when was my last ride
+    what workout did i do on friday
+    how did my long run go
+    did i run on saturday
+    what was last tuesday's session
+    how long did i ride on the weekend
+    what did you think of my run
+    what did i do two days ago
+    what did i do last wednesday
+    remind me what i ran on monday
+    how was my session yesterday
+    what did i do at the weekend
+    how far was my last long run
+
+- ask: What is my longest run so far?
+  then: longestDone
+  like: |
+    whats the furthest ive run
+    longest ride ive done so far
+    what has been my longest run in this plan
+    how long was my biggest run to date
+    furthest i have swum
+    whats the longest session ive completed
+    whats my longest run so far
+    what's the furthest i've ridden
+    how far is the longest i've done
+    longest swim so far
+    whats the longest ive run yet
+
+- ask: How consistent have I been?
+  then: consistency
+  like: |
+    what is my consistency score
+    how many sessions have i missed
+    have i been sticking to the plan
+    what does consistency mean
+    why did my consistency drop
+    what percentage of workouts have i done
+    did i miss anything last week
+    how is my compliance
+    which sessions did i skip
+    how is the consistency number calculated
+    whats my consistency
+    how consistent am i
+    have i missed any sessions
+    how many workouts did i skip
+    am i keeping up with the plan
+    what's my completion rate
+    how many runs have i missed this month
+
+- ask: Am I getting fitter?
+  then: progress
+  like: |
+    how am i doing
+    am i improving
+    how is my training going
+    have i got faster since i started
+    show my progress
+    is the training working
+    has my fitness gone up
+    has my forecast improved
+    any progress so far
+    how has my predicted time changed
+    give me an honest review of my training
+    am i fitter than a month ago
+    am i getting faster
+    have i improved
+    how's my progress
+    am i getting any fitter
+    how's my fitness trending
+    how is training going so far
+    am i making progress
+    how much have i improved since the start
+    hows it looking coach, am i doing ok
+
+- ask: How is my readiness today?
+  then: readiness
+  like: |
+    what is my readiness
+    am i recovered enough to train today
+    whats my score this morning
+    why is my readiness low
+    should i train today
+    how fresh am i
+    am i good to go hard today
+    what was my hrv today
+    how did i sleep
+    readiness?
+    whats my readiness today
+    am i recovered
+    what's my readiness score
+    am i ready to train today
+    how recovered am i
+    is my body ready for a hard session today
+    why is my score so low today
+
+- ask: What are my paces?
+  then: paces
+  like: |
+    what is my easy pace
+    how fast should my easy runs be
+    what pace should i do long runs at
+    whats my tempo pace
+    what is my threshold pace
+    what pace for 800s
+    how fast should i run 400m reps
+    what time for 1k repeats
+    my interval pace?
+    what are my training paces
+    what are my zones
+    whats my zone 2 pace
+    recovery run pace
+    how slow should i jog on easy days
+    easy pace in miles please
+    what speed on the treadmill for easy runs
+    what pace for mile repeats
+    give me my pace zones
+    what pace is steady for me
+    how quick should my tempo runs be
+    what should my long run pace be
+    what is zone 4 for me
+    how fast do i run intervals
+    what lap time on the track for my reps
+    is 6:00 per km too fast for my easy runs
+    is 10 min miles ok for my long run
+    vo2 pace for me
+    what should my easy pace be per km
+    what pace should my warm up be
+    what is my 5k pace
+    what is my 10k pace
+    whats my easy pace
+    what pace should i run easy runs
+    what's my threshold pace
+    what pace are my tempo runs
+    what pace should my intervals be
+    what are my pace zones
+    how fast should i run my long runs
+    what's my long run pace
+    what's my recovery pace
+    what pace should i do 400s at
+    how fast for 1km reps
+    what is my zone 2 pace per mile
+    what paces should i be training at
+    what's my tempo pace in miles
+    how slow should my recovery runs be
+    whats easy pace for me in km
+    what split for 800m repeats
+    list my running zones
+    is 5:45/km too quick for easy
+    how fast is threshold for me
+    how fast should i be going on my easy days
+    what pace should i run on recovery days
+    what's my easy pace in min/km
+    what pace should my threshold runs be
+    how fast should my 1k reps be
+    i never know how fast to do tempo runs, what's my pace
+    what's my interval pace per mile
+    whats my ezy pace
+
+- ask: What are my heart-rate zones?
+  then: paces
+  of: heart rate
+  like: |
+    what heart rate should my easy runs be
+    whats my zone 2 heart rate
+    my hr zones
+    what bpm for tempo
+    what should my heart rate be on long runs
+    what is my threshold heart rate
+    what hr should i stay under on easy rides
+    whats my max hr set to
+    target heart rate for intervals
+    what pulse should i aim for in zone 2
+    what heart rate should i race at
+    what are my heart rate zones
+    what hr is zone 2 for me
+    what should my heart rate be on easy runs
+    what heart rate for threshold
+    what's my hr range for long runs
+    which bpm is easy for me
+
+- ask: What are my power zones?
+  then: paces
+  of: bike
+  like: |
+    what is my ftp
+    whats my current ftp
+    what watts for zone 2
+    what power should my endurance rides be
+    my bike zones
+    how many watts is sweet spot for me
+    what wattage for threshold intervals
+    what ftp do you have for me
+    easy ride power?
+    what is my watts per kilo
+    how hard should i ride on long rides
+    what is my tempo power
+    whats my ftp
+    what are my power zones
+    what watts should i ride easy at
+    what's my zone 2 power
+    what's my sweet spot wattage
+    what power is threshold for me
+    how many watts for endurance rides
+    what's my ftp at the moment
+    remind me of my ftp
+
+- ask: What are my swim paces?
+  then: paces
+  of: swim
+  like: |
+    whats my css
+    what pace should i swim
+    my swim zones
+    how fast should my 100s be in the pool
+    what is my easy swim pace
+    what is my swim threshold pace
+    what pace per 100 for aerobic swims
+    what css do you have for me
+    what is my css
+    what's my swim pace
+    what pace should i hold per 100m
+    what are my swim zones
+    how fast should i swim my easy sets
+    what is my css pace set to

@@ -1,0 +1,127 @@
+- ask: How should I pace the race?
+  then: pacing
+  like: |
+    whats my race strategy
+    what pace should i start at
+    give me my race plan
+    how should i run the marathon
+    pacing plan please
+    how fast should i go out
+    race day tactics
+    how do i pace my triathlon
+    what should the first 5k be
+    how should i approach race day
+    pacing?
+    how hard should i go in the first half of my race
+    talk me through how to race it
+    what pace for the opening miles
+    how should i pace my marathon
+    what's my pacing strategy
+    how fast should i start the race
+    what's the plan for race day
+    how should i pace the 70.3
+    what pace should i go out at
+    how do i pace it on the day
+    should i start slower than goal pace in my race
+
+- ask: What are my splits?
+  then: splits
+  like: |
+    what should my halfway split be
+    give me 5k splits for my goal
+    what time should i be at 30k
+    mile splits for my target
+    splits for 3:45
+    where should i be at 20 miles
+    what time do i go through 10k in
+    can i have a pace chart for the race
+    what should the clock say at half way
+    what are my race splits
+    what should i hit halfway in
+    what split at 10k for my goal
+    give me my km splits
+    what's my half split for 3:50
+    what time should i be at mile 20
+
+- ask: What are my times for each leg?
+  then: legs
+  like: |
+    what bike split should i aim for
+    how long will the swim take me
+    what watts should i hold in the race
+    what run pace off the bike on race day
+    break my goal down into swim bike and run
+    what power for the bike leg
+    what is my predicted run split
+    what would a 2:45 bike need
+    how many watts for a 3 hour bike split
+    what speed do i need on the bike in my race
+    what swim pace on race day
+    what percent of ftp should i race at
+    how hard should i ride in my 70.3
+    what are my leg times
+    how much time have you allowed for transitions
+    can i run 1:55 off the bike
+    what ftp would i need for a 2:40 ride
+    what should my bike split be
+    what's my predicted swim time
+    what power should i ride on race day
+    what pace should i run off the bike in the race
+    what are my splits for swim bike run
+    how long will the bike leg take
+    what watts for the 70.3 bike
+    what would a 2:40 bike split take
+    how fast do i need to ride to go under 3 hours
+    what's my expected run time in the triathlon
+    what splits do i need for 5:45 in the tri
+    what average speed for the bike leg
+    what swim time should i expect
+
+- ask: How should I fuel the race?
+  then: raceFuel
+  like: |
+    how many gels do i need for my marathon
+    whats my race nutrition plan
+    when should i take gels in the race
+    how many carbs per hour on race day
+    what should i eat during the race
+    how much should i drink in the marathon
+    fuelling strategy for my 70.3
+    what do i eat on the bike in the race
+    race day hydration plan
+    how should i fuel
+    how often do i take a gel during the marathon
+    how many gels should i carry
+    nutrition for the run leg
+    how much salt do i need in my race
+    how many gels should i take in the marathon
+    what's my fuelling plan for race day
+    how should i fuel during the race
+    when do i take my gels on race day
+    how much should i eat on the bike in my 70.3
+    how many carbs do i need in the race
+    what should i drink during the marathon
+    what's my nutrition strategy
+    how many gels for a 4 hour marathon
+    how do i fuel a half ironman
+
+- ask: What is the course like?
+  then: course
+  like: |
+    is my course hilly
+    how much climbing does my race have
+    where are the aid stations
+    what time does my race start
+    tell me about the route
+    is the race flat
+    where are the hills on my course
+    whats the elevation of my marathon
+    where do i park on race day
+    is the swim in a lake or the sea at my race
+    what drink do they have on my course
+    what's the course like
+    is my race hilly
+    what's the elevation gain of my race
+    what time is the start
+    how many aid stations are there
+    what do you know about my course

@@ -1,0 +1,189 @@
+- ask: What can you do?
+  say: >-
+    I can tell you about any day or week of your plan, your paces, your progress and your race, and answer common
+    questions on training, racing, fuelling and kit. I can also change the plan: move, swap, shorten, skip, add or log
+    a session, mark days off and travel, and set your hours, habits, races and goal time. Nothing changes until you
+    tap Apply. I am software, and no doctor.
+  then: starters
+  like: |
+    help
+    what can i ask you
+    how does this chat work
+    what are you able to help with
+    who are you
+    are you a real person
+    are you an ai
+    what kind of things can you change
+    how do i use you
+    are you chatgpt
+    what can you help me with
+    what do you do
+    what can i ask
+    how can you help me
+    are you a bot
+    what are your features
+
+- ask: Hello
+  say: Hello. What can I do for you?
+  then: starters
+  like: |
+    hi
+    hey coach
+    good morning
+    hello there
+    yo
+    hiya
+    evening
+    how are you
+    hey, hows it going
+    morning coach
+    hey
+    hi coach
+    hello coach
+    good evening
+    hi there
+    whats up
+    good afternoon
+
+- ask: Thanks
+  then: thanks
+  like: |
+    thank you
+    cheers
+    great thanks
+    ok
+    got it
+    cool
+    perfect
+    good to know
+    that helps
+    bye
+    see you tomorrow
+    makes sense
+    nice one
+    awesome, thanks coach
+    will do
+    sounds good
+    yes
+    goodnight
+    brilliant, appreciate it
+    i cant wait for sunday
+    so excited for the race
+    loving the plan so far
+    thanks coach
+    thanks a lot
+    ok thanks
+    great
+    thank you so much
+    ok cool
+    alright
+    thanks, that's helpful
+    understood
+    love it
+    see you later
+    ok got it thanks
+    sure
+    go on then
+    sweet, use that
+    im game
+    do it
+    yes please
+    ok go for it
+
+- ask: Leave my plan as it is
+  then: keep
+  like: |
+    dont move my long run
+    do not cancel tomorrow
+    no need for a day off tomorrow
+    dont give me friday off, im fine
+    never move my long run to saturday
+    do not mark friday off
+    leave everything as is
+    keep the plan the same
+    dont change anything
+    im busy but ill get it done today
+    no
+    never mind
+    forget it
+    dont shorten it
+    i dont want to skip today
+    no thanks
+    keep sunday as it is
+    ive got thursday off work
+    i have a 2 hour meeting tomorrow
+    have to be home by 10:15 on sunday
+    my sister is away on friday
+    my son is sick
+    i was ill last month
+    before the injury i had my eye on 3:30
+    52:10 today, so close
+    my heart is set on this race
+    the hills left me out of breath
+    lost 2kg this month happy with that
+    i got my flu jab today
+    no chest pain
+    i am off to run now
+    i am in training until march
+    ive done my homework
+    you've twisted my arm
+    im off to run tomorrow morning
+    heading off to the pool now
+    off for my ride
+
+- ask: What about Friday?
+  then: again
+  like: |
+    and tomorrow?
+    what about thursday
+    actually friday
+    sorry i meant saturday
+    and sunday
+    how about wednesday instead
+    no, tuesday
+    and the week after
+    and last week?
+    in miles?
+    and in km
+    what about on the bike
+    and for swimming
+    make that 30
+    what about 10 hours
+    and for a half
+    what about the 10k
+    and if its 30 degrees
+    oops i meant the 14th
+    and the day after
+    what is that per mile
+    what about saturday
+    and friday?
+    and next week
+    how about tomorrow
+    what about in miles
+    and on sunday?
+    no i meant thursday
+    and the bike?
+    what about the swim
+    and for 10k?
+    what about 8 hours
+    and 3:50?
+    and the one after that
+    ok and wednesday
+    per mile?
+    and yesterday
+    make it saturday instead
+    and tempo?
+    what about intervals
+
+- ask: Tell me more
+  say: Which part shall I explain? Name it in a full question, such as “what is a tempo run?”.
+  then: decline
+  like: |
+    why
+    why is that
+    can you explain more
+    what do you mean
+    i dont understand
+    more detail please
+    how come
+    really?

@@ -1,0 +1,126 @@
+import { legSeconds, raceLegs, RUN_METRES, SPORT_LEGS } from '@coach/engine/race'
+import { isTriathlon } from '@coach/engine/records'
+import type { Distance, Leg, Units } from '@coach/engine/records'
+import { parsePace } from '@coach/engine/units'
+import { runsNamedIn } from '../goal/races'
+import { nearest, readAsFinish, secondsOf, unitNamedIn } from '../goal/readings'
+import type { Mention, Message } from '../language'
+import { anywhere, atEnd, atStart } from '../language/pattern'
+import type { Scene } from '../reply'
+import { hintIn } from './sessions'
+
+const OF_SOMETHING_ELSE = atStart(
+  '(?:of )?(?:meeting|drive|flight|shift|sleep|work|ago|late|early|pace|out of|/)',
+)
+const NOT_WANTED = atEnd(
+  'slept(?: for| about| only)*|instead of|rather than|from|not|at|rpe|effort|(?:like|was|felt) an?',
+)
+
+function amountsIn({ mentions }: Message, kind: 'TIME' | 'DISTANCE'): Mention[] {
+  return mentions.filter(
+    ({ quantity, before, after }) =>
+      quantity.kind === kind && !NOT_WANTED.test(before) && !OF_SOMETHING_ELSE.test(after),
+  )
+}
+
+/** The last length of time that is asked for or reported, in whichever reading is nearest to `usualSec`. */
+export function secondsIn(message: Message, usualSec = 3600): number | undefined {
+  const times = amountsIn(message, 'TIME').flatMap(({ quantity }) =>
+    quantity.kind === 'TIME' ? quantity : [],
+  )
+  const time = times.findLast(({ form }) => form !== 'bare') ?? times.at(-1)
+  return time && nearest(secondsOf(time), usualSec)
+}
+
+export function minutesIn(message: Message, usualMin = 60): number | undefined {
+  const sec = secondsIn(message, usualMin * 60)
+  return sec && Math.round(sec / 60)
+}
+
+export function metresIn(message: Message): number | undefined {
+  const quantity = amountsIn(message, 'DISTANCE').at(-1)?.quantity
+  return quantity?.kind === 'DISTANCE' ? quantity.metres : undefined
+}
+
+const LESS = anywhere('shorte[rn]|less|fewer|off|cut|trim|reduce|drop|lower|down|earlier|forward')
+
+/** An amount is either the new value, or a step from the present one: "40 minutes", "10 minutes shorter". */
+export function changedBy(present: number, amount: number, text: string): number {
+  const isStep =
+    /\b(?:by|add|extra|another) \d|\d \w+ (?:a week )?(?:shorter|longer|off|less|more|extra|fewer)\b/.test(
+      text,
+    )
+  return isStep ? present + (LESS.test(text) ? -amount : amount) : amount
+}
+
+export const unitsIn = ({ text, state }: Scene): Units =>
+  unitNamedIn(
+    /\b(?:in|per|\/|minutes|into|to) (?:km|miles)\b(?!.* (?:in|into|to|per) (?:km|miles))/.exec(text)?.[0] ??
+      '',
+  ) ?? state.profile.units
+
+const TRIATHLONS: [Distance, RegExp][] = [
+  ['half_ironman', /\bhalf (?:iron|distance)|\b70\.3/],
+  ['full_ironman', /(?<!half )\biron(?:man)?\b|\bfull distance|\b140\.6/],
+  ['olympic', /\bolympic/],
+  ['sprint', /\bsprint/],
+]
+
+export const runsIn = (message: Message): number[] =>
+  message.clauses.flatMap((clause) => runsNamedIn(clause, message).map(({ metres }) => metres))
+
+/** The race distances that a message names: triathlons first, then runs in their order. */
+export function racesIn(message: Message): Distance[] {
+  const standard = Object.entries(RUN_METRES) as [Distance, number][]
+  return [
+    ...TRIATHLONS.flatMap(([distance, name]) => (name.test(message.text) ? distance : [])),
+    ...runsIn(message).flatMap(
+      (metres) => standard.find(([, own]) => Math.abs(own / metres - 1) < 0.02)?.[0] ?? [],
+    ),
+  ]
+}
+
+export function hoursIn({ text, state }: Scene): number | undefined {
+  const asked = [
+    ...text.matchAll(
+      /\b([\d.]+) hours\b(?! (?:marathon|any))|\b(?:to|,) (\d+)\b(?![:.]| (?:km|miles|days))/g,
+    ),
+  ]
+  const [, hours, bare] =
+    asked.findLast(({ index }) => !/(?:sub|under|break|from) $/.test(text.slice(0, index))) ?? []
+  return (hours ?? bare)
+    ? Math.round(changedBy(state.profile.weeklyHours, Number(hours ?? bare), text))
+    : undefined
+}
+
+/** The finish time of the goal race that a question supposes, if it names one. */
+export function finishIn({ message, situation }: Scene): number | undefined {
+  const times = message.mentions.filter(
+    ({ quantity, after }) => quantity.kind === 'TIME' && !/^(?:a week|per week|weekly|degrees)/.test(after),
+  )
+  return times
+    .map((mention) => readAsFinish(mention, situation))
+    .findLast((reading) => reading.kind === 'time')?.sec
+}
+
+/** The pace that a message names, in seconds a kilometre. */
+export function paceIn({ message, state, text }: Scene): number | undefined {
+  const [pace] = message.mentions.flatMap(({ quantity, after }) => {
+    if (quantity.kind === 'SPEED') return 3_600_000 / quantity.metresPerHour
+    const isPace =
+      quantity.kind === 'PACE' ||
+      (quantity.kind === 'TIME' && /^pace/.test(after) && !/^what pace/.test(text))
+    const parsed =
+      isPace && parsePace(quantity.text, (quantity.kind === 'PACE' && quantity.per) || state.profile.units)
+    return parsed && parsed.ok ? parsed.value : []
+  })
+  return pace
+}
+
+/** A triathlon's leg, with the time that a message names for it. */
+export function legIn({ state, text, message }: Scene): { leg: Leg; sec: number; plannedSec: number } | null {
+  const leg = isTriathlon(state.goal.distance) && SPORT_LEGS.find((each) => each === hintIn(text).sport)
+  const plannedSec = leg ? legSeconds(raceLegs(state).legs, leg) : 0
+  const sec = secondsIn(message, plannedSec) ?? 0
+  return leg && Math.abs(sec / plannedSec - 1) < 0.4 ? { leg, sec, plannedSec } : null
+}

@@ -1,0 +1,133 @@
+import { addDays } from '@coach/engine/calendar'
+import { templateOf } from '@coach/engine/library'
+import type { Day, PlannedSession, Sport } from '@coach/engine/records'
+import { daysNamedIn } from '../language/dates'
+import { anywhere } from '../language/pattern'
+import { dayName } from '../reply'
+import type { Reply, Scene } from '../reply'
+import { isAboutPlan } from '../situation'
+import { libraryItemIn } from '../topics/library'
+
+/** How the athlete pointed at a session: "Sunday's long run", "the intervals", "it". */
+export interface Hint {
+  days: Day[]
+  sport?: Sport
+  /** A word of its name or kind. */
+  kind?: string
+}
+
+const SPORT_WORDS: [Sport, RegExp][] = [
+  ['swim', anywhere('swims?|swam|swum|swimming|pool|masters|css')],
+  [
+    'bike',
+    anywhere(
+      'bike|rides?|rode|ridden|riding|biking|cycl\\w+|turbo|trainer|spin|zwift|watts|wattage|power|ftp',
+    ),
+  ],
+  ['strength', anywhere('strength|gym|weights|core|lifting')],
+  ['mobility', anywhere('mobility|yoga|pilates|stretch\\w*')],
+  ['run', anywhere('runs?|ran|jog\\w*|running|parkrun|treadmill|track')],
+]
+const KINDS: [string, RegExp][] = [
+  ['long', /\blong (?:run|ride|bike|swim|session|thing|day)|\b(?:go|run|ride) long\b/],
+  ['goalPace', anywhere('(?:race|goal|marathon) pace')],
+  [
+    'interval',
+    anywhere(
+      'intervals?|reps|repeats|track|speed ?work|speed session|hard(?= (?:run|ride|session|workout|day))|vomax',
+    ),
+  ],
+  ['easy', anywhere('easy(?! week)|endurance|aerobic')],
+  [
+    '',
+    /\b(tempo|threshold|hill|climb|fartlek|stride|drill|test|brick|recovery|steady|sweet spot|open water|club)s?\b/,
+  ],
+]
+
+/** Of several, the one that comes first in the text. */
+function firstOf<Name extends string>(table: [Name, RegExp][], text: string): Name | undefined {
+  const found = table.flatMap(([name, words]) => {
+    const match = words.exec(text)
+    return match ? { name: name || (match[1] as Name), index: match.index } : []
+  })
+  return found.sort((a, b) => a.index - b.index)[0]?.name
+}
+
+export function hintIn(text: string, days: Day[] = []): Hint {
+  const family = libraryItemIn(text)?.levels?.[0]
+  return {
+    days,
+    sport: firstOf(SPORT_WORDS, text),
+    kind: firstOf(KINDS, text) ?? family?.familyName.toLowerCase(),
+  }
+}
+
+export const isBlank = ({ days, sport, kind }: Hint): boolean => days.length === 0 && !sport && !kind
+
+/** What a session is to become, and what was done before, are not the session that is meant. */
+const NOT_THE_SESSION =
+  /\b(?:(?:to|for|be|with|do|into|it|today|tomorrow|day) an?|something) \w+(?: (?:run|ride|swim|jog|spin))?|\b(?:ran|did|rode|swam)\b[^,.]*|(?<=run|ride|session|day|tomorrow|it|go|be|to) easy\b(?! run| ride)/g
+
+/** The session that these words point at. "Make it shorter" means the one of the message before. */
+export function hintFor({ situation, today }: Scene, words: string): Hint {
+  const read = (text: string): Hint => {
+    const named = daysNamedIn(text, today).filter(({ days }) => days.some((day) => day >= today))
+    const isAside = ({ trail }: { trail: string }): boolean => /^ (?:so|but|because)\b/.test(trail)
+    return hintIn(text.replace(NOT_THE_SESSION, ''), (named.find((each) => !isAside(each)) ?? named[0])?.days)
+  }
+  const own = read(words)
+  return isBlank(own) && isAboutPlan(situation) ? read(situation.previous().text) : own
+}
+
+const HARD_KINDS = ['interval', 'tempo', 'threshold']
+
+function isOfKind(session: PlannedSession, kind: string): boolean {
+  const template = templateOf(session)
+  if (kind === 'brick') return session.brickId !== null
+  if (template?.role === kind || kind === 'long') return template?.role === kind || template?.role === 'brick'
+  const name = `${session.name} ${template?.familyName}`.toLowerCase()
+  return kind === 'interval'
+    ? /\d ?[×x]|\d00s|repeat|interval/.test(name) && session.zone > 3
+    : name.replace('climb', 'climb hill').includes(kind)
+}
+
+/** Athletes call any hard session "the intervals", and any gentle one "the recovery run". */
+function passesFor({ zone, sport }: PlannedSession, kind: string): boolean {
+  if (sport === 'strength' || sport === 'mobility') return false
+  return HARD_KINDS.includes(kind) ? zone >= 3 : ['easy', 'recovery'].includes(kind) && zone <= 2
+}
+
+/** The sessions that a hint fits, in their order. One of the very kind wins, unless it is over a week further off. */
+export function fitting(sessions: PlannedSession[], { days, sport, kind }: Hint): PlannedSession[] {
+  const some = sessions.filter(
+    (each) => (days.length === 0 || days.includes(each.date)) && each.sport === (sport ?? each.sport),
+  )
+  if (!kind) return some
+  const exact = some.filter((each) => isOfKind(each, kind))
+  const like = some.filter((each) => exact.includes(each) || passesFor(each, kind))
+  return exact[0] && like[0] && exact[0].date < addDays(like[0].date, 4) ? exact : like
+}
+
+/** Of the first day that has any, the longest first. */
+export function onFirstDay(sessions: PlannedSession[]): PlannedSession[] {
+  return sessions
+    .filter(({ date }) => date === sessions[0]?.date)
+    .sort((a, b) => b.durationMin - a.durationMin)
+}
+
+export const openSessions = ({ state, today }: Scene): PlannedSession[] =>
+  state.sessions.filter(({ status, date }) => status === 'planned' && date >= today)
+
+/** The open sessions that a hint means, which are today's where it says nothing. */
+export const sessionsMeant = (scene: Scene, hint: Hint): PlannedSession[] =>
+  onFirstDay(fitting(openSessions(scene), isBlank(hint) ? { days: [scene.today] } : hint))
+
+export function noSuchSession({ days, sport, kind }: Hint, today: Day, horizon = 'this week or next'): Reply {
+  const what = [kind?.replace('goalPace', 'race-pace'), sport === 'bike' ? 'ride' : sport]
+    .filter(Boolean)
+    .join(' ')
+  const [day = what ? null : today] = days
+  const when = days.length > 1 ? 'on those days' : day ? dayName(day, today) : horizon
+  const noun = /(?:run|ride|swim|test|brick)$/.test(what) ? what : `${what} session`.trim()
+  return { text: `You have no open ${noun} ${when}.`, chips: ['How does my week look?'], topic: 'plan' }
+}

@@ -1,0 +1,99 @@
+import { fingerprint } from '@coach/engine/records'
+import { normalise } from '../language/normalise'
+import { chancesFrom, labelsOf, unitVector } from '../topics/likeness'
+import type { Model } from '../topics/likeness'
+import type { Topic } from '../topics/table'
+import { featuresOf } from '../topics/terms'
+import { PHRASES } from './phrases'
+import { seeded } from './train'
+
+const SETTINGS = {
+  rounds: 20,
+  step: 3.5,
+  areaShare: 0.5,
+  dropout: 0.2,
+  margin: 2,
+  evenShare: 0.6,
+  leastWeight: 0.15,
+}
+
+/** The goal-time reader's own wordings are examples of its topic too. */
+const GOAL_WORDINGS = PHRASES.flatMap(({ say, expectSec }) =>
+  say.length === 1 && expectSec !== null ? say : [],
+)
+
+const examplesOf = (topics: Topic[]) =>
+  topics.map(({ ask, like, then }) =>
+    [ask, ...like, ...(then === 'target' ? GOAL_WORDINGS : [])].map((text) =>
+      featuresOf(normalise(text).trim()),
+    ),
+  )
+
+/** It changes with any example, and with how the examples are read. */
+export const fingerprintOf = (topics: Topic[]): string =>
+  fingerprint([
+    topics.map(({ areas }) => areas),
+    examplesOf(topics).map((all) => all.map((each) => [...each])),
+  ])
+
+/**
+ * Softmax regression by stochastic descent, with features dropped at random. A feature has a weight only for the
+ * topics and areas whose examples have it, which keeps the model small.
+ */
+export function trainTopics(topics: Topic[], settings = SETTINGS): Model {
+  const { rounds, step, areaShare, dropout, margin, evenShare, leastWeight } = settings
+  const labels = [...topics.map(({ ask }) => ask), ...new Set(topics.flatMap(({ areas }) => areas))]
+  const byTopic = labelsOf(topics, labels)
+  const read = examplesOf(topics)
+  const seenWith = new Map<string, Set<number>>()
+  for (const [place, examples] of read.entries())
+    for (const name of examples.flatMap((features) => [...features.keys()]))
+      seenWith.set(name, new Set([...(seenWith.get(name) ?? []), ...byTopic[place]!]))
+  const rows = new Map(
+    [...seenWith].map(([name, seen]) => {
+      const rarity = Math.sqrt(
+        Math.log(1 + topics.length / [...seen].filter((at) => at < topics.length).length),
+      )
+      return [name, { rarity, labels: [...seen], weights: new Float64Array(seen.size) }]
+    }),
+  )
+  const vectors = read.map((examples, place) =>
+    examples.map((features) => ({
+      place,
+      parts: unitVector(features, (name) => rows.get(name)!.rarity).map(([name, size]) => ({
+        ...rows.get(name)!,
+        size,
+      })),
+    })),
+  )
+  const all = vectors.flat()
+  const random = seeded()
+  const pick = <Item>(items: Item[]): Item => items[Math.floor(random() * items.length)]!
+  const turns = rounds * all.length
+  for (let turn = 0; turn < turns; turn++) {
+    // Drawing by topic keeps one with few examples from being outvoted.
+    const { place, parts } = pick(random() < evenShare ? pick(vectors) : all)
+    const shown = parts.filter(() => random() >= dropout)
+    const scores = new Float64Array(labels.length)
+    for (const row of shown)
+      row.labels.forEach((label, at) => (scores[label]! += row.size * row.weights[at]!))
+    scores[place]! -= margin
+    const errors = new Float64Array(labels.length)
+    chancesFrom(scores, byTopic).forEach((chance, topic) => {
+      const error = chance - (topic === place ? 1 : 0)
+      for (const label of byTopic[topic]!) errors[label]! += label === topic ? error : error * areaShare
+    })
+    const rate = step * (1 - turn / turns)
+    for (const row of shown)
+      row.labels.forEach((label, at) => (row.weights[at]! -= rate * row.size * errors[label]!))
+  }
+  // Dropped features are back when a message is read, and the weights shrink to match.
+  const hundredths = (weight: number): number => Math.round(100 * weight * (1 - dropout))
+  const features = [...rows].map(([name, row]) => {
+    const kept = row.labels.flatMap((label, at) =>
+      Math.abs(row.weights[at]!) >= leastWeight ? [label, hundredths(row.weights[at]!)] : [],
+    )
+    return [name, [Math.round(100 * row.rarity), ...kept]] as const
+  })
+  return { learnedFrom: fingerprintOf(topics), labels, features: Object.fromEntries(features.sort()) }
+}
