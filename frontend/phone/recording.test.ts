@@ -58,3 +58,14 @@ test('a double tap on Skip is one action', async () => {
   await phone.synced()
   expect((await athlete.ok('GET', `/sessions/${id}`)).status).toBe('skipped')
 })
+
+test('a check-in keeps the figures on record, and removes one that is emptied', async () => {
+  const athlete = await server.onboard()
+  await athlete.ok('PUT', '/checkins/2027-01-04', { feeling: 'ok', hrvMs: 60, sleepMin: 420 })
+  await openApp(athlete)
+  await phone.tap('HRV and sleep')
+  await phone.type('HRV', '')
+  await phone.tap('Tired')
+  await phone.synced()
+  expect((await athlete.state()).checkins).toMatchObject([{ hrvMs: null, sleepMin: 420, readiness: 65 }])
+})
