@@ -3,6 +3,7 @@ import { hasBody, hasUse, isCounted } from './clauses'
 import type { Clause } from './clauses'
 import type { Context } from './context'
 import type { Term } from './grammar'
+import { EXACTNESS } from './intensities'
 
 /** A place in the terms. */
 export interface Cursor {
@@ -33,12 +34,16 @@ function wordsLeadAnother(clause: Clause, cursor: Cursor): boolean {
   const end = skipping(cursor, at, 'intensity')
   const words = terms.slice(at, end).flatMap((term) => (term.type === 'intensity' ? term.intensity : []))
   if (words[0]!.share !== undefined) return true
+  // In "200 jog @ 10k pace" the pace is the efforts'.
+  const isHardPace = words[0]!.exactness >= EXACTNESS.name && (words[0]!.zone ?? 3) > 2 && !words[0]!.target
+  if (isHardPace && !isCounted(clause) && hasUse(clause, 'break', 'gentle', 'walk')) return true
   const isEffort =
     isCounted(clause) || clause.words.some(({ intensity }) => !intensity?.use && (intensity?.zone ?? 0) > 2)
   const endsEffort = isEffort && words.every(({ use }) => use !== undefined && use !== 'preparation')
   const next = terms[end]
   const afterNext = terms[end + 1]
-  if (endsEffort && words.some(({ use }) => use === 'break') && !hasUse(clause, 'break'))
+  const isOwnBreak = isCounted(clause) || next?.type === 'amount'
+  if (endsEffort && isOwnBreak && words.some(({ use }) => use === 'break') && !hasUse(clause, 'break'))
     return words[0]!.use === 'break' || next?.type !== 'amount' || afterNext?.type !== 'intensity'
   if (next?.type !== 'amount' || !isEndurance(cursor.context.sport)) return false
   const isNextBare = !afterNext || !['intensity', 'section', 'lead'].includes(afterNext.type)

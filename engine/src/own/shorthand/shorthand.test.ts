@@ -113,7 +113,7 @@ describe('what can’t be read', () => {
     ['run', '6 x 800, 400', '6 x 800, 400', 'an effort or a recovery'],
     ['run', '3 x 800, 400, 200', '3 x 800, 400, 200', 'Put brackets'],
     ['run', '3 x (4 x 400, 60s rest', '(', 'never closed'],
-    ['run', '6 x 800, and meet us 10 minutes early', 'meet us 10 minutes early', 'could be an effort'],
+    ['run', '6 x 800, and meet us 10 minutes early', 'meet us 10 minutes early', 'doesn’t read as a step'],
     ['bike', '3 x 10 min as 2 min hard, 1 min steady', '3 x 10 min as 2 min hard, 1 min steady', 'add up'],
     ['bike', '90 min Z2, then 15 min run', 'run', 'another sport'],
     ['swim', '10 x 2 laps', '10 x 2 laps', 'needs a unit'],

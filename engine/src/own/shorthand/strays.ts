@@ -1,16 +1,15 @@
 import { Unread } from './context'
-import { intensityOf, isBlock, leavesOf } from './sets/items'
+import { intensityOf, isBlock } from './sets/items'
 import type { Item, Leaf } from './sets/items'
 
 const isLoneStep = (item: Item): item is Leaf =>
   !isBlock(item) && !item.isBreak && item.stage !== 'warmup' && item.stage !== 'cooldown'
 
-/** A bare length that trails a set on its line, as the last of "8 x 100 on 1:45 1:30". */
-function trailsSet({ clause, size }: Leaf, before: Item[]): boolean {
-  const effort = leavesOf(before).findLast((leaf) => !leaf.isBreak)
-  if (!effort?.leadsSet || clause.lines > 0 || clause.words.some((word) => word.intensity)) return false
-  const isOtherMeasure = clause.link === 'comma' && effort.size.measure !== size.measure
-  return clause.link === 'none' || isOtherMeasure || clause.words.some((word) => word.isUnknown)
+/** After a set, a length that nothing describes is a step only as a distance that plainly stands on its own. */
+function trailsSet({ clause, size, words }: Leaf, before: Item[]): boolean {
+  if (!before.some(isBlock) || words.some((word) => word.intensity)) return false
+  if (clause.link === 'then' || clause.link === 'plus') return false
+  return size.measure !== 'm' || clause.link === 'none' || clause.words.length > 0
 }
 
 /** A length in a sentence about something else, as in "meet 10 minutes early". */

@@ -97,7 +97,7 @@ const WORDS: Record<string, string> = {
   part: 'last|first|final|middle|odds|evens|odd|even',
   all: 'all|all of them|all reps',
   scenery:
-    'each side|each leg|each arm|per side|per leg|e / s|open water|track|road|roads|trail|trails|grass|flat|park|treadmill|turbo|trainer|rollers|zwift|indoor|indoors|outdoor|outside|lake|sea|wetsuit|rolling|hilly|off road|group|club|social|commute|loop|up|down|upper|lower|high|low|mid|nonstop|non stop|unbroken|continuous|consistent|sustained|cafe|coffee|feel|by feel|form|good form|mixed|mix|easy gear',
+    'for time|each side|each leg|each arm|per side|per leg|e / s|open water|track|road|roads|trail|trails|grass|flat|park|treadmill|turbo|trainer|rollers|zwift|indoor|indoors|outdoor|outside|lake|sea|wetsuit|rolling|hilly|off road|group|club|social|commute|loop|up|down|upper|lower|high|low|mid|nonstop|non stop|unbroken|continuous|consistent|sustained|cafe|coffee|feel|by feel|form|good form|mixed|mix|easy gear',
   or: 'or|to|up to|down to|either',
   openEnded:
     'until|till|as many|amrap|again|back up|and back|and back down|reverse|in reverse|group a|group b|group 1|group 2|option',

@@ -85,6 +85,8 @@ const STRUCTURE_RULES: Rule[] = [
         ? { type: 'lead', lead: 'at' }
         : null,
   ],
+  // "40s rest, 3 min sets"
+  ["'sets'", (_, { before }) => (before?.type === 'amount' ? { type: 'between', between: 'sets' } : null)],
   ['filler|sets|reps', () => []],
 ]
 

@@ -113,7 +113,7 @@ export const PACE_RULES = rules([
   ["'+'|dash num 's'|'sec'|'secs'? slash|per num|unit unit?", offset],
   ["'+'|dash num 's'|'sec'|'secs'|'seconds'?", offset],
   [
-    `num unit? dash|slash|'to' num unit ${PACE}?`,
+    `num unit? dash|slash|'to'|'and'|'or' num unit ${PACE}?`,
     ([low, lowUnit, , count, unit, word], scan) =>
       (word || isLead(scan.before, 'at')) &&
       low!.value! < 50 &&

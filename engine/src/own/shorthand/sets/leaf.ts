@@ -52,6 +52,12 @@ function isBareBreak(level: Level, { sport }: Context): boolean {
   const last = level.items.at(-1)
   if (!last || !isEndurance(sport) || clause.lines > 0) return false
   const effort = leavesOf([last]).at(-1)!
+  const partsSets =
+    isBlock(last) &&
+    isPlain(clause) &&
+    isTime(clause) &&
+    (level.clauses[level.at + 1]?.counts.length ?? 0) > 0
+  if (partsSets && clause.link === 'comma') return true
   if (effort.isBreak || effort.stage === 'warmup') return false
   if (!isBlock(last) && closesOnOff(level, effort)) return true
   if (!isPlain(clause) || clause.countsAfter.length > 0) return false

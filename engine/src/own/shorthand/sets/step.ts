@@ -22,7 +22,7 @@ function isTiming(clause: Clause): boolean {
 
 /** Of two breaks in a row after nested repeats, the first is between repetitions and the second between sets. */
 function markBreakPair(clause: Clause, next: Clause | undefined, last: Item | undefined): void {
-  if (!next?.amount || !isBreak(next)) return
+  if (!next?.amount || !(isBreak(next) || (next.link === 'slash' && isPlain(next) && isTime(next)))) return
   const hasRounds = last && isBlock(last) && (last.items.length > 1 || last.items.some(isBlock))
   if (hasRounds && next.lines === 0 && !leavesOf([last]).some((leaf) => leaf.isBreak)) next.between ??= 'sets'
   if (next.between === 'sets') clause.between ??= 'reps'
