@@ -28,6 +28,8 @@ interface Match extends Stretch {
 
 /** What leaving an effort unmatched costs. A match at the edge of its leeway costs 1. */
 const MISS_COST = 2.5
+/** The mean cost of a match, above which the laps are another session's. */
+const WORST_MISFIT = 1.5
 const MOST_MISSED_IN_A_ROW = 2
 /** People stop the watch for a rest, so a break without a lap is common. */
 const NO_LAP_COST = 0.8
@@ -119,6 +121,9 @@ export function alignLaps(efforts: Sought[], laps: Lap[], byPower: boolean): (St
   let match = matches
     .flat()
     .reduce<Match | undefined>((best, each) => (!best || total(each) < total(best) ? each : best), undefined)
+  const cost = match ? total(match) : 0
   for (; match; match = match.before) aligned[match.effort] = match
-  return aligned
+  const matched = aligned.filter(Boolean).length
+  const misfit = (cost - (efforts.length - matched) * MISS_COST) / matched
+  return misfit <= WORST_MISFIT ? aligned : efforts.map(() => undefined)
 }

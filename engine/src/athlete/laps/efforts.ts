@@ -23,7 +23,9 @@ export interface DoneEffort {
 /** GPS and power meters say little about anything shorter. */
 const SHORTEST_EFFORT_SEC = 25
 const LEAST_MATCHED_SHARE = 0.6
-const AUTO_LAP_METRES = [1000, METRES_PER_MILE, 5000, 5 * METRES_PER_MILE]
+const AUTO_LAP_METRES = [1000, METRES_PER_MILE, 5000, 5 * METRES_PER_MILE, 10_000]
+/** A watch cuts a lap at the next GPS fix. */
+const AUTO_LAP_LEEWAY = 0.015
 const LEEWAY = { pool: 0.02, gps: 0.07, share: 0.03, sec: 5 }
 /** How far outside its range a figure still counts as in it. */
 const SLACK = { pace: 0.01, power: 0.02 }
@@ -33,7 +35,9 @@ function isAutomatic(laps: Lap[]): boolean {
   const whole = laps.slice(0, -1)
   return (
     whole.length > 1 &&
-    AUTO_LAP_METRES.some((each) => whole.every(({ metres = 0 }) => Math.abs(metres / each - 1) < 0.005))
+    AUTO_LAP_METRES.some((each) =>
+      whole.every(({ metres = 0 }) => Math.abs(metres / each - 1) < AUTO_LAP_LEEWAY),
+    )
   )
 }
 

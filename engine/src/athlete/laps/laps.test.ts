@@ -1,15 +1,14 @@
 import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
+import { addDays } from '../../calendar'
+import { flattenSteps } from '../../library'
 import { ownTemplateId } from '../../own'
+import { suitedTemplates } from '../../planning'
 import { MONDAY, onboardedAthlete } from '../../testing'
+import { sessionSteps } from '../../workout'
 import { effortsDone, heldEfforts } from '.'
 
-/** A 25:00 5K runner, whose 5K pace is about 4:54 to 5:03 a kilometre. */
-function imported(text, laps, sport = 'run') {
-  const athlete = onboardedAthlete({ profile: { ftpW: 200, cssSecPer100m: 110 } })
-  for (const { id } of athlete.sessionsOn(MONDAY)) athlete.write('sessionSkipped', { sessionId: id })
-  const templateId = ownTemplateId(athlete.write('templateAdded', { sport, text }))
-  const id = athlete.write('sessionAdded', { templateId, date: MONDAY })
+function importLaps(athlete, sport, laps) {
   const sum = (field) => laps.reduce((total, lap) => total + (lap[field] ?? 0), 0)
   const activity = {
     externalId: 'file',
@@ -22,6 +21,15 @@ function imported(text, laps, sport = 'run') {
     detail: { laps },
   }
   athlete.write('activitiesImported', { activities: [activity] })
+}
+
+/** A 25:00 5K runner, whose 5K pace is about 4:54 to 5:03 a kilometre. */
+function imported(text, laps, sport = 'run') {
+  const athlete = onboardedAthlete({ profile: { ftpW: 200, cssSecPer100m: 110 } })
+  for (const { id } of athlete.sessionsOn(MONDAY)) athlete.write('sessionSkipped', { sessionId: id })
+  const templateId = ownTemplateId(athlete.write('templateAdded', { sport, text }))
+  const id = athlete.write('sessionAdded', { templateId, date: MONDAY })
+  importLaps(athlete, sport, laps)
   const session = athlete.state.sessions.find((each) => each.id === id)
   expect(session.status).toBe('done')
   const efforts = effortsDone(athlete.state, session)
@@ -119,7 +127,7 @@ describe('planned against done', () => {
     [
       'automatic kilometres',
       '2k wu, 5 x 1k @ 10k pace, 2 min jog, 1k cd',
-      [390, 385, 310, 340, 335, 345, 338, 370, 400].map((sec) => lap(sec, 1000)),
+      [390, 385, 310, 340, 335, 345, 338, 370, 400].map((sec, at) => lap(sec, at % 2 ? 994 : 1007)),
     ],
     [
       'another session',
@@ -163,6 +171,30 @@ describe('planned against done', () => {
     expect(imported('400 wu, 8 x 100 @ CSS, 15s rest, 200 cd', swim, 'swim').analysis.text).toContain(
       'All eight efforts were in range.',
     )
+  })
+
+  it.each([
+    ['up after efforts in range', 1, 1],
+    ['nowhere after efforts that were all too slow', 1.08, 0],
+  ])('moves the level %s', (_, slowness, rise) => {
+    const athlete = onboardedAthlete()
+    const suited = () =>
+      suitedTemplates(athlete.state, athlete.today).find(({ family }) => family === 'run-tempo')
+    for (const { id } of athlete.state.sessions) athlete.write('sessionSkipped', { sessionId: id })
+    const before = suited()
+    const id = athlete.write('sessionAdded', { templateId: before.id, date: MONDAY })
+    const steps = flattenSteps(
+      sessionSteps(
+        athlete.state,
+        athlete.state.sessions.find((each) => each.id === id),
+      ),
+    )
+    const laps = steps.map(({ kind, sec, target }) =>
+      lap(sec, Math.round((1000 * sec) / (kind === 'work' ? target.high * slowness : 420))),
+    )
+    importLaps(athlete, 'run', laps)
+    athlete.goTo(addDays(MONDAY, 7))
+    expect(suited().level - before.level).toBe(rise)
   })
 
   it('rewords a fade in the athlete’s new units', () => {
