@@ -17,6 +17,7 @@ module.exports = {
     package: APP_ID,
     // The cache holds health data, and the server has it all.
     allowBackup: false,
+    permissions: ['android.permission.VIBRATE'],
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: GREEN },
     googleServicesFile: firebase.android,
   },

@@ -18,6 +18,8 @@ async function withPlanned(sport: string, text: string) {
 test('the player speaks and vibrates at each change, is right after a restart, and ends in Mark done', async () => {
   const { athlete, id } = await withPlanned('run', '10 min wu, 2 x 3 min @ threshold, 200 jog')
   await openApp(athlete, `/session/${id}`)
+  await phone.control('Start')
+  await setClock('2027-01-04T08:00:00Z')
   await phone.tap('Start')
   await says('Warm up. 10 minutes.')
   expect(activateKeepAwakeAsync).toHaveBeenCalled()

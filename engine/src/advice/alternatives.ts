@@ -5,7 +5,7 @@ import { equipmentOf } from '../records'
 import type { Equipment, OnboardedState, PlannedSession, Role, SessionTemplate } from '../records'
 import { isContinuous, isEndurance, minutesRange } from '../workout'
 
-export const SWAP_WISHES = ['closest', 'shorter', 'indoors', 'noEquipment', 'otherSport'] as const
+export const SWAP_WISHES = ['closest', 'shorter', 'indoors', 'noEquipment', 'otherSport', 'own'] as const
 export type SwapWish = (typeof SWAP_WISHES)[number]
 
 export interface Alternative {
@@ -143,7 +143,19 @@ export function similarSessions(
   return best.slice(0, count).map(({ alternative }) => alternative)
 }
 
-/** What a planned session can be swapped for, closest first. None takes longer than the session does. */
+/** The athlete's own sessions as they wrote them, whatever their length: the same sport first, and the newest first. */
+function ownAlternatives(
+  { templates, profile }: OnboardedState,
+  { sport, prescribed }: PlannedSession,
+): Alternative[] {
+  return templates
+    .filter(({ id }) => id !== prescribed.templateId)
+    .reverse()
+    .sort((a, b) => Number(b.sport === sport) - Number(a.sport === sport))
+    .map((template) => ({ template, minutes: minutesRange(template, profile).natural, missing: [] }))
+}
+
+/** What a planned session can be swapped for, closest first. None from the library takes longer than the session does. */
 export function alternativesFor(
   state: OnboardedState,
   session: PlannedSession,
@@ -152,7 +164,8 @@ export function alternativesFor(
   const { templateId, durationMin } = session.prescribed
   const original = templateOf(session.prescribed)
   if (!original) return []
-  const wanted: Record<SwapWish, (template: SessionTemplate) => boolean> = {
+  if (wish === 'own') return ownAlternatives(state, session)
+  const wanted: Record<typeof wish, (template: SessionTemplate) => boolean> = {
     closest: () => true,
     shorter: () => true,
     indoors: (template) => template.indoors,

@@ -18,6 +18,9 @@ const SHORTEST_WARNED_SEC = 30
 /** A step that has run this long when it is announced was joined late, as after a locked screen. */
 const LATE_MS = 3000
 
+/** A player that has waited this long, at its end or for a tap, says nothing more when the app opens. */
+const FORGOTTEN_MS = 3_600_000
+
 const UNIT_WORDS: Record<string, string> = {
   h: 'hour',
   min: 'minute',
@@ -67,8 +70,9 @@ export function cueAt(
   { at, stepMs }: Position,
   sport: Sport,
   display: Display,
-): Cue {
+): Cue | null {
   const [station, next] = [stations[at], stations[at + 1]]
+  if (station?.sec === undefined && stepMs > FORGOTTEN_MS) return null
   if (!station) return { key: 'finish', words: 'Session complete. Well done.', buzz: 'finish' }
   const { sec = 0 } = station
   const left = secondsLeft(sec, stepMs)

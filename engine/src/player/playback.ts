@@ -13,6 +13,7 @@ export interface Playback {
   since: number | null
 }
 
+/** Once it is over, `stepMs` is the time since the end. */
 export type Position = Omit<Playback, 'since'> & { isOver: boolean }
 export type Command = 'pause' | 'resume' | 'next' | 'back'
 
@@ -31,9 +32,8 @@ export function positionAt(steps: readonly Timed[], playback: Playback, nowMs: n
   for (let sec = steps[at]?.sec; sec !== undefined && stepMs >= sec * 1000; sec = steps[++at]?.sec)
     stepMs -= sec * 1000
   const totalMs = playback.totalMs + passed
-  return at < steps.length
-    ? { at, stepMs, totalMs, isOver: false }
-    : { at, stepMs: 0, totalMs: totalMs - stepMs, isOver: true }
+  const isOver = at >= steps.length
+  return { at, stepMs, totalMs: isOver ? totalMs - stepMs : totalMs, isOver }
 }
 
 export function commanded(
@@ -42,7 +42,8 @@ export function commanded(
   command: Command,
   nowMs: number,
 ): Playback {
-  const { at, stepMs, totalMs, isOver } = positionAt(steps, playback, nowMs)
+  const { at, totalMs, isOver, ...position } = positionAt(steps, playback, nowMs)
+  const stepMs = isOver ? 0 : position.stepMs
   const since = playback.since === null ? null : nowMs
   switch (command) {
     case 'pause':

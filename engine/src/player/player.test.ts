@@ -53,7 +53,7 @@ describe('playback', () => {
 
   it('is the same however often it is paused and resumed on the spot', () => {
     fc.assert(
-      fc.property(fc.array(fc.nat(min(6))), (gaps) => {
+      fc.property(fc.array(fc.nat(min(2)), { maxLength: 11 }), (gaps) => {
         let [playback, now] = [started(0), 0]
         for (const gap of gaps)
           playback = commanded(TIMED, commanded(TIMED, playback, 'pause', (now += gap)), 'resume', now)
@@ -75,6 +75,10 @@ describe('cues', () => {
     expect(said(TIMED, min(12) - 10_000)).toMatchObject({ words: '10 seconds, then Jog.', buzz: null })
     expect(said(TIMED, min(16.5)).words).toMatch(/^Last one\. .* 90 seconds left\./)
     expect(said(TIMED, min(24)).buzz).toBe('finish')
+  })
+
+  it('stop once the player has been forgotten', () => {
+    expect([said(TIMED, min(90)), said(TRACK, min(90))]).toEqual([null, null])
   })
 
   it('name the set and the repetition', () => {

@@ -74,6 +74,20 @@ describe('an own session', () => {
     expect(session(easy.id)).toEqual(easy)
   })
 
+  it('can be swapped in for a shorter session too', () => {
+    const { athlete, templateId } = withOwn('3 hours easy')
+    expect(alternativesFor(athlete.state, athlete.state.sessions[0], 'own')).toMatchObject([
+      { template: { id: templateId }, minutes: 180 },
+    ])
+  })
+
+  it('keeps typed watts and paces, whatever the thresholds', () => {
+    const { athlete, efforts, plan } = withOwn('10 min wu, 4 x 8 min @ 250W, 4 min easy', 'bike')
+    const id = plan(SUNDAY)
+    athlete.write('profileChanged', { ftpW: 300 })
+    expect(efforts(id)[0].target).toEqual({ type: 'power', low: 245, high: 255 })
+  })
+
   it('survives Recalculate, and comes back after a day off', () => {
     const { athlete, session, plan } = withOwn()
     const id = plan(SUNDAY)

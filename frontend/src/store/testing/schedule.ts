@@ -42,6 +42,7 @@ export function someWrite(athlete: OnboardedState, today: Day, pick: number): Pa
     athlete.sessions.findLast(({ origin, isRace }) => origin === 'athlete' && !isRace)?.id ?? 'none'
   const tuneUpId = athlete.sessions.findLast(isTuneUp)?.id
   const activityId = athlete.activities.at(-1)?.id
+  const templateId = athlete.templates.at(-1)?.id
   const date = addDays(today, detail % 3)
   const writes: Parameters<MakeWrite>[] = [
     ['checkedIn', { date: today, feeling: FEELINGS[detail % 4]!, sleepMin: detail }],
@@ -59,6 +60,13 @@ export function someWrite(athlete: OnboardedState, today: Day, pick: number): Pa
       : detail % 3 === 1
         ? ['activityCorrected', { activityId, rpe: 1 + (detail % 10) }]
         : ['activityDeleted', { activityId }],
+    !templateId
+      ? ['templateAdded', { sport: 'run', text: `${2 + (detail % 6)} x 3 min Z4, 1 min jog` }]
+      : detail % 3 === 0
+        ? ['templateDeleted', { templateId }]
+        : detail % 3 === 1
+          ? ['templateEdited', { templateId, sport: 'run', text: `${20 + (detail % 30)} min easy` }]
+          : ['sessionSwapped', { sessionId, templateId }],
     !tuneUpId
       ? ['tuneUpAdded', { date: addDays(today, 20 + (detail % 2)), distance: '10k' }]
       : detail % 2

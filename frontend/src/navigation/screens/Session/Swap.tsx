@@ -37,6 +37,7 @@ const WISH_NAMES: Record<SwapWish, string> = {
   indoors: 'Indoors',
   noEquipment: 'No equipment',
   otherSport: 'Another sport',
+  own: 'Your own',
 }
 const WISHES = SWAP_WISHES.map((value) => ({ value, label: WISH_NAMES[value] }))
 
@@ -98,6 +99,8 @@ export function Swap({ route }: StaticScreenProps<{ sessionId: string }>): React
   const session = useSession(sessionId)
   const [wish, setWish] = useState<SwapWish>('closest')
   const [chosen, setChosen] = useState<Alternative | null>(null)
+  const hasOwn = useAthlete().templates.length > 0
+  const wishes = WISHES.filter(({ value }) => hasOwn || value !== 'own')
   if (!session) return <MissingSession />
 
   const backToSession = () => {
@@ -109,7 +112,7 @@ export function Swap({ route }: StaticScreenProps<{ sessionId: string }>): React
       <Body tone="muted">
         {`In place of ${keepSetsTogether(session.name)}, ${formatMinutes(session.durationMin)} on ${formatDay(session.date)}.`}
       </Body>
-      <Choices label="What you need" hideLabel options={WISHES} value={wish} onChange={setWish} />
+      <Choices label="What you need" hideLabel options={wishes} value={wish} onChange={setWish} />
       <Alternatives session={session} wish={wish} onChoose={setChosen} />
       {chosen && (
         <SwapSheet
