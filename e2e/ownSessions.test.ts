@@ -64,7 +64,7 @@ test('a planned session is changed with steppers, found by search and deleted fr
   const app = await world.open(athlete, `/session/${id}`)
   await app.button('Change the steps').click()
   await app.page.getByRole('button', { name: 'Increase Repetitions' }).last().click()
-  await app.button(/^Change Cruise/).click()
+  await app.page.getByTestId('editable-step').filter({ hasText: 'Cruise' }).click()
   await app.button('Decrease Zone').click()
   await app.field('Name').fill('Canal loops')
   await app.button('Save and use it').click()

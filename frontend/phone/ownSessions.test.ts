@@ -91,7 +91,7 @@ test('a session is typed, adjusted with steppers and edited, and text that canâ€
   await phone.tap(/^Edit/)
   await phone.tap('Adjust the steps')
   await phone.tap('Increase Repetitions')
-  await phone.tap('Change Threshold')
+  await phone.tap(/^Threshold/)
   await phone.tap('Increase Length')
   await phone.tap('Save session')
   await phone.sees('3 min 30 s')

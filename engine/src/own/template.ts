@@ -25,7 +25,7 @@ import type {
   Step,
   Zone,
 } from '../records'
-import { formatStepAmount, isEndurance } from '../workout'
+import { formatShortAmount, isEndurance } from '../workout'
 import type { Display } from '../workout'
 import { KIND_LABELS } from './labels'
 import { sizeFault } from './limits'
@@ -80,8 +80,7 @@ function roleOf(steps: Step[], work: SingleStep[], sport: Sport): Role {
 /** "3 × (4 × 400 m)": the main set without its breaks. */
 function outline(steps: Step[], sport: Sport, display: Display): string[] {
   return steps.flatMap((step) => {
-    if (!isRepeat(step))
-      return step.kind === 'work' ? formatStepAmount(step, sport, display).replace(/ \(.*/, '') : []
+    if (!isRepeat(step)) return step.kind === 'work' ? formatShortAmount(step, sport, display) : []
     const inner = outline(step.steps, sport, display)
     if (inner.length === 0) return []
     return `${step.repeat} × ${inner.length > 1 || inner[0]!.includes('×') ? `(${inner.join(', ')})` : inner[0]}`

@@ -1,5 +1,5 @@
 import type { SingleStep, Sport } from '../records'
-import { formatStepAmount, formatTarget, isEndurance } from '../workout'
+import { formatShortAmount, formatTarget, isEndurance } from '../workout'
 import type { Display } from '../workout'
 import { secondsLeft } from './playback'
 import type { Position } from './playback'
@@ -35,7 +35,6 @@ const UNIT_WORDS: Record<string, string> = {
 /** Speech engines read "5 m" and "4:30" each in their own way, so units and times are spelled out. */
 function spoken(text: string): string {
   return text
-    .replace(/ \(.*\)/, '')
     .replace(/\/(km|mi)\b/, (_, unit: string) => ` per ${UNIT_WORDS[unit]}`)
     .replace(/\/100 (m|yd)\b/, ' per hundred')
     .replace(
@@ -58,7 +57,7 @@ function stepWords(station: Station, stepMs: number, sport: Sport, display: Disp
   const parts = [
     round && (round.round === round.of ? 'Last one' : `${round.round} of ${round.of}`),
     spoken(label),
-    `${spoken(formatStepAmount(shown, sport, display))}${isLate ? ' left' : ''}`,
+    `${spoken(formatShortAmount(shown, sport, display))}${isLate ? ' left' : ''}`,
     hasRange && spoken(formatTarget(target, display)),
   ]
   return `${parts.filter(Boolean).join('. ')}.`

@@ -69,6 +69,11 @@ export function formatStepAmount(step: SingleStep, sport: Sport, { units, pool }
   return step.m <= LONGEST_TRACK_REP_M ? `${step.m} m` : formatDistance(step.m, units)
 }
 
+/** The same without a pool's count of lengths. */
+export function formatShortAmount(step: SingleStep, sport: Sport, display: Display): string {
+  return formatStepAmount(step, sport, display).replace(/ \(.*/, '')
+}
+
 /** "5:00–5:30/km", "180–200 W", "1:50–1:55/100 m" or "Effort 3–4 of 10". */
 export function formatTarget({ type, low, high }: Target, { units, pool }: Display): string {
   if (type === 'rpe') return `Effort ${low}–${high} of 10`

@@ -98,6 +98,18 @@ describe('an own session', () => {
     expect(session(id)).toEqual(before)
   })
 
+  it('is lightened on a tired day, paused by sickness, and whole again afterwards', () => {
+    const { athlete, efforts, session, plan } = withOwn()
+    const [today, later] = [plan(MONDAY), plan(SUNDAY)]
+    athlete.write('checkedIn', { date: MONDAY, feeling: 'tired' })
+    expect(efforts(today).length).toBeLessThan(12)
+    const episodeId = athlete.write('episodeStarted', { kind: 'sick' })
+    expect(session(later).status).toBe('paused')
+    athlete.write('episodeRemoved', { episodeId })
+    athlete.write('checkedIn', { date: MONDAY, feeling: 'great' })
+    expect([efforts(today).length, efforts(later).length]).toEqual([12, 12])
+  })
+
   it('gives way to an Exhausted check-in', () => {
     const { athlete, session, plan, efforts } = withOwn()
     const id = plan(MONDAY)

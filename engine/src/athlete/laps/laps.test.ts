@@ -201,6 +201,7 @@ describe('planned against done', () => {
     const laps = [...WARM_UP, ...[600, 600, 600, 570].flatMap((metres) => [lap(180, metres), JOG])]
     const { athlete, analysis } = imported('2k wu, 4 x 3 min @ 5k pace, 2 min jog', laps)
     expect(analysis.text).toContain('The last one faded by 16 s/km.')
+    expect(analysis.change).toContain('easier end')
     athlete.write('profileChanged', { units: 'imperial' })
     expect(athlete.state.analyses[0].text).toContain('faded by 25 s/mi.')
   })

@@ -78,6 +78,7 @@ export function lapsFeedback({
   planned,
   within,
   harder,
+  easier,
   fade,
   isHeld,
 }: Verdict): Partial<Pick<Analysis, 'worked' | 'change'>> {
@@ -86,7 +87,7 @@ export function lapsFeedback({
       change:
         'You started harder than the range and faded. Hold back on the first efforts, and the last will match them.',
     }
-  if (fade?.isCostly)
+  if (fade && (easier > 0 || fade.isCostly) && easier <= fade.count)
     return {
       change: 'Start at the easier end of the range next time, so that the last efforts match the first.',
     }

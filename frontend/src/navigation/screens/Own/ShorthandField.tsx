@@ -34,7 +34,7 @@ export function ShorthandField({ sport, text, fault, hasTried, onChange }: Props
   return (
     <Field
       label="Session"
-      hint={`Type or paste it as it is written: ${EXAMPLES[sport]}`}
+      hint={`Type or paste it. For example: ${EXAMPLES[sport]}`}
       error={(isDue && fault) || undefined}
       multiline
       numberOfLines={4}

@@ -3,7 +3,7 @@ import { inZone, nudged, withStepReplaced } from '@coach/engine/own'
 import type { StepPath } from '@coach/engine/own'
 import { MOST_REPEATS } from '@coach/engine/records'
 import type { SingleStep, Sport, Step, Zone } from '@coach/engine/records'
-import { formatStepAmount, isEndurance } from '@coach/engine/workout'
+import { formatShortAmount, isEndurance } from '@coach/engine/workout'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -29,7 +29,7 @@ function Single({
 }: Editing & { step: SingleStep; path: StepPath }): ReactElement {
   const { profile } = useAthlete()
   const isOpen = open === path.join()
-  const amount = formatStepAmount(step, sport, profile).replace(/ \(.*/, '')
+  const amount = formatShortAmount(step, sport, profile)
   const [shorter, longer] = [nudged(step, -1, sport), nudged(step, 1, sport)]
   const hasZone = step.kind !== 'rest' && isEndurance(sport)
   const remove = () => {
@@ -39,7 +39,7 @@ function Single({
   return (
     <Stack gap={space.sm}>
       <Tappable
-        aria-label={`Change ${step.label}, ${amount}`}
+        testID="editable-step"
         aria-expanded={isOpen}
         onPress={() => onOpen(isOpen ? null : path.join())}
         style={styles.row}

@@ -1,6 +1,6 @@
 import type { Station } from '@coach/engine/player'
 import type { Sport } from '@coach/engine/records'
-import { formatStepAmount } from '@coach/engine/workout'
+import { formatShortAmount } from '@coach/engine/workout'
 import type { Display } from '@coach/engine/workout'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -58,9 +58,7 @@ export function Controls({ station, next, isPaused, sport, display }: Props): Re
         <Grow>
           <Caption tone="lightMuted">Next</Caption>
           <Body tone="light" numberOfLines={2} style={type.title}>
-            {next
-              ? `${next.label} · ${formatStepAmount(next, sport, display).replace(/ \(.*/, '')}`
-              : 'Finish'}
+            {next ? `${next.label} · ${formatShortAmount(next, sport, display)}` : 'Finish'}
           </Body>
         </Grow>
       </Row>

@@ -1,7 +1,7 @@
 import { effortsDone, formatDone, verdictWord } from '@coach/engine/athlete'
 import type { PlannedSession } from '@coach/engine/records'
 import { capitalised } from '@coach/engine/units'
-import { formatStepAmount, formatTarget } from '@coach/engine/workout'
+import { formatShortAmount, formatTarget } from '@coach/engine/workout'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { Body, Caption, Card, Grow, Row, Tag } from '../../../components'
@@ -27,10 +27,7 @@ export function EffortsDone({ session }: { session: PlannedSession }): ReactElem
               {done ? formatDone({ step, done }, sport, profile) : 'No lap for this one'}
             </Body>
             <Caption>
-              {[
-                formatStepAmount(step, sport, profile).replace(/ \(.*/, ''),
-                step.target && formatTarget(step.target, profile),
-              ]
+              {[formatShortAmount(step, sport, profile), step.target && formatTarget(step.target, profile)]
                 .filter(Boolean)
                 .join(' · ')}
             </Caption>
