@@ -1,14 +1,10 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons'
-import { registerCustomIconType } from '@rneui/base'
-import { Icon as ElementsIcon } from '@rneui/themed'
 import type { ReactElement } from 'react'
 import { colors } from '../theme'
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap
 
 export const ICON_FONT = MaterialCommunityIcons.font
-
-registerCustomIconType('expo', MaterialCommunityIcons)
 
 interface Props {
   name: IconName
@@ -18,7 +14,5 @@ interface Props {
 
 /** Decoration only: screen readers skip it, so put a word or a label beside it. */
 export function Icon({ name, size = 22, color = colors.muted }: Props): ReactElement {
-  return (
-    <ElementsIcon type="expo" name={name} size={size} color={color} accessibilityRole="none" aria-hidden />
-  )
+  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={color} />
 }

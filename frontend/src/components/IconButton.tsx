@@ -1,10 +1,13 @@
-import { Button } from '@rneui/themed'
-import type { ReactElement } from 'react'
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons'
+import { registerCustomIconType } from '@rneui/base'
+import { Icon } from '@rneui/themed'
+import type { Component, ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { colors, radius, TOUCH_SIZE } from '../theme'
-import { Icon } from './Icon'
 import type { IconName } from './Icon'
-import { useGuardedPress } from './TapGuard'
+import { Tappable } from './Tappable'
+
+registerCustomIconType('expo', MaterialCommunityIcons)
 
 interface Props {
   icon: IconName
@@ -26,23 +29,30 @@ export function IconButton({
   tinted,
   repeats,
 }: Props): ReactElement {
-  const press = useGuardedPress(onPress, repeats)
   return (
-    <Button
-      type="clear"
-      icon={<Icon name={icon} size={24} color={color} />}
+    <Icon
+      type="expo"
+      name={icon}
+      color={color}
+      iconProps={{ name: icon, 'aria-hidden': true }}
+      Component={Tappable as unknown as typeof Component}
       aria-label={label}
+      pressableProps={{ android_ripple: null }}
       disabled={disabled}
-      onPress={press}
-      radius={radius.pill}
-      buttonStyle={[styles.button, tinted && styles.tinted]}
-      disabledStyle={styles.off}
+      onPress={onPress}
+      {...{ repeats }}
+      containerStyle={styles.frame}
+      style={[styles.button, tinted && styles.tinted, disabled && styles.off]}
+      disabledStyle={styles.clear}
     />
   )
 }
 
 const styles = StyleSheet.create({
-  button: { width: TOUCH_SIZE, height: TOUCH_SIZE, padding: 0, paddingHorizontal: 0 },
+  // Clipping would hide a browser's focus ring.
+  frame: { overflow: 'visible' },
+  button: { width: TOUCH_SIZE, height: TOUCH_SIZE, justifyContent: 'center', borderRadius: radius.pill },
+  clear: { backgroundColor: 'transparent' },
   tinted: { borderWidth: 1, borderColor: colors.softBorder, backgroundColor: colors.greenTint },
   off: { opacity: 0.3 },
 })
