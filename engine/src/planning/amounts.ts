@@ -32,3 +32,6 @@ export function inWeek<Item extends { date: Day }>(items: readonly Item[], weekS
   const end = addDays(weekStart, 6)
   return items.filter(({ date }) => date >= weekStart && date <= end)
 }
+
+export const durationOf = (items: readonly { durationMin: number }[]): number =>
+  sumOf(items, ({ durationMin }) => durationMin)

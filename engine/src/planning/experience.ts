@@ -1,11 +1,10 @@
 import { cachedByPaces, FAMILIES, flattenSteps, stepSeconds } from '../library'
 import { hasResult, NOVICE_MONTHS } from '../race'
-import type { OnboardedState, Role, SessionTemplate } from '../records'
+import type { OnboardedState, SessionTemplate } from '../records'
 import { isLongCourse } from './season/demands'
 
-export { isNovice, monthsTrained } from '../race'
+export { WALKED_ROLES } from '../race'
 
-export const WALKED_ROLES: Role[] = ['walk', 'intro', 'comeback']
 const RUNS_UNBROKEN_MIN = 20
 const SWIMS_UNBROKEN_M = 400
 

@@ -1,9 +1,10 @@
 import { heldEfforts } from '../athlete'
 import { addDays, daysBetween, weeksBetween } from '../calendar'
 import { FAMILIES } from '../library'
+import { isNovice, monthsTrained } from '../race'
 import { SPORTS } from '../records'
 import type { Day, OnboardedState, PlannedSession, Progress, Role, SessionTemplate, Sport } from '../records'
-import { firstRung, isNovice, LADDERS, monthsTrained, startsAsLearner } from './experience'
+import { firstRung, LADDERS, startsAsLearner } from './experience'
 import type { LearnedSport } from './experience'
 import type { Trained } from './history'
 
@@ -38,17 +39,6 @@ function startingLevel(state: OnboardedState, sport: Sport): number {
 /** The highest level of a template's family that the athlete has earned. Past the top of a ladder, they have left it. */
 export function levelOf(levels: Levels, { family, sport }: SessionTemplate): number {
   return (levels[family] ?? levels[sportKey(sport)])?.level ?? 1
-}
-
-/** The rung that a learner is on, or nothing for anyone else. */
-export function rungOf(
-  state: OnboardedState,
-  levels: Levels,
-  sport: LearnedSport,
-): SessionTemplate | undefined {
-  return startsAsLearner(state, sport)
-    ? LADDERS[sport][(levels[ladderKey(sport)]?.level ?? 1) - 1]
-    : undefined
 }
 
 function lower(levels: Levels, sport: Sport, day: Day): void {

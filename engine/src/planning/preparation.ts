@@ -5,54 +5,26 @@ import { formatDistance, formatMinutes, formatSwimDistance } from '../units'
 import { bestOf } from './amounts'
 import { longestStretchMin } from './experience'
 import { trainingHistory } from './history'
-import { seasonOf } from './season'
-import type { SeasonWeek } from './season'
-import { athleteOf } from './season/athlete'
-import { ENDURANCE_SPORTS, lengthOf } from './season/demands'
-import type { EnduranceSport, Length } from './season/demands'
+import { Athlete, ENDURANCE_SPORTS, lengthOf, seasonOf } from './season'
+import type { EnduranceSport, Length } from './season'
 import { logsOf } from './season/logs'
-import { NOUNS } from './week/why'
+import { NOUNS } from './week/limits'
 
 /** A longest session within this share of the demand meets it. */
 const NEAR_ENOUGH = 0.97
 
-export interface Longest {
+/** `done` is the longest of the last six weeks, and `planned` that by race day if everything is done. */
+export type Longest = Record<'needed' | 'done' | 'planned', Length> & {
   sport: EnduranceSport
-  needed: Length
-  /** The longest of the last six weeks, and the longest by race day if everything is done. */
-  done: Length
-  planned: Length
-  /** The day of the planned one, unless it has been done. */
   dueOn: Day | null
   isMet: boolean
 }
 
 export interface Preparation {
   longest: Longest[]
-  /** What most holds the season back. */
+  /** What most holds the season back, and in sentences what is short and what would mend it. */
   cause: 'days' | 'hours' | 'weeks' | null
-  /** What is short and what would mend it, or null where nothing is. */
   shortfall: string | null
-}
-
-function plannedIn(
-  { long, rungs, weekStart }: SeasonWeek,
-  sport: EnduranceSport,
-  state: OnboardedState,
-  today: Day,
-) {
-  if (sport === 'run' && rungs.run)
-    return { date: addDays(weekStart, 6), minutes: longestStretchMin(rungs.run, state.profile) }
-  const session = long[sport]
-  return session && session.date >= today ? session : { date: weekStart, minutes: 0 }
-}
-
-function words({ profile }: OnboardedState, sport: EnduranceSport, { minutes, distanceM }: Length): string {
-  if (sport === 'swim') return formatSwimDistance(distanceM ?? 0, profile.pool)
-  const time = formatMinutes(Math.round(minutes))
-  return distanceM === null
-    ? time
-    : `${time} (${formatDistance(Math.round(distanceM / 500) * 500, profile.units)})`
 }
 
 /** How the season stands against what its race demands. */
@@ -62,76 +34,70 @@ export function preparationOf(
   season = seasonOf(state, today),
 ): Preparation {
   const { profile, goal } = state
-  const { demands, peak, capacity, days } = athleteOf(state, today)
+  const { demands, peak, capacity, days } = new Athlete(state, today)
   const logs = logsOf(
     state,
     trainingHistory(state, today, today),
     windowStart(today),
     addDays(mondayOf(today), 7),
-    today,
-  )
-  const recent = logs.filter(({ weekStart }) => weekStart >= windowStart(today))
-  const longest = ENDURANCE_SPORTS.flatMap((sport): Longest[] => {
+  ).slice(-7)
+  const longest = ENDURANCE_SPORTS.flatMap((sport) => {
     const needed = demands[sport]
-    if (!needed) return []
-    const done = Math.round(Math.max(...recent.map((log) => log.longest[sport]?.minutes ?? 0)))
-    const coming = bestOf(
-      season.map((row) => plannedIn(row, sport, state, today)),
-      ({ minutes }) => minutes,
+    const done = lengthOf(
+      sport,
+      Math.round(Math.max(...logs.map((log) => log.longest[sport]?.minutes ?? 0))),
+      profile,
     )
-    const planned = Math.max(done, coming?.minutes ?? 0)
-    const dueOn = coming && planned > done ? coming.date : null
-    const isMet = planned >= needed.minutes * NEAR_ENOUGH
-    return [
-      {
-        sport,
-        needed,
-        done: lengthOf(sport, done, profile),
-        planned: lengthOf(sport, planned, profile),
-        dueOn,
-        isMet,
-      },
-    ]
+    const coming = season.map(({ long, rungs, weekStart }) =>
+      sport === 'run' && rungs.run
+        ? { date: addDays(weekStart, 6), minutes: longestStretchMin(rungs.run, profile) }
+        : long[sport],
+    )
+    const next = bestOf(coming, (each) =>
+      each && each.date >= today && each.minutes > done.minutes ? each.minutes : -Infinity,
+    )
+    const planned = next ? lengthOf(sport, next.minutes, profile) : done
+    return needed
+      ? {
+          sport,
+          needed,
+          done,
+          planned,
+          dueOn: next?.date ?? null,
+          isMet: planned.minutes >= needed.minutes * NEAR_ENOUGH,
+        }
+      : []
   })
   const short = longest.filter(({ isMet }) => !isMet)
-  const hours = Math.min(capacity, profile.weeklyHours * 60)
-  const isUnderHours = hours < demands.leastHours * 60
-  if (goal.raceDate === null || goal.raceDate <= today || (short.length === 0 && !isUnderHours))
+  const isUnderHours = Math.min(capacity, profile.weeklyHours * 60) < demands.leastHours * 60
+  if ((goal.raceDate ?? today) <= today || (short.length === 0 && !isUnderHours))
     return { longest, cause: null, shortfall: null }
 
   const race = `${goal.distance === 'olympic' ? 'an' : 'a'} ${DISTANCE_WORDS[goal.distance]}`
-  const roomFor = (sport: EnduranceSport): number =>
-    sport === 'swim' ? Math.max(...days.map(({ free }) => free)) : peak[sport]
-  const cramped = short.find(({ sport, needed, planned }) => {
-    const most = Math.max(...days.map(({ free }) => free))
-    const isAtItsMost = planned.minutes >= roomFor(sport) - 5
-    return most < needed.minutes || (isAtItsMost && !isUnderHours)
-  })
-  const cause =
-    cramped || (isUnderHours && capacity < profile.weeklyHours * 60)
-      ? 'days'
-      : isUnderHours
-        ? 'hours'
-        : 'weeks'
-  const sentences = short.map(
-    ({ sport, needed, planned }) =>
-      `Your longest ${NOUNS[sport]} ${planned.minutes === 0 ? 'stays far short' : `reaches ${words(state, sport, planned)}`}, where ${race} calls for ${words(state, sport, needed)}.`,
-  )
-  if (cramped)
-    sentences.push(
-      `That takes a day with ${formatMinutes(cramped.needed.minutes)} free for it, and enough other days to train on.`,
+  const words = (sport: EnduranceSport, { minutes, distanceM }: Length): string => {
+    if (sport === 'swim') return formatSwimDistance(distanceM ?? 0, profile.pool)
+    return (
+      formatMinutes(minutes) +
+      (distanceM ? ` (${formatDistance(Math.round(distanceM / 500) * 500, profile.units)})` : '')
     )
-  if (isUnderHours) {
-    const yours =
-      capacity < profile.weeklyHours * 60
-        ? `your days hold ${formatMinutes(capacity)}`
-        : `you have ${profile.weeklyHours}`
-    sentences.push(`Training for ${race} takes at least ${demands.leastHours} hours a week, and ${yours}.`)
   }
-  const isLate = short.some(({ sport, planned }) => planned.minutes < peak[sport] * 0.9)
-  if (cause === 'weeks' || (isLate && !cramped))
-    sentences.push(
-      'There are too few weeks left to build up to that safely; a later or shorter race would suit you better.',
-    )
-  return { longest, cause, shortfall: sentences.join(' ') }
+  const mostFree = Math.max(...days.map(({ free }) => free))
+  const cramped = short.find(
+    ({ sport, needed }) => mostFree < needed.minutes || (!isUnderHours && peak[sport] < needed.minutes),
+  )
+  const isHeldByDays = capacity < profile.weeklyHours * 60
+  const isLate =
+    short.some(({ sport, planned }) => planned.minutes < peak[sport] * 0.9) || !(cramped || isUnderHours)
+  const sentences = [
+    ...short.map(({ sport, needed, planned }) => {
+      const reaches = planned.minutes > 0 ? `reaches ${words(sport, planned)}` : 'stays far short'
+      return `Your longest ${NOUNS[sport]} ${reaches}, where ${race} calls for ${words(sport, needed)}.`
+    }),
+    cramped && `That takes a day with ${formatMinutes(cramped.needed.minutes)} free for it.`,
+    isUnderHours &&
+      `Training for ${race} takes at least ${demands.leastHours} hours a week, and ${isHeldByDays ? `your days hold ${formatMinutes(capacity)}` : `you have ${profile.weeklyHours}`}.`,
+    isLate && 'Building up safely takes more weeks than are left, or more days to train on.',
+  ]
+  const cause = cramped || (isUnderHours && isHeldByDays) ? 'days' : isUnderHours ? 'hours' : 'weeks'
+  return { longest, cause, shortfall: sentences.filter(Boolean).join(' ') }
 }

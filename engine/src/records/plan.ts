@@ -101,8 +101,8 @@ export const sessionSchema = z.object({
   isPinned: z.boolean(),
   /** The day that it was first planned or added on, while it stands on another. */
   movedFrom: daySchema.optional(),
-  /** What a moved session was, while it is eased for the sake of a more important one. */
-  easedFrom: prescriptionSchema.extend({ why: z.string() }).optional(),
+  /** The coach has moved or eased it around the athlete's own changes, and `why` says how. */
+  gaveWay: z.literal(true).optional(),
   /** The reductions that held on its day when the athlete chose it, and so leave it alone. */
   chosenDespite,
   /** What a swap replaced, for undoing it. */

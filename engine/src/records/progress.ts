@@ -17,7 +17,6 @@ const weekLogSchema = z.object({
   /** Minutes that a reduction or a day off took away, which count as done and were not trained. */
   creditMin: z.number(),
   runMin: z.number(),
-  offeredRunMin: z.number(),
   /** The first and the last day with training. */
   firstDay: daySchema.nullable(),
   lastDay: daySchema.nullable(),

@@ -33,7 +33,6 @@ export function upgradeProgress({
     trainedMin: minutes,
     creditMin: 0,
     runMin: 0,
-    offeredRunMin: 0,
     firstDay: minutes > 0 ? weekStart : null,
     lastDay: minutes > 0 ? addDays(weekStart, 6) : null,
     longest: {},

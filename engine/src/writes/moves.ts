@@ -1,5 +1,5 @@
 import { mondayOf, sevenDaysFrom, WEEKDAY_NAMES, weekdayOf } from '../calendar'
-import { availableMinutes, redescribed, reductionsOn, restored, weekIdOf } from '../planning'
+import { availableMinutes, reductionsOn, weekIdOf } from '../planning'
 import { isFinished, isOffered, putRecords, Refusal } from '../records'
 import type { Day, OnboardedState, PlannedSession, Profile } from '../records'
 import { stamp } from './context'
@@ -8,22 +8,13 @@ import { changeSession } from './findSession'
 import { checkDay, checkOpen, withBrick } from './sessionRules'
 import { stampKey } from './stamps'
 
-/** On another day, and no longer eased. Back on the day that it came from, it is the coach's own again. */
+/** On another day. Back on the day that it came from, it is the coach's own again. */
 function movedTo(state: OnboardedState, stored: PlannedSession, date: Day): PlannedSession {
-  const { movedFrom = stored.date, chosenDespite, easedFrom, ...session } = stored
-  const { why, ...prescribed } = (!session.swappedFrom && easedFrom) || {
-    ...session.prescribed,
-    why: session.why,
-  }
-  const moved = {
-    ...redescribed(restored({ ...session, prescribed, why }), state.profile),
-    ...(session.swappedFrom && easedFrom && { easedFrom }),
-    date,
-    weekId: weekIdOf(state.user.id, date),
-  }
-  if (date === movedFrom)
-    return { ...moved, isPinned: session.origin === 'athlete' || session.swappedFrom !== null }
-  return { ...moved, ...reductionsOn(state, date), movedFrom, isPinned: true }
+  const { movedFrom = stored.date, chosenDespite, gaveWay, ...session } = stored
+  const moved = { ...session, date, weekId: weekIdOf(state.user.id, date) }
+  return date === movedFrom
+    ? { ...moved, isPinned: session.origin === 'athlete' || session.swappedFrom !== null }
+    : { ...moved, ...reductionsOn(state, date), movedFrom, isPinned: true }
 }
 
 export const sessionMoved: Handler<'sessionMoved'> = (unchecked, payload, context) =>

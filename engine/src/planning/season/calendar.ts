@@ -1,110 +1,103 @@
-import { addDays, mondayOf, weekdayIndex, weeksBetween } from '../../calendar'
+import { addDays, daysBetween, mondayOf, weekdayIndex, weeksBetween } from '../../calendar'
 import { RECOVERY_DAYS, TAPER_SHARES } from '../../race'
-import type { Day, Distance, OnboardedState, Phase } from '../../records'
+import { isTuneUp } from '../../records'
+import type { Day, Distance, OnboardedState } from '../../records'
+import { inWeek } from '../amounts'
+import type { Athlete } from './athlete'
+import { daysAround, ripplesOf, usualDays } from './days'
+import { isNormalWeek, SeasonWeek } from './row'
 
-export const DELOAD_SHARE = 0.6
-const WAVE_WEEKS = 3
-const OFFSEASON_WEEKS_SHOWN = 9
+const DELOAD_SHARE = 0.6
+const OFFSEASON = { waveWeeks: 3, weeksShown: 9 }
 /** Base and build end after these shares of the weeks before the taper. */
-const BASE_ENDS = 0.45
-const BUILD_ENDS = 0.8
+const ENDS = { base: 0.45, build: 0.8 }
+/** The longest sessions come at least this many days before the race. */
+const LAST_LONGEST_DAYS = 14
 
-/** A week's place in the season. */
-export interface WeekShape {
-  weekStart: Day
-  phase: Phase
-  /** Weeks since the phase began. */
-  phaseIndex: number
-  isDeload: boolean
-  /** The week's size against a normal week's. Zero once the goal is over. */
-  share: number
-  /** Normal weeks since the last deload. A block is the weeks between two deloads. */
-  blockIndex: number
-  /** From 0 as the build begins to 1 in the last week before the taper. */
-  progress: number
+/** A plan that began mid-week has its first seven days in two weeks, which are planned alike from what came before. */
+export function basisOf({ progress: { startedOn } }: OnboardedState, weekStart: Day): Day {
+  const before = addDays(weekStart, -7)
+  return startedOn !== null && startedOn > before && startedOn < weekStart ? before : weekStart
 }
 
-export function isNormalWeek({ phase, isDeload }: Pick<WeekShape, 'phase' | 'isDeload'>): boolean {
-  return !isDeload && phase !== 'taper' && phase !== 'race' && phase !== 'recovery'
+/** Race week and the recovery week after it. Later weeks hold nothing. */
+function setAfterTaper(row: SeasonWeek, date: Day, distance: Distance): void {
+  const { rest } = RECOVERY_DAYS[distance]
+  const [since, before, recovery] = [
+    weeksBetween(date, row.weekStart),
+    weekdayIndex(date),
+    rest > 2 ? 0.3 : 0.5,
+  ]
+  const taper = (TAPER_SHARES[distance].at(-1) ?? 0) * Math.min(1, before / 5)
+  row.phase = since > 0 ? 'recovery' : 'race'
+  row.share = since > 1 ? 0 : since > 0 ? recovery : taper + (recovery * Math.max(0, 6 - before - rest)) / 7
 }
 
-/** Whether the race and its recovery week are over. */
-export function isGoalOver({ goal }: OnboardedState, today: Day): boolean {
-  return goal.raceDate !== null && weeksBetween(goal.raceDate, today) > 1
-}
-
-function recoveryShare(distance: Distance): number {
-  return RECOVERY_DAYS[distance].rest > 2 ? 0.3 : 0.5
-}
-
-function raceWeekShare(distance: Distance, raceDate: Day): number {
-  const before = weekdayIndex(raceDate)
-  const after = Math.max(0, 6 - before - RECOVERY_DAYS[distance].rest)
-  const taper = TAPER_SHARES[distance].at(-1) ?? 0
-  return taper * Math.min(1, before / 5) + (recoveryShare(distance) * after) / 7
+function setWaves({ state, runDay, rideDay }: Athlete, rows: SeasonWeek[]): void {
+  const { raceDate } = state.goal
+  const lastLongDay = Math.max(runDay?.index ?? 0, rideDay?.index ?? 0)
+  rows.reduceRight<SeasonWeek | undefined>((next, row) => {
+    const day = row.days[runDay?.index ?? 6]
+    const isInTime =
+      raceDate === null || daysBetween(row.weekStart, raceDate) - lastLongDay >= LAST_LONGEST_DAYS
+    const counts = isNormalWeek(row) && isInTime && !!day?.allowsLong && day.allowsHard
+    row.isBig = counts && (raceDate === null || !next?.isBig)
+    row.bigLeft = raceDate === null ? 1 - row.blockIndex : (next?.bigLeft ?? -1) + Number(row.isBig)
+    row.normalLeft = (next?.normalLeft ?? -1) + Number(counts)
+    return row
+  }, undefined)
 }
 
 /**
- * The weeks from `monday` to the race's recovery, and at least two. `blockIndex` is that of the first, and
- * `isDeloadBegun` keeps it a deload whatever the rhythm now is.
+ * The weeks from `monday` to the race's recovery, and at least two, as far as the calendar decides them. `blockIndex`
+ * is that of the first, and `isDeloadBegun` keeps it a deload whatever the rhythm now is.
  */
 export function calendarFrom(
-  { goal, profile, progress: { lastRace } }: OnboardedState,
+  athlete: Athlete,
   monday: Day,
   blockIndex: number,
   isDeloadBegun = false,
-): WeekShape[] {
-  const { raceDate, distance } = goal
+): SeasonWeek[] {
+  const { state, profile } = athlete
+  const { raceDate, distance, startedOn } = state.goal
+  const { lastRace } = state.progress
   const recoveredOn = lastRace ? addDays(mondayOf(lastRace.date), 14) : ''
-  const begin = recoveredOn > goal.startedOn ? recoveredOn : goal.startedOn
-  const raceWeek = raceDate === null ? Infinity : weeksBetween(begin, raceDate)
+  const begin = recoveredOn > startedOn ? recoveredOn : startedOn
+  const [first, raceWeek] = [weeksBetween(begin, monday), raceDate ? weeksBetween(begin, raceDate) : Infinity]
   const taper = TAPER_SHARES[distance]
   // A race on Monday to Wednesday leaves no room in its own week, so the taper ends a week sooner.
-  const weeks = raceWeek - taper.length + (raceDate !== null && weekdayIndex(raceDate) <= 2 ? 0 : 1)
-  const starts = { base: 0, build: Math.round(weeks * BASE_ENDS), peak: Math.round(weeks * BUILD_ENDS) }
-  const first = weeksBetween(begin, monday)
-  const count = raceDate === null ? OFFSEASON_WEEKS_SHOWN : Math.max(2, raceWeek + 2 - first)
+  const weeks = raceWeek - taper.length + (raceDate && weekdayIndex(raceDate) <= 2 ? 0 : 1)
+  const starts = { base: 0, build: Math.round(weeks * ENDS.base), peak: Math.round(weeks * ENDS.build) }
+  const ripples = ripplesOf(state)
+  const tuneUps = state.sessions.filter((session) => isTuneUp(session) && session.status !== 'skipped')
 
-  const shapes: WeekShape[] = []
-  for (let index = first; index < first + count; index++) {
-    const weekStart = addDays(monday, (index - first) * 7)
-    const shape: WeekShape = {
-      weekStart,
-      phase: 'recovery',
-      phaseIndex: 0,
-      isDeload: false,
-      share: 1,
-      blockIndex,
-      progress: 1,
-    }
-    if (raceDate !== null && index === raceWeek) {
-      shape.phase = 'race'
-      shape.share = raceWeekShare(distance, raceDate)
-    } else if (index > raceWeek) shape.share = index === raceWeek + 1 ? recoveryShare(distance) : 0
-    else if (lastRace && weekStart <= lastRace.date) {
-      shape.phase = 'race'
-      shape.share = raceWeekShare(lastRace.distance, lastRace.date)
-    } else if (lastRace && weekStart < recoveredOn) shape.share = recoveryShare(lastRace.distance)
-    else if (index >= weeks) {
-      shape.phase = 'taper'
-      shape.phaseIndex = index - weeks
-      shape.share = taper[index - weeks] ?? DELOAD_SHARE
-    } else {
+  const rows: SeasonWeek[] = []
+  const end = raceDate ? Math.max(first + 2, raceWeek + 2) : first + OFFSEASON.weeksShown
+  for (let index = first; index < end; index++) {
+    const row = new SeasonWeek(addDays(monday, (index - first) * 7))
+    if (raceDate && index >= raceWeek) setAfterTaper(row, raceDate, distance)
+    else if (lastRace && row.weekStart < recoveredOn) setAfterTaper(row, lastRace.date, lastRace.distance)
+    else if (index >= weeks) Object.assign(row, { phase: 'taper', share: taper[index - weeks] })
+    else {
       const phase = index >= starts.peak ? 'peak' : index >= starts.build ? 'build' : 'base'
-      const isOffseason = raceDate === null
-      if (isOffseason) shape.blockIndex = Math.min(blockIndex, Math.max(0, index))
-      shape.phase = isOffseason ? 'offseason' : phase
-      shape.phaseIndex = index - starts[phase]
-      shape.progress = isOffseason
-        ? 0
-        : Math.max(0, (index - starts.build) / Math.max(1, weeks - 1 - starts.build))
-      shape.isDeload =
-        shape.blockIndex + 1 >= (isOffseason ? WAVE_WEEKS : profile.deloadEvery) ||
-        (isDeloadBegun && index === first)
-      shape.share = shape.isDeload ? DELOAD_SHARE : 1
+      row.phase = raceDate ? phase : 'offseason'
+      row.phaseIndex = index - starts[phase]
+      row.progress = Math.max(0, (index - starts.build) / Math.max(1, weeks - 1 - starts.build)) || 0
+      row.blockIndex = raceDate ? blockIndex : Math.min(blockIndex, Math.max(0, index))
+      row.isDeload = row.blockIndex + 1 >= (raceDate ? profile.deloadEvery : OFFSEASON.waveWeeks)
+      row.isDeload ||= isDeloadBegun && index === first
+      row.share = row.isDeload ? DELOAD_SHARE : 1
     }
-    blockIndex = isNormalWeek(shape) ? shape.blockIndex + 1 : 0
-    shapes.push(shape)
+    blockIndex = isNormalWeek(row) ? row.blockIndex + 1 : 0
+    row.isOpening = basisOf(state, row.weekStart) <= athlete.startedOn
+    row.days = daysAround(
+      row.isOpening ? usualDays(profile, athlete.firstDay) : athlete.days,
+      ripples,
+      row.weekStart,
+    )
+    if (tuneUps.length > 0) row.tuneUps = inWeek(tuneUps, row.weekStart)
+    rows.push(row)
   }
-  return shapes
+  setWaves(athlete, rows)
+  return rows
 }

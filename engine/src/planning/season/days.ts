@@ -1,8 +1,8 @@
-import { addDays, daysBetween, sevenDaysFrom, weekdayIndex, weekdayOf } from '../../calendar'
+import { daysBetween, weekdayOf } from '../../calendar'
 import { RECOVERY_DAYS, runMetres } from '../../race'
 import { isTriathlon, isTuneUp, raceDistanceOf, SHORTEST_TRAINING_DAY_MIN, WEEKDAYS } from '../../records'
 import type { Day, FixedSession, OnboardedState, Profile, Weekday } from '../../records'
-import { bestOf, sumOf, upToFive } from '../amounts'
+import { bestOf, downToFive, durationOf, sumOf } from '../amounts'
 
 /** What one day of a week allows. */
 export interface PlanDay {
@@ -26,9 +26,7 @@ function minutesOn({ availability }: Profile, weekday: Weekday): number {
 }
 
 /** The minutes that the athlete has on a day. Too few for any session count as none. */
-export function availableMinutes(profile: Profile, day: Day): number {
-  return minutesOn(profile, weekdayOf(day))
-}
+export const availableMinutes = (profile: Profile, day: Day): number => minutesOn(profile, weekdayOf(day))
 
 /** The day that is kept for rest, if the athlete has time on all seven: the shortest that holds no habit. */
 export function restDayOf(profile: Profile, except?: number): number | undefined {
@@ -36,7 +34,7 @@ export function restDayOf(profile: Profile, except?: number): number | undefined
   const habits = [
     profile.longRunDay,
     profile.longRideDay,
-    ...profile.fixedSessions.map(({ weekday }) => weekday),
+    ...profile.fixedSessions.map((each) => each.weekday),
   ]
   return bestOf(REST_ORDER, (index) => {
     const weekday = WEEKDAYS[index] as Weekday
@@ -44,119 +42,103 @@ export function restDayOf(profile: Profile, except?: number): number | undefined
   })
 }
 
-/** The first day with time from the day of setup on, which always gets a session. */
-export function firstDayOf({ profile, progress, goal }: OnboardedState): Day | undefined {
-  return sevenDaysFrom(progress.startedOn ?? goal.startedOn).find((day) => availableMinutes(profile, day) > 0)
-}
-
-/** A week with no race near it. `firstDay` is never its rest day. */
-export function usualDays(profile: Profile, firstDay?: Day): PlanDay[] {
-  const rest = restDayOf(profile, firstDay === undefined ? undefined : weekdayIndex(firstDay))
+/** A week with no race near it, whose rest day is not `except`. */
+export function usualDays(profile: Profile, except?: number): PlanDay[] {
+  const rest = restDayOf(profile, except)
   return WEEKDAYS.map((weekday, index) => {
     const minutes = minutesOn(profile, weekday)
     const fixed = profile.fixedSessions.filter((session) => session.weekday === weekday)
-    const free = index === rest ? 0 : Math.max(0, minutes - sumOf(fixed, ({ durationMin }) => durationMin))
+    const free = index === rest ? 0 : minutes - durationOf(fixed)
     return { index, minutes, fixed, free, allowsHard: true, allowsLong: true }
   })
 }
 
-export function capacityOf(days: PlanDay[]): number {
-  return sumOf(days, ({ free, fixed }) => free + sumOf(fixed, ({ durationMin }) => durationMin))
-}
+export const capacityOf = (days: PlanDay[]): number => sumOf(days, (day) => day.free + durationOf(day.fixed))
 
-/** How a race bends the days around it. Each figure is a count of days. */
+/** The days around a race, before and after it, that are `short` and `easy`, and those of `rest` after it. */
 export interface Ripple {
   date: Day
-  /** Before it: short and with nothing long, and with nothing hard. */
-  shortBefore: number
-  easyBefore: number
-  /** After it: with no training, short, and with nothing hard. */
+  short: [before: number, after: number]
+  easy: [before: number, after: number]
   rest: number
-  shortAfter: number
-  easyAfter: number
   shortMin: number
 }
 
 const METRES_AN_EASY_DAY = 3000
-const EVE_OF_RACE_MIN = 30
-const EASY_DAY_MIN = 90
-
-function tuneUpRipple(date: Day, metres: number, leastEasyDays = 0): Ripple {
-  const easyAfter = Math.max(leastEasyDays, Math.ceil(metres / METRES_AN_EASY_DAY - 0.1))
-  const rest = Math.floor(easyAfter / 6)
-  return { date, shortBefore: 2, easyBefore: 2, rest, shortAfter: 4, easyAfter, shortMin: 60 }
-}
+const MOST_MIN = { eve: 30, tuneUp: 60, easyDay: 90 }
 
 /** The goal, the goal before it, the tune-ups, and any race since the goal began that was entered as a result. */
 export function ripplesOf(state: OnboardedState): Ripple[] {
-  const { goal, progress, profile, sessions, efforts } = state
+  const { goal, progress, profile } = state
   const ripples: Ripple[] = []
   for (const race of [goal.raceDate && { date: goal.raceDate, distance: goal.distance }, progress.lastRace]) {
     if (!race) continue
-    const { rest, beforeIntensity: easyAfter } = RECOVERY_DAYS[race.distance]
-    const shortMin = Math.max(isTriathlon(race.distance) ? 75 : 50, upToFive(profile.weeklyHours * 9))
-    ripples.push({ date: race.date, shortBefore: 6, easyBefore: 3, rest, shortAfter: 7, easyAfter, shortMin })
+    const { rest, beforeIntensity } = RECOVERY_DAYS[race.distance]
+    const shortMin = Math.max(isTriathlon(race.distance) ? 75 : 50, profile.weeklyHours * 9)
+    ripples.push({ date: race.date, short: [6, 7], easy: [3, beforeIntensity], rest, shortMin })
   }
-  for (const session of sessions) {
-    if (!isTuneUp(session) || session.status === 'skipped') continue
-    const distance = raceDistanceOf(state, session)
-    const leastEasyDays = isTriathlon(distance) ? RECOVERY_DAYS[distance].beforeIntensity : 0
-    ripples.push(tuneUpRipple(session.date, runMetres(distance), leastEasyDays))
+  const easyDays = (metres: number): number => Math.min(14, Math.ceil(metres / METRES_AN_EASY_DAY - 0.1))
+  for (const race of state.sessions.filter((session) => isTuneUp(session) && session.status !== 'skipped')) {
+    const distance = raceDistanceOf(state, race)
+    const days = isTriathlon(distance)
+      ? RECOVERY_DAYS[distance].beforeIntensity
+      : easyDays(runMetres(distance))
+    const rest = Math.floor(days / 6)
+    ripples.push({ date: race.date, short: [2, 4], easy: [2, days], rest, shortMin: MOST_MIN.tuneUp })
   }
-  for (const { source, date, distanceM } of efforts) {
-    if (source !== 'entered' || date <= goal.startedOn || ripples.some((each) => each.date === date)) continue
-    const { easyAfter } = tuneUpRipple(date, Math.min(distanceM, 42_195))
-    ripples.push({
-      date,
-      shortBefore: 0,
-      easyBefore: 0,
-      rest: -1,
-      shortAfter: 0,
-      easyAfter,
-      shortMin: Infinity,
-    })
-  }
+  for (const { source, date, distanceM } of state.efforts)
+    if (source === 'entered' && date > goal.startedOn && ripples.every((each) => each.date !== date))
+      ripples.push({ date, short: [-1, 0], easy: [-1, easyDays(distanceM)], rest: -1, shortMin: 0 })
   return ripples
 }
 
-function bent(day: PlanDay, ripple: Ripple, after: number): PlanDay {
-  const { shortBefore, easyBefore, rest, shortAfter, easyAfter, shortMin } = ripple
-  if (after < -shortBefore || after > Math.max(shortAfter, easyAfter)) return day
-  const isShort = after <= shortAfter && shortMin < Infinity
-  const isEasy = after >= -easyBefore && after <= easyAfter
-  let most = isShort ? shortMin : rest < 0 ? Infinity : EASY_DAY_MIN
-  if (after < 0 && isEasy) most = after === -1 ? EVE_OF_RACE_MIN : most * 0.75
-  if (after >= 0 && after <= rest) most = 0
-  const minutes = Math.min(day.minutes, Math.floor(most / 5) * 5)
-  const fixed = day.fixed.flatMap((session, at) => {
-    const durationMin = Math.min(
-      session.durationMin,
-      minutes - sumOf(day.fixed.slice(0, at), (each) => each.durationMin),
-    )
-    return durationMin >= Math.min(session.durationMin, SHORTEST_TRAINING_DAY_MIN)
-      ? { ...session, durationMin }
-      : []
-  })
-  return {
-    ...day,
-    minutes,
-    fixed,
-    free: Math.min(day.free, minutes - sumOf(fixed, ({ durationMin }) => durationMin)),
-    allowsHard: day.allowsHard && !isEasy,
-    allowsLong: day.allowsLong && !isShort,
-  }
+function bent(day: PlanDay, { short, easy, rest, shortMin }: Ripple, after: number): PlanDay {
+  const isShort = after >= -short[0] && after <= short[1]
+  const isEasy = after >= -easy[0] && after <= easy[1]
+  let most = isShort ? shortMin : isEasy && rest >= 0 ? Math.max(shortMin, MOST_MIN.easyDay) : Infinity
+  if (isEasy && after < 0) most = after === -1 ? MOST_MIN.eve : most * 0.75
+  const minutes = after >= 0 && after <= rest ? 0 : Math.min(day.minutes, downToFive(most))
+  const scale = Math.min(1, minutes / (durationOf(day.fixed) || 1))
+  const fixed = day.fixed
+    .map((each) => (scale < 1 ? { ...each, durationMin: downToFive(each.durationMin * scale) } : each))
+    .filter(({ durationMin }) => durationMin >= 10)
+  const free = Math.min(day.free, minutes - durationOf(fixed))
+  const [allowsHard, allowsLong] = [day.allowsHard && !isEasy, day.allowsLong && !isShort]
+  return { index: day.index, minutes, fixed, free, allowsHard, allowsLong }
 }
 
 /** Clears race days and the rest after them, and keeps the days around them short and gentle. */
 export function daysAround(usual: PlanDay[], ripples: Ripple[], weekStart: Day): PlanDay[] {
-  let days = usual
-  for (const ripple of ripples) {
-    const mondayAfter = daysBetween(ripple.date, weekStart)
-    if (mondayAfter + 6 < -ripple.shortBefore || mondayAfter > Math.max(ripple.shortAfter, ripple.easyAfter))
-      continue
-    days = days.map((day) => bent(day, ripple, mondayAfter + day.index))
-  }
-  return days
+  return ripples.reduce((days, ripple) => {
+    const after = daysBetween(ripple.date, weekStart)
+    const isNear = after + 6 >= -ripple.short[0] && after <= Math.max(ripple.short[1], ripple.easy[1])
+    return isNear ? days.map((day) => bent(day, ripple, after + day.index)) : days
+  }, usual)
 }
 
-export const dateOf = (weekStart: Day, day: { index: number }): Day => addDays(weekStart, day.index)
+/** How well each weekday, Monday first, suits the long session where the minutes are equal. */
+const SUITS_LONG = { run: [0, 1, 2, 3, 1, 5, 6], bike: [0, 1, 2, 1, 3, 6, 5] }
+
+/** The day that holds most of a long session, beside what the other one has `taken`. A habit outranks that. */
+export function longDayOf(
+  profile: Profile,
+  days: PlanDay[],
+  sport: 'run' | 'bike',
+  minutes: number,
+  taken?: [PlanDay | undefined, minutes: number],
+): PlanDay | undefined {
+  const habit = sport === 'run' ? profile.longRunDay : profile.longRideDay
+  const strains = (day: number, isEve: boolean): boolean | undefined =>
+    days[day % 7]?.fixed.some((each) =>
+      each.sport === 'run' ? each.isHard : isEve && each.sport === 'strength',
+    )
+  return bestOf(minutes > 0 ? days : [], (day) => {
+    const { index, free, allowsLong, fixed } = day
+    if (!allowsLong || free === 0 || fixed.some((each) => each.sport === sport)) return -Infinity
+    if (habit === WEEKDAYS[index]) return Infinity
+    const shared = day === taken?.[0] ? taken[1] : 0
+    const isSpoilt =
+      shared > 0 || (sport === 'run' && (strains(index + 6, true) || strains(index + 1, false)))
+    return Math.min(minutes, free - shared) * (isSpoilt ? 0.7 : 1) + (SUITS_LONG[sport][index] ?? 0)
+  })
+}

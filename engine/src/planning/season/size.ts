@@ -1,12 +1,17 @@
 import { addDays, daysBetween } from '../../calendar'
-import type { Day, OnboardedState, Profile, WeekLog } from '../../records'
-import type { WeekShape } from './calendar'
+import { isNovice } from '../../race'
+import type { Day, WeekLog } from '../../records'
+import { durationOf } from '../amounts'
+import { startsAsLearner } from '../experience'
+import type { Athlete } from './athlete'
+import { capacityOf } from './days'
 import { REFERENCES_KEPT } from './logs'
+import type { SeasonWeek } from './row'
 
-export const GROWTH = 1.1
+const GROWTH = 1.1
 /** How far the full week may be ahead of the largest week done. */
-export const REACH = 1.25
-const SMALLEST_FIRST_WEEK = 120
+const REACH = 1.25
+const RUNNING = { novice: 120, least: 60, timesLongest: 5 }
 
 /** After this many days with no training, the plan restarts at this share. */
 export const RESTARTS = [
@@ -15,97 +20,89 @@ export const RESTARTS = [
   { days: 10, share: 0.7, words: 'ten days' },
 ] as const
 
-export interface LayOff {
-  share: number
-  /** The weeks up to the last day of training before it. */
-  before: WeekLog[]
-}
+/** A lay-off's restart, and the weeks up to the last day of training before it. */
+export type LayOff = { share: number; before: WeekLog[] } | undefined
 
 /** The lay-off that a week restarts from: one since which no normal week has been trained. */
-export function layOffBefore(state: OnboardedState, logs: WeekLog[], resumedOn: Day): LayOff | null {
-  const eve = addDays(state.progress.startedOn ?? state.goal.startedOn, -1)
-  let [next, normalWeeks, lastNormal] = [resumedOn, 0, '']
-  for (let at = logs.length - 1; at >= -1 && normalWeeks < 2; at--) {
+export function layOffBefore({ startedOn }: Athlete, logs: WeekLog[], resumedOn: Day): LayOff {
+  let next = resumedOn
+  let lastNormal = ''
+  for (let at = logs.length - 1; at >= -1; at--) {
     const log = logs[at]
     if (log && !log.lastDay) continue
-    const last = log?.lastDay && log.lastDay > eve ? log.lastDay : eve
+    const last = log?.lastDay && log.lastDay >= startedOn ? log.lastDay : addDays(startedOn, -1)
     const idle = daysBetween(last, next) - 1
-    if (idle >= RESTARTS[2].days) {
-      // A return on Monday to Wednesday makes its own week the first.
-      if (lastNormal >= addDays(next, -2)) return null
-      return { share: RESTARTS.find(({ days }) => idle >= days)?.share ?? 1, before: logs.slice(0, at + 1) }
-    }
-    if (!log || last === eve) return null
-    if (log.isReference && normalWeeks++ === 0) lastNormal = log.weekStart
+    const restart = idle < RESTARTS[2].days ? undefined : RESTARTS.find(({ days }) => idle >= days)
+    // A return on Monday to Wednesday makes its own week the first.
+    if (restart && lastNormal < addDays(next, -2))
+      return { share: restart.share, before: logs.slice(0, at + 1) }
+    if (restart || !log || last < startedOn || lastNormal) break
+    if (log.isReference) lastNormal = log.weekStart
     next = log.firstDay ?? next
   }
-  return null
+  return undefined
 }
 
-export function firstWeekMinutes({ weeklyHours, currentWeeklyMin }: Profile): number {
-  const stated = currentWeeklyMin === null ? Infinity : Math.floor(currentWeeklyMin * GROWTH + 1e-9)
-  return Math.min(weeklyHours * 60, Math.max(SMALLEST_FIRST_WEEK, stated))
+const whole = (minutes: number): number => Math.floor(minutes + 1e-9)
+const counted = (log: WeekLog): number => Math.round(log.trainedMin + log.creditMin)
+
+/** The most running in a normal week while legs build up to the hours, or null once they have. */
+function runLimitOf(
+  { state, profile, isTri }: Athlete,
+  row: SeasonWeek,
+  references: WeekLog[],
+): number | null {
+  const before = references[0]?.runLimitMin
+  if (before === null && !row.isNovice) return null
+  const longest = startsAsLearner(state, 'run') ? null : profile.longestRunMin
+  let limit = Math.min(row.isNovice ? RUNNING.novice : Infinity, (longest ?? Infinity) * RUNNING.timesLongest)
+  if (before !== undefined) {
+    const done = Math.max(...references.map(({ runMin }) => runMin))
+    // Whoever fills the limit may pass it by a tenth, and so may one who missed a run.
+    limit = Math.min(GROWTH * (before ?? done), Math.max(Math.min(limit, RUNNING.novice), REACH * done))
+  }
+  const hasCaughtUp = !row.isNovice && limit >= row.normalMinutes * (isTri ? 0.45 : 1)
+  return hasCaughtUp ? null : Math.max(RUNNING.least, whole(limit * row.restartShare))
 }
 
-export function lastReferences(logs: WeekLog[]): WeekLog[] {
+/** Sizes a week from the normal ones before it: the full week, the cap on what is asked, and the limit on running. */
+export function setSize(athlete: Athlete, row: SeasonWeek, logs: WeekLog[], layOff: LayOff): void {
+  const { state, profile, capacity, firstWeekMin } = athlete
   const references: WeekLog[] = []
   for (let at = logs.length - 1; at >= 0 && references.length < REFERENCES_KEPT; at--)
     if (logs[at]?.isReference) references.push(logs[at] as WeekLog)
-  return references
-}
-
-export interface WeekSize {
-  /** The full week: what a normal week offers at this point. */
-  normalMinutes: number
-  /** What this week offers, planned and optional. */
-  minutes: number
-  /** The most that it may ask for. */
-  capMinutes: number
-  /** What holds the full week at its size. */
-  heldBy: 'hours' | 'days' | 'start' | 'growth' | 'done' | 'floor' | 'restart'
-  /** The last normal week, which the cap refers to. */
-  reference: WeekLog | undefined
-}
-
-const counted = (log: WeekLog): number => Math.round(log.trainedMin + log.creditMin)
-
-/** `references` are the last normal weeks, newest first. `capacity` is what the days hold with one kept for rest. */
-export function weekSize(
-  profile: Profile,
-  shape: WeekShape,
-  capacity: number,
-  references: WeekLog[],
-  layOff: LayOff | null,
-): WeekSize {
-  const [reference] = references
-  const hours = profile.weeklyHours * 60
-  const first = firstWeekMinutes(profile)
-  let full = hours
-  let heldBy: WeekSize['heldBy'] = 'hours'
-  const holdTo = (minutes: number, cause: WeekSize['heldBy']): void => {
-    const whole = Math.floor(minutes + 1e-9)
-    if (whole >= full) return
-    full = whole
-    heldBy = cause
+  const reference = (row.reference = references[0])
+  const hours = (row.normalMinutes = profile.weeklyHours * 60)
+  const holdTo = (minutes: number, cause: SeasonWeek['heldBy']): void => {
+    if (whole(minutes) >= row.normalMinutes) return
+    row.normalMinutes = whole(minutes)
+    row.heldBy = cause
   }
   holdTo(capacity, 'days')
   if (reference) {
-    const isGrowing = shape.phase !== 'taper' && shape.phase !== 'race' && shape.phase !== 'recovery'
-    holdTo(reference.fullMin * (isGrowing ? GROWTH : 1), 'growth')
-    const supported = REACH * Math.max(...references.map(counted))
-    const floor = Math.min(hours / 2, first)
-    holdTo(Math.max(supported, floor), supported < floor ? 'floor' : 'done')
-  } else holdTo(first, 'start')
+    holdTo(reference.fullMin * (row.share === 1 || row.isDeload ? GROWTH : 1), 'growth')
+    holdTo(Math.max(REACH * Math.max(...references.map(counted)), Math.min(hours / 2, firstWeekMin)), 'done')
+  } else holdTo(firstWeekMin, 'start')
   if (layOff) {
     const usual = Math.min(
       hours,
       capacity,
-      layOff.before.findLast(({ fullMin }) => fullMin > 0)?.fullMin ?? first,
+      layOff.before.findLast((log) => log.fullMin)?.fullMin ?? firstWeekMin,
     )
-    holdTo(Math.max(usual * layOff.share, Math.min(first, capacity) * RESTARTS[0].share), 'restart')
+    holdTo(Math.max(usual * layOff.share, Math.min(firstWeekMin, capacity) * RESTARTS[0].share), 'restart')
+    row.restartShare = layOff.share
   }
-  const capMinutes = reference
-    ? Math.max(Math.floor(counted(reference) * GROWTH + 1e-9), Math.ceil(full / 2))
-    : full
-  return { normalMinutes: full, minutes: Math.round(full * shape.share), capMinutes, heldBy, reference }
+  const full = row.normalMinutes
+  row.capMinutes = reference ? Math.max(whole(counted(reference) * GROWTH), Math.ceil(full / 2)) : full
+
+  const [raced, wanted] = [durationOf(row.tuneUps), Math.round(full * row.share)]
+  row.minutes = Math.max(
+    raced,
+    row.days === athlete.days ? wanted : Math.min(wanted, raced + capacityOf(row.days)),
+  )
+  row.isPartial = state.goal.startedOn > row.weekStart || raced > 0 || row.minutes < wanted
+  row.isNovice = isNovice(state, row.weekStart)
+  row.runLimitMinutes = runLimitOf(athlete, row, references)
+  if (row.runLimitMinutes !== null)
+    row.mostRunMin = Math.max(raced, whole(row.runLimitMinutes * (row.rungs.run ? 1.03 : row.share)))
 }

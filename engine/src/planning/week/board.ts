@@ -1,151 +1,79 @@
 import { daysBetween } from '../../calendar'
-import { measureTemplate, templateOf } from '../../library'
-import type { Paces } from '../../library'
-import { isTuneUp } from '../../records'
-import type { Day, OnboardedState, PlannedSession, Role, SessionTemplate, Sport } from '../../records'
-import { minutesRange } from '../../workout'
-import { sumOf } from '../amounts'
+import type { OnboardedState, Profile } from '../../records'
 import type { SeasonWeek } from '../season'
-import { SHORTEST_SESSION_MIN } from '../season/split'
+import type { Entry } from './entry'
 
-/** What a session is in its week, most important first. In a clash the later one gives way. */
-const JOBS = [
-  'race',
-  'long',
-  'test',
-  'goalPace',
-  'quality',
-  'opener',
-  'brickRun',
-  'easy',
-  'strength',
-  'filler',
-  'mobility',
-] as const
-export type Job = (typeof JOBS)[number]
+const NOVICE_DAYS_WITHOUT_ZONE_5 = 42
+const DAYS_IN_SET = Array.from({ length: 128 }, (_, set) => set.toString(2).replaceAll('0', '').length)
 
-export const rankOf = ({ job }: Entry): number => JOBS.indexOf(job)
-
-/** A session as the limits see it. */
-export interface Entry {
-  /** 0 for Monday; -1 and 7 are the days on either side of the week. */
-  day: number
-  job: Job
-  sport: Sport
-  /** A race has none. */
-  template: SessionTemplate | undefined
-  minutes: number
-  /** The planner may set `minutes` between these. */
-  least: number
-  most: number
-  /** The minutes that it is expected to take, while the week is being laid out. */
-  wish: number
-  isHard: boolean
-  /** Walking fills hours, and stays outside the limits on running. */
-  isRun: boolean
-  isOptional: boolean
-  /** The athlete's own choice, for which a more important session does not give way. */
-  isChosen: boolean
-  /** The ride that a brick's run follows. */
-  after: Entry | undefined
-}
-
-/** A week that is being planned or judged. */
-export interface Board {
-  state: OnboardedState
-  row: SeasonWeek
+/** A week that is being judged or planned. */
+export class Board {
+  entries: Entry[] = []
+  /** Those of the Sunday before and the Monday after. */
+  neighbours: Entry[] = []
   /** The most minutes in all. */
   size: number
-  entries: Entry[]
-  /** Those of the Sunday before and the Monday after. */
-  neighbours: Entry[]
   /** Every session has its place, so that shares of the week can be judged. */
-  isFilled: boolean
-}
+  isFilled = false
+  readonly profile: Profile
+  readonly mostHardDays: number
+  readonly allowsZone5: boolean
 
-export function setTemplate(entry: Entry, template: SessionTemplate, paces: Paces): Entry {
-  const { whole, natural, most } = minutesRange(template, paces)
-  entry.template = template
-  entry.least = Math.max(whole, Math.min(natural, SHORTEST_SESSION_MIN))
-  entry.most = most
-  entry.minutes = entry.least
-  entry.isHard = measureTemplate(template, paces).isHard
-  entry.isRun = template.sport === 'run' && template.role !== 'walk'
-  return entry
-}
-
-function blank(job: Job, sport: Sport, day: number, minutes: number): Entry {
-  return {
-    day,
-    job,
-    sport,
-    template: undefined,
-    minutes,
-    least: minutes,
-    most: minutes,
-    wish: minutes,
-    isHard: job === 'race',
-    isRun: job === 'race',
-    isOptional: false,
-    isChosen: false,
-    after: undefined,
+  constructor(
+    readonly state: OnboardedState,
+    readonly row: SeasonWeek,
+  ) {
+    const age = daysBetween(state.progress.startedOn ?? row.weekStart, row.weekStart)
+    this.profile = state.profile
+    this.size = row.minutes
+    this.mostHardDays = row.isNovice ? 1 : state.profile.sport === 'tri' ? 3 : 2
+    this.allowsZone5 = !row.isNovice || age >= NOVICE_DAYS_WITHOUT_ZONE_5
   }
 }
 
-/** At its shortest, and on no day yet. */
-export function newEntry(job: Job, template: SessionTemplate, paces: Paces, wish: number): Entry {
-  return setTemplate(blank(job, template.sport, 0, wish), template, paces)
-}
+const isTaxing = ({ isHard, job, sport }: Entry): boolean => isHard || job === 'long' || sport === 'strength'
 
-export function lockAt(entry: Entry, minutes: number): Entry {
-  entry.minutes = entry.least = entry.most = entry.wish = minutes
-  return entry
-}
+/** The rest of the week as one session meets it, added up once for all limits. */
+export class Others {
+  dayMinutes = 0
+  weekMinutes = 0
+  runMinutes = 0
+  runs = 0
+  longRuns = 0
+  strength = 0
+  runsThatDay = 0
+  isRaceDay = false
+  /** Counted with its own day. */
+  days: number
+  hardDays: number
+  /** The hard, long and strength sessions of its day and the days beside it, if it is one itself. */
+  near: Entry[] = []
 
-const JOB_OF_ROLE: Partial<Record<Role, Job>> = {
-  long: 'long',
-  brick: 'long',
-  test: 'test',
-  goalPace: 'goalPace',
-  opener: 'opener',
-  offBike: 'brickRun',
-  walk: 'filler',
-}
-
-/** A session that stands as it is. */
-export function entryFor(
-  template: SessionTemplate | undefined,
-  paces: Paces,
-  day: number,
-  minutes: number,
-): Entry {
-  if (!template) return blank('race', 'run', day, minutes)
-  const entry = lockAt(newEntry('easy', template, paces, minutes), minutes)
-  const { sport, role } = template
-  entry.job =
-    sport === 'strength' || sport === 'mobility'
-      ? sport
-      : (JOB_OF_ROLE[role] ?? (entry.isHard ? 'quality' : 'easy'))
-  entry.day = day
-  return entry
-}
-
-/** The goal race takes its whole day, and none of the week's minutes. */
-export function entryOf(
-  session: PlannedSession,
-  paces: Paces,
-  weekStart: Day,
-  shown: Pick<PlannedSession, 'templateId' | 'durationMin'>,
-): Entry {
-  const minutes = session.isRace && !isTuneUp(session) ? 0 : shown.durationMin
-  const template = templateOf({ templateId: shown.templateId, prescribed: session.prescribed })
-  const entry = entryFor(template, paces, daysBetween(weekStart, session.date), minutes)
-  entry.isOptional = session.isOptional
-  return entry
-}
-
-export const minutesOf = (entries: Entry[]): number => sumOf(entries, ({ minutes }) => minutes)
-
-export function remove(board: Board, entry: Entry): void {
-  board.entries = board.entries.filter((other) => other !== entry)
+  constructor({ entries, neighbours }: Board, entry: Entry) {
+    const { day } = entry
+    let days = 1 << day
+    let hardDays = days
+    for (let at = 0; at < entries.length; at++) {
+      const other = entries[at] as Entry
+      if (other === entry) continue
+      this.weekMinutes += other.minutes
+      days |= 1 << other.day
+      if (other.isHard) hardDays |= 1 << other.day
+      if (other.day === day && other.job === 'race') this.isRaceDay = true
+      else if (other.day === day) this.dayMinutes += other.minutes
+      if (other.sport === 'strength') this.strength++
+      if (!other.isRun) continue
+      this.runs++
+      this.runMinutes += other.minutes
+      if (other.job === 'long') this.longRuns++
+      if (other.day === day && other.job !== 'race') this.runsThatDay++
+    }
+    this.days = DAYS_IN_SET[days] ?? 0
+    this.hardDays = DAYS_IN_SET[hardDays] ?? 0
+    if (!isTaxing(entry)) return
+    for (const other of day === 0 || day === 6 ? neighbours.concat(entries) : entries) {
+      if (other.day < day - 1 || other.day > day + 1 || other === entry || !isTaxing(other)) continue
+      if (!other.isChosen || other.rank <= entry.rank) this.near.push(other)
+    }
+  }
 }

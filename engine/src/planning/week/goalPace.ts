@@ -1,51 +1,41 @@
-import { weeksBetween } from '../../calendar'
-import { measureTemplate } from '../../library'
 import type { SessionTemplate } from '../../records'
-import { minutesRange } from '../../workout'
-import { levelOf } from '../levels'
-import type { SeasonWeek } from '../season'
-import { isNormalWeek } from '../season/calendar'
-import { ENDURANCE_SPORTS, isLongCourse } from '../season/demands'
-import type { EnduranceSport } from '../season/demands'
-import { familiesFor, isUsable } from './brief'
-import type { Brief } from './brief'
+import { ENDURANCE_SPORTS, isLongCourse } from '../season'
+import type { EnduranceSport } from '../season'
+import { factsOf } from './entry'
 import { lightest, MOST_TIMES } from './quality'
+import type { Week } from './week'
 
 /** The most of a sport's week that goes at race pace, by the peak. */
 const PEAK_SHARE = { run: 0.27, bike: 0.45, swim: 0.35 }
-
-/** The cost of a session that is new in the taper or would come a third time. Only goal pace that is due pays it. */
+/** What is only done where no sport has better, and what only goal pace that is due pays for. */
+export const UNUSUAL = 12
 export const LAST_RESORT = 100
 
-export const isBuilding = ({ phase }: Pick<SeasonWeek, 'phase'>): boolean =>
-  phase !== 'base' && phase !== 'offseason' && phase !== 'recovery'
-
-export function weeksSince({ memory, row }: Brief, sport: EnduranceSport): number {
-  const last = memory.last.get(`${sport}:goalPace`)
-  return last ? weeksBetween(last.week, row.weekStart) : 99
-}
+export type Rehearsal = { template: SessionTemplate; cost: number }
 
 /** From the build on, no two weeks in a row go without. */
-export function isGoalPaceDue(brief: Brief): boolean {
-  return isBuilding(brief.row) && ENDURANCE_SPORTS.every((sport) => weeksSince(brief, sport) > 1)
+export function isGoalPaceDue({ phase, memory }: Week): boolean {
+  return phase !== 'base' && ENDURANCE_SPORTS.every((sport) => memory.weeksSince(sport) > 1)
 }
 
 /** How many sports to rehearse this week. A triathlete takes them in turn. */
-export function rehearsalsWanted(brief: Brief): number {
-  const { state, row } = brief
-  if (!isBuilding(row)) return 0
-  const isTri = state.profile.sport === 'tri'
-  // A long race is rehearsed in the lighter weeks' long sessions. Others come before a deload, which then needs none.
-  const isItsTurn = isLongCourse(state.goal.distance)
-    ? row.wave !== 'opening' && !row.wave.isBig
-    : row.blockIndex === state.profile.deloadEvery - 2
-  if (row.isDeload || (row.phase === 'build' && !isItsTurn && !isTri)) return isGoalPaceDue(brief) ? 1 : 0
-  return isTri && row.phase === 'peak' ? 2 : 1
+export function rehearsalsWanted(week: Week): number {
+  const { row, phase, isTri } = week
+  // A long race is rehearsed in the lighter weeks' long runs. Others come before a deload, which then needs none.
+  const isItsTurn = isLongCourse(week.state.goal.distance)
+    ? !row.isBig
+    : row.blockIndex === week.profile.deloadEvery - 2
+  if (phase === 'base' || row.isDeload || (phase === 'build' && !isItsTurn && !isTri))
+    return Number(isGoalPaceDue(week))
+  return isTri && phase === 'peak' ? 2 : 1
 }
 
-export interface Rehearsal {
-  template: SessionTemplate
-  cost: number
+/** Whether the long session is a usual place for goal pace: not while it grows fastest, at its longest, or twice running. */
+export function suitsLong({ row, memory, state, isNormal }: Week, sport: EnduranceSport): boolean {
+  if (sport === 'swim' || !isNormal || !isLongCourse(state.goal.distance)) return false
+  const isAgain = memory.weeksSince('run') === 1 && memory.last('run')?.role === 'long'
+  const isTooLong = (row.isBig && row.bigLeft === 0) || (row.long.run?.minutes ?? 0) * 1.06 > row.longest.run
+  return sport === 'bike' || !(isAgain || isTooLong)
 }
 
 /**
@@ -53,48 +43,42 @@ export interface Rehearsal {
  * race pace grow from the first week of the build to the last of the peak.
  */
 export function rehearsalFor(
-  brief: Brief,
+  week: Week,
   sport: EnduranceSport,
   room: number,
   isLong: boolean,
 ): Rehearsal | undefined {
-  const { state, row, memory, levels } = brief
-  const { profile, goal } = state
-  const all = [...familiesFor(brief, sport, 'goalPace'), ...familiesFor(brief, sport, 'long')].filter(
-    ([{ raceDistance }]) => raceDistance === goal.distance,
+  const { row, memory, profile, isNormal } = week
+  const all = [...week.families(sport, 'goalPace'), ...week.families(sport, 'long')].filter(
+    ([first]) => first.raceDistance,
   )
   const families = all.filter(([{ role }]) => isLong || role === 'goalPace')
-  const isTaper = row.phase === 'taper' || row.phase === 'race'
-  const light = isTaper && !isLong ? lightest(brief, families, room, new Set()) : undefined
+  const light = week.phase === 'taper' && !isLong && lightest(week, families, room)
   if (light) return { template: light, cost: 0 }
 
-  const doseOf = (template: SessionTemplate): number => measureTemplate(template, profile).goalPaceSec / 60
-  const largest = Math.max(...all.map((family) => doseOf(family.at(-1) as SessionTemplate)))
+  const doseOf = (template?: SessionTemplate): number =>
+    template ? factsOf(template, profile).goalPaceSec / 60 : 0
+  const largest = Math.max(...all.map((family) => doseOf(family.at(-1))))
   const peak = Math.min(
     largest * 0.9,
     (sport === 'run' ? row.normalRunMin : row.sports[sport]) * PEAK_SHARE[sport],
   )
-  const aim = peak * (isNormalWeek(row) ? 0.35 + 0.65 * row.progress : 0.25)
-  const last = isNormalWeek(row) ? memory.last.get(`${sport}:goalPace`)?.template : undefined
+  const aim = peak * (isNormal ? 0.35 + 0.65 * row.progress : 0.25)
+  const last = isNormal ? doseOf(memory.last(sport)) : 0
   // What was earned in one family of race pace holds in its sisters.
-  const earned = Math.max(...all.map(([first]) => levelOf(levels, first)))
+  const earned = Math.max(...all.map((family) => week.earned(family)))
   let best: Rehearsal | undefined
   for (const family of families) {
-    const before = memory.last.get(family[0].family)?.template.level ?? Infinity
-    for (const template of family.slice(
-      0,
-      Math.min(earned, Math.max(before + 1, levelOf(levels, family[0]))),
-    )) {
-      const { least, whole, most } = minutesRange(template, profile)
-      if (least > room || (isLong && (most < room || whole > room)) || !isUsable(brief, template)) continue
-      const times = memory.times.get(template.id) ?? 0
-      const dose = doseOf(template) * Math.min(1, room / whole)
+    const top = Math.max(week.earned(family), (memory.last(family[0].family)?.level ?? Infinity) + 1)
+    for (const template of family.slice(0, Math.min(earned, top))) {
+      const { least, whole, most, goalPaceSec } = factsOf(template, profile)
+      if (least > room || (isLong && (most < room || whole > room)) || !week.isUsable(template)) continue
+      const [times, dose] = [memory.times(template), (goalPaceSec / 60) * Math.min(1, room / whole)]
       const cost =
         (10 * Math.abs(dose - aim)) / peak +
-        (last && dose <= doseOf(last) ? (dose < doseOf(last) ? 3 : 1) : 0) +
-        (times >= MOST_TIMES ? LAST_RESORT * 2 : isTaper ? LAST_RESORT : times * 2.5) +
-        (whole > room ? 12 : 0) +
-        (isLong && sport === 'run' && template.role !== 'long' ? 4 : 0)
+        (dose < last ? 4 : dose === last ? 1 : 0) +
+        (times >= MOST_TIMES ? LAST_RESORT * 2 : week.phase === 'taper' ? LAST_RESORT : times * 2.5) +
+        (whole > room ? UNUSUAL : isLong && sport === 'run' && template.role !== 'long' ? 4 : 0)
       if (!best || cost < best.cost) best = { template, cost }
     }
   }

@@ -1,104 +1,141 @@
-import { addDays, mondayOf } from '../../calendar'
-import type { Day, PlannedSession } from '../../records'
+import { addDays, mondayOf, weekdayIndex } from '../../calendar'
+import type { Day, OnboardedState, PlannedSession } from '../../records'
+import { bestOf } from '../amounts'
 import { goalRace } from '../races'
+import { Athlete } from '../season'
+import type { SeasonWeek } from '../season'
 import { describe, newSession, sessionIdOf } from '../sessions'
-import { minutesOf, rankOf } from './board'
-import type { Board, Entry } from './board'
-import type { Brief } from './brief'
-import { fillWeek } from './fill'
-import { boardFor, FIXED_FAMILY } from './fixed'
-import { chooseHard, hardSports, placeHard } from './hard'
+import { addEasy, fillWeek, placeNeeded } from './easy'
+import { minutesOf } from './entry'
+import type { Entry } from './entry'
+import { FIXED_FAMILY, placeFixed } from './fixed'
+import { chooseQuality, placeHard, testFor } from './hard'
 import { placeBrick, placeLong, placeOpeners } from './long'
-import { besideKept } from './merge'
-import type { Draft } from './merge'
+import { fitBesideKept } from './merge'
 import { applyCap } from './optional'
-import { addVariety, placeNeeded, placeSupport } from './support'
-import { testFor } from './tests'
+import { place } from './place'
+import { Week } from './week'
+import type { Past } from './week'
 import { whyOf } from './why'
 
-/** Where only the long run's day holds a first test, the test takes its place for a week. */
-function givesWayToTest(brief: Brief): boolean {
-  const { state, row } = brief
-  if (state.profile.thresholdPaceSecPerKm !== null || !hardSports(brief).includes('run')) return false
-  const [most = 0, next = 0] = row.days.map(({ free }) => free).sort((a, b) => b - a)
-  return !testFor(brief, 'run', next) && testFor(brief, 'run', most) !== undefined
+/** The plan's first day always gets a session: the least important one that can move there. */
+function fillFirstDay(week: Week): void {
+  const day = new Athlete(week.state, week.row.weekStart).firstDay
+  const isMovable = ({ job, isChosen, after }: Entry): boolean =>
+    job !== 'long' && job !== 'race' && !isChosen && !after
+  if (week.entries.some((entry) => entry.day === day)) return
+  const easy = week.entries.filter((entry) => entry.job === 'easy' && isMovable(entry))
+  const entry = bestOf(easy, ({ minutes }) => -minutes)
+  if (!entry && (addEasy(week, 'run', [day]) || (week.isTri && addEasy(week, 'bike', [day])))) return
+  for (const each of entry ? [entry] : week.entries.filter(isMovable).sort((a, b) => b.rank - a.rank)) {
+    week.entries = week.entries.filter((other) => other !== each)
+    if (place(week, each, [day, each.day])?.day === day) return
+  }
 }
 
 /** All seven days as the coach would plan them, whatever has happened in the week since it began. */
-function idealWeek(brief: Brief, nextLongRun: Day | undefined): Board {
-  const board = boardFor(brief, nextLongRun)
-  if (brief.row.minutes === 0) return board
-  if (!givesWayToTest(brief)) placeLong(brief, board, 'run')
-  placeLong(brief, board, 'bike')
-  placeLong(brief, board, 'swim')
-  placeOpeners(brief, board)
-  placeHard(brief, board)
-  placeBrick(brief, board)
-  placeNeeded(brief, board)
-  placeSupport(brief, board)
-  chooseHard(brief, board)
-  fillWeek(brief, board)
-  addVariety(brief, board)
-  applyCap(brief, board, brief.row.capMinutes, [...board.entries], () => true)
-  return board
+function layOut(week: Week): void {
+  const [most = 0, next = 0] = week.row.days.map(({ free }) => free).sort((a, b) => b - a)
+  // Where only the long run's day holds a first test, the test takes its place for a week.
+  const isTestFirst =
+    week.profile.thresholdPaceSecPerKm === null && testFor(week, 'run', most) && !testFor(week, 'run', next)
+  if (!isTestFirst) placeLong(week, 'run')
+  placeLong(week, 'bike')
+  placeLong(week, 'swim')
+  placeOpeners(week)
+  placeHard(week)
+  placeBrick(week)
+  placeNeeded(week)
+  if (week.row.isOpening) fillFirstDay(week)
+  chooseQuality(week)
+  fillWeek(week)
+  applyCap(week, week.row.capMinutes, [...week.entries], () => true)
 }
 
 /** The key session comes first in its day, with a brick's run right after its ride. */
-const orderInDay = (entry: Entry): number => (entry.after ? orderInDay(entry.after) + 0.5 : rankOf(entry))
-
-function draftsOf(brief: Brief, { entries }: Board): Draft[] {
-  const ordered = entries
-    .filter(({ template }) => template)
-    .sort((a, b) => a.day - b.day || orderInDay(a) - orderInDay(b))
-  let slot = 0
-  return ordered.map((entry, at) => {
-    slot = ordered[at - 1]?.day === entry.day ? slot + 1 : 1
-    const id = sessionIdOf(brief.state.user.id, addDays(brief.row.weekStart, entry.day), `${slot}`)
-    return { entry, id, day: entry.day, note: '' }
-  })
-}
-
-function sessionOf(brief: Brief, { entry, id, day, note }: Draft, drafts: Draft[]): PlannedSession[] {
-  const { state, row } = brief
-  const { template, minutes, isOptional } = entry
-  if (!template) return []
-  const brick = drafts.find((run) => run.entry.after && (run.entry === entry || run.entry.after === entry))
-  const ride =
-    brick && drafts.find((each) => each.entry === brick.entry.after && each.entry.day === brick.entry.day)
-  const session = newSession(state.user.id, describe(template, minutes, state.profile), {
-    id,
-    date: addDays(row.weekStart, entry.day),
-    why: `${note} ${whyOf(brief, entry, template)}`.trim(),
-    brickId: ride?.id ?? null,
-    isOptional,
-  })
-  if (template.family === FIXED_FAMILY) session.prescribed.own = template
-  if (entry.day !== day) session.movedFrom = addDays(row.weekStart, day)
-  return [session]
-}
+const orderOf = (entry: Entry): number =>
+  entry.after ? orderOf(entry.after) + 0.5 : entry.day * 100 + entry.rank
 
 export interface PlannedWeek {
   /** The coach's open sessions, and those of the kept ones that have changed. */
   sessions: PlannedSession[]
-  /** What gave way to the athlete's own choices, as sentences. */
   notes: string[]
   /** The untouched week's minutes, with and without the optional ones. */
   offeredMin: number
   askedMin: number
 }
 
-/** Plans a week's sessions from today on, beside those that a recalculation keeps. */
-export function planWeek(brief: Brief, kept: PlannedSession[], today: Day, nextLongRun?: Day): PlannedWeek {
-  const { state, row } = brief
-  const board = idealWeek(brief, nextLongRun)
-  const offeredMin = minutesOf(board.entries)
-  const askedMin = minutesOf(board.entries.filter(({ isOptional }) => !isOptional))
-  const { drafts, changed, notes } = besideKept(brief, board, draftsOf(brief, board), kept, today)
-  const sessions = [...changed, ...drafts.flatMap((draft) => sessionOf(brief, draft, drafts))]
-  const { raceDate } = state.goal
-  if (raceDate !== null && raceDate >= today && mondayOf(raceDate) === row.weekStart) {
-    const race = goalRace(state, raceDate)
-    if (kept.every(({ id }) => id !== race.id)) sessions.push(race)
+/** Plans the first row's sessions from today on, beside those that a recalculation keeps. */
+export function planWeek(
+  state: OnboardedState,
+  [row, next]: [SeasonWeek, SeasonWeek?],
+  past: Past,
+  kept: PlannedSession[],
+  today: Day,
+): PlannedWeek {
+  const week = new Week(state, row, past)
+  const { user, goal, profile } = state
+  placeFixed(week, next?.long.run !== undefined && weekdayIndex(next.long.run.date) === 0)
+  if (row.minutes > 0) layOut(week)
+  const [offeredMin, askedMin] = [week.entries, week.entries.filter((each) => !each.isOptional)].map(
+    minutesOf,
+  ) as [number, number]
+
+  const ordered = week.entries.filter(({ template }) => template).sort((a, b) => orderOf(a) - orderOf(b))
+  const dates = new Map(ordered.map((entry) => [entry, addDays(row.weekStart, entry.day)]))
+  const idOf = (entry: Entry, slot: number): string =>
+    sessionIdOf(user.id, dates.get(entry) ?? today, `${slot}`)
+  const ids = new Map(
+    ordered.map((entry, at) => [
+      entry,
+      idOf(entry, at + 1 - ordered.findIndex(({ day }) => day === entry.day)),
+    ]),
+  )
+  const { changed, outcomes, notes } = fitBesideKept(week, ids, kept, today)
+  const keptIds = new Set(kept.map(({ id }) => id))
+  for (const entry of week.entries.filter((each) => keptIds.has(ids.get(each) ?? '')))
+    for (
+      let slot = 1, taken = new Set(ids.values());
+      taken.has(ids.get(entry) ?? '') || keptIds.has(ids.get(entry) ?? '');
+      slot++
+    )
+      ids.set(entry, idOf(entry, slot))
+
+  const sessions = week.entries.flatMap((entry) => {
+    const { template, minutes, isOptional } = entry
+    const [id, date] = [ids.get(entry), addDays(row.weekStart, entry.day)]
+    if (!template || !id) return []
+    const ride = week.entries.find(
+      (run) => run.after?.day === run.day && (run === entry || run.after === entry),
+    )?.after
+    const brickId = (ride && week.entries.includes(ride) && ids.get(ride)) || null
+    const session = newSession(user.id, describe(template, minutes, profile), {
+      id,
+      date,
+      why: whyOf(week, entry, template),
+      brickId,
+      isOptional,
+    })
+    if (template.family === FIXED_FAMILY) session.prescribed.own = template
+    // One that had to move is pinned, so that it stays where the athlete has seen it go.
+    if (date === dates.get(entry)) return session
+    return {
+      ...session,
+      why: outcomes.get(entry) ?? session.why,
+      movedFrom: dates.get(entry),
+      isPinned: true,
+      gaveWay: true as const,
+    }
+  })
+  const race =
+    goal.raceDate &&
+    goal.raceDate >= today &&
+    mondayOf(goal.raceDate) === row.weekStart &&
+    goalRace(state, goal.raceDate)
+  return {
+    sessions: [...changed, ...sessions, ...(race && !keptIds.has(race.id) ? [race] : [])],
+    notes,
+    offeredMin,
+    askedMin,
   }
-  return { sessions, notes, offeredMin, askedMin }
 }

@@ -1,60 +1,123 @@
-import type { OnboardedState } from '../../records'
-import type { WeekShape } from '../season/calendar'
-import { isLongCourse } from '../season/demands'
+import type { OnboardedState, SessionTemplate } from '../../records'
+import { isEndurance } from '../../workout'
+import { isLongCourse } from '../season'
+import type { SeasonWeek } from '../season'
+import { factsOf } from './entry'
+import type { Entry } from './entry'
+import { risingOptions } from './quality'
+import type { Option } from './quality'
+import type { Week } from './week'
 
-/** Of a week's main-set minutes, those in zones 3 and 4, and in zone 5. The rest is easy. */
-export interface Intensity {
-  mid: number
-  high: number
-}
-
-const BLOCK_WEEKS = 2
-
-const percent = (mid: number, high: number): Intensity => ({ mid, high })
-
-/** The plan mode's shares for a normal week, in percent. */
-export function intensityOf({ profile, goal }: OnboardedState, { phase, phaseIndex }: WeekShape): Intensity {
+/** Percent of a normal week's main-set minutes in zones 3 and 4, and in zone 5. The rest is easy. */
+export function intensityOf(
+  { profile, goal }: OnboardedState,
+  row: Pick<SeasonWeek, 'phase' | 'phaseIndex'>,
+): { mid: number; high: number } {
+  const isLinear = profile.planMode === 'linear'
+  const percent = (mid: number, high: number) => ({ mid, high })
   if (profile.planMode === 'polarized') return percent(0, 20)
   if (profile.planMode === 'pyramidal') return percent(20, 5)
-  const isLinear = profile.planMode === 'linear'
-  if (phase === 'build') {
-    if (isLinear) return percent(15, 7)
-    return Math.floor(phaseIndex / BLOCK_WEEKS) % 2 === 0 ? percent(7, 15) : percent(26, 2)
-  }
-  if (phase !== 'peak') return isLinear ? percent(10, 2) : percent(6, 2)
+  if (row.phase === 'build')
+    return isLinear ? percent(15, 7) : row.phaseIndex % 4 < 2 ? percent(7, 15) : percent(26, 2)
+  if (row.phase !== 'peak') return isLinear ? percent(10, 2) : percent(6, 2)
   if (isLongCourse(goal.distance)) return isLinear ? percent(21, 3) : percent(26, 2)
   return isLinear ? percent(11, 12) : percent(10, 15)
 }
 
 /** Under the five points that are allowed, since main-set minutes are only estimated while a week is planned. */
 const FREE_POINTS = 4.2
+const COSTS = { noNextLevel: 3, notHard: 2, sameZone: 1.5 }
+export const ON_HILLS = /-(hill|climb)/
 
-function strayCost(own: number, all: number, share: number, lean: number): number {
+/** `own` points may not overfill a share, and with the `exempt` should fill it. `lean` moves the aim within it. */
+function strayCost(own: number, exempt: number, share: number, lean: number): number {
   const over = own - share - FREE_POINTS
-  const under = share - all - FREE_POINTS + 0.5
-  const off = all - share - lean
-  return (
-    (over > 0 ? 12 + 4 * over : 0) +
-    (under > 0 ? 3 + 1.6 * under : 0) +
-    (off > 0 ? (lean < 0 ? 0.25 : 0.06) : 0.03) * Math.min(64, off * off)
-  )
+  const under = share - own - exempt - FREE_POINTS + 0.5
+  const off = own + exempt - share - lean
+  const drift = (off > 0 ? (lean < 0 ? 0.25 : 0.06) : 0.03) * (off * off < 64 ? off * off : 64)
+  return (over > 0 ? 12 + 4 * over : 0) + (under > 0 ? 3 + 1.6 * under : 0) + drift
+}
+
+/** A session that may take quality work. One that `isSteady` takes none that makes a hard day. */
+export interface Slot {
+  entry: Entry
+  room: number
+  isSteady: boolean
+  /** What leaving it easy costs. */
+  easyCost: number
+  picked?: Option
 }
 
 /**
- * What it costs that a week's percentages are away from the shares. Goal pace and tests are `exempt`: they may fill
- * a share, and never overfill it. `lean` moves the aim, so that a block starts low and has room to step up.
+ * Picks each slot's template, trading a block's progression against the plan mode's shares. Goal pace, tests and the
+ * athlete's own sessions are exempt: they may fill a share, and never overfill it.
  */
-export function shareCost(
-  shares: Intensity,
-  mid: number,
-  high: number,
-  exempt: Intensity,
-  lean: number,
-): number {
-  const [allMid, allHigh] = [mid + exempt.mid, high + exempt.high]
-  return (
-    strayCost(mid, allMid, shares.mid, 0) +
-    strayCost(high, allHigh, shares.high, 0) +
-    strayCost(mid + high, allMid + allHigh, shares.mid + shares.high, lean)
-  )
+export function pickForShares(week: Week, slots: Slot[]): void {
+  const { row, profile } = week
+  const shares = intensityOf(week.state, row)
+  // The skill sessions' warm-ups and the rounding of the hard ones are still to come.
+  let mainSec = (row.minutes - row.mobilityMin - (week.isTri ? 30 : 14) - slots.length * 3) * 60
+  let [exemptMid, exemptHigh] = [0, 0]
+  for (const { template, sport, minutes } of week.entries) {
+    const facts = template && isEndurance(sport) ? factsOf(template, profile) : undefined
+    mainSec -= facts?.frameSec ?? minutes * 60
+    exemptMid += facts?.midSec ?? 0
+    exemptHigh += facts?.highSec ?? 0
+  }
+  // A block starts low, so that it has room to step up.
+  const lean = row.isOpening
+    ? -3
+    : (6 * row.blockIndex) / (row.phase === 'offseason' ? 1 : profile.deloadEvery - 2) - 3
+  const bySport = new Map<string, Option[]>()
+  const isAlike = (a: SessionTemplate, b: SessionTemplate): boolean =>
+    a.family === b.family || (ON_HILLS.test(a.family) && ON_HILLS.test(b.family))
+
+  for (const isFirstRound of slots.length > 1 ? [true, false] : [false]) {
+    slots.forEach((slot, at) => {
+      const { sport } = slot.entry
+      const hardDays = slots.filter(({ entry, isSteady }) => entry.sport === sport && !isSteady).length
+      const options = bySport.get(sport) ?? risingOptions(week, sport, hardDays, shares)
+      bySport.set(sport, options)
+      const others = slots.flatMap((other) => (other !== slot && other.picked) || [])
+      // In the first round, the slots still to come are taken to bring their part of the shares.
+      const toCome = isFirstRound ? slots.slice(at + 1).filter(({ easyCost }) => easyCost > 0).length : 0
+      let [mid, high, main] = [0, 0, mainSec - toCome * 900]
+      for (const { facts } of others)
+        [mid, high, main] = [mid + facts.midSec, high + facts.highSec, main - facts.frameSec]
+      mid += (Math.max(0, (shares.mid * main) / 100 - mid - exemptMid) * toCome) / (toCome + 1)
+      high += (Math.max(0, (shares.high * main) / 100 - high - exemptHigh) * toCome) / (toCome + 1)
+      const costWith = (midSec: number, highSec: number, frameSec: number): number => {
+        const point = Math.max(1, main - frameSec) / 100
+        return (
+          strayCost((mid + midSec) / point, exemptMid / point, shares.mid, 0) +
+          strayCost((high + highSec) / point, exemptHigh / point, shares.high, 0) +
+          strayCost(
+            (mid + high + midSec + highSec) / point,
+            (exemptMid + exemptHigh) / point,
+            shares.mid + shares.high,
+            lean,
+          )
+        )
+      }
+      const ofSport = others.filter(({ template }) => template.sport === sport)
+      let least = slot.easyCost + costWith(0, 0, 0)
+      slot.picked = undefined
+      for (const option of options) {
+        const { template, facts } = option
+        if (option.cost >= least || facts.whole > slot.room || (slot.isSteady && facts.isHard)) continue
+        let cost =
+          option.cost +
+          (option.nextMin > slot.room ? COSTS.noNextLevel : 0) +
+          (slot.isSteady || facts.isHard ? 0 : COSTS.notHard)
+        for (const other of ofSport)
+          cost += isAlike(other.template, template)
+            ? Infinity
+            : other.template.zone === template.zone
+              ? COSTS.sameZone
+              : 0
+        cost += costWith(facts.midSec, facts.highSec, facts.frameSec)
+        if (cost < least) [least, slot.picked] = [cost, option]
+      }
+    })
+  }
 }

@@ -1,106 +1,80 @@
-import { addDays, daysBetween, weekdayIndex, weeksBetween } from '../../calendar'
+import { addDays, daysBetween, weekdayIndex } from '../../calendar'
 import { FAMILIES } from '../../library'
 import type { SessionTemplate } from '../../records'
-import { minutesRange } from '../../workout'
 import { clamp, downToFive } from '../amounts'
-import { isNormalWeek } from '../season/calendar'
-import { usualDays } from '../season/days'
-import { ENDURANCE_SPORTS, isLongCourse } from '../season/demands'
-import type { EnduranceSport } from '../season/demands'
-import { lockAt, minutesOf, newEntry } from './board'
-import type { Board, Entry } from './board'
-import { bestLevel, builtIn, familiesFor, isUsable } from './brief'
-import type { Brief } from './brief'
-import { isBuilding } from './goalPace'
+import { ENDURANCE_SPORTS, isLongCourse, usualDays } from '../season'
+import type { EnduranceSport } from '../season'
+import { factsOf } from './entry'
 import { roomFor } from './limits'
-import { daysFor, placeOn } from './place'
+import { daysFor, place } from './place'
+import { builtIn, EASY } from './week'
+import type { Week } from './week'
 
-/** The days before the race on which each sport's opener best comes. */
+/** The days before the race on which each sport's opener best comes. A runner's are the bike's. */
 const OPENER_DAYS = { run: [2, 3, 1], bike: [1, 2, 3], swim: [3, 2, 1] }
-const RUNNERS_OPENER_DAYS = [1, 2, 3]
 
-/** The largest level of a family that this many minutes hold whole. */
-export function levelHeldBy(brief: Brief, familyId: string, minutes: number): SessionTemplate | undefined {
-  return FAMILIES.get(familyId)?.findLast((template) => {
-    const { natural, most } = minutesRange(template, brief.state.profile)
-    return natural <= minutes && minutes <= most && isUsable(brief, template)
-  })
-}
-
-/** Repeats while the swim is growing. Without a break where the athlete has swum as long, and at the season's longest. */
-function longSwim(brief: Brief, minutes: number): SessionTemplate {
-  const { row, memory } = brief
-  const last = memory.last.get('swim-continuous')
-  const isRested = !last || weeksBetween(last.week, row.weekStart) > 2
-  const isUnbroken =
-    isBuilding(row) && isRested && minutes <= row.reach.swim.proven * (row.phase === 'peak' ? 1.06 : 1)
-  return (
-    (!isUnbroken && levelHeldBy(brief, 'swim-aerobic', minutes)) ||
-    builtIn(isUnbroken ? 'swim-continuous-1' : 'swim-aerobic-1')
+/** The largest level of a family that these minutes hold as it is written. */
+export function heldBy(week: Week, family: string, minutes: number): SessionTemplate | undefined {
+  return FAMILIES.get(family)?.findLast(
+    (each) => factsOf(each, week.profile).natural <= minutes && week.isUsable(each),
   )
 }
 
-/** The row's long sessions, on its days where the limits allow and at its lengths. */
-export function placeLong(brief: Brief, board: Board, sport: EnduranceSport): Entry | undefined {
-  const { state, row } = brief
+/** The row's long session, on its day where the limits allow. A swim is unbroken at times, once it is no longer growing. */
+export function placeLong(week: Week, sport: EnduranceSport): void {
+  const { row, memory, phase } = week
   const long = row.long[sport]
-  if (!long) return undefined
-  const template = sport === 'swim' ? longSwim(brief, long.minutes) : builtIn(`${sport}-long-1`)
-  const entry = newEntry('long', template, state.profile, long.minutes)
+  if (!long) return
+  const isProven = long.minutes <= row.proven.swim * (phase === 'peak' ? 1.08 : 1)
+  const isUnbroken = phase !== 'base' && isProven && memory.weeksSince('swim-continuous') > 2
+  const swim =
+    sport === 'swim' &&
+    (isUnbroken ? builtIn('swim-continuous-1') : (heldBy(week, 'swim-aerobic', long.minutes) ?? EASY.swim))
+  const entry = week.entry('long', swim || builtIn(`${sport}-long-1`), long.minutes)
   entry.minutes = entry.least = Math.min(entry.least, long.minutes)
-  const isPlaced = sport !== 'swim' && placeOn(board, entry, [weekdayIndex(long.date)])
-  if (!isPlaced && !placeOn(board, entry, daysFor(board, entry))) return undefined
-  entry.minutes = entry.most = Math.min(long.minutes, roomFor(board, entry))
-  return entry
+  const isPlaced =
+    (!swim && place(week, entry, [weekdayIndex(long.date)])) || place(week, entry, daysFor(week, entry))
+  if (isPlaced) entry.minutes = entry.most = Math.min(long.minutes, roomFor(week, entry))
 }
 
 /** From the build on, a run follows the long ride in every second week, or another ride where that day is full. */
-export function placeBrick(brief: Brief, board: Board): void {
-  const { state, row, memory } = brief
-  const last = memory.last.get('run:offBike')
-  const isItsTurn = row.rungs.run ? row.phase === 'peak' : !last || weeksBetween(last.week, row.weekStart) > 1
-  if (!isBuilding(row) || !isNormalWeek(row) || row.isEasy || !isItsTurn) return
-  const left = row.sports.run - minutesOf(board.entries.filter(({ isRun }) => isRun))
-  const usual = row.sports.run * (isLongCourse(state.goal.distance) ? 0.12 + 0.06 * row.progress : 0.12)
-  for (const ride of board.entries.filter(({ sport, isChosen }) => sport === 'bike' && !isChosen)) {
-    const run = newEntry(
-      'brickRun',
-      row.rungs.run ? builtIn('run-intro-1') : builtIn('run-off-bike-1'),
-      state.profile,
-      10,
-    )
-    run.day = ride.day
-    const room = Math.min(left, roomFor(board, run))
-    const minutes = row.rungs.run ? 20 : downToFive(Math.min(room, clamp(usual, 10, 40)))
-    if (minutes < 10 || minutes > room) continue
-    run.template = (!row.rungs.run && levelHeldBy(brief, 'run-off-bike', minutes)) || run.template
-    board.entries.push({ ...lockAt(run, minutes), after: ride })
-    const isPlain = ride.job === 'long' && ride.template?.family === 'bike-long'
-    const [longBrick] = familiesFor(brief, 'bike', 'brick').filter(
-      ([{ family }]) => family === 'bike-long-brick',
-    )
-    const template = isPlain && longBrick && bestLevel(brief, longBrick, ride.minutes, longBrick.length)
-    if (template) Object.assign(ride, { template, least: minutesRange(template, state.profile).least })
+export function placeBrick(week: Week): void {
+  const { row, phase } = week
+  const isItsTurn = row.rungs.run
+    ? phase === 'peak'
+    : phase !== 'base' && week.memory.weeksSince('run-off-bike') > 1
+  if (!week.isNormal || row.isEasy || !isItsTurn) return
+  const share = isLongCourse(week.state.goal.distance) ? 0.12 + 0.06 * row.progress : 0.12
+  for (const ride of week.of('bike').filter(({ isChosen }) => !isChosen)) {
+    const run = week
+      .entry('offBike', builtIn(row.rungs.run ? 'run-intro-1' : 'run-off-bike-1'), 10)
+      .lock(ride.day, 10)
+    const room = Math.min(week.left('run'), roomFor(week, run))
+    const minutes = row.rungs.run ? 20 : downToFive(clamp(row.sports.run * share, 10, clamp(room, 10, 40)))
+    if (minutes > room) continue
+    if (!row.rungs.run) run.template = heldBy(week, 'run-off-bike', minutes) ?? run.template
+    week.entries.push(Object.assign(run.lock(ride.day, minutes), { after: ride }))
+    const isPlain = ride.template?.family === 'bike-long' && isLongCourse(week.state.goal.distance)
+    const longBrick = isPlain && heldBy(week, 'bike-long-brick', ride.minutes)
+    if (longBrick) ride.use(longBrick, ride.minutes).most = ride.minutes
     return
   }
 }
 
 /** One opener in each sport. Its day is chosen from the race's date alone, so two weeks never both take it. */
-export function placeOpeners(brief: Brief, board: Board): void {
-  const { state, row } = brief
-  const { raceDate } = state.goal
-  if (raceDate === null || daysBetween(row.weekStart, raceDate) > 9 || row.weekStart >= raceDate) return
-  const isTri = state.profile.sport === 'tri'
-  const usual = usualDays(state.profile)
+export function placeOpeners(week: Week): void {
+  const { row, isTri } = week
+  const { raceDate } = week.state.goal
+  if (raceDate === null || week.phase !== 'taper') return
+  const usual = usualDays(week.profile)
   for (const sport of isTri ? ENDURANCE_SPORTS : (['run'] as const)) {
-    const date = (isTri ? OPENER_DAYS[sport] : RUNNERS_OPENER_DAYS)
-      .map((days) => addDays(raceDate, -days))
-      .find((day) => (usual[weekdayIndex(day)]?.free ?? 0) >= 25)
+    const dates = OPENER_DAYS[isTri ? sport : 'bike'].map((days) => addDays(raceDate, -days))
+    const date = dates.find((day) => (usual[weekdayIndex(day)]?.free ?? 0) >= 25)
     const day = date ? daysBetween(row.weekStart, date) : -1
-    const template = builtIn(`${sport}-opener-1`)
-    if (day < 0 || day > 6 || (sport === 'swim' && row.rungs.swim) || !isUsable(brief, template)) continue
-    const entry = newEntry('opener', template, state.profile, 25)
+    const opener = builtIn(`${sport}-opener-1`)
+    if (day < 0 || day > 6 || row.rungs[sport] || !week.isUsable(opener)) continue
+    const entry = week.entry('opener', opener, 25)
     entry.most = Math.max(entry.least, sport === 'swim' ? 20 : 25)
-    placeOn(board, entry, [day])
+    place(week, entry, [day])
   }
 }

@@ -2,141 +2,117 @@ import { addDays, daysBetween, mondayOf } from '../../calendar'
 import { templateOf } from '../../library'
 import { isFinished } from '../../records'
 import type { Day, PlannedSession } from '../../records'
-import { sumOf } from '../amounts'
-import { availableMinutes } from '../season/days'
-import { sessionIdOf } from '../sessions'
-import { entryOf, minutesOf, rankOf } from './board'
-import type { Board, Entry } from './board'
-import type { Brief } from './brief'
-import { easeMoved, giveWay } from './giveWay'
+import { durationOf } from '../amounts'
+import { redescribed, restored } from '../reductions'
+import { availableMinutes } from '../season'
+import { entryOf, minutesOf } from './entry'
+import type { Entry } from './entry'
+import { eased, giveWay, nameOf } from './giveWay'
 import { dayName } from './limits'
 import { applyCap } from './optional'
-
-/** One of the coach's sessions, with the id and the day that it has in the untouched week. */
-export interface Draft {
-  entry: Entry
-  id: string
-  day: number
-  /** How it gave way. */
-  note: string
-}
+import type { Week } from './week'
 
 /** A recalculation changes only the coach's own open sessions, from today on. */
 export function isKept(session: PlannedSession, today: Day): boolean {
   return session.date < today || isFinished(session) || session.isPinned || session.origin !== 'coach'
 }
 
-/** What the coach first prescribed. */
-const original = (session: PlannedSession): PlannedSession['prescribed'] =>
-  session.easedFrom ?? session.firstSwappedFrom ?? session.swappedFrom ?? session.prescribed
-
-/** Takes out of `drafts` the one that a kept session of the coach's stands for. */
-function takeMatch(drafts: Draft[], session: PlannedSession, weekStart: Day): Draft | undefined {
-  const day = daysBetween(weekStart, session.movedFrom ?? session.date)
-  const sport = templateOf(original(session))?.sport
-  const alike = drafts.filter((draft) => draft.day === day && draft.entry.sport === sport)
-  const match = alike.find(({ id }) => id === session.id) ?? alike[0]
-  if (match) drafts.splice(drafts.indexOf(match), 1)
-  return match
-}
-
-function withFreeIds({ state, row }: Brief, drafts: Draft[], kept: PlannedSession[]): Draft[] {
-  const keptIds = new Set(kept.map(({ id }) => id))
-  const taken = new Set([...keptIds, ...drafts.map(({ id }) => id)])
-  return drafts.map((draft) => {
-    let { id } = draft
-    for (let slot = 1; id === draft.id ? keptIds.has(id) : taken.has(id); slot++)
-      id = sessionIdOf(state.user.id, addDays(row.weekStart, draft.day), `${slot}`)
-    taken.add(id)
-    return id === draft.id ? draft : { ...draft, id }
-  })
-}
-
 export interface Merged {
-  drafts: Draft[]
+  /** The kept sessions that have been eased or made optional. */
   changed: PlannedSession[]
+  /** What became of each of the coach's sessions that gave way. */
+  outcomes: Map<Entry, string>
   notes: string[]
 }
 
-/** Of a freshly planned week, the sessions that still have a place beside the kept ones, most important first. */
-export function besideKept(
-  brief: Brief,
-  ideal: Board,
-  all: Draft[],
+/** Leaves on the board the freshly planned sessions that still have a place beside the kept ones, most important first. */
+export function fitBesideKept(
+  week: Week,
+  ids: Map<Entry, string>,
   allKept: PlannedSession[],
   today: Day,
 ): Merged {
-  const { state, row } = brief
+  const { profile, row } = week
   const { weekStart } = row
-  const todays = daysBetween(weekStart, today)
-  const [from, to] = [addDays(weekStart, -1), addDays(weekStart, 7)]
-  const training = allKept.filter(({ origin, isRace }) => origin !== 'return' && !isRace)
-  const coachs = training.filter(
-    ({ origin, movedFrom, date }) => origin === 'coach' && mondayOf(movedFrom ?? date) === weekStart,
-  )
+  const kept = allKept.filter(({ origin, isRace }) => origin !== 'return' && !isRace)
   const isOn = ({ status, date }: PlannedSession): boolean =>
     status === 'done' || (status !== 'skipped' && date >= today)
-  const near = training.filter((session) => session.date >= from && session.date <= to && isOn(session))
-  if (coachs.length === 0 && near.every(({ date, isPinned }) => date === from && !isPinned))
-    return { drafts: all.filter(({ day }) => day >= todays), changed: [], notes: [] }
+  const near = kept.filter((each) => isOn(each) && Math.abs(daysBetween(weekStart, each.date) - 3) <= 4)
+  const coachs = kept.filter(
+    (each) => each.origin === 'coach' && mondayOf(each.movedFrom ?? each.date) === weekStart,
+  )
+  const firstPlanned = (each: PlannedSession): PlannedSession['prescribed'] =>
+    each.firstSwappedFrom ?? each.swappedFrom ?? each.prescribed
+  const merged: Merged = { changed: [], outcomes: new Map(), notes: [] }
 
-  const unmatched = [...all]
-  const matches = new Map(coachs.map((session) => [session, takeMatch(unmatched, session, weekStart)]))
-  const movedEarlier = ({ id }: Draft): boolean =>
-    state.sessions.some((each) => each.id === id && each.movedFrom && each.date >= today)
-  const wanted = unmatched.filter((draft) => draft.day >= todays || movedEarlier(draft))
-  const races = ideal.entries.filter(({ job }) => job === 'race')
-  const board: Board = {
-    ...ideal,
-    entries: [...races],
-    neighbours: [...ideal.neighbours.filter(({ day }) => day === 7)],
+  // Each kept session of the coach's stands for the fresh one of its day and sport.
+  const fresh = new Set(ids.keys())
+  const matches = new Map<PlannedSession, Entry | undefined>()
+  for (const session of coachs) {
+    const [day, sport] = [
+      daysBetween(weekStart, session.movedFrom ?? session.date),
+      templateOf(firstPlanned(session))?.sport,
+    ]
+    const alike = [...fresh].filter((entry) => entry.day === day && entry.sport === sport)
+    const match = alike.find((entry) => ids.get(entry) === session.id) ?? alike[0]
+    matches.set(session, match)
+    if (match) fresh.delete(match)
   }
-  const notes: string[] = []
+  const wanted = [...fresh].filter(({ day }) => addDays(weekStart, day) >= today)
+  if (coachs.length === 0 && near.every(({ date, isPinned }) => date < weekStart && !isPinned)) {
+    week.entries = wanted
+    return merged
+  }
+
+  const races = week.entries.filter(({ job }) => job === 'race')
+  week.entries = [...races]
+  week.neighbours = week.neighbours.filter(({ day }) => day === 7)
+  const keys = [...wanted, ...week.neighbours]
   const standing = near.map((stored) => {
     const match = matches.get(stored)
     const isOpen = !isFinished(stored) && mondayOf(stored.date) === weekStart
-    const flagged = isOpen && match ? { ...stored, isOptional: match.entry.isOptional } : stored
-    const session = isOpen ? easeMoved(brief, ideal, flagged, wanted, notes) : flagged
-    const entry = entryOf(session, state.profile, weekStart, session.prescribed)
-    if (isOpen && availableMinutes(state.profile, session.date) === 0)
-      notes.push(`${session.name} stays on ${dayName(entry.day)}, which is not one of your training days.`)
+    const session = isOpen ? eased(week, redescribed(restored(stored), profile), keys) : stored
+    const entry = entryOf(session, profile, weekStart)
     entry.isChosen = session.isPinned || session.prescribed.own !== undefined
-    if (match && !session.swappedFrom && !session.easedFrom) entry.job = match.entry.job
-    ;(entry.day >= 0 && entry.day < 7 ? board.entries : board.neighbours).push(entry)
+    if (match && isOpen) entry.isOptional = match.isOptional
+    if (match && !session.swappedFrom) entry.job = match.job
+    if (isOpen && session.gaveWay) merged.notes.push(session.why)
+    if (isOpen && availableMinutes(profile, session.date) === 0)
+      merged.notes.push(
+        `${session.name} stays on ${dayName(entry.day)}, which is not one of your training days.`,
+      )
+    week[entry.day >= 0 && entry.day < 7 ? 'entries' : 'neighbours'].push(entry)
     return { stored, session, entry, isOpen }
   })
 
   // Missed sessions still count against the week, so their minutes are never made up.
-  const spent = sumOf(coachs, (session) => original(session).durationMin) + minutesOf(races)
-  board.size = row.minutes - spent + minutesOf(board.entries)
-  const byRank = wanted.sort(
-    (a, b) => +b.entry.isChosen - +a.entry.isChosen || rankOf(a.entry) - rankOf(b.entry),
-  )
-  const placed = byRank.filter((draft) => giveWay(brief, board, draft, training, today, notes))
+  week.size = row.minutes - durationOf(coachs.map(firstPlanned)) + minutesOf(week.entries) - minutesOf(races)
+  for (const entry of wanted.sort((a, b) => +b.isChosen - +a.isChosen || a.rank - b.rank)) {
+    const name = nameOf(entry)
+    const outcome = giveWay(week, entry, kept, today)
+    if (!outcome || !near.some(({ isPinned }) => isPinned)) continue
+    merged.outcomes.set(entry, `${name} ${outcome}, to fit around your own changes.`)
+    merged.notes.push(merged.outcomes.get(entry) ?? '')
+  }
 
+  const placed = wanted.filter((entry) => week.entries.includes(entry))
   const counted = standing.filter(
-    ({ session, entry }) => session.origin === 'coach' && board.entries.includes(entry),
+    ({ session, entry }) => session.origin === 'coach' && week.entries.includes(entry),
   )
-  const missed = training.filter(
-    (each) =>
-      each.origin === 'coach' &&
-      mondayOf(each.date) === weekStart &&
-      !isOn(each) &&
-      !each.isOptional &&
-      !each.reduction,
+  const missed = coachs.filter(
+    (each) => !isOn(each) && !each.isOptional && each.status !== 'removed' && each.status !== 'paused',
   )
-  const open = new Set([...placed, ...counted.filter(({ isOpen }) => isOpen)].map(({ entry }) => entry))
-  board.size = minutesOf(board.entries)
-  const cap = row.capMinutes - sumOf(missed, ({ durationMin }) => durationMin)
-  applyCap(brief, board, cap, [...races, ...[...placed, ...counted].map(({ entry }) => entry)], (entry) =>
-    open.has(entry),
+  const open = new Set([...placed, ...counted.flatMap(({ isOpen, entry }) => (isOpen ? entry : []))])
+  week.size = minutesOf(week.entries)
+  applyCap(
+    week,
+    row.capMinutes - durationOf(missed),
+    [...races, ...placed, ...counted.map(({ entry }) => entry)],
+    (each) => open.has(each),
   )
-
-  const changed = standing.flatMap(({ stored, session, entry }) =>
-    stored.isOptional === entry.isOptional && stored.prescribed === session.prescribed
-      ? []
-      : { ...session, isOptional: entry.isOptional },
-  )
-  const drafts = all.filter((draft) => placed.includes(draft) && board.entries.includes(draft.entry))
-  return { drafts: withFreeIds(brief, drafts, allKept), changed, notes }
+  week.entries = placed
+  for (const { stored, session, entry } of standing)
+    if (entry.isOptional !== stored.isOptional || session.gaveWay !== stored.gaveWay)
+      merged.changed.push({ ...session, isOptional: entry.isOptional })
+  return merged
 }

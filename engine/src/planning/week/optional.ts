@@ -1,99 +1,73 @@
-import { minutesRange } from '../../workout'
-import { ENDURANCE_SPORTS } from '../season/demands'
-import { minutesOf, rankOf } from './board'
-import type { Board, Entry } from './board'
-import type { Brief } from './brief'
-import { ceilingOf, holdLongRun, topUp, unfilled } from './fill'
+import { ENDURANCE_SPORTS } from '../season'
+import { ceilingOf, flexible, holdLongRun, topUp } from './easy'
+import { factsOf, minutesOf } from './entry'
+import type { Entry } from './entry'
 import { grow, shrink, spareOf } from './place'
+import type { Week } from './week'
 
 /** Planned minutes come within this many of the cap. */
 const SLACK_MIN = 4
 
-/** The order in which sessions become optional: strength and mobility, hard ones beyond one, easy ones, the last hard one. */
+/** The order in which sessions become optional: strength and mobility, hard ones beyond one, easy ones, the rest. */
 function inOrder(entries: Entry[]): Entry[] {
-  const training = entries.filter(({ job }) => job !== 'race' && job !== 'long')
-  const [firstHard] = training
+  const [firstHard] = entries
     .filter(({ isHard }) => isHard)
-    .sort((a, b) => +b.isChosen - +a.isChosen || rankOf(a) - rankOf(b))
+    .sort((a, b) => +b.isChosen - +a.isChosen || a.rank - b.rank)
   const turn = (entry: Entry): number => {
-    if (entry.isChosen) return 4
-    if (entry.sport === 'strength' || entry.sport === 'mobility') return 0
-    return entry === firstHard ? 3 : entry.isHard ? 1 : 2
+    if (entry.isChosen || entry === firstHard) return 3 + Number(entry.isChosen)
+    return entry.sport === 'strength' || entry.sport === 'mobility' ? 0 : entry.isHard ? 1 : 2
   }
-  return training.sort((a, b) => turn(a) - turn(b) || rankOf(b) - rankOf(a) || a.minutes - b.minutes)
-}
-
-function growAll(board: Board, entries: Entry[], minutes: number): number {
-  let left = minutes
-  for (const sport of ENDURANCE_SPORTS) {
-    const ofSport = entries.filter((entry) => entry.sport === sport)
-    left = grow(
-      board,
-      ofSport.filter(({ job }) => job !== 'filler'),
-      left,
-      ceilingOf(board, sport),
-    )
-    left = grow(
-      board,
-      ofSport.filter(({ job }) => job === 'filler'),
-      left,
-    )
-  }
-  return left
+  return entries.sort((a, b) => turn(a) - turn(b) || b.rank - a.rank || a.minutes - b.minutes)
 }
 
 /**
- * Makes sessions optional until the rest is within `cap`, and sizes the easy ones so that it comes close. A long
- * session and a sport's last are never optional, and are shortened when nothing else is left. `counted` are the
- * sessions that the cap covers, and `isOpen` says which of them can still change.
+ * Makes sessions optional until the rest of those `counted` is within `cap`, and sizes the easy ones so that it comes
+ * close. A long session and a sport's last are never optional, and are shortened when nothing else is left.
  */
-export function applyCap(
-  brief: Brief,
-  board: Board,
-  cap: number,
-  counted: Entry[],
-  isOpen: (entry: Entry) => boolean,
-): void {
+export function applyCap(week: Week, cap: number, counted: Entry[], isOpen: (entry: Entry) => boolean): void {
   const asked = (): Entry[] => counted.filter(({ isOptional }) => !isOptional)
   const over = (): number => minutesOf(asked()) - cap
   if (over() <= 0) return
-  const flexible = (): Entry[] => asked().filter((entry) => entry.job !== 'long' && isOpen(entry))
-  const optional = (): Entry[] => board.entries.filter((entry) => entry.isOptional && isOpen(entry))
-  const isLast = (entry: Entry): boolean =>
-    entry.job !== 'filler' &&
-    (entry.isRun ||
-      (brief.state.profile.sport === 'tri' && (entry.sport === 'bike' || entry.sport === 'swim'))) &&
-    asked().every((other) => other === entry || other.sport !== entry.sport || other.job === 'filler')
+  const open = (): Entry[] =>
+    asked().filter((entry) => isOpen(entry) && entry.job !== 'long' && entry.job !== 'race')
+  const isSpare = (entry: Entry): boolean => entry.isOptional && isOpen(entry)
+  const growAsked = (): void => {
+    for (const sport of ENDURANCE_SPORTS) {
+      const entries = flexible(week, sport).filter((entry) => open().includes(entry))
+      grow(week, entries, Math.min(-over(), week.unfilled), ceilingOf(week, sport))
+    }
+    for (const entry of open())
+      if (entry.job === 'filler') grow(week, [entry], Math.min(-over(), week.unfilled))
+  }
 
   const flagged: Entry[] = []
-  for (const entry of inOrder(asked().filter(isOpen))) {
-    if (over() <= 0 || isLast(entry)) continue
+  for (const entry of inOrder(open())) {
+    const isOwnSport = entry.job !== 'filler' && week.row.sports[entry.sport as 'run'] > 0
+    if (
+      over() <= 0 ||
+      (isOwnSport && week.of(entry.sport).every((other) => other === entry || other.isOptional))
+    )
+      continue
     entry.isOptional = true
     flagged.unshift(entry)
   }
   // Minutes pass from the optional sessions to the others, unless the last one to go was only just too much.
-  if (-over() <= (flagged[0]?.minutes ?? 0) / 2) {
-    shrink(optional(), -over())
-    growAll(board, flexible(), Math.min(-over(), unfilled(board)))
-  }
+  if (-over() <= (flagged[0]?.minutes ?? 0) / 2) shrink(week.entries.filter(isSpare), -over())
+  growAsked()
   for (const entry of flagged) {
-    const least = Math.min(
-      entry.least,
-      entry.template && !entry.isHard && !entry.isChosen
-        ? minutesRange(entry.template, brief.state.profile).least
-        : Infinity,
-    )
-    if (-over() <= SLACK_MIN || least > spareOf(flexible()) - over()) continue
-    entry.isOptional = false
-    entry.least = Math.min(
-      entry.least,
-      Math.max(least, entry.minutes + spareOf(flexible().filter((other) => other !== entry)) - over()),
-    )
-    shrink(flexible(), over())
+    const { template, isHard, isChosen } = entry
+    const least =
+      template && !isHard && !isChosen
+        ? Math.min(entry.least, factsOf(template, week.profile).least)
+        : entry.least
+    const most = spareOf(open()) - over()
+    if (-over() <= SLACK_MIN || least > most) continue
+    Object.assign(entry, { isOptional: false, least: Math.min(entry.least, most) })
+    shrink(open(), over())
   }
-  if (-over() > SLACK_MIN) growAll(board, flexible(), Math.min(-over(), unfilled(board)))
-  const longs = asked().filter((entry) => entry.job === 'long' && isOpen(entry))
-  shrink(longs, shrink(flexible(), over()))
-  for (const entry of topUp(brief, board, (each) => each.isOptional && isOpen(each))) entry.isOptional = true
-  if (holdLongRun(board)) growAll(board, flexible(), Math.min(-over(), unfilled(board)))
+  shrink(open(), over())
+  shrink(asked().filter(isOpen), over())
+  holdLongRun(week)
+  growAsked()
+  for (const entry of topUp(week, isSpare)) entry.isOptional = true
 }

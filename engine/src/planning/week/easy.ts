@@ -1,0 +1,181 @@
+import { clamp } from '../amounts'
+import { ENDURANCE_SPORTS, FOUR_RUNS_FROM_MIN, SHORTEST_SESSION_MIN } from '../season'
+import type { EnduranceSport } from '../season'
+import { factsOf } from './entry'
+import type { Entry } from './entry'
+import { ON_HILLS } from './intensity'
+import { roomFor } from './limits'
+import { heldBy } from './long'
+import { daysFor, grow, place } from './place'
+import { builtIn, EASY } from './week'
+import type { Week } from './week'
+
+/** The minutes that an easy session needs to be worth adding, its usual length, its most, and its most after a race. */
+const EASY_MIN = {
+  run: { worthwhile: 30, usual: 60, most: 110, recovery: 30 },
+  bike: { worthwhile: 40, usual: 90, most: 200, recovery: 45 },
+  swim: { worthwhile: 25, usual: 45, most: 80, recovery: 25 },
+}
+const FILLER_MIN = { usual: 75, most: 180 }
+
+/** A learner's session is their rung, cut only where no day holds it. After the race, anyone's is a short recovery. */
+export function addEasy(week: Week, sport: EnduranceSport, days?: number[]): Entry | undefined {
+  const { row, profile } = week
+  const rung = row.rungs[sport]
+  const entry = week.entry('easy', rung ?? EASY[sport], clamp(week.left(sport), 20, EASY_MIN[sport].usual))
+  if (rung) {
+    const { least, natural } = factsOf(rung, profile)
+    const free = row.days.map((day) => day.free).sort((a, b) => b - a)[week.of(sport).length] ?? 0
+    entry.use(rung, clamp(free, least, entry.minutes)).most = entry.wish = natural
+  }
+  if (!place(week, entry, days ?? daysFor(week, entry))) return undefined
+  const isAfterRace = week.entries.some(
+    ({ job, day, minutes }) => job === 'race' && minutes === 0 && day < entry.day,
+  )
+  if (!rung && (row.phase === 'recovery' || isAfterRace))
+    entry.use(builtIn(`${sport}-recovery-1`), entry.minutes).most = Math.max(
+      entry.minutes,
+      EASY_MIN[sport].recovery,
+    )
+  return entry
+}
+
+export function addGym(week: Week, sport: 'strength' | 'mobility', minutes: number): Entry | undefined {
+  for (const room of [minutes, Math.min(minutes, sport === 'strength' ? 17 : 8)]) {
+    const template = week.nextInTurn(sport, sport, room)
+    const entry = template && place(week, week.entry(sport, template, minutes))
+    if (entry) return entry
+  }
+  return undefined
+}
+
+/** The sessions that no week goes without, such as a triathlete's second swim, a learner's three runs, and strength. */
+export function placeNeeded(week: Week): void {
+  const { row, isTri } = week
+  const runs = row.rungs.run
+    ? 3
+    : isTri
+      ? 2
+      : row.sports.run >= FOUR_RUNS_FROM_MIN * Math.max(0.8, row.share)
+        ? 4
+        : 3
+  const least = { swim: row.leastSwims + (row.rungs.swim ? 1 : 0), run: runs, bike: 1 }
+  for (const sport of row.rungs.run ? ENDURANCE_SPORTS : (['swim', 'run', 'bike'] as const)) {
+    // The first two of a sport are placed even where its minutes have run out.
+    const isSure = (count: number): boolean =>
+      count < (isTri ? 2 : 3) && row.sports[sport] > 0 && row.share > 0.5
+    for (let count = week.of(sport).filter(({ after }) => !after).length; count < least[sport]; count++)
+      if (isSure(count) || week.left(sport) >= (row.rungs[sport]?.durationMin ?? 25) * 0.8)
+        addEasy(week, sport)
+  }
+  for (let count = 0; count < row.strengthSessions; count++) addGym(week, 'strength', row.strengthMin)
+}
+
+/** No easy session outlasts its sport's long one, unless that is very short. */
+export function ceilingOf({ row }: Week, sport: EnduranceSport): number {
+  return Math.min(
+    EASY_MIN[sport].most,
+    Math.max(row.long[sport]?.minutes ?? Infinity, sport === 'swim' ? 0 : 35),
+  )
+}
+
+export const flexible = (week: Week, sport: EnduranceSport): Entry[] =>
+  week.of(sport).filter(({ job }) => job !== 'long')
+
+/** Lengthens a sport's sessions by up to `minutes`, and adds easy ones where they would grow past their usual length. */
+function fillSport(week: Week, sport: EnduranceSport, minutes: number): void {
+  const { row } = week
+  const { worthwhile, usual } = EASY_MIN[sport]
+  const rest = Math.max(0, week.unfilled - minutes)
+  // A taper keeps the number of sessions, and shortens each.
+  const length =
+    usual *
+    (week.isTri && sport === 'run' ? 0.9 : 1) *
+    (week.phase === 'taper' ? Math.max(0.6, row.share) : 1)
+  const most = sport === 'run' && row.sports.run < FOUR_RUNS_FROM_MIN ? 3 : week.isTri ? 4 : 6
+  for (const isUsual of [true, false]) {
+    const ceiling = Math.min(ceilingOf(week, sport), isUsual ? length : Infinity)
+    const canAdd = (): boolean => !row.rungs[sport] && (!isUsual || week.of(sport).length < most)
+    do grow(week, flexible(week, sport), week.unfilled - rest, ceiling)
+    while (
+      week.unfilled - rest >= (isUsual ? worthwhile : SHORTEST_SESSION_MIN) &&
+      canAdd() &&
+      addEasy(week, sport)
+    )
+  }
+}
+
+/** Running that the limits cut becomes easy riding where there is a bike, and else walking. */
+function addFillers(week: Week): void {
+  const { equipment } = week
+  const ride = equipment.includes('bike')
+    ? EASY.bike
+    : equipment.includes('trainer') && builtIn('bike-indoor-endurance-3')
+  for (const template of [...(ride && !week.isTri ? [ride] : []), builtIn('run-walking-1')]) {
+    while (week.unfilled >= SHORTEST_SESSION_MIN) {
+      const entry = place(week, week.entry('filler', template, Math.min(week.unfilled, FILLER_MIN.usual)))
+      if (!entry) break
+      grow(week, [entry], week.unfilled, week.unfilled < FILLER_MIN.usual ? Infinity : FILLER_MIN.usual)
+    }
+  }
+}
+
+/** Uses up a week's last minutes in the sessions that are open to it, and then in mobility, which it gives. */
+export function topUp(week: Week, isOpen: (entry: Entry) => boolean): Entry[] {
+  const added: Entry[] = []
+  for (const sport of ENDURANCE_SPORTS)
+    grow(week, flexible(week, sport).filter(isOpen), week.unfilled, ceilingOf(week, sport))
+  for (let open = week.entries.filter(isOpen); week.unfilled > 0; open = added.slice(-1)) {
+    for (const job of ['filler', 'mobility', 'strength'])
+      for (const entry of open) if (entry.job === job) grow(week, [entry], week.unfilled, FILLER_MIN.most)
+    const mobility = week.unfilled >= 6 && addGym(week, 'mobility', Math.min(20, week.unfilled))
+    if (!mobility) break
+    added.push(mobility)
+  }
+  return added
+}
+
+/** Shortens a long run that the other runs have left over its share of the week. */
+export function holdLongRun(week: Week): void {
+  const long = week.of('run').find(({ job, isChosen }) => job === 'long' && !isChosen)
+  week.isFilled = true
+  const room = long ? roomFor(week, long) : 0
+  week.isFilled = false
+  if (long?.template && room > 0 && room < long.minutes) long.use(long.template, room).most = room
+}
+
+/** Gives one easy session in each sport some skill work, and each other swim the repeats that fit its minutes. */
+function addVariety(week: Week, sport: EnduranceSport): void {
+  const hasHills = week.entries.some(
+    ({ template }) => template?.sport === sport && ON_HILLS.test(template.family),
+  )
+  const plain = week.of(sport).filter(({ template, job }) => job === 'easy' && template === EASY[sport])
+  plain.forEach((entry, at) => {
+    const skill =
+      at === 0 && week.row.days[entry.day]?.allowsHard && week.nextInTurn(sport, 'technique', entry.minutes)
+    const fits =
+      skill &&
+      factsOf(skill, week.profile).most >= entry.minutes &&
+      !(hasHills && ON_HILLS.test(skill.family))
+    const template = fits ? skill : sport === 'swim' && heldBy(week, 'swim-aerobic', entry.minutes)
+    if (template) entry.use(template, entry.minutes)
+  })
+}
+
+/** Brings a week to its size: each sport to its minutes, what one can't hold to the others, and the rest to fillers. */
+export function fillWeek(week: Week): void {
+  const { row } = week
+  const sports = ENDURANCE_SPORTS.filter((sport) => row.sports[sport] > 0)
+  if (row.mobilityMin > 0) addGym(week, 'mobility', row.mobilityMin)
+  for (const entry of [...week.of('strength'), ...week.of('mobility')])
+    grow(week, [entry], (5 - (entry.minutes % 5)) % 5)
+  for (const sport of sports) fillSport(week, sport, week.left(sport))
+  for (const sport of [...sports].sort()) if (week.unfilled > 0) fillSport(week, sport, Infinity)
+  holdLongRun(week)
+  // In race week, rest does more than filled hours.
+  if (week.unfilled > 0 && (row.phase !== 'race' || row.isOpening)) {
+    addFillers(week)
+    topUp(week, () => true)
+  }
+  for (const sport of sports) addVariety(week, sport)
+}

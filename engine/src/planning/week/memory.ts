@@ -1,0 +1,51 @@
+import { mondayOf, weekdayIndex, weeksBetween } from '../../calendar'
+import { templateOf } from '../../library'
+import type { Day, OnboardedState, SessionTemplate } from '../../records'
+
+/** As long as the state holds them, so that a forecast is what comes. */
+const WEEKS_REMEMBERED = 6
+
+/** What the season has held before the week of `now`. */
+export class Memory {
+  private readonly counts: Map<string, number>
+  private readonly latest = new Map<string, { week: Day; template: SessionTemplate }>()
+  /** The templates of each Sunday. */
+  readonly sundays = new Map<Day, SessionTemplate[]>()
+
+  constructor(
+    { sessions, progress, goal }: OnboardedState,
+    public now: Day,
+  ) {
+    this.counts = new Map(Object.entries(progress.timesPlanned))
+    for (const { date, prescribed } of sessions) {
+      const template = date < now && date >= (progress.levelsUntil ?? '') && templateOf(prescribed)
+      if (template) this.add(date, template, date >= goal.startedOn && !prescribed.own)
+    }
+  }
+
+  add(date: Day, template: SessionTemplate, isCounted: boolean): void {
+    const met = { week: mondayOf(date), template }
+    if (isCounted) this.counts.set(template.id, this.times(template) + 1)
+    this.latest.set(template.family, met)
+    if (template.raceDistance) this.latest.set(template.sport, met)
+    if (weekdayIndex(date) === 6) this.sundays.set(date, [...(this.sundays.get(date) ?? []), template])
+  }
+
+  times({ id }: SessionTemplate): number {
+    return this.counts.get(id) ?? 0
+  }
+
+  /** The latest session of a family, or for a sport its latest at race pace. */
+  last(key: string): SessionTemplate | undefined {
+    return this.weeksSince(key) <= WEEKS_REMEMBERED ? this.latest.get(key)?.template : undefined
+  }
+
+  weeksSince(key: string): number {
+    const met = this.latest.get(key)
+    return Math.min(WEEKS_REMEMBERED + 1, met ? weeksBetween(met.week, this.now) : Infinity)
+  }
+
+  toRecord(): Record<string, number> {
+    return Object.fromEntries(this.counts)
+  }
+}
