@@ -66,7 +66,7 @@ const ENDURANCE: Table = {
   },
   'effort|efforts|work|interval|intervals|fartlek': manner(),
   'progression|progressive|negative split|neg split': manner(),
-  'build|builds|building|build up|build ups': manner({ use: 'preparation' }),
+  'build|builds|building|build up|build ups|ramp|ramp up': manner({ use: 'preparation' }),
   'drill|drills|technique': manner({ ...PREPARES, zone: 2 }),
   'equal|same|equal time|same time|equal distance|same distance': manner({ ...BREAK, share: 1 }),
   'half time|half distance|half the time|half the distance': manner({ ...BREAK, share: 0.5 }),

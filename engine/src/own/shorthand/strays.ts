@@ -23,6 +23,10 @@ function isProse({ clause: { words } }: Leaf, isInLadder: boolean): boolean {
 export function checkStrays(items: Item[]): void {
   const lone = items.filter(isLoneStep)
   const isUncounted = !items.some(isBlock) && lone.every(({ clause }) => clause.isPlural)
+  const isLadder =
+    items.length > 1 &&
+    !items.some(isBlock) &&
+    lone.every(({ size }) => size.measure === lone[0]!.size.measure)
   for (const leaf of lone) {
     if (isUncounted) throw new Unread(leaf.clause, 'needs a number of repetitions, as in 8 x 400.')
     if (trailsSet(leaf, items.slice(0, items.indexOf(leaf))))
@@ -30,7 +34,7 @@ export function checkStrays(items: Item[]): void {
         leaf.clause,
         'could be an effort, a recovery or a target. Add a word such as “fast” or “jog”.',
       )
-    if (!leaf.clause.section && isProse(leaf, items.length > 1 && !items.some(isBlock)))
+    if (!leaf.clause.section && isProse(leaf, isLadder))
       throw new Unread(
         leaf.clause,
         'doesn’t read as a step. Give a length and how hard it is, as in 20 min easy.',

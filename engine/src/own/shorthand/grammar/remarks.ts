@@ -24,6 +24,11 @@ export const REMARK_RULES = rules([
   ["numbered every|of|at|colon? num figure|'s'?", (_, { ahead }) => (isMeasured(ahead()) ? null : NOTE)],
   ["'one'", (_, { ahead }) => (isMeasured(ahead()) ? null : [])],
   ['every num figure', () => NOTE],
+  // The "I" of "I ran" is not Daniels' interval pace.
+  [
+    "'i' word",
+    ([, word], { hasAmount }) => (hasAmount || word!.isGlued ? null : { type: 'note', isKnown: false }),
+  ],
   [
     "'by'|per|'each'|every '25'|'50'|'100' 's'|'m'?",
     (_, { context }) => (context.sport === 'swim' ? NOTE : null),

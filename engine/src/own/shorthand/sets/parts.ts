@@ -98,13 +98,14 @@ export function readParts(level: Level, whole: Leaf, reading: Reading): void {
     level.at = end - 1
     return
   }
-  if (
-    next.group &&
-    !next.group.some(isCounted) &&
-    (reading.context.sport === 'swim' || next.group.length === 1)
-  ) {
-    remark([whole], next)
+  const isSwim = reading.context.sport === 'swim'
+  if (next.group && !next.group.some(isCounted) && (isSwim || next.group.length === 1)) {
+    const [aside] = leavesOf(reading.itemsOf(next.group, level.count))
     items.push(whole)
+    // "4 x 15 min @ 220W (5 min @ 130W)"
+    if (aside?.size.measure === 'sec' && level.count > 1 && intensityOf(aside.words)?.target)
+      items.push({ ...aside, isBreak: true })
+    else remark([whole], next)
     level.at++
     return
   }

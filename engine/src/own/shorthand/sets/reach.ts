@@ -41,8 +41,10 @@ function phraseReach(clauses: Clause[], at: number, { sport }: Context): number 
     if (place <= at) return false
     const isOwnSet =
       clause.counts[0]?.isSets || (!isEndurance(sport) && isCounted(clause) && hasBody(clauses[at]!))
-    if (clause.section || clause.between === 'sets' || clause.lines > 0 || clause.link === 'stop' || isOwnSet)
-      return true
+    const partsSets = [clause, ...(isCounted(clause) ? [] : (clause.group ?? []))].some(
+      ({ between }) => between === 'sets',
+    )
+    if (clause.section || partsSets || clause.lines > 0 || clause.link === 'stop' || isOwnSet) return true
     if (clause.link === 'then' && (hasBreak || isCounted(clause) || isEasy(clause)) && !isBreak(clause))
       return true
     if (hasBreak && isCounted(clause) && clause.link === 'plus') return true

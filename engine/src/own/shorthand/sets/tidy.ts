@@ -1,4 +1,4 @@
-import { hasBody, isCounted, isPlain } from '../clauses'
+import { hasBody, isBreak, isCounted, isPlain, isTime } from '../clauses'
 import type { Clause } from '../clauses'
 import { intensityOf, isEasy } from './items'
 
@@ -52,6 +52,24 @@ function withRemarks(clauses: Clause[]): Clause[] {
   })
 }
 
+/** In "5 x 800 (3:10), 400 jog" the set has its break, so the time in brackets is a target. */
+function withTargetTimes(clauses: Clause[]): Clause[] {
+  return clauses.map((clause, at) => {
+    const [before, next, after] = [clauses[at - 1], clauses[at + 1], clauses[at + 2]]
+    const [time, more] = clause.group ?? []
+    if (!time || more || !isTime(time) || !isPlain(time) || isCounted(clause) || !next?.amount) return clause
+    const isJog =
+      isEasy(next) &&
+      !isTime(next) &&
+      next.amount.value <= (before?.amount?.value ?? 0) &&
+      next.amount.scale === 1
+    const hasBreak = (isBreak(next) || isJog) && !next.section && next.between !== 'sets' && next.lines === 0
+    const endsSets = !after || after.section || isEasy(after) || !hasBody(after)
+    const isTarget = before?.counts.length === 1 && before.amount && !isTime(before) && hasBreak && endsSets
+    return isTarget ? { ...time, lead: 'in' } : clause
+  })
+}
+
 /** A warm-up that is mentioned after the efforts still comes first. */
 function withWarmUpFirst(clauses: Clause[]): Clause[] {
   const at = clauses.findIndex(({ section }) => section === 'warmup')
@@ -92,10 +110,7 @@ const isTimeOfDay = (clause: Clause): boolean =>
   !intensityOf(clause.words)
 
 /** The clauses in the order in which they are done, without those that only look like steps. */
-export function tidied(clauses: Clause[]): Clause[] {
-  return withWarmUpFirst(
-    withBothEnds(
-      withRemarks(withoutTotals(withoutFrameBrackets(clauses.filter((clause) => !isTimeOfDay(clause))))),
-    ),
-  )
+export function tidied(written: Clause[]): Clause[] {
+  const steps = withoutTotals(withoutFrameBrackets(written.filter((clause) => !isTimeOfDay(clause))))
+  return withWarmUpFirst(withBothEnds(withRemarks(withTargetTimes(steps))))
 }

@@ -26,22 +26,26 @@ function secondsIn(clause: Clause): number {
 }
 
 /** "in 3:30" is a repetition's time. "@ 3:30" may also be a pace, and is a target only where it can't be both. */
-function targetOf({ size }: Leaf, { lead }: Clause, sec: number, context: Context): Intensity | undefined {
+function targetOf(
+  { size, clause }: Leaf,
+  { lead }: Clause,
+  sec: number,
+  context: Context,
+): Intensity | undefined {
   const { sport, profile } = context
   const metres = size.measure === 'm' ? size.value : NaN
   if (sport === 'swim') {
     const pace = (sec * 100) / poolMetres(metres, profile.pool)
     return (pace > 0 && ofTarget('swimPace', [pace, pace], context)) || undefined
   }
+  const writtenUnit = clause.amount?.unit === 'metres' ? clause.amount.scale : NaN
   const mayBePace = lead === 'at' && metres !== Math.round(METRES_PER_MILE)
-  const paces = [metres, mayBePace ? unitMetres(profile.units) : NaN]
+  const paces = (mayBePace ? [metres, unitMetres(profile.units), writtenUnit] : [metres])
     .map((length) => (sec * 1000) / length)
     .filter((pace) => pace >= RUN_PACES.fastest && pace <= RUN_PACES.slowest)
-  const [pace, other = pace] = paces
-  return (
-    (sport === 'run' && pace && Math.abs(pace - other!) < 2 && ofTarget('pace', [pace, pace], context)) ||
-    undefined
-  )
+  const pace = Math.min(...paces)
+  const isClear = sport === 'run' && Math.abs(Math.max(...paces) - pace) < 2
+  return (isClear && ofTarget('pace', [pace, pace], context)) || undefined
 }
 
 function isSendOff({ size }: Leaf, { lead }: Clause, sec: number, { sport }: Context): boolean {
