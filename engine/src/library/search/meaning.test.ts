@@ -36,6 +36,8 @@ describe('a session that is asked for by name', () => {
       '8 min ftp test': 'bike-short-test-1',
       'tabata run': 'run-tabata-1',
       T30: 'swim-timed-trial-2',
+      'oregon 40/30': 'run-oregon-1',
+      'sprint float sprint': 'run-flat-sprints-1',
     }),
   )('"%s" is %s', (q, id) => {
     expect(search(q)[0].id).toBe(id)
@@ -50,6 +52,10 @@ describe('a session that is asked for by name', () => {
     }
     expect(FAMILIES.size).toBeGreaterThan(200)
   })
+})
+
+test.each(['rainy day', 'bad weather run', 'hotel room workout'])('"%s" finds sessions indoors', (q) => {
+  expect([...new Set(search(q).map(({ indoors }) => indoors))]).toEqual([true])
 })
 
 describe('a distance', () => {
@@ -82,6 +88,7 @@ describe('a distance', () => {
 
   test('beside an effort is that effort’s', () => {
     expect(search('5 mile tempo')[0]).toMatchObject({ family: 'run-lt-tempo', zone: 4 })
+    expect(search('8 mile tempo')[0]).toMatchObject({ sport: 'run', zone: 4 })
   })
 })
 

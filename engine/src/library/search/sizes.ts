@@ -7,7 +7,7 @@ import type { SearchIndex } from './searchIndex'
 
 const BEST = 20
 /** Every athlete here runs, so a distance without a sport is a run's first. */
-const RUN_LEAD = 7
+const RUN_LEAD = 10
 /** How far a session may be from the length or distance that was asked for. */
 const LEEWAY = 0.12
 /** Seldom what someone who only names a length is after. */
@@ -103,17 +103,18 @@ export function distanceScores(
   const leeway = wanted * LEEWAY
   return scored(index, paces, (size) => {
     const { template } = size
+    const lead = template.sport === 'run' ? RUN_LEAD : 0
     if (size.isUnbroken) {
       const isEveryday = template.role === 'easy' || template.role === 'long'
-      return suitsDistance(template, wanted, paces)
-        ? BEST - (isEveryday ? 0 : 0.5) + (template.sport === 'run' ? RUN_LEAD : 0)
-        : 0
+      return suitsDistance(template, wanted, paces) ? BEST - (isEveryday ? 0 : 0.5) + lead : 0
     }
     const { metres, effortMetres, farthest } = (size.reach ??= reachOf(template, paces))
     const stretched = wanted > metres && wanted < farthest ? 9 : 0
-    return (
-      size.share *
-      Math.max(15 * nearness(effortMetres, wanted, leeway), 13 * nearness(metres, wanted, leeway), stretched)
+    const near = Math.max(
+      15 * nearness(effortMetres, wanted, leeway),
+      13 * nearness(metres, wanted, leeway),
+      stretched,
     )
+    return near && size.share * near + lead
   })
 }

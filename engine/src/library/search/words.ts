@@ -20,6 +20,8 @@ const PHRASES: [RegExp, string][] = [
   [/\bhalf[ -]?marathon\b|\b13\.1\b(?![ -]?mi)/g, 'halfmarathon'],
   [/\b26\.2\b(?![ -]?mi)/g, 'marathon'],
   [/\b(5|10) ?km?\b/g, '$1k'],
+  [/\b(?:rain(?:y|ing)?|snow(?:y|ing)?|icy)(?: day)?\b|\bbad weather\b/g, 'indoor'],
+  [/\blunch ?(?:break|time|hour)\b/g, 'lunch'],
   [/\bwarm[ -]?up\b/g, 'warmup'],
   [/\bcool[ -]?down\b/g, 'cooldown'],
   [/\btime[ -]trials?\b/g, 'timetrial'],

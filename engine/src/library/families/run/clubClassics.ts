@@ -17,7 +17,7 @@ export const CLUB_CLASSICS: Family[] = [
     ...CLASSIC,
     id: 'run-oregon',
     name: 'Oregon 200s',
-    aliases: ['30-40', 'Prefontaine', 'Pre’s 200s', 'alternating 200s'],
+    aliases: ['30-40', '40-30', 'Prefontaine', 'Pre’s 200s', 'alternating 200s'],
     role: 'quality',
     zone: 5,
     phases: ['build', 'peak'],

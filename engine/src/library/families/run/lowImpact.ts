@@ -66,7 +66,7 @@ export const LOW_IMPACT_RUNS: Family[] = [
     id: 'run-walk-breaks',
     name: 'Long run with walk breaks',
     aliases: ['Galloway', 'Jeffing', 'run walk run', 'run-walk long run'],
-    role: 'easy',
+    role: 'intro',
     zone: 2,
     phases: ANY_PHASE,
     byChoice: true,

@@ -10,7 +10,7 @@ export const CIRCUITS: Family[] = [
     ...brisk.frame,
     id: 'strength-no-equipment',
     name: 'No-equipment circuit',
-    aliases: ['calisthenics', 'home workout', 'AMRAP'],
+    aliases: ['calisthenics', 'home workout', 'hotel room', 'AMRAP'],
     role: 'travel',
     phases: ANY_PHASE,
     purpose: 'Works the whole body in the space beside a hotel bed.',
