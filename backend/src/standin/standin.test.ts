@@ -1,3 +1,4 @@
+import { effortsDone } from '@coach/engine/athlete'
 import { afterAll, expect, test } from 'vitest'
 import { clientOf, testServer } from '../testing'
 import { createSampleAthlete, SAMPLE_ACCOUNT } from './sample'
@@ -42,6 +43,11 @@ test.each(['2027-01-04', '2027-03-31', '2027-11-07'])(
     expect(state.analyses).toHaveLength(state.activities.length)
     expect(state.activities.filter(({ matchedSessionId }) => matchedSessionId === null)).toEqual([])
     expect(state.consistency).toBeGreaterThan(80)
+    expect(state.goal.courses.run.climbM).toBeGreaterThan(200)
+    expect(state.templates).toMatchObject([{ name: 'Canal kilometres' }])
+    const names = state.sessions.map(({ name }) => name)
+    expect(names).toEqual(expect.arrayContaining(['Club night', 'Riverside Half']))
+    expect(state.sessions.some((session) => effortsDone(state, session))).toBe(true)
     expect(state.sessions.some(({ date, status }) => date >= today && status === 'planned')).toBe(true)
   },
 )
