@@ -22,6 +22,9 @@ test('picked files are uploaded, each result is said aloud, and sign-out removes
 
   expect(hasCopies('DocumentPicker')).toBe(true)
   await phone.tap('Back')
+  await phone.tap('Activities')
+  await phone.sees('not a FIT, TCX or GPX file')
+  await phone.tap('Back')
   await phone.tap('Sign out')
   await until(() => !hasCopies('DocumentPicker'), 'the copies to go')
 })
