@@ -13,8 +13,9 @@ export function useAnnouncement(text: string | null | undefined, kind: Kind): { 
   const navigation = useNavigation()
   const last = useRef(kind === 'value' ? text : null)
   useEffect(() => {
-    if (text && text !== last.current && navigation.isFocused())
-      AccessibilityInfo.announceForAccessibility(text)
+    // A screen that replaces all others, as Welcome does, has the focus only once its navigator's effects have run.
+    if (text && text !== last.current)
+      queueMicrotask(() => navigation.isFocused() && AccessibilityInfo.announceForAccessibility(text))
     last.current = text
   }, [text, navigation])
   return { role: kind === 'error' ? 'alert' : 'status' }
