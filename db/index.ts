@@ -6,8 +6,15 @@ import type { Tables } from './tables'
 
 export type * from './tables'
 
-/** The server supplies `upgradeRecords`, since only the engine knows what is inside a record. */
-export async function migrate(db: Kysely<Tables>, upgradeRecords: Migration['up']): Promise<void> {
+/**
+ * Runs every migration, or those up to `last`. The server supplies `upgradeRecords`, since only the engine knows what
+ * is inside a record.
+ */
+export async function migrate(
+  db: Kysely<Tables>,
+  upgradeRecords: Migration['up'],
+  last?: string,
+): Promise<void> {
   // Listed here, not read from the folder, so that they are part of the bundled server.
   const migrations = {
     '001_initial': initial,
@@ -15,6 +22,6 @@ export async function migrate(db: Kysely<Tables>, upgradeRecords: Migration['up'
     '003_own_templates': ownTemplates,
   }
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } })
-  const { error } = await migrator.migrateToLatest()
+  const { error } = await (last ? migrator.migrateTo(last) : migrator.migrateToLatest())
   if (error) throw error
 }

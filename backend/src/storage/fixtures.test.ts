@@ -1,41 +1,41 @@
-import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
-import { join } from 'node:path'
-import { gunzipSync } from 'node:zlib'
 import { stateSchema } from '@coach/engine/records'
-import { expect, onTestFinished, test, vi } from 'vitest'
-import { startServer } from '../server'
+import { expect, test } from 'vitest'
 import { SAMPLE_ACCOUNT } from '../standin/sample'
 import { clientOf } from '../testing'
-import { tempFolder } from '../testing/process'
-import { sqliteFileIn } from './open'
+import { RELEASES, serverUpgradedFrom } from '../testing/fixtures'
 
-const FIXTURES = join(import.meta.dirname, '../../../db/fixtures')
+const byId = (records) => Object.fromEntries(records.map((record) => [record.id ?? record.date, record]))
+const untilSunday = (sessions) =>
+  sessions
+    .filter(({ date }) => date <= '2027-01-10')
+    .map(({ id, date, templateId, name, durationMin, status }) => ({
+      id,
+      date,
+      templateId,
+      name,
+      durationMin,
+      status,
+    }))
 
-test.each(readdirSync(FIXTURES))(
-  'the database of release %s opens, and its athlete trains on',
-  async (name) => {
-    vi.useFakeTimers({ toFake: ['Date'], now: Date.parse('2027-01-06T13:00:00Z') })
-    const dataDir = tempFolder()
-    writeFileSync(sqliteFileIn(dataDir), gunzipSync(readFileSync(join(FIXTURES, name))))
-    const server = await startServer({ port: 0, dataDir })
-    onTestFinished(async () => {
-      vi.useRealTimers()
-      await server.close()
-      rmSync(dataDir, { recursive: true })
-    })
-    const { token } = await clientOf(server.url).ok('POST', '/auth/login', SAMPLE_ACCOUNT)
-    const athlete = clientOf(server.url, token)
+test.each(RELEASES)('the database of release %s opens whole, and its athlete trains on', async (release) => {
+  const { url, services, recordsBefore } = await serverUpgradedFrom(release, '2027-01-06T20:00:00Z')
+  const { token } = await clientOf(url).ok('POST', '/auth/login', SAMPLE_ACCOUNT)
+  const athlete = clientOf(url, token)
 
-    const state = stateSchema.parse(await athlete.state())
-    expect(state).toMatchObject({ goal: { targetTimeSec: 13_500 }, writeIds: ['fixture-target'] })
-    for (const { id } of state.sessions)
-      expect((await athlete.ok('GET', `/sessions/${id}`)).steps).not.toEqual([])
-    expect((await athlete.ok('GET', '/account/export')).checkins).toHaveLength(70)
+  const state = stateSchema.parse(await athlete.state())
+  expect(state).toMatchObject({ goal: { targetTimeSec: 13_500 }, writeIds: ['fixture-target'] })
+  for (const { id } of state.sessions)
+    expect((await athlete.ok('GET', `/sessions/${id}`)).steps).not.toEqual([])
 
-    server.services.time.set(Date.parse('2027-01-11T13:00:00Z'))
-    await athlete.ok('PUT', '/checkins/2027-01-11', { feeling: 'ok' })
-    expect((await athlete.state()).weeks.find(({ status }) => status === 'active')?.weekStart).toBe(
-      '2027-01-11',
-    )
-  },
-)
+  await athlete.ok('POST', '/templates', { sport: 'run', text: '5 x 3 min Z4, 1 min jog' })
+  const all = await athlete.ok('GET', '/account/export')
+  expect(all.checkins).toHaveLength(70)
+  for (const table of ['activities', 'checkins', 'episodes', 'messages', 'connections'])
+    expect(byId(all[table])).toMatchObject(byId(recordsBefore(table)))
+  expect(byId(untilSunday(all.sessions))).toEqual(byId(untilSunday(recordsBefore('sessions'))))
+
+  services.time.set(Date.parse('2027-01-11T13:00:00Z'))
+  await athlete.ok('PUT', '/checkins/2027-01-11', { feeling: 'ok' })
+  const { weeks } = stateSchema.parse(await athlete.state())
+  expect(weeks.find(({ status }) => status === 'active')?.weekStart).toBe('2027-01-11')
+})
