@@ -1,4 +1,6 @@
 import { addDays } from '@coach/engine/calendar'
+import { suggestTargets } from '@coach/engine/race'
+import { formatTime } from '@coach/engine/units'
 import { expect, test } from 'vitest'
 import { worldForSuite } from './support/suite'
 
@@ -16,6 +18,8 @@ test('adding, correcting and removing a result move the forecast', async () => {
   await app.sees('faster than the world best')
   await app.field('Time').fill('48.30')
   await app.button('Save result').click()
+  await app.sees('It would move your forecast from 52:07 to 48:30.')
+  await app.button('Yes, save it').click()
   await app.sees('rests on your 10K in 48:30 on 4 Jan')
   expect(await app.accessFaults()).toEqual([])
 
@@ -47,13 +51,15 @@ test('editing the race changes its name and, by its climb, the forecast', async 
   expect((await athlete.state()).forecast.predictedSec).toBe(14_748)
 })
 
-test('the race plan asks for premium, also by its link', async () => {
+test('the race plan asks for premium, also by its link, and opens once it is bought', async () => {
   const app = await world.open(await world.newAthlete(), '/race')
   await app.button('Race plan').click()
   await app.page.getByTestId('paywall').waitFor()
-  await app.page.goto('/race/plan')
+  await app.page.reload()
   await app.page.getByTestId('paywall').waitFor()
   await expect.poll(() => app.page.getByRole('table').count()).toBe(0)
+  await app.page.getByTestId('paywall').getByRole('button').first().click()
+  await app.sees('planned for your forecast')
 })
 
 test('the race plan opens on a cold start with no server, and offers a realistic time in one tap', async () => {
@@ -67,15 +73,16 @@ test('the race plan opens on a cold start with no server, and offers a realistic
   await expect.poll(lastSplit).toMatch(/42\.2[^]*3:45:00/)
   expect(await app.accessFaults()).toEqual([])
 
-  await app.button('Aim for 4:06:08 instead').click()
-  await expect.poll(lastSplit).toContain('4:06:08')
+  const { realistic } = suggestTargets(await athlete.state())
+  await app.button(`Aim for ${formatTime(realistic)} instead`).click()
+  await expect.poll(lastSplit).toContain(formatTime(realistic))
   await app.page.getByRole('radio', { name: 'Fuelling' }).click()
   await app.sees('60 g of carbohydrate an hour')
   await app.page.getByRole('radio', { name: 'Tactics' }).click()
   await app.sees('has no elevation on record')
   await app.setApiReachable(true)
   await app.synced()
-  expect((await athlete.ok('GET', '/race-plan')).totalSec).toBe(14_768)
+  expect((await athlete.ok('GET', '/race-plan')).totalSec).toBe(realistic)
 })
 
 test('off-season keeps a forecast and leads to a new race', async () => {
@@ -94,7 +101,17 @@ test('after the race, it takes the result and asks what comes next', async () =>
   await app.button('Add your result').click()
   await app.field('Time').fill('50:41')
   await app.button('Save result').click()
-  await app.sees('You ran 50:41. Your target was 51:00.')
+  await app.sees('0:19 under your target of 51:00.')
+  await app.button('Correct your time').click()
+  await app.field('Time').fill('50:39')
+  await app.button('Save result').click()
+  await app.sees('0:21 under your target')
+  await app.synced()
+  const { sessions, activities } = await athlete.state()
+  expect([
+    sessions.find(({ isRace }) => isRace).status,
+    activities.map(({ durationSec }) => durationSec),
+  ]).toEqual(['done', [3039]])
   await app.button('Set a new goal').click()
   await app.page.waitForURL(/new-goal/)
 })

@@ -13,7 +13,7 @@ import {
 } from './controllers/entitlement'
 import { importActivities } from './controllers/imports'
 import { health, openApiDocument } from './controllers/meta'
-import { getRacePlan } from './controllers/race'
+import { getOutlook, getRacePlan } from './controllers/race'
 import { getSeason } from './controllers/season'
 import { getSession } from './controllers/sessions'
 import { getState } from './controllers/state'
@@ -42,6 +42,7 @@ export const ROUTES: Route[] = [
   readTemplate,
   getSeason,
   getSession,
+  getOutlook,
   putCourse,
   getRacePlan,
   getSessionWorkout,

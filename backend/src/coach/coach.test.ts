@@ -1,5 +1,5 @@
 import { addDays } from '@coach/engine/calendar'
-import { assessTarget, forecastFor, suggestTargets } from '@coach/engine/race'
+import { assessTarget, suggestTargets } from '@coach/engine/race'
 import { DISTANCES } from '@coach/engine/records'
 import { MONDAY, onboardedAthlete } from '@coach/engine/testing'
 import { formatMinutes, formatTime } from '@coach/engine/units'
@@ -31,7 +31,7 @@ describe('the goal time', () => {
 
   it.each(DISTANCES)('suggests three times for %s, whose chips each propose their own time', (distance) => {
     const athlete = racer(distance, null)
-    const { safe, likely, stretch } = suggestTargets(athlete.state, MONDAY)
+    const { safe, likely, stretch } = suggestTargets(athlete.state)
     const { chips } = say(athlete, 'What should I aim for?')
     expect(chips.map((chip) => say(athlete, chip).proposedChange)).toEqual(
       [safe, likely, stretch].map((targetTimeSec) => ({ type: 'targetTime', targetTimeSec })),
@@ -40,7 +40,7 @@ describe('the goal time', () => {
 
   it('changes the likely time when there is no target to change', () => {
     const athlete = racer('marathon', null)
-    const targetTimeSec = forecastFor(athlete.state, 'marathon').likelySec - 600
+    const targetTimeSec = athlete.state.forecast.likelySec - 600
     expect(say(athlete, 'I want a goal that is 10 minutes faster').proposedChange).toMatchObject({
       targetTimeSec,
     })

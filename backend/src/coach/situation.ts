@@ -1,4 +1,4 @@
-import { forecastFor } from '@coach/engine/race'
+import { forecastOf } from '@coach/engine/race'
 import type { ChatMessage, Clock, Day, Distance, OnboardedState, Units } from '@coach/engine/records'
 import { parseMessage } from './language'
 import type { Message } from './language'
@@ -33,7 +33,7 @@ export function situationOf(state: OnboardedState, clock: Clock): Situation {
   const last = state.messages.findLast(({ role }) => role === 'coach')
   const coach = last && isRecent(last) && !last.dismissed ? last : undefined
   const targetSec = state.goal.targetTimeSec
-  const forecast = state.forecast ?? forecastFor(state, state.goal.distance)
+  const forecast = forecastOf(state)
   const asked = coach ? state.messages.filter((message) => message.role === 'user' && isRecent(message)) : []
   const previousText = asked.at(-1)?.text ?? ''
   let previous: Message | undefined

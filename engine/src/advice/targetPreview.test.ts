@@ -91,7 +91,7 @@ test('a triathlon’s legs and watts are those of the race plan once saved', () 
   const athlete = triathlete('half_ironman')
   const { after } = preview(athlete, 21_300, { swim: 2100 })
   athlete.write('targetChanged', { targetTimeSec: 21_300, pinnedLegs: { swim: 2100 } })
-  const planned = racePlan(athlete.state).legs.filter(({ distanceM }) => distanceM > 0)
+  const planned = racePlan(athlete.state).legs
   expect(after.legs.map(({ time, watts }) => [time, watts])).toEqual(
     planned.map(({ timeSec, watts }) => [formatTime(timeSec), watts]),
   )

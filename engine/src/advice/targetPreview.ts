@@ -5,7 +5,6 @@ import {
   assessTarget,
   formatLegPace,
   goalPaceFor,
-  isSportLeg,
   LEG_NAMES,
   paceOf,
   raceLegs,
@@ -24,7 +23,7 @@ export interface PreviewSide {
   sec: number
   /** Null without a target. */
   assessment: Assessment | null
-  /** One for a run, three for a triathlon. */
+  /** One for a run. A triathlon's five add up to its time. */
   legs: { name: string; time: string; pace: string; watts: number | null }[]
 }
 
@@ -52,14 +51,12 @@ function sideOf(state: OnboardedState, legs: LegPlan[], today: Day): PreviewSide
   return {
     sec: raceSeconds(state),
     assessment: targetTimeSec === null ? null : assessTarget(state, targetTimeSec, today),
-    legs: legs
-      .filter(({ leg }) => isSportLeg(leg))
-      .map((plan) => ({
-        name: LEG_NAMES[plan.leg],
-        time: formatTime(plan.timeSec),
-        pace: formatLegPace(plan.leg, paceOf(plan), state.profile),
-        watts: plan.watts,
-      })),
+    legs: legs.map((plan) => ({
+      name: LEG_NAMES[plan.leg],
+      time: formatTime(plan.timeSec),
+      pace: formatLegPace(plan.leg, paceOf(plan), state.profile),
+      watts: plan.watts,
+    })),
   }
 }
 

@@ -2,9 +2,9 @@ import { formatDate } from '../calendar'
 import { DEFAULT_PACES } from '../library'
 import { isTriathlon } from '../records'
 import type { Effort, OnboardedState, Units } from '../records'
-import { formatElevation, formatPace, formatSwimPace, formatTime } from '../units'
+import { formatElevation, formatPace, formatPercent, formatSwimPace, formatTime, listOf } from '../units'
 import { newestResult } from './efforts'
-import { forecastFor, UNKNOWN_RUNNER } from './prediction'
+import { runFitness, UNKNOWN_RUNNER } from './prediction'
 import { runLengthName } from './riegel'
 
 /** A 30-minute test is stored as the hour that its pace stands for, which the athlete never ran. */
@@ -22,14 +22,10 @@ function describeEffort(effort: Effort, units: Units): string {
   return `your ${runLengthName(distanceM, units)}${kind} in ${formatTime(timeSec)}${when}`
 }
 
-function listOf(items: string[]): string {
-  return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}`
-}
-
 /** What the forecast rests on, and what would firm it up while it is provisional. */
 export function describeBasis(state: OnboardedState): string {
   const { profile, goal } = state
-  const { basis } = forecastFor(state, goal.distance)
+  const { basis, gain } = runFitness(state)
   const threshold = profile.thresholdPaceSecPerKm
   const withoutEffort =
     threshold === null
@@ -48,16 +44,10 @@ export function describeBasis(state: OnboardedState): string {
   const climb = goal.courseElevationM
     ? ` It allows for ${formatElevation(goal.courseElevationM, profile.units)} of climbing on your course.`
     : ''
+  const trend =
+    gain >= 0.0005
+      ? ` Your steady runs have become ${formatPercent(gain)} faster since, for the same effort.`
+      : ''
   const advice = missing.length > 0 ? ` It is provisional until you test or add ${listOf(missing)}.` : ''
-  return `The forecast rests on ${listOf(grounds)}.${climb}${advice}`
-}
-
-/** Why the likely time differs from the forecast, when it does. */
-export function describeLikely(state: OnboardedState): string | null {
-  const { predictedSec, likelySec, basis } = forecastFor(state, state.goal.distance)
-  if (!basis || likelySec === predictedSec) return null
-  const usual = `Your likely time, ${formatTime(likelySec)}, is what the middle runner with a result like yours really does.`
-  return state.goal.distance === 'marathon'
-    ? `A marathon forecast from a shorter race proves at least ten minutes too fast for half of runners. ${usual}`
-    : usual
+  return `The forecast rests on ${listOf(grounds)}.${trend}${climb}${advice}`
 }

@@ -3,7 +3,7 @@ import type { Distance, Leg, LegTime, OnboardedState, PinnedLegs, Profile, TriDi
 import { formatPace, formatSwimPace, formatTime, unitMetres } from '../units'
 import { rideSeconds, rideWatts } from './bike'
 import { TRIATHLONS } from './distances'
-import { bikeLeg, forecastFor, hillSeconds, totalOf } from './prediction'
+import { bikeLeg, forecastFor, hillFactor, totalOf } from './prediction'
 
 export const SPORT_LEGS = ['swim', 'bike', 'run'] as const
 export type SportLeg = (typeof SPORT_LEGS)[number]
@@ -21,6 +21,8 @@ export interface LegPlan extends LegTime {
 
 export interface RaceLegs {
   legs: LegPlan[]
+  /** The legs that are pinned or held by the power limit, and so took no share of the rest. */
+  fixed: SportLeg[]
   /** Set where the power limit has shaped the legs. */
   powerNote: string | null
 }
@@ -70,7 +72,7 @@ export function splitTriathlon(
   const { metres, t1Sec, t2Sec, ftpPercent } = TRIATHLONS[distance]
   const forecast = (forecastFor(state, distance).legs ?? []).map((time) => ({
     ...time,
-    timeSec: time.timeSec + hillSeconds(state, time),
+    timeSec: Math.round(time.timeSec * hillFactor(state, time.leg)),
   }))
   const hasRoom = totalSec - t1Sec - t2Sec >= SHORTEST_LEG_SEC * SPORT_LEGS.length
   const fixed = hasRoom ? { ...pins, t1: t1Sec, t2: t2Sec } : {}
@@ -96,7 +98,7 @@ export function splitTriathlon(
     distanceM: isSportLeg(leg) ? metres[leg] : 0,
     watts: leg === 'bike' ? Math.min(needed, limit) : null,
   }))
-  return { legs, powerNote }
+  return { legs, fixed: SPORT_LEGS.filter((leg) => pins[leg] || (leg === 'bike' && powerNote)), powerNote }
 }
 
 /** "1:52/100 m", "31.4 km/h" or "5:20/km". Empty for a transition. */

@@ -5,6 +5,7 @@ import type {
   Distance,
   Effort,
   Forecast,
+  Leg,
   LegTime,
   OnboardedState,
   Performance,
@@ -13,13 +14,16 @@ import type {
 import { MOST_WATTS, rideSeconds } from './bike'
 import type { Ride } from './bike'
 import { runningCost, sumOver, terrainOf } from './course'
-import { RUN_METRES, runMetres, TRIATHLONS } from './distances'
+import { runMetres, TRIATHLONS } from './distances'
 import { bestEffort, isFaster, newestResult } from './efforts'
 import { isNovice } from './experience'
-import { spreadFor } from './realRunners'
 import { riegel } from './riegel'
+import { gainSince } from './trend'
 
-export type Prediction = Omit<Forecast, 'goalId' | 'computedAt'>
+export type Prediction = Pick<
+  Forecast,
+  'predictedSec' | 'lowSec' | 'highSec' | 'isProvisional' | 'basis' | 'legs'
+>
 
 const RANGE = 0.03
 export const UNKNOWN_RUNNER: Performance = { distanceM: 5000, timeSec: 1800 }
@@ -28,19 +32,52 @@ const FLAT_METRES_PER_METRE_CLIMBED = 2.5
 const CSS_METRES = 1000
 const NOVICE_FTP_POINTS = 5
 
-/** What the run is forecast from: an effort, or else a typed threshold pace, or else a default. */
-function runFitness({ efforts, profile }: OnboardedState): { basis: Effort | null; from: Performance } {
-  const basis = bestEffort(efforts)
-  const pace = newestResult(efforts) ? null : profile.thresholdPaceSecPerKm
-  const hour = pace === null ? null : { distanceM: 3_600_000 / pace, timeSec: 3600 }
-  return basis && (!hour || isFaster(basis, hour))
-    ? { basis, from: basis }
-    : { basis: null, from: hour ?? UNKNOWN_RUNNER }
+export interface RunFitness {
+  basis: Effort | null
+  /** The trend since that effort, as the logarithm of a ratio. */
+  gain: number
+  /** What the formula starts from: the effort with its gain, or else a typed threshold pace, or else a default. */
+  from: Performance
+}
+
+export function improvedBy({ distanceM, timeSec }: Performance, gain: number): Performance {
+  return { distanceM, timeSec: timeSec * Math.exp(-gain) }
+}
+
+/** Threshold pace is by definition that of a one-hour race. */
+export function hourAt(secPerKm: number): Performance {
+  return { distanceM: 3_600_000 / secPerKm, timeSec: 3600 }
+}
+
+export function runFitness({ efforts, profile, logbook }: OnboardedState): RunFitness {
+  const result = newestResult(efforts)
+  const pace = result ? null : profile.thresholdPaceSecPerKm
+  let best: RunFitness | null = pace === null ? null : { basis: null, gain: 0, from: hourAt(pace) }
+  // The trend since the result can be worth more than a later run with its own, which must then not set it back.
+  for (const basis of [result, bestEffort(efforts)]) {
+    if (!basis) continue
+    const gain = gainSince(logbook, 'run', basis.date)
+    const from = improvedBy(basis, gain)
+    if (!best || isFaster(from, best.from)) best = { basis, gain, from }
+  }
+  return best ?? { basis: null, gain: 0, from: UNKNOWN_RUNNER }
 }
 
 /** Only the goal has a course. Any other distance is forecast on the flat. */
 function elevationOf({ goal }: OnboardedState, distance: Distance): number {
   return distance === goal.distance ? (goal.courseElevationM ?? 0) : 0
+}
+
+/** The level distance that the forecast takes a run for. A triathlon's climb is the bike's. */
+export function forecastMetres(state: OnboardedState, distance: Distance): number {
+  const climbM = isTriathlon(distance) ? 0 : elevationOf(state, distance)
+  return runMetres(distance) + FLAT_METRES_PER_METRE_CLIMBED * climbM
+}
+
+/** The formula's time for a race's run. */
+export function runSeconds(state: OnboardedState, distance: Distance, from: Performance): number {
+  const slowdown = isTriathlon(distance) ? TRIATHLONS[distance].runSlowdown : 0
+  return Math.round(riegel(from, forecastMetres(state, distance)) * (1 + slowdown))
 }
 
 /** The bike leg on a course, or else with the goal's one elevation figure, which is taken as the bike's. */
@@ -64,7 +101,7 @@ export function forecastWatts(state: OnboardedState, distance: TriDistance): num
 }
 
 function triathlonLegs(state: OnboardedState, distance: TriDistance, runner: Performance): LegTime[] {
-  const { metres, t1Sec, t2Sec, runSlowdown } = TRIATHLONS[distance]
+  const { metres, t1Sec, t2Sec } = TRIATHLONS[distance]
   const css = state.profile.cssSecPer100m ?? DEFAULT_PACES.cssSecPer100m
   const swimmer = { distanceM: CSS_METRES, timeSec: (css * CSS_METRES) / 100 }
   return [
@@ -76,7 +113,7 @@ function triathlonLegs(state: OnboardedState, distance: TriDistance, runner: Per
       timeSec: Math.round(rideSeconds(bikeLeg(state, distance, undefined), forecastWatts(state, distance))),
     },
     { leg: 't2', timeSec: t2Sec },
-    { leg: 'run', timeSec: Math.round(riegel(runner, metres.run) * (1 + runSlowdown)) },
+    { leg: 'run', timeSec: runSeconds(state, distance, runner) },
   ]
 }
 
@@ -95,33 +132,29 @@ export function forecastFor(state: OnboardedState, distance: Distance): Predicti
     legs = triathlonLegs(state, distance, from)
     predictedSec = totalOf(legs)
   } else {
-    const climb = FLAT_METRES_PER_METRE_CLIMBED * elevationOf(state, distance)
-    predictedSec = Math.round(riegel(from, RUN_METRES[distance] + climb))
+    predictedSec = runSeconds(state, distance, from)
   }
-  const medianPercent = spreadFor({ basis, isProvisional }, distance)?.[2] ?? 0
   return {
     predictedSec,
     lowSec: Math.round(predictedSec * (1 - RANGE)),
     highSec: Math.round(predictedSec * (1 + RANGE)),
-    likelySec: Math.round(predictedSec * (1 + medianPercent / 100)),
     isProvisional,
     basis,
     legs,
   }
 }
 
-/** What the real course adds to a leg's forecast, which allows only for the total climb. It can be negative. */
-export function hillSeconds(state: OnboardedState, { leg, timeSec }: LegTime): number {
+/** A leg's time on the real course, as a multiple of its forecast, which allows only for the total climb. */
+export function hillFactor(state: OnboardedState, leg: Leg): number {
   const { distance, courses } = state.goal
-  if (leg === 'bike' && courses.bike && isTriathlon(distance))
-    return (
-      Math.round(rideSeconds(bikeLeg(state, distance, courses.bike), forecastWatts(state, distance))) -
-      timeSec
-    )
-  if (leg !== 'run' || !courses.run) return 0
-  const climb = isTriathlon(distance) ? 0 : FLAT_METRES_PER_METRE_CLIMBED * elevationOf(state, distance)
+  if (leg === 'bike' && courses.bike && isTriathlon(distance)) {
+    const secondsOn = (course?: Course): number =>
+      rideSeconds(bikeLeg(state, distance, course), forecastWatts(state, distance))
+    return secondsOn(courses.bike) / secondsOn()
+  }
+  if (leg !== 'run' || !courses.run) return 1
   const levelMetres = sumOver(terrainOf(courses.run, runMetres(distance)), runningCost)
-  return Math.round(riegel({ distanceM: runMetres(distance) + climb, timeSec }, levelMetres)) - timeSec
+  return riegel({ distanceM: forecastMetres(state, distance), timeSec: 1 }, levelMetres)
 }
 
 /** The time that the race is planned for: the target, or else the forecast. */

@@ -1,43 +1,75 @@
-import { isTriathlon } from '../records'
-import type { Distance, Forecast, RunDistance } from '../records'
-import { nearestRunDistance } from './riegel'
+import { RUN_DISTANCES } from '../records'
+import type { RunDistance } from '../records'
+import { RUN_METRES } from './distances'
 
-/** Percent slower than Riegel's formula at each of `SHARES`. */
-export type Spread = [number, number, number, number, number]
-const SHARES: Spread = [0.1, 0.25, 0.5, 0.75, 0.9]
-
-/** From the race times that recreational runners reported in Vickers and Vertosick (2016). */
-const SPREADS: Partial<Record<`${RunDistance} to ${RunDistance}`, Spread>> = {
-  '5k to 10k': [-6.9, -2.7, 0.9, 5, 8.9],
-  '10k to 5k': [-8.1, -4.8, -0.9, 2.8, 7.4],
-  '5k to half': [-4.9, -0.8, 2.3, 7.3, 11.5],
-  '10k to half': [-4.3, -1.7, 1.1, 3.9, 9.3],
-  '5k to marathon': [-1.3, 2.7, 7.2, 13.7, 23.9],
-  '10k to marathon': [-1.7, 1.6, 5.4, 10.1, 18.1],
-  'half to marathon': [-0.3, 2.5, 5.8, 9.6, 15.2],
+/** How real runners' times depart from Riegel's formula. Every figure is the logarithm of a ratio of times. */
+export interface RunnerModel {
+  /** What the middle runner on 50 km a week loses between a 5K and a 10K, a half marathon and a marathon. */
+  losses: number[]
+  /** How each loss changes with `volumeOf` the weekly distance. */
+  slopes: number[]
+  /** The scale of the logistic spread around the middle runner, for each of `PAIRS`. */
+  spreads: number[]
+  /** How the spread's logarithm changes with `volumeOf`. */
+  narrowing: number
 }
 
-/** How runners with such an effort finish this race. Null where the data has no such pair of distances. */
-export function spreadFor(
-  forecast: Pick<Forecast, 'basis' | 'isProvisional'>,
-  distance: Distance,
-): Spread | null {
-  if (!forecast.basis || forecast.isProvisional || isTriathlon(distance)) return null
-  return SPREADS[`${nearestRunDistance(forecast.basis.distanceM)} to ${distance}`] ?? null
+export const PAIRS: [RunDistance, RunDistance][] = RUN_DISTANCES.flatMap((shorter, index) =>
+  RUN_DISTANCES.slice(index + 1).map((longer): [RunDistance, RunDistance] => [shorter, longer]),
+)
+
+/** Fitted by `tools/fitRunners.ts` to what 956 recreational runners reported to Vickers and Vertosick (2016). */
+const FITTED: RunnerModel = {
+  losses: [0.012, 0.024, 0.0944],
+  slopes: [-0.0069, -0.037, -0.0943],
+  spreads: [0.0328, 0.0316, 0.0446, 0.0295, 0.0446, 0.0344],
+  narrowing: -0.955,
 }
 
-/** The share of runners who are at most `percent` slower than the formula. */
-export function shareWithin(spread: Spread, percent: number): number {
-  const next = spread.findIndex((mark) => mark >= percent)
-  const upper = next === -1 ? spread.length - 1 : Math.max(1, next)
-  const [fromPercent = 0, toPercent = 0] = spread.slice(upper - 1)
-  const [fromShare = 0, toShare = 0] = SHARES.slice(upper - 1)
-  const slope = (toShare - fromShare) / (toPercent - fromPercent)
-  // Past either end the line would soon promise or rule out a time, so the last tenth fades away instead.
-  if (percent < fromPercent) return fromShare * Math.exp((slope * (percent - fromPercent)) / fromShare)
-  if (percent > toPercent)
-    return 1 - (1 - toShare) * Math.exp((slope * (toPercent - percent)) / (1 - toShare))
-  return fromShare + slope * (percent - fromPercent)
+/** Few runners lie outside these weekly distances, so the model stops at them. */
+export const FEWEST_WEEKLY_KM = 15
+const KM = { least: FEWEST_WEEKLY_KM, leastForSpread: 35, most: 130 }
+
+function volumeOf(weeklyKm: number, leastKm: number): number {
+  return Math.log((Math.max(leastKm, Math.min(KM.most, weeklyKm)) + 10) / 60)
+}
+
+/** What the middle runner loses against the formula between a 5K and any distance. */
+export function lossOver(metres: number, weeklyKm: number, model = FITTED): number {
+  const volume = volumeOf(weeklyKm, KM.least)
+  let [fromM, fromLoss] = [RUN_METRES['5k'], 0]
+  if (metres <= fromM) return 0
+  for (const [index, loss] of model.losses.entries()) {
+    const toM = RUN_METRES[RUN_DISTANCES[index + 1] as RunDistance]
+    const toLoss = loss + (model.slopes[index] as number) * volume
+    if (metres <= toM)
+      return fromLoss + ((toLoss - fromLoss) * Math.log(metres / fromM)) / Math.log(toM / fromM)
+    ;[fromM, fromLoss] = [toM, toLoss]
+  }
+  return fromLoss
+}
+
+/** How widely runners with a result at one distance finish at another. Null for the same one, which has no data. */
+export function spreadBetween(
+  a: RunDistance,
+  b: RunDistance,
+  weeklyKm: number,
+  model = FITTED,
+): number | null {
+  const spread = model.spreads[PAIRS.findIndex((pair) => a !== b && pair.includes(a) && pair.includes(b))]
+  return spread === undefined
+    ? null
+    : spread * Math.exp(model.narrowing * volumeOf(weeklyKm, KM.leastForSpread))
+}
+
+/** The share of runners who finish at or under a time, of those whose middle one takes `likelySec`. */
+export function shareUnder(sec: number, likelySec: number, spread: number): number {
+  return 1 / (1 + (likelySec / sec) ** (1 / spread))
+}
+
+/** The time that this share of them finish at or under. */
+export function timeOfShare(share: number, likelySec: number, spread: number): number {
+  return likelySec * (share / (1 - share)) ** spread
 }
 
 /** "about 2 in 10" */

@@ -21,10 +21,13 @@ export function nearestRunDistance(metres: number): RunDistance {
   return RUN_DISTANCES.reduce((best, distance) => (gap(distance) < gap(best) ? distance : best))
 }
 
-/** "10K" or "half marathon" for a race distance, otherwise "7.5 km". */
-export function runLengthName(metres: number, units: Units): string {
+/** "10K" or "half marathon". Null for a length that is no race's. */
+export function raceNameOf(metres: number): string | null {
   const nearest = nearestRunDistance(metres)
-  return Math.abs(metres / RUN_METRES[nearest] - 1) < 0.004
-    ? DISTANCE_WORDS[nearest]
-    : formatDistance(metres, units)
+  return Math.abs(metres / RUN_METRES[nearest] - 1) < 0.004 ? DISTANCE_WORDS[nearest] : null
+}
+
+/** The race's name, or else "7.5 km". */
+export function runLengthName(metres: number, units: Units): string {
+  return raceNameOf(metres) ?? formatDistance(metres, units)
 }

@@ -26,7 +26,11 @@ export function raceLegs(state: OnboardedState): RaceLegs {
   const { distance, pinnedLegs } = state.goal
   const timeSec = raceSeconds(state)
   if (isTriathlon(distance)) return splitTriathlon(state, distance, timeSec, pinnedLegs)
-  return { legs: [{ leg: 'run', timeSec, distanceM: RUN_METRES[distance], watts: null }], powerNote: null }
+  return {
+    legs: [{ leg: 'run', timeSec, distanceM: RUN_METRES[distance], watts: null }],
+    fixed: [],
+    powerNote: null,
+  }
 }
 
 /** The changes to this goal's target, newest first. */

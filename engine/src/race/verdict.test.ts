@@ -2,72 +2,57 @@ import fc from 'fast-check'
 import { describe, expect, test } from 'vitest'
 import { addDays } from '../calendar'
 import { MONDAY, onboardedAthlete } from '../testing'
-import { formatChance, shareWithin } from './realRunners'
+import { formatChance, lossOver, spreadBetween } from './realRunners'
 import { triathlete } from './testing'
-import { allowanceOf, assessTarget, suggestTargets, verdictOf } from './verdict'
+import { assessTarget, suggestTargets } from './verdict'
 
 const assess = (athlete, sec) => assessTarget(athlete.state, sec, athlete.today)
 const coachMessages = (athlete) => athlete.state.messages.filter(({ id }) => id.startsWith('verdict-'))
 
-describe('the verdict', () => {
-  test.each([
-    [245, 'comfortable'],
-    [240, 'comfortable'],
-    [235, 'realistic'],
-    [232.8, 'realistic'],
-    [230, 'ambitious'],
-    [220, 'unrealistic'],
-  ])('against a likely 4:00 with 3%% to gain, %d minutes is %s', (minutes, verdict) => {
-    expect(verdictOf(Math.round(minutes * 60), 14_400, 3)).toBe(verdict)
+describe('the chance and the verdict', () => {
+  const athlete = onboardedAthlete()
+  const { likelySec } = athlete.state.forecast
+
+  test('the likely time is an even chance, and the verdict is the band of the chance', () => {
+    expect(assess(athlete, likelySec)).toMatchObject({ chance: 0.5, verdict: 'realistic' })
+    fc.assert(
+      fc.property(fc.integer({ min: 11_000, max: 20_000 }), (sec) => {
+        const { chance, verdict } = assess(athlete, sec)
+        const band =
+          chance >= 0.7
+            ? 'comfortable'
+            : chance >= 0.4
+              ? 'realistic'
+              : chance >= 0.15
+                ? 'ambitious'
+                : 'unrealistic'
+        return verdict === band && chance < assess(athlete, sec + 1).chance
+      }),
+      { seed: 4, numRuns: 500 },
+    )
+    expect([0.01, 0.24, 0.99].map(formatChance)).toEqual(['under 1 in 10', 'about 2 in 10', 'over 9 in 10'])
   })
 
-  test('with no time left to improve, the likely time is realistic and not comfortable', () => {
-    expect(verdictOf(14_400, 14_400, 0)).toBe('realistic')
+  test('from a half to a marathon, the middle runner loses about 8% on 40 km a week and 4% on 90, and varies less', () => {
+    const lossOn = (km) => Math.exp(lossOver(42_195, km) - lossOver(21_097.5, km)) - 1
+    expect([40, 90].map((km) => Math.round(100 * lossOn(km)))).toEqual([8, 4])
+    expect(spreadBetween('half', 'marathon', 90)).toBeLessThan(spreadBetween('marathon', 'half', 40))
   })
 
-  test.each([
-    [6, null, 8.5],
-    [null, null, 4.25],
-    [60, null, 1.7],
-    [24, 69, 2.125],
-    [24, 70, 4.25],
-  ])(
-    '17 weeks before the taper, %s months of training at consistency %s allow %d%%',
-    (months, consistency, percent) => {
-      const { state } = onboardedAthlete({ profile: { trainingMonths: months } })
-      const progress = { ...state.progress, startedOn: addDays(MONDAY, -14) }
-      expect(allowanceOf({ ...state, progress, consistency }, MONDAY).percent).toBeCloseTo(percent)
-    },
-  )
-
-  test('a session missed in the first two weeks does not halve the allowance', () => {
-    const athlete = onboardedAthlete()
-    athlete.goTo(addDays(MONDAY, 1))
-    expect(athlete.state.consistency).toBe(0)
-    expect(allowanceOf(athlete.state, athlete.today).percent).toBe(4.25)
-    athlete.goTo(addDays(MONDAY, 14))
-    expect(allowanceOf(athlete.state, athlete.today).percent).toBe(1.875)
-  })
-
-  test('a beginner’s fast gains end with the first goal that starts after their first year', () => {
-    const athlete = onboardedAthlete({ profile: { trainingMonths: 9 } })
-    athlete.goTo(addDays(MONDAY, 140))
-    athlete.write('goalStarted', {
-      type: 'race',
-      distance: 'marathon',
-      raceDate: addDays(athlete.today, 139),
-    })
-    expect(allowanceOf({ ...athlete.state, consistency: null }, athlete.today).percent).toBe(4.25)
-  })
-
-  test('the allowance is capped', () => {
-    const { state } = onboardedAthlete({ goal: { raceDate: addDays(MONDAY, 400) } })
-    expect(allowanceOf(state, MONDAY).percent).toBe(6)
+  test('a triathlon, the same distance and unknown fitness get a verdict and no figure', () => {
+    const athletes = [
+      triathlete('olympic'),
+      onboardedAthlete({ goal: { distance: '5k' } }),
+      onboardedAthlete({ goal: { distance: '10k' }, recentResult: null }),
+    ]
+    const assessments = athletes.map((each) => assess(each, each.state.forecast.likelySec))
+    expect(assessments).toMatchObject(athletes.map(() => ({ chance: null, verdict: 'realistic' })))
+    expect(assessments[2].reason).toMatch(/provisional/)
   })
 
   test('the warning shows outside 70–130% of the forecast, and not at either end', () => {
-    const athlete = onboardedAthlete({ goal: { distance: '5k' } })
-    expect([1049, 1050, 1950, 1951].map((sec) => assess(athlete, sec).warning)).toEqual([
+    const runner = onboardedAthlete({ goal: { distance: '5k' } })
+    expect([1049, 1050, 1950, 1951].map((sec) => assess(runner, sec).warning)).toEqual([
       expect.stringMatching(/17:29 is over 30% faster than your forecast of 25:00/),
       null,
       null,
@@ -75,61 +60,45 @@ describe('the verdict', () => {
     ])
   })
 
-  test('an old effort brings the offer of a test before the calendar marks the verdict down', () => {
-    const athlete = onboardedAthlete()
-    const target = Math.round(athlete.state.forecast.likelySec * 0.976)
-    expect(assess(athlete, target).testOffer).toBeNull()
-    const later = assessTarget(athlete.state, target, addDays(MONDAY, 42))
-    expect(later).toMatchObject({ verdict: 'realistic', testOffer: expect.stringMatching(/6 weeks ago/) })
+  test('the suggestions earn the verdicts that they are named for', () => {
+    const { safe, likely, realistic, stretch } = suggestTargets(athlete.state)
+    const verdicts = [safe, likely, realistic, realistic - 60, stretch].map(
+      (sec) => assess(athlete, sec).verdict,
+    )
+    expect(verdicts).toEqual(['comfortable', 'realistic', 'realistic', 'ambitious', 'ambitious'])
   })
 
-  test('suggestions are in order, and the realistic one is the fastest that is', () => {
-    const athlete = onboardedAthlete()
-    const { safe, likely, stretch, realistic } = suggestTargets(athlete.state, MONDAY)
-    expect(safe > likely && likely > stretch).toBe(true)
-    expect([safe, stretch, realistic, realistic - 1].map((sec) => assess(athlete, sec).verdict)).toEqual([
-      'comfortable',
-      'realistic',
-      'realistic',
-      'ambitious',
+  test('a test is offered for an old effort only to an athlete who has been training', () => {
+    const [keen, idle] = [onboardedAthlete(), onboardedAthlete()]
+    expect(assess(keen, 14_000).testOffer).toBeNull()
+    keen.train(42)
+    idle.goTo(addDays(MONDAY, 42))
+    expect([keen, idle].map((each) => assess(each, 14_000).testOffer)).toEqual([
+      expect.stringMatching(/6 weeks ago/),
+      null,
     ])
   })
 })
 
-describe('the chance', () => {
-  test('follows real runners from a 5K to a marathon', () => {
-    const athlete = onboardedAthlete()
-    const chanceAt = (percent) => assess(athlete, 14_387 * (1 + percent / 100)).chance
-    expect(chanceAt(7.2)).toBeCloseTo(0.5)
-    expect(chanceAt(2.7)).toBeCloseTo(0.25)
-    expect(chanceAt(0)).toBeCloseTo(0.149, 3)
-    expect([-30, 2, 90].map((percent) => formatChance(chanceAt(percent)))).toEqual([
-      'under 1 in 10',
-      'about 2 in 10',
-      'over 9 in 10',
-    ])
+describe('the verdict is no better than', () => {
+  test("the hardest leg's", () => {
+    const athlete = triathlete('half_ironman')
+    athlete.write('targetChanged', { targetTimeSec: 21_900 })
+    expect(athlete.state.goal.verdict).toBe('comfortable')
+    athlete.write('targetChanged', { targetTimeSec: 21_900, pinnedLegs: { run: 9300 } })
+    expect(athlete.state.goal.verdict).toBe('unrealistic')
+    expect(assess(athlete, 21_900).reason).toMatch(/It needs a swim at \d:\d\d\/100 m/)
+    athlete.write('targetChanged', { targetTimeSec: 21_900, pinnedLegs: { swim: 2300 } })
+    expect(athlete.state.goal.verdict).toBe('comfortable')
   })
 
-  test('is not given for a triathlon, the same distance or unknown fitness', () => {
-    expect(assess(triathlete('olympic'), 10_000).chance).toBeNull()
-    expect(assess(onboardedAthlete({ goal: { distance: '5k' } }), 1450).chance).toBeNull()
-    expect(assess(onboardedAthlete({ recentResult: null }), 17_000)).toMatchObject({
-      chance: null,
-      reason: expect.stringMatching(/provisional/),
+  test('ambitious, where the question is finishing', () => {
+    const athlete = triathlete('full_ironman', { weeklyHours: 3 })
+    expect(assess(athlete, 12 * 3600).verdict).toBe('unrealistic')
+    expect(assess(athlete, 20 * 3600)).toMatchObject({
+      verdict: 'ambitious',
+      reason: expect.stringMatching(/finishing/),
     })
-  })
-
-  test('lies from 0 to 1 and never falls for a slower target', () => {
-    const percents = fc.integer({ min: -1000, max: 3000 })
-    fc.assert(
-      fc.property(percents, (tenths) => {
-        const [here, slower] = [tenths, tenths + 1].map((at) =>
-          shareWithin([-1.3, 2.7, 7.2, 13.7, 23.9], at / 10),
-        )
-        return here >= 0 && here <= slower && slower <= 1
-      }),
-      { seed: 4, numRuns: 1000 },
-    )
   })
 })
 
@@ -139,10 +108,10 @@ describe('when the forecast moves', () => {
     [1700, 'unrealistic', /out of reach/],
   ])('a 5K in %i s makes the target %s, and the coach says so once', (timeSec, verdict, words) => {
     const athlete = onboardedAthlete()
-    athlete.write('targetChanged', { targetTimeSec: 15_000 })
+    athlete.write('targetChanged', { targetTimeSec: 15_300 })
     expect(athlete.state.goal.verdict).toBe('realistic')
     const resultId = athlete.write('resultAdded', { distanceM: 5000, timeSec })
-    expect(athlete.state.goal).toMatchObject({ verdict, targetTimeSec: 15_000 })
+    expect(athlete.state.goal).toMatchObject({ verdict, targetTimeSec: 15_300 })
     athlete.write('resultRemoved', { resultId })
     athlete.write('resultAdded', { distanceM: 5000, timeSec })
     expect(coachMessages(athlete).map(({ text }) => text)).toEqual([expect.stringMatching(words)])

@@ -1,12 +1,12 @@
-import { daysBetween, weeksBetween } from '../calendar'
+import { daysBetween } from '../calendar'
 import { LONGEST_EFFORT_SEC, verdictSchema } from '../records'
-import type { Day, OnboardedState, Verdict } from '../records'
-import { formatTime } from '../units'
-import { TAPER_SHARES } from './distances'
-import { monthsTrained } from './experience'
-import { forecastFor } from './prediction'
-import type { Prediction } from './prediction'
-import { shareWithin, spreadFor } from './realRunners'
+import type { Day, Forecast, OnboardedState, Verdict } from '../records'
+import { formatGap, formatTime } from '../units'
+import { formatLegPace, isSportLeg, legSeconds, paceOf } from './legs'
+import type { LegPlan } from './legs'
+import { totalOf } from './prediction'
+import { shareUnder, timeOfShare } from './realRunners'
+import { raceLegs, withTarget } from './target'
 
 export const VERDICT_NAMES: Record<Verdict, string> = {
   comfortable: 'Comfortable',
@@ -15,88 +15,45 @@ export const VERDICT_NAMES: Record<Verdict, string> = {
   unrealistic: 'Unrealistic',
 }
 
-/** Each verdict spans this many percent of the likely time. */
-const BAND = 3
-const STEADY_CONSISTENCY = 70
-/** In a shorter record one missed session is most of the score. */
-const CONSISTENCY_COUNTS_AFTER_DAYS = 14
-const STALE_AFTER_DAYS = 42
+const LEAST_CHANCES = { comfortable: 0.7, realistic: 0.4, ambitious: 0.15 }
+/** One leg scatters more than a whole triathlon, whose good and bad legs partly cancel. */
+const LEG_SPREAD_TIMES = 1.3
 const WARN_OUTSIDE_PERCENT = { least: 70, most: 130 }
+const TEST_OFFER = { afterDays: 42, untilDaysToRace: 21, leastConsistency: 70 }
 
-/** How much faster training can still make the athlete. */
-export interface Allowance {
-  percent: number
-  /** Weeks before the taper, this one included. Null without a race date. */
-  weeks: number | null
-  isHalved: boolean
+/** Every write ends by working out the forecast, so an athlete with a goal has one. */
+export function forecastOf(state: OnboardedState): Forecast {
+  return state.forecast as Forecast
 }
 
-function gainsAfter(trainingMonths: number | null): { weekly: number; cap: number } {
-  if (trainingMonths !== null && trainingMonths < 12) return { weekly: 0.5, cap: 10 }
-  return trainingMonths === null || trainingMonths <= 36 ? { weekly: 0.25, cap: 6 } : { weekly: 0.1, cap: 3 }
-}
-
-export function allowanceOf(state: OnboardedState, today: Day, weeksOn = 0): Allowance {
-  const { goal, consistency } = state
-  // Experience is read at the goal's start, so that an anniversary never marks a target down halfway.
-  const { weekly, cap } = gainsAfter(monthsTrained(state, goal.startedOn))
-  const taperWeeks = TAPER_SHARES[goal.distance].length
-  const weeks = goal.raceDate
-    ? Math.max(0, weeksBetween(today, goal.raceDate) + 1 - taperWeeks - weeksOn)
-    : null
-  const hasRecord = daysBetween(state.progress.startedOn ?? today, today) >= CONSISTENCY_COUNTS_AFTER_DAYS
-  const isHalved = hasRecord && consistency !== null && consistency < STEADY_CONSISTENCY
-  return { percent: Math.min(cap, weekly * (weeks ?? Infinity)) / (isHalved ? 2 : 1), weeks, isHalved }
-}
+type Odds = Pick<Forecast, 'likelySec' | 'spread'>
 
 /** The fastest whole second that still earns each verdict. Anything faster than `ambitious` is unrealistic. */
-export type VerdictLimits = Record<Exclude<Verdict, 'unrealistic'>, number>
-
-export function verdictLimits(likelySec: number, allowancePercent: number): VerdictLimits {
-  // The epsilon keeps a limit that is a whole second, such as 97% of 4:00:00, from being rounded past itself.
-  const fasterBy = (percent: number): number => Math.ceil(likelySec * (1 - percent / 100) - 1e-6)
-  return {
-    comfortable: fasterBy(Math.min(0, allowancePercent - BAND)),
-    realistic: fasterBy(allowancePercent),
-    ambitious: fasterBy(allowancePercent + BAND),
-  }
+export function verdictLimits({ likelySec, spread }: Odds): Record<keyof typeof LEAST_CHANCES, number> {
+  const limit = (share: number): number => Math.ceil(timeOfShare(share, likelySec, spread))
+  const { comfortable, realistic, ambitious } = LEAST_CHANCES
+  return { comfortable: limit(comfortable), realistic: limit(realistic), ambitious: limit(ambitious) }
 }
 
-export function verdictOf(targetSec: number, likelySec: number, allowancePercent: number): Verdict {
-  const limits = verdictLimits(likelySec, allowancePercent)
+function verdictOf(sec: number, odds: Odds): Verdict {
+  const limits = verdictLimits(odds)
   return verdictSchema.options.find(
-    (verdict) => verdict === 'unrealistic' || targetSec >= limits[verdict],
+    (verdict) => verdict === 'unrealistic' || sec >= limits[verdict],
   ) as Verdict
 }
 
-export interface Assessment {
-  /** Set outside 70–130% of the forecast. The target is saved all the same. */
-  warning: string | null
+export function isHarder(a: Verdict, b: Verdict): boolean {
+  return verdictSchema.options.indexOf(a) > verdictSchema.options.indexOf(b)
+}
+
+export function isWithinReach(verdict: Verdict): boolean {
+  return !isHarder(verdict, 'realistic')
+}
+
+/** A verdict, with what follows from it in a sentence. */
+interface Finding {
   verdict: Verdict
-  reason: string
-  /** The share of real runners with such an effort who finish at or under the target, where there is data. */
-  chance: number | null
-  /** Set where an old effort, and not the athlete, may be what marks the verdict down. */
-  testOffer: string | null
-}
-
-function warningFor(targetSec: number, { predictedSec }: Prediction): string | null {
-  const { least, most } = WARN_OUTSIDE_PERCENT
-  const isFast = targetSec * 100 < predictedSec * least
-  if (!isFast && targetSec * 100 <= predictedSec * most) return null
-  const side = isFast ? `over ${100 - least}% faster` : `over ${most - 100}% slower`
-  return `${formatTime(targetSec)} is ${side} than your forecast of ${formatTime(predictedSec)}. Check that it is the time you mean.`
-}
-
-const percentText = (percent: number): string => `${Number(percent.toFixed(1))}%`
-
-function describeAllowance({ percent, weeks, isHalved }: Allowance): string {
-  if (weeks === 0) return 'The taper leaves no time to get fitter.'
-  const span =
-    weeks === null
-      ? 'A season of training'
-      : `The ${weeks === 1 ? 'week' : `${weeks} weeks`} before your taper`
-  return `${span} can bring about ${percentText(percent)}${isHalved ? ' at your recent consistency' : ''}.`
+  text: string
 }
 
 const CONCLUSIONS: Record<Verdict, string> = {
@@ -106,46 +63,99 @@ const CONCLUSIONS: Record<Verdict, string> = {
   unrealistic: 'Starting at that pace would most likely cost you time.',
 }
 
-function reasonFor(targetSec: number, forecast: Prediction, allowance: Allowance, verdict: Verdict): string {
-  const { likelySec, isProvisional, basis } = forecast
-  const gap = ((likelySec - targetSec) / likelySec) * 100
-  const relation =
-    Math.abs(gap) < 0.05 ? 'right on' : `${percentText(Math.abs(gap))} ${gap > 0 ? 'faster' : 'slower'} than`
-  return [
-    `${formatTime(targetSec)} is ${relation} ${isProvisional && !basis ? 'an assumed' : 'your likely'} time of ${formatTime(likelySec)}.`,
-    ...(isProvisional && basis?.source === 'run'
-      ? ['That comes from a training run, and a race is usually faster.']
-      : []),
-    ...(gap >= 0.05 ? [describeAllowance(allowance)] : []),
-    isProvisional ? 'The verdict is provisional until your fitness is measured.' : CONCLUSIONS[verdict],
-  ].join(' ')
+const FINISHING: Finding = {
+  verdict: 'ambitious',
+  text: 'Your training is heading far short of what this race demands, so the question is finishing, not the time.',
 }
 
-function testOfferFor(
-  state: OnboardedState,
+/** Each fixed leg by itself, and the others together, since they share what is left in proportion. */
+function legFindings(state: OnboardedState, targetTimeSec: number): Finding[] {
+  const { likelyLegs, spread } = forecastOf(state)
+  if (!likelyLegs) return []
+  const { legs, fixed } = raceLegs(withTarget(state, { targetTimeSec }))
+  if (fixed.length === 0) return []
+  const isFixed = ({ leg }: LegPlan): boolean => fixed.some((each) => each === leg)
+  const free = legs.filter((plan) => isSportLeg(plan.leg) && !isFixed(plan))
+  const groups = [...legs.filter(isFixed).map((plan) => [plan]), ...(free.length > 0 ? [free] : [])]
+  return groups.map((group) => {
+    const likelySec = totalOf(group.map(({ leg }) => ({ timeSec: legSeconds(likelyLegs, leg) })))
+    const needs = group.map(
+      (plan) => `a ${plan.leg} at ${formatLegPace(plan.leg, paceOf(plan), state.profile)}`,
+    )
+    return {
+      verdict: verdictOf(totalOf(group), { likelySec, spread: spread * LEG_SPREAD_TIMES }),
+      text: `It needs ${needs.join(' and ')}: ${formatTime(totalOf(group))}, where ${formatTime(likelySec)} is likely.`,
+    }
+  })
+}
+
+export interface Assessment {
+  /** Set outside 70–130% of the forecast. The target is saved all the same. */
+  warning: string | null
+  verdict: Verdict
+  reason: string
+  /** The part of the reason that holds the verdict under what the time alone would earn: a leg, or the preparation. */
+  limit: string | null
+  /** The share of such runners who finish at or under the target. Null without data, or where the question is finishing. */
+  chance: number | null
+  /** Set where an old effort, and not the athlete, may be what marks the verdict down. */
+  testOffer: string | null
+}
+
+function warningFor(targetSec: number, { predictedSec }: Forecast): string | null {
+  const { least, most } = WARN_OUTSIDE_PERCENT
+  const isFast = targetSec * 100 < predictedSec * least
+  if (!isFast && targetSec * 100 <= predictedSec * most) return null
+  const side = isFast ? `over ${100 - least}% faster` : `over ${most - 100}% slower`
+  return `${formatTime(targetSec)} is ${side} than your forecast of ${formatTime(predictedSec)}. Check that it is the time you mean.`
+}
+
+function reasonFor(
   targetSec: number,
-  forecast: Prediction,
-  today: Day,
-): string | null {
-  const age = forecast.basis ? daysBetween(forecast.basis.date, today) : 0
-  if (age < STALE_AFTER_DAYS || allowanceOf(state, today).weeks === 0) return null
-  // Looking two weeks ahead puts the offer before the calendar alone marks the verdict down.
-  const soon = verdictOf(targetSec, forecast.likelySec, allowanceOf(state, today, 2).percent)
-  if (soon === 'comfortable' || soon === 'realistic') return null
-  return `Your forecast rests on an effort from ${Math.floor(age / 7)} weeks ago, and you may be fitter now. Run a test or add a newer result before you settle on the target.`
+  { likelySec, isProvisional, basis }: Forecast,
+  { verdict, text }: Finding,
+): string {
+  const gap = likelySec - targetSec
+  const relation = gap === 0 ? 'right on' : `${formatGap(gap)} ${gap > 0 ? 'faster' : 'slower'} than`
+  const parts = [
+    `${formatTime(targetSec)} is ${relation} ${isProvisional && !basis ? 'an assumed' : 'your likely'} time of ${formatTime(likelySec)}.`,
+  ]
+  if (!isProvisional || text !== CONCLUSIONS[verdict]) parts.push(text)
+  if (isProvisional && basis?.source === 'run')
+    parts.push('That comes from a training run, and a race is usually faster.')
+  if (isProvisional) parts.push('The verdict is provisional until your fitness is measured.')
+  return parts.join(' ')
 }
 
+function testOfferFor({ goal, consistency }: OnboardedState, { basis }: Forecast, today: Day): string | null {
+  const age = basis ? daysBetween(basis.date, today) : 0
+  const isTooLate = goal.raceDate !== null && daysBetween(today, goal.raceDate) < TEST_OFFER.untilDaysToRace
+  if (age < TEST_OFFER.afterDays || isTooLate || (consistency ?? 0) < TEST_OFFER.leastConsistency) return null
+  return `Your forecast rests on an effort from ${Math.floor(age / 7)} weeks ago, and you may be fitter than it shows. Run a test or add a newer result before you settle on the target.`
+}
+
+/** The verdict is the chance's, but no better than the hardest leg's, or than the preparation allows. */
 export function assessTarget(state: OnboardedState, targetSec: number, today: Day): Assessment {
-  const forecast = forecastFor(state, state.goal.distance)
-  const allowance = allowanceOf(state, today)
-  const verdict = verdictOf(targetSec, forecast.likelySec, allowance.percent)
-  const spread = spreadFor(forecast, state.goal.distance)
+  const forecast = forecastOf(state)
+  const byTime = verdictOf(targetSec, forecast)
+  const finding = [...legFindings(state, targetSec), ...(forecast.isFinishInDoubt ? [FINISHING] : [])].reduce(
+    (worst, next) =>
+      isHarder(next.verdict, worst.verdict) || (next === FINISHING && worst.verdict === next.verdict)
+        ? next
+        : worst,
+    { verdict: byTime, text: CONCLUSIONS[byTime] },
+  )
+  const { verdict } = finding
   return {
     warning: warningFor(targetSec, forecast),
     verdict,
-    reason: reasonFor(targetSec, forecast, allowance, verdict),
-    chance: spread && shareWithin(spread, (targetSec / forecast.predictedSec - 1) * 100),
-    testOffer: testOfferFor(state, targetSec, forecast, today),
+    reason: reasonFor(targetSec, forecast, finding),
+    limit: verdict === byTime ? null : finding.text,
+    chance:
+      forecast.isSpreadMeasured && verdict === byTime
+        ? shareUnder(targetSec, forecast.likelySec, forecast.spread)
+        : null,
+    testOffer: isWithinReach(byTime) ? null : testOfferFor(state, forecast, today),
   }
 }
 
@@ -153,7 +163,7 @@ export interface Suggestions {
   safe: number
   likely: number
   stretch: number
-  /** The fastest realistic time, to offer beside an unrealistic target. */
+  /** The fastest round time that is realistic, to offer beside an unrealistic target. */
   realistic: number
 }
 
@@ -162,16 +172,15 @@ export function roundingFor(sec: number): number {
   return sec < 2400 ? 5 : sec < 5400 ? 15 : sec < 9000 ? 30 : 60
 }
 
-export function suggestTargets(state: OnboardedState, today: Day): Suggestions {
-  const { likelySec } = forecastFor(state, state.goal.distance)
-  const { percent } = allowanceOf(state, today)
+const SUGGESTED_CHANCES = { safe: 0.75, likely: 0.5, stretch: 0.3, realistic: LEAST_CHANCES.realistic }
+
+export function suggestTargets(state: OnboardedState): Suggestions {
+  const { likelySec, spread } = forecastOf(state)
   const step = roundingFor(likelySec)
-  const savable = (sec: number): number => Math.min(LONGEST_EFFORT_SEC, sec)
-  const roundedUp = (sec: number): number => savable(Math.ceil(sec / step) * step)
-  return {
-    safe: roundedUp(likelySec * (1 + BAND / 100)),
-    likely: roundedUp(likelySec),
-    stretch: roundedUp(likelySec * (1 - Math.max(percent, BAND / 2) / 100)),
-    realistic: savable(verdictLimits(likelySec, percent).realistic),
-  }
+  const at = (name: keyof Suggestions): number =>
+    Math.min(
+      LONGEST_EFFORT_SEC,
+      Math.ceil(timeOfShare(SUGGESTED_CHANCES[name], likelySec, spread) / step) * step,
+    )
+  return { safe: at('safe'), likely: at('likely'), stretch: at('stretch'), realistic: at('realistic') }
 }

@@ -2,7 +2,7 @@ import { LONGEST_EFFORT_SEC } from '../records'
 import type { Activity, ActivitySport, Performance } from '../records'
 import { spellTime } from '../units'
 import { PLAUSIBLE_SECONDS, RUN_METRES } from './distances'
-import { runLengthName } from './riegel'
+import { raceNameOf } from './riegel'
 
 type Mark = [metres: number, seconds: number]
 
@@ -56,5 +56,5 @@ export function impossibleResult({ distanceM, timeSec }: Performance): string | 
   const isTooSlow = timeSec / (distanceM / 1000) > SLOWEST_SEC_PER_KM
   if (!isTooSlow && !isImpossible({ sport: 'run', durationSec: timeSec, distanceM })) return null
   const cause = isTooSlow ? 'slower than a slow walk' : 'faster than the world best'
-  return `A time of ${spellTime(timeSec)} for ${runLengthName(distanceM, 'metric')} is ${cause}. Check the time and the distance.`
+  return `A time of ${spellTime(timeSec)} for ${raceNameOf(distanceM) ?? 'that distance'} is ${cause}. Check the time and the distance.`
 }

@@ -79,7 +79,7 @@ export type TargetChange = z.infer<typeof targetChangeSchema>
 export const performanceSchema = z.object({
   distanceM: z
     .number({ error: 'A result needs its distance in metres.' })
-    .refine((m) => m >= 1000 && m <= 100_000, 'A result must be over 1 to 100 km.'),
+    .refine((m) => m >= 1000 && m <= 100_000, 'A result must be from 1 to 100 km (0.7 to 62 mi).'),
   timeSec: wholeNumber("A result's time", 1, LONGEST_EFFORT_SEC, 'seconds'),
 })
 export type Performance = z.infer<typeof performanceSchema>
@@ -105,10 +105,27 @@ export const forecastSchema = z.object({
   predictedSec: z.number(),
   lowSec: z.number(),
   highSec: z.number(),
-  /** The formula's time, corrected by how real runners finish. */
+  /** The middle outcome on race day. The chance and the verdict come from it, and from `spread`. */
   likelySec: z.number(),
+  /** What the likely time holds on to of a promise that the plan itself has since gone back on. */
+  keptSec: z.number(),
+  /** The scale of the logistic spread around the likely time, as the logarithm of a ratio. */
+  spread: z.number(),
+  /** The spread is that of real runners, so that a chance can be given. Otherwise it is judgement. */
+  isSpreadMeasured: z.boolean(),
+  /** The preparation is so far under what the race demands that the question is finishing. */
+  isFinishInDoubt: z.boolean(),
   isProvisional: z.boolean(),
   basis: effortSchema.nullable(),
   legs: z.array(legTimeSchema).nullable(),
+  likelyLegs: z.array(legTimeSchema).nullable(),
 })
 export type Forecast = z.infer<typeof forecastSchema>
+
+/** The forecast and the likely time as they last stood in a week. */
+export const forecastPointSchema = z.object({
+  date: daySchema,
+  forecastSec: z.number(),
+  likelySec: z.number(),
+})
+export type ForecastPoint = z.infer<typeof forecastPointSchema>

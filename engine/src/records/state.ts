@@ -3,9 +3,10 @@ import { connectionSchema, entitlementSchema } from './account'
 import { daySchema, idSchema, instantSchema } from './basics'
 import type { Day, Instant } from './basics'
 import { messageSchema } from './chat'
-import { effortSchema, forecastSchema, goalSchema, targetChangeSchema } from './goal'
+import { effortSchema, forecastPointSchema, forecastSchema, goalSchema, targetChangeSchema } from './goal'
 import type { Goal } from './goal'
 import { checkinSchema, episodeSchema, markedDaySchema } from './health'
+import { logbookSchema } from './logbook'
 import { ownTemplateSchema } from './own'
 import { sessionSchema, weekSchema } from './plan'
 import { NO_PROGRESS, progressSchema } from './progress'
@@ -31,9 +32,12 @@ export const stateSchema = z.object({
   profile: profileSchema.nullable(),
   goal: goalSchema.nullable(),
   forecast: forecastSchema.nullable(),
+  /** The present goal's, oldest first. */
+  forecastHistory: z.array(forecastPointSchema),
   consistency: z.number().nullable(),
   entitlement: entitlementSchema,
   progress: progressSchema,
+  logbook: logbookSchema,
   /** The latest results, and the best recorded runs of the last 90 days. */
   efforts: z.array(effortSchema),
   targetChanges: z.array(targetChangeSchema),
@@ -95,9 +99,11 @@ export function emptyState(user: User): AthleteState {
     profile: null,
     goal: null,
     forecast: null,
+    forecastHistory: [],
     consistency: null,
     entitlement: { userId: user.id, premium: false, expiresAt: null },
     progress: NO_PROGRESS,
+    logbook: { setupMin: null, weeks: [] },
     efforts: [],
     targetChanges: [],
     weeks: [],

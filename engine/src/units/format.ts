@@ -81,3 +81,8 @@ export function formatSwimDistance(metres: number, pool: Pool): string {
   const length = Math.round(metres / (pool === '25yd' ? METRES_PER_YARD : 1) / 50) * 50
   return `${`${length}`.replace(/\B(?=\d{3}$)/, ',')} ${pool === '25yd' ? 'yd' : 'm'}`
 }
+
+/** "a, b and c" */
+export function listOf(items: string[]): string {
+  return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}`
+}

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { parseDistance, parseNumber } from './parseNumber'
+import { parseTemperature, parseDistance, parseNumber } from './parseNumber'
 import { parseSwimPace } from './parseTime'
 
 const outcome = (parsed) => (parsed.ok ? parsed.value : parsed.message)
@@ -48,4 +48,16 @@ test('a swim pace is per 100 m, or per 100 yd in a yard pool unless it says othe
   expect(outcome(parseSwimPace('1:50', '25m'))).toBe(110)
   expect(outcome(parseSwimPace('1.50/100m', '25yd'))).toBe(110)
   expect(outcome(parseSwimPace('1:40', '25yd'))).toBeCloseTo(109.4, 1)
+})
+
+test.each([
+  ['28', 'metric', 28],
+  ['27,5 °C', 'metric', 27.5],
+  ['−3', 'metric', -3],
+  ['82', 'imperial', 27.8],
+  ['82F', 'metric', 27.8],
+  ['28 degrees Celsius', 'imperial', 28],
+  ['warm', 'metric', undefined],
+])('the temperature “%s” in %s units is %s °C', (text, units, value) => {
+  expect(parseTemperature(text, units).value).toBe(value)
 })

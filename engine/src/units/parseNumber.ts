@@ -83,3 +83,14 @@ export function parseDistance(text: string, units: Units): Parsed<number> {
   if (amount === 0) return unreadable('The distance must be more than zero.')
   return { ok: true, value: Math.round(amount * metresEach * 10) / 10 }
 }
+
+/** Degrees Celsius. A bare number is in the athlete's units, and "28 C" or "82 °F" says its own. */
+export function parseTemperature(text: string, units: Units): Parsed<number> {
+  const [, minus, rest = ''] = /^\s*([-−–]?)\+?(.*)$/s.exec(text) ?? []
+  const parsed = parseNumber(rest, /(?:[°o]|deg(?:rees?)?)? ?(?:c|f|celsius|fahrenheit)?/)
+  if (!parsed.ok) return parsed
+  const degrees = minus ? -parsed.value : parsed.value
+  const plain = rest.normalize('NFKC')
+  const isFahrenheit = /f/i.test(plain) || (units === 'imperial' && !/c/i.test(plain))
+  return { ok: true, value: Math.round(10 * (isFahrenheit ? (degrees - 32) / 1.8 : degrees)) / 10 }
+}

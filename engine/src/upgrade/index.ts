@@ -1,11 +1,22 @@
 import { emptyState } from '../records'
-import type { AthleteState, Effort, Goal } from '../records'
+import type { AthleteState, Effort, Forecast, Goal } from '../records'
 import { upgradeActivity } from './activities'
 import { upgradeProfile, upgradeProgress, upgradeSession, upgradeWeek } from './plan'
 import { upgradeStamps } from './stamps'
 
 export function upgradeGoal(goal: Goal): Goal {
   return { ...goal, courses: goal.courses ?? {}, expectedTempC: goal.expectedTempC ?? null }
+}
+
+function upgradeForecast(forecast: Forecast): Forecast {
+  const untilSettled = {
+    keptSec: 0,
+    spread: 0.05,
+    isSpreadMeasured: false,
+    isFinishInDoubt: false,
+    likelyLegs: forecast.legs,
+  }
+  return { ...untilSettled, ...(forecast as Partial<Forecast>) } as Forecast
 }
 
 /** The result from setup was ranked as four weeks old. Where another came after it so, it takes that one's day. */
@@ -29,6 +40,9 @@ export function upgradeState(old: AthleteState): AthleteState {
     profile: old.profile && upgradeProfile(old.profile),
     activities: old.activities.map((activity) => upgradeActivity(activity, stamps)),
     goal: old.goal && upgradeGoal(old.goal),
+    forecast: old.forecast && upgradeForecast(old.forecast),
+    // A state with no day is settled when it is next read, which gives it its logbook and its likely time.
+    asOf: old.logbook ? old.asOf : null,
     efforts: old.efforts.map(upgradeEffort),
     sentToWatch:
       old.sentToWatch ??

@@ -1,12 +1,10 @@
 import { isRepeat, someStep, stepSeconds } from '../library'
 import type { Paces } from '../library'
+import { isEndurance } from '../records'
 import type { SessionTemplate, SingleStep, Sport, Step } from '../records'
 
-export type EnduranceSport = 'run' | 'bike' | 'swim'
-
-export function isEndurance(sport: Sport): sport is EnduranceSport {
-  return sport !== 'strength' && sport !== 'mobility'
-}
+export type { EnduranceSport } from '../records'
+export { isEndurance }
 
 /** A repeat is of the kind of its first step. */
 export function kindOf(step: Step | undefined): SingleStep['kind'] | undefined {

@@ -1,5 +1,6 @@
 import { analyse, forecastMover } from '../athlete'
 import { mondayOf, windowStart } from '../calendar'
+import { withoutRecorded } from '../outlook'
 import { replan } from '../planning'
 import { dropEffort, isImpossible } from '../race'
 import { activityOf, dropRecords, isTuneUp, putRecords } from '../records'
@@ -75,7 +76,7 @@ function notIn(others: Activity[], activities: Activity[]): Activity[] {
 export function afterRecording(before: OnboardedState, after: OnboardedState, today: Day): OnboardedState {
   const fresh = notIn(before.activities, after.activities)
   const dates = [...fresh, ...notIn(after.activities, before.activities)].map(({ date }) => date)
-  let state = recordActivities(after, ...rematched(after, dates))
+  let state = recordActivities(dates.reduce(withoutRecorded, after), ...rematched(after, dates))
   const mover = forecastMover(state, new Set(fresh.map(({ id }) => id)), today)
   if (mover) state = recordActivities(state, mover)
   const isLate = dates.some((date) => date < mondayOf(today) && date >= windowStart(today))

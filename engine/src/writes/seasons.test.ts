@@ -51,7 +51,12 @@ class Pair extends TestAthlete {
       applyWrite(stored, { id, at: clock.now, day: clock.today, type, payload }, clock),
       clock.today,
     )
-    const shown = ({ forecast, ...rest }) => ({ ...rest, forecast: { ...forecast, computedAt: null } })
+    // The chart's points and the coach's word on a verdict are dated when each side happened to look.
+    const shown = ({ forecast, forecastHistory, messages, ...rest }) => ({
+      ...rest,
+      forecast: { ...forecast, computedAt: null },
+      messages: messages.filter(({ id }) => !id.startsWith('verdict-')),
+    })
     if (!isSame(shown(this.server), shown(this.state)))
       expect(shown(this.server), `${type} on ${this.today}`).toEqual(shown(this.state))
     return id

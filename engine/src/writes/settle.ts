@@ -1,6 +1,6 @@
 import { withConsistency, withReadiness } from '../athlete'
+import { withForecast } from '../outlook'
 import { applyReductions, keepInStep, totalWeeks, turnWeeks } from '../planning'
-import { withForecast } from '../race'
 import { isOnboarded } from '../records'
 import type { AthleteState, Clock } from '../records'
 

@@ -126,7 +126,8 @@ export function TargetPreview({ preview, showsWarning = true, children }: Props)
       {reason ? <Body>{reason}</Body> : null}
       {chance !== null && (
         <Caption>
-          The chance is how often real runners with a result like yours make it, if you raced today.
+          The chance is how often real runners with a result and weekly running like yours make it on race
+          day.
         </Caption>
       )}
       {testOffer ? <Notice>{testOffer}</Notice> : null}

@@ -1,4 +1,5 @@
-import { describeBasis, describeLikely, DISTANCE_WORDS, forecastFor } from '@coach/engine/race'
+import { describeBasis, DISTANCE_WORDS, forecastFor, forecastOf } from '@coach/engine/race'
+import { formatTime } from '@coach/engine/units'
 import { sentences } from '../reply'
 import type { Answer } from '../reply'
 import { showTarget } from './target'
@@ -8,7 +9,11 @@ export const forecast: Answer = (scene) => {
   const { state } = scene
   const { predictedSec } = forecastFor(state, state.goal.distance)
   const lead = `Your ${DISTANCE_WORDS[state.goal.distance]} forecast is ${withPace(predictedSec, scene)}.`
-  const text = sentences(lead, describeBasis(state), describeLikely(state))
+  const text = sentences(
+    lead,
+    describeBasis(state),
+    `Your likely time on race day is ${formatTime(forecastOf(state).likelySec)}.`,
+  )
   return { text, discussedSec: predictedSec, topic: 'assessment' }
 }
 

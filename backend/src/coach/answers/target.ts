@@ -40,16 +40,16 @@ function offerTarget(sec: number | null, scene: Scene): Reply {
   const gap = from
     ? `, ${spellTime(Math.abs(from - sec))} ${sec < from ? 'faster' : 'slower'} than your target now`
     : ''
-  const { realistic } = suggestTargets(state, today)
+  const { realistic } = suggestTargets(state)
   const isTooFar = assessTarget(state, sec, today).verdict === 'unrealistic' && realistic !== from
   const reply = card(`Here is what ${formatTime(sec)} would mean${gap}. Nothing changes until you tap Apply.`)
   return { ...reply, chips: isTooFar ? setChips(scene, realistic) : [], discussedSec: sec, topic: 'target' }
 }
 
 function askForTime(direction: Direction | null, scene: Scene): Reply {
-  const { state, today, situation } = scene
+  const { state, situation } = scene
   const from = situation.discussedSec ?? state.goal.targetTimeSec
-  const { safe, likely, stretch } = suggestTargets(state, today)
+  const { safe, likely, stretch } = suggestTargets(state)
   const step = (from ? roundingFor(from) : 0) * (direction === 'faster' ? -5 : 5)
   const options = direction && from ? [from + step, from + 2 * step] : [safe, likely, stretch]
   const example = isTriathlon(state.goal.distance) ? 'a finish time' : 'a finish time or a pace'
@@ -114,7 +114,7 @@ export const target: Answer = (scene) => {
 }
 
 export function targetReply(intent: GoalIntent, scene: Scene): Reply {
-  const { state, today, situation } = scene
+  const { state, situation } = scene
   switch (intent.kind) {
     case 'setTarget':
       return problemWith(intent.sec) ?? offerTarget(intent.sec, scene)
@@ -133,7 +133,7 @@ export function targetReply(intent: GoalIntent, scene: Scene): Reply {
       return askForTime(intent.direction, scene)
     case 'takeSuggestion': {
       const forecast = forecastFor(state, state.goal.distance).predictedSec
-      return offerTarget({ ...suggestTargets(state, today), forecast }[intent.which], scene)
+      return offerTarget({ ...suggestTargets(state), forecast }[intent.which], scene)
     }
     case 'repeatOffer':
       return { text: 'Tap Apply on the card above. I change nothing by myself.', topic: situation.topic }

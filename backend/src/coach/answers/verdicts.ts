@@ -42,7 +42,7 @@ export function assess(sec: number, scene: Scene): Reply {
 }
 
 export function suggest(scene: Scene): Reply {
-  const { safe, likely, stretch } = suggestTargets(scene.state, scene.today)
+  const { safe, likely, stretch } = suggestTargets(scene.state)
   const text = `For your ${DISTANCE_WORDS[scene.state.goal.distance]} I would aim for ${formatTime(likely)}.\n\nSafe: ${withPace(safe, scene)}\nLikely: ${withPace(likely, scene)}\nStretch: ${withPace(stretch, scene)}\n\n${describeBasis(scene.state)}`
   return { text, chips: setChips(scene, safe, likely, stretch), discussedSec: likely, topic: 'assessment' }
 }

@@ -104,7 +104,11 @@ export function evidenceOf(message: Message, situation: Situation): Evidence {
     situation,
   )
   const ruled = wanted ?? readable.findLast((item) => secOf(item) === ruledSec)
-  const setting = { usualSec: situation.usualSec, namesGoal: isIn(GOAL_NOUN, message) }
+  // By the forecast, since the likely time moves with the planner, and the weights must not.
+  const setting = {
+    usualSec: situation.targetSec ?? situation.forecastSec,
+    namesGoal: isIn(GOAL_NOUN, message),
+  }
   const shown = readable.filter((item) => item === ruled || readable.slice(-MOST_OPTIONS).includes(item))
   const options = shown.map((item) => {
     const verdict = `${item === ruled ? 'picked' : 'passed'} ${intent?.kind ?? 'none'}`

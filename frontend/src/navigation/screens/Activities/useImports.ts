@@ -1,9 +1,9 @@
-import { getDocumentAsync } from 'expo-document-picker'
 import { useEffect, useEffectEvent } from 'react'
 import { newId } from '../../../platform/newId'
+import { pickFiles } from '../../../platform/pickFiles'
+import type { PickedFile } from '../../../platform/pickFiles'
 import { failureOf } from '../../../services/client'
 import { uploadFile } from '../../../services/imports'
-import type { PickedFile } from '../../../services/imports'
 import { useRuntime, useStoreSelector } from '../../../store/context'
 import { useAthlete } from '../../../store/hooks'
 import type { Runtime } from '../../../store/runtime'
@@ -46,11 +46,10 @@ export function useImports(onImported: () => void): Imports {
   const onBatchEnded = useEffectEvent(onImported)
   useEffect(() => (runningId ? () => onBatchEnded() : undefined), [runningId])
 
-  async function pickFiles() {
-    // Phones know no media type for FIT or TCX, so a filter would grey those files out.
-    const { assets } = await getDocumentAsync({ multiple: true, base64: false })
-    if (assets) await sendBatch(runtime, assets, user.id)
+  async function importFiles() {
+    const picked = await pickFiles({ multiple: true })
+    if (picked.length > 0) await sendBatch(runtime, picked, user.id)
   }
 
-  return { files, isBusy: runningId !== null, pickFiles }
+  return { files, isBusy: runningId !== null, pickFiles: importFiles }
 }

@@ -1,33 +1,39 @@
+import { outlookOf } from '@coach/engine/outlook'
 import { needsNewGoal } from '@coach/engine/planning'
-import { useNavigation } from '@react-navigation/native'
+import type { Day, OnboardedState } from '@coach/engine/records'
 import type { ReactElement } from 'react'
-import { ListRow, Card, Screen, Tag } from '../../../components'
-import { useAthlete, usePremium, useRefresh, useToday } from '../../../store/hooks'
+import { Screen } from '../../../components'
+import { useAthlete, useRefresh, useToday } from '../../../store/hooks'
 import { GoalPrompt } from '../Goal/GoalPrompt'
-import { AfterRacePanel } from './control/AfterRacePanel'
-import { ConsistencyPanel } from './control/ConsistencyPanel'
-import { ForecastPanel } from './control/ForecastPanel'
-import { HistoryPanel } from './control/HistoryPanel'
+import { AfterRaceCard } from './control/AfterRaceCard'
+import { ConsistencyCard } from './control/ConsistencyCard'
+import { CourseCard } from './control/CourseCard'
+import { FactorsCard } from './control/FactorsCard'
+import { HistoryCard } from './control/HistoryCard'
+import { NewPaces } from './control/NewPaces'
+import { OptionsCard } from './control/OptionsCard'
+import { PreparationCard } from './control/PreparationCard'
 import { RaceHero } from './control/RaceHero'
-import { TargetPanel } from './control/TargetPanel'
+import { RaceLinks } from './control/RaceLinks'
+import { SeasonChart } from './control/SeasonChart'
+import { TimesCard } from './control/TimesCard'
 
-function RacePlanLink() {
-  const navigation = useNavigation()
-  const isPremium = usePremium()
+function Ahead({ state, today }: { state: OnboardedState; today: Day }) {
+  const outlook = outlookOf(state, today)
+  const hasRace = state.goal.raceDate !== null
   return (
-    <Card flush>
-      <ListRow
-        icon="map-marker-distance"
-        title="Race plan"
-        detail="Splits, fuelling and tactics"
-        right={isPremium ? undefined : <Tag label="Premium" kind="warning" />}
-        onPress={() =>
-          isPremium
-            ? navigation.navigate('RacePlan')
-            : navigation.navigate('Paywall', { feature: 'racePlan' })
-        }
-      />
-    </Card>
+    <>
+      <TimesCard state={state} today={today} isPrepared={outlook.preparation.isEnough} />
+      <FactorsCard state={state} outlook={outlook} />
+      <NewPaces state={state} />
+      <OptionsCard state={state} today={today} />
+      <RaceLinks goal={state.goal} />
+      {hasRace && <PreparationCard preparation={outlook.preparation} />}
+      <SeasonChart history={state.forecastHistory} goal={state.goal} />
+      {hasRace && <CourseCard goal={state.goal} units={state.profile.units} />}
+      <ConsistencyCard score={state.consistency} />
+      <HistoryCard state={state} />
+    </>
   )
 }
 
@@ -37,21 +43,17 @@ export function Race(): ReactElement {
   const isOver = needsNewGoal(state, today)
   return (
     <Screen onRefresh={useRefresh()}>
-      <RaceHero state={state} today={today} isOver={isOver} />
+      <RaceHero goal={state.goal} today={today} isOver={isOver} />
       {isOver ? (
         <>
-          <AfterRacePanel state={state} />
+          <AfterRaceCard state={state} />
           <GoalPrompt />
+          <SeasonChart history={state.forecastHistory} goal={state.goal} />
+          <ConsistencyCard score={state.consistency} />
         </>
       ) : (
-        <>
-          <TargetPanel state={state} today={today} />
-          <RacePlanLink />
-        </>
+        <Ahead state={state} today={today} />
       )}
-      {!isOver && <ForecastPanel state={state} />}
-      <ConsistencyPanel score={state.consistency} />
-      {!isOver && <HistoryPanel state={state} />}
     </Screen>
   )
 }

@@ -23,7 +23,7 @@ function Plan({ state }: { state: OnboardedState }) {
     <>
       <PlanSummary state={state} />
       <Choices label="Part of the plan" hideLabel options={PARTS} value={part} onChange={setPart} />
-      {part === 'pacing' && <Pacing plan={plan} display={state.profile} />}
+      {part === 'pacing' && <Pacing plan={plan} goal={state.goal} display={state.profile} />}
       {part === 'fuelling' && <Fuelling plan={plan} />}
       {part === 'tactics' &&
         plan.tacticsByTopic.map(({ title, text }) => (

@@ -1,8 +1,7 @@
 import { describeBasis, forecastFor, resultsOf, RUN_METRES } from '@coach/engine/race'
-import { DISTANCE_NAMES } from '@coach/engine/records'
+import { DISTANCE_NAMES, isTriathlon, RUN_DISTANCES, TRI_DISTANCES } from '@coach/engine/records'
 import type { Effort } from '@coach/engine/records'
 import { formatTime } from '@coach/engine/units'
-import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
 import {
@@ -21,11 +20,13 @@ import { useAthlete, useToday, useWrite } from '../../../store/hooks'
 import { ThresholdsRow } from '../Settings/training/ThresholdsRow'
 import { EffortRow, effortTitle } from './results/EffortRow'
 import { ResultSheet } from './results/ResultSheet'
+import { Table } from './Table'
+
+const COLUMNS = [{ title: 'On a flat course', isText: true, flex: 2.5 }, { title: 'Forecast' }]
 
 type Open = { kind: 'add' } | { kind: 'correct' | 'remove'; effort: Effort } | null
 
 export function Results(): ReactElement {
-  const navigation = useNavigation()
   const state = useAthlete()
   const today = useToday()
   const write = useWrite()
@@ -35,16 +36,21 @@ export function Results(): ReactElement {
   const { units } = state.profile
   const { predictedSec, basis } = forecastFor(state, state.goal.distance)
   const efforts = [...(basis?.source === 'run' ? [basis] : []), ...resultsOf(state.efforts).reverse()]
+  const others = (isTriathlon(state.goal.distance) ? TRI_DISTANCES : RUN_DISTANCES)
+    .filter((distance) => distance !== state.goal.distance)
+    .map((distance) => ({
+      cells: [DISTANCE_NAMES[distance], formatTime(forecastFor(state, distance).predictedSec)],
+    }))
 
   function pick(effort: Effort) {
-    if (effort.source !== 'run') setOpen({ kind: 'correct', effort })
-    else if (state.activities.some(({ id }) => id === effort.id)) navigation.navigate('Activities')
-    else setOpen({ kind: 'remove', effort })
+    setOpen({ kind: effort.source === 'run' ? 'remove' : 'correct', effort })
   }
 
-  function remove({ id }: Effort) {
+  function remove({ id, source }: Effort) {
     const result = write('resultRemoved', { resultId: id })
-    toast(result.ok ? 'Result removed' : result.message, { isError: !result.ok })
+    toast(result.ok ? (source === 'run' ? 'Run left out' : 'Result removed') : result.message, {
+      isError: !result.ok,
+    })
     close()
   }
 
@@ -56,6 +62,7 @@ export function Results(): ReactElement {
           <Figure>{formatTime(predictedSec)}</Figure>
         </Stack>
         <Body>{describeBasis(state)}</Body>
+        <Table label="Other distances" columns={COLUMNS} rows={others} />
       </Card>
       {state.profile.sport === 'tri' && (
         <Card flush>
@@ -81,8 +88,9 @@ export function Results(): ReactElement {
         ))}
       </Card>
       <Caption>
-        Your newest result sets the forecast and your training paces. A later run that is faster improves the
-        forecast, and an easy one never worsens it.
+        The result from setup has that day’s date until you change it. Your newest result sets the forecast
+        and your training paces. A later run that is faster improves the forecast, and an easy one never
+        worsens it.
       </Caption>
       {open?.kind === 'add' && (
         <ResultSheet start={{ distanceM: RUN_METRES['5k'], date: today }} onClose={close} />
@@ -94,9 +102,9 @@ export function Results(): ReactElement {
         <Confirm
           visible
           destructive
-          title="Remove this run?"
-          message={`${effortTitle(open.effort, units)} will no longer count for your forecast.`}
-          confirmTitle="Remove"
+          title="Leave this run out?"
+          message={`${effortTitle(open.effort, units)} will no longer count for your forecast. It stays among your activities.`}
+          confirmTitle="Leave it out"
           onConfirm={() => remove(open.effort)}
           onCancel={close}
         />

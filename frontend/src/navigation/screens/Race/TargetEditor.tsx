@@ -1,6 +1,13 @@
 import { previewTarget } from '@coach/engine/advice'
 import { needsNewGoal } from '@coach/engine/planning'
-import { assessTarget, runMetres, suggestTargets, withTarget } from '@coach/engine/race'
+import {
+  assessTarget,
+  forecastOf,
+  paceAlsoMeant,
+  runMetres,
+  suggestTargets,
+  withTarget,
+} from '@coach/engine/race'
 import type { TimeReading } from '@coach/engine/race'
 import { isTriathlon } from '@coach/engine/records'
 import type { OnboardedState } from '@coach/engine/records'
@@ -51,7 +58,7 @@ function Meaning({ state, shown }: { state: OnboardedState; shown: Choice | null
       ) : (
         <Body tone="muted">
           Type a time or pick one to see what it does to your paces and sessions. Safe leaves room for a bad
-          day, likely is your fitness today, and stretch counts on your training going well.
+          day, likely is the middle outcome, and stretch takes a very good one.
         </Body>
       )}
     </Card>
@@ -65,11 +72,17 @@ function Editor({ state }: { state: OnboardedState }) {
   const leave = useLeaveFor('Race')
   const { draft, edit, time, pins, misfit, choice, shown, isChanged, showsFaults, showFaults } =
     useDraft(state)
-  const suggestions = suggestTargets(state, today)
+  const suggestions = suggestTargets(state)
   const { warning, verdict } =
     (choice && assessTarget(withTarget(state, choice), choice.targetTimeSec, today)) ?? {}
   const fault = showsFaults && !time.ok ? time : null
   const isTri = isTriathlon(state.goal.distance)
+  const pace = paceAlsoMeant(
+    draft.time,
+    state.goal.distance,
+    state.profile.units,
+    forecastOf(state).predictedSec,
+  )
 
   const save = () => {
     if (choice) return (!isChanged || saveTarget(choice)) && leave()
@@ -99,14 +112,18 @@ function Editor({ state }: { state: OnboardedState }) {
           }
           error={fault?.message}
         />
-        <OptionChips options={fault?.options ?? []} onPick={(text) => edit({ time: text })} />
+        <OptionChips
+          options={fault?.options ?? (pace ? [pace] : [])}
+          lead={pace ? 'Or did you mean the pace?' : undefined}
+          onPick={(text) => edit({ time: text })}
+        />
         {warning ? <Notice kind="warning">{warning}</Notice> : null}
         <QuickPicks
           suggestions={suggestions}
           sec={shown?.targetTimeSec ?? (time.ok ? time.sec : null)}
           onPick={(sec) => edit({ time: fieldText(state, sec) })}
         />
-        <TargetScale state={state} today={today} targetSec={shown?.targetTimeSec ?? null} />
+        <TargetScale state={state} targetSec={shown?.targetTimeSec ?? null} />
       </Card>
       {isTri && (
         <PinnedLegsPanel

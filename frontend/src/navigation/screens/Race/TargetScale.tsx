@@ -1,6 +1,5 @@
-import { allowanceOf, forecastFor, VERDICT_NAMES, verdictLimits } from '@coach/engine/race'
-import type { Prediction, VerdictLimits } from '@coach/engine/race'
-import type { Day, OnboardedState, Verdict } from '@coach/engine/records'
+import { forecastOf, VERDICT_NAMES, verdictLimits } from '@coach/engine/race'
+import type { Forecast, OnboardedState, Verdict } from '@coach/engine/records'
 import { formatTime } from '@coach/engine/units'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -21,15 +20,15 @@ const MARGIN = 0.035
 const INSET = 0.03
 const PIN = 18
 
-interface Axis extends Prediction {
-  limits: VerdictLimits
+interface Axis extends Forecast {
+  limits: ReturnType<typeof verdictLimits>
   firstSec: number
   lastSec: number
 }
 
-function axisOf(state: OnboardedState, today: Day): Axis {
-  const forecast = forecastFor(state, state.goal.distance)
-  const limits = verdictLimits(forecast.likelySec, allowanceOf(state, today).percent)
+function axisOf(state: OnboardedState): Axis {
+  const forecast = forecastOf(state)
+  const limits = verdictLimits(forecast)
   const margin = forecast.likelySec * MARGIN
   const firstSec = Math.min(limits.ambitious, forecast.lowSec) - margin
   return { ...forecast, limits, firstSec, lastSec: Math.max(limits.comfortable, forecast.highSec) + margin }
@@ -50,10 +49,12 @@ function under(share: number): TextStyle {
 }
 
 function Track({ axis }: { axis: Axis }) {
-  const { predictedSec, lowSec, highSec, likelySec, limits } = axis
+  const { predictedSec, lowSec, highSec, likelySec, limits, isFinishInDoubt } = axis
   const at = (sec: number) => shareOf(axis, sec)
   const x = (sec: number) => percent(at(sec))
-  const edges = [0, at(limits.ambitious), at(limits.realistic), at(limits.comfortable), 1]
+  // Where the question is finishing, no time is better than ambitious.
+  const upper = isFinishInDoubt ? [1, 1] : [at(limits.realistic), at(limits.comfortable)]
+  const edges = [0, at(limits.ambitious), ...upper, 1]
   const isNarrow = useIsNarrow()
   const hasLikely = likelySec !== predictedSec
   return (
@@ -61,7 +62,7 @@ function Track({ axis }: { axis: Axis }) {
       <Svg width="100%" height={42}>
         {BANDS.map(([verdict, fill], index) => {
           const [from = 0, to = 1] = edges.slice(index)
-          const width = percent(to - from - 0.005)
+          const width = percent(Math.max(0, to - from - 0.005))
           return <Rect key={verdict} x={percent(from)} width={width} y={10} height={12} rx={4} fill={fill} />
         })}
         <Line
@@ -117,13 +118,12 @@ function Marker({ axis, sec }: { axis: Axis; sec: number }) {
 
 interface Props {
   state: OnboardedState
-  today: Day
   targetSec: number | null
 }
 
 /** Where a target sits against the forecast's range, the likely time and the verdicts. Faster is to the left. */
-export function TargetScale({ state, today, targetSec }: Props): ReactElement {
-  const axis = axisOf(state, today)
+export function TargetScale({ state, targetSec }: Props): ReactElement {
+  const axis = axisOf(state)
   const summary = [
     targetSec !== null && `Target ${formatTime(targetSec)}`,
     `Forecast ${formatTime(axis.predictedSec)}, from ${formatTime(axis.lowSec)} to ${formatTime(axis.highSec)}`,

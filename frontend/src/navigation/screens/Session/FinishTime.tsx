@@ -1,17 +1,19 @@
-import { readResultTime, RUN_METRES } from '@coach/engine/race'
+import { RUN_METRES } from '@coach/engine/race'
 import type { TimeReading } from '@coach/engine/race'
 import { isTriathlon } from '@coach/engine/records'
-import type { OnboardedState, PlannedSession, Units } from '@coach/engine/records'
+import type { Distance, Payload } from '@coach/engine/records'
 import type { ReactElement } from 'react'
 import { Field } from '../../../components'
 
-/** The length of the session if it is the goal's running race, whose finish time becomes a result. */
-export function raceMetresOf({ goal }: OnboardedState, { isRace, date }: PlannedSession): number | null {
-  return isRace && date === goal.raceDate && !isTriathlon(goal.distance) ? RUN_METRES[goal.distance] : null
-}
-
-export function readFinish(text: string, metres: number | null, units: Units): TimeReading | null {
-  return metres !== null && text.trim() ? readResultTime(text, metres, units) : null
+/** How Mark done sends a race's finish: a running race's is also a result. */
+export function finishFields(
+  distance: Distance,
+  timeSec: number,
+): Pick<Payload<'sessionDone'>, 'durationSec' | 'test'> {
+  return {
+    durationSec: timeSec,
+    ...(!isTriathlon(distance) && { test: { run: { distanceM: RUN_METRES[distance], timeSec } } }),
+  }
 }
 
 interface Props {

@@ -1,4 +1,6 @@
+import { distanceRacedOn, finishOf } from '@coach/engine/athlete'
 import { templateOf } from '@coach/engine/library'
+import { readRaceTime, writeTime } from '@coach/engine/race'
 import { activityOf } from '@coach/engine/records'
 import type { PlannedSession } from '@coach/engine/records'
 import { formatMinutes, unitName } from '@coach/engine/units'
@@ -14,7 +16,7 @@ import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { Caption, CheckedSave, Field, Notice, Sheet, useToast } from '../../../components'
 import { useAthlete } from '../../../store/hooks'
-import { FinishTime, raceMetresOf, readFinish } from './FinishTime'
+import { finishFields, FinishTime } from './FinishTime'
 import { RpePicker } from './RpePicker'
 
 interface Props {
@@ -30,24 +32,29 @@ export function MarkDone({ session, minutes: timedMinutes, visible, onClose }: P
   const state = useAthlete()
   const { profile } = state
   const toast = useToast()
-  // A test that is already done comes here only for its result.
+  // A test or a race that is already done comes here only for its result.
   const done = activityOf(state, session)
   const [typedMinutes, setMinutes] = useState<string | null>(null)
   const [rpe, setRpe] = useState(done?.rpe ?? null)
   const [distanceText, setDistance] = useState('')
-  const [finishText, setFinish] = useState('')
+  const [typedFinish, setFinish] = useState<string | null>(null)
   const [answers, setAnswers] = useState<string[]>([])
   const [hasTried, setTried] = useState(false)
 
   const template = templateOf(session)
   const protocol = template && testProtocolOf(template)
-  const raceMetres = raceMetresOf(state, session)
-  const finish = readFinish(finishText, raceMetres, profile.units)
-  const run = finish?.ok && raceMetres !== null ? { distanceM: raceMetres, timeSec: finish.sec } : undefined
+  const raced = session.isRace ? distanceRacedOn(state, session.date) : null
+  const readFinish = (text: string) => readRaceTime(text, raced ?? state.goal.distance, profile.units)
+  const knownFinish = raced && finishOf(state, session)
+  const finishText = typedFinish ?? (knownFinish ? writeTime(knownFinish, readFinish) : '')
+  const finish = finishText.trim() ? readFinish(finishText) : null
   // A race's planned minutes are a forecast, which nobody should save by accident.
   const usualMinutes = done ? Math.max(1, Math.round(done.durationSec / 60)) : session.durationMin
-  const minutesText = typedMinutes ?? String(timedMinutes ?? (session.isRace ? '' : usualMinutes))
-  const minutes = readMinutes(run ? String(Math.round(run.timeSec / 60)) : minutesText, session.durationMin)
+  const minutesText = typedMinutes ?? String(timedMinutes ?? (session.isRace && !done ? '' : usualMinutes))
+  const minutes = readMinutes(
+    finish?.ok ? String(Math.ceil(finish.sec / 60)) : minutesText,
+    session.durationMin,
+  )
   const distance = !finish && distanceText.trim() ? readDistance(distanceText, session.sport, profile) : null
   const test = protocol && answers.some((text) => text.trim()) ? readTest(protocol, answers, profile) : null
   const errorOf = (reading: { ok: true } | { ok: false; message: string } | null) =>
@@ -60,10 +67,11 @@ export function MarkDone({ session, minutes: timedMinutes, visible, onClose }: P
         sessionId: session.id,
         durationMin: minutes.value,
         // Entering a test's result changes none of the figures on record.
-        durationSec: done && Math.round(done.durationSec),
+        durationSec: done && !raced ? Math.round(done.durationSec) : undefined,
         rpe,
         distanceM: distance?.value,
-        test: run ? { run } : test?.result,
+        test: test?.result,
+        ...(raced && finish?.ok && finishFields(raced, finish.sec)),
       }
     : null
   const onSaved = () => {
@@ -75,11 +83,16 @@ export function MarkDone({ session, minutes: timedMinutes, visible, onClose }: P
     <CheckedSave type="sessionDone" payload={payload} onTry={() => setTried(true)} onSaved={onSaved} />
   )
   return (
-    <Sheet visible={visible} title={done ? 'Test result' : 'Mark done'} onClose={onClose} footer={footer}>
-      {raceMetres !== null && (
+    <Sheet
+      visible={visible}
+      title={!done ? 'Mark done' : raced ? 'Your finish' : 'Test result'}
+      onClose={onClose}
+      footer={footer}
+    >
+      {raced && (
         <FinishTime text={finishText} reading={finish} error={errorOf(finish)} onChange={setFinish} />
       )}
-      {!finish && !done && (
+      {!finish && (!done || raced) && (
         <Field
           label="Duration"
           keypad="number"

@@ -1,10 +1,11 @@
 import {
   assessTarget,
-  describeLikely,
+  forecastOf,
   paceOf,
   raceLegs,
   raceSeconds,
   suggestTargets,
+  verdictLimits,
 } from '@coach/engine/race'
 import { DISTANCE_NAMES } from '@coach/engine/records'
 import type { OnboardedState } from '@coach/engine/records'
@@ -20,7 +21,8 @@ export function PlanSummary({ state }: { state: OnboardedState }): ReactElement 
   const saveTarget = useSaveTarget()
   const { targetTimeSec, courseName, distance } = state.goal
   const { verdict, reason } = assessTarget(state, raceSeconds(state), today)
-  const { realistic, likely } = suggestTargets(state, today)
+  const { realistic, likely } = suggestTargets(state)
+  const forecast = forecastOf(state)
   const { legs, powerNote } = raceLegs(state)
   const run = legs.length === 1 ? legs[0] : undefined
   const hasTarget = targetTimeSec !== null
@@ -40,13 +42,13 @@ export function PlanSummary({ state }: { state: OnboardedState }): ReactElement 
         </Row>
       </Stack>
       {hasTarget && verdict === 'unrealistic' && (
-        <Notice kind="warning" action={aimFor(realistic)}>
+        <Notice kind="warning" action={realistic > targetTimeSec ? aimFor(realistic) : undefined}>
           {reason}
         </Notice>
       )}
-      {!hasTarget && (verdict === 'ambitious' || verdict === 'unrealistic') && (
+      {!hasTarget && raceSeconds(state) < verdictLimits(forecast).realistic && (
         <Notice kind="warning" action={aimFor(likely)}>
-          {describeLikely(state)}
+          {`These splits are for your forecast, and your likely time on race day is ${formatTime(forecast.likelySec)}.`}
         </Notice>
       )}
       {powerNote ? <Notice>{powerNote}</Notice> : null}

@@ -4,15 +4,14 @@ import type { Effort } from '@coach/engine/records'
 import { formatPace, parseDistance, unitMetres, unitName } from '@coach/engine/units'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
-import { Button, Body, Choices, DateField, Field, Notice, Sheet, useToast } from '../../../../components'
-import { useAthlete, useToday, useWrite } from '../../../../store/hooks'
+import { Button, Body, CheckedSave, Choices, DateField, Field, Sheet, useToast } from '../../../../components'
+import { useAthlete, useToday } from '../../../../store/hooks'
 import { OptionChips } from '../OptionChips'
 
 const DISTANCES: { value: number | null; label: string }[] = [
   ...RUN_DISTANCES.map((distance) => ({ value: RUN_METRES[distance], label: DISTANCE_NAMES[distance] })),
   { value: null, label: 'Other' },
 ]
-const FIELDS = ['distanceM', 'timeSec', 'date']
 
 const QUESTIONS = {
   discard: { text: 'Discard what you entered?', yes: 'Discard' },
@@ -35,7 +34,6 @@ interface Props {
 export function ResultSheet({ start, onClose, onRemove }: Props): ReactElement {
   const { units } = useAthlete().profile
   const today = useToday()
-  const write = useWrite()
   const toast = useToast()
   const isNamed = DISTANCES.some(({ value }) => value === start.distanceM)
   const [first] = useState(() => ({
@@ -64,16 +62,18 @@ export function ResultSheet({ start, onClose, onRemove }: Props): ReactElement {
     metres.ok && time?.ok && !time.isPace ? `, ${formatPace((time.sec * 1000) / metres.value, units)}` : ''
   const errorOf = (field: string) => (fault?.field === field ? fault.message : undefined)
 
-  function save() {
-    if (!metres.ok) return setFault({ ...metres, field: 'distanceM' })
-    if (!time?.ok) return setFault(time && { ...time, field: 'timeSec' })
-    const result = { distanceM: metres.value, timeSec: time.sec, date: form.date }
-    const saved = start.id
-      ? write('resultCorrected', { ...result, resultId: start.id })
-      : write('resultAdded', result)
-    if (!saved.ok) return setFault(saved)
-    toast('Result saved')
-    onClose()
+  const result =
+    metres.ok && time?.ok ? { distanceM: metres.value, timeSec: time.sec, date: form.date } : null
+  const saving = {
+    title: 'Save result',
+    onTry() {
+      if (!metres.ok) setFault({ ...metres, field: 'distanceM' })
+      else if (time && !time.ok) setFault({ ...time, field: 'timeSec' })
+    },
+    onSaved() {
+      toast('Result saved')
+      onClose()
+    },
   }
 
   const footer = asked ? (
@@ -86,8 +86,10 @@ export function ResultSheet({ start, onClose, onRemove }: Props): ReactElement {
       />
       <Button kind="quiet" title="Keep editing" onPress={() => setAsked(null)} />
     </>
+  ) : start.id ? (
+    <CheckedSave type="resultCorrected" payload={result && { ...result, resultId: start.id }} {...saving} />
   ) : (
-    <Button title="Save result" onPress={save} />
+    <CheckedSave type="resultAdded" payload={result} {...saving} />
   )
   return (
     <Sheet
@@ -121,14 +123,7 @@ export function ResultSheet({ start, onClose, onRemove }: Props): ReactElement {
         error={errorOf('timeSec')}
       />
       <OptionChips options={fault?.options ?? []} onPick={(text) => edit({ time: text })} />
-      <DateField
-        label="Date"
-        value={form.date}
-        max={today}
-        onChange={(date) => edit({ date })}
-        error={errorOf('date')}
-      />
-      {fault && !FIELDS.includes(fault.field ?? '') && <Notice kind="error">{fault.message}</Notice>}
+      <DateField label="Date" value={form.date} max={today} onChange={(date) => edit({ date })} />
       {onRemove && !asked && (
         <Button
           kind="destructive"

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { Body, Caption, Card, ProgressBar } from '../../../../components'
 
-export function ConsistencyPanel({ score }: { score: number | null }): ReactElement {
+export function ConsistencyCard({ score }: { score: number | null }): ReactElement {
   const figure =
     score === null ? <Body tone="muted">No data yet</Body> : <Body bold>{`${score} of 100`}</Body>
   return (

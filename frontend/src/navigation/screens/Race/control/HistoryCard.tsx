@@ -23,7 +23,7 @@ function whatChanged({ fromSec, toSec }: TargetChange): string {
   return fromSec === toSec ? 'Pinned legs changed' : `${formatTime(fromSec)} → ${formatTime(toSec)}`
 }
 
-export function HistoryPanel({ state }: { state: OnboardedState }): ReactElement | null {
+export function HistoryCard({ state }: { state: OnboardedState }): ReactElement | null {
   const saveTarget = useSaveTarget()
   const [showsAll, setShowsAll] = useState(false)
   const history = targetHistory(state)

@@ -1,0 +1,7 @@
+export * from './equivalent'
+export type { Factor } from './factors'
+export * from './forecast'
+export { withoutRecorded } from './logbook'
+export * from './newPaces'
+export * from './outlook'
+export type { Preparation } from './preparation'
