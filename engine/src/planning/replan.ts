@@ -95,6 +95,12 @@ function cleared(state: OnboardedState, today: Day): OnboardedState {
   }
 }
 
+/** Only this week's open sessions, within the state's window: enough for a trial of other settings to read the table. */
+export function replanThisWeek(state: OnboardedState, today: Day): OnboardedState {
+  const next = withinWindow(cleared(state, today), today)
+  return planOne(next, seasonOf(next, today, 2), today)
+}
+
 /**
  * Plans the open sessions from today on, the draft week and the outline; with `isDraftOnly`, it leaves this week as it
  * is. Run twice, it gives the same plan. It reads only the state's window, so older records make no difference.
