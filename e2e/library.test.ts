@@ -55,7 +55,7 @@ test('with the network off: search, filter, open, fit, add, undo and swap', asyn
   }
   await addToday()
   await press('Undo')
-  await app.sees('Taken off Mon 4 Jan')
+  await app.sees('Undone')
   await addToday()
 
   await press('Back')
@@ -128,7 +128,7 @@ test('a brick is added, and taken off, with its run', async () => {
   await app.sees('Added to Sat 9 Jan')
   expect((await added()).map(({ sport }) => sport).sort()).toEqual(['bike', 'run'])
   await press('Undo')
-  await app.sees('Taken off')
+  await app.sees('Undone')
   expect(await added()).toEqual([])
 })
 

@@ -65,6 +65,25 @@ describe('onboarding', () => {
     },
   )
 
+  it('says so where the hours cannot reach what the race demands, and leads back to them', async () => {
+    const app = await world.open(await world.newAccount())
+    const changeHours = async (button: string) => {
+      for (let hours = 0; hours < 3; hours++) await app.button(button).click()
+      await next(app)
+      await app.field('5K time').fill('25:00')
+      for (let step = 4; step < 7; step++) await next(app)
+      await app.button('Build my plan').waitFor()
+    }
+    await setMarathon(app)
+    await changeHours('Decrease Weekly hours')
+    await app.sees(/takes at least \d hours a week, and you have 3/)
+    await app.screenshot('setup-short')
+    await app.button('Change my time').click()
+    await app.screenshot('setup-time')
+    await changeHours('Increase Weekly hours')
+    expect(await app.text('can’t fully prepare you').count()).toBe(0)
+  })
+
   it('keeps the step and the answers over a restart, and forgets them at sign-out', async () => {
     const app = await world.open(await world.newAccount())
     const isStored = (wanted: boolean) =>
@@ -95,6 +114,7 @@ describe('onboarding', () => {
     await app.field('Elevation').fill('1,000')
     await checkedNext()
     await app.button('Increase Weekly hours').click()
+    await app.page.getByRole('combobox', { name: 'train now' }).selectOption({ label: 'About 4 h a week' })
     await tick(app, 'Friday')
     await app.page.getByRole('combobox', { name: 'Time on Tuesday' }).selectOption({ label: '45 min' })
     await checkedNext()
@@ -102,6 +122,7 @@ describe('onboarding', () => {
     await app.field('10K time').fill('52.30')
     await choose(app, '1–3 years')
     await app.field('Longest recent run').fill('1h15')
+    await choose(app, '200 m')
     await checkedNext()
     await tick(app, 'Weights')
     await choose(app, '25 yd')
@@ -128,6 +149,8 @@ describe('onboarding', () => {
       availability: { tue: 45, fri: 0 },
       trainingMonths: 24,
       longestRunMin: 75,
+      currentWeeklyMin: 240,
+      longestSwimM: 200,
       equipment: ['weights'],
       pool: '25yd',
       bikeKind: 'clip_ons',

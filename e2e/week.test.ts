@@ -19,6 +19,14 @@ async function firstSession(athlete: TestClient) {
   return (await athlete.state()).sessions.find(({ date }) => date === MONDAY)!
 }
 
+/** Monday holds an added stretch, which any day can take with no warning. */
+async function withStretch() {
+  const athlete = await newAthlete()
+  const { templateId } = (await athlete.state()).sessions.find(({ sport }) => sport === 'mobility')!
+  const { id, name } = await athlete.ok('POST', '/sessions', { templateId, date: MONDAY })
+  return { athlete, id, name }
+}
+
 async function storedDate(app: App, athlete: TestClient, sessionId: string) {
   await app.synced()
   return (await athlete.state()).sessions.find(({ id }) => id === sessionId)?.date
@@ -86,8 +94,7 @@ describe('days off and travel', () => {
 
 describe('moving a session', () => {
   it('drags it to another day, and undoes that', async () => {
-    const athlete = await newAthlete()
-    const { id, name } = await firstSession(athlete)
+    const { athlete, id, name } = await withStretch()
     const app = await world.open(athlete, '/week')
     await lift(app, name)
     await dropOn(app, TUESDAY)
@@ -98,7 +105,7 @@ describe('moving a session', () => {
     expect(await storedDate(app, athlete, id)).toBe(MONDAY)
   })
 
-  it('drags it by holding its row, and warns when the day then holds too much', async () => {
+  it('drags it by holding its row, and asks first when the day would hold too much', async () => {
     const athlete = await world.newAthlete({ profile: { availability: { ...ROOMY, tue: 15 } } })
     const { id } = await firstSession(athlete)
     const app = await world.open(athlete, '/week')
@@ -106,14 +113,16 @@ describe('moving a session', () => {
     await app.page.mouse.down()
     await app.page.getByTestId('lifted').waitFor()
     await dropOn(app, TUESDAY)
-    await app.sees(`Moved to ${formatDay(TUESDAY)}. `)
+    await app.sees('This breaks a limit of your week')
+    expect(await storedDate(app, athlete, id)).toBe(MONDAY)
+    await app.button('Move anyway').click()
+    await app.sees(`Moved to ${formatDay(TUESDAY)}`)
     expect(app.page.url()).toMatch(/\/week$/)
     expect(await storedDate(app, athlete, id)).toBe(TUESDAY)
   })
 
   it('scrolls to a day out of sight while the session is held at the edge', async () => {
-    const athlete = await newAthlete()
-    const { id, name } = await firstSession(athlete)
+    const { athlete, id, name } = await withStretch()
     const app = await world.open(athlete, '/week')
     await lift(app, name)
     await app.page.mouse.move(200, 780, { steps: 12 })
@@ -143,9 +152,8 @@ describe('moving a session', () => {
   })
 
   it('moves it from the menu while offline, and Recalculate leaves it there', async () => {
-    const athlete = await newAthlete()
+    const { athlete, id, name } = await withStretch()
     await athlete.ok('PUT', `/days-off/${TUESDAY}`)
-    const { id, name } = await firstSession(athlete)
     const app = await world.open(athlete, '/week')
     const handle = dayCard(app, MONDAY).getByRole('button', { name: `Move ${name}` })
     await handle.waitFor()

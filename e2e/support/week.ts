@@ -10,11 +10,13 @@ function minutesIn(text: string) {
 export const dayCard = (app: App, day: string) =>
   app.page.getByRole('group', { name: formatDay(day), exact: true })
 
-/** The minutes of the session rows inside `within`, leaving out those removed or paused. */
+/** The minutes of the session rows inside `within`, leaving out those removed, paused or optional. */
 export async function sessionMinutes(within: Locator) {
   await within.waitFor()
   const rows = await within.getByTestId('session').allInnerTexts()
-  return rows.filter((row) => !/^(Removed|Paused)$/m.test(row)).reduce((sum, row) => sum + minutesIn(row), 0)
+  return rows
+    .filter((row) => !/^(Removed|Paused|Optional)$/m.test(row))
+    .reduce((sum, row) => sum + minutesIn(row), 0)
 }
 
 /** The total that Week states, and the sum of the sessions that it lists. */

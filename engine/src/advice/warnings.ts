@@ -1,10 +1,30 @@
 import { formatDay } from '../calendar'
-import { weekWarnings } from '../planning'
-import { Refusal } from '../records'
-import type { Clock, OnboardedState, Payload, PlannedSession } from '../records'
+import { availableMinutes, preparationOf, weekWarnings } from '../planning'
+import type { Preparation } from '../planning'
+import { isFinished, Refusal } from '../records'
+import type { AthleteState, Clock, OnboardedState, Payload, PlannedSession, WriteType } from '../records'
 import { applyWrite } from '../writes'
 
 const TRIAL_ID = 'trial'
+
+/** The state that a write would leave, or null if it would be refused. */
+function tried<Type extends WriteType>(
+  state: AthleteState,
+  clock: Clock,
+  type: Type,
+  payload: Payload<Type>,
+): OnboardedState | null {
+  try {
+    return applyWrite(
+      state,
+      { id: TRIAL_ID, at: clock.now, day: clock.today, type, payload },
+      clock,
+    ) as OnboardedState
+  } catch (error) {
+    if (error instanceof Refusal) return null
+    throw error
+  }
+}
 
 /** What the day itself will do to a session, or would have done had the athlete not chosen it. */
 function dayWarnings({ reduction, chosenDespite = [], date }: PlannedSession): string[] {
@@ -40,15 +60,29 @@ export function limitsBrokenBy<Type extends 'sessionAdded' | 'sessionSwapped' | 
   payload: Payload<Type>,
 ): string[] {
   const given: Payload<'sessionAdded' | 'sessionSwapped' | 'sessionMoved'> = payload
-  try {
-    const write = { id: TRIAL_ID, at: clock.now, day: clock.today, type, payload }
-    const after = applyWrite(state, write, clock) as OnboardedState
-    const session = after.sessions.find(
-      ({ id }) => id === ('sessionId' in given ? given.sessionId : TRIAL_ID),
-    )
-    return session ? newWarnings(state, after, session) : []
-  } catch (error) {
-    if (error instanceof Refusal) return []
-    throw error
-  }
+  const after = tried(state, clock, type, payload)
+  const session = after?.sessions.find(({ id }) => id === ('sessionId' in given ? given.sessionId : TRIAL_ID))
+  return after && session ? newWarnings(state, after, session) : []
+}
+
+/** How the season that a setup or a new goal would start stands against its race. Null if it would be refused. */
+export function preparationAfter<Type extends 'onboarded' | 'goalStarted'>(
+  state: AthleteState,
+  clock: Clock,
+  type: Type,
+  payload: Payload<Type>,
+): Preparation | null {
+  const after = tried(state, clock, type, payload)
+  return after && preparationOf(after, clock.today)
+}
+
+/** What became of the athlete's own choices on weekdays that have just lost their time, a sentence each. */
+export function closedDayNotes(before: OnboardedState, after: OnboardedState): string[] {
+  return before.sessions.flatMap((session) => {
+    const { id, date, name, isPinned } = session
+    if (!isPinned || isFinished(session) || date < (after.asOf ?? '')) return []
+    if (availableMinutes(after.profile, date) > 0 || availableMinutes(before.profile, date) === 0) return []
+    const now = after.sessions.find((each) => each.id === id)?.date ?? date
+    return `${name} ${now === date ? 'stays on' : 'moves to'} ${formatDay(now)}.`
+  })
 }

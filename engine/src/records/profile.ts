@@ -25,6 +25,8 @@ export type Availability = z.infer<typeof availabilitySchema>
 const weekdaySchema = z.enum(WEEKDAYS, { error: `Choose a weekday: ${WEEKDAYS.join(', ')}.` })
 
 export const MOST_FIXED_SESSIONS = 10
+/** The family of the templates that stand for them in the plan. */
+export const FIXED_FAMILY = 'weekly'
 
 /** A session that the athlete has every week, such as a club night. */
 const fixedSessionSchema = z.object({

@@ -23,7 +23,8 @@ export function raceSteps(state: OnboardedState, session: PlannedSession): Step[
   const { goal, profile } = state
   const { zone } = session
   const byEffort: SingleStep = { kind: 'work', zone, label: session.name, target: effortTarget(zone) }
-  if (goal.raceDate !== session.date) return [{ ...byEffort, sec: session.durationMin * 60 }]
+  const length = session.distanceM ? { m: session.distanceM } : { sec: session.durationMin * 60 }
+  if (goal.raceDate !== session.date) return [{ ...byEffort, ...length }]
   const thresholds = { swim: profile.cssSecPer100m, bike: profile.ftpW, run: profile.thresholdPaceSecPerKm }
 
   return raceLegs(state).legs.map((plan): SingleStep => {

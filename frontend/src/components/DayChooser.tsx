@@ -1,5 +1,5 @@
 import { addDays, formatDay, mondayOf, sevenDaysFrom } from '@coach/engine/calendar'
-import { countsAsPlanned } from '@coach/engine/records'
+import { isOffered } from '@coach/engine/records'
 import type { Day } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
 import type { ReactElement } from 'react'
@@ -28,8 +28,11 @@ export function DayChooser({ days, selected, onChoose, refusalOf }: Props): Reac
   const today = useToday()
   const contentsOf = (day: Day) =>
     sessions
-      .filter((session) => session.date === day && countsAsPlanned(session))
-      .map(({ name, durationMin }) => `${name}, ${formatMinutes(durationMin)}`)
+      .filter((session) => session.date === day && isOffered(session))
+      .map(
+        ({ name, durationMin, isOptional }) =>
+          `${name}, ${formatMinutes(durationMin)}${isOptional ? ' (optional)' : ''}`,
+      )
       .join(' + ')
   return (
     <View style={styles.list}>

@@ -1,5 +1,5 @@
 import { formatDay } from '@coach/engine/calendar'
-import { countsAsPlanned } from '@coach/engine/records'
+import { isOffered } from '@coach/engine/records'
 import type { Day } from '@coach/engine/records'
 import moment from 'moment'
 import type { ReactElement } from 'react'
@@ -10,6 +10,7 @@ import type { BasicDayProps } from 'react-native-calendars/src/calendar/day/basi
 import Week from 'react-native-calendars/src/expandableCalendar/week'
 import { useAthlete, useToday } from '../store/hooks'
 import { colors, radius, space, ZONE_COLORS } from '../theme'
+import { isOnOffer, optionalLast } from './sessionWords'
 import { Tappable } from './Tappable'
 import { Body, Caption } from './Text'
 import { useIsNarrow } from './useIsNarrow'
@@ -45,7 +46,7 @@ function StripDay({ date, marking = {}, onPress }: DayProps) {
       </View>
       <View style={styles.dots}>
         {dots.slice(0, MOST_DOTS).map(({ color }, index) => (
-          <View key={index} style={[styles.dot, { backgroundColor: color }]} />
+          <View key={index} style={[styles.dot, color ? { backgroundColor: color } : styles.hollow]} />
         ))}
       </View>
     </Tappable>
@@ -57,13 +58,15 @@ export function DayStrip({ days, selected, onSelect }: Props): ReactElement {
   const today = useToday()
   const isNarrow = useIsNarrow()
   const markingOf = (day: Day) => {
-    const planned = sessions.filter((session) => session.date === day && countsAsPlanned(session))
+    const offered = optionalLast(sessions.filter((session) => session.date === day && isOffered(session)))
+    const planned = offered.filter(({ isOptional }) => !isOptional)
+    const optional = offered.length > planned.length ? `, ${offered.length - planned.length} optional` : ''
     const count = planned.length === 1 ? '1 session' : `${planned.length || 'no'} sessions`
     return {
       selected: day === selected,
       today: day === today,
-      dots: planned.map(({ zone }) => ({ color: ZONE_COLORS[zone] })),
-      accessibilityLabel: `${formatDay(day)}${day === today ? ', today' : ''}, ${count}`,
+      dots: offered.map((session) => ({ color: isOnOffer(session) ? '' : ZONE_COLORS[session.zone] })),
+      accessibilityLabel: `${formatDay(day)}${day === today ? ', today' : ''}, ${count}${optional}`,
     }
   }
   return (
@@ -106,4 +109,5 @@ const styles = StyleSheet.create({
   selected: { backgroundColor: colors.orange },
   dots: { height: 6, flexDirection: 'row', gap: 3 },
   dot: { width: 6, height: 6, borderRadius: radius.pill },
+  hollow: { borderWidth: 1, borderColor: colors.muted },
 })

@@ -1,5 +1,5 @@
 import { secondsDone } from '@coach/engine/athlete'
-import { countsAsPlanned } from '@coach/engine/records'
+import { isOffered, isTuneUp } from '@coach/engine/records'
 import type { PlannedSession } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
 import { needsResending } from '@coach/engine/workout'
@@ -10,6 +10,7 @@ import { useAthlete, useToday } from '../store/hooks'
 import { colors, space } from '../theme'
 import { Row } from './Layout'
 import { ListRow } from './ListRow'
+import { distanceWords, isOnOffer } from './sessionWords'
 import { SportIcon } from './SportIcon'
 import { Tag } from './Tag'
 import { Caption } from './Text'
@@ -18,6 +19,7 @@ import { ZoneTag } from './ZoneTag'
 const STATUS_TAGS = {
   planned: null,
   missed: { label: 'Not done', kind: 'neutral' },
+  optional: { label: 'Optional', kind: 'neutral' },
   done: { label: 'Done', kind: 'success' },
   skipped: { label: 'Skipped', kind: 'neutral' },
   removed: { label: 'Removed', kind: 'neutral' },
@@ -36,8 +38,11 @@ export function SessionRow({ session, onPress, right }: Props): ReactElement {
   const navigation = useNavigation()
   const state = useAthlete()
   const today = useToday()
-  const status = STATUS_TAGS[session.status === 'planned' && session.date < today ? 'missed' : session.status]
-  const isOff = !countsAsPlanned(session) || session.status === 'skipped'
+  const isQuiet = isOnOffer(session)
+  const isMissed = session.status === 'planned' && session.date < today
+  const status = STATUS_TAGS[isQuiet ? 'optional' : isMissed ? 'missed' : session.status]
+  const isOff = !isOffered(session) || session.status === 'skipped'
+  const distance = distanceWords(session, state.profile)
   const isReduced = session.status === 'planned' && session.intensityScale < 1
   const doneSec = session.status === 'done' && secondsDone(state, session)
   const doneMin = doneSec ? Math.round(doneSec / 60) : session.durationMin
@@ -46,17 +51,22 @@ export function SessionRow({ session, onPress, right }: Props): ReactElement {
     <Row gap={0} testID="session">
       <ListRow
         title={session.name}
-        left={<SportIcon sport={session.sport} muted={isOff} />}
+        left={<SportIcon sport={session.sport} muted={isOff || isQuiet} />}
         right={right ? false : undefined}
         onPress={onPress ?? (() => navigation.navigate('Session', { sessionId: session.id }))}
         style={styles.grow}
         containerStyle={styles.row}
-        titleStyle={[isOff && styles.off, session.status === 'removed' && styles.struck]}
+        titleStyle={[
+          isOff && styles.off,
+          isQuiet && styles.quiet,
+          session.status === 'removed' && styles.struck,
+        ]}
       >
         <Row wrap style={styles.facts}>
           <Caption>{formatMinutes(session.durationMin)}</Caption>
+          {distance && <Caption>{distance}</Caption>}
           {!isOff && !session.isRace && <ZoneTag zone={session.zone} />}
-          {session.isRace && <Tag kind="warning" label="Race" />}
+          {session.isRace && <Tag kind="warning" label={isTuneUp(session) ? 'Tune-up race' : 'Race'} />}
           {session.brickId !== null && <Tag label="Brick" />}
           {isReduced && (
             <Tag kind="warning" label={`Reduced to ${Math.round(session.intensityScale * 100)}%`} />
@@ -75,6 +85,7 @@ const styles = StyleSheet.create({
   grow: { flex: 1 },
   row: { paddingRight: space.sm },
   off: { color: colors.muted },
+  quiet: { color: colors.muted, fontWeight: 'normal' },
   facts: { rowGap: 2 },
   struck: { textDecorationLine: 'line-through' },
 })

@@ -16,6 +16,7 @@ import { useAthlete, useToday, useWrite } from '../../../store/hooks'
 import { NO_GOAL, readGoal } from './goalAnswers'
 import type { GoalAnswers } from './goalAnswers'
 import { GoalFields } from './GoalFields'
+import { Shortfall } from './Shortfall'
 
 interface Problem {
   field: string | null
@@ -33,6 +34,7 @@ export function NewGoal(): ReactElement {
   const [answers, setAnswers] = useState<GoalAnswers>({ ...NO_GOAL, distance: goal.distance })
   const [problem, setProblem] = useState<Problem | null>(null)
   const [isConfirming, setConfirming] = useState(false)
+  const { distance, raceDate } = answers
   const isRace = answers.type === 'race'
   const isTyped = answers.raceDate !== null || answers.courseName !== '' || answers.elevation !== ''
   const replacesRace = goal.type === 'race' && !needsNewGoal(state, today)
@@ -73,6 +75,9 @@ export function NewGoal(): ReactElement {
         units={profile.units}
         errorOf={(field) => (problem?.field === field ? problem.message : undefined)}
       />
+      {isRace && distance && raceDate && (
+        <Shortfall type="goalStarted" payload={{ type: 'race', distance, raceDate }} />
+      )}
       {!isRace && (
         <Notice title={`Your distance stays: ${DISTANCE_NAMES[goal.distance]}`}>
           Training runs in waves of three weeks: build, build, easy. Set a race whenever you are ready.

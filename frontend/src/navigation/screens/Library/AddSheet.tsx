@@ -12,13 +12,13 @@ import {
   Body,
   comingDays,
   DayChooser,
+  LimitWarnings,
   Notice,
   Sheet,
-  useToast,
+  useFormChange,
   useRefusalOf,
 } from '../../../components'
-import { useAthlete, useClock, useWrite } from '../../../store/hooks'
-import { useChange } from '../Session/useSession'
+import { useAthlete, useClock } from '../../../store/hooks'
 
 /** Of the window's height, so that a small phone still shows the days. */
 const WARNINGS_SHARE = 0.33
@@ -33,9 +33,7 @@ export function AddSheet({ template, minutes, date, onClose }: Props): ReactElem
   const state = useAthlete()
   const clock = useClock()
   const refusalOf = useRefusalOf()
-  const write = useWrite()
-  const change = useChange()
-  const toast = useToast()
+  const change = useFormChange()
   const { height } = useWindowDimensions()
   const [day, setDay] = useState(date)
   const [failure, setFailure] = useState<string | null>(null)
@@ -54,21 +52,16 @@ export function AddSheet({ template, minutes, date, onClose }: Props): ReactElem
   }
   const add = () => {
     if (!day) return
-    const result = write('sessionAdded', { ...session, date: day })
-    if (!result.ok) return setFailure(result.message)
-    onClose()
-    toast(`Added to ${formatDay(day)}`, {
-      undo: () => change('sessionDeleted', { sessionId: result.id }, `Taken off ${formatDay(day)}`),
-    })
+    const result = change('sessionAdded', { ...session, date: day }, `Added to ${formatDay(day)}`)
+    if (result.ok) onClose()
+    else setFailure(result.message)
   }
   const footer = (
     <>
       {refusal ? <Notice kind="error">{refusal}</Notice> : null}
       {warnings.length > 0 && (
         <ScrollView tabIndex={0} style={{ maxHeight: height * WARNINGS_SHARE }}>
-          <Notice kind="warning" title="This breaks a limit of your week">
-            {warnings.map((warning) => (warnings.length > 1 ? `• ${warning}` : warning)).join('\n')}
-          </Notice>
+          <LimitWarnings warnings={warnings} />
         </ScrollView>
       )}
       <Button

@@ -21,6 +21,7 @@ import {
   SPORT_NAMES,
   SportIcon,
   Tag,
+  useChange,
 } from '../../../components'
 import { FitControl } from '../../../components/FitControl'
 import { ProfileBars } from '../../../components/ProfileBars'
@@ -31,7 +32,6 @@ import { colors } from '../../../theme'
 import { OwnActions } from '../Own/OwnActions'
 import { StartButton } from '../Player/StartButton'
 import { About } from '../Session/About'
-import { useChange } from '../Session/useSession'
 import { AddSheet } from './AddSheet'
 import { Facts } from './Facts'
 import { EasierHarder, Levels } from './Levels'

@@ -19,6 +19,7 @@ import {
 import { deviceTimezone } from '../../../platform/timezone'
 import { useAccount, useWrite } from '../../../store/hooks'
 import { space } from '../../../theme'
+import { Shortfall } from '../Goal/Shortfall'
 import { readAnswers } from './answers'
 import type { Answers, Problems } from './answers'
 import { stepOf, STEPS } from './steps'
@@ -90,6 +91,13 @@ export function Onboarding(): ReactElement | null {
         </Grow>
         <Caption {...announced}>{progress}</Caption>
       </Row>
+      {index === LAST && (
+        <Shortfall
+          type="onboarded"
+          payload={readAnswers(answers, deviceTimezone()).payload}
+          onMend={(answer) => setIndex(stepOf(answer === 'goal' ? 'goal.' : 'profile.availability'))}
+        />
+      )}
       <Stack gap={space.xs}>
         <Figure role="heading" aria-level={2}>
           {step.title}

@@ -3,8 +3,6 @@ import type { TimeReading } from '@coach/engine/race'
 import { PAYLOADS, PROFILE_DEFAULTS } from '@coach/engine/records'
 import type { Payload, ProfileFields } from '@coach/engine/records'
 import { unreadable } from '@coach/engine/units'
-import type { Parsed } from '@coach/engine/units'
-import { readMinutes } from '@coach/engine/workout'
 import { NO_GOAL, readGoal } from '../Goal/goalAnswers'
 import type { GoalAnswers } from '../Goal/goalAnswers'
 import { readFigure } from '../Settings/training/figures'
@@ -39,28 +37,17 @@ export function readResult({ resultMetres, typed, units }: Answers): TimeReading
   return fault ? unreadable(fault) : time
 }
 
-/** A new runner's longest run is 0, which no session's length can be. */
-function parseRunMinutes(text: string): Parsed<number> {
-  return Number(text) === 0 ? { ok: true, value: 0 } : readMinutes(text)
-}
-
 export function readAnswers(
   answers: Answers,
   timezone: string,
 ): { payload: Payload<'onboarded'>; problems: Problems } {
   const { goal: goalAnswers, resultMetres, typed, ...chosen } = answers
   const problems: Problems = {}
-  const optional = (
-    field: string,
-    text: string,
-    parse: (text: string) => Parsed<number | null>,
-  ): number | null => {
-    const parsed = text.trim() ? parse(text) : null
-    if (parsed && !parsed.ok) problems[`profile.${field}`] = parsed.message
-    return parsed?.ok ? parsed.value : null
+  const figure = (name: FigureName, text: string): number | null => {
+    const parsed = readFigure(name, text, chosen)
+    if (!parsed.ok) problems[`profile.${name}`] = parsed.message
+    return parsed.ok ? parsed.value : null
   }
-  const figure = (name: FigureName, text: string) =>
-    optional(name, text, () => readFigure(name, text, chosen))
   const triathlete = () => ({
     weightKg: figure('weightKg', typed.weight),
     ftpW: figure('ftpW', typed.ftp),
@@ -69,7 +56,7 @@ export function readAnswers(
   const profile = {
     ...chosen,
     timezone,
-    longestRunMin: optional('longestRunMin', typed.longestRun, parseRunMinutes),
+    longestRunMin: figure('longestRunMin', typed.longestRun),
     ...(chosen.sport === 'tri' ? triathlete() : { bikeKind: null }),
     // Cycle dates that were entered and then switched off never leave the device.
     ...(!chosen.cycleTracking && { lastPeriodStart: null, cycleLength: null, reducePremenstrual: false }),

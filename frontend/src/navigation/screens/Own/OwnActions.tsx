@@ -3,8 +3,7 @@ import type { Day, SessionTemplate } from '@coach/engine/records'
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
-import { Card, Confirm, ListRow } from '../../../components'
-import { useChange } from '../Session/useSession'
+import { Card, Confirm, ListRow, useChange } from '../../../components'
 
 interface Props {
   template: SessionTemplate

@@ -1,7 +1,7 @@
 import { limitsBrokenBy } from '@coach/engine/advice'
 import type { OwnTemplate } from '@coach/engine/records'
 import type { ReactElement } from 'react'
-import { Notice } from '../../../components'
+import { LimitWarnings } from '../../../components'
 import { useAthlete, useClock } from '../../../store/hooks'
 
 /** The week's limits that a draft would break in place of a planned session. */
@@ -11,17 +11,12 @@ export function SwapWarnings({
 }: {
   sessionId: string
   template: OwnTemplate
-}): ReactElement | null {
+}): ReactElement {
   const state = useAthlete()
   const clock = useClock()
   const warnings = limitsBrokenBy({ ...state, templates: [template] }, clock, 'sessionSwapped', {
     sessionId,
     templateId: template.id,
   })
-  if (warnings.length === 0) return null
-  return (
-    <Notice kind="warning" title="This breaks a limit of your week">
-      {warnings.join('\n')}
-    </Notice>
-  )
+  return <LimitWarnings warnings={warnings} />
 }

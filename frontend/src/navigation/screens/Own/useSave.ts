@@ -1,9 +1,8 @@
 import { ownTemplateId } from '@coach/engine/own'
 import type { OwnDraft } from '@coach/engine/records'
 import { StackActions, useNavigation } from '@react-navigation/native'
-import { useToast } from '../../../components'
+import { useChange, useToast } from '../../../components'
 import { useWrite } from '../../../store/hooks'
-import { useChange } from '../Session/useSession'
 import type { EditorParams } from './draft'
 
 /** Saves a draft and leaves the editor, or gives the reason why it can't be saved. */
@@ -32,10 +31,7 @@ export function useSave(
         : StackActions.replace('Template', { templateId, ...(date && { date }) }),
     )
     if (!sessionId) toast('Saved in your library')
-    else
-      change('sessionSwapped', { sessionId, templateId }, 'Changed, and saved in your library', () =>
-        change('swapUndone', { sessionId }, 'Change undone'),
-      )
+    else change('sessionSwapped', { sessionId, templateId }, 'Changed, and saved in your library')
     return null
   }
 }

@@ -1,14 +1,13 @@
 import { templateOf } from '@coach/engine/library'
-import { isFinished } from '@coach/engine/records'
+import { FIXED_FAMILY, isFinished, isTuneUp } from '@coach/engine/records'
 import type { PlannedSession } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
-import { ListRow, MoveMenu, Card } from '../../../components'
+import { ListRow, MoveMenu, Card, useChange } from '../../../components'
 import { useAthlete, useToday } from '../../../store/hooks'
 import { SwapSheet } from './SwapSheet'
-import { useChange } from './useSession'
 
 /** The ways to change a session that is still open. */
 export function Changes({ session }: { session: PlannedSession }): ReactElement | null {
@@ -21,6 +20,14 @@ export function Changes({ session }: { session: PlannedSession }): ReactElement 
   const { id: sessionId, date, prescribed, swappedFrom } = session
 
   if (isFinished(session) || session.origin === 'return' || session.reduction?.cause === 'return') return null
+  const remove = () => {
+    const isRemoved = session.isRace
+      ? change('tuneUpRemoved', { sessionId }, 'Tune-up removed')
+      : change('sessionDeleted', { sessionId }, 'Session removed')
+    if (isRemoved && navigation.canGoBack()) navigation.goBack()
+  }
+  const removeRow = <ListRow destructive icon="trash-can-outline" title="Remove from plan" onPress={remove} />
+  if (isTuneUp(session)) return <Card flush>{removeRow}</Card>
   if (session.isRace) {
     return goal.raceDate === date ? (
       <Card flush>
@@ -37,11 +44,6 @@ export function Changes({ session }: { session: PlannedSession }): ReactElement 
   const template = templateOf(prescribed)
   const canSwap = template && session.status === 'planned' && date >= today
   const before = swappedFrom && templateOf(swappedFrom)
-  const remove = () => {
-    const addAgain = () => change('sessionAdded', { ...prescribed, date }, 'Back in your plan')
-    if (change('sessionDeleted', { sessionId }, 'Session removed', addAgain) && navigation.canGoBack())
-      navigation.goBack()
-  }
   return (
     <Card flush title="Change it">
       {canSwap && (
@@ -75,10 +77,16 @@ export function Changes({ session }: { session: PlannedSession }): ReactElement 
           onPress={() => change('swapUndone', { sessionId }, 'Swap undone')}
         />
       )}
-      {session.origin === 'athlete' && (
-        <ListRow destructive icon="trash-can-outline" title="Remove from plan" onPress={remove} />
+      {template?.family === FIXED_FAMILY && (
+        <ListRow
+          icon="calendar-sync"
+          title="Change it for every week"
+          detail="Under Habits, in Settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
       )}
-      <MoveMenu session={session} visible={open === 'move'} onClose={close} />
+      {session.origin === 'athlete' && removeRow}
+      {open === 'move' && <MoveMenu session={session} onClose={close} />}
       {canSwap && open === 'fit' && (
         <SwapSheet
           session={session}

@@ -3,10 +3,9 @@ import type { PlannedSession } from '@coach/engine/records'
 import { lacksTestResult } from '@coach/engine/workout'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
-import { Button, Confirm, Grow, Row } from '../../../components'
+import { Button, Confirm, Grow, Row, useChange } from '../../../components'
 import { useAthlete } from '../../../store/hooks'
 import { MarkDone } from './MarkDone'
-import { useChange } from './useSession'
 
 /** The footer: Mark done and Skip, or the way back from either. */
 export function Finish({ session }: { session: PlannedSession }): ReactElement {
@@ -57,7 +56,7 @@ export function Finish({ session }: { session: PlannedSession }): ReactElement {
         <Button
           kind="outline"
           title="Skip"
-          onPress={() => change('sessionSkipped', payload, 'Session skipped', reopen)}
+          onPress={() => change('sessionSkipped', payload, 'Session skipped')}
         />
       )}
       <Grow>

@@ -1,8 +1,19 @@
 import { formatDay } from '@coach/engine/calendar'
 import { templateOf } from '@coach/engine/library'
+import { isTuneUp } from '@coach/engine/records'
 import type { StaticScreenProps } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { Body, HeroCard, Notice, Card, Screen, SessionRow, SPORT_NAMES } from '../../../components'
+import {
+  Body,
+  HeroCard,
+  isOnOffer,
+  Notice,
+  Card,
+  Screen,
+  SessionRow,
+  SPORT_NAMES,
+  WHY_OPTIONAL,
+} from '../../../components'
 import { SendToWatch } from '../../../components/SendToWatch'
 import { useAthlete, useToday } from '../../../store/hooks'
 import { StartButton } from '../Player/StartButton'
@@ -27,17 +38,19 @@ export function Session({ route }: StaticScreenProps<{ sessionId: string }>): Re
 
   const { id, sport, date, status, reduction, brickId, isRace } = session
   const template = templateOf(session)
+  const kind = isTuneUp(session) ? 'Tune-up race' : isRace ? 'Race' : SPORT_NAMES[sport]
   const otherHalf = brickId && sessions.find((other) => other.brickId === brickId && other.id !== id)
   return (
     // A brick's other half opens in the same screen, which must not keep this one's typed text.
     <Screen key={id} footer={!(isRace && date > today) && <Finish session={session} />}>
       <HeroCard
         sport={sport}
-        eyebrow={`${date === today ? 'Today' : formatDay(date)} · ${isRace ? 'Race' : SPORT_NAMES[sport]}`}
+        eyebrow={`${date === today ? 'Today' : formatDay(date)} · ${kind}`}
         title={session.name}
         detail={sessionLine(state, session)}
         action={status === 'planned' && !isRace ? <StartButton session={session} /> : undefined}
       />
+      {isOnOffer(session) && <Notice title="Optional">{WHY_OPTIONAL}</Notice>}
       {status === 'skipped' && (
         <Notice title="Skipped">Nothing is added to later days to make up for it.</Notice>
       )}

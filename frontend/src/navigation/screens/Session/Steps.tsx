@@ -1,3 +1,4 @@
+import { FIXED_FAMILY } from '@coach/engine/records'
 import type { PlannedSession, SessionTemplate } from '@coach/engine/records'
 import { fitNoteOf, sessionSteps } from '@coach/engine/workout'
 import type { ReactElement } from 'react'
@@ -20,6 +21,9 @@ export function Steps({ session, template }: Props): ReactElement {
   return (
     <Card title="Steps">
       <ProfileBars steps={steps} sport={session.sport} />
+      {template?.family === FIXED_FAMILY && (
+        <Caption>Follow your own workout. These steps only stand for its length and effort.</Caption>
+      )}
       {fitNote && <Caption>{fitNote}</Caption>}
       <StepList steps={steps} sport={session.sport} />
       {open && <TargetNotes template={open} />}

@@ -5,12 +5,20 @@ import { formatMinutes } from '@coach/engine/units'
 import { fittedName, minutesRange, templateSteps } from '@coach/engine/workout'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
-import { Button, Body, Caption, Notice, Sheet, useRefusalOf } from '../../../components'
+import {
+  Button,
+  Body,
+  Caption,
+  LimitWarnings,
+  Notice,
+  Sheet,
+  useChange,
+  useRefusalOf,
+} from '../../../components'
 import { FitControl } from '../../../components/FitControl'
 import { ProfileBars } from '../../../components/ProfileBars'
 import { StepList } from '../../../components/StepList'
 import { useAthlete, useClock } from '../../../store/hooks'
-import { useChange } from './useSession'
 
 export interface Choice {
   template: SessionTemplate
@@ -46,19 +54,14 @@ export function SwapSheet({ session, first, onClose, onSwapped }: Props): ReactE
   const name = fittedName(template, state.profile, shownMinutes)
 
   const swap = () => {
-    const undo = () => change('swapUndone', { sessionId }, 'Swap undone')
     const message = isOwn ? `Fitted to ${formatMinutes(minutes)}` : `Swapped for ${name}`
-    if (change('sessionSwapped', payload, message, undo)) onSwapped()
+    if (change('sessionSwapped', payload, message)) onSwapped()
   }
   const title = isOwn ? `Fit to ${formatMinutes(minutes)}` : 'Swap'
   const footer = (
     <>
       {refusal && <Notice kind="error">{refusal.message}</Notice>}
-      {warnings.length > 0 && (
-        <Notice kind="warning" title="This breaks a limit of your week">
-          {warnings.join('\n')}
-        </Notice>
-      )}
+      <LimitWarnings warnings={warnings} />
       <Button
         title={warnings.length > 0 ? `${title} anyway` : title}
         disabled={!isChange || refusal !== null}

@@ -7,6 +7,7 @@ import { SubscriptionCard } from '../Paywall/SubscriptionCard'
 import { AccountPanel } from './account/AccountPanel'
 import { ConnectionsPanel } from './connections/ConnectionsPanel'
 import { DisplayPanel } from './DisplayPanel'
+import { HabitsPanel } from './habits/HabitsPanel'
 import { RemindersPanel } from './RemindersPanel'
 import { TrainingPanel } from './training/TrainingPanel'
 
@@ -37,6 +38,7 @@ export function Settings(): ReactElement {
         />
       </Card>
       <TrainingPanel />
+      <HabitsPanel />
       <DisplayPanel />
       <RemindersPanel />
       <ConnectionsPanel />

@@ -3,7 +3,18 @@ import { isFinished } from '@coach/engine/records'
 import type { Day } from '@coach/engine/records'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { Button, Body, Card, Row, SessionRow, Tag } from '../../../components'
+import {
+  Button,
+  Body,
+  Caption,
+  Card,
+  isOnOffer,
+  optionalLast,
+  Row,
+  SessionRow,
+  Tag,
+  WHY_OPTIONAL,
+} from '../../../components'
 import { useAthlete, useToday } from '../../../store/hooks'
 import { space } from '../../../theme'
 import { ExtraActivities } from '../Week/ExtraActivities'
@@ -14,7 +25,7 @@ export function DaySessions({ day }: { day: Day }): ReactElement {
   const today = useToday()
   const marks = useDayMarks()
   const addSession = useAddSession()
-  const sessions = useAthlete().sessions.filter(({ date }) => date === day)
+  const sessions = optionalLast(useAthlete().sessions.filter(({ date }) => date === day))
   const isOff = marks.has('daysOff', day)
   const isAllFinished = sessions.length > 0 && sessions.every(isFinished)
   const tag = isOff ? 'Day off' : marks.has('travelDays', day) && 'Travel'
@@ -24,14 +35,17 @@ export function DaySessions({ day }: { day: Day }): ReactElement {
       title={day === today ? 'Today’s training' : formatDay(day)}
       action={tag && <Tag kind="warning" label={tag} />}
     >
+      {sessions.every(isOnOffer) && (
+        <Body tone="muted" style={styles.rest}>
+          {sessions.length === 0
+            ? 'Rest day. Recovery is part of the training.'
+            : 'Rest day, unless you feel like more.'}
+        </Body>
+      )}
       {sessions.map((session) => (
         <SessionRow key={session.id} session={session} />
       ))}
-      {sessions.length === 0 && (
-        <Body tone="muted" style={styles.rest}>
-          Rest day. Recovery is part of the training.
-        </Body>
-      )}
+      {sessions.some(isOnOffer) && <Caption style={styles.rest}>{WHY_OPTIONAL}</Caption>}
       <ExtraActivities day={day} />
       <Row wrap spread style={styles.actions}>
         {day >= today && (isOff || !isAllFinished) && (

@@ -38,3 +38,12 @@ it('never calls a missed session the next one', () => {
 it('features nothing while the plan is paused', () => {
   expect(featuredSession([session('paused', MON, { status: 'paused' })], MON, MON)).toBeUndefined()
 })
+
+it('features an optional session only once it is done', () => {
+  const optional = session('optional', MON, { isOptional: true, zone: 4 })
+  expect(featuredSession([optional, session('easy', MON)], MON, MON)?.id).toBe('easy')
+  expect(featuredSession([optional, session('next', WED)], MON, MON)?.id).toBe('next')
+  expect(featuredSession([{ ...optional, status: 'done' }, session('next', WED)], MON, MON)?.id).toBe(
+    'optional',
+  )
+})

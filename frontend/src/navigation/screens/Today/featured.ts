@@ -11,14 +11,15 @@ function byImportance(a: PlannedSession, b: PlannedSession): number {
   )
 }
 
-/** The session for the hero card: the day's main one, open before done, or else the next to come. */
+/** The session for the hero card: the day's main one, open before done, or else the next that is asked for. */
 export function featuredSession(
   sessions: PlannedSession[],
   day: Day,
   today: Day,
 ): PlannedSession | undefined {
+  const candidates = sessions.filter(({ isOptional, status }) => !isOptional || status === 'done')
   const mainOf = (date: Day | undefined, status: PlannedSession['status']) =>
-    sessions.filter((session) => session.date === date && session.status === status).sort(byImportance)[0]
-  const next = sessions.find(({ date, status }) => date > day && date >= today && status === 'planned')
+    candidates.filter((session) => session.date === date && session.status === status).sort(byImportance)[0]
+  const next = candidates.find(({ date, status }) => date > day && date >= today && status === 'planned')
   return mainOf(day, 'planned') ?? mainOf(day, 'done') ?? mainOf(next?.date, 'planned')
 }

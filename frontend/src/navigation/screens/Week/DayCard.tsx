@@ -1,37 +1,40 @@
 import { formatDay } from '@coach/engine/calendar'
 import { availableMinutes, doneMinutes } from '@coach/engine/planning'
+import { countsAsPlanned } from '@coach/engine/records'
 import type { Day, PlannedSession } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Caption, Heading, IconButton, Row, SessionRow, Tag } from '../../../components'
+import { Caption, Heading, IconButton, optionalLast, Row, SessionRow, Tag } from '../../../components'
+import type { HeldMove } from '../../../components'
 import { useAthlete, useToday } from '../../../store/hooks'
 import { colors, radius, shadow, space, TOUCH_SIZE } from '../../../theme'
 import { ExtraActivities } from './ExtraActivities'
 import { MovableSession } from './MovableSession'
 import type { DayDrag } from './useDayDrag'
 import { useDayMarks } from './useDayMarks'
-import { plannedMinutes } from './weekFacts'
+import { minutesOf } from './weekFacts'
 
 interface Props {
   day: Day
+  sessions: PlannedSession[]
   drag: DayDrag
   /** Whether the session being dragged may not land here. */
   isClosed: boolean
-  isOutline: boolean
   onOptions: () => void
-  onMove: (session: PlannedSession) => void
+  onMove: (session: PlannedSession, held?: HeldMove) => void
+  /** Opens a session that is only a forecast. */
+  onRead: (session: PlannedSession) => void
 }
 
-export function DayCard({ day, drag, isClosed, isOutline, onOptions, onMove }: Props): ReactElement {
+export function DayCard({ day, sessions, drag, isClosed, onOptions, onMove, onRead }: Props): ReactElement {
   const state = useAthlete()
   const today = useToday()
   const marks = useDayMarks()
   const { dragged, over, setDayView } = drag
-  const sessions = state.sessions.filter(({ date }) => date === day)
-  const [planned, done] = [plannedMinutes(sessions, [day]), doneMinutes(state, [day])]
+  const [planned, done] = [minutesOf(sessions.filter(countsAsPlanned)), doneMinutes(state, [day])]
   const isSource = dragged?.date === day
-  const restText = availableMinutes(state.profile, day) === 0 ? 'No training' : isOutline ? '' : 'Rest'
+  const restText = availableMinutes(state.profile, day) === 0 ? 'No training' : 'Rest'
   const plannedText = planned > 0 ? formatMinutes(planned) : sessions.length === 0 && restText
   return (
     <View
@@ -62,8 +65,10 @@ export function DayCard({ day, drag, isClosed, isOutline, onOptions, onMove }: P
           <View style={styles.gap} />
         )}
       </Row>
-      {sessions.map((session) =>
-        session.status === 'planned' && !session.isRace ? (
+      {optionalLast(sessions).map((session) =>
+        !state.sessions.some(({ id }) => id === session.id) ? (
+          <SessionRow key={session.id} session={session} onPress={() => onRead(session)} />
+        ) : session.status === 'planned' && !session.isRace ? (
           <MovableSession key={session.id} session={session} drag={drag} onMenu={onMove} />
         ) : (
           <SessionRow key={session.id} session={session} />

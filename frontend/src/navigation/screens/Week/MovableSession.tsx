@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 import { IconButton, SessionRow, useMoveSession } from '../../../components'
+import type { HeldMove } from '../../../components'
 import { colors, radius, space } from '../../../theme'
 import type { DayDrag } from './useDayDrag'
 
@@ -13,7 +14,7 @@ const HOLD_MS = 300
 interface Props {
   session: PlannedSession
   drag: DayDrag
-  onMenu: (session: PlannedSession) => void
+  onMenu: (session: PlannedSession, held?: HeldMove) => void
 }
 
 /** Drag the handle, or hold the row and drag. A tap on the handle opens the "Move to" menu. */
@@ -24,7 +25,8 @@ export function MovableSession({ session, drag, onMenu }: Props): ReactElement {
   const isLifted = dragged?.id === session.id
 
   const drop = (day: Day | null) => {
-    if (day && day !== session.date) move(session, day)
+    const held = day && day !== session.date && move(session, day)
+    if (held) onMenu(session, held)
   }
   const byHandle = gestureFor(session, drop).minDistance(4)
   const byHolding = gestureFor(session, drop).activateAfterLongPress(HOLD_MS)

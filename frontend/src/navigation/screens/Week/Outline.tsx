@@ -2,11 +2,13 @@ import { formatDate } from '@coach/engine/calendar'
 import { PHASE_NAMES } from '@coach/engine/records'
 import type { Day, PlanWeek } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
+import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Caption, ListRow, Card, Stack } from '../../../components'
+import { Button, Caption, ListRow, Card, Stack } from '../../../components'
+import { useAthlete, useToday } from '../../../store/hooks'
 import { PHASE_COLORS, radius, space } from '../../../theme'
-import { stretchesOf } from './weekFacts'
+import { longLines, stretchesOf, withLongSessions } from './weekFacts'
 
 interface Props {
   weeks: PlanWeek[]
@@ -14,6 +16,22 @@ interface Props {
 }
 
 export function Outline({ weeks, onShow }: Props): ReactElement {
+  const state = useAthlete()
+  const today = useToday()
+  const [showsWeeks, setShowsWeeks] = useState(false)
+  const outline = withLongSessions(state, today, weeks)
+  const rows = showsWeeks
+    ? outline.map((week) => ({
+        ...week,
+        weeks: [week],
+        title: `Week of ${formatDate(week.weekStart)}`,
+        size: `${PHASE_NAMES[week.phase]}${week.isDeload ? ', deload' : ''} · ${formatMinutes(week.plannedMinutes)}`,
+      }))
+    : stretchesOf(outline).map((stretch) => ({
+        ...stretch,
+        title: PHASE_NAMES[stretch.phase],
+        size: `${stretch.weeks.length === 1 ? '1 week' : `${stretch.weeks.length} weeks`} from ${formatDate(stretch.weekStart)}`,
+      }))
   const largest = Math.max(1, ...weeks.map(({ plannedMinutes }) => plannedMinutes))
   const hasDeloads = weeks.some(({ isDeload }) => isDeload)
   return (
@@ -38,15 +56,20 @@ export function Outline({ weeks, onShow }: Props): ReactElement {
         </View>
         <Caption>{`One bar a week, up to ${formatMinutes(largest)}.${hasDeloads ? ' Pale bars are lighter weeks for recovery.' : ''}`}</Caption>
       </Stack>
-      {stretchesOf(weeks).map(({ phase, weekStart, weeks: count }) => (
+      {rows.map(({ phase, weekStart, weeks: held, title, size }) => (
         <ListRow
           key={weekStart}
           left={<View style={[styles.dot, { backgroundColor: PHASE_COLORS[phase] }]} />}
-          title={PHASE_NAMES[phase]}
-          detail={`${count === 1 ? '1 week' : `${count} weeks`} from ${formatDate(weekStart)}`}
+          title={title}
+          detail={[size, ...longLines(held, state.profile)].join('\n')}
           onPress={() => onShow(weekStart)}
         />
       ))}
+      <Button
+        kind="quiet"
+        title={showsWeeks ? 'Show phases' : 'Show every week'}
+        onPress={() => setShowsWeeks(!showsWeeks)}
+      />
     </Card>
   )
 }

@@ -1,5 +1,5 @@
 import { addDays, mondayOf, sevenDaysFrom } from '@coach/engine/calendar'
-import { needsNewGoal, weekDays } from '@coach/engine/planning'
+import { needsNewGoal, weekDays, weeksAhead } from '@coach/engine/planning'
 import type { Day } from '@coach/engine/records'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
@@ -28,7 +28,12 @@ export function Week(): ReactElement {
 
   const first = monday === thisMonday ? (weekDays(state, today)[0] ?? monday) : monday
   const days = sevenDaysFrom(first)
-  const isOutline = state.weeks.some((week) => week.weekStart === monday && week.isOutline)
+  const stored = state.weeks.find(({ weekStart }) => weekStart === monday)
+  const isOutline = stored?.isOutline ?? false
+  const forecast = isOutline
+    ? weeksAhead(state, today, monday).find(({ weekStart }) => weekStart === monday)
+    : undefined
+  const sessions = (forecast ?? state).sessions.filter(({ date }) => days.includes(date))
   const isOpen = !isOutline && addDays(first, 6) >= today
   const coming = state.weeks.filter(({ weekStart }) => weekStart >= thisMonday)
   const isRaceOver = needsNewGoal(state, today)
@@ -40,13 +45,17 @@ export function Week(): ReactElement {
   return (
     <Screen onRefresh={refresh} scrollRef={scrollRef}>
       {isRaceOver && <GoalPrompt />}
-      <WeekSummary first={first} days={days} onShow={show} />
+      <WeekSummary first={first} days={days} week={forecast ?? stored} sessions={sessions} onShow={show} />
       {isOutline && (
-        <Notice>
-          This week gets its sessions the week before. You can already mark days off and travel.
+        <Notice title="A forecast">
+          This is the week if you do everything before it. It is settled the week before, from what you really
+          did. You can already mark days off and travel.
         </Notice>
       )}
-      <WeekDays days={days} scrollRef={scrollRef} isOutline={isOutline} />
+      {isOpen && stored && stored.notes.length > 0 && (
+        <Notice title="Planned around your changes">{stored.notes.join('\n')}</Notice>
+      )}
+      <WeekDays days={days} sessions={sessions} scrollRef={scrollRef} />
       {isOpen && <Recalculate />}
       {isOpen && <SendToWatch weekFrom={first} />}
       {state.goal.type === 'offseason' ? (

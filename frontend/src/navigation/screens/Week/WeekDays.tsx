@@ -5,22 +5,25 @@ import { StyleSheet } from 'react-native'
 import type { ScrollView } from 'react-native'
 import type { AnimatedRef } from 'react-native-reanimated'
 import { Caption, MoveMenu, Stack, useRefusalOf } from '../../../components'
+import type { HeldMove } from '../../../components'
 import { useAthlete } from '../../../store/hooks'
 import { space } from '../../../theme'
 import { DayCard } from './DayCard'
 import { DayOptions } from './DayOptions'
+import { ForecastSheet } from './ForecastSheet'
 import { useDayDrag } from './useDayDrag'
 
 interface Props {
   days: Day[]
   scrollRef: AnimatedRef<ScrollView>
-  isOutline: boolean
+  sessions: PlannedSession[]
 }
 
-export function WeekDays({ days, scrollRef, isOutline }: Props): ReactElement {
+export function WeekDays({ days, sessions, scrollRef }: Props): ReactElement {
   const refusalOf = useRefusalOf()
   const [optionsDay, setOptionsDay] = useState<Day | null>(null)
-  const [moving, setMoving] = useState<PlannedSession | null>(null)
+  const [moving, setMoving] = useState<{ session: PlannedSession; held?: HeldMove } | null>(null)
+  const [reading, setReading] = useState<PlannedSession | null>(null)
   const hasOpenSessions = useAthlete().sessions.some(
     ({ date, status }) => status === 'planned' && days.includes(date),
   )
@@ -29,6 +32,7 @@ export function WeekDays({ days, scrollRef, isOutline }: Props): ReactElement {
   const closedDays = days.filter(
     (date) => dragged && date !== dragged.date && refusalOf('sessionMoved', { sessionId: dragged.id, date }),
   )
+  const askMove = (session: PlannedSession, held?: HeldMove) => setMoving({ session, held })
   return (
     <Stack gap={space.sm} style={styles.aboveOtherCards}>
       {days.map((day) => (
@@ -37,9 +41,10 @@ export function WeekDays({ days, scrollRef, isOutline }: Props): ReactElement {
           day={day}
           drag={drag}
           isClosed={closedDays.includes(day)}
-          isOutline={isOutline}
+          sessions={sessions.filter(({ date }) => date === day)}
           onOptions={() => setOptionsDay(day)}
-          onMove={setMoving}
+          onMove={askMove}
+          onRead={setReading}
         />
       ))}
       {hasOpenSessions && (
@@ -48,7 +53,8 @@ export function WeekDays({ days, scrollRef, isOutline }: Props): ReactElement {
         </Caption>
       )}
       {optionsDay && <DayOptions day={optionsDay} onClose={() => setOptionsDay(null)} />}
-      {moving && <MoveMenu visible session={moving} onClose={() => setMoving(null)} />}
+      {moving && <MoveMenu {...moving} onClose={() => setMoving(null)} />}
+      {reading && <ForecastSheet session={reading} onClose={() => setReading(null)} />}
     </Stack>
   )
 }

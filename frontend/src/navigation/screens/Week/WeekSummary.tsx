@@ -1,7 +1,7 @@
 import { addDays, formatDate, mondayOf } from '@coach/engine/calendar'
 import { doneMinutes, weekReason } from '@coach/engine/planning'
-import { PHASE_NAMES } from '@coach/engine/records'
-import type { Day } from '@coach/engine/records'
+import { countsAsPlanned, isOffered, PHASE_NAMES } from '@coach/engine/records'
+import type { Day, PlannedSession, PlanWeek } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -21,22 +21,25 @@ import {
 } from '../../../components'
 import { useAthlete, useToday } from '../../../store/hooks'
 import { space } from '../../../theme'
-import { plannedMinutes, waveName, weekName } from './weekFacts'
+import { distanceLine, minutesOf, waveName, weekName } from './weekFacts'
 
 interface Props {
   first: Day
   days: Day[]
+  week: PlanWeek | undefined
+  sessions: PlannedSession[]
   onShow: (monday: Day) => void
 }
 
-export function WeekSummary({ first, days, onShow }: Props): ReactElement {
+export function WeekSummary({ first, days, week, sessions, onShow }: Props): ReactElement {
   const state = useAthlete()
   const today = useToday()
   const monday = mondayOf(first)
-  const week = state.weeks.find(({ weekStart }) => weekStart === monday)
   const earlier = state.weeks.filter(({ weekStart }) => weekStart < monday).at(-1)
   const later = state.weeks.find(({ weekStart }) => weekStart > monday)
-  const planned = week?.isOutline ? week.plannedMinutes : plannedMinutes(state.sessions, days)
+  const planned = minutesOf(sessions.filter(countsAsPlanned))
+  const optional = minutesOf(sessions.filter(isOffered)) - planned
+  const distance = distanceLine(sessions, state.profile)
   const done = doneMinutes(state, days)
   const isOffSeason = week?.phase === 'offseason'
   const name = first === monday ? weekName(first, today) : 'Your first seven days'
@@ -66,7 +69,7 @@ export function WeekSummary({ first, days, onShow }: Props): ReactElement {
       </Row>
       <Row wrap spread style={styles.totals}>
         <View>
-          <Caption>{week?.isOutline ? 'Expected' : 'Planned'}</Caption>
+          <Caption>{week?.isOutline ? 'Forecast' : 'Planned'}</Caption>
           <Figure testID="planned-total">{formatMinutes(planned)}</Figure>
         </View>
         {first <= today && (
@@ -78,6 +81,10 @@ export function WeekSummary({ first, days, onShow }: Props): ReactElement {
           </View>
         )}
       </Row>
+      {distance && <Caption testID="planned-distance">{distance}</Caption>}
+      {optional > 0 && (
+        <Caption>{`Plus ${formatMinutes(optional)} optional, which counts if you do it and is never missed.`}</Caption>
+      )}
       {first <= today && <ProgressBar label="Done against planned" value={done / Math.max(1, planned)} />}
       {week && (
         <>
@@ -88,7 +95,7 @@ export function WeekSummary({ first, days, onShow }: Props): ReactElement {
             )}
             {!isOffSeason && week.isDeload && <Tag kind="warning" label="Deload week" />}
           </Row>
-          <Caption>{weekReason(state, week)}</Caption>
+          <Caption>{weekReason(week.isOutline ? { sessions } : state, week)}</Caption>
         </>
       )}
       {monday !== mondayOf(today) && (

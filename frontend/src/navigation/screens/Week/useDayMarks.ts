@@ -1,7 +1,7 @@
 import { formatDay } from '@coach/engine/calendar'
 import type { Day } from '@coach/engine/records'
-import { useToast } from '../../../components'
-import { useAthlete, useWrite } from '../../../store/hooks'
+import { useChange } from '../../../components'
+import { useAthlete } from '../../../store/hooks'
 
 const MARKS = {
   daysOff: { on: 'dayOffTaken', off: 'dayOffUndone', name: 'a day off' },
@@ -18,14 +18,10 @@ interface DayMarks {
 
 export function useDayMarks(): DayMarks {
   const state = useAthlete()
-  const write = useWrite()
-  const toast = useToast()
+  const change = useChange()
   const set: DayMarks['set'] = (mark, date, isOn) => {
     const { on, off, name } = MARKS[mark]
-    const result = write(isOn ? on : off, { date })
-    if (!result.ok) toast(result.message, { isError: true })
-    else if (isOn) toast(`${formatDay(date)} is ${name}`, { undo: () => set(mark, date, false) })
-    else toast(`${formatDay(date)} is no longer ${name}`)
+    change(isOn ? on : off, { date }, `${formatDay(date)} is ${isOn ? name : `no longer ${name}`}`)
   }
   return { has: (mark, date) => state[mark].some((day) => day.date === date), set }
 }

@@ -2,7 +2,7 @@ import { WEEKDAY_NAMES } from '@coach/engine/calendar'
 import { WEEKDAYS } from '@coach/engine/records'
 import type { Weekday } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Body, Checkbox, Grow, Labelled, Notice, Row, Select, Stack, Stepper } from '../../../../components'
 import { space } from '../../../../theme'
@@ -12,9 +12,17 @@ import type { WeeklyTime } from './availability'
 interface Props extends WeeklyTime {
   onChange: (time: WeeklyTime) => void
   error?: string | null
+  /** Goes under the hours. */
+  children?: ReactNode
 }
 
-export function AvailabilityFields({ weeklyHours, availability, onChange, error }: Props): ReactElement {
+export function AvailabilityFields({
+  weeklyHours,
+  availability,
+  onChange,
+  error,
+  children,
+}: Props): ReactElement {
   const total = totalMinutes(availability)
   const setDay = (day: Weekday, minutes: number) =>
     onChange({ weeklyHours, availability: { ...availability, [day]: minutes } })
@@ -29,6 +37,7 @@ export function AvailabilityFields({ weeklyHours, availability, onChange, error 
         onChange={(hours) => onChange(withHours({ weeklyHours, availability }, hours))}
         hint="From 3 to 20. No week is planned larger."
       />
+      {children}
       {total > 0 && total < weeklyHours * 60 && (
         <Notice kind="warning">
           {`Your days add up to ${formatMinutes(total)}, less than your ${weeklyHours} hours. The plan will keep to the days.`}

@@ -2,7 +2,9 @@ import { RUN_METRES } from '@coach/engine/race'
 import { formatPace } from '@coach/engine/units'
 import type { ReactElement } from 'react'
 import { Chip, Choices, Field, Notice, Row } from '../../../../components'
+import { FIGURES } from '../../Settings/training/figures'
 import { readResult } from '../answers'
+import { HistoryField, SwimField } from '../fields/StartingFields'
 import { typedField } from './step'
 import type { StepProps } from './step'
 
@@ -14,17 +16,9 @@ const RACES = [
 ]
 const RESULTS: { value: number | null; label: string }[] = [...RACES, { value: null, label: 'I don’t know' }]
 
-/** Each answer stands for the middle of its range, in months. */
-const HISTORIES: { value: number; label: string }[] = [
-  { value: 3, label: 'Under 6 months' },
-  { value: 9, label: '6–12 months' },
-  { value: 24, label: '1–3 years' },
-  { value: 60, label: 'Over 3 years' },
-]
-
 export function FitnessStep(props: StepProps): ReactElement {
   const { answers, problems, onChange } = props
-  const { resultMetres, units, trainingMonths } = answers
+  const { resultMetres, units } = answers
   const result = readResult(answers)
   const time = typedField(props, 'resultTime')
   const error = problems['recentResult.timeSec']
@@ -57,20 +51,16 @@ export function FitnessStep(props: StepProps): ReactElement {
           ))}
         </Row>
       )}
-      <Choices
-        label="Training regularly for (optional)"
-        options={HISTORIES}
-        value={trainingMonths}
-        onChange={(months) => onChange({ trainingMonths: months === trainingMonths ? null : months })}
-      />
+      <HistoryField value={answers} onChange={onChange} />
       <Field
         label="Longest recent run (optional)"
         keypad="number"
         unit="min"
         {...typedField(props, 'longestRun')}
-        hint="Without walking, in the last month. Type 0 if you are new to running."
+        hint={FIGURES.longestRunMin.hint}
         error={problems['profile.longestRunMin']}
       />
+      {answers.sport === 'tri' && <SwimField value={answers} onChange={onChange} />}
     </>
   )
 }

@@ -5,6 +5,7 @@ import { GoalFields } from '../../Goal/GoalFields'
 import { AvailabilityFields } from '../fields/AvailabilityFields'
 import { CycleFields } from '../fields/CycleFields'
 import { PlanModeField } from '../fields/PlanModeField'
+import { PresentTrainingField } from '../fields/StartingFields'
 import { FitnessStep } from './FitnessStep'
 import { GearStep } from './GearStep'
 import { SportStep } from './SportStep'
@@ -43,11 +44,15 @@ export const STEPS: Step[] = [
     title: 'How much time do you have?',
     lead: 'Think of an ordinary week, not your best one.',
     fields: ['profile.availability'],
-    Fields: ({ answers: { weeklyHours, availability }, problems, onChange }) => (
+    Fields: ({ answers, problems, onChange }) => (
       <AvailabilityFields
-        {...{ weeklyHours, availability, onChange }}
+        weeklyHours={answers.weeklyHours}
+        availability={answers.availability}
+        onChange={onChange}
         error={problems['profile.availability']}
-      />
+      >
+        <PresentTrainingField label="How much do you train now?" value={answers} onChange={onChange} />
+      </AvailabilityFields>
     ),
   },
   {

@@ -1,10 +1,11 @@
 import { useState } from 'react'
 import type { ReactElement } from 'react'
-import { Button, Caption, Field, ListRow, Notice, Sheet, useToast } from '../../../../components'
+import { Button, Caption, Field, ListRow, Notice, Sheet } from '../../../../components'
 import type { IconName } from '../../../../components'
-import { useAthlete, useWrite } from '../../../../store/hooks'
+import { useAthlete } from '../../../../store/hooks'
 import { FIGURES, figureText, readFigure } from './figures'
 import type { FigureName } from './figures'
+import { useSaveProfile } from './useSaveProfile'
 
 type ByName<Value> = Partial<Record<FigureName, Value>>
 
@@ -20,8 +21,7 @@ interface Props {
 /** A row that opens typed figures of the profile. One that was not touched is not saved, so it can't drift by rounding. */
 export function FiguresRow({ icon, title, names, whenUnknown, note }: Props): ReactElement {
   const { profile } = useAthlete()
-  const write = useWrite()
-  const toast = useToast()
+  const saveProfile = useSaveProfile()
   const [isOpen, setOpen] = useState(false)
   // Kept while the sheet is closed, so that a stray tap loses nothing.
   const [typed, setTyped] = useState<ByName<string>>({})
@@ -38,9 +38,8 @@ export function FiguresRow({ icon, title, names, whenUnknown, note }: Props): Re
     setErrors(found)
     if (Object.keys(found).length > 0) return
     if (Object.keys(values).length > 0) {
-      const result = write('profileChanged', values)
+      const result = saveProfile(values)
       if (!result.ok) return setErrors({ form: result.message })
-      toast('Saved.')
     }
     setTyped({})
     setOpen(false)

@@ -1,9 +1,10 @@
 import type { Payload, Profile } from '@coach/engine/records'
 import { useState } from 'react'
 import type { ReactElement, ReactNode } from 'react'
-import { Button, ListRow, Notice, Sheet, useToast } from '../../../../components'
+import { Button, ListRow, Notice, Sheet } from '../../../../components'
 import type { IconName } from '../../../../components'
-import { useAthlete, useWrite } from '../../../../store/hooks'
+import { useAthlete } from '../../../../store/hooks'
+import { useSaveProfile } from './useSaveProfile'
 
 type Changes = Payload<'profileChanged'>
 
@@ -18,8 +19,7 @@ interface Props {
 /** A row that opens some of the profile for editing. Only what was touched is saved. */
 export function ProfileRow({ icon, title, detail, children }: Props): ReactElement {
   const { profile } = useAthlete()
-  const write = useWrite()
-  const toast = useToast()
+  const saveProfile = useSaveProfile()
   const [changes, setChanges] = useState<Changes | null>(null)
   const [error, setError] = useState<string | null>(null)
 
@@ -30,9 +30,8 @@ export function ProfileRow({ icon, title, detail, children }: Props): ReactEleme
 
   function save() {
     if (changes && Object.keys(changes).length > 0) {
-      const result = write('profileChanged', changes)
+      const result = saveProfile(changes)
       if (!result.ok) return setError(result.message)
-      toast('Saved. Your coming sessions follow it.')
     }
     edit(null)
   }

@@ -1,15 +1,17 @@
 import { EQUIPMENT_NAMES, equipmentOf } from '@coach/engine/records'
 import type { Profile } from '@coach/engine/records'
 import { capitalised } from '@coach/engine/units'
+import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Choices, Card } from '../../../../components'
+import { Choices, Card, ListRow } from '../../../../components'
 import { useAthlete } from '../../../../store/hooks'
 import { space } from '../../../../theme'
 import { AvailabilityFields } from '../../Onboarding/fields/AvailabilityFields'
 import { EquipmentFields } from '../../Onboarding/fields/EquipmentFields'
 import { BIKE_OPTIONS } from '../../Onboarding/fields/options'
 import { PlanModeField } from '../../Onboarding/fields/PlanModeField'
+import { HistoryField, PresentTrainingField, SwimField } from '../../Onboarding/fields/StartingFields'
 import { DeloadField, deloadName } from './DeloadField'
 import { FiguresRow } from './FiguresRow'
 import { OffSeasonSwitch } from './OffSeasonSwitch'
@@ -28,6 +30,7 @@ function equipmentLine(profile: Profile): string {
 }
 
 export function TrainingPanel(): ReactElement {
+  const { navigate } = useNavigation()
   const { profile } = useAthlete()
   return (
     <Card flush title="Training">
@@ -65,6 +68,22 @@ export function TrainingPanel(): ReactElement {
           </>
         )}
       </ProfileRow>
+      <ProfileRow icon="map-marker-outline" title="Starting point" detail="Your training when the plan began">
+        {(draft, change) => (
+          <>
+            <PresentTrainingField label="How much did you train then?" value={draft} onChange={change} />
+            <HistoryField value={draft} onChange={change} />
+            {draft.sport === 'tri' && <SwimField value={draft} onChange={change} />}
+          </>
+        )}
+      </ProfileRow>
+      <FiguresRow icon="run" title="Longest recent run" names={['longestRunMin']} whenUnknown="Not set" />
+      <ListRow
+        icon="timer-outline"
+        title="Results"
+        detail="What your paces and forecast rest on"
+        onPress={() => navigate('Results')}
+      />
       <ThresholdsRow />
       {profile.sport === 'tri' && (
         <FiguresRow icon="scale-bathroom" title="Weight" names={['weightKg']} whenUnknown="Not set" />

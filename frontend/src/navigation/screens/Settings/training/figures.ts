@@ -12,11 +12,11 @@ import {
 } from '@coach/engine/units'
 import type { Parsed } from '@coach/engine/units'
 import type { Display } from '@coach/engine/workout'
-import { readHeartRate } from '@coach/engine/workout'
+import { readHeartRate, readMinutes } from '@coach/engine/workout'
 
 /** The profile's fields that are typed, not chosen. */
 export type FigureName =
-  'thresholdPaceSecPerKm' | 'ftpW' | 'cssSecPer100m' | 'weightKg' | 'thresholdHr' | 'maxHr'
+  'thresholdPaceSecPerKm' | 'ftpW' | 'cssSecPer100m' | 'weightKg' | 'thresholdHr' | 'maxHr' | 'longestRunMin'
 
 interface Figure {
   label: string
@@ -69,6 +69,15 @@ export const FIGURES: Record<FigureName, Figure> = {
     format: (value) => `${value} bpm`,
     parse: (text) => readHeartRate(text, 'maxHr'),
   },
+  longestRunMin: {
+    label: 'Longest recent run',
+    hint: 'Without walking, in the last month. Type 0 if you are new to running.',
+    keypad: 'number',
+    example: 45,
+    format: (value) => `${value} min`,
+    // A new runner's is 0, which no session's length can be.
+    parse: (text) => (/^0+ ?(min\w*)?$/i.test(text.trim()) ? { ok: true, value: 0 } : readMinutes(text)),
+  },
   weightKg: {
     label: 'Your weight',
     hint: 'For the bike forecast and race fuelling.',
@@ -81,7 +90,7 @@ export const FIGURES: Record<FigureName, Figure> = {
 
 export function figureText(name: FigureName, profile: Profile): string {
   const value = profile[name]
-  return value ? FIGURES[name].format(value, profile) : ''
+  return typeof value === 'number' ? FIGURES[name].format(value, profile) : ''
 }
 
 /** The stored value of what was typed. An empty field means that the figure is unknown. */

@@ -1,0 +1,25 @@
+import type { PlannedSession } from '@coach/engine/records'
+import { formatDistance, formatSwimDistance } from '@coach/engine/units'
+import type { Display } from '@coach/engine/workout'
+
+export const WHY_OPTIONAL =
+  'What is asked of you follows your recent training, so the rest is optional: it counts if you do it, and is never missed.'
+
+/** A run's distance in the athlete's units, or a swim's in the pool's. Other sports go by time alone. */
+export function distanceWords(
+  { sport, distanceM }: Pick<PlannedSession, 'sport' | 'distanceM'>,
+  { units, pool }: Display,
+): string | null {
+  if (!distanceM) return null
+  if (sport === 'swim') return formatSwimDistance(distanceM, pool)
+  return sport === 'run' ? formatDistance(distanceM, units) : null
+}
+
+/** Optional, and still there for the taking. */
+export function isOnOffer({ isOptional, status }: PlannedSession): boolean {
+  return isOptional && status === 'planned'
+}
+
+export function optionalLast(sessions: PlannedSession[]): PlannedSession[] {
+  return [...sessions].sort((a, b) => Number(a.isOptional) - Number(b.isOptional))
+}
