@@ -14,7 +14,8 @@ export function TargetNotes({ template }: { template: SessionTemplate }): ReactE
       {clampNote && <Notice title="Goal pace is held back">{clampNote}</Notice>}
       {goesByEffort(state.profile, template.sport) && (
         <Caption>
-          These steps go by effort until a test, or a threshold entered in Settings, gives you ranges.
+          These steps go by effort. A threshold entered in Settings, or a test from the library, gives you
+          ranges.
         </Caption>
       )}
     </>

@@ -1,3 +1,5 @@
+import { preparationOf } from '@coach/engine/planning'
+import { onboardedAthlete } from '@coach/engine/testing'
 import { expect, it } from 'vitest'
 import { minuteOptions, suggestedTime, totalMinutes, withHours } from './availability'
 
@@ -6,6 +8,11 @@ it('suggests days that hold the hours even without the longest of them', () => {
     const { availability } = suggestedTime(hours)
     expect(totalMinutes({ ...availability, sun: 0 })).toBeGreaterThanOrEqual(hours * 60)
   }
+})
+
+it.each([5, 6, 7])('suggests days that prepare a marathoner on %i hours', (hours) => {
+  const { state, today } = onboardedAthlete({ profile: suggestedTime(hours) })
+  expect(preparationOf(state, today).shortfall).toBeNull()
 })
 
 it('lets the minutes follow the hours, and keeps a day switched off', () => {

@@ -13,10 +13,12 @@ export function minuteOptions(present: number): number[] {
   return [...new Set([...USUAL_MINUTES, present])].sort((a, b) => a - b)
 }
 
-/** Enough for the hours with a rest day taken out, and room for a long session at the weekend. */
+/** Enough for the hours with a rest day taken out, and room at the weekend for a marathon's long run. */
 export function suggestedMinutes(weeklyHours: number, weekday: Weekday): number {
   const isWeekend = weekday === 'sat' || weekday === 'sun'
-  const wanted = Math.min(360, Math.max(60, weeklyHours * 60 * (isWeekend ? 0.45 : 0.16)))
+  const week = weeklyHours * 60
+  const long = Math.max(week * 0.45, Math.min(week * 0.65, 210))
+  const wanted = Math.min(360, Math.max(60, isWeekend ? long : week * 0.16))
   return USUAL_MINUTES.find((minutes) => minutes >= wanted) ?? wanted
 }
 
