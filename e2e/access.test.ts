@@ -1,45 +1,21 @@
 import { expect, it } from 'vitest'
 import type { App } from './support'
+import { enlargeText, layoutFaults } from './support/layout'
 import { worldForSuite } from './support/suite'
 
 const world = await worldForSuite()
 
 const SMALL_PHONE = { width: 320, height: 568 }
+const LARGE_TEXT = 1.35
 const LONG_NAME = 'Internationaler Donaudampfschifffahrtsgesellschaftsmarathon am Fluss'
 
-/** Text and controls that reach past the window's sides. A row that scrolls sideways may. */
-function overflowing() {
-  const scrollsSideways = (node: Element | null): boolean =>
-    node !== null && (getComputedStyle(node).overflowX === 'auto' || scrollsSideways(node.parentElement))
-  const parts = [...document.querySelectorAll('[dir="auto"], input, select, button')]
-  return parts
-    .filter((node) => {
-      const { left, right, width } = node.getBoundingClientRect()
-      return width > 0 && (left < -1 || right > window.innerWidth + 1) && !scrollsSideways(node)
-    })
-    .map((node) => `overflows: ${node.textContent}`)
-}
-
-/** Text that a picture is drawn over. */
-function buried() {
-  return [...document.querySelectorAll('[dir="auto"]')]
-    .filter((node) => {
-      if (!node.checkVisibility()) return false
-      const { left, top, width, height } = node.getBoundingClientRect()
-      const stack = document.elementsFromPoint(left + width / 2, top + height / 2)
-      return stack.includes(node) && stack[0] instanceof SVGElement
-    })
-    .map((node) => `under a picture: ${node.textContent}`)
-}
-
 async function faultsOf(app: App) {
+  const { page } = app
   const hasCrashed = await app.text('Something went wrong').isVisible()
-  return [
-    ...(hasCrashed ? ['crashed'] : []),
-    ...(await app.page.evaluate(overflowing)),
-    ...(await app.page.evaluate(buried)),
-    ...(await app.accessFaults()),
-  ]
+  const faults = [...(await page.evaluate(layoutFaults)), ...(await app.accessFaults())]
+  await page.evaluate(enlargeText, LARGE_TEXT)
+  const enlarged = (await page.evaluate(layoutFaults)).map((fault) => `with large text, ${fault}`)
+  return [...(hasCrashed ? ['crashed'] : []), ...faults, ...enlarged]
 }
 
 async function openAthlete() {
@@ -68,27 +44,52 @@ it.each([
   ['/session/:session/swap'],
   ['/new-goal'],
   ['/wellbeing'],
-  ['/history'],
+  ['/history', 'Log a workout'],
   ['/settings', 'Time to train'],
   ['/nowhere'],
-])('%s fits 320 px and has no serious access fault', async (path, sheetButton?: string) => {
-  const app = await (await (opener ??= openAthlete()))(path)
-  await app.page.getByRole('main').last().waitFor()
-  expect(await faultsOf(app)).toEqual([])
-  if (!sheetButton) return
-  await app.button(sheetButton).click()
-  await app.page.getByRole('dialog').waitFor()
-  expect(await faultsOf(app)).toEqual([])
-})
+])(
+  '%s fits 320 px, with large text too, and has no serious access fault',
+  async (path, sheetButton?: string) => {
+    const app = await (await (opener ??= openAthlete()))(path)
+    await app.page.getByRole('main').last().waitFor()
+    expect(await faultsOf(app)).toEqual([])
+    if (!sheetButton) return
+    await app.button(sheetButton).click()
+    await app.page.getByRole('dialog').waitFor()
+    expect(await faultsOf(app)).toEqual([])
+  },
+)
 
 it.each([
   ['/welcome', async () => null, 'Sign in'],
   ['/setup', () => world.newAccount(), 'Continue'],
   ['/premium', () => world.newAthlete(), 'Start premium'],
-])('%s fits 320 px and has no serious access fault', async (path, account, button) => {
+])('%s fits 320 px, with large text too, and has no serious access fault', async (path, account, button) => {
   const app = await world.open(await account(), path, SMALL_PHONE)
   await app.button(button).waitFor()
   expect(await faultsOf(app)).toEqual([])
+})
+
+it('loads with nothing in the console, and no breach of its content policy', async () => {
+  const athlete = await world.newAthlete()
+  for (const [account, button] of [
+    [null, 'Sign in'],
+    [athlete, 'Open session'],
+  ] as const) {
+    const app = await world.open(account, 'about:blank')
+    const notes: string[] = []
+    const browser = await app.page.context().newCDPSession(app.page)
+    // A breach that the page catches is no console message, but the browser's tools still show it.
+    browser.on(
+      'Audits.issueAdded',
+      ({ issue }) => issue.code.startsWith('ContentSecurity') && notes.push(issue.code),
+    )
+    await browser.send('Audits.enable')
+    app.page.on('console', (message) => notes.push(message.text()))
+    await app.page.goto('/', { waitUntil: 'networkidle' })
+    await app.button(button).waitFor()
+    expect(notes).toEqual([])
+  }
 })
 
 it('gives each day of the strip 44 px on the smallest phone', async () => {

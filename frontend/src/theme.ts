@@ -64,6 +64,8 @@ export const radius = { card: 14, control: 10, pill: 999 } as const
 
 export const TOUCH_SIZE = 44
 export const CONTENT_WIDTH = 560
+/** How far text follows the phone's text size, where it is large already or has no room to wrap. */
+export const TIGHT_TEXT_SCALE = 1.3
 
 export const type = {
   figure: {

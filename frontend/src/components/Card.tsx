@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import type { StyleProp, ViewStyle } from 'react-native'
 import { colors, radius, shadow, space } from '../theme'
-import { Grow, Row } from './Layout'
+import { Row } from './Layout'
 import { Heading } from './Text'
 
 interface Props {
@@ -20,10 +20,8 @@ export function Card({ children, title, action, flush, style }: Props): ReactEle
   return (
     <ElementsCard containerStyle={[styles.card, style]} wrapperStyle={flush ? styles.flush : styles.padded}>
       {title ? (
-        <Row style={flush && styles.flushTitle}>
-          <Grow>
-            <Heading>{title}</Heading>
-          </Grow>
+        <Row wrap style={flush && styles.flushTitle}>
+          <Heading style={styles.title}>{title}</Heading>
           {action}
         </Row>
       ) : null}
@@ -49,5 +47,6 @@ const styles = StyleSheet.create({
   },
   padded: { padding: space.lg, gap: space.md },
   flush: { borderRadius: radius.card, overflow: 'hidden' },
+  title: { flexGrow: 1, flexShrink: 1 },
   flushTitle: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.xs },
 })

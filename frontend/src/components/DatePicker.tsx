@@ -13,6 +13,7 @@ import { MonthGrid } from './MonthGrid'
 import { pressedState } from './access'
 import { Tappable } from './Tappable'
 import { Body, Caption } from './Text'
+import { TightText } from './TightText'
 
 interface Props {
   value: Day | null
@@ -82,40 +83,42 @@ export function DatePicker({
   }
 
   return (
-    <View style={styles.picker}>
-      <Row spread>
-        {arrow(-1)}
-        <Button
-          kind="quiet"
-          icon={unit === 'month' ? 'menu-down' : 'menu-up'}
-          title={title}
-          label={`${title}, choose a month`}
-          onPress={() => setUnit(unit === 'month' ? 'year' : 'month')}
-        />
-        {arrow(1)}
-      </Row>
-      {unit === 'month' ? (
-        <Calendar
-          key={month}
-          initialDate={month}
-          firstDay={1}
-          hideExtraDays
-          customHeader={WeekdayNames}
-          dayComponent={renderDay}
-          theme={{ weekVerticalMargin: 1 }}
-          style={styles.calendar}
-        />
-      ) : (
-        <MonthGrid
-          month={month}
-          isInRange={(first) => clamp(first) === first}
-          onChoose={(first) => {
-            setMonth(first)
-            setUnit('month')
-          }}
-        />
-      )}
-    </View>
+    <TightText>
+      <View style={styles.picker}>
+        <Row spread>
+          {arrow(-1)}
+          <Button
+            kind="quiet"
+            icon={unit === 'month' ? 'menu-down' : 'menu-up'}
+            title={title}
+            label={`${title}, choose a month`}
+            onPress={() => setUnit(unit === 'month' ? 'year' : 'month')}
+          />
+          {arrow(1)}
+        </Row>
+        {unit === 'month' ? (
+          <Calendar
+            key={month}
+            initialDate={month}
+            firstDay={1}
+            hideExtraDays
+            customHeader={WeekdayNames}
+            dayComponent={renderDay}
+            theme={{ weekVerticalMargin: 1 }}
+            style={styles.calendar}
+          />
+        ) : (
+          <MonthGrid
+            month={month}
+            isInRange={(first) => clamp(first) === first}
+            onChoose={(first) => {
+              setMonth(first)
+              setUnit('month')
+            }}
+          />
+        )}
+      </View>
+    </TightText>
   )
 }
 

@@ -6,6 +6,7 @@ import { Button } from './Button'
 import type { ButtonAction } from './Button'
 import { Scene } from './Scene'
 import { Body, Caption, Title } from './Text'
+import { TightText } from './TightText'
 import { keepSetsTogether } from './keepSetsTogether'
 import { useIsNarrow } from './useIsNarrow'
 
@@ -26,20 +27,22 @@ export function HeroCard({ sport, eyebrow, title, detail, action, children }: Pr
   const isNarrow = useIsNarrow()
   const width = Math.min(useWindowDimensions().width, CONTENT_WIDTH) - 2 * space.lg
   return (
-    <View style={[styles.card, { minHeight: width * LOWEST_SHARE }]}>
-      <Scene sport={sport} />
-      <View style={styles.words}>
-        <Caption bold tone="light" style={styles.eyebrow}>
-          {eyebrow}
-        </Caption>
-        <Title tone="light" numberOfLines={isNarrow ? 4 : 3}>
-          {keepSetsTogether(title)}
-        </Title>
-        {detail ? <Body tone="light">{isNarrow ? detail.replace(' · ', '\n') : detail}</Body> : null}
-        {children}
+    <TightText>
+      <View style={[styles.card, { minHeight: width * LOWEST_SHARE }]}>
+        <Scene sport={sport} />
+        <View style={styles.words}>
+          <Caption bold tone="light" style={styles.eyebrow}>
+            {eyebrow}
+          </Caption>
+          <Title tone="light" numberOfLines={isNarrow ? 4 : 3}>
+            {keepSetsTogether(title)}
+          </Title>
+          {detail ? <Body tone="light">{isNarrow ? detail.replace(' · ', '\n') : detail}</Body> : null}
+          {children}
+        </View>
+        {action && 'title' in action ? <Button kind="onDark" compact {...action} /> : action}
       </View>
-      {action && 'title' in action ? <Button kind="onDark" compact {...action} /> : action}
-    </View>
+    </TightText>
   )
 }
 

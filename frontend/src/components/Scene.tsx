@@ -58,6 +58,9 @@ const PICTURES: Record<Sport, { land: string[]; head: [number, number]; limbs: s
   },
 }
 
+/** Spare sky, so that a tall card shows more of it, and the athlete doesn't grow in behind the words. */
+const SKY = 500
+
 /** Fills its parent with a landscape and an athlete, darkened on the left for white text. */
 export function Scene({ sport }: { sport: Sport }): ReactElement {
   const id = useId().replace(/\W/g, '')
@@ -65,9 +68,14 @@ export function Scene({ sport }: { sport: Sport }): ReactElement {
   const picture = PICTURES[sport]
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%" viewBox="0 0 360 184" preserveAspectRatio="xMaxYMax slice">
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={`0 ${-SKY} 360 ${SKY + 184}`}
+        preserveAspectRatio="xMaxYMax slice"
+      >
         <Defs>
-          <LinearGradient id={`sky${id}`} x1="0" y1="0" x2="0" y2="1">
+          <LinearGradient id={`sky${id}`} gradientUnits="userSpaceOnUse" x1="0" y1="0" x2="0" y2="200">
             <Stop offset="0" stopColor={sky[0]} />
             <Stop offset="0.7" stopColor={sky[1]} />
           </LinearGradient>
@@ -77,13 +85,13 @@ export function Scene({ sport }: { sport: Sport }): ReactElement {
             <Stop offset="0.9" stopColor={colors.dark} stopOpacity={0.08} />
           </LinearGradient>
         </Defs>
-        <Rect width={360} height={200} fill={`url(#sky${id})`} />
+        <Rect y={-SKY} width={360} height={SKY + 200} fill={`url(#sky${id})`} />
         <Circle cx={296} cy={108} r={58} fill={SCENE_COLORS.sun} opacity={0.18} />
         <Circle cx={296} cy={108} r={42} fill={SCENE_COLORS.sun} />
         {picture.land.map((outline, depth) => (
           <Path key={outline} d={outline} fill={land[depth]} />
         ))}
-        <Rect width={360} height={200} fill={`url(#shade${id})`} />
+        <Rect y={-SKY} width={360} height={SKY + 200} fill={`url(#shade${id})`} />
         <G fill="none" stroke={colors.dark} strokeLinecap="round" strokeLinejoin="round">
           <Circle cx={picture.head[0]} cy={picture.head[1]} r={7.5} fill={colors.dark} stroke="none" />
           <Path d={picture.limbs} strokeWidth={8} />

@@ -5,7 +5,7 @@ import { useAnnouncement } from './announce'
 import { IconButton } from './IconButton'
 import { Labelled } from './Labelled'
 import type { LabelProps } from './Labelled'
-import { Grow, Row } from './Layout'
+import { Row } from './Layout'
 import { Body } from './Text'
 
 interface Props extends LabelProps {
@@ -31,36 +31,39 @@ export function Stepper({
   const announced = useAnnouncement(format(value), 'value')
   return (
     <Labelled {...labelled} hideLabel>
-      <Row role="group" aria-label={label} gap={space.xs}>
+      <Row wrap role="group" aria-label={label} gap={space.xs}>
         {!hideLabel && (
-          <Grow>
-            <Body bold>{label}</Body>
-          </Grow>
+          <Body bold style={styles.label}>
+            {label}
+          </Body>
         )}
-        <IconButton
-          repeats
-          tinted
-          icon="minus"
-          label={`Decrease ${label}`}
-          disabled={value <= min}
-          onPress={() => change(-step)}
-        />
-        <Body bold {...announced} style={styles.value}>
-          {format(value)}
-        </Body>
-        <IconButton
-          repeats
-          tinted
-          icon="plus"
-          label={`Increase ${label}`}
-          disabled={value >= max}
-          onPress={() => change(step)}
-        />
+        <Row gap={space.xs}>
+          <IconButton
+            repeats
+            tinted
+            icon="minus"
+            label={`Decrease ${label}`}
+            disabled={value <= min}
+            onPress={() => change(-step)}
+          />
+          <Body bold {...announced} style={styles.value}>
+            {format(value)}
+          </Body>
+          <IconButton
+            repeats
+            tinted
+            icon="plus"
+            label={`Increase ${label}`}
+            disabled={value >= max}
+            onPress={() => change(step)}
+          />
+        </Row>
       </Row>
     </Labelled>
   )
 }
 
 const styles = StyleSheet.create({
+  label: { flexGrow: 1, flexShrink: 1 },
   value: { minWidth: 88, textAlign: 'center', fontVariant: ['tabular-nums'] },
 })

@@ -10,6 +10,7 @@ import { Grow, Row, Stack } from './Layout'
 import { Notice } from './Notice'
 import { SportIcon } from './SportIcon'
 import { Body, Caption } from './Text'
+import { TightText } from './TightText'
 import { useIsNarrow } from './useIsNarrow'
 import { VerdictTag } from './VerdictTag'
 
@@ -62,29 +63,31 @@ function Cell({ text, detail, verdict, isNew }: CellProps) {
 function Comparison({ before, after }: Pick<Preview, 'before' | 'after'>) {
   const newLines = linesOf(after)
   return (
-    <View role="table" aria-label="Old against new">
-      <Row role="row" style={styles.head}>
-        <View role="cell" style={styles.label} />
-        {['Now', 'New'].map((title) => (
-          <Caption key={title} bold role="columnheader" style={styles.cell}>
-            {title}
-          </Caption>
-        ))}
-      </Row>
-      {linesOf(before).map((old, index) => {
-        const line = newLines[index] ?? old
-        if (old.text === NONE && line.text === NONE) return null
-        return (
-          <Row key={old.label} role="row" style={styles.line}>
-            <Caption role="rowheader" style={[styles.label, styles.level]}>
-              {old.label}
+    <TightText columns>
+      <View role="table" aria-label="Old against new">
+        <Row role="row" style={styles.head}>
+          <View role="cell" style={styles.label} />
+          {['Now', 'New'].map((title) => (
+            <Caption key={title} bold role="columnheader" style={styles.cell}>
+              {title}
             </Caption>
-            <Cell {...old} />
-            <Cell {...line} isNew />
-          </Row>
-        )
-      })}
-    </View>
+          ))}
+        </Row>
+        {linesOf(before).map((old, index) => {
+          const line = newLines[index] ?? old
+          if (old.text === NONE && line.text === NONE) return null
+          return (
+            <Row key={old.label} role="row" style={styles.line}>
+              <Caption role="rowheader" style={[styles.label, styles.level]}>
+                {old.label}
+              </Caption>
+              <Cell {...old} />
+              <Cell {...line} isNew />
+            </Row>
+          )
+        })}
+      </View>
+    </TightText>
   )
 }
 
@@ -157,7 +160,7 @@ const styles = StyleSheet.create({
   },
   label: { flex: 1, minWidth: 52 },
   level: { paddingTop: 2 },
-  cell: { flex: 2.5, minWidth: 0, alignItems: 'flex-start' },
+  cell: { flex: 2, minWidth: 0, alignItems: 'flex-start' },
   figure: { fontVariant: ['tabular-nums'] },
   training: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.line },
   small: { fontSize: 15 },

@@ -1,7 +1,9 @@
+import { useContext } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet, Text } from 'react-native'
 import type { TextProps } from 'react-native'
-import { colors, type } from '../theme'
+import { colors, TIGHT_TEXT_SCALE, type } from '../theme'
+import { LargestScaleContext } from './TightText'
 
 interface Props extends TextProps {
   tone?: keyof typeof tones
@@ -9,28 +11,39 @@ interface Props extends TextProps {
   'aria-level'?: number
 }
 
-function styled(variant: keyof typeof type, { tone = 'plain', bold, style, ...rest }: Props): ReactElement {
-  return <Text {...rest} style={[styles[variant], tones[tone], bold && styles.bold, style]} />
+function useStyled(
+  variant: keyof typeof type,
+  { tone = 'plain', bold, style, ...rest }: Props,
+): ReactElement {
+  const isLarge = variant === 'figure' || variant === 'title'
+  const largest = useContext(LargestScaleContext) ?? (isLarge ? TIGHT_TEXT_SCALE : undefined)
+  return (
+    <Text
+      maxFontSizeMultiplier={largest}
+      {...rest}
+      style={[styles[variant], tones[tone], bold && styles.bold, style]}
+    />
+  )
 }
 
 export function Figure(props: Props): ReactElement {
-  return styled('figure', props)
+  return useStyled('figure', props)
 }
 
 export function Title(props: Props): ReactElement {
-  return styled('title', { role: 'heading', 'aria-level': 2, ...props })
+  return useStyled('title', { role: 'heading', 'aria-level': 2, ...props })
 }
 
 export function Heading(props: Props): ReactElement {
-  return styled('heading', { role: 'heading', 'aria-level': 2, ...props })
+  return useStyled('heading', { role: 'heading', 'aria-level': 2, ...props })
 }
 
 export function Body(props: Props): ReactElement {
-  return styled('body', props)
+  return useStyled('body', props)
 }
 
 export function Caption(props: Props): ReactElement {
-  return styled('caption', { tone: 'muted', ...props })
+  return useStyled('caption', { tone: 'muted', ...props })
 }
 
 const styles = StyleSheet.create({ ...type, bold: { fontWeight: '600' } })

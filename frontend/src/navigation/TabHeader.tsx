@@ -4,6 +4,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Caption, Grow, Icon, Row, Tappable, Title } from '../components'
+import { TightText } from '../components/TightText'
 import { useAthlete, useClock } from '../store/hooks'
 import { colors, column, radius, space, TOUCH_SIZE } from '../theme'
 import { goalLine } from './screens/Goal/goalLine'
@@ -20,23 +21,29 @@ export function TabHeader({ title }: { title?: string }): ReactElement {
   const { goal } = useAthlete()
   const { now, today } = useClock()
   return (
-    <View role="banner" style={[styles.header, { paddingTop: top }]}>
-      <Row style={styles.row}>
-        <Grow>
-          <Title aria-level={1} tone="light">
-            {title ?? greetingAt(new Date(now).getHours())}
-          </Title>
-          <Caption tone="light" numberOfLines={1}>
-            {goalLine(goal, today) ?? formatDay(today)}
-          </Caption>
-        </Grow>
-        <Tappable aria-label="Settings" onPress={() => navigation.navigate('Settings')} style={styles.target}>
-          <View style={styles.avatar}>
-            <Icon name="account" size={26} color={colors.green} />
-          </View>
-        </Tappable>
-      </Row>
-    </View>
+    <TightText>
+      <View role="banner" style={[styles.header, { paddingTop: top }]}>
+        <Row style={styles.row}>
+          <Grow>
+            <Title aria-level={1} tone="light">
+              {title ?? greetingAt(new Date(now).getHours())}
+            </Title>
+            <Caption tone="light" numberOfLines={1}>
+              {goalLine(goal, today) ?? formatDay(today)}
+            </Caption>
+          </Grow>
+          <Tappable
+            aria-label="Settings"
+            onPress={() => navigation.navigate('Settings')}
+            style={styles.target}
+          >
+            <View style={styles.avatar}>
+              <Icon name="account" size={26} color={colors.green} />
+            </View>
+          </Tappable>
+        </Row>
+      </View>
+    </TightText>
   )
 }
 

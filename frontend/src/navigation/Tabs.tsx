@@ -39,6 +39,7 @@ export const Tabs = createBottomTabNavigator({
   screenOptions: {
     freezeOnBlur: true,
     tabBarButton: (props) => <PlatformPressable {...props} pressOpacity={0.6} />,
+    tabBarAllowFontScaling: false,
     tabBarInactiveTintColor: colors.muted,
     tabBarLabelPosition: 'below-icon',
     tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: '600' },

@@ -12,6 +12,9 @@ import { ImportCard } from './ImportCard'
 import { LogWorkout } from './LogWorkout'
 import { useOlderActivities } from './useOlderActivities'
 
+const ROWS_ON_A_SCREEN = 5
+const SCREENS_KEPT = 3
+
 export function Activities(): ReactElement {
   const state = useAthlete()
   const today = useToday()
@@ -54,6 +57,9 @@ export function Activities(): ReactElement {
     <Screen scroll={false} padded={false}>
       <FlatList
         data={activities}
+        initialNumToRender={ROWS_ON_A_SCREEN}
+        maxToRenderPerBatch={ROWS_ON_A_SCREEN}
+        windowSize={SCREENS_KEPT}
         keyboardShouldPersistTaps="handled"
         keyExtractor={({ id }) => id}
         contentContainerStyle={styles.list}

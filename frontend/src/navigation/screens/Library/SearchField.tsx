@@ -4,6 +4,7 @@ import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { Icon, IconButton } from '../../../components'
+import { useIsNarrow } from '../../../components/useIsNarrow'
 import { colors, radius, type } from '../../../theme'
 
 interface Props {
@@ -14,11 +15,12 @@ interface Props {
 const MAGNIFIER = <Icon name="magnify" color={colors.muted} />
 
 export function SearchField({ value, onChange }: Props): ReactElement {
+  const isNarrow = useIsNarrow()
   const [isFocused, setFocused] = useState(false)
   return (
     <SearchBar
       aria-label="Search sessions"
-      placeholder="Try “45 min ride” or “400s”"
+      placeholder={isNarrow ? 'Try “400s”' : 'Try “45 min ride”'}
       placeholderTextColor={colors.muted}
       value={value}
       onChangeText={onChange}

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Body, Caption, Grow, Icon, Row, Stack, Tappable } from '../../../components'
 import type { IconName } from '../../../components'
+import { TightText } from '../../../components/TightText'
 import { colors, radius, space, type, ZONE_COLORS } from '../../../theme'
 import { useControls } from './usePlayer'
 
@@ -27,7 +28,7 @@ function Key({ icon, label, isMain, repeats, onPress }: KeyProps): ReactElement 
       style={[styles.key, isMain && styles.main]}
     >
       <Icon name={icon} size={32} color={isMain ? colors.dark : colors.white} />
-      <Caption bold tone={isMain ? 'plain' : 'light'} maxFontSizeMultiplier={1.4}>
+      <Caption bold tone={isMain ? 'plain' : 'light'}>
         {label}
       </Caption>
     </Tappable>
@@ -47,38 +48,40 @@ export function Controls({ station, next, isPaused, sport, display }: Props): Re
   const { command } = useControls()
   const waitsForTap = station.sec === undefined && !isPaused
   return (
-    <Stack>
-      <Row accessible gap={space.md} style={styles.next}>
-        <View
-          style={[
-            styles.zone,
-            { backgroundColor: next && next.kind !== 'rest' ? ZONE_COLORS[next.zone] : colors.border },
-          ]}
-        />
-        <Grow>
-          <Caption tone="lightMuted">Next</Caption>
-          <Body tone="light" numberOfLines={2} style={type.title}>
-            {next ? `${next.label} · ${formatShortAmount(next, sport, display)}` : 'Finish'}
-          </Body>
-        </Grow>
-      </Row>
-      <Row>
-        <Key repeats icon="skip-previous" label="Back" onPress={() => command('back')} />
-        <Key
-          isMain={!waitsForTap}
-          icon={isPaused ? 'play' : 'pause'}
-          label={isPaused ? 'Resume' : 'Pause'}
-          onPress={() => command(isPaused ? 'resume' : 'pause')}
-        />
-        <Key
-          isMain={waitsForTap}
-          repeats={!waitsForTap}
-          icon={waitsForTap ? 'check' : 'skip-next'}
-          label={waitsForTap ? 'Step done' : 'Skip'}
-          onPress={() => command('next')}
-        />
-      </Row>
-    </Stack>
+    <TightText columns>
+      <Stack>
+        <Row accessible gap={space.md} style={styles.next}>
+          <View
+            style={[
+              styles.zone,
+              { backgroundColor: next && next.kind !== 'rest' ? ZONE_COLORS[next.zone] : colors.border },
+            ]}
+          />
+          <Grow>
+            <Caption tone="lightMuted">Next</Caption>
+            <Body tone="light" numberOfLines={2} style={type.title}>
+              {next ? `${next.label} · ${formatShortAmount(next, sport, display)}` : 'Finish'}
+            </Body>
+          </Grow>
+        </Row>
+        <Row>
+          <Key repeats icon="skip-previous" label="Back" onPress={() => command('back')} />
+          <Key
+            isMain={!waitsForTap}
+            icon={isPaused ? 'play' : 'pause'}
+            label={isPaused ? 'Resume' : 'Pause'}
+            onPress={() => command(isPaused ? 'resume' : 'pause')}
+          />
+          <Key
+            isMain={waitsForTap}
+            repeats={!waitsForTap}
+            icon={waitsForTap ? 'check' : 'skip-next'}
+            label={waitsForTap ? 'Step done' : 'Skip'}
+            onPress={() => command('next')}
+          />
+        </Row>
+      </Stack>
+    </TightText>
   )
 }
 

@@ -8,6 +8,7 @@ import type { Display } from '@coach/engine/workout'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Body, Figure, Stack, Title } from '../../../components'
+import { TightText } from '../../../components/TightText'
 import { colors, radius, space, type, ZONE_COLORS } from '../../../theme'
 
 interface Props {
@@ -31,52 +32,57 @@ export function Current({ station, stepMs, isPaused, sport, display }: Props): R
   const pulse = formatStepHeartRate(station)
   const color = kind === 'rest' ? colors.border : ZONE_COLORS[zone]
   return (
-    <Stack style={styles.frame}>
-      <Body bold tone="lightMuted" style={styles.centred}>
-        {placeOf(station, sport)}
-      </Body>
-      <Title tone="light" style={[type.figure, styles.centred]}>
-        {label}
-      </Title>
-      <View accessible role="timer">
-        <Figure
-          testID="player-figure"
-          tone={isPaused ? 'lightMuted' : 'light'}
-          maxFontSizeMultiplier={1}
-          style={[figure.length > 6 ? type.longClock : type.clock, styles.centred]}
-        >
-          {figure}
-        </Figure>
-        <Body tone="lightMuted" style={styles.centred}>
-          {isPaused ? 'Paused' : under}
+    <TightText>
+      <Stack style={styles.frame}>
+        <Body bold tone="lightMuted" style={styles.centred}>
+          {placeOf(station, sport)}
         </Body>
-      </View>
-      <View style={styles.track}>
-        <View
-          style={[styles.fill, { backgroundColor: color, width: `${sec ? 100 - stepMs / sec / 10 : 100}%` }]}
-        />
-      </View>
-      {range && (
-        <Figure tone="light" style={styles.centred}>
-          {range}
-        </Figure>
-      )}
-      {pulse && (
-        <Body tone="lightMuted" style={[type.title, styles.centred]}>
-          {pulse}
-        </Body>
-      )}
-      {talk && (
-        <Body tone="lightMuted" style={styles.centred}>
-          {talk}
-        </Body>
-      )}
-      {exercise && (
-        <Body tone="light" style={styles.howTo}>
-          {EXERCISES[exercise]?.howTo}
-        </Body>
-      )}
-    </Stack>
+        <Title tone="light" style={[type.figure, styles.centred]}>
+          {label}
+        </Title>
+        <View accessible role="timer">
+          <Figure
+            testID="player-figure"
+            tone={isPaused ? 'lightMuted' : 'light'}
+            maxFontSizeMultiplier={1}
+            style={[figure.length > 6 ? type.longClock : type.clock, styles.centred]}
+          >
+            {figure}
+          </Figure>
+          <Body tone="lightMuted" style={styles.centred}>
+            {isPaused ? 'Paused' : under}
+          </Body>
+        </View>
+        <View style={styles.track}>
+          <View
+            style={[
+              styles.fill,
+              { backgroundColor: color, width: `${sec ? 100 - stepMs / sec / 10 : 100}%` },
+            ]}
+          />
+        </View>
+        {range && (
+          <Figure tone="light" style={styles.centred}>
+            {range}
+          </Figure>
+        )}
+        {pulse && (
+          <Body tone="lightMuted" style={[type.title, styles.centred]}>
+            {pulse}
+          </Body>
+        )}
+        {talk && (
+          <Body tone="lightMuted" style={styles.centred}>
+            {talk}
+          </Body>
+        )}
+        {exercise && (
+          <Body tone="light" style={styles.howTo}>
+            {EXERCISES[exercise]?.howTo}
+          </Body>
+        )}
+      </Stack>
+    </TightText>
   )
 }
 

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Line, Svg } from 'react-native-svg'
 import { Caption, Grow, Row } from '../../../components'
+import { TightText } from '../../../components/TightText'
 import { colors, space } from '../../../theme'
 
 /** Gives the place in the picture of a point, from shares of the way across and of the way down. */
@@ -28,29 +29,31 @@ export function Plot({ label, height, levels, marks, draw }: Props): ReactElemen
     y: INSET + down * (height - 2 * INSET),
   })
   return (
-    <Row accessible role="img" aria-label={label} gap={space.xs} style={styles.plot}>
-      <View style={[styles.levels, { height }]}>
-        {levels.map((level, index) => (
-          <Caption key={index} style={styles.figure}>
-            {level}
-          </Caption>
-        ))}
-      </View>
-      <Grow onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-        <Svg width="100%" height={height}>
-          {levels.map((_, index) => {
-            const { y } = place(0, index / (levels.length - 1))
-            return <Line key={index} x1={0} x2="100%" y1={y} y2={y} stroke={colors.line} />
-          })}
-          {width > 0 && draw(place)}
-        </Svg>
-        <Row spread>
-          {marks.map((mark, index) => (
-            <Caption key={index}>{mark}</Caption>
+    <TightText>
+      <Row accessible role="img" aria-label={label} gap={space.xs} style={styles.plot}>
+        <View style={[styles.levels, { height }]}>
+          {levels.map((level, index) => (
+            <Caption key={index} style={styles.figure}>
+              {level}
+            </Caption>
           ))}
-        </Row>
-      </Grow>
-    </Row>
+        </View>
+        <Grow onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+          <Svg width="100%" height={height}>
+            {levels.map((_, index) => {
+              const { y } = place(0, index / (levels.length - 1))
+              return <Line key={index} x1={0} x2="100%" y1={y} y2={y} stroke={colors.line} />
+            })}
+            {width > 0 && draw(place)}
+          </Svg>
+          <Row spread>
+            {marks.map((mark, index) => (
+              <Caption key={index}>{mark}</Caption>
+            ))}
+          </Row>
+        </Grow>
+      </Row>
+    </TightText>
   )
 }
 

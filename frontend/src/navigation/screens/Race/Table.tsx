@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Body, Caption, Row } from '../../../components'
+import { TightText } from '../../../components/TightText'
 import { colors, space } from '../../../theme'
 
 export interface Column {
@@ -20,24 +21,26 @@ interface Props {
 export function Table({ label, columns, rows }: Props): ReactElement {
   const looks = columns.map(({ flex = 1, isText }) => [{ flex }, !isText && styles.figure])
   return (
-    <View role="table" aria-label={label}>
-      <Row role="row" style={styles.head}>
-        {columns.map(({ title }, index) => (
-          <Caption key={title} bold role="columnheader" style={looks[index]}>
-            {title}
-          </Caption>
-        ))}
-      </Row>
-      {rows.map(({ cells, isMarked }, row) => (
-        <Row key={row} role="row" style={[styles.row, isMarked && styles.marked]}>
-          {cells.map((cell, index) => (
-            <Body key={index} role="cell" bold={isMarked} style={[styles.cell, looks[index]]}>
-              {cell}
-            </Body>
+    <TightText columns>
+      <View role="table" aria-label={label}>
+        <Row role="row" style={styles.head}>
+          {columns.map(({ title }, index) => (
+            <Caption key={title} bold role="columnheader" style={looks[index]}>
+              {title}
+            </Caption>
           ))}
         </Row>
-      ))}
-    </View>
+        {rows.map(({ cells, isMarked }, row) => (
+          <Row key={row} role="row" style={[styles.row, isMarked && styles.marked]}>
+            {cells.map((cell, index) => (
+              <Body key={index} role="cell" bold={isMarked} style={[styles.cell, looks[index]]}>
+                {cell}
+              </Body>
+            ))}
+          </Row>
+        ))}
+      </View>
+    </TightText>
   )
 }
 

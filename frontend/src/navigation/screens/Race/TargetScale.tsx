@@ -5,6 +5,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { TextStyle } from 'react-native'
 import { Caption, Row, useIsNarrow } from '../../../components'
+import { TightText } from '../../../components/TightText'
 import { Circle, Line, Rect, Svg } from 'react-native-svg'
 import { colors, radius, space, ZONE_COLORS } from '../../../theme'
 
@@ -130,10 +131,12 @@ export function TargetScale({ state, targetSec }: Props): ReactElement {
     axis.likelySec !== axis.predictedSec && `Likely ${formatTime(axis.likelySec)}`,
   ]
   return (
-    <View accessible role="img" aria-label={summary.filter(Boolean).join('. ')}>
-      {targetSec !== null && <Marker axis={axis} sec={targetSec} />}
-      <Track axis={axis} />
-    </View>
+    <TightText>
+      <View accessible role="img" aria-label={summary.filter(Boolean).join('. ')}>
+        {targetSec !== null && <Marker axis={axis} sec={targetSec} />}
+        <Track axis={axis} />
+      </View>
+    </TightText>
   )
 }
 

@@ -5,6 +5,7 @@ import { formatTime, spellTime } from '@coach/engine/units'
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { Body, Caption, pressedState, Row, Stack, Tappable } from '../../../../components'
+import { TightText } from '../../../../components/TightText'
 import { colors, radius, space, TOUCH_SIZE } from '../../../../theme'
 
 const SUGGESTED = [
@@ -49,36 +50,38 @@ export function QuickPicks({ suggestions, sec, onPick }: Props): ReactElement {
   const small = roundingFor(suggestions.likely)
   const large = LARGE_NUDGES[small] ?? small * 5
   return (
-    <Stack gap={space.sm}>
-      <Row style={styles.keys}>
-        {[-large, -small, small, large].map((by) => (
-          <Key
-            key={by}
-            label={`${spellTime(Math.abs(by))} ${by < 0 ? 'faster' : 'slower'}`}
-            onPress={() => nudge(by)}
-          >
-            <Body
-              bold
-              tone="green"
-              style={styles.nudge}
-            >{`${by < 0 ? '−' : '+'}${spellTime(Math.abs(by))}`}</Body>
-          </Key>
-        ))}
-      </Row>
-      <Row style={styles.keys}>
-        {SUGGESTED.map(([kind, name]) => (
-          <Key
-            key={kind}
-            label={`${name} ${formatTime(suggestions[kind])}`}
-            isChosen={sec === suggestions[kind]}
-            onPress={() => onPick(suggestions[kind])}
-          >
-            <Caption>{name}</Caption>
-            <Body bold>{formatTime(suggestions[kind])}</Body>
-          </Key>
-        ))}
-      </Row>
-    </Stack>
+    <TightText columns>
+      <Stack gap={space.sm}>
+        <Row style={styles.keys}>
+          {[-large, -small, small, large].map((by) => (
+            <Key
+              key={by}
+              label={`${spellTime(Math.abs(by))} ${by < 0 ? 'faster' : 'slower'}`}
+              onPress={() => nudge(by)}
+            >
+              <Body
+                bold
+                tone="green"
+                style={styles.nudge}
+              >{`${by < 0 ? '−' : '+'}${spellTime(Math.abs(by))}`}</Body>
+            </Key>
+          ))}
+        </Row>
+        <Row style={styles.keys}>
+          {SUGGESTED.map(([kind, name]) => (
+            <Key
+              key={kind}
+              label={`${name} ${formatTime(suggestions[kind])}`}
+              isChosen={sec === suggestions[kind]}
+              onPress={() => onPick(suggestions[kind])}
+            >
+              <Caption>{name}</Caption>
+              <Body bold>{formatTime(suggestions[kind])}</Body>
+            </Key>
+          ))}
+        </Row>
+      </Stack>
+    </TightText>
   )
 }
 
