@@ -27,6 +27,13 @@ test.each(RELEASES)('the database of release %s opens whole, and its athlete tra
   for (const { id } of state.sessions)
     expect((await athlete.ok('GET', `/sessions/${id}`)).steps).not.toEqual([])
 
+  const { forecastSec, likelySec, factors } = await athlete.ok('GET', '/goal/outlook')
+  expect([factors.reduce((sum, { sec }) => sum + sec, forecastSec), state.forecast.likelySec]).toEqual([
+    likelySec,
+    likelySec,
+  ])
+  expect(factors.map(({ kind }) => kind)).not.toContain('timeOff')
+
   await athlete.ok('POST', '/templates', { sport: 'run', text: '5 x 3 min Z4, 1 min jog' })
   const all = await athlete.ok('GET', '/account/export')
   expect(all.checkins).toHaveLength(70)

@@ -13,7 +13,7 @@ export interface Step extends Change {
 const MOST_HOURS = 20
 /** At most as many again. */
 const MORE_HOURS = [1, 2, 3, 4, 6]
-const MORE_WEEKS = [2, 4, 8, 12, 16]
+const MORE_WEEKS = [2, 4, 8, 16]
 const ROUND_MIN = 15
 
 const roundedUp = (minutes: number): number => Math.ceil(minutes / ROUND_MIN) * ROUND_MIN
@@ -81,5 +81,8 @@ function laterRaces({ goal: { raceDate } }: OnboardedState): Step[] {
   })
 }
 
-/** What an athlete can change, in the order in which it is offered. Each gives its steps, the smallest first. */
-export const LEVERS: ((state: OnboardedState) => Step[])[] = [moreHours, longerDays, laterRaces]
+/** Something that an athlete can change. It gives its steps, the smallest first. */
+export type Lever = (state: OnboardedState) => Step[]
+
+/** In the order in which they are offered. */
+export const LEVERS: Lever[] = [moreHours, longerDays, laterRaces]

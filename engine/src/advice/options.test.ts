@@ -56,6 +56,15 @@ test('where nothing would do, it says so and offers only a nearer target', () =>
   expect(optionsAt(unready, 0.5)).toEqual({ options: [], note: expect.stringMatching(/shorter race/) })
 })
 
+test('no target is called out of reach where a faster one is offered a way', () => {
+  const { state, today } = live(onboardedAthlete(), 70)
+  const hasWay = Array.from({ length: 24 }, (_, step) => {
+    const targetSec = Math.round(state.forecast.likelySec * (0.98 - 0.005 * step))
+    return optionsFor(state, targetSec, today).note === null
+  })
+  expect(hasWay.map(Number).join('')).toMatch(/^1+0+$/)
+})
+
 test('a target that only its pins put out of reach is offered without them', () => {
   const athlete = triathlete('half_ironman')
   athlete.write('targetChanged', { targetTimeSec: 21_900, pinnedLegs: { run: 9300 } })

@@ -1,10 +1,10 @@
 import { addDays } from '../calendar'
-import { outlookOf, withForecast } from '../outlook'
+import { outlookOf, withRoughForecast } from '../outlook'
 import type { Outlook } from '../outlook'
 import { forecastOf } from '../race'
 import { putRecords } from '../records'
 import type { Clock, Day, OnboardedState, Payload, Verdict } from '../records'
-import { advance, applyWrite, settle } from '../writes'
+import { advance, settle, tryWrites } from '../writes'
 
 /** Changes to the profile and to the race, as `PATCH /profile` and `PATCH /goal` take them. */
 export interface Change {
@@ -28,27 +28,19 @@ export function writesFor({ profile, goal = {} }: Change, goalId: string): Chang
 
 const clockOf = (today: Day): Clock => ({ today, now: `${today}T12:00:00.000Z` })
 
-/** The state that a change would leave, by the same writes that would make it. It refuses what they would. */
+/** The forecast that a change would leave, by the same writes that would make it. It refuses what they would. */
 export function afterChange(state: OnboardedState, change: Change, today: Day): OnboardedState {
   const clock = clockOf(today)
+  const made = { id: 'trial', at: clock.now, day: today }
+  const writes = writesFor(change, state.goal.id).map(([type, payload]) => ({ ...made, type, payload }))
   // Without stamps, no earlier write outranks a trial.
-  let after: OnboardedState = { ...state, stamps: {} }
-  for (const [type, payload] of writesFor(change, state.goal.id))
-    after = applyWrite(
-      after,
-      { id: 'trial', at: clock.now, day: today, type, payload },
-      clock,
-    ) as OnboardedState
-  return after
+  return tryWrites({ ...state, stamps: {} }, writes, clock) as OnboardedState
 }
 
 /** The forecast of `afterChange` to within seconds, and much cheaper, since it plans no sessions. */
 export function sketchOf(state: OnboardedState, { profile, goal }: Change, today: Day): OnboardedState {
-  const changed = {
-    profile: { ...state.profile, ...profile },
-    goal: { ...state.goal, ...goal, verdict: null },
-  }
-  return withForecast({ ...state, ...changed }, clockOf(today))
+  const changed = { profile: { ...state.profile, ...profile }, goal: { ...state.goal, ...goal } }
+  return withRoughForecast({ ...state, ...changed }, today)
 }
 
 /** What other hours, days, weather or another date would bring. The verdict is the target's, if there is one. */

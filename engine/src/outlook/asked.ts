@@ -5,7 +5,7 @@ import { isEndurance, isFinished } from '../records'
 /** A session that came this near its minutes was done. */
 const NEAR_ENOUGH = 0.85
 /** What life took away. A session that the coach eased or removed was simply not asked. */
-const EXCUSES = ['dayOff', 'episode', 'travel']
+const EXCUSES = ['dayOff', 'episode', 'return', 'travel']
 
 type Shares = Pick<WeekAsked, 'due' | 'missed' | 'excused'> & {
   /** The asked part of the week, beside what was optional. */
@@ -32,6 +32,7 @@ export function sharesOf(sessions: PlannedSession[], activities: Activity[], tod
       if (EXCUSES.includes(reduction?.cause ?? '')) excused += durationMin
     } else {
       asked += durationMin
+      if (reduction?.cause === 'return') excused += Math.max(0, session.prescribed.durationMin - durationMin)
       if (session.date >= today && !isFinished(session)) continue
       due += durationMin
       if (done < NEAR_ENOUGH * durationMin || done > durationMin) behind[sport] += durationMin - done

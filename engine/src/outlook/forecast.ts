@@ -8,7 +8,7 @@ import { formatTime } from '../units'
 import { buildUpOf } from './buildUp'
 import { keptSeconds, withKept } from './kept'
 import { likelyOf } from './likely'
-import { withLogbook } from './logbook'
+import { withLogbook, withWeekResized } from './logbook'
 
 const POINTS_KEPT = 105
 
@@ -68,6 +68,15 @@ function withVerdict(state: OnboardedState, clock: Clock): OnboardedState {
   const isNews = heard !== null && (verdict === 'comfortable' || verdict === 'unrealistic')
   const isAhead = raceDate === null || raceDate > clock.today
   return assessment && isNews && isAhead ? withVerdictMessage(judged, assessment, clock) : judged
+}
+
+/** For a settled state whose settings have been changed by hand: its forecast from the season's table alone. */
+export function withRoughForecast(changed: OnboardedState, today: Day): OnboardedState {
+  const season = seasonOf(changed, today)
+  const state = season[0] ? withWeekResized(changed, season[0]) : changed
+  const old = forecastOf(state)
+  const { forecast } = withKept(likelyOf(buildUpOf(state, today, season)), old.keptSec)
+  return { ...state, forecast: { ...old, ...forecast } }
 }
 
 /** Brings the efforts, the logbook, the forecast and the goal's verdict in line with the facts. */

@@ -5,6 +5,9 @@ import type { Logbook } from '../records'
 import type { BuildUp } from './buildUp'
 import type { Likely } from './likely'
 
+/** A plan that has shrunk by more than this share of the time is a smaller plan, and the athlete should know. */
+const MOST_KEPT = 0.05
+
 const minutesIn = ({ weeks }: Logbook): number => weeks.reduce((sum, { minutes }) => sum + minutes, 0)
 
 /**
@@ -19,10 +22,12 @@ export function keptSeconds(
 ): number {
   const { forecast: before, asOf, goal, logbook } = state
   if (before?.goalId !== goal.id || asOf === null || !raceDay) return 0
+  const lastTrained = logbook.weeks.findLast(({ minutes }) => minutes > 0)?.weekStart ?? ''
   const hasMissed = logbook.weeks.some(
-    ({ weekStart, asked }) => weekStart >= mondayOf(asOf) && asked && asked.missed + asked.excused > 0,
+    ({ weekStart, asked }) =>
+      (weekStart >= mondayOf(asOf) || weekStart > lastTrained) && asked && asked.missed + asked.excused > 0,
   )
-  const rise = forecast.likelySec - before.likelySec
+  const rise = Math.min(forecast.likelySec - before.likelySec, Math.round(MOST_KEPT * forecast.likelySec))
   if (hasMissed || Object.values(timeOff).some(({ loss }) => loss > 0)) return before.keptSec
   if (asOf !== today) return Math.max(0, rise)
   const { basis } = forecast

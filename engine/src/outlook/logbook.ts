@@ -117,6 +117,17 @@ export function withLogbook(
     : { ...state, logbook: { setupMin, weeks } }
 }
 
+/** The logbook with this week as large as `row`, and nothing else summed up again. */
+export function withWeekResized(state: OnboardedState, row: SeasonWeek): OnboardedState {
+  const required = Math.min(1, row.capMinutes / (row.minutes || 1))
+  const weeks = state.logbook.weeks.map((week) =>
+    week.weekStart === row.weekStart && week.asked
+      ? { ...week, asked: { ...week.asked, worthMin: Math.round(required * worthOf(state, row)) } }
+      : week,
+  )
+  return { ...state, logbook: { ...state.logbook, weeks } }
+}
+
 /** For a write that may have taken the last activity out of an old week, which nothing would then sum up again. */
 export function withoutRecorded(state: OnboardedState, day: Day): OnboardedState {
   if (state.activities.some(({ date, isFlagged }) => !isFlagged && mondayOf(date) === mondayOf(day)))

@@ -68,10 +68,14 @@ function standingOf(buildUp: BuildUp, session: LongSession): Standing {
   }
 }
 
+const NEXT_TO_NONE = 0.1
+
 /** What the longest sessions come to by race day. */
 export function describeReach(state: OnboardedState, sessions: LongSession[]): string {
-  const reaches = sessions.map(
-    (session) => `a ${NAMES[session.sport]} of about ${formatOfDemand(state, session, session.share)}`,
+  const reaches = sessions.map((session) =>
+    session.share < NEXT_TO_NONE
+      ? `no real long ${session.sport === 'bike' ? 'ride' : session.sport}`
+      : `a ${NAMES[session.sport]} of about ${formatOfDemand(state, session, session.share)}`,
   )
   return `You are heading for ${listOf(reaches)}.`
 }

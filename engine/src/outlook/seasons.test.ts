@@ -101,3 +101,14 @@ test('no session done and no day passed worsens the likely time of an athlete wh
     { seed: 15, numRuns: 12 },
   )
 }, 120_000)
+
+test('nothing is kept for weeks without training, or for a return from sickness that drags on', () => {
+  const idle = live(onboardedAthlete(), 28, { does: 0 })
+  const returning = live(onboardedAthlete(), 7)
+  const before = returning.state.forecast.likelySec
+  const episodeId = returning.write('episodeStarted', { kind: 'sick' })
+  live(returning, 5).write('episodeEnded', { episodeId, availableMinutes: 60 })
+  live(returning, 56)
+  expect([idle, returning].map(({ state }) => state.forecast.keptSec)).toEqual([0, 0])
+  expect(returning.state.forecast.likelySec).toBeGreaterThan(before + 120)
+})

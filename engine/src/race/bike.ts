@@ -29,14 +29,18 @@ export interface Ride {
   limitW: number
 }
 
-/** Metres a second on a still road. Power at the wheel is air × v³ + weight × v, which Newton's method solves. */
+/** Metres a second on a still road. Power at the wheel is air × v³ + weight × v, which Cardano's formula solves. */
 export function idealSpeed(watts: number, { weightKg, bikeKind }: Rider, gradient = 0): number {
   const air = 0.5 * AIR_KG_PER_M3 * DRAG_AREA_M2[bikeKind ?? 'road']
   const weight = (ROLLING + gradient / 100) * ((weightKg ?? USUAL_RIDER_KG) + BIKE_KG) * GRAVITY
-  let speed = Math.cbrt((DRIVETRAIN * watts) / air) + Math.sqrt(Math.max(0, -weight) / air)
-  for (let step = speed; step > 1e-6; speed -= step)
-    step = (air * speed ** 3 + weight * speed - DRIVETRAIN * watts) / (3 * air * speed ** 2 + weight)
-  return speed
+  const third = weight / air / 3
+  const half = (DRIVETRAIN * watts) / air / 2
+  const discriminant = half * half + third * third * third
+  // Down a steep hill the cubic has three roots, and the speed is the largest.
+  if (discriminant < 0)
+    return 2 * Math.sqrt(-third) * Math.cos(Math.acos(half / Math.sqrt(half * half - discriminant)) / 3)
+  const root = Math.cbrt(half + Math.sqrt(discriminant))
+  return root - third / root
 }
 
 /** The power and the seconds a metre on any gradient. */
@@ -63,10 +67,23 @@ export function ridingAt({ rider, terrain, limitW }: Ride, watts: number): Ridin
   return { wattsOn, secondsOn: (gradient) => secondsAt(wattsOn(gradient), gradient) }
 }
 
+const timed = new WeakMap<Terrain, Map<string, number>>()
+const TIMES_REMEMBERED = 200
+
+/** Every write, keystroke and option times the same course at the same few powers. */
+function terrainSeconds(ride: Ride, watts: number): number {
+  const { terrain, rider, limitW } = ride
+  let known = timed.get(terrain)
+  if (!known || known.size >= TIMES_REMEMBERED) timed.set(terrain, (known = new Map()))
+  const key = `${watts} ${limitW} ${rider.weightKg} ${rider.bikeKind}`
+  if (!known.has(key)) known.set(key, sumOver(terrain, ridingAt(ride, watts).secondsOn))
+  return known.get(key) as number
+}
+
 export function rideSeconds(ride: Ride, watts: number): number {
   const { ftpW, weightKg } = ride.rider
   const isStrong = (ftpW ?? 0) / (weightKg ?? USUAL_RIDER_KG) >= STRONG_WATTS_PER_KG
-  return sumOver(ride.terrain, ridingAt(ride, watts).secondsOn) + ride.elevationM * (isStrong ? 1.2 : 2)
+  return terrainSeconds(ride, watts) + ride.elevationM * (isStrong ? 1.2 : 2)
 }
 
 /** The average watts that a ride takes in `seconds`. Infinite where no human's would do. */

@@ -21,8 +21,7 @@ export function withTarget(state: OnboardedState, choice: TargetChoice): Onboard
   return { ...state, goal: { ...state.goal, targetTimeSec: choice.targetTimeSec, pinnedLegs, verdict: null } }
 }
 
-/** The goal race's legs for the target, or else the forecast. A run has one. */
-export function raceLegs(state: OnboardedState): RaceLegs {
+function splitRace(state: OnboardedState): RaceLegs {
   const { distance, pinnedLegs } = state.goal
   const timeSec = raceSeconds(state)
   if (isTriathlon(distance)) return splitTriathlon(state, distance, timeSec, pinnedLegs)
@@ -31,6 +30,14 @@ export function raceLegs(state: OnboardedState): RaceLegs {
     fixed: [],
     powerNote: null,
   }
+}
+
+const legsOf = new WeakMap<OnboardedState, RaceLegs>()
+
+/** The goal race's legs for the target, or else the forecast. A run has one. */
+export function raceLegs(state: OnboardedState): RaceLegs {
+  if (!legsOf.has(state)) legsOf.set(state, splitRace(state))
+  return legsOf.get(state) as RaceLegs
 }
 
 /** The changes to this goal's target, newest first. */

@@ -72,10 +72,16 @@ const HANDLERS: { [Type in WriteType]: Handler<Type> } = {
 }
 
 /** The write's own change, before anything that follows from it is worked out. */
-function handled<Type extends WriteType>(state: AthleteState, write: Write<Type>, clock: Clock) {
+function handled<Type extends WriteType>(
+  state: AthleteState,
+  write: Write<Type>,
+  clock: Clock,
+  isTrial = false,
+) {
   const payload = parseOrRefuse(PAYLOADS[write.type], write.payload) as Write<Type>['payload']
   const context = {
     ...clock,
+    isTrial,
     writeId: write.id,
     at: write.at < clock.now ? write.at : clock.now,
     day: write.day < clock.today ? write.day : clock.today,
@@ -95,6 +101,12 @@ export function applyWrite<Type extends WriteType>(
 ): AthleteState {
   const { current, changed } = handled(state, write, clock)
   return changed === current ? current : withUndo(current, settle(changed, clock), write)
+}
+
+/** A state with the forecast that these writes would leave, and never one to keep: its later weeks may be unplanned. */
+export function tryWrites(state: AthleteState, writes: Write[], clock: Clock): AthleteState {
+  const tried = writes.reduce((before, write) => handled(before, write, clock, true).changed, state)
+  return settle(tried, clock)
 }
 
 /** What `applyWrite` would refuse this write with, or null. It is much cheaper than applying it. */

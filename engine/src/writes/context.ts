@@ -1,3 +1,4 @@
+import { replan, replanThisWeek } from '../planning'
 import { isOnboarded, Refusal } from '../records'
 import type { AthleteState, Clock, Day, Instant, OnboardedState, Payload, WriteType } from '../records'
 import type { StampKey } from './stamps'
@@ -7,6 +8,8 @@ export interface WriteContext extends Clock {
   writeId: string
   at: Instant
   day: Day
+  /** The write is only tried for its forecast, which reads no session after this week's. */
+  isTrial?: boolean
 }
 
 export type Handler<Type extends WriteType> = (
@@ -18,6 +21,10 @@ export type Handler<Type extends WriteType> = (
 export function requireOnboarded(state: AthleteState): OnboardedState {
   if (!isOnboarded(state)) throw new Refusal('Finish setting up your plan first.', 'conflict')
   return state
+}
+
+export function replanFor(state: OnboardedState, { today, isTrial }: WriteContext): OnboardedState {
+  return isTrial ? replanThisWeek(state, today) : replan(state, today)
 }
 
 /** Whether the athlete has written this record later. A tie goes to the later arrival. */

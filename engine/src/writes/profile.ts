@@ -1,10 +1,9 @@
 import { normalDayMinutes, rewordedAnalyses } from '../athlete'
-import { replan } from '../planning'
 import { putResult } from '../race'
 import { isOnboarded, isSame, isTriathlon, PROFILE_DEFAULTS, putRecords, Refusal } from '../records'
 import type { Day, OnboardedState, Payload, Profile, ProfileFields } from '../records'
 import { FAMILIES } from '../library'
-import { ifLatest, isSuperseded, requireOnboarded, stamp } from './context'
+import { ifLatest, isSuperseded, replanFor, requireOnboarded, stamp } from './context'
 import type { Handler } from './context'
 import { newGoal, startGoal } from './goals'
 import { checkHabits } from './habits'
@@ -132,7 +131,7 @@ export const profileChanged: Handler<'profileChanged'> = (unchecked, payload, co
     state = { ...state, analyses: rewordedAnalyses(state) }
   if (fields.every((field) => OUTSIDE_THE_PLAN.includes(field))) return state
   return withReturnsResized(
-    replan(offClosedDays(state, before, context.today), context.today),
+    replanFor(offClosedDays(state, before, context.today), context),
     before,
     context.today,
   )

@@ -1,8 +1,7 @@
-import { replan } from '../planning'
 import { withCourse, withoutCourse } from '../race'
 import { courseLegSchema, Refusal } from '../records'
 import type { AthleteState, OnboardedState } from '../records'
-import { ifLatest, requireOnboarded } from './context'
+import { ifLatest, replanFor, requireOnboarded } from './context'
 import type { Handler } from './context'
 import { checkGoalSeen, checkRaceDate, checkTuneUps, RACE_FIELDS } from './goals'
 import { stampKey } from './stamps'
@@ -36,7 +35,7 @@ export const raceEdited: Handler<'raceEdited'> = (unchecked, payload, context) =
       ({ isRace, date, status }) => isRace && date === before && status === 'done',
     )
     const lastRace = run ? { date: run.date, distance: state.goal.distance } : state.progress.lastRace
-    state = replan({ ...state, progress: { ...state.progress, lastRace } }, context.today)
+    state = replanFor({ ...state, progress: { ...state.progress, lastRace } }, context)
   }
   const { targetTimeSec, pinnedLegs } = payload
   return targetTimeSec === undefined ? state : targetChanged(state, { targetTimeSec, pinnedLegs }, context)

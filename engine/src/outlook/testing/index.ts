@@ -24,7 +24,7 @@ export function liveDay(athlete, habit: Habit) {
     const scatter = noise * Math.sqrt(-2 * Math.log(1 - random())) * Math.cos(2 * Math.PI * random())
     const distanceM = session.distanceM && Math.round(session.distanceM * fitness * (1 + scatter))
     if (records === 'watch' && sport === 'run') {
-      const start = `${athlete.today}T${10 + 4 * index}:00:00.000Z`
+      const start = `${athlete.today}T${10 + 3 * index}:00:00.000Z`
       const run = { sport, start, date: athlete.today, durationSec: 60 * durationMin, distanceM }
       athlete.write('activitiesImported', {
         activities: [{ ...run, externalId: start, avgHr: 120 + 12 * zone }],
