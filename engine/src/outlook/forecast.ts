@@ -82,7 +82,8 @@ export function withRoughForecast(changed: OnboardedState, today: Day): Onboarde
 /** Brings the efforts, the logbook, the forecast and the goal's verdict in line with the facts. */
 export function withForecast(unsettled: OnboardedState, clock: Clock): OnboardedState {
   const { today } = clock
-  const season = seasonOf(unsettled, today)
+  // The table reads `asOf` for when a sickness should be over, and must be the one that the settled state gives.
+  const season = seasonOf({ ...unsettled, asOf: today }, today)
   const state = withLogbook(withRecordedRuns(unsettled, today), today, season[0])
   const { forecast: old, forecastHistory, goal } = state
   const buildUp = buildUpOf(state, today, season)

@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { describe, expect, test } from 'vitest'
-import { daysBetween } from '../calendar'
+import { addDays, daysBetween } from '../calendar'
 import { seededRandom } from '../race/testing'
 import { onboardedAthlete } from '../testing'
 import { anyAthlete } from '../testing/athletes'
@@ -111,4 +111,13 @@ test('nothing is kept for weeks without training, or for a return from sickness 
   live(returning, 56)
   expect([idle, returning].map(({ state }) => state.forecast.keptSec)).toEqual([0, 0])
   expect(returning.state.forecast.likelySec).toBeGreaterThan(before + 120)
+})
+
+test('the factors add up to the stored likely time on each day of a sickness', () => {
+  const athlete = live(onboardedAthlete(), 30)
+  athlete.write('episodeStarted', { kind: 'sick' })
+  for (const days of [1, 3, 1, 9]) {
+    athlete.goTo(addDays(athlete.today, days))
+    expect(outlookOf(athlete.state, athlete.today).likelySec).toBe(athlete.state.forecast.likelySec)
+  }
 })

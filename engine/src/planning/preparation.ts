@@ -11,7 +11,7 @@ import { logsOf } from './season/logs'
 import { NOUNS } from './week/limits'
 
 /** A longest session within this share of the demand meets it. */
-const NEAR_ENOUGH = 0.97
+const NEAR_ENOUGH = 0.95
 
 /** `done` is the longest of the last six weeks, and `planned` that by race day if everything is done. */
 export type Longest = Record<'needed' | 'done' | 'planned', Length> & {
