@@ -6,7 +6,7 @@ import { browseLibrary, neighboursOf } from './browse'
 
 const { profile } = onboardedAthlete({ recentResult: { distanceM: 5000, timeSec: 2100 } }).state
 const suited = new Set([findTemplate('run-tempo-3')])
-const browse = (browsing, as = profile) => browseLibrary(as, suited, browsing)
+const browse = (browsing, as = profile) => browseLibrary(as, suited, browsing).families
 const leadOf = (browsing, family) =>
   browse(browsing).find(({ lead }) => lead.template.family === family)?.lead
 

@@ -2,7 +2,7 @@ import {
   FAMILIES,
   groupByFamily,
   minutesOf,
-  searchTemplates,
+  searchLibrary,
   sizeAsked,
   suitsDistance,
   usualLength,
@@ -47,12 +47,13 @@ function mixedBySport(families: FamilyMatches[], profile: Profile): FamilyMatche
     .map(({ family }) => family)
 }
 
-function listed(
+/** A session at the size nearest to what was asked for, within bounds in minutes. */
+export function listingOf(
   template: SessionTemplate,
   profile: Profile,
   { minutes, metres }: Asked,
-  least: number,
-  most: number,
+  least = 0,
+  most = Infinity,
 ): Listing {
   if (metres !== undefined && (template.role === 'long' || suitsDistance(template, metres, profile))) {
     const needed = Math.max(1, Math.round(minutesFor(template, profile, metres)))
@@ -70,24 +71,26 @@ export function browseLibrary(
   profile: Profile,
   suited: ReadonlySet<SessionTemplate>,
   { onlySuited, onlyFavourites, minMin = 0, maxMin = Infinity, ...query }: Browsing,
-): FamilyListing[] {
+): { families: FamilyListing[]; passedOver: string[] } {
   const asked = sizeAsked(query.q ?? '')
-  const listingOf = (template: SessionTemplate) => listed(template, profile, asked, minMin, maxMin)
-  const matches = searchTemplates({ ...query, paces: profile }).filter((template) => {
+  const listed = (template: SessionTemplate) => listingOf(template, profile, asked, minMin, maxMin)
+  const { matches, passedOver } = searchLibrary({ ...query, paces: profile })
+  const kept = matches.filter((template) => {
     if (onlySuited && !suited.has(template)) return false
     if (onlyFavourites && !profile.favourites.includes(template.family)) return false
-    const { minutes } = listingOf(template)
+    const { minutes } = listed(template)
     return minutes >= minMin && minutes <= maxMin
   })
   const isSearch = Boolean(query.q?.trim())
-  const families = groupByFamily(matches)
-  return (isSearch ? families : mixedBySport(families, profile)).map(({ best, levels }) => {
+  const groups = groupByFamily(kept)
+  const families = (isSearch ? groups : mixedBySport(groups, profile)).map(({ best, levels }) => {
     // A search that says nothing of the level matches them all alike.
     const isAnyLevel =
       best.level === 1 && !best.isClassic && levels.length === FAMILIES.get(best.family)?.length
     const own = isSearch && !isAnyLevel ? undefined : levels.find((template) => suited.has(template))
-    return { lead: listingOf(own ?? best), levels: levels.map(listingOf) }
+    return { lead: listed(own ?? best), levels: levels.map(listed) }
   })
+  return { families, passedOver }
 }
 
 /** The levels on either side of a session. */

@@ -18,8 +18,8 @@ const NUDGE_MIN = 5
 interface Props {
   template: SessionTemplate
   minutes: number
-  /** Called with every readable length, also one that the session can't fit: ask `fitOffer`. */
-  onChange: (minutes: number) => void
+  /** Also called with a length that the session can't fit. While the text can't be read, the minutes stay. */
+  onChange: (minutes: number, isUnreadable: boolean) => void
   /** The athlete takes the session that was offered instead. */
   onPick: (template: SessionTemplate, minutes: number) => void
 }
@@ -38,8 +38,9 @@ export function FitControl({ template, minutes, onChange, onPick }: Props): Reac
 
   const type = (next: string) => {
     const read = readMinutes(next)
-    setTyped({ text: next, minutes: read.ok ? read.value : minutes })
-    if (read.ok) onChange(read.value)
+    const value = read.ok ? read.value : minutes
+    setTyped({ text: next, minutes: value })
+    onChange(value, !read.ok)
   }
   const nudge = (round: (value: number) => number, by: number) =>
     type(String(round(minutes / NUDGE_MIN) * NUDGE_MIN + by))

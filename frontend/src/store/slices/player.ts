@@ -9,6 +9,7 @@ export interface Workout {
   sessionId: string | null
   templateId: string
   durationMin: number
+  distanceM?: number
   name: string
   sport: Sport
   /** As they stood at the start, so that no change to the plan moves them under the athlete. */

@@ -2,7 +2,6 @@ import { limitsBrokenBy } from '@coach/engine/advice'
 import type { Listing } from '@coach/engine/advice'
 import { formatDay } from '@coach/engine/calendar'
 import type { Day } from '@coach/engine/records'
-import { formatMinutes } from '@coach/engine/units'
 import { fittedName } from '@coach/engine/workout'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
@@ -19,6 +18,7 @@ import {
   useRefusalOf,
 } from '../../../components'
 import { useAthlete, useClock } from '../../../store/hooks'
+import { sizeWords } from './words'
 
 /** Of the window's height, so that a small phone still shows the days. */
 const WARNINGS_SHARE = 0.33
@@ -29,7 +29,7 @@ interface Props extends Listing {
   onClose: () => void
 }
 
-export function AddSheet({ template, minutes, date, onClose }: Props): ReactElement {
+export function AddSheet({ template, minutes, distanceM, date, onClose }: Props): ReactElement {
   const state = useAthlete()
   const clock = useClock()
   const refusalOf = useRefusalOf()
@@ -38,7 +38,7 @@ export function AddSheet({ template, minutes, date, onClose }: Props): ReactElem
   const [day, setDay] = useState(date)
   const [failure, setFailure] = useState<string | null>(null)
 
-  const session = { templateId: template.id, durationMin: minutes }
+  const session = { templateId: template.id, durationMin: minutes, distanceM }
   const days = [...comingDays(clock.today), ...(date ? [date] : [])].sort()
   const refusals = new Map(
     days.map((each) => [each, refusalOf('sessionAdded', { ...session, date: each })?.message ?? null]),
@@ -75,7 +75,7 @@ export function AddSheet({ template, minutes, date, onClose }: Props): ReactElem
   return (
     <Sheet visible title="Add to a day" onClose={onClose} footer={footer}>
       <Body tone="muted">
-        {`${fittedName(template, state.profile, minutes)}, ${formatMinutes(minutes)}${template.followedBy ? ', and its run off the bike' : ''}`}
+        {`${fittedName(template, state.profile, minutes)}, ${sizeWords({ template, minutes, distanceM }, state.profile)}${template.followedBy ? ', and its run off the bike' : ''}`}
       </Body>
       <DayChooser
         days={[...refusals.keys()]}

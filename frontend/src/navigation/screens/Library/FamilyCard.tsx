@@ -1,13 +1,14 @@
 import type { FamilyListing, Listing } from '@coach/engine/advice'
 import { FAMILIES } from '@coach/engine/library'
 import type { SessionTemplate } from '@coach/engine/records'
-import { formatMinutes } from '@coach/engine/units'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Caption, Grow, Icon, ListRow, Row, SportIcon, Tappable, ZoneTag } from '../../../components'
 import { ProfileBars } from '../../../components/ProfileBars'
+import { useAthlete } from '../../../store/hooks'
 import { colors, radius, shadow, space, TOUCH_SIZE } from '../../../theme'
 import { LevelRow } from './LevelRow'
+import { sizeWords } from './words'
 
 interface Props extends FamilyListing {
   suited: ReadonlySet<SessionTemplate>
@@ -35,13 +36,14 @@ export function FamilyCard({
   onOpen,
 }: Props): ReactElement {
   const { name, family, familyName, sport, zone, steps } = lead.template
+  const { profile } = useAthlete()
   const line = levelsLine(levels, family)
   return (
     <View testID="family" style={styles.card}>
       <View style={styles.clip}>
         <ListRow title={name} left={<SportIcon sport={sport} />} onPress={() => onOpen(lead)}>
           <Row wrap style={styles.facts}>
-            <Caption>{formatMinutes(lead.minutes)}</Caption>
+            <Caption>{sizeWords(lead, profile)}</Caption>
             <ZoneTag zone={zone} />
             {isFavourite && (
               <View role="img" aria-label="Favourite">

@@ -31,14 +31,23 @@ export function Library({ route }: StaticScreenProps<Params>): ReactElement {
   const [isFiltering, setFiltering] = useState(false)
   const date = route.params?.date && route.params.date >= today ? route.params.date : undefined
 
-  const families = browseLibrary(profile, suited, { ...browsingOf(query, filters, profile), own: templates })
+  const { families, passedOver } = browseLibrary(profile, suited, {
+    ...browsingOf(query, filters, profile),
+    own: templates,
+  })
   const matches = families.reduce((sum, { levels }) => sum + levels.length, 0)
-  const open = ({ template, minutes }: Listing) =>
-    navigation.navigate('Template', { templateId: template.id, minutes, ...(date && { date }) })
+  const open = ({ template, minutes, distanceM }: Listing) =>
+    navigation.navigate('Template', {
+      templateId: template.id,
+      ...(distanceM ? { distanceM } : { minutes }),
+      ...(date && { date }),
+    })
 
   const { onlyFavourites } = filters
+  const ignored = passedOver.length > 0 ? `, ignoring “${passedOver.join(' ')}”` : ''
   const count =
-    sessionCount(matches) + (matches > 0 ? ` in ${familyCount(families.length, onlyFavourites)}` : '')
+    sessionCount(matches) +
+    (matches > 0 ? ` in ${familyCount(families.length, onlyFavourites)}${ignored}` : '')
   const announced = useAnnouncement(count, 'value')
   const isFiltered = Object.values(filters).some(Boolean)
   const clear = isFiltered

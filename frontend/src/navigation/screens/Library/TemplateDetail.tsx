@@ -36,16 +36,29 @@ import { AddSheet } from './AddSheet'
 import { Facts } from './Facts'
 import { EasierHarder, Levels } from './Levels'
 import { useSuited } from './useSuited'
+import { sizeWords } from './words'
 import { ZoneTimes } from './ZoneTimes'
 
 interface Props extends Listing {
   date?: Day
+  /** What is typed for the minutes can't be read. */
+  isUnreadable?: boolean
   /** Shows a session on this page: as written, or fitted to `minutes`. */
-  onShow: (template: SessionTemplate, minutes?: number) => void
+  onShow: (template: SessionTemplate, minutes?: number, isUnreadable?: boolean) => void
+  /** Shows another level, in the time that the athlete has. */
+  onLevel: (template: SessionTemplate) => void
   onOpen: (template: SessionTemplate) => void
 }
 
-export function TemplateDetail({ template, minutes, date, onShow, onOpen }: Props): ReactElement {
+export function TemplateDetail({
+  date,
+  isUnreadable,
+  onShow,
+  onLevel,
+  onOpen,
+  ...listing
+}: Props): ReactElement {
+  const { template, minutes, distanceM } = listing
   const state = useAthlete()
   const suited = useSuited()
   const change = useChange()
@@ -55,9 +68,10 @@ export function TemplateDetail({ template, minutes, date, onShow, onOpen }: Prop
   const { profile } = state
   const { sport, zone, family, familyName } = template
   const { least, natural, most } = minutesRange(template, profile)
-  const fits = minutes >= least && minutes <= most
+  const fits = distanceM !== undefined || (minutes >= least && minutes <= most)
   const shownMinutes = fits ? minutes : natural
-  const steps = templateSteps(state, template, shownMinutes)
+  const shown = { template, minutes: shownMinutes, distanceM }
+  const steps = templateSteps(state, template, shownMinutes, distanceM)
   const pastLimits = brokenLimits({ ...template, steps }, profile)
   const levelCount = FAMILIES.get(family)?.length ?? 1
   const run = template.followedBy ? findTemplate(template.followedBy) : undefined
@@ -83,7 +97,12 @@ export function TemplateDetail({ template, minutes, date, onShow, onOpen }: Prop
         />
       )}
       <Grow>
-        <Button icon="calendar-plus" title="Add to a day" disabled={!fits} onPress={() => setAdding(true)} />
+        <Button
+          icon="calendar-plus"
+          title="Add to a day"
+          disabled={!fits || isUnreadable}
+          onPress={() => setAdding(true)}
+        />
       </Grow>
     </Row>
   )
@@ -94,8 +113,8 @@ export function TemplateDetail({ template, minutes, date, onShow, onOpen }: Prop
         sport={sport}
         eyebrow={SPORT_NAMES[sport] + (levelCount > 1 ? ` · Level ${template.level} of ${levelCount}` : '')}
         title={fittedName(template, profile, shownMinutes)}
-        detail={`${formatMinutes(shownMinutes)} · Z${zone} ${ZONE_NAMES[zone]}`}
-        action={<StartButton template={template} minutes={shownMinutes} />}
+        detail={`${sizeWords(shown, profile)} · Z${zone} ${ZONE_NAMES[zone]}`}
+        action={<StartButton {...shown} />}
       >
         {suited.has(template) && (
           <Row>
@@ -107,13 +126,14 @@ export function TemplateDetail({ template, minutes, date, onShow, onOpen }: Prop
         <Body>{template.purpose}</Body>
         <ProfileBars steps={steps} sport={sport} height={72} />
         <ZoneTimes steps={steps} sport={sport} />
-        <EasierHarder template={template} onShow={onShow} />
+        <EasierHarder template={template} onShow={onLevel} />
       </Card>
       <Card>
         <FitControl
+          key={template.id}
           template={template}
           minutes={minutes}
-          onChange={(next) => onShow(template, next)}
+          onChange={(...typed) => onShow(template, ...typed)}
           onPick={showFromTop}
         />
       </Card>
@@ -140,9 +160,7 @@ export function TemplateDetail({ template, minutes, date, onShow, onOpen }: Prop
       <About template={template} withoutPurpose />
       {!isOwn(template) && <Facts template={template} />}
       <Levels template={template} suited={suited} onShow={showFromTop} />
-      {isAdding && (
-        <AddSheet template={template} minutes={minutes} date={date} onClose={() => setAdding(false)} />
-      )}
+      {isAdding && <AddSheet {...shown} date={date} onClose={() => setAdding(false)} />}
     </Screen>
   )
 }

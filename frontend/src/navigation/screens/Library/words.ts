@@ -1,6 +1,9 @@
+import type { Listing } from '@coach/engine/advice'
+import { flattenSteps } from '@coach/engine/library'
 import { PHASE_NAMES } from '@coach/engine/records'
-import type { SessionTemplate, TemplatePhase } from '@coach/engine/records'
-import { capitalised } from '@coach/engine/units'
+import type { Profile, SessionTemplate, TemplatePhase } from '@coach/engine/records'
+import { capitalised, formatMinutes } from '@coach/engine/units'
+import { formatShortAmount, stepsOver } from '@coach/engine/workout'
 import { keepSetsTogether } from '../../../components/keepSetsTogether'
 
 export function phaseName(phase: TemplatePhase): string {
@@ -13,6 +16,13 @@ export function sessionCount(count: number): string {
 
 export function familyCount(count: number, areFavourites = false): string {
   return `${count} ${areFavourites ? 'favourite ' : ''}${count === 1 ? 'family' : 'families'}`
+}
+
+/** "45 min", or for a session by distance "10 miles, 1 h 45 min". */
+export function sizeWords({ template, minutes, distanceM }: Listing, profile: Profile): string {
+  const [step] = distanceM ? flattenSteps(stepsOver(template, profile, distanceM)) : []
+  const time = formatMinutes(minutes)
+  return step ? `${formatShortAmount(step, template.sport, profile)}, ${time}` : time
 }
 
 /** What sets a level apart, for a list that has already named the family. */

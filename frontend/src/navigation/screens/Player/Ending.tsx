@@ -34,6 +34,7 @@ export function Ending({ workout, position, onContinue }: Props): ReactElement {
         templateId: workout.templateId,
         date: today,
         durationMin: workout.durationMin,
+        distanceM: workout.distanceM,
       })
       if (!added.ok) return setRefusal(added.message)
       planned(added.id)

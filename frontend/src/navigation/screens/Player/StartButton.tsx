@@ -1,4 +1,5 @@
-import type { OnboardedState, PlannedSession, SessionTemplate } from '@coach/engine/records'
+import type { Listing } from '@coach/engine/advice'
+import type { OnboardedState, PlannedSession } from '@coach/engine/records'
 import { fittedName, sessionSteps, templateSteps } from '@coach/engine/workout'
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
@@ -8,21 +9,22 @@ import { useAthlete } from '../../../store/hooks'
 import type { Workout } from '../../../store/slices/player'
 import { useControls, usePlaying } from './usePlayer'
 
-type Subject = { session: PlannedSession } | { template: SessionTemplate; minutes: number }
+type Subject = { session: PlannedSession } | Listing
 
 function workoutOf(state: OnboardedState, subject: Subject): Workout {
   if ('session' in subject) {
     const { id: sessionId, templateId, durationMin, name, sport } = subject.session
     return { sessionId, templateId, durationMin, name, sport, steps: sessionSteps(state, subject.session) }
   }
-  const { template, minutes } = subject
+  const { template, minutes, distanceM } = subject
   return {
     sessionId: null,
     templateId: template.id,
     durationMin: minutes,
+    distanceM,
     name: fittedName(template, state.profile, minutes),
     sport: template.sport,
-    steps: templateSteps(state, template, minutes),
+    steps: templateSteps(state, template, minutes, distanceM),
   }
 }
 

@@ -23,6 +23,7 @@ import { useAthlete, useClock } from '../../../store/hooks'
 export interface Choice {
   template: SessionTemplate
   minutes: number
+  isUnreadable?: boolean
 }
 
 interface Props {
@@ -38,7 +39,7 @@ export function SwapSheet({ session, first, onClose, onSwapped }: Props): ReactE
   const clock = useClock()
   const refusalOf = useRefusalOf()
   const change = useChange()
-  const [{ template, minutes }, setChoice] = useState(first)
+  const [{ template, minutes, isUnreadable }, setChoice] = useState(first)
 
   const sessionId = session.id
   const { least, most } = minutesRange(template, state.profile)
@@ -48,7 +49,7 @@ export function SwapSheet({ session, first, onClose, onSwapped }: Props): ReactE
   // While it doesn't fit, the nearest length that does stays on show, so the sheet holds still under the thumb.
   const shownMinutes = Math.min(most, Math.max(least, minutes))
   const steps = templateSteps(state, template, shownMinutes)
-  const isChange = shownMinutes === minutes && !isUnchanged
+  const isChange = shownMinutes === minutes && !isUnchanged && !isUnreadable
   const refusal = isChange ? refusalOf('sessionSwapped', payload) : null
   const warnings = isChange ? limitsBrokenBy(state, clock, 'sessionSwapped', payload) : []
   const name = fittedName(template, state.profile, shownMinutes)
@@ -79,7 +80,7 @@ export function SwapSheet({ session, first, onClose, onSwapped }: Props): ReactE
       <FitControl
         template={template}
         minutes={minutes}
-        onChange={(next) => setChoice({ template, minutes: next })}
+        onChange={(next, unreadable) => setChoice({ template, minutes: next, isUnreadable: unreadable })}
         onPick={(other, next) => setChoice({ template: other, minutes: next })}
       />
       {session.reduction && (
