@@ -13,6 +13,8 @@ export const LADDERS = {
   run: FAMILIES.get('run-intro') ?? [],
   swim: FAMILIES.get('swim-intro') ?? [],
 }
+/** A learner's long run, which builds time on their feet beside the ladder. */
+export const WALK_BREAKS = 'run-walk-breaks'
 export type LearnedSport = keyof typeof LADDERS
 
 const workOf = (template: SessionTemplate) =>

@@ -49,7 +49,7 @@ export function preparationOf(
       profile,
     )
     const coming = season.map(({ long, rungs, weekStart }) =>
-      sport === 'run' && rungs.run
+      sport === 'run' && rungs.run && !long.run
         ? { date: addDays(weekStart, 6), minutes: longestStretchMin(rungs.run, profile) }
         : long[sport],
     )
@@ -86,8 +86,15 @@ export function preparationOf(
     ({ sport, needed }) => mostFree < needed.minutes || (!isUnderHours && peak[sport] < needed.minutes),
   )
   const isHeldByDays = capacity < profile.weeklyHours * 60
-  const isLate =
-    short.some(({ sport, planned }) => planned.minutes < peak[sport] * 0.9) || !(cramped || isUnderHours)
+  const isLate = short.some(({ sport, planned, dueOn }) => {
+    const row = season.findLast(({ long }) => dueOn !== null && long[sport]?.minutes === planned.minutes)
+    if (planned.minutes >= peak[sport]) return false
+    if (!row || planned.minutes >= row.longest[sport]) return true
+    return (
+      (row.heldBy !== 'hours' && row.heldBy !== 'days') ||
+      (sport === 'run' && row.sports.run >= row.mostRunMin)
+    )
+  })
   const sentences = [
     ...short.map(({ sport, needed, planned }) => {
       const reaches = planned.minutes > 0 ? `reaches ${words(sport, planned)}` : 'stays far short'
@@ -96,8 +103,10 @@ export function preparationOf(
     cramped && `That takes a day with ${formatMinutes(cramped.needed.minutes)} free for it.`,
     isUnderHours &&
       `Training for ${race} takes at least ${demands.leastHours} hours a week, and ${isHeldByDays ? `your days hold ${formatMinutes(capacity)}` : `you have ${profile.weeklyHours}`}.`,
-    isLate && 'Building up safely takes more weeks than are left, or more days to train on.',
+    isLate && 'Building up safely takes more weeks than are left.',
+    !cramped && !isUnderHours && !isLate && 'More hours, or more days to train on, would make room for it.',
   ]
-  const cause = cramped || (isUnderHours && isHeldByDays) ? 'days' : isUnderHours ? 'hours' : 'weeks'
+  const cause =
+    cramped || (isUnderHours && isHeldByDays) ? 'days' : isLate && !isUnderHours ? 'weeks' : 'hours'
   return { longest, cause, shortfall: sentences.filter(Boolean).join(' ') }
 }

@@ -14,7 +14,9 @@ function capClause({ reference, capMinutes, normalMinutes }: SeasonWeek, today: 
   const trained = trainedMin < 1 ? 'recorded no training' : `${verb} ${formatMinutes(trainedMin)}`
   const credit = creditMin < 1 ? '' : ` and were let off ${formatMinutes(creditMin)}`
   const asks =
-    capMinutes === Math.ceil(normalMinutes / 2) ? 'half of a full week' : 'at most 10% more than that'
+    capMinutes === Math.ceil(normalMinutes / 2)
+      ? `half of your present ${formatMinutes(normalMinutes)}`
+      : 'at most 10% more than that'
   return `${trained}${credit} in the week of ${formatDate(weekStart)}, so the plan asks for ${asks} and the rest is optional`
 }
 

@@ -30,19 +30,34 @@ describe("the week's size", () => {
     expect(state.weeks.slice(-4, -2).map(({ plannedMinutes }) => plannedMinutes)).toEqual([288, 216])
   })
 
-  test.skip('grows by at most 10% over what was done, and makes nothing up', () => {
+  test('asks for at most 10% over what was done, and offers the rest, strength first', () => {
     const athlete = onboardedAthlete()
-    doShare(athlete, 0.7)
+    doShare(athlete, 0.8)
     const done = athlete.state.activities.reduce((sum, { durationSec }) => sum + durationSec / 60, 0)
-    expect(activeWeek(athlete).normalMinutes).toBe(Math.floor(done * 1.1))
-    expect(activeWeek(athlete).plannedMinutes).toBeLessThanOrEqual(done * 1.1)
-    expect(activeWeek(athlete).reason).toMatch(/10% at most/)
+    const { plannedMinutes, optionalMinutes, reason, weekStart } = activeWeek(athlete)
+    expect(done * 1.1 - plannedMinutes).toSatisfy((under) => under >= 0 && under <= 5)
+    expect(plannedMinutes + optionalMinutes).toBe(360)
+    expect(reason).toMatch(/at most 10% more than that and the rest is optional/)
+    const sessions = inWeek(athlete.state.sessions, weekStart)
+    expect(sessions.find(({ sport }) => sport === 'strength').isOptional).toBe(true)
+    expect(sessions.find(({ templateId }) => templateId === 'run-long-1').isOptional).toBe(false)
   })
 
-  test.skip('stays at half the hours after an empty week', () => {
+  test.each([
+    [10, 0.7],
+    [21, 0.5],
+    [42, 0.35],
+  ])('restarts after %d days without training at %d of the full week', (days, share) => {
+    const athlete = onboardedAthlete()
+    athlete.train(14)
+    athlete.goTo(addDays(athlete.today, days))
+    expect(activeWeek(athlete).normalMinutes).toBe(Math.round(360 * share))
+  })
+
+  test('offers half the hours after an empty week', () => {
     const athlete = onboardedAthlete()
     doShare(athlete, 0)
-    expect(activeWeek(athlete).plannedMinutes).toBe(180)
+    expect(activeWeek(athlete)).toMatchObject({ plannedMinutes: 90, optionalMinutes: 90 })
   })
 
   test('is never smaller for having done more', () => {
@@ -79,11 +94,11 @@ describe("the week's size", () => {
     expect(activeWeek(athlete).normalMinutes).toBeLessThan(330)
   })
 
-  test.skip('is worked out again when last week is completed late', () => {
+  test('is worked out again when last week is completed late', () => {
     const athlete = onboardedAthlete()
     const missed = inWeek(athlete.state.sessions, MONDAY)
     athlete.goTo(addDays(MONDAY, 7))
-    expect(activeWeek(athlete).plannedMinutes).toBe(180)
+    expect(activeWeek(athlete).plannedMinutes).toBe(90)
     for (const { id, durationMin } of missed)
       athlete.write('sessionDone', { sessionId: id, durationMin, rpe: 4 })
     expect(activeWeek(athlete).plannedMinutes).toBe(360)
@@ -108,10 +123,10 @@ describe("the week's size", () => {
     ])
   })
 
-  test.skip('is caught up after a long absence', () => {
+  test('is caught up after a long absence', () => {
     const athlete = onboardedAthlete()
     athlete.goTo(addDays(MONDAY, 7 * 10 + 2))
-    expect(activeWeek(athlete)).toMatchObject({ weekStart: addDays(MONDAY, 70), normalMinutes: 180 })
+    expect(activeWeek(athlete)).toMatchObject({ weekStart: addDays(MONDAY, 70), normalMinutes: 126 })
     expect(athlete.state.weeks.filter(({ status }) => status === 'past')).toHaveLength(6)
   })
 })
@@ -131,16 +146,16 @@ test('where the days hold less than the hours, the days win and the week says so
   })
 })
 
-test.skip.each([
+test.each([
   ['run', '5k', [60]],
   ['run', '10k', [80, 55]],
   ['run', 'half', [70, 50]],
   ['run', 'marathon', [80, 60, 40]],
   ['tri', 'full_ironman', [75, 55, 35]],
 ])('the taper of a %s %s is %j percent of a normal week, the race apart', (sport, distance, percents) => {
-  const { state } = onboardedAthlete({ profile: { sport, weeklyHours: 10 }, goal: { distance } })
+  const { state } = onboardedAthlete({ profile: { sport, weeklyHours: 5 }, goal: { distance } })
   const race = Math.round(state.forecast.predictedSec / 60)
   const taper = state.weeks.filter(({ phase }) => phase === 'taper' || phase === 'race')
   const minutes = taper.map(({ phase, plannedMinutes }) => plannedMinutes - (phase === 'race' ? race : 0))
-  expect(minutes).toEqual(percents.map((percent) => percent * 6))
+  expect(minutes).toEqual(percents.map((percent) => percent * 3))
 })

@@ -35,7 +35,7 @@ function expectedLog({ state, profile }: Athlete, row: SeasonWeek, away: Day[]):
     const long = row.long[sport]
     if (long && (sport === 'swim' || !away.includes(long.date))) log.longest[sport] = long
   }
-  if (row.rungs.run) log.longest.run = { date, minutes: longestStretchMin(row.rungs.run, profile) }
+  if (row.rungs.run) log.longest.run ??= { date, minutes: longestStretchMin(row.rungs.run, profile) }
   for (const race of row.tuneUps)
     if (race.durationMin > (log.longest.run?.minutes ?? 0))
       log.longest.run = { date, minutes: race.durationMin }

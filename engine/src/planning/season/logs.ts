@@ -2,7 +2,7 @@ import { addDays, daysBetween, mondayOf } from '../../calendar'
 import { isFinished } from '../../records'
 import type { Day, OnboardedState, PlannedSession, PlanWeek, WeekLog } from '../../records'
 import { inWeek } from '../amounts'
-import { longestStretchMin, WALKED_ROLES } from '../experience'
+import { longestStretchMin, WALK_BREAKS, WALKED_ROLES } from '../experience'
 import type { Trained } from '../history'
 import { easySpeed } from './demands'
 import { isNormalWeek } from './row'
@@ -50,14 +50,16 @@ export function emptyLog(state: OnboardedState, weekStart: Day, week?: PlanWeek 
   }
 }
 
-/** Run-walk counts by its longest stretch of running, and a swim of drills by its few metres. */
+/** A rung of run-walk counts by its longest stretch of running, and a swim of drills by its few metres. */
 function countedLength({ profile }: OnboardedState, { sport, minutes, session, template }: Trained): number {
   if (template?.role === 'walk' || (session?.isRace && session.origin === 'coach')) return 0
   if (sport === 'swim' && session?.distanceM)
     return minutes * Math.min(1, session.distanceM / session.durationMin / easySpeed('swim', profile))
   const isBroken =
     sport === 'run' && template && (template.role === 'test' || WALKED_ROLES.includes(template.role))
-  return isBroken ? Math.min(minutes, longestStretchMin(template, profile)) : minutes
+  return isBroken && template.family !== WALK_BREAKS
+    ? Math.min(minutes, longestStretchMin(template, profile))
+    : minutes
 }
 
 function addTrained(state: OnboardedState, log: WeekLog, trained: Trained): void {

@@ -51,6 +51,7 @@ export function setReach(athlete: Athlete, row: SeasonWeek, logs: WeekLog[], lay
     if (layOff) most = layOff.share * Math.max(proven, longestIn(layOff.before, sport) || first)
     else if (isFresh) most = Math.max(most, athlete.assumed[sport])
     else if (proven === 0) most = Math.min(afterBreak, first)
+    if (sport === 'run' && row.rungs.run) most = Math.max(most, row.rungs.run.durationMin * growth)
     most =
       sport === 'swim'
         ? Math.floor(most)
@@ -60,7 +61,8 @@ export function setReach(athlete: Athlete, row: SeasonWeek, logs: WeekLog[], lay
     row.proven[sport] = layOff ? Math.min(proven, most) : proven
     row.longest[sport] = Math.min(athlete.caps[sport], Math.max(least, most))
   }
-  const hasStopped = daysBetween(startedOn, weekStart) >= 14 && !logs.at(-1)?.runMin && !logs.at(-2)?.runMin
+  const hasStopped =
+    daysBetween(startedOn, weekStart) >= 14 && !logs.at(-1)?.runMin && (row.isNovice || !logs.at(-2)?.runMin)
   const isUnready =
     row.proven.run < READY_FOR_PACE_MIN && (isUnproven(state) || startsAsLearner(state, 'run'))
   row.isEasy = layOff !== undefined || isEasingBack || row.phase === 'recovery'
@@ -105,5 +107,9 @@ export function longMinutes(
   const near = NEAR_LONGEST * Math.min(peak, Math.max(longest, length * growth ** row.normalLeft))
   const isDueRelief =
     Math.min(logs.at(-1)?.longest[sport]?.minutes ?? 0, logs.at(-2)?.longest[sport]?.minutes ?? 0) >= near
-  return isDueRelief ? limited(Math.min(length, down(Math.max(needed, longest * 0.8)))) : length
+  // A beginner's last step up to the 10K's demand is worth more than relief from an hour's running.
+  const isLastStep = row.isNovice && row.normalLeft === 0 && longest < Math.min(peak, 70)
+  return isDueRelief && !isLastStep
+    ? limited(Math.min(length, down(Math.max(needed, longest * 0.8))))
+    : length
 }

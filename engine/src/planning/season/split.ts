@@ -2,6 +2,7 @@ import { addDays } from '../../calendar'
 import type { WeekLog } from '../../records'
 import { minutesRange } from '../../workout'
 import { downToFive, durationOf, sumOf, upToFive } from '../amounts'
+import { startsAsLearner } from '../experience'
 import { LEAST_STRENGTH_MIN } from './athlete'
 import type { Athlete } from './athlete'
 import { longDayOf } from './days'
@@ -14,12 +15,14 @@ import type { SeasonWeek } from './row'
 
 export const SHORTEST_SESSION_MIN = 20
 const SHORT_SWIM_MIN = 25
+/** A learner gets a long run from this rung on, where the race demands more than the ladder gives. */
+const LEARNERS_LONG_RUN = { rung: 3, demandMin: 50 }
 
 function strengthSessionsOf(
   { profile, isTri }: Athlete,
-  { phase, share, minutes, mostRunMin, rungs }: SeasonWeek,
+  { phase, share, minutes, mostRunMin, rungs, leastSwims }: SeasonWeek,
 ): number {
-  const least = isTri && (rungs.run || rungs.swim) ? 200 : 130
+  const least = isTri && (rungs.run || rungs.swim || (leastSwims > 1 && share === 1)) ? 200 : 130
   if (!profile.strength || phase === 'race' || phase === 'recovery' || minutes < least) return 0
   const hasSpareTime = minutes >= 480 || (!isTri && minutes >= 180 && mostRunMin < minutes * 0.7)
   const own = profile.fixedSessions.filter(({ sport }) => sport === 'strength').length
@@ -44,8 +47,9 @@ function shareOut(
       Math.min(left, Math.min(Math.ceil(total - 1e-6), most[sport]) - sports[sport]),
     )
   }
+  const leastSwimming = row.rungs.swim ? needs.swim : row.leastSwims * SHORT_SWIM_MIN
   for (const sport of order)
-    giveUpTo(sport, sport === 'swim' ? row.leastSwims * SHORT_SWIM_MIN : minutes * shares[sport] * 0.7)
+    giveUpTo(sport, sport === 'swim' ? leastSwimming : minutes * shares[sport] * (row.rungs.run ? 0.55 : 0.7))
   for (const sport of order) giveUpTo(sport, needs[sport])
   const lacks = (sport: EnduranceSport): number =>
     Math.max(0, Math.min(most[sport], minutes * shares[sport]) - sports[sport])
@@ -84,12 +88,22 @@ export function setSplit(athlete: Athlete, row: SeasonWeek, logs: WeekLog[]): vo
     ? days.flatMap((day) => day.fixed)
     : [])
     fixed[shares[sport as EnduranceSport] ? (sport as EnduranceSport) : 'other'] += durationMin
+  row.leastSwims = !isTri ? 0 : profile.weeklyHours >= 4 || startsAsLearner(state, 'swim') ? 2 : 1
   const strengths = strengthSessionsOf(athlete, row)
   const lean = Math.max(0, row.minutes - raced - fixed.other - Math.min(1, strengths) * LEAST_STRENGTH_MIN)
   const rung = (sport: EnduranceSport): number =>
     rungs[sport] ? minutesRange(rungs[sport], profile).natural : 0
+  const otherRungs = rung('run') * (lean >= 260 || !isTri ? 2 : 1)
+  const walksLong =
+    otherRungs > rung('run') &&
+    (rungs.run?.level ?? 0) >= LEARNERS_LONG_RUN.rung &&
+    demands.run.minutes >= LEARNERS_LONG_RUN.demandMin &&
+    isNormalWeek(row)
   const most = {
-    run: Math.min(row.mostRunMin - raced, rung('run') * 3 || Infinity),
+    run: Math.min(
+      row.mostRunMin - raced,
+      (walksLong ? rung('run') * 2 + row.longest.run : rung('run') * 3) || Infinity,
+    ),
     bike: Infinity,
     swim: rung('swim') * 3 || Infinity,
   }
@@ -109,19 +123,19 @@ export function setSplit(athlete: Athlete, row: SeasonWeek, logs: WeekLog[]): vo
   const wanted = { run: 0, bike: 0, swim: 0 }
   const hasLong = phase !== 'race' && phase !== 'recovery' && (phase !== 'taper' || days[5]?.allowsLong)
   for (const sport of ENDURANCE_SPORTS) {
-    if (!hasLong || shares[sport] === 0 || rungs[sport]) continue
+    if (!hasLong || shares[sport] === 0 || (rungs[sport] && !(sport === 'run' && walksLong))) continue
     const minutes = Math.min(lean * shares[sport], most[sport])
     wanted[sport] = longMinutes(athlete, row, logs, sport, minutes, Math.min(rooms[sport], mostFree))
   }
+  if (walksLong) wanted.run = Math.max(wanted.run, Math.min(row.longest.run, upToFive(rung('run'))))
   if (raced >= wanted.run * 0.7) wanted.run = 0
   const weekdays = fitToDays(athlete, row, wanted)
 
   // Past what the race demands, a long run keeps to its usual share.
   const neededRun = Math.min(wanted.run, upToFive(demands.run.minutes))
-  row.leastSwims = !isTri ? 0 : profile.weeklyHours >= 4 || rungs.swim ? 2 : 1
   const otherSwims = Math.max(0, row.leastSwims - 1) * (rung('swim') || SHORT_SWIM_MIN)
   const needs = {
-    run: Math.max(fixed.run + wanted.run, neededRun / share, rung('run') * (lean >= 260 || !isTri ? 3 : 2)),
+    run: Math.max(Math.max(fixed.run, otherRungs) + (wanted.run || rung('run')), neededRun / share),
     bike: fixed.bike + wanted.bike,
     swim:
       Math.max(fixed.swim, otherSwims) + Math.max(wanted.swim, rung('swim') || (isTri ? SHORT_SWIM_MIN : 0)),

@@ -1,4 +1,5 @@
 import { daysBetween } from '../../calendar'
+import { FIXED_FAMILY } from '../../records'
 import type { OnboardedState, Profile } from '../../records'
 import type { SeasonWeek } from '../season'
 import type { Entry } from './entry'
@@ -73,7 +74,10 @@ export class Others {
     if (!isTaxing(entry)) return
     for (const other of day === 0 || day === 6 ? neighbours.concat(entries) : entries) {
       if (other.day < day - 1 || other.day > day + 1 || other === entry || !isTaxing(other)) continue
-      if (!other.isChosen || other.rank <= entry.rank) this.near.push(other)
+      // Hard work keeps clear of the athlete's own. A long session does so only of their weekly ones.
+      const isRival =
+        other.isHard && entry.isHard && (entry.job !== 'long' || other.template?.family === FIXED_FAMILY)
+      if (!other.isChosen || other.rank <= entry.rank || isRival) this.near.push(other)
     }
   }
 }

@@ -1,4 +1,5 @@
 import { clamp } from '../amounts'
+import { WALK_BREAKS } from '../experience'
 import { ENDURANCE_SPORTS, FOUR_RUNS_FROM_MIN, SHORTEST_SESSION_MIN } from '../season'
 import type { EnduranceSport } from '../season'
 import { factsOf } from './entry'
@@ -6,7 +7,7 @@ import type { Entry } from './entry'
 import { ON_HILLS } from './intensity'
 import { roomFor } from './limits'
 import { heldBy } from './long'
-import { daysFor, grow, place } from './place'
+import { daysFor, grow, place, shrink } from './place'
 import { builtIn, EASY } from './week'
 import type { Week } from './week'
 
@@ -16,17 +17,25 @@ const EASY_MIN = {
   bike: { worthwhile: 40, usual: 90, most: 200, recovery: 45 },
   swim: { worthwhile: 25, usual: 45, most: 80, recovery: 25 },
 }
+/** Where a week has no more left. */
+export const SHORTEST_EASY_MIN = 15
 const FILLER_MIN = { usual: 75, most: 180 }
 
-/** A learner's session is their rung, cut only where no day holds it. After the race, anyone's is a short recovery. */
+/** A learner's session is their rung, cut only where its day or its week is too small. After the race, anyone's is a short recovery. */
 export function addEasy(week: Week, sport: EnduranceSport, days?: number[]): Entry | undefined {
   const { row, profile } = week
   const rung = row.rungs[sport]
   const entry = week.entry('easy', rung ?? EASY[sport], clamp(week.left(sport), 20, EASY_MIN[sport].usual))
-  if (rung) {
+  if (!rung)
+    entry.use(
+      EASY[sport],
+      Math.min(entry.minutes, row.longest[sport], Math.max(SHORTEST_EASY_MIN, week.unfilled)),
+    )
+  else {
     const { least, natural } = factsOf(rung, profile)
     const free = row.days.map((day) => day.free).sort((a, b) => b - a)[week.of(sport).length] ?? 0
-    entry.use(rung, clamp(free, least, entry.minutes)).most = entry.wish = natural
+    const part = Math.floor((row.sports[sport] - (row.long[sport]?.minutes ?? 0)) / 2)
+    entry.use(rung, clamp(Math.min(free, part), least, entry.minutes)).most = entry.wish = natural
   }
   if (!place(week, entry, days ?? daysFor(week, entry))) return undefined
   const isAfterRace = week.entries.some(
@@ -68,15 +77,21 @@ export function placeNeeded(week: Week): void {
       if (isSure(count) || week.left(sport) >= (row.rungs[sport]?.durationMin ?? 25) * 0.8)
         addEasy(week, sport)
   }
-  for (let count = 0; count < row.strengthSessions; count++) addGym(week, 'strength', row.strengthMin)
+  for (let count = 0; count < row.strengthSessions; count++) {
+    if (addGym(week, 'strength', row.strengthMin) || count > 0) continue
+    // Where every free day is the eve of a hard run, a second hard run gives way.
+    const spare = week.of('run').filter(({ isHard }) => isHard)[1]
+    if (spare?.job !== 'quality' || spare.isChosen) continue
+    spare.isHard = false
+    if (addGym(week, 'strength', row.strengthMin)) spare.job = 'easy'
+    else spare.isHard = true
+  }
 }
 
-/** No easy session outlasts its sport's long one, unless that is very short. */
-export function ceilingOf({ row }: Week, sport: EnduranceSport): number {
-  return Math.min(
-    EASY_MIN[sport].most,
-    Math.max(row.long[sport]?.minutes ?? Infinity, sport === 'swim' ? 0 : 35),
-  )
+/** No easy session outlasts its sport's long one, or half of one with walk breaks, unless that is very short. */
+export function ceilingOf({ row, entries }: Week, sport: EnduranceSport): number {
+  const part = sport === 'run' && entries.some(({ template }) => template?.family === WALK_BREAKS) ? 0.5 : 1
+  return clamp((row.long[sport]?.minutes ?? Infinity) * part, sport === 'swim' ? 0 : 35, EASY_MIN[sport].most)
 }
 
 export const flexible = (week: Week, sport: EnduranceSport): Entry[] =>
@@ -98,7 +113,8 @@ function fillSport(week: Week, sport: EnduranceSport, minutes: number): void {
     const canAdd = (): boolean => !row.rungs[sport] && (!isUsual || week.of(sport).length < most)
     do grow(week, flexible(week, sport), week.unfilled - rest, ceiling)
     while (
-      week.unfilled - rest >= (isUsual ? worthwhile : SHORTEST_SESSION_MIN) &&
+      week.unfilled - rest >=
+        (isUsual || (minutes < Infinity && week.of(sport).length > 2) ? worthwhile : SHORTEST_SESSION_MIN) &&
       canAdd() &&
       addEasy(week, sport)
     )
@@ -120,15 +136,22 @@ function addFillers(week: Week): void {
   }
 }
 
-/** Uses up a week's last minutes in the sessions that are open to it, and then in mobility, which it gives. */
+/** Uses up a week's last minutes in the sessions that are open to it, and then in new ones, which it gives. */
 export function topUp(week: Week, isOpen: (entry: Entry) => boolean): Entry[] {
   const added: Entry[] = []
   for (const sport of ENDURANCE_SPORTS)
     grow(week, flexible(week, sport).filter(isOpen), week.unfilled, ceilingOf(week, sport))
+  for (const sport of ['bike', 'run'] as const) {
+    const isWanted = week.unfilled >= SHORTEST_SESSION_MIN && week.left(sport) >= 10 && !week.row.rungs[sport]
+    const easy = isWanted && addEasy(week, sport)
+    if (!easy) continue
+    grow(week, [easy], week.unfilled, ceilingOf(week, sport))
+    added.push(easy)
+  }
   for (let open = week.entries.filter(isOpen); week.unfilled > 0; open = added.slice(-1)) {
     for (const job of ['filler', 'mobility', 'strength'])
       for (const entry of open) if (entry.job === job) grow(week, [entry], week.unfilled, FILLER_MIN.most)
-    const mobility = week.unfilled >= 6 && addGym(week, 'mobility', Math.min(20, week.unfilled))
+    const mobility = week.unfilled >= 5 && addGym(week, 'mobility', Math.min(20, week.unfilled))
     if (!mobility) break
     added.push(mobility)
   }
@@ -169,7 +192,11 @@ export function fillWeek(week: Week): void {
   if (row.mobilityMin > 0) addGym(week, 'mobility', row.mobilityMin)
   for (const entry of [...week.of('strength'), ...week.of('mobility')])
     grow(week, [entry], (5 - (entry.minutes % 5)) % 5)
+  // In a tight week a few minutes of the long swim keep the long run within its share.
+  shrink(week.of('swim'), Math.min(3, week.left('run') - week.unfilled))
   for (const sport of sports) fillSport(week, sport, week.left(sport))
+  for (const sport of week.unfilled < EASY_MIN.bike.worthwhile ? sports : [])
+    grow(week, flexible(week, sport), week.unfilled, ceilingOf(week, sport))
   for (const sport of [...sports].sort()) if (week.unfilled > 0) fillSport(week, sport, Infinity)
   holdLongRun(week)
   // In race week, rest does more than filled hours.

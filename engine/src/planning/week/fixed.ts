@@ -1,11 +1,11 @@
-import { addDays, daysBetween } from '../../calendar'
+import { addDays, daysBetween, weekdayIndex } from '../../calendar'
+import { FIXED_FAMILY } from '../../records'
 import type { FixedSession, SessionTemplate, SingleStep, Zone } from '../../records'
 import { entryOf, standing } from './entry'
 import type { Entry } from './entry'
 import { builtIn, EASY } from './week'
 import type { Week } from './week'
 
-export const FIXED_FAMILY = 'weekly'
 const MOST_CLUB_WORK_MIN = 35
 
 /** The coach doesn't know a club's workout, so its steps only say how long and how hard. Half of a hard one is its main set. */
@@ -72,5 +72,8 @@ export function placeFixed(week: Week, isLongRunNextMonday: boolean): void {
     neighbours.push(standing(template, profile, -1, 0))
   for (const each of profile.fixedSessions)
     if (each.weekday === 'mon') neighbours.push(entryFor(week, each, 7, true))
+  // A first part week and the next are laid out alike, so neither depends on the Sunday before it.
+  if (row.isOpening && weekdayIndex(week.state.progress.startedOn ?? row.weekStart) > 0)
+    neighbours.push(standing(builtIn('run-long-1'), profile, -1, 0))
   if (isLongRunNextMonday) neighbours.push(standing(builtIn('run-long-1'), profile, 7, 0))
 }

@@ -32,10 +32,10 @@ export function rehearsalsWanted(week: Week): number {
 
 /** Whether the long session is a usual place for goal pace: not while it grows fastest, at its longest, or twice running. */
 export function suitsLong({ row, memory, state, isNormal }: Week, sport: EnduranceSport): boolean {
-  if (sport === 'swim' || !isNormal || !isLongCourse(state.goal.distance)) return false
+  if (sport !== 'run' || !isNormal) return isNormal && sport === 'bike'
   const isAgain = memory.weeksSince('run') === 1 && memory.last('run')?.role === 'long'
   const isTooLong = (row.isBig && row.bigLeft === 0) || (row.long.run?.minutes ?? 0) * 1.06 > row.longest.run
-  return sport === 'bike' || !(isAgain || isTooLong)
+  return isLongCourse(state.goal.distance) && !isAgain && !isTooLong
 }
 
 /**
@@ -64,7 +64,9 @@ export function rehearsalFor(
     (sport === 'run' ? row.normalRunMin : row.sports[sport]) * PEAK_SHARE[sport],
   )
   const aim = peak * (isNormal ? 0.35 + 0.65 * row.progress : 0.25)
-  const last = isNormal ? doseOf(memory.last(sport)) : 0
+  const last = isNormal
+    ? Math.max(0, ...all.map((family) => doseOf(family.findLast((each) => memory.times(each) > 0))))
+    : 0
   // What was earned in one family of race pace holds in its sisters.
   const earned = Math.max(...all.map((family) => week.earned(family)))
   let best: Rehearsal | undefined

@@ -2,6 +2,7 @@ import { daysBetween, weeksBetween } from '../../calendar'
 import type { SessionTemplate } from '../../records'
 import { testProtocolOf } from '../../workout'
 import { bestOf } from '../amounts'
+import { isUnproven } from '../experience'
 import { ENDURANCE_SPORTS, FOUR_RUNS_FROM_MIN, SHORTEST_SESSION_MIN } from '../season'
 import type { EnduranceSport } from '../season'
 import { factsOf } from './entry'
@@ -22,8 +23,21 @@ const PADDING_MIN = 30
 const DOUBLE_DAYS_FROM_MIN = 720
 const TESTS = { clearOfRaceDays: 13, againAfterWeeks: 8 }
 
-const mayBeHard = ({ row }: Week, sport: EnduranceSport): boolean =>
-  row.sports[sport] > 0 && !row.rungs[sport] && !(sport === 'run' ? row.isRunEasy : row.isEasy)
+/** Someone who is new to training does nothing hard in any sport while on run-walk. */
+function mayBeHard({ row, state }: Week, sport: EnduranceSport): boolean {
+  if (row.sports[sport] === 0 || row.rungs[sport] || (row.rungs.run && isUnproven(state))) return false
+  return !(sport === 'run' ? row.isRunEasy : row.isEasy)
+}
+
+/** What a hard session must leave of the week: for the runs that carry the long one, the other swims, and strength. */
+function reservedFrom(week: Week, sport: EnduranceSport): number {
+  const { long, longRunShare, leastSwims, strengthSessions, rungs } = week.row
+  const carrying = long.run ? Math.max(SHORTEST_SESSION_MIN, long.run.minutes * (1 / longRunShare - 1)) : 0
+  const swims = Math.max(0, leastSwims - week.of('swim').length - Number(sport === 'swim'))
+  const running =
+    sport !== 'run' && week.of('run').length < 2 ? Math.min(week.left('run'), Math.ceil(carrying)) : 0
+  return running + swims * (rungs.swim ? 30 : 25) + Math.min(1, strengthSessions) * SHORTEST_SESSION_MIN
+}
 
 /** A hard session with no template yet, on the best day for it but not on the board, and its room there. */
 function standIn(week: Week, job: Job, sport: EnduranceSport): { entry: Entry; room: number } {
@@ -36,7 +50,9 @@ function standIn(week: Week, job: Job, sport: EnduranceSport): { entry: Entry; r
     keys.every((key) => key.day !== day || (key.sport === 'swim' && sport !== 'swim')),
   )
   const room = place(week, entry, days) ? roomFor(week, week.entries.pop() as Entry) : 0
-  return { entry, room }
+  // The first run test sets every pace, and may crowd out the rest.
+  const isUrgent = job === 'test' && sport === 'run' && week.profile.thresholdPaceSecPerKm === null
+  return { entry, room: isUrgent ? room : Math.min(room, week.unfilled - reservedFrom(week, sport)) }
 }
 
 function fill(week: Week, entry: Entry, template: SessionTemplate, room: number): void {
@@ -50,8 +66,9 @@ export function testFor(week: Week, sport: EnduranceSport, room: number): Sessio
   const { state, profile, row, memory } = week
   const isClear =
     !state.goal.raceDate || daysBetween(row.weekStart, state.goal.raceDate) >= TESTS.clearOfRaceDays
-  if (!week.isNormal || !isClear || row.isOpening || row.isPartial || !mayBeHard(week, sport))
-    return undefined
+  const isSettled =
+    week.isNormal && !row.isOpening && !row.isPartial && (row.reference?.restartShare ?? 1) === 1
+  if (!isSettled || !isClear || !mayBeHard(week, sport)) return undefined
   const family = week
     .families(sport, 'test')
     .find(([first]) => testProtocolOf(first) && !memory.last(first.family))
@@ -129,20 +146,19 @@ export function placeHard(week: Week): void {
     row.phase === 'taper'
       ? row.sports.run < FOUR_RUNS_FROM_MIN
       : (row.long.run?.minutes ?? 0) > row.sports.run / 2
+  const isLastWeek = row.phase === 'race' || (row.phase === 'taper' && !row.days[5]?.allowsLong)
   const most =
-    row.isNovice || row.phase === 'race' || (!isTri && (row.isDeload || isSmall))
-      ? 1
-      : row.isDeload
-        ? 2
-        : Infinity
+    row.isNovice || isLastWeek || (!isTri && (row.isDeload || isSmall)) ? 1 : row.isDeload ? 2 : Infinity
   turns.forEach((sport, at) => {
-    const hard = week.entries.filter(({ isHard, minutes }) => isHard && minutes > 0)
+    const hard = week.entries.filter(
+      ({ isHard, job, minutes }) => (isHard && minutes > 0) || (isLastWeek && job === 'goalPace'),
+    )
     const hasHadTurn =
       hard.filter((each) => each.sport === sport).length >=
       turns.slice(0, at + 1).filter((each) => each === sport).length
     if (hasHadTurn || hard.length >= most || !mayBeHard(week, sport) || week.left(sport) < 25) return
     const { entry, room } = standIn(week, 'quality', sport)
-    if (room > 0) week.entries.push(entry)
+    if (room >= entry.minutes) week.entries.push(entry)
   })
 }
 

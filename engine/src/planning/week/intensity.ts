@@ -100,11 +100,16 @@ export function pickForShares(week: Week, slots: Slot[]): void {
         )
       }
       const ofSport = others.filter(({ template }) => template.sport === sport)
+      // A ride that shares its day with a hard run stays under threshold.
+      const isSecond =
+        sport === 'bike' &&
+        week.entries.some(({ day, isHard, isRun }) => isHard && isRun && day === slot.entry.day)
       let least = slot.easyCost + costWith(0, 0, 0)
       slot.picked = undefined
       for (const option of options) {
         const { template, facts } = option
         if (option.cost >= least || facts.whole > slot.room || (slot.isSteady && facts.isHard)) continue
+        if (isSecond && template.zone > 3) continue
         let cost =
           option.cost +
           (option.nextMin > slot.room ? COSTS.noNextLevel : 0) +

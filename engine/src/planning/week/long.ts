@@ -2,7 +2,8 @@ import { addDays, daysBetween, weekdayIndex } from '../../calendar'
 import { FAMILIES } from '../../library'
 import type { SessionTemplate } from '../../records'
 import { clamp, downToFive } from '../amounts'
-import { ENDURANCE_SPORTS, isLongCourse, usualDays } from '../season'
+import { WALK_BREAKS } from '../experience'
+import { ENDURANCE_SPORTS, isLongCourse, SHORTEST_SESSION_MIN, usualDays } from '../season'
 import type { EnduranceSport } from '../season'
 import { factsOf } from './entry'
 import { roomFor } from './limits'
@@ -20,20 +21,36 @@ export function heldBy(week: Week, family: string, minutes: number): SessionTemp
   )
 }
 
-/** The row's long session, on its day where the limits allow. A swim is unbroken at times, once it is no longer growing. */
-export function placeLong(week: Week, sport: EnduranceSport): void {
+/** A learner's long run keeps its walk breaks, ever further apart, until the last level or the next goal. */
+function longRun({ row, memory, profile }: Week, minutes: number): SessionTemplate {
+  const [levels, last] = [FAMILIES.get(WALK_BREAKS) ?? [], memory.last(WALK_BREAKS)]
+  const isLearning =
+    row.rungs.run ?? (last && last !== levels.at(-1) && memory.times(last) && !memory.last('run-long'))
+  return (
+    (isLearning && levels.findLast((each) => factsOf(each, profile).least <= minutes)) ||
+    builtIn('run-long-1')
+  )
+}
+
+/** A long swim is unbroken at times, once it is no longer growing. */
+function longSwim(week: Week, minutes: number): SessionTemplate {
   const { row, memory, phase } = week
-  const long = row.long[sport]
-  if (!long) return
-  const isProven = long.minutes <= row.proven.swim * (phase === 'peak' ? 1.08 : 1)
+  const isProven = minutes <= row.proven.swim * (phase === 'peak' ? 1.08 : 1)
   const isUnbroken = phase !== 'base' && isProven && memory.weeksSince('swim-continuous') > 2
-  const swim =
-    sport === 'swim' &&
-    (isUnbroken ? builtIn('swim-continuous-1') : (heldBy(week, 'swim-aerobic', long.minutes) ?? EASY.swim))
-  const entry = week.entry('long', swim || builtIn(`${sport}-long-1`), long.minutes)
+  return isUnbroken ? builtIn('swim-continuous-1') : (heldBy(week, 'swim-aerobic', minutes) ?? EASY.swim)
+}
+
+const LONG = { run: longRun, swim: longSwim, bike: () => builtIn('bike-long-1') }
+
+/** The row's long session, on its day where the limits allow. */
+export function placeLong(week: Week, sport: EnduranceSport): void {
+  const long = week.row.long[sport]
+  if (!long) return
+  const entry = week.entry('long', LONG[sport](week, long.minutes), long.minutes)
   entry.minutes = entry.least = Math.min(entry.least, long.minutes)
   const isPlaced =
-    (!swim && place(week, entry, [weekdayIndex(long.date)])) || place(week, entry, daysFor(week, entry))
+    (sport !== 'swim' && place(week, entry, [weekdayIndex(long.date)])) ||
+    place(week, entry, daysFor(week, entry))
   if (isPlaced) entry.minutes = entry.most = Math.min(long.minutes, roomFor(week, entry))
 }
 
@@ -45,11 +62,12 @@ export function placeBrick(week: Week): void {
     : phase !== 'base' && week.memory.weeksSince('run-off-bike') > 1
   if (!week.isNormal || row.isEasy || !isItsTurn) return
   const share = isLongCourse(week.state.goal.distance) ? 0.12 + 0.06 * row.progress : 0.12
+  const spare = week.left('run') - (week.of('run').length < 2 ? SHORTEST_SESSION_MIN : 0)
   for (const ride of week.of('bike').filter(({ isChosen }) => !isChosen)) {
     const run = week
       .entry('offBike', builtIn(row.rungs.run ? 'run-intro-1' : 'run-off-bike-1'), 10)
       .lock(ride.day, 10)
-    const room = Math.min(week.left('run'), roomFor(week, run))
+    const room = Math.min(spare, roomFor(week, run))
     const minutes = row.rungs.run ? 20 : downToFive(clamp(row.sports.run * share, 10, clamp(room, 10, 40)))
     if (minutes > room) continue
     if (!row.rungs.run) run.template = heldBy(week, 'run-off-bike', minutes) ?? run.template

@@ -1,8 +1,10 @@
+import { isEndurance } from '../../workout'
 import { ENDURANCE_SPORTS } from '../season'
-import { ceilingOf, flexible, holdLongRun, topUp } from './easy'
+import { ceilingOf, flexible, holdLongRun, SHORTEST_EASY_MIN, topUp } from './easy'
 import { factsOf, minutesOf } from './entry'
 import type { Entry } from './entry'
 import { grow, shrink, spareOf } from './place'
+import { EASY } from './week'
 import type { Week } from './week'
 
 /** Planned minutes come within this many of the cap. */
@@ -15,7 +17,7 @@ function inOrder(entries: Entry[]): Entry[] {
     .sort((a, b) => +b.isChosen - +a.isChosen || a.rank - b.rank)
   const turn = (entry: Entry): number => {
     if (entry.isChosen || entry === firstHard) return 3 + Number(entry.isChosen)
-    return entry.sport === 'strength' || entry.sport === 'mobility' ? 0 : entry.isHard ? 1 : 2
+    return !isEndurance(entry.sport) ? 0 : entry.isHard ? 1 : 2
   }
   return entries.sort((a, b) => turn(a) - turn(b) || b.rank - a.rank || a.minutes - b.minutes)
 }
@@ -54,20 +56,33 @@ export function applyCap(week: Week, cap: number, counted: Entry[], isOpen: (ent
   // Minutes pass from the optional sessions to the others, unless the last one to go was only just too much.
   if (-over() <= (flagged[0]?.minutes ?? 0) / 2) shrink(week.entries.filter(isSpare), -over())
   growAsked()
+  const leastOf = ({ template, isChosen, least }: Entry): number =>
+    template && !isChosen ? Math.min(least, factsOf(template, week.profile).least) : least
   for (const entry of flagged) {
-    const { template, isHard, isChosen } = entry
-    const least =
-      template && !isHard && !isChosen
-        ? Math.min(entry.least, factsOf(template, week.profile).least)
-        : entry.least
+    const { sport, job, isHard, isChosen } = entry
     const most = spareOf(open()) - over()
-    if (-over() <= SLACK_MIN || least > most) continue
+    if (-over() <= SLACK_MIN) break
+    // Skill or steady work that is too long for what is left becomes plain easy time.
+    const canBePlain =
+      !isHard && !isChosen && job !== 'offBike' && isEndurance(sport) && !week.row.rungs[sport]
+    if (canBePlain && most >= SHORTEST_EASY_MIN && leastOf(entry) > most)
+      Object.assign(entry, { job: 'easy' }).use(EASY[sport], entry.minutes)
+    if ((isHard ? entry.least : leastOf(entry)) > most) continue
     Object.assign(entry, { isOptional: false, least: Math.min(entry.least, most) })
     shrink(open(), over())
   }
   shrink(open(), over())
   shrink(asked().filter(isOpen), over())
+  if (over() > 0) for (const entry of asked().filter(isOpen)) entry.least = leastOf(entry)
+  shrink(asked().filter(isOpen), over())
+  growAsked()
+  for (let before = 0; -over() > SLACK_MIN && over() !== before; growAsked()) {
+    const spare = week.entries.filter(isSpare)
+    for (const entry of spare) entry.least = leastOf(entry)
+    before = over()
+    shrink(spare, SLACK_MIN + 1 - week.unfilled)
+  }
+  for (const entry of topUp(week, isSpare)) entry.isOptional = true
   holdLongRun(week)
   growAsked()
-  for (const entry of topUp(week, isSpare)) entry.isOptional = true
 }

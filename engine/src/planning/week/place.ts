@@ -18,7 +18,7 @@ export function daysFor({ row, entries }: Board, entry: Entry): number[] {
     const score = Math.min(free, 120) / 30 + (SUITS_HARD[index] ?? 0) * (isHard ? 1 : -0.3)
     return { index, left: free, score: free === 0 ? -Infinity : score }
   })
-  const apart = entry.template?.role === 'intro' && isRun ? 45 : 8
+  const apart = !isRun ? 8 : row.rungs.run ? 45 : row.isNovice ? 20 : 8
   for (let at = 0; at < entries.length; at++) {
     const other = entries[at] as Entry
     const day = days[other.day]!

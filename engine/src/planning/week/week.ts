@@ -122,18 +122,24 @@ export class Week extends Board {
     )
   }
 
-  /** Of a role's families, the one that has waited longest. A favourite comes round sooner, and a taper brings nothing new. */
+  /**
+   * Of a role's families, the one that has waited longest. A favourite comes round sooner, strength keeps to its
+   * families for a block, and a taper brings nothing new.
+   */
   nextInTurn(sport: Sport, role: Role, minutes: number): SessionTemplate | undefined {
     const { memory, profile, phase } = this
+    const turnOf = (family: string): number => {
+      const weeks = memory.weeksSince(family)
+      return sport === 'strength' && weeks <= this.row.blockIndex
+        ? 100 - weeks
+        : weeks * (profile.favourites.includes(family) ? 3 : 1)
+    }
     const waiting = this.families(sport, role)
       .filter(
         ([{ phases, family }]) =>
           phases.includes(phase) && this.entries.every((each) => each.template?.family !== family),
       )
-      .map((family) => ({
-        family,
-        weeks: memory.weeksSince(family[0].family) * (profile.favourites.includes(family[0].family) ? 3 : 1),
-      }))
+      .map((family) => ({ family, weeks: turnOf(family[0].family) }))
     for (const { family } of waiting.sort((a, b) => b.weeks - a.weeks)) {
       const known = phase === 'taper' ? family.filter((each) => memory.times(each) > 0) : family
       const template = this.levelIn(known, minutes, this.earned(family))

@@ -1,14 +1,15 @@
 import { FAMILIES } from '../../library'
 import { DISTANCE_WORDS } from '../../race'
+import { FIXED_FAMILY } from '../../records'
 import type { SessionTemplate } from '../../records'
 import type { Entry } from './entry'
-import { FIXED_FAMILY } from './fixed'
 import { NOUNS } from './limits'
 import type { Week } from './week'
 
 function whyLong({ row }: Week, { sport, raceDistance, role }: SessionTemplate, race: string): string {
   const long = `The week's long ${NOUNS[sport]}`
   if (raceDistance) return `${long}, with stretches at ${race} pace to rehearse it when you are tired.`
+  if (role === 'intro') return `${long}. Walk breaks let you build the time on your feet for your ${race}.`
   if (role === 'brick') return `${long}, with a run straight after it to rehearse your ${race}.`
   if (row.phase === 'taper')
     return `${long}, shorter now: enough to keep your endurance while you freshen up.`
