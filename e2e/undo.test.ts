@@ -17,8 +17,8 @@ const runOn = async (athlete: TestClient, on: string) =>
 
 async function planOf(app: App, athlete: TestClient) {
   await app.synced()
-  const { profile, goal, weeks, sessions, daysOff } = await athlete.state()
-  return { profile, goal, weeks, sessions, daysOff }
+  const { profile, goal, weeks, sessions, targetChanges } = await athlete.state()
+  return { profile, goal, weeks, sessions, targetChanges }
 }
 
 async function moveTo(app: App, date: string) {
@@ -60,6 +60,11 @@ describe('Undo gives back the state before', () => {
     const athlete = await newAthlete()
     const { id } = await add(athlete, 'bike-long-brick-1', day(5))
     await expectUndone(athlete, `/session/${id}`, (app) => app.button('Remove from plan').click())
+  })
+
+  test('a cleared target', async () => {
+    const athlete = await world.newAthlete({ goal: { targetTimeSec: 15_000 } })
+    await expectUndone(athlete, '/race', (app) => app.button('Clear target').click())
   })
 
   test('a weekday switched off, which says where its session went', async () => {

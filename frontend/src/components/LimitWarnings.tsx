@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
-import { Notice } from './Notice'
+import { bulleted, Notice } from './Notice'
 
 export function LimitWarnings({ warnings }: { warnings: string[] }): ReactElement | null {
   if (warnings.length === 0) return null
   return (
     <Notice kind="warning" title="This breaks a limit of your week">
-      {warnings.map((warning) => (warnings.length > 1 ? `• ${warning}` : warning)).join('\n')}
+      {bulleted(warnings)}
     </Notice>
   )
 }

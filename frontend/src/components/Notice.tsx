@@ -24,6 +24,11 @@ interface Props {
   children?: ReactNode
 }
 
+/** Several sentences as a list, and one as it is. */
+export function bulleted(lines: string[]): string {
+  return lines.map((line) => (lines.length > 1 ? `• ${line}` : line)).join('\n')
+}
+
 export function Notice({ kind = 'info', title, action, children }: Props): ReactElement {
   const { icon, ink, fill } = KINDS[kind]
   const announced = useAnnouncement(

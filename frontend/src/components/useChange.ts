@@ -9,15 +9,25 @@ type Change<Result> = <Type extends QueuedWriteType>(
   outcome: string | ((before: OnboardedState, after: OnboardedState) => string),
 ) => Result
 
+/** Takes writes back, the last first, and says whether that worked. */
+export function useUndo(): (changeIds: string[]) => void {
+  const { write } = useRuntime()
+  const toast = useToast()
+  return (changeIds) => {
+    for (const changeId of [...changeIds].reverse()) {
+      const result = write('changeUndone', { changeId })
+      if (!result.ok) return toast(result.message, { isError: true })
+    }
+    toast('Undone')
+  }
+}
+
 /** Makes a write and says so in a toast, with Undo where the engine can take it back. The form shows a refusal. */
 export function useFormChange(): Change<WriteResult> {
   const { store, select, write } = useRuntime()
   const toast = useToast()
   const read = () => select.athlete(store.getState()) as OnboardedState
-  const undo = (changeId: string) => {
-    const result = write('changeUndone', { changeId })
-    toast(result.ok ? 'Undone' : result.message, { isError: !result.ok })
-  }
+  const undo = useUndo()
   return (type, payload, outcome) => {
     const before = read()
     const result = write(type, payload)
@@ -25,7 +35,7 @@ export function useFormChange(): Change<WriteResult> {
     const after = read()
     const canUndo = after.undoable.some(({ id }) => id === result.id)
     toast(typeof outcome === 'string' ? outcome : outcome(before, after), {
-      undo: canUndo ? () => undo(result.id) : undefined,
+      undo: canUndo ? () => undo([result.id]) : undefined,
     })
     return result
   }

@@ -17,6 +17,7 @@ import { RaceHero } from './control/RaceHero'
 import { RaceLinks } from './control/RaceLinks'
 import { SeasonChart } from './control/SeasonChart'
 import { TimesCard } from './control/TimesCard'
+import { TuneUpsCard } from './tuneUps/TuneUpsCard'
 
 function Ahead({ state, today }: { state: OnboardedState; today: Day }) {
   const outlook = outlookOf(state, today)
@@ -29,6 +30,7 @@ function Ahead({ state, today }: { state: OnboardedState; today: Day }) {
       <OptionsCard state={state} today={today} />
       <RaceLinks goal={state.goal} />
       {hasRace && <PreparationCard preparation={outlook.preparation} />}
+      <TuneUpsCard state={state} today={today} />
       <SeasonChart history={state.forecastHistory} goal={state.goal} />
       {hasRace && <CourseCard goal={state.goal} units={state.profile.units} />}
       <ConsistencyCard score={state.consistency} />

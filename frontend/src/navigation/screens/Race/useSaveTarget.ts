@@ -1,7 +1,7 @@
 import type { Payload } from '@coach/engine/records'
 import { formatTime } from '@coach/engine/units'
-import { useToast } from '../../../components'
-import { useAthlete, useWrite } from '../../../store/hooks'
+import { useChange } from '../../../components'
+import { useAthlete } from '../../../store/hooks'
 
 type Change = Payload<'targetChanged'>
 
@@ -13,15 +13,6 @@ function outcomeOf({ targetTimeSec, source }: Change): string {
 /** Saves a target and offers to undo it. Says whether it was saved. */
 export function useSaveTarget(): (change: Change) => boolean {
   const { goal } = useAthlete()
-  const write = useWrite()
-  const toast = useToast()
-
-  const save = (change: Change, undo?: () => void) => {
-    const result = write('targetChanged', { goalId: goal.id, ...change })
-    if (result.ok) toast(outcomeOf(change), { undo })
-    else toast(result.message, { isError: true })
-    return result.ok
-  }
-  const undo = () => save({ targetTimeSec: goal.targetTimeSec, pinnedLegs: goal.pinnedLegs, source: 'undo' })
-  return (change) => save(change, change.source === 'undo' ? undefined : undo)
+  const save = useChange()
+  return (change) => save('targetChanged', { goalId: goal.id, ...change }, outcomeOf(change))
 }

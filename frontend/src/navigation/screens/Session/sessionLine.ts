@@ -18,7 +18,7 @@ export function sessionLine(state: OnboardedState, session: PlannedSession): str
   const distance = doneSec === undefined && distanceWords(session, profile)
   if (isRace) return `${DISTANCE_NAMES[raceDistanceOf(state, session)]} · about ${formatMinutes(durationMin)}`
   const effort = isEndurance(sport)
-    ? `Z${zone} ${ZONE_NAMES[zone]}`
+    ? `Z${zone}\u00a0${ZONE_NAMES[zone]}`
     : formatTarget(effortTarget(zone), profile)
   const minutes = formatMinutes(doneSec === undefined ? durationMin : doneSec / 60)
   return `${distance ? `${minutes}, ${distance}` : minutes} · ${effort}`

@@ -2,7 +2,7 @@ import { planChanges } from '@coach/engine/planning'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { Button, Caption, Notice, Stack, useChange } from '../../../components'
+import { bulleted, Button, Caption, Notice, Stack, useChange } from '../../../components'
 import { useAthlete } from '../../../store/hooks'
 import { space } from '../../../theme'
 
@@ -20,7 +20,7 @@ export function Recalculate(): ReactElement {
   return (
     <Stack gap={space.xs}>
       {report && report.changeId === lastChangeId && (
-        <Notice title="What changed">{report.lines.join('\n')}</Notice>
+        <Notice title="What changed">{bulleted(report.lines)}</Notice>
       )}
       <Button kind="outline" icon="refresh" title="Recalculate" onPress={recalculate} />
       <Caption style={styles.note}>

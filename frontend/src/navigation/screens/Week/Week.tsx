@@ -5,7 +5,7 @@ import { useState } from 'react'
 import type { ReactElement } from 'react'
 import type { ScrollView } from 'react-native'
 import { useAnimatedRef } from 'react-native-reanimated'
-import { Notice, Screen } from '../../../components'
+import { bulleted, Notice, Screen } from '../../../components'
 import { SendToWatch } from '../../../components/SendToWatch'
 import { useAthlete, useRefresh, useToday } from '../../../store/hooks'
 import { GoalPrompt } from '../Goal/GoalPrompt'
@@ -48,12 +48,12 @@ export function Week(): ReactElement {
       <WeekSummary first={first} days={days} week={forecast ?? stored} sessions={sessions} onShow={show} />
       {isOutline && (
         <Notice title="A forecast">
-          This is the week if you do everything before it. It is settled the week before, from what you really
-          did. You can already mark days off and travel.
+          This is how the week looks if you do everything until then. It is planned for real a week ahead, and
+          you can already mark days off and travel.
         </Notice>
       )}
       {isOpen && stored && stored.notes.length > 0 && (
-        <Notice title="Planned around your changes">{stored.notes.join('\n')}</Notice>
+        <Notice title="Planned around your changes">{bulleted(stored.notes)}</Notice>
       )}
       <WeekDays days={days} sessions={sessions} scrollRef={scrollRef} />
       {isOpen && <Recalculate />}

@@ -81,11 +81,11 @@ export function WeekSummary({ first, days, week, sessions, onShow }: Props): Rea
           </View>
         )}
       </Row>
-      {distance && <Caption testID="planned-distance">{distance}</Caption>}
+      {first <= today && <ProgressBar label="Done against planned" value={done / Math.max(1, planned)} />}
+      {distance && <Caption>{distance}</Caption>}
       {optional > 0 && (
         <Caption>{`Plus ${formatMinutes(optional)} optional, which counts if you do it and is never missed.`}</Caption>
       )}
-      {first <= today && <ProgressBar label="Done against planned" value={done / Math.max(1, planned)} />}
       {week && (
         <>
           <Row wrap>
