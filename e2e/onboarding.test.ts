@@ -184,7 +184,7 @@ describe('onboarding', () => {
     await next(app)
 
     for (const day of moment.weekdays().slice(1)) await tick(app, day)
-    await app.sees('Your days add up to 3 h, less than your 6 hours.')
+    await app.sees('Your days add up to 3 h 30 min, less than your 6 hours.')
     await tick(app, 'Sunday')
     await next(app)
     await app.sees('Choose at least one available day')

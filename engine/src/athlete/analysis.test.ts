@@ -92,3 +92,10 @@ describe('consistency', () => {
     expect(athlete.state.consistency).toBe(100)
   })
 })
+
+it('calls a tune-up practice, and not what the training was for', () => {
+  const athlete = onboardedAthlete()
+  const sessionId = athlete.write('tuneUpAdded', { date: MONDAY, distance: '10k' })
+  athlete.write('sessionDone', { sessionId, durationMin: 51, rpe: 9 })
+  expect(athlete.state.analyses[0].worked).toMatch(/practice for your goal/)
+})

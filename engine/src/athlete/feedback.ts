@@ -1,4 +1,5 @@
 import { templateOf } from '../library'
+import { isTuneUp } from '../records'
 import type { Activity, Analysis, OnboardedState, PlannedSession } from '../records'
 import { formatMinutes } from '../units'
 import { isEndurance, testProtocolOf } from '../workout'
@@ -95,6 +96,8 @@ function onTest({ rpe }: Activity, { templateId }: PlannedSession): Feedback {
 }
 
 function onRace(state: OnboardedState, race: PlannedSession): Feedback {
+  if (isTuneUp(race))
+    return { worked: 'You raced, which is good practice for your goal.', change: AFTER_A_RACE }
   const { raceDate, targetTimeSec } = state.goal
   const finishSec = finishOf(state, race)
   const worked =

@@ -1,6 +1,6 @@
 import { addDays, formatDay } from '../calendar'
 import { raceSession, replan } from '../planning'
-import { DISTANCE_NAMES, dropRecords, isTuneUp, putRecords, Refusal } from '../records'
+import { DISTANCE_NAMES, dropRecords, isTriathlon, isTuneUp, putRecords, Refusal } from '../records'
 import type { Day, OnboardedState } from '../records'
 import { ifLatest, requireOnboarded } from './context'
 import type { Handler } from './context'
@@ -32,7 +32,9 @@ export const tuneUpAdded: Handler<'tuneUpAdded'> = (unchecked, { date, distance,
     date,
     origin: 'athlete',
     isPinned: true,
-    why: 'A race on the way to your goal. Its result updates your forecast and your paces.',
+    why: isTriathlon(distance)
+      ? 'A race on the way to your goal, to rehearse pacing, fuelling and transitions.'
+      : 'A race on the way to your goal. Its result updates your forecast and your paces.',
   })
   return replan(putRecords(state, 'sessions', race), context.today)
 }

@@ -17,9 +17,10 @@ import {
   Card,
   Screen,
   useLeaveFor,
+  useFormChange,
   useToast,
 } from '../../../components'
-import { useAthlete, useToday, useWrite } from '../../../store/hooks'
+import { useAthlete, useToday } from '../../../store/hooks'
 import { readGoal } from '../Goal/goalAnswers'
 import type { GoalAnswers } from '../Goal/goalAnswers'
 import { RaceFields } from '../Goal/RaceFields'
@@ -56,7 +57,7 @@ function effectOf(
 function RaceForm({ state }: { state: OnboardedState }) {
   const navigation = useNavigation()
   const today = useToday()
-  const write = useWrite()
+  const change = useFormChange()
   const toast = useToast()
   const leave = useLeaveFor('Race')
   const [edits, setEdits] = useState<Partial<Answers>>({})
@@ -85,9 +86,8 @@ function RaceForm({ state }: { state: OnboardedState }) {
   function save() {
     if (!read.ok) return setFault({ field: 'courseElevationM', message: read.message })
     if (!temperature.ok) return setFault({ field: 'expectedTempC', message: temperature.message })
-    const result = write('raceEdited', changes)
+    const result = change('raceEdited', changes, 'Race saved')
     if (!result.ok) return result.field ? setFault(result) : toast(result.message, { isError: true })
-    toast('Race saved')
     leave()
   }
 

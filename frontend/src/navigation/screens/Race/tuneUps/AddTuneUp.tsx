@@ -56,7 +56,7 @@ export function AddTuneUp({ state, today }: { state: OnboardedState; today: Day 
       <ListRow
         icon="plus"
         title="Add a tune-up race"
-        detail="The plan eases around it, and its result counts."
+        detail="The plan eases around it. A running race’s result updates your forecast."
         onPress={() => setOpen(true)}
       />
       <Sheet visible={isOpen} title="Tune-up race" onClose={() => setOpen(false)} footer={footer}>
