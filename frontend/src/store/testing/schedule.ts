@@ -31,47 +31,104 @@ export const schedule = fc.noBias(
 )
 
 const FEELINGS = ['great', 'ok', 'tired', 'exhausted'] as const
-const EASY_RUN = TEMPLATES.find(({ sport, role }) => sport === 'run' && role === 'easy')!.id
+const EASY_RUN = TEMPLATES.find(({ sport, role }) => sport === 'run' && role === 'easy')!
+
+type Tap = Parameters<MakeWrite>
+/** Gives the taps that the screen state offers on one subject. `detail` varies their figures. */
+type Subject = (athlete: OnboardedState, today: Day, detail: number) => Tap[]
+
+const nearSession = ({ sessions }: OnboardedState, today: Day, detail: number): string => {
+  const near = sessions.filter(({ date }) => date >= today && date <= addDays(today, 1))
+  return near[detail % near.length]?.id ?? 'none'
+}
+
+const SUBJECTS: Record<string, Subject> = {
+  checkin: (_, date, detail) => [['checkedIn', { date, feeling: FEELINGS[detail % 4]!, sleepMin: detail }]],
+  profile: (_, __, detail) => {
+    const club = { weekday: 'thu', sport: 'run', durationMin: 45, isHard: true, name: 'Club' } as const
+    return [
+      {},
+      { fixedSessions: detail % 2 ? [club] : [], strength: detail % 3 > 0 },
+      { longRunDay: detail % 2 ? ('sat' as const) : null },
+      { weeklyHours: 5 + (detail % 3) },
+      { thresholdPaceSecPerKm: 300 + (detail % 30) },
+    ].map((fields) => ['profileChanged', { weightKg: 50 + detail / 20, ...fields }])
+  },
+  race: (_, __, detail) => [
+    ['targetChanged', { targetTimeSec: 14_000 + detail }],
+    ['raceEdited', { targetTimeSec: 15_000 + detail, expectedTempC: detail % 30 }],
+    ['courseRemoved', {}],
+  ],
+  days: (_, today) => [
+    ['dayOffTaken', { date: addDays(today, 2) }],
+    ['dayOffUndone', { date: addDays(today, 2) }],
+    ['travelMarked', { date: addDays(today, 3) }],
+    ['travelUnmarked', { date: addDays(today, 3) }],
+    ['weekRecalculated', {}],
+  ],
+  library: ({ sessions }, today, detail) => {
+    const added = sessions.findLast(({ origin, isRace }) => origin === 'athlete' && !isRace)
+    return [
+      ['sessionAdded', { templateId: EASY_RUN.id, date: today }],
+      ['sessionAdded', { templateId: EASY_RUN.id, date: addDays(today, detail % 3) }],
+      added
+        ? ['sessionDeleted', { sessionId: added.id }]
+        : [detail % 2 ? 'favouriteAdded' : 'favouriteRemoved', { familyId: EASY_RUN.family }],
+    ]
+  },
+  session: (athlete, today, detail) => {
+    const sessionId = nearSession(athlete, today, detail)
+    const skipped = athlete.sessions.find(({ status }) => status === 'skipped')
+    const swapped = athlete.sessions.find(({ swappedFrom }) => swappedFrom)
+    return [
+      ['sessionDone', { sessionId, durationMin: 20 + (detail % 60), rpe: 4 }],
+      ['sessionMoved', { sessionId, date: addDays(today, detail % 3) }],
+      skipped ? ['sessionReopened', { sessionId: skipped.id }] : ['sessionSkipped', { sessionId }],
+      swapped
+        ? ['swapUndone', { sessionId: swapped.id }]
+        : ['sessionSwapped', { sessionId, templateId: EASY_RUN.id }],
+    ]
+  },
+  activity: ({ activities }, date, detail) => {
+    const logged: Tap = ['activityLogged', { sport: 'bike', date, durationMin: 30 + (detail % 60), rpe: 4 }]
+    const activityId = activities.at(-1)?.id
+    if (!activityId) return [logged]
+    return [
+      logged,
+      ['activityCorrected', { activityId, rpe: 1 + (detail % 10) }],
+      ['activityDeleted', { activityId }],
+    ]
+  },
+  ownTemplate: (athlete, today, detail) => {
+    const templateId = athlete.templates.at(-1)?.id
+    if (!templateId)
+      return [['templateAdded', { sport: 'run', text: `${2 + (detail % 6)} x 3 min Z4, 1 min jog` }]]
+    return [
+      ['templateDeleted', { templateId }],
+      ['templateEdited', { templateId, sport: 'run', text: `${20 + (detail % 30)} min easy` }],
+      ['sessionSwapped', { sessionId: nearSession(athlete, today, detail), templateId }],
+    ]
+  },
+  otherRaces: ({ sessions, efforts }, today, detail) => {
+    const sessionId = sessions.findLast(isTuneUp)?.id
+    const resultId = detail % 3 ? efforts.at(-1)?.id : undefined
+    const result = { distanceM: 5000, timeSec: 1400 + (detail % 200) }
+    return [
+      sessionId
+        ? ['tuneUpRemoved', { sessionId }]
+        : ['tuneUpAdded', { date: addDays(today, 20 + (detail % 2)), distance: '10k' }],
+      resultId
+        ? [detail % 2 ? 'resultCorrected' : 'resultRemoved', { resultId, ...result }]
+        : ['resultAdded', result],
+    ]
+  },
+  undo: ({ undoable }) => [['changeUndone', { changeId: undoable.at(-1)?.id ?? 'none' }]],
+}
 
 /** A write that an athlete might make on this screen state. Few records are in play, so the devices collide. */
-export function someWrite(athlete: OnboardedState, today: Day, pick: number): Parameters<MakeWrite> {
-  const detail = Math.floor(pick / 10)
-  const near = athlete.sessions.filter(({ date }) => date >= today && date <= addDays(today, 1))
-  const sessionId = near[detail % near.length]?.id ?? 'none'
-  const ownId =
-    athlete.sessions.findLast(({ origin, isRace }) => origin === 'athlete' && !isRace)?.id ?? 'none'
-  const tuneUpId = athlete.sessions.findLast(isTuneUp)?.id
-  const activityId = athlete.activities.at(-1)?.id
-  const templateId = athlete.templates.at(-1)?.id
-  const date = addDays(today, detail % 3)
-  const writes: Parameters<MakeWrite>[] = [
-    ['checkedIn', { date: today, feeling: FEELINGS[detail % 4]!, sleepMin: detail }],
-    ['profileChanged', { weightKg: 50 + detail / 20 }],
-    ['targetChanged', { targetTimeSec: 14_000 + detail }],
-    [detail % 2 ? 'dayOffTaken' : 'dayOffUndone', { date: addDays(today, 2) }],
-    ['sessionAdded', { templateId: EASY_RUN, date }],
-    ['sessionAdded', { templateId: EASY_RUN, date: today }],
-    ['sessionDeleted', { sessionId: ownId }],
-    ['sessionDone', { sessionId, durationMin: 20 + (detail % 60), rpe: 4 }],
-    ['sessionMoved', { sessionId, date }],
-    detail % 3 ? ['sessionSkipped', { sessionId }] : ['weekRecalculated', {}],
-    !activityId || detail % 3 === 0
-      ? ['activityLogged', { sport: 'bike', date: today, durationMin: 30 + (detail % 60), rpe: 4 }]
-      : detail % 3 === 1
-        ? ['activityCorrected', { activityId, rpe: 1 + (detail % 10) }]
-        : ['activityDeleted', { activityId }],
-    !templateId
-      ? ['templateAdded', { sport: 'run', text: `${2 + (detail % 6)} x 3 min Z4, 1 min jog` }]
-      : detail % 3 === 0
-        ? ['templateDeleted', { templateId }]
-        : detail % 3 === 1
-          ? ['templateEdited', { templateId, sport: 'run', text: `${20 + (detail % 30)} min easy` }]
-          : ['sessionSwapped', { sessionId, templateId }],
-    !tuneUpId
-      ? ['tuneUpAdded', { date: addDays(today, 20 + (detail % 2)), distance: '10k' }]
-      : detail % 2
-        ? ['tuneUpRemoved', { sessionId: tuneUpId }]
-        : ['changeUndone', { changeId: tuneUpId }],
-  ]
-  return writes[pick % writes.length]!
+export function someWrite(athlete: OnboardedState, today: Day, pick: number): Tap {
+  const subjects = Object.values(SUBJECTS)
+  const rest = Math.floor(pick / subjects.length)
+  const taps = subjects[pick % subjects.length]!(athlete, today, Math.floor(rest / 7))
+  return taps[rest % taps.length]!
 }
