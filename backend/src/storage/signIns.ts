@@ -1,4 +1,3 @@
-import { CompiledQuery } from 'kysely'
 import type { Queries } from './database'
 
 export async function insertSignIn(
@@ -18,13 +17,15 @@ export async function insertSignIn(
     .execute()
 }
 
-const VERSION_QUERY =
-  'select version from sign_ins join athletes on athletes.id = athlete_id where sign_ins.id = ?'
-
-/** The version of the athlete's state, if the sign-in still stands. Every request asks, so it skips the builder. */
+/** The version of the athlete's state, if the sign-in still stands. */
 export async function versionBehind(db: Queries, signInId: string): Promise<string | undefined> {
-  const { rows } = await db.executeQuery<{ version: string }>(CompiledQuery.raw(VERSION_QUERY, [signInId]))
-  return rows[0]?.version
+  const row = await db
+    .selectFrom('sign_ins')
+    .innerJoin('athletes', 'athletes.id', 'athlete_id')
+    .select('version')
+    .where('sign_ins.id', '=', signInId)
+    .executeTakeFirst()
+  return row?.version
 }
 
 /** Spends the refresh tokens before this generation. False if this one is spent, or the sign-in has ended. */
