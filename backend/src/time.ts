@@ -26,8 +26,8 @@ export function clockAt(ms: number, timezone = 'UTC'): Clock {
 
 /** The instant at which the week after `day`'s begins in a timezone. */
 export function nextWeekStart(day: Day, timezone: string): number {
-  const [year, month, date] = addDays(mondayOf(day), 7).split('-').map(Number) as [number, number, number]
-  return moment.tz([year, month - 1, date], timezone).valueOf()
+  const midnight = Date.parse(addDays(mondayOf(day), 7))
+  return midnight + (moment.tz.zone(timezone)?.parse(midnight) ?? 0) * MINUTE_MS
 }
 
 /** The server's now. Only the stand-in sets it, and it runs on from there. */

@@ -100,7 +100,7 @@ export function applyWrite<Type extends WriteType>(
   clock: Clock,
 ): AthleteState {
   const { current, changed } = handled(state, write, clock)
-  return changed === current ? current : withUndo(current, settle(changed, clock), write)
+  return changed === current ? current : withUndo(current, settle(changed, clock, current), write)
 }
 
 /** A state with the forecast that these writes would leave, and never one to keep: its later weeks may be unplanned. */

@@ -4,12 +4,24 @@ import { applyReductions, keepInStep, totalWeeks, turnWeeks } from '../planning'
 import { isOnboarded } from '../records'
 import type { AthleteState, Clock } from '../records'
 
-/** Works out everything that follows from the facts. Settling twice changes nothing more. */
-export function settle(state: AthleteState, clock: Clock): AthleteState {
+/** A check-in reaches the forecast only through the sessions that it reduces. */
+const NOT_IN_FORECAST: (keyof AthleteState)[] = ['checkins', 'stamps']
+
+function hasSameForecast(state: AthleteState, settled: AthleteState): boolean {
+  const parts = Object.keys(state) as (keyof AthleteState)[]
+  return parts.every((part) => state[part] === settled[part] || NOT_IN_FORECAST.includes(part))
+}
+
+/**
+ * Works out everything that follows from the facts. Settling twice changes nothing more. `before` is today's settled
+ * state that this one was changed from.
+ */
+export function settle(state: AthleteState, clock: Clock, before?: AthleteState): AthleteState {
   if (!isOnboarded(state)) return state
   const reduced = totalWeeks(
     keepInStep(applyReductions(withReadiness(state, clock.today), clock.today), clock.today),
   )
+  if (before && hasSameForecast(reduced, before)) return reduced
   return { ...withForecast(withConsistency(reduced, clock.today), clock), asOf: clock.today }
 }
 

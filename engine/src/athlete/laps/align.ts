@@ -20,10 +20,11 @@ export interface Stretch {
   output: number
 }
 
-interface Match extends Stretch {
+interface Match {
+  stretch: Stretch
   effort: number
   cost: number
-  before?: Match
+  before: Match | undefined
 }
 
 /** What leaving an effort unmatched costs. A match at the edge of its leeway costs 1. */
@@ -97,17 +98,18 @@ export function alignLaps(efforts: Sought[], laps: Lap[], byPower: boolean): (St
       const opening = stronger(stretch, warmUp)
         ? effort * MISS_COST + gapCost(warmUp, plannedStart) / 10
         : Infinity
-      const best: Match = { ...stretch, effort, cost: opening + misfit }
+      let best: Match = { stretch, effort, cost: opening + misfit, before: undefined }
       let plannedSec = sought.gapSec
       for (let missed = 0; missed <= MOST_MISSED_IN_A_ROW && missed < effort; missed++) {
         const earlier = effort - missed - 1
         for (const before of matches[earlier]!) {
-          if (before.end > stretch.start) continue
-          const gap = stretchOf(before.end, stretch.start)
-          const cost = before.cost + misfit + missed * MISS_COST + gapCost(gap, plannedSec)
+          const withoutGap = before.cost + misfit + missed * MISS_COST
+          if (before.stretch.end > stretch.start || withoutGap >= best.cost) continue
+          const gap = stretchOf(before.stretch.end, stretch.start)
+          const cost = withoutGap + gapCost(gap, plannedSec)
           // A gap with a missed effort in it is no break to compare with.
-          if (cost < best.cost && (missed > 0 || (stronger(stretch, gap) && stronger(before, gap))))
-            Object.assign(best, { cost, before })
+          if (cost < best.cost && (missed > 0 || (stronger(stretch, gap) && stronger(before.stretch, gap))))
+            best = { stretch, effort, cost, before }
         }
         plannedSec += efforts[earlier]!.sec + efforts[earlier]!.gapSec
       }
@@ -122,7 +124,7 @@ export function alignLaps(efforts: Sought[], laps: Lap[], byPower: boolean): (St
     .flat()
     .reduce<Match | undefined>((best, each) => (!best || total(each) < total(best) ? each : best), undefined)
   const cost = match ? total(match) : 0
-  for (; match; match = match.before) aligned[match.effort] = match
+  for (; match; match = match.before) aligned[match.effort] = match.stretch
   const matched = aligned.filter(Boolean).length
   const misfit = (cost - (efforts.length - matched) * MISS_COST) / matched
   return misfit <= WORST_MISFIT ? aligned : efforts.map(() => undefined)
