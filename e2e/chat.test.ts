@@ -119,4 +119,16 @@ describe('the coach chat', () => {
     await app.sees('Applied')
     expect((await athlete.state()).daysOff.map(({ date }) => date)).toEqual(['2027-01-09'])
   })
+
+  it('lists every change of a card, and is out of date once the list is no longer true', async () => {
+    const { athlete, app } = await openChat()
+    await send(app, 'I am travelling from Tuesday to Sunday')
+    await app.page.getByRole('button', { name: /^Show all \d+ changes$/ }).click()
+    await app.sees('Travel on Sun 10 Jan.')
+    expect(await app.accessFaults()).toEqual([])
+    await athlete.ok('PUT', '/days-off/2027-01-10')
+    await app.button('Apply').click()
+    await app.sees('Out of date')
+    expect((await athlete.state()).travelDays).toEqual([])
+  })
 })

@@ -112,7 +112,8 @@ export const optional: Answer = (scene) =>
 /** The library's own words on a family of sessions or an exercise. */
 export const library: Answer = ({ text }) => {
   const item = libraryItemIn(text)
-  const [first, last] = [item?.levels?.[0], item?.levels?.at(-1)]
-  if (!first) return item && `${item.name}: ${item.howTo}`
-  return `${first.familyName}: ${first.purpose} ${first.feel} ${first.tip} A common mistake: ${first.mistake}\n\nThe Library has it up to “${last?.name}”.`
+  const [first] = item?.levels ?? []
+  const about = first && `${first.purpose} ${first.feel} ${first.tip} A common mistake: ${first.mistake}`
+  const example = first && `In the Library, it goes up to “${item?.levels?.at(-1)?.name}”.`
+  return item && `${item.name}: ${paragraphs(about, ...item.howTos, example)}`
 }

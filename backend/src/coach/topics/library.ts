@@ -5,36 +5,35 @@ import { once } from '../data'
 import { normalise } from '../language/normalise'
 import { isName } from '../language/spelling'
 
-/** A session family or an exercise, as a message names it. */
-export interface Named {
+/** What the library has under one name: a family of sessions, exercises, or both. */
+interface Item {
   name: string
-  words: string
   levels?: readonly SessionTemplate[]
-  howTo?: string
+  howTos: string[]
 }
 
 const stemsOf = (text: string): string[] => text.split(' ').map((word) => stemmer(word))
 const LONGEST_NAME = 8
 
-/** By the stems of each whole name, of the name written as one word, and of a proper name in it: "Yasso". */
+/** By the stems of each name, of the name written as one word, and of a proper name that opens it: "Yasso". */
 const byStems = once(() => {
-  const items = [
-    ...[...FAMILIES.values()].map((levels) => ({ name: levels[0]?.familyName ?? '', levels })),
-    ...Object.values(EXERCISES),
-  ].map((item) => ({ item, words: normalise(item.name).trim().split(' ') }))
-  const proper = items.flatMap(({ item, words }) =>
-    words.filter((word) => 'levels' in item && isName(word)).map((word) => [stemmer(word), item] as const),
-  )
-  const whole = items.flatMap(({ item, words }) =>
-    [words.join(''), words.join(' ')].map((name) => [stemsOf(name).join(' '), item] as const),
-  )
-  const isOnlyOnes = ([stem]: (typeof proper)[number]): boolean =>
-    proper.filter(([other]) => other === stem).length === 1
-  return new Map([...proper.filter(isOnlyOnes), ...whole])
+  const items = new Map<string, Item>()
+  const families = [...FAMILIES.values()].map((levels) => ({ name: levels[0]?.familyName ?? '', levels }))
+  for (const { name, ...about } of [...families, ...Object.values(EXERCISES)]) {
+    const words = normalise(name).trim().replace(/^the /, '')
+    for (const key of new Set([words, words.replaceAll(' ', '')].map((each) => stemsOf(each).join(' ')))) {
+      const known = items.get(key) ?? { name, howTos: [], ...about }
+      items.set(key, 'howTo' in about ? { ...known, howTos: [...known.howTos, about.howTo] } : known)
+    }
+  }
+  const byFirstWord = [...items].map(([key, item]) => [key.split(' ')[0] ?? '', item] as const)
+  const isProper = ({ name, levels }: Item): boolean =>
+    Boolean(levels) && isName(normalise(name).split(' ')[1] ?? '')
+  return new Map([...byFirstWord.filter(([, item]) => isProper(item)), ...items])
 })
 
-/** The longest of the library's names in normalised text. */
-export function libraryItemIn(text: string): Named | null {
+/** The longest of the library's names in normalised text, with the words that name it there. */
+export function libraryItemIn(text: string): (Item & { words: string }) | null {
   const [words, stems] = [text.split(' '), stemsOf(text)]
   for (let length = LONGEST_NAME; length > 0; length--) {
     for (let start = 0; start + length <= stems.length; start++) {
@@ -43,10 +42,4 @@ export function libraryItemIn(text: string): Named | null {
     }
   }
   return null
-}
-
-/** The library outgrows the examples, so a name that they lack is read as the one that stands for all of them. */
-export function withKnownNames(text: string, isFamiliar: (words: string) => boolean): string {
-  const words = libraryItemIn(text)?.words
-  return words && !isFamiliar(words) ? text.replace(words, 'somename') : text
 }

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs'
 import { dataFile, once } from '../data'
-import { withKnownNames } from './library'
+import { libraryItemIn } from './library'
 import { allTopics } from './table'
 import type { Topic } from './table'
 import { featuresOf } from './terms'
@@ -55,13 +55,13 @@ const isFamiliar = (text: string): boolean =>
 
 const LEAST_CHANCE = 0.005
 
-/** The topics that normalised text is most like, best first. Those with one and the same answer count as one. */
-export function topicsOf(text: string): Match[] {
+/** Best first. Topics that one function answers count as one. */
+function ranked(text: string): Match[] {
   const { labels, features, byTopic } = learned()
   const scores = new Float64Array(labels.length)
   const rarityOf = (name: string): number =>
     (features.get(name)?.[0] ?? 0) / 100 || (/[ >]/.test(name) ? 0 : RAREST)
-  for (const [name, size] of unitVector(featuresOf(withKnownNames(text, isFamiliar)), rarityOf)) {
+  for (const [name, size] of unitVector(featuresOf(text), rarityOf)) {
     const row = features.get(name) ?? []
     for (let at = 1; at < row.length; at += 2) scores[row[at]!]! += (size * row[at + 1]!) / 100
   }
@@ -77,4 +77,19 @@ export function topicsOf(text: string): Match[] {
     byAnswer.set(topic.then ?? topic.ask, { ...first, chance: first.chance + chance })
   }
   return [...byAnswer.values()].sort((a, b) => b.chance - a.chance)
+}
+
+const PLAINLY = 0.9
+
+/**
+ * The topics that normalised text is most like. The library outgrows the examples, so a name from it is also read as
+ * the word that stands for all of them: always if the examples lack it, and otherwise if that alone is plain.
+ */
+export function topicsOf(text: string): Match[] {
+  const [matches, name] = [ranked(text), libraryItemIn(text)?.words]
+  const isSettled = (matches[0]?.chance ?? 0) >= PLAINLY && !/session|exercise|drill|how do i do/.test(text)
+  if (!name || (isSettled && isFamiliar(name))) return matches
+  const [best, ...others] = ranked(text.replace(name, 'somename'))
+  const isPlain = best?.topic.then === 'library' && best.chance >= PLAINLY
+  return best && (isPlain || !isFamiliar(name)) ? [best, ...others] : matches
 }

@@ -1,0 +1,159 @@
+import { addDays } from '@coach/engine/calendar'
+import { findTemplate } from '@coach/engine/library'
+import { isTuneUp } from '@coach/engine/records'
+import { MONDAY, onboardedAthlete, TestAthlete } from '@coach/engine/testing'
+import { describe, expect, it } from 'vitest'
+import { say } from '../testing/conversation'
+
+const day = (offset: number) => addDays(MONDAY, offset)
+
+// Today is Monday 4 January 2027, and the race is on Sunday 23 May.
+const planned = {
+  run: onboardedAthlete({ goal: { targetTimeSec: 14_400 } }),
+  tri: onboardedAthlete({
+    profile: { sport: 'tri', weeklyHours: 9, ftpW: 230 },
+    goal: { distance: 'half_ironman' },
+  }),
+}
+const APPLY = 'Apply'
+
+function after(texts: string, sport = 'run') {
+  const athlete = new TestAthlete(MONDAY)
+  athlete.state = planned[sport].state
+  for (const text of texts.split(' >> ')) {
+    if (text === APPLY) athlete.write('proposalApplied', { messageId: athlete.state.messages.at(-1).id })
+    else say(athlete, text)
+  }
+  return athlete
+}
+const answerTo = (texts: string, sport?: string) => after(texts, sport).state.messages.at(-1)
+const plan = ({ state }) => ({
+  ...state,
+  messages: [],
+  stamps: {},
+  undoable: [],
+  forecast: state.forecast.likelySec,
+})
+const longRun = ({ sessions }) => sessions.find(({ templateId }) => findTemplate(templateId)?.role === 'long')
+const added = ({ sessions }) => sessions.find(({ origin }) => origin === 'athlete')
+
+const CHANGES = [
+  ['skip the long run', (state) => longRun(state).status, 'skipped'],
+  ['add a 30 minute swim on friday', added, { sport: 'swim', date: day(4), durationMin: 30 }],
+  ['swap saturday and sunday', (state) => longRun(state).date, day(5)],
+  ['cut sunday to 10k', (state) => Math.round(longRun(state).distanceM / 500), 20],
+  [
+    'can i ride instead of the long run',
+    (s) => s.sessions.find(({ swappedFrom }) => swappedFrom).sport,
+    'bike',
+  ],
+  ['make this week easier', (s) => s.sessions.some((each) => each.date <= day(6) && each.zone > 2), false],
+  [
+    'i swam 1500m in 35 minutes',
+    (s) => s.activities[0],
+    { sport: 'swim', durationSec: 2100, distanceM: 1500 },
+  ],
+  ['todays session is done', (state) => state.sessions.some(({ status }) => status === 'done'), true],
+  ['i raced a 10k in 47:30 today', (state) => state.forecast.basis.timeSec, 2850],
+  ['i can train 8 hours a week now', (state) => state.profile.weeklyHours, 8],
+  ['i cant run on tuesdays anymore', (state) => state.profile.availability, { mon: 90, tue: 0 }],
+  ['long runs on saturdays from now on', (state) => state.profile.longRunDay, 'sat'],
+  [
+    'i have track with my club every wednesday',
+    (s) => s.profile.fixedSessions[0],
+    { weekday: 'wed', isHard: true },
+  ],
+  ['no more strength sessions please', (state) => state.profile.strength, false],
+  ['my max heart rate is 188', (state) => state.profile.maxHr, 188],
+  ['i weigh 165 lbs', (state) => state.profile.weightKg, 74.8],
+  ['switch to miles', (state) => state.profile.units, 'imperial'],
+  [
+    'i have a 10k race on 14 march',
+    (s) => s.sessions.find(isTuneUp),
+    { date: '2027-03-14', raceDistance: '10k' },
+  ],
+  ['my race has moved to 6 june', (state) => state.goal.raceDate, '2027-06-06'],
+  ['i want to do the half instead', (state) => state.goal, { distance: 'half', raceDate: '2027-05-23' }],
+  ['im away thursday to saturday', (state) => state.travelDays.length, 3],
+  ['friday off >> Apply >> i can train on friday after all', (state) => state.daysOff.length, 0],
+  ['im exhausted', (state) => state.checkins[0].feeling, 'exhausted'],
+  ['i have a fever >> Apply >> im better now', (state) => state.episodes[0].end, MONDAY],
+  ['set my goal to 3:50', (state) => state.goal.targetTimeSec, 13_800],
+  ['my ftp is 260 now', (state) => state.profile.ftpW, 260, 'tri'],
+  ['i want to do the bike in 3:10', (state) => state.goal.pinnedLegs, { bike: 11_400 }, 'tri'],
+].map(([texts, read, expected, sport]) => ({ texts, read, expected, sport }))
+
+describe('a card', () => {
+  it.each(CHANGES)('for “$texts” makes that change', ({ texts, read, expected, sport }) => {
+    expect({ value: read(after(`${texts} >> Apply`, sport).state) }).toMatchObject({ value: expected })
+  })
+
+  it.each(CHANGES)('for “$texts” is undone exactly by “undo that”', ({ texts, sport }) => {
+    expect(plan(after(`${texts} >> Apply >> undo that >> Apply`, sport))).toEqual(plan(after(texts, sport)))
+  })
+
+  it('is undone in turn, the last first', () => {
+    const both = 'friday off >> Apply >> switch to miles >> Apply >> undo that >> Apply'
+    expect(after(both).state).toMatchObject({ profile: { units: 'metric' }, daysOff: [{ date: day(4) }] })
+    expect(after(`${both} >> undo >> Apply`).state.daysOff).toEqual([])
+  })
+
+  it('never takes a race out with the days round it', () => {
+    const athlete = after('i have a half marathon on april 11 >> Apply >> i cant train from 9 to 12 april')
+    expect(athlete.state.messages.at(-1)).toMatchObject({
+      text: expect.stringContaining('Your race on Sun 11 Apr stays'),
+      proposedChange: { dates: ['2027-04-09', '2027-04-10', '2027-04-12'] },
+    })
+  })
+
+  it('comes for the new subject, after a question about the target', () => {
+    const texts = 'what should I aim for? >> I have a half marathon on April 18, can you put it in the plan'
+    expect(answerTo(texts).proposedChange.writes).toMatchObject([{ type: 'tuneUpAdded' }])
+  })
+
+  it.each([
+    'I want to improve my VO2max',
+    'what pace for 800s',
+    'Should I skip breakfast before a run?',
+    'tomorrow ill run before work',
+    'should i skip the long run',
+    'what if i only trained 4 days a week',
+  ])('does not come for “%s”', (text) => {
+    expect(answerTo(text).proposedChange).toBeNull()
+  })
+})
+
+describe('a question', () => {
+  it.each([
+    ['How fast should my easy runs be?', /^[^\n]*\nEasy \(zone 2\): 6:03–6:43\/km$/],
+    ['whats my easy pace >> in miles?', /9:44–10:49\/mi/],
+    ['what pace for 800s', /3:39–4:04 for 800 m/],
+    ['my max hr is 190 >> Apply >> what heart rate for easy runs', /heart rate of 145–153/],
+    ['what is a tempo run', /^A tempo run is 20 to 40 minutes[^]*5:09–5:31\/km/],
+    ['do i have to breathe on both sides', /^It is useful and not required/],
+    ['When is my next rest day?', /^Your next rest day is/],
+    ['whats on sunday >> and saturday?', /^On Saturday|^You rest on Saturday/],
+    ['what does week 12 look like', /^The week of Mon 22 Mar[^]*Sun 28 Mar: /],
+    ['what is on 18 april', /^On Sun 18 Apr: [^]*forecast/],
+    ['whats the longest run in my plan', /^Your longest run to come is \d h.*km, on Sun/],
+    ['i ran 8k in 50 minutes >> Apply >> how far have i run this week', /1 × run, 50 min, 8 km/],
+    ['what pace is a 3:30 marathon', /4:59\/km, or 8:01\/mi/],
+    ['i weigh 70 kg >> Apply >> how do i carb load', /560 to 700 g a day/],
+  ])('“%s” gets its own answer', (texts, answer) => {
+    expect(answerTo(texts)).toMatchObject({ text: expect.stringMatching(answer), isUnsure: false })
+  })
+
+  it('on race morning gets the opening pace, and a week later no old target', () => {
+    const athlete = onboardedAthlete({ goal: { targetTimeSec: 14_400, raceDate: day(6) } })
+    athlete.goTo(day(6))
+    expect(say(athlete, 'What pace should I start at?').text).toMatch(/The start: .*5:4\d\/km/)
+    athlete.goTo(day(13))
+    for (const text of [
+      'how should I pace the race?',
+      'what is my target?',
+      'is 3:50 realistic?',
+      'am I on track?',
+    ])
+      expect(say(athlete, text).text).toMatch(/^Your race is over/)
+  })
+})
