@@ -1,8 +1,9 @@
+import { GOAL_NOUN } from './goal/cues'
 import { parseMessage } from './language'
 import type { Message } from './language'
 import { daysNamedIn } from './language/dates'
 import { anywhere } from './language/pattern'
-import { isAboutTarget } from './situation'
+import { isAboutPlan } from './situation'
 import type { Situation } from './situation'
 import { topicsOf } from './topics/likeness'
 import type { Match } from './topics/likeness'
@@ -13,7 +14,7 @@ interface Read {
 }
 
 const FILLER =
-  /^(?:(?:and|ok|no|sorry|oops|actually|wait|i meant|(?:what|how) about|make (?:it|that)|it is|what is that|if|for|on|the|an?|,) )+| instead\b| ?[?.]$/g
+  /^(?:(?:and|or|can you|ok|no|sorry|oops|actually|wait|i meant|(?:what|how) about|make (?:it|that)|it is|what is that|if|for|on|the|an?|,) )+| instead\b| ?[?.]$/g
 const AMOUNT = /\b\d[\d:.]*(?: (?:minutes|hours|km|miles|metres|degrees))?/g
 const SESSION =
   /\b(?:(?:long|easy|recovery|tempo) )?(?:run|ride|bike|swim|intervals|tempo|easy|half marathon|half|marathon)\b/g
@@ -23,48 +24,46 @@ function amended(earlier: string, fragment: string, { today }: Situation): strin
   const words = fragment.replace(FILLER, '').trim()
   const dayOf = (text: string): string | undefined => daysNamedIn(text, today).at(-1)?.name
   const lastOf = (pattern: RegExp) => (text: string) => text.match(pattern)?.at(-1)
-  const old = [dayOf, lastOf(AMOUNT), lastOf(SESSION)].find((find) => find(words))?.(earlier)
+  const amount = /^\d+$/.test(words) ? /\b\d+\b/g : AMOUNT
+  const old = [dayOf, lastOf(amount), lastOf(SESSION)].find((find) => find(words))?.(earlier)
   const place = old ? earlier.lastIndexOf(old) : -1
   return old
     ? earlier.slice(0, place) + words + earlier.slice(place + old.length)
     : `${earlier.replace(/ [?.]$/, '')} ${words}`
 }
 
-const isFragment = ([best]: Match[]): boolean => best?.topic.then === 'again'
+const read = (text: string): Read => ({ message: parseMessage(text), matches: topicsOf(text) })
+const isFragment = (text: string): boolean =>
+  /^(?:and|or|what about) [\d:]+(?: \?)?$/.test(text) || topicsOf(text)[0]?.topic.then === 'again'
+
 const LONGEST_ANSWER_WORDS = 6
-const NEW_SUBJECT = anywhere('no|never|cancel|what|how|why|when|thanks|can|should|move|skip|add|goal|target')
-const REFERS_BACK = anywhere('it|them|that|those|they|thing|these')
-const SURE_ALONE = 0.6
+const NEW_SUBJECT = anywhere(`no|never|cancel|what|how|why|when|thanks|can|should|move|skip|add|goal|target|meant|
+  actually|instead`)
+const REFERS_BACK = anywhere('(?:that|this) thing|it|them|that|those|they|thing|these|mine')
+const SURE = { alone: 0.95, joined: 0.6 }
 
 /**
  * A message that leans on the one before, read as a whole one: "and Friday?", the answer to "Which day?", or "how
- * often should I do them?". Null for one that stands by itself. The goal-time reader follows its own thread.
+ * often should I do them?". Null for one that stands by itself.
  */
-export function continued(message: Message, matches: Match[], situation: Situation): Read | null {
-  if (!situation.previousText || isAboutTarget(situation)) return null
+export function continued(message: Message, [best]: Match[], situation: Situation): Read | null {
+  if (!situation.previousText) return null
+  const [{ text }, before] = [message, situation.previous().text.replace(/ [?.]$/, '')]
   const isShort = message.skeleton.split(' ').length <= LONGEST_ANSWER_WORDS
-  const isAnswer = situation.topic === 'planQuestion' && isShort && !NEW_SUBJECT.test(message.text)
-  if (isAnswer) {
-    const { text } = situation.previous()
-    return {
-      message: parseMessage(`${text.replace(/ [?.]$/, '')} for ${message.text}`),
-      matches: topicsOf(text),
-    }
+  if (situation.topic === 'planQuestion' && isShort && !NEW_SUBJECT.test(text))
+    return { ...read(`${before} for ${text}`), matches: topicsOf(before) }
+  const isOfPlan = isAboutPlan(situation) && !GOAL_NOUN.test(text) && !/\d:\d|sub|faster|slower/.test(text)
+  if (isFragment(text) || (isOfPlan && situation.offer && /\bmake (?:it|that) (?:\d|\w+day)/.test(text))) {
+    const texts = situation.earlier().map((each) => each.text)
+    const start = texts.findLastIndex((each) => !isFragment(each))
+    return read([...texts.slice(Math.max(0, start)), text].reduce((all, each) => amended(all, each, situation)))
   }
-  if (isFragment(matches)) {
-    const texts = [...situation.earlier(), message].map(({ text }) => text)
-    const start = texts.findLastIndex((text) => !isFragment(topicsOf(text)))
-    const text = texts.slice(Math.max(0, start)).reduce((all, fragment) => amended(all, fragment, situation))
-    return { message: parseMessage(text), matches: topicsOf(text) }
-  }
-  if (!REFERS_BACK.test(message.text) || (matches[0]?.chance ?? 0) >= SURE_ALONE) return null
-  const subject = situation
-    .previous()
-    .text.replace(/^.*\b(?:is|are|about|do|does|i|my|an?) /, '')
-    .replace(/ [?.]$/, '')
-  const joined = parseMessage(message.text.replace(REFERS_BACK, subject))
-  const nearest = topicsOf(joined.text)
-  return nearest[0]?.topic.say && nearest[0].chance >= SURE_ALONE
-    ? { message: joined, matches: nearest }
-    : null
+  if (!REFERS_BACK.test(text)) return null
+  const named = before.match(SESSION)?.[0] ?? 'session'
+  const subject = isOfPlan ? `the ${named}` : before.replace(/^.*\b(?:is|are|about|do|does|i|my|an?) /, '')
+  const joined = read(text.replace(REFERS_BACK, (word) => (word === 'mine' ? `my ${subject}` : subject)))
+  const isAdrift = /\bmine\b/.test(text) || (isOfPlan && best?.topic.then === 'target')
+  const [own, [nearest]] = [isAdrift ? 0 : (best?.chance ?? 0), joined.matches]
+  const isBetter = nearest && own < SURE.alone && nearest.chance >= Math.max(own, SURE.joined)
+  return isBetter && (isOfPlan || !nearest.topic.areas.includes('changes')) ? joined : null
 }

@@ -5,6 +5,7 @@ import type { GoalIntent } from './goal/intent'
 import { settle } from './goal/scorer/settle'
 import { parseMessage } from './language'
 import type { Message } from './language'
+import { isAboutTarget } from './situation'
 import type { Situation } from './situation'
 import { continued } from './thread'
 import { topicsOf } from './topics/likeness'
@@ -33,7 +34,9 @@ function readTarget(message: Message, matches: Match[], situation: Situation): P
   const isUntimed = judged.every(({ role }) => role === 'rejected' || role === 'fact')
   const followUp = isUntimed ? followUpIntent(message, situation) : null
   const goal = intent ?? (judged.length > 0 && followUp?.kind === 'setTarget' ? null : followUp)
-  return { goal: goal?.kind === 'setTarget' || elsewhere < ELSEWHERE.forQuestion ? goal : null, guess }
+  if (goal?.kind === 'setTarget' && /^am i\b[^,.?]*\??$/.test(message.text)) return { goal: { ...goal, kind: 'assess' } }
+  const isOrder = goal?.kind === 'setTarget' && !/\b(?:what|how) (?!about|if)/.test(message.text)
+  return { goal: isOrder || elsewhere < ELSEWHERE.forQuestion ? goal : null, guess }
 }
 
 /** What a message is about. Red flags outrank everything else in it. */
@@ -43,6 +46,8 @@ export function understand(typed: string, situation: Situation): Understanding {
   const flags = redFlagsIn([typed, message.text])
   if (flags.length > 0) return { message, flags, matches: [] }
   const matches = topicsOf(message.text)
-  const whole = continued(message, matches, situation)
-  return { flags, message, matches, ...(whole ?? readTarget(message, matches, situation)) }
+  // The goal-time reader follows its own thread.
+  const target = isAboutTarget(situation) ? readTarget(message, matches, situation) : null
+  const whole = target?.goal || target?.guess ? null : continued(message, matches, situation)
+  return { flags, message, matches, ...(whole ?? target ?? readTarget(message, matches, situation)) }
 }

@@ -4,7 +4,7 @@ import type { SportLeg } from '@coach/engine/race'
 import type { Profile, Zone } from '@coach/engine/records'
 import { formatDistance, formatPace, formatSwimPace, formatTime, METRES_PER_MILE } from '@coach/engine/units'
 import { formatTarget, heartRateRange } from '@coach/engine/workout'
-import { hintIn, metresIn, paceIn, unitsIn } from '../details'
+import { hintIn, metresIn, paceIn } from '../details'
 import { joined, paragraphs, sentences } from '../reply'
 import type { Answer } from '../reply'
 
@@ -29,7 +29,7 @@ function leadOf(sport: SportLeg, profile: Profile): string {
 
 /** Pace, power and heart rate for one kind of session, or for every zone. */
 export const paces: Answer = (scene) => {
-  const profile = { ...scene.state.profile, units: unitsIn(scene) }
+  const { profile } = scene.state
   const text = sentences(scene.of, scene.text)
   const { sport: asked, kind = '' } = hintIn(text)
   const metres = metresIn(scene.message) ?? (/\bmiles (?:repeats|reps)/.test(text) ? METRES_PER_MILE : 0)

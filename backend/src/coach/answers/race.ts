@@ -26,7 +26,7 @@ export const splits: Answer = (scene) => {
   const { distance } = scene.state.goal
   if (isTriathlon(distance)) return legs(scene)
   const state = supposed(scene)
-  const units = /\bmiles\b/.test(scene.text) ? 'imperial' : state.profile.units
+  const { units } = state.profile
   const all = racePlan(state, units).splits
   const shown = all.filter(
     (each, place) => (place + 1) % (all.length > 15 ? 5 : 1) === 0 || each === all.at(-1),

@@ -31,8 +31,8 @@ function againstPlan(days: Day[], { state, today }: Scene): string {
 export const totals: Answer = (scene) => {
   const days = periodIn(scene)
   const [done, first, last] = [doneOn(days, scene), days[0], days.at(-1)]
-  if (!done[0] || !first || !last)
-    return 'I have no training on record for that time. I see the last six weeks.'
+  if (!first || !last) return 'I see only the last six weeks of your training.'
+  if (!done[0]) return `You have no training on record from ${formatDay(first)} to ${formatDay(last)}.`
   const work = done.map((each) => workOf(each, scene))
   return sentences(
     `From ${formatDay(first)} to ${formatDay(last)} you trained ${formatMinutes(minutesOf(work))} (${bySport(work, scene.state)}).`,

@@ -14,7 +14,6 @@ import {
   onFirstDay,
   openSessions,
   planDayIn,
-  unitsIn,
 } from '../details'
 import { dated, dayName, IS_FORECAST, joined, listed, paragraphs, sentences, sizeOf } from '../reply'
 import type { Answer, Scene } from '../reply'
@@ -27,7 +26,7 @@ function sessionsAhead(scene: Scene, until?: Day): PlannedSession[] {
 }
 
 function stepsText(steps: Step[], sport: Sport, scene: Scene): string {
-  const display = { ...scene.state.profile, units: unitsIn(scene) }
+  const display = scene.state.profile
   const parts = steps.map((step) => {
     if (isRepeat(step)) return `${step.repeat} × (${stepsText(step.steps, sport, scene)})`
     const what = `${formatStepAmount(step, sport, display)} ${step.label.toLowerCase()}`
@@ -82,7 +81,8 @@ export const session: Answer = (scene) => {
   const day = dayName(first.date, today).replace(/^on /, '')
   const chips =
     isForecast || first.isRace ? [] : [`Make ${day} shorter`, `Make ${day} easier`, `Take ${day} off`]
-  return { text: paragraphs(...lines, isForecast && IS_FORECAST), chips, topic: 'plan' }
+  const lacking = !exact[0] && noSuchSession(hint, today).text
+  return { text: paragraphs(lacking, ...lines, isForecast && IS_FORECAST), chips, topic: 'plan' }
 }
 
 export const restDay: Answer = ({ state, today }) => {

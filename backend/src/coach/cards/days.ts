@@ -12,6 +12,8 @@ import { held, propose } from './propose'
 
 const RULES_OUT = anywhere('not|no|nothing|off|rest|out|skip|cancel|clear|block|busy|unable')
 const AWAY = anywhere('away|travel\\w*|trip|holiday|vacation|leaving|going|flying|in|to')
+const NO_TRAINING =
+  /\b(?:no|not|zero) (?:(?:be|able|going|to|any|do|doing|time|chance|of|for|get) )*(?:train|run(?!ning shoes)|exercis|anything)|\b(?:week|days?|it|time) off\b/
 const VAGUE = anywhere(`(?!may)${MONTH}|month|weeks?|few|days|next|soon|sometime|while`)
 
 /** A race is never a part of time off or travel: the days round it are marked, and the athlete is told. */
@@ -45,7 +47,8 @@ export const dayOff: Answer = (scene) => {
 
 export const travel: Answer = (scene) => {
   const dates = daysAskedFor(scene, AWAY).flatMap(({ days }) => days)
-  if (dates.length > 0) return marked(scene, 'travel', dates)
+  const type = NO_TRAINING.test(scene.text) ? 'dayOff' : 'travel'
+  if (dates.length > 0) return marked(scene, type, dates)
   return askFor('Which days are you away? You can say “Tuesday to Friday”.', 'This weekend', 'Next week')
 }
 
@@ -102,13 +105,14 @@ export const move: Answer = (scene) => {
   if (!session) return noSuchSession(hint, today)
   const moveTo = (date: Day): Reply => propose(scene, { type: 'move', sessionId: session.id, date })
   const date = destination(session.date, to, words)
-  const asked = date ? moveTo(date) : undefined
-  if (asked && (asked.proposedChange || date === session.date)) return asked
+  const asked = date && date !== session.date ? moveTo(date) : undefined
+  if (asked?.proposedChange) return asked
   const free = sevenDaysFrom(today).filter((day) => moveTo(day).proposedChange)
   const chips = free.map(
     (day) => `Move the ${session.sport} from ${formatDay(session.date)} to ${formatDay(day)}`,
   )
-  return askFor(sentences(asked?.text, `Which day suits ${session.name}?`), ...chips.slice(0, 3))
+  const question = sentences(asked?.text, `You have ${dated([session], today)}. Which day suits it better?`)
+  return askFor(question, ...chips.slice(0, 3), `Skip the ${session.sport} on ${formatDay(session.date)}`)
 }
 
 export const swapDays: Answer = (scene) => {

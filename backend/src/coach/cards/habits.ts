@@ -1,7 +1,6 @@
 import { EQUIPMENT, PLAN_MODES, WEEKDAYS } from '@coach/engine/records'
 import type { Payload, Weekday } from '@coach/engine/records'
-import { KG_PER_POUND, parseSwimPace } from '@coach/engine/units'
-import { changedBy, hintIn, hoursIn, minutesIn, paceIn, weekdaysIn } from '../details'
+import { figuresIn, hintIn, hoursIn, minutesIn, weekdaysIn } from '../details'
 import { anywhere } from '../language/pattern'
 import { askFor } from '../reply'
 import type { Answer, Scene } from '../reply'
@@ -29,6 +28,9 @@ const AS_A_RULE =
 const USUAL_DAY_MIN = 60
 const EVERY_WEEK = 'That holds for every week.'
 
+const BY_DAY_ONLY =
+  'I can’t keep one kind of session off a weekday. I can free the whole day, or fix a weekly session on a day that suits.'
+
 const lengthIn = ({ text, message }: Scene): number | undefined =>
   /\d (?:minutes|hours)/.test(text) ? minutesIn(message) : undefined
 
@@ -37,9 +39,12 @@ export const weekdays: Answer = (scene) => {
   const [days, minutes] = [weekdaysIn(text), lengthIn(scene)]
   if (days.length === 0) return askFor('Which days can you train? Say “only Tuesday, Thursday and Sunday”.')
   if (!AS_A_RULE.test(text)) return NO_MORE.test(text) ? dayOff(scene) : null
+  const { sport, kind } = hintIn(text)
+  if (kind || (sport && (sport !== 'run' || state.profile.sport === 'tri'))) return BY_DAY_ONLY
   const isOnly = /\bonly\b/.test(text) && !minutes && !NO_MORE.test(text)
+  const out = text.split(/ but |(?=instead of)/).flatMap((part) => (NO_MORE.test(part) ? weekdaysIn(part) : []))
   const minutesOn = (day: Weekday, now = state.profile.availability[day] ?? 0): number =>
-    days.includes(day) ? (minutes ?? (NO_MORE.test(text) ? 0 : now || USUAL_DAY_MIN)) : isOnly ? 0 : now
+    days.includes(day) ? (minutes ?? (out.includes(day) ? 0 : now || USUAL_DAY_MIN)) : isOnly ? 0 : now
   const availability = Object.fromEntries(WEEKDAYS.map((day) => [day, minutesOn(day)]))
   return changeProfile(scene, { availability }, EVERY_WEEK)
 }
@@ -80,22 +85,8 @@ export const noFixedSession: Answer = (scene) => {
 export const strength: Answer = (scene) => changeProfile(scene, { strength: !NO_MORE.test(scene.text) })
 
 export const figure: Answer = (scene) => {
-  const { text, state } = scene
-  const { ftpW, pool, units } = state.profile
-  const figures = text.replace(/(?:per|\/) 100|\d+ minutes test|from \d+/g, '').match(/\b\d[\d:.]*/g)
-  const typed = figures?.at(-1) ?? ''
-  const [value, css, pace] = [Number(typed), parseSwimPace(typed, pool), paceIn(scene)]
-  const isPounds = /\b(?:lb|pound)/.test(text) || (units === 'imperial' && !/\b(?:kg|kilo)/.test(text))
-  const readings: [RegExp, Fields | false | 0 | undefined][] = [
-    [/\bcss|swim/, css.ok && { cssSecPer100m: Math.round(css.value) }],
-    [/\bftp|watts|ramp/, value && { ftpW: changedBy(ftpW ?? 0, value, text) }],
-    [/\bmax/, value && { maxHr: value }],
-    [/heart|lthr|bpm/, !/rest/.test(text) && value && { thresholdHr: value }],
-    [/threshold/, pace && { thresholdPaceSecPerKm: Math.round(pace) }],
-    [/weigh|kg|kilo|lb|pounds/, value && { weightKg: +(value * (isPounds ? KG_PER_POUND : 1)).toFixed(1) }],
-  ]
-  const fields = readings.find(([words]) => words.test(text))?.[1]
-  return fields ? changeProfile(scene, fields) : null
+  const fields = figuresIn(scene)
+  return fields ? changeProfile(scene, fields) : /\d/.test(scene.text) ? null : askFor('Which figure, and what is it now?')
 }
 
 const GEAR: Record<string, string> = {

@@ -35,7 +35,7 @@ export const raceDate: Answer = (scene) => {
 
 export const newGoal: Answer = (scene) => {
   const { goal } = scene.state
-  if (/\boff ?season|maintain/.test(scene.text))
+  if (/\boff ?season|maintain|tick\w* over|(?:keep|stay) fit/.test(scene.text))
     return propose(scene, [held('goalStarted', { type: 'offseason' })])
   const [named, date] = [racesIn(scene.message), dayIn(scene) ?? planDayIn(scene)]
   const distance = named.find((each) => each !== goal.distance) ?? (date && named[0])

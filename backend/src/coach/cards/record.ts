@@ -2,7 +2,7 @@ import { describeBasis, forecastFor, plausibleRunSeconds, runLengthName } from '
 import type { Feeling } from '@coach/engine/records'
 import { formatTime } from '@coach/engine/units'
 import { doubtsAbout } from '@coach/engine/writes'
-import { dayIn, fitting, hintIn, metresIn, onFirstDay, runsIn, secondsIn } from '../details'
+import { dayIn, fitting, hintIn, metresIn, onFirstDay, paceIn, runsIn, secondsIn } from '../details'
 import { anywhere } from '../language/pattern'
 import { askFor, dayName, sizeOf } from '../reply'
 import type { Answer } from '../reply'
@@ -12,6 +12,8 @@ const OTHER_SPORT = anywhere(
   'walk\\w*|hik\\w+|football|soccer|tennis|padel|row\\w*|ski\\w*|elliptical|played',
 )
 const EXTRA = anywhere('extra|unplanned|additional|another|bonus')
+const IN_PART = anywhere('half|part|most|some|short|only|early')
+const SPORT_WORDS = [/\b(?:ran|run)\b/, /\b(?:bike|ride|rode|cycl)/, /\bsw[ia]m/]
 /** They settle whether "1:10" is hours or minutes. */
 const USUAL_SEC_PER_METRE: Record<string, number> = { run: 0.36, bike: 0.13, swim: 1.3 }
 
@@ -24,6 +26,8 @@ function effortIn(text: string, zone = 2): number {
 /** Finishes the day's session of that kind, or else records a workout that was not planned. */
 export const log: Answer = (scene) => {
   const { state, today, text, message } = scene
+  if (SPORT_WORDS.filter((words) => words.test(text.replace(/instead of .*/, ''))).length > 1)
+    return 'I can log that, one workout at a time. Give me each with its sport and minutes.'
   const date = dayIn(scene, 'past') ?? today
   const hint = hintIn(text, [date])
   const isOther = !hint.sport && OTHER_SPORT.test(text)
@@ -32,8 +36,9 @@ export const log: Answer = (scene) => {
   const sport = isOther ? 'other' : (session?.sport ?? hint.sport ?? 'run')
   const distanceM = metresIn(message)
   const isAsPlanned = session && Math.abs((distanceM ?? 0) / (session.distanceM ?? 1) - 1) < 0.15
-  const plannedSec = session && (isAsPlanned || !distanceM) ? session.durationMin * 60 : 0
-  const sec = secondsIn(message, distanceM && distanceM * (USUAL_SEC_PER_METRE[sport] ?? 0.6)) ?? plannedSec
+  const plannedSec = session && (distanceM ? isAsPlanned : !IN_PART.test(text)) ? session.durationMin * 60 : 0
+  const toldSec = secondsIn(message, distanceM && distanceM * (USUAL_SEC_PER_METRE[sport] ?? 0.6))
+  const sec = toldSec ?? (((paceIn(scene) ?? 0) * (distanceM ?? 0)) / 1000 || plannedSec)
   if (!sec) return askFor('I can log that as done. How long did it take?')
   const rpe = effortIn(text, session?.zone)
   const figures = { durationMin: Math.ceil(sec / 60), durationSec: Math.round(sec), rpe, distanceM }
@@ -44,7 +49,7 @@ export const log: Answer = (scene) => {
   return propose(scene, [write], lead, doubtsAbout(state, write.type, write.payload, scene).join(' '))
 }
 
-const A_RACE = anywhere('race[ds]?|racing|pb|parkrun|result|trial|all out|half|marathon|time is|tune up')
+const A_RACE = anywhere('race[ds]?|racing|pb|parkrun|result|trial|all out|half|marathon|time is|tune up|paces|forecast|zones')
 const LONG_AGO =
   /\blast (?!\w+day|weekend|night)|(?:months?|years?) ago|back in|(?:pb|best) (?:is|was)(?! now)/
 
@@ -52,7 +57,7 @@ export const result: Answer = (scene) => {
   const { state, today, text, message } = scene
   const [distanceM] = runsIn(message)
   // A run is a result only where it is called a race, since a result sets every training pace.
-  if (distanceM && !A_RACE.test(text)) return log(scene)
+  if (distanceM && (!A_RACE.test(text) || /in training|training run|long run|\beasy\b/.test(text))) return log(scene)
   const usualSec = distanceM && (forecastFor(state, '10k').predictedSec * distanceM) / 10_000
   const timeSec = Math.round(secondsIn(message, usualSec) ?? 0)
   if (!distanceM || timeSec < plausibleRunSeconds(distanceM).least)
@@ -68,13 +73,13 @@ export const result: Answer = (scene) => {
 const FEELINGS: [Feeling, RegExp][] = [
   ['exhausted', anywhere('exhausted|shattered|wiped|drained|no energy|wrecked')],
   ['tired', anywhere('tired|knackered|fatigued|worn out|rough|dead|shot|heavy|awful|flat')],
-  ['great', anywhere('(?<!not (?:\\w+ )?)(?:great|fresh|strong|amazing|fantastic)')],
-  ['ok', anywhere('(?<!not (?:\\w+ )?)(?:ok|good|fine)')],
+  ['great', anywhere('great|fresh|strong|amazing|fantastic')],
+  ['ok', anywhere('ok|good|fine')],
 ]
 
 export const checkIn: Answer = (scene) => {
   const { text, today: date } = scene
-  const feeling = FEELINGS.find(([, words]) => words.test(text))?.[0]
+  const feeling = FEELINGS.find(([, words]) => words.test(text.replace(/\bnot (?:\w+ ?){1,3}/g, '')))?.[0]
   if (!feeling) return null
   const sleepMin = /sle(?:ep|pt)/.test(text) ? Number(/([\d.]+) hours/.exec(text)?.[1]) * 60 || null : null
   const hrvMs = Number(/\bhrv (?:\w+ )?(\d+)/.exec(text)?.[1]) || null

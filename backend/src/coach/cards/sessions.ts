@@ -105,13 +105,14 @@ export const easierWeek: Answer = (scene) => {
 const OTHER_KINDS = /\b(?:walk|treadmill|indoor|core|bodyweight)\b/
 
 /** The session that these words ask for, at the athlete's level. */
-function templateIn({ state, today }: Scene, words: string, usual: Sport): SessionTemplate | undefined {
+function templateIn({ state, today, message }: Scene, words: string, usual: Sport): SessionTemplate | undefined {
   const { sport = usual, kind } = hintIn(words)
   const q = kind?.replace('goalPace', 'race pace') ?? OTHER_KINDS.exec(words)?.[0]
   const all = libraryItemIn(words)?.levels ?? searchTemplates({ q, sport })
   const found = all.filter(({ role }) => q ?? (role === 'easy' || role === sport))
   const suited = new Map(suitedTemplates(state, today).map((each) => [each.family, each]))
-  return found.map(({ family }) => suited.get(family)).find(Boolean) ?? found[0]
+  const ranked = [...found.flatMap(({ family }) => suited.get(family) ?? []), ...found]
+  return ranked.find((each) => minutesRange(each, state.profile).most >= (minutesIn(message) ?? 0)) ?? ranked[0]
 }
 
 const OLD_THEN_NEW = /^(.*\b(?:swap|replace|change|turn|switch|substitute)\b.*?) (?:for|with|to|into) (.*)/
@@ -127,10 +128,11 @@ function replaced(meant: Meant): Reply {
   const { session, template, state } = meant
   const fresh = sidesOf(meant.text)[1].replace(/elliptical|cross trainer/, 'bike')
   const { sport = session.sport, kind } = hintIn(fresh)
-  const family = (kind ?? OTHER_KINDS.test(fresh)) && templateIn(meant, fresh, session.sport)?.family
+  const family = (kind ?? (OTHER_KINDS.test(fresh) || session.sport === 'swim' && sport !== 'swim')) && templateIn(meant, fresh, session.sport)?.family
   const isWanted = ({ template: other }: Alternative): boolean =>
     family ? other.family === family : other.family !== template.family && other.sport === sport
-  const [choice] = similarSessions(state, template, minutesIn(meant.message) ?? session.durationMin, isWanted)
+  const found = similarSessions(state, template, minutesIn(meant.message) ?? session.durationMin, isWanted)
+  const choice = found.find((each) => sport !== session.sport && each.template.zone <= 2) ?? found[0]
   return choice
     ? swap(meant, choice)
     : askFor(`Nothing like that fits in place of ${session.name}. What else?`)

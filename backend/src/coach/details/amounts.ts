@@ -1,19 +1,19 @@
 import { legSeconds, raceLegs, RUN_METRES, SPORT_LEGS } from '@coach/engine/race'
 import { isTriathlon } from '@coach/engine/records'
-import type { Distance, Leg, Units } from '@coach/engine/records'
-import { parsePace } from '@coach/engine/units'
+import type { Distance, Leg, Payload, Units } from '@coach/engine/records'
+import { KG_PER_POUND, parsePace, parseSwimPace } from '@coach/engine/units'
 import { runsNamedIn } from '../goal/races'
-import { nearest, readAsFinish, secondsOf, unitNamedIn } from '../goal/readings'
+import { nearest, secondsOf, unitNamedIn } from '../goal/readings'
 import type { Mention, Message } from '../language'
 import { anywhere, atEnd, atStart } from '../language/pattern'
 import type { Scene } from '../reply'
 import { hintIn } from './sessions'
 
 const OF_SOMETHING_ELSE = atStart(
-  '(?:of )?(?:meeting|drive|flight|shift|sleep|work|ago|late|early|pace|out of|/)',
+  '(?:of )?(?:meeting|drive|flight|shift|sleep|work|ago|late|early|pace|out of|/|reps|x)',
 )
 const NOT_WANTED = atEnd(
-  'slept(?: for| about| only)*|instead of|rather than|from|not|at|rpe|effort|(?:like|was|felt) an?',
+  'slept(?: for| about| only)*|instead of|rather than|from|not|at|x|rpe|effort|(?:like|was|felt) an?',
 )
 
 function amountsIn({ mentions }: Message, kind: 'TIME' | 'DISTANCE'): Mention[] {
@@ -47,17 +47,16 @@ const LESS = anywhere('shorte[rn]|less|fewer|off|cut|trim|reduce|drop|lower|down
 /** An amount is either the new value, or a step from the present one: "40 minutes", "10 minutes shorter". */
 export function changedBy(present: number, amount: number, text: string): number {
   const isStep =
-    /\b(?:by|add|extra|another) \d|\d \w+ (?:a week )?(?:shorter|longer|off|less|more|extra|fewer)\b/.test(
+    /\b(?:by|add|extra|another) \d|\d (?:\w+ )?(?:a week )?(?:shorter|longer|off|less|more|extra|fewer)\b/.test(
       text,
     )
   return isStep ? present + (LESS.test(text) ? -amount : amount) : amount
 }
 
+const ASKED_UNIT = /\b(?:in|per|minutes|into|to|many|my|the) (?:km|miles)\b|\/ (?:km|miles)\b/g
+
 export const unitsIn = ({ text, state }: Scene): Units =>
-  unitNamedIn(
-    /\b(?:in|per|\/|minutes|into|to) (?:km|miles)\b(?!.* (?:in|into|to|per) (?:km|miles))/.exec(text)?.[0] ??
-      '',
-  ) ?? state.profile.units
+  unitNamedIn(text.match(ASKED_UNIT)?.at(-1) ?? '') ?? state.profile.units
 
 const TRIATHLONS: [Distance, RegExp][] = [
   ['half_ironman', /\bhalf (?:iron|distance)|\b70\.3/],
@@ -83,7 +82,7 @@ export function racesIn(message: Message): Distance[] {
 export function hoursIn({ text, state }: Scene): number | undefined {
   const asked = [
     ...text.matchAll(
-      /\b([\d.]+) hours\b(?! (?:marathon|any))|\b(?:to|,) (\d+)\b(?![:.]| (?:km|miles|days))/g,
+      /\b([\d.]+) (?:more |less |fewer |extra )?hours\b(?! (?:marathon|any))|\b(?:to|,) (\d+)\b(?![:.]| (?:km|miles|days))/g,
     ),
   ]
   const [, hours, bare] =
@@ -93,14 +92,12 @@ export function hoursIn({ text, state }: Scene): number | undefined {
     : undefined
 }
 
-/** The finish time of the goal race that a question supposes, if it names one. */
-export function finishIn({ message, situation }: Scene): number | undefined {
-  const times = message.mentions.filter(
-    ({ quantity, after }) => quantity.kind === 'TIME' && !/^(?:a week|per week|weekly|degrees)/.test(after),
+/** The finish time that a question supposes, if it names one that is anywhere near `usualSec`. */
+export function finishIn({ message, situation }: Scene, usualSec = situation.usualSec): number | undefined {
+  const times = message.mentions.flatMap(({ quantity, after }) =>
+    quantity.kind === 'TIME' && !/^(?:a week|per week|weekly)/.test(after) ? secondsOf(quantity) : [],
   )
-  return times
-    .map((mention) => readAsFinish(mention, situation))
-    .findLast((reading) => reading.kind === 'time')?.sec
+  return times.findLast((sec) => sec > usualSec * 0.6 && sec < usualSec * 1.6)
 }
 
 /** The pace that a message names, in seconds a kilometre. */
@@ -124,3 +121,25 @@ export function legIn({ state, text, message }: Scene): { leg: Leg; sec: number;
   const sec = secondsIn(message, plannedSec) ?? 0
   return leg && Math.abs(sec / plannedSec - 1) < 0.4 ? { leg, sec, plannedSec } : null
 }
+
+type Fields = Payload<'profileChanged'>
+
+/** The threshold, heart rate or weight that a message names. */
+export function figuresIn(scene: Scene): Fields | null {
+  const { text, state } = scene
+  const { ftpW, pool, units } = state.profile
+  const figures = text.replace(/(?:per|\/) 100|\d+ minutes test|from \d+/g, '').match(/\b\d[\d:.]*/g)
+  const typed = figures?.at(-1) ?? ''
+  const [value, css, pace] = [Number(typed), parseSwimPace(typed, pool), paceIn(scene)]
+  const isPounds = /\b(?:lb|pound)/.test(text) || (units === 'imperial' && !/\b(?:kg|kilo)/.test(text))
+  const readings: [RegExp, Fields | false | 0 | undefined][] = [
+    [/\bcss|swim/, css.ok && { cssSecPer100m: Math.round(css.value) }],
+    [/\bftp|watts|ramp/, value && { ftpW: changedBy(ftpW ?? 0, value, text) }],
+    [/\bmax/, value && { maxHr: value }],
+    [/heart|lthr|bpm/, !/rest/.test(text) && value && { thresholdHr: value }],
+    [/threshold/, pace && { thresholdPaceSecPerKm: Math.round(pace) }],
+    [/weigh|kg|kilo|lb|pounds/, value && { weightKg: +(value * (isPounds ? KG_PER_POUND : 1)).toFixed(1) }],
+  ]
+  return readings.find(([words]) => words.test(text))?.[1] || null
+}
+

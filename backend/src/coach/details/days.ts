@@ -11,13 +11,14 @@ import type { Scene } from '../reply'
 
 const BREAK = /[,.?]|\b(?:but|so|because|though)\b/
 const EXCEPT = atEnd('(?:except|apart from|other than)(?: for| on)? ')
+const SOME_TIME = anywhere(`(?:days|weeks?)(?: off)? (?:in ${MONTH}|next month)(?!.* \\d)`)
 const IN_PASSING = atEnd(
   '(?:(?<!(?:way|chance) i )can (?:still )?(?:run|do|train)|free|found out|ran|did|was|good|great|well)(?: run| on)? ',
 )
 
 /** The days of a request: those that its own words lead up to, else those that they follow, else all that are named. */
 export function daysAskedFor({ text, today }: Scene, words: RegExp): Span[] {
-  const spans = spansOf(daysNamedIn(text, today), today)
+  const spans = SOME_TIME.test(text) ? [] : spansOf(daysNamedIn(text, today), today)
   const excepted = spans.flatMap(({ lead, days }) => (EXCEPT.test(lead) ? days : []))
   const meant = spans
     .filter(({ lead, trail }) => !EXCEPT.test(lead) && !IN_PASSING.test(lead) && !IS_FINE.test(trail))

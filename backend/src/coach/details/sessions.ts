@@ -34,7 +34,7 @@ const KINDS: [string, RegExp][] = [
   [
     'interval',
     anywhere(
-      'intervals?|reps|repeats|track|speed ?work|speed session|hard(?= (?:run|ride|session|workout|day))|vomax',
+      'intervals?|reps|repeats|track|speed ?work|speed session|quality|hardest|hard(?= (?:run|ride|session|workout|day|this|next))|vomax',
     ),
   ],
   ['easy', anywhere('easy(?! week)|endurance|aerobic')],

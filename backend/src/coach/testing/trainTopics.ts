@@ -47,7 +47,7 @@ export function trainTopics(topics: Topic[], settings = SETTINGS): Model {
   const read = examplesOf(topics)
   const seenWith = new Map<string, Set<number>>()
   for (const [place, examples] of read.entries())
-    for (const name of examples.flatMap((features) => [...features.keys()]))
+    for (const name of new Set(examples.flatMap((features) => [...features.keys()])))
       seenWith.set(name, new Set([...(seenWith.get(name) ?? []), ...byTopic[place]!]))
   const rows = new Map(
     [...seenWith].map(([name, seen]) => {
@@ -70,22 +70,23 @@ export function trainTopics(topics: Topic[], settings = SETTINGS): Model {
   const random = seeded()
   const pick = <Item>(items: Item[]): Item => items[Math.floor(random() * items.length)]!
   const turns = rounds * all.length
+  const [scores, errors] = [new Float64Array(labels.length), new Float64Array(labels.length)]
   for (let turn = 0; turn < turns; turn++) {
     // Drawing by topic keeps one with few examples from being outvoted.
     const { place, parts } = pick(random() < evenShare ? pick(vectors) : all)
     const shown = parts.filter(() => random() >= dropout)
-    const scores = new Float64Array(labels.length)
-    for (const row of shown)
-      row.labels.forEach((label, at) => (scores[label]! += row.size * row.weights[at]!))
+    scores.fill(0)
+    for (const { labels, weights, size } of shown)
+      for (let at = 0; at < labels.length; at++) scores[labels[at]!]! += size * weights[at]!
     scores[place]! -= margin
-    const errors = new Float64Array(labels.length)
+    errors.fill(0)
     chancesFrom(scores, byTopic).forEach((chance, topic) => {
       const error = chance - (topic === place ? 1 : 0)
       for (const label of byTopic[topic]!) errors[label]! += label === topic ? error : error * areaShare
     })
     const rate = step * (1 - turn / turns)
-    for (const row of shown)
-      row.labels.forEach((label, at) => (row.weights[at]! -= rate * row.size * errors[label]!))
+    for (const { labels, weights, size } of shown)
+      for (let at = 0; at < labels.length; at++) weights[at]! -= rate * size * errors[labels[at]!]!
   }
   // Dropped features are back when a message is read, and the weights shrink to match.
   const hundredths = (weight: number): number => Math.round(100 * weight * (1 - dropout))

@@ -38,7 +38,8 @@ export function libraryItemIn(text: string): (Item & { words: string }) | null {
   for (let length = LONGEST_NAME; length > 0; length--) {
     for (let start = 0; start + length <= stems.length; start++) {
       const item = byStems().get(stems.slice(start, start + length).join(' '))
-      if (item) return { ...item, words: words.slice(start, start + length).join(' ') }
+      const isNumber = length === 1 && /^\d+$/.test(stems[start] ?? '') && stems[start + 1] !== 'session'
+      if (item && !isNumber) return { ...item, words: words.slice(start, start + length).join(' ') }
     }
   }
   return null

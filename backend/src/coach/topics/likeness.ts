@@ -35,7 +35,7 @@ export function unitVector(
 
 /** A topic's score is its own label's and its areas'. These become chances that add up to one. */
 export function chancesFrom(scores: Float64Array, labelsByTopic: number[][]): number[] {
-  const odds = labelsByTopic.map((own) => Math.exp(own.reduce((sum, label) => sum + (scores[label] ?? 0), 0)))
+  const odds = labelsByTopic.map((own) => Math.exp(scores[own[0]!]! + scores[own[1]!]! + scores[own[2]!]!))
   const total = odds.reduce((sum, each) => sum + each, 0)
   return odds.map((each) => each / total)
 }
@@ -80,6 +80,7 @@ function ranked(text: string): Match[] {
 }
 
 const PLAINLY = 0.9
+const ASKS_WHAT = /\b(?:what (?:is|are) (?!my|on)|how (?:do (?:i|you)|to) do|explain)/
 
 /**
  * The topics that normalised text is most like. The library outgrows the examples, so a name from it is also read as
@@ -88,7 +89,7 @@ const PLAINLY = 0.9
 export function topicsOf(text: string): Match[] {
   const [matches, name] = [ranked(text), libraryItemIn(text)?.words]
   const isSettled = (matches[0]?.chance ?? 0) >= PLAINLY && !/session|exercise|drill|how do i do/.test(text)
-  if (!name || (isSettled && isFamiliar(name))) return matches
+  if (!name || ((isSettled || !ASKS_WHAT.test(text)) && isFamiliar(name))) return matches
   const [best, ...others] = ranked(text.replace(name, 'somename'))
   const isPlain = best?.topic.then === 'library' && best.chance >= PLAINLY
   return best && (isPlain || !isFamiliar(name)) ? [best, ...others] : matches

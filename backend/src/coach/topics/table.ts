@@ -1,6 +1,9 @@
 import { readdirSync } from 'node:fs'
 import { z } from 'zod'
 import { dataFile, once, readData } from '../data'
+import { anywhere } from '../language/pattern'
+
+const anyOf = (words: string): RegExp => anywhere(words.replaceAll(', ', '|'))
 
 const entrySchema = z.strictObject({
   /** The topic's plainest wording, which is also its chip. */
@@ -10,6 +13,10 @@ const entrySchema = z.strictObject({
   then: z.string().optional(),
   /** The session or sport that the function is to speak of, where the message names none. */
   of: z.string().optional(),
+  /** Words that rule the topic out, however alike the message is: "I used to", for a change of hours. */
+  unless: z.string().transform(anyOf).optional(),
+  /** What a question about a change gets in place of its card. */
+  asked: z.string().optional(),
   like: z.string().transform((lines) => lines.trim().split('\n')),
 })
 

@@ -1,4 +1,9 @@
 - ask: I need a day off
+  asked: >-
+    One missed session costs nothing, and it is never made up. Rest if you are ill, in pain or worn out. If
+    you are only short of time, a shorter one beats none, and a long session is worth moving. Tell me which
+    you want.
+  unless: am free, off work$
   then: dayOff
   like: |
     i cant train tomorrow
@@ -99,6 +104,24 @@
     i need a day off sometime next month
     i want a day off soon
     i need some time off
+    add a rest day tomorrow
+    put a day off in on thursday
+    swap wednesday for a rest day
+    replace tomorrows session with rest
+    turn today into a rest day
+    move my rest day to tuesday
+    my brothers birthday is on sunday so no run
+    my sons match is saturday, cant train
+    my wife is away thursday so i have the kids and cant get out
+    my mum is visiting this weekend so no training
+    operation on 6 may, need that day off
+    stag do saturday, training is not happening
+    night shift on wednesday, leave it blank
+    exams thursday and friday, take those off
+    in laws arrive friday, count that day out
+    hungover, not running today
+    can i have an extra rest day tomorrow
+    on call saturday so nothing that day
 
 - ask: I am travelling
   then: travel
@@ -175,6 +198,10 @@
     reinstate today's session
 
 - ask: Move a session
+  asked: >-
+    Any order works, as long as an easy day or a rest lies between hard days, and between a hard run and the
+    long run. Tell me what to move, and the card warns you if it breaks a limit.
+  unless: my rest day, everything, whole week
   then: move
   like: |
     move the long run to saturday
@@ -246,8 +273,18 @@
     i'd prefer to do the intervals thursday
     can you move the ride on friday
     move thursday's run
+    i cant do the long run on saturday
+    do the long run tomorrow instead
+    thursday is out, can i do it wednesday
+    cant do sunday but could do it monday
+    tempo run on friday instead please
+    saturday doesnt work for the long ride this week
 
 - ask: Swap two days
+  asked: >-
+    Any order works, as long as an easy day or a rest lies between hard days, and between a hard run and the
+    long run. Tell me what to move, and the card warns you if it breaks a limit.
+  unless: a rest, a day off
   then: swapDays
   like: |
     swap tuesday and wednesday
@@ -277,6 +314,11 @@
     switch around wed and thu
 
 - ask: Skip a session
+  asked: >-
+    One missed session costs nothing, and it is never made up. Rest if you are ill, in pain or worn out. If
+    you are only short of time, a shorter one beats none, and a long session is worth moving. Tell me which
+    you want.
+  unless: (?:delete|remove|skip|cancel|mark) yesterday, warmup
   then: skip
   like: |
     skip todays run
@@ -291,7 +333,6 @@
     leave out the tempo
     delete saturdays brick
     skip it
-    mark yesterdays run as skipped
     can i skip tonights session
     scrap the second session today
     bike is in the shop so no ride on wednesday
@@ -322,8 +363,32 @@
     take the gym session out today
     cancel the easy run on wednesday
     i want to skip tomorrow's ride
+    no long run this weekend
+    no intervals this week
+    i cant swim next week
+    no riding this week, bike is being serviced
+    cant swim for the next 10 days
+    no strength this week please
+    gym is closed tomorrow
+    lets leave the tempo out
+    i'll give tonight's swim a miss
+    passing on the long ride this week
+    not doing the long run sunday
+    pool closed thursday
+    no bike until friday
+    my bike is being repaired until thursday
+    no bike till saturday
+    bike is out of action this week
+    pool closed until monday
+    skip the session
+    cancel the session
+    drop the session
 
 - ask: Add a session
+  unless: (?:a|another|extra) (?:rest day|day off)
+  asked: >-
+    A short easy extra is fine if you feel fresh, and still have a day of rest that week. Extra hard or long
+    work adds more risk than fitness. Name the session and its day, and I can add it.
   then: add
   like: |
     add an easy run on friday

@@ -1,4 +1,5 @@
 - ask: Change my weekly hours
+  unless: used to (?!.*now), hours last week, work \d+ hours
   then: hours
   like: |
     i can train 8 hours a week now
@@ -34,6 +35,10 @@
     i'd like to go down to 5 hours per week
     let's do 7 hours a week from now on
     i can manage 10h/week now
+    one more hour a week
+    an hour less each week please
+    2 fewer hours per week
+    take an hour off my weekly total
 
 - ask: Change my training days
   then: weekdays
@@ -80,6 +85,12 @@
     i can train on mondays now as well
     tuesdays i only ever have 40 minutes
     can we keep saturdays free every week
+    make wednesdays 45 mins max
+    cap thursdays at an hour every week
+    i can do mondays but not tuesdays now
+    i can only swim on tuesdays and fridays
+    no swims on mondays
+    i want to train fridays instead of thursdays
 
 - ask: Change my long-run day
   then: longDay
@@ -139,6 +150,9 @@
     my club does intervals every thursday
     every sunday i ride with a group for 2 hours
     i coach and run with the club on wednesdays
+    i run parkrun each saturday, can you include that
+    i always do parkrun on saturdays, work it into the plan
+    can my weekly club ride on sunday be part of the plan
 
 - ask: Remove my club session
   then: noFixedSession
@@ -177,6 +191,7 @@
     i don't want to do strength anymore
 
 - ask: Update my FTP, CSS or heart rate
+  unless: used to, want to (?:get|be|weigh|lose|reach), is that, today was
   then: figure
   like: |
     my ftp is now 260
@@ -221,7 +236,7 @@
     i've lost a bit, weight is 70kg now
     my watch says my max hr is 194, can you use that
 
-- ask: Change a setting
+- ask: Switch my units to miles
   then: setting
   like: |
     switch to miles

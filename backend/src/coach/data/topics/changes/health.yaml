@@ -1,4 +1,5 @@
 - ask: I am sick
+  unless: sick of, sick and tired
   then: ailment
   like: |
     i have a fever
@@ -130,6 +131,10 @@
     injury has healed
     back to normal now, resume training
     i'm well again
+    my calf was sore last week but its fine now
+    had a cold but im ok now
+    pain has gone
+    no more pain in the knee
 
 - ask: I have a symptom
   then: symptom

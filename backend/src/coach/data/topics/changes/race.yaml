@@ -1,4 +1,8 @@
 - ask: Add a tune-up race
+  asked: >-
+    A tune-up race is good practice, and sharpens your forecast. A half fits four weeks or more before a
+    marathon, and a 10K or a short triathlon two or more before any goal. Tell me to add it, with its distance
+    and date.
   then: tuneUp
   like: |
     i have a half marathon on april 18, can you put it in the plan
@@ -105,8 +109,10 @@
     i'm not doing the marathon anymore
     i want to train for a different race
     can i switch from the marathon to the half
+    ive pulled out of the marathon, just want to keep fit
+    no race for now, just maintenance
 
-- ask: Fix one leg’s time
+- ask: Pin my bike leg at 3:00
   then: pinLeg
   like: |
     i want to do the bike in 3:20

@@ -1,4 +1,7 @@
 - ask: Make a session shorter or longer
+  asked: >-
+    Shortening a session costs little and beats skipping it. Going much longer than planned adds risk, above
+    all in running. Give me the minutes or the distance, and I can fit it.
   then: resize
   like: |
     i only have 40 minutes today
@@ -66,8 +69,28 @@
     make saturday 90 minutes
     can the swim be 30 mins today
     i'd like to stretch sunday to 2 and a half hours
+    add 3k to saturday
+    add 2 miles to tomorrow
+    take 2k off sundays run
+    take 20 mins off the long run
+    chop the long run in half
+    tack 5 km onto the long run
+    drop the long ride to 90
+    can sunday be 14 miles instead of 12
+    bring the long run down to 75 minutes
+    cut the long ride to 2 hours
+    make the session 40 minutes
+    cut the session to an hour
+    shorten the session
+    can the session be 30 mins
+    add 5k to saturdays run
+    add 4k to sunday
+    add 10k to the ride
 
 - ask: Make a session easier
+  asked: >-
+    If you are sore, short of sleep or still tired after the warm-up, go easy: it costs you nothing. Otherwise
+    start at the slow end of the range. Tell me to make it easier, and I will.
   then: easier
   like: |
     make today easier
@@ -114,8 +137,16 @@
     make today an easy run
     i'm still sore from sunday, go easier today please
     can we skip the hard bit and just run easy today
+    make the long run easier
+    make the tempo run gentler
+    can the long ride be more relaxed
+    make the fartlek easier
+    swap tomorrows hills for an easy jog
+    change thursdays tempo to a gentle flat run
+    trade the intervals for easy miles
 
 - ask: Make a session harder
+  unless: week harder, plan
   then: harder
   like: |
     make today harder
@@ -139,6 +170,10 @@
     i want to push harder in tomorrow's run
 
 - ask: Do another session instead
+  unless: rest day, day off, (?:for|with) (?:a )?rest
+  asked: >-
+    Now and then, yes. Match the minutes and the effort, and keep your long and key sessions in their own
+    sport where you can. Tell me what you would like in its place.
   then: replace
   like: |
     can i swim instead of running today
@@ -210,6 +245,13 @@
     only got 4 hours this week
     can we dial back next week
     take it easy on me this week
+    next week has to be light, big deadline
+    exams next week so keep it light
+    family visiting this week, go light
+    hectic week ahead, can you trim it
+    next week needs to be an easy one
+    ive got a lot on next week, less training please
+    stressful week, can we back off
 
 - ask: Make my plan harder or easier
   then: hours
@@ -234,8 +276,25 @@
     i'd like to run more each week
     this is too much training for me
     can you give me more miles
+    give me an easier plan
+    i need a harder plan
+    make next week harder
+    make this week tougher
+    this plan isnt challenging me, step it up
+    the whole plan is too much, dial it back
+    i want to run 50k a week
+    can i get up to 40 miles a week
+    training feels easy, can we ramp it up
+    i could handle more than this
+    im struggling to keep up with the plan
+    these weeks are too light
+    the sessions are all too easy
+    can you tone the plan down
 
 - ask: Log a workout
+  unless: >-
+    (?:did|have|has) not (?:\w+ )?(?:do|done|run|ran|finish\w*|complete\w*|swim|ride), not done, i will, going
+    to, usually, hours last week, missed, skipped
   then: log
   like: |
     i ran 40 minutes today
@@ -345,8 +404,11 @@
     add my result: 10k 49:05
     finished the 10k race in 50:20
     pb'd my half! 1:44:30
+    ran a 23:40 5k on saturday, update my zones
+    did a 50:10 10k yesterday, can you adjust my paces
 
 - ask: I feel tired
+  unless: tired of, always, all the time, constantly
   then: checkIn
   like: |
     im exhausted

@@ -46,7 +46,6 @@
     is a disc wheel faster
     does bike weight matter
     should i shave my legs
-    is an aero helmet worth it
     do race wheels matter
     what should i upgrade first on my bike
 
@@ -90,7 +89,7 @@
   say: >-
     No, but clipless pedals hold your feet securely and help a little. Set the release tension low, practise
     on a trainer or grass, and unclip early before each stop. Flat pedals and running shoes are fine for a
-    first race, and quick in transition.
+    first race, and quick in transition. Triathlon shoes only go on faster than road shoes.
   like: |
     should i go clipless
     im scared of falling with cleats
@@ -134,7 +133,6 @@
     what pressure for race day
     what pressure should my tyres be
     what psi for a road bike
-    should i go tubeless
 
 - ask: How do I look after my bike?
   say: >-
@@ -162,9 +160,52 @@
     how far behind another bike do i need to be
     what does draft legal mean
     how do i overtake legally on the bike
-    what is the penalty tent
     what is blocking
     what is drafting in triathlon
     is drafting allowed on the bike
     how big is the draft zone
     how do i avoid a drafting penalty
+
+- ask: Why do my neck and hands hurt on the bike?
+  say: >-
+    Usually from too long or low a reach, locked elbows, or too long in one position. Bend your elbows, loosen
+    your grip, move your hands often and look up with your eyes. Raise the bars a little, and build time on
+    aero bars gradually. If it stays, get a bike fit, and see a doctor for numbness that lasts.
+  like: |
+    my hands go numb when cycling
+    neck aches in the aero position
+    pins and needles in my fingers on long rides
+    cant hold aero for long, shoulders get sore
+    stiff neck after riding
+    wrists ache on the handlebars
+
+- ask: Which helmet do I need?
+  say: >-
+    Any certified helmet that sits level and snug, with two fingers under the strap. An aero one saves up to a
+    minute in 40 km, and is warmer. Replace a helmet after any crash, and never race without one.
+  like: |
+    how should a helmet fit
+    when should i replace my helmet
+    can i use a normal road helmet in a triathlon
+
+- ask: Should I go tubeless?
+  say: >-
+    Tubeless tyres seal most small punctures and run well at lower pressures, but need fresh sealant every few
+    months and are messier to fix. Good tyres with latex or TPU tubes are about as fast. For most roads, 28 mm
+    is a good width. Carry a tube either way.
+  like: |
+    tubeless or inner tubes
+    what tyres should i race on
+    are latex tubes worth it
+    25mm or 28mm tyres
+    are wider tyres slower
+
+- ask: What should I carry on a ride?
+  say: >-
+    Two spare tubes, tyre levers, a pump or CO2, a multi-tool, a phone, ID and a bank card. Add a bottle for
+    each hour, food for anything over 75 minutes, and a light jacket if the weather may turn.
+  like: |
+    what goes in a saddle bag
+    what spares do i need on a long ride
+    what tools should i take cycling
+    what should i bring on my first long bike ride

@@ -29,7 +29,6 @@
     how can i ride faster
     my cycling is weak how do i improve
     best way to increase bike power
-    how to improve my average speed on the bike
     cheapest ways to get more aero
     how do i improve my bike split
     how do i increase my ftp
@@ -157,7 +156,6 @@
     cornering tips on the bike
     how do i improve bike handling
     nervous going downhill fast on my bike
-    riding in the rain safely
     how do i brake properly
     how do i get more confident descending
     how do i corner faster
@@ -218,3 +216,37 @@
     padded shorts
     cycling clothes
     cold ride clothing
+
+- ask: How do I use my gears?
+  say: >-
+    Shift to keep your cadence near 80 to 95 and your effort steady. Change down before a hill or a stop, and
+    ease the pressure on the pedals as you shift. Use the small chainring for climbs, and avoid big ring with
+    biggest sprocket. For hilly races, fit a cassette of 32 or 34 teeth.
+  like: |
+    when should i change gear
+    what gearing do i need for a hilly course
+    what is cross chaining
+    big ring or small ring
+    which cassette should i use
+    my chain drops when i shift
+
+- ask: How do I pedal well?
+  say: >-
+    Push down smoothly, keep hips and upper body still and knees in line, and let the other leg come up light.
+    Pulling up gains nothing. A right saddle height and a steady cadence matter more than drills.
+  like: |
+    should i pull up on the pedals
+    how do i get a smoother pedal stroke
+    are single leg pedalling drills useful
+    pedalling technique tips
+    should i pedal in circles
+
+- ask: How do I ride in the rain?
+  say: >-
+    Brake earlier and gently, corner more upright, and avoid paint, leaves and drain covers. Let about 5 psi
+    out of the tyres, and use lights, clear glasses and a jacket. Do hard intervals indoors.
+  like: |
+    is it safe to cycle on wet roads
+    tips for a wet bike leg
+    should i ride outside when its raining
+    riding in the rain safely

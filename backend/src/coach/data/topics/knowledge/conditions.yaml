@@ -105,7 +105,6 @@
     i cough after hard runs in winter
     exercise induced asthma advice
     hayfever and training
-    why does my nose run when i run
     hay fever is ruining my runs any tips
     can i run with asthma
     how do i deal with pollen when training
@@ -129,7 +128,8 @@
   say: >-
     Arrive two days early, or about a day for each time zone crossed. Keep shoes and race kit in your hand
     luggage, bring your own breakfast and gels, drink and walk about on the way, and get daylight on arrival.
-    Save the sightseeing for afterwards.
+    Save the sightseeing for afterwards. A bike needs a padded box and a booking. Flying home next day is fine
+    if you move about.
   like: |
     how do i deal with jet lag before a race
     flying to my marathon any tips
@@ -142,3 +142,24 @@
     tips for travelling to a marathon
     when should i fly in for my race
     how do i get my bike to a race abroad
+
+- ask: Is it safe to run in the cold?
+  say: >-
+    Yes, down to about −15 °C (5 °F) with the right layers. Cold air doesn’t harm the lungs, though dry air
+    can make them burn, and a scarf over the mouth helps. Warm up longer, cover hands and ears, and go indoors
+    for ice or severe wind chill.
+  like: |
+    how cold is too cold to run
+    my lungs burn in cold air
+    is running below freezing bad for you
+    am i slower in cold weather
+    throat hurts when i run in winter
+
+- ask: What is the best temperature for racing?
+  say: >-
+    About 8 to 12 °C (45–55 °F), overcast and still. Above some 15 °C (60 °F) most people slow down, and the
+    longer the race, the more. Tell me the temperature that you expect, and I work out your time for it.
+  like: |
+    ideal marathon weather
+    what temperature is perfect for running
+    at what temperature do you start slowing down

@@ -31,6 +31,8 @@
     stairmaster
     i commute by bike most days, does that help my marathon at all
     i like swimming, is it any use for a runner
+    can riding stand in for easy running
+    does the bike help my marathon
 
 - ask: Can I play other sports too?
   say: >-
@@ -124,7 +126,6 @@
     what leg exercises help running
     are squats good for runners
     give me a simple home strength routine
-    best glute exercises
 
 - ask: When should I lift?
   say: >-
@@ -138,7 +139,6 @@
     when to stop lifting before a race
     is it ok to run after leg day
     should gym be on easy days or hard days
-    weights in race week?
     should i run or lift first
     when should i do leg day
     can i lift on the same day as a run
@@ -234,7 +234,6 @@
     tight calves what helps
     stiff hamstrings from sitting at a desk
     best way to improve hip mobility
-    my glutes dont fire
     how to fix tight muscles
     im so stiff in the mornings
     calves always feel tight after running
@@ -245,3 +244,40 @@
     any stretches for tight hip flexors
     why are my calves so tight
     stretches for tight hamstrings
+
+- ask: How do I strengthen my glutes?
+  say: >-
+    Do glute bridges, side-lying leg raises or band walks, split squats and single-leg deadlifts: two or three
+    sets of 8 to 12, twice a week. A few bridges and band walks before a run wake them up. Hill running works
+    them too.
+  like: |
+    my glutes dont fire
+    glute activation exercises
+    physio says i have weak glutes
+    best exercises for hip stability
+    how do i fix hip drop
+    best glute exercises
+
+- ask: How do I strengthen my calves, ankles and feet?
+  say: >-
+    Do slow calf raises with a straight and with a bent knee, building to 20 or more on one leg, two or three
+    times a week. Add balancing on one leg, toe curls and, later, small hops. To stretch a calf, lean on a
+    wall with that heel down for 30 seconds.
+  like: |
+    exercises for weak ankles
+    how do i get stronger calves
+    foot strengthening exercises
+    how do i improve my balance
+    best calf stretch
+    how can i stop rolling my ankles
+
+- ask: Should I lift in the taper?
+  say: >-
+    Keep one short session a week, with half the sets and nothing new, until about ten days before the race.
+    Do none in race week. Strength lasts for weeks, and you want fresh legs.
+  like: |
+    when do i stop strength before the marathon
+    should i go to the gym in race week
+    when is the last time i should lift before a race
+    do i keep doing weights while tapering
+    weights in race week?

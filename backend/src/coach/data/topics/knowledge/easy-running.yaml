@@ -175,7 +175,6 @@
     do recovery runs actually help
     is a recovery run better than a rest day
     recovery vs easy
-    what is active recovery
     point of recovery jogs
     should i jog the day after a hard session
     what is the point of a recovery run

@@ -38,7 +38,8 @@
   say: >-
     For an easy session of up to an hour, yes, if you feel fine. Eat before anything long or hard, since you
     train better and recover faster with fuel. Skipping breakfast burns no more body fat over the day, and
-    doing it often risks under-fuelling.
+    doing it often risks under-fuelling. With a daily fast, as in Ramadan, train easily just before a meal,
+    and keep hard work for after one.
   like: |
     should i skip breakfast before a run
     is running on an empty stomach bad
@@ -332,3 +333,28 @@
     nicotine and endurance
     does vaping affect running
     is smoking bad for my training
+
+- ask: Is sugar bad for me?
+  say: >-
+    During and around long or hard sessions, sugar is simply fast fuel, and your muscles use it at once. The
+    rest of the day, build meals on whole foods, with room for treats. Rinse your mouth with water after gels
+    and sports drink.
+  like: |
+    are all these gels bad for my teeth
+    can i eat junk food while training
+    is it ok to have cake and chocolate
+    should i cut out sugar
+    is so much sugar on long runs unhealthy
+    can i have a cheat meal
+
+- ask: I can’t eat after hard sessions
+  say: >-
+    Hard or hot sessions blunt the appetite and can leave you queasy for an hour or so. Cool down, sip
+    something cold, and drink your first calories: milk, a smoothie or a recovery drink. Have a proper meal as
+    soon as you can.
+  like: |
+    no appetite after long runs
+    i feel sick after intervals
+    why am i not hungry after running
+    nauseous after my long run, cant face food
+    food makes me queasy after a race

@@ -44,8 +44,6 @@
     what is lactic acid
     does lactic acid cause soreness
     what is threshold pace exactly
-    aerobic threshold vs lactate threshold
-    what is lt1
     how to raise my threshold
     whats lactate threshold
     what does threshold actually mean
@@ -202,7 +200,7 @@
   say: >-
     Jog slowly, or walk if you need to, for the time that the session gives. Standing is fine after short fast
     ones. The recovery is there to let you run the next one at the right pace, so don’t hurry it or cut it
-    short.
+    short. A float is a recovery that is run at a steady pace on purpose.
   like: |
     should i walk or jog between intervals
     how long to rest between reps
@@ -268,6 +266,10 @@
     can i add extra miles if i feel good
     is it a problem if i do more than planned
     workouts feel too easy should i go quicker
+    yesterday was too easy
+    the intervals felt easy, should i speed up
+    i ran the reps quicker than target, is that ok
+    my paces feel too slow
 
 - ask: How many hard sessions a week?
   say: >-
@@ -287,3 +289,15 @@
     how often should you do intervals
     can i do speedwork twice a week
     how many easy days between hard days
+
+- ask: How do I pace intervals?
+  say: >-
+    Run the first one at the slow end of the range, so that it feels too easy, and aim for the last to be as
+    fast or a touch faster. Check your lap pace a quarter of the way in, and ignore instant pace. Finish with
+    one more in you.
+  like: |
+    my first rep is always too fast
+    how do i keep my reps even
+    should the last interval be all out
+    my splits get slower through the session
+    how do i run consistent repeats

@@ -52,8 +52,6 @@
     should i train when hrv drops
     how can i improve my hrv
     garmin says hrv unbalanced
-    should i trust my whoop recovery score
-    is body battery or oura readiness reliable
     whats hrv
     what does hrv tell me
     why is my hrv low
@@ -175,7 +173,17 @@
     what does age graded percentage mean
     what is a good age grade
     parkrun age grade explained
-    how do age groups work in races
-    what is an age grouper
     what does age graded mean
     how does age grading work
+
+- ask: What heart rate should I race at?
+  say: >-
+    As a share of your maximum: about 80 to 88% in a marathon, 85 to 92% in a half, and over 90% in a 10K or
+    5K. In a half-distance triathlon ride at about 75 to 80%. Nerves and heat add beats and it drifts up late,
+    so start at the low end.
+  like: |
+    what zone should i run a marathon in
+    what hr for a half marathon
+    which zone is race pace
+    what heart rate on the bike in a 70.3
+    is 170 bpm too high for a marathon

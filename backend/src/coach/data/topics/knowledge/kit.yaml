@@ -102,7 +102,6 @@
     is an apple watch good enough for a marathon
     what watch for triathlon
     can i just use my phone to track runs
-    what data fields should i show on my watch
     do i need a bike computer
     which running watch should i buy
     do i need a garmin
@@ -190,7 +189,6 @@
     what hi vis should i wear
     which side of the road should i run on
     i feel unsafe running by myself as a woman
-    what do i do if a dog chases me
     any tips for running in the dark
     how do i stay safe running at night
     what lights do i need for running
@@ -264,3 +262,64 @@
     should i join a running club
     is it better to run with a group
     my running buddy is faster than me what do i do
+
+- ask: How do I look after my kit?
+  say: >-
+    Wash it soon after use, cool and with no softener, and dry it in the air. A soak in diluted white vinegar
+    removes a stubborn smell. Rinse swimwear, goggles, wetsuit and heart-rate strap in cold fresh water.
+  like: |
+    my running clothes stink
+    how do i wash technical tops
+    can i tumble dry my kit
+    how do i get the smell out of my gear
+
+- ask: How should I set up my watch for a race?
+  say: >-
+    Show elapsed time, lap pace and distance, and little else. Turn auto-pause off, and either use auto-lap or
+    press lap at the course markers, which is more exact. In a triathlon use multisport mode, and press lap on
+    entering and leaving each transition. Charge it, and find GPS early.
+  like: |
+    what data screens for a marathon
+    auto lap or manual lap
+    should i turn off auto pause
+    how does triathlon mode work on a watch
+    which fields should my garmin show
+    what data fields should i show on my watch
+
+- ask: Are recovery trackers worth it?
+  say: >-
+    Rings and bands such as Oura or Whoop measure resting heart rate, HRV and hours of sleep well, and sleep
+    stages poorly. Their trends can warn you early, but how you feel is as good a guide. If you have one, add
+    its HRV and sleep to your check-in.
+  like: |
+    should i get a whoop
+    is an oura ring useful
+    can i trust my sleep score
+    does body battery mean anything
+    should i trust my whoop recovery score
+    is body battery or oura readiness reliable
+    i need some encouragement
+    encouragement
+
+- ask: Do braces, straps or nasal strips help?
+  say: >-
+    A knee or ankle support can feel reassuring, but it fixes no cause, so see a physiotherapist if you need
+    one to run. Nasal strips ease a blocked nose, and don’t make you faster. Nor do breathing trainers or
+    masks.
+  like: |
+    should i run in a knee support
+    is an ankle brace a good idea
+    are nose strips worth it
+    do breathing trainers work
+
+- ask: What if I meet a dog or cattle?
+  say: >-
+    Slow to a walk or stop, stand side-on, keep your arms in and don’t stare or run. Back away once it loses
+    interest. Give cattle and horses a wide berth, above all with young. A bite that breaks the skin needs a
+    doctor that day.
+  like: |
+    a dog ran at me on my run
+    how do i deal with loose dogs
+    cows on the trail, what do i do
+    i keep getting chased by dogs
+    what do i do if a dog chases me

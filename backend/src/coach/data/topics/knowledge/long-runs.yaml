@@ -91,6 +91,8 @@
     i really struggle at the end of long runs
     how do you cope mentally with a 3 hour run
     long runs scare me
+    dreading my first 20 miler
+    nervous about the really long runs
 
 - ask: Should long runs include race pace?
   say: >-
@@ -161,6 +163,14 @@
     that was the worst run ive had in months
     i am not running well lately
     not riding well at all this week
+    the long run was too hard
+    yesterday was a real struggle
+    sundays run nearly killed me
+    had to walk the end of my run
+    todays run felt terrible
+    that was awful
+    blew up on the tempo
+    struggled the whole way round
 
 - ask: Why does the first mile feel so hard?
   say: >-
@@ -177,3 +187,22 @@
     why is the first mile always the worst
     why do i feel awful for the first 10 mins
     is it normal that the beginning of a run feels hard
+
+- ask: How much of my week should the long run be?
+  say: >-
+    About a quarter to a third of the week’s running, and up to half if you run only three times. If it is
+    more than that, add to the other days before you lengthen it.
+  like: |
+    what percentage of weekly mileage is the long run
+    is my long run too big a share of my week
+    is half my mileage in one run too much
+
+- ask: When is the last long run before a race?
+  say: >-
+    The longest comes about three weeks before a marathon, and two before a half. After it the long run
+    shrinks to about two thirds, and then to an hour or so on the last weekend.
+  then: longest
+  like: |
+    how far out should my final 20 miler be
+    how close to the marathon can i do a long run
+    how long should i run the weekend before the race

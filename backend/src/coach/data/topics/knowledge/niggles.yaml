@@ -162,7 +162,8 @@
   say: >-
     Cramp comes mostly from muscle fatigue: going faster or longer than you have trained for, more so in heat.
     Pace evenly, do your long sessions and calf strength, and take fluid and salt if you sweat heavily. When
-    it strikes, slow down, stretch the muscle gently and restart easily.
+    it strikes, slow down, stretch the muscle gently and restart easily. Pickle juice may shorten a cramp, and
+    magnesium has little evidence. In the pool, relax your ankles and push off gently.
   like: |
     how do i prevent leg cramps
     hamstrings cramped at mile 22
@@ -229,3 +230,14 @@
     my lower back aches on long rides, any tips
     how do i stop neck pain when cycling
     why is my back sore after running
+
+- ask: Whom should I see about an injury?
+  say: >-
+    A physiotherapist who works with runners is the best first stop for muscles, tendons and joints. See a
+    doctor first for pain on a bone, at night or at rest, or with swelling or numbness. Massage and
+    manipulation can ease things, but don’t replace a diagnosis.
+  like: |
+    physio or doctor
+    is a chiropractor any good for runners
+    should i go to an osteopath
+    do i need a podiatrist

@@ -64,6 +64,9 @@
     sighting
     swim straight
     buoy turns
+    i veer off to one side in the lake
+    i zigzag in open water
+    why am i swimming crooked
 
 - ask: How do I survive the swim start?
   say: >-
@@ -116,7 +119,8 @@
   say: >-
     In most open-water races it is worth it: it keeps you warm, lifts your legs and saves 5 to 10 seconds each
     100 m. It is usually required below about 16 °C (61 °F), and banned above 22 to 24.5 °C (72–76 °F). The
-    organiser’s guide has your race’s rule. Hiring one is fine.
+    organiser’s guide has your race’s rule. Hiring one is fine. Sleeves are warmer and faster than sleeveless,
+    and a surf suit is too stiff. A swimskin is a thin suit for races that ban wetsuits.
   like: |
     are wetsuits compulsory
     what does wetsuit legal mean
@@ -207,7 +211,6 @@
     yards vs metres pool
     is a lap one length or two
     why is the swim broken into short repeats instead of continuous
-    what does descend or build mean in a swim set
     i lose count of lengths
     how many laps is 1.9k
     how many lengths is 1900m
@@ -244,3 +247,60 @@
     how do i avoid shoulder pain from swimming
     how do i get water out of my ears
     why do i get dizzy coming out of the swim
+
+- ask: How do I draft in the swim?
+  say: >-
+    Swim just behind someone’s feet or beside their hip, without touching. It is legal, and saves 10 to 20% of
+    the effort. Pick a swimmer slightly faster than you, and keep sighting for yourself.
+  like: |
+    is drafting allowed in the swim
+    should i swim on someones feet
+    does following another swimmer help
+    where do i sit to draft in open water
+    how much does swim drafting save
+
+- ask: How do I turn at a buoy?
+  say: >-
+    Sight more often as you near it, go a little wide if it is crowded, and keep swimming with short, quick
+    strokes. Don’t stop or kick breaststroke, since others will swim over you. Sight the next buoy straight
+    afterwards.
+  like: |
+    how do i get round the buoys
+    tips for buoy turns
+    it gets crowded at the turn buoy
+    inside or outside line at the buoys
+
+- ask: What do the words in a swim set mean?
+  say: >-
+    Build is getting faster within one repeat, and descend is each repeat faster than the last. Pull is with a
+    buoy, kick is legs only, and choice is any stroke. Sculling is small sweeps of the hands, for feel. T-pace
+    is threshold pace, or CSS. IM is all four strokes in turn.
+  like: |
+    what does descend 1-4 mean
+    what is a build 100
+    what does choice mean in a swim workout
+    what does scull mean
+    what is t pace in swimming
+    what is sculling
+    what does descend or build mean in a swim set
+
+- ask: Should I do breath-holding sets?
+  say: >-
+    No. Hypoxic sets, with a breath only every five or more strokes, bring no fitness, and long breath-holds
+    can make you black out. Breathe as often as you need. Breathing every three now and then is enough to
+    learn calm.
+  like: |
+    what is hypoxic training in the pool
+    should i swim lengths underwater
+    does holding my breath build lung capacity
+
+- ask: Is open water clean enough?
+  say: >-
+    Use venues that test their water, and stay out for two or three days after heavy rain, or if you see algae
+    scum. Cover cuts, try not to swallow any, and wash before you eat. If you fall ill afterwards, tell the
+    doctor where you swam.
+  like: |
+    can lake water make me ill
+    is it safe to swim in a river after rain
+    what about blue green algae
+    worried about water quality

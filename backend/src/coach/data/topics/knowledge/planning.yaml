@@ -180,8 +180,6 @@
     mobility or an easy spin are fine on it. Running every day suits only people who have built up to it over
     years, with some days very short.
   like: |
-    is it ok to run every day
-    what should i do on a rest day
     how many rest days a week do you need
     i feel guilty on rest days
     are run streaks a good idea

@@ -32,6 +32,18 @@
     work was mental and i didnt get out on tuesday or wednesday, should i try to squeeze them in at the weekend
     i mised my long run, how bad is that
     couldnt do yesterdays session, do i just carry on
+    i didnt do yesterdays session
+    i didnt run today
+    didnt get my swim in
+    havent trained all week
+    i skipped the long run, what now
+    would it matter if i missed tomorrow
+    if i skip a run do i have to make it up
+    is it bad to skip a session
+    forgot to do the strength
+    should i catch up on what i missed
+    missed three runs last week, have i blown it
+    i didnt finish the long run, should i redo it
 
 - ask: How fast do I lose fitness?
   say: >-
@@ -196,7 +208,8 @@
   say: >-
     Protect the long session and one hard one, and let the rest be short. Train early or at lunch, run or ride
     your commute, lay kit out the night before, and agree the long day at home. Twenty minutes count. Tell me
-    the minutes or days that you really have, and the plan bends.
+    the minutes or days that you really have, and the plan bends. On shifts, put hard sessions on days off,
+    and sleep before you train.
   like: |
     struggling to find time to train
     how do people balance training with kids
@@ -276,3 +289,15 @@
     is it ok to do parkrun while training
     can i race parkrun on saturdays
     how does parkrun fit into marathon training
+
+- ask: How does training make me fitter?
+  say: >-
+    A session tires you, and in the days after it your body rebuilds a little stronger than before, which is
+    called supercompensation. Repeating that with a slowly growing load, or progressive overload, brings a
+    stronger heart, more capillaries and mitochondria, and tougher tendons. Without the rest there is no gain.
+  like: |
+    explain supercompensation
+    what is progressive overload
+    what are training adaptations
+    what do mitochondria have to do with it
+    how does the body adapt to training

@@ -67,7 +67,7 @@
   say: >-
     A gel is 20 to 30 g of fast carbohydrate. Take one every 25 to 40 minutes from the first half hour, over a
     minute or so, with a few sips of water and not sports drink. Isotonic ones need no water. Brands differ
-    mainly in taste and texture, so try several in training.
+    mainly in taste and texture, so try several in training. They keep for about a year.
   like: |
     what are energy gels
     do i need water with gels
@@ -185,7 +185,6 @@
     how much water should i drink on a run
     hydration tips
     do i need water for a 10k
-    how do i know if im dehydrated
     how much water a day
     how many bottles on a long ride
     should i drink before i feel thirsty
@@ -197,7 +196,6 @@
     do i need to drink on short runs
     how do i stay hydrated
     how much water do i need on the bike
-    signs of dehydration
     how much should i be drinking each day
     hydration
     dehydration signs
@@ -214,7 +212,6 @@
     should i take salt tablets
     how much sodium per hour
     im a salty sweater
-    water or sports drink
     are lmnt or nuun worth it
     white salt stains on my cap
     is gatorade better than water
@@ -295,7 +292,6 @@
     should i use caffeine gels
     how much caffeine before a race
     should i quit coffee in race week
-    is pre workout or red bull good before running
     when to take the caffeinated gel
     does espresso dehydrate you
     is flat coke good late in a race
@@ -345,3 +341,53 @@
     could i have low iron
     should runners take iron
     how do i know if im anaemic
+
+- ask: Water or sports drink?
+  say: >-
+    Water is enough for up to about 75 minutes. Beyond that, or in heat, a sports drink adds about 30 g of
+    carbohydrate in 500 ml, and some salt. Count it towards your hourly fuel, take gels with plain water, and
+    try the race’s brand in training.
+  like: |
+    is gatorade better than water
+    do i need a sports drink
+    what should i put in my bottles
+    are isotonic drinks worth it
+    is lucozade ok on long runs
+    can i make my own sports drink
+    is coconut water good for running
+
+- ask: How do I tell if I am hydrated?
+  say: >-
+    Pale yellow urine, little thirst and a steady morning weight mean that you drink enough. Dark urine, a dry
+    mouth, a headache and a high heart rate for the pace point to too little. Clear all day is more than you
+    need.
+  like: |
+    what colour should urine be
+    signs of dehydration
+    how do i know if im drinking enough
+    what shade should my wee be
+    how do i know if im dehydrated
+
+- ask: Are energy drinks or pre-workout useful?
+  say: >-
+    Their useful part is caffeine, which coffee or a caffeine gel gives in a known dose. The fizz and strong
+    sugar often upset a running stomach, and pre-workout powders can hold very high doses or banned
+    stimulants. They don’t replace a sports drink.
+  like: |
+    can i have a red bull before a run
+    should i take pre workout
+    is monster ok before intervals
+    are energy drinks bad for runners
+    is pre workout or red bull good before running
+
+- ask: What should I avoid eating before a race?
+  say: >-
+    For the last day or two, cut down on fibre (beans, bran, salad, cabbage), fatty or fried food, hot spice,
+    alcohol and sugar-free sweeteners, and on dairy if it bothers you. Eat nothing that you haven’t tried
+    before a long session.
+  like: |
+    which foods should i stay away from before the marathon
+    should i cut fibre in race week
+    can i eat vegetables the day before a race
+    what not to eat before running
+    is dairy bad before a run

@@ -12,6 +12,11 @@
     two days before the race what do i do
     last minute race prep
     how do i get ready for race day
+    what should i do the day before the marathon
+    race week tips
+    how should i spend the final 48 hours
+    any advice for the week before
+    should i stay off my feet at the expo
 
 - ask: Should I rehearse race day?
   say: >-
@@ -23,6 +28,9 @@
     should i practise my race day routine
     do i need to run the course beforehand
     is it worth doing a course recce
+    should i do a race simulation
+    do i need a dress rehearsal
+    should i test my kit and breakfast on a long run
 
 - ask: How hard should I run a tune-up race?
   say: >-
@@ -35,6 +43,10 @@
     should i taper for a tune up race
     can i use a half marathon as a long run
     should i run the 10k at full effort
+    should i go all out in my practice half
+    race the 10k or treat it as training
+    do i taper for a b race
+    what effort for a warm up race
 
 - ask: How do I cope with crowds in a race?
   say: >-
@@ -61,6 +73,9 @@
     is a 12 minute mile too slow
     i feel self conscious running in public
     how do i stop comparing myself with others
+    im embarrassed by my pace
+    worried ill come last
+    am i too slow to be a runner
 
 - ask: What if I am injured close to the race?
   say: >-
@@ -88,6 +103,11 @@
     should i hold back on the bike to save the run
     how hard should i swim in a triathlon
     is it ok to walk the aid stations in an ironman run
+    how hard can i bike without ruining the run
+    what percent of ftp for a half ironman
+    how much should i hold back on the bike leg
+    what intensity for the 70.3 bike
+    how hard should i swim in the race
 
 - ask: How many grams of carbohydrate can I take?
   say: >-

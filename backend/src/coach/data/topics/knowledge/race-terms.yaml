@@ -25,6 +25,8 @@
     recover from 70.3
     rest after race
     once the marathon is done how long should i leave it before running again
+    what do i do straight after crossing the line
+    what should i do after i finish the marathon
 
 - ask: How long is each race?
   say: >-
@@ -109,9 +111,7 @@
     boston qualifying standard
     what time do i need for good for age
     how do i get into the london marathon
-    how do you qualify for kona
     what are the marathon majors
-    how do ballots work
     what time do i need to qualify for boston
     how does boston qualifying work
     what is a bq time for a 40 year old man
@@ -191,16 +191,23 @@
     i have no motivation to run
     i just dont feel like training lately
     struggling with motivation
-    i need some encouragement
     i dont want to run today, convince me
     how do i keep going when i cant be bothered
     motivation
     cant be bothered
     dont feel like it
     pep talk
-    encouragement
     ive really lost the will to train this week, everything feels like a slog
     its dark and cold and i just dont want to go out, help
+    im sick of intervals
+    tired of running
+    fed up with training
+    cant be bothered today
+    bored of this plan
+    i dont feel like running
+    struggling to get out the door
+    i want to give up
+    how do i get out of bed for early runs
 
 - ask: What is a runner’s high?
   say: >-
@@ -212,3 +219,51 @@
     why do i feel so good after running
     what is runners high
     how do you get a runners high
+
+- ask: What are A, B and C races?
+  say: >-
+    The A race is the one that the season is built and tapered for. A B race, or tune-up, is a test on the way
+    with a few easy days round it, and a C race is run as a workout. A, B and C goals are a dream time, a
+    likely one and a fallback.
+  like: |
+    what is a b race
+    what does a race mean
+    what is a tune up race
+    what is a c race
+    what are a b and c goals
+    do i need a practice race before my marathon
+
+- ask: How do I train for an ultra?
+  say: >-
+    Much as for a marathon, with more time on your feet: long runs on the race’s ground, walking the climbs,
+    eating every half hour and practising with your pack. A 50K is a small step from a marathon. This app
+    plans running races up to the marathon.
+  like: |
+    could i do a 50k after my marathon
+    tips for a first ultramarathon
+    can you make me an ultra plan
+    how is ultra training different
+
+- ask: What does running the tangents mean?
+  say: >-
+    A course is measured along its shortest line, from the inside of one bend to the inside of the next.
+    Following that line, and not weaving, can save a few hundred metres in a marathon.
+  like: |
+    what is the blue line in a marathon
+    what are tangents
+    what is the racing line
+    how do i avoid running extra distance in a race
+
+- ask: How do I get a place in a big race?
+  say: >-
+    Big races fill by ballot, which is a lottery held months ahead. Other ways in are a qualifying time, a
+    charity place or a tour package. Never run without an entry, known as banditing, or with another person’s
+    number. Deferrals and transfers are in the organiser’s rules.
+  like: |
+    how does a race ballot work
+    how do i get into london marathon
+    what is a bandit runner
+    can i use a friends bib
+    can i defer my entry
+    how do charity places work
+    how do ballots work

@@ -115,6 +115,8 @@
     how should i warm up before a 10k
     whats a good race warm up
     how do i warm up for a triathlon
+    how do i warm up for a tri on dry land
+    no swim warm up allowed, what do i do
 
 - ask: What should I do on race morning?
   say: >-
@@ -137,7 +139,7 @@
   say: >-
     Number and pins, timing chip, tested shoes, socks and kit, a charged watch, gels, anti-chafe balm,
     sunscreen, a throwaway layer, toilet paper, and dry clothes and a snack for afterwards. Lay it all out the
-    night before.
+    night before. Pin the number to your front by all four corners.
   like: |
     race day checklist
     what do i need to bring to the marathon
@@ -150,6 +152,11 @@
     what do i need to pack for the marathon
     give me a race day checklist
     what should i take to the race
+    what goes in my race bag
+    what should i bring to the start
+    what do i put in my drop bag
+    what do i take with me on marathon morning
+    anything people forget to bring to races
 
 - ask: What if I need the toilet in a race?
   say: >-
@@ -165,7 +172,6 @@
     what if i need the loo during the race
     what do i do if i need to pee mid marathon
     how do you go to the toilet in an ironman
-    do people pee on the bike
     bit embarrassing but what happens if i need a poo in the middle of the marathon
 
 - ask: How do I handle race nerves?
@@ -221,3 +227,28 @@
     race going badly
     bad race
     missed my goal
+
+- ask: How do I race a hilly course?
+  say: >-
+    Hold the effort and not the pace: give away time on the climbs, run over the top, and take some back
+    downhill without braking. Do long runs on similar ground, with some downhill running to toughen your
+    quads. Tell me the course’s climb, and I work out what it costs.
+  like: |
+    how should i pace hills in a race
+    strategy for a hilly marathon
+    how do i train for a hilly half
+    should i keep goal pace on the uphills in the race
+    pacing on a rolling course
+
+- ask: How do I finish strongly?
+  say: >-
+    A strong finish is saved early: start a little slower than goal pace and fuel from the first half hour. In
+    training, long runs, progression runs and strength work build it. Late on, think of quick steps and loose
+    shoulders, and pick off one runner at a time.
+  like: |
+    i always fade in the last few miles
+    how do i stop slowing down at the end of races
+    how do i get a finishing kick
+    how do i get through the last 10k of a marathon
+    i die in the second half of every race
+    how to improve my sprint finish

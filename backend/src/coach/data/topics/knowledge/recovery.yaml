@@ -188,6 +188,7 @@
   say: >-
     Ten minutes at 10 to 15 °C (50–59 °F) eases soreness, which is useful after a race. As a habit it may
     blunt your gains, above all after strength work. A warm bath is as good for relaxing. Neither is needed.
+    Epsom salts add nothing to it.
   like: |
     should i take an ice bath after long runs
     cold plunge good or bad
@@ -247,3 +248,37 @@
     does stress affect my running
     im really stressed at work should i still train
     can stress make runs harder
+
+- ask: Why can’t I sleep after training?
+  say: >-
+    Hard or late sessions leave adrenaline, temperature and heart rate high for hours. End them two to three
+    hours before bed, cool down, eat, take a lukewarm shower and skip caffeine gels. Poor sleep for a week or
+    more can mean too much training or too little food.
+  like: |
+    cant sleep after evening runs
+    wide awake after track night
+    insomnia after long runs
+    restless legs at night after training
+    hard workouts keep me up
+
+- ask: Why am I so tired after long sessions?
+  say: >-
+    A few sleepy hours are normal. Being flattened for the day usually means that you went too fast, or ate
+    and drank too little. Fuel during the session, eat within the hour, and nap for 20 to 30 minutes if you
+    can.
+  like: |
+    long runs wipe me out for the rest of the day
+    is it normal to need a nap after a long run
+    useless all afternoon after my long ride
+    why do i crash after sunday runs
+    are naps good for recovery
+
+- ask: What is active recovery?
+  say: >-
+    It is 20 to 40 minutes of very gentle movement, such as a walk, an easy spin or a swim. It eases
+    stiffness, though it repairs you no faster than rest. Choose full rest when you are worn out.
+  like: |
+    is active recovery better than rest
+    can i go for a walk on my day off
+    is it ok to cycle on rest days
+    total rest or light exercise

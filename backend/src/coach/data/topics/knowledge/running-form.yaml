@@ -12,8 +12,6 @@
     where should i look when running
     i bounce a lot when i run
     am i running wrong
-    what is vertical oscillation and ground contact time
-    i shuffle and scuff my feet
     how can i improve my running form
     what does good running technique look like
     any tips on form
@@ -24,7 +22,7 @@
   say: >-
     There is no magic 180. Most runners take 160 to 180 steps a minute, fewer when slow or tall. If you are
     under about 160 and overstride or get sore knees, raise it by 5% with a metronome or music, for a few
-    minutes at a time.
+    minutes at a time. Stride length grows with strength and hills, and never by reaching forward.
   like: |
     is 180 spm necessary
     how do i increase my cadence
@@ -91,6 +89,8 @@
     what should i do with my arms when running
     how should my arms swing
     why do my shoulders get tight when i run
+    my shoulders get tense and ache when running
+    tight neck on long runs
 
 - ask: How should I breathe when running?
   say: >-
@@ -126,7 +126,6 @@
     how to pace hills in a race
     do i keep the same pace going uphill
     my route is hilly so i cant hold the target pace
-    what is grade adjusted pace
     how do i run hills better
     whats the best way to run up a hill
     how should i tackle hills in a race
@@ -234,7 +233,6 @@
   like: |
     can i do my long run on trails
     tips for running off road
-    do i need trail shoes
     why am i so much slower on trails
     does trail running help road racing
     how do i train for an ultra
@@ -244,3 +242,45 @@
     any trail running tips
     can i do easy runs on trails
     how is trail different from road running
+
+- ask: What do my watch’s running dynamics mean?
+  say: >-
+    Ground contact time is how long each foot stays down, usually 200 to 300 ms. Vertical oscillation is your
+    bounce, usually 6 to 10 cm. Both improve by themselves with speed, a slightly quicker step and strength,
+    so don’t chase them.
+  like: |
+    is my ground contact time too long
+    what is a good vertical oscillation
+    what is vertical ratio
+    i bounce too much
+    what is vertical oscillation and ground contact time
+
+- ask: How do I run more lightly?
+  say: >-
+    Take slightly shorter, quicker steps, land with the foot under you and the knee soft, and listen: trying
+    to run quietly does most of it. Stay tall when you tire. Calf raises, skipping and strides help.
+  like: |
+    my feet slap the ground
+    i sound like an elephant when i run
+    im a heavy footed runner
+    how do i land softer
+    i shuffle and scuff my feet
+
+- ask: What is grade-adjusted pace?
+  say: >-
+    Grade-adjusted pace, or GAP, is the pace that the same effort would give on the flat. It is an estimate,
+    and useful for checking that a hilly easy run was really easy.
+  like: |
+    what does gap mean on strava
+    should i use grade adjusted pace
+    what is grade adjusted pace
+
+- ask: How do I get through a treadmill run?
+  say: >-
+    Break it into blocks, and change the speed or the incline a little every few minutes. Cover the display,
+    save a series or a podcast for it, and use a fan. The same works on an indoor bike trainer.
+  like: |
+    the treadmill is so boring
+    how do i survive a long run on the treadmill
+    how do i make the turbo less dull
+    indoor training bores me

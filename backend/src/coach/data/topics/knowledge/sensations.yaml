@@ -23,7 +23,6 @@
     my fingers swell up on long runs
     i get the shivers after running
     why does my sweat smell of ammonia
-    metallic taste after hard intervals
 
 - ask: Why do my feet ache or go numb?
   say: >-
@@ -76,3 +75,18 @@
     should i cut my toenails before the marathon
     can i train after getting a tattoo
     should i get a pedicure before the race
+    is sex before a race bad
+    can i get a tattoo before my marathon
+
+- ask: Why does my nose run when I train?
+  say: >-
+    Cold, dry or pollen-laden air makes the nose and eyes water, and hard breathing dries the throat, which
+    can leave a metallic taste or a short cough. A scarf and glasses help. See a doctor for wheezing or a
+    cough that lasts, and at once if you cough up blood.
+  like: |
+    my nose streams on every run
+    metallic taste after hard efforts
+    my eyes water when running
+    why do i get so snotty running
+    why does my nose run when i run
+    metallic taste after hard intervals

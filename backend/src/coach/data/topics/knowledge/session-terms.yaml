@@ -180,7 +180,6 @@
     what does aerobic mean
     what is anaerobic training
     aerobic vs anaerobic
-    what are slow twitch and fast twitch fibres
     what are energy systems
     what do mitochondria have to do with running
     whats the difference between aerobic and anaerobic
@@ -216,3 +215,66 @@
     is it better to rest the day before a race
     how long should a shakeout be
     what do i do the day before the race
+
+- ask: What are splits?
+  say: >-
+    A split is the time for one part of a run or race: a lap, a kilometre, a mile, or one leg of a triathlon.
+    Even splits are all alike. A negative split has the second half faster, and a positive one slower.
+  like: |
+    what does split mean
+    what is a split time
+    what does even splits mean
+    what is a bike split
+
+- ask: What is a quality session?
+  say: >-
+    A quality, or key, session is one that brings most of the week’s gain: intervals, a tempo, hills or the
+    long session. The easy days between are there so that you can do those well.
+  like: |
+    what counts as a hard session
+    what is a key workout
+    what does quality day mean
+    does the long run count as a hard day
+
+- ask: What is the aerobic threshold?
+  say: >-
+    The aerobic threshold, or LT1, is the top of easy: the effort at which lactate first rises and talking
+    begins to take work. The lactate threshold, or LT2, is much harder, about what you can hold for an hour.
+    Most training belongs under the first.
+  like: |
+    what is lt1
+    lt1 vs lt2
+    aerobic versus anaerobic threshold
+    what does aet mean
+    aerobic threshold vs lactate threshold
+
+- ask: What is a ladder or a pyramid?
+  say: >-
+    In a ladder the efforts get longer or shorter step by step, such as 1, 2, 3 and 4 minutes. A pyramid goes
+    up and then down again. Run the short ones a little faster, and keep enough for the longest.
+  like: |
+    what is a ladder session
+    explain pyramid intervals
+    what does a ladder workout mean
+    how do i clean a hydration bladder
+
+- ask: What is a time trial?
+  say: >-
+    A time trial is a set distance or time, done alone and as fast as you can hold evenly. It tests fitness
+    without a race. Warm up well, start a little slower than you think, and tell me a running result so that
+    your paces follow.
+  like: |
+    what does tt mean
+    how do i run a time trial
+    how should i pace a solo 5k time trial
+
+- ask: What are fast and slow muscle fibres?
+  say: >-
+    Slow-twitch fibres use oxygen and hardly tire, and do most of the work in endurance sport. Fast-twitch
+    ones are stronger and tire quickly. Strides, hill sprints and lifting are neuromuscular work: they teach
+    your nerves to call on more fibres, in better time.
+  like: |
+    what is slow twitch
+    what does fast twitch mean
+    what is neuromuscular training
+    what are slow twitch and fast twitch fibres

@@ -116,7 +116,7 @@
   say: >-
     Drop is how much higher the heel is than the forefoot, from 0 to 12 mm. Low drop and barefoot shoes load
     the calves and Achilles more, and high drop the knees. Neither is better. Change over a couple of months,
-    starting with short runs.
+    starting with short runs. Stack height is the thickness of the whole sole.
   like: |
     are zero drop shoes better
     should i try barefoot running
@@ -217,3 +217,31 @@
     thigh rub
     got in the shower after my long run and screamed, how do i stop the rubbing
     my armpits get rubbed raw by my vest
+
+- ask: Which socks should I wear?
+  say: >-
+    Snug synthetic or merino running socks with no thick seams, and never cotton, which holds sweat and causes
+    blisters. Thickness is a matter of taste. Toe socks help if your toes rub each other. Race in a pair that
+    you have worn on a long run.
+  like: |
+    best socks for running
+    do i need special running socks
+    are merino socks worth it
+    cotton socks ok?
+    thick or thin socks for a marathon
+    are toe socks any good
+    what socks do you recommend
+
+- ask: Do I need trail shoes or spikes?
+  say: >-
+    Road shoes are fine on dry paths, gravel and a track. Trail shoes are worth it for mud, rock and steep
+    ground, where grip matters, but wear fast on tarmac. Spikes are for track and cross-country races, and
+    load the calves, so bring them in slowly.
+  like: |
+    can i wear road shoes on trails
+    are trail shoes necessary
+    can i use trail shoes on the road
+    should i get spikes for track sessions
+    what shoes for cross country
+    what shoes for muddy paths
+    difference between trail and road shoes

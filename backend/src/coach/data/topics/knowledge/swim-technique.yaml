@@ -212,3 +212,60 @@
     can i do breaststroke in a tri
     is it ok to swim breaststroke in the race
     what if i need a rest in the swim
+
+- ask: How often should I swim?
+  say: >-
+    Twice a week holds your swimming, and three times improves it. Frequent short swims beat one long one,
+    since feel for the water fades in days. Before the race, swim its distance without a stop at least once or
+    twice.
+  like: |
+    how many swims a week do i need
+    is one swim a week enough
+    is swimming twice a week enough for a 70.3
+    how far should i be able to swim before the race
+    do i need to swim the full distance in training
+    how long should my swims be
+
+- ask: How much should I rotate?
+  say: >-
+    Roll hips and shoulders together, about 45 degrees to each side, with your head still. That lengthens the
+    stroke, uses your back muscles and makes breathing easier. Side kick and six-kick switch teach it.
+  like: |
+    how do i improve body roll in freestyle
+    i swim too flat
+    what is body rotation in swimming
+    should my hips turn when i swim
+    am i over rotating in the pool
+
+- ask: How do I stop swallowing water?
+  say: >-
+    Breathe out steadily through nose and mouth under water, and finish with a puff as you turn. Roll further,
+    keep your head low, and breathe from the trough behind your bow wave. A nose clip helps if chlorine leaves
+    you blocked up.
+  like: |
+    water goes up my nose when i swim
+    i keep getting a mouthful when i breathe
+    should i use a nose clip
+    chlorine makes me sneeze
+    i choke on water doing front crawl
+
+- ask: Should I take swim lessons?
+  say: >-
+    If swimming is your weakest sport, yes: a few lessons or a video of your stroke gain more than months of
+    lengths. A masters group adds feedback and company, and most have a slow lane. Tell me its weekday and I
+    plan around it.
+  like: |
+    is a swim coach worth it
+    should i join a masters squad
+    would video analysis help my stroke
+    am i good enough for a swim club
+    how do i learn front crawl as an adult
+
+- ask: What is a good swim pace?
+  say: >-
+    For 100 m in a steady swim, 2:15 to 2:45 is usual for new triathletes, about 2:00 is the middle of the
+    field, and under 1:40 is strong. That makes 38 to 40 minutes a typical half-distance swim.
+  like: |
+    is 2:00 per 100m slow
+    whats an average swim time for a 70.3
+    how fast do most triathletes swim

@@ -39,6 +39,8 @@
     should i have a time goal for my first marathon
     is it ok to just aim to finish
     is doubling my half time and adding ten minutes right
+    how do people pick a marathon target
+    how do you decide on a race goal
 
 - ask: Can I change the order of my week?
   say: >-
@@ -75,6 +77,8 @@
     what is a midweek long run
     do i need a medium long run
     whats a sorta long run
+    should i do a midweek longish run
+    what does mlr mean
 
 - ask: Should I train with extra weight?
   say: >-
@@ -85,6 +89,10 @@
     are ankle weights good for running
     does rucking help
     is running with a backpack bad
+    is a weighted vest good for running
+    do ankle weights help
+    is rucking good training
+    can i run commute with a backpack
 
 - ask: Do other plans work better?
   say: >-
@@ -120,3 +128,39 @@
     same effort but slower today why
     why am i faster on some days than others
     my pace was slower than usual should i care
+    why was i so much slower today at the same effort
+    some days easy pace feels hard
+    why do some runs feel harder than others
+
+- ask: Is a run streak a good idea?
+  say: >-
+    It builds a habit, but tempts you to run when ill or sore, and gives no more fitness than five or six days
+    do. If you keep one, make one or two days a week a very slow ten minutes, and end it for pain or fever.
+  like: |
+    can i run 7 days a week
+    should i keep my running streak going
+    is running daily bad for you
+
+- ask: Can I run on days in a row?
+  say: >-
+    Yes, as long as no two of them are hard. An easy run on tired legs, the day after a hard or long one, is
+    normal training. New runners do best with a day between runs for the first months.
+  like: |
+    is it ok to run two days in a row
+    is three consecutive days of running too much
+    can i run the day after a long run
+    should i run the day before my long run
+    is running on tired legs ok
+    do i need a day between runs
+
+- ask: Do I need speed work for a long race?
+  say: >-
+    A little helps. Easy volume and the long session matter most, but one faster session a week raises your
+    threshold and economy, so that race pace feels easier. If you only want to finish, it is the first thing
+    to trim.
+  like: |
+    why do i have intervals when im training for a marathon
+    can i just do easy runs
+    is speedwork necessary
+    why short reps for a long race
+    can i train for a marathon without intervals

@@ -101,7 +101,6 @@
     what goes under the wetsuit
     one piece or two piece tri kit
     should i wear socks in a triathlon
-    what is a race belt
     can i wear bike shorts for the whole race
     what should i wear for a triathlon
     is a tri suit necessary
@@ -191,7 +190,6 @@
     how long should the longest ride be for a half ironman
     do i need to ride the full 180k in training
     should i do the whole triathlon distance before the race
-    how much do age groupers train
     how many hours a week do people train for a half ironman
     how much training do you need for an olympic triathlon
     do you need to ride 56 miles before a 70.3
@@ -209,3 +207,111 @@
     what is swimrun
     whats a duathlon
     what is aquabike
+
+- ask: Do I need socks in a triathlon?
+  say: >-
+    For a sprint or an Olympic many go without, with talc or lubricant in the shoes, after trying it in
+    training. For a half or a full distance, the 15 seconds that socks take are worth it against blisters.
+    Roll them down and leave them in your shoes.
+  like: |
+    should i wear socks for the 70.3 run
+    is running sockless ok
+    socks or no socks in t1
+    when do i put socks on in a tri
+    do people ride without socks
+
+- ask: What is a race belt?
+  say: >-
+    An elastic belt that holds your number, so that you need no pins: turn it to the back for the bike and to
+    the front for the run. Many also hold gels. With elastic laces, it is the cheapest way to save time in
+    transition.
+  like: |
+    do i need a number belt
+    where does my bib go in a triathlon
+    are elastic laces worth it
+    are lock laces any good
+    how do i attach my race number in a tri
+
+- ask: What is a flying mount?
+  say: >-
+    It is jumping onto the moving bike, with the shoes already clipped to the pedals. It saves 10 to 20
+    seconds, and costs far more if it goes wrong, so it is worth learning only for short races. Practise on
+    grass. Otherwise put your shoes on in transition, and mount past the line.
+  like: |
+    should i leave my shoes clipped in on the bike
+    how do i do a flying dismount
+    is a flying mount worth learning
+    why do people put rubber bands on their bike shoes
+    how do i get on the bike quickly at the mount line
+
+- ask: Which sport comes first on a double day?
+  say: >-
+    Do the more important or harder session first, while you are fresh, and leave some hours and a meal
+    between if you can. Swim before you run or lift, since technique suffers most from tiredness. In a brick
+    the ride always comes first.
+  like: |
+    should i swim or run first
+    does the order of two sessions in a day matter
+    can i do the swim and bike back to back
+    how long between two workouts on the same day
+    bike before or after the run when both are on one day
+    can i swim straight after a run
+
+- ask: What is an age grouper?
+  say: >-
+    Any amateur triathlete: you are ranked in a five-year band by your age at the end of the year. The best in
+    each band win slots for championships, of which the full distance in Kona, Hawaii, is the best known.
+    Unclaimed slots roll down.
+  like: |
+    how do age groups work in triathlon
+    what does ag mean
+    whats so special about kona
+    what is a roll down slot
+    how do age groups work in races
+    how much do age groupers train
+    how do you qualify for kona
+
+- ask: What happens if I get a penalty?
+  say: >-
+    A referee shows you a card. Yellow means a short stop, and blue, for drafting, one to five minutes in the
+    next penalty tent. Red, or not stopping, is disqualification. Serve it, eat and drink, and carry on. Your
+    race’s guide has the details.
+  like: |
+    what is the penalty tent
+    what does a blue card mean
+    what do yellow and red cards mean in triathlon
+
+- ask: How do I get out of the swim?
+  say: >-
+    Kick a little more for the last 100 m, and swim until your hand touches the bottom. Stand up slowly, since
+    brief unsteadiness is common and earplugs lessen it. Push your goggles up, and unzip your wetsuit as you
+    jog. Don’t towel off: a tri suit dries on the bike.
+  like: |
+    tips for the swim exit
+    when do i stand up at the end of the swim
+    wobbly coming out of the water
+    should i towel dry in t1
+    do i ride in wet kit
+    how to exit the water quickly
+
+- ask: How does a triathlon compare with a marathon?
+  say: >-
+    A half distance takes longer than a marathon, about six hours against four and a half, but pounds the legs
+    less, so most recover from it sooner. An Olympic is a little more than a half marathon. A full distance is
+    far harder than any of them.
+  like: |
+    which is harder, a half ironman or a marathon
+    is an olympic tri like a half marathon
+    ive run a marathon, could i do a 70.3
+
+- ask: How do I go to the toilet in a triathlon?
+  say: >-
+    There are toilets in transition and at most aid stations, and a stop costs a minute or two. Many pee in
+    the wetsuit during the swim, and some while coasting on the bike, rinsing with water. Going at the
+    roadside can get you a penalty. A two-piece suit makes stops quicker.
+  like: |
+    do people really pee on the bike
+    can i wee in my wetsuit
+    how do i use the loo in a tri suit
+    how to improve my average speed on the bike
+    do people pee on the bike

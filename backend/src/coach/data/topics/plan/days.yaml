@@ -124,6 +124,32 @@
     how many reps tomorrow
     when is my next easy run
     what's the plan for the day after tomorrow
+    do i have saturday off
+    tomorrow is a rest day right
+    am i running tonight
+    anything on thursday
+    what am i meant to be doing this evening
+    how far is the long run this weekend
+    whats my next workout
+    is there a brick this week
+    what day is strength
+    when is my first brick
+    whats the session on 12 may
+    how long will tomorrow take
+    whats planned the day before the race
+    which day is the hard session this week
+    when do marathon pace runs start
+    which are my hard days this week
+    when is my next quality session
+    whats the hardest session this week
+    what is my long run next weekend
+    which days do i swim
+    what days am i lifting
+    do i have two sessions tomorrow
+    is tomorrow easy or hard
+    what does the warm up look like today
+    what kit do i need for todays strength
+    whats the main set in tomorrows swim
 
 - ask: Talk me through today’s session
   then: session
@@ -292,6 +318,27 @@
     what's planned for the last week of june
     how many km next week
     what's the plan for race week
+    how is this week divided between swim bike and run
+    how much of each sport do i have this week
+    how many swims this week
+    how many km this week
+    how many sessions are left this week
+    how many hard sessions do i have this week
+    why is this week lighter
+    whats the total for the week
+    what does the week of 10 may hold
+    whats this weeks total
+    how many runs do i have each week
+    how many days am i training this week
+    weekly hours planned?
+    how much training is planned this week
+    how many rides this week
+    how does next week compare with this one
+    is next week bigger
+    how much of my week is easy versus hard
+    how many strength sessions a week do i have
+    what are my miles this week
+    how many days a week does my plan have me running
 
 - ask: When is my next deload?
   then: deload
@@ -472,6 +519,11 @@
     what am i training for
     how much time until the big day
     days till race?
+    is my race on 1 august
+    my race is on the 25th right
+    how many long runs until race day, and when is it
+    do i have any tune up races planned
+    what race am i training for
 
 - ask: What are my settings?
   then: settings

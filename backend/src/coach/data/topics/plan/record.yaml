@@ -232,6 +232,12 @@
     i never know how fast to do tempo runs, what's my pace
     what's my interval pace per mile
     whats my ezy pace
+    what pace would a tempo be for me
+    what pace would easy run be for me
+    how fast should i do strides
+    what pace should the long run be
+    what heart rate is zone 2 for me
+    what is my threshold
 
 - ask: What are my heart-rate zones?
   then: paces

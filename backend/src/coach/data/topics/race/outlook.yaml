@@ -126,6 +126,16 @@
     are we on track for the race
     is my training going to be enough for my goal
     how's it looking for sub 4
+    how is my goal looking
+    hows my target looking these days
+    honestly how are my chances
+    where do i stand against my goal
+    is the sub 4 still alive
+    how close am i to my goal
+    should i be worried about my target
+    give it to me straight, will i do it
+    how is my race prep going
+    am i ahead or behind
 
 - ask: What would it take to reach my target?
   then: whatItTakes
@@ -312,6 +322,16 @@
     what's the 5k equivalent of my goal
     what would my olympic distance time be
     what would i run a 10 miler in
+    what half marathon am i capable of
+    what 10k time should i be capable of
+    what 5k should i be able to run
+    what time should i aim for in a half
+    whats a realistic 10k for me
+    what would i run for the half with this fitness
+    i ran 1:52 for a half once, what does that mean for the marathon
+    does a 1:48 half mean i can break 4
+    how long would an olympic take me
+    what does sub 4 translate to over 10k
 
 - ask: What pace is my target?
   then: paceOfTime
@@ -351,6 +371,12 @@
     what does my goal mean per km
     what pace is sub 2 hours for a half
     what finish time would 5:20 pace give
+    if i average 5:45/km what time is that
+    holding 8:50 a mile gets me what
+    what do i finish in at 6:10 per km
+    what mile pace is a 3:40 marathon
+    5:15 per km is what marathon time
+    how fast is a 3:55 marathon per km
 
 - ask: What is 5:00/km in miles?
   then: convert
@@ -397,6 +423,12 @@
     would a later race give me a better chance
     how much faster would i be with another month of training
     what if i had 6 more weeks
+    would a marathon in september give me a better chance of 3:50
+    if i raced in november could i run 3:40
+    would an autumn race make sub 4 realistic
+    what time could i do if the race was in october
+    would waiting until september get me under 5:45
+    should i postpone my race to be faster
 
 - ask: What should I aim for?
   then: suggest
@@ -517,3 +549,33 @@
     tack on 2 minutes, the course has a hill
     update to one hour forty minutes
     lets do 11 hours
+
+- ask: What if my FTP were 260?
+  then: otherFigure
+  like: |
+    how much faster would i be with an ftp of 250
+    what would 270 watts ftp do to my finish time
+    if my css was 1:45 what would my time be
+    would raising my ftp by 20 watts help much
+    what would another 15 watts get me
+    if my threshold pace got to 4:55/km what could i run
+    how many minutes is an ftp of 280 worth
+    suppose i get my swim pace down to 1:40, how much do i save
+    what would my race time be at 245 ftp
+    if i improved my ftp to 255 how much quicker is the bike
+    how much time would i gain from a higher ftp
+
+- ask: Where in a triathlon is the most time?
+  say: >-
+    Usually on the bike: it is about half of the race, so 5% there saves five times what it does in the swim.
+    The run comes next, and depends on riding within yourself. Transitions are the cheapest minutes.
+  then: legs
+  like: |
+    which discipline should i work on to get faster overall
+    which leg has the most to gain
+    where will i find the biggest time savings, swim bike or run
+    whats my weakest discipline
+    which is my strongest leg
+    would improving my swim or my bike save more
+    where am i losing the most time in the tri
+    is it worth working on the swim to get my time down

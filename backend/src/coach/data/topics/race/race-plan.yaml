@@ -76,6 +76,13 @@
     what splits do i need for 5:45 in the tri
     what average speed for the bike leg
     what swim time should i expect
+    how much of that is the bike
+    how long is the run part going to take
+    what will my swim split be
+    how long should my transitions take
+    what watts should i hold on race day
+    what speed will i average on the bike leg
+    what splits do i need for 5:45
 
 - ask: How should I fuel the race?
   then: raceFuel

@@ -245,3 +245,35 @@
     how does the stock market work
     my phone battery drains fast
     what's the best pizza topping
+    how bad is the traffic into town
+    when is the next train
+    what should i name my puppy
+    whats the exchange rate
+    how do i file my taxes
+    recommend a novel
+    what is the meaning of life
+    how do i get my baby to sleep
+    my car wont start
+    debug this python
+    how do i ask for a raise
+    best pizza near me
+    how do i run a small business
+    how do i train my puppy to sit
+    my phone battery runs down fast
+    which mortgage is best
+    plan my holiday to greece
+    how long to boil an egg
+    whats my horoscope
+    how do i get a bigger bench press
+    teach me spanish
+    whats 50 pounds in dollars
+    find me cheap flights
+    how often do i feed a goldfish
+    when should i plant tomatoes
+    how much water does a houseplant need
+    whats a good tv series
+    how do i clean my oven
+    draft a cover letter
+    how do i invest my savings
+    what are the rules of chess
+    my boiler is broken

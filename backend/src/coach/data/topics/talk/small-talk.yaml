@@ -120,7 +120,6 @@
     52:10 today, so close
     my heart is set on this race
     the hills left me out of breath
-    lost 2kg this month happy with that
     i got my flu jab today
     no chest pain
     i am off to run now
@@ -130,6 +129,17 @@
     im off to run tomorrow morning
     heading off to the pool now
     off for my ride
+    i had covid in january
+    i was injured last year
+    i broke my ankle two years ago
+    i used to train 12 hours a week
+    my ftp used to be 300
+    i usually run about 30k a week
+    i work 50 hours a week
+    ill do my run tonight
+    havent done todays session yet
+    going to run after work
+    im not tired
 
 - ask: What about Friday?
   then: again
@@ -187,3 +197,52 @@
     more detail please
     how come
     really?
+
+- ask: That went well
+  say: >-
+    Good to hear. Enjoy it, and keep the easy days easy: steady weeks are what bring the gains.
+  like: |
+    great run today
+    i nailed that session
+    really enjoyed this mornings run
+    that long run felt amazing
+    sunday went brilliantly
+    so proud of myself
+    best run ive had in ages
+    felt like i was flying yesterday
+    loved those intervals
+    the tempo felt really good
+    that was my longest run ever
+    legs felt great on the ride
+    swim finally clicked
+    just got new shoes
+    my new wetsuit came today
+    picked up my new watch
+    training is going really well
+    im really enjoying this
+    feeling confident about the race
+    what a beautiful morning for a run
+    yesterday was easier than i expected
+    had a cracking week
+    first time i ran 10 miles without stopping
+    chuffed with that
+    lost 2kg this month, pleased
+    bought myself a bike!
+    i felt so good on tuesday
+
+- ask: Here I go
+  say: Good luck, and enjoy it. Start gently.
+  like: |
+    wish me luck
+    off out for my run now
+    about to start the intervals
+    lacing up
+    here goes
+    lets do this
+    race day tomorrow, so excited
+    on my way to the pool
+    just about to head out
+    cant wait for the long run
+    bring on sunday
+    looking forward to tonights session
+    ready to smash it

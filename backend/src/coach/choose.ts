@@ -1,0 +1,60 @@
+import { writesOf } from '@coach/engine/writes'
+import { ANSWERS } from './answers'
+import { propose } from './cards/propose'
+import { unitsIn } from './details'
+import { parseMessage } from './language'
+import { anywhere } from './language/pattern'
+import { asReply, paragraphs } from './reply'
+import type { Reply, Scene } from './reply'
+import { topicsOf } from './topics/likeness'
+import type { Match } from './topics/likeness'
+import { featuresOf } from './topics/terms'
+
+/** The chance that an answer needs, and a card, and their lead over the next. Under `chip`, a topic is ruled out. */
+export const NEEDED = { answer: 0.45, card: 0.5, lead: 0.1, chip: 0.04 }
+const ONLY_ASKS = anywhere(`should i|good idea|wise|do you think|what happens|right(?= \\?$|$)|
+  ^(?:what(?! about)|why|when|should|does|(?:do|did|have|am|if|will) i|how(?! about| do i| can i))|
+  ^(?:is|would)(?! (?:it|that) (?:be )?(?:ok|possible|fine)| there| you| like| love| prefer| rather)`)
+const DENIES = anywhere('(?:do not|never|no need \\w+) (?:\\w+ )?(?:move|skip|cancel|give|mark|change|day off)')
+
+function answer({ say, then = '', of, unless, asked, areas }: Match['topic'], scene: Scene): Reply | null {
+  const { text, state } = scene
+  if (unless?.test(text)) return null
+  const isChange = areas.includes('changes')
+  const profile = { ...state.profile, units: unitsIn(scene) }
+  const said = ANSWERS.get(then)?.({ ...scene, of, state: isChange ? state : { ...state, profile } })
+  const reply = said ? asReply(said) : null
+  if (!isChange || reply?.isFree) return say ? { ...reply, text: paragraphs(say, reply?.text) } : reply
+  // A card needs a request for that very change: not a question about it, a denial, or another person's doings.
+  if (ONLY_ASKS.test(text)) return asked ? { text: asked, topic: 'plan' } : null
+  const isOfAnother = featuresOf(text).has('my SOMEONE') && !/\b(?:i|me|we|so|you|no)\b|,/.test(text)
+  return DENIES.test(text) || isOfAnother ? null : reply
+}
+
+/** The likeliest answer, if it is sure enough. Topics that give the same one add up, and one that gives none drops out. */
+function likeliest(matches: Match[], scene: Scene): Reply | null {
+  const near = matches.filter(({ chance }) => chance >= NEEDED.lead)
+  const tried = near.map(({ topic, chance }) => ({ reply: answer(topic, scene), chance }))
+  const chanceOf = (text?: string): number =>
+    tried.reduce((sum, { reply, chance }) => sum + (reply?.text === text ? chance : 0), 0)
+  const texts = new Set(tried.flatMap(({ reply }) => reply?.text ?? []))
+  const [best, next = ''] = [...texts].sort((a, b) => chanceOf(b) - chanceOf(a))
+  const reply = tried.find((each) => best && each.reply?.text === best)?.reply ?? null
+  // Ruling one topic out says little for the rest, so no more than half is shared out.
+  const left = Math.max(0.5, 1 - chanceOf(undefined))
+  const isSure = reply?.proposedChange ? chanceOf(best) >= NEEDED.card : chanceOf(best) / left >= NEEDED.answer
+  return isSure && chanceOf(best) - chanceOf(next) >= NEEDED.lead ? reply : null
+}
+
+const NEXT_REQUEST =
+  / (?:[,.] )?(?:and|then|also|[,.]) (?:also |then |can you )*(?=(?:move|skip|add|make|swap|cut|shorten|cancel|put|log|take) (?!it|that)|the \w+ \w* ?to \w+day)/
+
+/** The answer of the likeliest topic. Two requests in one message share a card. */
+export function bestAnswer(matches: Match[], scene: Scene): Reply | null {
+  const parts = scene.text.split(NEXT_REQUEST, 3).map((part) => part.replace(/^the (?=.* to )/, 'move the '))
+  const changes = (parts[1] ? parts : []).flatMap(
+    (text) => likeliest(topicsOf(text), { ...scene, text, message: parseMessage(text) })?.proposedChange ?? [],
+  )
+  const areRequests = changes.length === parts.length && NEXT_REQUEST.test(` , ${scene.text}`)
+  return areRequests ? propose(scene, changes.flatMap(writesOf)) : likeliest(matches, scene)
+}
