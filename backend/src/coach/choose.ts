@@ -15,7 +15,9 @@ export const NEEDED = { answer: 0.45, card: 0.5, lead: 0.1, chip: 0.04 }
 const ONLY_ASKS = anywhere(`should i|good idea|wise|do you think|what happens|right(?= \\?$|$)|
   ^(?:what(?! about)|why|when|should|does|(?:do|did|have|am|if|will) i|how(?! about| do i| can i))|
   ^(?:is|would)(?! (?:it|that) (?:be )?(?:ok|possible|fine)| there| you| like| love| prefer| rather)`)
-const DENIES = anywhere('(?:do not|never|no need \\w+) (?:\\w+ )?(?:move|skip|cancel|give|mark|change|day off)')
+const DENIES = anywhere(
+  '(?:do not|never|no need \\w+) (?:\\w+ )?(?:move|skip|cancel|give|mark|change|day off)',
+)
 
 function answer({ say, then = '', of, unless, asked, areas }: Match['topic'], scene: Scene): Reply | null {
   const { text, state } = scene
@@ -42,7 +44,9 @@ function likeliest(matches: Match[], scene: Scene): Reply | null {
   const reply = tried.find((each) => best && each.reply?.text === best)?.reply ?? null
   // Ruling one topic out says little for the rest, so no more than half is shared out.
   const left = Math.max(0.5, 1 - chanceOf(undefined))
-  const isSure = reply?.proposedChange ? chanceOf(best) >= NEEDED.card : chanceOf(best) / left >= NEEDED.answer
+  const isSure = reply?.proposedChange
+    ? chanceOf(best) >= NEEDED.card
+    : chanceOf(best) / left >= NEEDED.answer
   return isSure && chanceOf(best) - chanceOf(next) >= NEEDED.lead ? reply : null
 }
 
@@ -53,7 +57,8 @@ const NEXT_REQUEST =
 export function bestAnswer(matches: Match[], scene: Scene): Reply | null {
   const parts = scene.text.split(NEXT_REQUEST, 3).map((part) => part.replace(/^the (?=.* to )/, 'move the '))
   const changes = (parts[1] ? parts : []).flatMap(
-    (text) => likeliest(topicsOf(text), { ...scene, text, message: parseMessage(text) })?.proposedChange ?? [],
+    (text) =>
+      likeliest(topicsOf(text), { ...scene, text, message: parseMessage(text) })?.proposedChange ?? [],
   )
   const areRequests = changes.length === parts.length && NEXT_REQUEST.test(` , ${scene.text}`)
   return areRequests ? propose(scene, changes.flatMap(writesOf)) : likeliest(matches, scene)

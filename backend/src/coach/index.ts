@@ -14,7 +14,7 @@ import type { Understanding } from './understand'
 function unsure({ matches, guess }: Understanding, scene: Scene): Reply {
   const { topic, discussedSec } = scene.situation
   // Words that mean nothing else, straight after a time was weighed, are likeliest a yes to it.
-  const isYes = topic === 'assessment' && discussedSec && scene.text.split(' ').length < 4
+  const isYes = topic === 'assessment' && discussedSec && /^(?!is |wh|how )(?:\S+ ){0,2}\S+$/.test(scene.text)
   const asked = guess ?? (isYes ? ({ kind: 'confirmTarget', sec: discussedSec } as const) : null)
   if (asked) return targetReply(asked, scene)
   const near = matches.filter(({ topic, chance }) => chance >= NEEDED.chip && !topic.areas.includes('talk'))

@@ -7,6 +7,7 @@ import { isAboutPlan } from './situation'
 import type { Situation } from './situation'
 import { topicsOf } from './topics/likeness'
 import type { Match } from './topics/likeness'
+import { withoutSlightWords } from './topics/terms'
 
 interface Read {
   message: Message
@@ -17,7 +18,7 @@ const FILLER =
   /^(?:(?:and|or|can you|ok|no|sorry|oops|actually|wait|i meant|(?:what|how) about|make (?:it|that)|it is|what is that|if|for|on|the|an?|,) )+| instead\b| ?[?.]$/g
 const AMOUNT = /\b\d[\d:.]*(?: (?:minutes|hours|km|miles|metres|degrees))?/g
 const SESSION =
-  /\b(?:(?:long|easy|recovery|tempo) )?(?:run|ride|bike|swim|intervals|tempo|easy|half marathon|half|marathon)\b/g
+  /\b(?:(?:long|easy|recovery|tempo) )?(?:run(?:ning)?|ride|bike|power|swim(?:ming)?|intervals|tempo|easy|half marathon|half|marathon|5 km|10 km)\b/g
 
 /** The earlier message, with the day, the amount or the session of a fragment in place of its own. */
 function amended(earlier: string, fragment: string, { today }: Situation): string {
@@ -25,7 +26,10 @@ function amended(earlier: string, fragment: string, { today }: Situation): strin
   const dayOf = (text: string): string | undefined => daysNamedIn(text, today).at(-1)?.name
   const lastOf = (pattern: RegExp) => (text: string) => text.match(pattern)?.at(-1)
   const amount = /^\d+$/.test(words) ? /\b\d+\b/g : AMOUNT
-  const old = [dayOf, lastOf(amount), lastOf(SESSION)].find((find) => find(words))?.(earlier)
+  const old = [dayOf, lastOf(amount), lastOf(SESSION), lastOf(/before|after|during/g)]
+    .map((find) => find(words) && find(earlier))
+    .find(Boolean)
+  if (old && / (?:too|as well)$/.test(words)) return earlier.replace(old, `${old} and ${words}`)
   const place = old ? earlier.lastIndexOf(old) : -1
   return old
     ? earlier.slice(0, place) + words + earlier.slice(place + old.length)
@@ -34,13 +38,17 @@ function amended(earlier: string, fragment: string, { today }: Situation): strin
 
 const read = (text: string): Read => ({ message: parseMessage(text), matches: topicsOf(text) })
 const isFragment = (text: string): boolean =>
-  /^(?:and|or|what about) [\d:]+(?: \?)?$/.test(text) || topicsOf(text)[0]?.topic.then === 'again'
+  /^(?:(?:and|or|what about) [\d:]+|\w+day|what pace)(?: \?)?$/.test(text) ||
+  topicsOf(text)[0]?.topic.then === 'again'
 
 const LONGEST_ANSWER_WORDS = 6
-const NEW_SUBJECT = anywhere(`no|never|cancel|what|how|why|when|thanks|can|should|move|skip|add|goal|target|meant|
+const NEW_SUBJECT =
+  anywhere(`no|never|cancel|what|how|why|when|thanks|can|should|move|skip|add|goal|target|meant|
   actually|instead`)
-const REFERS_BACK = anywhere('(?:that|this) thing|it|them|that|those|they|thing|these|mine')
-const SURE = { alone: 0.95, joined: 0.6 }
+const REFERS_BACK = anywhere(
+  '(?:that|this) thing|it|them|that|those|they|thing|these|mine|(?<=add |have )(?:1|any)(?= (?:on|in|this|to\\w+|next|for))',
+)
+const SURE = { alone: 0.95, joined: 0.5 }
 
 /**
  * A message that leans on the one before, read as a whole one: "and Friday?", the answer to "Which day?", or "how
@@ -56,14 +64,24 @@ export function continued(message: Message, [best]: Match[], situation: Situatio
   if (isFragment(text) || (isOfPlan && situation.offer && /\bmake (?:it|that) (?:\d|\w+day)/.test(text))) {
     const texts = situation.earlier().map((each) => each.text)
     const start = texts.findLastIndex((each) => !isFragment(each))
-    return read([...texts.slice(Math.max(0, start)), text].reduce((all, each) => amended(all, each, situation)))
+    return read(
+      [...texts.slice(Math.max(0, start)), text].reduce((all, each) => amended(all, each, situation)),
+    )
   }
   if (!REFERS_BACK.test(text)) return null
   const named = before.match(SESSION)?.[0] ?? 'session'
-  const subject = isOfPlan ? `the ${named}` : before.replace(/^.*\b(?:is|are|about|do|does|i|my|an?) /, '')
+  const subject = isOfPlan ? `the ${named}` : withoutSlightWords(before)
   const joined = read(text.replace(REFERS_BACK, (word) => (word === 'mine' ? `my ${subject}` : subject)))
-  const isAdrift = /\bmine\b/.test(text) || (isOfPlan && best?.topic.then === 'target')
+  const mayChange =
+    isOfPlan ||
+    /\badd 1\b/.test(text) ||
+    (/ftp|css|hours|race$/.test(subject) && /^(?:change|set|make|move|update) \w+ (?:to )?\d/.test(text))
+  const isAdrift = /\b(?:mine|(?:add|have) 1)\b/.test(text) || (mayChange && best?.topic.then === 'target')
   const [own, [nearest]] = [isAdrift ? 0 : (best?.chance ?? 0), joined.matches]
   const isBetter = nearest && own < SURE.alone && nearest.chance >= Math.max(own, SURE.joined)
-  return isBetter && (isOfPlan || !nearest.topic.areas.includes('changes')) ? joined : null
+  return isBetter &&
+    nearest.topic.then !== 'target' &&
+    (mayChange || !nearest.topic.areas.includes('changes'))
+    ? joined
+    : null
 }

@@ -5,7 +5,7 @@ import type { GoalIntent } from './goal/intent'
 import { settle } from './goal/scorer/settle'
 import { parseMessage } from './language'
 import type { Message } from './language'
-import { isAboutTarget } from './situation'
+import { isAboutPlan, isAboutTarget } from './situation'
 import type { Situation } from './situation'
 import { continued } from './thread'
 import { topicsOf } from './topics/likeness'
@@ -34,8 +34,11 @@ function readTarget(message: Message, matches: Match[], situation: Situation): P
   const isUntimed = judged.every(({ role }) => role === 'rejected' || role === 'fact')
   const followUp = isUntimed ? followUpIntent(message, situation) : null
   const goal = intent ?? (judged.length > 0 && followUp?.kind === 'setTarget' ? null : followUp)
-  if (goal?.kind === 'setTarget' && /^am i\b[^,.?]*\??$/.test(message.text)) return { goal: { ...goal, kind: 'assess' } }
-  const isOrder = goal?.kind === 'setTarget' && !/\b(?:what|how) (?!about|if)/.test(message.text)
+  if (goal?.kind === 'setTarget' && /^am i\b[^,.?]*\??$/.test(message.text))
+    return { goal: { ...goal, kind: 'assess' } }
+  const isOfRace = matches[0]?.topic.areas.includes('race')
+  const isOrder =
+    goal?.kind === 'setTarget' && !(isOfRace && /\b(?:what|how) (?!about|if)/.test(message.text))
   return { goal: isOrder || elsewhere < ELSEWHERE.forQuestion ? goal : null, guess }
 }
 
@@ -47,7 +50,8 @@ export function understand(typed: string, situation: Situation): Understanding {
   if (flags.length > 0) return { message, flags, matches: [] }
   const matches = topicsOf(message.text)
   // The goal-time reader follows its own thread.
-  const target = isAboutTarget(situation) ? readTarget(message, matches, situation) : null
+  const hasTimeInMind = situation.discussedSec && !isAboutPlan(situation) && !/\d/.test(message.text)
+  const target = isAboutTarget(situation) || hasTimeInMind ? readTarget(message, matches, situation) : null
   const whole = target?.goal || target?.guess ? null : continued(message, matches, situation)
   return { flags, message, matches, ...(whole ?? target ?? readTarget(message, matches, situation)) }
 }

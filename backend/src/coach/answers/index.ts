@@ -14,6 +14,7 @@ import * as season from './season'
 import * as sessions from './sessions'
 import { keep, showTarget, target, undo } from './target'
 import { suggest } from './verdicts'
+import * as whatIf from './whatIf'
 
 /** Once the race is run, its target, pacing and outlook are no longer true of anything. */
 export function raceIsOver({ state, today }: Scene): Reply | null {
@@ -32,7 +33,7 @@ const TALK: Record<string, Answer> = {
   }),
 }
 
-const ofTheRace = Object.entries<Answer>({ ...race, ...outlook, suggest, showTarget, target })
+const ofTheRace = Object.entries<Answer>({ ...race, ...outlook, ...whatIf, suggest, showTarget, target })
 
 /** What a topic's `then` can name. */
 export const ANSWERS = new Map<string, Answer>([

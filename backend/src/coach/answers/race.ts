@@ -1,4 +1,11 @@
-import { COURSE_TOPIC, DISTANCE_WORDS, formatLegPace, LEG_NAMES, paceOf } from '@coach/engine/race'
+import {
+  COURSE_TOPIC,
+  DISTANCE_WORDS,
+  forecastFor,
+  formatLegPace,
+  LEG_NAMES,
+  paceOf,
+} from '@coach/engine/race'
 import { raceLegs, racePlan, raceSeconds, RUN_METRES, withTarget } from '@coach/engine/race'
 import { isTriathlon } from '@coach/engine/records'
 import type { OnboardedState } from '@coach/engine/records'
@@ -52,15 +59,16 @@ export const legs: Answer = (scene) => {
 }
 
 export const paceOfTime: Answer = (scene) => {
-  const { state, message } = scene
-  const [distance = state.goal.distance] = racesIn(message)
+  const { state, message, situation } = scene
+  const isThat = /^\D*\bthat\b\D*$/.test(scene.text)
+  const [distance = state.goal.distance] = racesIn(isThat ? situation.previous() : message)
   if (isTriathlon(distance)) return legs(scene)
   const [km, pace, isGoal] = [RUN_METRES[distance] / 1000, paceIn(scene), distance === state.goal.distance]
   const stated = pace ? Math.round(pace * km) : isGoal ? finishIn(scene) : secondsIn(message, km * 330)
-  const sec = stated ?? (isGoal && raceSeconds(state))
-  if (!sec) return null
-  const text = `${stated ? 'A' : 'Your'} ${DISTANCE_WORDS[distance]} in ${formatTime(sec)} is a pace of ${formatPace(sec / km, 'metric')}, or ${formatPace(sec / km, 'imperial')}.`
-  return stated && isGoal ? { text, discussedSec: stated, topic: 'assessment' } : text
+  const own = isGoal ? (isThat && situation.discussedSec) || raceSeconds(state) : null
+  const sec = stated ?? own ?? forecastFor(state, distance).predictedSec
+  const text = `A ${DISTANCE_WORDS[distance]} in ${formatTime(sec)} is a pace of ${formatPace(sec / km, 'metric')}, or ${formatPace(sec / km, 'imperial')}.`
+  return isGoal && sec !== raceSeconds(state) ? { text, discussedSec: sec, topic: 'assessment' } : text
 }
 
 export const raceFuel: Answer = ({ state }) => {

@@ -69,7 +69,9 @@ export const longest: Answer = ({ state, today, text }) => {
     const said = ({ minutes, distanceM, date }: (typeof all)[number]): string =>
       `${sizeOf({ sport, distanceM, durationMin: minutes }, state)}, ${sport === 'swim' ? 'in the week to' : 'on'} ${formatDay(date)}`
     const [top] = all.toSorted((a, b) => b.minutes - a.minutes)
-    const list = /\b(?:list|all|build|first|last|many)\b/.test(text) ? all.map(said) : []
+    const list = /\b(?:list|all|build|first|last|many|runs|rides|progress\w*)\b/.test(text)
+      ? all.map(said)
+      : []
     const lead = top && `Your longest ${sport.replace('bike', 'ride')} to come is ${said(top)}.`
     return sport === (asked ?? sport) && joined('\n', lead, ...list)
   })

@@ -6,15 +6,7 @@ import type { Day, PlannedSession, Sport, Step } from '@coach/engine/records'
 import { capitalised } from '@coach/engine/units'
 import { formatStepAmount, formatStepHeartRate, formatTarget } from '@coach/engine/workout'
 import { isEndurance, sectionsOf, sessionSteps } from '@coach/engine/workout'
-import {
-  fitting,
-  hintFor,
-  isBlank,
-  noSuchSession,
-  onFirstDay,
-  openSessions,
-  planDayIn,
-} from '../details'
+import { fitting, hintFor, isBlank, noSuchSession, onFirstDay, openSessions, planDayIn } from '../details'
 import { dated, dayName, IS_FORECAST, joined, listed, paragraphs, sentences, sizeOf } from '../reply'
 import type { Answer, Scene } from '../reply'
 import { libraryItemIn } from '../topics/library'
@@ -76,6 +68,8 @@ export const session: Answer = (scene) => {
   const [first] = found
   if (!first && (!days[0] || days[2])) return noSuchSession(hint, today, 'planned before your race')
   if (!first) return { text: noneOn(days, scene), topic: 'plan' }
+  if (!days[0] && /\bdays\b/.test(text))
+    return `This week and next: ${dated(fitting(openSessions(scene), hint), today) || 'none'}.`
   const lines = found.map((each) => `${capitalised(dayName(each.date, today))}: ${explain(each, scene)}`)
   const isForecast = first.date >= addDays(mondayOf(today), 14)
   const day = dayName(first.date, today).replace(/^on /, '')

@@ -38,6 +38,7 @@ function marked(scene: Scene, type: 'dayOff' | 'travel', asked: Day[]): Reply | 
 
 export const dayOff: Answer = (scene) => {
   const spans = daysAskedFor(scene, RULES_OUT)
+  if (OWNS_A_SESSION.test(spans[0]?.trail ?? '') && hintFor(scene, scene.text).sport) return skip(scene)
   const dates = spans.flatMap(({ days, endsOnReturn }) => (endsOnReturn ? days.slice(0, -1) : days))
   if (spans.length === 0 && !VAGUE.test(scene.text)) dates.push(hintFor(scene, '').days[0] ?? scene.today)
   const isOneOfThem = dates.length > 2 && /\b(?:a|1) (?:day off|rest day)/.test(scene.text)

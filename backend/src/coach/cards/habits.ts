@@ -12,7 +12,7 @@ type Fields = Payload<'profileChanged'>
 export const hours: Answer = (scene) => {
   const { availability, weeklyHours: now } = scene.state.profile
   const weeklyHours = hoursIn(scene)
-  const text = `Your plan is built on ${now} hours a week. How many do you want? If it is the paces that feel wrong, give me a recent race result.`
+  const text = `Your plan is built on ${now} hours a week. More hours make it harder, and fewer easier. How many do you want? If it is the paces that feel wrong, give me a recent race result.`
   if (!weeklyHours) return askFor(text, ...[now - 1, now + 1].map((each) => `Set my weekly hours to ${each}`))
   const isTight = weeklyHours * 60 > Object.values(availability).reduce((sum, minutes) => sum + minutes, 0)
   return changeProfile(
@@ -42,7 +42,9 @@ export const weekdays: Answer = (scene) => {
   const { sport, kind } = hintIn(text)
   if (kind || (sport && (sport !== 'run' || state.profile.sport === 'tri'))) return BY_DAY_ONLY
   const isOnly = /\bonly\b/.test(text) && !minutes && !NO_MORE.test(text)
-  const out = text.split(/ but |(?=instead of)/).flatMap((part) => (NO_MORE.test(part) ? weekdaysIn(part) : []))
+  const out = text
+    .split(/ but |(?=instead of)/)
+    .flatMap((part) => (NO_MORE.test(part) ? weekdaysIn(part) : []))
   const minutesOn = (day: Weekday, now = state.profile.availability[day] ?? 0): number =>
     days.includes(day) ? (minutes ?? (out.includes(day) ? 0 : now || USUAL_DAY_MIN)) : isOnly ? 0 : now
   const availability = Object.fromEntries(WEEKDAYS.map((day) => [day, minutesOn(day)]))
@@ -86,7 +88,11 @@ export const strength: Answer = (scene) => changeProfile(scene, { strength: !NO_
 
 export const figure: Answer = (scene) => {
   const fields = figuresIn(scene)
-  return fields ? changeProfile(scene, fields) : /\d/.test(scene.text) ? null : askFor('Which figure, and what is it now?')
+  return fields
+    ? changeProfile(scene, fields)
+    : /\d/.test(scene.text)
+      ? null
+      : askFor('Which figure, and what is it now?')
 }
 
 const GEAR: Record<string, string> = {

@@ -1,4 +1,5 @@
-import { newWarnings } from '@coach/engine/advice'
+import { newWarnings, writesFor } from '@coach/engine/advice'
+import type { Change } from '@coach/engine/advice'
 import { Refusal } from '@coach/engine/records'
 import type { Payload, PlannedSession, ProposedChange } from '@coach/engine/records'
 import { tryProposal } from '@coach/engine/writes'
@@ -11,6 +12,7 @@ export function held<Type extends HeldWrite['type']>(type: Type, payload: Payloa
 }
 
 const EFFECTS_SAID = 3
+export const STANDS = 'That is how your plan stands already.'
 
 /**
  * A reply with a card, if the card would apply and change something, and otherwise the reason why not. It says `lead`,
@@ -22,7 +24,7 @@ export function propose(scene: Scene, change: ProposedChange | HeldWrite[], lead
   const trial = tryProposal(state, proposedChange, scene)
   if (trial instanceof Refusal) return { text: trial.message, topic: 'plan' }
   const { after, effects, proposedAgainst } = trial
-  if (effects.length === 0) return { text: 'That is how your plan stands already.', topic: 'plan' }
+  if (effects.length === 0) return { text: STANDS, topic: 'plan' }
   const isPlaced = ({ id, date, prescribed }: PlannedSession): boolean =>
     !state.sessions.some((old) => old.id === id && old.date === date && old.prescribed === prescribed)
   const placed = after.sessions.filter((each) => each.isPinned && isPlaced(each))
@@ -30,6 +32,11 @@ export function propose(scene: Scene, change: ProposedChange | HeldWrite[], lead
   const main = effects.length > EFFECTS_SAID ? [effects[0], 'The card lists what follows from it.'] : effects
   const text = sentences(lead || sentences('I can do that.', ...main), note, ...warnings)
   return { text, proposedChange, effects, proposedAgainst, topic: 'plan' }
+}
+
+export function proposeChange(scene: Scene, change: Change, lead = ''): Reply {
+  const writes = writesFor(change, scene.state.goal.id).map(([type, payload]) => held(type, payload))
+  return propose(scene, writes, lead)
 }
 
 export function changeProfile(scene: Scene, fields: Payload<'profileChanged'>, note = ''): Reply {

@@ -1,7 +1,7 @@
 import { formatDay } from '@coach/engine/calendar'
 import { tuneUpWarning } from '@coach/engine/planning'
 import { DISTANCE_WORDS, raceSeconds } from '@coach/engine/race'
-import { isTuneUp, raceDistanceOf } from '@coach/engine/records'
+import { isTriathlon, isTuneUp, raceDistanceOf } from '@coach/engine/records'
 import { dayIn, legIn, openSessions, planDayIn, raceDateIn, racesIn } from '../details'
 import { askFor } from '../reply'
 import type { Answer } from '../reply'
@@ -48,7 +48,7 @@ export const newGoal: Answer = (scene) => {
 
 export const pinLeg: Answer = (scene) => {
   const asked = legIn(scene)
-  if (!asked) return null
+  if (!asked) return isTriathlon(scene.state.goal.distance) ? askFor('Which leg, and in what time?') : null
   const pinnedLegs = { ...scene.state.goal.pinnedLegs, [asked.leg]: asked.sec }
   const write = held('targetChanged', { targetTimeSec: raceSeconds(scene.state), pinnedLegs, source: 'chat' })
   return propose(scene, [write], '', 'The other legs share the rest of your target.')

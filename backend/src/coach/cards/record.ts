@@ -26,15 +26,20 @@ function effortIn(text: string, zone = 2): number {
 /** Finishes the day's session of that kind, or else records a workout that was not planned. */
 export const log: Answer = (scene) => {
   const { state, today, text, message } = scene
+  const date = dayIn(scene, 'past') ?? today
+  const open = state.sessions.filter(({ status, isRace }) => status === 'planned' && !isRace)
+  const asPlanned = fitting(open, { days: [date] }).map(({ id, durationMin, zone }) =>
+    held('sessionDone', { sessionId: id, durationMin, rpe: effortIn(text, zone) }),
+  )
+  if (asPlanned[1] && /\b(?:both|all|everything)\b/.test(text) && !/\d/.test(text))
+    return propose(scene, asPlanned)
   if (SPORT_WORDS.filter((words) => words.test(text.replace(/instead of .*/, ''))).length > 1)
     return 'I can log that, one workout at a time. Give me each with its sport and minutes.'
-  const date = dayIn(scene, 'past') ?? today
   const hint = hintIn(text, [date])
   const isOther = !hint.sport && OTHER_SPORT.test(text)
-  const open = state.sessions.filter(({ status, isRace }) => status === 'planned' && !isRace)
   const [session] = isOther || EXTRA.test(text) ? [] : onFirstDay(fitting(open, hint))
   const sport = isOther ? 'other' : (session?.sport ?? hint.sport ?? 'run')
-  const distanceM = metresIn(message)
+  const distanceM = /metres reps/.test(text) ? undefined : metresIn(message)
   const isAsPlanned = session && Math.abs((distanceM ?? 0) / (session.distanceM ?? 1) - 1) < 0.15
   const plannedSec = session && (distanceM ? isAsPlanned : !IN_PART.test(text)) ? session.durationMin * 60 : 0
   const toldSec = secondsIn(message, distanceM && distanceM * (USUAL_SEC_PER_METRE[sport] ?? 0.6))
@@ -49,7 +54,9 @@ export const log: Answer = (scene) => {
   return propose(scene, [write], lead, doubtsAbout(state, write.type, write.payload, scene).join(' '))
 }
 
-const A_RACE = anywhere('race[ds]?|racing|pb|parkrun|result|trial|all out|half|marathon|time is|tune up|paces|forecast|zones')
+const A_RACE = anywhere(
+  'race[ds]?|racing|pb|parkrun|result|trial|all out|half|marathon|time is|tune up|paces|forecast|zones',
+)
 const LONG_AGO =
   /\blast (?!\w+day|weekend|night)|(?:months?|years?) ago|back in|(?:pb|best) (?:is|was)(?! now)/
 
@@ -57,7 +64,8 @@ export const result: Answer = (scene) => {
   const { state, today, text, message } = scene
   const [distanceM] = runsIn(message)
   // A run is a result only where it is called a race, since a result sets every training pace.
-  if (distanceM && (!A_RACE.test(text) || /in training|training run|long run|\beasy\b/.test(text))) return log(scene)
+  if (distanceM && (!A_RACE.test(text) || /in training|training run|long run|\beasy\b/.test(text)))
+    return log(scene)
   const usualSec = distanceM && (forecastFor(state, '10k').predictedSec * distanceM) / 10_000
   const timeSec = Math.round(secondsIn(message, usualSec) ?? 0)
   if (!distanceM || timeSec < plausibleRunSeconds(distanceM).least)
@@ -85,7 +93,8 @@ export const checkIn: Answer = (scene) => {
   const hrvMs = Number(/\bhrv (?:\w+ )?(\d+)/.exec(text)?.[1]) || null
   const isLow = feeling === 'tired' || feeling === 'exhausted'
   const rest = 'Then go easy: a light day or a rest costs you nothing. See a doctor if it lasts two weeks.'
-  const advice = isLow ? rest : 'Good. Keep to the plan, and don’t add to it.'
+  const advice = isLow ? rest : 'Good to hear. Keep to the plan, and don’t add to it.'
+  if (!isLow && !/check|hrv/.test(text)) return advice
   const writes = [held('checkedIn', { date, feeling, sleepMin: sleepMin && Math.round(sleepMin), hrvMs })]
   const card = propose(scene, writes, `${advice} I can check you in as ${feeling}.`)
   return { ...(card.effects ? card : { text: advice }), chips: isLow ? ['Take today off'] : [] }

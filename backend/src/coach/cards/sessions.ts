@@ -105,14 +105,20 @@ export const easierWeek: Answer = (scene) => {
 const OTHER_KINDS = /\b(?:walk|treadmill|indoor|core|bodyweight)\b/
 
 /** The session that these words ask for, at the athlete's level. */
-function templateIn({ state, today, message }: Scene, words: string, usual: Sport): SessionTemplate | undefined {
+function templateIn(
+  { state, today, message }: Scene,
+  words: string,
+  usual: Sport,
+): SessionTemplate | undefined {
   const { sport = usual, kind } = hintIn(words)
   const q = kind?.replace('goalPace', 'race pace') ?? OTHER_KINDS.exec(words)?.[0]
   const all = libraryItemIn(words)?.levels ?? searchTemplates({ q, sport })
   const found = all.filter(({ role }) => q ?? (role === 'easy' || role === sport))
   const suited = new Map(suitedTemplates(state, today).map((each) => [each.family, each]))
   const ranked = [...found.flatMap(({ family }) => suited.get(family) ?? []), ...found]
-  return ranked.find((each) => minutesRange(each, state.profile).most >= (minutesIn(message) ?? 0)) ?? ranked[0]
+  return (
+    ranked.find((each) => minutesRange(each, state.profile).most >= (minutesIn(message) ?? 0)) ?? ranked[0]
+  )
 }
 
 const OLD_THEN_NEW = /^(.*\b(?:swap|replace|change|turn|switch|substitute)\b.*?) (?:for|with|to|into) (.*)/
@@ -128,7 +134,9 @@ function replaced(meant: Meant): Reply {
   const { session, template, state } = meant
   const fresh = sidesOf(meant.text)[1].replace(/elliptical|cross trainer/, 'bike')
   const { sport = session.sport, kind } = hintIn(fresh)
-  const family = (kind ?? (OTHER_KINDS.test(fresh) || session.sport === 'swim' && sport !== 'swim')) && templateIn(meant, fresh, session.sport)?.family
+  const family =
+    (kind ?? (OTHER_KINDS.test(fresh) || (session.sport === 'swim' && sport !== 'swim'))) &&
+    templateIn(meant, fresh, session.sport)?.family
   const isWanted = ({ template: other }: Alternative): boolean =>
     family ? other.family === family : other.family !== template.family && other.sport === sport
   const found = similarSessions(state, template, minutesIn(meant.message) ?? session.durationMin, isWanted)

@@ -10,7 +10,7 @@ import type { Scene } from '../reply'
 import { hintIn } from './sessions'
 
 const OF_SOMETHING_ELSE = atStart(
-  '(?:of )?(?:meeting|drive|flight|shift|sleep|work|ago|late|early|pace|out of|/|reps|x)',
+  '(?:of )?(?:meeting|drive|flight|shift|sleep|work|ago|late|early|pace|out of|/|x)',
 )
 const NOT_WANTED = atEnd(
   'slept(?: for| about| only)*|instead of|rather than|from|not|at|x|rpe|effort|(?:like|was|felt) an?',
@@ -94,8 +94,10 @@ export function hoursIn({ text, state }: Scene): number | undefined {
 
 /** The finish time that a question supposes, if it names one that is anywhere near `usualSec`. */
 export function finishIn({ message, situation }: Scene, usualSec = situation.usualSec): number | undefined {
-  const times = message.mentions.flatMap(({ quantity, after }) =>
-    quantity.kind === 'TIME' && !/^(?:a week|per week|weekly)/.test(after) ? secondsOf(quantity) : [],
+  const times = message.mentions.flatMap(({ quantity, before, after }) =>
+    quantity.kind === 'TIME' && !/^(?:a week|per week|weekly)/.test(after)
+      ? secondsOf(quantity).map((sec) => sec - Number(/(?:sub|under|break\w*)$/.test(before)))
+      : [],
   )
   return times.findLast((sec) => sec > usualSec * 0.6 && sec < usualSec * 1.6)
 }
@@ -142,4 +144,3 @@ export function figuresIn(scene: Scene): Fields | null {
   ]
   return readings.find(([words]) => words.test(text))?.[1] || null
 }
-

@@ -80,7 +80,10 @@ export function periodIn({ text, today, state }: Scene): Day[] {
   if (unit) return all.slice(-back)
   if (month) return all.filter((day) => MONTHS[+day.slice(5, 7) - 1] === month)
   if (/\bthis month\b/.test(text)) return all.filter((day) => day.slice(0, 7) === today.slice(0, 7))
-  const monday = mondayOf(/\b(?:last|past) week\b/.test(text) ? addDays(today, -7) : today)
+  const monday = addDays(
+    mondayOf(today),
+    /week before/.test(text) ? -14 : /\b[lp]ast week\b/.test(text) ? -7 : 0,
+  )
   return /\b(?:last|past|this|the) week\b/.test(text)
     ? sevenDaysFrom(monday).filter((day) => day <= today)
     : all

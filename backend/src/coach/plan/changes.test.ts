@@ -78,6 +78,11 @@ const CHANGES = [
   ['friday off >> Apply >> i can train on friday after all', (state) => state.daysOff.length, 0],
   ['im exhausted', (state) => state.checkins[0].feeling, 'exhausted'],
   ['i have a fever >> Apply >> im better now', (state) => state.episodes[0].end, MONDAY],
+  ['it will be 28 degrees', (state) => state.goal.expectedTempC, 28],
+  ['the course has 1000 ft of climbing', (state) => state.goal.courseElevationM, 305],
+  ['what would it take to run 3:58?', (state) => state.profile.weeklyHours > 6, true],
+  ['on holiday 12-14 jan and wont be training', (state) => state.daysOff.length, 3],
+  ['take thursday off and add a swim on friday', (s) => [s.daysOff[0].date, added(s).date], [day(3), day(4)]],
   ['set my goal to 3:50', (state) => state.goal.targetTimeSec, 13_800],
   ['my ftp is 260 now', (state) => state.profile.ftpW, 260, 'tri'],
   ['i want to do the bike in 3:10', (state) => state.goal.pinnedLegs, { bike: 11_400 }, 'tri'],
@@ -117,6 +122,10 @@ describe('a card', () => {
     'Should I skip breakfast before a run?',
     'tomorrow ill run before work',
     'should i skip the long run',
+    'i didnt do todays run',
+    'is my race on 1 august',
+    'i used to train 10 hours a week',
+    'if i hold 5:30 per km what do i finish in',
     'what if i only trained 4 days a week',
   ])('does not come for “%s”', (text) => {
     expect(answerTo(text).proposedChange).toBeNull()
@@ -138,6 +147,15 @@ describe('a question', () => {
     ['whats the longest run in my plan', /^Your longest run to come is \d h.*km, on Sun/],
     ['i ran 8k in 50 minutes >> Apply >> how far have i run this week', /1 × run, 50 min, 8 km/],
     ['what pace is a 3:30 marathon', /4:59\/km, or 8:01\/mi/],
+    ['are 4 hours enough?', /^On 4 hours a week, your likely time is 4:\d\d:\d\d, [\d:]+ slower/],
+    ['what if i trained 7 hours a week >> and 9?', /^On 9 hours a week.* faster/],
+    ['am I on track?', /^Your target is 4:00:00[^]*Longest run/],
+    ['could i run 3:45? >> what is that as a half?', /Half marathon: 1:47:55/],
+    ['what could i run a 5k in', /5K: 25:00/],
+    ['how much would 85F on race day cost me?', /^At 85 °F.* slower/],
+    ['what would three weeks off do to my time', /^After 21 days off.* slower/],
+    ['what pace per mile is a 3:50 marathon', /8:46\/mi/],
+    ['what is a taper >> when is mine', /^The taper starts on/],
     ['i weigh 70 kg >> Apply >> how do i carb load', /560 to 700 g a day/],
   ])('“%s” gets its own answer', (texts, answer) => {
     expect(answerTo(texts)).toMatchObject({ text: expect.stringMatching(answer), isUnsure: false })

@@ -20,8 +20,8 @@ export interface Match {
   chance: number
 }
 
-/** A word that no example has is taken for as rare as any, so it thins out what the known ones say. */
-const RAREST = 2.5
+/** A word that no example has is taken for rarer than any, so it thins out what the known ones say. */
+const RAREST = 3.2
 
 /** Each feature's weight times its rarity, scaled to a length of one. */
 export function unitVector(

@@ -73,6 +73,9 @@ const words = once(() => {
   }
 })
 
+export const withoutSlightWords = (text: string): string =>
+  text.replace(/\S+ ?/g, (word) => (words().slight.has(stemOf(word.trim())) ? '' : word)).trim()
+
 function termsOf(text: string): Term[] {
   const { exact, same, kinds } = words()
   const stems = tokensOf(text).map((token) => stemOf(exact.get(token) ?? token))

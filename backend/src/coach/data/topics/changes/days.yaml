@@ -122,6 +122,29 @@
     hungover, not running today
     can i have an extra rest day tomorrow
     on call saturday so nothing that day
+    no training between monday and thursday
+    no running between friday and sunday
+    hen do friday to sunday, no chance of training
+    festival all weekend, no running
+    zero chance of a run thursday to saturday
+    wedding weekend so nothing saturday or sunday
+    wipe tomorrow
+    scrap today
+    blank out friday and saturday
+    nothing for me tomorrow please
+    i need a break for a couple of days
+    resting today
+    ill sit today out
+    long day at work tomorrow, leave it free
+    cant do anything till friday
+    no training until monday
+    take the rest of the week off
+    i want easter monday off
+    babysitting saturday, cant get out
+    dentist on thursday so ill rest
+    today is a no go
+    keep the 3rd of april free
+    big night tonight so tomorrow is a write off
 
 - ask: I am travelling
   then: travel
@@ -170,6 +193,13 @@
     heads up, i'm travelling this weekend
     i'll be in chicago monday to thursday
     on holiday next week but can still run a bit
+    at my parents from friday to monday, can run there
+    in lisbon 5-9 april
+    hotel all next week, treadmill only
+    im on a cruise from the 3rd to the 10th of may
+    work are sending me to dublin on wednesday and thursday
+    long haul flight on thursday
+    staying in new york next week, running shoes only
 
 - ask: I can train that day after all
   then: backOn
@@ -279,6 +309,18 @@
     cant do sunday but could do it monday
     tempo run on friday instead please
     saturday doesnt work for the long ride this week
+    bump the strength to friday
+    pull the long run forward a day
+    can the swim wait until thursday
+    defer today to tomorrow
+    ill do it tomorrow instead
+    i need sundays run on saturday, im away sunday
+    kick the intervals to wednesday
+    long ride needs to be sunday this week
+    can we bring thursdays workout to wednesday
+    too hot today, can the run go to tomorrow
+    do the hills a day later
+    could the gym session be on saturday
 
 - ask: Swap two days
   asked: >-
@@ -312,6 +354,15 @@
     can i do thursday's session today and today's on thursday
     swap the bike and run days
     switch around wed and thu
+    do thursdays run today and todays run on thursday
+    do the easy run today and the tempo tomorrow
+    can i do the ride on sunday and the long run on saturday
+    reverse saturday and sunday
+    swap the next two days
+    swap tues n thurs
+    can today and wednesday trade places
+    switch the tempo and the easy run around
+    swim today and bike tomorrow instead
 
 - ask: Skip a session
   asked: >-
@@ -383,6 +434,18 @@
     skip the session
     cancel the session
     drop the session
+    wont make saturdays run, remove it
+    take tomorrows run off the plan
+    lose the strength on thursday
+    axe the intervals
+    im going to miss tomorrows swim
+    cant face the turbo tonight, drop it
+    no time for the gym today, just the run
+    strike the mobility from sunday
+    can we miss out the tempo this week
+    wont get to the pool friday
+    not riding today
+    remove one of todays sessions, the strength
 
 - ask: Add a session
   unless: (?:a|another|extra) (?:rest day|day off)
@@ -437,3 +500,22 @@
     can i have a short bike on thursday as well
     add an easy 40 min run to friday
     please add a rest day jog on monday
+    can i have a second swim on friday
+    another strength session on sunday please
+    can i get a third ride this week
+    id like one more gym session on monday
+    pop a yoga session on sunday
+    chuck in an easy 6k on friday
+    can you slot in a short spin tomorrow
+    i fancy a swim on saturday, add one
+    extra core on wednesday pls
+    give me some strides tomorrow
+    i want a 40 minute recovery ride friday
+    could i do a short run on my day off tomorrow
+    id like to run tomorrow too
+    set me up with a turbo session tonight
+    put a 5k time trial on saturday
+    schedule a css test next tuesday
+    can we add a stretch session today
+    im running 8k with a friend on friday, add it
+    include an easy jog monday

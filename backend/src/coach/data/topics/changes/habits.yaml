@@ -39,6 +39,18 @@
     an hour less each week please
     2 fewer hours per week
     take an hour off my weekly total
+    9 hours is too many, go to 7
+    8 hours is more than i can do, make it 6
+    seven hours is too much for me, can we do five
+    i can handle more than 6 hours, try 8
+    cap my training at 5 hours
+    10 hours weekly from here
+    scale me back to 4h
+    i can spare 8 hours now
+    max 6 hrs a week please
+    up the volume to 7 hours
+    make hours training 7
+    change weekly hours to 9
 
 - ask: Change my training days
   then: weekdays
@@ -91,6 +103,15 @@
     i can only swim on tuesdays and fridays
     no swims on mondays
     i want to train fridays instead of thursdays
+    mondays are out from now on
+    i need wednesdays off going forward
+    free up my fridays
+    i get two hours on thursdays now
+    sundays max 90 minutes from now on
+    never on a monday please
+    new shift pattern, no tuesdays
+    open up fridays for training
+    can saturday be my regular day off
 
 - ask: Change my long-run day
   then: longDay
@@ -153,6 +174,12 @@
     i run parkrun each saturday, can you include that
     i always do parkrun on saturdays, work it into the plan
     can my weekly club ride on sunday be part of the plan
+    i play netball every wednesday
+    tennis every sunday morning, plan around that
+    i have pilates each thursday for 45 min
+    weekly chaingang on tuesdays
+    i commute by bike every friday, 60 mins
+    i do crossfit on mondays every week
 
 - ask: Remove my club session
   then: noFixedSession

@@ -38,6 +38,12 @@
     there's a sprint tri on june 13 i'd like to do, can it go in the plan
     just entered a 5k on 3 april
     i'm doing a half on april 18
+    work is doing a 5k on 12 may and im in
+    charity 10k on june 6
+    id like to race parkrun on 3 april
+    pencil in a half for 23 may
+    local sprint tri 30 may, pop it in
+    im going to race a half six weeks before the marathon
 
 - ask: Remove my tune-up race
   then: noTuneUp
@@ -84,6 +90,11 @@
     oops i entered the wrong date, my marathon is on 25 july
     race is a week later than i told you
     can you change my race date to sept 5
+    marathon is on the 18th of july not the 25th
+    ive transferred my entry to 3 october
+    race brought forward to 11 july
+    new date for the triathlon is 8 august
+    they pushed the event to september 5
 
 - ask: Set a new goal race
   then: newGoal

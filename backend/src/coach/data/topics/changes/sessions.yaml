@@ -144,6 +144,19 @@
     swap tomorrows hills for an easy jog
     change thursdays tempo to a gentle flat run
     trade the intervals for easy miles
+    shattered, can i do less today
+    so tired, can we cut todays session back a bit
+    exhausted, give me something light
+    can today be a bit less
+    wiped out, just want a gentle jog today
+    no energy, can you soften todays workout
+    not feeling it, go gentle today
+    heavy legs, can we drop the intensity
+    water down tomorrows workout
+    hungover, make it gentle
+    can i do an easier version of the intervals
+    id like a lighter session thursday
+    bit sore, take the edge off today
 
 - ask: Make a session harder
   unless: week harder, plan
@@ -168,6 +181,12 @@
     more reps please today
     can today be more intense
     i want to push harder in tomorrow's run
+    crank up tomorrow
+    can i add a couple of reps today
+    spice up thursdays run
+    beef up todays ride
+    i want more of a challenge today
+    legs feel amazing, can today be tougher
 
 - ask: Do another session instead
   unless: rest day, day off, (?:for|with) (?:a )?rest
@@ -252,6 +271,14 @@
     next week needs to be an easy one
     ive got a lot on next week, less training please
     stressful week, can we back off
+    can i have a down week now
+    i need a breather this week
+    halve this weeks training
+    cut next week down
+    run down, lighten the rest of the week
+    bring my recovery week forward to this week
+    go easy next week, im on nights
+    this week looks like too much
 
 - ask: Make my plan harder or easier
   then: hours
@@ -372,6 +399,26 @@
     log a 10k run, 55 minutes, yesterday
     i have done my core exercises
     ive done the calf raises and squats
+    did both sessions today
+    all done for today
+    everything done today
+    got both workouts in
+    put down 40 mins on the bike for yesterday
+    i got out for 6k last night
+    knocked out the tempo this morning
+    banked 10 miles on sunday, 1h40
+    ran to work today, 35 min
+    managed 25 minutes today
+    squeezed in a swim at lunch, 30 mins
+    that's the long ride finished, 3 hours
+    i only did 30 minutes of todays run
+    count yesterdays 2 hour hike
+    did an hour of tennis yesterday
+    gym done, effort 5
+    session finished, felt hard
+    i rode to work and back, 50 minutes total
+    add monday's 5k, took 29 mins
+    please mark the intervals as completed
 
 - ask: Record a race result
   then: result
@@ -408,7 +455,7 @@
     did a 50:10 10k yesterday, can you adjust my paces
 
 - ask: I feel tired
-  unless: tired of, always, all the time, constantly
+  unless: easier, lighter, do less, shorter, tired of, always, all the time, constantly
   then: checkIn
   like: |
     im exhausted

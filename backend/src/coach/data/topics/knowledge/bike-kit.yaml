@@ -111,7 +111,6 @@
     how to change an inner tube
     what spares should i carry on the bike
     co2 or mini pump
-    what goes in a saddle bag
     flat tire help
     what if i have a mechanical
     how do i change a flat tyre

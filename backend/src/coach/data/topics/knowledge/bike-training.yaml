@@ -139,8 +139,6 @@
     should i stand or sit on climbs
     how do i pace a hilly bike course
     i get dropped on every climb
-    how do i use my gears
-    when should i change gear
     what cassette for hills
     how do i get better at climbing on the bike
     how should i ride hills in a triathlon

@@ -118,7 +118,6 @@
     gps pace jumps all over the place
     why did i run 42.7 km in the marathon
     strava and garmin show different distances
-    what does running the tangents mean
     how accurate is gps
     watch pace unreliable in the city
     why does my watch show a longer distance than the race

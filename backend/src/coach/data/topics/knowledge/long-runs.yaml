@@ -124,7 +124,6 @@
     two long runs in a weekend?
     is running on tired legs good training
     what is cumulative fatigue
-    is it ok to run two days in a row
     can i run on consecutive days
     long ride saturday and long run sunday too much?
     is it bad to run on back to back days

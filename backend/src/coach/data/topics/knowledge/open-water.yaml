@@ -78,13 +78,11 @@
     worried about getting kicked in the swim
     where should i position myself at the swim start
     what is a rolling start
-    how do i draft in the swim
     how to handle the washing machine
     people swimming over me
     how do i handle the mass start
     where should i start in the swim
     how do i avoid getting kicked in the face
-    is drafting allowed in the swim
 
 - ask: How do I swim in waves or current?
   say: >-

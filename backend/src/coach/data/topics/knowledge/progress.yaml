@@ -260,10 +260,8 @@
   like: |
     is it ok to race a half before my marathon
     how many marathons a year is sensible
-    what is a tune up race
     should i do a practice race
     how close together can two races be
-    what are a b and c races
     can i do two marathons a month apart
     when is the best time for a warm up race
     should i do an olympic before my 70.3

@@ -214,7 +214,6 @@
     im a salty sweater
     are lmnt or nuun worth it
     white salt stains on my cap
-    is gatorade better than water
     when do i need electrolyte drinks
     is coconut water any good
     do i need electrolytes

@@ -120,5 +120,4 @@
     should i try 120 grams per hour
     what is high carb fuelling
     how many carbs are in a gel or a banana
-    can i make my own sports drink
     what is maltodextrin

@@ -8,7 +8,6 @@
     is banking time a good idea
     even splits or start fast
     what does positive split mean
-    what are splits
     is it better to go out hard and hang on
     should i build a buffer in the first half
     whats a negative split
@@ -216,7 +215,6 @@
     how do i get over a dnf
     missed my goal and feel awful
     what if i fall behind pace mid race
-    what are a b and c goals
     should i have a backup goal
     how to deal with a disappointing result
     what do i do if the race is going badly

@@ -109,13 +109,11 @@
     training as a habit.
   like: |
     how important is sleep for runners
-    are naps good for recovery
     is 6 hours of sleep enough
     tips for sleeping better
     cant fall asleep after evening workouts
     should i sacrifice sleep to train early
     does poor sleep affect performance
-    restless legs at night after training
     how much sleep should i get
     how many hours of sleep do athletes need
     does sleep matter for training

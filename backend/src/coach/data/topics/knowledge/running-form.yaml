@@ -235,7 +235,6 @@
     tips for running off road
     why am i so much slower on trails
     does trail running help road racing
-    how do i train for an ultra
     can this plan do a 50k ultramarathon
     should i use poles
     is trail running good for marathon training

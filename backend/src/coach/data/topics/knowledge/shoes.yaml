@@ -154,7 +154,6 @@
   like: |
     i keep getting blisters
     should i pop a blister
-    best socks for running
     blister on my heel what do i do
     how to stop my feet rubbing
     are running socks worth it

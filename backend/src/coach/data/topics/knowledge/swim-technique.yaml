@@ -15,7 +15,6 @@
     how do i breathe when swimming
     i run out of air doing freestyle
     any tips for breathing in the pool
-    how do i stop swallowing water
     when do i breathe in front crawl
     swim breathing
     breathing freestyle

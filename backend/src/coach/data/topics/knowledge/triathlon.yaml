@@ -162,7 +162,6 @@
     where time allows. The bike is half of the race, and sets up the run. Your weakest sport deserves a little
     more than its share.
   like: |
-    how many swims a week do i need
     which discipline should i focus on
     should i work on my weakest sport
     why is there so much cycling in my plan

@@ -150,6 +150,9 @@
     what does the warm up look like today
     what kit do i need for todays strength
     whats the main set in tomorrows swim
+    ok what about my session today
+    what about my run tomorrow
+    what is on tomorrow why
 
 - ask: Talk me through today’s session
   then: session
@@ -477,6 +480,18 @@
     whats the longest bike ride before the race
     when is my peak long run
     do i get up to 3 hours
+    list my upcoming long runs
+    what are my long runs over the next few weeks
+    how do my long runs progress
+    show all the long rides
+    long run schedule please
+    how far do the long runs go
+    when do i first run 30k
+    when is my first 3 hour ride
+    do i ever ride the full 90k
+    how many 20 milers do i have
+    when do i hit half marathon distance in training
+    how long does the long run get
 
 - ask: When is my next test?
   then: nextTest
@@ -545,3 +560,11 @@
     which plan mode do i have
     what did i put for my weekly hours
     how many days a week am i training
+    which plan mode am i on
+    is my plan pyramidal
+    am i on the polarized plan
+    what type of plan is this
+    how many hours a week am i set to
+    what max hr do you have
+    what day is set for my long run
+    what equipment did i say i have

@@ -45,6 +45,14 @@
     how many hours did i train last week
     how far did i go last week in total
     how many miles have i done this month
+    how many km have i done this month
+    total distance so far
+    how much have i done this week
+    whats my average weekly mileage
+    how far have i cycled in total
+    how many runs did i do last week
+    how much have i swum so far
+    summarise my last two weeks
 
 - ask: How was my last session?
   then: lastSession
@@ -87,6 +95,10 @@
     how was my session yesterday
     what did i do at the weekend
     how far was my last long run
+    what pace was sundays run
+    did i train yesterday
+    how far did i go on saturday
+    was my last run too fast
 
 - ask: What is my longest run so far?
   then: longestDone
@@ -238,6 +250,18 @@
     what pace should the long run be
     what heart rate is zone 2 for me
     what is my threshold
+    what treadmill speed for my easy runs
+    what kph is my tempo pace
+    what should i set the treadmill at for threshold
+    easy pace in mph
+    what pace for 1k reps
+    what lap time for 400s
+    what is my steady pace
+    is 6:15 per km ok for my easy runs
+    is 5:30 too fast for an easy run for me
+    what are my paces based on
+    whats my interval pace
+    how slow is easy for me
 
 - ask: What are my heart-rate zones?
   then: paces
@@ -253,7 +277,6 @@
     whats my max hr set to
     target heart rate for intervals
     what pulse should i aim for in zone 2
-    what heart rate should i race at
     what are my heart rate zones
     what hr is zone 2 for me
     what should my heart rate be on easy runs
@@ -286,6 +309,12 @@
     how many watts for endurance rides
     what's my ftp at the moment
     remind me of my ftp
+    what watts is sweet spot for me
+    what power for endurance rides
+    whats my watts per kilo
+    what ftp are you using
+    how many watts for the long ride
+    what is threshold power for me
 
 - ask: What are my swim paces?
   then: paces

@@ -32,6 +32,17 @@
     what am i predicted to run
     what's my finish time looking like
     how long do you think the 70.3 will take me
+    whats the range of times i might run
+    best and worst case for race day
+    whats the slowest i might finish
+    give me a realistic range
+    what would i run if i raced it today
+    what time will i be capable of by race day
+    if i follow the plan what will i run
+    what does my 10k suggest for the marathon
+    ballpark finish time?
+    whats my marathon fitness right now
+    where will i be by july
 
 - ask: Why is my likely time what it is?
   then: factors
@@ -59,6 +70,23 @@
     why do you think i'll run 4:10
     where did that estimate come from
     why isnt my prediction improving
+    why did my prediction go up
+    why has my forecast got slower
+    does the forecast include the training i havent done yet
+    does my prediction update after each run
+    what would make my forecast change
+    why only a 3 in 10 chance
+    what does ambitious mean for my goal
+    why do you call it unrealistic
+    what is my main limiter
+    what does likely time mean
+    does the prediction include transitions
+    would a new 10k result change my forecast
+    did missing last week affect my prediction
+    how much will i improve by race day
+    whats costing me the most time
+    how sure are you about that time
+    what is my forecast why
 
 - ask: Why does my watch predict another time?
   say: >-
@@ -177,6 +205,8 @@
     how do i get from 4:10 to 3:55
     what would it take to be 10 minutes faster
     what more can i do to reach my goal
+    what would help most
+    what can i do about it
 
 - ask: Are my hours enough?
   then: hoursEnough
@@ -217,6 +247,17 @@
     how much slower would i be on 4 hours a week
     would going from 6 to 8 hours make much difference
     is 9 hours enough for a half ironman
+    whats the least i can train and still finish
+    whats the minimum hours for my goal
+    is 4 runs a week enough for sub 4
+    would 5 days a week make me faster
+    is my mileage high enough for my target
+    would more mileage improve my time
+    is it worth going to 8 hours
+    would doubling my training help
+    should i be training more
+    should i increase my hours
+    would a third swim each week improve my finish
 
 - ask: What would heat cost me?
   then: heat
@@ -411,6 +452,11 @@
     how much would two weeks off hurt my goal
     if i miss 3 weeks can i still run 4 hours
     what would a fortnight's holiday do to my forecast
+    if i get ill for a week is my goal gone
+    what if i miss a month
+    how much would a 10 day break set back my time
+    will a week away wreck sub 4
+    what does a week of no training do to my prediction
 
 - ask: Would a later race help?
   then: laterRace
@@ -549,6 +595,10 @@
     tack on 2 minutes, the course has a hill
     update to one hour forty minutes
     lets do 11 hours
+    my dad ran 3:48, could i beat that
+    a mate did 3:40, do i have a chance of that
+    my sister got 3:55, is that time possible for me
+    my colleague went 5:35, could i match it
 
 - ask: What if my FTP were 260?
   then: otherFigure

@@ -23,6 +23,8 @@
     what pace should i go out at
     how do i pace it on the day
     should i start slower than goal pace in my race
+    how fast should the first 5k be
+    should i start slower than goal pace in my marathon
 
 - ask: What are my splits?
   then: splits
@@ -42,6 +44,12 @@
     give me my km splits
     what's my half split for 3:50
     what time should i be at mile 20
+    what should my 10k split be
+    what time at 30k
+    give me mile splits for my goal
+    what should the clock say at 20 miles
+    5k splits for 3:50
+    make me a pace band
 
 - ask: What are my times for each leg?
   then: legs

@@ -277,3 +277,33 @@
     how do i invest my savings
     what are the rules of chess
     my boiler is broken
+    explain how vaccines work
+    whats todays crossword answer
+    todays lottery numbers
+    whats on at the cinema this weekend
+    my star sign this month
+    what meetings do i have tomorrow
+    whats for dinner tonight
+    explain inflation
+    how do volcanoes form
+    what is dark matter
+    is it a bank holiday on monday
+    when do the clocks change
+    how long do i roast a chicken
+    how do i get over a breakup
+    should i quit my job
+    what phone should i buy
+    how do i change a light bulb
+    how fast does a cheetah run
+    how do i lower my energy bill
+    how many ounces in a pound
+    what is the best way to learn french
+    how do i stop my cat scratching
+    why is the sky blue
+    what does gdp stand for
+    give me a lasagne recipe
+    whats the stock price of apple
+    how do i tie a tie
+    who invented the telephone
+    how often should i change my cars oil
+    when is bin day

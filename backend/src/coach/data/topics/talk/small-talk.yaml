@@ -67,9 +67,6 @@
     yes
     goodnight
     brilliant, appreciate it
-    i cant wait for sunday
-    so excited for the race
-    loving the plan so far
     thanks coach
     thanks a lot
     ok thanks
@@ -122,13 +119,10 @@
     the hills left me out of breath
     i got my flu jab today
     no chest pain
-    i am off to run now
     i am in training until march
     ive done my homework
     you've twisted my arm
     im off to run tomorrow morning
-    heading off to the pool now
-    off for my ride
     i had covid in january
     i was injured last year
     i broke my ankle two years ago
@@ -184,18 +178,37 @@
     make it saturday instead
     and tempo?
     what about intervals
+    how fast?
+    how long?
+    how far?
+    at what pace
+    and saturday too
+    and tomorrow as well
+    and in watts?
+    and heart rate?
+    what about next month
+    and the week before
+    and the long run?
+    or sunday
+    in kilometres please
+    and for the run
+    wait, wednesday
+    why
+    why is that
+    how come
+    sorry its the 9th of june
+    no its on 3 may
+    and after?
+    what about during
 
 - ask: Tell me more
   say: Which part shall I explain? Name it in a full question, such as “what is a tempo run?”.
   then: decline
   like: |
-    why
-    why is that
     can you explain more
     what do you mean
     i dont understand
     more detail please
-    how come
     really?
 
 - ask: That went well
@@ -229,6 +242,36 @@
     lost 2kg this month, pleased
     bought myself a bike!
     i felt so good on tuesday
+    loving the plan so far
+    my partner has taken up running as well
+    my kids came to cheer me on
+    never thought id be training for a marathon
+    still cant believe i signed up for this
+    saw a deer on my run
+    gorgeous sunrise out there
+    im actually starting to enjoy running
+    my friend is doing the race with me
+    feeling fitter already
+    this app is great
+    youre a good coach
+    things are going well
+    the new shoes feel amazing
+    met some nice people at the club
+    hills are getting easier
+    what a lovely day
+    really happy with how last week went
+    my dog loved the run
+    starting to feel like a real runner
+    im raising money for charity
+    feeling motivated this week
+    that was fun
+    so glad i went out
+    the sun is finally out
+    legs are feeling good lately
+    im buzzing after that
+    easy runs finally feel easy
+    i love riding my bike
+    my family is coming to watch the race
 
 - ask: Here I go
   say: Good luck, and enjoy it. Start gently.
@@ -246,3 +289,13 @@
     bring on sunday
     looking forward to tonights session
     ready to smash it
+    so excited for the race
+    i am off to run now
+    heading off to the pool now
+    off for my ride
+    i cant wait for sunday
+    right, shoes on
+    going out in a bit
+    time to get it done
+    off to the track
+    ok lets go
