@@ -10,18 +10,15 @@ import { topicsOf } from './topics/likeness'
 import type { Match } from './topics/likeness'
 import { featuresOf } from './topics/terms'
 
-/** The chance that an answer needs, and a card, and their lead over the next. Under `chip`, a topic is ruled out. */
-export const NEEDED = { answer: 0.45, card: 0.5, lead: 0.1, chip: 0.04 }
+/** The chance that an answer needs, and its lead over the next. Under `chip`, a topic is ruled out. */
+export const NEEDED = { answer: 0.5, lead: 0.1, chip: 0.04 }
 const ONLY_ASKS = anywhere(`should i|good idea|wise|do you think|what happens|right(?= \\?$|$)|
   ^(?:what(?! about)|why|when|should|does|(?:do|did|have|am|if|will) i|how(?! about| do i| can i))|
   ^(?:is|would)(?! (?:it|that) (?:be )?(?:ok|possible|fine)| there| you| like| love| prefer| rather)`)
-const DENIES = anywhere(
-  '(?:do not|never|no need \\w+) (?:\\w+ )?(?:move|skip|cancel|give|mark|change|day off)',
-)
+const DENIES = /\b(?:do not|never|no need \w+) (?:\w+ )?(?:move|skip|cancel|give|mark|change|day off)\b/
 
-function answer({ say, then = '', of, unless, asked, areas }: Match['topic'], scene: Scene): Reply | null {
+function answer({ say, then = '', of, asked, areas }: Match['topic'], scene: Scene): Reply | null {
   const { text, state } = scene
-  if (unless?.test(text)) return null
   const isChange = areas.includes('changes')
   const profile = { ...state.profile, units: unitsIn(scene) }
   const said = ANSWERS.get(then)?.({ ...scene, of, state: isChange ? state : { ...state, profile } })
@@ -42,11 +39,9 @@ function likeliest(matches: Match[], scene: Scene): Reply | null {
   const texts = new Set(tried.flatMap(({ reply }) => reply?.text ?? []))
   const [best, next = ''] = [...texts].sort((a, b) => chanceOf(b) - chanceOf(a))
   const reply = tried.find((each) => best && each.reply?.text === best)?.reply ?? null
-  // Ruling one topic out says little for the rest, so no more than half is shared out.
+  // Ruling one topic out says little for the rest, so no more than half is shared out, and none to a card.
   const left = Math.max(0.5, 1 - chanceOf(undefined))
-  const isSure = reply?.proposedChange
-    ? chanceOf(best) >= NEEDED.card
-    : chanceOf(best) / left >= NEEDED.answer
+  const isSure = chanceOf(best) / (reply?.proposedChange ? 1 : left) >= NEEDED.answer
   return isSure && chanceOf(best) - chanceOf(next) >= NEEDED.lead ? reply : null
 }
 

@@ -1,3 +1,4 @@
+import { addDays } from '@coach/engine/calendar'
 import { GOAL_NOUN } from './goal/cues'
 import { parseMessage } from './language'
 import type { Message } from './language'
@@ -22,21 +23,21 @@ const SESSION =
 
 /** The earlier message, with the day, the amount or the session of a fragment in place of its own. */
 function amended(earlier: string, fragment: string, { today }: Situation): string {
-  const words = fragment.replace(FILLER, '').trim()
+  const next = addDays(daysNamedIn(earlier, today).at(-1)?.days[0] ?? today, 1).replaceAll('-', '_')
+  const words = fragment.replace(FILLER, '').replace(/^(?:day after|next day)(?: that)?$/, next)
   const dayOf = (text: string): string | undefined => daysNamedIn(text, today).at(-1)?.name
   const lastOf = (pattern: RegExp) => (text: string) => text.match(pattern)?.at(-1)
   const amount = /^\d+$/.test(words) ? /\b\d+\b/g : AMOUNT
   const old = [dayOf, lastOf(amount), lastOf(SESSION), lastOf(/before|after|during/g)]
     .map((find) => find(words) && find(earlier))
     .find(Boolean)
-  if (old && / (?:too|as well)$/.test(words)) return earlier.replace(old, `${old} and ${words}`)
-  const place = old ? earlier.lastIndexOf(old) : -1
-  return old
-    ? earlier.slice(0, place) + words + earlier.slice(place + old.length)
-    : `${earlier.replace(/ [?.]$/, '')} ${words}`
+  if (!old) return `${earlier.replace(/ [?.]$/, '')} ${words}`
+  if (/ (?:too|as well)$/.test(words)) return earlier.replace(old, `${old} and ${words}`)
+  const place = earlier.lastIndexOf(old)
+  return earlier.slice(0, place) + words + earlier.slice(place + old.length)
 }
 
-const read = (text: string): Read => ({ message: parseMessage(text), matches: topicsOf(text) })
+const read = (text: string): Read => ({ message: parseMessage(text.replaceAll('_', '-')), matches: topicsOf(text) })
 const isFragment = (text: string): boolean =>
   /^(?:(?:and|or|what about) [\d:]+|\w+day|what pace)(?: \?)?$/.test(text) ||
   topicsOf(text)[0]?.topic.then === 'again'
@@ -45,9 +46,8 @@ const LONGEST_ANSWER_WORDS = 6
 const NEW_SUBJECT =
   anywhere(`no|never|cancel|what|how|why|when|thanks|can|should|move|skip|add|goal|target|meant|
   actually|instead`)
-const REFERS_BACK = anywhere(
-  '(?:that|this) thing|it|them|that|those|they|thing|these|mine|(?<=add |have )(?:1|any)(?= (?:on|in|this|to\\w+|next|for))',
-)
+const REFERS_BACK = anywhere(`(?:that|this) thing|it|them|that|those|they|thing|these|mine|
+  (?<=add |have )(?:1|any)(?=$| (?:on|in|this|to\\w+|next|for|\\?))`)
 const SURE = { alone: 0.95, joined: 0.5 }
 
 /**
@@ -63,9 +63,9 @@ export function continued(message: Message, [best]: Match[], situation: Situatio
   const isOfPlan = isAboutPlan(situation) && !GOAL_NOUN.test(text) && !/\d:\d|sub|faster|slower/.test(text)
   if (isFragment(text) || (isOfPlan && situation.offer && /\bmake (?:it|that) (?:\d|\w+day)/.test(text))) {
     const texts = situation.earlier().map((each) => each.text)
-    const start = texts.findLastIndex((each) => !isFragment(each))
+    const start = Math.max(0, texts.map(isFragment).lastIndexOf(false))
     return read(
-      [...texts.slice(Math.max(0, start)), text].reduce((all, each) => amended(all, each, situation)),
+      [...texts.slice(start), text].reduce((all, each) => amended(all, each, situation)),
     )
   }
   if (!REFERS_BACK.test(text)) return null
@@ -79,9 +79,8 @@ export function continued(message: Message, [best]: Match[], situation: Situatio
   const isAdrift = /\b(?:mine|(?:add|have) 1)\b/.test(text) || (mayChange && best?.topic.then === 'target')
   const [own, [nearest]] = [isAdrift ? 0 : (best?.chance ?? 0), joined.matches]
   const isBetter = nearest && own < SURE.alone && nearest.chance >= Math.max(own, SURE.joined)
-  return isBetter &&
-    nearest.topic.then !== 'target' &&
-    (mayChange || !nearest.topic.areas.includes('changes'))
+  if (!isBetter || nearest.topic.then === 'target') return null
+  return mayChange || !nearest.topic.areas.includes('changes')
     ? joined
     : null
 }

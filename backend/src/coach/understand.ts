@@ -23,22 +23,24 @@ export interface Understanding {
 }
 
 /** The topics under which a message may still set, weigh or keep a target. */
-const ON_TARGET = ['target', 'showTarget', 'again', 'thanks', 'keep', 'undo']
+const isOnTarget = ({ topic: { then = '', areas } }: Match): boolean =>
+  ['target', 'showTarget', 'undo'].includes(then) || areas.includes('talk/small-talk.yaml')
 /** How sure another topic must be to keep a message from the goal-time reader, and to overrule a target that it reads. */
-const ELSEWHERE = { forQuestion: 0.6, forTarget: 0.95 }
+const ELSEWHERE = { forQuestion: 0.5, forTarget: 0.95 }
+const WEIGHS = /^(?:am i|(?:would|will) (?!you)[^,.?]* get me)\b[^,.?]*\??$/
 
 function readTarget(message: Message, matches: Match[], situation: Situation): Partial<Understanding> {
-  const elsewhere = matches.find(({ topic }) => !ON_TARGET.includes(topic.then ?? ''))?.chance ?? 0
+  const elsewhere = matches.find((match) => !isOnTarget(match))?.chance ?? 0
   if (elsewhere >= ELSEWHERE.forTarget) return {}
   const { judged, intent, guess } = settle(message, situation)
   const isUntimed = judged.every(({ role }) => role === 'rejected' || role === 'fact')
   const followUp = isUntimed ? followUpIntent(message, situation) : null
-  const goal = intent ?? (judged.length > 0 && followUp?.kind === 'setTarget' ? null : followUp)
-  if (goal?.kind === 'setTarget' && /^am i\b[^,.?]*\??$/.test(message.text))
-    return { goal: { ...goal, kind: 'assess' } }
-  const isOfRace = matches[0]?.topic.areas.includes('race')
+  const read = intent ?? (judged.length > 0 && followUp?.kind === 'setTarget' ? null : followUp)
+  const isWeighed = read?.kind === 'setTarget' && WEIGHS.test(message.text)
+  const goal = isWeighed ? { ...read, kind: 'assess' as const } : read
+  const onlyAsks = matches[0]?.topic.areas.includes('race') && /\b(?:what|how) (?!about|if)/.test(message.text)
   const isOrder =
-    goal?.kind === 'setTarget' && !(isOfRace && /\b(?:what|how) (?!about|if)/.test(message.text))
+    goal?.kind === 'setTarget' && !onlyAsks
   return { goal: isOrder || elsewhere < ELSEWHERE.forQuestion ? goal : null, guess }
 }
 

@@ -1,5 +1,5 @@
-import { addDays } from '../calendar'
-import { replan } from '../planning'
+import { addDays, mondayOf } from '../calendar'
+import { redescribed, replan } from '../planning'
 import { COLLECTIONS, fingerprint, isFinished, isSame, putRecords, Refusal, sortRecords } from '../records'
 import type {
   AthleteState,
@@ -154,6 +154,13 @@ export const changeUndone: Handler<'changeUndone'> = (unchecked, { changeId }, c
       else entries.set(key, before)
     }
     state = withEntries(state, part, entries)
+  }
+  if (state.profile !== unchecked.profile) {
+    // A session's name and distance follow the paces.
+    const { profile } = requireOnboarded(state)
+    state.sessions = state.sessions.map((session) =>
+      isFinished(session) || session.date < mondayOf(context.today) ? session : redescribed(session, profile),
+    )
   }
   for (const key of change.stampKeys) state = stamp(state, key as StampKey, context)
   const card = state.messages.find((message) => message.changeId === changeId)

@@ -93,3 +93,5 @@ export const equivalent: Answer = (scene) => {
     ...lines,
   )
 }
+
+export const basis: Answer = ({ state }) => `${describeBasis(state)} Results, on the Race tab, lists them all.`

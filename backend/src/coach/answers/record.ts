@@ -29,6 +29,7 @@ function againstPlan(days: Day[], { state, today }: Scene): string {
 }
 
 export const totals: Answer = (scene) => {
+  if (/\b(?:yesterday|on \w+day)\b/.test(scene.text)) return lastSession(scene)
   const days = periodIn(scene)
   const [done, first, last] = [doneOn(days, scene), days[0], days.at(-1)]
   if (!first || !last) return 'I see only the last six weeks of your training.'

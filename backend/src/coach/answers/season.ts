@@ -1,4 +1,4 @@
-import { daysBetween, formatDay, sevenDaysFrom, weeksBetween } from '@coach/engine/calendar'
+import { addDays, daysBetween, formatDay, sevenDaysFrom, weeksBetween } from '@coach/engine/calendar'
 import { doneMinutes, seasonOf, weekReason, weeksAhead } from '@coach/engine/planning'
 import { DISTANCE_WORDS } from '@coach/engine/race'
 import { isOffered, isTuneUp, PHASE_NAMES } from '@coach/engine/records'
@@ -21,9 +21,10 @@ export const week: Answer = (scene) => {
     fitting(sessions, { days: [day] })
       .map(brief)
       .join(' + ') || 'rest'
+  const doneFrom = (monday: string): string => formatMinutes(doneMinutes(state, sevenDaysFrom(monday)))
   const lead = sentences(
     `${['This week', 'Next week'][weeksBetween(today, start)] ?? `The week of ${formatDay(start)}`} has ${formatMinutes(found.plannedMinutes)} planned (${bySport(sessions, state) || 'no sessions'}).`,
-    start <= today && `You have done ${formatMinutes(doneMinutes(state, days))}.`,
+    start <= today && `You have done ${doneFrom(start)} so far, and did ${doneFrom(addDays(start, -7))} last week.`,
     `Phase: ${PHASE_NAMES[found.phase]}${found.isDeload ? ', in a lighter week' : ''}.`,
     found.isOutline ? IS_FORECAST : weekReason(state, found),
   )

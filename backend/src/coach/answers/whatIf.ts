@@ -5,7 +5,7 @@ import { forecastOf } from '@coach/engine/race'
 import { formatElevation, formatTemperature, formatTime, METRES_PER_FOOT } from '@coach/engine/units'
 import { proposeChange, STANDS } from '../cards/propose'
 import { figuresIn, finishIn, hoursIn, metresIn, planDayIn, raceDateIn } from '../details'
-import { sentences } from '../reply'
+import { askFor, sentences } from '../reply'
 import type { Answer, Reply, Scene } from '../reply'
 
 function outcome(sec: number, { state }: Scene): string {
@@ -32,16 +32,11 @@ function supposing(scene: Scene, lead: string, change: Change, ...chips: string[
 }
 
 export const hoursEnough: Answer = (scene) => {
-  const step = /\b(?:more|another|extra)\b/.test(scene.text)
-    ? 1
-    : /\b(?:less|fewer)\b/.test(scene.text)
-      ? -1
-      : 0
+  const step = Number(/more|another|extra|increase/.test(scene.text)) - Number(/less|fewer/.test(scene.text))
   const hours = hoursIn(scene) ?? scene.state.profile.weeklyHours + step
   const [change, chip] = [hoursStep(scene.state, hours), `Set my weekly hours to ${hours}`]
-  return supposing(
-    scene,
-    `On ${hours} hours a week${change.profile?.availability ? ' and longer days' : ''},`,
+  const lead = `On ${hours} hours a week${change.profile?.availability ? ' and longer days' : ''},`
+  return supposing(scene, lead,
     change,
     chip,
   )
@@ -64,11 +59,8 @@ export const climb: Answer = (scene) => {
   const metres = Number(told ?? metresIn(scene.message) ?? (/\bflat/.test(scene.text) ? 0 : SUPPOSED.climbM))
   const courseElevationM = Math.round(metres * (unit?.[0] === 'f' ? METRES_PER_FOOT : 1))
   const lead = `With ${formatElevation(courseElevationM, scene.state.profile.units)} of climbing,`
-  return supposing(
-    scene,
-    lead,
-    { goal: { courseElevationM } },
-    `Set the course elevation to ${courseElevationM} metres`,
+  const chip = `Set the course elevation to ${courseElevationM} metres`
+  return supposing(scene, lead, { goal: { courseElevationM } }, chip
   )
 }
 
@@ -82,7 +74,7 @@ export const otherFigure: Answer = (scene) => {
   const profile = figuresIn(scene)
   return profile
     ? supposing(scene, 'With that,', { profile })
-    : 'Give me the figure, as in “what if my FTP were 260?”.'
+    : askFor('What would the new figure be?')
 }
 
 export const timeOff: Answer = (scene) => {

@@ -41,7 +41,7 @@ export const dayOff: Answer = (scene) => {
   if (OWNS_A_SESSION.test(spans[0]?.trail ?? '') && hintFor(scene, scene.text).sport) return skip(scene)
   const dates = spans.flatMap(({ days, endsOnReturn }) => (endsOnReturn ? days.slice(0, -1) : days))
   if (spans.length === 0 && !VAGUE.test(scene.text)) dates.push(hintFor(scene, '').days[0] ?? scene.today)
-  const isOneOfThem = dates.length > 2 && /\b(?:a|1) (?:day off|rest day)/.test(scene.text)
+  const isOneOfThem = dates.length > 2 && /\b(?:a|1|extra|another|more) (?:day off|rest day)/.test(scene.text)
   if (dates.length > 0 && !isOneOfThem) return marked(scene, 'dayOff', dates)
   return askFor('Which days do you want off? You can say “Friday” or “18 March”.', 'Today', 'Tomorrow')
 }
@@ -75,7 +75,7 @@ const TO_IT = atEnd('(?:to|until|till|onto|for|be)(?: on| the)? ')
 const FROM_IT = atEnd(
   '(?:from|instead of|than|not(?: \\w+)?|busy|away|working|out|move|push|bring|do|move [\\w ]+ on)(?: on)? ',
 )
-const OWNS_A_SESSION = /^ (?:s )?(?:long |easy )?(?:run|ride|swim|session|workout|intervals|tempo|strength)\b/
+export const OWNS_A_SESSION = /^ (?:s )?(?:long |easy )?(?:run|ride|swim|session|workout|intervals|tempo|strength)\b/
 const STEP =
   /\b(?:by |back |forward )(a|\d) days?\b|\b(a|the|\d) days? (?:later|earlier|early|after|before)\b/
 
@@ -95,7 +95,7 @@ export const move: Answer = (scene) => {
   const { today } = scene
   const words = scene.text.replace(/ (?:and )?(?:keep|leave) .*/, '')
   const names = daysNamedIn(words, today).filter(({ days }) => days.some((day) => day >= today))
-  const others = names.filter((each) => !isSource(each) && each.form !== 'week' && !/^ so /.test(each.trail))
+  const others = names.filter((n) => !isSource(n) && !/^(?:week|length)$/.test(n.form) && !/^ so /.test(n.trail))
   const to = STEP.test(words) ? undefined : (names.findLast(({ lead }) => TO_IT.test(lead)) ?? others.at(-1))
   const from = names.find((each) => each !== to && isSource(each)) ?? names.find((each) => each !== to)
   const own = hintIn(words, from?.days)

@@ -2,10 +2,12 @@ import { describeBasis, forecastFor, plausibleRunSeconds, runLengthName } from '
 import type { Feeling } from '@coach/engine/records'
 import { formatTime } from '@coach/engine/units'
 import { doubtsAbout } from '@coach/engine/writes'
-import { dayIn, fitting, hintIn, metresIn, onFirstDay, paceIn, runsIn, secondsIn } from '../details'
+import { dayIn, fitting, hintIn, isBlank, metresIn, onFirstDay, paceIn, runsIn, secondsIn } from '../details'
+import { daysNamedIn } from '../language/dates'
 import { anywhere } from '../language/pattern'
 import { askFor, dayName, sizeOf } from '../reply'
 import type { Answer } from '../reply'
+import { OWNS_A_SESSION } from './days'
 import { held, propose } from './propose'
 
 const OTHER_SPORT = anywhere(
@@ -35,7 +37,9 @@ export const log: Answer = (scene) => {
     return propose(scene, asPlanned)
   if (SPORT_WORDS.filter((words) => words.test(text.replace(/instead of .*/, ''))).length > 1)
     return 'I can log that, one workout at a time. Give me each with its sport and minutes.'
-  const hint = hintIn(text, [date])
+  const isIt = isBlank(hintIn(text)) && /\b(?:it|that)\b/.test(text) && !OTHER_SPORT.test(text)
+  const owner = daysNamedIn(text, today).find(({ trail }, _, all) => all[1] && OWNS_A_SESSION.test(trail))
+  const hint = hintIn(isIt ? scene.situation.previous().text : text, owner?.days ?? [date])
   const isOther = !hint.sport && OTHER_SPORT.test(text)
   const [session] = isOther || EXTRA.test(text) ? [] : onFirstDay(fitting(open, hint))
   const sport = isOther ? 'other' : (session?.sport ?? hint.sport ?? 'run')

@@ -126,7 +126,7 @@ const OLD_THEN_NEW = /^(.*\b(?:swap|replace|change|turn|switch|substitute)\b.*?)
 /** The words for the old session, with any day, and those for the new one. */
 function sidesOf(text: string): [old: string, fresh: string] {
   const [, first, second] = /^(.*) (?:instead of|in place of|rather than|than) (.*)/.exec(text) ?? []
-  const [, old = '', fresh = text] = OLD_THEN_NEW.exec(text) ?? /^(.*)[,.?] (.+)/.exec(text) ?? []
+  const [, old = '', fresh = text] = OLD_THEN_NEW.exec(text) ?? /^(.*)(?:[,.?]| and) (.+)/.exec(text) ?? []
   return [`${second ?? old} ${/\b(?:tomorrow|tonight|\w+day)\b/.exec(text) ?? ''}`, first ?? fresh]
 }
 

@@ -135,7 +135,7 @@ export function figuresIn(scene: Scene): Fields | null {
   const [value, css, pace] = [Number(typed), parseSwimPace(typed, pool), paceIn(scene)]
   const isPounds = /\b(?:lb|pound)/.test(text) || (units === 'imperial' && !/\b(?:kg|kilo)/.test(text))
   const readings: [RegExp, Fields | false | 0 | undefined][] = [
-    [/\bcss|swim/, css.ok && { cssSecPer100m: Math.round(css.value) }],
+    [/\bcss|sw[ia]m/, css.ok && { cssSecPer100m: Math.round(css.value) }],
     [/\bftp|watts|ramp/, value && { ftpW: changedBy(ftpW ?? 0, value, text) }],
     [/\bmax/, value && { maxHr: value }],
     [/heart|lthr|bpm/, !/rest/.test(text) && value && { thresholdHr: value }],

@@ -41,6 +41,8 @@ export function weekdaysIn(text: string): Weekday[] {
   )
 }
 
+const IN_A_MONTH = anywhere(`(?:in|(?:week|start) of) (${MONTH})\\b(?! \\d)`)
+const monthIn = (text: string): string | undefined => IN_A_MONTH.exec(text)?.[1]?.slice(0, 3)
 const OF_THE_RACE = anywhere('(?:race|last|final) week(?! of)|week of (?:the|my) (?:race|marathon)')
 
 /** A day named by the plan's own calendar, or by its distance from today: "week 12", "the day before the race". */
@@ -53,13 +55,9 @@ export function planDayIn({ text, today, state: { goal } }: Scene): Day | null {
     /\b(?:(\d+) )?(day|week)s? (?:before|out from) (?:the |my )?(?:race|mara|tri|70)/.exec(text) ?? []
   if (step && goal.raceDate) return addDays(goal.raceDate, -Number(count ?? 1) * (step === 'day' ? 1 : 7))
   if (OF_THE_RACE.test(text.replace(/\b(?<!the )last week\b/, ''))) return goal.raceDate
-  const month = MONTHS.indexOf(new RegExp(`\\b(?:in|of) (${MONTH})\\b`).exec(text)?.[1]?.slice(0, 3) ?? '')
-  const first = `${today.slice(0, 5)}${String(month + 1).padStart(2, '0')}-04`
-  return month < 0
-    ? null
-    : first.slice(0, 7) < today.slice(0, 7)
-      ? `${+first.slice(0, 4) + 1}${first.slice(4)}`
-      : first
+  const month = MONTHS.indexOf(monthIn(text) ?? '')
+  const year = Number(today.slice(0, 4)) + Number(month + 1 < Number(today.slice(5, 7)))
+  return month < 0 ? null : `${year}-${String(month + 1).padStart(2, '0')}-04`
 }
 
 /** The Monday of the week that a message is about, which is this one unless it says otherwise. */
@@ -76,7 +74,7 @@ export function periodIn({ text, today, state }: Scene): Day[] {
   const all = [0, 21, 42]
     .flatMap((offset) => daysFrom(addDays(first, offset), 21))
     .filter((day) => day <= today)
-  const month = new RegExp(`\\bin (${MONTH})\\b`).exec(text)?.[1]?.slice(0, 3)
+  const month = monthIn(text)
   if (unit) return all.slice(-back)
   if (month) return all.filter((day) => MONTHS[+day.slice(5, 7) - 1] === month)
   if (/\bthis month\b/.test(text)) return all.filter((day) => day.slice(0, 7) === today.slice(0, 7))

@@ -65,14 +65,11 @@ function ranked(text: string): Match[] {
     const row = features.get(name) ?? []
     for (let at = 1; at < row.length; at += 2) scores[row[at]!]! += (size * row[at + 1]!) / 100
   }
-  const all = chancesFrom(scores, byTopic).map((chance, place) => ({
-    topic: allTopics()[place] as Topic,
-    chance,
-  }))
+  const all = chancesFrom(scores, byTopic)
+    .flatMap((chance, place) => (chance > LEAST_CHANCE ? { topic: allTopics()[place] as Topic, chance } : []))
+    .filter(({ topic: { unless, needs } }) => !unless?.test(text) && (needs?.test(text) ?? true))
   const byAnswer = new Map<string, Match>()
-  for (const { topic, chance } of all
-    .filter((each) => each.chance > LEAST_CHANCE)
-    .sort((a, b) => b.chance - a.chance)) {
+  for (const { topic, chance } of all.sort((a, b) => b.chance - a.chance)) {
     const first = byAnswer.get(topic.then ?? topic.ask) ?? { topic, chance: 0 }
     byAnswer.set(topic.then ?? topic.ask, { ...first, chance: first.chance + chance })
   }
@@ -92,5 +89,5 @@ export function topicsOf(text: string): Match[] {
   if (!name || ((isSettled || !ASKS_WHAT.test(text)) && isFamiliar(name))) return matches
   const [best, ...others] = ranked(text.replace(name, 'somename'))
   const isPlain = best?.topic.then === 'library' && best.chance >= PLAINLY
-  return best && (isPlain || !isFamiliar(name)) ? [best, ...others] : matches
+  return best && (isPlain || (!isFamiliar(name) && best.topic.then !== 'library')) ? [best, ...others] : matches
 }

@@ -15,6 +15,8 @@ const entrySchema = z.strictObject({
   of: z.string().optional(),
   /** Words that rule the topic out, however alike the message is: "I used to", for a change of hours. */
   unless: z.string().transform(anyOf).optional(),
+  /** Words of which the message must have one. */
+  needs: z.string().transform(anyOf).optional(),
   /** What a question about a change gets in place of its card. */
   asked: z.string().optional(),
   like: z.string().transform((lines) => lines.trim().split('\n')),

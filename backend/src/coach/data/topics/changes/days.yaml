@@ -3,7 +3,7 @@
     One missed session costs nothing, and it is never made up. Rest if you are ill, in pain or worn out. If
     you are only short of time, a shorter one beats none, and a long session is worth moving. Tell me which
     you want.
-  unless: am free, off work$
+  unless: (?:delete|cancel|remove|undo) (?:\w+ ){0,2}day off, am free, off work$
   then: dayOff
   like: |
     i cant train tomorrow
@@ -145,6 +145,13 @@
     today is a no go
     keep the 3rd of april free
     big night tonight so tomorrow is a write off
+    on nights tuesday and wednesday
+    im working late mon and tue this week
+    on shift all day saturday
+    take out friday and saturday
+    cant run for the next 7 days
+    no running for the next two weeks
+    i cant train for a week from monday
 
 - ask: I am travelling
   then: travel
@@ -226,6 +233,8 @@
     i'm available on saturday again
     remove the travel days
     reinstate today's session
+    delete the day off on monday
+    remove saturdays day off
 
 - ask: Move a session
   asked: >-
@@ -321,6 +330,8 @@
     too hot today, can the run go to tomorrow
     do the hills a day later
     could the gym session be on saturday
+    cant get to the pool friday, can it be saturday
+    cant do the gym today, can it be tomorrow
 
 - ask: Swap two days
   asked: >-
@@ -369,7 +380,7 @@
     One missed session costs nothing, and it is never made up. Rest if you are ill, in pain or worn out. If
     you are only short of time, a shorter one beats none, and a long session is worth moving. Tell me which
     you want.
-  unless: (?:delete|remove|skip|cancel|mark) yesterday, warmup
+  unless: (?:delete|remove|skip|cancel|mark) yesterday, warmup, ^why
   then: skip
   like: |
     skip todays run
@@ -446,6 +457,9 @@
     wont get to the pool friday
     not riding today
     remove one of todays sessions, the strength
+    cancel my next run
+    skip the next ride
+    drop my next strength session
 
 - ask: Add a session
   unless: (?:a|another|extra) (?:rest day|day off)
@@ -519,3 +533,6 @@
     can we add a stretch session today
     im running 8k with a friend on friday, add it
     include an easy jog monday
+    can you give me an easy run on monday
+    give me a 45 minute ride on thursday
+    could you give me an extra swim friday

@@ -112,6 +112,8 @@
     new shift pattern, no tuesdays
     open up fridays for training
     can saturday be my regular day off
+    make my weekday runs shorter
+    weekday sessions need to be 45 mins max
 
 - ask: Change my long-run day
   then: longDay

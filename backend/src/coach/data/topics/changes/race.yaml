@@ -95,6 +95,8 @@
     race brought forward to 11 july
     new date for the triathlon is 8 august
     they pushed the event to september 5
+    move my race to september
+    push my marathon to november
 
 - ask: Set a new goal race
   then: newGoal

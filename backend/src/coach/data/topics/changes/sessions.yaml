@@ -1,4 +1,5 @@
 - ask: Make a session shorter or longer
+  unless: weekdays, the runs, my runs, all the
   asked: >-
     Shortening a session costs little and beats skipping it. Going much longer than planned adds risk, above
     all in running. Give me the minutes or the distance, and I can fit it.
@@ -86,8 +87,12 @@
     add 5k to saturdays run
     add 4k to sunday
     add 10k to the ride
+    make tomorrows swim 2500m
+    can the swim be 1500m on friday
+    i want to ride for 3 hours on saturday
 
 - ask: Make a session easier
+  unless: less running
   asked: >-
     If you are sore, short of sleep or still tired after the warm-up, go easy: it costs you nothing. Otherwise
     start at the slow end of the range. Tell me to make it easier, and I will.
@@ -279,6 +284,9 @@
     bring my recovery week forward to this week
     go easy next week, im on nights
     this week looks like too much
+    dial everything down until the weekend
+    tough week, ease everything off
+    scale it all back for the next few days
 
 - ask: Make my plan harder or easier
   then: hours
@@ -317,6 +325,10 @@
     these weeks are too light
     the sessions are all too easy
     can you tone the plan down
+    less running
+    less training please
+    more running please
+    can all my runs be shorter
 
 - ask: Log a workout
   unless: >-
@@ -419,6 +431,8 @@
     i rode to work and back, 50 minutes total
     add monday's 5k, took 29 mins
     please mark the intervals as completed
+    played badminton yesterday for 40 mins
+    played padel this morning, an hour
 
 - ask: Record a race result
   then: result
@@ -525,3 +539,5 @@
     refresh my schedule
     regenerate the week
     reshuffle my week
+    restart my plan
+    reset the plan

@@ -281,3 +281,14 @@
     when is the last time i should lift before a race
     do i keep doing weights while tapering
     weights in race week?
+
+- ask: What is a Bulgarian split squat?
+  say: >-
+    A split squat with the rear foot raised on a bench or chair. Lower straight down until the front thigh is
+    about level, with the knee in line with the toes, and push up through the front foot. Do 6 to 12 a side,
+    and add weight once you are steady.
+  like: |
+    how do i do bulgarian split squats
+    bulgarian squat form
+    rear foot elevated split squat technique
+    bulgarians, how are they done

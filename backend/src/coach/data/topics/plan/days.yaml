@@ -1,4 +1,5 @@
 - ask: What is today’s session?
+  unless: ^(?:cancel|skip|move|add|drop|remove|delete)
   then: session
   like: |
     what am i doing today
@@ -153,6 +154,7 @@
     ok what about my session today
     what about my run tomorrow
     what is on tomorrow why
+    what have i got three days before the race
 
 - ask: Talk me through today’s session
   then: session
@@ -237,6 +239,8 @@
     which day do i rest this week
     when do i have nothing planned
     is there a rest day next week
+    how many rest days do i have each week
+    which days are my rest days
 
 - ask: How does my week look?
   then: week
@@ -342,6 +346,12 @@
     how many strength sessions a week do i have
     what are my miles this week
     how many days a week does my plan have me running
+    how much will i be running a week in june
+    how far do i swim this week
+    any double days this week
+    whats planned for the week after the race
+    how many metres of swimming next week
+    are there any hard sessions left before the weekend
 
 - ask: When is my next deload?
   then: deload
@@ -382,6 +392,8 @@
     how many weeks of taper do i have
     when does my mileage start dropping before the race
     what date does tapering begin
+    how many hours will i train in my taper
+    how much running is in my taper weeks
 
 - ask: Which phase am I in?
   then: phases
@@ -411,6 +423,8 @@
     show me the whole plan
     when is the peak phase
     how many weeks have i done
+    when did my plan begin
+    how many weeks long is my plan
 
 - ask: What is my peak week?
   then: biggestWeek
@@ -492,6 +506,8 @@
     how many 20 milers do i have
     when do i hit half marathon distance in training
     how long does the long run get
+    how many long runs do i have left
+    whats the longest run coming up in april
 
 - ask: When is my next test?
   then: nextTest
@@ -539,6 +555,8 @@
     how many long runs until race day, and when is it
     do i have any tune up races planned
     what race am i training for
+    do i have any other races before the big one
+    which races are in my calendar
 
 - ask: What are my settings?
   then: settings
@@ -568,3 +586,19 @@
     what max hr do you have
     what day is set for my long run
     what equipment did i say i have
+
+- ask: Why is my plan as it is?
+  say: >-
+    Your weekly hours and free days set the size of each week. About four fifths of it is easy, long sessions
+    grow by a tenth at a time towards what the race demands, and some weeks are lighter on purpose.
+  then: week
+  like: |
+    why is my long run not longer yet
+    why do i only have 4 runs
+    why so little speedwork
+    why is there so much easy running in my plan
+    why are there no intervals next week
+    why is my mileage so low
+    why so much cycling
+    why only two swims
+    why isnt my volume going up

@@ -53,6 +53,7 @@
     how many runs did i do last week
     how much have i swum so far
     summarise my last two weeks
+    what pace have i been averaging
 
 - ask: How was my last session?
   then: lastSession
@@ -181,6 +182,7 @@
     how recovered am i
     is my body ready for a hard session today
     why is my score so low today
+    how is my recovery looking
 
 - ask: What are my paces?
   then: paces
@@ -334,3 +336,13 @@
     what are my swim zones
     how fast should i swim my easy sets
     what is my css pace set to
+
+- ask: What results do you have for me?
+  then: basis
+  like: |
+    whats my pb
+    what was my 10k result
+    what race time did i enter
+    whats my best 5k on record
+    what is my fastest run
+    what was my last race time

@@ -87,6 +87,8 @@
     whats costing me the most time
     how sure are you about that time
     what is my forecast why
+    does strength work count towards my prediction
+    do easy runs move my forecast
 
 - ask: Why does my watch predict another time?
   say: >-
@@ -164,6 +166,11 @@
     give it to me straight, will i do it
     how is my race prep going
     am i ahead or behind
+    could i get round with my fitness today
+    could i complete the distance right now
+    am i fit enough to finish already
+    how big is the gap between my target and my prediction
+    how far is my forecast from my goal
 
 - ask: What would it take to reach my target?
   then: whatItTakes
@@ -207,6 +214,9 @@
     what more can i do to reach my goal
     what would help most
     what can i do about it
+    how many km a week would get me sub 4
+    how long would it take me to get to 3:30
+    when could i be ready for 3:40
 
 - ask: Are my hours enough?
   then: hoursEnough
@@ -260,6 +270,9 @@
     would a third swim each week improve my finish
 
 - ask: What would heat cost me?
+  needs: >-
+    degrees?, c, f, celsius, fahrenheit, hot\w*, heat\w*, warm\w*, humid\w*, temp\w*, cool\w*, cold, weather,
+    scorch\w+
   then: heat
   like: |
     it will be 28 degrees on race day
@@ -290,6 +303,7 @@
     how much will the heat cost me
 
 - ask: What would hills cost me?
+  needs: hill\w*, climb\w*, elevation, flat\w*, ascent, gain, vert, rolling, undulating
   then: climb
   like: |
     the course has 300m of elevation gain
@@ -440,6 +454,7 @@
     what speed is a 9 min mile
 
 - ask: What would time off cost me?
+  needs: days?, weeks?, months?, off, holiday, vacation, break, miss\w*
   then: timeOff
   like: |
     what happens to my forecast if i take two weeks off
@@ -459,6 +474,9 @@
     what does a week of no training do to my prediction
 
 - ask: Would a later race help?
+  needs: >-
+    later, weeks?, months?, back, postpon\w+, wait\w*, autumn, fall, spring, year, (?:in|until|an?)
+    \w*(?:ber|uary|august|march|april|may|june|july)
   then: laterRace
   like: |
     would i be faster with 4 more weeks of training
@@ -599,6 +617,8 @@
     a mate did 3:40, do i have a chance of that
     my sister got 3:55, is that time possible for me
     my colleague went 5:35, could i match it
+    would sub 45 be realistic
+    would 3:50 be realistic for me
 
 - ask: What if my FTP were 260?
   then: otherFigure
@@ -614,6 +634,8 @@
     what would my race time be at 245 ftp
     if i improved my ftp to 255 how much quicker is the bike
     how much time would i gain from a higher ftp
+    if i swam 5 seconds per 100 quicker what would i gain
+    how much does a faster swim pace save me
 
 - ask: Where in a triathlon is the most time?
   say: >-
@@ -629,3 +651,28 @@
     would improving my swim or my bike save more
     where am i losing the most time in the tri
     is it worth working on the swim to get my time down
+
+- ask: What if I do only part of the plan?
+  say: >-
+    Doing four sessions in five, with the long ones among them, brings nearly all of the gain. Below that,
+    your likely time slips as your weekly training falls. Ask me about the hours that you would really do, as
+    in “are 4 hours enough?”, for a figure.
+  like: |
+    what if i only manage 80% of the sessions
+    if i miss one run a week how much slower will i be
+    do i have to do every session to hit my goal
+    what happens to my finish time if i skip a quarter of the training
+    how many sessions can i afford to miss
+    if i only do half the plan what would i run
+    what if i skip all the strength, will my time suffer
+
+- ask: What would wind or rain cost me?
+  say: >-
+    Your likely time doesn’t allow for them. Light rain costs little. A steady wind of 15 to 25 km/h (10–15
+    mph) costs roughly 1 to 3% on a loop, since a headwind takes more than a tailwind gives back. Hold the
+    effort and let the pace go.
+  like: |
+    how much does wind slow a marathon time
+    would a headwind change my forecast
+    will rain affect my finish time
+    what does a wet windy day do to my goal

@@ -91,6 +91,12 @@
     what watts should i hold on race day
     what speed will i average on the bike leg
     what splits do i need for 5:45
+    what leg splits make 5:50
+    what splits add up to 6 hours
+    what run split will i do in the half ironman
+    what half marathon time will i run off the bike
+    how would 5:40 break down
+    whats my predicted swim time in a wetsuit
 
 - ask: How should I fuel the race?
   then: raceFuel

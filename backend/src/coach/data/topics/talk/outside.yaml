@@ -64,6 +64,14 @@
     start a timer for 10 minutes
     turn on the heating
     book a restaurant for friday
+    move my dentist appointment to monday
+    reschedule my 10am call
+    cancel my meeting tomorrow
+    move my flight to sunday
+    add lunch with sam to my calendar
+    cancel my netflix
+    change my dinner booking to 8
+    skip this song
 
 - ask: How fast is my friend?
   say: >-
@@ -307,3 +315,6 @@
     who invented the telephone
     how often should i change my cars oil
     when is bin day
+    i forgot my facebook password
+    how do i delete my instagram account
+    how do i change my wifi password

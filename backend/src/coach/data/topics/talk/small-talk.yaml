@@ -88,6 +88,7 @@
     ok go for it
 
 - ask: Leave my plan as it is
+  unless: ^(?:move|add|book|cancel) my
   then: keep
   like: |
     dont move my long run
@@ -299,3 +300,13 @@
     time to get it done
     off to the track
     ok lets go
+
+- ask: Pause my plan
+  say: >-
+    If you are sick or injured, say so, and I can pause the plan until you are well. For any other break, give
+    me the dates, as in “no training from 3 to 10 May”.
+  like: |
+    can i put training on hold
+    pause everything for a while
+    freeze the plan
+    i need to stop training for a bit
