@@ -11,7 +11,7 @@ import type { Match } from './topics/likeness'
 import { featuresOf } from './topics/terms'
 
 /** The chance that an answer needs, and its lead over the next. Under `chip`, a topic is ruled out. */
-export const NEEDED = { answer: 0.5, lead: 0.1, chip: 0.04 }
+export const NEEDED = { answer: 0.5, part: 0.85, lead: 0.1, chip: 0.04 }
 const ONLY_ASKS = anywhere(`should i|good idea|wise|do you think|what happens|right(?= \\?$|$)|
   ^(?:what(?! about)|why|when|should|does|(?:do|did|have|am|if|will) i|how(?! about| do i| can i))|
   ^(?:is|would)(?! (?:it|that) (?:be )?(?:ok|possible|fine)| there| you| like| love| prefer| rather)`)
@@ -56,5 +56,10 @@ export function bestAnswer(matches: Match[], scene: Scene): Reply | null {
       likeliest(topicsOf(text), { ...scene, text, message: parseMessage(text) })?.proposedChange ?? [],
   )
   const areRequests = changes.length === parts.length && NEXT_REQUEST.test(` , ${scene.text}`)
-  return areRequests ? propose(scene, changes.flatMap(writesOf)) : likeliest(matches, scene)
+  if (areRequests) return propose(scene, changes.flatMap(writesOf))
+  // Small talk or a reason can hide the one sentence that is plain.
+  const isPlain = ([best]: Match[]): boolean => Boolean(best && best.chance >= NEEDED.part && !best.topic.areas.includes('talk'))
+  const isHidden = (matches[0]?.chance ?? 0) < NEEDED.answer || matches[0]?.topic.areas.includes('talk/small-talk.yaml') && matches[0].topic.say
+  const part = isHidden && scene.text.split(/ (?:[,.?]|so) /, 4).map(topicsOf).findLast(isPlain)
+  return likeliest(part || matches, scene)
 }

@@ -37,7 +37,10 @@ function amended(earlier: string, fragment: string, { today }: Situation): strin
   return earlier.slice(0, place) + words + earlier.slice(place + old.length)
 }
 
-const read = (text: string): Read => ({ message: parseMessage(text.replaceAll('_', '-')), matches: topicsOf(text) })
+const read = (text: string): Read => ({
+  message: parseMessage(text.replaceAll('_', '-')),
+  matches: topicsOf(text),
+})
 const isFragment = (text: string): boolean =>
   /^(?:(?:and|or|what about) [\d:]+|\w+day|what pace)(?: \?)?$/.test(text) ||
   topicsOf(text)[0]?.topic.then === 'again'
@@ -64,9 +67,7 @@ export function continued(message: Message, [best]: Match[], situation: Situatio
   if (isFragment(text) || (isOfPlan && situation.offer && /\bmake (?:it|that) (?:\d|\w+day)/.test(text))) {
     const texts = situation.earlier().map((each) => each.text)
     const start = Math.max(0, texts.map(isFragment).lastIndexOf(false))
-    return read(
-      [...texts.slice(start), text].reduce((all, each) => amended(all, each, situation)),
-    )
+    return read([...texts.slice(start), text].reduce((all, each) => amended(all, each, situation)))
   }
   if (!REFERS_BACK.test(text)) return null
   const named = before.match(SESSION)?.[0] ?? 'session'
@@ -80,7 +81,5 @@ export function continued(message: Message, [best]: Match[], situation: Situatio
   const [own, [nearest]] = [isAdrift ? 0 : (best?.chance ?? 0), joined.matches]
   const isBetter = nearest && own < SURE.alone && nearest.chance >= Math.max(own, SURE.joined)
   if (!isBetter || nearest.topic.then === 'target') return null
-  return mayChange || !nearest.topic.areas.includes('changes')
-    ? joined
-    : null
+  return mayChange || !nearest.topic.areas.includes('changes') ? joined : null
 }

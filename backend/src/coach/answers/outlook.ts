@@ -94,4 +94,5 @@ export const equivalent: Answer = (scene) => {
   )
 }
 
-export const basis: Answer = ({ state }) => `${describeBasis(state)} Results, on the Race tab, lists them all.`
+export const basis: Answer = ({ state }) =>
+  `${describeBasis(state)} Results, on the Race tab, lists them all.`

@@ -24,7 +24,8 @@ export const week: Answer = (scene) => {
   const doneFrom = (monday: string): string => formatMinutes(doneMinutes(state, sevenDaysFrom(monday)))
   const lead = sentences(
     `${['This week', 'Next week'][weeksBetween(today, start)] ?? `The week of ${formatDay(start)}`} has ${formatMinutes(found.plannedMinutes)} planned (${bySport(sessions, state) || 'no sessions'}).`,
-    start <= today && `You have done ${doneFrom(start)} so far, and did ${doneFrom(addDays(start, -7))} last week.`,
+    start <= today &&
+      `You have done ${doneFrom(start)} so far, and did ${doneFrom(addDays(start, -7))} last week.`,
     `Phase: ${PHASE_NAMES[found.phase]}${found.isDeload ? ', in a lighter week' : ''}.`,
     found.isOutline ? IS_FORECAST : weekReason(state, found),
   )

@@ -36,10 +36,7 @@ export const hoursEnough: Answer = (scene) => {
   const hours = hoursIn(scene) ?? scene.state.profile.weeklyHours + step
   const [change, chip] = [hoursStep(scene.state, hours), `Set my weekly hours to ${hours}`]
   const lead = `On ${hours} hours a week${change.profile?.availability ? ' and longer days' : ''},`
-  return supposing(scene, lead,
-    change,
-    chip,
-  )
+  return supposing(scene, lead, change, chip)
 }
 
 const SUPPOSED = { tempC: 25, climbM: 300, daysOff: 14, daysLater: 28 }
@@ -60,8 +57,7 @@ export const climb: Answer = (scene) => {
   const courseElevationM = Math.round(metres * (unit?.[0] === 'f' ? METRES_PER_FOOT : 1))
   const lead = `With ${formatElevation(courseElevationM, scene.state.profile.units)} of climbing,`
   const chip = `Set the course elevation to ${courseElevationM} metres`
-  return supposing(scene, lead, { goal: { courseElevationM } }, chip
-  )
+  return supposing(scene, lead, { goal: { courseElevationM } }, chip)
 }
 
 export const laterRace: Answer = (scene) => {
@@ -72,9 +68,7 @@ export const laterRace: Answer = (scene) => {
 
 export const otherFigure: Answer = (scene) => {
   const profile = figuresIn(scene)
-  return profile
-    ? supposing(scene, 'With that,', { profile })
-    : askFor('What would the new figure be?')
+  return profile ? supposing(scene, 'With that,', { profile }) : askFor('What would the new figure be?')
 }
 
 export const timeOff: Answer = (scene) => {

@@ -1,7 +1,7 @@
 import { addDays, daysBetween, formatDay, mondayOf, sevenDaysFrom } from '@coach/engine/calendar'
 import type { Day } from '@coach/engine/records'
 import { daysAskedFor, fitting, hintFor, hintIn, isBlank } from '../details'
-import { noSuchSession, openSessions, sessionsMeant } from '../details'
+import { noSuchSession, openSessions, OWNS_A_SESSION, sessionsMeant } from '../details'
 import { daysNamedIn } from '../language/dates'
 import type { NamedDays } from '../language/dates'
 import { anywhere, atEnd } from '../language/pattern'
@@ -75,7 +75,6 @@ const TO_IT = atEnd('(?:to|until|till|onto|for|be)(?: on| the)? ')
 const FROM_IT = atEnd(
   '(?:from|instead of|than|not(?: \\w+)?|busy|away|working|out|move|push|bring|do|move [\\w ]+ on)(?: on)? ',
 )
-export const OWNS_A_SESSION = /^ (?:s )?(?:long |easy )?(?:run|ride|swim|session|workout|intervals|tempo|strength)\b/
 const STEP =
   /\b(?:by |back |forward )(a|\d) days?\b|\b(a|the|\d) days? (?:later|earlier|early|after|before)\b/
 
@@ -95,7 +94,9 @@ export const move: Answer = (scene) => {
   const { today } = scene
   const words = scene.text.replace(/ (?:and )?(?:keep|leave) .*/, '')
   const names = daysNamedIn(words, today).filter(({ days }) => days.some((day) => day >= today))
-  const others = names.filter((n) => !isSource(n) && !/^(?:week|length)$/.test(n.form) && !/^ so /.test(n.trail))
+  const others = names.filter(
+    (n) => !isSource(n) && !/^(?:week|length)$/.test(n.form) && !/^ so /.test(n.trail),
+  )
   const to = STEP.test(words) ? undefined : (names.findLast(({ lead }) => TO_IT.test(lead)) ?? others.at(-1))
   const from = names.find((each) => each !== to && isSource(each)) ?? names.find((each) => each !== to)
   const own = hintIn(words, from?.days)

@@ -3,11 +3,11 @@ import type { Feeling } from '@coach/engine/records'
 import { formatTime } from '@coach/engine/units'
 import { doubtsAbout } from '@coach/engine/writes'
 import { dayIn, fitting, hintIn, isBlank, metresIn, onFirstDay, paceIn, runsIn, secondsIn } from '../details'
+import { OWNS_A_SESSION } from '../details/sessions'
 import { daysNamedIn } from '../language/dates'
 import { anywhere } from '../language/pattern'
 import { askFor, dayName, sizeOf } from '../reply'
 import type { Answer } from '../reply'
-import { OWNS_A_SESSION } from './days'
 import { held, propose } from './propose'
 
 const OTHER_SPORT = anywhere(

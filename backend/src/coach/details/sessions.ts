@@ -62,6 +62,10 @@ export function hintIn(text: string, days: Day[] = []): Hint {
   }
 }
 
+/** What follows a day's name in "Thursday's run". */
+export const OWNS_A_SESSION =
+  /^ (?:s )?(?:long |easy )?(?:run|ride|swim|session|workout|intervals|tempo|strength)\b/
+
 export const isBlank = ({ days, sport, kind }: Hint): boolean => days.length === 0 && !sport && !kind
 
 /** What a session is to become, and what was done before, are not the session that is meant. */

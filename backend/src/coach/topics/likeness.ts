@@ -89,5 +89,7 @@ export function topicsOf(text: string): Match[] {
   if (!name || ((isSettled || !ASKS_WHAT.test(text)) && isFamiliar(name))) return matches
   const [best, ...others] = ranked(text.replace(name, 'somename'))
   const isPlain = best?.topic.then === 'library' && best.chance >= PLAINLY
-  return best && (isPlain || (!isFamiliar(name) && best.topic.then !== 'library')) ? [best, ...others] : matches
+  return best && (isPlain || (!isFamiliar(name) && best.topic.then !== 'library'))
+    ? [best, ...others]
+    : matches
 }

@@ -155,6 +155,10 @@
     what about my run tomorrow
     what is on tomorrow why
     what have i got three days before the race
+    when is the long run
+    what day is my long run
+    when is my long ride
+    when do i do my long run
 
 - ask: Talk me through today’s session
   then: session

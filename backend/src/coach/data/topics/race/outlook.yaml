@@ -219,6 +219,7 @@
     when could i be ready for 3:40
 
 - ask: Are my hours enough?
+  needs: hours, week\w*, train\w*, runs, ran, more, mileage, volume
   then: hoursEnough
   like: |
     are 4 hours a week enough
@@ -619,8 +620,11 @@
     my colleague went 5:35, could i match it
     would sub 45 be realistic
     would 3:50 be realistic for me
+    would 5 minutes quicker be too much
+    is 15 minutes faster too big a jump
 
 - ask: What if my FTP were 260?
+  needs: ftp, watts, css, threshold, sw[ia]m, power
   then: otherFigure
   like: |
     how much faster would i be with an ftp of 250
