@@ -58,8 +58,16 @@ export function bestAnswer(matches: Match[], scene: Scene): Reply | null {
   const areRequests = changes.length === parts.length && NEXT_REQUEST.test(` , ${scene.text}`)
   if (areRequests) return propose(scene, changes.flatMap(writesOf))
   // Small talk or a reason can hide the one sentence that is plain.
-  const isPlain = ([best]: Match[]): boolean => Boolean(best && best.chance >= NEEDED.part && !best.topic.areas.includes('talk'))
-  const isHidden = (matches[0]?.chance ?? 0) < NEEDED.answer || matches[0]?.topic.areas.includes('talk/small-talk.yaml') && matches[0].topic.say
-  const part = isHidden && scene.text.split(/ (?:[,.?]|so) /, 4).map(topicsOf).findLast(isPlain)
+  const isPlain = ([best]: Match[]): boolean =>
+    Boolean(best && best.chance >= NEEDED.part && !best.topic.areas.includes('talk'))
+  const isHidden =
+    (matches[0]?.chance ?? 0) < NEEDED.answer ||
+    (matches[0]?.topic.areas.includes('talk/small-talk.yaml') && matches[0].topic.say)
+  const part =
+    isHidden &&
+    scene.text
+      .split(/ (?:[,.?]|so) /, 4)
+      .map(topicsOf)
+      .findLast(isPlain)
   return likeliest(part || matches, scene)
 }

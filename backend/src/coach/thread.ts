@@ -4,7 +4,7 @@ import { parseMessage } from './language'
 import type { Message } from './language'
 import { daysNamedIn } from './language/dates'
 import { anywhere } from './language/pattern'
-import { isAboutPlan } from './situation'
+import { isAboutPlan, isAboutTarget } from './situation'
 import type { Situation } from './situation'
 import { topicsOf } from './topics/likeness'
 import type { Match } from './topics/likeness'
@@ -69,7 +69,7 @@ export function continued(message: Message, [best]: Match[], situation: Situatio
     const start = Math.max(0, texts.map(isFragment).lastIndexOf(false))
     return read([...texts.slice(start), text].reduce((all, each) => amended(all, each, situation)))
   }
-  if (!REFERS_BACK.test(text)) return null
+  if (!REFERS_BACK.test(text) || isAboutTarget(situation)) return null
   const named = before.match(SESSION)?.[0] ?? 'session'
   const subject = isOfPlan ? `the ${named}` : withoutSlightWords(before)
   const joined = read(text.replace(REFERS_BACK, (word) => (word === 'mine' ? `my ${subject}` : subject)))

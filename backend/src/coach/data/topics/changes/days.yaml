@@ -3,7 +3,7 @@
     One missed session costs nothing, and it is never made up. Rest if you are ill, in pain or worn out. If
     you are only short of time, a shorter one beats none, and a long session is worth moving. Tell me which
     you want.
-  unless: (?:delete|cancel|remove|undo) (?:\w+ ){0,2}day off, am free, off work$
+  unless: (?:delete|cancel|remove|undo) (?:\w+ ){0,2}day off, am free, am off (?:to|for) (?:a |my )?(?:run|ride|swim), off work$
   then: dayOff
   like: |
     i cant train tomorrow

@@ -544,6 +544,9 @@
     is my target reasonable
     am i aiming too high
     is my goal too soft
+    is that realistic
+    is that doable
+    is it achievable
 
 - ask: Change my goal time
   then: target
