@@ -39,7 +39,7 @@ function readTarget(message: Message, matches: Match[], situation: Situation): P
   const isWeighed = read?.kind === 'setTarget' && WEIGHS.test(message.text)
   const goal = isWeighed ? { ...read, kind: 'assess' as const } : read
   const onlyAsks =
-    matches[0]?.topic.areas.includes('race') && /\b(?:what|how) (?!about|if)/.test(message.text)
+    matches[0]?.topic.areas.includes('race') && /\b(?:what|how) (?!about|if|do you)/.test(message.text)
   const isOrder = goal?.kind === 'setTarget' && !onlyAsks
   return { goal: isOrder || elsewhere < ELSEWHERE.forQuestion ? goal : null, guess }
 }

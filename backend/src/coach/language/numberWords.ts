@@ -1,5 +1,4 @@
-import { rewrite } from './pattern'
-import type { Rewrite } from './pattern'
+import { rewrite, rewritesOf } from './pattern'
 
 const SMALL =
   `zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen
@@ -33,75 +32,8 @@ const SOUND_ALIKE = new RegExp(
   'g',
 )
 
-const BEFORE_DIGITS: Rewrite[] = [
-  [/\b(?:two|a couple of) dozen\b/g, 'twenty four'],
-  [/\bhalf a dozen\b/g, 'six'],
-  [/\b(?:an? )?(?:round |even |full |good )?dozen\b/g, 'twelve'],
-  [/too?(?= [.!]? ?$)(?<=\bhours (?:twenty|thirty|forty|fifty) too?)/g, 'two'],
-  [/\bthe long one\b/g, 'the long run'],
-  [/\b(goal|target|time|want|do|run) (?:for|fore) hours\b(?! (?:on|at|every|a|today))/g, '$1 four hours'],
-  [/\b(goal|target|time|want|do|run) (?:to|too) hours\b/g, '$1 two hours'],
-  [
-    /\b(this|that|new|which|next|last|first|second|no|other|good|big|safe|likely|stretch|easy|hard|gentle|light|short|quick|\w+er|old|the|without|current) one\b(?! (?:hours|minutes|oh|\w+teen|\w+ty|ten|and a))/g,
-    '$1 thing',
-  ],
-  [/\b(like|be|been|am|need|get|had) one(?= [.,?]| $)/g, '$1 thing'],
-  [/\bone (more thing|of)\b/g, 'some $1'],
-  [/\bone day\b(?<!(?:only|have|take|need|for) one day)(?! off| a week)/g, 'someday'],
-  [/\b(wait|hang on|hold on) (a|one) (minutes|second|seconds|moment)\b/g, 'wait'],
-]
-
-const UNIT = '(hours|minutes)'
-const AFTER_DIGITS: Rewrite[] = [
-  [/(?<![\d:.])([2-5])0 ([1-9])(?= [0-5]\d )/g, '$1$2'],
-  [/(\d) (?:oh|o|0) (\d)(?= )/g, '$1 0$2'],
-  [/(\d) (?:oh oh|double oh|0 0)\b/g, '$1 00'],
-  [/(\d) (?:point|dot) (\d+)(?: (\d)(?= ))?/g, '$1.$2$3'],
-  [/\b(?:a )?quarter past (\d\d?)\b/g, '$1:15'],
-  [/\b(?:a )?quarter to (\d\d?) hours\b/g, '15 minutes under $1 hours'],
-  [/\bhalf past (\d\d?)\b/g, '$1:30'],
-  [/\b(\d\d?) \/ (3[2-9]|[45]\d)(?= )/g, '$1:$2'],
-  [/\b(?:per|\/) (?:1000 m(?:etres)?|1 k(?:m)?)\b/g, 'per km'],
-  [/\b((?:less|faster|quicker|slower|better|more|rather)) then\b/g, '$1 than'],
-  [/\b((?:take|knock|shave|cut|trim|chop) (?:\S+ ){1,4}?(?:minutes|seconds|percent)) of\b/g, '$1 off'],
-  [/(\d) colon (\d)/g, '$1:$2'],
-  [/(\d) (?:whole|full|good|measly|little) (?=hours|minutes|seconds)/g, '$1 '],
-  [/(\d) second\b/g, '$1 seconds'],
-  [/\bper cent\b/g, 'percent'],
-  [/\b(km|miles|k) (?:an|a|per|\/) hours\b/g, '$1 hourly'],
-  [/\b(g|grams|ml|gels?|carbs|bottles?|calories|much|many|once|twice) (?:an|a|per|\/) hours\b/g, '$1 hourly'],
-  [/and 3 quarters?\b(?<=(?:\d|hours|minutes) and 3 \w+)/g, 'and 3 / 4'],
-  [/\b3(?<!(?:\d|(?:\d|hours) and) 3) (?:quarters?|\/ 4) (?:of )?(?:an )?hours\b/g, '45 minutes'],
-  [
-    /\b(?<!\d and )(?:a |1 )?(?:quarter|(?<!\d )1 \/ 4) (?:of )?(?:an |a )?hours\b(?<!\d and a quarter hours)/g,
-    '15 minutes',
-  ],
-  [
-    /\b(?<!\d and )(?:a )?(?:half|(?<!\d )1 \/ 2) (?:of )?(?:an |a )?hours\b(?<!\d and (?:a )?half hours)/g,
-    '30 minutes',
-  ],
-  [/\bhalf (?:of )?a minutes\b/g, '30 seconds'],
-  [/\b3 quarters of a minutes\b/g, '45 seconds'],
-  [/\bhalf (?:of )?a percent\b/g, '0.5 percent'],
-  [/\b(?:a )?couple (?:of )?(more |extra )?(hours|minutes|percent)\b/g, '2 $1$2'],
-  [
-    new RegExp(`\\b(?:an?|(another)) (extra |additional |further |full |whole |good )?${UNIT}\\b`, 'g'),
-    '$1 $2 1 $3',
-  ],
-  [/\b(sub|under|break|breaking|inside|below|beat|crack|within) (?:the )?hours\b/g, '$1 1 hours'],
-  [/\bhours (?<!(?:[\d.]| half| quarters?) hours )(and a (?:half|quarter)|\d\d)\b/g, '1 hours $1'],
-  [/ {2,}/g, ' '],
-  [new RegExp(`(\\d) (more|extra|fewer|less) (hours|minutes|seconds)\\b`, 'g'), '$1 $3 $2'],
-  [new RegExp(`(\\d) (?:${UNIT} )?(?:and (?:a |1 )?half|(?:and )?1 / 2)\\b`, 'g'), '$1.5 $2'],
-  [new RegExp(`(\\d) (?:${UNIT} )?(?:and (?:a |1 )?quarter|(?:and )?1 / 4)\\b`, 'g'), '$1.25 $2'],
-  [new RegExp(`(\\d) (?:${UNIT} )?(?:and )?3 / 4\\b`, 'g'), '$1.75 $2'],
-  [/ {2,}/g, ' '],
-  [
-    /\b2 (?<![\d:.] ?2 )(?=\d+:|\d+ hours|run\b|go\b|be\b|do\b|change|aim|finish|sub\b|break|my goal)(?<!(?:sub|under|break) 2 )/g,
-    'to ',
-  ],
-  [/\b(go|going|aim|aiming|shoot|try|down) 4 (?=\d+:|sub\b|a \d)/g, '$1 for '],
-]
+const BEFORE_DIGITS = rewritesOf('beforeDigits')
+const AFTER_DIGITS = rewritesOf('afterDigits')
 
 const HUNDREDS = /\b(?:a|([1-9])) hundred(?:(?: and)? (\d\d?)\b)?/g
 const MENTIONS_A_NUMBER = /\d|hours|minutes|percent/

@@ -1,3 +1,5 @@
+import { readData } from '../data'
+
 /** A pattern may be laid out over several lines. A line break after a | is nothing, and any other is one space. */
 export function oneOf(alternatives: string): string {
   return `(?:${alternatives.replace(/\|\n\s*/g, '|').replace(/\n\s*/g, ' ')})`
@@ -44,6 +46,11 @@ export function isIn(pattern: RegExp, whole: { text: string; skeleton?: string }
 
 /** A pattern that starts with a lookbehind is tried at every character, so put its word first and look back after. */
 export type Rewrite = readonly [RegExp, string]
+
+const REWRITES = readData<Record<string, Record<string, string>[]>>('rewrites.yaml')
+
+export const rewritesOf = (table: string, flags = 'g'): Rewrite[] =>
+  (REWRITES[table] ?? []).flatMap(Object.entries).map(([written, form]) => [new RegExp(written, flags), form])
 
 export function rewrite(text: string, rules: readonly Rewrite[]): string {
   return rules.reduce((current, [pattern, replacement]) => current.replace(pattern, replacement), text)

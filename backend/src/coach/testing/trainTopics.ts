@@ -8,12 +8,12 @@ import { PHRASES } from './phrases'
 import { seeded } from './train'
 
 const SETTINGS = {
-  rounds: 20,
+  rounds: 32,
   step: 3.5,
   areaShare: 0.5,
   dropout: 0.2,
   margin: 2,
-  evenShare: 0.6,
+  evenShare: 0.4,
   leastWeight: 0.15,
 }
 
@@ -66,14 +66,18 @@ export function trainTopics(topics: Topic[], settings = SETTINGS): Model {
       })),
     })),
   )
-  const all = vectors.flat()
   const random = seeded()
+  const all = vectors
+    .flat()
+    .map((example) => ({ ...example, order: random() }))
+    .sort((a, b) => a.order - b.order)
+  let next = 0
   const pick = <Item>(items: Item[]): Item => items[Math.floor(random() * items.length)]!
   const turns = rounds * all.length
   const [scores, errors] = [new Float64Array(labels.length), new Float64Array(labels.length)]
   for (let turn = 0; turn < turns; turn++) {
     // Drawing by topic keeps one with few examples from being outvoted.
-    const { place, parts } = pick(random() < evenShare ? pick(vectors) : all)
+    const { place, parts } = random() < evenShare ? pick(pick(vectors)) : all[next++ % all.length]!
     const shown = parts.filter(() => random() >= dropout)
     scores.fill(0)
     for (const { labels, weights, size } of shown)

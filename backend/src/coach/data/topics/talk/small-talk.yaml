@@ -213,6 +213,7 @@
     really?
 
 - ask: That went well
+  unless: not(?! believe), hurts?, pain, sore, sick, ill, awful, bad, terrible
   say: >-
     Good to hear. Enjoy it, and keep the easy days easy: steady weeks are what bring the gains.
   like: |
