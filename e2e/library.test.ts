@@ -33,7 +33,7 @@ test('with the network off: search, filter, open, fit, add, undo and swap', asyn
   await app.sees('Filters (2)')
   for (const text of await cards.allInnerTexts())
     expect(text).toMatch(/(4[5-9] min|5\d min|1 h)\s+Z4 Threshold/)
-  await app.button('Cruise intervals: 2 of 5 levels').click()
+  await app.button(/^Cruise intervals: \d of \d+ levels/).click()
   expect(await app.accessFaults()).toEqual([])
   await app.button(/^4 4\s×\s8\smin/).click()
 
@@ -143,7 +143,7 @@ test('favourites start empty, are kept, and narrow the list', async () => {
   await press('Back')
   await press('Clear search')
   await press('Show only favourites')
-  await app.sees('5 sessions in 1 favourite family')
+  await app.sees(`${FAMILIES.get('run-fartlek').length} sessions in 1 favourite family`)
   await app.synced()
   expect((await athlete.state()).profile.favourites).toEqual(['run-fartlek'])
 })
