@@ -39,6 +39,9 @@ export function sharesOf(sessions: PlannedSession[], activities: Activity[], tod
     }
   }
   const whole = asked + excused
+  // A race on a Monday leaves its week nothing else to ask, and so nothing to miss.
+  if (whole === 0 && sessions.some(({ isRace }) => isRace))
+    return { due: 1, missed: 0, excused: 0, required: 1 }
   if (whole === 0) return { due: 0, missed: 0, excused: 1, required: 1 }
   const share = (minutes: number): number => Math.round((1000 * minutes) / whole) / 1000
   return {
