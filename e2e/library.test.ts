@@ -138,7 +138,7 @@ test('favourites start empty, are kept, and narrow the list', async () => {
   await app.sees('No favourites yet')
   await press('Clear filters')
   await app.field('Search sessions').fill('fartleck')
-  await app.button(/^Fartlek 6/).click()
+  await app.button(/^Fartlek \d/).click()
   await press('Add to favourites')
   await press('Back')
   await press('Clear search')
