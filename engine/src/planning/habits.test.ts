@@ -3,7 +3,7 @@ import { addDays, daysBetween, weekdayOf } from '../calendar'
 import { MONDAY, onboardedAthlete } from '../testing'
 import { tuneUpWarning } from '.'
 import { limitFaults, shortSports } from './testing/faults'
-import { live, seasonOf } from './testing/live'
+import { live, longestOf, seasonOf } from './testing/live'
 
 const CLUB = { weekday: 'wed', sport: 'run', durationMin: 70, isHard: true, name: 'Track night' }
 
@@ -50,6 +50,20 @@ describe('a tune-up race', () => {
       expect(shortSports(weeks)).toEqual([])
     },
   )
+
+  test('over three sports does not count as a long run', () => {
+    const athlete = onboardedAthlete({
+      profile: { sport: 'tri', weeklyHours: 9 },
+      goal: { distance: 'half_ironman', raceDate: addDays(MONDAY, 55) },
+    })
+    athlete.write('tuneUpAdded', { date: addDays(MONDAY, 13), distance: 'olympic' })
+    expect(
+      longestOf(
+        live(athlete).flatMap(({ sessions }) => sessions),
+        'run',
+      ),
+    ).toBeLessThan(100)
+  })
 
   test('is refused in the past and after the goal, and warned of when it is long and late', () => {
     const athlete = onboardedAthlete()

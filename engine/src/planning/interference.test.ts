@@ -27,6 +27,18 @@ test.each([
   ])
 })
 
+test('a run that is moved or added onto the long run’s day leaves the long run whole', () => {
+  for (const isAdded of [true, false]) {
+    const athlete = onboardedAthlete()
+    const long = find(athlete, 0, 'long')
+    if (isAdded) athlete.write('sessionAdded', { templateId: 'run-easy-1', date: long.date })
+    else athlete.write('sessionMoved', { sessionId: athlete.sessionsOn(MONDAY)[0].id, date: long.date })
+    athlete.write('weekRecalculated', {})
+    expect(byId(athlete, long.id)).toEqual(long)
+    expect(thisWeek(athlete).notes).toEqual(isAdded ? [] : [expect.stringMatching(/run became mobility/)])
+  }
+})
+
 test('after a day off and missed sessions, the week names the minutes that were really trained', () => {
   const athlete = onboardedAthlete()
   athlete.write('dayOffTaken', { date: day(6) })

@@ -34,7 +34,7 @@ export function preparationOf(
   season = seasonOf(state, today),
 ): Preparation {
   const { profile, goal } = state
-  const { demands, peak, capacity, days } = new Athlete(state, today)
+  const { demands, peak, capacity, days, runDay, rideDay } = new Athlete(state, today)
   const logs = logsOf(
     state,
     trainingHistory(state, today, today),
@@ -95,18 +95,24 @@ export function preparationOf(
       (sport === 'run' && row.sports.run >= row.mostRunMin)
     )
   })
+  const isShared = short.length > 0 && rideDay !== undefined && rideDay === runDay
   const sentences = [
     ...short.map(({ sport, needed, planned }) => {
       const reaches = planned.minutes > 0 ? `reaches ${words(sport, planned)}` : 'stays far short'
       return `Your longest ${NOUNS[sport]} ${reaches}, where ${race} calls for ${words(sport, needed)}.`
     }),
     cramped && `That takes a day with ${formatMinutes(cramped.needed.minutes)} free for it.`,
+    isShared && 'Your long run and long ride share a day.',
     isUnderHours &&
       `Training for ${race} takes at least ${demands.leastHours} hours a week, and ${isHeldByDays ? `your days hold ${formatMinutes(capacity)}` : `you have ${profile.weeklyHours}`}.`,
     isLate && 'Building up safely takes more weeks than are left.',
     !cramped && !isUnderHours && !isLate && 'More hours, or more days to train on, would make room for it.',
   ]
   const cause =
-    cramped || (isUnderHours && isHeldByDays) ? 'days' : isLate && !isUnderHours ? 'weeks' : 'hours'
+    cramped || isShared || (isUnderHours && isHeldByDays)
+      ? 'days'
+      : isLate && !isUnderHours
+        ? 'weeks'
+        : 'hours'
   return { longest, cause, shortfall: sentences.filter(Boolean).join(' ') }
 }

@@ -115,11 +115,14 @@ export function replan(state: OnboardedState, today: Day, isDraftOnly = false): 
   const before = new Map(state.weeks.map((week) => [week.id, week]))
   const keptIfSame = (week: PlanWeek): PlanWeek =>
     (isSame(before.get(week.id), week) && before.get(week.id)) || week
-  return {
+  const planned = {
     ...all,
     weeks: [...all.weeks.filter(({ weekStart }) => weekStart < first), ...weeks.map(keptIfSame)],
     sessions: [...all.sessions.filter(({ date }) => date < first), ...next.sessions],
   }
+  // A session that has just given way is kept from now on, so the rest is planned around it once more.
+  const given = ({ sessions }: OnboardedState): number => sessions.filter(({ gaveWay }) => gaveWay).length
+  return given(planned) > given(state) ? replan(planned, today, isDraftOnly) : planned
 }
 
 /** A week's totals are the sums of its sessions. */

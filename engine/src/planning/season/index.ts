@@ -7,7 +7,7 @@ import { levelsBefore } from '../levels'
 import { Athlete } from './athlete'
 import { basisOf, calendarFrom } from './calendar'
 import { ENDURANCE_SPORTS } from './demands'
-import { daysAway, emptyLog, logsOf } from './logs'
+import { daysAway, emptyLog, isTriathlonRace, logsOf } from './logs'
 import { setReach } from './long'
 import { isNormalWeek } from './row'
 import type { SeasonWeek } from './row'
@@ -37,7 +37,7 @@ function expectedLog({ state, profile }: Athlete, row: SeasonWeek, away: Day[]):
   }
   if (row.rungs.run) log.longest.run ??= { date, minutes: longestStretchMin(row.rungs.run, profile) }
   for (const race of row.tuneUps)
-    if (race.durationMin > (log.longest.run?.minutes ?? 0))
+    if (!isTriathlonRace(race) && race.durationMin > (log.longest.run?.minutes ?? 0))
       log.longest.run = { date, minutes: race.durationMin }
   return log
 }

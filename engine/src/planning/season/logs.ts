@@ -1,5 +1,5 @@
 import { addDays, daysBetween, mondayOf } from '../../calendar'
-import { isFinished } from '../../records'
+import { isFinished, isTriathlon } from '../../records'
 import type { Day, OnboardedState, PlannedSession, PlanWeek, WeekLog } from '../../records'
 import { inWeek } from '../amounts'
 import { longestStretchMin, WALK_BREAKS, WALKED_ROLES } from '../experience'
@@ -50,6 +50,10 @@ export function emptyLog(state: OnboardedState, weekStart: Day, week?: PlanWeek 
   }
 }
 
+/** It is filed under running, and its minutes are those of three sports. */
+export const isTriathlonRace = ({ raceDistance }: PlannedSession): boolean =>
+  !!raceDistance && isTriathlon(raceDistance)
+
 /** A rung of run-walk counts by its longest stretch of running, and a swim of drills by its few metres. */
 function countedLength({ profile }: OnboardedState, { sport, minutes, session, template }: Trained): number {
   if (template?.role === 'walk' || (session?.isRace && session.origin === 'coach')) return 0
@@ -68,6 +72,7 @@ function addTrained(state: OnboardedState, log: WeekLog, trained: Trained): void
   if (log.firstDay === null || date < log.firstDay) log.firstDay = date
   if (log.lastDay === null || date > log.lastDay) log.lastDay = date
   if (sport !== 'run' && sport !== 'bike' && sport !== 'swim') return
+  if (trained.session && isTriathlonRace(trained.session)) return
   if (sport === 'run' && template?.role !== 'walk') log.runMin += minutes
   const length = countedLength(state, trained)
   if (length > (log.longest[sport]?.minutes ?? 0)) log.longest[sport] = { date, minutes: length }

@@ -67,16 +67,18 @@ export class Others {
       this.runs++
       this.runMinutes += other.minutes
       if (other.job === 'long') this.longRuns++
-      if (other.day === day && other.job !== 'race') this.runsThatDay++
+      // A much shorter run of the athlete's does not take the long one's place.
+      const isLesser = other.isChosen && entry.job === 'long' && other.minutes < entry.wish * 0.7
+      if (other.day === day && other.job !== 'race' && !isLesser) this.runsThatDay++
     }
     this.days = DAYS_IN_SET[days] ?? 0
     this.hardDays = DAYS_IN_SET[hardDays] ?? 0
     if (!isTaxing(entry)) return
     for (const other of day === 0 || day === 6 ? neighbours.concat(entries) : entries) {
       if (other.day < day - 1 || other.day > day + 1 || other === entry || !isTaxing(other)) continue
-      // Hard work keeps clear of the athlete's own. A long session does so only of their weekly ones.
-      const isRival =
-        other.isHard && entry.isHard && (entry.job !== 'long' || other.template?.family === FIXED_FAMILY)
+      // Nothing eases the athlete's own hard or weekly sessions. A long session yields only to one that is both.
+      const [areHard, isWeekly] = [other.isHard && entry.isHard, other.template?.family === FIXED_FAMILY]
+      const isRival = entry.job === 'long' ? areHard && isWeekly : areHard || isWeekly
       if (!other.isChosen || other.rank <= entry.rank || isRival) this.near.push(other)
     }
   }

@@ -114,7 +114,9 @@ function fillSport(week: Week, sport: EnduranceSport, minutes: number): void {
     do grow(week, flexible(week, sport), week.unfilled - rest, ceiling)
     while (
       week.unfilled - rest >=
-        (isUsual || (minutes < Infinity && week.of(sport).length > 2) ? worthwhile : SHORTEST_SESSION_MIN) &&
+        (isUsual || (sport === 'bike' && minutes < Infinity && week.of(sport).length > 2)
+          ? worthwhile
+          : SHORTEST_SESSION_MIN) &&
       canAdd() &&
       addEasy(week, sport)
     )

@@ -15,8 +15,8 @@ import type { Week } from './week'
 const WORTH_STAYING = 0.8
 const LONGEST_STAND_IN_MIN = 60
 
-const easier = ({ sport }: Entry): SessionTemplate =>
-  isEndurance(sport) ? EASY[sport] : builtIn('mobility-hips-2')
+const MOBILITY = builtIn('mobility-hips-2')
+const easier = ({ sport }: Entry): SessionTemplate => (isEndurance(sport) ? EASY[sport] : MOBILITY)
 
 /** "Sunday’s long run" */
 export function nameOf({ day, job, sport, isHard, isRun }: Entry): string {
@@ -28,18 +28,22 @@ export function nameOf({ day, job, sport, isHard, isRun }: Entry): string {
 export function eased({ profile, row }: Week, session: PlannedSession, others: Entry[]): PlannedSession {
   const { origin, swappedFrom, prescribed, why, isPinned } = session
   const entry = entryOf(session, profile, row.weekStart)
-  const greater = others.find(
-    (each) => each.rank < entry.rank && (each.job === 'long' || !entry.isHard) && clashOf(entry, each),
-  )
+  const longRun = others.find((each) => each.job === 'long' && each.isRun && each.day === entry.day)
+  const isSecondRun = longRun && entry.isRun && entry.job !== 'long'
+  const greater = isSecondRun
+    ? longRun
+    : others.find(
+        (each) => each.rank < entry.rank && (each.job === 'long' || !entry.isHard) && clashOf(entry, each),
+      )
   if (!greater || origin !== 'coach' || swappedFrom || prescribed.own) return session
-  const template = easier(entry)
+  const template = isSecondRun ? MOBILITY : easier(entry)
   const durationMin = Math.min(prescribed.durationMin, factsOf(template, profile).most)
   return {
     ...session,
     ...describe(template, durationMin, profile),
     prescribed: { templateId: template.id, durationMin },
     swappedFrom: { ...prescribed, why, isPinned },
-    why: `${nameOf(entry)} became ${entry.isHard ? 'easy' : 'mobility'}, to keep you fresh for ${nameOf(greater)}.`,
+    why: `${nameOf(entry)} became ${template === MOBILITY ? 'mobility' : 'easy'}, to keep you fresh for ${nameOf(greater)}.`,
     gaveWay: true,
   }
 }

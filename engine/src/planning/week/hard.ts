@@ -5,7 +5,7 @@ import { bestOf } from '../amounts'
 import { isUnproven } from '../experience'
 import { ENDURANCE_SPORTS, FOUR_RUNS_FROM_MIN, SHORTEST_SESSION_MIN } from '../season'
 import type { EnduranceSport } from '../season'
-import { factsOf } from './entry'
+import { factsOf, minutesOf } from './entry'
 import type { Entry, Job } from './entry'
 import { isGoalPaceDue, LAST_RESORT, rehearsalFor, rehearsalsWanted, suitsLong, UNUSUAL } from './goalPace'
 import type { Rehearsal } from './goalPace'
@@ -32,10 +32,9 @@ function mayBeHard({ row, state }: Week, sport: EnduranceSport): boolean {
 /** What a hard session must leave of the week: for the runs that carry the long one, the other swims, and strength. */
 function reservedFrom(week: Week, sport: EnduranceSport): number {
   const { long, longRunShare, leastSwims, strengthSessions, rungs } = week.row
-  const carrying = long.run ? Math.max(SHORTEST_SESSION_MIN, long.run.minutes * (1 / longRunShare - 1)) : 0
+  const lacking = (long.run?.minutes ?? 0) / longRunShare - minutesOf(week.of('run'))
   const swims = Math.max(0, leastSwims - week.of('swim').length - Number(sport === 'swim'))
-  const running =
-    sport !== 'run' && week.of('run').length < 2 ? Math.min(week.left('run'), Math.ceil(carrying)) : 0
+  const running = sport !== 'run' && lacking > 0 ? Math.max(SHORTEST_SESSION_MIN, Math.ceil(lacking)) : 0
   return running + swims * (rungs.swim ? 30 : 25) + Math.min(1, strengthSessions) * SHORTEST_SESSION_MIN
 }
 
