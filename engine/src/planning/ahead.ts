@@ -26,7 +26,7 @@ export function weeksAhead(state: OnboardedState, today: Day, until = state.goal
   const past = rows[0] && pastBefore(state, rows[0].weekStart, today)
   const forecast = rows.slice(0, count - 2).flatMap((row, at) => {
     if (!past) return []
-    past.memory.now = row.weekStart
+    past.memory.moveTo(row.weekStart)
     const fresh = planWeek(state, [row, rows[at + 1]], past, own, today).sessions
     // An open pause would hold every week to come, so the forecast leaves it out.
     const alone = { ...state, episodes: [], sessions: inWeek(own, row.weekStart) }

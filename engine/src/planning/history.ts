@@ -8,11 +8,11 @@ export interface Trained {
   date: Day
   sport: string
   minutes: number
-  distanceM: number | null
   rpe: number | null
   isDone: boolean
-  session: PlannedSession | undefined
-  template: SessionTemplate | undefined
+  isImported?: boolean
+  session?: PlannedSession
+  template?: SessionTemplate
 }
 
 /**
@@ -22,46 +22,24 @@ export interface Trained {
 export function trainingHistory(state: OnboardedState, today: Day, until: Day): Trained[] {
   const history: Trained[] = []
   const done = new Map<string | null, Trained>()
-  for (const { date, sport, durationSec, distanceM, rpe, matchedSessionId, isFlagged } of state.activities) {
+  for (const { date, sport, durationSec, rpe, source, matchedSessionId, isFlagged } of state.activities) {
     if (isFlagged) continue
-    const minutes = durationSec / 60
-    const part = matchedSessionId === null ? undefined : done.get(matchedSessionId)
-    if (part) {
-      part.minutes += minutes
-      part.distanceM = part.distanceM && distanceM && part.distanceM + distanceM
-      continue
+    let trained = matchedSessionId === null ? undefined : done.get(matchedSessionId)
+    if (!trained) {
+      trained = { date, sport, minutes: 0, rpe, isDone: true, isImported: source === 'import' }
+      done.set(matchedSessionId, trained)
+      history.push(trained)
     }
-    const trained = {
-      date,
-      sport,
-      minutes,
-      distanceM,
-      rpe,
-      isDone: true,
-      session: undefined,
-      template: undefined,
-    }
-    done.set(matchedSessionId, trained)
-    history.push(trained)
+    trained.minutes += durationSec / 60
   }
   for (const session of state.sessions) {
-    const { id, date, sport, durationMin: minutes, distanceM, status } = session
+    const { id, date, sport, durationMin: minutes, status } = session
     const trained = done.get(id)
     if (trained) {
       trained.session = session
       trained.template = templateOf(session)
-    } else if (status === 'planned' && date >= today && date < until) {
-      history.push({
-        date,
-        sport,
-        minutes,
-        distanceM,
-        rpe: null,
-        isDone: false,
-        session,
-        template: templateOf(session),
-      })
-    }
+    } else if (status === 'planned' && date >= today && date < until)
+      history.push({ date, sport, minutes, rpe: null, isDone: false, session, template: templateOf(session) })
   }
   return history
 }

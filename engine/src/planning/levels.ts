@@ -68,9 +68,13 @@ function wasVeryHard({ rpe }: Trained, { role, zone }: SessionTemplate): boolean
 }
 
 /** Imported laps tell whether the efforts were held. Without them, the minutes do. */
-function wasDoneWell(state: OnboardedState, { isDone, minutes }: Trained, session: PlannedSession): boolean {
+function wasDoneWell(
+  state: OnboardedState,
+  { isImported, minutes }: Trained,
+  session: PlannedSession,
+): boolean {
   return (
-    (isDone ? heldEfforts(state, session) : undefined) ?? minutes >= session.durationMin * DONE_WELL_SHARE
+    (isImported ? heldEfforts(state, session) : undefined) ?? minutes >= session.durationMin * DONE_WELL_SHARE
   )
 }
 

@@ -1,7 +1,7 @@
 import { addDays, mondayOf, windowStart } from '../calendar'
 import { DISTANCE_WORDS } from '../race'
 import type { Day, OnboardedState } from '../records'
-import { formatDistance, formatMinutes, formatSwimDistance } from '../units'
+import { formatDistance, formatMinutes, formatSwimDistance, unitMetres } from '../units'
 import { bestOf } from './amounts'
 import { longestStretchMin } from './experience'
 import { trainingHistory } from './history'
@@ -74,11 +74,12 @@ export function preparationOf(
     return { longest, cause: null, shortfall: null }
 
   const race = `${goal.distance === 'olympic' ? 'an' : 'a'} ${DISTANCE_WORDS[goal.distance]}`
+  const step = unitMetres(profile.units) / 2
   const words = (sport: EnduranceSport, { minutes, distanceM }: Length): string => {
     if (sport === 'swim') return formatSwimDistance(distanceM ?? 0, profile.pool)
     return (
       formatMinutes(minutes) +
-      (distanceM ? ` (${formatDistance(Math.round(distanceM / 500) * 500, profile.units)})` : '')
+      (distanceM ? ` (${formatDistance(Math.round(distanceM / step) * step, profile.units)})` : '')
     )
   }
   const mostFree = Math.max(...days.map(({ free }) => free))

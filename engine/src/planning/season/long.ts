@@ -84,7 +84,8 @@ export function longMinutes(
   const { growth, step, least } = RULES[sport]
   const peak = athlete.peak[sport]
   const longest = Math.min(peak, row.proven[sport] || row.longest[sport])
-  const [up, down] = sport === 'swim' ? [Math.ceil, Math.floor] : [upToFive, downToFive]
+  const up = sport === 'swim' ? Math.ceil : upToFive
+  const down = sport === 'swim' ? Math.floor : downToFive
   const most = Math.min(row.longest[sport], down(room))
   const limited = (length: number): number => Math.min(most, Math.max(least, length))
   if (!isNormalWeek(row)) return limited(down(longest * (row.isDeload ? 0.65 : row.share - 0.1)))

@@ -77,7 +77,8 @@ export class Others {
     for (const other of day === 0 || day === 6 ? neighbours.concat(entries) : entries) {
       if (other.day < day - 1 || other.day > day + 1 || other === entry || !isTaxing(other)) continue
       // Nothing eases the athlete's own hard or weekly sessions. A long session yields only to one that is both.
-      const [areHard, isWeekly] = [other.isHard && entry.isHard, other.template?.family === FIXED_FAMILY]
+      const areHard = other.isHard && entry.isHard
+      const isWeekly = other.template?.family === FIXED_FAMILY
       const isRival = entry.job === 'long' ? areHard && isWeekly : areHard || isWeekly
       if (!other.isChosen || other.rank <= entry.rank || isRival) this.near.push(other)
     }

@@ -1,5 +1,6 @@
 import type { OnboardedState, SessionTemplate } from '../../records'
 import { isEndurance } from '../../workout'
+import { sumOf } from '../amounts'
 import { isLongCourse } from '../season'
 import type { SeasonWeek } from '../season'
 import { factsOf } from './entry'
@@ -81,9 +82,9 @@ export function pickForShares(week: Week, slots: Slot[]): void {
       const others = slots.flatMap((other) => (other !== slot && other.picked) || [])
       // In the first round, the slots still to come are taken to bring their part of the shares.
       const toCome = isFirstRound ? slots.slice(at + 1).filter(({ easyCost }) => easyCost > 0).length : 0
-      let [mid, high, main] = [0, 0, mainSec - toCome * 900]
-      for (const { facts } of others)
-        [mid, high, main] = [mid + facts.midSec, high + facts.highSec, main - facts.frameSec]
+      const main = mainSec - toCome * 900 - sumOf(others, ({ facts }) => facts.frameSec)
+      let mid = sumOf(others, ({ facts }) => facts.midSec)
+      let high = sumOf(others, ({ facts }) => facts.highSec)
       mid += (Math.max(0, (shares.mid * main) / 100 - mid - exemptMid) * toCome) / (toCome + 1)
       high += (Math.max(0, (shares.high * main) / 100 - high - exemptHigh) * toCome) / (toCome + 1)
       const costWith = (midSec: number, highSec: number, frameSec: number): number => {
@@ -120,7 +121,7 @@ export function pickForShares(week: Week, slots: Slot[]): void {
             : other.template.zone === template.zone
               ? COSTS.sameZone
               : 0
-        cost += costWith(facts.midSec, facts.highSec, facts.frameSec)
+        if (cost < least) cost += costWith(facts.midSec, facts.highSec, facts.frameSec)
         if (cost < least) [least, slot.picked] = [cost, option]
       }
     })

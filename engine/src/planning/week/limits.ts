@@ -24,8 +24,8 @@ const isHardRun = ({ isHard, isRun }: Entry): boolean => isHard && isRun
 const isLongRun = ({ job, isRun }: Entry): boolean => job === 'long' && isRun
 
 /** What is wrong with two sessions on the same day or on days in a row, if anything. */
-export function clashOf(one: Entry, other: Entry): string | undefined {
-  const [a, b] = one.day <= other.day ? [one, other] : [other, one]
+export function clashOf(a: Entry, b: Entry): string | undefined {
+  if (a.day > b.day) return clashOf(b, a)
   const days = (): string => (a.day === b.day ? dayName(a.day) : `${dayName(a.day)} and ${dayName(b.day)}`)
   if (b.day - a.day > 1) return undefined
   if ((isHardRun(a) && isLongRun(b)) || (isLongRun(a) && isHardRun(b)))

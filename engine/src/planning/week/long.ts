@@ -13,6 +13,7 @@ import type { Week } from './week'
 
 /** The days before the race on which each sport's opener best comes. A runner's are the bike's. */
 const OPENER_DAYS = { run: [2, 3, 1], bike: [1, 2, 3], swim: [3, 2, 1] }
+const LONGEST_UNBROKEN_M = 3900
 
 /** The largest level of a family that these minutes hold as it is written. */
 export function heldBy(week: Week, family: string, minutes: number): SessionTemplate | undefined {
@@ -35,7 +36,9 @@ function longRun({ row, memory, profile }: Week, minutes: number): SessionTempla
 /** A long swim is unbroken at times, once it is no longer growing. */
 function longSwim(week: Week, minutes: number): SessionTemplate {
   const { row, memory, phase } = week
-  const isProven = minutes <= row.proven.swim * (phase === 'peak' ? 1.08 : 1)
+  const isProven =
+    minutes <= row.proven.swim * (phase === 'peak' ? 1.08 : 1) &&
+    (row.long.swim?.distanceM ?? 0) < LONGEST_UNBROKEN_M
   const isUnbroken = phase !== 'base' && isProven && memory.weeksSince('swim-continuous') > 2
   return isUnbroken ? builtIn('swim-continuous-1') : (heldBy(week, 'swim-aerobic', minutes) ?? EASY.swim)
 }

@@ -1,21 +1,25 @@
-import { mondayOf, weekdayIndex, weeksBetween } from '../../calendar'
+import { weekdayIndex, weeksBetween } from '../../calendar'
 import { templateOf } from '../../library'
 import type { Day, OnboardedState, SessionTemplate } from '../../records'
 
 /** As long as the state holds them, so that a forecast is what comes. */
 const WEEKS_REMEMBERED = 6
+const weekNumber = (day: Day): number => weeksBetween('1970-01-05', day)
 
 /** What the season has held before the week of `now`. */
 export class Memory {
   private readonly counts: Map<string, number>
-  private readonly latest = new Map<string, { week: Day; template: SessionTemplate }>()
+  private readonly latest = new Map<string, { week: number; template: SessionTemplate }>()
   /** The templates of each Sunday. */
   readonly sundays = new Map<Day, SessionTemplate[]>()
+
+  private week = 0
 
   constructor(
     { sessions, progress, goal }: OnboardedState,
     public now: Day,
   ) {
+    this.moveTo(now)
     this.counts = new Map(Object.entries(progress.timesPlanned))
     for (const { date, prescribed } of sessions) {
       const template = date < now && date >= (progress.levelsUntil ?? '') && templateOf(prescribed)
@@ -23,8 +27,13 @@ export class Memory {
     }
   }
 
+  moveTo(now: Day): void {
+    this.now = now
+    this.week = weekNumber(now)
+  }
+
   add(date: Day, template: SessionTemplate, isCounted: boolean): void {
-    const met = { week: mondayOf(date), template }
+    const met = { week: weekNumber(date), template }
     if (isCounted) this.counts.set(template.id, this.times(template) + 1)
     this.latest.set(template.family, met)
     if (template.raceDistance) this.latest.set(template.sport, met)
@@ -42,7 +51,7 @@ export class Memory {
 
   weeksSince(key: string): number {
     const met = this.latest.get(key)
-    return Math.min(WEEKS_REMEMBERED + 1, met ? weeksBetween(met.week, this.now) : Infinity)
+    return Math.min(WEEKS_REMEMBERED + 1, met ? this.week - met.week : Infinity)
   }
 
   toRecord(): Record<string, number> {

@@ -50,6 +50,9 @@ export function applyCap(week: Week, cap: number, counted: Entry[], isOpen: (ent
       (isOwnSport && week.of(entry.sport).every((other) => other === entry || other.isOptional))
     )
       continue
+    // A sport's last easy session stays where shortening the others makes room for it.
+    const easy = week.of(entry.sport).filter(({ job, isOptional }) => job === 'easy' && !isOptional)
+    if (easy.length === 1 && easy[0] === entry && spareOf(open()) >= over()) break
     entry.isOptional = true
     flagged.unshift(entry)
   }
@@ -67,7 +70,7 @@ export function applyCap(week: Week, cap: number, counted: Entry[], isOpen: (ent
       !isHard && !isChosen && job !== 'offBike' && isEndurance(sport) && !week.row.rungs[sport]
     if (canBePlain && most >= SHORTEST_EASY_MIN && leastOf(entry) > most)
       Object.assign(entry, { job: 'easy' }).use(EASY[sport], entry.minutes)
-    if ((isHard ? entry.least : leastOf(entry)) > most) continue
+    if ((isHard ? entry.least : leastOf(entry)) > most || (canBePlain && most < SHORTEST_EASY_MIN)) continue
     Object.assign(entry, { isOptional: false, least: Math.min(entry.least, most) })
     shrink(open(), over())
   }

@@ -29,13 +29,14 @@ export function risingOptions(
 ): Option[] {
   const { memory, profile, row } = week
   const families = [...week.families(sport, 'quality'), ...week.families(sport, 'express')]
-  const inBlock = families.map(([{ family }]) =>
-    memory.weeksSince(family) <= row.blockIndex ? memory.last(family) : undefined,
+  const inBlock = families.map((family) =>
+    memory.weeksSince(family[0].family) <= row.blockIndex ? memory.last(family[0].family) : undefined,
   )
   const kept = inBlock.filter((last) => last && factsOf(last, profile).isHard).length
   const options: Option[] = []
   families.forEach((family, at) => {
-    const [{ family: id, phases, zone, role }, last] = [family[0], inBlock[at]]
+    const { family: id, phases, zone, role } = family[0]
+    const last = inBlock[at]
     // A polarized plan needs zone 5 all season, and few such families belong to the base.
     const isInPhase =
       zone === 5 && shares.high >= 10 ? true : phases.includes(week.phase) && (zone === 5 || shares.mid > 0)

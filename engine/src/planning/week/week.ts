@@ -90,14 +90,14 @@ export class Week extends Board {
     return new Entry(job, this.profile, wish).use(template)
   }
 
-  earned([first]: Family): number {
-    return levelOf(this.past.levels, first)
+  earned(family: Family): number {
+    return levelOf(this.past.levels, family[0])
   }
 
   /** Some families are planned only for those who made them favourites. */
   families(sport: Sport, role: Role): Family[] {
     const { families } = this.past
-    const suits = ([{ distances, byChoice, family }]: Family): boolean =>
+    const suits = ({ 0: { distances, byChoice, family } }: Family): boolean =>
       distances.includes(this.state.goal.distance) && (!byChoice || this.profile.favourites.includes(family))
     const key = sport + role
     return families.get(key) ?? families.set(key, (BY_ROLE.get(key) ?? []).filter(suits)).get(key) ?? []
@@ -136,7 +136,7 @@ export class Week extends Board {
     }
     const waiting = this.families(sport, role)
       .filter(
-        ([{ phases, family }]) =>
+        ({ 0: { phases, family } }) =>
           phases.includes(phase) && this.entries.every((each) => each.template?.family !== family),
       )
       .map((family) => ({ family, weeks: turnOf(family[0].family) }))
