@@ -108,3 +108,12 @@ test('the plan is built around habits, and one that cannot be kept names its cau
   await app.synced()
   expect((await athlete.state()).sessions.map(({ name }) => name)).not.toContain('Club night')
 })
+
+test('a new goal that is too near says so, in sight of its date', async () => {
+  const app = await world.open(await world.newAthlete(), '/new-goal')
+  await app.button('Race date').click()
+  await app.button('Sunday 31 January 2027').click()
+  const notice = await app.text('can’t fully prepare you').boundingBox()
+  expect(notice!.y).toBeLessThan(650)
+  await app.screenshot('new-goal-short')
+})

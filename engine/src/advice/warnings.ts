@@ -6,6 +6,7 @@ import type { AthleteState, Clock, OnboardedState, Payload, PlannedSession, Writ
 import { applyWrite } from '../writes'
 
 const TRIAL_ID = 'trial'
+const FIGURES = / ?\d+( h\b| min\b)?/g
 
 /** The state that a write would leave, or null if it would be refused. */
 function tried<Type extends WriteType>(
@@ -42,10 +43,16 @@ export function newWarnings(
   after: OnboardedState,
   session: PlannedSession,
 ): string[] {
-  const known = weekWarnings(before, session.date)
+  const isShortened = before.sessions.some(
+    ({ id, date, durationMin }) =>
+      id === session.id && date === session.date && durationMin > session.durationMin,
+  )
+  // A limit that is now broken by less has other figures in its sentence, and is no news.
+  const gist = (warning: string) => (isShortened ? warning.replace(FIGURES, '') : warning)
+  const known = weekWarnings(before, session.date).map(gist)
   return [
     ...dayWarnings(session),
-    ...weekWarnings(after, session.date).filter((each) => !known.includes(each)),
+    ...weekWarnings(after, session.date).filter((each) => !known.includes(gist(each))),
   ]
 }
 

@@ -20,7 +20,7 @@ interface Props extends RaceFieldsProps {
   distances: readonly Distance[]
 }
 
-export function GoalFields({ value, onChange, distances, units, errorOf }: Props): ReactElement {
+export function GoalFields({ value, onChange, distances, units, errorOf, children }: Props): ReactElement {
   const nameOf = (distance: Distance) =>
     distances.every(isTriathlon)
       ? DISTANCE_NAMES[distance].replace(' triathlon', '')
@@ -44,7 +44,7 @@ export function GoalFields({ value, onChange, distances, units, errorOf }: Props
           error={errorOf('distance')}
         />
       )}
-      {value.type === 'race' && <RaceFields {...{ value, onChange, units, errorOf }} />}
+      {value.type === 'race' && <RaceFields {...{ value, onChange, units, errorOf, children }} />}
     </>
   )
 }

@@ -74,10 +74,11 @@ export function NewGoal(): ReactElement {
         distances={isRace ? DISTANCES : []}
         units={profile.units}
         errorOf={(field) => (problem?.field === field ? problem.message : undefined)}
-      />
-      {isRace && distance && raceDate && (
-        <Shortfall type="goalStarted" payload={{ type: 'race', distance, raceDate }} />
-      )}
+      >
+        {distance && raceDate && (
+          <Shortfall type="goalStarted" payload={{ type: 'race', distance, raceDate }} />
+        )}
+      </GoalFields>
       {!isRace && (
         <Notice title={`Your distance stays: ${DISTANCE_NAMES[goal.distance]}`}>
           Training runs in waves of three weeks: build, build, easy. Set a race whenever you are ready.

@@ -1,6 +1,6 @@
 import { isTriathlon } from '@coach/engine/records'
 import type { Units } from '@coach/engine/records'
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { DateField, Field } from '../../../components'
 import { useToday } from '../../../store/hooks'
 import type { GoalAnswers } from './goalAnswers'
@@ -11,9 +11,11 @@ export interface RaceFieldsProps {
   onChange: (patch: Partial<GoalAnswers>) => void
   units: Units
   errorOf: (field: 'distance' | 'raceDate' | 'courseName' | 'courseElevationM') => string | undefined
+  /** Goes under the date. */
+  children?: ReactNode
 }
 
-export function RaceFields({ value, onChange, units, errorOf }: RaceFieldsProps): ReactElement {
+export function RaceFields({ value, onChange, units, errorOf, children }: RaceFieldsProps): ReactElement {
   const today = useToday()
   return (
     <>
@@ -25,6 +27,7 @@ export function RaceFields({ value, onChange, units, errorOf }: RaceFieldsProps)
         hint={value.raceDate ? `Your race is ${countdown(today, value.raceDate)}.` : undefined}
         error={errorOf('raceDate')}
       />
+      {children}
       <Field
         label="Race or course name (optional)"
         autoCapitalize="words"
