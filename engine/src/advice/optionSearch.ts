@@ -16,7 +16,7 @@ const WORTH_IT = 1 / 3
 /** A smaller step that brings this much of what the largest does is offered in its place. */
 const NEARLY = 0.75
 /** A step that brings less than this share of the time is no real one. */
-const LEAST_GAIN = 0.002
+const LEAST_GAIN = 0.005
 
 export const reaches = ({ verdict }: RaceOption): boolean => isWithinReach(verdict)
 
@@ -56,6 +56,7 @@ export class OptionSearch {
   }
 
   private helps(option: RaceOption): boolean {
+    if (this.gainOf(option) < LEAST_GAIN * this.now.likelySec) return false
     const closesGap = this.gapSec > 0 && this.gainOf(option) >= WORTH_IT * this.gapSec
     return (closesGap && option.verdict !== 'unrealistic') || isHarder(this.now.verdict, option.verdict)
   }
@@ -74,7 +75,8 @@ export class OptionSearch {
         !isHarder(option.verdict, largest.verdict) &&
         this.helps(option) &&
         this.gainOf(option) >= NEARLY * this.gainOf(largest)
-      if (reaches(option) || (!reaches(largest) && isNearly)) [best, high] = [option, middle]
+      if ((reaches(option) && this.helps(option)) || (!reaches(largest) && isNearly))
+        [best, high] = [option, middle]
       else low = middle + 1
     }
     return best

@@ -217,3 +217,11 @@ test('the logbook and the history stay bounded, and a new goal starts a new hist
   athlete.write('goalStarted', { type: 'race', distance: '10k', raceDate: addDays(athlete.today, 90) })
   expect(athlete.state.forecastHistory).toHaveLength(1)
 })
+
+test('a longest run past the demand is given as it is, and one from setup says so', () => {
+  const athlete = onboardedAthlete({ profile: { longestRunMin: 130 }, goal: { distance: 'half' } })
+  const text = () => outlookOf(athlete.state, MONDAY).preparation.text
+  expect(text()).toMatch(/^Longest run 20(.5)? km \(17 km needed\), going by your setup\.$/)
+  athlete.write('activityLogged', { sport: 'run', date: MONDAY, durationMin: 160, rpe: 4 })
+  expect(text()).toBe('Longest run 25 km (17 km needed), done.')
+})

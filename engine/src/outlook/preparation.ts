@@ -44,25 +44,36 @@ function formatOfDemand(state: OnboardedState, session: LongSession, share: numb
   return `${session.needed.distanceM || share === 0 ? part.split(' ')[0] : part} of ${formatPart(state, session, 1)}`
 }
 
-/** The longest of the last six weeks, which at first is the one stated at setup. */
-function shareSoFar({ state, today, startedOn }: BuildUp, { sport, done, needed }: LongSession): number {
-  const statedMin =
-    sport === 'run' && windowStart(today) <= startedOn ? (state.profile.longestRunMin ?? 0) : 0
-  return Math.max(shareOfDemand(sport, done, needed), Math.min(1, statedMin / needed.minutes))
+/** The longest run stated at setup, as a share of the demand. It counts for six weeks, like a recorded one. */
+function shareAtSetup({ state, today, startedOn }: BuildUp, { sport, needed }: LongSession): number {
+  const counts = sport === 'run' && windowStart(today) <= startedOn
+  return counts ? (state.profile.longestRunMin ?? 0) / needed.minutes : 0
 }
 
+/** A session this far past the demand is given as it was. */
+const WELL_PAST = 1.03
+
 function standingOf(buildUp: BuildUp, session: LongSession): Standing {
-  const { sport, needed, planned, dueOn } = session
-  const [share, ahead] = [shareSoFar(buildUp, session), shareOfDemand(sport, planned, needed)]
+  const { state } = buildUp
+  const { sport, needed, done, planned, dueOn } = session
+  const [stated, ofDemand] = [shareAtSetup(buildUp, session), shareOfDemand(sport, done, needed)]
+  const recorded = ofDemand < 1 ? ofDemand : Math.max(1, done.minutes / needed.minutes)
+  const longest = Math.max(stated, recorded)
+  const [share, ahead] = [Math.min(1, longest), shareOfDemand(sport, planned, needed)]
   const when = dueOn && ahead > share && `due ${sport === 'swim' ? 'by' : 'on'} ${formatDate(dueOn)}`
   const next =
     share === 1
-      ? 'done'
-      : when && (ahead === 1 ? when : `with ${formatPart(buildUp.state, session, ahead)} ${when}`)
+      ? stated > recorded
+        ? 'going by your setup'
+        : 'done'
+      : when && (ahead === 1 ? when : `with ${formatPart(state, session, ahead)} ${when}`)
   return {
     sport,
     name: capitalised(NAMES[sport]),
-    amount: formatOfDemand(buildUp.state, session, share),
+    amount:
+      longest > WELL_PAST
+        ? `${formatPart(state, session, longest)} (${formatPart(state, session, 1)} needed)`
+        : formatOfDemand(state, session, share),
     next: next || null,
     share,
   }

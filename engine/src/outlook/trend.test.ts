@@ -116,3 +116,13 @@ describe('new paces', () => {
     expect(paceOffers(athlete.state)[0].profile.ftpW).toBeCloseTo(224, -0.8)
   })
 })
+
+test('a trend arrives over several runs, and not in one step', () => {
+  const weeks = Array.from({ length: 7 }, (_, week) => ({
+    weekStart: addDays(MONDAY, 7 * week),
+    samples: [1, 3, 5].map((day) => [day, 'run h2', week < 3 ? 0 : 30]),
+  }))
+  const gains = trendSince({ weeks }, 'run', MONDAY).map(({ gain }) => gain)
+  expect(gains.at(-1)).toBeGreaterThan(0.02)
+  expect(Math.max(...gains.map((gain, at) => gain - (gains[at - 1] ?? 0)))).toBeLessThan(0.008)
+})

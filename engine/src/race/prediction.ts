@@ -17,7 +17,7 @@ import { runningCost, sumOver, terrainOf } from './course'
 import { runMetres, TRIATHLONS } from './distances'
 import { bestEffort, isFaster, newestResult } from './efforts'
 import { isNovice } from './experience'
-import { riegel } from './riegel'
+import { levelMetres, riegel } from './riegel'
 import { gainSince } from './trend'
 
 export type Prediction = Pick<
@@ -27,7 +27,6 @@ export type Prediction = Pick<
 
 const RANGE = 0.03
 export const UNKNOWN_RUNNER: Performance = { distanceM: 5000, timeSec: 1800 }
-const FLAT_METRES_PER_METRE_CLIMBED = 2.5
 /** Threshold swim pace is about the pace of an all-out 1000 m. */
 const CSS_METRES = 1000
 const NOVICE_FTP_POINTS = 5
@@ -40,8 +39,8 @@ export interface RunFitness {
   from: Performance
 }
 
-export function improvedBy({ distanceM, timeSec }: Performance, gain: number): Performance {
-  return { distanceM, timeSec: timeSec * Math.exp(-gain) }
+export function improvedBy({ distanceM, climbM, timeSec }: Performance, gain: number): Performance {
+  return { distanceM, climbM, timeSec: timeSec * Math.exp(-gain) }
 }
 
 /** Threshold pace is by definition that of a one-hour race. */
@@ -71,7 +70,7 @@ function elevationOf({ goal }: OnboardedState, distance: Distance): number {
 /** The level distance that the forecast takes a run for. A triathlon's climb is the bike's. */
 export function forecastMetres(state: OnboardedState, distance: Distance): number {
   const climbM = isTriathlon(distance) ? 0 : elevationOf(state, distance)
-  return runMetres(distance) + FLAT_METRES_PER_METRE_CLIMBED * climbM
+  return levelMetres({ distanceM: runMetres(distance), climbM })
 }
 
 /** The formula's time for a race's run. */
@@ -153,8 +152,8 @@ export function hillFactor(state: OnboardedState, leg: Leg): number {
     return secondsOn(courses.bike) / secondsOn()
   }
   if (leg !== 'run' || !courses.run) return 1
-  const levelMetres = sumOver(terrainOf(courses.run, runMetres(distance)), runningCost)
-  return riegel({ distanceM: forecastMetres(state, distance), timeSec: 1 }, levelMetres)
+  const courseM = sumOver(terrainOf(courses.run, runMetres(distance)), runningCost)
+  return riegel({ distanceM: forecastMetres(state, distance), timeSec: 1 }, courseM)
 }
 
 /** The time that the race is planned for: the target, or else the forecast. */

@@ -4,15 +4,21 @@ import { formatDistance } from '../units'
 import { DISTANCE_WORDS, RUN_METRES } from './distances'
 
 const EXPONENT = 1.06
+const FLAT_METRES_PER_METRE_CLIMBED = 2.5
+
+/** The level distance that takes as long. */
+export function levelMetres({ distanceM, climbM = 0 }: Omit<Performance, 'timeSec'>): number {
+  return distanceM + FLAT_METRES_PER_METRE_CLIMBED * climbM
+}
 
 /** Riegel's formula: the seconds for `metres`, from a performance at another distance. */
 export function riegel(from: Performance, metres: number): number {
-  return from.timeSec * (metres / from.distanceM) ** EXPONENT
+  return from.timeSec * (metres / levelMetres(from)) ** EXPONENT
 }
 
 /** The pace that the athlete could hold for one hour, in seconds per km. */
-export function thresholdPaceFrom({ distanceM, timeSec }: Performance): number {
-  return 3600 / ((distanceM / 1000) * (3600 / timeSec) ** (1 / EXPONENT))
+export function thresholdPaceFrom(run: Performance): number {
+  return 3600 / ((levelMetres(run) / 1000) * (3600 / run.timeSec) ** (1 / EXPONENT))
 }
 
 /** The race distance that is nearest by ratio. */

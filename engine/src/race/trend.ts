@@ -11,6 +11,8 @@ export interface TrendPoint {
 const DAYS = { beforeStart: 28, afterStart: 21, present: 28 }
 /** Either takes in more days until it holds this many. */
 const FEWEST_SAMPLES = 4
+/** The first points count only in part, so that a trend never arrives in one step. */
+const EASED_IN_OVER = 4
 /** One session is noisy by about 2%. That counts as six samples beside the athlete's own scatter. */
 const USUAL_NOISE = { variance: 0.02 ** 2, samples: 6 }
 /** Standard errors that are taken off a gain, so that noise alone seldom shows as one. */
@@ -67,7 +69,9 @@ function trace({ weeks }: Logbook, sport: EnduranceSport, from: Day): TrendPoint
       const tooOld = addDays(sample.date, -DAYS.present)
       while (held.length > FEWEST_SAMPLES && (held[0] as Dated).date <= tooOld)
         count(present, held.shift() as Dated, -1)
-      if (held.length >= FEWEST_SAMPLES) points.push({ date: sample.date, gain: gainBetween(start, present) })
+      if (held.length < FEWEST_SAMPLES) continue
+      const weight = Math.min(1, (points.length + 1) / EASED_IN_OVER)
+      points.push({ date: sample.date, gain: weight * gainBetween(start, present) })
     }
   return points
 }

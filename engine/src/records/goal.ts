@@ -82,7 +82,7 @@ export const performanceSchema = z.object({
     .refine((m) => m >= 1000 && m <= 100_000, 'A result must be from 1 to 100 km (0.7 to 62 mi).'),
   timeSec: wholeNumber("A result's time", 1, LONGEST_EFFORT_SEC, 'seconds'),
 })
-export type Performance = z.infer<typeof performanceSchema>
+export type Performance = z.infer<typeof performanceSchema> & { climbM?: number }
 
 /** A timed run. Results are stated by the athlete or come from a test; a `run` is a recorded activity. */
 export const effortSchema = performanceSchema.extend({
@@ -91,6 +91,8 @@ export const effortSchema = performanceSchema.extend({
   source: z.enum(['onboarding', 'entered', 'test', 'run']),
   /** The threshold pace that the athlete had typed, or cleared, until this result replaced it. */
   typedPaceBefore: z.number().nullable().optional(),
+  /** Known only for the goal race's own finish. */
+  climbM: z.number().optional(),
   /** A recorded run that is too old for the forecast. */
   hasLapsed: z.boolean().optional(),
 })

@@ -114,3 +114,13 @@ test("a tune-up's finish is a result at its own distance, and is not held agains
   expect(athlete.state.forecast.basis).toMatchObject({ source: 'entered', distanceM: 10_000, timeSec: 3000 })
   expect(athlete.state.analyses[0].worked).not.toMatch(/target/)
 })
+
+test("a hilly race's own finish is its forecast, and is worth a faster time on the flat", () => {
+  const goal = { distance: 'half', raceDate: '2027-01-10', courseElevationM: 255 }
+  const athlete = onboardedAthlete({ goal })
+  athlete.goTo(goal.raceDate)
+  athlete.write('resultAdded', { distanceM: 21_097.5, timeSec: 7000 })
+  expect(athlete.state.forecast.predictedSec).toBe(7000)
+  athlete.write('goalStarted', { type: 'race', distance: 'half', raceDate: '2027-05-09' })
+  expect(athlete.state.forecast.predictedSec).toBeLessThan(6800)
+})

@@ -28,7 +28,15 @@ export function withFinish(unsettled: OnboardedState, race: PlannedSession): Onb
   const state = others.reduce((next, { id }) => dropEffort(next, id), stored)
   const known = state.efforts.find((effort) => effort.id === main.id && isResult(effort))
   const distanceM = distance ? RUN_METRES[distance] : known?.distanceM
+  const climbM = race.date === state.goal.raceDate ? state.goal.courseElevationM : known?.climbM
   if (timeSec && distanceM && !main.isLeftOut && !impossibleResult({ distanceM, timeSec }))
-    return putResult(state, { id: main.id, date: main.date, distanceM, timeSec, source: 'entered' })
+    return putResult(state, {
+      id: main.id,
+      date: main.date,
+      distanceM,
+      timeSec,
+      source: 'entered',
+      ...(climbM ? { climbM } : {}),
+    })
   return known ? dropEffort(state, main.id) : state
 }
