@@ -11,7 +11,7 @@ export interface Step extends Change {
 }
 
 const MOST_HOURS = 20
-/** At most as many again. */
+/** Up to twice the present week. */
 const MORE_HOURS = [1, 2, 3, 4, 6]
 const MORE_WEEKS = [2, 4, 8, 16]
 const ROUND_MIN = 15
@@ -45,8 +45,11 @@ function moreHours(state: OnboardedState): Step[] {
   const { weeklyHours } = state.profile
   // A race that needs far more than the athlete has is offered what it needs.
   const needed = Math.ceil(demandsOf(state).leastHours)
+  const presentMin = state.weeks.find(({ status }) => status === 'active')?.normalMinutes ?? 60 * weeklyHours
   const hours = [
-    ...MORE_HOURS.filter((more) => more <= weeklyHours).map((more) => weeklyHours + more),
+    ...MORE_HOURS.map((more) => weeklyHours + more).filter(
+      (each) => each <= Math.ceil((2 * presentMin) / 60),
+    ),
     Math.max(needed, weeklyHours + 1),
   ]
   return [...new Set(hours.filter((each) => each <= MOST_HOURS))]

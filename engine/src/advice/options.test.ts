@@ -116,3 +116,9 @@ test('a few days off cost seconds, and weeks off before the race cost minutes', 
   expect([days >= 0 && days < 120, weeks > days, toTheEnd > 1800]).toEqual([true, true, true])
   expect(likelyAfterDaysOff(state, 80, today)).toBeNull()
 })
+
+test('no option asks for far more than twice the present week', () => {
+  const athlete = onboardedAthlete({ profile: { weeklyHours: 5, currentWeeklyMin: 180 } })
+  const options = [0.97, 0.95, 0.93].flatMap((share) => optionsAt(athlete, share).options)
+  expect(Math.max(...options.map(({ profile }) => profile?.weeklyHours ?? 0))).toBe(7)
+})

@@ -16,7 +16,7 @@ import { AMPLE_PER_LEAST_HOURS } from './likely'
 import type { FactorKind, Likely } from './likely'
 import { ORDINARY_SHARE } from './longest'
 import { describeReach } from './preparation'
-import { raceVolume, statedMinutes, usualVolume, volumeAhead, weeklyKm } from './volume'
+import { ADHERENCE, raceVolume, statedMinutes, usualVolume, volumeAhead, weeklyKm } from './volume'
 
 /** One thing that lies between the forecast and the likely time. */
 export interface Factor {
@@ -32,7 +32,6 @@ export interface Factor {
 const DOING: Record<EnduranceSport, string> = { swim: 'swimming', bike: 'riding', run: 'running' }
 /** A smaller difference between two weekly volumes is not worth a sentence. */
 const NOTABLE = 1.15
-const STEADY_ADHERENCE = 0.95
 
 function describeVolume(buildUp: BuildUp, sec: number): string {
   const { state, adherence } = buildUp
@@ -51,7 +50,7 @@ function describeVolume(buildUp: BuildUp, sec: number): string {
   const heading = Math.min(ahead, raceVolume(buildUp))
   if (ahead > 0 && (heading > now * NOTABLE || heading < now / NOTABLE))
     parts.push(
-      `${adherence < STEADY_ADHERENCE ? 'You are heading for' : 'The plan comes to'} about ${amount(heading)}.`,
+      `${adherence < ADHERENCE.steady ? 'You are heading for' : 'The plan comes to'} about ${amount(heading)}.`,
     )
   if (isTriathlon(distance)) {
     const ample = formatMinutes(AMPLE_PER_LEAST_HOURS * 60 * demandsOf(state).leastHours)
@@ -70,7 +69,7 @@ function describeVolume(buildUp: BuildUp, sec: number): string {
 function describeToCome(buildUp: BuildUp): string {
   const [weeks, { weekly, most }] = [weeksToTaper(buildUp), gainRate(buildUp.state)]
   const rate = `${Number((100 * weekly).toFixed(2))}% each and ${formatPercent(most)} in all at most`
-  const less = buildUp.adherence < STEADY_ADHERENCE ? ' Missed sessions take their share off.' : ''
+  const less = buildUp.adherence < ADHERENCE.steady ? ' Missed sessions take their share off.' : ''
   return `${weeks === 1 ? '1 week' : `${weeks} weeks`} before the taper, at ${rate}.${less}`
 }
 

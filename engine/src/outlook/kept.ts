@@ -25,7 +25,7 @@ export function keptSeconds(
   const lastTrained = logbook.weeks.findLast(({ minutes }) => minutes > 0)?.weekStart ?? ''
   const hasMissed = logbook.weeks.some(
     ({ weekStart, asked }) =>
-      (weekStart >= mondayOf(asOf) || weekStart > lastTrained) && asked && asked.missed + asked.excused > 0,
+      (weekStart >= mondayOf(asOf) || weekStart >= lastTrained) && asked && asked.missed + asked.excused > 0,
   )
   const rise = Math.min(forecast.likelySec - before.likelySec, Math.round(MOST_KEPT * forecast.likelySec))
   if (hasMissed || Object.values(timeOff).some(({ loss, isOver }) => loss > 0 && !isOver))

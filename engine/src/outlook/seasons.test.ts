@@ -121,3 +121,19 @@ test('the factors add up to the stored likely time on each day of a sickness', (
     expect(outlookOf(athlete.state, athlete.today).likelySec).toBe(athlete.state.forecast.likelySec)
   }
 })
+
+test('nothing is kept for a restart that comes before the next session is due', () => {
+  const athlete = onboardedAthlete({ profile: { availability: { tue: 90, sun: 210 } } })
+  live(live(athlete, 30), 11, { does: 0 })
+  expect(athlete.state.weeks.find(({ status }) => status === 'active').restartShare).toBe(0.7)
+  expect(athlete.state.forecast.keptSec).toBeLessThan(60)
+})
+
+test('an athlete whose missed sessions stall the weeks is not said to be heading for larger ones', () => {
+  const athlete = onboardedAthlete({ profile: { weeklyHours: 8, currentWeeklyMin: 180 } })
+  const volume = () => outlookOf(athlete.state, athlete.today).factors[0].text
+  expect(volume()).toContain('The plan comes to')
+  live(athlete, 42, { does: 0.6 })
+  const [now, ahead = now] = volume().match(/\d+(?= km)/g)
+  expect(ahead / now).toBeLessThan(1.3)
+})

@@ -12,6 +12,8 @@ const LEAD_UP_WEEKS = 8
 const USUAL_WEEKS = 4
 /** More than this many times the plan is a habit of the athlete's own, which is taken to go on. */
 const BEYOND_THE_PLAN = 1.1
+/** The adherence at which weeks stop growing, and from which they grow as the table says. */
+export const ADHERENCE = { stalled: 0.75, steady: 0.95 }
 
 export function weeklyKm(state: OnboardedState, minutes: number): number {
   return (minutes * easySpeed('run', state.profile)) / 1000
@@ -51,6 +53,14 @@ export function usualVolume(buildUp: BuildUp): number | null {
   return weeks.length === 0 ? null : meanOf(weeks.map((week) => recordedVolume(buildUp.state, week)))
 }
 
+/** The table's weeks grow as if everything were done. Real ones grow from what is. */
+function worthAhead({ state, season, adherence }: BuildUp, week: SeasonWeek): number {
+  const [now, then] = [worthOf(state, season[0] ?? week), worthOf(state, week)]
+  const { stalled, steady } = ADHERENCE
+  const lost = Math.min(1, Math.max(0, steady - adherence) / (steady - stalled))
+  return then - lost * Math.max(0, then - now)
+}
+
 /** The mean of the weeks before a Monday: as stated before the plan, as done since, and as planned from here. */
 function volumeBefore(buildUp: BuildUp, monday: Day, count: number): number {
   const { state, season, adherence, startedOn } = buildUp
@@ -62,7 +72,7 @@ function volumeBefore(buildUp: BuildUp, monday: Day, count: number): number {
     const weekStart = addDays(monday, -7 * (back + 1))
     const logged = state.logbook.weeks.find((week) => week.weekStart === weekStart)
     const ahead = logged ? undefined : season.find((week) => week.weekStart === weekStart)
-    if (ahead) return adherence * worthOf(state, ahead) + surplus
+    if (ahead) return adherence * worthAhead(buildUp, ahead) + surplus
     const recorded = logged ? recordedVolume(state, logged) : 0
     if (!logged?.asked || weekStart < startedOn) return Math.max(recorded, statedMinutes(state))
     // So a deload that is done counts as a normal week.

@@ -7,6 +7,8 @@ import { impossibleResult } from './worldBests'
 const RESULTS_KEPT = 50
 const DAYS_BEFORE_SETUP = 28
 const THRESHOLD_PACES = { least: 150, most: 1200 }
+/** Beyond this, a slow time says how the legs and the fuel lasted, and little about the threshold. */
+const ENDURANCE_FROM_M = 30_000
 
 export const isResult = (effort: Effort): boolean => effort.source !== 'run'
 
@@ -70,7 +72,7 @@ export function checkResult(result: Performance): void {
 
 /**
  * Adds a result, or replaces the one with its id. A threshold pace that the athlete typed stays until the newest
- * result changes, and that result remembers it.
+ * result changes, and that result remembers it. A marathon never slows a known pace.
  */
 export function putResult(state: OnboardedState, result: Effort): OnboardedState {
   checkResult(result)
@@ -91,7 +93,9 @@ export function putResult(state: OnboardedState, result: Effort): OnboardedState
   if (isSame(newest, newestResult(known))) return { ...state, efforts: [...kept, ...runs] }
   const typed = hasTypedThreshold(state) && { typedPaceBefore: state.profile.thresholdPaceSecPerKm }
   const efforts = [...kept.map((each) => (each === newest ? { ...each, ...typed } : each)), ...runs]
-  return withThreshold({ ...state, efforts }, thresholdOf(newest))
+  const [pace, before] = [thresholdOf(newest), dropEffort(state, result.id).profile.thresholdPaceSecPerKm]
+  const hasFaded = newest && newest.distanceM > ENDURANCE_FROM_M && pace && before && pace > before
+  return withThreshold({ ...state, efforts }, hasFaded ? before : pace)
 }
 
 /** Removes a result or a recorded run, whatever its age, and takes back the threshold pace that it set. */

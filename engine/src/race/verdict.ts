@@ -131,7 +131,7 @@ function testOfferFor({ goal, consistency }: OnboardedState, { basis }: Forecast
   const age = basis ? daysBetween(basis.date, today) : 0
   const isTooLate = goal.raceDate !== null && daysBetween(today, goal.raceDate) < TEST_OFFER.untilDaysToRace
   if (age < TEST_OFFER.afterDays || isTooLate || (consistency ?? 0) < TEST_OFFER.leastConsistency) return null
-  return `Your forecast rests on an effort from ${Math.floor(age / 7)} weeks ago, and you may be fitter than it shows. Run a test or add a newer result before you settle on the target.`
+  return `Your forecast rests on an effort from ${Math.floor(age / 7)} weeks ago, and your fitness may have changed. Run a test or add a newer result before you settle on the target.`
 }
 
 /** The verdict is the chance's, but no better than the hardest leg's, or than the preparation allows. */

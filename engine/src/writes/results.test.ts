@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest'
 import { addDays } from '../calendar'
+import { paceOffers } from '../outlook'
 import { recordRun } from '../race/testing'
 import { MONDAY, onboardedAthlete } from '../testing'
 
@@ -85,4 +86,17 @@ test('setup takes the day of its result, and refuses one to come', () => {
   const dated = (date) => onboardedAthlete({ recentResult: { distanceM: 5000, timeSec: 1500, date } })
   expect(dated('2026-11-01').state.forecast.basis.date).toBe('2026-11-01')
   expect(() => dated('2027-02-01')).toThrow(/future/)
+})
+
+test('a slow marathon sets the forecast and leaves the training paces, also once it is corrected', () => {
+  const athlete = onboardedAthlete()
+  const resultId = athlete.write('resultAdded', { distanceM: 42_195, timeSec: 17_000 })
+  expect(figures(athlete)).toEqual([17_000, 315])
+  expect(paceOffers(athlete.state)).toEqual([])
+  athlete.write('resultCorrected', { resultId, distanceM: 42_195, timeSec: 13_000 })
+  expect(figures(athlete)).toEqual([13_000, 286])
+  athlete.write('resultCorrected', { resultId, distanceM: 42_195, timeSec: 16_600 })
+  expect(figures(athlete)).toEqual([16_600, 315])
+  athlete.write('resultRemoved', { resultId })
+  expect(figures(athlete)).toEqual([14_387, 315])
 })

@@ -3,7 +3,7 @@ import { formatDistance, formatSwimDistance } from '@coach/engine/units'
 import type { Display } from '@coach/engine/workout'
 
 export const WHY_OPTIONAL =
-  'What is asked of you follows your recent training, so the rest is optional: it counts if you do it, and is never missed.'
+  'What is asked of you follows your recent training, so the rest is optional: it is never missed, and doing it helps your weeks grow.'
 
 /** A run's distance in the athlete's units, or a swim's in the pool's. Other sports go by time alone. */
 export function distanceWords(

@@ -33,6 +33,10 @@ export function Outline({ weeks, onShow }: Props): ReactElement {
         size: `${stretch.weeks.length === 1 ? '1 week' : `${stretch.weeks.length} weeks`} from ${formatDate(stretch.weekStart)}`,
       }))
   const largest = Math.max(1, ...weeks.map(({ plannedMinutes }) => plannedMinutes))
+  const isRaceLargest = weeks.some(
+    ({ phase, plannedMinutes }) => phase === 'race' && plannedMinutes === largest,
+  )
+  const top = `${formatMinutes(largest)}${isRaceLargest ? ' with the race' : ''}`
   const hasDeloads = weeks.some(({ isDeload }) => isDeload)
   return (
     <Card flush title="Outline to race day">
@@ -40,7 +44,7 @@ export function Outline({ weeks, onShow }: Props): ReactElement {
         <View
           accessible
           role="img"
-          aria-label={`Training time in each of ${weeks.length} weeks, up to ${formatMinutes(largest)}`}
+          aria-label={`Training time in each of ${weeks.length} weeks, up to ${top}`}
           style={[styles.bars, { gap: weeks.length > 40 ? 1 : 3 }]}
         >
           {weeks.map(({ id, phase, isDeload, plannedMinutes }) => (
@@ -54,7 +58,7 @@ export function Outline({ weeks, onShow }: Props): ReactElement {
             />
           ))}
         </View>
-        <Caption>{`One bar a week, up to ${formatMinutes(largest)}.${hasDeloads ? ' Pale bars are lighter weeks for recovery.' : ''}`}</Caption>
+        <Caption>{`One bar a week, up to ${top}.${hasDeloads ? ' Pale bars are lighter weeks for recovery.' : ''}`}</Caption>
       </Stack>
       {rows.map(({ phase, weekStart, weeks: held, title, size }) => (
         <ListRow

@@ -84,7 +84,7 @@ export function WeekSummary({ first, days, week, sessions, onShow }: Props): Rea
       {first <= today && <ProgressBar label="Done against planned" value={done / Math.max(1, planned)} />}
       {distance && <Caption>{distance}</Caption>}
       {optional > 0 && (
-        <Caption>{`Plus ${formatMinutes(optional)} optional, which counts if you do it and is never missed.`}</Caption>
+        <Caption>{`Plus ${formatMinutes(optional)} optional. It is never missed, but the weeks ahead grow only from what you do.`}</Caption>
       )}
       {week && (
         <>
