@@ -32,7 +32,7 @@ import { space } from '../../../theme'
 import { GoalPrompt } from '../Goal/GoalPrompt'
 import { fieldText } from './editor/draft'
 import type { Choice } from './editor/draft'
-import { PinnedLegsPanel } from './editor/PinnedLegsPanel'
+import { PinnedLegsCard } from './editor/PinnedLegsCard'
 import { QuickPicks } from './editor/QuickPicks'
 import { useDraft } from './editor/useDraft'
 import { OptionChips } from './OptionChips'
@@ -126,7 +126,7 @@ function Editor({ state }: { state: OnboardedState }) {
         <TargetScale state={state} targetSec={shown?.targetTimeSec ?? null} />
       </Card>
       {isTri && (
-        <PinnedLegsPanel
+        <PinnedLegsCard
           {...{ state, pins, misfit, shown, showsFaults }}
           texts={draft.pins}
           onChange={(texts) => edit({ pins: texts })}

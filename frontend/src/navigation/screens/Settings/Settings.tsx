@@ -4,12 +4,12 @@ import { Caption, ListRow, Card, Screen } from '../../../components'
 import { useAthlete, useToday } from '../../../store/hooks'
 import { goalLine } from '../Goal/goalLine'
 import { SubscriptionCard } from '../Paywall/SubscriptionCard'
-import { AccountPanel } from './account/AccountPanel'
-import { ConnectionsPanel } from './connections/ConnectionsPanel'
-import { DisplayPanel } from './DisplayPanel'
-import { HabitsPanel } from './habits/HabitsPanel'
-import { RemindersPanel } from './RemindersPanel'
-import { TrainingPanel } from './training/TrainingPanel'
+import { AccountCard } from './account/AccountCard'
+import { ConnectionsCard } from './connections/ConnectionsCard'
+import { DisplayCard } from './DisplayCard'
+import { HabitsCard } from './habits/HabitsCard'
+import { RemindersCard } from './RemindersCard'
+import { TrainingCard } from './training/TrainingCard'
 
 export function Settings(): ReactElement {
   const { navigate } = useNavigation()
@@ -37,13 +37,13 @@ export function Settings(): ReactElement {
           onPress={() => navigate('NewGoal')}
         />
       </Card>
-      <TrainingPanel />
-      <HabitsPanel />
-      <DisplayPanel />
-      <RemindersPanel />
-      <ConnectionsPanel />
+      <TrainingCard />
+      <HabitsCard />
+      <DisplayCard />
+      <RemindersCard />
+      <ConnectionsCard />
       <SubscriptionCard />
-      <AccountPanel />
+      <AccountCard />
       <Caption>
         This coach does not replace medical, sports-medical or physiotherapy advice. You train at your own
         responsibility.

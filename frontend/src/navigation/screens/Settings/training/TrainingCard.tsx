@@ -29,7 +29,7 @@ function equipmentLine(profile: Profile): string {
   )
 }
 
-export function TrainingPanel(): ReactElement {
+export function TrainingCard(): ReactElement {
   const { navigate } = useNavigation()
   const { profile } = useAthlete()
   return (

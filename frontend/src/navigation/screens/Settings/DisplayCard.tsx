@@ -10,7 +10,7 @@ const UNITS = [
   { value: 'imperial', label: 'Miles' },
 ] as const
 
-export function DisplayPanel(): ReactElement {
+export function DisplayCard(): ReactElement {
   const { profile } = useAthlete()
   const write = useWrite()
   const toast = useToast()

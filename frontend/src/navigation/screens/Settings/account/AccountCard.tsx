@@ -8,7 +8,7 @@ import { DownloadRow } from './DownloadRow'
 import { PasswordRow } from './PasswordRow'
 import { SignOutRow } from './SignOutRow'
 
-export function AccountPanel(): ReactElement {
+export function AccountCard(): ReactElement {
   const { email } = useAthlete().user
   return (
     <Card flush title="Account">

@@ -18,7 +18,7 @@ const HOURS = Array.from({ length: 24 }, (_, hour) => ({
   label: `${String(hour).padStart(2, '0')}:00`,
 }))
 
-export function RemindersPanel(): ReactElement {
+export function RemindersCard(): ReactElement {
   const { store } = useRuntime()
   const hours = useStoreSelector((root) => root.preferences.reminders)
   const [isRefused, setRefused] = useState(false)

@@ -24,7 +24,7 @@ interface Props extends Pick<ReadDraft, 'pins' | 'misfit'> {
   onChange: (texts: ByLeg<string>) => void
 }
 
-export function PinnedLegsPanel({
+export function PinnedLegsCard({
   state,
   texts,
   pins,

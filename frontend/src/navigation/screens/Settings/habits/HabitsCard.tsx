@@ -21,7 +21,7 @@ function weeklyLine({ weekday, durationMin, isHard }: FixedSession): string {
   return `Every ${WEEKDAY_NAMES[weekday]}, ${formatMinutes(durationMin)}${isHard ? ', hard' : ''}`
 }
 
-export function HabitsPanel(): ReactElement {
+export function HabitsCard(): ReactElement {
   const { profile } = useAthlete()
   const change = useChange()
   const { fixedSessions } = profile

@@ -5,7 +5,7 @@ import { useAthlete } from '../../../../store/hooks'
 import { ConnectionRow } from './ConnectionRow'
 import { NewKeySheet } from './NewKeySheet'
 
-export function ConnectionsPanel(): ReactElement {
+export function ConnectionsCard(): ReactElement {
   const { connections } = useAthlete()
   const [sheet, setSheet] = useState<{ renewing?: string } | null>(null)
   return (
