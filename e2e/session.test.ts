@@ -112,7 +112,7 @@ test('offline, a session fits to the minutes at hand, or offers one that does', 
   await app.button('I only have').click()
   await app.field('Time I have').fill('45')
   await press('Fit to 45 min')
-  await app.sees(/45 min, [\d.]+ km · Z4/)
+  await app.sees(/45 min, [\d.]+ km\sZ4/)
 
   await app.button('I only have').click()
   await app.field('Time I have').fill('25')

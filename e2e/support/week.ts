@@ -3,7 +3,8 @@ import type { Locator } from 'playwright-core'
 import type { App } from './app'
 
 function minutesIn(text: string) {
-  const [, hours = 0, minutes = 0] = /^(?=\d+ (?:h|min)\b)(?:(\d+) h ?)?(?:(\d+) min)?$/m.exec(text) ?? []
+  const [, hours = 0, minutes = 0] =
+    /^(?=\d+ (?:h|min)\b)(?:(\d+) h ?)?(?:(\d+) min)?(?:$| · )/m.exec(text) ?? []
   return Number(hours) * 60 + Number(minutes)
 }
 

@@ -28,7 +28,7 @@ test.each(
     ['/session/:session/swap', 'In place of'],
     ['/new-goal', 'Off-season'],
     ['/wellbeing', 'Sick or injured?'],
-    ['/history', 'Import from your watch'],
+    ['/history', 'Import from your watch', 'Log a workout'],
     ['/settings', 'Reminders', 'Time to train'],
     ['/premium', 'Premium'],
     ['/nowhere', 'This page does not exist'],

@@ -12,6 +12,7 @@ import { useIsNarrow } from './useIsNarrow'
 
 /** The least height, as a share of the width, at which the picture shows its athlete whole. */
 const LOWEST_SHARE = 0.37
+const LONGEST_LINE = 26
 
 interface Props {
   sport: Sport
@@ -37,7 +38,11 @@ export function HeroCard({ sport, eyebrow, title, detail, action, children }: Pr
           <Title tone="light" numberOfLines={isNarrow ? 4 : 3}>
             {keepSetsTogether(title)}
           </Title>
-          {detail ? <Body tone="light">{isNarrow ? detail.replace(' · ', '\n') : detail}</Body> : null}
+          {detail ? (
+            <Body tone="light">
+              {isNarrow || detail.length > LONGEST_LINE ? detail.replace(' · ', '\n') : detail}
+            </Body>
+          ) : null}
           {children}
         </View>
         {action && 'title' in action ? <Button kind="onDark" compact {...action} /> : action}

@@ -63,8 +63,7 @@ export function SessionRow({ session, onPress, right }: Props): ReactElement {
         ]}
       >
         <Row wrap style={styles.facts}>
-          <Caption>{formatMinutes(session.durationMin)}</Caption>
-          {distance && <Caption>{distance}</Caption>}
+          <Caption>{[formatMinutes(session.durationMin), distance].filter(Boolean).join(' · ')}</Caption>
           {!isOff && !session.isRace && <ZoneTag zone={session.zone} />}
           {session.isRace && <Tag kind="warning" label={isTuneUp(session) ? 'Tune-up race' : 'Race'} />}
           {session.brickId !== null && <Tag label="Brick" />}

@@ -28,9 +28,7 @@ export function TabHeader({ title }: { title?: string }): ReactElement {
             <Title aria-level={1} tone="light">
               {title ?? greetingAt(new Date(now).getHours())}
             </Title>
-            <Caption tone="light" numberOfLines={1}>
-              {goalLine(goal, today) ?? formatDay(today)}
-            </Caption>
+            <Caption tone="light">{goalLine(goal, today) ?? formatDay(today)}</Caption>
           </Grow>
           <Tappable
             aria-label="Settings"

@@ -18,7 +18,7 @@ interface Props {
 }
 
 const CARDS_ON_A_SCREEN = 5
-const SCREENS_KEPT = 5
+const SCREENS_KEPT = 3
 
 export function FamilyList({ families, asked, suited, favourites, empty, onOpen }: Props): ReactElement {
   const list = useRef<FlatList<FamilyListing>>(null)

@@ -5,6 +5,7 @@ import { formatMinutes } from '@coach/engine/units'
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Body, Checkbox, Grow, Labelled, Notice, Row, Select, Stack, Stepper } from '../../../../components'
+import { TightText } from '../../../../components/TightText'
 import { space } from '../../../../theme'
 import { minuteOptions, suggestedMinutes, totalMinutes, withHours } from './availability'
 import type { WeeklyTime } from './availability'
@@ -48,35 +49,40 @@ export function AvailabilityFields({
         error={error}
         hint="These are limits, not targets. The plan keeps a rest day."
       >
-        {WEEKDAYS.map((day) => {
-          const minutes = availability[day] ?? 0
-          return (
-            <Row key={day} style={styles.day}>
-              <Grow>
-                <Checkbox
-                  label={WEEKDAY_NAMES[day]}
-                  value={minutes > 0}
-                  onChange={(isOn) => setDay(day, isOn ? suggestedMinutes(weeklyHours, day) : 0)}
-                />
-              </Grow>
-              <View style={styles.minutes}>
-                {minutes > 0 ? (
-                  <Select
-                    label={`Time on ${WEEKDAY_NAMES[day]}`}
-                    hideLabel
-                    options={minuteOptions(minutes).map((value) => ({ value, label: formatMinutes(value) }))}
-                    value={minutes}
-                    onChange={(value) => setDay(day, value)}
+        <TightText columns>
+          {WEEKDAYS.map((day) => {
+            const minutes = availability[day] ?? 0
+            return (
+              <Row key={day} style={styles.day}>
+                <Grow>
+                  <Checkbox
+                    label={WEEKDAY_NAMES[day]}
+                    value={minutes > 0}
+                    onChange={(isOn) => setDay(day, isOn ? suggestedMinutes(weeklyHours, day) : 0)}
                   />
-                ) : (
-                  <Body tone="muted" style={styles.none}>
-                    No training
-                  </Body>
-                )}
-              </View>
-            </Row>
-          )
-        })}
+                </Grow>
+                <View style={styles.minutes}>
+                  {minutes > 0 ? (
+                    <Select
+                      label={`Time on ${WEEKDAY_NAMES[day]}`}
+                      hideLabel
+                      options={minuteOptions(minutes).map((value) => ({
+                        value,
+                        label: formatMinutes(value),
+                      }))}
+                      value={minutes}
+                      onChange={(value) => setDay(day, value)}
+                    />
+                  ) : (
+                    <Body tone="muted" style={styles.none}>
+                      No training
+                    </Body>
+                  )}
+                </View>
+              </Row>
+            )
+          })}
+        </TightText>
       </Labelled>
     </Stack>
   )
@@ -84,6 +90,6 @@ export function AvailabilityFields({
 
 const styles = StyleSheet.create({
   day: { minHeight: 48 },
-  minutes: { width: '48%' },
+  minutes: { width: '52%' },
   none: { paddingLeft: space.md },
 })
