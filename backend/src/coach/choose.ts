@@ -45,29 +45,21 @@ function likeliest(matches: Match[], scene: Scene): Reply | null {
   return isSure && chanceOf(best) - chanceOf(next) >= NEEDED.lead ? reply : null
 }
 
+export const isTalk = ({ topic }: Match): boolean => topic.areas.includes('talk')
+const isChat = (match: Match): boolean => isTalk(match) && (match.topic.then ?? 'starters') === 'starters'
 const NEXT_REQUEST =
   / (?:[,.] )?(?:and|then|also|[,.]) (?:also |then |can you )*(?=(?:move|skip|add|make|swap|cut|shorten|cancel|put|log|take) (?!it|that)|the \w+ \w* ?to \w+day)/
 
 /** The answer of the likeliest topic. Two requests in one message share a card. */
 export function bestAnswer(matches: Match[], scene: Scene): Reply | null {
   const parts = scene.text.split(NEXT_REQUEST, 3).map((part) => part.replace(/^the (?=.* to )/, 'move the '))
-  const changes = (parts[1] ? parts : []).flatMap(
-    (text) =>
-      likeliest(topicsOf(text), { ...scene, text, message: parseMessage(text) })?.proposedChange ?? [],
-  )
+  const scenes = parts[1] ? parts.map((text) => ({ ...scene, text, message: parseMessage(text) })) : []
+  const changes = scenes.flatMap((part) => likeliest(topicsOf(part.text), part)?.proposedChange ?? [])
   const areRequests = changes.length === parts.length && NEXT_REQUEST.test(` , ${scene.text}`)
   if (areRequests) return propose(scene, changes.flatMap(writesOf))
   // Small talk or a reason can hide the one sentence that is plain.
-  const isPlain = ([best]: Match[]): boolean =>
-    Boolean(best && best.chance >= NEEDED.part && !best.topic.areas.includes('talk'))
-  const isHidden =
-    (matches[0]?.chance ?? 0) < NEEDED.answer ||
-    (matches[0]?.topic.areas.includes('talk/small-talk.yaml') && matches[0].topic.say)
-  const part =
-    isHidden &&
-    scene.text
-      .split(/ (?:[,.?]|so) /, 4)
-      .map(topicsOf)
-      .findLast(isPlain)
-  return likeliest(part || matches, scene)
+  const isHidden = !matches[0] || matches[0].chance < NEEDED.answer || isChat(matches[0])
+  const clauses = isHidden ? scene.text.split(/ (?:[,.?]|so) /, 4).map(topicsOf) : []
+  const plain = clauses.findLast(([best]) => best && best.chance >= NEEDED.part && !isTalk(best))
+  return likeliest(plain ?? matches, scene)
 }

@@ -3,7 +3,7 @@ import type { ChatMessage, Clock, OnboardedState } from '@coach/engine/records'
 import { raceIsOver } from './answers'
 import { redFlagReply, withCaution } from './answers/health'
 import { targetReply } from './answers/target'
-import { bestAnswer, NEEDED } from './choose'
+import { bestAnswer, isTalk, NEEDED } from './choose'
 import { likelyFinishes } from './goal/readings'
 import { isTimed } from './language'
 import type { Reply, Scene } from './reply'
@@ -17,7 +17,7 @@ function unsure({ matches, guess }: Understanding, scene: Scene): Reply {
   const isYes = topic === 'assessment' && discussedSec && /^(?!is |wh|how )(?:\S+ ){0,2}\S+$/.test(scene.text)
   const asked = guess ?? (isYes ? ({ kind: 'confirmTarget', sec: discussedSec } as const) : null)
   if (asked) return targetReply(asked, scene)
-  const near = matches.filter(({ topic, chance }) => chance >= NEEDED.chip && !topic.areas.includes('talk'))
+  const near = matches.filter((match) => match.chance >= NEEDED.chip && !isTalk(match))
   const chips = [...near.slice(0, 3).map(({ topic }) => topic.ask), 'What can you do?']
   const text = `I’m not sure what you mean. ${near[0] ? 'Is it one of these? If not, try' : 'Try'} other words, one thing at a time.`
   return { text, chips, isUnsure: true, ...(isAboutTarget(scene.situation) && { topic }) }

@@ -1,4 +1,4 @@
-import { addDays } from '@coach/engine/calendar'
+import { addDays, formatDate } from '@coach/engine/calendar'
 import { GOAL_NOUN } from './goal/cues'
 import { parseMessage } from './language'
 import type { Message } from './language'
@@ -23,7 +23,7 @@ const SESSION =
 
 /** The earlier message, with the day, the amount or the session of a fragment in place of its own. */
 function amended(earlier: string, fragment: string, { today }: Situation): string {
-  const next = addDays(daysNamedIn(earlier, today).at(-1)?.days[0] ?? today, 1).replaceAll('-', '_')
+  const next = formatDate(addDays(daysNamedIn(earlier, today).at(-1)?.days[0] ?? today, 1)).toLowerCase()
   const words = fragment.replace(FILLER, '').replace(/^(?:day after|next day)(?: that)?$/, next)
   const dayOf = (text: string): string | undefined => daysNamedIn(text, today).at(-1)?.name
   const lastOf = (pattern: RegExp) => (text: string) => text.match(pattern)?.at(-1)
@@ -37,18 +37,14 @@ function amended(earlier: string, fragment: string, { today }: Situation): strin
   return earlier.slice(0, place) + words + earlier.slice(place + old.length)
 }
 
-const read = (text: string): Read => ({
-  message: parseMessage(text.replaceAll('_', '-')),
-  matches: topicsOf(text),
-})
+const read = (text: string): Read => ({ message: parseMessage(text), matches: topicsOf(text) })
 const isFragment = (text: string): boolean =>
-  /^(?:(?:and|or|what about) [\d:]+|\w+day|what pace)(?: \?)?$/.test(text) ||
+  /^(?:(?:and|or|actually|what about) [\d:]+|\w+day|what pace)(?: \?)?$/.test(text) ||
   topicsOf(text)[0]?.topic.then === 'again'
 
 const LONGEST_ANSWER_WORDS = 6
 const NEW_SUBJECT =
-  anywhere(`no|never|cancel|what|how|why|when|thanks|can|should|move|skip|add|goal|target|meant|
-  actually|instead`)
+  /\b(?:no|never|cancel|what|how|why|when|thanks|can|should|move|skip|add|goal|target|meant|actually|instead)\b/
 const REFERS_BACK = anywhere(`(?:that|this) thing|it|them|that|those|they|thing|these|mine|
   (?<=add |have )(?:1|any)(?=$| (?:on|in|this|to\\w+|next|for|\\?))`)
 const SURE = { alone: 0.95, joined: 0.5 }

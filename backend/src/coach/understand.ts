@@ -18,7 +18,7 @@ export interface Understanding {
   matches: Match[]
   /** What the goal-time reader made of the message, if it was about the target. */
   goal?: GoalIntent | null
-  /** A time to ask about, where no topic is sure. */
+  /** A time to ask about or weigh, where no topic is sure. */
   guess?: GoalIntent | null
 }
 
@@ -40,8 +40,9 @@ function readTarget(message: Message, matches: Match[], situation: Situation): P
   const goal = isWeighed ? { ...read, kind: 'assess' as const } : read
   const onlyAsks =
     matches[0]?.topic.areas.includes('race') && /\b(?:what|how) (?!about|if|do you)/.test(message.text)
+  const fallback = goal?.kind === 'assess' ? goal : null
   const isOrder = goal?.kind === 'setTarget' && !onlyAsks
-  return { goal: isOrder || elsewhere < ELSEWHERE.forQuestion ? goal : null, guess }
+  return { goal: isOrder || elsewhere < ELSEWHERE.forQuestion ? goal : null, guess: guess ?? fallback }
 }
 
 /** What a message is about. Red flags outrank everything else in it. */

@@ -58,19 +58,10 @@ const ailment: Answer = (scene) => {
   const kind = kindOf(scene)
   const isNamed = (name: string): boolean => new RegExp(`(?<!\\bno )\\b${name}`, 'i').test(scene.text)
   // A red flag in unusual words can read as plain sickness.
-  const advice = sentences(
-    'Sorry to hear that.',
-    NO_DIAGNOSIS,
-    CAUTION[kind],
-    kind === 'sick' && EMERGENCY_SIGNS,
-  )
-  return withPause(
-    advice,
-    kind,
-    COMMON_SYMPTOMS[kind].filter(isNamed),
-    'you tell me that you are well',
-    scene,
-  )
+  const signs = kind === 'sick' && EMERGENCY_SIGNS
+  const advice = sentences('Sorry to hear that.', NO_DIAGNOSIS, CAUTION[kind], signs)
+  const symptoms = COMMON_SYMPTOMS[kind].filter(isNamed)
+  return withPause(advice, kind, symptoms, 'you tell me that you are well', scene)
 }
 
 /** The coach can't rule a warning sign out in words about the body that it does not know. */

@@ -1,9 +1,12 @@
+import { againstTarget, finishOf } from '@coach/engine/athlete'
 import { needsNewGoal } from '@coach/engine/planning'
+import { formatTime } from '@coach/engine/units'
 import * as days from '../cards/days'
 import * as habits from '../cards/habits'
 import * as races from '../cards/race'
 import * as recording from '../cards/record'
 import * as changes from '../cards/sessions'
+import { joined } from '../reply'
 import type { Answer, Reply, Scene } from '../reply'
 import * as figures from './figures'
 import { HEALTH } from './health'
@@ -18,8 +21,12 @@ import * as whatIf from './whatIf'
 
 /** Once the race is run, its target, pacing and outlook are no longer true of anything. */
 export function raceIsOver({ state, today }: Scene): Reply | null {
-  const text = 'Your race is over. Name your next one and its date, or take an off-season.'
-  return needsNewGoal(state, today) ? { text, chips: ['Start off-season'] } : null
+  if (!needsNewGoal(state, today)) return null
+  const race = state.sessions.find(({ isRace, date }) => isRace && date === state.goal.raceDate)
+  const [sec, aim] = [race && finishOf(state, race), state.goal.targetTimeSec]
+  const finish = sec && joined(', ', `: you finished in ${formatTime(sec)}`, aim && againstTarget(sec, aim))
+  const text = `Your race is over${finish || ''}. Name your next one and its date, or take an off-season.`
+  return { text, chips: ['Start off-season'] }
 }
 
 const chips = ['What is today’s session?', 'How does my week look?', 'Am I on track?']

@@ -9,7 +9,7 @@ import { capitalised, formatDistance, formatTime, METRES_PER_MILE } from '@coach
 import { proposeChange } from '../cards/propose'
 import { finishIn, metresIn, racesIn } from '../details'
 import { joined, paragraphs, sentences } from '../reply'
-import type { Answer } from '../reply'
+import type { Answer, Scene } from '../reply'
 import { assess, withPace } from './verdicts'
 
 export const forecast: Answer = (scene) => {
@@ -22,20 +22,20 @@ export const factors: Answer = ({ state, today }) => {
   const { forecastSec, likelySec, factors: all } = outlookOf(state, today)
   return paragraphs(
     `${describeBasis(state)} It is ${formatTime(forecastSec)}, and moves with results, tests and some weeks of training. Your likely time on race day is ${formatTime(likelySec)}.`,
-    ...all.map(
-      ({ cause, sec, text }) => `${cause}, ${sec > 0 ? '+' : '−'}${formatTime(Math.abs(sec))}: ${text}`,
-    ),
+    ...all.map((f) => `${f.cause}, ${f.sec > 0 ? '+' : '−'}${formatTime(Math.abs(f.sec))}: ${f.text}`),
     describeSpread(state),
   )
 }
+
+const scoreOf = ({ state: { consistency } }: Pick<Scene, 'state'>): string =>
+  consistency === null ? '' : `Your consistency is ${consistency} out of 100.`
 
 export const onTrack: Answer = (scene) => {
   const sec = finishIn(scene) ?? scene.state.goal.targetTimeSec
   const { likelySec, preparation } = outlookOf(scene.state, scene.today)
   const reply = sec ? assess(sec, scene) : { text: `Your likely time is ${formatTime(likelySec)}.` }
-  const lead =
-    preparation.isEnough && preparation.sessions[0] && 'You are on track to be ready for the distance.'
-  return { ...reply, text: paragraphs(reply.text, sentences(lead, preparation.text)) }
+  const lead = preparation.isEnough && preparation.sessions[0] && 'Your preparation is on track.'
+  return { ...reply, text: paragraphs(reply.text, sentences(lead, preparation.text, scoreOf(scene))) }
 }
 
 export const progress: Answer = ({ state }) => {
@@ -46,7 +46,7 @@ export const progress: Answer = ({ state }) => {
     first && gap !== 0
       ? `That is ${formatTime(Math.abs(gap))} ${gap < 0 ? 'faster' : 'slower'} than on ${formatDay(first.date)}.`
       : 'It shows no change yet: gains take six to eight weeks, and a race or a test shows them soonest.',
-    state.consistency !== null && `Your consistency is ${state.consistency} out of 100.`,
+    scoreOf({ state }),
     ...paceOffers(state).map(({ text }) => text),
   )
 }
@@ -55,10 +55,8 @@ export const whatItTakes: Answer = (scene) => {
   const { state, today, situation } = scene
   const minutesOff = Number(/(\d+) minutes (?:off|faster|quicker)/.exec(scene.text)?.[1])
   const named = minutesOff ? forecastOf(state).likelySec - 60 * minutesOff : finishIn(scene)
-  const sec =
-    named && named > 0
-      ? named
-      : (situation.discussedSec !== situation.forecastSec && situation.discussedSec) || raceSeconds(state)
+  const inMind = situation.discussedSec !== situation.forecastSec && situation.discussedSec
+  const sec = Math.max(0, named ?? 0) || inMind || raceSeconds(state)
   const [{ options, note }, verdict] = [optionsFor(state, sec, today), assess(sec, scene)]
   const lines = options.map((each) => `${each.text}: likely ${formatTime(each.likelySec)}, ${each.verdict}.`)
   const advice = joined('\n', note, ...lines) || 'It takes no more than following your plan.'
@@ -79,20 +77,14 @@ export const equivalent: Answer = (scene) => {
   const meant = /\b(?:that|goal|target)\b/.test(text) && (situation.discussedSec ?? raceSeconds(state))
   const sec = finishIn(scene, usual(from)) ?? meant
   const others = DISTANCES.filter((each) => isTriathlon(each) === isTriathlon(from))
-  const asked = [named, [own], others]
-    .map((some) => some.filter((each) => each !== from))
-    .find(([one]) => one)
-  const lines = [...new Set(asked)].map((to) => {
+  const asked = [named, [own], others].find((some) => some.some((each) => each !== from))
+  const lines = [...new Set(asked?.filter((each) => each !== from))].map((to) => {
     const { formulaSec, typicalSec } = equivalentTime(state, today, to, sec || usual(from), from)
     const isApart = sec && Math.abs(typicalSec / formulaSec - 1) > 0.01
     return `${capitalised(DISTANCE_WORDS[to])}: ${formatTime(formulaSec)}${isApart ? ` by formula, and ${formatTime(typicalSec)} among real runners on your weekly distance` : ''}.`
   })
-  return joined(
-    '\n',
-    sec ? `${formatTime(sec)} for the ${DISTANCE_WORDS[from]} equals:` : 'On today’s fitness:',
-    ...lines,
-  )
+  const lead = sec ? `${formatTime(sec)} for the ${DISTANCE_WORDS[from]} equals:` : 'On today’s fitness:'
+  return joined('\n', lead, ...lines)
 }
 
-export const basis: Answer = ({ state }) =>
-  `${describeBasis(state)} Results, on the Race tab, lists them all.`
+export const basis: Answer = ({ state }) => describeBasis(state)

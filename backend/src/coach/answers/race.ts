@@ -1,11 +1,5 @@
-import {
-  COURSE_TOPIC,
-  DISTANCE_WORDS,
-  forecastFor,
-  formatLegPace,
-  LEG_NAMES,
-  paceOf,
-} from '@coach/engine/race'
+import { assessTarget, COURSE_TOPIC, DISTANCE_WORDS, forecastFor } from '@coach/engine/race'
+import { formatLegPace, LEG_NAMES, paceOf } from '@coach/engine/race'
 import { raceLegs, racePlan, raceSeconds, RUN_METRES, withTarget } from '@coach/engine/race'
 import { isTriathlon } from '@coach/engine/records'
 import type { OnboardedState } from '@coach/engine/records'
@@ -22,11 +16,12 @@ function supposed(scene: Scene): OnboardedState {
   return withTarget(scene.state, { targetTimeSec: totalSec, pinnedLegs: { [leg.leg]: leg.sec } })
 }
 
-const leadOf = (state: OnboardedState): string => `For a finish in ${formatTime(raceSeconds(state))}:`
+const leadOf = (state: OnboardedState, today: string): string =>
+  `For a finish in ${formatTime(raceSeconds(state))}${state.goal.targetTimeSec && assessTarget(state, raceSeconds(state), today).verdict === 'unrealistic' ? ', which is unrealistic for you, so I would start slower' : ''}:`
 
-export const pacing: Answer = ({ state }) => {
+export const pacing: Answer = ({ state, today }) => {
   const tactics = racePlan(state).tacticsByTopic.filter(({ title }) => title !== COURSE_TOPIC)
-  return paragraphs(leadOf(state), ...tactics.map(({ title, text }) => `${title}: ${text}`))
+  return paragraphs(leadOf(state, today), ...tactics.map(({ title, text }) => `${title}: ${text}`))
 }
 
 export const splits: Answer = (scene) => {
@@ -44,7 +39,7 @@ export const splits: Answer = (scene) => {
   const lines = shown.map(
     ({ km, elapsedSec }) => `${formatDistance(km * 1000, units)}: ${formatTime(elapsedSec)}`,
   )
-  return paragraphs(leadOf(state), halfway, lines.join('\n'))
+  return paragraphs(leadOf(state, scene.today), halfway, lines.join('\n'))
 }
 
 export const legs: Answer = (scene) => {
@@ -55,7 +50,7 @@ export const legs: Answer = (scene) => {
     const pace = formatLegPace(each.leg, paceOf(each), state.profile)
     return `${LEG_NAMES[each.leg]}: ${joined(', ', formatTime(each.timeSec), pace, each.watts && `${Math.round(each.watts)} W`)}`
   })
-  return paragraphs(leadOf(state), lines.join('\n'), powerNote)
+  return paragraphs(leadOf(state, scene.today), lines.join('\n'), powerNote)
 }
 
 export const paceOfTime: Answer = (scene) => {

@@ -1,7 +1,7 @@
 import { addDays, daysBetween, formatDay, sevenDaysFrom, weeksBetween } from '@coach/engine/calendar'
 import { doneMinutes, seasonOf, weekReason, weeksAhead } from '@coach/engine/planning'
 import { DISTANCE_WORDS } from '@coach/engine/race'
-import { isOffered, isTuneUp, PHASE_NAMES } from '@coach/engine/records'
+import { countsAsPlanned, isOffered, isTuneUp, PHASE_NAMES } from '@coach/engine/records'
 import type { PlannedSession } from '@coach/engine/records'
 import { formatDistance, formatMinutes } from '@coach/engine/units'
 import { settingsOf } from '@coach/engine/writes'
@@ -23,7 +23,7 @@ export const week: Answer = (scene) => {
       .join(' + ') || 'rest'
   const doneFrom = (monday: string): string => formatMinutes(doneMinutes(state, sevenDaysFrom(monday)))
   const lead = sentences(
-    `${['This week', 'Next week'][weeksBetween(today, start)] ?? `The week of ${formatDay(start)}`} has ${formatMinutes(found.plannedMinutes)} planned (${bySport(sessions, state) || 'no sessions'}).`,
+    `${['This week', 'Next week'][weeksBetween(today, start)] ?? `The week of ${formatDay(start)}`} has ${formatMinutes(found.plannedMinutes)} planned (${bySport(sessions.filter(countsAsPlanned), state) || 'no sessions'}).`,
     start <= today &&
       `You have done ${doneFrom(start)} so far, and did ${doneFrom(addDays(start, -7))} last week.`,
     `Phase: ${PHASE_NAMES[found.phase]}${found.isDeload ? ', in a lighter week' : ''}.`,

@@ -1,11 +1,5 @@
-import {
-  assessTarget,
-  DISTANCE_WORDS,
-  forecastFor,
-  roundingFor,
-  suggestTargets,
-  undoOf,
-} from '@coach/engine/race'
+import { assessTarget, DISTANCE_WORDS, forecastFor } from '@coach/engine/race'
+import { roundingFor, suggestTargets, undoOf } from '@coach/engine/race'
 import { isTriathlon, targetTimeSchema } from '@coach/engine/records'
 import { formatTime, spellTime } from '@coach/engine/units'
 import { isUndo, undoProblem } from '@coach/engine/writes'

@@ -1,10 +1,5 @@
-import {
-  assessTarget,
-  describeBasis,
-  DISTANCE_WORDS,
-  formatChance,
-  PLAUSIBLE_SECONDS,
-} from '@coach/engine/race'
+import { assessTarget, describeBasis } from '@coach/engine/race'
+import { DISTANCE_WORDS, formatChance, PLAUSIBLE_SECONDS } from '@coach/engine/race'
 import { RUN_METRES, suggestTargets, VERDICT_NAMES } from '@coach/engine/race'
 import { isTriathlon } from '@coach/engine/records'
 import { formatPace, formatTime } from '@coach/engine/units'

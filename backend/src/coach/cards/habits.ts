@@ -15,11 +15,8 @@ export const hours: Answer = (scene) => {
   const text = `Your plan is built on ${now} hours a week. More hours make it harder, and fewer easier. How many do you want? If it is the paces that feel wrong, give me a recent race result.`
   if (!weeklyHours) return askFor(text, ...[now - 1, now + 1].map((each) => `Set my weekly hours to ${each}`))
   const isTight = weeklyHours * 60 > Object.values(availability).reduce((sum, minutes) => sum + minutes, 0)
-  return changeProfile(
-    scene,
-    { weeklyHours },
-    isTight ? 'Your days hold less, so tell me which has more time.' : '',
-  )
+  const note = isTight ? 'Your days hold less, so tell me which has more time.' : ''
+  return changeProfile(scene, { weeklyHours }, note)
 }
 
 const NO_MORE = anywhere('not|no|never|stop|remove|off|out|rest|rid|sold|without|own|keep (?:\\w+ )+free')

@@ -10,9 +10,7 @@ import { askFor, dayName, sizeOf } from '../reply'
 import type { Answer } from '../reply'
 import { held, propose } from './propose'
 
-const OTHER_SPORT = anywhere(
-  'walk\\w*|hik\\w+|football|soccer|tennis|padel|row\\w*|ski\\w*|elliptical|played',
-)
+const OTHER_SPORT = /\b(?:walk|hik|football|soccer|tennis|padel|row|ski[ie]|elliptical|played)/
 const EXTRA = anywhere('extra|unplanned|additional|another|bonus')
 const IN_PART = anywhere('half|part|most|some|short|only|early')
 const SPORT_WORDS = [/\b(?:ran|run)\b/, /\b(?:bike|ride|rode|cycl)/, /\bsw[ia]m/]
@@ -37,7 +35,7 @@ export const log: Answer = (scene) => {
     return propose(scene, asPlanned)
   if (SPORT_WORDS.filter((words) => words.test(text.replace(/instead of .*/, ''))).length > 1)
     return 'I can log that, one workout at a time. Give me each with its sport and minutes.'
-  const isIt = isBlank(hintIn(text)) && /\b(?:it|that)\b/.test(text) && !OTHER_SPORT.test(text)
+  const isIt = isBlank(hintIn(text)) && /\b(?:it|that|the session)\b/.test(text) && !/\d/.test(text)
   const owner = daysNamedIn(text, today).find(({ trail }, _, all) => all[1] && OWNS_A_SESSION.test(trail))
   const hint = hintIn(isIt ? scene.situation.previous().text : text, owner?.days ?? [date])
   const isOther = !hint.sport && OTHER_SPORT.test(text)
@@ -58,9 +56,7 @@ export const log: Answer = (scene) => {
   return propose(scene, [write], lead, doubtsAbout(state, write.type, write.payload, scene).join(' '))
 }
 
-const A_RACE = anywhere(
-  'race[ds]?|racing|pb|parkrun|result|trial|all out|half|marathon|time is|tune up|paces|forecast|zones',
-)
+const A_RACE = /\b(?:rac[ei]|pb|parkrun|result|trial|all out|half|mara|time is|tune up|paces|forecast|zones)/
 const LONG_AGO =
   /\blast (?!\w+day|weekend|night)|(?:months?|years?) ago|back in|(?:pb|best) (?:is|was)(?! now)/
 

@@ -79,17 +79,13 @@ export function racesIn(message: Message): Distance[] {
   ]
 }
 
-export function hoursIn({ text, state }: Scene): number | undefined {
-  const asked = [
-    ...text.matchAll(
-      /\b([\d.]+) (?:more |less |fewer |extra )?hours\b(?! (?:marathon|any))|\b(?:to|,) (\d+)\b(?![:.]| (?:km|miles|days))/g,
-    ),
-  ]
-  const [, hours, bare] =
-    asked.findLast(({ index }) => !/(?:sub|under|break|from) $/.test(text.slice(0, index))) ?? []
-  return (hours ?? bare)
-    ? Math.round(changedBy(state.profile.weeklyHours, Number(hours ?? bare), text))
-    : undefined
+const HOURS =
+  /\b([\d.]+) hours\b(?! (?:marathon|any))|\b(?:to|,|do|it|try) (\d+)\b(?![:.]| (?:km|miles|days))/g
+
+export function hoursIn({ text, state: { profile } }: Scene): number | undefined {
+  const isWanted = ({ index = 0 }): boolean => !/(?:sub|under|break|from) $/.test(text.slice(0, index))
+  const [, hours, bare = hours] = [...text.matchAll(HOURS)].findLast(isWanted) ?? []
+  return bare ? Math.round(changedBy(profile.weeklyHours, Number(bare), text)) : undefined
 }
 
 /** The finish time that a question supposes, if it names one that is anywhere near `usualSec`. */

@@ -123,12 +123,9 @@ export function sideTopicOf(
   distance: Distance,
 ): 'leg' | 'training' | null {
   const side = isTriathlon(distance) ? TRIATHLETES_SIDE : RUNNERS_SIDE
-  const text = isInClause(mention, side)
-    ? mention.clause.text
-    : isInLead(mention, side, message)
-      ? mention.lead
-      : null
-  if (text === null) return null
+  const isOwn = isInClause(mention, side)
+  if (!isOwn && !isInLead(mention, side, message)) return null
+  const text = isOwn ? mention.clause.text : mention.lead
   return LEG.test(text) && !NEAR_DAY.test(text) && !/\b(?:long|session|workout|easy)\b/.test(text)
     ? 'leg'
     : 'training'

@@ -1,11 +1,5 @@
-import {
-  addDays,
-  daysBetween,
-  mondayOf,
-  sevenDaysFrom,
-  WEEKDAY_NAMES,
-  weekdayIndex,
-} from '@coach/engine/calendar'
+import { addDays, daysBetween, mondayOf } from '@coach/engine/calendar'
+import { sevenDaysFrom, WEEKDAY_NAMES, weekdayIndex } from '@coach/engine/calendar'
 import { daySchema } from '@coach/engine/records'
 import type { Day } from '@coach/engine/records'
 import { DATE_LINK, MONTH, MONTHS, TH } from './readers'

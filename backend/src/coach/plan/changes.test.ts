@@ -142,6 +142,7 @@ describe('a question', () => {
     ['do i have to breathe on both sides', /^It is useful and not required/],
     ['When is my next rest day?', /^Your next rest day is/],
     ['whats on sunday >> and saturday?', /^On Saturday|^You rest on Saturday/],
+    ['whats on saturday >> and the day after', /^On Sunday/],
     ['what does week 12 look like', /^The week of Mon 22 Mar[^]*Sun 28 Mar: /],
     ['what is on 18 april', /^On Sun 18 Apr: [^]*forecast/],
     ['whats the longest run in my plan', /^Your longest run to come is \d h.*km, on Sun/],
@@ -165,6 +166,7 @@ describe('a question', () => {
     const athlete = onboardedAthlete({ goal: { targetTimeSec: 14_400, raceDate: day(6) } })
     athlete.goTo(day(6))
     expect(say(athlete, 'What pace should I start at?').text).toMatch(/The start: .*5:4\d\/km/)
+    athlete.write('resultAdded', { distanceM: 42_195, timeSec: 14_700, date: day(6) })
     athlete.goTo(day(13))
     for (const text of [
       'how should I pace the race?',
@@ -172,6 +174,6 @@ describe('a question', () => {
       'is 3:50 realistic?',
       'am I on track?',
     ])
-      expect(say(athlete, text).text).toMatch(/^Your race is over/)
+      expect(say(athlete, text).text).toMatch(/^Your race is over: you finished in 4:05:00, 5:00 over/)
   })
 })

@@ -15,6 +15,7 @@ export interface Model {
   features: Record<string, number[]>
 }
 
+type Sized = [name: string, size: number]
 export interface Match {
   topic: Topic
   chance: number
@@ -24,11 +25,8 @@ export interface Match {
 const RAREST = 3.2
 
 /** Each feature's weight times its rarity, scaled to a length of one. */
-export function unitVector(
-  features: Map<string, number>,
-  rarityOf: (name: string) => number,
-): [string, number][] {
-  const sized = [...features].map(([name, weight]): [string, number] => [name, weight * rarityOf(name)])
+export function unitVector(features: Map<string, number>, rarityOf: (name: string) => number): Sized[] {
+  const sized = [...features].map(([name, weight]): Sized => [name, weight * rarityOf(name)])
   const length = Math.hypot(...sized.map(([, size]) => size)) || 1
   return sized.map(([name, size]) => [name, size / length])
 }

@@ -67,14 +67,12 @@ function featuresOf(
   // A goal is a round number, and a result seldom is.
   const isRound = isChange || quantity.kind !== 'TIME' || [0, 4].includes((secOf(item) ?? 0) % 5)
   const rank = rivals.length < 2 ? 'only' : item === rivals.at(-1) ? 'last' : 'earlier'
+  const ruled = [verdict, `${verdict} ${role}`, `${role} ${weight}`, role, `weight ${weight}`]
+  const timed = [shape, `near ${nearness}`, `${shape} ${nearness}`, rank, `${rank} ${role}`]
   return [
     'any',
-    ...[verdict, `${verdict} ${role}`, `${role} ${weight}`, role, `weight ${weight}`].map(
-      (each) => `rules:${each}`,
-    ),
-    ...[shape, `near ${nearness}`, `${shape} ${nearness}`, rank, `${rank} ${role}`].map(
-      (each) => `time:${each}`,
-    ),
+    ...ruled.map((each) => `rules:${each}`),
+    ...timed.map((each) => `time:${each}`),
     ...grammarOf(mention).flatMap((each) => [`grammar:${each}`, `grammar:${each} ${namesGoal}`]),
     `goal:${namesGoal} ${shape}`,
     `round:${isRound}`,
@@ -98,12 +96,8 @@ export function evidenceOf(message: Message, situation: Situation): Evidence {
   const intent = timedIntent(judged, message, situation)
   const readable = judged.filter((item) => secOf(item) !== null && !isBase(item.mention))
   const ruledSec = intent && 'sec' in intent ? intent.sec : null
-  const wanted = chosen(
-    readable.filter(({ role }) => role === 'wanted'),
-    message,
-    situation,
-  )
-  const ruled = wanted ?? readable.findLast((item) => secOf(item) === ruledSec)
+  const wanted = readable.filter(({ role }) => role === 'wanted')
+  const ruled = chosen(wanted, message, situation) ?? readable.findLast((item) => secOf(item) === ruledSec)
   // By the forecast, since the likely time moves with the planner, and the weights must not.
   const setting = {
     usualSec: situation.targetSec ?? situation.forecastSec,

@@ -94,7 +94,8 @@
 - ask: What are optional sessions?
   say: >-
     The plan asks for at most a tenth more than you did in your last normal week, and offers the rest of your
-    full week as optional. Do those if you have the time and feel fresh. Left out, they never count as missed.
+    full week as optional. Do those if you have the time and feel fresh. Left out, they never count as missed,
+    but the weeks ahead grow only from what you do.
   then: optional
   like: |
     what does optional mean on a session

@@ -1,6 +1,6 @@
 - ask: I need a day off
   asked: >-
-    One missed session costs nothing, and it is never made up. Rest if you are ill, in pain or worn out. If
+    One missed session costs little fitness, and it is never made up. Rest if you are ill, in pain or worn out. If
     you are only short of time, a shorter one beats none, and a long session is worth moving. Tell me which
     you want.
   unless: (?:delete|cancel|remove|undo) (?:\w+ ){0,2}day off, am free, am off (?:to|for) (?:a |my )?(?:run|ride|swim), off work$
@@ -377,7 +377,7 @@
 
 - ask: Skip a session
   asked: >-
-    One missed session costs nothing, and it is never made up. Rest if you are ill, in pain or worn out. If
+    One missed session costs little fitness, and it is never made up. Rest if you are ill, in pain or worn out. If
     you are only short of time, a shorter one beats none, and a long session is worth moving. Tell me which
     you want.
   unless: (?:delete|remove|skip|cancel|mark) yesterday, warmup, ^why
@@ -513,7 +513,6 @@
     i'd like to add 30 minutes of strength on friday
     can i have a short bike on thursday as well
     add an easy 40 min run to friday
-    please add a rest day jog on monday
     can i have a second swim on friday
     another strength session on sunday please
     can i get a third ride this week
@@ -536,3 +535,4 @@
     can you give me an easy run on monday
     give me a 45 minute ride on thursday
     could you give me an extra swim friday
+    a mate asked me to run 40 minutes on thursday, put that in

@@ -38,7 +38,6 @@
   of: tempo run
   like: |
     what does threshold mean
-    what is lt2
     explain anaerobic threshold
     how do i improve my lactate threshold
     what is lactic acid

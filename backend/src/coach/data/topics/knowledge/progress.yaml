@@ -1,6 +1,6 @@
 - ask: I missed a session
   say: >-
-    Let it go. One missed session, or even a few, costs nothing, while cramming it in adds risk. Carry on with
+    Let it go. One missed session, or even a few, costs little fitness, while cramming it in adds risk. Carry on with
     the next one as planned. Missed work is never made up here, and next week starts from what you really did.
   like: |
     should i make up a missed run

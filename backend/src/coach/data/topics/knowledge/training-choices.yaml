@@ -59,7 +59,7 @@
 - ask: Which sessions matter most in a busy week?
   say: >-
     When time or energy is short, keep the long session first, then one hard one, and drop strength and easy
-    sessions before those. Shortening beats skipping. One thin week costs nothing, and none of it is made up
+    sessions before those. Shortening beats skipping. One thin week costs little fitness, and none of it is made up
     later.
   like: |
     which sessions should i drop when im busy

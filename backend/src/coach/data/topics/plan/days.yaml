@@ -356,6 +356,8 @@
     whats planned for the week after the race
     how many metres of swimming next week
     are there any hard sessions left before the weekend
+    can you give me a summary of this week
+    run me through the rest of the week
 
 - ask: When is my next deload?
   then: deload

@@ -171,6 +171,12 @@
     am i fit enough to finish already
     how big is the gap between my target and my prediction
     how far is my forecast from my goal
+    am i ready
+    am i ready yet
+    do you think im ready
+    how did my race go
+    why did i miss my target
+    did i hit my goal in the race
 
 - ask: What would it take to reach my target?
   then: whatItTakes
@@ -625,6 +631,8 @@
     would 3:50 be realistic for me
     would 5 minutes quicker be too much
     is 15 minutes faster too big a jump
+    whats the likelihood of breaking 3:50
+    odds of going sub 4?
 
 - ask: What if my FTP were 260?
   needs: ftp, watts, css, threshold, sw[ia]m, power

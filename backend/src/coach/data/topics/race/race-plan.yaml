@@ -95,7 +95,6 @@
     what splits add up to 6 hours
     what run split will i do in the half ironman
     what half marathon time will i run off the bike
-    how would 5:40 break down
     whats my predicted swim time in a wetsuit
 
 - ask: How should I fuel the race?

@@ -210,7 +210,6 @@
     what do you mean
     i dont understand
     more detail please
-    really?
 
 - ask: That went well
   unless: not(?! believe), hurts?, pain, sore, sick, ill, awful, bad, terrible
