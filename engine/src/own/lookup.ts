@@ -17,7 +17,7 @@ export function templateFor(
   return findTemplate(id) ?? templates.find((template) => template.id === id)
 }
 
-/** What a session holds of its template: the id, and a copy where the athlete could change or delete it. */
+/** What a session holds of its template: the id, and a copy of an own or a weekly session, which the library lacks. */
 export function prescriptionOf(
   template: SessionTemplate,
   { durationMin, distanceM }: SessionSize,
@@ -26,6 +26,6 @@ export function prescriptionOf(
     templateId: template.id,
     durationMin,
     ...(distanceM && { distanceM }),
-    ...(isOwn(template) && { own: template }),
+    ...(!findTemplate(template.id) && { own: template }),
   }
 }

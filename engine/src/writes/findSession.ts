@@ -53,11 +53,12 @@ export function asSeen(state: OnboardedState, session: PlannedSession, { seen }:
   const { durationMin, intensityScale = isSameWorkout ? session.intensityScale : 1 } = seen
   if (isSameWorkout && durationMin === session.durationMin && intensityScale === session.intensityScale)
     return session
+  const { own } = session.prescribed
   return {
     ...session,
     ...describe(template, durationMin, state.profile),
     ...(seen.name && { name: seen.name }),
-    ...(seen.prescribed && !session.isPinned && { prescribed: seen.prescribed }),
+    ...(seen.prescribed && !session.isPinned && { prescribed: { ...seen.prescribed, ...(own && { own }) } }),
     intensityScale,
     reduction: intensityScale < 1 ? session.reduction : null,
     why: isSameWorkout ? session.why : KEPT_AS_SEEN,
