@@ -25,3 +25,13 @@ export function parseOrRefuse<Schema extends z.ZodType>(schema: Schema, input: u
   // The schemas' own messages are sentences that name their field; zod's defaults are neither.
   throw new Refusal(field && !message.endsWith('.') ? `${field}: ${message}.` : message, 'invalid', field)
 }
+
+/** What `work` gives, or what it refuses with. */
+export function orRefusal<Result>(work: () => Result): Result | Refusal {
+  try {
+    return work()
+  } catch (error) {
+    if (error instanceof Refusal) return error
+    throw error
+  }
+}

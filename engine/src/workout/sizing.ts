@@ -29,6 +29,10 @@ function checkedMinutes(
   )
 }
 
+export function wholeMinutesFor(template: SessionTemplate, paces: Paces, metres: number): number {
+  return Math.max(1, Math.round(minutesFor(template, paces, metres)))
+}
+
 /** The size that a session takes for the minutes or the distance asked for. Refuses one at which it loses its purpose. */
 export function checkedSize(
   template: SessionTemplate,
@@ -43,7 +47,7 @@ export function checkedSize(
     const message = `${template.name} can be ${formatDistance(farthest, profile.units)} at most.`
     throw new Refusal(message, 'invalid', 'distanceM')
   }
-  const minutes = Math.max(1, Math.round(minutesFor(template, profile, distanceM)))
+  const minutes = wholeMinutesFor(template, profile, distanceM)
   // The distance is the athlete's choice however long it takes them, and the week's warnings say what it costs.
   if (isUnbroken(template)) return { durationMin: minutes, distanceM: Math.round(distanceM) }
   return checkedMinutes(template, profile, minutes, 'distanceM')

@@ -1,4 +1,4 @@
-import { parseOrRefuse, PAYLOADS, Refusal } from '../records'
+import { orRefusal, parseOrRefuse, PAYLOADS, Refusal } from '../records'
 import type { AthleteState, Clock, Write, WriteType } from '../records'
 import { connectionAdded, connectionRevoked, entitlementChanged, timePassed } from './account'
 import { activityCorrected, activityDeleted, activityLogged } from './activities'
@@ -9,6 +9,7 @@ import { checkedIn, dayOffTaken, dayOffUndone, travelMarked, travelUnmarked } fr
 import { episodeCleared, episodeEnded, episodeRemoved, episodeStarted } from './episodes'
 import { goalStarted, weekRecalculated } from './goals'
 import { activitiesImported } from './imports'
+import { atNewPaces } from './paces'
 import { favouriteAdded, favouriteRemoved, onboarded, profileChanged } from './profile'
 import { courseGiven, courseRemoved, raceEdited } from './race'
 import { resultAdded, resultCorrected, resultRemoved } from './results'
@@ -87,7 +88,10 @@ function handled<Type extends WriteType>(
     day: write.day < clock.today ? write.day : clock.today,
   }
   const current = advance(state, clock)
-  return { current, changed: HANDLERS[write.type](current, payload, context) }
+  return {
+    current,
+    changed: atNewPaces(current, HANDLERS[write.type](current, payload, context), clock.today),
+  }
 }
 
 /**
@@ -115,11 +119,6 @@ export function refusalOf<Type extends WriteType>(
   write: Write<Type>,
   clock: Clock,
 ): Refusal | null {
-  try {
-    handled(state, write, clock)
-    return null
-  } catch (error) {
-    if (error instanceof Refusal) return error
-    throw error
-  }
+  const outcome = orRefusal(() => handled(state, write, clock))
+  return outcome instanceof Refusal ? outcome : null
 }

@@ -1,6 +1,6 @@
 import { ACTIVITY_NAMES, isNotableMove } from '../athlete'
 import { formatDay } from '../calendar'
-import { isOnboarded, isSame, Refusal } from '../records'
+import { isOnboarded, isSame, orRefusal, Refusal } from '../records'
 import type { Activity, AthleteState, Clock, Payload, WriteType } from '../records'
 import { formatMinutes, formatTime } from '../units'
 import { applyWrite } from './apply'
@@ -78,13 +78,11 @@ export function doubtsAbout<Type extends WriteType>(
   clock: Clock,
 ): string[] {
   if (!isOnboarded(state)) return []
-  try {
-    const after = applyWrite(state, { id: 'trial', at: clock.now, day: clock.today, type, payload }, clock)
-    const changed = after.activities.filter((activity) => !state.activities.includes(activity))
-    const doubts = changed.flatMap((activity) => onActivity(state, after, activity, clock.today))
-    return [...doubts, onForecast(state, after)].filter((doubt) => doubt !== null)
-  } catch (error) {
-    if (error instanceof Refusal) return []
-    throw error
-  }
+  const after = orRefusal(() =>
+    applyWrite(state, { id: 'trial', at: clock.now, day: clock.today, type, payload }, clock),
+  )
+  if (after instanceof Refusal) return []
+  const changed = after.activities.filter((activity) => !state.activities.includes(activity))
+  const doubts = changed.flatMap((activity) => onActivity(state, after, activity, clock.today))
+  return [...doubts, onForecast(state, after)].filter((doubt) => doubt !== null)
 }

@@ -1,8 +1,9 @@
-import { fingerprint, isSame, Refusal } from '../records'
+import { fingerprint, isSame, orRefusal, Refusal } from '../records'
 import type { ChatMessage, Clock, OnboardedState, ProposedChange } from '../records'
 import { formatTime } from '../units'
 import { effectsOf } from './effects'
 import { carryOut, writesOf } from './heldWrites'
+import { atNewPaces } from './paces'
 import { settle } from './settle'
 
 /** The target, or each session, that a card names. A later card for the same takes its place. */
@@ -38,14 +39,11 @@ export function tryProposal(
   change: ProposedChange,
   { now, today }: Clock,
 ): Trial | Refusal {
-  try {
+  return orRefusal(() => {
     const changed = carryOut(state, change, { now, today, writeId: 'trial', at: now, day: today })
-    const after = settle(changed, { now, today }) as OnboardedState
+    const after = settle(atNewPaces(state, changed, today), { now, today }) as OnboardedState
     return { after, effects: effectsOf(state, after), proposedAgainst: basisOf(state, change) }
-  } catch (error) {
-    if (error instanceof Refusal) return error
-    throw error
-  }
+  })
 }
 
 function changedSince({ goal: { targetTimeSec } }: OnboardedState, change: ProposedChange): string {
