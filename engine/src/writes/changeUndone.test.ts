@@ -77,11 +77,75 @@ test('Undo is refused a second time, and once the session has been done', () => 
   expect(() => athlete.write('changeUndone', { changeId })).toThrow(/changed again/)
 })
 
-test('what can be undone holds no period date, and is forgotten after a week', () => {
+test('what can be undone holds nothing of the cycle, and is forgotten after a week', () => {
   const athlete = onboardedAthlete({ profile: { cycleTracking: true, lastPeriodStart: '2026-12-23' } })
   athlete.write('profileChanged', { weeklyHours: 5 })
+  athlete.write('profileChanged', { cycleLength: 31 })
   athlete.write('profileChanged', { cycleTracking: false })
+  expect(JSON.stringify(athlete.state.undoable)).not.toContain('cycleLength')
   expect(JSON.stringify(athlete.state)).not.toContain('2026-12-23')
   athlete.goTo(day(8))
   expect(athlete.state.undoable).toEqual([])
+})
+
+describe('an older change stays where a later one depends on it', () => {
+  const club = { weekday: 'wed', sport: 'run', durationMin: 60, isHard: true, name: 'Club' }
+
+  test.each([
+    [
+      'a weekly session on a new day',
+      ['profileChanged', { availability: { wed: 90, sun: 180 } }],
+      ['profileChanged', { fixedSessions: [club] }],
+    ],
+    [
+      'a threshold under a new maximum',
+      ['profileChanged', { maxHr: 195 }],
+      ['profileChanged', { thresholdHr: 175 }],
+    ],
+    [
+      'a tune-up before a later race',
+      ['raceEdited', { raceDate: day(160) }],
+      ['tuneUpAdded', { date: day(146), distance: '10k' }],
+    ],
+  ])('%s', (_name, first, second) => {
+    const athlete = onboardedAthlete({ profile: { availability: { tue: 90, sun: 180 }, maxHr: 170 } })
+    const [changeId, laterId] = [athlete.write(...first), athlete.write(...second)]
+    expect(() => athlete.write('changeUndone', { changeId })).toThrow(/later change depends/)
+    athlete.write('changeUndone', { changeId: laterId })
+    expect(undoProblem(athlete.state, changeId)).toBeNull()
+  })
+
+  test('a tune-up in place of a removed one', () => {
+    const athlete = onboardedAthlete()
+    const sessionId = athlete.write('tuneUpAdded', { date: day(40), distance: '10k' })
+    const changeId = athlete.write('tuneUpRemoved', { sessionId })
+    athlete.write('tuneUpAdded', { date: day(40), distance: '5k' })
+    expect(undoProblem(athlete.state, changeId)).toMatch(/later change depends/)
+  })
+})
+
+test("a marathon's target never comes back on the 5K that followed it", () => {
+  const athlete = onboardedAthlete({ goal: { targetTimeSec: 14_400 } })
+  const changeId = athlete.write('targetChanged', { targetTimeSec: null })
+  athlete.write('goalStarted', { type: 'race', distance: '5k', raceDate: day(60) })
+  expect(() => athlete.write('changeUndone', { changeId })).toThrow(/changed again/)
+})
+
+test('a target is taken back although its verdict has changed since', () => {
+  const athlete = onboardedAthlete({ goal: { targetTimeSec: 18_000 } })
+  const changeId = athlete.write('targetChanged', { targetTimeSec: 12_600 })
+  const { verdict } = athlete.state.goal
+  athlete.write('resultAdded', { distanceM: 5000, timeSec: 1140 })
+  expect(athlete.state.goal.verdict).not.toBe(verdict)
+  athlete.write('changeUndone', { changeId })
+  expect(athlete.state.goal).toMatchObject({ targetTimeSec: 18_000, verdict: 'comfortable' })
+})
+
+test("Undo takes back the coach's warning about the change, and brings no other", () => {
+  const athlete = onboardedAthlete({ goal: { distance: '10k', targetTimeSec: 3400 } })
+  const before = records(athlete)
+  const changeId = athlete.write('raceEdited', { courseElevationM: 1500 })
+  expect(athlete.state.messages.at(-1).text).toMatch(/out of reach/)
+  athlete.write('changeUndone', { changeId })
+  expect(records(athlete)).toEqual(before)
 })

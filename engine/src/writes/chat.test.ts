@@ -153,3 +153,13 @@ describe('a proposal', () => {
     expect(athlete.state.goal.targetTimeSec).toBe(13_500)
   })
 })
+
+it("gives back the goal with its forecast's history when a card's new goal is undone", () => {
+  const athlete = onboardedAthlete()
+  athlete.train(15)
+  const { goal, forecastHistory } = athlete.state
+  const writes = [{ type: 'goalStarted', payload: { type: 'offseason' } }]
+  athlete.write('changeUndone', { changeId: propose(athlete, { type: 'writes', writes }).apply() })
+  expect(forecastHistory.length).toBeGreaterThan(2)
+  expect(athlete.state).toMatchObject({ goal, forecastHistory })
+})

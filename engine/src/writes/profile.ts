@@ -38,7 +38,7 @@ function checkCycle(profile: Profile, day: Day, prefix: string): void {
   }
 }
 
-function checkHeartRates({ thresholdHr, maxHr }: Profile, field: string): void {
+export function checkHeartRates({ thresholdHr, maxHr }: Profile, field: string): void {
   if (thresholdHr && maxHr && thresholdHr >= maxHr) {
     const message = `Your threshold heart rate (${thresholdHr}) must be under your maximum (${maxHr}).`
     throw new Refusal(message, 'invalid', field)
