@@ -11,8 +11,10 @@ export interface Step extends Change {
 }
 
 const MOST_HOURS = 20
-/** Up to twice the present week. */
 const MORE_HOURS = [1, 2, 3, 4, 6]
+/** No option asks for more than this many times the hours that the athlete really trains, and one hour. */
+const MOST_GROWTH = 1.5
+const RECENT_WEEKS = 4
 const MORE_WEEKS = [2, 4, 8, 16]
 const ROUND_MIN = 15
 
@@ -27,7 +29,7 @@ function trainingDays(availability: Availability): Weekday[] {
 
 /** So many hours a week, with longer days where the present ones can't hold them. */
 export function hoursStep({ profile }: OnboardedState, weeklyHours: number): Step {
-  const text = `Train ${weeklyHours} hours a week instead of ${profile.weeklyHours}`
+  const text = `${weeklyHours > profile.weeklyHours ? 'Build up to' : 'Train'} ${weeklyHours} hours a week instead of ${profile.weeklyHours}`
   const days = trainingDays(profile.availability)
   // One day of a week is for rest.
   const used = days.slice(0, WEEKDAYS.length - 1)
@@ -41,18 +43,22 @@ export function hoursStep({ profile }: OnboardedState, weeklyHours: number): Ste
   }
 }
 
+/** The present week's size, less what the athlete has lately missed or lost to sickness and travel. */
+function trainedHours({ weeks, logbook, profile }: OnboardedState): number {
+  const fullMin = weeks.find(({ status }) => status === 'active')?.normalMinutes ?? 60 * profile.weeklyHours
+  const lost = logbook.weeks
+    .slice(-RECENT_WEEKS - 1, -1)
+    .reduce((sum, { asked }) => sum + (asked ? asked.missed + asked.excused : 0), 0)
+  return (fullMin / 60) * (1 - lost / RECENT_WEEKS)
+}
+
 function moreHours(state: OnboardedState): Step[] {
   const { weeklyHours } = state.profile
   // A race that needs far more than the athlete has is offered what it needs.
   const needed = Math.ceil(demandsOf(state).leastHours)
-  const presentMin = state.weeks.find(({ status }) => status === 'active')?.normalMinutes ?? 60 * weeklyHours
-  const hours = [
-    ...MORE_HOURS.map((more) => weeklyHours + more).filter(
-      (each) => each <= Math.ceil((2 * presentMin) / 60),
-    ),
-    Math.max(needed, weeklyHours + 1),
-  ]
-  return [...new Set(hours.filter((each) => each <= MOST_HOURS))]
+  const most = Math.round(MOST_GROWTH * trainedHours(state)) + 1
+  const hours = [...MORE_HOURS.map((more) => weeklyHours + more).filter((each) => each <= most), needed]
+  return [...new Set(hours.filter((each) => each > weeklyHours && each <= MOST_HOURS))]
     .sort((a, b) => a - b)
     .map((each) => hoursStep(state, each))
 }

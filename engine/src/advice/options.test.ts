@@ -37,7 +37,7 @@ test('a short longest day is offered more room, and hours that the days cannot h
   const availability = { tue: 75, wed: 75, thu: 75, sat: 60, sun: 90 }
   const athlete = onboardedAthlete({ profile: { availability } })
   expect(optionsAt(athlete, 0.95).options.map(({ text }) => text)).toEqual([
-    expect.stringMatching(/^Train \d+ hours a week instead of 6, with .* more on each training day$/),
+    expect.stringMatching(/^Build up to \d+ hours a week instead of 6, with .* more on each training day$/),
     'Make room for 3 h 15 min on Sundays',
     expect.stringMatching(/^Race \d+ weeks later/),
   ])
@@ -117,8 +117,19 @@ test('a few days off cost seconds, and weeks off before the race cost minutes', 
   expect(likelyAfterDaysOff(state, 80, today)).toBeNull()
 })
 
-test('no option asks for far more than twice the present week', () => {
-  const athlete = onboardedAthlete({ profile: { weeklyHours: 5, currentWeeklyMin: 180 } })
-  const options = [0.97, 0.95, 0.93].flatMap((share) => optionsAt(athlete, share).options)
-  expect(Math.max(...options.map(({ profile }) => profile?.weeklyHours ?? 0))).toBe(7)
+test('no option asks for far more hours than the athlete really trains', () => {
+  const mostHours = (athlete) => {
+    const options = [0.97, 0.95, 0.93].flatMap((share) => optionsAt(athlete, share).options)
+    return Math.max(0, ...options.map(({ profile }) => profile?.weeklyHours ?? 0))
+  }
+  expect(mostHours(onboardedAthlete({ profile: { weeklyHours: 5, currentWeeklyMin: 180 } }))).toBe(6)
+  expect([1, 0].map((does) => mostHours(live(onboardedAthlete(), 17, { does })))).toEqual([10, 0])
+})
+
+test('race week offers a nearer target, and a later race only where finishing is in doubt', () => {
+  const inRaceWeek = (longestRunMin) =>
+    optionsAt(onboardedAthlete({ profile: { longestRunMin }, goal: { raceDate: addDays(MONDAY, 6) } }), 0.97)
+  const { options, note } = inRaceWeek(190)
+  expect([options.map(changed), note]).toEqual([['targetTimeSec'], expect.stringMatching(/^This close/)])
+  expect(inRaceWeek(60).options.map(changed)).toEqual(['raceDate'])
 })

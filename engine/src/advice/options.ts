@@ -1,5 +1,5 @@
 import { needsNewGoal } from '../planning'
-import { assessTarget, forecastOf, isWithinReach, suggestTargets, withTarget } from '../race'
+import { assessTarget, forecastOf, isRaceWeek, isWithinReach, suggestTargets, withTarget } from '../race'
 import type { Day, OnboardedState } from '../records'
 import { formatTime } from '../units'
 import { OptionSearch, reaches } from './optionSearch'
@@ -32,6 +32,11 @@ export function optionsFor(state: OnboardedState, targetSec: number, today: Day)
     return { options: [], note: null }
   const nearer = nearerTarget(state, targetSec, today)
   if ((state.goal.raceDate ?? today) <= today) return { options: nearer, note: null }
+  // Nobody gives up a race that they are ready for, in its own week, for the sake of a time.
+  if (isRaceWeek(state.goal, today) && !forecastOf(state).isFinishInDoubt) {
+    const note = `This close to the race, no training would make ${formatTime(targetSec)} realistic. Rest does more for you now.`
+    return { options: nearer, note }
+  }
   const search = new OptionSearch(state, targetSec, today)
   const found = search.options()
   while (found.length + nearer.length > MOST_OPTIONS) {

@@ -1,6 +1,6 @@
-import { addDays, mondayOf } from '../calendar'
+import { mondayOf } from '../calendar'
 import type { SeasonWeek } from '../planning'
-import { TAPER_SHARES } from '../race'
+import { taperStartOf } from '../race'
 import type { Day, OnboardedState } from '../records'
 import { adherenceOf } from './asked'
 
@@ -14,7 +14,6 @@ export interface BuildUp {
   startedOn: Day
   /** Null in the off-season and after the race, when the likely time is for a race today. */
   raceDay: Day | null
-  /** The first Monday that adds no more fitness. */
   taperStart: Day
 }
 
@@ -22,9 +21,7 @@ export function buildUpOf(state: OnboardedState, today: Day, season: SeasonWeek[
   const { raceDate, distance } = state.goal
   const startedOn = state.progress.startedOn ?? today
   const raceDay = raceDate !== null && raceDate >= today ? raceDate : null
-  const taperStart = raceDay
-    ? addDays(mondayOf(raceDay), 7 - 7 * TAPER_SHARES[distance].length)
-    : mondayOf(today)
+  const taperStart = raceDay ? taperStartOf(raceDay, distance) : mondayOf(today)
   return {
     state,
     today,

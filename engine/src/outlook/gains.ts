@@ -6,7 +6,7 @@ import type { BuildUp } from './buildUp'
 import type { Mark } from './marks'
 
 /** The share of a race's time that a whole week of training takes off, and the most between two results. It is judgement. */
-export function gainRate(state: OnboardedState): { weekly: number; most: number } {
+function gainRate(state: OnboardedState): { weekly: number; most: number } {
   // Experience is read at the goal's start, so that an anniversary never marks a target down halfway.
   const months = monthsTrained(state, state.goal.startedOn)
   if (months !== null && months < 12) return { weekly: 0.003, most: 0.06 }

@@ -28,7 +28,7 @@ export function keptSeconds(
       (weekStart >= mondayOf(asOf) || weekStart >= lastTrained) && asked && asked.missed + asked.excused > 0,
   )
   const rise = Math.min(forecast.likelySec - before.likelySec, Math.round(MOST_KEPT * forecast.likelySec))
-  if (hasMissed || Object.values(timeOff).some(({ loss, isOver }) => loss > 0 && !isOver))
+  if (hasMissed || Object.values(timeOff).some(({ loss, endedOn }) => loss > 0 && !endedOn))
     return before.keptSec
   if (asOf !== today) return Math.max(0, rise)
   const { basis } = forecast

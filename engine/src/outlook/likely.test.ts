@@ -225,3 +225,28 @@ test('a longest run past the demand is given as it is, and one from setup says s
   athlete.write('activityLogged', { sport: 'run', date: MONDAY, durationMin: 160, rpe: 4 })
   expect(text()).toBe('Longest run 25 km (17 km needed), done.')
 })
+
+test('a sport with no session on record says so', () => {
+  expect(outlookOf(triathlete('half_ironman').state, MONDAY).preparation.text).toMatch(
+    /Longest ride not recorded yet, with 3 h 15 min due on/,
+  )
+})
+
+const textOf = ({ state, today }, kind) =>
+  outlookOf(state, today).factors.find((factor) => factor.kind === kind).text
+
+test('a break that is over is told as one', () => {
+  const athlete = live(live(onboardedAthlete({ goal: { raceDate: inWeeks(8) } }), 7), 35, { does: 0 })
+  expect(textOf(athlete, 'timeOff')).toMatch(/^35 days without running so far/)
+  recordRun(athlete, 3000, 1200)
+  expect(textOf(athlete, 'timeOff')).toMatch(/^You went back to running on 15 Feb, after 35 days off/)
+})
+
+test('hills that take time off say what the forecast had allowed for them', () => {
+  const athlete = onboardedAthlete()
+  const course = courseFor(athlete.state, 'run', trackOf(42_200, oneHill(1000, 20_000, 200)))
+  athlete.write('courseGiven', { leg: 'run', course })
+  expect(textOf(athlete, 'hills')).toMatch(
+    /^The forecast adds 3 min for 200 m of climbing\. .* cost only \d+ s\.$/,
+  )
+})

@@ -41,7 +41,7 @@ function formatPart({ profile }: OnboardedState, { sport, needed }: LongSession,
 /** "24 of 32 km", or "2 h of 3 h 15 min". */
 function formatOfDemand(state: OnboardedState, session: LongSession, share: number): string {
   const part = formatPart(state, session, share)
-  return `${session.needed.distanceM || share === 0 ? part.split(' ')[0] : part} of ${formatPart(state, session, 1)}`
+  return `${session.needed.distanceM ? part.split(' ')[0] : part} of ${formatPart(state, session, 1)}`
 }
 
 /** The longest run stated at setup, as a share of the demand. It counts for six weeks, like a recorded one. */
@@ -66,14 +66,16 @@ function standingOf(buildUp: BuildUp, session: LongSession): Standing {
       ? stated > recorded
         ? 'going by your setup'
         : 'done'
-      : when && (ahead === 1 ? when : `with ${formatPart(state, session, ahead)} ${when}`)
+      : when && (ahead === 1 && share > 0 ? when : `with ${formatPart(state, session, ahead)} ${when}`)
   return {
     sport,
     name: capitalised(NAMES[sport]),
     amount:
-      longest > WELL_PAST
-        ? `${formatPart(state, session, longest)} (${formatPart(state, session, 1)} needed)`
-        : formatOfDemand(state, session, share),
+      longest === 0
+        ? `not recorded ${windowStart(buildUp.today) <= buildUp.startedOn ? 'yet' : 'lately'}`
+        : longest > WELL_PAST
+          ? `${formatPart(state, session, longest)} (${formatPart(state, session, 1)} needed)`
+          : formatOfDemand(state, session, share),
     next: next || null,
     share,
   }

@@ -1,7 +1,7 @@
 import { weekdayIndex } from '../calendar'
 import { DEFAULT_PACES, templateOf } from '../library'
 import { isUnwellOn } from '../planning'
-import { WALKED_ROLES } from '../race'
+import { isRaceWeek, WALKED_ROLES } from '../race'
 import { isEndurance } from '../records'
 import type { Activity, EnduranceSport, OnboardedState, PlannedSession, Sample } from '../records'
 
@@ -48,7 +48,7 @@ function isOrdinary(activity: Activity, session: PlannedSession | undefined): bo
   return session.zone <= 2 || (activity.detail?.steady?.timeSec ?? 0) >= MOSTLY * activity.durationSec
 }
 
-/** What an activity adds to the trend. Intervals, races, bricks, walks and sickness would only blur it. */
+/** What an activity adds to the trend. Intervals, race week, bricks, walks and sickness would only blur it. */
 export function sampleOf(
   state: OnboardedState,
   activity: Activity,
@@ -59,7 +59,7 @@ export function sampleOf(
   if (!isEndurance(sport)) return null
   const part = steadyPart(activity)
   if (!part?.output || isLeftOut || durationSec < SHORTEST_SEC || (rpe ?? 0) > HARDEST_STEADY_RPE) return null
-  if (!isOrdinary(activity, session) || isUnwellOn(state, date)) return null
+  if (!isOrdinary(activity, session) || isUnwellOn(state, date) || isRaceWeek(state.goal, date)) return null
   const thresholdSpeed = 1000 / (state.profile.thresholdPaceSecPerKm ?? DEFAULT_PACES.thresholdPaceSecPerKm)
   if (sport === 'run' && (part.output < WALKING * thresholdSpeed || followsRide(activity, week))) return null
 

@@ -1,11 +1,15 @@
 import fc from 'fast-check'
 import { describe, expect, test } from 'vitest'
 import { addDays, daysBetween } from '../calendar'
-import { seededRandom } from '../race/testing'
-import { onboardedAthlete } from '../testing'
+import { seasonOf } from '../planning'
+import { assessTarget } from '../race'
+import { recordRun, seededRandom } from '../race/testing'
+import { MONDAY, onboardedAthlete } from '../testing'
 import { anyAthlete } from '../testing/athletes'
 import { outlookOf, paceOffers } from '.'
+import { buildUpOf } from './buildUp'
 import { live } from './testing'
+import { raceVolume } from './volume'
 
 const TRIATHLETE = { sport: 'tri', weeklyHours: 9, ftpW: 210, cssSecPer100m: 115 }
 
@@ -129,11 +133,47 @@ test('nothing is kept for a restart that comes before the next session is due', 
   expect(athlete.state.forecast.keptSec).toBeLessThan(60)
 })
 
-test('an athlete whose missed sessions stall the weeks is not said to be heading for larger ones', () => {
-  const athlete = onboardedAthlete({ profile: { weeklyHours: 8, currentWeeklyMin: 180 } })
-  const volume = () => outlookOf(athlete.state, athlete.today).factors[0].text
-  expect(volume()).toContain('The plan comes to')
-  live(athlete, 42, { does: 0.6 })
-  const [now, ahead = now] = volume().match(/\d+(?= km)/g)
-  expect(ahead / now).toBeLessThan(1.3)
+test.each([1, 2, 3])(
+  'missed sessions that stall the weeks show in where they are heading (seed %i)',
+  (seed) => {
+    const athlete = onboardedAthlete({ profile: { weeklyHours: 8, currentWeeklyMin: 180 } })
+    const habit = { does: 0.6, random: seededRandom(seed) }
+    const heading = ({ state, today }) => raceVolume(buildUpOf(state, today, seasonOf(state, today)))
+    expect(outlookOf(athlete.state, athlete.today).factors[0].text).toContain('The plan comes to')
+    const foretold = heading(live(athlete, 56, habit))
+    const reached = heading(live(athlete, 63, habit))
+    expect(Math.abs(foretold / reached - 1)).toBeLessThan(0.3)
+  },
+)
+
+test('a cold early in the season never marks the preparation down, or counts as a normal week', () => {
+  const athlete = live(onboardedAthlete({ profile: { longestRunMin: 90 } }), 16)
+  const afterEach = () => expect(outlookOf(athlete.state, athlete.today).preparation.warning).toBeNull()
+  const episodeId = athlete.write('episodeStarted', { kind: 'sick' })
+  live(athlete, 6, { afterEach }).write('episodeEnded', { episodeId, availableMinutes: 60 })
+  for (let day = 0; day < 13; day++) {
+    athlete.write('checkedIn', { date: athlete.today, feeling: 'ok' })
+    live(athlete, 1, { afterEach })
+  }
+  expect(outlookOf(athlete.state, athlete.today).factors[0].text).toMatch(/^5\d km a week in your recent/)
+})
+
+test('race week holds the forecast and the preparation still, and promises nothing from training', () => {
+  const athlete = onboardedAthlete({
+    profile: { weeklyHours: 3 },
+    goal: { distance: 'half', raceDate: addDays(MONDAY, 91) },
+  })
+  recordRun(athlete, 5000, 1400)
+  const habit = { gainADay: 0.0005, records: 'watch' } as const
+  live(athlete, 85, habit)
+  const { predictedSec, likelySec } = athlete.state.forecast
+  const afterEach = () =>
+    expect(outlookOf(athlete.state, athlete.today)).toMatchObject({
+      forecastSec: predictedSec,
+      preparation: { isEnough: false },
+    })
+  live(athlete, 6, { ...habit, afterEach })
+  const reasonAt = (share) => assessTarget(athlete.state, Math.round(likelySec * share), athlete.today).reason
+  expect(reasonAt(1)).toContain('Fresh legs')
+  expect(reasonAt(0.97)).toContain('too late to gain fitness')
 })

@@ -1,4 +1,4 @@
-import { daysBetween } from '../calendar'
+import { addDays, daysBetween } from '../calendar'
 import type { Day, EnduranceSport } from '../records'
 import type { BuildUp } from './buildUp'
 
@@ -26,7 +26,8 @@ function lossAfter(days: number): number {
 export interface TimeOff {
   /** The days of the latest break. */
   days: number
-  isOver: boolean
+  /** The first day back. Null while the break goes on. */
+  endedOn: Day | null
   /** What is still lost on race day, as a share of the time. */
   loss: number
 }
@@ -39,15 +40,15 @@ export function timeOffIn(
 ): TimeOff {
   let [owed, severity] = [0, 0]
   let gap = { days: 0, crossDays: 0, wasMissed: false }
-  let latest = { days: 0, isOver: true }
+  let latest: Omit<TimeOff, 'loss'> = { days: 0, endedOn: since }
 
-  function closeGap(isOver: boolean): void {
+  function closeGap(endedOn: Day | null): void {
     const { days, crossDays, wasMissed } = gap
     if (days >= SHORTEST_BREAK_DAYS[wasMissed ? 'missed' : 'planned']) {
       const saved = CROSS_TRAINING.saves * Math.min(1, crossDays / days / CROSS_TRAINING.daysADay)
       severity = (owed * severity + days * (1 - saved)) / (owed + days)
       owed = Math.min(MOST_DAYS, owed + days)
-      latest = { days, isOver }
+      latest = { days, endedOn }
     } else owed = Math.max(0, owed - days)
     gap = { days: 0, crossDays: 0, wasMissed: false }
   }
@@ -59,7 +60,7 @@ export function timeOffIn(
     const todayIndex = daysBetween(weekStart, today)
     for (let index = first; index < 7 && index <= todayIndex; index++) {
       if ((days[sport] ?? 0) & (1 << index)) {
-        if (gap.days > 0) closeGap(true)
+        if (gap.days > 0) closeGap(addDays(weekStart, index))
         if (index < todayIndex) owed = Math.max(0, owed - 1)
       } else if (index < todayIndex) {
         gap.days++
@@ -68,8 +69,8 @@ export function timeOffIn(
       }
     }
   }
-  closeGap(false)
+  closeGap(null)
   // Nobody knows when a break that still goes on will end.
-  const repaid = raceDay ? adherence ** (latest.isOver ? 1 : 2) * daysBetween(today, raceDay) : 0
+  const repaid = raceDay ? adherence ** (latest.endedOn ? 1 : 2) * daysBetween(today, raceDay) : 0
   return { ...latest, loss: severity * lossAfter(owed - repaid) }
 }

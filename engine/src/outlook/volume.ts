@@ -10,6 +10,9 @@ import type { BuildUp } from './buildUp'
 
 const LEAD_UP_WEEKS = 8
 const USUAL_WEEKS = 4
+const RECENT_WEEKS = 10
+/** A week that lost this much to sickness, a return, travel or days off was no normal one. */
+const DISTURBED = 0.15
 /** More than this many times the plan is a habit of the athlete's own, which is taken to go on. */
 const BEYOND_THE_PLAN = 1.1
 /** The adherence at which weeks stop growing, and from which they grow as the table says. */
@@ -39,12 +42,19 @@ function recordedVolume(state: OnboardedState, week: LogWeek): number {
 const meanOf = (values: number[]): number =>
   values.reduce((sum, value) => sum + value, 0) / (values.length || 1)
 
-/** The latest whole weeks of normal training. None until four weeks are on record. */
-function usualWeeks({ state, today, startedOn }: BuildUp): LogWeek[] {
+/** The recent whole weeks, but for deloads and tapers. None until four weeks are on record. */
+function recentWeeks({ state, today, startedOn }: BuildUp): LogWeek[] {
   const whole = state.logbook.weeks.filter(
     ({ weekStart, asked }) => asked && weekStart >= startedOn && weekStart < mondayOf(today),
   )
-  return whole.length < USUAL_WEEKS ? [] : whole.filter(({ asked }) => !asked?.isLight).slice(-USUAL_WEEKS)
+  return whole.length < USUAL_WEEKS ? [] : whole.filter(({ asked }) => !asked?.isLight).slice(-RECENT_WEEKS)
+}
+
+/** The latest weeks of normal training. Where every week is disturbed, that is what is normal. */
+function usualWeeks(buildUp: BuildUp): LogWeek[] {
+  const recent = recentWeeks(buildUp)
+  const normal = recent.filter(({ asked }) => asked && asked.excused < DISTURBED)
+  return (normal.length > 0 ? normal : recent).slice(-USUAL_WEEKS)
 }
 
 /** What the athlete really does in a normal week. Null until four weeks are on record. */

@@ -1,5 +1,5 @@
 import { addDays, mondayOf, windowStart } from '../calendar'
-import { DISTANCE_WORDS } from '../race'
+import { DISTANCE_WORDS, isTapering, taperStartOf } from '../race'
 import type { Day, OnboardedState } from '../records'
 import { formatDistance, formatMinutes, formatSwimDistance, unitMetres } from '../units'
 import { bestOf } from './amounts'
@@ -35,12 +35,16 @@ export function preparationOf(
 ): Preparation {
   const { profile, goal } = state
   const { demands, peak, capacity, days, runDay, rideDay } = new Athlete(state, today)
+  // A taper has no long sessions of its own, so it looks back from its start.
+  const since = windowStart(
+    goal.raceDate && isTapering(state, today) ? taperStartOf(goal.raceDate, goal.distance) : today,
+  )
   const logs = logsOf(
     state,
     trainingHistory(state, today, today),
     windowStart(today),
     addDays(mondayOf(today), 7),
-  ).slice(-7)
+  ).filter(({ weekStart }) => weekStart >= since)
   const longest = ENDURANCE_SPORTS.flatMap((sport) => {
     const needed = demands[sport]
     const done = lengthOf(
@@ -70,7 +74,7 @@ export function preparationOf(
   })
   const short = longest.filter(({ isMet }) => !isMet)
   const isUnderHours = Math.min(capacity, profile.weeklyHours * 60) < demands.leastHours * 60
-  if ((goal.raceDate ?? today) <= today || (short.length === 0 && !isUnderHours))
+  if (!goal.raceDate || goal.raceDate < today || (short.length === 0 && !isUnderHours))
     return { longest, cause: null, shortfall: null }
 
   const race = `${goal.distance === 'olympic' ? 'an' : 'a'} ${DISTANCE_WORDS[goal.distance]}`

@@ -1,5 +1,6 @@
+import { addDays, mondayOf } from '../calendar'
 import { isTriathlon } from '../records'
-import type { Distance, RunDistance, TriDistance } from '../records'
+import type { Day, Distance, Goal, RunDistance, TriDistance } from '../records'
 import type { SecondsRange } from '../units'
 
 export const RUN_METRES: Record<RunDistance, number> = {
@@ -103,4 +104,14 @@ export const DISTANCE_WORDS: Record<Distance, string> = {
   olympic: 'Olympic triathlon',
   half_ironman: 'half-distance triathlon',
   full_ironman: 'full-distance triathlon',
+}
+
+/** The first Monday that adds no more fitness. */
+export function taperStartOf(raceDate: Day, distance: Distance): Day {
+  return addDays(mondayOf(raceDate), 7 - 7 * TAPER_SHARES[distance].length)
+}
+
+/** Race day and the six days before it. */
+export function isRaceWeek({ raceDate }: Goal, day: Day): boolean {
+  return raceDate !== null && day <= raceDate && addDays(day, 7) > raceDate
 }

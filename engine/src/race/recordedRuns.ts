@@ -2,6 +2,7 @@ import { addDays, mondayOf } from '../calendar'
 import { templateOf } from '../library'
 import { isSame } from '../records'
 import type { Activity, Day, Effort, OnboardedState, Role } from '../records'
+import { isRaceWeek } from './distances'
 import { byDate, challengedFrom, isFaster, isResult, newestResult, resultsOf } from './efforts'
 
 export const RUN_COUNTS_FOR_DAYS = 90
@@ -42,9 +43,13 @@ export function withRecordedRuns(state: OnboardedState, today: Day): OnboardedSt
   const remembered = state.efforts.filter((effort) => !isResult(effort) && !inState.has(effort.id))
   const [lapsedBefore, afterResult] = [addDays(today, -RUN_COUNTS_FOR_DAYS), challengedFrom(result)]
   const forgottenBefore = addDays(today, -RUN_REMEMBERED_FOR_DAYS)
+  const isRacing = isRaceWeek(state.goal, today)
   const bests = new Map<string, Effort>()
   for (const run of [...remembered, ...unbrokenRuns(state).flatMap(asEffort)]) {
-    const hasLapsed = run.date < lapsedBefore
+    // Nothing lapses in race week, when the athlete has learnt their splits.
+    const hasLapsed =
+      run.date < lapsedBefore &&
+      !(isRacing && isRaceWeek(state.goal, addDays(run.date, RUN_COUNTS_FOR_DAYS + 1)))
     if (run.date < forgottenBefore || stated.has(run.id) || (hasLapsed && result && !isFaster(run, result)))
       continue
     const group = `${mondayOf(run.date)} ${run.date >= afterResult}`

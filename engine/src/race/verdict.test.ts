@@ -87,7 +87,7 @@ describe('the verdict is no better than', () => {
     expect(athlete.state.goal.verdict).toBe('comfortable')
     athlete.write('targetChanged', { targetTimeSec: 21_900, pinnedLegs: { run: 9300 } })
     expect(athlete.state.goal.verdict).toBe('unrealistic')
-    expect(assess(athlete, 21_900).reason).toMatch(/It needs a swim at \d:\d\d\/100 m/)
+    expect(assess(athlete, 21_900).reason).toMatch(/ride at your limit, it needs a swim at \d:\d\d\/100 m/)
     athlete.write('targetChanged', { targetTimeSec: 21_900, pinnedLegs: { swim: 2300 } })
     expect(athlete.state.goal.verdict).toBe('comfortable')
   })

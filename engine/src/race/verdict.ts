@@ -2,6 +2,7 @@ import { daysBetween } from '../calendar'
 import { LONGEST_EFFORT_SEC, verdictSchema } from '../records'
 import type { Day, Forecast, OnboardedState, Verdict } from '../records'
 import { formatGap, formatTime } from '../units'
+import { taperStartOf } from './distances'
 import { formatLegPace, isSportLeg, legSeconds, paceOf } from './legs'
 import type { LegPlan } from './legs'
 import { totalOf } from './prediction'
@@ -59,8 +60,19 @@ interface Finding {
 const CONCLUSIONS: Record<Verdict, string> = {
   comfortable: 'You have room to spare.',
   realistic: 'Steady training and even pacing can get you there.',
-  ambitious: 'It takes a very good build and a very good day.',
+  ambitious: 'It takes training that goes very well, and a very good day.',
   unrealistic: 'Starting at that pace would most likely cost you time.',
+}
+
+const LATE_CONCLUSIONS: Record<Verdict, string> = {
+  ...CONCLUSIONS,
+  realistic: 'Fresh legs and even pacing can get you there.',
+  ambitious: 'It is too late to gain fitness, so it takes a very good day.',
+}
+
+/** Within the race's taper, when no training adds fitness any more. */
+export function isTapering({ goal: { raceDate, distance } }: OnboardedState, today: Day): boolean {
+  return raceDate !== null && taperStartOf(raceDate, distance) <= today && today <= raceDate
 }
 
 const FINISHING: Finding = {
@@ -77,6 +89,7 @@ function legFindings(state: OnboardedState, targetTimeSec: number): Finding[] {
   const isFixed = ({ leg }: LegPlan): boolean => fixed.some((each) => each === leg)
   const free = legs.filter((plan) => isSportLeg(plan.leg) && !isFixed(plan))
   const groups = [...legs.filter(isFixed).map((plan) => [plan]), ...(free.length > 0 ? [free] : [])]
+  const isBikeAtLimit = fixed.includes('bike') && !state.goal.pinnedLegs.bike
   return groups.map((group) => {
     const likelySec = totalOf(group.map(({ leg }) => ({ timeSec: legSeconds(likelyLegs, leg) })))
     const needs = group.map(
@@ -84,7 +97,7 @@ function legFindings(state: OnboardedState, targetTimeSec: number): Finding[] {
     )
     return {
       verdict: verdictOf(totalOf(group), { likelySec, spread: spread * LEG_SPREAD_TIMES }),
-      text: `It needs ${needs.join(' and ')}: ${formatTime(totalOf(group))}, where ${formatTime(likelySec)} is likely.`,
+      text: `${isBikeAtLimit && group === free ? 'With the ride at your limit, it' : 'It'} needs ${needs.join(' and ')}: ${formatTime(totalOf(group))}, where ${formatTime(likelySec)} is likely.`,
     }
   })
 }
@@ -113,14 +126,14 @@ function warningFor(targetSec: number, { predictedSec }: Forecast): string | nul
 function reasonFor(
   targetSec: number,
   { likelySec, isProvisional, basis }: Forecast,
-  { verdict, text }: Finding,
+  conclusion: string | null,
 ): string {
   const gap = likelySec - targetSec
   const relation = gap === 0 ? 'right on' : `${formatGap(gap)} ${gap > 0 ? 'faster' : 'slower'} than`
   const parts = [
     `${formatTime(targetSec)} is ${relation} ${isProvisional && !basis ? 'an assumed' : 'your likely'} time of ${formatTime(likelySec)}.`,
   ]
-  if (!isProvisional || text !== CONCLUSIONS[verdict]) parts.push(text)
+  if (conclusion) parts.push(conclusion)
   if (isProvisional && basis?.source === 'run')
     parts.push('That comes from a training run, and a race is usually faster.')
   if (isProvisional) parts.push('The verdict is provisional until your fitness is measured.')
@@ -138,18 +151,19 @@ function testOfferFor({ goal, consistency }: OnboardedState, { basis }: Forecast
 export function assessTarget(state: OnboardedState, targetSec: number, today: Day): Assessment {
   const forecast = forecastOf(state)
   const byTime = verdictOf(targetSec, forecast)
+  const plain = { verdict: byTime, text: (isTapering(state, today) ? LATE_CONCLUSIONS : CONCLUSIONS)[byTime] }
   const finding = [...legFindings(state, targetSec), ...(forecast.isFinishInDoubt ? [FINISHING] : [])].reduce(
     (worst, next) =>
       isHarder(next.verdict, worst.verdict) || (next === FINISHING && worst.verdict === next.verdict)
         ? next
         : worst,
-    { verdict: byTime, text: CONCLUSIONS[byTime] },
+    plain,
   )
   const { verdict } = finding
   return {
     warning: warningFor(targetSec, forecast),
     verdict,
-    reason: reasonFor(targetSec, forecast, finding),
+    reason: reasonFor(targetSec, forecast, forecast.isProvisional && finding === plain ? null : finding.text),
     limit: verdict === byTime ? null : finding.text,
     chance:
       forecast.isSpreadMeasured && verdict === byTime

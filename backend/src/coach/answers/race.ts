@@ -17,7 +17,7 @@ function supposed(scene: Scene): OnboardedState {
 }
 
 const leadOf = (state: OnboardedState, today: string): string =>
-  `For a finish in ${formatTime(raceSeconds(state))}${state.goal.targetTimeSec && assessTarget(state, raceSeconds(state), today).verdict === 'unrealistic' ? ', which is unrealistic for you, so I would start slower' : ''}:`
+  `For a finish in ${formatTime(raceSeconds(state))}${assessTarget(state, raceSeconds(state), today).verdict === 'unrealistic' ? ', which is unrealistic for you, so I would start slower' : ''}:`
 
 export const pacing: Answer = ({ state, today }) => {
   const tactics = racePlan(state).tacticsByTopic.filter(({ title }) => title !== COURSE_TOPIC)

@@ -43,7 +43,7 @@ function expectedLog({ state, profile }: Athlete, row: SeasonWeek, away: Day[]):
 }
 
 /** This week's log. Its open sessions follow the row, so that the table holds for settings that are not planned yet. */
-function presentLog({ state }: Athlete, row: SeasonWeek, lived: WeekLog, history: Trained[]): WeekLog {
+function presentLog({ state, today }: Athlete, row: SeasonWeek, lived: WeekLog, history: Trained[]): WeekLog {
   const { trainedMin, creditMin, runMin, firstDay, lastDay, longest } = lived
   const log = {
     ...emptyLog(state, row.weekStart, row),
@@ -54,6 +54,9 @@ function presentLog({ state }: Athlete, row: SeasonWeek, lived: WeekLog, history
     lastDay,
     longest,
   }
+  // A pause is taken to end today, so its days still to come are no lay-off.
+  if (state.episodes.some(({ end }) => end === null))
+    Object.assign(log, { firstDay: firstDay ?? today, lastDay: addDays(row.weekStart, 6) })
   const growth = row.normalMinutes / lived.fullMin - 1
   for (const { isDone, session, sport, date, minutes } of history) {
     if (isDone || session?.isPinned || session?.reduction) continue

@@ -1,6 +1,7 @@
+import { returnSchedule } from '../../athlete'
 import { addDays, daysBetween, mondayOf } from '../../calendar'
 import { isFinished, isTriathlon } from '../../records'
-import type { Day, OnboardedState, PlannedSession, PlanWeek, WeekLog } from '../../records'
+import type { Day, HealthEpisode, OnboardedState, PlannedSession, PlanWeek, WeekLog } from '../../records'
 import { inWeek } from '../amounts'
 import { longestStretchMin, WALK_BREAKS, WALKED_ROLES } from '../experience'
 import type { Trained } from '../history'
@@ -14,8 +15,10 @@ export const REFERENCES_KEPT = 4
 
 /** Whether a week holds a sickness, an injury or the return from one that began before `before`. */
 export function isIllIn({ episodes, asOf }: OnboardedState, weekStart: Day, before: Day): boolean {
-  const expected = addDays(asOf ?? weekStart, RETURN_DAYS)
-  return episodes.some(({ start, recoveredOn }) => start < before && (recoveredOn ?? expected) > weekStart)
+  const today = asOf ?? weekStart
+  const endOf = (episode: HealthEpisode): Day =>
+    episode.recoveredOn ?? returnSchedule(episode, today).at(-1) ?? addDays(today, RETURN_DAYS)
+  return episodes.some((episode) => episode.start < before && endOf(episode) > weekStart)
 }
 
 export const daysAway = ({ daysOff, travelDays }: OnboardedState): Day[] => [

@@ -17,7 +17,7 @@ export function PreparationCard({ preparation }: { preparation: Preparation }): 
           <Grow gap={space.xs}>
             <Row wrap spread gap={space.xs}>
               <Body>{name}</Body>
-              <Body bold>{amount}</Body>
+              <Body bold>{capitalised(amount)}</Body>
             </Row>
             <ProgressBar value={share} label={name} />
             {next ? <Caption>{capitalised(next)}</Caption> : null}
