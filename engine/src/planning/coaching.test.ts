@@ -62,7 +62,7 @@ describe('a runner with no result', () => {
     expect(tests.map(({ date }) => date)).toEqual([addDays(MONDAY, 13)])
   })
 
-  test.each([83, 89, 90, 96, 97])(
+  test.each([83, 89, 90, 96, 97, 103])(
     'tests before any goal pace, and well clear of a race on day %d',
     (days) => {
       const raceDate = addDays(MONDAY, days)
@@ -224,6 +224,15 @@ describe('a week’s sentence', () => {
     athlete.write('travelMarked', { date: addDays(MONDAY, 6) })
     athlete.write('dayOffTaken', { date: MONDAY })
     expect(reasonNow(athlete)).toBe('A full week at your 6 hours. Adjusted since for time off and travel.')
+  })
+
+  test('speaks of nothing optional once a pause has taken it', () => {
+    const athlete = onboardedAthlete()
+    athlete.train(8, ({ date, isOptional }) => !isOptional && date > addDays(MONDAY, 1))
+    athlete.train(1, ({ isOptional }) => !isOptional)
+    expect(reasonNow(athlete)).toMatch(/and the rest is optional\.$/)
+    athlete.write('episodeStarted', { kind: 'sick' })
+    expect(reasonNow(athlete)).toMatch(/10% more than that\. Adjusted since for the pause\.$/)
   })
 
   test('says why a deload asks for less than it offers', () => {

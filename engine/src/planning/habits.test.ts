@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest'
 import { addDays, daysBetween, weekdayOf } from '../calendar'
 import { MONDAY, onboardedAthlete } from '../testing'
-import { tuneUpWarning } from '.'
+import { easySpeed, tuneUpWarning } from '.'
 import { limitFaults, shortSports } from './testing/faults'
 import { live, longestOf, seasonOf } from './testing/live'
 
@@ -24,6 +24,17 @@ test('a season is built around the long days and the club night, without strengt
       [],
     ])
   }
+})
+
+test('a club night’s distance allows for its breaks, and in race week it is easy', () => {
+  const weeks = seasonOf({
+    profile: { fixedSessions: [{ ...CLUB, weekday: 'tue' }] },
+    goal: { distance: 'half', raceDate: addDays(MONDAY, 27) },
+  })
+  const nights = weeks.map(({ sessions }) => sessions.find(({ name }) => name === CLUB.name))
+  expect(nights.map(({ isHard }) => isHard)).toEqual([true, true, true, false])
+  expect(nights[3].why).toMatch(/Keep it easy/)
+  expect(nights[0].distanceM).toBeLessThan(CLUB.durationMin * easySpeed('run', weeks[0].state.profile))
 })
 
 test('a club night on a day with no time is refused with the cause', () => {
@@ -51,18 +62,32 @@ describe('a tune-up race', () => {
     },
   )
 
+  test.each([
+    ['5k', 61],
+    ['10k', 62],
+    ['half', 69],
+  ])(
+    'a %s on day %d makes its week and the next smaller, also in a plan that is growing',
+    (distance, offset) => {
+      const athlete = onboardedAthlete({ profile: { weeklyHours: 7, currentWeeklyMin: 200 } })
+      athlete.write('tuneUpAdded', { date: addDays(MONDAY, offset), distance })
+      for (const week of live(athlete, Math.floor(offset / 7) + 2).slice(-2)) {
+        expect(week.plannedMinutes).toBeLessThan(week.normalMinutes * 0.85)
+        expect(week.reason).toBe('The days around your race are kept short and easy.')
+        const near = week.sessions.filter(({ date }) => Math.abs(daysBetween(MONDAY, date) - offset) <= 2)
+        expect(near.filter(({ zone }) => zone > 2)).toEqual([])
+      }
+    },
+  )
+
   test('over three sports does not count as a long run', () => {
     const athlete = onboardedAthlete({
-      profile: { sport: 'tri', weeklyHours: 9 },
+      profile: { sport: 'tri', weeklyHours: 9, longestRunMin: 50 },
       goal: { distance: 'half_ironman', raceDate: addDays(MONDAY, 55) },
     })
     athlete.write('tuneUpAdded', { date: addDays(MONDAY, 13), distance: 'olympic' })
-    expect(
-      longestOf(
-        live(athlete).flatMap(({ sessions }) => sessions),
-        'run',
-      ),
-    ).toBeLessThan(100)
+    const runs = live(athlete).map(({ sessions }) => longestOf(sessions, 'run'))
+    runs.forEach((minutes, at) => expect(minutes).toBeLessThanOrEqual(Math.max(50, ...runs.slice(0, at)) + 5))
   })
 
   test('is refused in the past and after the goal, and warned of when it is long and late', () => {

@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { describe, expect, test } from 'vitest'
-import { addDays } from '../calendar'
+import { addDays, weekdayOf } from '../calendar'
 import { DISTANCES } from '../records'
 import { MONDAY, onboardedAthlete } from '../testing'
 import { preparationOf, weeksAhead, weekWarnings } from '.'
@@ -72,6 +72,22 @@ test('a runner who skips only strength keeps the season', () => {
   expect([longestOf(allOf(weeks), 'run'), lateWeeks(weeks).at(-1).normalMinutes]).toEqual([195, 360])
 })
 
+test.each([4, 5])(
+  'a marathoner on %d hours whose plan has shrunk is still asked to run twice a week',
+  (weeklyHours) => {
+    const availability = { tue: 60, wed: 60, thu: 60, sat: 60, sun: 210 }
+    const weeks = seasonOf(
+      { profile: { weeklyHours, longestRunMin: 60, availability } },
+      ({ isOptional, date }) => !isOptional && weekdayOf(date) !== 'tue',
+    )
+    const shrunk = weeks.filter(({ normalMinutes }) => normalMinutes < weeklyHours * 60 * 0.8)
+    const asked = shrunk.map(
+      ({ sessions }) => sessions.filter((each) => isRun(each) && !each.isOptional).length,
+    )
+    expect([Math.min(...asked), limitFaults(weeks)]).toEqual([2, []])
+  },
+)
+
 test('a season grows from what the athlete trains now, and its forecast is what comes', () => {
   const weeks = seasonOf({ profile: { currentWeeklyMin: 180 }, goal: race('half', 16) })
   expect(weeks.slice(0, 3).map(({ plannedMinutes }) => plannedMinutes)).toEqual([198, 217, 238])
@@ -112,6 +128,17 @@ describe('from no training', () => {
       template: { role: 'test' },
       weekId: weeks[10].id,
     })
+  })
+
+  test('race week has two runs, with a day between them', () => {
+    const runs = beginner('5k', 10).at(-1).sessions.filter(isRun)
+    expect(runs.map(({ date }) => weekdayOf(date))).toEqual(['wed', 'fri'])
+  })
+
+  test('a race that comes too soon is not measured against a minute of run-walk', () => {
+    expect(shortfallOf(beginner('10k', 2))).toMatch(
+      /^Your longest run without a walk stays under 20 min, where/,
+    )
   })
 
   test.each([

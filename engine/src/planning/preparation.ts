@@ -5,13 +5,19 @@ import { formatDistance, formatMinutes, formatSwimDistance, unitMetres } from '.
 import { bestOf } from './amounts'
 import { longestStretchMin } from './experience'
 import { trainingHistory } from './history'
-import { Athlete, ENDURANCE_SPORTS, lengthOf, seasonOf } from './season'
+import { Athlete, ENDURANCE_SPORTS, lengthOf, seasonOf, SHORTEST_SESSION_MIN } from './season'
 import type { EnduranceSport, Length } from './season'
 import { logsOf } from './season/logs'
 import { NOUNS } from './week/limits'
 
 /** A longest session within this share of the demand meets it. */
 const NEAR_ENOUGH = 0.95
+/** A learner's session counts only by what is unbroken in it, which is no figure for the whole session. */
+const TOO_SHORT_TO_NAME = {
+  run: `without a walk stays under ${SHORTEST_SESSION_MIN} min`,
+  bike: 'stays far short',
+  swim: 'stays far short',
+}
 
 /** `done` is the longest of the last six weeks, and `planned` that by race day if everything is done. */
 export type Longest = Record<'needed' | 'done' | 'planned', Length> & {
@@ -103,7 +109,8 @@ export function preparationOf(
   const isShared = short.length > 0 && rideDay !== undefined && rideDay === runDay
   const sentences = [
     ...short.map(({ sport, needed, planned }) => {
-      const reaches = planned.minutes > 0 ? `reaches ${words(sport, planned)}` : 'stays far short'
+      const reaches =
+        planned.minutes < SHORTEST_SESSION_MIN ? TOO_SHORT_TO_NAME[sport] : `reaches ${words(sport, planned)}`
       return `Your longest ${NOUNS[sport]} ${reaches}, where ${race} calls for ${words(sport, needed)}.`
     }),
     cramped && `That takes a day with ${formatMinutes(cramped.needed.minutes)} free for it.`,

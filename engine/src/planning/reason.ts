@@ -1,4 +1,5 @@
 import { formatDate, mondayOf } from '../calendar'
+import { isOffered } from '../records'
 import type { Day, OnboardedState, PlannedSession, PlanWeek, Reduction } from '../records'
 import { formatMinutes } from '../units'
 import { inWeek } from './amounts'
@@ -6,6 +7,7 @@ import { RESTARTS, restDayOf } from './season'
 import type { SeasonWeek } from './season'
 
 const NOTABLE_SHORTFALL = 0.93
+const REST_IS_OPTIONAL = ' and the rest is optional'
 
 /** Why less is asked than is offered. The draft refers to a week that is still under way. */
 function capClause({ reference, capMinutes, normalMinutes }: SeasonWeek, today: Day): string {
@@ -17,7 +19,7 @@ function capClause({ reference, capMinutes, normalMinutes }: SeasonWeek, today: 
     capMinutes === Math.ceil(normalMinutes / 2)
       ? `half of your present ${formatMinutes(normalMinutes)}`
       : 'at most 10% more than that'
-  return `${trained}${credit} in the week of ${formatDate(weekStart)}, so the plan asks for ${asks} and the rest is optional`
+  return `${trained}${credit} in the week of ${formatDate(weekStart)}, so the plan asks for ${asks}${REST_IS_OPTIONAL}`
 }
 
 function sizeClause(
@@ -89,5 +91,7 @@ export function weekReason(state: Pick<OnboardedState, 'sessions'>, week: PlanWe
           ? ['your own changes']
           : []
   const causes = [...new Set(sessions.flatMap(causeOf))].join(', ').replace(/, (?!.*, )/, ' and ')
-  return causes ? `${week.reason} Adjusted since for ${causes}.` : week.reason
+  const hasOptional = sessions.some((each) => each.isOptional && isOffered(each))
+  const reason = hasOptional ? week.reason : week.reason.replace(REST_IS_OPTIONAL, '')
+  return causes ? `${reason} Adjusted since for ${causes}.` : reason
 }

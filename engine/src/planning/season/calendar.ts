@@ -7,7 +7,7 @@ import type { Athlete } from './athlete'
 import { daysAround, ripplesOf, usualDays } from './days'
 import { isNormalWeek, SeasonWeek } from './row'
 
-const DELOAD_SHARE = 0.6
+export const DELOAD_SHARE = 0.6
 const OFFSEASON = { waveWeeks: 3, weeksShown: 9 }
 /** Base and build end after these shares of the weeks before the taper. */
 const ENDS = { base: 0.45, build: 0.8 }

@@ -1,5 +1,6 @@
 import { addDays, mondayOf, windowStart } from '../../calendar'
 import type { Day, OnboardedState, WeekLog } from '../../records'
+import { durationOf } from '../amounts'
 import { LADDERS, longestStretchMin, startsAsLearner } from '../experience'
 import { trainingHistory } from '../history'
 import type { Trained } from '../history'
@@ -101,10 +102,10 @@ export function seasonOf(state: OnboardedState, today: Day, count = Infinity): S
     setSize(athlete, row, before, layOff)
     setReach(athlete, row, before, layOff)
     setSplit(athlete, row, before)
+    const scaledUp = (row.sports.run * row.normalMinutes) / (row.minutes - durationOf(row.tuneUps) || 1)
     const usual =
-      rows[at - 1]?.normalRunMin ??
-      Math.round(Math.min(row.runLimitMinutes ?? Infinity, row.sports.run / (row.share || 1)))
-    row.normalRunMin = isNormalWeek(row) && row.tuneUps.length === 0 ? row.sports.run : usual
+      rows[at - 1]?.normalRunMin ?? Math.round(Math.min(row.runLimitMinutes ?? Infinity, scaledUp))
+    row.normalRunMin = isNormalWeek(row) && row.minutes === row.normalMinutes ? row.sports.run : usual
     logs.push(
       at === 0 && lived.fullMin > 0
         ? presentLog(athlete, row, lived, history)

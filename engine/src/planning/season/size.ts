@@ -1,9 +1,10 @@
 import { addDays, daysBetween } from '../../calendar'
 import { isNovice } from '../../race'
 import type { Day, WeekLog } from '../../records'
-import { durationOf } from '../amounts'
+import { clamp, durationOf } from '../amounts'
 import { startsAsLearner } from '../experience'
 import type { Athlete } from './athlete'
+import { DELOAD_SHARE } from './calendar'
 import { capacityOf } from './days'
 import { REFERENCES_KEPT } from './logs'
 import type { SeasonWeek } from './row'
@@ -65,6 +66,12 @@ function runLimitOf(
   return hasCaughtUp ? null : Math.max(RUNNING.least, whole(limit * row.restartShare))
 }
 
+/** The short days around a race count as days of a deload, so that their minutes are not crowded into the others. */
+function easedShare({ days, share }: SeasonWeek): number {
+  const short = days.filter(({ allowsLong }) => !allowsLong).length
+  return short < 2 ? share : Math.min(share, 1 - ((1 - DELOAD_SHARE) * short) / 7)
+}
+
 /** Sizes a week from the normal ones before it: the full week, the cap on what is asked, and the limit on running. */
 export function setSize(athlete: Athlete, row: SeasonWeek, logs: WeekLog[], layOff: LayOff): void {
   const { state, profile, capacity, firstWeekMin } = athlete
@@ -95,14 +102,12 @@ export function setSize(athlete: Athlete, row: SeasonWeek, logs: WeekLog[], layO
   const full = row.normalMinutes
   row.capMinutes = reference ? Math.max(whole(counted(reference) * GROWTH), Math.ceil(full / 2)) : full
 
-  const [raced, wanted] = [durationOf(row.tuneUps), Math.round(full * row.share)]
-  row.minutes = Math.max(
-    raced,
-    row.days === athlete.days ? wanted : Math.min(wanted, raced + capacityOf(row.days)),
-  )
-  row.isPartial = state.goal.startedOn > row.weekStart || raced > 0 || row.minutes < wanted
+  const [raced, share] = [durationOf(row.tuneUps), easedShare(row)]
+  row.minutes = clamp(Math.round(full * share), raced, raced + capacityOf(row.days))
+  row.isPartial =
+    state.goal.startedOn > row.weekStart || raced > 0 || row.minutes < Math.round(full * row.share)
   row.isNovice = isNovice(state, row.weekStart)
   row.runLimitMinutes = runLimitOf(athlete, row, references)
   if (row.runLimitMinutes !== null)
-    row.mostRunMin = Math.max(raced, whole(row.runLimitMinutes * (row.rungs.run ? 1.03 : row.share)))
+    row.mostRunMin = Math.max(raced, whole(row.runLimitMinutes * (row.rungs.run ? 1.03 : share)))
 }

@@ -6,7 +6,7 @@ import { factsOf } from './entry'
 import type { Entry } from './entry'
 import { ON_HILLS } from './intensity'
 import { roomFor } from './limits'
-import { heldBy } from './long'
+import { heldBy, longRun } from './long'
 import { daysFor, grow, place, shrink } from './place'
 import { builtIn, EASY } from './week'
 import type { Week } from './week'
@@ -33,7 +33,9 @@ export function addEasy(week: Week, sport: EnduranceSport, days?: number[]): Ent
     )
   else {
     const { least, natural } = factsOf(rung, profile)
-    const free = row.days.map((day) => day.free).sort((a, b) => b - a)[week.of(sport).length] ?? 0
+    // Race week's longest days lie side by side, so its sessions are cut to every second one.
+    const nth = week.of(sport).length * (row.phase === 'race' ? 2 : 1)
+    const free = row.days.map((day) => day.free).sort((a, b) => b - a)[nth] ?? 0
     const part = Math.floor((row.sports[sport] - (row.long[sport]?.minutes ?? 0)) / 2)
     entry.use(rung, clamp(Math.min(free, part), least, entry.minutes)).most = entry.wish = natural
   }
@@ -61,13 +63,9 @@ export function addGym(week: Week, sport: 'strength' | 'mobility', minutes: numb
 /** The sessions that no week goes without, such as a triathlete's second swim, a learner's three runs, and strength. */
 export function placeNeeded(week: Week): void {
   const { row, isTri } = week
-  const runs = row.rungs.run
-    ? 3
-    : isTri
-      ? 2
-      : row.sports.run >= FOUR_RUNS_FROM_MIN * Math.max(0.8, row.share)
-        ? 4
-        : 3
+  const runnersRuns = row.sports.run >= FOUR_RUNS_FROM_MIN * Math.max(0.8, row.share) ? 4 : 3
+  const learnersRuns = row.phase === 'race' ? 2 : 3
+  const runs = row.rungs.run ? learnersRuns : isTri ? 2 : runnersRuns
   const least = { swim: row.leastSwims + (row.rungs.swim ? 1 : 0), run: runs, bike: 1 }
   for (const sport of row.rungs.run ? ENDURANCE_SPORTS : (['swim', 'run', 'bike'] as const)) {
     // The first two of a sport are placed even where its minutes have run out.
@@ -166,7 +164,9 @@ export function holdLongRun(week: Week): void {
   week.isFilled = true
   const room = long ? roomFor(week, long) : 0
   week.isFilled = false
-  if (long?.template && room > 0 && room < long.minutes) long.use(long.template, room).most = room
+  if (!long?.template || room <= 0 || room >= long.minutes) return
+  const stillFits = factsOf(long.template, week.profile).least <= room
+  long.use(stillFits ? long.template : longRun(week, room), room).most = room
 }
 
 /** Gives one easy session in each sport some skill work, and each other swim the repeats that fit its minutes. */

@@ -7,6 +7,8 @@ import { builtIn, EASY } from './week'
 import type { Week } from './week'
 
 const MOST_CLUB_WORK_MIN = 35
+/** Of a main set, the part that is spent standing or shuffling between efforts. */
+const BREAKS_SHARE = 0.3
 
 /** The coach doesn't know a club's workout, so its steps only say how long and how hard. Half of a hard one is its main set. */
 function templateFor({ sport, durationMin, name }: FixedSession, isHard: boolean): SessionTemplate {
@@ -20,10 +22,11 @@ function templateFor({ sport, durationMin, name }: FixedSession, isHard: boolean
   const warmUp = Math.round((durationMin - work) * 0.6)
   const isGym = sport === 'strength' || sport === 'mobility'
   const zone = isHard ? 4 : sport === 'mobility' ? 1 : 2
-  const main: SingleStep = { ...step('work', 4, 'The main set', work), byEffort: true }
+  const breaks = Math.round(work * BREAKS_SHARE)
   const hard = [
     step('warmup', 2, 'Warm up', warmUp),
-    main,
+    { ...step('work', 4, 'The main set’s efforts', work - breaks), byEffort: true as const },
+    step('rest', 1, 'Its breaks, in all', breaks),
     step('cooldown', 1, 'Cool down', durationMin - work - warmUp),
   ]
   return {
@@ -66,7 +69,7 @@ export function placeFixed(week: Week, isLongRunNextMonday: boolean): void {
   for (const { index, fixed, allowsHard, allowsLong } of row.share > 0 ? row.days : [])
     for (const each of fixed)
       if (each.sport !== 'strength' || (allowsLong && row.phase !== 'race'))
-        entries.push(entryFor(week, each, index, allowsHard && !row.isEasy))
+        entries.push(entryFor(week, each, index, allowsHard && allowsLong && !row.isEasy))
 
   for (const template of week.memory.sundays.get(addDays(row.weekStart, -1)) ?? [])
     neighbours.push(standing(template, profile, -1, 0))

@@ -78,7 +78,8 @@ export function rehearsalFor(
       const [times, dose] = [memory.times(template), (goalPaceSec / 60) * Math.min(1, room / whole)]
       const cost =
         (10 * Math.abs(dose - aim)) / peak +
-        (dose < last ? 4 : dose === last ? 1 : 0) +
+        // The build leaves the second time of its largest dose to the peak.
+        (dose < last ? 4 : dose > last ? 0 : week.phase === 'build' ? 9 : 1) +
         (times >= MOST_TIMES ? LAST_RESORT * 2 : week.phase === 'taper' ? LAST_RESORT : times * 2.5) +
         (whole > room ? UNUSUAL : isLong && sport === 'run' && template.role !== 'long' ? 4 : 0)
       if (!best || cost < best.cost) best = { template, cost }

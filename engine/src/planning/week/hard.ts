@@ -99,7 +99,7 @@ function offerIn(week: Week, sport: EnduranceSport): Offer | undefined {
   const { entry, room: free } = standIn(week, 'goalPace', sport)
   const room = Math.min(free, week.left(sport) - Math.max(0, needed) * SHORTEST_SESSION_MIN)
   const apart = rehearsalFor(week, sport, room, false)
-  const long = week.of(sport).find(({ job, isChosen }) => job === 'long' && !isChosen)
+  const long = week.of(sport).find(({ job, day }) => job === 'long' && week.row.days[day]?.allowsHard)
   const extra = suitsLong(week, sport) ? 0 : UNUSUAL
   const inLong = long && extra < (apart?.cost ?? Infinity) && rehearsalFor(week, sport, long.minutes, true)
   if (long && inLong && inLong.cost + extra < (apart?.cost ?? Infinity)) {
@@ -170,6 +170,7 @@ function steadySlots(week: Week): Slot[] {
     return (
       job === 'easy' &&
       !isChosen &&
+      week.row.days[day]?.allowsHard === true &&
       beside.length < 2 &&
       !isEveOfLongRun &&
       keys.every((key) => key.day !== day)

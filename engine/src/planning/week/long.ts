@@ -23,7 +23,7 @@ export function heldBy(week: Week, family: string, minutes: number): SessionTemp
 }
 
 /** A learner's long run keeps its walk breaks, ever further apart, until the last level or the next goal. */
-function longRun({ row, memory, profile }: Week, minutes: number): SessionTemplate {
+export function longRun({ row, memory, profile }: Week, minutes: number): SessionTemplate {
   const [levels, last] = [FAMILIES.get(WALK_BREAKS) ?? [], memory.last(WALK_BREAKS)]
   const isLearning =
     row.rungs.run ?? (last && last !== levels.at(-1) && memory.times(last) && !memory.last('run-long'))

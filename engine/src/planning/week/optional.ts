@@ -1,5 +1,6 @@
 import { isEndurance } from '../../workout'
 import { ENDURANCE_SPORTS } from '../season'
+import type { EnduranceSport } from '../season'
 import { ceilingOf, flexible, holdLongRun, SHORTEST_EASY_MIN, topUp } from './easy'
 import { factsOf, minutesOf } from './entry'
 import type { Entry } from './entry'
@@ -20,6 +21,18 @@ function inOrder(entries: Entry[]): Entry[] {
     return !isEndurance(entry.sport) ? 0 : entry.isHard ? 1 : 2
   }
   return entries.sort((a, b) => turn(a) - turn(b) || b.rank - a.rank || a.minutes - b.minutes)
+}
+
+function makePlain(entry: Entry): void {
+  entry.job = 'easy'
+  entry.use(EASY[entry.sport as EnduranceSport], entry.minutes)
+}
+
+/** A runner whose plan has shrunk leaves optional sessions out. One more run stays asked, so that the long one is never alone. */
+function secondRun({ row, isTri }: Week, ordered: Entry[]): Entry | undefined {
+  if (isTri || row.heldBy !== 'done' || row.rungs.run) return undefined
+  const runs = ordered.filter(({ isRun, isChosen }) => isRun && !isChosen)
+  return runs.findLast(({ isHard }) => !isHard) ?? runs[0]
 }
 
 /**
@@ -43,7 +56,9 @@ export function applyCap(week: Week, cap: number, counted: Entry[], isOpen: (ent
   }
 
   const flagged: Entry[] = []
-  for (const entry of inOrder(open())) {
+  const ordered = inOrder(open())
+  const staying = secondRun(week, ordered)
+  for (const entry of ordered) {
     const isOwnSport = entry.job !== 'filler' && week.row.sports[entry.sport as 'run'] > 0
     if (
       over() <= 0 ||
@@ -53,6 +68,10 @@ export function applyCap(week: Week, cap: number, counted: Entry[], isOpen: (ent
     // A sport's last easy session stays where shortening the others makes room for it.
     const easy = week.of(entry.sport).filter(({ job, isOptional }) => job === 'easy' && !isOptional)
     if (easy.length === 1 && easy[0] === entry && spareOf(open()) >= over()) break
+    if (entry === staying) {
+      makePlain(entry)
+      continue
+    }
     entry.isOptional = true
     flagged.unshift(entry)
   }
@@ -68,9 +87,8 @@ export function applyCap(week: Week, cap: number, counted: Entry[], isOpen: (ent
     // Skill or steady work that is too long for what is left becomes plain easy time.
     const canBePlain =
       !isHard && !isChosen && job !== 'offBike' && isEndurance(sport) && !week.row.rungs[sport]
-    if (canBePlain && most >= SHORTEST_EASY_MIN && leastOf(entry) > most)
-      Object.assign(entry, { job: 'easy' }).use(EASY[sport], entry.minutes)
-    if ((isHard ? entry.least : leastOf(entry)) > most || (canBePlain && most < SHORTEST_EASY_MIN)) continue
+    if (canBePlain && most >= SHORTEST_EASY_MIN && leastOf(entry) > most) makePlain(entry)
+    if (leastOf(entry) > most || (canBePlain && most < SHORTEST_EASY_MIN)) continue
     Object.assign(entry, { isOptional: false, least: Math.min(entry.least, most) })
     shrink(open(), over())
   }
