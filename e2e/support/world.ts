@@ -10,7 +10,7 @@ import { App } from './app'
 import { AFTER_FRAME, launchBrowser, shiftClock, TSX_HELPER } from './browser'
 
 export { START }
-export const TIMEZONE = 'Europe/Paris'
+const TIMEZONE = 'Europe/Paris'
 
 /** A stand-in server and a browser that agree on the time. */
 export class World {

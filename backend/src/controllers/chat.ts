@@ -1,5 +1,6 @@
-import { COACH_OFFLINE, isOnboarded, messageSchema, messageTextSchema, Refusal } from '@coach/engine/records'
-import type { AthleteState, ChatMessage, Clock } from '@coach/engine/records'
+import { COACH_OFFLINE, messageSchema, messageTextSchema, Refusal } from '@coach/engine/records'
+import type { AthleteState, ChatMessage, Clock, OnboardedState } from '@coach/engine/records'
+import { requireOnboarded } from '@coach/engine/writes'
 import { z } from 'zod'
 import { exchange } from '../coach'
 import { HttpError } from '../http/errors'
@@ -7,11 +8,10 @@ import { route } from '../http/route'
 import { logFault } from '../log'
 
 function converse(
-  state: AthleteState,
+  state: OnboardedState,
   text: string,
   { writeId, ...clock }: Clock & { writeId: string },
 ): ChatMessage[] {
-  if (!isOnboarded(state)) throw new Refusal('Finish setting up your plan first.', 'conflict')
   try {
     return exchange(state, text, clock, writeId)
   } catch (error) {
@@ -35,7 +35,7 @@ export const sendChat = route({
   answer: messageSchema,
   async handle(call) {
     const { state, writeId } = await call.commit('messagesPosted', (current, context) => ({
-      messages: converse(current, call.body.text, context),
+      messages: converse(requireOnboarded(current), call.body.text, context),
     }))
     return messageIn(state, writeId)
   },

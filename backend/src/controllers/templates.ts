@@ -3,10 +3,11 @@ import { readShorthand, shorthandContext } from '@coach/engine/own'
 import {
   Refusal,
   shorthandSchema,
-  SPORTS,
+  sportSchema,
   stepSchema,
   templateSchema,
   wholeNumber,
+  zoneSchema,
 } from '@coach/engine/records'
 import { z } from 'zod'
 import { route } from '../http/route'
@@ -20,8 +21,7 @@ function filter<Value>(schema: z.ZodType<Value, string>): z.ZodType<Value | unde
     .optional()
 }
 
-const number = z.string().transform(Number)
-const zone = z.literal([1, 2, 3, 4, 5], { error: 'The zone must be from 1 to 5.' })
+const numeric = z.string().transform(Number)
 
 export const listTemplates = route({
   method: 'GET',
@@ -29,9 +29,9 @@ export const listTemplates = route({
   summary: 'Search the session library. Gives every match, best first',
   query: z.object({
     q: z.string({ error: 'Give the search text once.' }).optional(),
-    sport: filter(z.string().pipe(z.enum(SPORTS, { error: `Choose a sport: ${SPORTS.join(', ')}.` }))),
-    zone: filter(number.pipe(zone)),
-    maxMin: filter(number.pipe(wholeNumber('maxMin', 0, 100_000, 'minutes'))),
+    sport: filter(z.string().pipe(sportSchema)),
+    zone: filter(numeric.pipe(zoneSchema)),
+    maxMin: filter(numeric.pipe(wholeNumber('maxMin', 0, 100_000, 'minutes'))),
   }),
   answer: z.array(templateSchema.extend({ distanceM: z.number().optional() })),
   async handle(call) {

@@ -1,5 +1,6 @@
-import { fingerprint, instantSchema, isOnboarded, parseOrRefuse, Refusal } from '@coach/engine/records'
+import { fingerprint, instantSchema, parseOrRefuse } from '@coach/engine/records'
 import type { Clock, OnboardedState, WriteType } from '@coach/engine/records'
+import { requireOnboarded } from '@coach/engine/writes'
 import type { FastifyReply, FastifyRequest } from 'fastify'
 import { z } from 'zod'
 import type { CommitOptions, Committed, PayloadOrMaker, Reading } from '../athletes/athletes'
@@ -60,8 +61,7 @@ export class Call<Body = unknown, Query = unknown> {
 
   async readOnboarded(): Promise<{ state: OnboardedState; clock: Clock }> {
     const { state, clock } = await this.read()
-    if (!isOnboarded(state)) throw new Refusal('Finish setting up your plan first.', 'conflict')
-    return { state, clock }
+    return { state: requireOnboarded(state), clock }
   }
 
   /** Applies a write once, however often the request is repeated with the same Idempotency-Key. */

@@ -5,15 +5,15 @@ import type { Recording } from './recording'
 const LEAST_STEP_M = 10
 
 /** Heights as a file has them, at rising distances from 0. */
-export interface Profile {
+export interface HeightProfile {
   distancesM: number[]
   heightsM: number[]
 }
 
 /** The way that a file's tracks describe, one after another. Of a triathlon's recording, only the leg in `sport`. */
-export function profileOf(recordings: Recording[], sport: ActivitySport): Profile {
+export function profileOf(recordings: Recording[], sport: ActivitySport): HeightProfile {
   const legs = recordings.filter((recording) => recording.sport === sport)
-  const profile: Profile = { distancesM: [], heightsM: [] }
+  const profile: HeightProfile = { distancesM: [], heightsM: [] }
   let atM = 0
   for (const { track } of legs.length > 0 ? legs : recordings) {
     track.metres.forEach((metres, index) => {

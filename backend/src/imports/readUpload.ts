@@ -2,7 +2,7 @@ import { Refusal } from '@coach/engine/records'
 import type { ActivitySport } from '@coach/engine/records'
 import { Allowance, gunzip, isGzip, isZip, zipEntries } from './archives'
 import { profileOf } from './course'
-import type { Profile } from './course'
+import type { HeightProfile } from './course'
 import { isFit, readFit } from './formats/fit'
 import { gpxReader } from './formats/gpx'
 import { tcxReader } from './formats/tcx'
@@ -95,5 +95,5 @@ async function readUpload<Item>(
 
 export const readActivities = (upload: Upload): Promise<Reading<Summary>> => readUpload(upload, summarise)
 
-export const readProfiles = (upload: Upload, sport: ActivitySport): Promise<Reading<Profile>> =>
+export const readProfiles = (upload: Upload, sport: ActivitySport): Promise<Reading<HeightProfile>> =>
   readUpload(upload, (recordings) => [profileOf(recordings, sport)])

@@ -1,5 +1,6 @@
 import pLimit from 'p-limit'
 import { Piscina } from 'piscina'
+import { codeOf } from '../log'
 import { workerEntry } from '../workers'
 import type { Found, Purpose, SpooledUpload } from './importWorker'
 import { LONGEST_READ_SEC } from './limits'
@@ -27,8 +28,7 @@ export class Readers {
       try {
         return await this.pool.run({ ...purpose, ...file }, { signal })
       } catch (error) {
-        if (!signal.aborted && (error as NodeJS.ErrnoException).code !== 'ERR_WORKER_OUT_OF_MEMORY')
-          throw error
+        if (!signal.aborted && codeOf(error) !== 'ERR_WORKER_OUT_OF_MEMORY') throw error
         return { found: [], problems: ['This file holds too much to read in one go. Split it up.'] }
       }
     })

@@ -4,7 +4,8 @@ import type { ActivitySport } from '@coach/engine/records'
 import type { FastifyRequest } from 'fastify'
 import type { Call } from '../http/call'
 import { HttpError } from '../http/errors'
-import type { Profile } from './course'
+import { codeOf } from '../log'
+import type { HeightProfile } from './course'
 import type { Found, Purpose } from './importWorker'
 import {
   LONGEST_SILENCE_SEC,
@@ -43,7 +44,7 @@ async function* received<Item>({ raw }: FastifyRequest, items: AsyncIterable<Ite
       watch(true)
     }
   } catch (error) {
-    if ((error as NodeJS.ErrnoException).code !== 'FST_FILES_LIMIT') throw cutOff()
+    if (codeOf(error) !== 'FST_FILES_LIMIT') throw cutOff()
     throw new HttpError(413, `One upload can hold ${MOST_FILES} files at most.`)
   } finally {
     watch(false)
@@ -85,7 +86,7 @@ export function nothingRead(files: { name: string; problems: string[] }[]): Erro
 }
 
 /** The distances and heights in the one track or route that a request uploads. */
-export async function readCourse(call: Call, sport: ActivitySport): Promise<Profile> {
+export async function readCourse(call: Call, sport: ActivitySport): Promise<HeightProfile> {
   const files = call.request.isMultipart()
     ? await call.services.imports.inTurn(call.athleteId, () => readFiles(call, { as: 'course', sport }))
     : []

@@ -1,3 +1,5 @@
+import { capitalised } from '@coach/engine/units'
+
 const FILLER = new Set('a an and at in of on the then to with your'.split(' '))
 const SIDE = /, (left|right)$/
 
@@ -23,7 +25,7 @@ function shortLabel(label: string, skipped: number, mostBytes: number): string {
     .split(' ')
     .filter((word, at) => at === 0 || !FILLER.has(word))
   const rest = words.slice(Math.min(skipped, words.length - 1)).join(' ')
-  return shortName(rest.charAt(0).toUpperCase() + rest.slice(1), mostBytes - side.length) + side
+  return shortName(capitalised(rest), mostBytes - side.length) + side
 }
 
 const MOST_SKIPPED_WORDS = 8

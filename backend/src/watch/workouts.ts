@@ -2,7 +2,7 @@ import { formatDay } from '@coach/engine/calendar'
 import { isRepeat, someStep, templateOf } from '@coach/engine/library'
 import { formatLegPace, LEG_NAMES, racePlan } from '@coach/engine/race'
 import type { SportLeg } from '@coach/engine/race'
-import { DISTANCE_NAMES, isTriathlon, Refusal } from '@coach/engine/records'
+import { DISTANCE_NAMES, isEndurance, isTriathlon, Refusal } from '@coach/engine/records'
 import type { OnboardedState, PlannedSession, Profile, SingleStep, Step } from '@coach/engine/records'
 import { formatDistance, formatTime } from '@coach/engine/units'
 import {
@@ -10,7 +10,6 @@ import {
   formatStepHeartRate,
   formatStepTarget,
   isAquaJog,
-  isEndurance,
   poolMetres,
   raceTarget,
   sessionSteps,

@@ -2,11 +2,11 @@ import { formatDay } from '../calendar'
 import { formatLegPace } from '../race'
 import { activitiesOf } from '../records'
 import type { Activity, ActivitySport, Analysis, OnboardedState, PlannedSession, Profile } from '../records'
-import { formatDistance, formatMinutes, formatPace, formatTime, METRES_PER_YARD } from '../units'
+import { formatDistance, formatMinutes, formatPace, formatTime, poolUnitMetres, poolUnitName } from '../units'
 import { AFTER_A_RACE, onSession, paceOf } from './feedback'
 import type { Feedback } from './feedback'
 import { effortsDone, lapsFeedback, lapsText, verdictOf } from './laps'
-import type { Verdict } from './laps'
+import type { LapsVerdict } from './laps'
 import { finishOf } from './finish'
 import { wholeOf } from './parts'
 import { isRaceLeg } from './triathlon'
@@ -27,7 +27,7 @@ export function formatActivityDistance(
 ): string | null {
   if (!distanceM) return null
   if (sport !== 'swim') return formatDistance(distanceM, units)
-  return pool === '25yd' ? `${Math.round(distanceM / METRES_PER_YARD)} yd` : `${Math.round(distanceM)} m`
+  return `${Math.round(distanceM / poolUnitMetres(pool))} ${poolUnitName(pool)}`
 }
 
 function summary(state: OnboardedState, activity: Activity, session: PlannedSession | undefined): string {
@@ -83,7 +83,7 @@ function unplanned(state: OnboardedState, activity: Activity): Feedback {
   }
 }
 
-function lapsVerdict(state: OnboardedState, session: PlannedSession | undefined): Verdict | undefined {
+function lapsVerdict(state: OnboardedState, session: PlannedSession | undefined): LapsVerdict | undefined {
   const efforts = session && effortsDone(state, session)
   return efforts ? verdictOf(efforts, session.sport) : undefined
 }

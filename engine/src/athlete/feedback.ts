@@ -1,8 +1,8 @@
 import { templateOf } from '../library'
-import { isTuneUp } from '../records'
+import { isEndurance, isTuneUp } from '../records'
 import type { Activity, Analysis, OnboardedState, PlannedSession } from '../records'
 import { formatMinutes } from '../units'
-import { isEndurance, testProtocolOf } from '../workout'
+import { testProtocolOf } from '../workout'
 import { againstTarget, finishOf } from './finish'
 
 export type Feedback = Pick<Analysis, 'worked' | 'change'>
@@ -39,7 +39,7 @@ const KINDS = {
 }
 
 function kindOf({ sport, zone }: PlannedSession): keyof typeof KINDS {
-  if (sport === 'strength' || sport === 'mobility') return sport
+  if (!isEndurance(sport)) return sport
   return zone > 2 ? 'hard' : zone === 2 ? 'easy' : 'gentle'
 }
 

@@ -4,8 +4,6 @@ import { plainText } from './redFlags/plainText'
 import { WORDINGS } from './redFlags/wordings'
 import type { Urgency } from './redFlags/wordings'
 
-export type { Urgency }
-
 export const URGENCY_ADVICE: Record<Urgency, string> = {
   emergency: 'Stop training and call emergency services now. See a doctor before you train again.',
   today: 'Stop training and see a doctor today.',

@@ -1,4 +1,4 @@
-import { isTriathlon } from '../records'
+import { isEndurance, isTriathlon } from '../records'
 import type { Activity, Day, Distance, OnboardedState } from '../records'
 
 /** The distance of the race on a day: a tune-up, the goal, or the goal before. */
@@ -15,7 +15,7 @@ export function distanceRacedOn({ goal, progress, sessions }: OnboardedState, da
 /** A watch records a triathlon as three activities, of which only the run finishes the race's session. */
 export function isRaceLeg(state: OnboardedState, { date, sport }: Activity): boolean {
   const distance = distanceRacedOn(state, date)
-  return distance !== null && isTriathlon(distance) && ['swim', 'bike', 'run'].includes(sport)
+  return distance !== null && isTriathlon(distance) && isEndurance(sport)
 }
 
 /** From the start of the swim to the end of this run, transitions included. Null unless all three legs are on record. */

@@ -3,6 +3,8 @@ import type { Day, Weekday } from '../records'
 
 export const MINUTE_MS = 60_000
 export const DAY_MS = 86_400_000
+/** Two years: how far ahead a race or a marked day can lie. */
+export const FURTHEST_AHEAD_DAYS = 731
 
 /** About eleven years of days. */
 const MOST_REMEMBERED = 4096

@@ -3,8 +3,6 @@ import { templatesOf } from './bundle'
 import type { Bundle, Exercise } from './bundle'
 import bundled from './library.json'
 
-export type { Exercise }
-
 const library = bundled as unknown as Bundle
 
 /** Each family's levels, easiest first. */

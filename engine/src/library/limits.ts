@@ -1,13 +1,11 @@
-import type { SessionTemplate, SingleStep, Sport } from '../records'
-import { formatTime } from '../units'
+import type { EnduranceSport, SessionTemplate, SingleStep, Sport } from '../records'
+import { formatTime, poolLength } from '../units'
 import { cachedByPaces } from './cache'
 import type { Paces } from './paces'
 import { repetitionsOf } from './repetitions'
 import type { Intensity, Repetition } from './repetitions'
 import { flattenSteps, isSprint, stepSeconds, totalSeconds } from './steps'
 import type { Band } from './zones'
-
-type EnduranceSport = 'run' | 'bike' | 'swim'
 
 interface IntensityLimits {
   minutes: Record<EnduranceSport, number>
@@ -133,7 +131,7 @@ function* warmUpFaults(template: SessionTemplate, steps: SingleStep[], paces: Pa
 }
 
 function* poolFaults(steps: SingleStep[], paces: Paces) {
-  const length = paces.pool === '50m' ? 50 : 25
+  const length = poolLength(paces.pool)
   if (steps.some((step) => (step.m ?? 0) % length !== 0))
     yield `A step ends in the middle of a ${length} m pool.`
   if (steps.some((step) => step.kind === 'rest' && outside(step.sec ?? 0, SWIM_REST_SEC))) {

@@ -1,3 +1,4 @@
+import { isEndurance } from '../records'
 import type { SessionTemplate, Sport, Step, Zone } from '../records'
 import { cachedByPaces } from './cache'
 import type { Paces } from './paces'
@@ -27,7 +28,7 @@ export function measureSteps(steps: Step[], sport: Sport, paces: Paces): Measure
   let [midSec, highSec, frameSec, workSec, goalPaceSec, steadySec, workZone] = [0, 0, 0, 0, 0, 0, 0]
   let topZone: Zone = 1
   let isHard = false
-  for (const step of sport === 'strength' || sport === 'mobility' ? [] : flattenSteps(steps)) {
+  for (const step of isEndurance(sport) ? flattenSteps(steps) : []) {
     const sec = stepSeconds(step, sport, paces)
     if (step.kind === 'work') {
       workZone = isSprint(step) ? 0 : step.zone

@@ -1,10 +1,10 @@
 import type { RepeatStep, SingleStep, Sport, Step } from '../records'
-import { METRES_PER_YARD } from '../units'
+import { poolUnitMetres } from '../units'
 import { DEFAULT_PACES } from './paces'
 import type { Paces } from './paces'
 import { middle, RUN_ZONES, SWIM_ZONES } from './zones'
 
-export const SECONDS_PER_REP = 3
+const SECONDS_PER_REP = 3
 /** Drills and kicking are slower than whole-stroke swimming at the same effort. */
 const DRILL_SLOWDOWN = 1.3
 const BIKE_METRES_PER_SEC = 7.5
@@ -43,7 +43,7 @@ function secondsPerMetre(step: SingleStep, sport: Sport, paces: Paces): number {
   if (sport === 'swim') {
     const per100 = (paces.cssSecPer100m ?? DEFAULT_PACES.cssSecPer100m) + middle(SWIM_ZONES[step.zone])
     const drill = step.byEffort && step.exercise ? DRILL_SLOWDOWN : 1
-    return (per100 / 100) * drill * (paces.pool === '25yd' ? METRES_PER_YARD : 1)
+    return (per100 / 100) * drill * poolUnitMetres(paces.pool)
   }
   const threshold = paces.thresholdPaceSecPerKm ?? DEFAULT_PACES.thresholdPaceSecPerKm
   return threshold / 10 / middle(step.percent ?? RUN_ZONES[step.zone])
@@ -65,7 +65,7 @@ export function totalSeconds(steps: readonly Step[], sport: Sport, paces: Paces)
 
 /** True metres, where time counts at mid-zone pace. Only steps in `sport` count, and a pool's timed steps go nowhere. */
 export function totalMetres(steps: readonly Step[], sport: Sport, paces: Paces, inPool = false): number {
-  const unit = sport === 'swim' && paces.pool === '25yd' ? METRES_PER_YARD : 1
+  const unit = sport === 'swim' ? poolUnitMetres(paces.pool) : 1
   let total = 0
   for (const step of steps) {
     if (isRepeat(step)) total += step.repeat * totalMetres(step.steps, sport, paces, inPool)

@@ -1,7 +1,6 @@
 import { isRepeat, ZONE_NAMES } from '../library'
-import { Refusal } from '../records'
+import { isEndurance, Refusal } from '../records'
 import type { OnboardedState, OwnDraft, OwnTemplate, SingleStep, Sport, Step, Zone } from '../records'
-import { isEndurance } from '../workout'
 import { KIND_LABELS } from './labels'
 import { ownTemplateId } from './lookup'
 import { ownTemplate } from './template'

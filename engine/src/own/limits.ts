@@ -1,4 +1,4 @@
-import { flattenSteps, isRepeat, MIDDLING_PACES, totalSeconds } from '../library'
+import { isRepeat, MIDDLING_PACES, someStep, totalSeconds } from '../library'
 import { MOST_NESTING, MOST_REPEATS, MOST_REPS, MOST_WRITTEN_STEPS } from '../records'
 import type { Sport, Step } from '../records'
 
@@ -35,7 +35,7 @@ export function sizeFault(steps: Step[], sport: Sport): string | null {
   if (written > MOST_WRITTEN_STEPS) return `A session can have ${MOST_WRITTEN_STEPS} steps at most.`
   if (done > MOST_STEPS_DONE)
     return `With its repeats written out, a session can have ${MOST_STEPS_DONE} steps at most.`
-  if (flattenSteps(steps).some(({ reps = 0 }) => reps > MOST_REPS))
+  if (someStep(steps, ({ reps = 0 }) => reps > MOST_REPS))
     return `A step can have ${MOST_REPS} repetitions at most.`
   const hours = totalSeconds(steps, sport, MIDDLING_PACES) / 3600
   return hours <= MOST_HOURS[sport]

@@ -11,7 +11,7 @@ import {
   ZONE_TALK,
   ZONES,
 } from '../library'
-import { DISTANCES, LONGEST_NAME, Refusal } from '../records'
+import { DISTANCES, isEndurance, LONGEST_NAME, Refusal } from '../records'
 import type {
   AthleteState,
   Distance,
@@ -25,7 +25,7 @@ import type {
   Step,
   Zone,
 } from '../records'
-import { formatShortAmount, isEndurance } from '../workout'
+import { formatShortAmount } from '../workout'
 import type { Display } from '../workout'
 import { KIND_LABELS } from './labels'
 import { sizeFault } from './limits'

@@ -1,5 +1,6 @@
+import { isEndurance } from '../records'
 import type { SingleStep, Sport } from '../records'
-import { formatShortAmount, formatTarget, isEndurance } from '../workout'
+import { formatShortAmount, formatTarget } from '../workout'
 import type { Display } from '../workout'
 import { secondsLeft } from './playback'
 import type { Position } from './playback'

@@ -1,6 +1,6 @@
 import { isRepeat } from '../library'
+import { isEndurance } from '../records'
 import type { SingleStep, Sport, Step } from '../records'
-import { isEndurance } from '../workout'
 
 /** A step as it comes up, with the round of each repeat that it is in, outermost first. */
 export interface Station extends SingleStep {

@@ -6,6 +6,11 @@ export function wholeNumber(what: string, min: number, max: number, unit = ''): 
   return z.number({ error }).int({ error }).min(min, { error }).max(max, { error })
 }
 
+export const durationMinSchema = wholeNumber('The duration', 1, 2880, 'minutes')
+export const metresSchema = z
+  .number({ error: 'The distance must be a number of metres.' })
+  .positive('The distance must be more than zero.')
+
 export const daySchema = z.iso
   .date({ error: 'A date must be a real day, written as YYYY-MM-DD.' })
   .refine((day) => day >= '1970-01-01' && day < '2200-01-01', 'A date must lie between 1970 and 2199.')
@@ -25,8 +30,15 @@ export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as con
 export type Weekday = (typeof WEEKDAYS)[number]
 
 export const SPORTS = ['swim', 'bike', 'run', 'strength', 'mobility'] as const
-export const sportSchema = z.enum(SPORTS)
+export const sportSchema = z.enum(SPORTS, { error: `Choose a sport: ${SPORTS.join(', ')}.` })
 export type Sport = z.infer<typeof sportSchema>
+
+export const ENDURANCE_SPORTS = ['swim', 'bike', 'run'] as const
+export type EnduranceSport = (typeof ENDURANCE_SPORTS)[number]
+
+export function isEndurance(sport: string): sport is EnduranceSport {
+  return sport === 'run' || sport === 'bike' || sport === 'swim'
+}
 
 export const RUN_DISTANCES = ['5k', '10k', 'half', 'marathon'] as const
 export const TRI_DISTANCES = ['sprint', 'olympic', 'half_ironman', 'full_ironman'] as const
@@ -51,7 +63,7 @@ export function isTriathlon(distance: Distance): distance is TriDistance {
   return (TRI_DISTANCES as readonly string[]).includes(distance)
 }
 
-export const zoneSchema = z.literal([1, 2, 3, 4, 5])
+export const zoneSchema = z.literal([1, 2, 3, 4, 5], { error: 'The zone must be from 1 to 5.' })
 export type Zone = z.infer<typeof zoneSchema>
 
 export const EQUIPMENT_NAMES = {

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 
 /** Names are short and what was not measured is left out, since six weeks of laps go to the phone. */
-export const lapSchema = z.object({
+const lapSchema = z.object({
   sec: z.number(),
   metres: z.number().optional(),
   hr: z.number().optional(),

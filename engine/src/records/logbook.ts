@@ -1,12 +1,5 @@
 import { z } from 'zod'
-import { daySchema } from './basics'
-
-export const ENDURANCE_SPORTS = ['swim', 'bike', 'run'] as const
-export type EnduranceSport = (typeof ENDURANCE_SPORTS)[number]
-
-export function isEndurance(sport: string): sport is EnduranceSport {
-  return sport === 'run' || sport === 'bike' || sport === 'swim'
-}
+import { daySchema, ENDURANCE_SPORTS } from './basics'
 
 /** How well one steady session went, for the trend. A tuple, since a year of them goes to the phone. */
 const sampleSchema = z.tuple([

@@ -1,6 +1,6 @@
 import { z } from 'zod'
-import { distanceSchema, idSchema, instantSchema, sportSchema, wholeNumber, zoneSchema } from './basics'
-import { templateSchema } from './template'
+import { distanceSchema, instantSchema, sportSchema, wholeNumber } from './basics'
+import { singleStepSchema, targetSchema, templateSchema } from './template'
 import type { Step } from './template'
 
 export const LONGEST_SHORTHAND = 2000
@@ -19,12 +19,9 @@ export const ownTemplateSchema = templateSchema.extend({
 })
 export type OwnTemplate = z.infer<typeof ownTemplateSchema>
 
-const givenStepSchema = z
-  .object({
-    kind: z.enum(['warmup', 'work', 'recovery', 'rest', 'cooldown'], {
-      error: 'A step’s kind is warmup, work, recovery, rest or cooldown.',
-    }),
-    zone: z.literal(zoneSchema.def.values, { error: 'A step’s zone is from 1 to 5.' }),
+const givenStepSchema = singleStepSchema
+  .omit({ heartRate: true })
+  .extend({
     label: z
       .string()
       .trim()
@@ -33,17 +30,9 @@ const givenStepSchema = z
     sec: wholeNumber('A step’s time', 1, 12 * 3600, 'seconds').optional(),
     m: wholeNumber('A step’s distance', 1, 300_000, 'metres').optional(),
     reps: wholeNumber('A step’s repetitions', 1, MOST_REPS).optional(),
-    goalPace: z.literal(true).optional(),
-    byEffort: z.literal(true).optional(),
     percent: z.tuple([z.number().min(10).max(310), z.number().min(10).max(310)]).optional(),
-    exercise: idSchema.optional(),
-    sport: sportSchema.optional(),
-    target: z
-      .object({
-        type: z.enum(['pace', 'power', 'swimPace', 'rpe']),
-        low: z.number().min(1),
-        high: z.number().max(2000),
-      })
+    target: targetSchema
+      .extend({ low: z.number().min(1), high: z.number().max(2000) })
       .refine(({ low, high }) => low <= high, 'A target’s low end must not be above its high end.')
       .optional(),
   })

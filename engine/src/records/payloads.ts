@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { connectionSchema, entitlementSchema } from './account'
-import { daySchema, distanceSchema, idSchema, instantSchema, wholeNumber } from './basics'
+import { daySchema, distanceSchema, durationMinSchema, idSchema, instantSchema, metresSchema } from './basics'
 import type { Day, Instant } from './basics'
 import { messageSchema } from './chat'
 import {
@@ -16,8 +16,6 @@ import { ownDraftSchema } from './own'
 import { profileFieldsSchema } from './profile'
 import { seenActivitySchema, seenSessionSchema } from './seen'
 import { activitySchema, correctionSchema, loggedActivitySchema, typedFiguresSchema } from './training'
-
-const minutes = wholeNumber('The duration', 1, 2880, 'minutes')
 
 const newGoal = goalSchema
   .pick({
@@ -40,11 +38,8 @@ const goalId = idSchema.optional()
 
 /** How long a library session is to be, or in place of that how far. */
 const size = {
-  durationMin: minutes.optional(),
-  distanceM: z
-    .number({ error: 'The distance must be a number of metres.' })
-    .positive('The distance must be more than zero.')
-    .optional(),
+  durationMin: durationMinSchema.optional(),
+  distanceM: metresSchema.optional(),
 }
 
 const onDay = z.object({ date: daySchema })

@@ -65,7 +65,7 @@ export type Reduction = z.infer<typeof reductionSchema>
 export const RACE_TEMPLATE_ID = 'race'
 
 const chosenDespite = z.array(reductionSchema.shape.cause).optional()
-const replacedSchema = prescriptionSchema.extend({ why: z.string(), isPinned: z.boolean(), chosenDespite })
+const swappedFromSchema = prescriptionSchema.extend({ why: z.string(), isPinned: z.boolean(), chosenDespite })
 const thresholdsSchema = z
   .object({
     ftpW: z.number().nullable(),
@@ -106,9 +106,9 @@ export const sessionSchema = z.object({
   /** The reductions that held on its day when the athlete chose it, and so leave it alone. */
   chosenDespite,
   /** What a swap replaced, for undoing it. */
-  swappedFrom: replacedSchema.nullable(),
+  swappedFrom: swappedFromSchema.nullable(),
   /** What the first swap replaced, once there has been another. */
-  firstSwappedFrom: replacedSchema.optional(),
+  firstSwappedFrom: swappedFromSchema.optional(),
   /** Shared by the ride and the run of a brick. */
   brickId: idSchema.nullable(),
   why: z.string(),

@@ -1,5 +1,13 @@
 import { z } from 'zod'
-import { daySchema, equipmentSchema, idSchema, instantSchema, SPORTS, WEEKDAYS, wholeNumber } from './basics'
+import {
+  daySchema,
+  equipmentSchema,
+  idSchema,
+  instantSchema,
+  sportSchema,
+  WEEKDAYS,
+  wholeNumber,
+} from './basics'
 import type { Equipment } from './basics'
 
 export const userSchema = z.object({
@@ -24,14 +32,14 @@ export type Availability = z.infer<typeof availabilitySchema>
 
 const weekdaySchema = z.enum(WEEKDAYS, { error: `Choose a weekday: ${WEEKDAYS.join(', ')}.` })
 
-export const MOST_FIXED_SESSIONS = 10
+const MOST_FIXED_SESSIONS = 10
 /** The family of the templates that stand for them in the plan. */
 export const FIXED_FAMILY = 'weekly'
 
 /** A session that the athlete has every week, such as a club night. */
 const fixedSessionSchema = z.object({
   weekday: weekdaySchema,
-  sport: z.enum(SPORTS, { error: `Choose a sport: ${SPORTS.join(', ')}.` }),
+  sport: sportSchema,
   durationMin: wholeNumber("A weekly session's length", 10, 360, 'minutes'),
   isHard: z.boolean({ error: 'Say whether the weekly session is hard: true or false.' }),
   name: z

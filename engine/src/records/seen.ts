@@ -1,12 +1,12 @@
 import { z } from 'zod'
-import { daySchema, idSchema, sportSchema, wholeNumber } from './basics'
+import { daySchema, durationMinSchema, idSchema, sportSchema } from './basics'
 import { sessionSchema } from './plan'
 import type { PlannedSession } from './plan'
 import { activitySchema } from './training'
 
 const workoutSchema = z.object({
   templateId: idSchema,
-  durationMin: wholeNumber('The duration', 1, 2880, 'minutes'),
+  durationMin: durationMinSchema,
 })
 
 /** A session as the athlete saw it, so that a write to it still lands if it was replaced meanwhile. */

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { distanceSchema, equipmentSchema, idSchema, sportSchema, zoneSchema } from './basics'
 
-const targetSchema = z.object({
+export const targetSchema = z.object({
   /** `pace` is s/km, `power` W, `swimPace` s/100 m and `rpe` felt effort out of ten. */
   type: z.enum(['pace', 'power', 'swimPace', 'rpe']),
   low: z.number(),
@@ -10,8 +10,10 @@ const targetSchema = z.object({
 export type Target = z.infer<typeof targetSchema>
 
 /** One stretch of work or rest, measured by exactly one of `sec`, `m` and `reps`. */
-const singleStepSchema = z.object({
-  kind: z.enum(['warmup', 'work', 'recovery', 'rest', 'cooldown']),
+export const singleStepSchema = z.object({
+  kind: z.enum(['warmup', 'work', 'recovery', 'rest', 'cooldown'], {
+    error: 'A step’s kind is warmup, work, recovery, rest or cooldown.',
+  }),
   zone: zoneSchema,
   label: z.string(),
   sec: z.number().optional(),

@@ -1,6 +1,15 @@
 import { z } from 'zod'
-import { daySchema, idSchema, instantSchema, SPORTS, wholeNumber } from './basics'
+import {
+  daySchema,
+  durationMinSchema,
+  idSchema,
+  instantSchema,
+  metresSchema,
+  SPORTS,
+  wholeNumber,
+} from './basics'
 import { activityDetailSchema } from './detail'
+import { LONGEST_EFFORT_SEC } from './goal'
 import { sessionSchema } from './plan'
 
 export const activitySportSchema = z.enum([...SPORTS, 'other'], {
@@ -8,7 +17,7 @@ export const activitySportSchema = z.enum([...SPORTS, 'other'], {
 })
 export type ActivitySport = z.infer<typeof activitySportSchema>
 
-export const rpeSchema = wholeNumber('Effort (RPE)', 1, 10)
+const rpeSchema = wholeNumber('Effort (RPE)', 1, 10)
 
 export const activitySchema = z.object({
   id: idSchema,
@@ -49,12 +58,10 @@ export const LONGEST_TYPED_METRES = 1_000_000
 
 /** What the athlete types of a workout. Its time is in minutes, or in seconds where they matter. */
 export const typedFiguresSchema = z.object({
-  durationMin: wholeNumber('The duration', 1, 2880, 'minutes'),
-  durationSec: wholeNumber('The duration', 1, 172_800, 'seconds').optional(),
+  durationMin: durationMinSchema,
+  durationSec: wholeNumber('The duration', 1, LONGEST_EFFORT_SEC, 'seconds').optional(),
   rpe: rpeSchema,
-  distanceM: z
-    .number({ error: 'The distance must be a number of metres.' })
-    .positive('The distance must be more than zero.')
+  distanceM: metresSchema
     .max(LONGEST_TYPED_METRES, 'The distance can be 1,000 km (621 mi) at most.')
     .nullish(),
 })

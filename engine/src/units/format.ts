@@ -14,6 +14,14 @@ export function unitName(units: Units): 'mi' | 'km' {
   return units === 'imperial' ? 'mi' : 'km'
 }
 
+/** Metres in a pool's own unit. */
+export const poolUnitMetres = (pool: Pool): number => (pool === '25yd' ? METRES_PER_YARD : 1)
+
+export const poolUnitName = (pool: Pool): 'yd' | 'm' => (pool === '25yd' ? 'yd' : 'm')
+
+/** One length, in the pool's own unit. */
+export const poolLength = (pool: Pool): number => (pool === '50m' ? 50 : 25)
+
 export function capitalised(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1)
 }
@@ -40,9 +48,7 @@ export function formatPace(secPerKm: number, units: Units): string {
 
 /** "1:50/100 m", or per 100 yd in a yard pool. */
 export function formatSwimPace(secPer100m: number, pool: Pool): string {
-  return pool === '25yd'
-    ? `${formatTime(secPer100m * METRES_PER_YARD)}/100 yd`
-    : `${formatTime(secPer100m)}/100 m`
+  return `${formatTime(secPer100m * poolUnitMetres(pool))}/100 ${poolUnitName(pool)}`
 }
 
 /** "21.1 km" or "13.1 mi". */
@@ -78,8 +84,8 @@ export function formatGap(sec: number): string {
 
 /** A swim's true metres in the pool's own unit, to the nearest 50: "1,900 m" or "2,100 yd". */
 export function formatSwimDistance(metres: number, pool: Pool): string {
-  const length = Math.round(metres / (pool === '25yd' ? METRES_PER_YARD : 1) / 50) * 50
-  return `${`${length}`.replace(/\B(?=\d{3}$)/, ',')} ${pool === '25yd' ? 'yd' : 'm'}`
+  const length = Math.round(metres / poolUnitMetres(pool) / 50) * 50
+  return `${`${length}`.replace(/\B(?=\d{3}$)/, ',')} ${poolUnitName(pool)}`
 }
 
 /** "a, b and c" */

@@ -3,9 +3,6 @@ import type { Paces } from '../library'
 import { isEndurance } from '../records'
 import type { SessionTemplate, SingleStep, Sport, Step } from '../records'
 
-export type { EnduranceSport } from '../records'
-export { isEndurance }
-
 /** A repeat is of the kind of its first step. */
 export function kindOf(step: Step | undefined): SingleStep['kind'] | undefined {
   return step && isRepeat(step) ? kindOf(step.steps[0]) : step?.kind

@@ -1,11 +1,12 @@
 import { totalMetres, totalSeconds } from '../library'
 import type { Paces } from '../library'
 import type { PlannedSession, SessionTemplate, Step } from '../records'
+import { poolLength } from '../units'
 import { isAquaJog, isInPool } from './anatomy'
 import { fitSteps, minutesRange } from './fit'
 import { inWholeLengths } from './pool'
 import { elasticStep } from './stretch'
-import { lengthOf, poolLengthM } from './text'
+import { poolLengthM } from './text'
 
 function coversGround(template: SessionTemplate): boolean {
   return template.sport === 'swim' || (template.sport === 'run' && !isAquaJog(template))
@@ -52,7 +53,7 @@ export function stepsOver(template: SessionTemplate, paces: Paces, metres: numbe
   const { sec: _, ...step } = elasticStep(template)
   if (!isInPool(template)) return [{ ...step, m: Math.round(metres) }]
   const lengths = Math.max(1, Math.round(metres / poolLengthM(paces.pool)))
-  return [{ ...step, m: lengths * lengthOf(paces.pool) }]
+  return [{ ...step, m: lengths * poolLength(paces.pool) }]
 }
 
 /** The distance that the athlete chose for a session, unless a reduction has changed the session since. */

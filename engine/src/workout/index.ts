@@ -1,4 +1,5 @@
-export { isAquaJog, isContinuous, isEndurance } from './anatomy'
+export { isEndurance } from '../records'
+export { isAquaJog, isContinuous } from './anatomy'
 export * from './distance'
 export * from './fit'
 export * from './heartRate'

@@ -1,11 +1,11 @@
 import { flattenSteps, INTENSITY_LIMITS, isRepeat, MIDDLING_PACES, stepSeconds } from '../library'
+import { isEndurance } from '../records'
 import type { RepeatStep, SessionTemplate, SingleStep, Step } from '../records'
 import {
   amountOf,
   effortEnd,
   effortPlaces,
   isBreak,
-  isEndurance,
   keepsShape,
   repeated,
   spliced,

@@ -1,20 +1,21 @@
-import { flattenSteps, isRepeat } from '../library'
+import { flattenSteps, isRepeat, someStep } from '../library'
 import type { Pool, Sport, Step } from '../records'
 
 const LONG_POOL_M = 50
 
-const metresOf = (steps: Step[]): number => flattenSteps(steps).reduce((sum, { m = 0 }) => sum + m, 0)
+export const writtenDistance = (steps: Step[]): number =>
+  flattenSteps(steps).reduce((sum, { m = 0 }) => sum + m, 0)
 const toTheWall = (m: number): number => Math.ceil(m / LONG_POOL_M) * LONG_POOL_M
 
 export function stopsMidPool(steps: Step[], sport: Sport, pool: Pool): boolean {
-  return sport === 'swim' && pool === '50m' && flattenSteps(steps).some(({ m = 0 }) => m !== toTheWall(m))
+  return sport === 'swim' && pool === '50m' && someStep(steps, ({ m = 0 }) => m !== toTheWall(m))
 }
 
 function lengthened(steps: Step[]): Step[] {
   return steps.flatMap((step, index): Step[] => {
     if (isRepeat(step)) {
       const inner = lengthened(step.steps)
-      const repeat = Math.floor(step.repeat * (metresOf(step.steps) / metresOf(inner) || 1))
+      const repeat = Math.floor(step.repeat * (writtenDistance(step.steps) / writtenDistance(inner) || 1))
       return repeat > 1 ? [{ repeat, steps: inner }] : inner
     }
     if (step.m !== undefined) return [{ ...step, m: toTheWall(step.m) }]

@@ -1,9 +1,9 @@
 import { FARTHEST_M, isUnbroken } from '../library'
 import type { Paces } from '../library'
-import { Refusal } from '../records'
+import { isEndurance, Refusal } from '../records'
 import type { Profile, SessionTemplate } from '../records'
 import { formatDistance, formatMinutes } from '../units'
-import { isAquaJog, isEndurance } from './anatomy'
+import { isAquaJog } from './anatomy'
 import { minutesFor } from './distance'
 import { minutesRange } from './fit'
 

@@ -1,8 +1,8 @@
 import { effortTarget, flattenSteps, isRepeat, stepSeconds, zoneTarget } from '../library'
 import type { Paces } from '../library'
 import { goalPaceFor } from '../race'
+import { isEndurance } from '../records'
 import type { Distance, OnboardedState, SessionTemplate, SingleStep, Sport, Step, Target } from '../records'
-import { isEndurance } from './anatomy'
 import { heartRateRange } from './heartRate'
 
 /** In a shorter effort the pulse is still climbing when it ends. */

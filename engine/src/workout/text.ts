@@ -1,4 +1,5 @@
-import { flattenSteps, ZONE_TALK } from '../library'
+import { ZONE_TALK } from '../library'
+import { isEndurance } from '../records'
 import type { Pool, Profile, SingleStep, Sport, Step, Target } from '../records'
 import {
   formatDistance,
@@ -6,9 +7,12 @@ import {
   formatPace,
   formatSwimPace,
   METRES_PER_MILE,
-  METRES_PER_YARD,
+  poolLength,
+  poolUnitMetres,
+  poolUnitName,
 } from '../units'
-import { isEndurance, kindOf } from './anatomy'
+import { kindOf } from './anatomy'
+import { writtenDistance } from './pool'
 
 export type Display = Pick<Profile, 'units' | 'pool'>
 
@@ -18,28 +22,25 @@ const LONGEST_TRACK_REP_M = 2000
 /** A shorter effort is over before breathing has caught up with it. */
 const SHORTEST_TALK_SEC = 30
 
-/** One length, in the pool's own unit. */
-export const lengthOf = (pool: Pool): number => (pool === '50m' ? 50 : 25)
-
 /** A pool distance in true metres. Swims keep their round numbers in a yard pool: a 100 is 100 yd. */
 export function poolMetres(distance: number, pool: Pool): number {
-  return pool === '25yd' ? distance * METRES_PER_YARD : distance
+  return distance * poolUnitMetres(pool)
 }
 
 export function poolLengthM(pool: Pool): number {
-  return poolMetres(lengthOf(pool), pool)
+  return poolMetres(poolLength(pool), pool)
 }
 
 /** "400 yd (16 lengths)" */
 function formatPoolDistance(distance: number, pool: Pool): string {
-  const lengths = distance / lengthOf(pool)
+  const lengths = distance / poolLength(pool)
   const count = `${Math.floor(lengths) || ''}${lengths % 1 ? '½' : ''}`
-  return `${distance} ${pool === '25yd' ? 'yd' : 'm'} (${count} ${lengths > 1 ? 'lengths' : 'length'})`
+  return `${distance} ${poolUnitName(pool)} (${count} ${lengths > 1 ? 'lengths' : 'length'})`
 }
 
 /** The distance of a set or a whole swim in a pool. Null for anything else. */
 export function formatPoolTotal(steps: Step[], sport: Sport, pool: Pool): string | null {
-  const distance = sport === 'swim' ? flattenSteps(steps).reduce((sum, { m = 0 }) => sum + m, 0) : 0
+  const distance = sport === 'swim' ? writtenDistance(steps) : 0
   return distance > 0 ? formatPoolDistance(distance, pool) : null
 }
 

@@ -1,7 +1,8 @@
 import { flattenSteps, isRepeat, someStep, stepSeconds, totalSeconds } from '../library'
 import type { Paces } from '../library'
+import { isEndurance } from '../records'
 import type { SessionTemplate, SingleStep, Step } from '../records'
-import { amountOf, isContinuous, isEasyTime, isEndurance, unitOf, withAmount } from './anatomy'
+import { amountOf, isContinuous, isEasyTime, unitOf, withAmount } from './anatomy'
 
 /** The shortest warm-up and cool-down, in seconds and in metres. */
 function frameMinima(template: SessionTemplate): Record<'sec' | 'm', [number, number]> {

@@ -6,11 +6,12 @@ import {
   formatDistance,
   formatPace,
   formatSwimPace,
-  METRES_PER_YARD,
   parseDistance,
   parseNumber,
   parsePace,
   parseTime,
+  poolUnitMetres,
+  poolUnitName,
   unitMetres,
   unitName,
   unreadable,
@@ -47,13 +48,13 @@ export function readMinutes(text: string, expectedMin = 60): Parsed<number> {
 
 /** What a bare number means in a distance field: the athlete's unit, and for a swim the pool's. */
 export function typedUnitOf(sport: ActivitySport, { units, pool }: Display): string {
-  return sport !== 'swim' ? unitName(units) : pool === '25yd' ? 'yd' : 'm'
+  return sport !== 'swim' ? unitName(units) : poolUnitName(pool)
 }
 
 /** A distance as a number to put in such a field. */
 export function distanceText(metres: number, sport: ActivitySport, { units, pool }: Display): string {
   if (sport !== 'swim') return String(Number((metres / unitMetres(units)).toFixed(2)))
-  return String(Math.round(pool === '25yd' ? metres / METRES_PER_YARD : metres))
+  return String(Math.round(metres / poolUnitMetres(pool)))
 }
 
 function metresIn(text: string, sport: ActivitySport, display: Display): Parsed<number> {

@@ -1,13 +1,11 @@
 import { checkinChange, checkinOn, readinessScore } from '../athlete'
-import { addDays, formatDay, windowStart } from '../calendar'
+import { addDays, formatDay, FURTHEST_AHEAD_DAYS, windowStart } from '../calendar'
 import { applyReductions } from '../planning'
 import { dropRecords, fingerprint, newMessage, putRecords, Refusal, VITALS } from '../records'
 import type { AthleteState, DailyCheckin, Day, OnboardedState } from '../records'
 import { ifLatest, isSuperseded, requireOnboarded, stamp } from './context'
 import type { Handler, WriteContext } from './context'
 import { stampKey } from './stamps'
-
-const FURTHEST_MARK_DAYS = 731
 
 /** One free message for the day's Exhausted answer. It goes again if the answer is corrected. */
 function withIntervention(
@@ -64,7 +62,7 @@ function marking(marks: Marks, what: string): MarkHandler {
   return (unchecked, { date }, context) => {
     if (date < context.day)
       throw new Refusal(`${formatDay(date)} is in the past, so it cannot become ${what}.`, 'invalid', 'date')
-    if (date > addDays(context.day, FURTHEST_MARK_DAYS)) {
+    if (date > addDays(context.day, FURTHEST_AHEAD_DAYS)) {
       throw new Refusal(
         `That day is over two years away, which is too far to mark as ${what}.`,
         'invalid',
@@ -80,7 +78,7 @@ function marking(marks: Marks, what: string): MarkHandler {
 function unmarking(marks: Marks): MarkHandler {
   return (unchecked, { date }, context) => {
     // No such mark can exist, and a stamp for it would stay for as long.
-    if (date > addDays(context.today, FURTHEST_MARK_DAYS)) return unchecked
+    if (date > addDays(context.today, FURTHEST_AHEAD_DAYS)) return unchecked
     return ifLatest(requireOnboarded(unchecked), stampKey(marks, date), context, (state) =>
       dropRecords(state, marks, (day) => day.date === date),
     )

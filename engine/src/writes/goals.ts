@@ -1,4 +1,4 @@
-import { addDays, formatDay } from '../calendar'
+import { addDays, formatDay, FURTHEST_AHEAD_DAYS } from '../calendar'
 import { replan } from '../planning'
 import { isTriathlon, isTuneUp, Refusal } from '../records'
 import type { AthleteState, Day, Goal, OnboardedState, Payload } from '../records'
@@ -6,7 +6,6 @@ import { ifLatest, requireOnboarded } from './context'
 import type { Handler, WriteContext } from './context'
 import { stampKey } from './stamps'
 
-const FURTHEST_RACE_DAYS = 731
 export const RACE_FIELDS = ['raceDate', 'courseName', 'courseElevationM', 'expectedTempC'] as const
 
 export function checkGoalSeen({ goal }: OnboardedState, goalId: string | undefined, what: string): void {
@@ -18,7 +17,7 @@ export function checkRaceDate(raceDate: Day | null | undefined, day: Day, field:
   if (!raceDate) throw new Refusal('Choose the date of your race.', 'invalid', field)
   if (raceDate < day)
     throw new Refusal('The race date is in the past. Choose a day to come.', 'invalid', field)
-  if (raceDate > addDays(day, FURTHEST_RACE_DAYS)) {
+  if (raceDate > addDays(day, FURTHEST_AHEAD_DAYS)) {
     throw new Refusal(
       'The race date is over two years away. Choose off-season until it is nearer.',
       'invalid',

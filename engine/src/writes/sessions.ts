@@ -11,8 +11,6 @@ import { changeSession, findSession, requireTemplate } from './findSession'
 import { checkDay, checkOpen, withBrick } from './sessionRules'
 import { stampKey } from './stamps'
 
-export { sessionMoved } from './moves'
-
 export function prescribed(
   state: OnboardedState,
   session: PlannedSession,

@@ -1,4 +1,4 @@
-import { addDays, formatDay } from '../calendar'
+import { addDays, formatDay, FURTHEST_AHEAD_DAYS } from '../calendar'
 import { raceSession, replan } from '../planning'
 import { DISTANCE_NAMES, dropRecords, isTriathlon, isTuneUp, putRecords, Refusal } from '../records'
 import type { Day, OnboardedState } from '../records'
@@ -7,7 +7,6 @@ import type { Handler } from './context'
 import { stampKey } from './stamps'
 
 const MOST_TUNE_UPS = 20
-const FURTHEST_DAYS = 731
 
 function dateProblem({ goal, sessions, daysOff }: OnboardedState, date: Day, madeOn: Day): string | null {
   const day = formatDay(date)
@@ -15,7 +14,7 @@ function dateProblem({ goal, sessions, daysOff }: OnboardedState, date: Day, mad
   if (date < madeOn) return `${day} is in the past. A race that you have run goes under Results.`
   if (goal.raceDate !== null && date >= goal.raceDate)
     return `A tune-up comes before your goal race, which is on ${formatDay(goal.raceDate)}.`
-  if (date > addDays(madeOn, FURTHEST_DAYS))
+  if (date > addDays(madeOn, FURTHEST_AHEAD_DAYS))
     return `${day} is over two years away. Add the race when it is nearer.`
   if (other) return `${day} already has ${other.name}.`
   return daysOff.some((off) => off.date === date) ? `${day} is a day off. Undo that first.` : null

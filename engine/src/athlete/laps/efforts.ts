@@ -1,8 +1,8 @@
 import { flattenSteps, isSprint, stepSeconds, templateOf } from '../../library'
-import { activitiesOf } from '../../records'
+import { activitiesOf, isEndurance } from '../../records'
 import type { Activity, Lap, OnboardedState, PlannedSession, SingleStep, Sport } from '../../records'
 import { METRES_PER_MILE } from '../../units'
-import { isEndurance, poolMetres, sessionSteps } from '../../workout'
+import { poolMetres, sessionSteps } from '../../workout'
 import { alignLaps } from './align'
 import type { Sought, Stretch } from './align'
 

@@ -16,7 +16,7 @@ export interface Fade {
   isCostly: boolean
 }
 
-export interface Verdict {
+export interface LapsVerdict {
   planned: number
   matched: number
   within: number
@@ -63,7 +63,7 @@ function fadeOf(efforts: DoneEffort[], sport: Sport): Fade | null {
   }
 }
 
-export function verdictOf(efforts: DoneEffort[], sport: Sport): Verdict {
+export function verdictOf(efforts: DoneEffort[], sport: Sport): LapsVerdict {
   const done = efforts.flatMap((effort) => effort.done ?? [])
   const count = (verdict: Done['done']['verdict']): number =>
     done.filter((each) => each.verdict === verdict).length

@@ -1,8 +1,16 @@
 import type { Analysis, Sport } from '../../records'
-import { capitalised, formatPace, formatSwimPace, formatTime, unitMetres, unitName } from '../../units'
+import {
+  capitalised,
+  formatPace,
+  formatSwimPace,
+  formatTime,
+  listOf,
+  unitMetres,
+  unitName,
+} from '../../units'
 import type { Display } from '../../workout'
 import type { DoneEffort } from './efforts'
-import type { Fade, Verdict } from './verdict'
+import type { Fade, LapsVerdict } from './verdict'
 
 const NUMBERS = ['none', 'one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine', 'ten']
 const spelled = (count: number): string => NUMBERS[count] ?? String(count)
@@ -41,7 +49,7 @@ function fadeText({ count, value, sec, isByDistance }: Fade, sport: Sport, { uni
   return `The last ${spelled(count)} faded by ${amount}.`
 }
 
-function rangeText({ planned, matched, within, harder, easier }: Verdict, sport: Sport): string | null {
+function rangeText({ planned, matched, within, harder, easier }: LapsVerdict, sport: Sport): string | null {
   if (within + harder + easier === 0) return null
   const counts = (['within', 'harder', 'easier'] as const)
     .map((verdict) => ({ verdict, count: { within, harder, easier }[verdict] }))
@@ -61,11 +69,11 @@ function rangeText({ planned, matched, within, harder, easier }: Verdict, sport:
     matched < planned
       ? `Your laps show ${spelled(matched)} of the ${spelled(planned)} efforts:`
       : `Of ${spelled(planned)} efforts,`
-  return `${lead} ${[parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ')}.`
+  return `${lead} ${listOf(parts)}.`
 }
 
 /** "Of six efforts, four were in range and two slower than the range. The last two faded by 8 s." */
-export function lapsText(verdict: Verdict, sport: Sport, display: Display): string {
+export function lapsText(verdict: LapsVerdict, sport: Sport, display: Display): string {
   return capitalised(
     [rangeText(verdict, sport), verdict.fade && fadeText(verdict.fade, sport, display)]
       .filter(Boolean)
@@ -81,7 +89,7 @@ export function lapsFeedback({
   easier,
   fade,
   isHeld,
-}: Verdict): Partial<Pick<Analysis, 'worked' | 'change'>> {
+}: LapsVerdict): Partial<Pick<Analysis, 'worked' | 'change'>> {
   if (fade && harder > 0)
     return {
       change:

@@ -22,7 +22,7 @@ export interface Family extends Pick<SessionTemplate, Described>, Partial<Pick<S
 }
 
 export const ANY_PHASE: Family['phases'] = ['base', 'build', 'peak', 'taper']
-export const RACE_PHASES: Family['phases'] = ['build', 'peak', 'taper']
+const RACE_PHASES: Family['phases'] = ['build', 'peak', 'taper']
 
 /** A session that is known by name keeps its shape, and is planned only for those who ask for it. */
 export const CLASSIC: Pick<Family, 'isClassic' | 'byChoice'> = { isClassic: true, byChoice: true }

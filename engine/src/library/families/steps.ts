@@ -40,5 +40,4 @@ export function ladder(effort: StepMaker, amounts: Amount[], between: SingleStep
 }
 
 export const minutes = (...values: number[]): Amount[] => values.map((value) => `${value}min` as const)
-export const seconds = (...values: number[]): Amount[] => values.map((value) => `${value}s` as const)
 export const metres = (...values: number[]): Amount[] => values.map((value) => `${value}m` as const)

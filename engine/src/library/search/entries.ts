@@ -1,3 +1,4 @@
+import { isEndurance } from '../../records'
 import type { SessionTemplate, SingleStep, Step } from '../../records'
 import { isRepeat } from '../steps'
 import { DISTANCE_TERMS, EQUIPMENT_WORDS, NAME_WORDS, ROLE_WORDS, SPORT_WORDS, ZONE_WORDS } from './synonyms'
@@ -46,8 +47,6 @@ function addDetail(add: Add, text: string, weight: number): void {
   }
 }
 
-const isEndurance = ({ sport }: SessionTemplate) => sport !== 'strength' && sport !== 'mobility'
-
 /** Whether `addFamilyEntries` gives the same for both. */
 export function isAlike(one: SessionTemplate, other: SessionTemplate): boolean {
   return (
@@ -78,9 +77,9 @@ export function addFamilyEntries(template: SessionTemplate, add: Add): void {
     text(DISTANCE_TERMS[distance], distance === raceDistance ? WEIGHTS.role : WEIGHTS.mention)
   }
   if (template.isClassic) text('classic famous', WEIGHTS.alias)
-  if (template.indoors) text('indoor inside', isEndurance(template) ? WEIGHTS.alias : WEIGHTS.step)
+  if (template.indoors) text('indoor inside', isEndurance(template.sport) ? WEIGHTS.alias : WEIGHTS.step)
   else text('outdoor outside', WEIGHTS.step)
-  if (!isEndurance(template)) {
+  if (!isEndurance(template.sport)) {
     text(`${SPORT_WORDS.run} ${SPORT_WORDS.bike} ${SPORT_WORDS.swim}`, WEIGHTS.mention)
     if (equipment.length === 0) text('bodyweight home', WEIGHTS.trait)
     return
@@ -123,7 +122,7 @@ export function addLevelEntries(template: SessionTemplate, add: Add): void {
       add(`count:${count}`, WEIGHTS.trait)
     }
   })
-  if (!isEndurance(template)) return
+  if (!isEndurance(template.sport)) return
   // "20 minute tempo" names the effort, where "20 minute run" names the whole.
   if (last && efforts === 1 && zone >= 3 && role !== 'test') add(`rep:${amountOf(last)}`, WEIGHTS.effort)
   if (efforts > 1) addText(add, 'interval repeat rep set', zone >= 3 ? zone + 1 : WEIGHTS.mention)

@@ -1,4 +1,3 @@
-export type { TemplateFilters } from './filters'
 export { LONGEST_QUERY, sizeAsked } from './query'
 export type { Asked } from './query'
 export * from './lengths'
