@@ -10,6 +10,8 @@ import {
   poolLength,
   poolUnitMetres,
   poolUnitName,
+  unitMetres,
+  unitName,
 } from '../units'
 import { kindOf } from './anatomy'
 import { writtenDistance } from './pool'
@@ -56,7 +58,7 @@ export function sectionsOf(steps: Step[]): { name: string; steps: Step[] }[] {
 }
 
 function formatSeconds(sec: number): string {
-  if (sec % 60 === 0 || sec > 600) return formatMinutes(sec / 60)
+  if (sec % 60 === 0 || sec > 3600) return formatMinutes(sec / 60)
   return sec < 120 ? `${sec} s` : `${Math.floor(sec / 60)} min ${sec % 60} s`
 }
 
@@ -67,7 +69,12 @@ export function formatStepAmount(step: SingleStep, sport: Sport, { units, pool }
   if ((step.sport ?? sport) === 'swim') return formatPoolDistance(step.m, pool)
   const miles = Math.round(step.m / METRES_PER_MILE)
   if (Math.round(miles * METRES_PER_MILE) === step.m) return `${miles} ${miles === 1 ? 'mile' : 'miles'}`
-  return step.m <= LONGEST_TRACK_REP_M ? `${step.m} m` : formatDistance(step.m, units)
+  if (step.m <= LONGEST_TRACK_REP_M) return `${step.m} m`
+  // A typed 2.25 km or 3.75 miles keeps its second decimal.
+  const typed = Math.round((20 * step.m) / unitMetres(units)) / 20
+  return Math.round(typed * unitMetres(units)) === step.m
+    ? `${typed} ${unitName(units)}`
+    : formatDistance(step.m, units)
 }
 
 /** The same without a pool's count of lengths. */
