@@ -18,8 +18,8 @@ import { trainerFile } from '../watch/trainer'
 import { raceWorkout, sessionWorkout } from '../watch/workouts'
 
 /** Seven days from today, unless another first day is given. */
-const weekSchema = z.object({ from: daySchema.optional() })
-const legSchema = z
+const sevenDaysSchema = z.object({ from: daySchema.optional() })
+const askedLegSchema = z
   .string()
   .trim()
   .toLowerCase()
@@ -92,7 +92,7 @@ export const getWeekWorkouts = route({
   path: '/weeks/workouts.zip',
   summary: 'The sessions still to do in seven days, as a zip of FIT workout files',
   access: 'premium',
-  query: weekSchema,
+  query: sevenDaysSchema,
   async handle(call) {
     const { state, clock } = await call.readOnboarded()
     const from = call.query.from ?? clock.today
@@ -112,7 +112,7 @@ export const pushWeek = route({
   path: '/weeks/push',
   summary: 'Records that the sessions still to do in seven days went to the watch',
   access: 'premium',
-  body: weekSchema,
+  body: sevenDaysSchema,
   answer: z.object({ sessionIds: z.array(z.string()) }),
   async handle(call) {
     const { state, clock } = await call.readOnboarded()
@@ -128,7 +128,7 @@ export const getRaceWorkout = route({
   path: '/race-plan/workout.fit',
   summary: 'The race plan as a FIT workout with every split. A triathlon has one file a leg',
   access: 'premium',
-  query: z.object({ leg: legSchema.optional() }),
+  query: z.object({ leg: askedLegSchema.optional() }),
   async handle(call) {
     const { state, clock } = await call.readOnboarded()
     const leg = call.query.leg || undefined

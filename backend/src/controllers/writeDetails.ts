@@ -1,39 +1,15 @@
-import { needsClearance, redFlagAdvice } from '@coach/engine/athlete'
 import { ownTemplateId } from '@coach/engine/own'
-import {
-  activitySchema,
-  checkinSchema,
-  COLLECTIONS,
-  episodeSchema,
-  goalSchema,
-  ownTemplateSchema,
-  profileSchema,
-  sessionSchema,
-} from '@coach/engine/records'
-import type {
-  CollectionName,
-  Day,
-  HealthEpisode,
-  Payload,
-  QueuedWriteType,
-  RecordOf,
-} from '@coach/engine/records'
-import { z } from 'zod'
-import type { Committed } from '../athletes/athletes'
+import { profileSchema } from '@coach/engine/records'
+import type { Day, Payload, QueuedWriteType } from '@coach/engine/records'
+import type { z } from 'zod'
 import type { Call } from '../http/call'
 import { findRecord } from '../storage/records'
 import { knownTimezone } from '../time'
 import { courseQuerySchema } from './course'
 import { targetAnswer, targetAnswerSchema } from './race'
 import { tuneUpAnswer } from './season'
-
-export const revisionSchema = z.object({ revision: z.number() })
-
-interface Answer<Given> {
-  schema: z.ZodType
-  /** Where the record is gone by the time of a replay, the answer is the revision. */
-  of(committed: Committed, payload: Given, call: Call): unknown
-}
+import { theEpisode, theGoal, theRecord, theSession } from './writeAnswers'
+import type { Answer } from './writeAnswers'
 
 interface Prepared<Given> {
   payload?: Given
@@ -49,38 +25,6 @@ interface Details<Given> {
   prepare?(payload: Given, call: Call): Prepared<Given> | Promise<Prepared<Given>>
   answer?: Answer<Given>
 }
-
-/** From the state, or from history when an old write is replayed. */
-async function recordIn<Name extends CollectionName>(
-  { state }: Committed,
-  call: Call,
-  name: Name,
-  key: string,
-): Promise<RecordOf<Name> | undefined> {
-  const held = (state[name] as RecordOf<Name>[]).find((record) => COLLECTIONS[name].key(record) === key)
-  return held ?? findRecord(call.services.database.db, call.athleteId, name, key)
-}
-
-const theSession: Answer<{ sessionId: string }> = {
-  schema: sessionSchema,
-  of: (committed, { sessionId }, call) => recordIn(committed, call, 'sessions', sessionId),
-}
-const advisedEpisodeSchema = episodeSchema.extend({ warning: z.string().nullable() })
-
-/** A red flag keeps the plan paused, so a client that is not the app must hear of it too. */
-function advised(episode: HealthEpisode | undefined): z.infer<typeof advisedEpisodeSchema> | undefined {
-  if (!episode) return undefined
-  const warning = needsClearance(episode)
-    ? `${redFlagAdvice(episode.symptoms)} Your plan stays paused until you confirm a doctor's clearance.`
-    : null
-  return { ...episode, warning }
-}
-
-const theEpisode: Answer<{ episodeId: string }> = {
-  schema: advisedEpisodeSchema,
-  of: async (made, { episodeId }, call) => advised(await recordIn(made, call, 'episodes', episodeId)),
-}
-const theGoal: Answer<unknown> = { schema: goalSchema, of: ({ state }) => state.goal }
 
 /** The server can load an activity of any age, so what the athlete saw of it plays no part here. */
 async function withItsHistory(
@@ -135,17 +79,11 @@ export const WRITE_DETAILS: { [Type in QueuedWriteType]: Details<Payload<Type>> 
   weekRecalculated: { summary: 'Plan the open sessions again' },
   templateAdded: {
     summary: "Save a session of the athlete's own, from text or from steps",
-    answer: {
-      schema: ownTemplateSchema,
-      of: (made, _payload, call) => recordIn(made, call, 'templates', ownTemplateId(made.writeId)),
-    },
+    answer: theRecord('templates', (_payload, writeId) => ownTemplateId(writeId)),
   },
   templateEdited: {
     summary: 'Replace an own session. Those planned from it and still to do follow',
-    answer: {
-      schema: ownTemplateSchema,
-      of: (made, { templateId }, call) => recordIn(made, call, 'templates', templateId),
-    },
+    answer: theRecord('templates', ({ templateId }) => templateId),
   },
   templateDeleted: { summary: 'Delete an own session. Those planned from it stay' },
   tuneUpAdded: { summary: 'Add a race on the way to the goal', answer: tuneUpAnswer },
@@ -155,10 +93,7 @@ export const WRITE_DETAILS: { [Type in QueuedWriteType]: Details<Payload<Type>> 
   },
   sessionAdded: {
     summary: 'Add a session from the library',
-    answer: {
-      schema: sessionSchema,
-      of: (made, _payload, call) => recordIn(made, call, 'sessions', made.writeId),
-    },
+    answer: theRecord('sessions', (_payload, writeId) => writeId),
   },
   sessionDeleted: { summary: 'Take a session out of the plan' },
   sessionDone: { summary: 'Mark a session done', answer: theSession },
@@ -170,23 +105,17 @@ export const WRITE_DETAILS: { [Type in QueuedWriteType]: Details<Payload<Type>> 
   activityLogged: {
     summary: 'Log a workout that was not planned',
     prepare: ({ date }) => ({ withDays: [date] }),
-    answer: {
-      schema: activitySchema,
-      of: (made, _payload, call) => recordIn(made, call, 'activities', made.writeId),
-    },
+    answer: theRecord('activities', (_payload, writeId) => writeId),
   },
   activityCorrected: {
     summary: 'Correct an activity of any age: its sport, its figures or its session',
     prepare: withItsHistory,
-    answer: {
-      schema: activitySchema,
-      of: (made, { activityId }, call) => recordIn(made, call, 'activities', activityId),
-    },
+    answer: theRecord('activities', ({ activityId }) => activityId),
   },
   activityDeleted: { summary: 'Delete an activity of any age', prepare: withItsHistory },
   checkedIn: {
     summary: 'Check in for a day',
-    answer: { schema: checkinSchema, of: (made, { date }, call) => recordIn(made, call, 'checkins', date) },
+    answer: theRecord('checkins', ({ date }) => date),
   },
   dayOffTaken: { summary: 'Take a day off' },
   dayOffUndone: { summary: 'Undo a day off' },
@@ -194,14 +123,7 @@ export const WRITE_DETAILS: { [Type in QueuedWriteType]: Details<Payload<Type>> 
   travelUnmarked: { summary: 'Unmark a travel day' },
   episodeStarted: {
     summary: 'Pause the plan for sickness or injury. An episode that is already open takes the new symptoms',
-    answer: {
-      schema: advisedEpisodeSchema,
-      of: async (made, _payload, call) =>
-        advised(
-          (await recordIn(made, call, 'episodes', made.writeId)) ??
-            made.state.episodes.find(({ end }) => end === null),
-        ),
-    },
+    answer: theEpisode,
   },
   episodeEnded: { summary: 'Begin the return to training', answer: theEpisode },
   episodeCleared: { summary: "Confirm a doctor's clearance", answer: theEpisode },

@@ -4,7 +4,8 @@ import { WRITE_ROUTES } from '@coach/engine/writes'
 import type { z } from 'zod'
 import { route } from '../http/route'
 import type { Route } from '../http/route'
-import { revisionSchema, WRITE_DETAILS } from './writeDetails'
+import { revisionSchema } from './writeAnswers'
+import { WRITE_DETAILS } from './writeDetails'
 
 function writeRoute<Type extends QueuedWriteType>(type: Type): Route {
   const { method, path } = WRITE_ROUTES[type]
