@@ -42,11 +42,11 @@ function rowsOf<Name extends CollectionName>(
   }))
 }
 
-/** A goal that was raced stays `done`; one that was given up becomes `archived`. */
-function archiving(goal: Goal): TableUpdate {
+/** A goal that was raced stays `done`; one that was given up becomes `archived`. An Undo can bring one back as `next`. */
+function archiving(goal: Goal, next: Goal): TableUpdate {
   const data = JSON.stringify(goal.status === 'done' ? goal : { ...goal, status: 'archived' })
   const row = { athlete_id: goal.userId, record_key: goal.id, day: goal.startedOn, in_window: 0, data }
-  return { table: 'past_goals', put: [row], deletedKeys: [], retiredKeys: [] }
+  return { table: 'past_goals', put: [row], deletedKeys: [next.id], retiredKeys: [] }
 }
 
 /** The next revision of a state, and the few rows that differ from the stored one. */
@@ -66,7 +66,8 @@ export function updateFor({ stored, widened = stored, after, today }: Change): {
     deletedKeys: deleted[name]?.removedKeys ?? [],
     retiredKeys: retired[name]?.removedKeys ?? [],
   })).filter(({ put, deletedKeys, retiredKeys }) => put.length + deletedKeys.length + retiredKeys.length > 0)
-  if (stored.goal && stored.goal.id !== state.goal?.id) tables.push(archiving(stored.goal))
+  if (stored.goal && state.goal && stored.goal.id !== state.goal.id)
+    tables.push(archiving(stored.goal, state.goal))
   const athlete = {
     revision: state.revision,
     version: randomUUID(),

@@ -92,6 +92,17 @@ test('the export holds the whole history and replaced goals, and no secret', asy
   expect(String(bytes)).not.toContain('$2b$')
 })
 
+test('a goal that Undo brought back is not among the past ones', async () => {
+  const athlete = await server.onboard({ premium: true })
+  const card = await athlete.ok('POST', '/chat', { text: 'Switch me to off-season' })
+  const { changeId } = await athlete.ok('POST', `/chat/${card.id}/apply`)
+  await athlete.ok('POST', `/changes/${changeId}/undo`)
+  expect(await athlete.ok('GET', '/account/export')).toMatchObject({
+    goal: { type: 'race' },
+    pastGoals: [{ type: 'offseason' }],
+  })
+})
+
 test('the export holds every record in every table of the athlete, and none of another', async () => {
   const [athlete, other] = [await server.onboard(), await server.onboard()]
   await fillEveryTable(athlete)

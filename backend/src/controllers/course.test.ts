@@ -51,6 +51,13 @@ it('a triathlon takes a file for each leg, and removes one at a time', async () 
   expect(Object.keys((await athlete.ok('DELETE', '/goal/course?leg=bike')).courses)).toEqual(['run'])
 })
 
+it("a key that removed one leg's course is refused for the other leg", async () => {
+  const athlete = await server.onboard({ profile: { sport: 'tri' }, goal: { distance: 'olympic' } })
+  const remove = (leg) =>
+    athlete.call('DELETE', `/goal/course?leg=${leg}`, undefined, { 'idempotency-key': 'once' })
+  expect([(await remove('bike')).status, (await remove('run')).status]).toEqual([200, 409])
+})
+
 it('the off-season has no course', async () => {
   const athlete = await server.onboard({ goal: { type: 'offseason', distance: '10k' } })
   expect((await put(athlete, GPX)).status).toBe(409)

@@ -81,7 +81,7 @@ export class Call<Body = unknown, Query = unknown> {
     // An upload has no parsed body, so what was read from its files stands for it.
     const digest = this.request.isMultipart()
       ? fingerprint([type, uploaded])
-      : (this.digest ??= fingerprint([type, this.params, this.body]))
+      : (this.digest ??= fingerprint([type, { ...this.params, ...this.query }, this.body]))
     const committed = await this.services.athletes.commit(this.athleteId, type, payload, {
       ...options,
       key: id ? { id: id + suffix, digest } : undefined,

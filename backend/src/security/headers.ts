@@ -31,6 +31,6 @@ export async function addSecurityHeaders(app: FastifyInstance, corsOrigins: stri
   await app.register(cors, {
     origin: corsOrigins,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: ['etag', 'retry-after', 'content-disposition'],
+    exposedHeaders: ['etag', 'retry-after', 'content-disposition', 'x-passed-over'],
   })
 }
