@@ -38,13 +38,11 @@ export interface Reading {
 }
 
 export interface Committed {
-  /** Neither is trimmed to the window. After a replay both are the present state. */
-  before: AthleteState
+  /** Not trimmed to the window. After a replay it is the present state. */
   state: AthleteState
   stored: StoredState
   clock: Clock
   writeId: string
-  isReplay: boolean
 }
 
 /** A stamp is never later than now, or a clock that was set back would drop every write until it had caught up. */
@@ -96,7 +94,7 @@ export class Athletes {
       if (earlier !== null) {
         if (earlier !== key?.digest)
           throw new Refusal('That Idempotency-Key belongs to another request.', 'conflict')
-        return { before: widened, state: widened, stored, clock, writeId, isReplay: true }
+        return { state: widened, stored, clock, writeId }
       }
 
       const before = advance(withStampsUpTo(widened, clock.now), clock)
@@ -111,14 +109,14 @@ export class Athletes {
       }
       let after = applyWrite(before, write, clock)
       if (key) after = { ...after, writeIds: [...after.writeIds, key.id].slice(-WRITE_IDS_IN_STATE) }
-      if (after === widened) return { before, state: after, stored, clock, writeId, isReplay: false }
+      if (after === widened) return { state: after, stored, clock, writeId }
 
       const { next, update } = updateFor({ stored: stored.state, widened, after, today: clock.today })
       await storeUpdate(transaction, update)
       // Safe before the commit: if it fails, the database never holds this version.
       this.cache.set(id, next)
       const state = { ...after, revision: next.state.revision }
-      return { before, state, stored: next, clock, writeId, isReplay: false }
+      return { state, stored: next, clock, writeId }
     })
   }
 
