@@ -28,17 +28,29 @@ function isBodyAhead(cursor: Cursor): boolean {
   return next?.type === 'amount' || next?.type === 'open'
 }
 
+/** The cursor stands after the third or a later length of a list such as "600-400-200". */
+function endsLadder({ terms, at }: Cursor): boolean {
+  return [1, 2, 3, 4, 5].every((back) => terms[at - back]?.type === (back % 2 ? 'amount' : 'link'))
+}
+
 /** "6 x 800 rest 2 min", "8 x 200 fast walk back", "run 3 min walk 1 min" */
 function wordsLeadAnother(clause: Clause, cursor: Cursor): boolean {
   const { terms, at } = cursor
   const end = skipping(cursor, at, 'intensity')
   const words = terms.slice(at, end).flatMap((term) => (term.type === 'intensity' ? term.intensity : []))
-  if (words[0]!.share !== undefined) return true
+  if (endsLadder(cursor) && words.some(({ share }) => share !== undefined)) return true
+  // In "20 min hard, 10 min spin down" the length is the break's own.
+  const isUndescribed = !isCounted(clause) && clause.words.length === 0 && clause.link === 'comma'
+  if (words[0]!.share !== undefined) return !isUndescribed
   // In "200 jog @ 10k pace" the pace is the efforts'.
   const isHardPace = words[0]!.exactness >= EXACTNESS.name && (words[0]!.zone ?? 3) > 2 && !words[0]!.target
   if (isHardPace && !isCounted(clause) && hasUse(clause, 'break', 'gentle', 'walk')) return true
   const isEffort =
-    isCounted(clause) || clause.words.some(({ intensity }) => !intensity?.use && (intensity?.zone ?? 0) > 2)
+    isCounted(clause) ||
+    endsLadder(cursor) ||
+    clause.lead === 'at' ||
+    clause.lead === 'in' ||
+    clause.words.some(({ intensity }) => !intensity?.use && (intensity?.zone ?? 0) > 2)
   const endsEffort = isEffort && words.every(({ use }) => use !== undefined && use !== 'preparation')
   const next = terms[end]
   const afterNext = terms[end + 1]

@@ -9,6 +9,10 @@ export interface Context {
   race: Distance
 }
 
+/** A length of the athlete's pool, or a lap of a track. */
+export const lapMetres = ({ sport, profile }: Context): number =>
+  sport !== 'swim' ? 400 : profile.pool === '50m' ? 50 : 25
+
 /** A part of the text, as offsets. */
 export interface Span {
   from: number

@@ -47,7 +47,8 @@ function take(clause: Clause, term: Term, cursor: Cursor): void {
   else if (term.type === 'note') clause.words.push({ ...across(term, term), isUnknown: !term.isKnown })
   else if (term.type === 'section')
     Object.assign(clause, { section: term.section, opensSection: !hasBody(clause) })
-  else if (term.type === 'between') clause.between = term.between
+  else if (term.type === 'between')
+    Object.assign(clause, { between: term.between, isAboutAll: term.isAboutAll ?? clause.isAboutAll })
   else if (term.type === 'all') clause.isAboutAll = true
   else if (term.type === 'occasion') clause.isNews = true
   else if (term.type === 'title') clause.isTitle = true

@@ -39,12 +39,13 @@ export const STILL_BREAK = manner({ ...BREAK, isStill: true })
 const BREAKS: Table = {
   'rest|rests|resting|ri|rbi|rest interval|sr|break|breaks|pause|standing|static|stand|stationary|passive':
     STILL_BREAK,
-  'recovery|recoveries|recover|rec|recs|recov|recovs|rcv|reco|active recovery': MOVING_BREAK,
+  'recovery|recoveries|recover|rec|recs|recov|recovs|rcv|reco|recup|breather|active recovery': MOVING_BREAK,
 }
 
 const ENDURANCE: Table = {
   ...BREAKS,
-  'easy|ez|easily|gentle|gently|slow|slowly|light|conversational|loosen|loose|chill': feel(2, GENTLE),
+  'easy|ez|easily|gentle|gently|slow|slowly|light|conversational|loosen|loose|chill|chatty|shakeout|shake out':
+    feel(2, GENTLE),
   'very easy|super easy|really easy|v easy|recovery pace|recovery effort': named(1, GENTLE),
   'endurance|aerobic|base|ga|general aerobic': feel(2),
   'relaxed|smooth|comfortable|long': manner(),
@@ -88,7 +89,7 @@ const triathlon = (full: Zone, half: Zone, short: Zone): Table => ({
 const RUN: Table = {
   ...ON_LAND,
   ...triathlon(2, 3, 4),
-  'jog|jogs|jogging|jg|trot|shuffle|recovery run': feel(1, GENTLE),
+  'jog|jogs|jogging|jogged|footing|jg|j|trot|shuffle|recovery run': feel(1, GENTLE),
   'walk|walks|walking': named(1, { ...BY_EFFORT, use: 'walk' }),
   'jog back|jog down|jog back down|jogback|jogdown|jog the downhill|jogging back|jogging down|jog to the bottom':
     manner({ ...BREAK, share: 1.5 }),
@@ -97,8 +98,8 @@ const RUN: Table = {
     ...BY_EFFORT,
     share: 2,
   }),
-  'sprint float sprint|fast float fast': named(5, BY_EFFORT),
-  'run|running': manner(),
+  'sprint float sprint|fast float fast|flying': named(5, BY_EFFORT),
+  'run|running|lsr|lsd|lr': manner(),
   'stride|strides|striders|accelerations|run throughs': named(4, PREPARES),
   'pickup|pickups|pick up|pick ups': feel(4, BY_EFFORT),
   'tempo|t|cruise': named(4),
@@ -137,6 +138,7 @@ const SWIM: Table = {
   'swim|free|freestyle|fr|fs|fc|f / c|crawl|front crawl|pull|paddles|buoy|fins|snorkel|band|continuous|straight':
     manner(),
   'back|backstroke|bk|breast|breaststroke|br|fly|butterfly|im|medley|stroke': manner(BY_EFFORT),
+  'tread water|treading water': STILL_BREAK,
   'choice|mixed': manner(PREPARES),
   'kick|kicking|scull|sculling|catch up|catchup|single arm|fist|fists': manner({ ...PREPARES, zone: 2 }),
   'css|t pace|critical swim speed': named(4),

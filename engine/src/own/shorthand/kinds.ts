@@ -55,7 +55,10 @@ export function kindsOf(items: Item[], isProgression: boolean, context: Context)
       isProgression &&
       rank === RANK.easy &&
       !isBlock(item) &&
-      ranks.slice(at).includes(top) &&
+      leaves
+        .slice(at)
+        .flat()
+        .some((leaf) => rankOf(leaf, all) === top && intensityOf(leaf.words)) &&
       !items.some(isBlock)
     if (rank < top && !isNamed && !isDrill && !isRung && isEndurance(context.sport)) return false
     for (const leaf of leaves[at]!) if (rankOf(leaf, all) >= Math.min(rank, RANK.preparation)) work.add(leaf)

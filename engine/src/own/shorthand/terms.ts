@@ -64,12 +64,14 @@ function match(atoms: Atom[], tokens: Token[], start: number): { found: Token[];
 /** Reads tokens from left to right, by the first rule of the grammar that fits. */
 export function termsOf(tokens: Token[], context: Context): Term[] {
   const terms: Term[] = []
-  let hasAmount = false
-  let hasSet = false
+  const seen = { hasAmount: false, hasLength: false, hasSet: false, isInSet: false, hasWarmUp: false }
   const add = (body: TermBody, span: Span): void => {
     terms.push(Object.assign({ from: span.from, to: span.to }, body))
-    if (body.type === 'count') hasSet = true
-    if (body.type === 'amount' || body.type === 'link') hasAmount = body.type === 'amount'
+    if (body.type === 'count') seen.hasSet = true
+    if (body.type === 'count' || body.type === 'link') seen.isInSet = body.type === 'count'
+    if (body.type === 'amount') seen.hasLength = true
+    if (body.type === 'section' && body.section === 'warmup') seen.hasWarmUp = true
+    if (body.type === 'amount' || body.type === 'link') seen.hasAmount = body.type === 'amount'
   }
   for (let at = 0; at < tokens.length;) {
     const start = at
@@ -80,8 +82,7 @@ export function termsOf(tokens: Token[], context: Context): Term[] {
       const scan: Scan = {
         context,
         span,
-        hasAmount,
-        hasSet,
+        ...seen,
         before: terms.at(-1),
         ahead: (count = 0) => tokens[matched.end + count],
       }
@@ -93,7 +94,7 @@ export function termsOf(tokens: Token[], context: Context): Term[] {
     }
     if (at > start) continue
     const token = tokens[at++]!
-    if (token.tag === 'otherSport' && hasAmount)
+    if (token.tag === 'otherSport' && seen.hasAmount)
       throw new Unread(token, 'is another sport. Make it a session of its own.')
     if (token.tag !== 'sign') add({ type: 'note', isKnown: token.tag !== 'word' }, across(token, token))
   }

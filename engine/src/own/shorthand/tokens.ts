@@ -20,6 +20,18 @@ const PLAIN_FORMS: [RegExp, string][] = [
   [/[→⇒➡]/g, '>'],
   [/[|]/g, ';'],
 ]
+/** What a pasted message carries besides the session: its time stamp, a full date, a price or a link. */
+const MESSAGE_PARTS = new RegExp(
+  [
+    /^ *\[[\d/., -]{0,12}\d:\d\d(?::\d\d)?(?: ?[ap]m)?[\d/., -]{0,12}\]/,
+    /\b(?:\d\d?[/.]\d\d?[/.]20[2-9]\d|20[2-9]\d-\d\d-\d\d)\b(?:,? \d\d?:\d\d(?: ?[ap]m)?)?/,
+    /[£$€]\d+(?:\.\d\d)?/,
+    /https?:\S+/,
+  ]
+    .map(({ source }) => source)
+    .join('|'),
+  'gm',
+)
 const FRACTIONS: Record<string, number> = { '½': 0.5, '¼': 0.25, '¾': 0.75 }
 
 /** One character for another, so that offsets hold. */
@@ -28,8 +40,10 @@ function plain(text: string): string {
   return simple
     .replace(/[\uff01-\uff5e\u2082]/g, (wide) => wide.normalize('NFKC'))
     .replace(/[A-Z]+/g, (capitals) => capitals.toLowerCase())
-    .replace(/([\da-z)\]'"] ?)\*(?= ?[\d([])/g, '$1x')
+    .replace(MESSAGE_PARTS, (part) => ' '.repeat(part.length))
+    .replace(/([\da-z)\]'"] ?)\*(?!(?<=[a-z]\*) \()(?= ?[\d([])/g, '$1x')
     .replace(/''/g, '" ')
+    .replace(/(?<=\d)'(?=\d\d ?\/ ?(?:k|mi))|(?<=\br[ =]?\d)'(?=[0-5]\d(?!\d))/g, ':')
 }
 
 const TOKEN = new RegExp(
@@ -61,6 +75,8 @@ function scan(text: string, { meanings }: Vocabulary): Token[] {
   for (const match of `\n${text}`.matchAll(TOKEN)) {
     const [all, indent, clock, grouped, number, word] = match
     const from = match.index - 1
+    // "1kx5", "2kwu"
+    const unit = word && /^(.+)(?:x|wu|cd)$/.exec(word)?.[1]
     if (indent !== undefined) add('line', all, from, indent.length)
     else if (clock)
       add(
@@ -71,9 +87,9 @@ function scan(text: string, { meanings }: Vocabulary): Token[] {
       )
     else if (grouped) add('num', all, from, Number(grouped.replace(',', '')))
     else if (number) add('num', all, from, numberOf(number))
-    else if (word && !meanings.has(word) && word.endsWith('x') && meanings.get(word.slice(0, -1))?.unit) {
-      add('word', word.slice(0, -1), from)
-      add('word', 'x', from + word.length - 1)
+    else if (unit && !meanings.has(all) && meanings.get(unit)?.unit) {
+      add('word', unit, from)
+      add('word', all.slice(unit.length), from + unit.length)
     } else if (word?.startsWith('x') && meanings.get(word.slice(1))?.unit) {
       add('word', 'x', from)
       add('word', word.slice(1), from + 1)

@@ -16,7 +16,7 @@ export interface Meaning {
 
 const UNITS: [string, Unit, number][] = [
   ['h|hr|hrs|hour|hours', 'sec', 3600],
-  ["min|mins|minute|minutes|mn|'", 'sec', 60],
+  ["min|mins|minute|minutes|minuets|mintues|minuts|mn|mns|'", 'sec', 60],
   ['sec|secs|second|seconds|"', 'sec', 1],
   ['s', 's', 1],
   ['m', 'm', 1],
@@ -31,6 +31,8 @@ const UNITS: [string, Unit, number][] = [
 const NUMBERS =
   'one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen'
 const MORE_NUMBERS = {
+  'half a dozen': 6,
+  dozen: 12,
   eighteen: 18,
   twenty: 20,
   thirty: 30,
@@ -44,7 +46,7 @@ const WORDS: Record<string, string> = {
   x: 'x',
   sets: 'sets|set|rounds|round|rds|blocks|block|lots|series|circuits|cycles|times through|x through',
   reps: 'reps|rep|repeats|repetitions',
-  times: 'times',
+  times: 'times|times over',
   twice: 'twice|twice through',
   repeat: 'repeat|repeated|rpt|all the above|all of the above|do that|do this|do it all',
   at: '@|at',
@@ -58,14 +60,15 @@ const WORDS: Record<string, string> = {
   zone: 'z|zone|zones',
   rpe: 'rpe',
   pulse: 'hr max|max hr|hrmax|mhr|maxhr|heart rate|max heart rate',
-  figure: 'rpm|spm|bpm|kg|kgs|lb|lbs|strokes|breaths|degrees|rm|rir|am|pm|st|nd|rd|th|ft|tss|kcal',
+  figure:
+    'rpm|spm|bpm|kg|kgs|lb|lbs|strokes|breaths|degrees|rm|rir|am|pm|st|nd|rd|th|ft|tss|kcal|g|grams|gel|gels|bottles|deg|weeks|days',
   slope: 'incline|grade|gradient|slope',
   numbered:
-    'cadence|cad|week|wk|day|lane|level|part|#|gear|resistance|breathe|breathing|breath|bilateral|stroke rate',
+    'cadence|cad|week|wk|day|lane|lanes|level|part|#|gear|resistance|breathe|breathing|breath|bilateral|stroke rate',
   occasion:
     'monday|mon|tuesday|tue|tues|wednesday|wed|weds|thursday|thu|thur|thurs|friday|fri|saturday|sat|sunday|sun|tonight|today|tomorrow|meet|meeting|jan|feb|mar|apr|may|jun|jul|aug|sep|sept|oct|nov|dec|january|february|march|april|june|july|august|september|october|november|december',
   title: 'session|sesh|workout|training|prep|specific|plan|ladder|pyramid',
-  total: 'total|totals|in total|total distance|total time|duration|=',
+  total: 'total|totals|in total|total distance|total time|duration|altogether|all told|overall|=',
   warmup:
     'wu|w / u|w up|w / up|wup|warm up|warmup|warming up|warm|to warm up|pre set|preset|pre main|prep set|activation|build set|drill set',
   main: 'main|main set|mainset|main session|main sets|main part',
@@ -74,9 +77,9 @@ const WORDS: Record<string, string> = {
   bothEnds:
     'either side|each end|either end|before and after|wu / cd|wu + cd|wu and cd|warm up and cool down|warm up / cool down|warmup / cooldown|warmup and cooldown|warm up and down',
   betweenSets:
-    'between sets|between the sets|between each set|after each set|after every set|btw sets|btwn sets|b / w sets|bw sets|between blocks|between rounds|after each round|after each block|between each round|between each block|set rest|set break|set recovery|rest between sets|per set|between the two sets',
+    'between sets|between the sets|between each set|btw sets|btwn sets|b / w sets|bw sets|between blocks|between rounds|between each round|between each block|set rest|set break|set recovery|rest between sets|per set|between the two sets',
   betweenReps:
-    'between|in between|inbetween|btw|btwn|b / w|between reps|between each|between each rep|between efforts|between intervals|between repeats|after each|after each rep|after each one|between all|throughout',
+    'between|in between|inbetween|btw|btwn|b / w|between reps|between each|between each rep|between efforts|between intervals|between repeats|after each|after each rep|after each one|between all|after everything|between everything|throughout',
   comma: ',',
   slash: '/|\\',
   dash: '-',
@@ -97,10 +100,12 @@ const WORDS: Record<string, string> = {
   part: 'last|first|final|middle|odds|evens|odd|even',
   all: 'all|all of them|all reps',
   scenery:
-    'for time|each side|each leg|each arm|per side|per leg|e / s|open water|track|road|roads|trail|trails|grass|flat|park|treadmill|turbo|trainer|rollers|zwift|indoor|indoors|outdoor|outside|lake|sea|wetsuit|rolling|hilly|off road|group|club|social|commute|loop|up|down|upper|lower|high|low|mid|nonstop|non stop|unbroken|continuous|consistent|sustained|cafe|coffee|feel|by feel|form|good form|mixed|mix|easy gear',
+    'for time|out and back|off the blocks|off the wall|each side|each leg|each arm|per side|per leg|e / s|open water|track|road|roads|trail|trails|grass|flat|park|treadmill|turbo|trainer|rollers|zwift|indoor|indoors|outdoor|outside|lake|sea|wetsuit|rolling|hilly|off road|group|club|social|commute|loop|up|down|upper|lower|high|low|mid|nonstop|non stop|unbroken|continuous|consistent|sustained|cafe|coffee|feel|by feel|form|good form|mixed|mix|easy gear',
   or: 'or|to|up to|down to|either',
+  correction:
+    'make it|make that|sorry|edit|correction|actually|i mean|i meant|instead|instead of|rather than|not|no|but|so|changed to|typo',
   openEnded:
-    'until|till|as many|amrap|again|back up|and back|and back down|reverse|in reverse|group a|group b|group 1|group 2|option',
+    'until|till|as many|amrap|again|back up|and back|and back down|reverse|in reverse|group a|group b|group 1|group 2|option|skip the|scrap the',
   filler:
     'a|an|the|for|do|go|each|your|about|approx|around|roughly|start|start with|starting|finish|to finish|end with|hold|holding|aim|aiming|target|take|just|nice|some|complete|follows|following|is|are|home',
 }

@@ -2,7 +2,7 @@ import { METRES_PER_MILE } from '../../../units'
 import { Unread } from '../context'
 import { STILL_BREAK } from '../intensities'
 import type { Token } from '../tokens'
-import { isBreakWord, isRestful, rules } from './term'
+import { isBreakWord, isRestful, rules, startsPhrase } from './term'
 import type { Amount, Scan, TermBody } from './term'
 
 const SUFFIXES = ['x', 'percent', 'figure', 'sets', 'reps', 'watts', 'rpe']
@@ -53,6 +53,14 @@ function compound([large, unit, small, smallUnit]: Token[], { ahead, before }: S
     : seconds((large!.value! + small!.value! / 60) * scale)
 }
 
+/** "Mile @ 10k pace", "mile, 1200, 800" and "mile repeats x 5", but not the heading "Mile repeats". */
+function opensWithUnit(unit: Token, scan: Scan): boolean {
+  const next = scan.ahead()
+  if (unit.unit !== 'metres' || !startsPhrase(scan) || !next) return false
+  if (next.text.endsWith('s')) return scan.ahead(1)?.tag === 'x'
+  return unit.text === 'mile' && ['at', 'in', 'x', 'intensity', 'comma', 'slash', 'dash'].includes(next.tag)
+}
+
 export const AMOUNT_RULES = rules([
   ['num unit num unit?', compound],
   [
@@ -67,18 +75,29 @@ export const AMOUNT_RULES = rules([
     "num 'and' fraction unit",
     ([whole, , part, unit]) => amount({ ...whole!, value: whole!.value! + part!.value! }, unit),
   ],
+  [
+    "'hour'|'minute'|'mile' 'and' fraction",
+    ([unit, , part]) => amount({ ...part!, value: 1 + part!.value! }, unit),
+  ],
+  ["num 'hundred' unit?", ([figure, , unit]) => amount({ ...figure!, value: 100 * figure!.value! }, unit)],
   // "r:30", "R90", "20R" and a swimmer's "+15" are rests.
   [
     "'r' colon|'='? num|clock unit?",
     ([, , figure, unit], { context, ahead, hasAmount }) =>
-      ahead()?.tag === 'x' || (context.sport === 'run' && hasAmount && isRestful(ahead()) && !figure!.isGlued)
+      ahead()?.tag === 'x' ||
+      (context.sport === 'run' &&
+        hasAmount &&
+        isRestful(ahead()) &&
+        ahead()!.text !== 'r' &&
+        !figure!.isGlued)
         ? null
         : [{ type: 'link', link: 'comma' }, ...amount(figure!, unit), REST],
   ],
   [
     "num|clock unit? 'r'",
-    ([figure, unit], { context, before }) =>
-      context.sport === 'run' && (before?.type === 'count' || figure!.value! >= 200)
+    ([figure, unit], { context, before, ahead }) =>
+      (ahead()?.isGlued && ['num', 'clock', 'colon'].includes(ahead()!.tag)) ||
+      (context.sport === 'run' && (before?.type === 'count' || figure!.value! >= 200))
         ? null
         : [...amount(figure!, unit), REST],
   ],
@@ -140,6 +159,7 @@ export const AMOUNT_RULES = rules([
       const isOne =
         article ??
         (scan.before?.type === 'count' ||
+          opensWithUnit(unit!, scan) ||
           (/^(lap|mile|minute|min)$/.test(unit!.text) &&
             (isRestful(scan.ahead()) || ['warmup', 'cooldown'].includes(scan.ahead()?.tag ?? ''))))
       return isOne && unit!.value! * (unit!.unit === 'laps' ? 400 : 1) >= 60

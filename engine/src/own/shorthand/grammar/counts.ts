@@ -2,7 +2,7 @@ import { isEndurance } from '../../../workout'
 import { Unread } from '../context'
 import type { Token } from '../tokens'
 import { amount, length, said, seconds } from './amounts'
-import { isRestful, rules } from './term'
+import { endsPhrase, isRestful, rules, startsPhrase } from './term'
 import type { Count, Scan, TermBody } from './term'
 
 const STRIDE_SEC = 20
@@ -42,6 +42,11 @@ export const COUNT_RULES = rules([
   ],
   ['repeat? filler? sets? twice', () => ({ type: 'count', count: 2, isAfter: true, isRepeat: true })],
   [
+    "repeat filler? 'whole'? 'set'",
+    (_, { ahead }) =>
+      endsPhrase(ahead()) ? { type: 'count', count: 2, isAfter: true, isRepeat: true } : null,
+  ],
+  [
     "'repeat'|'rpt'",
     (_, { span }) => {
       throw new Unread(span, 'needs a number, as in “repeat 3 times”.')
@@ -73,6 +78,43 @@ export const COUNT_RULES = rules([
     "num 'by'",
     ([times], scan) => (scan.ahead()?.tag === 'num' && !scan.hasAmount ? count(times!, scan) : null),
   ],
+  [
+    "num of 'them'|'those'|'these'",
+    ([times], scan) => count(times!, scan, { isAfter: true, isRepeat: true }),
+  ],
+  [
+    "reps|sets|'number'|'many' colon num",
+    ([word, , times], scan) =>
+      startsPhrase(scan) && endsPhrase(scan.ahead()) && times!.value! <= 40 && isEndurance(scan.context.sport)
+        ? count(times!, scan, { isSets: word!.tag === 'sets' })
+        : null,
+  ],
+  // "2(5 x 400)"
+  [
+    'num',
+    ([times], scan) =>
+      startsPhrase(scan) && scan.ahead()?.tag === 'open' && scan.ahead()!.isGlued && times!.value! <= 20
+        ? count(times!, scan)
+        : null,
+  ],
+  // "30-30 x 18" doesn't rise, so it is no range.
+  [
+    'num',
+    ([pair], { ahead }) => (pair!.upper! <= pair!.value! && ahead()?.tag === 'x' ? amount(pair!) : null),
+  ],
+  // "six four-minute climbs", "two half-hour blocks"
+  [
+    'num num|fraction unit word|intensity|sets',
+    ([times, figure, unit, word], scan) =>
+      /^[a-z]+$/.test(times!.text) &&
+      times!.value! < 20 &&
+      word!.text.endsWith('s') &&
+      !isRestful(word) &&
+      scan.before?.type !== 'count'
+        ? [count(times!, scan), ...amount(figure!, unit), ...(word!.intensity ? [said(word!)] : [])]
+        : null,
+  ],
+  ["'a' 'pair'|'couple' of", (_, { ahead }) => (ahead()?.tag === 'num' ? { type: 'count', count: 2 } : null)],
   ['num x|times', ([times], scan) => count(times!, scan)],
   [
     'x num times|sets|reps?',
@@ -106,11 +148,13 @@ export const COUNT_RULES = rules([
         : null,
   ],
   [
-    "num num 's'|'m'|'k'|'km'|'min'|'minute'|'second'|'sec'|'mile' 's'|reps|'efforts'|'intervals'|'sprints'|'hills'|'strides'?",
+    "num num 's'|'m'|'k'|'km'|'min'|'minute'|'second'|'sec'|'mile' 's'|reps|'blocks'|'efforts'|'intervals'|'sprints'|'hills'|'strides'?",
     ([times, figure, unit, plural], scan) => {
+      const mayBeBreak = figure!.value! < 200 && isRestful(scan.ahead())
       const isPlural =
-        plural !== undefined || (unit!.text === 's' && figure!.value! % 25 === 0 && !isRestful(scan.ahead()))
-      if (!isPlural || times!.value! > 40 || scan.before?.type === 'count') return null
+        plural !== undefined || (unit!.text === 's' && figure!.value! % 25 === 0 && !mayBeBreak)
+      if (!isPlural || times!.value! > 40 || (scan.before?.type === 'count' && !scan.before.isSets))
+        return null
       return [count(times!, scan), ...amount(figure!, unit), ...(plural?.intensity ? [said(plural)] : [])]
     },
   ],
@@ -120,6 +164,14 @@ export const COUNT_RULES = rules([
       scan.before?.type === 'count' || times!.value! < 3
         ? null
         : [count(times!, scan), ...amount({ ...times!, value: 1 }, mile)],
+  ],
+  // "3 laps of the 750 m course", "6 x 2 lengths of the 50 m pool"
+  [
+    "num 'laps'|'lengths'|'loops' of filler? num unit scenery|word?",
+    ([times, lap, , , figure, unit], scan) =>
+      (scan.before?.type === 'count' || lap!.text === 'lengths') && times!.upper === undefined
+        ? amount({ ...figure!, value: times!.value! * figure!.value! }, unit)
+        : [count(times!, scan), ...amount(figure!, unit)],
   ],
   [
     "num x? 'quarters'",

@@ -1,17 +1,53 @@
 import { isEndurance } from '../../../workout'
-import { Unread } from '../context'
+import { across, Unread } from '../context'
 import { ofRace } from '../figures'
 import { AMOUNT_RULES } from './amounts'
 import { COUNT_RULES } from './counts'
 import { REMARK_RULES } from './remarks'
 import { TARGET_RULES } from './targets'
-import { asTerm, NOTE } from './term'
-import type { Lead, Link, Rule, Section, TermBody } from './term'
+import { asTerm, endsPhrase, NOTE, startsPhrase } from './term'
+import type { Lead, Link, Rule, Scan, Section, TermBody } from './term'
 
 export type { Amount, Count, Lead, Link, Rule, Scan, Section, Term, TermBody } from './term'
 
 const link = (name: Link): TermBody => ({ type: 'link', link: name })
+const LEAVES_OPEN = 'leaves the steps open. Write each one, with its number of repetitions.'
 const FIGURES = ['num', 'clock', 'fraction']
+
+/** The "2" or "2 miles" of "2 up, 4 tempo, 2 down". */
+const followsMiles = ({ before }: Scan): boolean =>
+  before?.type === 'amount' &&
+  before.amount.value < 6 &&
+  [undefined, 'metres', 'laps'].includes(before.amount.unit)
+
+/** Everyday words that name the warm-up or the cool-down only in their place. */
+const END_RULES: Rule[] = [
+  [
+    "'up'|'before'|'beforehand'",
+    ([word], scan) =>
+      endsPhrase(scan.ahead()) && (word!.text === 'up' ? followsMiles(scan) && !scan.hasSet : scan.hasAmount)
+        ? { type: 'section', section: 'warmup' }
+        : null,
+  ],
+  // "2k to finish", but not "400 fast to finish"
+  [
+    "'to_finish'|'home'",
+    (_, scan) =>
+      followsMiles(scan) && scan.hasSet && !scan.isInSet ? { type: 'section', section: 'cooldown' } : null,
+  ],
+  [
+    "'down'|'after'|'afterwards'",
+    ([word], scan) => {
+      const isHeading = startsPhrase(scan) && ['colon', 'dash'].includes(scan.ahead()?.tag ?? '')
+      const isLast = !scan.ahead(1) && endsPhrase(scan.ahead())
+      const isDown = word!.text === 'down' && (followsMiles(scan) || scan.context.sport === 'swim')
+      const isMark = isDown ? scan.hasSet || scan.hasWarmUp : word!.text !== 'down' && scan.hasWarmUp
+      return (isHeading && scan.hasWarmUp) || (isLast && scan.hasAmount && !scan.isInSet && isMark)
+        ? { type: 'section', section: 'cooldown' }
+        : null
+    },
+  ],
+]
 
 /** The words and signs that hold a session together. */
 const STRUCTURE_RULES: Rule[] = [
@@ -30,8 +66,17 @@ const STRUCTURE_RULES: Rule[] = [
     'open|close|title|all|occasion',
     ([word]) => ({ type: word!.tag as 'open' | 'close' | 'title' | 'all' | 'occasion' }),
   ],
-  ['part', (_, { context }) => (isEndurance(context.sport) ? { type: 'part' } : NOTE)],
+  [
+    'part',
+    (_, { context, ahead }) =>
+      isEndurance(context.sport) && ahead()?.tag !== 'warmup' ? { type: 'part' } : NOTE,
+  ],
   ['warmup|main|cooldown|bothEnds', ([word]) => ({ type: 'section', section: word!.tag as Section })],
+  ["'after'|'after_each' filler|every? 'first'? sets", () => ({ type: 'between', between: 'sets' })],
+  [
+    "'between_all'|'between_everything'|'after_everything'",
+    () => ({ type: 'between', between: 'reps', isAboutAll: true }),
+  ],
   [
     'betweenSets|betweenReps',
     ([word]) => ({ type: 'between', between: word!.tag === 'betweenSets' ? 'sets' : 'reps' }),
@@ -53,7 +98,8 @@ const STRUCTURE_RULES: Rule[] = [
     (_, { ahead, span, hasAmount }) => {
       const isChoice =
         FIGURES.includes(ahead()?.tag ?? '') &&
-        !['percent', 'watts', 'figure', 'pace'].includes(ahead(1)?.tag ?? '')
+        !['percent', 'watts', 'figure', 'pace'].includes(ahead(1)?.tag ?? '') &&
+        ahead(2)?.tag !== 'pace'
       if (isChoice && (hasAmount || ahead(1)?.tag === 'x'))
         throw new Unread(
           { from: span.from, to: ahead()!.to },
@@ -63,20 +109,39 @@ const STRUCTURE_RULES: Rule[] = [
     },
   ],
   [
+    "'from'",
+    (_, { ahead, span, hasLength }) => {
+      if (hasLength || ahead()?.tag !== 'num' || ahead()!.upper === undefined || ahead()!.value! < 100)
+        return null
+      throw new Unread(across(span, ahead()!), LEAVES_OPEN)
+    },
+  ],
+  [
+    'correction',
+    ([word], { ahead, span, hasSet }) => {
+      const start = ['filler', 'comma', 'colon'].includes(ahead()?.tag ?? '') ? 1 : 0
+      if (hasSet && (word!.text === 'typo' || (ahead(start)?.tag === 'num' && ahead(start + 1)?.tag === 'x')))
+        throw new Unread(span, 'changes a step before it. Write only the steps that you will do.')
+      return { type: 'note', isKnown: false }
+    },
+  ],
+  [
     'openEnded',
     ([word], { span, context }) => {
       if (word!.text === 'reverse' && context.sport !== 'run' && context.sport !== 'bike') return NOTE
-      throw new Unread(span, 'leaves the steps open. Write each one, with its number of repetitions.')
+      throw new Unread(span, LEAVES_OPEN)
     },
   ],
   [
     'x',
-    (_, { span, before, context }) => {
-      if (isEndurance(context.sport) && before?.type !== 'count')
+    (_, { span, before, context, hasAmount, ahead }) => {
+      const isKiss = !ahead() && (!hasAmount || (before?.type === 'note' && !before.isKnown))
+      if (isEndurance(context.sport) && before?.type !== 'count' && !isKiss)
         throw new Unread(span, 'needs a number of repetitions, as in 8 x 100.')
       return []
     },
   ],
+  ["'distance' colon", () => []],
   // "Pace: 5k"
   [
     'pace colon?',
@@ -96,5 +161,6 @@ export const RULES: Rule[] = [
   ...TARGET_RULES,
   ...COUNT_RULES,
   ...AMOUNT_RULES,
+  ...END_RULES,
   ...STRUCTURE_RULES,
 ]

@@ -42,11 +42,18 @@ function racePace(
     : word !== undefined && count!.value! >= 200
   const isLed =
     isLead(before, 'at') || (before?.type === 'link' && before.link === 'slash' && word !== undefined)
-  const isPace = word?.tag === 'pace' || word?.intensity?.goalPace
+  const isPace =
+    word?.tag === 'pace' || (word?.intensity?.goalPace && (hasAmount || context.sport !== 'swim'))
   const isLast =
     !scan.ahead() || ['close', 'comma', 'line', 'with', 'off', 'stop', 'num'].includes(scan.ahead()!.tag)
+  const isRung = !scan.hasSet && before?.type === 'amount' && before.amount.scale === 1000
   const isBareRace =
-    !word && hasAmount && isLast && ['3', '5', '10'].includes(count?.text ?? '') && unit?.text === 'k'
+    !word &&
+    !isRung &&
+    hasAmount &&
+    isLast &&
+    ['3', '5', '10'].includes(count?.text ?? '') &&
+    unit?.text === 'k'
   if (
     !isDistance ||
     before?.type === 'count' ||

@@ -80,6 +80,24 @@ export const TARGET_RULES = rules([
       return value!.value! > 150 ? asTerm(ofTarget('power', bandOf(value!), context)) : NOTE
     },
   ],
+  // "Effort: 10k"
+  [
+    "'effort'|'intensity' colon",
+    (_, { hasSet, hasAmount, ahead }) =>
+      hasSet && !hasAmount && ahead(1)?.text === 'k' ? { type: 'lead', lead: 'at' } : null,
+  ],
+  // "Recovery: 90 s"
+  [
+    'intensity colon',
+    ([word], { ahead, hasLength, hasAmount }) =>
+      isBreakWord(word) &&
+      hasLength &&
+      !hasAmount &&
+      ['num', 'clock'].includes(ahead()?.tag ?? '') &&
+      ahead(1)?.tag !== 'x'
+        ? asTerm(word!.intensity!)
+        : null,
+  ],
   [
     "intensity pace|'effort'|'intensity'?",
     ([word], { context }) =>

@@ -35,7 +35,7 @@ export type TermBody =
   | ({ type: 'count' } & Count)
   | ({ type: 'intensity'; intensity: Intensity } & Partial<Span>)
   | { type: 'section'; section: Section }
-  | { type: 'between'; between: 'sets' | 'reps' }
+  | { type: 'between'; between: 'sets' | 'reps'; isAboutAll?: boolean }
   | { type: 'link'; link: Link; indent?: number }
   | { type: 'lead'; lead: Lead }
   | { type: 'note'; isKnown: boolean }
@@ -49,8 +49,14 @@ export interface Scan {
   before: Term | undefined
   /** Whether the step being read has its length already. */
   hasAmount: boolean
+  /** Whether any length has come before. */
+  hasLength: boolean
   /** Whether a count has come before. */
   hasSet: boolean
+  /** Whether the step being read has a count. */
+  isInSet: boolean
+  /** Whether a warm-up has been named. */
+  hasWarmUp: boolean
   ahead: (count?: number) => Token | undefined
 }
 
@@ -74,6 +80,12 @@ export const asTerm = (intensity: Intensity | null): TermBody | null =>
 
 export const isLead = (term: Term | undefined, ...leads: Lead[]): boolean =>
   term?.type === 'lead' && leads.includes(term.lead)
+
+export const endsPhrase = (token: Token | undefined): boolean =>
+  !token || ['comma', 'stop', 'line', 'plus', 'then'].includes(token.tag)
+
+export const startsPhrase = ({ before }: Scan): boolean =>
+  !before || before.type === 'link' || before.type === 'open'
 
 export const isBreakWord = (token: Token | undefined): boolean =>
   token?.intensity?.use === 'break' ||

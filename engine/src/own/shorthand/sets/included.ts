@@ -1,5 +1,5 @@
 import { hasBody, hasUse, isCounted } from '../clauses'
-import type { Clause } from '../clauses'
+import type { Clause, Word } from '../clauses'
 import { across, Unread } from '../context'
 import type { Context } from '../context'
 import { lastEfforts } from './breaks'
@@ -9,6 +9,14 @@ import { remark } from './level'
 import type { Level, Reading } from './level'
 import { partsEnd, TOTAL_LEEWAY } from './parts'
 import { sizeOf } from './sizes'
+
+/** Nobody holds zone 4 this far in training, so the "VO2max" of "VO2max 9 mi with 5 x 1000" names the day. */
+const LONG_RUN_M = 11_000
+
+const ownWords = ({ words, size }: Leaf): Word[] =>
+  words.filter(
+    ({ intensity }) => size.measure !== 'm' || size.value < LONG_RUN_M || (intensity?.zone ?? 0) < 4,
+  )
 
 /** The efforts, with what is left of the whole as easy time before them, or around them. */
 function within(whole: Leaf, efforts: Item[], isAtEnd: boolean, context: Context): Item[] {
@@ -24,7 +32,7 @@ function within(whole: Leaf, efforts: Item[], isAtEnd: boolean, context: Context
           {
             ...whole,
             isFiller: true,
-            words: [...whole.words],
+            words: ownWords(whole),
             size: { measure, value: Math.round(amount / 10) * 10 },
           },
         ]
@@ -45,7 +53,7 @@ export function isIncluded(whole: Leaf, next: Clause | undefined): boolean {
   if (next.link !== 'with') return next.link === 'including'
   const { zone, goalPace } = intensityOf(next.words) ?? {}
   const isEffort = isCounted(next) || goalPace === true || (!next.lead && !next.between && (zone ?? 0) > 2)
-  return isEffort && (intensityOf(whole.words)?.zone ?? 2) < (zone ?? 4)
+  return isEffort && (intensityOf(ownWords(whole))?.zone ?? (isCounted(next) ? 1 : 2)) < (zone ?? 4)
 }
 
 /** "8 miles with 5 x 600", "15 min warm-up including 4 strides" */

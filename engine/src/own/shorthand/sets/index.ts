@@ -1,5 +1,5 @@
 import { isEndurance } from '../../../workout'
-import { isBreak, isCounted, isPlain } from '../clauses'
+import { hasBody, isBreak, isCounted, isPlain } from '../clauses'
 import type { Clause } from '../clauses'
 import { Unread } from '../context'
 import type { Context } from '../context'
@@ -22,7 +22,7 @@ function readBrackets(level: Level, reading: Reading): void {
   const isBeside = items.length > 0 && clause.lines === 0 && ['none', 'with'].includes(clause.link)
   if (isBeside && !clause.section && clause.countsAfter.length === 0 && !group.some(isCounted)) {
     // "4 x 4 x 200 (30s/3min)" gives the break between repetitions, then that between sets.
-    if (group.length === 2 && group.every(isPlain)) group[1]!.between = 'sets'
+    if (group.length === 2 && (group.every(isPlain) || group.every(isEasy))) group[1]!.between = 'sets'
     group.at(-1)!.between ??= clause.between
     readLevel({ clauses: group, at: 0, items, count: level.count, isAside: true }, reading)
     return describe(lastEfforts(items), clause.words)
@@ -57,6 +57,8 @@ function isTitle({ clauses, at, items }: Level): boolean {
   const next = clauses[at + 1]
   if (!clause.isTitle || !clause.amount || !next || items.length > 0 || clause.countsAfter.length > 0)
     return false
+  // "800s tonight, 7 reps"
+  if (clause.isPlural && isCounted(next) && !hasBody(next) && !next.counts[0]!.isSets) return false
   const standsApart = next.lines > 0 || next.link === 'colon' || isCounted(next)
   return standsApart && clauses.slice(at + 1).some((each) => isCounted(each) || each.section)
 }

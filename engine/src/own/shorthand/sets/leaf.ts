@@ -20,10 +20,19 @@ const goesOn = (clause?: Clause): boolean =>
   clause.lines === 0 &&
   ['slash', 'comma'].includes(clause.link)
 
+/** Nothing after its number closes it: the "1" of "1-2-3 min", and of "fartlek 1-2-3 min". */
+const isOpen = (clause: Clause, next: Clause): boolean =>
+  !clause.amount!.unit &&
+  (isPlain(clause) ||
+    (next.link === 'slash' &&
+      !clause.section &&
+      !clause.lead &&
+      clause.words.every(({ to }) => to < clause.to)))
+
 /** A number with no unit takes that of the end of its list: "1-2-3 min", "30/30s", "3 min on, 2 off". */
 function sharedUnit({ clauses, at }: Level): Amount | undefined {
   let end = at
-  while (!clauses[end]!.amount!.unit && isPlain(clauses[end]!) && goesOn(clauses[end + 1])) end++
+  while (goesOn(clauses[end + 1]) && isOpen(clauses[end]!, clauses[end + 1]!)) end++
   const before = clauses[at - 1]
   const clause = clauses[at]!
   const last = clauses[end]!

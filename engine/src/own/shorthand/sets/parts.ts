@@ -32,6 +32,7 @@ function holdsParts(whole: Clause, brackets: Clause): boolean {
   const efforts = brackets.group!.filter(
     (each) => hasBody(each) && !each.section && !isBreak(each) && !each.lead && !each.isPart,
   )
+  if (whole.counts.length > 1 && efforts.every(isEasy)) return false
   if (!isTime(whole) && efforts.every((each) => isPlain(each) && isTime(each))) return false
   return efforts.length > 1 || efforts.some((each) => isCounted(each) || !(isEasy(each) || isPlain(each)))
 }

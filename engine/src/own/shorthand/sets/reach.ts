@@ -84,6 +84,7 @@ function stepReach(clauses: Clause[], at: number, { sport }: Context): number {
     ['comma', 'plus'].includes(next.link) &&
     after?.amount &&
     after.lines === 0 &&
+    !after.isAboutAll &&
     isBreak(after)
   if (isList || mayBelong) throw new Unread(across(first, after), USE_BRACKETS)
   return end
@@ -114,7 +115,11 @@ export function reachBack(items: Item[], clause: Clause, isWhole: boolean): numb
   for (; start > 0; start--) {
     const before = items[start - 1]!
     const { link, lines } = items[start]!.clause
-    const isCut = isAlone ? lines > 1 : lines > 0 || link === 'stop' || (link === 'then' && !isWhole)
+    // "Run hard for 4 minutes. Jog for 2. Do that five times."
+    const isOnlyBreak = !hasBody(clause) && items[start] === last && !isBlock(last) && isRestful(last.clause)
+    const isCut = isAlone
+      ? lines > 1
+      : lines > 0 || (link === 'stop' && !isOnlyBreak) || (link === 'then' && !isWhole)
     const isRepeated = isBlock(before) && (before.clause.countsAfter.length > 0 || !hasBody(before.clause))
     if (isCut || before.stage !== last.stage || before.clause.section || isRepeated) break
   }

@@ -3,7 +3,7 @@ import type { Clause } from '../clauses'
 import { Unread } from '../context'
 import type { Count } from '../grammar'
 import { lastEfforts } from './breaks'
-import { isBlock } from './items'
+import { isBlock, isEasy } from './items'
 import type { Block, Item } from './items'
 import { describe } from './level'
 import type { Level, Reading } from './level'
@@ -24,9 +24,13 @@ export function opensRepeat({ clauses, at, items }: Level): boolean {
   const clause = clauses[at]!
   const next = clauses[at + 1]
   if (!next || !(hasBody(next) || isCounted(next)) || next.lead || next.section || isBreak(next)) return false
+  if (next.link === 'with' && isEasy(next)) return false
+  if (items.length > 0 && isEasy(next) && next.lines === 0 && ['comma', 'stop'].includes(next.link))
+    return false
   const isHeading =
     next.link === 'colon' || next.link === 'as' || next.indent > clause.indent || clause.section !== undefined
-  const startsParagraph = items.length === 0 || (clause.lines > 1 && next.lines === 1)
+  const followsWarmUp = clause.lines > 0 && items.length === 1 && items[0]!.stage === 'warmup'
+  const startsParagraph = items.length === 0 || followsWarmUp || (clause.lines > 1 && next.lines === 1)
   return (
     isHeading || startsParagraph || (!clause.counts[0]!.isAfter && (clause.lines > 0 || next.lines === 0))
   )

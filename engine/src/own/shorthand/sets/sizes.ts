@@ -1,7 +1,8 @@
 import { METRES_PER_YARD } from '../../../units'
 import { isEndurance } from '../../../workout'
+import { isPlain } from '../clauses'
 import type { Clause } from '../clauses'
-import { Unread } from '../context'
+import { lapMetres, Unread } from '../context'
 import type { Context } from '../context'
 import type { Amount } from '../grammar'
 import { UNIT_RULES } from './units'
@@ -18,8 +19,6 @@ export interface Place extends Pick<Doubt, 'role' | 'count'> {
   shared?: Amount
 }
 
-const TRACK_LAP_M = 400
-
 function inUnit(meant: Meant, doubt: Doubt, context: Context): Size | undefined {
   const { value, habits } = doubt
   if (meant === 'usual') return written(habits.usual!, doubt, context)
@@ -29,7 +28,7 @@ function inUnit(meant: Meant, doubt: Doubt, context: Context): Size | undefined 
 }
 
 function written({ unit, scale }: Amount, doubt: Doubt, context: Context): Size | undefined {
-  const { sport, profile } = context
+  const { sport } = context
   const { value } = doubt
   const metres = (each: number): Size => ({ measure: 'm', value: value * each })
   switch (unit) {
@@ -44,9 +43,9 @@ function written({ unit, scale }: Amount, doubt: Doubt, context: Context): Size 
       // A swim's distances are the pool's own, so a 100 stays a 100.
       return metres(sport === 'swim' ? 1 : METRES_PER_YARD)
     case 'laps':
-      return sport === 'run' ? metres(TRACK_LAP_M) : undefined
+      return sport === 'run' ? metres(lapMetres(context)) : undefined
     case 'lengths':
-      return sport === 'swim' ? metres(profile.pool === '50m' ? 50 : 25) : undefined
+      return sport === 'swim' ? metres(lapMetres(context)) : undefined
     case 's':
       return inUnit(doubt.role === 'break' ? 'seconds' : UNIT_RULES[sport].s(doubt), doubt, context)
     case 'm':
@@ -57,12 +56,14 @@ function written({ unit, scale }: Amount, doubt: Doubt, context: Context): Size 
 function bare(doubt: Doubt, shared: Amount | undefined, context: Context): Size | undefined {
   const { value, clause, role } = doubt
   const { sport } = context
+  // The unknown word after a number may be its unit: "3 lampposts".
+  const mayHaveUnit = clause.words.some((word) => word.isUnknown && word.from > clause.from)
+  if (role === 'break' && mayHaveUnit && isPlain(clause)) return undefined
   if (role === 'break') return inUnit(UNIT_RULES[sport].bareBreak(doubt), doubt, context)
   const meant = UNIT_RULES[sport].bare(doubt)
   if (!isEndurance(sport)) return inUnit(meant, doubt, context)
-  // The unknown word after a number may be its unit: "3 lampposts".
   const isRound = meant === 'metres' && (value % 25 === 0 || value % 10 === 0)
-  if (!isRound && clause.words.some((word) => word.isUnknown && word.from > clause.from)) return undefined
+  if (!isRound && mayHaveUnit) return undefined
   if (meant === 'metres' || !shared || sport === 'swim') return inUnit(meant, doubt, context)
   return shared.unit
     ? written(shared, doubt, context)

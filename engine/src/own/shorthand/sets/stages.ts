@@ -20,7 +20,7 @@ function warmUpEnd(clauses: Clause[], at: number): number {
   const endsIt = (clause: Clause): boolean =>
     isBlock
       ? clause.lines > 1 || (clause.lines > 0 && clause.indent < next.indent)
-      : clause.lines > 0 || (clause.link === 'stop' && next?.link === 'colon')
+      : clause.lines > 0 || (clause.link === 'stop' && ['colon', 'with'].includes(next?.link ?? ''))
   const end = clauses.findIndex((clause, place) => place > at + (isBlock ? 1 : 0) && endsIt(clause))
   return end < 0 ? at + 1 : end
 }
@@ -31,7 +31,8 @@ function isBesideWarmUpMark(clauses: Clause[], at: number): boolean {
   const clause = clauses[at]!
   const next = clauses[at + 1]
   const isMark = (each?: Clause): boolean => each?.section === 'warmup' && !hasBody(each)
-  if (isMark(next) && next!.lines === 0 && !isCounted(clause)) return true
+  if ((isMark(next) || (next?.section === 'warmup' && next.lead)) && next!.lines === 0 && !isCounted(clause))
+    return true
   if (!isMark(before) || clause.section) return false
   const opensLadder = next !== undefined && hasBody(next) && isPlain(next) && !isCounted(next)
   const isGentle = !isCounted(clause) && (isEasy(clause) || (isPlain(clause) && !opensLadder))

@@ -3,9 +3,10 @@ import { hasUse, isBreak, isCounted, isPlain, isTime } from '../clauses'
 import type { Clause } from '../clauses'
 import { across, Unread } from '../context'
 import type { Context } from '../context'
+import { EXACTNESS } from '../intensities'
 import { addBreak, isRecoveryOf, lastEfforts } from './breaks'
 import { isIncluded, readIncluded } from './included'
-import { isBlock, isEasy, isEasyBeside, leavesOf } from './items'
+import { intensityOf, isBlock, isEasy, isEasyBeside, leavesOf } from './items'
 import type { Item, Leaf } from './items'
 import { leafOf } from './leaf'
 import { describe } from './level'
@@ -70,7 +71,12 @@ function describeRungs({ items, count }: Level, leaf: Leaf): void {
     !isBlock(item) && !item.isBreak && isPlain(item.clause) && item.stage === leaf.stage
   const rungs = items.slice(items.findLastIndex((item) => !isRung(item)) + 1) as Leaf[]
   const isLadder = rungs.length > 1 || leaf.clause.link === 'slash' || count > 1
-  if (isLadder && leaf.clause.lines === 0 && !isEasy(leaf)) describe(rungs, leaf.words)
+  const isRecovery =
+    isEasy(leaf) &&
+    (rungs.length < 2 ||
+      hasUse(leaf, 'gentle', 'walk') ||
+      intensityOf(leaf.words)!.exactness !== EXACTNESS.name)
+  if (isLadder && leaf.clause.lines === 0 && !isRecovery) describe(rungs, leaf.words)
 }
 
 /** Reads a clause with a length and no count before it. */

@@ -39,13 +39,22 @@ function withoutTotals(clauses: Clause[]): Clause[] {
   })
 }
 
-/** In "8 x 400 (4 at 10k, 4 at 5k)" the numbers in brackets share out the repetitions. */
+/** A repetition's time, as "3:55" or "84". */
+const isSplit = ({ amount }: Clause): boolean =>
+  amount?.unit === 'clock' ||
+  (amount !== undefined && !amount.unit && amount.value > 25 && amount.value < 100)
+
+/** In "8 x 400 (4 at 10k, 4 at 5k)" and "3 x 1k (4:00, 3:55, 3:50)" the brackets share out the repetitions. */
 function withRemarks(clauses: Clause[]): Clause[] {
   return clauses.map((clause, at) => {
-    const shares = clause.group?.reduce(
-      (sum, each) => sum + (each.amount && !each.amount.unit && !isPlain(each) ? each.amount.value : NaN),
-      0,
-    )
+    const { group = [] } = clause
+    const isTimeEach = group.length > 2 && group.every((each) => isPlain(each) && isSplit(each))
+    const shares = isTimeEach
+      ? group.length
+      : clause.group?.reduce(
+          (sum, each) => sum + (each.amount && !each.amount.unit && !isPlain(each) ? each.amount.value : NaN),
+          0,
+        )
     return shares !== undefined && shares === clauses[at - 1]?.counts.at(-1)?.count
       ? { ...clause, group: undefined, isPart: true }
       : clause
@@ -70,17 +79,36 @@ function withTargetTimes(clauses: Clause[]): Clause[] {
   })
 }
 
+/** "2 x 10 min + 5 x 45s (2 min / 75s rec)" lists one break for each set. */
+function withListedBreaks(clauses: Clause[]): Clause[] {
+  const end = clauses.findLastIndex(isCounted) + 1
+  const start = clauses.findLastIndex((each, at) => at < end && !(isCounted(each) && each.amount)) + 1
+  const after = clauses.findIndex((each, at) => at > end && each.link !== 'slash')
+  const listEnd = after < 0 ? clauses.length : after
+  const list = clauses[end]?.group ?? clauses.slice(end, listEnd)
+  const [named, ...others] = list.filter((each) => !isPlain(each))
+  const isOneEach = end - start > 1 && list.length === end - start && list.every((each) => each.amount)
+  if (!isOneEach || !named || !isBreak(named) || named.between || others.length > 0) return clauses
+  const sets = clauses
+    .slice(start, end)
+    .flatMap((set, at): Clause[] => [
+      set,
+      { ...list[at]!, words: named.words, lead: named.lead, link: 'with', lines: 0 },
+    ])
+  return [...clauses.slice(0, start), ...sets, ...clauses.slice(listEnd)]
+}
+
 /** A warm-up that is mentioned after the efforts still comes first. */
 function withWarmUpFirst(clauses: Clause[]): Clause[] {
   const at = clauses.findIndex(({ section }) => section === 'warmup')
   const warmUp = clauses[at]
-  if (!warmUp?.amount) return clauses
+  if (!warmUp || warmUp.group) return clauses
   const isEffort = (each: Clause): boolean =>
     isCounted(each) || (hasBody(each) && !isEasy(each) && !isPlain(each) && warmUp.lines === 0)
   const isLate =
     clauses.slice(0, at).some(isEffort) &&
     clauses.slice(at + 1).every((each) => each.section === 'cooldown' || !hasBody(each))
-  return isLate ? [warmUp, ...clauses.filter((each) => each !== warmUp)] : clauses
+  return isLate ? [...(warmUp.amount ? [warmUp] : []), ...clauses.filter((each) => each !== warmUp)] : clauses
 }
 
 /** "2 km wu and cd" is the first step and the last. */
@@ -109,8 +137,23 @@ const isTimeOfDay = (clause: Clause): boolean =>
   clause.amount.value >= 5 * 60 &&
   !intensityOf(clause.words)
 
+/** The 24 of "Thanks to the 24 who marshalled!": a small number with no unit, in a sentence about something else. */
+const isSmallTalk = (clause: Clause, next: Clause | undefined): boolean =>
+  clause.amount !== undefined &&
+  !clause.amount.unit &&
+  clause.amount.value < 100 &&
+  isPlain(clause) &&
+  clause.counts.length + clause.countsAfter.length === 0 &&
+  clause.words.filter((word) => word.isUnknown).length > 2 &&
+  (clause.link === 'stop' || clause.lines > 0) &&
+  (!next || next.link === 'stop' || next.lines > 0)
+
 /** The clauses in the order in which they are done, without those that only look like steps. */
 export function tidied(written: Clause[]): Clause[] {
-  const steps = withoutTotals(withoutFrameBrackets(written.filter((clause) => !isTimeOfDay(clause))))
-  return withWarmUpFirst(withBothEnds(withRemarks(withTargetTimes(steps))))
+  const steps = withoutTotals(
+    withoutFrameBrackets(
+      written.filter((clause, at) => !isTimeOfDay(clause) && !isSmallTalk(clause, written[at + 1])),
+    ),
+  )
+  return withWarmUpFirst(withBothEnds(withListedBreaks(withRemarks(withTargetTimes(steps)))))
 }

@@ -46,11 +46,18 @@ export function habitsOf(written: Clause[]): Habits {
     isBreak(clause) || hasUse(clause, 'walk') || clause.lead !== undefined
   const isSmallM = (clause?: Clause): clause is Clause =>
     clause?.amount?.unit === 'm' && clause.amount.value < 50 && !isBurst(clause)
+  const milesOf = ({ counts, amount }: Clause): number =>
+    counts.reduce((product, { count }) => product * count, amount!.value)
   const isNoMileage = (clause: Clause, at: number): boolean => {
-    const miles = clause.counts.reduce((product, { count }) => product * count, clause.amount!.value)
     const before = clauses[at - 1]
-    const followsSet = isSmallM(before) && before.counts.length > 0 && hasUse(clause, 'gentle')
-    return rests(clause) || followsSet || miles > (clause.section ? 6 : zoneOf(clause) > 3 ? 12 : 26)
+    const isInSeconds = before?.amount!.unit === 'sec' && before.amount!.scale === 1
+    const followsSet =
+      (isInSeconds || (isSmallM(before) && milesOf(before) > 5)) &&
+      before.counts.length > 0 &&
+      hasUse(clause, 'gentle')
+    return (
+      rests(clause) || followsSet || milesOf(clause) > (clause.section ? 6 : zoneOf(clause) > 3 ? 12 : 26)
+    )
   }
   const long = clauses.flatMap((clause) =>
     clause.amount!.scale >= 60 && clause.amount!.scale !== 3600 && !rests(clause) ? clause.amount! : [],
@@ -83,6 +90,8 @@ const RUN: UnitRules = {
   m({ value, clause, role, count, habits }) {
     if (value >= 100 || (value >= 20 && isBurst(clause)) || (value >= 50 && (count > 1 || role === 'break')))
       return 'metres'
+    // Nobody repeats that many minutes.
+    if (value >= 20 && count > 1 && value * count > 120 && role === 'effort') return 'metres'
     return habits.hasMinutesM || role === 'break' || value >= 50 || habits.usual?.scale === METRES_PER_MILE
       ? 'minutes'
       : undefined
@@ -90,9 +99,16 @@ const RUN: UnitRules = {
   s: ({ value }) => (value >= 100 && value % 50 === 0 ? 'metres' : 'seconds'),
 }
 
+const MOST_SUSTAINED_W = 400
+
 const BIKE: UnitRules = {
   bare({ value, clause, count }) {
-    if (count > 1 && value >= 10 && value <= 90 && zoneOf(clause) === 5) return 'seconds'
+    // The zone of typed watts is one athlete's, so the watts themselves decide.
+    const watts = clause.words.find(({ intensity }) => intensity?.target)?.intensity?.target?.low
+    const isShort = watts
+      ? watts > MOST_SUSTAINED_W || (count > 4 && value * count > 100)
+      : zoneOf(clause) === 5
+    if (count > 1 && value >= 10 && value <= 90 && isShort) return 'seconds'
     const isStep = count > 1 || clause.section !== undefined || zoneOf(clause) > 0
     return isStep && value * count <= (count > 4 ? 100 : 240) ? 'minutes' : undefined
   },
