@@ -3,6 +3,7 @@ import { addDays } from '../calendar'
 import { MONDAY, onboardedAthlete } from '../testing'
 import { undoProblem } from '.'
 
+const club = { weekday: 'wed', sport: 'run', durationMin: 60, isHard: true, name: 'Club' }
 const day = (offset) => addDays(MONDAY, offset)
 const records = ({ state: { stamps, undoable, forecast, ...rest } }) => rest
 const sessionOn = (athlete, offset) => athlete.sessionsOn(day(offset))[0].id
@@ -89,8 +90,6 @@ test('what can be undone holds nothing of the cycle, and is forgotten after a we
 })
 
 describe('an older change stays where a later one depends on it', () => {
-  const club = { weekday: 'wed', sport: 'run', durationMin: 60, isHard: true, name: 'Club' }
-
   test.each([
     [
       'a weekly session on a new day',
@@ -148,4 +147,29 @@ test("Undo takes back the coach's warning about the change, and brings no other"
   expect(athlete.state.messages.at(-1).text).toMatch(/out of reach/)
   athlete.write('changeUndone', { changeId })
   expect(records(athlete)).toEqual(before)
+})
+
+test('a change that is taken back after a Monday also leaves the week planned since', () => {
+  const athlete = onboardedAthlete()
+  athlete.train(6)
+  const changeId = athlete.write('profileChanged', { fixedSessions: [club] })
+  const tuneUp = athlete.write('tuneUpAdded', { date: day(19), distance: '10k' })
+  athlete.train(1)
+  for (const id of [tuneUp, changeId]) {
+    athlete.write('changeUndone', { changeId: id })
+    const { sessions } = athlete.state
+    athlete.write('weekRecalculated', {})
+    expect(athlete.state.sessions).toEqual(sessions)
+  }
+})
+
+test('a session comes back at the paces set since', () => {
+  const athlete = onboardedAthlete()
+  const sessionId = athlete.write('sessionAdded', { templateId: 'run-easy-1', date: day(5) })
+  const metres = () => athlete.state.sessions.find(({ id }) => id === sessionId).distanceM
+  const before = metres()
+  const changeId = athlete.write('sessionDeleted', { sessionId })
+  athlete.write('resultAdded', { distanceM: 5000, timeSec: 1200 })
+  athlete.write('changeUndone', { changeId })
+  expect(metres()).toBeGreaterThan(1.2 * before)
 })

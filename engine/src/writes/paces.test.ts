@@ -27,3 +27,14 @@ test.each([
     expect(Math.abs(distanceOf(templateOf(run), steps, profile) / run.distanceM - 1)).toBeLessThan(0.03)
   }
 })
+
+test('a skipped session comes back at the paces set since', () => {
+  const athlete = onboardedAthlete()
+  const sessionId = athlete.write('sessionAdded', { templateId: 'run-easy-1', date: addDays(MONDAY, 4) })
+  const metres = () => athlete.state.sessions.find(({ id }) => id === sessionId).distanceM
+  const before = metres()
+  athlete.write('sessionSkipped', { sessionId })
+  athlete.write('resultAdded', fiveK)
+  athlete.write('sessionReopened', { sessionId })
+  expect(metres()).toBeGreaterThan(1.15 * before)
+})

@@ -1,8 +1,8 @@
 import { templateOf } from '../library'
 import type { Paces } from '../library'
 import { redescribed } from '../planning'
-import { isFinished, isSame, putRecords } from '../records'
-import type { AthleteState, Day, PlannedSession } from '../records'
+import { isFinished, isOnboarded, isSame, putRecords } from '../records'
+import type { AthleteState, Day, OnboardedState, PlannedSession } from '../records'
 import { wholeMinutesFor } from '../workout'
 
 const PACES: (keyof Paces)[] = ['thresholdPaceSecPerKm', 'cssSecPer100m', 'pool']
@@ -16,10 +16,9 @@ function retimed(session: PlannedSession, paces: Paces): PlannedSession {
   return { ...session, prescribed: { ...prescribed, durationMin } }
 }
 
-/** Whichever write changed the paces, the open sessions' names, distances and minutes follow. */
-export function atNewPaces(before: AthleteState, state: AthleteState, today: Day): AthleteState {
-  const [old, profile] = [before.profile, state.profile]
-  if (!old || !profile || PACES.every((pace) => profile[pace] === old[pace])) return state
+/** With the open sessions' names, distances and minutes at the athlete's paces. */
+export function atPresentPaces(state: OnboardedState, today: Day): OnboardedState {
+  const { profile } = state
   const changed = state.sessions.flatMap((session) => {
     const isPast = session.date < today
     if (isFinished(session) || (isPast && !session.isPinned)) return []
@@ -27,4 +26,10 @@ export function atNewPaces(before: AthleteState, state: AthleteState, today: Day
     return isSame(next, session) ? [] : next
   })
   return putRecords(state, 'sessions', ...changed)
+}
+
+/** The sessions follow, whichever write changed the paces. */
+export function atNewPaces({ profile: old }: AthleteState, state: AthleteState, today: Day): AthleteState {
+  if (!old || !isOnboarded(state) || PACES.every((pace) => state.profile[pace] === old[pace])) return state
+  return atPresentPaces(state, today)
 }

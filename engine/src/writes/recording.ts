@@ -1,7 +1,7 @@
 import { analyse, forecastMover } from '../athlete'
 import { mondayOf, windowStart } from '../calendar'
 import { withoutRecorded } from '../outlook'
-import { replan } from '../planning'
+import { redescribed, replan } from '../planning'
 import { dropEffort, isImpossible } from '../race'
 import { activityOf, dropRecords, isTuneUp, putRecords } from '../records'
 import type { Activity, Day, OnboardedState, PlannedSession } from '../records'
@@ -22,7 +22,8 @@ export function isFormerRace({ goal }: OnboardedState, session: PlannedSession):
 /** Opens a finished session again, and takes back the thresholds that it set as a test. A former race is skipped. */
 export function reopen(state: OnboardedState, session: PlannedSession): OnboardedState {
   const status = isFormerRace(state, session) ? 'skipped' : 'planned'
-  return putRecords(withoutMeasured(state, session), 'sessions', { ...reopened(session), status })
+  const next = withoutMeasured(state, session)
+  return putRecords(next, 'sessions', redescribed({ ...reopened(session), status }, next.profile))
 }
 
 /** A session is done for as long as it has an activity, and an analysis speaks of all of its session's. */

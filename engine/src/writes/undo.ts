@@ -1,4 +1,4 @@
-import { addDays } from '../calendar'
+import { addDays, mondayOf } from '../calendar'
 import { replan } from '../planning'
 import { isTuneUp, orRefusal, putRecords, Refusal } from '../records'
 import type { AthleteState, Day, OnboardedState, Undoable, Write, WriteType } from '../records'
@@ -6,6 +6,7 @@ import { requireOnboarded, stamp } from './context'
 import type { Handler } from './context'
 import { checkTuneUps } from './goals'
 import { checkHabits } from './habits'
+import { atPresentPaces } from './paces'
 import { checkHeartRates } from './profile'
 import { changedAgain, putBack, replacedBetween } from './replaced'
 import type { StampKey } from './stamps'
@@ -72,7 +73,8 @@ function takenBack(
   const changed = changedAgain(state, change.replaced)
   if (changed.some(({ isPlanned }) => !isPlanned))
     throw new Refusal('That has been changed again since, so it cannot be undone.', 'conflict')
-  const hasMovedOn = changed.length > 0
+  // A Monday plans a further week from the facts that are now taken back.
+  const hasMovedOn = changed.length > 0 || change.day < mondayOf(state.asOf ?? change.day)
   const replaced = change.replaced.filter(({ isPlanned }) => !(hasMovedOn && isPlanned))
   const restored = requireOnboarded(putBack(state, replaced))
   if (isCoherent(state) && !isCoherent(restored))
@@ -90,7 +92,7 @@ export function undoProblem(state: AthleteState, changeId: string): string | nul
 export const changeUndone: Handler<'changeUndone'> = (unchecked, { changeId }, context) => {
   const { change, restored, hasMovedOn } = takenBack(unchecked, changeId)
   let state: OnboardedState = {
-    ...restored,
+    ...atPresentPaces(restored, context.today),
     // It is then judged anew, without a message from the coach.
     goal: { ...restored.goal, verdict: null },
     undoable: restored.undoable.filter((other) => other !== change),
