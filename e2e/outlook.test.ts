@@ -25,6 +25,14 @@ test('the first screenful holds the three times, the verdict and one button', as
   expect(await app.accessFaults()).toEqual([])
 })
 
+test('a small phone shows the button without scrolling too', async () => {
+  const athlete = await world.newAthlete({ goal: { targetTimeSec: 14_820 } })
+  const app = await world.open(athlete, '/race', { width: 320, height: 568 })
+  const { y, height } = await app.button('Change target').boundingBox()
+  expect(y + height).toBeLessThan((await app.tab('Race').boundingBox()).y)
+  await app.sees('139 days to go')
+})
+
 test('offline, an option brings what it promised in one tap, and Undo takes it back', async () => {
   const athlete = await world.newAthlete({ goal: { targetTimeSec: 14_820 } })
   const { likelySec, options } = await athlete.ok('GET', '/goal/outlook')

@@ -12,11 +12,16 @@ export interface Step extends Change {
 
 const MOST_HOURS = 20
 const MORE_HOURS = [1, 2, 3, 4, 6]
-/** No option asks for more than this many times the hours that the athlete really trains, and one hour. */
+const MODEST_HOURS = 2
+/** A larger step goes no further than this many times the hours really trained, and one more. */
 const MOST_GROWTH = 1.5
 const RECENT_WEEKS = 4
 const MORE_WEEKS = [2, 4, 8, 16]
 const ROUND_MIN = 15
+const LOW_CONSISTENCY = 70
+
+export const isMissingMuch = ({ consistency }: OnboardedState): boolean =>
+  (consistency ?? 100) < LOW_CONSISTENCY
 
 const roundedUp = (minutes: number): number => Math.ceil(minutes / ROUND_MIN) * ROUND_MIN
 
@@ -56,7 +61,10 @@ function moreHours(state: OnboardedState): Step[] {
   const { weeklyHours } = state.profile
   // A race that needs far more than the athlete has is offered what it needs.
   const needed = Math.ceil(demandsOf(state).leastHours)
-  const most = Math.round(MOST_GROWTH * trainedHours(state)) + 1
+  const most = Math.max(
+    Math.round(MOST_GROWTH * trainedHours(state)) + 1,
+    isMissingMuch(state) ? 0 : weeklyHours + MODEST_HOURS,
+  )
   const hours = [...MORE_HOURS.map((more) => weeklyHours + more).filter((each) => each <= most), needed]
   return [...new Set(hours.filter((each) => each > weeklyHours && each <= MOST_HOURS))]
     .sort((a, b) => a - b)

@@ -122,7 +122,7 @@ test('no option asks for far more hours than the athlete really trains', () => {
     const options = [0.97, 0.95, 0.93].flatMap((share) => optionsAt(athlete, share).options)
     return Math.max(0, ...options.map(({ profile }) => profile?.weeklyHours ?? 0))
   }
-  expect(mostHours(onboardedAthlete({ profile: { weeklyHours: 5, currentWeeklyMin: 180 } }))).toBe(6)
+  expect(mostHours(onboardedAthlete({ profile: { weeklyHours: 5, currentWeeklyMin: 180 } }))).toBe(7)
   expect([1, 0].map((does) => mostHours(live(onboardedAthlete(), 17, { does })))).toEqual([10, 0])
 })
 

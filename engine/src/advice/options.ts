@@ -2,6 +2,7 @@ import { needsNewGoal } from '../planning'
 import { assessTarget, forecastOf, isRaceWeek, isWithinReach, suggestTargets, withTarget } from '../race'
 import type { Day, OnboardedState } from '../records'
 import { formatTime } from '../units'
+import { isMissingMuch } from './levers'
 import { OptionSearch, reaches } from './optionSearch'
 import type { RaceOption } from './optionSearch'
 
@@ -15,7 +16,6 @@ export interface RaceOptions {
 }
 
 const MOST_OPTIONS = 3
-const LOW_CONSISTENCY = 70
 
 function nearerTarget(state: OnboardedState, targetSec: number, today: Day): RaceOption[] {
   const isPinned = Object.keys(state.goal.pinnedLegs).length > 0
@@ -47,7 +47,7 @@ export function optionsFor(state: OnboardedState, targetSec: number, today: Day)
   const training = found.flatMap((option) => search.proven(option))
   const causes = [
     `Neither a few more hours, longer days nor a race a few months later would make ${formatTime(targetSec)} realistic.`,
-    (state.consistency ?? 100) < LOW_CONSISTENCY &&
+    isMissingMuch(state) &&
       'That goes by how much of the plan you have been doing, so doing more of it comes first.',
     nearer.length + training.length === 0 && 'Choose a shorter race, or aim to finish.',
   ]

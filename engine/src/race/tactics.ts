@@ -86,7 +86,7 @@ function triathlonTactics(
     const effort =
       state.profile.ftpW === null
         ? `Ride about ${pace}, by feel while your FTP is unknown`
-        : `Ride at ${plan.watts} W${state.goal.courses.bike ? ' on average' : ''}, about ${pace}`
+        : `Ride at ${plan.watts} W${state.goal.courses.bike ? (race.powerNote ? ' at most' : ' on average') : ''}, about ${pace}`
     return [`${effort}.`, RIDING[distance], ...(race.powerNote ? [race.powerNote] : [])].join(' ')
   }
   const transitions = `The plan allows ${formatTime(t1Sec)} for T1 and ${formatTime(t2Sec)} for T2. Lay out your kit in the order you need it, and walk the route to your place beforehand.`

@@ -2,6 +2,7 @@ import { outlookOf } from '@coach/engine/outlook'
 import { needsNewGoal } from '@coach/engine/planning'
 import type { Day, OnboardedState } from '@coach/engine/records'
 import type { ReactElement } from 'react'
+import { useWindowDimensions } from 'react-native'
 import { Screen } from '../../../components'
 import { useAthlete, useRefresh, useToday } from '../../../store/hooks'
 import { GoalPrompt } from '../Goal/GoalPrompt'
@@ -19,12 +20,20 @@ import { SeasonChart } from './control/SeasonChart'
 import { TimesCard } from './control/TimesCard'
 import { TuneUpsCard } from './tuneUps/TuneUpsCard'
 
+/** On a lower screen, the hero would push the verdict and its button out of view. */
+const HERO_FIRST_FROM_HEIGHT = 720
+
 function Ahead({ state, today }: { state: OnboardedState; today: Day }) {
   const outlook = outlookOf(state, today)
   const hasRace = state.goal.raceDate !== null
+  const { height, fontScale } = useWindowDimensions()
+  const isHeroFirst = height / fontScale >= HERO_FIRST_FROM_HEIGHT
+  const hero = <RaceHero goal={state.goal} today={today} isOver={false} />
   return (
     <>
+      {isHeroFirst && hero}
       <TimesCard state={state} today={today} isPrepared={outlook.preparation.isEnough} />
+      {!isHeroFirst && hero}
       <FactorsCard state={state} outlook={outlook} />
       <NewPaces state={state} />
       <OptionsCard state={state} today={today} />
@@ -45,9 +54,9 @@ export function Race(): ReactElement {
   const isOver = needsNewGoal(state, today)
   return (
     <Screen onRefresh={useRefresh()}>
-      <RaceHero goal={state.goal} today={today} isOver={isOver} />
       {isOver ? (
         <>
+          <RaceHero goal={state.goal} today={today} isOver />
           <AfterRaceCard state={state} />
           <GoalPrompt />
           <SeasonChart history={state.forecastHistory} goal={state.goal} />
