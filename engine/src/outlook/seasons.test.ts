@@ -133,15 +133,14 @@ test('nothing is kept for a restart that comes before the next session is due', 
   expect(athlete.state.forecast.keptSec).toBeLessThan(60)
 })
 
-test.each([1, 2, 3])(
-  'missed sessions that stall the weeks show in where they are heading (seed %i)',
-  (seed) => {
+test.each([0.4, 0.5, 0.6])(
+  'doing %d of each session stalls the weeks, about where it was foretold',
+  (lasts) => {
     const athlete = onboardedAthlete({ profile: { weeklyHours: 8, currentWeeklyMin: 180 } })
-    const habit = { does: 0.6, random: seededRandom(seed) }
     const heading = ({ state, today }) => raceVolume(buildUpOf(state, today, seasonOf(state, today)))
     expect(outlookOf(athlete.state, athlete.today).factors[0].text).toContain('The plan comes to')
-    const foretold = heading(live(athlete, 56, habit))
-    const reached = heading(live(athlete, 63, habit))
+    const foretold = heading(live(athlete, 56, { lasts }))
+    const reached = heading(live(athlete, 63, { lasts }))
     expect(Math.abs(foretold / reached - 1)).toBeLessThan(0.3)
   },
 )

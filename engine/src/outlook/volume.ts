@@ -15,8 +15,8 @@ const RECENT_WEEKS = 10
 const DISTURBED = 0.15
 /** More than this many times the plan is a habit of the athlete's own, which is taken to go on. */
 const BEYOND_THE_PLAN = 1.1
-/** The adherence at which weeks stop growing, and from which they grow as the table says. */
-export const ADHERENCE = { stalled: 0.75, steady: 0.95 }
+/** The adherence at which weeks shrink to what is asked, stop growing, and grow as the table says. */
+export const ADHERENCE = { shrunk: 0.6, stalled: 0.75, steady: 0.95 }
 
 export function weeklyKm(state: OnboardedState, minutes: number): number {
   return (minutes * easySpeed('run', state.profile)) / 1000
@@ -66,9 +66,11 @@ export function usualVolume(buildUp: BuildUp): number | null {
 /** The table's weeks grow as if everything were done. Real ones grow from what is. */
 function worthAhead({ state, season, adherence }: BuildUp, week: SeasonWeek): number {
   const [now, then] = [worthOf(state, season[0] ?? week), worthOf(state, week)]
-  const { stalled, steady } = ADHERENCE
-  const lost = Math.min(1, Math.max(0, steady - adherence) / (steady - stalled))
-  return then - lost * Math.max(0, then - now)
+  const optional = Math.max(0, Math.min(now, then) - (state.logbook.weeks.at(-1)?.asked?.worthMin ?? now))
+  const { shrunk, stalled, steady } = ADHERENCE
+  const fallen = (from: number, to: number): number =>
+    Math.min(1, Math.max(0, from - adherence) / (from - to))
+  return then - fallen(steady, stalled) * Math.max(0, then - now) - fallen(stalled, shrunk) * optional
 }
 
 /** The mean of the weeks before a Monday: as stated before the plan, as done since, and as planned from here. */

@@ -6,6 +6,8 @@ import { outlookOf } from '../outlook'
 export interface Habit {
   random: () => number
   does?: number
+  /** The share of each session's minutes that is done, where only minutes are recorded. */
+  lasts?: number
   gainADay?: number
   /** One run's scatter. */
   noise?: number
@@ -16,7 +18,7 @@ export interface Habit {
 
 /** Does today's sessions by the habit, and leaves the day as it is. */
 export function liveDay(athlete, habit: Habit) {
-  const { random, does = 1, gainADay = 0, noise = 0.02, records = 'minutes', afterEach } = habit
+  const { random, does = 1, lasts = 1, gainADay = 0, noise = 0.02, records = 'minutes', afterEach } = habit
   const fitness = 1 + gainADay * daysBetween(athlete.state.progress.startedOn, athlete.today)
   athlete.sessionsOn(athlete.today).forEach((session, index) => {
     const { id: sessionId, sport, status, isRace, zone, durationMin } = session
@@ -30,7 +32,11 @@ export function liveDay(athlete, habit: Habit) {
         activities: [{ ...run, externalId: start, avgHr: 120 + 12 * zone }],
       })
     } else {
-      const figures = { durationMin, rpe: 2 * zone - 1, distanceM: records === 'minutes' ? null : distanceM }
+      const figures = {
+        durationMin: Math.ceil(lasts * durationMin),
+        rpe: 2 * zone - 1,
+        distanceM: records === 'minutes' ? null : distanceM,
+      }
       athlete.write('sessionDone', { sessionId, ...figures })
     }
     afterEach?.()
