@@ -1,4 +1,4 @@
-import { openApp, phone, server } from './testing'
+import { openApp, phone, server, setClock } from './testing'
 
 test('a check-in gives a score, says what it changed, and reaches the server', async () => {
   const athlete = await server.onboard()
@@ -7,6 +7,21 @@ test('a check-in gives a score, says what it changed, and reaches the server', a
   await phone.hears(/^Readiness \d+\. /)
   await phone.synced()
   expect((await athlete.state()).checkins).toMatchObject([{ date: '2027-01-04', feeling: 'tired' }])
+})
+
+test('a return from sickness says what moves it on, also to someone who never checks in', async () => {
+  const athlete = await server.onboard()
+  const { id } = await athlete.ok('POST', '/health-episodes', { kind: 'sick' })
+  await athlete.ok('POST', `/health-episodes/${id}/end`, {})
+  await openApp(athlete)
+  await phone.sees('From Wed 6 Jan, a Great or OK check-in starts stage 2.')
+  await setClock('2027-01-09')
+  await phone.sees('Waiting for your check-in. If you feel Great or OK, stage 2 starts today.')
+  await phone.tap('Tired')
+  await phone.sees('You stay in this stage until you feel Great or OK')
+  await phone.tap('OK')
+  await phone.sees('stage 2 of 4')
+  await phone.sees('From Mon 11 Jan, a Great or OK check-in starts stage 3.')
 })
 
 test('the strip shows another day', async () => {

@@ -1,18 +1,33 @@
 import {
+  checkinOn,
   currentEpisode,
   CYCLE_PHASE_NAMES,
   cycleOn,
   isEasedForCycle,
   needsClearance,
   redFlagAdvice,
+  STAGE_DAYS,
+  STAGE_PERCENTS,
 } from '@coach/engine/athlete'
-import type { HealthEpisode } from '@coach/engine/records'
+import { addDays, formatDay } from '@coach/engine/calendar'
+import type { AthleteState, Day, HealthEpisode } from '@coach/engine/records'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { ListRow, Notice, Card } from '../../../components'
 import { useAthlete, useToday } from '../../../store/hooks'
 
+function whatMovesOn(state: AthleteState, { stageStarts, returnStep }: HealthEpisode, today: Day): string {
+  const earliest = addDays(stageStarts.at(-1) ?? today, STAGE_DAYS)
+  const next = returnStep < STAGE_PERCENTS.length ? `stage ${returnStep + 1}` : 'normal training'
+  if (today < earliest) return `From ${formatDay(earliest)}, a Great or OK check-in starts ${next}.`
+  return checkinOn(state, today)
+    ? 'You stay in this stage until you feel Great or OK at a check-in.'
+    : `Waiting for your check-in. If you feel Great or OK, ${next} starts today.`
+}
+
 function EpisodeNotice({ episode, onOpen }: { episode: HealthEpisode; onOpen: () => void }): ReactElement {
+  const state = useAthlete()
+  const today = useToday()
   if (needsClearance(episode)) {
     return (
       <Notice kind="error" title="See a doctor" action={{ title: 'Open Health', onPress: onOpen }}>
@@ -32,7 +47,7 @@ function EpisodeNotice({ episode, onOpen }: { episode: HealthEpisode; onOpen: ()
       <ListRow
         icon="stairs-up"
         title={`Return to training: stage ${episode.returnStep} of 4`}
-        detail="A Great or OK check-in moves you on after two days."
+        detail={whatMovesOn(state, episode, today)}
         onPress={onOpen}
       />
     </Card>
