@@ -102,7 +102,7 @@ test('a session that cannot fit says so, and offers one that can', async () => {
   await app.sees('It doesn’t fit 30 min')
   expect(await app.button('Add to a day').isDisabled()).toBe(true)
   await press('Use that instead')
-  await app.sees(/30 min · Z/)
+  await app.sees(/30\smin · Z/)
   expect(await app.button('Add to a day').isDisabled()).toBe(false)
 })
 

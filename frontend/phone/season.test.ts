@@ -49,7 +49,7 @@ test('what setup asked about the starting point can be changed', async () => {
   await phone.tap('Longest recent run')
   await phone.type('Longest recent run', '0')
   await phone.tap('Save')
-  await phone.sees(/^0 min$/)
+  await phone.sees(/^0 min, as of 4 Jan$/)
   await phone.synced()
   expect((await athlete.state()).profile).toMatchObject({
     currentWeeklyMin: 180,

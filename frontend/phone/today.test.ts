@@ -1,4 +1,4 @@
-import { openApp, phone, server, setClock } from './testing'
+import { openApp, phone, server, setClock, until } from './testing'
 
 test('a check-in gives a score, says what it changed, and reaches the server', async () => {
   const athlete = await server.onboard()
@@ -29,4 +29,26 @@ test('the strip shows another day', async () => {
   await phone.tap('Wed 6 Jan')
   await phone.sees('Wed 6 Jan')
   expect(phone.shows('Today’s training')).toBe(false)
+})
+
+test('the morning after a race asks for its time, until it is given', async () => {
+  const athlete = await server.onboard({ goal: { distance: '10k', raceDate: '2027-01-10' } })
+  await setClock('2027-01-11')
+  await openApp(athlete)
+  await phone.tap('Add your result')
+  await phone.type('Time', '51:30')
+  await phone.tap('Save')
+  await until(() => !phone.shows('How did it go?') && phone.shows('What comes next?'))
+  await phone.synced()
+  expect((await athlete.state()).sessions.find(({ isRace }) => isRace).status).toBe('done')
+})
+
+test('a strength session goes by effort, in its row as on its page', async () => {
+  const athlete = await server.onboard()
+  const { date, name } = (await athlete.state()).sessions.find(({ sport }) => sport === 'strength')
+  await setClock(date)
+  await openApp(athlete)
+  await phone.sees(/^Effort \d–\d of 10$/)
+  await phone.tap(name)
+  await phone.sees(/min\W+Effort \d–\d of 10$/)
 })

@@ -5,7 +5,7 @@ import { checkinOn } from './readiness'
 import { redFlagsIn } from './symptoms'
 
 export const STAGE_PERCENTS = [30, 50, 70, 90] as const
-const STAGE_DAYS = 2
+export const STAGE_DAYS = 2
 const SHORTEST_RETURN_DAY_MIN = 5
 
 const later = (a: Day, b: Day): Day => (a > b ? a : b)

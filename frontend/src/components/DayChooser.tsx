@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native'
 import { useAthlete, useToday } from '../store/hooks'
 import { colors, space } from '../theme'
 import { Icon } from './Icon'
+import { keepSetsTogether } from './keepSetsTogether'
 import { ListRow } from './ListRow'
 
 interface Props {
@@ -29,11 +30,10 @@ export function DayChooser({ days, selected, onChoose, refusalOf }: Props): Reac
   const contentsOf = (day: Day) =>
     sessions
       .filter((session) => session.date === day && isOffered(session))
-      .map(
-        ({ name, durationMin, isOptional }) =>
-          `${name}, ${formatMinutes(durationMin)}${isOptional ? ' (optional)' : ''}`,
+      .map(({ name, durationMin, isOptional }) =>
+        keepSetsTogether(`${name}, ${formatMinutes(durationMin)}${isOptional ? ' (optional)' : ''}`),
       )
-      .join(' + ')
+      .join('\n')
   return (
     <View style={styles.list}>
       {(days ?? comingDays(today)).map((day) => {

@@ -31,19 +31,23 @@ export function HeroCard({ sport, eyebrow, title, detail, action, children }: Pr
     <TightText>
       <View style={[styles.card, { minHeight: width * LOWEST_SHARE }]}>
         <Scene sport={sport} />
-        <View style={styles.words}>
+        <View>
           <Caption bold tone="light" style={styles.eyebrow}>
             {eyebrow}
           </Caption>
-          <Title tone="light" numberOfLines={isNarrow ? 4 : 3}>
-            {keepSetsTogether(title)}
-          </Title>
-          {detail ? (
-            <Body tone="light">
-              {isNarrow || detail.length > LONGEST_LINE ? detail.replace(' · ', '\n') : detail}
-            </Body>
-          ) : null}
-          {children}
+          <View style={styles.words}>
+            <Title tone="light" numberOfLines={isNarrow ? 4 : 3}>
+              {keepSetsTogether(title)}
+            </Title>
+            {detail ? (
+              <Body tone="light">
+                {keepSetsTogether(
+                  isNarrow || detail.length > LONGEST_LINE ? detail.replace(' · ', '\n') : detail,
+                )}
+              </Body>
+            ) : null}
+            {children}
+          </View>{' '}
         </View>
         {action && 'title' in action ? <Button kind="onDark" compact {...action} /> : action}
       </View>
@@ -62,5 +66,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.dark,
   },
   words: { maxWidth: '68%', marginRight: 100, gap: space.xs },
-  eyebrow: { textTransform: 'uppercase', letterSpacing: 0.8 },
+  eyebrow: { marginBottom: space.xs, textTransform: 'uppercase', letterSpacing: 0.8 },
 })

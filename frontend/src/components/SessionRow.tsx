@@ -64,7 +64,7 @@ export function SessionRow({ session, onPress, right }: Props): ReactElement {
       >
         <Row wrap style={styles.facts}>
           <Caption>{[formatMinutes(session.durationMin), distance].filter(Boolean).join(' · ')}</Caption>
-          {!isOff && !session.isRace && <ZoneTag zone={session.zone} />}
+          {!isOff && !session.isRace && <ZoneTag zone={session.zone} sport={session.sport} />}
           {session.isRace && <Tag kind="warning" label={isTuneUp(session) ? 'Tune-up race' : 'Race'} />}
           {session.brickId !== null && <Tag label="Brick" />}
           {isReduced && (

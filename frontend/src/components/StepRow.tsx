@@ -7,6 +7,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { colors, space, TOUCH_SIZE, ZONE_COLORS } from '../theme'
 import { Icon } from './Icon'
+import { keepSetsTogether } from './keepSetsTogether'
 import { Grow, Row } from './Layout'
 import { Tappable } from './Tappable'
 import { Body, Caption } from './Text'
@@ -45,7 +46,7 @@ export function StepRow({ step, sport, display }: Props): ReactElement {
             {isNarrow ? amount.replace(' (', '\n(') : amount}
           </Body>
         </Row>
-        {target !== '' && <Caption>{`${zone}${target}`}</Caption>}
+        {target !== '' && <Caption>{keepSetsTogether(`${zone}${target}`)}</Caption>}
         {exercise && (
           <Row gap={2}>
             <Caption bold tone="green">

@@ -23,5 +23,5 @@ export function Tag({ label, kind = 'neutral' }: { label: string; kind?: TagKind
 }
 
 const styles = StyleSheet.create({
-  tag: { maxWidth: '100%', paddingHorizontal: space.sm, paddingVertical: 2, borderRadius: radius.pill },
+  tag: { maxWidth: '100%', paddingHorizontal: space.sm, paddingVertical: 2, borderRadius: radius.card },
 })

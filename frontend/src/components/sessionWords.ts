@@ -1,5 +1,7 @@
-import type { PlannedSession } from '@coach/engine/records'
+import { effortTarget, ZONE_NAMES } from '@coach/engine/library'
+import type { PlannedSession, Sport, Zone } from '@coach/engine/records'
 import { formatDistance, formatSwimDistance } from '@coach/engine/units'
+import { formatTarget, isEndurance } from '@coach/engine/workout'
 import type { Display } from '@coach/engine/workout'
 
 export const WHY_OPTIONAL =
@@ -13,6 +15,13 @@ export function distanceWords(
   if (!distanceM) return null
   if (sport === 'swim') return formatSwimDistance(distanceM, pool)
   return sport === 'run' ? formatDistance(distanceM, units) : null
+}
+
+const ANY_UNITS: Display = { units: 'metric', pool: '25m' }
+
+/** Strength and mobility go by effort, as their steps do. */
+export function zoneWords(zone: Zone, sport: Sport = 'run'): string {
+  return isEndurance(sport) ? `Z${zone} ${ZONE_NAMES[zone]}` : formatTarget(effortTarget(zone), ANY_UNITS)
 }
 
 /** Optional, and still there for the taking. */

@@ -1,5 +1,6 @@
 import { formatDay } from '@coach/engine/calendar'
 import { resultsOf } from '@coach/engine/race'
+import { isEndurance } from '@coach/engine/records'
 import type { Activity, PastSession } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
 import { daysNear } from '@coach/engine/writes'
@@ -50,7 +51,7 @@ export function CountsAs({ activity, draft, pastSessions, onChange }: Props): Re
         value={isRematched ? undefined : matchedSessionId}
         onChange={(id) => onChange({ matchedSessionId: id })}
       />
-      {!isResult && (
+      {!isResult && isEndurance(sport) && (
         <Toggle
           label="Leave out of my forecast"
           hint="For a faulty recording. It still counts as training."

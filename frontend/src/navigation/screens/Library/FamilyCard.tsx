@@ -44,7 +44,7 @@ export function FamilyCard({
         <ListRow title={name} left={<SportIcon sport={sport} />} onPress={() => onOpen(lead)}>
           <Row wrap style={styles.facts}>
             <Caption>{sizeWords(lead, profile)}</Caption>
-            <ZoneTag zone={zone} />
+            <ZoneTag zone={zone} sport={sport} />
             {isFavourite && (
               <View role="img" aria-label="Favourite">
                 <Icon name="heart" size={14} color={colors.red} />

@@ -1,7 +1,7 @@
-import { ZONE_NAMES, ZONES } from '@coach/engine/library'
+import { ZONES } from '@coach/engine/library'
 import { EQUIPMENT, EQUIPMENT_NAMES, templatePhaseSchema } from '@coach/engine/records'
 import type { ReactElement } from 'react'
-import { Button, Choices, Grow, Row, Sheet, SPORT_NAMES } from '../../../components'
+import { Button, Choices, Grow, Row, Sheet, SPORT_NAMES, zoneWords } from '../../../components'
 import type { Option } from '../../../components'
 import { SPORT_ORDER } from './FilterBar'
 import { LENGTHS } from './filters'
@@ -19,7 +19,7 @@ const GROUPS: { key: Chosen; label: string; options: Option<Filters[Chosen]>[] }
   {
     key: 'zone',
     label: 'Zone',
-    options: ZONES.map((value) => ({ value, label: `Z${value} ${ZONE_NAMES[value]}` })),
+    options: ZONES.map((value) => ({ value, label: zoneWords(value) })),
   },
   {
     key: 'length',

@@ -1,5 +1,5 @@
 import type { Listing } from '@coach/engine/advice'
-import { brokenLimits, FAMILIES, findTemplate, minutesOf, ZONE_NAMES } from '@coach/engine/library'
+import { brokenLimits, FAMILIES, findTemplate, minutesOf } from '@coach/engine/library'
 import { isOwn } from '@coach/engine/own'
 import type { Day, SessionTemplate } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
@@ -22,6 +22,7 @@ import {
   SportIcon,
   Tag,
   useChange,
+  zoneWords,
 } from '../../../components'
 import { FitControl } from '../../../components/FitControl'
 import { ProfileBars } from '../../../components/ProfileBars'
@@ -113,7 +114,7 @@ export function TemplateDetail({
         sport={sport}
         eyebrow={SPORT_NAMES[sport] + (levelCount > 1 ? ` · Level ${template.level} of ${levelCount}` : '')}
         title={fittedName(template, profile, shownMinutes)}
-        detail={`${sizeWords(shown, profile)} · Z${zone} ${ZONE_NAMES[zone]}`}
+        detail={`${sizeWords(shown, profile)} · ${zoneWords(zone, sport)}`}
         action={<StartButton {...shown} />}
       >
         {suited.has(template) && (

@@ -19,7 +19,7 @@ export function ZoneTimes({ steps, sport }: { steps: Step[]; sport: Sport }): Re
         return (
           sec > 0 && (
             <Row key={zone} gap={space.xs} style={styles.entry}>
-              <ZoneTag zone={zone} />
+              <ZoneTag zone={zone} sport={sport} />
               <Caption bold tone="plain">
                 {sec < 60 ? `${sec} s` : formatMinutes(sec / 60)}
               </Caption>

@@ -1,4 +1,4 @@
-import { flattenSteps, minutesOf, ZONE_NAMES } from '@coach/engine/library'
+import { flattenSteps, minutesOf } from '@coach/engine/library'
 import { previewOf } from '@coach/engine/own'
 import { LONGEST_NAME } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
@@ -18,6 +18,7 @@ import {
   Row,
   Screen,
   SPORT_NAMES,
+  zoneWords,
 } from '../../../components'
 import { ProfileBars } from '../../../components/ProfileBars'
 import { StepList } from '../../../components/StepList'
@@ -68,7 +69,7 @@ export function OwnEditor({ route: { params } }: StaticScreenProps<EditorParams>
             <ProfileBars steps={template.steps} sport={sport} height={28} />
             <Caption
               bold
-            >{`${formatMinutes(minutesOf(template, state.profile))} · Z${template.zone} ${ZONE_NAMES[template.zone]}`}</Caption>
+            >{`${formatMinutes(minutesOf(template, state.profile))} · ${zoneWords(template.zone, template.sport)}`}</Caption>
           </Grow>
         )}
         <Grow>
@@ -130,7 +131,9 @@ export function OwnEditor({ route: { params } }: StaticScreenProps<EditorParams>
           </Card>
         )
       )}
-      {template && params?.sessionId && <SwapWarnings sessionId={params.sessionId} template={template} />}
+      {template && params?.sessionId && draft !== start.draft && (
+        <SwapWarnings sessionId={params.sessionId} template={template} />
+      )}
       <Card>
         <Field
           label="Name (optional)"

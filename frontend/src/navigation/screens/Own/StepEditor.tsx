@@ -1,4 +1,4 @@
-import { isRepeat, ZONE_NAMES } from '@coach/engine/library'
+import { isRepeat } from '@coach/engine/library'
 import { inZone, nudged, withStepReplaced } from '@coach/engine/own'
 import type { StepPath } from '@coach/engine/own'
 import { MOST_REPEATS } from '@coach/engine/records'
@@ -7,7 +7,18 @@ import { formatShortAmount, isEndurance } from '@coach/engine/workout'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Body, Button, Caption, Grow, Icon, Row, Stack, Stepper, Tappable } from '../../../components'
+import {
+  Body,
+  Button,
+  Caption,
+  Grow,
+  Icon,
+  Row,
+  Stack,
+  Stepper,
+  Tappable,
+  zoneWords,
+} from '../../../components'
 import { useAthlete } from '../../../store/hooks'
 import { colors, radius, space, TOUCH_SIZE, ZONE_COLORS } from '../../../theme'
 
@@ -52,7 +63,7 @@ function Single({
         />
         <Grow>
           <Body bold={step.kind === 'work'}>{step.label}</Body>
-          {hasZone && <Caption>{`Z${step.zone} ${ZONE_NAMES[step.zone]}`}</Caption>}
+          {hasZone && <Caption>{zoneWords(step.zone)}</Caption>}
         </Grow>
         <Body bold={step.kind === 'work'}>{amount}</Body>
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color={colors.green} />

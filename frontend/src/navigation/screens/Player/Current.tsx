@@ -15,12 +15,13 @@ interface Props {
   station: Station
   stepMs: number
   isPaused: boolean
+  hasRoom: boolean
   sport: Sport
   display: Display
 }
 
 /** The step being done, to be read from a treadmill or from the floor. */
-export function Current({ station, stepMs, isPaused, sport, display }: Props): ReactElement {
+export function Current({ station, stepMs, isPaused, hasRoom, sport, display }: Props): ReactElement {
   const { sec, label, exercise, kind, zone } = station
   const [amount = '', lengths] = formatStepAmount(station, sport, display).split(/ \(|\)/)
   const figure = sec === undefined ? amount : formatTime(secondsLeft(sec, stepMs))
@@ -33,7 +34,7 @@ export function Current({ station, stepMs, isPaused, sport, display }: Props): R
   const color = kind === 'rest' ? colors.border : ZONE_COLORS[zone]
   return (
     <TightText>
-      <Stack style={styles.frame}>
+      <Stack gap={hasRoom ? space.md : space.xs} style={styles.frame}>
         <Body bold tone="lightMuted" style={styles.centred}>
           {placeOf(station, sport)}
         </Body>

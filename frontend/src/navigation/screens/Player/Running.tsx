@@ -85,7 +85,7 @@ export function Running({ playing }: { playing: Playing }): ReactElement {
             </Stack>
           )}
           <ScrollView key={at} tabIndex={0} contentContainerStyle={styles.middle}>
-            <Current station={station} stepMs={stepMs} {...shown} />
+            <Current station={station} stepMs={stepMs} hasRoom={hasRoom} {...shown} />
             {(at === 0 || isPaused) && (
               <Caption tone="lightMuted" style={styles.note}>
                 Keep the app open for the voice and the buzz. A locked phone gives no cues, but the clock runs

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native'
 import { Body, Labelled, Row, Stack, Tappable } from '../../../components'
 import { colors, radius, space, TOUCH_SIZE } from '../../../theme'
 
-const LABEL = 'How hard was it? (RPE 1–10)'
+const LABEL = 'How hard was it? (RPE)'
 const ROWS = [
   [1, 2, 3, 4, 5],
   [6, 7, 8, 9, 10],

@@ -53,7 +53,7 @@ function AlternativeRow({ alternative, onPress }: { alternative: Alternative; on
     >
       <Row wrap testID="alternative">
         <Caption>{formatMinutes(minutes)}</Caption>
-        <ZoneTag zone={template.zone} />
+        <ZoneTag zone={template.zone} sport={template.sport} />
         {missing.map((item) => (
           <Tag key={item} kind="warning" label={`Needs ${EQUIPMENT_NAMES[item].toLowerCase()}`} />
         ))}
@@ -110,7 +110,9 @@ export function Swap({ route }: StaticScreenProps<{ sessionId: string }>): React
   return (
     <Screen>
       <Body tone="muted">
-        {`In place of ${keepSetsTogether(session.name)}, ${formatMinutes(session.durationMin)} on ${formatDay(session.date)}.`}
+        {keepSetsTogether(
+          `In place of ${session.name}, ${formatMinutes(session.durationMin)} on ${formatDay(session.date)}.`,
+        )}
       </Body>
       <Choices label="What you need" hideLabel options={wishes} value={wish} onChange={setWish} />
       <Alternatives session={session} wish={wish} onChoose={setChosen} />

@@ -1,11 +1,9 @@
 import { secondsDone } from '@coach/engine/athlete'
-import { effortTarget, ZONE_NAMES } from '@coach/engine/library'
 import { raceSeconds } from '@coach/engine/race'
 import { DISTANCE_NAMES, raceDistanceOf } from '@coach/engine/records'
 import type { OnboardedState, PlannedSession } from '@coach/engine/records'
 import { formatMinutes, formatTime } from '@coach/engine/units'
-import { formatTarget, isEndurance } from '@coach/engine/workout'
-import { distanceWords } from '../../../components'
+import { distanceWords, zoneWords } from '../../../components'
 
 /** The line under a session's name on a hero card. Once it is done, its time is the one that it took. */
 export function sessionLine(state: OnboardedState, session: PlannedSession): string {
@@ -17,9 +15,6 @@ export function sessionLine(state: OnboardedState, session: PlannedSession): str
     return `${goal.targetTimeSec === null ? 'Forecast' : 'Target'} ${formatTime(raceSeconds(state))}`
   const distance = doneSec === undefined && distanceWords(session, profile)
   if (isRace) return `${DISTANCE_NAMES[raceDistanceOf(state, session)]} · about ${formatMinutes(durationMin)}`
-  const effort = isEndurance(sport)
-    ? `Z${zone}\u00a0${ZONE_NAMES[zone]}`
-    : formatTarget(effortTarget(zone), profile)
   const minutes = formatMinutes(doneSec === undefined ? durationMin : doneSec / 60)
-  return `${distance ? `${minutes}, ${distance}` : minutes} · ${effort}`
+  return `${distance ? `${minutes}, ${distance}` : minutes} · ${zoneWords(zone, sport)}`
 }

@@ -7,6 +7,7 @@ import { LogWorkout } from '../Activities/LogWorkout'
 import { GoalPrompt } from '../Goal/GoalPrompt'
 import { CheckinCard } from '../Health/CheckinCard'
 import { HealthBanner } from '../Health/HealthBanner'
+import { AfterRaceCard } from '../Race/control/AfterRaceCard'
 import { ReconnectBanner } from '../Settings/ReconnectBanner'
 import { DaySessions } from './DaySessions'
 import { SessionHero } from './SessionHero'
@@ -18,6 +19,10 @@ export function Today(): ReactElement {
   const [day, select] = useSelectedDay()
   const thisWeek = weekDays(state, today)
   const days = thisWeek.includes(day) ? thisWeek : sevenDaysFrom(mondayOf(day))
+  const isRaceOver = needsNewGoal(state, today)
+  const lacksFinish = state.sessions.some(
+    ({ isRace, date, status }) => isRace && date === state.goal.raceDate && status === 'planned',
+  )
   return (
     <Screen onRefresh={refresh}>
       <DayStrip days={days} selected={day} onSelect={select} />
@@ -26,7 +31,8 @@ export function Today(): ReactElement {
       )}
       <ReconnectBanner />
       <HealthBanner />
-      {needsNewGoal(state, today) && <GoalPrompt />}
+      {isRaceOver && lacksFinish && <AfterRaceCard state={state} />}
+      {isRaceOver && <GoalPrompt />}
       <SessionHero day={day} />
       {day === today && <CheckinCard date={today} />}
       <DaySessions day={day} />

@@ -17,22 +17,24 @@ export function Waves({ weeks }: { weeks: PlanWeek[] }): ReactElement {
       <Caption>{`Two weeks build and one is easy. Your distance stays: ${DISTANCE_NAMES[goal.distance]}.`}</Caption>
       <View role="list" aria-label="Off-season waves" style={styles.list}>
         {weeks.map((week) => (
-          <Row key={week.id} role="listitem" accessible>
-            <Caption style={styles.date}>{formatDate(week.weekStart)}</Caption>
-            <Caption bold tone="plain" style={styles.name}>
-              {waveName(week)}
-            </Caption>
-            <Grow>
-              <View
-                style={[
-                  styles.bar,
-                  { width: `${(100 * week.plannedMinutes) / largest}%` },
-                  week.isDeload && styles.easy,
-                ]}
-              />
-            </Grow>
-            <Caption style={styles.size}>{formatMinutes(week.plannedMinutes)}</Caption>
-          </Row>
+          <View key={week.id} role="listitem" accessible style={styles.week}>
+            <Row>
+              <Caption bold tone="plain">
+                {waveName(week)}
+              </Caption>
+              <Grow>
+                <Caption>{formatDate(week.weekStart)}</Caption>
+              </Grow>
+              <Caption>{formatMinutes(week.plannedMinutes)}</Caption>
+            </Row>
+            <View
+              style={[
+                styles.bar,
+                { width: `${(100 * week.plannedMinutes) / largest}%` },
+                week.isDeload && styles.easy,
+              ]}
+            />
+          </View>
         ))}
       </View>
     </Card>
@@ -41,9 +43,7 @@ export function Waves({ weeks }: { weeks: PlanWeek[] }): ReactElement {
 
 const styles = StyleSheet.create({
   list: { gap: space.sm },
-  date: { minWidth: 46 },
-  name: { minWidth: 62 },
-  size: { minWidth: 76, textAlign: 'right', fontVariant: ['tabular-nums'] },
-  bar: { height: 10, borderRadius: radius.pill, backgroundColor: colors.brightGreen },
+  week: { gap: 2 },
+  bar: { height: 8, borderRadius: radius.pill, backgroundColor: colors.brightGreen },
   easy: { backgroundColor: colors.orange },
 })

@@ -48,7 +48,7 @@ export function PresentTrainingField({ label, value, onChange }: Props & { label
       label={label}
       hint="The plan starts close to this, and then grows with what you do."
       options={[
-        { value: null, label: `About these hours (${weeklyHours} h a week)` },
+        { value: null, label: `About ${weeklyHours} h a week` },
         ...[...fewer].reverse().map((minutes) => ({
           value: minutes,
           label: minutes === 0 ? 'Little or nothing' : `About ${formatMinutes(minutes)} a week`,

@@ -1,3 +1,5 @@
+import { formatDate } from '@coach/engine/calendar'
+import type { Day } from '@coach/engine/records'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { Button, Caption, Field, ListRow, Notice, Sheet } from '../../../../components'
@@ -15,11 +17,13 @@ interface Props {
   names: FigureName[]
   /** The row's detail while none of the figures is known. */
   whenUnknown: string
+  /** The day of a figure that goes out of date. */
+  asOf?: Day | null
   note?: string
 }
 
 /** A row that opens typed figures of the profile. One that was not touched is not saved, so it can't drift by rounding. */
-export function FiguresRow({ icon, title, names, whenUnknown, note }: Props): ReactElement {
+export function FiguresRow({ icon, title, names, whenUnknown, asOf, note }: Props): ReactElement {
   const { profile } = useAthlete()
   const saveProfile = useSaveProfile()
   const [isOpen, setOpen] = useState(false)
@@ -45,15 +49,14 @@ export function FiguresRow({ icon, title, names, whenUnknown, note }: Props): Re
     setOpen(false)
   }
 
-  const known = names.map((name) => figureText(name, profile)).filter(Boolean)
+  const known = names
+    .map((name) => figureText(name, profile))
+    .filter(Boolean)
+    .join(' · ')
+  const detail = known && asOf ? `${known}, as of ${formatDate(asOf)}` : known
   return (
     <>
-      <ListRow
-        icon={icon}
-        title={title}
-        detail={known.join(' · ') || whenUnknown}
-        onPress={() => setOpen(true)}
-      />
+      <ListRow icon={icon} title={title} detail={detail || whenUnknown} onPress={() => setOpen(true)} />
       <Sheet
         visible={isOpen}
         title={title}

@@ -31,7 +31,7 @@ function equipmentLine(profile: Profile): string {
 
 export function TrainingCard(): ReactElement {
   const { navigate } = useNavigation()
-  const { profile } = useAthlete()
+  const { profile, progress } = useAthlete()
   return (
     <Card flush title="Training">
       <ProfileRow icon="calendar-clock" title="Time to train" detail={timeLine(profile)}>
@@ -77,7 +77,13 @@ export function TrainingCard(): ReactElement {
           </>
         )}
       </ProfileRow>
-      <FiguresRow icon="run" title="Longest recent run" names={['longestRunMin']} whenUnknown="Not set" />
+      <FiguresRow
+        icon="run"
+        title="Longest recent run"
+        names={['longestRunMin']}
+        asOf={progress.longestRunOn ?? progress.startedOn}
+        whenUnknown="Not set"
+      />
       <ListRow
         icon="timer-outline"
         title="Results"
