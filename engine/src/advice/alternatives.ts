@@ -1,9 +1,9 @@
 import { brokenLimits, measureTemplate, TEMPLATES, templateOf } from '../library'
 import { isOwn } from '../own'
 import { suitedTemplates } from '../planning'
-import { equipmentOf } from '../records'
+import { equipmentOf, isEndurance } from '../records'
 import type { Equipment, OnboardedState, PlannedSession, Role, SessionTemplate } from '../records'
-import { isContinuous, isEndurance, minutesRange } from '../workout'
+import { isContinuous, minutesRange } from '../workout'
 
 export const SWAP_WISHES = ['closest', 'shorter', 'indoors', 'noEquipment', 'otherSport', 'own'] as const
 export type SwapWish = (typeof SWAP_WISHES)[number]

@@ -1,5 +1,10 @@
 import { impossibleResult, readResultTime, thresholdPaceFrom } from '../race'
-import { LONGEST_EFFORT_SEC, LONGEST_TYPED_METRES, profileFieldsSchema } from '../records'
+import {
+  loggedActivitySchema,
+  LONGEST_EFFORT_SEC,
+  LONGEST_TYPED_METRES,
+  profileFieldsSchema,
+} from '../records'
 import type { ActivitySport } from '../records'
 import {
   durationReadings,
@@ -74,12 +79,18 @@ export function readDistance(text: string, sport: ActivitySport, display: Displa
   return unreadable(`${typed} is too far for one workout. If you mean metres, add the unit, as in 8000 m.`)
 }
 
-/** Beats a minute from "165" or "165 bpm", within the limits of a profile's field. */
-export function readHeartRate(text: string, field: 'thresholdHr' | 'maxHr'): Parsed<number> {
+const HEART_RATE_FIELDS = {
+  thresholdHr: profileFieldsSchema.shape.thresholdHr,
+  maxHr: profileFieldsSchema.shape.maxHr,
+  avgHr: loggedActivitySchema.shape.avgHr,
+}
+
+/** Beats a minute from "165" or "165 bpm", within the limits of its field. */
+export function readHeartRate(text: string, field: keyof typeof HEART_RATE_FIELDS): Parsed<number> {
   const beats = parseNumber(text, /bpm|beats?(?: (?:a|per) min(?:ute)?)?/)
   if (!beats.ok) return beats
   const value = Math.round(beats.value)
-  const [issue] = profileFieldsSchema.shape[field].safeParse(value).error?.issues ?? []
+  const [issue] = HEART_RATE_FIELDS[field].safeParse(value).error?.issues ?? []
   return issue ? unreadable(issue.message) : { ok: true, value }
 }
 

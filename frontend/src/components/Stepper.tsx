@@ -13,19 +13,10 @@ interface Props extends LabelProps {
   onChange: (value: number) => void
   min: number
   max: number
-  step?: number
   format?: (value: number) => string
 }
 
-export function Stepper({
-  value,
-  onChange,
-  min,
-  max,
-  step = 1,
-  format = String,
-  ...labelled
-}: Props): ReactElement {
+export function Stepper({ value, onChange, min, max, format = String, ...labelled }: Props): ReactElement {
   const { label, hideLabel } = labelled
   const change = (by: number) => onChange(Math.min(max, Math.max(min, value + by)))
   const announced = useAnnouncement(format(value), 'value')
@@ -44,7 +35,7 @@ export function Stepper({
             icon="minus"
             label={`Decrease ${label}`}
             disabled={value <= min}
-            onPress={() => change(-step)}
+            onPress={() => change(-1)}
           />
           <Body bold {...announced} style={styles.value}>
             {format(value)}
@@ -55,7 +46,7 @@ export function Stepper({
             icon="plus"
             label={`Increase ${label}`}
             disabled={value >= max}
-            onPress={() => change(step)}
+            onPress={() => change(1)}
           />
         </Row>
       </Row>

@@ -10,23 +10,21 @@ interface Props {
   hint?: string
   value: boolean
   onChange: (value: boolean) => void
-  disabled?: boolean
 }
 
 // react-native-web takes the thumb's colour when on from a prop of its own.
 const WHITE_THUMB = { thumbColor: colors.white, activeThumbColor: colors.white }
 
-export function Toggle({ label, hint, value, onChange, disabled }: Props): ReactElement {
+export function Toggle({ label, hint, value, onChange }: Props): ReactElement {
   return (
     <Row gap={space.md}>
-      <Tappable accessible={false} disabled={disabled} onPress={() => onChange(!value)} style={styles.words}>
+      <Tappable accessible={false} onPress={() => onChange(!value)} style={styles.words}>
         <Body bold>{label}</Body>
         {hint ? <Caption>{hint}</Caption> : null}
       </Tappable>
       <Switch
         accessibilityLabel={label}
         value={value}
-        disabled={disabled}
         onValueChange={onChange}
         trackColor={{ false: colors.border, true: colors.green }}
         {...WHITE_THUMB}

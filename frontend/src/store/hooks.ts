@@ -9,9 +9,7 @@ import type { Problem } from './slices/problems'
 import { daySelected } from './slices/view'
 import type { MakeWrite } from './write'
 
-export type { AccountResult } from './accountActions'
-export type { Problem } from './slices/problems'
-export type { MakeWrite, Refused, WriteResult } from './write'
+export type { Refused, WriteResult } from './write'
 
 /** The server's last state with the queued writes on top, or null when nobody is signed in. */
 export function useAthleteOrNull(): AthleteState | null {

@@ -1,8 +1,6 @@
-import { loggedActivitySchema } from '@coach/engine/records'
 import type { Activity, Correction, Payload } from '@coach/engine/records'
-import { parseNumber, unreadable } from '@coach/engine/units'
 import type { Parsed } from '@coach/engine/units'
-import { readDistance, readDuration } from '@coach/engine/workout'
+import { readDistance, readDuration, readHeartRate } from '@coach/engine/workout'
 import type { Display } from '@coach/engine/workout'
 
 /** What the athlete has changed in the activity form. An untouched figure is absent, so it can't drift by rounding. */
@@ -13,12 +11,6 @@ export interface Draft extends Pick<Correction, 'sport' | 'date' | 'rpe' | 'matc
 }
 
 export type Errors = Partial<Record<keyof Draft, string>>
-
-function readHeartRate(text: string): Parsed<number> {
-  const typed = parseNumber(text, /bpm/)
-  const problem = typed.ok && loggedActivitySchema.shape.avgHr.safeParse(typed.value).error?.issues[0]
-  return problem ? unreadable(problem.message) : typed
-}
 
 /** The changes that a draft stands for. Without an activity to correct, it needs a sport, a duration and an effort. */
 export function readDraft(
@@ -40,7 +32,8 @@ export function readDraft(
     )
   if (distance !== undefined)
     changes.distanceM = distance.trim() ? valueOf('distance', readDistance(distance, sport, display)) : null
-  if (avgHr !== undefined) changes.avgHr = avgHr.trim() ? valueOf('avgHr', readHeartRate(avgHr)) : null
+  if (avgHr !== undefined)
+    changes.avgHr = avgHr.trim() ? valueOf('avgHr', readHeartRate(avgHr, 'avgHr')) : null
   if (!activity && !choices.sport) errors.sport = 'Choose a sport.'
   if (!activity && !choices.rpe) errors.rpe = 'Choose how hard it was, from 1 to 10.'
   return { changes, errors }

@@ -1,5 +1,6 @@
 import { templateOf } from '@coach/engine/library'
 import { isOwn, templateFor } from '@coach/engine/own'
+import { isEndurance } from '@coach/engine/records'
 import type {
   Distance,
   OnboardedState,
@@ -9,7 +10,7 @@ import type {
   Sport,
   Step,
 } from '@coach/engine/records'
-import { fitSteps, isEndurance } from '@coach/engine/workout'
+import { fitSteps } from '@coach/engine/workout'
 
 /** Where the editor starts: a template, a planned session, or nothing. `date` is the day that the athlete came from. */
 export type EditorParams =

@@ -1,17 +1,10 @@
 import { distanceRacedOn, finishOf } from '@coach/engine/athlete'
 import { templateOf } from '@coach/engine/library'
 import { readRaceTime, writeTime } from '@coach/engine/race'
-import { activityOf } from '@coach/engine/records'
+import { activityOf, isEndurance } from '@coach/engine/records'
 import type { PlannedSession } from '@coach/engine/records'
 import { formatMinutes, unitName } from '@coach/engine/units'
-import {
-  isEndurance,
-  readDistance,
-  readMinutes,
-  readTest,
-  testProtocolOf,
-  typedUnitOf,
-} from '@coach/engine/workout'
+import { readDistance, readMinutes, readTest, testProtocolOf, typedUnitOf } from '@coach/engine/workout'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { Caption, CheckedSave, Field, Notice, Sheet, useToast } from '../../../components'

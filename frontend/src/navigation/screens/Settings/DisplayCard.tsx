@@ -3,12 +3,7 @@ import type { ReactElement } from 'react'
 import { Choices, Notice, Card, useToast } from '../../../components'
 import { deviceTimezone } from '../../../platform/timezone'
 import { useAthlete, useWrite } from '../../../store/hooks'
-import { POOL_OPTIONS } from '../Onboarding/fields/options'
-
-const UNITS = [
-  { value: 'metric', label: 'Kilometres' },
-  { value: 'imperial', label: 'Miles' },
-] as const
+import { POOL_OPTIONS, UNIT_OPTIONS } from '../Onboarding/fields/options'
 
 export function DisplayCard(): ReactElement {
   const { profile } = useAthlete()
@@ -23,7 +18,7 @@ export function DisplayCard(): ReactElement {
     <Card title="Units">
       <Choices
         label="Distance and pace"
-        options={UNITS}
+        options={UNIT_OPTIONS}
         value={profile.units}
         onChange={(units) => change({ units })}
       />

@@ -9,3 +9,8 @@ export const BIKE_OPTIONS = [
   { value: 'clip_ons', label: 'Clip-on bars' },
   { value: 'triathlon', label: 'Triathlon bike' },
 ] as const
+
+export const UNIT_OPTIONS = [
+  { value: 'metric', label: 'Kilometres' },
+  { value: 'imperial', label: 'Miles' },
+] as const

@@ -1,15 +1,11 @@
 import type { ReactElement } from 'react'
 import { Choices } from '../../../../components'
+import { UNIT_OPTIONS } from '../fields/options'
 import type { StepProps } from './step'
 
 const SPORTS = [
   { value: 'run', label: 'Running', detail: 'From 5K to the marathon.', icon: 'run' },
   { value: 'tri', label: 'Triathlon', detail: 'From sprint to full distance.', icon: 'bike' },
-] as const
-
-const UNITS = [
-  { value: 'metric', label: 'Kilometres' },
-  { value: 'imperial', label: 'Miles' },
 ] as const
 
 export function SportStep({ answers, onChange }: StepProps): ReactElement {
@@ -27,7 +23,7 @@ export function SportStep({ answers, onChange }: StepProps): ReactElement {
       />
       <Choices
         label="Units"
-        options={UNITS}
+        options={UNIT_OPTIONS}
         value={answers.units}
         onChange={(units) => onChange({ units })}
       />

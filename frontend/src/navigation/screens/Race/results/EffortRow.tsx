@@ -1,7 +1,7 @@
 import { formatDate } from '@coach/engine/calendar'
 import { runLengthName, testedPace } from '@coach/engine/race'
 import type { Effort, Units } from '@coach/engine/records'
-import { formatPace, formatTime } from '@coach/engine/units'
+import { capitalised, formatPace, formatTime } from '@coach/engine/units'
 import type { ReactElement } from 'react'
 import { ListRow, Row, Tag } from '../../../../components'
 import type { IconName } from '../../../../components'
@@ -16,8 +16,7 @@ const SOURCES: Record<Effort['source'], { name: string; icon: IconName }> = {
 export function effortTitle(effort: Effort, units: Units): string {
   const { distanceM, timeSec } = effort
   if (testedPace(effort, units)) return '30-minute test'
-  const length = runLengthName(distanceM, units)
-  return `${length.charAt(0).toUpperCase()}${length.slice(1)} in ${formatTime(timeSec)}`
+  return `${capitalised(runLengthName(distanceM, units))} in ${formatTime(timeSec)}`
 }
 
 interface Props {

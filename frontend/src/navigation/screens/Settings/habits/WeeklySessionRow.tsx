@@ -1,6 +1,6 @@
-import { SPORTS } from '@coach/engine/records'
+import { isEndurance, SPORTS } from '@coach/engine/records'
 import type { FixedSession } from '@coach/engine/records'
-import { isEndurance, readMinutes } from '@coach/engine/workout'
+import { readMinutes } from '@coach/engine/workout'
 import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { Button, Choices, Field, ListRow, Notice, Sheet, SPORT_NAMES, Toggle } from '../../../../components'
