@@ -17,14 +17,16 @@ interface Read {
 
 const FILLER =
   /^(?:(?:and|or|can you|ok|no|sorry|oops|actually|wait|i meant|(?:what|how) about|make (?:it|that)|it is|what is that|if|for|on|the|an?|,) )+| instead\b| ?[?.]$/g
+const THE_NEXT = /^(?:(?:day|week|thing) after|next day|following \w+)(?: that)?$/
 const AMOUNT = /\b\d[\d:.]*(?: (?:minutes|hours|km|miles|metres|degrees))?/g
 const SESSION =
   /\b(?:(?:long|easy|recovery|tempo) )?(?:run(?:ning)?|ride|bike|power|swim(?:ming)?|intervals|tempo|easy|half marathon|half|marathon|5 km|10 km)\b/g
 
 /** The earlier message, with the day, the amount or the session of a fragment in place of its own. */
 function amended(earlier: string, fragment: string, { today }: Situation): string {
-  const next = formatDate(addDays(daysNamedIn(earlier, today).at(-1)?.days[0] ?? today, 1)).toLowerCase()
-  const words = fragment.replace(FILLER, '').replace(/^(?:day after|next day)(?: that)?$/, next)
+  const { days = [], form } = daysNamedIn(earlier, today).at(-1) ?? {}
+  const next = (form === 'week' ? 'the week of ' : '') + formatDate(addDays(days.at(-1) ?? today, 1))
+  const words = fragment.replace(FILLER, '').replace(THE_NEXT, next.toLowerCase())
   const dayOf = (text: string): string | undefined => daysNamedIn(text, today).at(-1)?.name
   const lastOf = (pattern: RegExp) => (text: string) => text.match(pattern)?.at(-1)
   const amount = /^\d+$/.test(words) ? /\b\d+\b/g : AMOUNT
@@ -47,15 +49,15 @@ const NEW_SUBJECT =
   /\b(?:no|never|cancel|what|how|why|when|thanks|can|should|move|skip|add|goal|target|meant|actually|instead)\b/
 const REFERS_BACK = anywhere(`(?:that|this) thing|it|them|that|those|they|thing|these|mine|
   (?<=add |have )(?:1|any)(?=$| (?:on|in|this|to\\w+|next|for|\\?))`)
-const SURE = { alone: 0.95, joined: 0.5 }
+const SURE = { alone: 0.95, joined: 0.5, fresh: 0.7, same: 0.05 }
 
 /**
  * A message that leans on the one before, read as a whole one: "and Friday?", the answer to "Which day?", or "how
  * often should I do them?". Null for one that stands by itself.
  */
-export function continued(message: Message, [best]: Match[], situation: Situation): Read | null {
+export function continued(message: Message, matches: Match[], situation: Situation): Read | null {
   if (!situation.previousText) return null
-  const [{ text }, before] = [message, situation.previous().text.replace(/ [?.]$/, '')]
+  const [{ text }, [best], before] = [message, matches, situation.previous().text.replace(/ [?.]$/, '')]
   const isShort = message.skeleton.split(' ').length <= LONGEST_ANSWER_WORDS
   if (situation.topic === 'planQuestion' && isShort && !NEW_SUBJECT.test(text))
     return { ...read(`${before} for ${text}`), matches: topicsOf(before) }
@@ -65,7 +67,13 @@ export function continued(message: Message, [best]: Match[], situation: Situatio
     const start = Math.max(0, texts.map(isFragment).lastIndexOf(false))
     return read([...texts.slice(start), text].reduce((all, each) => amended(all, each, situation)))
   }
-  if (!REFERS_BACK.test(text) || isAboutTarget(situation)) return null
+  if (isAboutTarget(situation)) return null
+  if (!REFERS_BACK.test(text)) {
+    // Where the words alone leave a doubt, the subject in hand settles it.
+    const held = (best?.chance ?? 0) < SURE.fresh && topicsOf(before)[0]?.topic
+    const same = matches.find(({ topic, chance }) => topic === held && chance >= SURE.same)
+    return same?.topic.areas.includes('knowledge') ? { message, matches: [{ ...same, chance: 1 }] } : null
+  }
   const named = before.match(SESSION)?.[0] ?? 'session'
   const subject = isOfPlan ? `the ${named}` : withoutSlightWords(before)
   const joined = read(text.replace(REFERS_BACK, (word) => (word === 'mine' ? `my ${subject}` : subject)))

@@ -30,8 +30,9 @@ const ELSEWHERE = { forQuestion: 0.5, forTarget: 0.95 }
 const WEIGHS = /^(?:am i|(?:would|will) (?!you)[^,.?]* get me)\b[^,.?]*\??$/
 
 function readTarget(message: Message, matches: Match[], situation: Situation): Partial<Understanding> {
-  const elsewhere = matches.find((match) => !isOnTarget(match))?.chance ?? 0
-  if (elsewhere >= ELSEWHERE.forTarget) return {}
+  const others = matches.filter((match) => !isOnTarget(match)).map(({ chance }) => chance)
+  if ((others[0] ?? 0) >= ELSEWHERE.forTarget) return {}
+  const elsewhere = others.slice(0, isAboutTarget(situation) ? 1 : 3).reduce((sum, each) => sum + each, 0)
   const { judged, intent, guess } = settle(message, situation)
   const isUntimed = judged.every(({ role }) => role === 'rejected' || role === 'fact')
   const followUp = isUntimed ? followUpIntent(message, situation) : null

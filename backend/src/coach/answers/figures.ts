@@ -4,7 +4,7 @@ import type { SportLeg } from '@coach/engine/race'
 import type { Profile, Zone } from '@coach/engine/records'
 import { formatDistance, formatPace, formatSwimPace, formatTime, METRES_PER_MILE } from '@coach/engine/units'
 import { formatTarget, heartRateRange } from '@coach/engine/workout'
-import { hintIn, metresIn, paceIn } from '../details'
+import { hintIn, metresIn, paceIn, racesIn } from '../details'
 import { joined, paragraphs, sentences } from '../reply'
 import type { Answer } from '../reply'
 
@@ -33,9 +33,9 @@ export const paces: Answer = (scene) => {
   const text = sentences(scene.of, scene.text)
   const { sport: asked, kind = '' } = hintIn(text)
   const metres = metresIn(scene.message) ?? (/\bmiles (?:repeats|reps)/.test(text) ? METRES_PER_MILE : 0)
-  const race = !kind && (['5k', '10k'] as const).find((distance) => RUN_METRES[distance] === metres)
-  if (race)
-    return `Your ${race} pace is ${formatPace((forecastFor(scene.state, race).predictedSec * 1000) / metres, profile.units)}.`
+  const race = (['5k', '10k'] as const).find((each) => racesIn(scene.message).includes(each))
+  if (race && !KINDS_BY_ZONE.some((words) => words.test(kind)))
+    return `Your ${race} pace is ${formatPace((forecastFor(scene.state, race).predictedSec * 1000) / RUN_METRES[race], profile.units)}.`
   const lapM = asked !== 'swim' && metres <= LONGEST_REPETITION_M ? metres : 0
   const ofKind =
     kind === 'tempo' && asked === 'bike' ? 3 : KINDS_BY_ZONE.findIndex((words) => words.test(kind)) + 1

@@ -71,9 +71,8 @@ export const lastSession: Answer = (scene) => {
 }
 
 export const longestDone: Answer = (scene) => {
-  const all = doneOn(periodIn(scene), scene).filter(
-    ({ sport }) => sport === (hintIn(scene.text).sport ?? 'run'),
-  )
+  const { sport = 'run' } = hintIn(scene.text)
+  const all = doneOn(periodIn(scene), scene).filter((each) => each.sport === sport)
   const [top] = all.sort((a, b) => b.durationSec - a.durationSec)
   return `Your longest of the last six weeks: ${top ? described(top, scene) : 'none is on record.'}`
 }

@@ -64,6 +64,7 @@ export const biggestWeek: Answer = ({ state, today }) => {
   return `Your biggest week to come starts on ${formatDay(peak.weekStart)}: ${formatMinutes(peak.minutes)}, with about ${formatDistance(peak.runM, state.profile.units)} of running. ${IS_FORECAST}`
 }
 
+const EVERY_ONE = /\b(?:list|all|build|first|last|many|runs|rides|progress\w*)\b/
 export const longest: Answer = ({ state, today, text }) => {
   const [season, asked] = [seasonOf(state, today), hintIn(text).sport]
   const lines = (['run', 'bike', 'swim'] as const).map((sport) => {
@@ -71,9 +72,7 @@ export const longest: Answer = ({ state, today, text }) => {
     const said = ({ minutes, distanceM, date }: (typeof all)[number]): string =>
       `${sizeOf({ sport, distanceM, durationMin: minutes }, state)}, ${sport === 'swim' ? 'in the week to' : 'on'} ${formatDay(date)}`
     const [top] = all.toSorted((a, b) => b.minutes - a.minutes)
-    const list = /\b(?:list|all|build|first|last|many|runs|rides|progress\w*)\b/.test(text)
-      ? all.map(said)
-      : []
+    const list = EVERY_ONE.test(text) ? all.map(said) : []
     const lead = top && `Your longest ${sport.replace('bike', 'ride')} to come is ${said(top)}.`
     return sport === (asked ?? sport) && joined('\n', lead, ...list)
   })

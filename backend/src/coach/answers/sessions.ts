@@ -7,6 +7,7 @@ import { capitalised } from '@coach/engine/units'
 import { formatStepAmount, formatStepHeartRate, formatTarget } from '@coach/engine/workout'
 import { isEndurance, sectionsOf, sessionSteps } from '@coach/engine/workout'
 import { fitting, hintFor, isBlank, noSuchSession, onFirstDay, openSessions, planDayIn } from '../details'
+import { hintIn, isForecast } from '../details/sessions'
 import { dated, dayName, IS_FORECAST, joined, listed, paragraphs, sentences, sizeOf } from '../reply'
 import type { Answer, Scene } from '../reply'
 import { libraryItemIn } from '../topics/library'
@@ -57,8 +58,8 @@ function noneOn(days: Day[], scene: Scene): string {
 export const session: Answer = (scene) => {
   const { today, text } = scene
   const [hint, planDay] = [hintFor(scene, sentences(scene.of, text)), planDayIn(scene)]
-  if (planDay && !hint.days[0])
-    hint.days = /\bday\b/.test(text) ? [planDay] : sevenDaysFrom(mondayOf(planDay))
+  if (planDay && (!hint.days[0] || /from today/.test(text)))
+    hint.days = /\bdays?\b|from (?:now|today)/.test(text) ? [planDay] : sevenDaysFrom(mondayOf(planDay))
   if (isBlank(hint) && !/\b(?:next|coming)\b/.test(text)) hint.days = [today]
   const { days } = hint
   const ahead = sessionsAhead(scene, days.at(-1))
@@ -71,12 +72,11 @@ export const session: Answer = (scene) => {
   if (!days[0] && /\bdays\b/.test(text))
     return `This week and next: ${dated(fitting(openSessions(scene), hint), today) || 'none'}.`
   const lines = found.map((each) => `${capitalised(dayName(each.date, today))}: ${explain(each, scene)}`)
-  const isForecast = first.date >= addDays(mondayOf(today), 14)
+  const isFar = isForecast(first.date, today)
   const day = dayName(first.date, today).replace(/^on /, '')
-  const chips =
-    isForecast || first.isRace ? [] : [`Make ${day} shorter`, `Make ${day} easier`, `Take ${day} off`]
-  const lacking = !exact[0] && noSuchSession(hint, today).text
-  return { text: paragraphs(lacking, ...lines, isForecast && IS_FORECAST), chips, topic: 'plan' }
+  const chips = isFar || first.isRace ? [] : [`Make ${day} shorter`, `Make ${day} easier`, `Take ${day} off`]
+  const lacking = !exact[0] && noSuchSession(hint, today, 'planned').text
+  return { text: paragraphs(lacking, ...lines, isFar && IS_FORECAST), chips, topic: 'plan' }
 }
 
 export const restDay: Answer = ({ state, today }) => {
@@ -89,19 +89,16 @@ export const restDay: Answer = ({ state, today }) => {
 }
 
 export const nextTest: Answer = (scene) => {
-  const tests = onFirstDay(fitting(sessionsAhead(scene), { days: [], kind: 'test' }))
+  const tests = onFirstDay(fitting(sessionsAhead(scene), { ...hintIn(scene.text), kind: 'test' }))
   return tests[0]
     ? `Your next test is ${dated(tests, scene.today)}.`
     : 'You have no test planned. I can add one.'
 }
 
-export const optional: Answer = (scene) =>
-  `Yours, this week and next: ${
-    dated(
-      openSessions(scene).filter((s) => s.isOptional),
-      scene.today,
-    ) || 'none'
-  }.`
+export const optional: Answer = (scene) => {
+  const all = openSessions(scene).filter(({ isOptional }) => isOptional)
+  return `Yours, this week and next: ${dated(all, scene.today) || 'none'}.`
+}
 
 /** The library's own words on a family of sessions or an exercise. */
 export const library: Answer = ({ text }) => {

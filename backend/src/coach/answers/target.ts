@@ -56,13 +56,8 @@ function choose(options: number[], scene: Scene): Reply {
   const [first = 0, second] = options
   const far = `I read that as ${spellTime(Math.max(0, first))}, which is far from any usual ${DISTANCE_WORDS[scene.state.goal.distance]} time. Is it what you mean? If not, give me the time again.`
   const text = second ? `Do you mean ${options.map(formatTime).join(' or ')}?` : far
-  const asking = {
-    text,
-    chips: setChips(scene, ...options),
-    discussedSec: second ? null : first,
-    isUnsure: true,
-  }
-  return problemWith(first) ?? { ...asking, topic: 'target' }
+  const [chips, discussedSec] = [setChips(scene, ...options), second ? null : first]
+  return problemWith(first) ?? { text, chips, discussedSec, isUnsure: true, topic: 'target' }
 }
 
 export function keep({ state: { goal }, situation }: Scene): Reply {

@@ -19,9 +19,8 @@ const WONDERS = /\?|\b(?:if|what|how|would|could|might|should|does|enough)\b|^(?
 function supposing(scene: Scene, lead: string, change: Change, ...chips: string[]): Reply {
   const card = proposeChange(scene, change)
   if (!card.proposedChange && card.text !== STANDS) return card
-  const named = /\b(?:sub|under|break) \d|\d:\d/.test(scene.text)
-    ? finishIn(scene)
-    : scene.situation.discussedSec
+  const namesATime = /\b(?:sub|under|break) \d|\d:\d/.test(scene.text)
+  const named = namesATime ? finishIn(scene) : scene.situation.discussedSec
   const targetTimeSec = named || scene.state.goal.targetTimeSec
   const goal = { ...change.goal, ...(named && { targetTimeSec }) }
   const { likelySec, verdict, preparation } = whatIf(scene.state, { ...change, goal }, scene.today)
@@ -33,7 +32,7 @@ function supposing(scene: Scene, lead: string, change: Change, ...chips: string[
 
 export const hoursEnough: Answer = (scene) => {
   const step = Number(/more|another|extra|increase/.test(scene.text)) - Number(/less|fewer/.test(scene.text))
-  const hours = hoursIn(scene) ?? scene.state.profile.weeklyHours + step
+  const hours = Math.round(hoursIn(scene) ?? scene.state.profile.weeklyHours + step)
   const [change, chip] = [hoursStep(scene.state, hours), `Set my weekly hours to ${hours}`]
   const lead = `On ${hours} hours a week${change.profile?.availability ? ' and longer days' : ''},`
   return supposing(scene, lead, change, chip)

@@ -97,7 +97,8 @@ export const move: Answer = (scene) => {
   const others = names.filter(
     (n) => !isSource(n) && !/^(?:week|length)$/.test(n.form) && !/^ so /.test(n.trail),
   )
-  const to = STEP.test(words) ? undefined : (names.findLast(({ lead }) => TO_IT.test(lead)) ?? others.at(-1))
+  const pointed = names.findLast(({ lead, name }) => TO_IT.test(lead) && !name.endsWith('weekend'))
+  const to = STEP.test(words) ? undefined : (pointed ?? others.at(-1))
   const from = names.find((each) => each !== to && isSource(each)) ?? names.find((each) => each !== to)
   const own = hintIn(words, from?.days)
   const hint = isBlank(own) ? hintFor(scene, '') : own
@@ -118,13 +119,12 @@ export const move: Answer = (scene) => {
 }
 
 export const swapDays: Answer = (scene) => {
-  const sides = scene.text
-    .replace(/^.*?\b(?:swap|switch|flip|trade|exchange)\b/, '')
-    .split(/ (?:and|with|for) /)
-  const hints = sides.map((side) => hintFor(scene, side))
+  const words = scene.text.replace(/^.*?\b(?:swap|switch|flip|trade|exchange) (?!with|places)/, '')
+  const hints = words.split(/ (?:and|with|for) /).map((side) => hintFor(scene, side))
   const dayOf = (hint: (typeof hints)[number]): Day[] => sessionsMeant(scene, hint).map(({ date }) => date)
   const [a, b] = new Set(hints.flatMap((hint) => (hint.days[0] && !hint.days[2] ? hint.days : dayOf(hint))))
   if (!a || !b) return move(scene)
+  if (new Set(words.match(/\b\w{3,}day\b/g)).size > 2) return 'I swap two days at a time. Name the first two.'
   const moved = fitting(openSessions(scene), { days: [a, b] })
   const writes = moved.map(({ id, date }) =>
     held('sessionMoved', { sessionId: id, date: date === a ? b : a }),
@@ -135,9 +135,12 @@ export const swapDays: Answer = (scene) => {
 export const skip: Answer = (scene) => {
   const whole = hintFor(scene, scene.text)
   const own = hintIn(/\b(?:skip\w*|cancel|drop|remove|no|not|ditch)\b.*/.exec(scene.text)?.[0] ?? '')
-  const hint = { ...(isBlank(own) ? whole : own), days: whole.days }
+  const range = daysAskedFor(scene, RULES_OUT).find(({ days }) => days.includes(whole.days[0] ?? ''))
+  const hint = { ...(isBlank(own) ? whole : own), days: (range ?? whole).days }
   if (!hint.sport && !hint.kind) return dayOff(scene)
-  const meant = hint.days[1] ? fitting(openSessions(scene), hint) : sessionsMeant(scene, hint).slice(0, 1)
+  const most = Number(/\bnext (\d) (?!days|weeks)/.exec(scene.text)?.[1] ?? (hint.days[1] && Infinity))
+  const all = most ? fitting(openSessions(scene), hint) : sessionsMeant(scene, hint)
+  const meant = all.slice(0, most || 1)
   if (meant.length === 0) return noSuchSession(hint, scene.today)
   const writes = meant.map(({ id }) => held('sessionSkipped', { sessionId: id }))
   return propose(scene, writes, `I can skip ${dated(meant, scene.today)}. Nothing is made up later.`)

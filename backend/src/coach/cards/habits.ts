@@ -1,6 +1,6 @@
 import { EQUIPMENT, PLAN_MODES, WEEKDAYS } from '@coach/engine/records'
 import type { Payload, Weekday } from '@coach/engine/records'
-import { figuresIn, hintIn, hoursIn, minutesIn, weekdaysIn } from '../details'
+import { figuresIn, hintIn, hoursIn, minutesIn, OTHER_SPORT, weekdaysIn } from '../details'
 import { anywhere } from '../language/pattern'
 import { askFor } from '../reply'
 import type { Answer, Scene } from '../reply'
@@ -9,9 +9,18 @@ import { changeProfile } from './propose'
 
 type Fields = Payload<'profileChanged'>
 
+const TOO_LITTLE = /too (?:easy|light|soft)|harder|tougher|push me|more (?:volume|training|challeng)|it up\b/
+const TOO_MUCH = /too (?:hard|much|tough|intense)|easier|lighter|not coping|less \w+|\b(?:ease|tone|scale)\b/
+
+/** A plan is made harder or easier by an hour a week. That is no answer on one sport, one week or the paces. */
+function stepIn(text: string): number {
+  const isOfAPart = hintIn(text).sport ?? /pace|week|\bnot (?!coping)/.test(text)
+  return isOfAPart ? 0 : Number(TOO_LITTLE.test(text)) - Number(TOO_MUCH.test(text))
+}
+
 export const hours: Answer = (scene) => {
   const { availability, weeklyHours: now } = scene.state.profile
-  const weeklyHours = hoursIn(scene)
+  const weeklyHours = hoursIn(scene) ?? (stepIn(scene.text) && now + stepIn(scene.text))
   const text = `Your plan is built on ${now} hours a week. More hours make it harder, and fewer easier. How many do you want? If it is the paces that feel wrong, give me a recent race result.`
   if (!weeklyHours) return askFor(text, ...[now - 1, now + 1].map((each) => `Set my weekly hours to ${each}`))
   const isTight = weeklyHours * 60 > Object.values(availability).reduce((sum, minutes) => sum + minutes, 0)
@@ -19,9 +28,11 @@ export const hours: Answer = (scene) => {
   return changeProfile(scene, { weeklyHours }, note)
 }
 
-const NO_MORE = anywhere('not|no|never|stop|remove|off|out|rest|rid|sold|without|own|keep (?:\\w+ )+free')
-const AS_A_RULE =
-  /every|each|any ?more|now|n?ever|always|only|no (?:more|longer)|forward|perm|for good|weekly|weekdays|a week|(?:runs|rides)\b|(?:run|ride|rest|training) day/
+const NO_MORE =
+  anywhere(`not|no|never|stop|remove|off|out|rest|rid|sold|without|own|nothing|clear|empty|blank|
+  ditch|drop|lose|scrap|bin|cut|skip|cancel|delete|hate|disable|busy|unavailable|keep (?:\\w+ )+free`)
+const AS_A_RULE = anywhere(`every|each|any ?more|now|n?ever|always|only|no (?:more|longer)|forward|perm\\w+|
+  for good|weekly|weekdays|a week|runs|rides|regular|usual|standing|fixed|(?:run|ride|rest|training|long) days?`)
 const USUAL_DAY_MIN = 60
 const EVERY_WEEK = 'That holds for every week.'
 
@@ -49,15 +60,14 @@ export const weekdays: Answer = (scene) => {
 }
 
 export const longDay: Answer = (scene) => {
-  const day = weekdaysIn(scene.text.replace(/\b(?:instead of|not|than|from) (?:every |on )*\w+day/, '')).at(
-    -1,
-  )
+  const wanted = scene.text.replace(/\b(?:instead of|not|than|from) (?:every |on )*\w+day/, '')
+  const day = weekdaysIn(wanted).at(-1)
   if (!AS_A_RULE.test(scene.text)) return move(scene)
   const field = hintIn(scene.text).sport === 'bike' ? 'longRideDay' : 'longRunDay'
   return day ? changeProfile(scene, { [field]: day }, EVERY_WEEK) : askFor('Which weekday suits it?')
 }
 
-const HARD = anywhere('track|intervals?|tempo|hard|speed|hills?|reps|parkrun|football|spin|club')
+const HARD = anywhere('track|intervals?|tempo|hard|speed|hills?|reps|parkrun|play|football|spin|club')
 
 export const fixedSession: Answer = (scene) => {
   const { text, state } = scene
@@ -65,7 +75,8 @@ export const fixedSession: Answer = (scene) => {
   const [[weekday], { sport = 'run' }] = [weekdaysIn(text), hintIn(text)]
   if (!weekday) return askFor('On which weekday is it?')
   const isHard = HARD.test(text) && !/\b(?:easy|social)\b/.test(text)
-  const name = /parkrun/.test(text) ? 'Parkrun' : `Club ${sport.replace('bike', 'ride')}`
+  const usual = OTHER_SPORT.test(text) ? 'Other sport' : `Club ${sport.replace('bike', 'ride')}`
+  const name = /parkrun/.test(text) ? 'Parkrun' : usual
   const durationMin = lengthIn(scene) ?? USUAL_DAY_MIN
   const others = all.filter((each) => each.weekday !== weekday || each.sport !== sport)
   const fixedSessions = [...others, { weekday, sport, durationMin, isHard, name }]
@@ -85,11 +96,8 @@ export const strength: Answer = (scene) => changeProfile(scene, { strength: !NO_
 
 export const figure: Answer = (scene) => {
   const fields = figuresIn(scene)
-  return fields
-    ? changeProfile(scene, fields)
-    : /\d/.test(scene.text)
-      ? null
-      : askFor('Which figure, and what is it now?')
+  if (fields) return changeProfile(scene, fields)
+  return /\d|\?/.test(scene.text) ? null : askFor('Which figure, and what is it now?')
 }
 
 const GEAR: Record<string, string> = {
@@ -99,14 +107,10 @@ const GEAR: Record<string, string> = {
 }
 
 export const setting: Answer = (scene) => {
-  const text = scene.text
-    .replace(/\b(?:not|from|instead of) (?=miles|km|[lbp])\w+/, '')
-    .replace('ised', 'ized')
+  const text = scene.text.replace(/\b(?:not|from|instead of) (?=miles|km|[lbp])\w+/, '')
   const unit = /\b(?:miles|imperial|km|metric)\b/.exec(text)?.[0]
-  const planMode = PLAN_MODES.find((mode) => text.includes(mode))
-  const deloadEvery = Number(
-    /\b(\d)(?: \w\w)? weeks?/.exec(text.replace('third', '3').replace('fourth', '4'))?.[1],
-  )
+  const planMode = PLAN_MODES.find((mode) => text.replace('ised', 'ized').includes(mode))
+  const [, every] = /\b(\d)(?: \w\w)? weeks?/.exec(text.replace('third', '3').replace('fourth', '4')) ?? []
   const items = EQUIPMENT.filter((item) =>
     anywhere(GEAR[item] ?? `an? ${item.replace(/_/g, ' ')}`).test(text),
   )
@@ -114,7 +118,7 @@ export const setting: Answer = (scene) => {
   const fields: Fields = {
     ...(unit && { units: unit === 'miles' || unit === 'imperial' ? 'imperial' : 'metric' }),
     ...(planMode && { planMode }),
-    ...(deloadEvery && { deloadEvery }),
+    ...(every && { deloadEvery: Number(every) }),
     ...(items[0] && { equipment: NO_MORE.test(text) ? others : [...others, ...items] }),
   }
   return Object.keys(fields).length > 0 ? changeProfile(scene, fields) : null

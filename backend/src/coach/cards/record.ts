@@ -3,14 +3,13 @@ import type { Feeling } from '@coach/engine/records'
 import { formatTime } from '@coach/engine/units'
 import { doubtsAbout } from '@coach/engine/writes'
 import { dayIn, fitting, hintIn, isBlank, metresIn, onFirstDay, paceIn, runsIn, secondsIn } from '../details'
-import { OWNS_A_SESSION } from '../details/sessions'
+import { OTHER_SPORT, OWNS_A_SESSION } from '../details/sessions'
 import { daysNamedIn } from '../language/dates'
 import { anywhere } from '../language/pattern'
 import { askFor, dayName, sizeOf } from '../reply'
 import type { Answer } from '../reply'
 import { held, propose } from './propose'
 
-const OTHER_SPORT = /\b(?:walk|hik|football|soccer|tennis|padel|row|ski[ie]|elliptical|played)/
 const EXTRA = anywhere('extra|unplanned|additional|another|bonus')
 const IN_PART = anywhere('half|part|most|some|short|only|early')
 const SPORT_WORDS = [/\b(?:ran|run)\b/, /\b(?:bike|ride|rode|cycl)/, /\bsw[ia]m/]
@@ -46,12 +45,13 @@ export const log: Answer = (scene) => {
   const plannedSec = session && (distanceM ? isAsPlanned : !IN_PART.test(text)) ? session.durationMin * 60 : 0
   const toldSec = secondsIn(message, distanceM && distanceM * (USUAL_SEC_PER_METRE[sport] ?? 0.6))
   const sec = toldSec ?? (((paceIn(scene) ?? 0) * (distanceM ?? 0)) / 1000 || plannedSec)
-  if (!sec) return askFor('I can log that as done. How long did it take?')
+  if (!sec) return askFor(`I can log that as ${session ? 'done' : 'an extra workout'}. How long did it take?`)
   const rpe = effortIn(text, session?.zone)
   const figures = { durationMin: Math.ceil(sec / 60), durationSec: Math.round(sec), rpe, distanceM }
   const extra = held('activityLogged', { sport, date, ...figures })
   const write = session ? held('sessionDone', { sessionId: session.id, ...figures }) : extra
-  const what = session ? `mark ${session.name} done` : `log an extra ${sport.replace('other', 'workout')}`
+  const noun = sport.replace('other', 'workout').replace('bike', 'ride')
+  const what = session ? `mark ${session.name} done` : `log an extra ${noun}`
   const lead = `I can ${what} ${dayName(date, today)}: ${sizeOf({ sport, ...figures }, state)}, at an effort of ${rpe} out of 10.`
   return propose(scene, [write], lead, doubtsAbout(state, write.type, write.payload, scene).join(' '))
 }
@@ -79,8 +79,8 @@ export const result: Answer = (scene) => {
 }
 
 const FEELINGS: [Feeling, RegExp][] = [
-  ['exhausted', anywhere('exhausted|shattered|wiped|drained|no energy|wrecked')],
-  ['tired', anywhere('tired|knackered|fatigued|worn out|rough|dead|shot|heavy|awful|flat')],
+  ['exhausted', anywhere('exhausted|shattered|wiped|drained|no energy|wrecked|empty|in the tank')],
+  ['tired', anywhere('tired|knackered|fatigued|worn out|run down|rough|dead|shot|heavy|awful|flat')],
   ['great', anywhere('great|fresh|strong|amazing|fantastic')],
   ['ok', anywhere('ok|good|fine')],
 ]

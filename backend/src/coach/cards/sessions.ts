@@ -51,7 +51,12 @@ export const resize = changing((meant) => {
   const { session, template, others, text } = meant
   const planned = session.durationMin
   const asked = lengthAskedFor(meant, template, planned)
-  const share = /\bhalve\b/.test(text) ? 0.5 : /longer|extend|more time/.test(text) ? 1.25 : 0.7
+  if (!asked && /\bonly\b/.test(text)) return askFor('How many minutes do you have?')
+  const share = /\bhalve|in half|by half\b/.test(text)
+    ? 0.5
+    : /longer|extend|more time/.test(text)
+      ? 1.25
+      : 0.7
   const wanted = asked ? changedBy(planned, asked, text) : scaled(planned, share)
   // "I only have 40 minutes" is a limit, and for the whole day.
   const isLimit = asked === wanted && /\b(?:only|have(?! \w+ time)|got|max|under)\b/.test(text)
@@ -105,20 +110,15 @@ export const easierWeek: Answer = (scene) => {
 const OTHER_KINDS = /\b(?:walk|treadmill|indoor|core|bodyweight)\b/
 
 /** The session that these words ask for, at the athlete's level. */
-function templateIn(
-  { state, today, message }: Scene,
-  words: string,
-  usual: Sport,
-): SessionTemplate | undefined {
+function templateIn({ state, today, message }: Scene, words: string, usual: Sport): SessionTemplate | null {
   const { sport = usual, kind } = hintIn(words)
   const q = kind?.replace('goalPace', 'race pace') ?? OTHER_KINDS.exec(words)?.[0]
   const all = libraryItemIn(words)?.levels ?? searchTemplates({ q, sport })
   const found = all.filter(({ role }) => q ?? (role === 'easy' || role === sport))
   const suited = new Map(suitedTemplates(state, today).map((each) => [each.family, each]))
   const ranked = [...found.flatMap(({ family }) => suited.get(family) ?? []), ...found]
-  return (
-    ranked.find((each) => minutesRange(each, state.profile).most >= (minutesIn(message) ?? 0)) ?? ranked[0]
-  )
+  const minutes = minutesIn(message) ?? 0
+  return ranked.find((each) => minutesRange(each, state.profile).most >= minutes) ?? ranked[0] ?? null
 }
 
 const OLD_THEN_NEW = /^(.*\b(?:swap|replace|change|turn|switch|substitute)\b.*?) (?:for|with|to|into) (.*)/

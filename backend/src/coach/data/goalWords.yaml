@@ -56,7 +56,7 @@ classes:
     accident too
   SESSION: >-
     easy steady recovery long tempo interval intervals rep reps session workout treadmill turbo zwift track
-    gym elliptical rower yoga swim bike ride saddle leg transition halfway warmup today tonight tomorrow
+    gym elliptical rower yoga swim bike ride saddle leg transition halfway warmup cooldown today tonight tomorrow
     weekend saturday sunday
   STAY: >-
     stay stays staying remain remains still sticking keep keeping leave leaving unchanged pass ignoring ignore

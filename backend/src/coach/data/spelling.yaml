@@ -49,7 +49,8 @@ forms:
   seconds: sec secs
   km: kms ks kay kays klick klicks kilometre kilometres kilometer kilometers
   miles: mi mile miler miling
-  metres: metre meter meters yards yard yd yds
+  metres: metre meter meters
+  yards: yard yd yds
   percent: pct pc
   kph: kmh kmph
   '/ km': pk pkm mpk minkm

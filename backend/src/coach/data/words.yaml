@@ -9,6 +9,7 @@ slight: >-
   things bit lot lots much many quite pretty still now all really s t ever even well actually anyway question quick
   wondering wonder curious tell help advice tips tip idea ideas good best way ways make take use sorry mate 1 keep
   something anything kind sort stuff okay someone people say says said told heard read told reckon guess maybe
+  ideal general generally specific exactly typical proper properly else whole matter possible lately
 
 # Words whose stem would be another word's: "weights" is not "weight".
 exact:
@@ -25,6 +26,10 @@ exact:
   finished: done
   entered: signed
   rested: fresh
+  cycling: bike
+  fitness: fitter
+  important: matter
+  settings: preferences
 
 # Each line holds ways to say one thing, which are all read as the first.
 same:
@@ -77,7 +82,7 @@ same:
   - biggest, heaviest, largest, highest, busiest
   - move, shift, reschedule, postpone, delay, slide, defer, rearrange
   - swap, switch, flip, trade, exchange, swop
-  - skip, cancel, scrap, ditch, bin, leave out, take out, get rid of, remove, delete, scratch
+  - skip, cancel, scrap, ditch, bin, leave out, take out, get rid of, remove, delete, scratch, scrub, axe, wipe
   - log, record, tick off, check off
   - done, completed, complete, nailed, smashed
   - travel, travelling, traveling, trip, away, abroad, overseas, out of town
@@ -128,6 +133,10 @@ same:
   - tuneup, tune up, b race, warmup race, practice race, prep race
   - offseason, off season
   - zone, z
+  - metres, yards
+  - plan, programme, program
+  - beetroot, beet
+  - normal, usual, regular
   - versus, vs, compared with, compared to, difference between
   - lose, lost, shed
   - sleep, slept, asleep

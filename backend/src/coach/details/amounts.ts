@@ -13,7 +13,7 @@ const OF_SOMETHING_ELSE = atStart(
   '(?:of )?(?:meeting|drive|flight|shift|sleep|work|ago|late|early|pace|out of|/|x)',
 )
 const NOT_WANTED = atEnd(
-  'slept(?: for| about| only)*|instead of|rather than|from|not|at|x|rpe|effort|(?:like|was|felt) an?',
+  'slept(?: for| about| only)*|instead of|rather than|from|not|at(?<!(?:cap|keep|limit) .*)|x|rpe|effort|(?:like|was|felt) an?',
 )
 
 function amountsIn({ mentions }: Message, kind: 'TIME' | 'DISTANCE'): Mention[] {
@@ -42,15 +42,13 @@ export function metresIn(message: Message): number | undefined {
   return quantity?.kind === 'DISTANCE' ? quantity.metres : undefined
 }
 
+const A_STEP = anywhere(`(?:by|add|extra|another) \\d+|
+  \\d+ (?:\\w+ )?(?:a week )?(?:shorter|longer|off|less|more|extra|fewer)`)
 const LESS = anywhere('shorte[rn]|less|fewer|off|cut|trim|reduce|drop|lower|down|earlier|forward')
 
 /** An amount is either the new value, or a step from the present one: "40 minutes", "10 minutes shorter". */
 export function changedBy(present: number, amount: number, text: string): number {
-  const isStep =
-    /\b(?:by|add|extra|another) \d|\d (?:\w+ )?(?:a week )?(?:shorter|longer|off|less|more|extra|fewer)\b/.test(
-      text,
-    )
-  return isStep ? present + (LESS.test(text) ? -amount : amount) : amount
+  return A_STEP.test(text) ? present + (LESS.test(text) ? -amount : amount) : amount
 }
 
 const ASKED_UNIT = /\b(?:in|per|minutes|into|to|many|my|the) (?:km|miles)\b|\/ (?:km|miles)\b/g
@@ -80,12 +78,12 @@ export function racesIn(message: Message): Distance[] {
 }
 
 const HOURS =
-  /\b([\d.]+) hours\b(?! (?:marathon|any))|\b(?:to|,|do|it|try) (\d+)\b(?![:.]| (?:km|miles|days))/g
+  /\b([\d.]+) hours\b(?! (?:marathon|any|is too))|(?:\b(?:to|do|it|try|be)|,) (\d+)\b(?![:.]| (?:km|miles|days))/g
 
 export function hoursIn({ text, state: { profile } }: Scene): number | undefined {
-  const isWanted = ({ index = 0 }): boolean => !/(?:sub|under|break|from) $/.test(text.slice(0, index))
+  const isWanted = ({ index = 0 }): boolean => !/(?:sub|under|break|from|not) $/.test(text.slice(0, index))
   const [, hours, bare = hours] = [...text.matchAll(HOURS)].findLast(isWanted) ?? []
-  return bare ? Math.round(changedBy(profile.weeklyHours, Number(bare), text)) : undefined
+  return bare ? changedBy(profile.weeklyHours, Number(bare), text) : undefined
 }
 
 /** The finish time that a question supposes, if it names one that is anywhere near `usualSec`. */
@@ -100,13 +98,13 @@ export function finishIn({ message, situation }: Scene, usualSec = situation.usu
 
 /** The pace that a message names, in seconds a kilometre. */
 export function paceIn({ message, state, text }: Scene): number | undefined {
+  const units = unitNamedIn(/(?<=\d )miles/.exec(text)?.[0] ?? '') ?? state.profile.units
   const [pace] = message.mentions.flatMap(({ quantity, after }) => {
     if (quantity.kind === 'SPEED') return 3_600_000 / quantity.metresPerHour
     const isPace =
       quantity.kind === 'PACE' ||
       (quantity.kind === 'TIME' && /^pace/.test(after) && !/^what pace/.test(text))
-    const parsed =
-      isPace && parsePace(quantity.text, (quantity.kind === 'PACE' && quantity.per) || state.profile.units)
+    const parsed = isPace && parsePace(quantity.text, (quantity.kind === 'PACE' && quantity.per) || units)
     return parsed && parsed.ok ? parsed.value : []
   })
   return pace

@@ -49,7 +49,8 @@ const OF_THE_RACE = anywhere('(?:race|last|final) week(?! of)|week of (?:the|my)
 export function planDayIn({ text, today, state: { goal } }: Scene): Day | null {
   const [, number] = /\bweek (\d+)\b/.exec(text) ?? []
   if (number) return addDays(mondayOf(goal.startedOn), 7 * (Number(number) - 1))
-  const [, ahead, unit] = /\b(?:in |(?=\d+ \w+ from now))(\d+|a) (day|week|month)s?\b/.exec(text) ?? []
+  const [, ahead, unit] =
+    /\b(?:in |(?=\w+ \w+ from (?:now|today)))(\d+|a) (day|week|month)s?\b/.exec(text) ?? []
   if (ahead) return addDays(today, (Number(ahead) || 1) * (unit === 'day' ? 1 : unit === 'week' ? 7 : 30))
   const [, count, step] =
     /\b(?:(\d+) )?(day|week)s? (?:before|out from) (?:the |my )?(?:race|mara|tri|70)/.exec(text) ?? []
@@ -62,8 +63,8 @@ export function planDayIn({ text, today, state: { goal } }: Scene): Day | null {
 
 /** The Monday of the week that a message is about, which is this one unless it says otherwise. */
 export function weekIn(scene: Scene): Day {
-  const named = daysNamedIn(scene.text, scene.today).filter(({ name }) => name !== 'last week')
-  return mondayOf(planDayIn(scene) ?? named.at(0)?.days[0] ?? scene.today)
+  const named = daysNamedIn(scene.text, scene.today).find(({ name }) => !/^last week$|^weekend/.test(name))
+  return mondayOf(planDayIn(scene) ?? named?.days[0] ?? scene.today)
 }
 
 /** The days gone by that a message asks about, or else all that the state holds. */
@@ -78,13 +79,9 @@ export function periodIn({ text, today, state }: Scene): Day[] {
   if (unit) return all.slice(-back)
   if (month) return all.filter((day) => MONTHS[+day.slice(5, 7) - 1] === month)
   if (/\bthis month\b/.test(text)) return all.filter((day) => day.slice(0, 7) === today.slice(0, 7))
-  const monday = addDays(
-    mondayOf(today),
-    /week before/.test(text) ? -14 : /\b[lp]ast week\b/.test(text) ? -7 : 0,
-  )
-  return /\b(?:last|past|this|the) week\b/.test(text)
-    ? sevenDaysFrom(monday).filter((day) => day <= today)
-    : all
+  const weeksBack = /week before/.test(text) ? 2 : /\b[lp]ast week\b/.test(text) ? 1 : 0
+  const week = sevenDaysFrom(addDays(mondayOf(today), -7 * weeksBack)).filter((day) => day <= today)
+  return /\b(?:last|past|this|the) week\b/.test(text) ? week : all
 }
 
 /** The race's new date, as named or as so many weeks from the present one. */

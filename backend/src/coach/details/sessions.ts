@@ -1,9 +1,9 @@
-import { addDays } from '@coach/engine/calendar'
+import { addDays, mondayOf } from '@coach/engine/calendar'
 import { templateOf } from '@coach/engine/library'
 import type { Day, PlannedSession, Sport } from '@coach/engine/records'
 import { daysNamedIn } from '../language/dates'
 import { anywhere } from '../language/pattern'
-import { dayName } from '../reply'
+import { dayName, joined } from '../reply'
 import type { Reply, Scene } from '../reply'
 import { isAboutPlan } from '../situation'
 import { libraryItemIn } from '../topics/library'
@@ -18,16 +18,12 @@ export interface Hint {
 
 const SPORT_WORDS: [Sport, RegExp][] = [
   ['swim', anywhere('swims?|swam|swum|swimming|pool|masters|css')],
-  [
-    'bike',
-    anywhere(
-      'bike|rides?|rode|ridden|riding|biking|cycl\\w+|turbo|trainer|spin|zwift|watts|wattage|power|ftp',
-    ),
-  ],
+  ['bike', /\b(?:bik(?:e|ing)|rid(?:es?|den|ing)|rode|cycl\w+|turbo|trainer|spin|zwift|watt\w+|power|ftp)\b/],
   ['strength', anywhere('strength|gym|weights|core|lifting')],
-  ['mobility', anywhere('mobility|yoga|pilates|stretch\\w*')],
+  ['mobility', anywhere('mobility|yoga|pilates|stretch(?:es|ing)?(?! the| my| it| \\w+ (?:long )?r[ui])')],
   ['run', anywhere('runs?|ran|jog\\w*|running|parkrun|treadmill|track')],
 ]
+export const OTHER_SPORT = /\b(?:walk|hik|football|soccer|tennis|padel|squash|row|ski[ie]|elliptical|play)/
 const KINDS: [string, RegExp][] = [
   ['long', /\blong (?:run|ride|bike|swim|session|thing|day)|\b(?:go|run|ride) long\b/],
   ['goalPace', anywhere('(?:race|goal|marathon) pace')],
@@ -37,7 +33,7 @@ const KINDS: [string, RegExp][] = [
       'intervals?|reps|repeats|track|speed ?work|speed session|quality|hardest|hard(?= (?:run|ride|session|workout|day|this|next))|vomax',
     ),
   ],
-  ['easy', anywhere('easy(?! week)|endurance|aerobic')],
+  ['easy', anywhere('(?<!too |go )easy(?! week)|endurance|aerobic')],
   [
     '',
     /\b(tempo|threshold|hill|climb|fartlek|stride|drill|test|brick|recovery|steady|sweet spot|open water|club)s?\b/,
@@ -72,12 +68,14 @@ export const isBlank = ({ days, sport, kind }: Hint): boolean => days.length ===
 const NOT_THE_SESSION =
   /\b(?:(?:to|for|be|with|do|into|it|today|tomorrow|day) an?|something) \w+(?: (?:run|ride|swim|jog|spin))?|\b(?:ran|did|rode|swam)\b[^,.]*|(?<=run|ride|session|day|tomorrow|it|go|be|to) easy\b(?! run| ride)/g
 
+const IS_A_REASON = /DAY (?:so|but|because)\b|\b(?:from|after|since) DAY/
+
 /** The session that these words point at. "Make it shorter" means the one of the message before. */
 export function hintFor({ situation, today }: Scene, words: string): Hint {
   const read = (text: string): Hint => {
     const named = daysNamedIn(text, today).filter(({ days }) => days.some((day) => day >= today))
-    const isAside = ({ trail }: { trail: string }): boolean => /^ (?:so|but|because)\b/.test(trail)
-    return hintIn(text.replace(NOT_THE_SESSION, ''), (named.find((each) => !isAside(each)) ?? named[0])?.days)
+    const main = named.find(({ lead, trail }) => !IS_A_REASON.test(`${lead}DAY${trail}`))
+    return hintIn(text.replace(NOT_THE_SESSION, ''), (main ?? named[0])?.days)
   }
   const own = read(words)
   return isBlank(own) && isAboutPlan(situation) ? read(situation.previous().text) : own
@@ -126,12 +124,16 @@ export const openSessions = ({ state, today }: Scene): PlannedSession[] =>
 export const sessionsMeant = (scene: Scene, hint: Hint): PlannedSession[] =>
   onFirstDay(fitting(openSessions(scene), isBlank(hint) ? { days: [scene.today] } : hint))
 
-export function noSuchSession({ days, sport, kind }: Hint, today: Day, horizon = 'this week or next'): Reply {
-  const what = [kind?.replace('goalPace', 'race-pace'), sport === 'bike' ? 'ride' : sport]
-    .filter(Boolean)
-    .join(' ')
+export const isForecast = (day: Day, today: Day): boolean => day >= addDays(mondayOf(today), 14)
+const TOO_FAR = 'I can change sessions of this week and next. For later, I can mark days off or travel.'
+
+export function noSuchSession({ days, sport, kind }: Hint, today: Day, horizon?: string): Reply {
+  if (!horizon && days[0] && isForecast(days[0], today)) return { text: TOO_FAR }
+  const what = joined(' ', kind?.replace('goalPace', 'race-pace'), sport?.replace('bike', 'ride'))
   const [day = what ? null : today] = days
-  const when = days.length > 1 ? 'on those days' : day ? dayName(day, today) : horizon
+  const when =
+    days.length > 1 ? 'on those days' : day ? dayName(day, today) : (horizon ?? 'this week or next')
   const noun = /(?:run|ride|swim|test|brick)$/.test(what) ? what : `${what} session`.trim()
-  return { text: `You have no open ${noun} ${when}.`, chips: ['How does my week look?'], topic: 'plan' }
+  const text = `You have no open ${noun} ${when}.`.replace('open open', 'open')
+  return { text, chips: ['How does my week look?'], topic: 'plan' }
 }

@@ -21,7 +21,7 @@ const DATES = [
 const DAY = new RegExp(
   `(?:${[
     '(?<iso>\\d{4}_\\d\\d_\\d\\d)',
-    `(?:${WEEKDAY} )?(?:the )?(?:${DATES.join('|')})`,
+    `(?:(?:the )?(?<whole>week|weekend) of )?(?:${WEEKDAY} )?(?:the )?(?:${DATES.join('|')})`,
     '(?:the )?(?<overmorrow>day after tomorrow)',
     '(?<weekOn>a week (?:on|from) )?(?<near>today|tonight|this (?:morning|afternoon|evening)|tomorrow|yesterday|last night)',
     `(?<weekOn2>a week (?:on|from) )?(?:(?<which>last|next|this|the)(?: coming)? )?(?<weekday>${WEEKDAY}|weekend)(?<afterNext> after next)?(?:(?: of)? (?<week>next|this) week)?`,
@@ -92,7 +92,9 @@ function daysOf(parts: Parts, today: Day, tense: Tense): Day[] {
   const date = parts.date ?? parts.date2 ?? parts.date3 ?? parts.date4
   const inDays = (count = '', unit = ''): number => (Number(count) || 1) * (unit.startsWith('week') ? 7 : 1)
   if (parts.iso) return [parts.iso.replaceAll('_', '-')].filter((day) => daySchema.safeParse(day).success)
-  if (date) return calendarDay(Number(date), parts.month ?? parts.month2, today, tense)
+  const round = (day: Day): Day[] =>
+    parts.whole ? sevenDaysFrom(mondayOf(day)).slice(parts.whole === 'week' ? 0 : 5) : [day]
+  if (date) return calendarDay(Number(date), parts.month ?? parts.month2, today, tense).flatMap(round)
   if (parts.figures) return dayInFigures(parts.figures, today, tense)
   if (parts.overmorrow) return [addDays(today, 2)]
   if (parts.near) {
@@ -113,6 +115,7 @@ type Form = 'weekday' | 'date' | 'length' | 'week' | 'inNextWeek' | 'exact'
 
 function formOf(parts: Parts): Form {
   if (parts.week === 'next') return 'inNextWeek'
+  if (parts.whole === 'week') return 'week'
   if (parts.weekday)
     return (parts.which ?? parts.week ?? parts.afterNext ?? parts.weekOn2) ? 'exact' : 'weekday'
   if (parts.date3 ?? parts.date4) return 'date'

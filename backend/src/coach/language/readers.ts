@@ -1,6 +1,6 @@
 import { RUN_METRES } from '@coach/engine/race'
 import type { Units } from '@coach/engine/records'
-import { METRES_PER_MILE } from '@coach/engine/units'
+import { METRES_PER_MILE, METRES_PER_YARD } from '@coach/engine/units'
 import { oneOf } from './pattern'
 
 /** `units` says what it counts (3h 45m), `clock` could be hours or minutes (3:45), and `bare` is a lone number. */
@@ -77,6 +77,7 @@ export const DURATIONS: Reader<Duration>[] = [
 const just = (kind: 'DATE' | 'OCLOCK' | 'NUMBER') => (): Quantity => ({ kind })
 const METRES_IN: Record<string, number> = {
   metres: 1,
+  yards: METRES_PER_YARD,
   km: 1000,
   kph: 1000,
   miles: METRES_PER_MILE,
@@ -103,13 +104,14 @@ export const LABELLED: Reader<Quantity>[] = [
     here(`[\\d:.]+(?: \\d\\d)? (?:am(?! i\\b)|pm|o ?clock|in the (?:morning|evening|afternoon))`),
     just('OCLOCK'),
   ],
-  [here('[\\d:.]+(?: minutes)? (?:/|per|a) 100(?: metres)?|\\d\\d? / \\d\\d?(?: / \\d+)?'), just('NUMBER')],
-  [here('70\\.3|140\\.6|(?:19|20)[0-3]\\d(?<!(?:to|sub|under) \\d+)(?! seconds)'), just('NUMBER')],
+  [here('[\\d:.]+(?: minutes)? (?:/|per|a) 100(?: metres| yards)?'), just('NUMBER')],
+  [here('\\d\\d? / \\d\\d?(?: / \\d+)?|70\\.3|140\\.6'), just('NUMBER')],
+  [here('(?:19|20)[0-3]\\d(?<!(?:to|sub|under) \\d+)(?! seconds| metres| yards)'), just('NUMBER')],
   [here('26\\.2(?: miles)?'), fixed(RUN_METRES.marathon)],
   [here('13\\.1(?: miles)?'), fixed(RUN_METRES.half)],
   [here(`(?<n>${NUMBER}) percent`), percent],
   [here(`(?<n>${NUMBER}) (?<unit>kph|mph|(?:km|miles)(?= hourly))`), speed],
-  [here(`(?!${A_DOTTED_PACE})(?<n>${NUMBER}) (?<unit>km|miles|metres)`), distance],
+  [here(`(?!${A_DOTTED_PACE})(?<n>${NUMBER}) (?<unit>km|miles|metres|yards)`), distance],
   [here(`${NUMBER}(?= ${COUNTED}\\b)`), just('NUMBER')],
   [
     here(`(?<=\\b${COUNTS} )(?<!race day |(?:\\d|per|a|/) (?:km|miles) )\\d+${NO_TIME_FOLLOWS}`),

@@ -22,12 +22,20 @@ const GOAL_WORDINGS = PHRASES.flatMap(({ say, expectSec }) =>
   say.length === 1 && expectSec !== null ? say : [],
 )
 
-const examplesOf = (topics: Topic[]) =>
-  topics.map(({ ask, like, then }) =>
-    [ask, ...like, ...(then === 'target' ? GOAL_WORDINGS : [])].map((text) =>
-      featuresOf(normalise(text).trim()),
-    ),
+const featuresIn = (text: string) => featuresOf(normalise(text).trim())
+
+/** An answer's telling words are an example of its topic too, a sentence at a time. */
+const wordsOfAnswer = (say = '') =>
+  (say.match(/[^.?:]{15,}/g) ?? []).map(
+    (sentence) =>
+      new Map([...featuresIn(sentence)].filter(([name, weight]) => weight === 1 && /^[a-z]+$/.test(name))),
   )
+
+const examplesOf = (topics: Topic[]) =>
+  topics.map(({ ask, like, then, say, areas }) => [
+    ...[ask, ...like, ...(then === 'target' ? GOAL_WORDINGS : [])].map(featuresIn),
+    ...(areas.includes('talk') ? [] : wordsOfAnswer(say)),
+  ])
 
 /** It changes with any example, and with how the examples are read. */
 export const fingerprintOf = (topics: Topic[]): string =>

@@ -86,8 +86,6 @@ export function topicsOf(text: string): Match[] {
   const isSettled = (matches[0]?.chance ?? 0) >= PLAINLY && !/session|exercise|drill|how do i do/.test(text)
   if (!name || ((isSettled || !ASKS_WHAT.test(text)) && isFamiliar(name))) return matches
   const [best, ...others] = ranked(text.replace(name, 'somename'))
-  const isPlain = best?.topic.then === 'library' && best.chance >= PLAINLY
-  return best && (isPlain || (!isFamiliar(name) && best.topic.then !== 'library'))
-    ? [best, ...others]
-    : matches
+  const isBetter = best?.topic.then === 'library' ? best.chance >= PLAINLY : !isFamiliar(name)
+  return best && isBetter ? [best, ...others] : matches
 }

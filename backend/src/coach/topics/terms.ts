@@ -2,8 +2,7 @@ import { stemmer } from 'stemmer'
 import { once, readData } from '../data'
 import { daysNamedIn } from '../language/dates'
 import type { NamedDays } from '../language/dates'
-import { rewrite } from '../language/pattern'
-import type { Rewrite } from '../language/pattern'
+import { rewrite, rewritesOf } from '../language/pattern'
 import { findQuantities } from '../language/quantities'
 import type { Quantity } from '../language/readers'
 
@@ -28,15 +27,7 @@ function quantityClass(quantity: Quantity): string {
   return quantity.form === 'clock' ? 'CLOCK' : 'NUMBER'
 }
 
-/** Figures that are names, and so must not be read as amounts. */
-const NAMED_FIGURES: Rewrite[] = [
-  [/\b(?:70\.3|half (?:ironman|iron|distance))(?![\w.])/g, 'halfironman'],
-  [/\b80 (?:\/ )?20\b/g, 'eightytwenty'],
-  [/\b(?:zone|z) ([1-5])\b/g, 'zone zone_$1'],
-  [/(\d) [cf]\b/g, '$1 degrees'],
-  [/\b(?:a|per|each|every|\/) week\b(?! (?:off|on|from|ago|before|after|later|earlier))/g, 'weekly'],
-]
-
+const NAMED_FIGURES = rewritesOf('namedFigures')
 /** Any day will do, since only the form of a day's name is read. */
 const SOME_DAY = '2027-01-04'
 

@@ -16,6 +16,9 @@
     can you send this to my garmin
     sync the plan to my watch
     can i export rides to zwift
+    can i get these workouts onto my forerunner
+    does it work with an apple watch
+    how do i load the bike session into zwift
 
 - ask: How do I import my activities?
   say: >-
@@ -35,6 +38,11 @@
     can i sync with strava
     how do i import a run from my watch
     my activity isnt showing
+    why hasnt my strava run shown up
+    can you pull my runs from garmin connect automatically
+    my ride isnt showing in the app
+    does this sync with strava
+    how do i upload a fit file
 
 - ask: How do I record or correct a workout?
   say: >-
@@ -53,6 +61,12 @@
     how do i edit a workout i logged
     how do i fix a wrong entry
     delete yesterdays activity, it was a mistake
+    i logged the wrong distance yesterday
+    theres a duplicate run, how do i delete it
+    i marked it done by accident
+    delete the ride i just logged
+    remove the activity i recorded by mistake
+    can i edit a logged run
 
 - ask: How is my readiness worked out?
   say: >-
@@ -90,6 +104,8 @@
     will the plan adapt if i get fitter
     how is my plan made
     how often does the plan change
+    will the plan notice if i miss a few days
+    do my paces update by themselves
 
 - ask: What are optional sessions?
   say: >-
@@ -180,3 +196,52 @@
     import the race route
     how do i add the course
     can i import the race gpx
+
+- ask: What does a new goal time change?
+  say: >-
+    Your goal time sets the pace of race-pace sessions, and your race plan’s splits and fuelling. Easy,
+    threshold and interval paces follow your fitness, so they stay. Name a time, and its card shows every
+    change before you apply it.
+  like: |
+    what happens to my training if i change my target
+    will my paces change if i pick a faster goal
+    does the goal time affect the plan
+    if i set a slower target do the sessions get easier
+    can i change my goal later on
+    what difference does the target make
+    does a more ambitious goal mean more training
+
+- ask: Have you changed my plan?
+  say: >-
+    I change nothing until you tap Apply on a card. Apart from that, each Monday’s week is planned afresh, and
+    a check-in, a result or a missed session can adjust it. The Week tab always shows the plan as it stands.
+  like: |
+    did you move anything
+    has something changed in my schedule
+    did you just alter my week
+    why does my plan look different today
+    do you change things without asking
+    did that get applied
+    have you touched my sessions
+
+- ask: Can I choose how often I do each sport?
+  say: >-
+    The plan shares your hours between the sports by itself. To get more of one, fix it on a weekday, as in “I
+    swim every Monday for 45 minutes”, or add single sessions. For fewer, skip them or lower your hours.
+  like: |
+    can i have three swims a week
+    give me more cycling and less running
+    i want an extra swim every week
+    can the plan focus more on my swim
+    id like fewer swims
+    more bike sessions please
+
+- ask: Can you shift my whole week?
+  say: >-
+    I move one session or swap two days at a time. If you have lost a day, it is usually best to let it go and
+    keep the rest in place. Tell me which session you want moved, and where.
+  like: |
+    shift everything back a day
+    push the whole week forward by one day
+    move all my sessions a day later
+    can you slide everything along

@@ -3,7 +3,10 @@
     One missed session costs little fitness, and it is never made up. Rest if you are ill, in pain or worn out. If
     you are only short of time, a shorter one beats none, and a long session is worth moving. Tell me which
     you want.
-  unless: (?:delete|cancel|remove|undo) (?:\w+ ){0,2}day off, am free, am off (?:to|for) (?:a |my )?(?:run|ride|swim), off work$
+  unless:
+    (?:delete|cancel|remove|undo) (?:\w+ ){0,2}day off, am free, am off (?:to|for) (?:a |my )?(?:run|ride|swim), off work$,
+    (?:every|each) \w+day, (?:regular|usual|standing|permanent) (?:day off|rest day), \w+day on \w+day,
+    everything (?:back|forward), skipped
   then: dayOff
   like: |
     i cant train tomorrow
@@ -152,6 +155,54 @@
     cant run for the next 7 days
     no running for the next two weeks
     i cant train for a week from monday
+    my sister's getting married on saturday so nothing that day
+    dentist and then parents evening tomorrow, no way im getting out
+    doing a double shift friday, count me out
+    can u wipe tomorrow, its my birthday
+    we're moving house this weekend so i wont be training
+    kids are off school tomorrow and ive got no childcare
+    give me today and tomorrow to rest up
+    turn thursday into a rest day
+    funeral on the 6th of april, leave that day blank pls
+    not gonna happen today sorry
+    i need sunday clear for a family thing
+    swap today for a rest day
+    wipe friday
+    blank out tomorrow for me
+    stuck in the office so tonight is off
+    wedding all day saturday
+    hen do 9-11 april, no training
+    im at a festival from friday to sunday and wont be exercising
+    can i have the weekend off
+    i need a couple of days off starting tomorrow
+    tomorrows a no go
+    im going to sit today out
+    block out the 14th of april
+    no workouts over the weekend, family visiting
+    car broke down so today isnt happening
+    call off everything until monday
+    ill have to miss thursday
+    on call friday so nothing then
+    cant do sunday
+    too much on today, leave it
+    swap tomorrows run for a rest
+    replace friday with a day off
+    away the weekend of 17 april and cant train
+    graduation on 6 may, no session that day please
+    tomorrow is chaos, forget training
+    im not training today
+    would you mind clearing saturday
+    got tickets for the game on sunday so im out
+    need the next 4 days off
+    nothing from thursday until monday please
+    babysitter cancelled, cant get out tonight
+    no time at all on friday
+    rest tomorrow pls
+    give me a break today
+    knock today on the head
+    lets call tomorrow off
+    im getting married on 15 may so that weekend is out
+    got a work do on thursday night so wont train
 
 - ask: I am travelling
   then: travel
@@ -207,6 +258,26 @@
     work are sending me to dublin on wednesday and thursday
     long haul flight on thursday
     staying in new york next week, running shoes only
+    off to lisbon 12th to 16th april, will take my shoes
+    conference in chicago next monday through wednesday, hotel has a treadmill
+    visiting my parents friday to monday, wont have the bike with me
+    we go skiing from the 3rd to the 10th of april
+    work is sending me to dublin for 3 days from tuesday
+    on the road all next week for work
+    family holiday may 1-8, can still get short runs in
+    in new york tuesday to friday, only have running gear
+    camping trip 7-9 may, can run but thats it
+    ill be abroad the week of 19 april
+    flying to madrid on monday, back thursday
+    business trip next wed and thurs, hotel gym only
+    were on a cruise from 2 to 9 may
+    staying at the in laws this weekend, no bike
+    out of town until sunday
+    away the weekend of 8 may
+    im in spain from the 10th to the 17th of may
+    overseas for work 26-30 april
+    on vacation next week, can jog a bit
+    road trip thursday through sunday
 
 - ask: I can train that day after all
   then: backOn
@@ -235,12 +306,16 @@
     reinstate today's session
     delete the day off on monday
     remove saturdays day off
+    trip got cancelled, put my sessions back
+    turns out im free friday after all
+    plans fell through so i can do saturday again
 
 - ask: Move a session
   asked: >-
     Any order works, as long as an easy day or a rest lies between hard days, and between a hard run and the
     long run. Tell me what to move, and the card warns you if it breaks a limit.
-  unless: my rest day, everything, whole week
+  unless: my rest day, everything, whole week,
+    to the (?:morning|evening)$
   then: move
   like: |
     move the long run to saturday
@@ -332,6 +407,42 @@
     could the gym session be on saturday
     cant get to the pool friday, can it be saturday
     cant do the gym today, can it be tomorrow
+    its going to chuck it down sunday, long run saturday instead?
+    can we do tomorrows session today, ive got the afternoon free
+    pool is shut thursday, put the swim on friday
+    shove the strength to monday
+    meeting ran over, ill do todays run tomorrow
+    bring the long ride forward to friday as im off work
+    got a wedding saturday, could the ride go on sunday
+    id like to get the long run done on friday this week
+    stick today's workout on saturday
+    pls reschedule tonights swim for tmrw
+    can i get the long ride done on friday instead
+    i want to get sundays run out of the way on saturday
+    weather looks grim at the weekend so long run on friday please
+    storm coming saturday, put the ride on sunday
+    pull the tempo forward a day
+    ill do todays swim tomorrow instead
+    thursdays run needs to go to friday
+    any chance the intervals could be wednesday
+    postpone tonight to tomorrow morning
+    just for this week long run on monday
+    move the april 4 run to the 3rd
+    id rather swim on saturday than friday this week
+    could strength go on thursday
+    im working sunday so the long run has to be saturday this time
+    today's run tomorrow instead
+    long run to friday
+    can the swim wait until saturday
+    could we do the brick on sunday rather than saturday
+    i cant do thursday, shift it to friday
+    bump the gym to monday
+    do the long run a day early
+    push tomorrows ride back two days
+    reschedule the hills for saturday
+    is there any way to do the ride on friday
+    would it be possible to have the long run on saturday morning
+    id like thursdays run moved to friday
 
 - ask: Swap two days
   asked: >-
@@ -374,13 +485,31 @@
     can today and wednesday trade places
     switch the tempo and the easy run around
     swim today and bike tomorrow instead
+    flip the weekend around
+    can thursday and friday trade places
+    do tomorrows today and todays tomorrow
+    switch the long ride and the long run around this weekend
+    saturday and sunday the other way round please
+    swap my weekend days
+    sat <-> sun
+    tue <> thu please
+    do fridays workout on saturday and saturdays on friday
+    put mondays training on tuesday and tuesdays on monday
+    can i do sunday's on saturday and saturday's on sunday
+    ride sunday and run saturday this week instead
+    reverse thursday and friday
+    exchange the tempo and the easy run
+    switch today with tomorrow
+    wed and fri the other way around
 
 - ask: Skip a session
   asked: >-
     One missed session costs little fitness, and it is never made up. Rest if you are ill, in pain or worn out. If
     you are only short of time, a shorter one beats none, and a long session is worth moving. Tell me which
     you want.
-  unless: (?:delete|remove|skip|cancel|mark) yesterday, warmup, ^why
+  unless: (?:delete|remove|skip|cancel|mark) yesterday, warmup, ^why,
+    i (?:have )?(?:skipped|missed)(?!.* mark),
+    logged, recorded, activity
   then: skip
   like: |
     skip todays run
@@ -460,6 +589,40 @@
     cancel my next run
     skip the next ride
     drop my next strength session
+    not doing the gym this week
+    pool's closed tomorrow so no swim
+    drop friday's easy run, i'll keep the rest
+    going to give the intervals a miss
+    forget the strength today
+    i'm passing on tonights ride
+    take the mobility off thursday
+    lets not bother with the swim on friday
+    lets not bother with the strength tomorrow
+    cant be doing with the swim today, cross it off
+    no bike until tuesday, remove the rides
+    pool is closed all week, take the swims out
+    bike is being serviced so cancel the rides this week
+    ill give the long run a miss this week
+    bail on tonights run
+    cut the mobility session today
+    not swimming tomorrow
+    lose the easy run on friday
+    axe thursdays intervals
+    wont make the swim on friday
+    my bike is broken so no riding this week
+    cant swim for the next 5 days, new tattoo
+    drop the second session today
+    leave out the core work on friday
+    im binning the tempo
+    remove tomorrows run
+    delete the sunday long run
+    gym is closed friday so skip strength
+    no time for the ride tonight, just the swim
+    i wont be doing the hills this week
+    working late so the run is out tonight
+    the ride isnt happening today
+    skip my next two runs
+    id rather not do the intervals
 
 - ask: Add a session
   unless: (?:a|another|extra) (?:rest day|day off)
@@ -536,3 +699,37 @@
     give me a 45 minute ride on thursday
     could you give me an extra swim friday
     a mate asked me to run 40 minutes on thursday, put that in
+    fancy an easy 5k on friday, can you pop it in
+    my mate wants to ride 2 hours on sunday, add that
+    could i get a yoga session tomorrow
+    ive got a spare 40 mins on monday, give me a run
+    chuck in an extra swim saturday
+    id like some core work on thursday too
+    schedule a 30 min recovery spin for monday
+    put hill repeats in next tuesday
+    tack a short run on after saturdays ride
+    put a 20 minute run off the bike on saturday
+    bolt a 10 min jog onto the end of the ride tomorrow
+    id like to jog parkrun this saturday, put it in
+    friends are riding for 90 minutes on sunday, add that
+    going for a swim with my daughter on monday, add it
+    i want an additional run on saturday
+    can i fit in a gym session friday
+    pencil in an hour easy on the bike monday
+    throw in some strides tomorrow
+    give me something to do today
+    i feel like running today, can i have 30 mins
+    slot a stretch session in tonight
+    book me an open water swim on saturday
+    i want to do an extra 6 miles on monday
+    add 5k tomorrow
+    extra easy run on wednesday please
+    can i have a second swim on saturday
+    plan a 2 hour ride for monday
+    add mobility tonight
+    id like a recovery jog on monday
+    schedule an ftp test for tuesday
+    i want to swim on sunday as well
+    im free on saturday, put something in
+    tack a 10 minute run onto tomorrows ride
+    add a 20 min run to sundays bike

@@ -1,5 +1,6 @@
 - ask: Change my weekly hours
-  unless: used to (?!.*now), hours last week, work \d+ hours
+  unless: used to (?!.*now), hours last week, work \d+ hours,
+    pros?, people, elites?
   then: hours
   like: |
     i can train 8 hours a week now
@@ -51,6 +52,28 @@
     up the volume to 7 hours
     make hours training 7
     change weekly hours to 9
+    new job, realistically ive only got 4 hours a week from now on
+    kids are back at school so i can manage 8 hrs weekly
+    bump me up to seven hours a week
+    9 hours is too much, take it down to 7
+    knock an hour a week off
+    cap my weeks at 5h
+    take an hour off each week
+    two fewer hours a week please
+    eight hours is too much, six would suit me
+    seven hours is more than i can handle, make it five
+    six is too many hours, lets say 4
+    i could stretch to 10 hours
+    ive got time for more, go to 9 hrs
+    reduce my training time to 5 hours
+    from next week i have 12 hours available
+    my weekly limit is 6h now
+    increase my hours a little
+    6 hrs/wk from now
+    drop me to 8 hours
+    i can commit 10 hours per week
+    id like to train less, about 4 hours
+    my hours should be 7 not 6
 
 - ask: Change my training days
   then: weekdays
@@ -114,6 +137,35 @@
     can saturday be my regular day off
     make my weekday runs shorter
     weekday sessions need to be 45 mins max
+    mondays dont work for me any more
+    i have college every thursday now so no training then
+    i want friday as my rest day every week
+    i can only do 45 minutes on weekdays
+    from now on i can train on mondays too
+    never schedule anything on a wednesday
+    tuesdays im limited to half an hour
+    make monday my regular rest day
+    i want sunday as my usual day off
+    fridays should be my standing day off
+    my fixed rest day should be wednesday
+    i have the kids each thursday so keep it clear
+    choir every wednesday so leave it empty
+    on mondays ive only got 30 minutes
+    thursdays are limited to 40 min
+    i can do up to 4 hours on saturdays
+    i can only train tuesday thursday saturday and sunday
+    keep my fridays free
+    weekends are out from now on
+    i work late on tuesdays so nothing then
+    wednesdays have opened up for me
+    no more training on sundays
+    no running on fridays please
+    i cant do mornings or evenings on thursdays any more
+    please stop putting things on mondays
+    can i have every saturday off
+    id like to train on wednesdays as well from now on
+    monday is now my day off
+    tuesdays are no good going forward
 
 - ask: Change my long-run day
   then: longDay
@@ -140,9 +192,22 @@
     sundays are family day, can the long run always be saturday
     i'd like my long runs on fridays going forward
     from now on put the long ride on sunday
+    sundays are family time, i want my long runs on saturday going forward
+    always put the long ride on sunday
+    make friday my long run day
+    id prefer long runs on saturdays permanently
+    i work weekends so the long runs have to be on tuesdays
+    my shifts changed, long runs need to be fridays
+    i prefer doing my long run midweek, wednesdays ideally
+    saturdays suit me better for long runs
+    set my long day to thursday
+    can the long run be on a monday each week
+    make the long ride saturday from next week on
+    long run on fridays starting next week
 
 - ask: Add a weekly club session
   then: fixedSession
+  unless: used to
   like: |
     i have run club every tuesday
     i do track with my club on thursdays, 60 minutes hard
@@ -182,6 +247,16 @@
     weekly chaingang on tuesdays
     i commute by bike every friday, 60 mins
     i do crossfit on mondays every week
+    ive joined a masters squad, tuesday nights for an hour
+    i do parkrun every saturday, can you include it
+    theres a group ride each sunday, about 3 hours
+    started going to run club on thursdays
+    i play five a side every monday night
+    i have a spin class every friday at 6
+    tuesday evenings i run with the local club
+    theres a coached swim on wednesdays i always go to
+    our chaingang goes out thursdays for 90 minutes
+    social run on mondays, easy 45 min, keep it in
 
 - ask: Remove my club session
   then: noFixedSession
@@ -196,9 +271,13 @@
     remove my weekly club run
     i'm not going to masters any more
     delete the recurring session
+    ive quit the running club
+    masters has finished for the season, take it out
+    not going to track night any more
 
 - ask: Turn strength off
   then: strength
+  needs: strength, gym, weights?, lift\w*(?! an? ), core, s and c
   like: |
     no more strength sessions
     remove all the gym work from my plan
@@ -218,6 +297,18 @@
     stop scheduling strength
     add strength back in
     i don't want to do strength anymore
+    i do my own gym programme so take strength out of the plan
+    i hate the strength stuff, get rid of all of it
+    can you include weights in my plan
+    id like strength sessions back
+    just running please, no gym
+    swim bike run only, lose the weights
+    i already go to pilates so ditch the gym work
+    stop giving me strength workouts
+    i do crossfit so i dont need your strength sessions
+    take all the core and weights out
+    put strength work into my weeks
+    no gym stuff at all thanks
 
 - ask: Update my FTP, CSS or heart rate
   unless: used to, want to (?:get|be|weigh|lose|reach), is that, today was
@@ -264,6 +355,18 @@
     my css came out at 1:42
     i've lost a bit, weight is 70kg now
     my watch says my max hr is 194, can you use that
+    ramp test gave me 248 this morning
+    down to 71 kilos now
+    saw 192 on my strap, update my max hr
+    retested css and got 1:48
+    zwift bumped my ftp to 238
+    my lthr is 168
+    ftp test came out at 255
+    the test gave me 262 watts
+    new css 1:52
+    my threshold pace is 5:00/km now
+    i weigh 82kg
+    put my max heart rate at 185
 
 - ask: Switch my units to miles
   then: setting
@@ -294,3 +397,8 @@
     i now have a treadmill at home
     i've got access to a gym now
     i sold my turbo
+    i think in miles not km
+    can everything be in kilometres please
+    just bought a turbo trainer
+    i want to try polarized
+    give me a recovery week every 3 weeks

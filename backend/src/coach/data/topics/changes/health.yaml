@@ -54,6 +54,16 @@
     been up all night with diarrhoea
     ive got a splitting headache
     not well at all today
+    woke up with a streaming cold
+    think i caught my sons bug
+    throat is like razor blades and im shivery
+    down with the flu
+    caught a bug off the kids
+    my throat is killing me and i feel shivery
+    ive got the lurgy
+    full of cold and cant get off the sofa
+    stomach bug, been on the loo all day
+    chest infection, on antibiotics
 
 - ask: I am injured
   then: ailment
@@ -107,6 +117,19 @@
     still hurts when i walk
     my back is in spasm
     knee is no better
+    felt something ping in my hamstring on the last rep
+    my knee's been playing up since sunday
+    rolled my ankle on a kerb and its puffy
+    sharp pain in my foot when i push off
+    put my back out lifting a box
+    ive put my back out
+    my back went while gardening
+    calf went twang on the hill
+    tripped and banged my knee, cant run on it
+    my groin is really sore when i run
+    i think ive strained my quad
+    hip has been hurting all week
+    my foot is killing me
 
 - ask: I am better now
   then: recovered
@@ -135,6 +158,14 @@
     had a cold but im ok now
     pain has gone
     no more pain in the knee
+    cold has cleared up, ready to go again
+    physio says i can run again
+    knee feels fine now lets restart
+    physio has cleared me to run
+    doctor gave me the all clear
+    im over the bug
+    pain has gone, can we get going
+    back to full health
 
 - ask: I have a symptom
   then: symptom

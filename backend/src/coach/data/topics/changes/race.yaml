@@ -44,6 +44,22 @@
     pencil in a half for 23 may
     local sprint tri 30 may, pop it in
     im going to race a half six weeks before the marathon
+    just entered a half on may 9th
+    signed up for the town 10k on 18 april, work it in
+    doing a sprint tri on 16 may as practice
+    theres a 5k on saturday i want to race
+    got a place in an olympic distance on may 30, add it as a b race
+    work has a team in a 10k on 13 may, im in it
+    racing a half on the 2nd of may
+    ill be doing the local sprint on june 6
+    add a 5k race on 17 april
+    i want to race parkrun flat out on 10 april
+    doing the cambridge half on 25th april
+    running the great north 10k on 9 may
+    im in for the bath half, april 18th
+    ive booked a sprint triathlon for may 23
+    local half marathon 2 may, please add
+    im racing an olympic on the 6th of june
 
 - ask: Remove my tune-up race
   then: noTuneUp
@@ -59,6 +75,12 @@
     take the 10k race off my plan
     cancel my 5k race
     delete my b race
+    not doing that 10k any more
+    the half in may has been cancelled
+    ive pulled out of the 10k
+    scrap the practice race
+    im not doing the sprint in may after all
+    take the half out of my calendar
 
 - ask: Change my race date
   then: raceDate
@@ -97,6 +119,15 @@
     they pushed the event to september 5
     move my race to september
     push my marathon to november
+    organisers have pushed the race back to 11 july
+    oops the marathon is actually on the 20th of june
+    my 70.3 is on saturday 26 june not the sunday
+    ive deferred to a marathon on 3 october
+    ive swapped my entry to another marathon on 4 july
+    moving to a later 70.3, its on 25 july
+    transferred to an earlier race on 13 june
+    they brought the race forward a week
+    new race date is 1 august
 
 - ask: Set a new goal race
   then: newGoal
@@ -124,6 +155,16 @@
     can i switch from the marathon to the half
     ive pulled out of the marathon, just want to keep fit
     no race for now, just maintenance
+    im dropping down to the half
+    forget the marathon, i want to train for a 10k on 6 june
+    switch my goal race to an olympic
+    ive pulled out of my race
+    im not doing the marathon any more
+    my race is now an olympic
+    ive upgraded to the full ironman
+    the race has been cancelled, what now
+    ive changed my entry to the half marathon
+    i want to train for a 10k instead
 
 - ask: Pin my bike leg at 3:00
   then: pinLeg

@@ -1,5 +1,7 @@
 - ask: Make a session shorter or longer
-  unless: weekdays, the runs, my runs, all the
+  unless: weekdays, the runs, my runs, all the,
+    (?:every|each) \w+day i,
+    \d x \d, 1 session
   asked: >-
     Shortening a session costs little and beats skipping it. Going much longer than planned adds risk, above
     all in running. Give me the minutes or the distance, and I can fit it.
@@ -90,9 +92,46 @@
     make tomorrows swim 2500m
     can the swim be 1500m on friday
     i want to ride for 3 hours on saturday
+    ive got 25 mins between meetings today
+    need to be done in an hour on sunday
+    can saturday be 2 hours tops
+    trim tomorrow a bit
+    lunch break only today so 35 min
+    id like to go 20k on sunday rather than whats planned
+    add 15 min to the long run
+    only have the pool for half an hour tomorrow
+    pushed for time today, got a quicker version?
+    stretch saturdays ride to 3 hours
+    i need to be finished in 45 minutes today
+    has to be done in 30 min tomorrow
+    must be back home within an hour on saturday
+    ive got a 20 minute window tonight
+    40 mins is all i have
+    cap sunday at 15k
+    limit the ride to two hours on saturday
+    keep the long run to 12 miles this week
+    can tomorrow be a quick one
+    chop the swim in half
+    knock 10 mins off today
+    i want to go further on sunday, 25k
+    make the long run 18k rather than whats down
+    can i do 90 minutes instead on friday
+    short on time tomorrow
+    condense todays workout
+    make saturdays ride 100k
+    sunday needs to be no more than 90 min
+    can the swim be 1000m today
+    reduce tomorrow to 8k
+    i have an extra half hour on sunday, extend the run
+    an hour max tomorrow
+    45 minutes tops tonight
+    id like a longer ride this weekend
+    can we cut friday down a little
 
 - ask: Make a session easier
-  unless: less running
+  unless: less running,
+    run down,
+    (?:to|for|with) an? \w+ (?:spin|ride|swim|bike)
   asked: >-
     If you are sore, short of sleep or still tired after the warm-up, go easy: it costs you nothing. Otherwise
     start at the slow end of the range. Tell me to make it easier, and I will.
@@ -162,6 +201,18 @@
     can i do an easier version of the intervals
     id like a lighter session thursday
     bit sore, take the edge off today
+    slept terribly, can you tone today down
+    not up for intervals, just give me something gentle
+    still sore from the weekend, go easy on me today
+    take the intensity out of tomorrow
+    bit hungover, lighter session pls
+    i dont have a hard session in me today
+    can we dial tomorrow down
+    legs are like lead, something lighter today please
+    change the tempo to an easy jog
+    go gentle on me thursday
+    fewer reps today please
+    downgrade tomorrow to recovery
 
 - ask: Make a session harder
   unless: week harder, plan
@@ -192,6 +243,13 @@
     beef up todays ride
     i want more of a challenge today
     legs feel amazing, can today be tougher
+    feeling great, give me more of a challenge today
+    can you spice up thursdays workout
+    tomorrow looks too easy, crank it up
+    tomorrow looks too soft, toughen it up
+    give me more reps on thursday
+    i want a beefier session today
+    level up friday's swim
 
 - ask: Do another session instead
   unless: rest day, day off, (?:for|with) (?:a )?rest
@@ -241,6 +299,29 @@
     i'd rather swim than run on friday
     can we replace today's intervals with a tempo
     my bike's broken, change today's ride to a run
+    bike's in the shop, can i run today instead
+    pool closed, give me something else for today
+    id rather do hills than the tempo
+    too icy out, can i swim instead of running today
+    bored of fartlek, got anything different for thursday
+    change tomorrows ride to a run
+    can i have a different workout tomorrow
+    got anything else for thursday
+    not feeling the hills, give me an alternative
+    turn fridays run into a ride
+    id like to do yoga rather than the strength
+    can i do it on the bike instead of running tomorrow
+    no pool access today, swap the swim for a run
+    make tomorrow 6x800
+    change thursday to 5 x 1k
+    i want to do a fartlek on friday rather than the easy run
+    make the ride an indoor session
+    id prefer a swim to tomorrows run
+    substitute a bike for the recovery run
+    can i walk instead today
+    change friday to an easy spin
+    swap tomorrow for a gentle swim
+    turn the run into a recovery ride
 
 - ask: Make this week easier
   then: easierWeek
@@ -287,6 +368,18 @@
     dial everything down until the weekend
     tough week, ease everything off
     scale it all back for the next few days
+    work is mental this week, can you scale it back
+    i need a down week now
+    im fried, lighten the rest of the week
+    can next week be a recovery week
+    only got about 3 hours this week
+    go easy on me this week
+    exams next week, keep it light
+    pull the volume back for the rest of the week
+    halve next week
+    this week looks too heavy
+    give me a lighter week next week, its half term
+    an easier week please, work is crazy
 
 - ask: Make my plan harder or easier
   then: hours
@@ -329,11 +422,27 @@
     less training please
     more running please
     can all my runs be shorter
+    this whole plan is too much for me
+    the training feels way too easy overall
+    the rides are too easy, turn them up
+    the sessions arent challenging me
+    tone the whole programme down
+    im not coping with this plan
+    everything is too hard, ease it all off
+    push me harder
+    the swims are too easy for me
+    i can handle more than this
+    can you make the plan less aggressive
+    step the training up a notch
+    my plan feels a bit too easy
+    the plan seems too easy for me
+    the plan feels too hard
 
 - ask: Log a workout
   unless: >-
     (?:did|have|has) not (?:\w+ )?(?:do|done|run|ran|finish\w*|complete\w*|swim|ride), not done, i will, going
-    to, usually, hours last week, missed, skipped
+    to, usually, hours last week, missed, skipped,
+    to be (?:done|finished), (?:like|want|need|have) to (?!log|record|mark|tick|add|stop|walk|cut), can i (?:get|do)
   then: log
   like: |
     i ran 40 minutes today
@@ -433,6 +542,45 @@
     please mark the intervals as completed
     played badminton yesterday for 40 mins
     played padel this morning, an hour
+    just got back, 9k in 52 mins
+    did the swim this morning
+    rode 65km yesterday in 2h20, forgot my watch
+    todays run is in the bag, rpe 6
+    went for an unplanned 30 min jog at lunch
+    tick off the strength
+    swam 1800m in 42 min
+    played football for an hour last night
+    finished the intervals, brutal, 9/10
+    6 miles easy this morning, 58 minutes
+    did 45 mins on the turbo
+    ended up running 14k with a friend last night, about 80 minutes
+    went out with the club yesterday, 50 miles in 3 hours
+    got 2000 yards in this morning, 40 min
+    squeezed in 5k before work, 28 mins
+    managed an hour on the bike
+    knocked out the long run
+    that's the swim done
+    completed todays session
+    mark tuesday as complete
+    i did yesterdays run but forgot to tick it
+    put down a 40 minute walk
+    watch died but i ran about 50 minutes
+    hiked for 3 hours on sunday
+    please record a 25 min gym session
+    back from my ride, 2h10, 58km
+    10k done, 57:20
+    ran for 35 min
+    this morning: 1500m swim, 33 minutes
+    just finished 8 miles in 1:18
+    cycled to work and back, 50 mins total
+    add yesterdays 6k run, 36 min
+    did 20 mins of yoga last night
+    long run complete
+    did 5 miles at 10:00 pace
+    did 8k at 5:50 pace
+    ran 12km at 6:10 per km
+    4 miles done at 9:45 pace
+    did 10k at 6 min pace
 
 - ask: Record a race result
   then: result
@@ -467,6 +615,13 @@
     pb'd my half! 1:44:30
     ran a 23:40 5k on saturday, update my zones
     did a 50:10 10k yesterday, can you adjust my paces
+    parkrun on saturday was 24:10, new pb
+    raced a half last sunday in 1:52:30
+    ran 49:45 in a 10k race yesterday
+    did a 5k time trial in 23:58
+    got a 10k pb on sunday, 48:20
+    finished the half in 1:49:12 yesterday
+    my parkrun time this week was 25:05
 
 - ask: I feel tired
   unless: easier, lighter, do less, shorter, tired of, always, all the time, constantly
@@ -501,6 +656,17 @@
     i'm feeling pretty fatigued
     totally drained after work
     check in: great
+    absolutely knackered today
+    feeling really flat this morning
+    running on empty today
+    feeling flat today
+    ive got nothing in the tank
+    so tired this morning
+    im shattered
+    woke up feeling rough and drained
+    feeling a bit run down
+    im wiped out
+    so drained today
 
 - ask: Undo that
   then: undo
@@ -528,6 +694,14 @@
     i changed my mind, reverse that
     undo what you just did
     oops, undo
+    oh wait no, put it back
+    revert that last change
+    i didnt mean to apply that
+    go back to how it was
+    scrap that change
+    can i take that back
+    oops, wrong day, undo it
+    restore my old plan
 
 - ask: Recalculate my week
   then: recalculate

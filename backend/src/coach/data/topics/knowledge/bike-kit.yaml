@@ -17,6 +17,10 @@
     whats the difference between a tri bike and a road bike
     can i use my normal bike
     ive only got an old aluminium road bike, is that going to be ok for the race
+    everyone at my club has a tt bike, am i losing loads on my old roadie
+    would a gravel bike do for race day
+    is a hybrid ok for my first tri
+    how much faster is a time trial bike really
 
 - ask: Are aero bars worth it?
   say: >-
@@ -33,6 +37,11 @@
     should i put aero bars on my road bike
     do clip on bars make a difference
     how do i get used to aero bars
+    i cant stay down in aero for more than ten minutes, how do i get used to it
+    thinking of bolting some extensions on my road bike
+    do clip on extensions make much difference
+    i feel twitchy on the tri bars
+    how much of my riding should be in the aero position
 
 - ask: Which bike upgrades matter?
   say: >-
@@ -48,6 +57,10 @@
     should i shave my legs
     do race wheels matter
     what should i upgrade first on my bike
+    are carbon wheels worth the money
+    cheapest way to get free speed on the bike
+    does shaving your legs make you faster
+    is a disc wheel overkill
 
 - ask: Do I need a bike fit?
   say: >-
@@ -65,6 +78,12 @@
     how do i set my saddle height
     is a bike fit worth it
     why do my hands go numb cycling
+    how high should my seat be
+    is paying 200 quid for a fitting a rip off
+    is a professional fitting worth paying for
+    how do i know if my frame is the right size
+    my knees ache when i cycle
+    front of my knee niggles on the bike
 
 - ask: How do I stop saddle soreness?
   say: >-
@@ -84,6 +103,13 @@
     sore bum from cycling any tips
     should i use chamois cream
     after 2 hours on the bike i can barely sit down, what can i do about it
+    after two hours i can barely sit down, what helps
+    do people really use chamois cream
+    ive got a saddle sore that keeps coming back
+    everything goes numb down there on long rides
+    how do i choose a saddle
+    how do you treat saddle sores
+    is a noseless tri saddle worth it
 
 - ask: Do I need clip-in pedals?
   say: >-
@@ -100,6 +126,9 @@
     do i need clipless pedals
     should i get cleats
     are clip in pedals worth it
+    im terrified of toppling over in cleats
+    spd or flats
+    how do i learn to unclip without falling
 
 - ask: How do I fix a puncture?
   say: >-
@@ -118,6 +147,10 @@
     what should be in my repair kit
     how do i use co2
     ive never changed a tube and im worried about getting a flat on race day
+    what do i do if i flat in the middle of the race
+    co2 or a mini pump?
+    ive never changed an inner tube
+    how do co2 canisters work
 
 - ask: What tyre pressure should I use?
   say: >-
@@ -132,6 +165,7 @@
     what pressure for race day
     what pressure should my tyres be
     what psi for a road bike
+    what psi for race day
 
 - ask: How do I look after my bike?
   say: >-
@@ -148,6 +182,9 @@
     how do i maintain my bike
     how often should i service my bike
     how do i clean and lube the chain
+    how often should i lube the chain
+    my gears are clicking and skipping
+    should i get a service before the race
 
 - ask: What is drafting?
   say: >-
@@ -164,6 +201,8 @@
     is drafting allowed on the bike
     how big is the draft zone
     how do i avoid a drafting penalty
+    how far behind the rider in front do i have to stay
+    how long do i have to overtake someone
 
 - ask: Why do my neck and hands hurt on the bike?
   say: >-
@@ -177,6 +216,8 @@
     cant hold aero for long, shoulders get sore
     stiff neck after riding
     wrists ache on the handlebars
+    pins and needles in my hands when cycling
+    neck gets stiff in the aero position
 
 - ask: Which helmet do I need?
   say: >-
@@ -186,6 +227,8 @@
     how should a helmet fit
     when should i replace my helmet
     can i use a normal road helmet in a triathlon
+    is an aero lid worth it
+    when should a helmet be replaced
 
 - ask: Should I go tubeless?
   say: >-
@@ -198,6 +241,7 @@
     are latex tubes worth it
     25mm or 28mm tyres
     are wider tyres slower
+    latex tubes or tubeless
 
 - ask: What should I carry on a ride?
   say: >-
@@ -208,3 +252,35 @@
     what spares do i need on a long ride
     what tools should i take cycling
     what should i bring on my first long bike ride
+    which tools and spares for a long ride
+
+- ask: How do I carry drink on the bike?
+  say: >-
+    Two frame bottles do for most races, topped up at aid stations. One between the aero bars is the fastest
+    and easiest to reach, and cages behind the saddle hold spares. Test any of them on a rough road first.
+  like: |
+    is a between the arms bottle worth it
+    whats the best hydration setup for a tri bike
+    are rear bottle cages any good
+    should i get an aero bottle with a straw
+
+- ask: What if my chain comes off?
+  say: >-
+    Stop pedalling hard. Shift the front towards the other ring and pedal gently, which often picks it up.
+    Otherwise stop, push the rear derailleur forward for slack, and lift the chain on by hand. If it keeps
+    happening, have the gears adjusted.
+  like: |
+    how do i put a dropped chain back on
+    chain keeps falling off
+    what if i have a mechanical in the race
+    my chain slipped off on a hill
+
+- ask: Are disc brakes or electronic gears worth it?
+  say: >-
+    Disc brakes stop better in the wet and allow wider tyres. Electronic gears shift well from the aero bars,
+    and need charging. Neither makes you noticeably faster, so keep the bike that fits you.
+  like: |
+    rim or disc brakes
+    is di2 worth the money
+    do i need electronic shifting
+    carbon or aluminium frame

@@ -18,6 +18,9 @@
     how do i find my ftp
     how does an ftp test work
     why does ftp matter
+    people keep going on about ftp and ive no clue what it is
+    what does functional threshold power actually tell you
+    is 230 a decent ftp
 
 - ask: How do I get stronger on the bike?
   say: >-
@@ -35,6 +38,9 @@
     how do i get faster on the bike
     how can i improve my cycling
     what workouts improve bike power
+    how can i raise my ftp
+    my average speed is stuck at 25kph
+    best workouts to improve cycling
 
 - ask: What is sweet spot?
   say: >-
@@ -51,6 +57,7 @@
     whats sweet spot
     what is sweet spot training for
     how hard is sweet spot
+    sweet spot vs threshold on the bike
 
 - ask: What are watts per kilo and normalised power?
   say: >-
@@ -69,6 +76,8 @@
     whats a good ftp
     what are watts per kg
     is my ftp good
+    what does IF 0.75 mean
+    whats np on my bike computer
 
 - ask: Do I need a power meter?
   say: >-
@@ -83,6 +92,8 @@
     do i need a power meter
     can i train without a power meter
     should i buy a power meter
+    are power pedals a good investment
+    single or dual sided power
 
 - ask: What cadence should I ride at?
   say: >-
@@ -100,6 +111,11 @@
     whats a good bike cadence
     is high or low cadence better on the bike
     what rpm is best for triathlon
+    whats the point of overgear efforts
+    what is over gearing
+    what are torque intervals for
+    best cadence for the bike leg of a half ironman
+    what rpm should i race at
 
 - ask: Is the indoor trainer as good as the road?
   say: >-
@@ -128,6 +144,10 @@
     erg mode
     trainer or outside
     its too dark to ride outside, am i missing anything doing it all on the turbo
+    does 2 hours on zwift equal 3 outside
+    why are my watts lower in the garage than outdoors
+    can i do the long ride on the turbo
+    rollers or a smart trainer
 
 - ask: How do I climb on the bike?
   say: >-
@@ -143,6 +163,9 @@
     how do i get better at climbing on the bike
     how should i ride hills in a triathlon
     what gear should i be in on hills
+    should i stand or sit on hills
+    how hard do i push the climbs in a 70.3
+    i get dropped on every hill when riding
 
 - ask: How do I descend and corner?
   say: >-
@@ -162,6 +185,7 @@
     cornering
     riding downhill
     bike handling
+    i white knuckle every downhill on the bike
 
 - ask: How do I ride safely in traffic or a group?
   say: >-
@@ -176,6 +200,8 @@
     first club ride what should i know
     how do i stay safe cycling on roads
     what are the rules of group riding
+    cars scare me on the road
+    first group ride, whats the etiquette
 
 - ask: How do I eat and drink on the bike?
   say: >-
@@ -197,6 +223,11 @@
     eat while cycling
     bottle on bike
     i cant take a hand off the bars to get my bottle, any tips
+    i wobble all over the place when i reach for my bottle
+    how many bottles for a 3 hour ride
+    how many carbs should i take in on the bike leg
+    where do i store food on the bike
+    whats a bento box
 
 - ask: What should I wear on the bike?
   say: >-
@@ -214,6 +245,8 @@
     padded shorts
     cycling clothes
     cold ride clothing
+    do you wear pants under bib shorts
+    my feet freeze when cycling
 
 - ask: How do I use my gears?
   say: >-
@@ -227,6 +260,8 @@
     big ring or small ring
     which cassette should i use
     my chain drops when i shift
+    when should i be in the big ring
+    what cassette for a hilly course
 
 - ask: How do I pedal well?
   say: >-
@@ -248,3 +283,15 @@
     tips for a wet bike leg
     should i ride outside when its raining
     riding in the rain safely
+
+- ask: How do I pace a ride without power?
+  say: >-
+    Go by breathing and heart rate. In a half distance, ride at 5 or 6 out of 10, able to speak in short
+    sentences, at about 75 to 80% of your maximum. Keep the first 20 minutes and every climb easier than you
+    want to, and ignore your speed.
+  like: |
+    how do i pace the bike leg without a power meter
+    no power meter, how hard do i ride
+    can i pace the bike on heart rate alone
+    riding by feel in a race, how
+    i dont have watts outside, what do i go by

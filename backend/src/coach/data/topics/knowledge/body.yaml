@@ -25,6 +25,8 @@
     neck rule
     ive got a bit of a sniffle but feel fine otherwise, ok to do my easy run
     slight cold, no fever, can i still train
+    whats the neck rule
+    is it ok to run with the sniffles in general
 
 - ask: How do I avoid getting ill?
   say: >-
@@ -41,6 +43,8 @@
     how do i avoid getting sick before the race
     why do i keep getting colds in training
     does hard training weaken the immune system
+    why do i always catch something in heavy training
+    how can i keep my immune system up
 
 - ask: How does my cycle affect training?
   say: >-
@@ -67,6 +71,8 @@
     pms
     tampon or cup racing
     my runs always feel terrible the week before my period, is that a thing
+    im due on the weekend of the race, will it wreck my time
+    should i train differently in the luteal phase
 
 - ask: How does menopause affect training?
   say: >-
@@ -112,6 +118,9 @@
     is 50 too old to start triathlon
     do older runners need more rest
     how does age affect running
+    im 58, do i need more recovery than the youngsters
+    is 62 too old for a marathon
+    can i still get faster in my fifties
 
 - ask: Can children run or race?
   say: >-
@@ -154,3 +163,5 @@
     is marathon training safe with my condition
     should i get checked by a doctor first
     will my meds affect training
+    im diabetic, anything i should know
+    do beta blockers affect my zones

@@ -32,6 +32,11 @@
     heat exhaustion signs
     its been 30+ here all week and every run feels awful, any advice
     how do i not overheat on long runs in july
+    how do i acclimatise for a summer race when its still cold here
+    why am i so much slower when its muggy
+    how much should i slow down when its 28 degrees
+    tips for running in a heatwave
+    how do i stay cool in a hot race
 
 - ask: How do I handle wind?
   say: >-
@@ -48,6 +53,8 @@
     how do i run in strong wind
     any tips for a windy race
     how do i deal with headwinds on the bike
+    its blowing a gale, do i still chase the pace
+    crosswinds on the bike frighten me
 
 - ask: Can I run on snow and ice?
   say: >-
@@ -108,6 +115,10 @@
     hay fever is ruining my runs any tips
     can i run with asthma
     how do i deal with pollen when training
+    i get wheezy after intervals when its cold
+    pollen is wrecking my runs
+    should i use my inhaler before running
+    i wheeze a bit after hard efforts
 
 - ask: How do I keep training while travelling?
   say: >-
@@ -142,6 +153,7 @@
     tips for travelling to a marathon
     when should i fly in for my race
     how do i get my bike to a race abroad
+    how do i fly with a bike
 
 - ask: Is it safe to run in the cold?
   say: >-
@@ -163,3 +175,12 @@
     ideal marathon weather
     what temperature is perfect for running
     at what temperature do you start slowing down
+
+- ask: Should I train in a thunderstorm?
+  say: >-
+    No. If you can hear thunder, stay out of the water and off open ground, and wait 30 minutes after the last
+    of it. Go indoors, or move the session.
+  like: |
+    is it safe to run in lightning
+    theres a storm outside, should i go
+    can i swim when theres thunder

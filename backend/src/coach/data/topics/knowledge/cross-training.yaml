@@ -33,6 +33,10 @@
     i like swimming, is it any use for a runner
     can riding stand in for easy running
     does the bike help my marathon
+    does the rowing machine do anything for my running
+    is aqua jogging any use
+    does cycling help my marathon
+    how much elliptical equals a 10k run
 
 - ask: Can I play other sports too?
   say: >-
@@ -55,6 +59,9 @@
     is it ok to play tennis on rest days
     can i do hiit classes too
     i play basketball twice a week is that a problem
+    will my weekly squash game mess up the training
+    can i keep playing football while marathon training
+    is hyrox training compatible with this
 
 - ask: Does walking count as training?
   say: >-
@@ -71,6 +78,8 @@
     does walking count as exercise for my plan
     is a hike as good as a run
     do 10000 steps help my training
+    im on my feet all day at work, does that count
+    do dog walks add anything
 
 - ask: Do I need strength training?
   say: >-
@@ -102,6 +111,9 @@
     strength sessions per week
     i really dont like the gym, how much would i lose by not doing any weights
     is strenght training worth it
+    wont lifting make me heavy and slow
+    how many times a week should i be in the gym
+    is lifting really necessary for triathletes
 
 - ask: Which strength exercises are best?
   say: >-
@@ -126,6 +138,9 @@
     what leg exercises help running
     are squats good for runners
     give me a simple home strength routine
+    heavy and low reps or light and high reps
+    what can i do at home with no equipment
+    best gym moves for swimming
 
 - ask: When should I lift?
   say: >-
@@ -149,6 +164,7 @@
     leg day
     lift before or after
     which day for strength
+    leg day before or after the run
 
 - ask: Does core work matter?
   say: >-
@@ -165,6 +181,7 @@
     is core strength important for running
     do planks help running
     how much core work do i need
+    are planks worth doing
 
 - ask: Are plyometrics useful?
   say: >-
@@ -180,6 +197,7 @@
     do plyometrics help runners
     what are plyos
     should i add jumping exercises
+    should i do box jumps
 
 - ask: Should I stretch?
   say: >-
@@ -206,6 +224,12 @@
     what are dynamic stretches
     my old pe teacher always made us stretch first, is that still the advice
     streching before or after
+    static or dynamic before heading out
+    i never stretch, is that a problem
+    which stretches after a run
+    how long do i hold a stretch
+    why is there mobility in my plan
+    what does mobility work do for me
 
 - ask: Is yoga or Pilates good for me?
   say: >-
@@ -223,6 +247,7 @@
     is pilates good for triathletes
     should i do yoga
     what kind of yoga is best for runners
+    will pilates help my running
 
 - ask: My hips and hamstrings are always tight
   say: >-
@@ -257,6 +282,7 @@
     best exercises for hip stability
     how do i fix hip drop
     best glute exercises
+    how do i activate my glutes
 
 - ask: How do I strengthen my calves, ankles and feet?
   say: >-
@@ -281,6 +307,8 @@
     when is the last time i should lift before a race
     do i keep doing weights while tapering
     weights in race week?
+    when do i stop strength work before the race
+    how close to the marathon can i do weights
 
 - ask: What is a Bulgarian split squat?
   say: >-

@@ -33,6 +33,12 @@
     slow running purpose
     i used to run everything at 5:15 and now the plan has me at 6:20, how is that going to help
     honestly the easy pace is boring me, do i have to stick to it
+    i feel like im shuffling, how does this make me faster
+    its honestly embarrassing how slow the easy pace is
+    how does running slow make you fast
+    my form feels awful at easy pace
+    it feels unnatural to plod like this
+    i cant run that slowly
 
 - ask: How do I know that a run is easy enough?
   say: >-
@@ -61,6 +67,7 @@
     talk test
     conversational pace
     easy effort feel
+    what should easy feel like
 
 - ask: What is zone 2?
   say: >-
@@ -120,6 +127,9 @@
     cant stay in zone 2
     did my easy run this morning and the watch had me at 168 the whole way even though i could chat, is that normal
     my heartrate is allways really high when i jog
+    i have to walk to stay in zone 2, is that normal
+    hr shoots to 165 even at a jog
+    i cant keep my hr in zone 2
 
 - ask: What is the 80/20 rule?
   say: >-
@@ -182,6 +192,8 @@
     how should a recovery run feel
     should i do a recovery run or just rest
     how long should a recovery run be
+    how slow should a recovery jog be in general
+    whats the point of recovery runs
 
 - ask: What is base training?
   say: >-
@@ -204,6 +216,8 @@
     why is the base phase all easy
     how do i increase my endurance
     what does aerobic base mean
+    why is there so little speed work early on
+    how do you build an aerobic engine
 
 - ask: What is MAF training?
   say: >-
@@ -252,6 +266,9 @@
     walking in race
     im thinking of walking a minute every mile in the race, is that a stupid idea
     would it be terrible if i walked the hills on sunday
+    what do you think of the galloway method
+    is it cheating if i take walk breaks
+    whats a good run walk ratio
 
 - ask: Does stopping during a run matter?
   say: >-
@@ -269,6 +286,8 @@
     is it ok to stop for a few minutes in a long run
     should i pause the watch when i stop
     do breaks during a long run matter
+    do red lights ruin my long run
+    should i pause my watch when i stop
 
 - ask: Should I train by time or by distance?
   say: >-

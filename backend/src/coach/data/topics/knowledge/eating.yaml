@@ -33,6 +33,11 @@
     i do my long runs at 7am and cant face much food that early, what would you have
     wat should i eat b4 a run
     i train at lunchtime, when should i eat
+    i head out at 5.30am, do i need anything in my stomach
+    how long after dinner can i run
+    is a banana enough before a morning run
+    what to have before an early swim
+    good snack before evening intervals
 
 - ask: Is it OK to train fasted?
   say: >-
@@ -54,6 +59,7 @@
     is it ok to run before eating in the morning
     should i do fasted runs
     is fasted training beneficial
+    is it ok to run without breakfast
 
 - ask: What should I eat after training?
   say: >-
@@ -80,6 +86,8 @@
     recovery meal
     post workout meal
     just got back from 2 hours and im starving, whats the best thing to have
+    is chocolate milk really a recovery drink
+    is the 30 minute window real
 
 - ask: What should I eat during long sessions?
   say: >-
@@ -117,6 +125,12 @@
     ive never taken anything on runs but theyre getting to 2 hours now, should i start
     got a 3 hour ride on saturday, how much food do i take
     what do i take with me to eat on a 25k run
+    at what distance do i need to start bringing gels
+    do i need fuel for a 90 minute run
+    should i practise with gels in training
+    how should i fuel sundays long run
+    what should i eat on saturdays ride
+    do i need gels for this weekends run
 
 - ask: What should I eat day to day?
   say: >-
@@ -145,6 +159,8 @@
     meal plan
     macros
     everyday eating
+    what should my macros be
+    what does a good diet look like for a runner
 
 - ask: How much protein do I need?
   say: >-
@@ -180,6 +196,8 @@
     why am i so hungry all the time
     marathon training makes me ravenous
     is it normal to be this hungry
+    i want to eat everything in the house
+    ravenous the day after long runs
 
 - ask: Can I lose weight while training?
   say: >-
@@ -206,6 +224,11 @@
     dieting
     burn fat
     weight gain
+    ive actually put on 2 kilos since starting, whats going on
+    can i be in a calorie deficit during marathon training
+    why am i gaining weight with all this running
+    i want to shift a few pounds without hurting my training
+    the scales have gone up since i started
 
 - ask: Would I be faster if I were lighter?
   say: >-
@@ -227,6 +250,13 @@
     does being lighter help
     will losing a few pounds get me to sub 4
     whats racing weight
+    would losing a stone get me under 3:50
+    would dropping 4kg get me under 3:45
+    how much time is each kilo worth
+    whats my ideal racing weight
+    if i lost 10 pounds would i break 4 hours
+    will losing 3 kilos get me sub 6
+    would being 6kg lighter get me under 5 hours
 
 - ask: How many calories does training burn?
   say: >-
@@ -293,6 +323,8 @@
     plant based
     gluten free
     dairy free
+    best plant based protein for runners
+    im vegetarian, what am i missing
 
 - ask: Does alcohol affect training?
   say: >-
@@ -320,6 +352,9 @@
     give up drinking
     got a wedding the night before my long run, how much will a few drinks matter
     is the odd glass of wine a problem
+    is a couple of glasses of red the night before a long run a big deal
+    should i go teetotal before the marathon
+    is a beer after a run ok
 
 - ask: Does smoking or vaping affect training?
   say: >-
@@ -358,3 +393,12 @@
     why am i not hungry after running
     nauseous after my long run, cant face food
     food makes me queasy after a race
+
+- ask: Should I drink more in the days before a race?
+  say: >-
+    Drink normally, with a little extra salt in your food, until your urine is pale yellow. Have about 500 ml
+    two hours before the start, and then only sips. Water can’t be stored, and forcing it is harmful.
+  like: |
+    should i preload with electrolytes
+    how do i hydrate the day before the marathon
+    how much water before the start

@@ -28,6 +28,8 @@
     the plan keeps mentioning tempo and ive no idea what that is
     wat is a tempo run
     sorry dumb question but what does tempo actually mean
+    whats the difference between tempo and threshold
+    what should tempo feel like
 
 - ask: What is lactate threshold?
   say: >-
@@ -50,6 +52,7 @@
     explain threshold in simple terms
     why does threshold matter
     what happens above threshold
+    is lactic acid what makes my legs burn
 
 - ask: What are intervals for?
   say: >-
@@ -77,6 +80,8 @@
     intervals vs tempo whats the difference
     how should intervals feel
     do marathoners need to do track work
+    why do 400s if im racing 42k
+    what do track reps do for you
 
 - ask: What is VO2max?
   say: >-
@@ -104,6 +109,8 @@
     whats a good vo2 max for my age
     what is a vo2 max workout
     vo2max?
+    my watch vo2 dropped two points
+    is a vo2max of 47 good
 
 - ask: What are strides?
   say: >-
@@ -131,6 +138,8 @@
     how do you run strides properly
     i see strides on wednesday, ive never done them, what do i do
     are strides supposed to be flat out
+    the plan says 6x20s strides, is that flat out?
+    are pickups the same as sprints
 
 - ask: What is a fartlek?
   say: >-
@@ -149,6 +158,7 @@
     what on earth is a fartlek
     how do you do a fartlek session
     fartlek?
+    how is a fartlek different from intervals
 
 - ask: Why run hill repeats?
   say: >-
@@ -174,6 +184,7 @@
     hill sprints benefit
     hill work
     hill training
+    whats the benefit of hill sprints
 
 - ask: How do I train for hills where it is flat?
   say: >-
@@ -194,6 +205,7 @@
     how can i train for hills without hills
     what can i do instead of hill repeats if theres no hill
     best way to train for a hilly marathon
+    i live in the netherlands, not a hill for miles
 
 - ask: How should I recover between repetitions?
   say: >-
@@ -214,6 +226,8 @@
     how much rest between intervals
     is it ok to walk between reps
     what should the rest between repeats look like
+    can i walk the recoveries
+    what if i need longer rest between reps
 
 - ask: I can’t hit my interval paces
   say: >-
@@ -243,6 +257,9 @@
     couldnt finish the intervals
     did the 800s last night and was 10 seconds off on every one, should i be worried
     i keep dying on the last couple of reps
+    i always die on the last two reps
+    i was 15 seconds off on every rep
+    should i abandon a workout if im way off pace
 
 - ask: Can I go faster than the plan says?
   say: >-
@@ -269,6 +286,8 @@
     the intervals felt easy, should i speed up
     i ran the reps quicker than target, is that ok
     my paces feel too slow
+    is it bad to beat the target paces
+    i felt good so ran the reps quicker, problem?
 
 - ask: How many hard sessions a week?
   say: >-
@@ -288,6 +307,8 @@
     how often should you do intervals
     can i do speedwork twice a week
     how many easy days between hard days
+    is it ok to do two hard days back to back
+    how much speed work is too much
 
 - ask: How do I pace intervals?
   say: >-
@@ -300,3 +321,14 @@
     should the last interval be all out
     my splits get slower through the session
     how do i run consistent repeats
+
+- ask: How do threshold and VO2max sessions differ?
+  say: >-
+    Threshold work is comfortably hard, in efforts of 5 to 20 minutes or more with short rests, and raises the
+    pace that you can hold. VO2max intervals are faster, last 2 to 5 minutes with nearly as long a rest, and
+    raise your ceiling. Long races need more of the first.
+  like: |
+    threshold vs vo2 max
+    whats the difference between vo2 intervals and threshold intervals
+    are vo2max reps harder than threshold reps
+    which is better for a marathon, threshold or vo2 work

@@ -21,6 +21,8 @@
     max heart rate formula
     220 minus age
     karvonen
+    is 220 minus age any good
+    how do i do a max hr test
 
 - ask: What does resting heart rate tell me?
   say: >-
@@ -38,6 +40,9 @@
     what should my resting heart rate be
     is a low resting heart rate good
     resting hr up 7 bpm this morning what does it mean
+    my morning pulse is 8 higher than normal
+    is a resting pulse of 46 ok
+    my heart rate on waking is higher than usual
 
 - ask: What is HRV?
   say: >-
@@ -58,6 +63,8 @@
     is hrv worth tracking
     my hrv dropped should i worry
     what is a normal hrv
+    my hrv has been low all week
+    what does hrv status unbalanced mean
 
 - ask: Why does my heart rate drift up?
   say: >-
@@ -77,6 +84,7 @@
     cardiac drift
     heart rate rises steady pace
     heart rate climbs over time
+    hr climbs in the second hour at the same effort
 
 - ask: Do I need a chest strap?
   say: >-
@@ -95,6 +103,9 @@
     is a chest strap more accurate than my watch
     how reliable is wrist hr
     is a heart rate monitor worth buying
+    how reliable is the optical sensor on my wrist
+    my watch shows 180 when im barely jogging, is it wrong
+    is wrist hr good enough
 
 - ask: Why is my heart rate lower on the bike?
   say: >-
@@ -130,6 +141,8 @@
     how often should i test
     whats the best way to test running fitness
     how do i pace the 30 min test
+    how do i find my threshold heart rate
+    is a lab test worth it
 
 - ask: What are TSS and training load?
   say: >-
@@ -151,6 +164,9 @@
     why does my garmin say unproductive
     what is ctl
     watch says im overreaching or strained
+    garmin keeps calling me unproductive
+    what are ctl and atl
+    what does strava fitness and freshness mean
 
 - ask: What is VDOT?
   say: >-
@@ -164,6 +180,7 @@
     who is jack daniels the coach
     whats vdot
     how reliable are race time calculators
+    how do the daniels tables work
 
 - ask: What is age grading?
   say: >-
@@ -181,9 +198,28 @@
     As a share of your maximum: about 80 to 88% in a marathon, 85 to 92% in a half, and over 90% in a 10K or
     5K. In a half-distance triathlon ride at about 75 to 80%. Nerves and heat add beats and it drifts up late,
     so start at the low end.
+  needs: heart\w*, hours, pulse, bpm, zones?, beats
   like: |
     what zone should i run a marathon in
     what hr for a half marathon
     which zone is race pace
     what heart rate on the bike in a 70.3
     is 170 bpm too high for a marathon
+
+- ask: What is heart-rate recovery?
+  say: >-
+    It is how far your pulse falls in the first minute after hard work. A drop of 20 beats or more is common
+    in trained people, and it grows with fitness. Compare only with yourself.
+  like: |
+    how fast should my heart rate drop after a run
+    is a 25 beat drop in a minute good
+    my heart rate stays high after training
+
+- ask: Why can’t I get my heart rate up?
+  say: >-
+    In short efforts it lags, and on a bike or in cool weather it is lower anyway. If it stays low while the
+    legs feel heavy, you are probably tired or short of fuel, so take an easy day. Some medicines cap it too.
+  like: |
+    my hr wont rise in intervals
+    legs give out before my heart rate gets high
+    i can never reach zone 5

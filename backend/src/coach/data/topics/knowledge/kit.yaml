@@ -31,6 +31,8 @@
     its going to be minus 3 tomorrow morning, what should i put on
     never know how many layers to wear in winter
     what should i wear, its 38 degrees and drizzling
+    shorts or tights at 4 degrees
+    my hands freeze on morning runs
 
 - ask: Should I run in the rain?
   say: >-
@@ -75,6 +77,8 @@
     running clothes
     race outfit
     what to wear
+    singlet or t shirt for the marathon
+    how do i keep warm in the start pen
 
 - ask: How do I choose a sports bra?
   say: >-
@@ -107,6 +111,7 @@
     do i need a garmin
     whats a good gps watch for a beginner
     is a fancy watch worth it
+    garmin or coros
 
 - ask: Why is my GPS distance off?
   say: >-
@@ -124,6 +129,10 @@
     my gps is inaccurate
     why is my watch pace so jumpy
     why did my garmin measure 26.5 miles
+    watch said 21.4 at my last half, was the course long
+    my watch measured the race long
+    pace jumps all over the place in the city
+    my watch said 10.2 for a 10k race, why
 
 - ask: How do I carry water and gels?
   say: >-
@@ -153,6 +162,11 @@
     carry gels
     water bottle on run
     my long runs are getting to 2 hours and i have nowhere to put a drink, what do people use
+    where am i supposed to put 7 gels
+    vest or belt for race day
+    is a hydration pack overkill for a marathon
+    where do i keep my phone and keys
+    running belt or vest
 
 - ask: Can I listen to music?
   say: >-
@@ -174,6 +188,7 @@
     can i listen to music on the bike
     are bone conduction headphones allowed
     i cant run without my playlist, will they let me have earbuds in the race
+    is it bad to always run with podcasts
 
 - ask: How do I run safely in the dark?
   say: >-
@@ -197,6 +212,7 @@
     reflective
     night running
     running alone safety
+    any tips for running alone at night as a woman
 
 - ask: How do I protect myself from the sun?
   say: >-
@@ -261,6 +277,8 @@
     should i join a running club
     is it better to run with a group
     my running buddy is faster than me what do i do
+    is joining a tri club worth it
+    my running partner is faster than me
 
 - ask: How do I look after my kit?
   say: >-
@@ -322,3 +340,12 @@
     cows on the trail, what do i do
     i keep getting chased by dogs
     what do i do if a dog chases me
+
+- ask: What should I wear in the heat?
+  say: >-
+    Thin, loose, pale synthetic kit, a vented cap or visor, sunglasses and sunscreen. Wet the cap or put ice
+    in it when you can, and use balm, since wet kit chafes.
+  like: |
+    best clothes for running in hot weather
+    cap or visor for a summer race
+    what to wear for a hot marathon

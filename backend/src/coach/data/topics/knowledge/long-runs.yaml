@@ -11,7 +11,6 @@
     what counts as a long run
     benefits of the long run
     do i need long runs for a 5k
-    which session matters most in the week
     if i can only do one run which should it be
     what is lsd long slow distance
     which workout should i never skip
@@ -20,6 +19,10 @@
     what does the long run actually do
     whats the most important run of the week
     which session should i prioritise if im short of time
+    why do long runs matter so much
+    what does time on feet do
+    why is the long run so important
+    what does lsd mean in running
 
 - ask: How long should the longest run be?
   say: >-
@@ -51,6 +54,9 @@
     my mate says you have to do 22 miles before a marathon, is that true
     i read that you shouldnt run longer than 3 hours in training, why
     im worried that 30k wont be enough to get me round 42
+    how can i run 42 if i only ever do 32 in training
+    do i need to run 26 miles before the day
+    is running over 3 hours counterproductive
 
 - ask: Can I split my long run in two?
   say: >-
@@ -69,6 +75,7 @@
     can i break the long run up morning and evening
     does a split long run count the same
     could i do my long run in two halves
+    is 15k in the morning and 10k at night the same as 25
 
 - ask: How do I get through a long run?
   say: >-
@@ -93,6 +100,8 @@
     long runs scare me
     dreading my first 20 miler
     nervous about the really long runs
+    i get so bored after 90 minutes out there
+    i always fade in the last few miles of my long run
 
 - ask: Should long runs include race pace?
   say: >-
@@ -114,6 +123,8 @@
     do i need marathon pace miles in my long run
     why are long runs so much slower than race pace
     is a fast finish long run a good idea
+    whats a fast finish long run
+    should i do my long run at marathon pace
 
 - ask: What are back-to-back long runs?
   say: >-
@@ -170,6 +181,10 @@
     that was awful
     blew up on the tempo
     struggled the whole way round
+    that was a disaster, had to walk home
+    today was awful, felt like wading through treacle
+    had to bail halfway through
+    worst session ever
 
 - ask: Why does the first mile feel so hard?
   say: >-
@@ -205,3 +220,15 @@
     how far out should my final 20 miler be
     how close to the marathon can i do a long run
     how long should i run the weekend before the race
+
+- ask: Why is the long run at the weekend?
+  say: >-
+    Only because most people have time then, and most races are on a Sunday morning. Any day works, with an
+    easy day or a rest on each side of it.
+  unless: so long, so far
+  like: |
+    why does everyone run long on sundays
+    does the long run have to be on a sunday
+    is saturday or sunday better for long runs
+    does it matter which day the long run is on
+    why is sunday the traditional long run day

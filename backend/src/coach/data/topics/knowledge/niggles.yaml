@@ -19,6 +19,8 @@
     avoid injury
     stay injury free
     prehab
+    how do i stay in one piece through this block
+    what prehab should i do
 
 - ask: When is pain a reason to stop?
   say: >-
@@ -37,6 +39,9 @@
     is it ok to run through pain
     whats the difference between normal soreness and injury
     when should i see a doctor about a running pain
+    how do i tell a niggle from a proper injury
+    is it ok to run through a bit of pain
+    how sore is too sore
 
 - ask: What helps shin splints?
   say: >-
@@ -57,6 +62,8 @@
     my shins get sore when i run, why
     any advice on shin splints
     ive had shin splints before and dont want them back, what can i do
+    my shins ache at the start of runs
+    how do i prevent sore shins
 
 - ask: What is runner’s knee?
   say: >-
@@ -122,6 +129,9 @@
     how do you get rid of plantar fasciitis
     what causes plantar fasciitis
     how do i prevent heel pain
+    underside of my heel hurts on the first steps in the morning
+    arch is sore when i get out of bed
+    sole of my foot kills first thing
 
 - ask: What helps a sore Achilles?
   say: >-
@@ -157,6 +167,7 @@
     whats a stitch and how do i stop it
     i always get a stitch after 2 miles
     keep getting a sharp stitch on my right side about 10 mins in, what causes that
+    keep getting a stabbing under my ribs about 3k in
 
 - ask: Why do I get cramp?
   say: >-
@@ -181,6 +192,11 @@
     how to avoid cramp in the marathon
     i get cramp when swimming
     both calves locked up at mile 21 last time, how do i stop that happening
+    my foot seizes up when i push off the pool wall
+    calves lock up at mile 20
+    toes cramp when swimming
+    does pickle juice work
+    how can i avoid cramping in the marathon
 
 - ask: Should I use ice or heat?
   say: >-

@@ -22,6 +22,8 @@
     open water fear
     scared of swim
     did my first lake swim and totally freaked out after 50m, how do i get past that
+    i had a panic attack in the lake
+    deep dark water scares me
 
 - ask: How do I start open-water swimming?
   say: >-
@@ -44,6 +46,8 @@
     open water tips
     open water practice
     first lake swim
+    how different is a lake from the pool
+    how many open water swims do i need before the race
 
 - ask: How do I sight?
   say: >-
@@ -67,6 +71,9 @@
     i veer off to one side in the lake
     i zigzag in open water
     why am i swimming crooked
+    how often should i look up for the buoy
+    i veer off to the left in open water
+    how do i swim straight without a black line
 
 - ask: How do I survive the swim start?
   say: >-
@@ -83,6 +90,9 @@
     how do i handle the mass start
     where should i start in the swim
     how do i avoid getting kicked in the face
+    worried about getting kicked in the face in the washing machine
+    where should i position myself at the start of the swim
+    whats a rolling start
 
 - ask: How do I swim in waves or current?
   say: >-
@@ -138,6 +148,10 @@
     what water temp is wetsuit legal
     the lake will be about 19 degrees, do i need a wetsuit for that
     is it worth buying a wetsuit for one race
+    what water temp makes it non wetsuit
+    can i use a surfing wetsuit
+    rent or buy a wetsuit
+    how much quicker is a wetsuit
 
 - ask: How should a wetsuit fit?
   say: >-
@@ -160,6 +174,9 @@
     wetsuit fit
     get out of wetsuit
     wetsuit strippers
+    it takes me forever to peel my wetsuit off
+    my wetsuit restricts my shoulders
+    any trick to getting a wetsuit on
 
 - ask: How do I stop goggles fogging or leaking?
   say: >-
@@ -178,6 +195,9 @@
     what goggles should i buy
     best goggles for triathlon
     my goggles steam up after 2 lengths, any tricks
+    cant see a thing after 200m, lenses steam up
+    mirrored or clear lenses
+    water keeps getting in my goggles
 
 - ask: Which swim aids are useful?
   say: >-
@@ -196,6 +216,9 @@
     are hand paddles useful
     what are fins for
     what pool toys do i need
+    im way faster with a pull buoy, is it a crutch
+    should i get a snorkel
+    what are buoyancy shorts
 
 - ask: How do pool sessions work?
   say: >-
@@ -215,6 +238,10 @@
     how many laps in a mile swim
     how do i read a swim set
     whats the etiquette for sharing a lane
+    what does 8x100 on 1:50 mean
+    whats a send off time
+    10 x 50 off 60 in the pool, what is that
+    my pool is in yards, does it matter
 
 - ask: What can I do without a pool?
   say: >-
@@ -235,6 +262,7 @@
     Roll more, enter fingertips first, and do band rotations and rows. For ears, wear plugs and dry them
     afterwards. Plugs also help if you are unsteady on standing up.
   then: niggle
+  needs: shoulders?, ears?, ear\w+, rotator, cuff, plugs
   like: |
     how to prevent swimmers shoulder
     why do my shoulders ache after swimming
@@ -245,6 +273,10 @@
     how do i avoid shoulder pain from swimming
     how do i get water out of my ears
     why do i get dizzy coming out of the swim
+    my shoulder pinches when i swim
+    how do i avoid swimmers shoulder
+    water stuck in my ear
+    shoulder clicks on every stroke
 
 - ask: How do I draft in the swim?
   say: >-
@@ -267,6 +299,7 @@
     tips for buoy turns
     it gets crowded at the turn buoy
     inside or outside line at the buoys
+    how do i get round the buoys without getting hit
 
 - ask: What do the words in a swim set mean?
   say: >-
@@ -302,3 +335,45 @@
     is it safe to swim in a river after rain
     what about blue green algae
     worried about water quality
+
+- ask: What about jellyfish, weed and fish?
+  say: >-
+    They are rarely more than a fright. A wetsuit covers most of you, so keep your stroke shallow through weed
+    and swim on. Rinse a sting with sea water, and get help at once for swelling or trouble breathing. Ask the
+    lifeguards about local risks.
+  like: |
+    what if i get stung by a jellyfish
+    im scared of sharks
+    weeds touching me in the lake freak me out
+    are there things in the water that bite
+
+- ask: Why do I feel seasick when I swim?
+  say: >-
+    Waves, cold water in the ears, swallowed water and sighting too often all do it. Wear earplugs, eat
+    lightly two hours before, sight on something fixed on land, and stand up slowly. See a doctor if it lasts.
+  like: |
+    i feel queasy after open water swims
+    motion sickness in the sea swim
+    swimming in the lake makes me nauseous
+    do earplugs help with nausea in the water
+
+- ask: Can I swim in contact lenses?
+  say: >-
+    Eye specialists advise against it, because water can cause serious infections. Prescription goggles are
+    cheap and safer, with glasses waiting in transition. If you do wear lenses, use daily ones under tight
+    goggles, and throw them away afterwards.
+  like: |
+    i wear glasses, how do i manage in a triathlon
+    are prescription goggles any good
+    can i wear contacts in the pool
+    im short sighted and cant see the buoys
+
+- ask: What if the swim is cancelled?
+  say: >-
+    Organisers shorten or cancel it for rough, cold or dirty water, and the race usually goes on as bike and
+    run, with a staggered start. Warm up on land, and keep to your usual bike effort, though you will feel
+    fresh.
+  like: |
+    do they ever call off the swim
+    what happens if the water is too rough on race day
+    what if they shorten the swim

@@ -20,6 +20,9 @@
     why are there easier weeks
     what does a down week do
     what happens in a deload week
+    wont i lose fitness in the lighter weeks
+    why do plans have easy weeks
+    can i skip the recovery week if i feel good
 
 - ask: What is a taper?
   say: >-
@@ -48,6 +51,10 @@
     what should i do in race week
     everyone keeps talking about the taper, what actually is it and why does it work
     how much should mileage drop in a taper
+    how much should you cut back before a marathon
+    two or three week taper
+    how long should a taper be
+    what is the best taper length for a marathon
 
 - ask: I feel awful in the taper
   say: >-
@@ -69,6 +76,8 @@
     taper crazies
     everything aches now im tapering
     is it normal to feel sluggish in race week
+    what is maranoia
+    is it normal to feel sluggish when tapering
 
 - ask: What are the phases of a plan?
   say: >-
@@ -91,6 +100,7 @@
     what is peak week
     periodisation
     base build peak
+    what does periodisation mean
 
 - ask: Which plan mode should I choose?
   say: >-
@@ -135,6 +145,8 @@
     10 percent rule
     increase long run safely
     ramp up
+    is the ten percent rule real
+    how quickly can i increase my mileage safely
 
 - ask: How much running does a race need?
   say: >-
@@ -155,6 +167,8 @@
     how many km a week for a half marathon
     is 30 miles a week enough for a marathon
     what mileage do most people run
+    what weekly mileage do you need for a marathon
+    is 40k a week enough
 
 - ask: How many days a week should I run?
   say: >-
@@ -173,6 +187,8 @@
     should i run 5 or 6 days a week
     how many days should i be training
     whats the minimum number of runs a week
+    can you train for a marathon on three runs a week
+    is 5 days better than 4
 
 - ask: Do I need rest days?
   say: >-
@@ -203,6 +219,11 @@
     is it ok to go to the gym on a rest day
     can i swim on a rest day
     why do i need a day off
+    i feel guilty when i dont train
+    what should i actually do on a day off
+    i feel lazy taking a day off
+    is it bad to train seven days a week
+    i get guilty on rest days
 
 - ask: Should I train twice a day?
   say: >-
@@ -223,6 +244,7 @@
     if i have two sessions in a day how far apart should they be
     which do i do first when theres two workouts
     can i do the swim and the run one after the other
+    how long should i leave between two sessions
 
 - ask: What is the Norwegian method?
   say: >-
@@ -259,3 +281,7 @@
     is it ok to train late in the evening
     tips for early morning runs
     should i do long runs at the same time as the race start
+    can i do my swims in the morning
+    what time of day should i do the session
+    is running in the evening just as good
+    does training late at night matter

@@ -44,6 +44,16 @@
     should i catch up on what i missed
     missed three runs last week, have i blown it
     i didnt finish the long run, should i redo it
+    didnt get out yesterday, should i double up today
+    should i make up the run i skipped
+    how much does one missed long run matter
+    i missed three days, is it a disaster
+    i skipped tuesdays run
+    skipped the swim yesterday, sorry
+    never made it to the gym on monday
+    overslept and missed this mornings run
+    i didnt do my long run last weekend
+    ive done nothing for four days
 
 - ask: How fast do I lose fitness?
   say: >-
@@ -71,6 +81,8 @@
     fitness loss break
     im going to be off for 8 days with no running, will i go backwards
     if i stop for two weeks do i have to start over
+    will a week off undo everything
+    how soon does detraining start
 
 - ask: How do I come back after a break?
   say: >-
@@ -98,6 +110,8 @@
     return after illness
     restart running
     ive had three weeks off with a bad back and its ok now, how should i build back up
+    havent run for three weeks, how do i restart
+    how do i ease back in after flu
 
 - ask: How do I get faster?
   say: >-
@@ -148,6 +162,10 @@
     not improving
     no improvement
     getting slower
+    my times have been stuck for months
+    i seem to be getting slower
+    is it normal to feel slower mid block
+    why do i feel less fit after weeks of training
 
 - ask: How long until training shows?
   say: >-
@@ -166,6 +184,7 @@
     how long does it take to build fitness
     when will running feel easier
     how soon will i get faster
+    when will running start to feel easier
 
 - ask: How do I start running?
   say: >-
@@ -231,6 +250,9 @@
     busy life
     shift work
     commute training
+    how do people train with small kids
+    i work nights, any advice
+    can i use my commute as training
 
 - ask: What should I do in the off-season?
   say: >-
@@ -271,6 +293,8 @@
     how soon can i do another marathon
     is it ok to do a 10k two weeks before my marathon
     how many races a year is too many
+    how close to the marathon can i race a half
+    two marathons in six weeks, mad?
 
 - ask: Can parkrun be part of my training?
   say: >-

@@ -23,6 +23,9 @@
     what do i eat the week before a marathon
     ive heard about carb loading but dont know how much or when to start
     how do i carbload
+    how much pasta are we talking in the last few days
+    how many days out do i start loading
+    do i need to carb load for a 70.3
 
 - ask: What should I eat the night before a race?
   say: >-
@@ -40,6 +43,8 @@
     best dinner before a race
     is pasta the night before a good idea
     what do i eat the evening before my 70.3
+    is pizza ok the night before the race
+    pre race dinner?
 
 - ask: What should I eat on race morning?
   say: >-
@@ -62,6 +67,10 @@
     how early should i eat before a race
     what should i eat before a half marathon
     the race starts at 9, what and when should i eat that morning
+    gun goes at 7, when and what do i have for breakfast
+    how long before the start should i have breakfast
+    porridge or bagel before the race
+    how early do i eat before a marathon
 
 - ask: How do I use gels?
   say: >-
@@ -85,6 +94,13 @@
     what gels do you recommend
     how often should you take gels
     whats in an energy gel
+    do i need to wash gels down with water
+    maurten or sis?
+    how often do you take a gel
+    whats an isotonic gel
+    when do i take the first gel
+    which brand of gel is best
+    how many carbs are in one gel
 
 - ask: What can I use in place of gels?
   say: >-
@@ -118,6 +134,7 @@
     gel substitute
     tried a gel on sunday and nearly threw up, is there something else i can take
     gels are so expensive, whats a cheaper option
+    are jelly babies as good as gels
 
 - ask: How do I avoid stomach trouble?
   say: >-
@@ -152,6 +169,9 @@
     gas and burping on runs
     about an hour into every long run i have to find a bush, how do i stop that
     my guts are a mess after long runs
+    i always need the loo 40 minutes into a run
+    how do i stop runners trots
+    i get bloated and sloshy on the run
 
 - ask: What is hitting the wall?
   say: >-
@@ -175,6 +195,8 @@
     how do i not bonk
     i hit the wall at mile 20 last time how do i stop that
     last marathon i completely fell apart at 32k, how do i stop that happening again
+    why does everyone blow up at 20 miles
+    what does bonk mean
 
 - ask: How much should I drink?
   say: >-
@@ -202,6 +224,10 @@
     water intake
     how much water
     thirsty
+    do i need water for an hour run
+    how many ml an hour
+    how much fluid should i take on the bike
+    should i carry water on a 10 mile run
 
 - ask: Do I need electrolytes?
   say: >-
@@ -224,6 +250,10 @@
     which electrolyte drink is best
     i finish long runs covered in salt, should i be taking something for that
     electrolites yes or no
+    my cap is covered in white crust after long runs
+    dried sweat leaves white stains on my clothes
+    what are electrolytes for
+    are hydration tabs worth it
 
 - ask: How do I measure my sweat rate?
   say: >-
@@ -280,6 +310,9 @@
     choke on water
     paper cups
     drink while running
+    should i walk through the water stations
+    is walking the aid stations ok
+    how do aid stations work
 
 - ask: Does caffeine help?
   say: >-
@@ -300,6 +333,9 @@
     can i have coffee on race morning
     how much caffeine should i take
     i always have two coffees in the morning, is that ok before a long run or race
+    should i give up coffee the week before so it hits harder
+    when should i take a caffeine gel
+    espresso before a run ok?
 
 - ask: Which supplements are worth taking?
   say: >-
@@ -324,6 +360,9 @@
     should i take magnesium
     are any supplements worth it
     do i need vitamin d
+    do beet shots do anything
+    is beet juice legit
+    do nitrate shots help
 
 - ask: Could I be low in iron?
   say: >-
@@ -340,6 +379,7 @@
     could i have low iron
     should runners take iron
     how do i know if im anaemic
+    what ferritin level should a runner have
 
 - ask: Water or sports drink?
   say: >-
@@ -354,6 +394,7 @@
     is lucozade ok on long runs
     can i make my own sports drink
     is coconut water good for running
+    is carb drink mix enough on its own
 
 - ask: How do I tell if I am hydrated?
   say: >-
@@ -366,6 +407,7 @@
     how do i know if im drinking enough
     what shade should my wee be
     how do i know if im dehydrated
+    what colour should my pee be
 
 - ask: Are energy drinks or pre-workout useful?
   say: >-
@@ -390,3 +432,14 @@
     can i eat vegetables the day before a race
     what not to eat before running
     is dairy bad before a run
+    should i cut out fibre before the marathon
+
+- ask: Should I use the race’s own fuel?
+  say: >-
+    Only if you have trained with that very brand, so look it up early. It saves carrying, but stations can
+    run out or lie further apart than you need. Many carry their own gels and take only water.
+  like: |
+    can i rely on the on course nutrition
+    should i take the gels they hand out
+    bring my own gels or use theirs
+    can i live off the course

@@ -17,6 +17,8 @@
     how should i spend the final 48 hours
     any advice for the week before
     should i stay off my feet at the expo
+    any dos and donts for race week
+    should i stay off my feet the day before
 
 - ask: Should I rehearse race day?
   say: >-
@@ -31,6 +33,7 @@
     should i do a race simulation
     do i need a dress rehearsal
     should i test my kit and breakfast on a long run
+    should i do a dress rehearsal in my race kit
 
 - ask: How hard should I run a tune-up race?
   say: >-
@@ -60,6 +63,7 @@
     what if i get boxed in
     where should my family watch the race
     tips for spectators
+    how do i deal with congestion at the start
 
 - ask: Is it OK to be slow?
   say: >-
@@ -76,6 +80,8 @@
     im embarrassed by my pace
     worried ill come last
     am i too slow to be a runner
+    im scared ill come last
+    i dont feel like a real runner
 
 - ask: What if I am injured close to the race?
   say: >-
@@ -121,3 +127,39 @@
     what is high carb fuelling
     how many carbs are in a gel or a banana
     what is maltodextrin
+    is 90g an hour too much
+    whats the glucose fructose ratio about
+
+- ask: What happens at the expo?
+  say: >-
+    You collect your number and timing chip there, usually with photo ID, on the days before the race. Go
+    early, stay under an hour, keep off the free samples, and race in nothing that you buy. In a triathlon,
+    also go to the briefing and rack your bike.
+  like: |
+    when do i pick up my race number
+    how does bib collection work
+    what do i need for registration
+    should i spend long at the expo
+    what is athlete check in
+    do i rack my bike the day before
+
+- ask: How do I keep track of my splits in a race?
+  say: >-
+    Write the time for every 5 km or 3 miles on a wristband or your forearm, and check it against the course
+    markers, since GPS reads long. Race plan has your figures, and can send them to your watch.
+  like: |
+    how do i remember my splits
+    are pace bands useful
+    should i write my times on my arm
+    what is a pace band
+
+- ask: Should I see the course beforehand?
+  say: >-
+    Yes, if you can. Learn the climbs, sharp bends, aid stations and the last few kilometres. Ride or run
+    parts of it weeks ahead, and in race week only drive it or study the map. In a triathlon, walk from the
+    swim exit to your rack.
+  like: |
+    should i recce the route
+    is it worth riding the bike course before the race
+    should i drive the course
+    does previewing the course help

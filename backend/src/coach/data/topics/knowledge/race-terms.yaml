@@ -27,6 +27,9 @@
     once the marathon is done how long should i leave it before running again
     what do i do straight after crossing the line
     what should i do after i finish the marathon
+    how soon after the marathon can i run again
+    how long off after a 70.3
+    are post race blues a thing
 
 - ask: How long is each race?
   say: >-
@@ -68,6 +71,13 @@
     average time
     decent time for first
     typical finish time
+    is 4 hours respectable for a first go
+    is 3:45 considered a good marathon
+    whats the average 70.3 time
+    is 5:30 a decent half ironman
+    is sub 4 good for my age
+    what counts as a fast marathon
+    is 25 minutes good for a 5k
 
 - ask: What are chip time and gun time?
   say: >-
@@ -85,6 +95,7 @@
     whats the difference between chip time and gun time
     what is a corral
     which start pen should i pick
+    how do start waves work
 
 - ask: What do PB, DNF and BQ mean?
   say: >-
@@ -100,6 +111,8 @@
     what does pb mean
     what does bq stand for
     whats a dnf
+    what does dns mean
+    whats a pr
 
 - ask: How do I qualify for Boston?
   say: >-
@@ -111,17 +124,18 @@
     boston qualifying standard
     what time do i need for good for age
     how do i get into the london marathon
-    what are the marathon majors
     what time do i need to qualify for boston
     how does boston qualifying work
     what is a bq time for a 40 year old man
     how do i qualify for 70.3 worlds
+    what time do i need for a bq
 
 - ask: What are cut-off times?
   say: >-
     A cut-off is the time after which a course closes. Marathons often allow six to seven hours. A half
     distance usually allows 1:10 for the swim, 5:30 to the end of the bike and 8:30 in all, and a full
     distance 2:20, 10:30 and 17:00. Your organiser’s guide has the real ones.
+  then: legs
   like: |
     what is the time limit for a marathon
     70.3 cutoff times
@@ -133,6 +147,9 @@
     whats the cut off time for the marathon
     how long do you get to finish an ironman
     what is the swim cut off in a 70.3
+    could i miss the bike cutoff
+    will i be inside the time limit
+    am i at risk of getting swept
 
 - ask: How do I choose a race?
   say: >-
@@ -168,6 +185,8 @@
     how do i get through the last 6 miles
     what do i tell myself when i want to quit mid race
     how do i cope with the pain late in a marathon
+    any mental tricks for the last 10k
+    got any good mantras
 
 - ask: How do I stay motivated?
   say: >-
@@ -208,6 +227,12 @@
     struggling to get out the door
     i want to give up
     how do i get out of bed for early runs
+    cant be bothered lately
+    how do people drag themselves out of bed at 5
+    i keep hitting snooze instead of training
+    ive lost my mojo
+    its all feeling like a chore
+    how do i get out of bed for early sessions
 
 - ask: What is a runner’s high?
   say: >-
@@ -253,6 +278,8 @@
     what are tangents
     what is the racing line
     how do i avoid running extra distance in a race
+    how do i run the tangents
+    whats the blue line on the road for
 
 - ask: How do I get a place in a big race?
   say: >-
@@ -267,3 +294,21 @@
     can i defer my entry
     how do charity places work
     how do ballots work
+
+- ask: How do times at one distance predict another?
+  say: >-
+    By Riegel’s formula, twice the distance takes about 2.08 times as long. That holds up to the half. For a
+    marathon it is too hopeful for most people, who take twice their half-marathon time plus 15 to 30 minutes.
+  like: |
+    whats the rule of thumb for marathon time from a half
+    is double your half plus ten minutes accurate
+    how do race time calculators work
+
+- ask: What are the marathon majors?
+  say: >-
+    They are a series of the largest city marathons. The six original ones are Tokyo, Boston, London, Berlin,
+    Chicago and New York, and Sydney has since joined. Berlin and Chicago are the flattest.
+  like: |
+    what is the six star medal
+    which are the world marathon majors
+    what is the fastest major

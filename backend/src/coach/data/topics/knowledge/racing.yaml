@@ -16,6 +16,8 @@
     is it smart to bank time early
     how do i run a negative split
     people say to run the second half faster, is that really better than going out quick
+    should i bank some time in the first half
+    even pace or negative split for a marathon
 
 - ask: How do I avoid starting too fast?
   say: >-
@@ -34,6 +36,8 @@
     i always start races too fast
     how do i get better at pacing
     tips for running an even pace
+    i always go off like a rocket
+    how do i hold back in the first miles
 
 - ask: How do I race a 5K or 10K?
   say: >-
@@ -83,6 +87,8 @@
     its my first marathon what should i know
     what mistakes do first time marathoners make
     what does a marathon feel like
+    biggest rookie marathon mistakes
+    what do you wish first timers knew
 
 - ask: Should I follow a pacer?
   say: >-
@@ -98,6 +104,7 @@
     is it a good idea to follow the pacers
     how do pacers work
     theres a 4 hour pace group at my marathon, should i stick with them
+    is it smart to stick with the 4 hour group
 
 - ask: How do I warm up for a race?
   say: >-
@@ -116,6 +123,8 @@
     how do i warm up for a triathlon
     how do i warm up for a tri on dry land
     no swim warm up allowed, what do i do
+    do i jog before a 10k race
+    how do i warm up before a triathlon
 
 - ask: What should I do on race morning?
   say: >-
@@ -133,6 +142,8 @@
     what should my race morning look like
     when should i get up before the race
     what time should i get to the start
+    how early should i get to the start
+    what time do i get up on race day
 
 - ask: What should I pack for a race?
   say: >-
@@ -156,6 +167,8 @@
     what do i put in my drop bag
     what do i take with me on marathon morning
     anything people forget to bring to races
+    what goes in my drop bag
+    marathon checklist
 
 - ask: What if I need the toilet in a race?
   say: >-
@@ -203,6 +216,9 @@
     worried about race day
     race is in two weeks and im already losing sleep over it, how do i calm down
     i get so nervous i feel sick on the start line
+    i feel sick with worry whenever i think about the start line
+    how do i calm down before the start
+    im dreading race day
 
 - ask: What if my race goes wrong?
   say: >-
@@ -225,6 +241,8 @@
     race going badly
     bad race
     missed my goal
+    when is it right to drop out
+    what do i do if i blow up at halfway
 
 - ask: How do I race a hilly course?
   say: >-
@@ -237,6 +255,7 @@
     how do i train for a hilly half
     should i keep goal pace on the uphills in the race
     pacing on a rolling course
+    how should i handle the hills on race day
 
 - ask: How do I finish strongly?
   say: >-
@@ -250,3 +269,29 @@
     how do i get through the last 10k of a marathon
     i die in the second half of every race
     how to improve my sprint finish
+    how do i stop slowing down at the end of a marathon
+
+- ask: How do I race in the rain?
+  say: >-
+    Stay dry until the start under a bin bag or an old layer. Wear a cap and snug kit, use extra balm against
+    chafing, and avoid paint and puddles. In a triathlon, cover your run shoes, and brake earlier on the bike.
+  like: |
+    tips for a wet marathon
+    its going to pour during my race, any advice
+
+- ask: What should I do straight after the finish?
+  say: >-
+    Keep walking for five or ten minutes, put on dry layers, and drink and eat something salty and sweet
+    within the hour. If you feel faint, confused or very sick, go to the medical tent.
+  like: |
+    what do i do when i cross the line
+    should i sit down after finishing
+    first thing to do after the marathon finish
+
+- ask: Where should my supporters stand?
+  say: >-
+    Late in the race, where it gets hard: from about 30 km (20 miles) in a marathon, or on the run in a
+    triathlon. Agree the exact spot and the side of the road, and a place to meet afterwards.
+  like: |
+    where should my family watch from
+    how do i find my family at the race

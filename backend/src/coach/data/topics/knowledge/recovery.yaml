@@ -20,6 +20,8 @@
     what should i do after a 20 miler
     recover legs
     speed up recovery
+    best way to bounce back after a long run
+    what should i do after a big session
 
 - ask: Is muscle soreness normal?
   say: >-
@@ -49,6 +51,7 @@
     aching legs after training
     did squats for the first time in years on monday and can hardly sit down, is it ok to run
     quads are really sore after the hills, normal?
+    can barely do stairs two days after squats
 
 - ask: Why do my legs feel heavy?
   say: >-
@@ -72,6 +75,8 @@
     what causes dead legs
     the last few runs my legs have felt like concrete from the first step, whats going on
     ive been so tired this week, is that just marathon training
+    legs are like concrete all week
+    why do i have dead legs on every run
 
 - ask: What are the signs of overtraining?
   say: >-
@@ -101,6 +106,8 @@
     overtrained symptoms
     ive been grumpy, sleeping badly and my runs are getting slower, could it be too much training
     whats the line between tired and overtrained
+    how do i know if im doing too much
+    am i burning out
 
 - ask: How much sleep do I need?
   say: >-
@@ -124,6 +131,8 @@
     naps
     insomnia
     sleep and recovery
+    is 6 hours a night enough
+    are naps useful
 
 - ask: Should I train after a bad night?
   say: >-
@@ -143,6 +152,10 @@
     didnt sleep well, is it worth doing the session
     im not well rested, should i train
     not very rested today
+    baby had me up four times, is it worth running
+    the baby kept me awake, should i still train
+    only slept four hours, run or rest
+    up half the night, is it worth going out
 
 - ask: Does foam rolling work?
   say: >-
@@ -163,6 +176,8 @@
     which muscles do i roll
     i bought a foam roller and its gathering dust, should i actually use it
     does rolling do anything
+    how do i use a roller
+    roll before or after
 
 - ask: Is massage worth it?
   say: >-
@@ -181,6 +196,9 @@
     is a sports massage worth it
     when should i get a massage before the marathon
     do compression boots work
+    are theraguns a gimmick
+    are normatec boots any good
+    is a theragun worth buying
 
 - ask: Do ice baths help?
   say: >-
@@ -200,6 +218,7 @@
     should i do cold plunges
     how long should i stay in an ice bath
     is a hot bath ok after a long run
+    cold plunge after long runs yes or no
 
 - ask: Is the sauna good for training?
   say: >-
@@ -214,6 +233,7 @@
     is sauna good for runners
     can i sauna after training
     do saunas help with heat adaptation
+    do hot baths help with heat adaptation
 
 - ask: Does compression kit work?
   say: >-
@@ -230,6 +250,7 @@
     should i run in compression socks
     does kinesiology tape help
     are calf sleeves any good
+    are calf sleeves any use
 
 - ask: Does stress affect training?
   say: >-
@@ -246,6 +267,9 @@
     does stress affect my running
     im really stressed at work should i still train
     can stress make runs harder
+    ive been feeling really down lately
+    my mood has been low for weeks
+    life is very stressful right now
 
 - ask: Why can’t I sleep after training?
   say: >-
@@ -270,6 +294,7 @@
     useless all afternoon after my long ride
     why do i crash after sunday runs
     are naps good for recovery
+    i need a nap after every long run
 
 - ask: What is active recovery?
   say: >-
@@ -280,3 +305,13 @@
     can i go for a walk on my day off
     is it ok to cycle on rest days
     total rest or light exercise
+    is a walk better than full rest
+
+- ask: Should I train the day after a long session?
+  say: >-
+    A rest or a short, very easy session both work. Leave hard work and heavy lifting for at least another
+    day, and rest if you are sore enough to change your stride.
+  like: |
+    rest or recovery run after my long run
+    what should i do the day after a long run
+    how long does it take to recover from a long run

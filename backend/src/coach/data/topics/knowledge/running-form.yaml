@@ -17,6 +17,7 @@
     any tips on form
     how should my posture be when i run
     how do i keep good form when tired
+    how do i fix my posture when i run
 
 - ask: What should my running cadence be?
   say: >-
@@ -45,6 +46,7 @@
     turnover
     my garmin says i average 162 steps a minute and i read it should be 180, do i need to change
     cadance tips
+    im at 158 spm is that too low
 
 - ask: Does foot strike matter?
   say: >-
@@ -73,6 +75,7 @@
     footstrike
     overstride
     saw a race photo and im clearly landing heel first, should i try to fix that
+    should i switch to midfoot
 
 - ask: What should my arms do when I run?
   say: >-
@@ -112,6 +115,9 @@
     whats the best breathing pattern
     why do i get out of breath so quickly running
     someone told me i should only breathe through my nose when running, is that right
+    nose or mouth?
+    is there a breathing rhythm i should use
+    i get out of breath so quickly
 
 - ask: How do I run uphill?
   say: >-
@@ -131,6 +137,9 @@
     how should i tackle hills in a race
     any tips for hills
     i struggle on hills
+    i hate hills
+    hills destroy me, any tips
+    whats the right technique for running up hills
 
 - ask: How do I run downhill?
   say: >-
@@ -147,6 +156,7 @@
     any tips for downhills
     how do i save my quads on downhills
     whats the right way to run down a hill
+    how do i save my quads on descents
 
 - ask: Are running drills worth doing?
   say: >-
@@ -161,6 +171,7 @@
     what are running drills
     should i be doing drills
     are form drills useful
+    whats the point of high knees and butt kicks
 
 - ask: What is pronation?
   say: >-
@@ -181,6 +192,9 @@
     is gait analysis worth it
     do flat feet matter for running
     should i use insoles
+    are orthotics or insoles worth it
+    should i get gait analysis
+    i have flat feet, does it matter
 
 - ask: Is the treadmill as good as running outside?
   say: >-
@@ -207,6 +221,8 @@
     does it matter if i use the treadmill
     weather is awful all week so ill be on the treadmill, does that change anything
     is the tredmill ok for tempo runs
+    what gradient do i put the treadmill on
+    can i do intervals on a treadmill
 
 - ask: Which surface is best to run on?
   say: >-
@@ -224,6 +240,10 @@
     is grass better than road
     whats the best surface to run on
     is running on sand good
+    is concrete worse for you than tarmac
+    can i do my long runs off road if the race is on tarmac
+    are trails fine when training for a road race
+    is grass easier on the legs
 
 - ask: How do I start trail running?
   say: >-
@@ -283,3 +303,12 @@
     how do i survive a long run on the treadmill
     how do i make the turbo less dull
     indoor training bores me
+
+- ask: Does it matter if I always run the same route?
+  say: >-
+    Not for fitness, and it makes progress easy to see. Change direction now and then, so that a camber
+    doesn’t always load one side, and add hills if your race has them.
+  like: |
+    is it bad to run the same loop every time
+    should i vary my routes
+    is running laps of the park ok

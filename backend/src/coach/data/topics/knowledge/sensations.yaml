@@ -10,6 +10,8 @@
     why do i feel woozy after long runs
     head rush after intervals
     is it normal to get a headache after a long run
+    light headed when i stand up after a run
+    i get a head rush after sessions
 
 - ask: Why am I cold, red or itchy after training?
   say: >-
@@ -37,6 +39,9 @@
     burning in the ball of my foot on long runs
     how do i strengthen my ankles
     i keep rolling my ankles how do i prevent it
+    my toes get pins and needles after about 8k
+    my foot goes to sleep when i run
+    tingly toes on long runs
 
 - ask: How do I look after hamstrings and hips?
   say: >-

@@ -20,6 +20,13 @@
     do i have to do the warm up
     what warm up do you recommend
     5 minute warm up routine
+    whats a good warm up before intervals
+    how should i warm up for a speed session
+    do i need to warm up for an easy run
+    warm up routine for the track
+    how do i warm up for a tempo run
+    warm up before a threshold session?
+    how do i warm up on the bike before intervals
 
 - ask: Do I need to cool down?
   say: >-
@@ -39,6 +46,7 @@
     is it bad to skip the cooldown
     cool down
     warm down after session
+    how long should a cool down be
 
 - ask: What is a progression run?
   say: >-
@@ -52,6 +60,7 @@
     whats a progression run
     how does a progression run work
     what are progression runs good for
+    what does a cutdown run mean
 
 - ask: What is a steady run?
   say: >-
@@ -67,6 +76,7 @@
     whats a steady run
     how fast is steady
     what does steady pace mean
+    how is steady different from easy
 
 - ask: How do I read a session such as 6 x 800?
   say: >-
@@ -88,6 +98,7 @@
     what does wu mean
     how do i read the workout
     what do the numbers in the session mean
+    what does 4x(3min on 2 off) mean
 
 - ask: Do I need a track?
   say: >-
@@ -130,6 +141,8 @@
     how do i judge effort
     how does the 1 to 10 effort scale work
     what is perceived effort
+    how do i rate effort out of ten
+    what does 6/10 feel like
 
 - ask: What are training zones?
   say: >-
@@ -150,6 +163,8 @@
     whats the difference between zone 2 and zone 4
     what are the different training zones
     what is zone 5
+    explain the five zones
+    why are my garmin zones different from yours
 
 - ask: Should I go by pace, heart rate or feel?
   say: >-
@@ -170,6 +185,8 @@
     hr says slow down but pace says ok, which one wins
     is it better to go by feel
     should i use power or heart rate on the bike
+    pace says easy but hr says tempo, which do i believe
+    heart rate and pace disagree, which wins
 
 - ask: What is the difference between aerobic and anaerobic?
   say: >-
@@ -215,6 +232,8 @@
     is it better to rest the day before a race
     how long should a shakeout be
     what do i do the day before the race
+    is it good to jog the day before a race
+    rest or run the day before a marathon
 
 - ask: What are splits?
   say: >-
@@ -235,6 +254,7 @@
     what is a key workout
     what does quality day mean
     does the long run count as a hard day
+    what counts as a key workout
 
 - ask: What is the aerobic threshold?
   say: >-
@@ -247,6 +267,7 @@
     aerobic versus anaerobic threshold
     what does aet mean
     aerobic threshold vs lactate threshold
+    what are lt1 and lt2
 
 - ask: What is a ladder or a pyramid?
   say: >-
@@ -257,6 +278,7 @@
     explain pyramid intervals
     what does a ladder workout mean
     how do i clean a hydration bladder
+    how does a pyramid session work
 
 - ask: What is a time trial?
   say: >-
@@ -278,3 +300,23 @@
     what does fast twitch mean
     what is neuromuscular training
     what are slow twitch and fast twitch fibres
+
+- ask: What is the difference between jogging and running?
+  say: >-
+    Only the effort: a jog is a slow, relaxed run, and no pace divides the two. In a session, jog means as
+    slowly as you need to recover.
+  like: |
+    jog vs run
+    what pace counts as jogging
+    how slow is a jog
+    am i a runner or a jogger
+
+- ask: What are surges?
+  say: >-
+    Surges, or pick-ups, are faster spells of 20 seconds to two minutes inside an easy or long run, at about
+    10K effort, after which you settle back without stopping. They wake the legs up, and rehearse changes of
+    pace.
+  like: |
+    what does surge mean
+    what are pick ups in a run
+    how do i do surges in a long run

@@ -58,6 +58,10 @@
     best shoes
     i need new trainers and the shop has hundreds, how do i choose
     wich shoes are best for long runs
+    how much room should there be at the toe
+    whats a good daily trainer
+    how can i tell if my shoes are too tight
+    are my trainers the wrong size
 
 - ask: Are carbon shoes worth it?
   say: >-
@@ -81,6 +85,8 @@
     should i race in carbons
     thinking of splashing out on some carbon racers, would someone at my pace even notice
     are those fancy plated shoes a gimmick
+    will vaporflys help a slow runner
+    should i train in super shoes
 
 - ask: Should I rotate shoes?
   say: >-
@@ -95,6 +101,8 @@
     should i rotate my shoes
     is it worth having two pairs of running shoes
     how many pairs do i need
+    do i need different shoes for speed work
+    how many pairs of shoes should i own
 
 - ask: Can I race in new shoes?
   say: >-
@@ -111,6 +119,7 @@
     how long do i need to break in shoes before a marathon
     should i get new shoes before the race
     how many runs in new shoes before racing
+    how long to break in my race pair
 
 - ask: What is heel drop?
   say: >-
@@ -171,6 +180,8 @@
     hot spot on foot
     every time i go over 10 miles i get a blister on the same toe, what can i do
     blisters again, help
+    hot spots on my arches every long run
+    how do i stop getting blisters between my toes
 
 - ask: Why do my toenails go black?
   say: >-
@@ -187,6 +198,7 @@
     my toenails keep going black
     im losing a toenail is that normal
     how do i prevent black toenails
+    big toenail is about to fall off
 
 - ask: How do I stop chafing?
   say: >-
@@ -216,6 +228,10 @@
     thigh rub
     got in the shower after my long run and screamed, how do i stop the rubbing
     my armpits get rubbed raw by my vest
+    my nipples were bleeding after sunday
+    how do i stop the wetsuit chafing my neck
+    vaseline or body glide
+    my bra rubs me raw
 
 - ask: Which socks should I wear?
   say: >-
@@ -230,12 +246,14 @@
     thick or thin socks for a marathon
     are toe socks any good
     what socks do you recommend
+    are running socks worth the money
 
 - ask: Do I need trail shoes or spikes?
   say: >-
     Road shoes are fine on dry paths, gravel and a track. Trail shoes are worth it for mud, rock and steep
     ground, where grip matters, but wear fast on tarmac. Spikes are for track and cross-country races, and
     load the calves, so bring them in slowly.
+  needs: shoes?, spikes, trainers, sneakers, pair, grip
   like: |
     can i wear road shoes on trails
     are trail shoes necessary

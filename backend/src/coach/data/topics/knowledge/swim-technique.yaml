@@ -20,6 +20,10 @@
     breathing freestyle
     swallow water
     exhale underwater
+    i feel like im suffocating doing crawl
+    i cant get enough air when i swim
+    do i exhale underwater
+    i feel like im drowning when i turn to breathe
 
 - ask: Should I breathe to both sides?
   say: >-
@@ -38,6 +42,7 @@
     is it ok to only breathe on one side
     should i breathe every 3 strokes
     i can only breathe to the left when i swim, does that matter for the race
+    every 2 or every 3 strokes
 
 - ask: How do I stop my legs sinking?
   say: >-
@@ -57,6 +62,8 @@
     my legs drag in the pool
     how do i get a better body position swimming
     the coach at the pool says my legs are too low, how do i sort that out
+    my hips drop in the water
+    how do i get a flatter body position
 
 - ask: Why am I exhausted after a few lengths?
   say: >-
@@ -81,6 +88,8 @@
     weak swimmer
     swim endurance
     i can run a half marathon but im gasping after 100m of front crawl, why
+    why is swimming so much harder than running
+    i have to stop every 50m
 
 - ask: How do I swim faster?
   say: >-
@@ -101,6 +110,9 @@
     any tips to improve my swim technique
     should i get a swim coach
     why am i so slow at swimming
+    im stuck at 2:05 per 100, how do i improve
+    is technique or fitness more important in swimming
+    will just swimming more make me quicker
 
 - ask: What is the catch?
   say: >-
@@ -118,6 +130,7 @@
     what is the catch in swimming
     how do i get a better catch
     explain high elbow catch
+    where should my hand enter the water
 
 - ask: How should I kick?
   say: >-
@@ -136,6 +149,9 @@
     swim kick
     freestyle kick
     kicking
+    i go backwards with a kickboard
+    are kick sets worth doing
+    i go nowhere when i kick
 
 - ask: Which swim drills should I do?
   say: >-
@@ -150,6 +166,7 @@
     what swim drills should i do
     which drills help freestyle most
     whats the point of swim drills
+    best drills for a beginner swimmer
 
 - ask: What is CSS?
   say: >-
@@ -168,6 +185,7 @@
     what is critical swim speed
     how do i find my css
     what does css stand for in swimming
+    how does the 400 200 test work
 
 - ask: What are SWOLF and stroke rate?
   say: >-
@@ -211,6 +229,7 @@
     can i do breaststroke in a tri
     is it ok to swim breaststroke in the race
     what if i need a rest in the swim
+    am i allowed to hang on to a kayak
 
 - ask: How often should I swim?
   say: >-
@@ -224,6 +243,8 @@
     how far should i be able to swim before the race
     do i need to swim the full distance in training
     how long should my swims be
+    is two swims a week enough
+    can i get by on one swim a week
 
 - ask: How much should I rotate?
   say: >-
@@ -235,6 +256,7 @@
     what is body rotation in swimming
     should my hips turn when i swim
     am i over rotating in the pool
+    what does body roll mean in freestyle
 
 - ask: How do I stop swallowing water?
   say: >-
@@ -268,3 +290,24 @@
     is 2:00 per 100m slow
     whats an average swim time for a 70.3
     how fast do most triathletes swim
+    whats a decent swim time for a first 70.3
+    is 2:10 per 100 slow
+    what is an average 1900m time
+
+- ask: Should I swim other strokes?
+  say: >-
+    Keep most of it freestyle, since that is what you race. Some backstroke or breaststroke in the warm-up and
+    cool-down eases the shoulders, and gives you a stroke to rest in.
+  like: |
+    do triathletes need backstroke or butterfly
+    should i only swim front crawl
+    is it worth mixing strokes in training
+
+- ask: Where should I look when I swim?
+  say: >-
+    At the bottom, or very slightly ahead, with a long, relaxed neck and the water at the crown of your head.
+    Looking forward drops your hips.
+  like: |
+    whats the right head position in freestyle
+    should i look down or forward when swimming
+    how deep should my head be

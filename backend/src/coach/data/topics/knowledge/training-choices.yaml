@@ -27,6 +27,8 @@
     how hard is half marathon effort
     should race pace feel easy by now
     i cant imagine holding marathon pace for 26 miles
+    what does MP mean
+    should goal pace feel this hard
 
 - ask: How do I choose a goal time?
   say: >-
@@ -55,6 +57,10 @@
     do i have to follow the plan exactly
     is it bad to do the long run midweek
     how strict do i need to be with the schedule
+    is it generally fine to shuffle days around
+    does the order of sessions matter
+    am i allowed to swap days about
+    is it ok to move workouts within the week
 
 - ask: Which sessions matter most in a busy week?
   say: >-
@@ -68,6 +74,15 @@
     better to shorten a run or skip it
     whats the least important session
     which workouts are the priority
+    if i can only fit in 3 runs which ones do i keep
+    which is the most important session this week
+    if i have to drop one which should it be
+    whats the least important workout
+    which runs are the priority
+    what is the key session i shouldnt miss
+    which type of run is safest to skip
+    which workout matters most
+    what is the one session that matters this week
 
 - ask: What is a medium-long run?
   say: >-
@@ -106,6 +121,10 @@
     how does this compare with runna
     do i need a real coach
     can i combine this with my club's plan
+    is hansons better than this
+    how does this compare with runna or pfitz
+    my club coach says i should run more miles
+    a friends plan has way more long runs than mine
 
 - ask: How do I know that I am getting fitter?
   say: >-
@@ -140,6 +159,7 @@
     can i run 7 days a week
     should i keep my running streak going
     is running daily bad for you
+    should i try running every day for a month
 
 - ask: Can I run on days in a row?
   say: >-
@@ -152,6 +172,8 @@
     should i run the day before my long run
     is running on tired legs ok
     do i need a day between runs
+    is an evening run then a morning run too close together
+    is 12 hours enough between runs
 
 - ask: Do I need speed work for a long race?
   say: >-
@@ -164,3 +186,16 @@
     is speedwork necessary
     why short reps for a long race
     can i train for a marathon without intervals
+
+- ask: How much do professionals train?
+  say: >-
+    Professional triathletes train about 25 to 35 hours a week, and elite marathoners run 160 to 220 km
+    (100–140 miles), most of it easy. They built up to that over many years, and rest for much of the day.
+    Copy their consistency, and leave the volume.
+  like: |
+    do the pros really do 30 hour weeks
+    how many miles a week do elite runners do
+    what does an elite training week look like
+    how do professionals train
+    should i train like the elites
+    how many hours do pro triathletes put in

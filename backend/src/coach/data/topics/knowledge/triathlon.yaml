@@ -16,6 +16,9 @@
     how long is an olympic triathlon
     how far is each leg of an ironman
     whats the difference between sprint and olympic
+    how far is the swim in my race
+    how long is the bike leg
+    how long is an olympic tri
 
 - ask: What is a brick?
   say: >-
@@ -36,6 +39,7 @@
     what does brick mean in triathlon
     how do i do a brick session
     do i need to do bricks every week
+    why do triathletes run straight after cycling
 
 - ask: Why do my legs feel like jelly off the bike?
   say: >-
@@ -58,6 +62,9 @@
     run off the bike
     heavy legs off bike
     did my first brick and my legs felt like they belonged to someone else, does that get better
+    first km after the ride feels like running on stilts
+    why is running after cycling so weird
+    my legs wont work for the first km off the bike
 
 - ask: How do transitions work?
   say: >-
@@ -89,6 +96,12 @@
     rack bike
     my last t1 took 7 minutes, how do i cut that down
     ive never done a transition, what actually happens
+    how should i lay out my stuff by the bike
+    how do i get quicker in t1
+    how do i set up my transition area
+    how do i find my bike in the racks
+    what does t2 mean
+    tips for a fast t2
 
 - ask: What do I wear in a triathlon?
   say: >-
@@ -108,6 +121,9 @@
     do people change in transition
     socks or no socks for the tri
     do i really wear the same thing for the swim, bike and run
+    do i get changed between the swim and the bike
+    one piece or two piece
+    do i wear a sports bra under a trisuit
 
 - ask: What do I need for a triathlon?
   say: >-
@@ -124,6 +140,8 @@
     what kit do i need for a triathlon
     what should i pack for my 70.3
     what equipment do i need for a first tri
+    what gear is essential for a 70.3
+    kit checklist for a half ironman
 
 - ask: Any tips for a first triathlon?
   say: >-
@@ -139,6 +157,7 @@
     any advice for my first triathlon
     tips for a first half ironman
     what do first time triathletes get wrong
+    what should i know before my first 70.3
 
 - ask: Which triathlon rules should I know?
   say: >-
@@ -155,6 +174,8 @@
     what are the rules in triathlon
     what gets you a penalty in a tri
     when do i have to have my helmet on
+    what can get me disqualified
+    can my family hand me a bottle
 
 - ask: How should I divide my time between the sports?
   say: >-
@@ -177,6 +198,7 @@
     how often swim
     how often ride
     weakest discipline
+    swimming is my weakest, should i focus on that
 
 - ask: How many hours does a triathlon need?
   say: >-
@@ -192,6 +214,7 @@
     how many hours a week do people train for a half ironman
     how much training do you need for an olympic triathlon
     do you need to ride 56 miles before a 70.3
+    how much do most people train for a 70.3
 
 - ask: What are duathlon and aquabike?
   say: >-
@@ -218,6 +241,9 @@
     socks or no socks in t1
     when do i put socks on in a tri
     do people ride without socks
+    socks or sockless for a 70.3
+    is it worth putting socks on in t1
+    socks or not for middle distance
 
 - ask: What is a race belt?
   say: >-
@@ -242,6 +268,8 @@
     is a flying mount worth learning
     why do people put rubber bands on their bike shoes
     how do i get on the bike quickly at the mount line
+    should i leave my shoes clipped to the pedals in t1
+    whats the elastic band trick with bike shoes
 
 - ask: Which sport comes first on a double day?
   say: >-
@@ -255,6 +283,8 @@
     how long between two workouts on the same day
     bike before or after the run when both are on one day
     can i swim straight after a run
+    swim then run or run then swim
+    does it matter which of todays two sessions i do first
 
 - ask: What is an age grouper?
   say: >-
@@ -292,6 +322,7 @@
     should i towel dry in t1
     do i ride in wet kit
     how to exit the water quickly
+    why am i wobbly when i stand up out of the water
 
 - ask: How does a triathlon compare with a marathon?
   say: >-
@@ -308,9 +339,54 @@
     There are toilets in transition and at most aid stations, and a stop costs a minute or two. Many pee in
     the wetsuit during the swim, and some while coasting on the bike, rinsing with water. Going at the
     roadside can get you a penalty. A two-piece suit makes stops quicker.
+  needs: toilet\w*, pee\w*, wee\w*, loos?, poo\w*, bathroom, piss\w*, urinat\w*, porta\w*, bladder
   like: |
     do people really pee on the bike
     can i wee in my wetsuit
     how do i use the loo in a tri suit
     how to improve my average speed on the bike
     do people pee on the bike
+    how do you wee in a trisuit
+
+- ask: Do I need a licence for a triathlon?
+  say: >-
+    Most races need you to be a member of the national federation, or to buy a day licence when you enter. It
+    covers insurance. Bring it and photo ID to registration.
+  like: |
+    do i need a race license
+    what is a day membership
+    do i have to join british triathlon or usat
+    must i be in a club to enter
+
+- ask: Where do the chip and numbers go?
+  say: >-
+    Strap the timing chip to your left ankle, away from the chainrings and under the wetsuit. Stickers go on
+    the seat post and helmet. The race number goes on a belt: at the back for the bike, and at the front for
+    the run.
+  like: |
+    which ankle does the timing chip go on
+    how do i wear the chip in a triathlon
+    where do the stickers go
+    what is body marking
+    does the chip go under the wetsuit
+    do i wear my bib during the swim
+
+- ask: Should I practise swim to bike?
+  say: >-
+    A few times, yes: standing up and running after a swim can leave you unsteady, so rehearse it with the
+    wetsuit. Run-to-bike, or reverse, bricks matter only for duathlons. Bike-to-run is the one to do
+    regularly.
+  like: |
+    what is a reverse brick
+    do i need swim bike bricks
+    is a run then bike session useful
+
+- ask: How do I fuel the run in a triathlon?
+  say: >-
+    Do most of your eating on the bike, and stop solids 20 minutes before its end. On the run take 40 to 60 g
+    of carbohydrate an hour from gels, sports drink or cola, a little at each aid station, with water.
+  like: |
+    what do i eat on the run leg of a 70.3
+    is flat coke good on the run
+    should i eat in transition
+    nutrition for the half marathon off the bike

@@ -159,6 +159,76 @@
     what day is my long run
     when is my long ride
     when do i do my long run
+    what have you got for me today
+    anything on tomorrow?
+    remind me what sunday is
+    am i swimming on friday
+    when's my next hard session
+    what am i meant to be doing on 12 may
+    how long is tomorrows ride
+    whats the plan the day before the race
+    when do i next get in the pool
+    is there a brick this weekend
+    what's after today
+    whens the first open water swim
+    should i bring my gym kit to work tomorrow
+    do i need the bike on thursday
+    will i need to book a lane for friday
+    my partner is asking how long im out on saturday
+    how much time do i need to set aside tomorrow
+    how many hours is this weekend
+    trying to plan my evening, is there anything tonight
+    are there any track sessions in the programme
+    does my plan have any tempo runs in it
+    is there any hill work scheduled
+    have i got open water swims at any point
+    whats on two weeks from now
+    what am i doing a month from today
+    whats scheduled in 10 days
+    am i running the day before the marathon
+    what have you got me doing two days before the race
+    do i train on the saturday before my race
+    todays workout?
+    tonight's session pls
+    sunday's long run distance?
+    what does thursday hold
+    whats on the menu today
+    what torture have you got lined up for tomorrow
+    morning! what are we doing
+    anything planned for good friday
+    is it a run or a ride tomorrow
+    is saturday a double day
+    which day are the intervals this week
+    what day is the long one
+    when am i next on the bike
+    when is my next gym day
+    whats up next
+    next session?
+    when do the race pace runs begin
+    how many miles tomorrow
+    how many metres in fridays swim
+    ive got a party on 8 may, whats the training that day
+    i might go out saturday night, how big is sunday
+    what do i have on the 3rd
+    whats the long ride next weekend
+    what is my weekend looking like
+    i forget, is it tempo today or tomorrow
+    at the pool now, whats the set
+    about to head out, what is it today
+    what did you put on friday
+    do i have anything this evening
+    is there a swim in the next few days
+    when do i run next
+    whats on the weekend of 8 may
+    is there anything on the 1st of may
+    what am i down for on monday
+    do i swim today
+    got a run tomorrow?
+    what sort of session is thursday
+    how far am i riding saturday
+    when is my next threshold run
+    whats the workout on 2 june
+    whats my next long run
 
 - ask: Talk me through today’s session
   then: session
@@ -223,6 +293,25 @@
     why is there a long run on sunday
     what exercises do i have today
     how hard is tomorrows session
+    whats the point of tomorrows workout
+    break down thursdays session for me
+    whats the main set in fridays swim
+    how long are the recoveries tomorrow
+    whats the warm up for today
+    why am i doing hills tomorrow
+    what is thursdays session supposed to achieve
+    how hard should tomorrows efforts be
+    what pace are the reps on tuesday
+    what exercises are in fridays strength
+    what should i focus on in tonights swim
+    what power for tomorrows intervals
+    any tips for sundays session
+    how do i execute todays run
+    why is sundays run so long
+    why is tomorrow so short
+    why have i got a swim today
+    what zone is todays ride
+    what is fridays session for
 
 - ask: When is my next rest day?
   then: restDay
@@ -245,6 +334,12 @@
     is there a rest day next week
     how many rest days do i have each week
     which days are my rest days
+    which days am i resting this week
+    any days off coming up
+    when can i put my feet up
+    how many rest days do i get this week
+    which day is free next week
+    whats my next day without training
 
 - ask: How does my week look?
   then: week
@@ -358,6 +453,42 @@
     are there any hard sessions left before the weekend
     can you give me a summary of this week
     run me through the rest of the week
+    give me next weeks schedule
+    how many km am i down for this week
+    how many sessions next week
+    whats the week of may 10 like
+    is next week harder than this one
+    how many hours of training are planned next week
+    thinking about a mini break, how heavy is the week of 19 april
+    whats the mileage for next week
+    total hours planned this week?
+    how are my hours shared out across the sports
+    how much of my week is cycling
+    how many hard sessions have i got this week
+    run me through the next seven days
+    week overview
+    show me week 9
+    how does the first week of may look
+    whats in the last week before the race
+    how does next week compare with this week
+    how many times am i running next week
+    lay out my week day by day
+    how much swimming is planned this week
+    whats the week after next like
+    next 3 days?
+    whats on over the next few days
+    how much of my training is on the bike
+    what share of my plan is swimming
+    what does easter week look like
+    how many km this week in total on the plan
+    how many days am i training next week
+    whats on for the rest of the week
+    what do i do in race week
+    what training is there in the final week
+    how is my time split between the sports
+    what is the week of 26 april like
+    what is my weekly mileage at the moment
+    how many km a week am i on
 
 - ask: When is my next deload?
   then: deload
@@ -380,6 +511,13 @@
     how many weeks until my next easy week
     is next week an easy week
     when's the next lighter week
+    when do things ease off a bit
+    is next week a down week
+    how long until an easy week
+    am i due a cutback soon
+    which weeks are the recovery weeks
+    is this week meant to be lighter
+    when do i get a breather
 
 - ask: When does the taper begin?
   then: taper
@@ -400,6 +538,10 @@
     what date does tapering begin
     how many hours will i train in my taper
     how much running is in my taper weeks
+    what date do i start tapering
+    when do i start winding down for the race
+    how many weeks of taper have you given me
+    how much does my volume drop before race day
 
 - ask: Which phase am I in?
   then: phases
@@ -431,6 +573,26 @@
     how many weeks have i done
     when did my plan begin
     how many weeks long is my plan
+    when does the build start
+    what week of the plan is this
+    which week number are we on
+    how many weeks in am i
+    give me an overview of the whole plan
+    whats the roadmap between now and june
+    outline my season
+    how is my plan structured from here to the race
+    what block comes after this one
+    when does peak training start
+    how many weeks long is the whole programme
+    zoom out, what do the next three months look like
+    are we halfway yet
+    where am i in the programme
+    what is the focus of this block
+    whats next after this phase
+    whats the big picture
+    give me the overall shape of training until the race
+    how long is my plan
+    how many weeks is this programme in total
 
 - ask: What is my peak week?
   then: biggestWeek
@@ -452,6 +614,14 @@
     when is the hardest week of the plan
     what does my mileage peak at
     how high do the hours go
+    whats the most hours ill have to do in a week
+    how high does my mileage get
+    when is the toughest week
+    which week is the hardest of the plan
+    what will my max weekly km be
+    whats the top weekly volume i reach
+    when does training peak and how many hours
+    how bad does it get at the peak
 
 - ask: What is my longest session?
   then: longest
@@ -514,6 +684,21 @@
     how long does the long run get
     how many long runs do i have left
     whats the longest run coming up in april
+    do i ever ride the full 90k in training
+    how many runs over 30k are there
+    whats the biggest ride in the plan
+    furthest swim ill do before the race?
+    will i swim the race distance in training
+    do i have any 4 hour rides
+    whats my big run and what date
+    when do i hit 30k for the first time
+    how does my long run progress
+    show me all my long rides
+    is there a 20 miler in there
+    whats the max distance you will have me run
+    how long do the swims get
+    whats the longest day in my plan
+    how many long rides before the race
 
 - ask: When is my next test?
   then: nextTest
@@ -563,6 +748,17 @@
     what race am i training for
     do i have any other races before the big one
     which races are in my calendar
+    how long have i got till the big day
+    days left until the marathon?
+    what date did i put for the race
+    how many sleeps
+    how far off is race day
+    which races have i got in the calendar
+    is it 12 or 13 weeks now
+    how much time do i have left to train
+    is there a tune up in my plan
+    do i have a half marathon scheduled
+    any practice races in there
 
 - ask: What are my settings?
   then: settings
@@ -592,6 +788,11 @@
     what max hr do you have
     what day is set for my long run
     what equipment did i say i have
+    which day is my long run set to
+    what days did i say i could train
+    is strength switched on
+    what equipment have you got me down for
+    whats my availability set as
 
 - ask: Why is my plan as it is?
   say: >-
@@ -608,3 +809,10 @@
     why so much cycling
     why only two swims
     why isnt my volume going up
+    why so much biking
+    why am i only running four days
+    why is there so little speed work in my plan
+    why only two swims a week
+    why do i have two sessions on some days
+    whats the thinking behind my plan
+    why is my volume so low

@@ -54,6 +54,31 @@
     how much have i swum so far
     summarise my last two weeks
     what pace have i been averaging
+    whats my mileage so far this month
+    how far did i ride last week
+    total km since i started
+    how much swimming have i done
+    whats my average weekly volume
+    how many runs have i done this week
+    how many hours have i put in overall
+    add up my running for march
+    distance covered this week so far?
+    how many metres did i swim last week
+    what did last week come to
+    how much time on the bike this month
+    summarise my last four weeks
+    how many workouts have i completed
+    miles in the bank so far?
+    how much did i run in the past 30 days
+    weekly summary
+    how did this week compare to last
+    whats my total so far
+    how many km did i run in february
+    how many rides have i done
+    how much have i swum altogether
+    hours trained this month?
+    on average how long do i train each week
+    whats my training load been like
 
 - ask: How was my last session?
   then: lastSession
@@ -100,6 +125,15 @@
     did i train yesterday
     how far did i go on saturday
     was my last run too fast
+    how did yesterdays run go
+    what pace did i do on sunday
+    what was my last swim
+    any feedback on this mornings ride
+    how did i do in tuesdays intervals
+    was my run yesterday too fast
+    what was mondays session
+    did sundays run get logged
+    how long did i ride on saturday
 
 - ask: What is my longest run so far?
   then: longestDone
@@ -115,6 +149,11 @@
     how far is the longest i've done
     longest swim so far
     whats the longest ive run yet
+    whats the furthest ive run in this plan
+    longest ride ive done yet?
+    biggest ride ive managed so far
+    how far have i gone in one run up to now
+    whats the longest swim i have done
 
 - ask: How consistent have I been?
   then: consistency
@@ -136,6 +175,9 @@
     am i keeping up with the plan
     what's my completion rate
     how many runs have i missed this month
+    have i skipped much
+    how good have i been at following it
+    am i missing too many sessions
 
 - ask: Am I getting fitter?
   then: progress
@@ -161,6 +203,21 @@
     am i making progress
     how much have i improved since the start
     hows it looking coach, am i doing ok
+    have i improved since i started
+    is any of this working
+    has my predicted time come down
+    is my swimming improving
+    is my running getting better
+    am i stronger on the bike than a month ago
+    show me my progress
+    how far have i come since week one
+    am i any quicker than when i began
+    is my fitness trending up
+    has my ftp gone up
+    hows my training going
+    how much quicker have i become
+    how much fitter am i
+    how is my fitness looking
 
 - ask: How is my readiness today?
   then: readiness
@@ -183,6 +240,9 @@
     is my body ready for a hard session today
     why is my score so low today
     how is my recovery looking
+    am i recovered enough for today
+    should i be good for a hard one today
+    what do my numbers say this morning
 
 - ask: What are my paces?
   then: paces
@@ -264,6 +324,24 @@
     what are my paces based on
     whats my interval pace
     how slow is easy for me
+    how quick should the tempo bits be
+    what speed do i set the treadmill to for easy runs
+    remind me of my threshold pace
+    what pace for the long run
+    what should i be hitting for 1k reps
+    list all my paces
+    all my training zones please
+    what are my running paces
+    my easy pace?
+    threshold pace?
+    my zones
+    whats interval pace for me
+    how fast for 400s
+    what is steady pace for me in miles
+    give me my pace chart
+    what should my tempo be per km
+    what pace do i do long runs at
+    how fast is zone 3 for me
 
 - ask: What are my heart-rate zones?
   then: paces
@@ -285,6 +363,11 @@
     what heart rate for threshold
     what's my hr range for long runs
     which bpm is easy for me
+    what bpm is my zone 2
+    what hr should i stay under on easy runs
+    what should my pulse be on a tempo
+    top of my zone 2 in bpm
+    what heart rate for my long ride
 
 - ask: What are my power zones?
   then: paces
@@ -317,6 +400,14 @@
     what ftp are you using
     how many watts for the long ride
     what is threshold power for me
+    what watts is endurance for me
+    whats my sweet spot range
+    my ftp?
+    ftp?
+    current ftp
+    what wattage for recovery spins
+    whats my w/kg
+    how many watts for vo2 efforts
 
 - ask: What are my swim paces?
   then: paces
@@ -336,6 +427,10 @@
     what are my swim zones
     how fast should i swim my easy sets
     what is my css pace set to
+    what should i swim per 100
+    my css?
+    easy swim pace?
+    what should my hard 100s be
 
 - ask: What results do you have for me?
   then: basis
@@ -346,3 +441,6 @@
     whats my best 5k on record
     what is my fastest run
     what was my last race time
+    what is my fitness based on
+    whats the last race result you have
+    what is my best 10k on record

@@ -43,6 +43,16 @@
     ballpark finish time?
     whats my marathon fitness right now
     where will i be by july
+    what do you reckon ill run
+    what time am i looking at
+    if the race was tomorrow what would i do
+    best guess for my finish?
+    whats my projected time
+    predict my race
+    how fast could i go as things stand
+    what finish should i expect
+    estimated finish?
+    how long is it going to take me
 
 - ask: Why is my likely time what it is?
   then: factors
@@ -89,6 +99,12 @@
     what is my forecast why
     does strength work count towards my prediction
     do easy runs move my forecast
+    how did you come up with that prediction
+    how accurate is your estimate
+    why so pessimistic
+    what goes into the prediction
+    can i trust that number
+    whats the range around my predicted time
 
 - ask: Why does my watch predict another time?
   say: >-
@@ -177,6 +193,34 @@
     how did my race go
     why did i miss my target
     did i hit my goal in the race
+    be honest, am i going to make my goal
+    what are my odds
+    will i be ready by june
+    am i doing enough to finish
+    am i behind where i should be
+    will i make the cutoff
+    could i get round if the race was next week
+    would i survive the distance right now
+    am i fit enough yet
+    how likely am i to hit my target
+    what are the odds i make it
+    be straight with me, is my target realistic
+    do you think i can do it
+    should i be worried about the race
+    im panicking that im undertrained
+    is there enough time left to get ready
+    will i finish
+    how am i tracking against my goal
+    am i going to hit my goal
+    how am i doing for my goal
+    is sub 4 still within reach for me
+    am i where i need to be
+    am i going to be ready in time
+    is my training enough for the race
+    give it to me straight, will i manage the distance
+    do i have enough long runs in my legs
+    is my bike good enough for my goal
+    is my swimming where it needs to be
 
 - ask: What would it take to reach my target?
   then: whatItTakes
@@ -223,6 +267,17 @@
     how many km a week would get me sub 4
     how long would it take me to get to 3:30
     when could i be ready for 3:40
+    what do i need to do to get to 3:45
+    how do i find another 10 minutes
+    what has to change for sub 5:30
+    how do i close the gap to my goal
+    where do i find 15 minutes
+    what would get me under 3:50
+    what more could i do to hit my target
+    how much extra training for a 3:30
+    what ftp would i need for 5:15
+    what should i work on to hit my goal
+    what do i need to improve
 
 - ask: Are my hours enough?
   needs: hours, week\w*, train\w*, runs, ran, more, mileage, volume
@@ -275,6 +330,15 @@
     should i be training more
     should i increase my hours
     would a third swim each week improve my finish
+    would 2 more hours a week make a difference
+    is 6 hours a week really enough for a marathon
+    would ten hours get me much more
+    can i get away with 4 hours a week
+    is it worth adding an hour a week
+    how much quicker would i be on 12 hours
+    could i go under 5:30 if i trained 11 hours
+    could i break 3:50 on 8 hours a week
+    is 3:45 possible if i do 9 hours a week
 
 - ask: What would heat cost me?
   needs: >-
@@ -308,6 +372,11 @@
     what happens to my time if it's 75f
     if it's 26 degrees what should i aim for
     how much will the heat cost me
+    its usually about 27c there in june, what does that do to my time
+    if its a scorcher how much slower will i be
+    what if its 30 and humid on the day
+    adjust my prediction for a hot race
+    race day looks like 24 degrees
 
 - ask: What would hills cost me?
   needs: hill\w*, climb\w*, elevation, flat\w*, ascent, gain, vert, rolling, undulating
@@ -335,6 +404,11 @@
     just looked at the course and there's 450m of climbing, what does that do to my time
     how much do 1500 feet of hills slow me down
     if the course has 100m of gain what's my forecast
+    the bike course has 900m of elevation, how much slower is that
+    how much time do i lose if its hilly
+    how much will the climbing slow me down
+    the route has 350m of gain, whats that worth
+    would a flat course be much quicker for me
 
 - ask: What could I run at other distances?
   then: equivalent
@@ -394,6 +468,15 @@
     does a 1:48 half mean i can break 4
     how long would an olympic take me
     what does sub 4 translate to over 10k
+    what would i get in a half right now
+    what half time do i need for a sub 4
+    what parkrun time should i be capable of
+    what could i do for a full ironman
+    a 22 minute 5k means what for the marathon
+    predict my 10k
+    what sprint tri time am i good for
+    what should i run in a tune up half to be on target
+    convert my goal into a 10k time
 
 - ask: What pace is my target?
   then: paceOfTime
@@ -439,6 +522,18 @@
     what mile pace is a 3:40 marathon
     5:15 per km is what marathon time
     how fast is a 3:55 marathon per km
+    what do i need per km for 4 hours
+    whats 3:50 in mile pace
+    if i run 5:30s all the way whats my finish
+    whats my marathon pace
+    race pace?
+    what average pace gets me 3:45
+    what does 9 minute miles come to
+    target pace in miles please
+    how fast per k is my goal
+    whats the slowest pace that still breaks 4:15
+    how fast do i have to run for sub 3:30
+    what pace is a 1:50 half
 
 - ask: What is 5:00/km in miles?
   then: convert
@@ -479,6 +574,8 @@
     how much would a 10 day break set back my time
     will a week away wreck sub 4
     what does a week of no training do to my prediction
+    if i miss two weeks in may is my goal gone
+    how much would a week off set me back for the race
 
 - ask: Would a later race help?
   needs: >-
@@ -527,6 +624,8 @@
     what's a realistic finish for my 70.3
     give me an a b and c goal
     whats the best time i could hope for
+    whats a sensible goal for me
+    give me a stretch target
 
 - ask: What is my target?
   then: showTarget
@@ -553,6 +652,12 @@
     is that realistic
     is that doable
     is it achievable
+    remind me what my goal is
+    what time did i say i wanted
+    whats my goal set to
+    current target?
+    what am i aiming for again
+    which time did we settle on
 
 - ask: Change my goal time
   then: target
@@ -651,6 +756,9 @@
     how much time would i gain from a higher ftp
     if i swam 5 seconds per 100 quicker what would i gain
     how much does a faster swim pace save me
+    how much would i save with a css of 1:40
+    what would 20 more watts give me
+    if my ftp got to 250 whats my time
 
 - ask: Where in a triathlon is the most time?
   say: >-
@@ -666,6 +774,10 @@
     would improving my swim or my bike save more
     where am i losing the most time in the tri
     is it worth working on the swim to get my time down
+    where can i gain the most
+    which leg should i work on to get faster overall
+    where is the low hanging fruit in my race
+    where am i losing the most time
 
 - ask: What if I do only part of the plan?
   say: >-

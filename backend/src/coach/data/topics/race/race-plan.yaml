@@ -25,6 +25,10 @@
     should i start slower than goal pace in my race
     how fast should the first 5k be
     should i start slower than goal pace in my marathon
+    how fast should i go through the first 10k on the day
+    how do i pace my marathon
+    what pace should i set off at
+    talk me through race day pacing
 
 - ask: What are my splits?
   then: splits
@@ -50,6 +54,12 @@
     what should the clock say at 20 miles
     5k splits for 3:50
     make me a pace band
+    what should the clock say at halfway
+    give me 5k splits for race day
+    where should i be at 30k
+    what time should i reach 20 miles
+    when will i pass 30k on the day
+    what time at the 10k mark
 
 - ask: What are my times for each leg?
   then: legs
@@ -96,6 +106,14 @@
     what run split will i do in the half ironman
     what half marathon time will i run off the bike
     whats my predicted swim time in a wetsuit
+    what run pace off the bike for my goal
+    break my target down by discipline
+    split my goal across the three legs
+    what bike split do i need
+    break down my target into swim, bike and run
+    how long should transitions take me
+    what speed do i have to average on the bike
+    what should my half marathon be off the bike
 
 - ask: How should I fuel the race?
   then: raceFuel
@@ -124,6 +142,12 @@
     what's my nutrition strategy
     how many gels for a 4 hour marathon
     how do i fuel a half ironman
+    how many gels will i need for my marathon
+    give me a nutrition plan for race day
+    how many carbs an hour in my race
+    when do i take my gels in the race
+    whats my fuelling schedule for the 70.3
+    how much should i drink and eat in my race
 
 - ask: What is the course like?
   then: course
@@ -145,3 +169,17 @@
     what time is the start
     how many aid stations are there
     what do you know about my course
+
+- ask: Which is my weakest sport?
+  say: >-
+    Hold your paces below against a mid-field triathlete’s: about 2:00 for 100 m in the water, 29 to 30 km/h
+    (18 mph) on the bike and 6:00/km (9:40/mi) on the run. The one furthest behind is your weakest.
+  then: legs
+  like: |
+    which discipline am i worst at
+    whats my weak link
+    what is my strongest leg
+    which of the three lets me down
+    am i a better cyclist or runner
+    whats my limiter
+    how do my three sports compare

@@ -99,6 +99,12 @@
     what should my daughter's goal time be
     my brother ran a 5k in 19:00
     can my wife come along on the long run
+    my wife is doing a 10k in may
+    my mate skipped his long run
+    my training buddy has moved his race
+    my sister wants to start running, can you make her a plan
+    a guy at work ran 2:50
+    my husband trains 15 hours a week
 
 - ask: Who won the race?
   say: >-
@@ -140,6 +146,8 @@
     when is the next arsenal match
     what are the lottery numbers
     when does registration open for chicago
+    whats the marathon world record
+    find me a running route near here
 
 - ask: Something else
   say: >-
@@ -318,3 +326,19 @@
     i forgot my facebook password
     how do i delete my instagram account
     how do i change my wifi password
+    whats a good recipe for lasagne
+    help me write a cover letter
+    should i buy bitcoin
+    whats a good film to watch
+    can you do my tax return
+    whats 17 times 23
+    any good podcasts about history
+    how do i fix my printer
+    where should we eat tonight
+    explain quantum computing
+    i moved house
+    my dog ate my homework
+    my cat is sitting on the keyboard
+    i got a new job
+    what time is it
+    whats the date today

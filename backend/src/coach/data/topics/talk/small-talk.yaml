@@ -10,7 +10,6 @@
     what can i ask you
     how does this chat work
     what are you able to help with
-    who are you
     are you a real person
     are you an ai
     what kind of things can you change
@@ -22,6 +21,7 @@
     how can you help me
     are you a bot
     what are your features
+    what sort of things can i ask
 
 - ask: Hello
   say: Hello. What can I do for you?
@@ -44,6 +44,9 @@
     hi there
     whats up
     good afternoon
+    hey there coach, how are you
+    afternoon
+    you there?
 
 - ask: Thanks
   then: thanks
@@ -57,7 +60,6 @@
     perfect
     good to know
     that helps
-    bye
     see you tomorrow
     makes sense
     nice one
@@ -65,7 +67,6 @@
     will do
     sounds good
     yes
-    goodnight
     brilliant, appreciate it
     thanks coach
     thanks a lot
@@ -86,6 +87,18 @@
     do it
     yes please
     ok go for it
+    brilliant, ta
+    great stuff thank you
+    that makes sense
+    perfect, got it
+    appreciate it coach
+    lol
+    haha
+    fair enough
+    youre the best
+    youre a star
+    youre a great coach
+    love this app
 
 - ask: Leave my plan as it is
   unless: ^(?:move|add|book|cancel) my
@@ -135,6 +148,10 @@
     havent done todays session yet
     going to run after work
     im not tired
+    changed my mind, leave it
+    dont touch anything
+    on second thoughts ill keep it
+    forget i asked
 
 - ask: What about Friday?
   then: again
@@ -201,6 +218,12 @@
     no its on 3 may
     and after?
     what about during
+    and the one after?
+    and the following week
+    and the week after that
+    what about the one before
+    and next?
+    and on the run
 
 - ask: Tell me more
   say: Which part shall I explain? Name it in a full question, such as “what is a tempo run?”.
@@ -273,6 +296,21 @@
     easy runs finally feel easy
     i love riding my bike
     my family is coming to watch the race
+    nearly bailed this morning but so glad i went
+    almost didnt go out and it turned out great
+    new bike day
+    just got new shoes and i love them
+    first time i swam without stopping!
+    feeling really positive about it all
+    what a beautiful morning for it
+    so proud of myself this week
+    really enjoying the training
+    cant wait for race day
+    i think im starting to like running
+    smashed it today
+    nailed that session
+    crushed my run this morning
+    best run in ages
 
 - ask: Here I go
   say: Good luck, and enjoy it. Start gently.
@@ -300,6 +338,8 @@
     time to get it done
     off to the track
     ok lets go
+    right, lacing up
+    off to the pool now
 
 - ask: Pause my plan
   say: >-
@@ -310,3 +350,59 @@
     pause everything for a while
     freeze the plan
     i need to stop training for a bit
+
+- ask: Goodbye
+  say: >-
+    Bye for now. Rest well.
+  like: |
+    night night
+    bye
+    goodnight
+    good night coach
+    speak later
+    off to bed
+    thats all for now
+    catch you later
+    ok goodnight
+
+- ask: Who are you?
+  say: >-
+    I am the app’s coach: software, with no name and no person behind it. I go by your plan and what you have
+    done.
+  like: |
+    do you have a name
+    whats your name
+    what should i call you
+    who made you
+    have you ever run a marathon
+    do you run yourself
+    who am i talking to
+    how old are you
+    can i speak to a human
+    is there a real coach behind this
+
+- ask: You work me hard
+  say: >-
+    Noted. If the training is too much, or I got something wrong, tell me what to change.
+  like: |
+    youre a slave driver
+    are you trying to kill me
+    you are evil haha
+    i hate you right now lol
+    you sadist
+    youre useless
+    thats not what i asked
+    this is rubbish
+    you dont understand me
+    cruel coach
+
+- ask: Sorry, wrong chat
+  say: >-
+    No harm done.
+  like: |
+    oops wrong window
+    that wasnt meant for you
+    sorry, meant to send that to my wife
+    pocket text
+    wrong person sorry
+    just testing
