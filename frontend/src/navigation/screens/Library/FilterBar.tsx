@@ -1,12 +1,10 @@
-import type { Sport } from '@coach/engine/records'
 import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
-import { Chip, SPORT_ICONS, SPORT_NAMES } from '../../../components'
+import { Chip, SPORT_ICONS } from '../../../components'
 import { space } from '../../../theme'
 import { hiddenCount } from './filters'
 import type { Filters } from './filters'
-
-export const SPORT_ORDER: Sport[] = ['run', 'bike', 'swim', 'strength', 'mobility']
+import { SPORT_OPTIONS } from './words'
 
 interface Props {
   filters: Filters
@@ -36,11 +34,11 @@ export function FilterBar({ filters, onChange, onMore }: Props): ReactElement {
         selected={Boolean(onlySuited)}
         onPress={() => onChange({ ...filters, onlySuited: !onlySuited })}
       />
-      {SPORT_ORDER.map((sport) => (
+      {SPORT_OPTIONS.map(({ value: sport, label }) => (
         <Chip
           key={sport}
           icon={SPORT_ICONS[sport]}
-          label={SPORT_NAMES[sport]}
+          label={label}
           selected={filters.sport === sport}
           onPress={() => onChange({ ...filters, sport: filters.sport === sport ? undefined : sport })}
         />

@@ -1,12 +1,11 @@
 import { ZONES } from '@coach/engine/library'
 import { EQUIPMENT, EQUIPMENT_NAMES, templatePhaseSchema } from '@coach/engine/records'
 import type { ReactElement } from 'react'
-import { Button, Choices, Grow, Row, Sheet, SPORT_NAMES, zoneWords } from '../../../components'
+import { Button, Choices, Grow, Row, Sheet, zoneWords } from '../../../components'
 import type { Option } from '../../../components'
-import { SPORT_ORDER } from './FilterBar'
 import { LENGTHS } from './filters'
 import type { Filters } from './filters'
-import { phaseName, sessionCount } from './words'
+import { phaseName, sessionCount, SPORT_OPTIONS } from './words'
 
 type Chosen = 'sport' | 'zone' | 'length' | 'phase' | 'equipment'
 
@@ -14,7 +13,7 @@ const GROUPS: { key: Chosen; label: string; options: Option<Filters[Chosen]>[] }
   {
     key: 'sport',
     label: 'Sport',
-    options: SPORT_ORDER.map((value) => ({ value, label: SPORT_NAMES[value] })),
+    options: SPORT_OPTIONS,
   },
   {
     key: 'zone',

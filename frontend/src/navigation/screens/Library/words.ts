@@ -4,6 +4,7 @@ import { PHASE_NAMES } from '@coach/engine/records'
 import type { Profile, SessionTemplate, TemplatePhase } from '@coach/engine/records'
 import { capitalised, formatMinutes } from '@coach/engine/units'
 import { formatShortAmount, stepsOver } from '@coach/engine/workout'
+import { SPORT_NAMES } from '../../../components'
 import { keepSetsTogether } from '../../../components/keepSetsTogether'
 
 export function phaseName(phase: TemplatePhase): string {
@@ -30,3 +31,8 @@ export function levelName({ name, familyName }: SessionTemplate): string {
   const own = name.slice(familyName.length).replace(/^:? /, '')
   return keepSetsTogether(capitalised(own))
 }
+
+export const SPORT_OPTIONS = (['run', 'bike', 'swim', 'strength', 'mobility'] as const).map((value) => ({
+  value,
+  label: SPORT_NAMES[value],
+}))

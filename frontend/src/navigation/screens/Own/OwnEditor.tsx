@@ -17,24 +17,19 @@ import {
   Notice,
   Row,
   Screen,
-  SPORT_NAMES,
   zoneWords,
 } from '../../../components'
 import { ProfileBars } from '../../../components/ProfileBars'
 import { StepList } from '../../../components/StepList'
 import { useAthlete } from '../../../store/hooks'
 import { space } from '../../../theme'
+import { SPORT_OPTIONS } from '../Library/words'
 import { payloadOf, startOf } from './draft'
 import type { Draft, EditorParams } from './draft'
 import { ShorthandField } from './ShorthandField'
 import { StepEditor } from './StepEditor'
 import { SwapWarnings } from './SwapWarnings'
 import { useSave } from './useSave'
-
-const SPORT_OPTIONS = (['run', 'bike', 'swim', 'strength', 'mobility'] as const).map((value) => ({
-  value,
-  label: SPORT_NAMES[value],
-}))
 
 /** A session of the athlete's own: typed as on a whiteboard, or changed with steppers. */
 export function OwnEditor({ route: { params } }: StaticScreenProps<EditorParams>): ReactElement {

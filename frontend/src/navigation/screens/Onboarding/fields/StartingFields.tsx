@@ -1,7 +1,8 @@
 import type { ProfileFields } from '@coach/engine/records'
-import { formatMinutes } from '@coach/engine/units'
+import { formatMinutes, poolUnitName } from '@coach/engine/units'
 import type { ReactElement } from 'react'
 import { Choices, Select } from '../../../../components'
+import { among } from './options'
 
 type Start = Pick<ProfileFields, 'trainingMonths' | 'currentWeeklyMin' | 'longestSwimM'>
 
@@ -19,11 +20,6 @@ const HISTORIES = [
 ]
 /** As in the library's sets, the same figures count as yards in a yard pool. */
 const SWIMS = [0, 25, 50, 100, 200, 400, 800, 1500]
-
-/** The usual answers in order, with the present one among them. */
-function among(usual: number[], present: number | null): number[] {
-  return [...new Set(present === null ? usual : [...usual, present])].sort((a, b) => a - b)
-}
 
 export function HistoryField({ value: { trainingMonths }, onChange }: Props): ReactElement {
   const chosen = HISTORIES.find(({ under }) => trainingMonths !== null && trainingMonths < under)?.value
@@ -61,7 +57,7 @@ export function PresentTrainingField({ label, value, onChange }: Props & { label
 }
 
 export function SwimField({ value: { longestSwimM, pool }, onChange }: Props): ReactElement {
-  const unit = pool === '25yd' ? 'yd' : 'm'
+  const unit = poolUnitName(pool)
   const nameOf = (length: number) => `${length} ${unit}${length === SWIMS.at(-1) ? ' or more' : ''}`
   return (
     <Choices

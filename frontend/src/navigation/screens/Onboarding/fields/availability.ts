@@ -1,5 +1,6 @@
 import { WEEKDAYS } from '@coach/engine/records'
 import type { Availability, Weekday } from '@coach/engine/records'
+import { among } from './options'
 
 export interface WeeklyTime {
   weeklyHours: number
@@ -10,7 +11,7 @@ const USUAL_MINUTES = [15, 20, 30, 40, 45, 50, 60, 75, 90, 105, 120, 150, 180, 2
 
 /** The lengths on offer for a day, with its present one among them. */
 export function minuteOptions(present: number): number[] {
-  return [...new Set([...USUAL_MINUTES, present])].sort((a, b) => a - b)
+  return among(USUAL_MINUTES, present)
 }
 
 /** Enough for the hours with a rest day taken out, and room at the weekend for a marathon's long run. */

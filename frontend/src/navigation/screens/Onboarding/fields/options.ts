@@ -14,3 +14,8 @@ export const UNIT_OPTIONS = [
   { value: 'metric', label: 'Kilometres' },
   { value: 'imperial', label: 'Miles' },
 ] as const
+
+/** The usual answers in order, with the present one among them. */
+export function among(usual: number[], present: number | null): number[] {
+  return [...new Set(present === null ? usual : [...usual, present])].sort((a, b) => a - b)
+}
