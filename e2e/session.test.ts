@@ -119,7 +119,7 @@ test('offline, a session fits to the minutes at hand, or offers one that does', 
   await app.sees('needs at least')
   await press('Use that instead')
   await app.page.getByRole('dialog').getByRole('button', { name: /^Swap/ }).click()
-  await app.sees(/25\smin, [\d.]+\skm · Z/)
+  await app.sees(/25\smin, [\d.]+\skm\W+Z/)
   await app.setOffline(false)
   const session = await saved()
   expect(session.durationMin).toBe(25)

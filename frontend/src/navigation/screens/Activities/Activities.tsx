@@ -4,6 +4,7 @@ import { useState } from 'react'
 import type { ReactElement } from 'react'
 import { FlatList, StyleSheet } from 'react-native'
 import { Button, EmptyState, Notice, Screen, Stack, useToast } from '../../../components'
+import { LIST_WINDOW } from '../../../components/listWindow'
 import { useAthlete, useToday } from '../../../store/hooks'
 import { space } from '../../../theme'
 import { ActivityRow } from './ActivityRow'
@@ -11,9 +12,6 @@ import { DeleteActivity } from './DeleteActivity'
 import { ImportCard } from './ImportCard'
 import { LogWorkout } from './LogWorkout'
 import { useOlderActivities } from './useOlderActivities'
-
-const ROWS_ON_A_SCREEN = 5
-const SCREENS_KEPT = 3
 
 export function Activities(): ReactElement {
   const state = useAthlete()
@@ -57,9 +55,7 @@ export function Activities(): ReactElement {
     <Screen scroll={false} padded={false}>
       <FlatList
         data={activities}
-        initialNumToRender={ROWS_ON_A_SCREEN}
-        maxToRenderPerBatch={ROWS_ON_A_SCREEN}
-        windowSize={SCREENS_KEPT}
+        {...LIST_WINDOW}
         keyboardShouldPersistTaps="handled"
         keyExtractor={({ id }) => id}
         contentContainerStyle={styles.list}

@@ -4,6 +4,7 @@ import { useScrollToTop } from '@react-navigation/native'
 import { useRef, useState } from 'react'
 import type { ReactElement } from 'react'
 import { FlatList, StyleSheet } from 'react-native'
+import { LIST_WINDOW } from '../../../components/listWindow'
 import { space } from '../../../theme'
 import { FamilyCard } from './FamilyCard'
 
@@ -16,9 +17,6 @@ interface Props {
   empty: ReactElement
   onOpen: (listing: Listing) => void
 }
-
-const CARDS_ON_A_SCREEN = 5
-const SCREENS_KEPT = 3
 
 export function FamilyList({ families, asked, suited, favourites, empty, onOpen }: Props): ReactElement {
   const list = useRef<FlatList<FamilyListing>>(null)
@@ -46,9 +44,7 @@ export function FamilyList({ families, asked, suited, favourites, empty, onOpen 
         />
       )}
       ListEmptyComponent={empty}
-      initialNumToRender={CARDS_ON_A_SCREEN}
-      maxToRenderPerBatch={CARDS_ON_A_SCREEN}
-      windowSize={SCREENS_KEPT}
+      {...LIST_WINDOW}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.cards}
