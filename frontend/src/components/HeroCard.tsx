@@ -47,7 +47,7 @@ export function HeroCard({ sport, eyebrow, title, detail, action, children }: Pr
               </Body>
             ) : null}
             {children}
-          </View>{' '}
+          </View>
         </View>
         {action && 'title' in action ? <Button kind="onDark" compact {...action} /> : action}
       </View>
