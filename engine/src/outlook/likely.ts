@@ -25,7 +25,7 @@ import { raceVolume, weeklyKm } from './volume'
 export type FactorKind = 'volume' | 'done' | 'toCome' | 'timeOff' | 'longest' | 'hills' | 'heat'
 
 /** Judgement, where no real runners' results give a spread. */
-export const ASSUMED_SPREADS = { sameDistance: 0.02, triathlon: 0.025, unknownFitness: 0.05 }
+const ASSUMED_SPREADS = { sameDistance: 0.02, triathlon: 0.025, unknownFitness: 0.05 }
 /** Judgement too: what a triathlon loses by the logarithm of how far the weekly hours are under ample. */
 const HOURS_COST: Record<TriDistance, number> = {
   sprint: 0.03,

@@ -26,7 +26,7 @@ export function statedMinutes({ profile, logbook }: OnboardedState): number {
   return profile.currentWeeklyMin ?? logbook.setupMin ?? 60 * profile.weeklyHours
 }
 
-export function plannedVolume({ goal }: OnboardedState, week: SeasonWeek): number {
+function plannedVolume({ goal }: OnboardedState, week: SeasonWeek): number {
   return isTriathlon(goal.distance) ? week.normalMinutes : week.normalRunMin
 }
 

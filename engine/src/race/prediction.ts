@@ -68,7 +68,7 @@ function elevationOf({ goal }: OnboardedState, distance: Distance): number {
 }
 
 /** The level distance that the forecast takes a run for. A triathlon's climb is the bike's. */
-export function forecastMetres(state: OnboardedState, distance: Distance): number {
+function forecastMetres(state: OnboardedState, distance: Distance): number {
   const climbM = isTriathlon(distance) ? 0 : elevationOf(state, distance)
   return levelMetres({ distanceM: runMetres(distance), climbM })
 }

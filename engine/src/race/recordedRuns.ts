@@ -5,7 +5,7 @@ import type { Activity, Day, Effort, OnboardedState, Role } from '../records'
 import { isRaceWeek } from './distances'
 import { byDate, challengedFrom, isFaster, isResult, newestResult, resultsOf } from './efforts'
 
-export const RUN_COUNTS_FOR_DAYS = 90
+const RUN_COUNTS_FOR_DAYS = 90
 const RUN_REMEMBERED_FOR_DAYS = 365
 const RUN_METRES_COUNTED = { least: 3000, most: 100_000 }
 

@@ -17,7 +17,7 @@ export interface Habit {
 }
 
 /** Does today's sessions by the habit, and leaves the day as it is. */
-export function liveDay(athlete, habit: Habit) {
+function liveDay(athlete, habit: Habit) {
   const { random, does = 1, lasts = 1, gainADay = 0, noise = 0.02, records = 'minutes', afterEach } = habit
   const fitness = 1 + gainADay * daysBetween(athlete.state.progress.startedOn, athlete.today)
   athlete.sessionsOn(athlete.today).forEach((session, index) => {
