@@ -6,6 +6,7 @@ import { File, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 import { createElement } from 'react'
 import { AccessibilityInfo, Linking, Platform } from 'react-native'
+import type { ReactTestInstance as Node } from 'react-test-renderer'
 import { App } from '../../src/App'
 import { QUEUE_PREFIX } from '../../src/store/queueStorage'
 import { pressBack } from './backButton'
@@ -19,12 +20,24 @@ type Match = string | RegExp
 const matches = (text: string, match: Match) =>
   typeof match === 'string' ? text.includes(match) : match.test(text)
 
-/** Waits for `find` to give something, then checks that a screen reader can use what is on show. */
+const stringsUnder = ({ children }: Node): string[] =>
+  children.flatMap((child) =>
+    typeof child === 'string' ? child : typeof child.type === 'string' ? [] : stringsUnder(child),
+  )
+
+/** A phone refuses a string outside a `Text`, even a space, where the test renderer and browsers draw it. */
+const looseStrings = () =>
+  viewsOnShow()
+    .filter(({ type }) => type !== 'Text')
+    .flatMap(stringsUnder)
+
+/** Waits for `find` to give something, then checks that a phone can draw what is on show, and a screen reader use it. */
 export async function until<Found>(find: () => Found | Promise<Found>, wanted = 'the condition') {
   const deadline = performance.now() + PATIENCE_MS
   for (;;) {
     const found = await find()
     if (found) {
+      expect(looseStrings()).toEqual([])
       expect(accessFaults()).toEqual([])
       return found
     }
