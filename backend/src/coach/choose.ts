@@ -10,8 +10,8 @@ import { topicsOf } from './topics/likeness'
 import type { Match } from './topics/likeness'
 import { featuresOf } from './topics/terms'
 
-/** The chance that an answer or a card needs, and its lead over the next. Under `chip`, a topic is ruled out. */
-export const NEEDED = { answer: 0.5, card: 0.58, part: 0.85, lead: 0.1, chip: 0.04 }
+/** The chance that an answer or safety advice needs, and its lead over the next. Under `chip`, a topic is ruled out. */
+export const NEEDED = { answer: 0.6, health: 0.45, part: 0.85, lead: 0.1, chip: 0.04 }
 const ONLY_ASKS =
   anywhere(`should i|i might(?! (?:have|be))|good idea|wise|do you think|what happens|right(?= \\?$|$)|
   ^(?:what(?! about)|why|when|should|does|(?:do|did|have|am|if|will) i|how(?! about| do i| can i))|
@@ -42,8 +42,7 @@ function likeliest(matches: Match[], scene: Scene): Reply | null {
   const reply = tried.find((each) => best && each.reply?.text === best)?.reply ?? null
   // Ruling one topic out says little for the rest, so no more than half is shared out, and none to a card.
   const left = reply?.proposedChange ? 1 : Math.max(0.5, 1 - chanceOf(undefined))
-  const isSure =
-    chanceOf(best) >= (reply?.proposedChange && !reply.isFree ? NEEDED.card : NEEDED.answer * left)
+  const isSure = chanceOf(best) >= (reply?.isFree ? NEEDED.health : NEEDED.answer) * left
   return isSure && chanceOf(best) - chanceOf(next) >= NEEDED.lead ? reply : null
 }
 
@@ -60,7 +59,7 @@ export function bestAnswer(matches: Match[], scene: Scene): Reply | null {
   const areRequests = changes.length === parts.length && NEXT_REQUEST.test(` , ${scene.text}`)
   if (areRequests) return propose(scene, changes.flatMap(writesOf))
   // Small talk or a reason can hide the one sentence that is plain.
-  const isHidden = !matches[0] || matches[0].chance < NEEDED.card || isChat(matches[0])
+  const isHidden = !matches[0] || matches[0].chance < NEEDED.answer || isChat(matches[0])
   const clauses = isHidden ? scene.text.split(/ (?:[,.?]|so) /, 4).map(topicsOf) : []
   const plain = clauses.filter(([best]) => best && best.chance >= NEEDED.part && !isTalk(best))
   const [, second] = plain.filter(([best]) => best?.topic.areas.includes('changes'))

@@ -47,8 +47,9 @@ const isFragment = (text: string): boolean =>
 const LONGEST_ANSWER_WORDS = 6
 const NEW_SUBJECT =
   /\b(?:no|never|cancel|what|how|why|when|thanks|can|should|move|skip|add|goal|target|meant|actually|instead)\b/
-const REFERS_BACK = anywhere(`(?:that|this) thing|it|them|that|those|they|thing|these|mine|
+const REFERS_BACK = anywhere(`(?:that|this) thing|(?<!forget |leave )it|them|that|those|they|thing|these|mine|
   (?<=add |have )(?:1|any)(?=$| (?:on|in|this|to\\w+|next|for|\\?))`)
+const ADRIFT = anywhere('mine|(?:add|have) 1|skip (?:that|this) thing')
 const SURE = { alone: 0.95, joined: 0.5, fresh: 0.7, same: 0.05 }
 
 /**
@@ -81,7 +82,7 @@ export function continued(message: Message, matches: Match[], situation: Situati
     isOfPlan ||
     /\badd 1\b/.test(text) ||
     (/ftp|css|hours|race$/.test(subject) && /^(?:change|set|make|move|update) \w+ (?:to )?\d/.test(text))
-  const isAdrift = /\b(?:mine|(?:add|have) 1)\b/.test(text) || (mayChange && best?.topic.then === 'target')
+  const isAdrift = ADRIFT.test(text) || (mayChange && best?.topic.then === 'target')
   const [own, [nearest]] = [isAdrift ? 0 : (best?.chance ?? 0), joined.matches]
   const isBetter = nearest && own < SURE.alone && nearest.chance >= Math.max(own, SURE.joined)
   if (!isBetter || nearest.topic.then === 'target') return null

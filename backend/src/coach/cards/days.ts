@@ -13,7 +13,7 @@ import { held, propose } from './propose'
 const RULES_OUT = anywhere('not|no|nothing|off|rest|out|skip|cancel|clear|block|busy|unable')
 const AWAY = anywhere('away|travel\\w*|trip|holiday|vacation|leaving|going|flying|in|to')
 const NO_TRAINING =
-  /\b(?:no|not|zero) (?:(?:be|able|going|to|any|do|doing|time|chance|of|for|get) )*(?:train|run(?!ning shoes)|exercis|anything)|\b(?:week|days?|it|time) off\b/
+  /\b(?:no|not|zero) (?:(?:be|able|going|to|any|do|doing|time|chance|of|for|get) )*(?:train|run(?!ning shoes)|exercis|anything)|\b(?:week|days?|it|time) off\b|\bblock/
 const VAGUE = anywhere(`(?!may)${MONTH}|month|weeks?|few|days|next|soon|sometime|while`)
 
 /** A race is never a part of time off or travel: the days round it are marked, and the athlete is told. */
@@ -97,7 +97,7 @@ export const move: Answer = (scene) => {
   const others = names.filter(
     (n) => !isSource(n) && !/^(?:week|length)$/.test(n.form) && !/^ so /.test(n.trail),
   )
-  const pointed = names.findLast(({ lead, name }) => TO_IT.test(lead) && !name.endsWith('weekend'))
+  const pointed = names.findLast(({ lead, days }) => TO_IT.test(lead) && !days[1])
   const to = STEP.test(words) ? undefined : (pointed ?? others.at(-1))
   const from = names.find((each) => each !== to && isSource(each)) ?? names.find((each) => each !== to)
   const own = hintIn(words, from?.days)

@@ -151,6 +151,9 @@ export const add: Answer = (scene) => {
   const [template, date] = [templateIn(scene, scene.text, 'run'), dayIn(scene)]
   if (!template || !date) return template ? askFor('Which day suits it?', 'Today', 'Tomorrow') : null
   const { least, natural, most } = minutesRange(template, scene.state.profile)
-  const durationMin = Math.max(least, Math.min(most, lengthAskedFor(scene, template, natural) || natural))
+  const asked = lengthAskedFor(scene, template, natural) || natural
+  const durationMin = Math.max(least, Math.min(most, asked))
+  if (Math.abs(durationMin - asked) > asked / 10)
+    return askFor(`${template.familyName} takes ${least} to ${most} minutes. How long shall it be?`)
   return propose(scene, [held('sessionAdded', { templateId: template.id, date, durationMin })])
 }

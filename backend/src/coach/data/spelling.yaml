@@ -97,6 +97,7 @@ forms:
   sunday: sundays
   weekend: wknd wkend
   week: wk
+  next: nxt
   until: til untill
   weeks: wks
   years: yrs

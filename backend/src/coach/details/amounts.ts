@@ -13,7 +13,7 @@ const OF_SOMETHING_ELSE = atStart(
   '(?:of )?(?:meeting|drive|flight|shift|sleep|work|ago|late|early|pace|out of|/|x)',
 )
 const NOT_WANTED = atEnd(
-  'slept(?: for| about| only)*|instead of|rather than|from|not|at(?<!(?:cap|keep|limit) .*)|x|rpe|effort|(?:like|was|felt) an?',
+  'slept(?: for| about| only)*|instead of|rather than|from|not|at(?<!(?:cap|keep|limit) .*)|x|rpe|effort|(?:(?<!would )like|was|felt) an?',
 )
 
 function amountsIn({ mentions }: Message, kind: 'TIME' | 'DISTANCE'): Mention[] {
@@ -59,7 +59,7 @@ export const unitsIn = ({ text, state }: Scene): Units =>
 const TRIATHLONS: [Distance, RegExp][] = [
   ['half_ironman', /\bhalf (?:iron|distance)|\b70\.3/],
   ['full_ironman', /(?<!half )\biron(?:man)?\b|\bfull distance|\b140\.6/],
-  ['olympic', /\bolympic/],
+  ['olympic', /\bolympic|\bstandard distance/],
   ['sprint', /\bsprint/],
 ]
 

@@ -41,7 +41,7 @@ export function weekdaysIn(text: string): Weekday[] {
   )
 }
 
-const IN_A_MONTH = anywhere(`(?:in|(?:week|start) of) (${MONTH})\\b(?! \\d)`)
+const IN_A_MONTH = anywhere(`(?:(?:in|for|(?:week|start) of) |^(?!may))(${MONTH})\\b(?! (?:the )?\\d)`)
 const monthIn = (text: string): string | undefined => IN_A_MONTH.exec(text)?.[1]?.slice(0, 3)
 const OF_THE_RACE = anywhere('(?:race|last|final) week(?! of)|week of (?:the|my) (?:race|marathon)')
 

@@ -68,6 +68,7 @@ export const WORDINGS: [label: string, urgency: Urgency, ...wordings: string[]][
       'confused(?! about| by| with| on| over| as| how| why| what)',
       `heat|overheat\\w*|stumbling|staggering|drowsy|${DIZZY}|${VOMITING}`,
     ),
+    near('feel(?:ing)?(?: \\w+){0,2} confused(?! about| by| with| over| as)', 'hot|sick|unwell|headache'),
   ],
   [
     'One-sided weakness or slurred speech',

@@ -213,7 +213,8 @@
 
 - ask: Have you changed my plan?
   say: >-
-    I change nothing until you tap Apply on a card. Apart from that, each Monday’s week is planned afresh, and
+    I change nothing until you tap Apply on a card, and “undo that” takes the last one back.
+    Apart from that, each Monday’s week is planned afresh, and
     a check-in, a result or a missed session can adjust it. The Week tab always shows the plan as it stands.
   like: |
     did you move anything
@@ -223,6 +224,8 @@
     do you change things without asking
     did that get applied
     have you touched my sessions
+    can changes be undone
+    can i reverse a change after applying it
 
 - ask: Can I choose how often I do each sport?
   say: >-

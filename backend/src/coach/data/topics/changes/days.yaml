@@ -315,7 +315,8 @@
     Any order works, as long as an easy day or a rest lies between hard days, and between a hard run and the
     long run. Tell me what to move, and the card warns you if it breaks a limit.
   unless: my rest day, everything, whole week,
-    to the (?:morning|evening)$
+    to the (?:morning|evening)$,
+    ^(?:please )?(?:remove|delete|skip|cancel), run on it
   then: move
   like: |
     move the long run to saturday
@@ -443,6 +444,8 @@
     is there any way to do the ride on friday
     would it be possible to have the long run on saturday morning
     id like thursdays run moved to friday
+    delay my next run by a day
+    put my next ride back a day
 
 - ask: Swap two days
   asked: >-
@@ -501,6 +504,9 @@
     exchange the tempo and the easy run
     switch today with tomorrow
     wed and fri the other way around
+    can friday and sunday change places
+    let tomorrow and saturday switch places
+    can today and friday change places
 
 - ask: Skip a session
   asked: >-
@@ -623,6 +629,8 @@
     the ride isnt happening today
     skip my next two runs
     id rather not do the intervals
+    please remove the long run this weekend, im at a wedding
+    take saturdays ride out, im away
 
 - ask: Add a session
   unless: (?:a|another|extra) (?:rest day|day off)

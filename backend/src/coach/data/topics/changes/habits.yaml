@@ -166,6 +166,8 @@
     id like to train on wednesdays as well from now on
     monday is now my day off
     tuesdays are no good going forward
+    night school means no more thursday runs
+    new job means no more monday sessions
 
 - ask: Change my long-run day
   then: longDay
@@ -204,6 +206,8 @@
     can the long run be on a monday each week
     make the long ride saturday from next week on
     long run on fridays starting next week
+    the long ride should always be saturday
+    my long run should always be on sunday
 
 - ask: Add a weekly club session
   then: fixedSession

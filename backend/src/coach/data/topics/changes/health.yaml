@@ -64,6 +64,7 @@
     full of cold and cant get off the sofa
     stomach bug, been on the loo all day
     chest infection, on antibiotics
+    had a chesty cough all week, should i still run
 
 - ask: I am injured
   then: ailment
@@ -130,6 +131,7 @@
     i think ive strained my quad
     hip has been hurting all week
     my foot is killing me
+    shooting pain from my buttock down the leg
 
 - ask: I am better now
   then: recovered

@@ -437,6 +437,7 @@
     my plan feels a bit too easy
     the plan seems too easy for me
     the plan feels too hard
+    im hardly sweating in these sessions, step it up
 
 - ask: Log a workout
   unless: >-

@@ -185,6 +185,8 @@
     how often should i lube the chain
     my gears are clicking and skipping
     should i get a service before the race
+    what should i check on the bike before a race
+    pre race bike checks
 
 - ask: What is drafting?
   say: >-
@@ -218,6 +220,7 @@
     wrists ache on the handlebars
     pins and needles in my hands when cycling
     neck gets stiff in the aero position
+    sore stiff neck after rides
 
 - ask: Which helmet do I need?
   say: >-

@@ -228,6 +228,7 @@
     how many carbs should i take in on the bike leg
     where do i store food on the bike
     whats a bento box
+    carbs an hour on the bike in a half ironman
 
 - ask: What should I wear on the bike?
   say: >-

@@ -37,6 +37,8 @@
     how much should i slow down when its 28 degrees
     tips for running in a heatwave
     how do i stay cool in a hot race
+    how do i keep cool on the run
+    ways to cool down during a hot run leg
 
 - ask: How do I handle wind?
   say: >-

@@ -349,3 +349,4 @@
     best clothes for running in hot weather
     cap or visor for a summer race
     what to wear for a hot marathon
+    what do i wear for a warm race

@@ -42,6 +42,8 @@
     how do i tell a niggle from a proper injury
     is it ok to run through a bit of pain
     how sore is too sore
+    can i run on it
+    can i still train on a tweaked calf
 
 - ask: What helps shin splints?
   say: >-
@@ -82,6 +84,8 @@
     why do runners get knee pain
     how do i protect my knees
     what helps with knee pain from running
+    ache behind the kneecap on stairs
+    pain around my kneecap
 
 - ask: Is running bad for my knees?
   say: >-

@@ -314,6 +314,7 @@
     what is t pace in swimming
     what is sculling
     what does descend or build mean in a swim set
+    what is sculling for
 
 - ask: Should I do breath-holding sets?
   say: >-

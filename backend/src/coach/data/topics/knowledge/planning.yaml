@@ -169,6 +169,7 @@
     what mileage do most people run
     what weekly mileage do you need for a marathon
     is 40k a week enough
+    does more mileage always make you faster
 
 - ask: How many days a week should I run?
   say: >-

@@ -54,6 +54,7 @@
     overslept and missed this mornings run
     i didnt do my long run last weekend
     ive done nothing for four days
+    is it bad to skip a long run now and then
 
 - ask: How fast do I lose fitness?
   say: >-

@@ -336,6 +336,8 @@
     should i give up coffee the week before so it hits harder
     when should i take a caffeine gel
     espresso before a run ok?
+    how many caffeine gels is too many
+    are caffeinated gels better
 
 - ask: Which supplements are worth taking?
   say: >-
@@ -392,7 +394,6 @@
     what should i put in my bottles
     are isotonic drinks worth it
     is lucozade ok on long runs
-    can i make my own sports drink
     is coconut water good for running
     is carb drink mix enough on its own
 
@@ -443,3 +444,12 @@
     should i take the gels they hand out
     bring my own gels or use theirs
     can i live off the course
+
+- ask: Can I make my own sports drink?
+  say: >-
+    Yes. Stir 60 g of sugar and a quarter to half a teaspoon of salt into a litre of water, with a little
+    juice for taste. That gives 30 g of carbohydrate in 500 ml. Try it in training first.
+  like: |
+    homemade sports drink recipe
+    can i just use sugar and salt in water
+    diy carb drink

@@ -233,6 +233,7 @@
     ive lost my mojo
     its all feeling like a chore
     how do i get out of bed for early sessions
+    why did i ever sign up for this
 
 - ask: What is a runner’s high?
   say: >-

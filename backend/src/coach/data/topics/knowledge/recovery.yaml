@@ -133,6 +133,8 @@
     sleep and recovery
     is 6 hours a night enough
     are naps useful
+    do naps help recovery
+    should i nap
 
 - ask: Should I train after a bad night?
   say: >-

@@ -201,6 +201,7 @@
     whats swolf
     what stroke rate should i have
     how do i lower my stroke count
+    what is the swolf number on my watch
 
 - ask: Do I need tumble turns?
   say: >-
@@ -257,6 +258,7 @@
     should my hips turn when i swim
     am i over rotating in the pool
     what does body roll mean in freestyle
+    how far should my body rotate when swimming freestyle
 
 - ask: How do I stop swallowing water?
   say: >-

@@ -29,6 +29,8 @@
     i cant imagine holding marathon pace for 26 miles
     what does MP mean
     should goal pace feel this hard
+    what do mp and hmp mean
+    what is gmp
 
 - ask: How do I choose a goal time?
   say: >-

@@ -270,6 +270,7 @@
     how do i get on the bike quickly at the mount line
     should i leave my shoes clipped to the pedals in t1
     whats the elastic band trick with bike shoes
+    should a beginner bother with a flying mount
 
 - ask: Which sport comes first on a double day?
   say: >-

@@ -229,6 +229,11 @@
     when is my next threshold run
     whats the workout on 2 june
     whats my next long run
+    whens my next tempo
+    how long is the long run three weeks out from the race
+    when is my next fartlek
+    ok and what have i got on friday
+    and what am i doing saturday
 
 - ask: Talk me through today’s session
   then: session
@@ -489,6 +494,10 @@
     what is the week of 26 april like
     what is my weekly mileage at the moment
     how many km a week am i on
+    whats my final workout before the race
+    how many days a week am i running
+    give me a rundown of the rest of the week
+    can you give me a summary of whats left this week
 
 - ask: When is my next deload?
   then: deload
@@ -625,6 +634,7 @@
 
 - ask: What is my longest session?
   then: longest
+  unless: bricks?, last session, weeks? out
   like: |
     whats the longest run in my plan
     how far is my longest long run
@@ -699,6 +709,7 @@
     how long do the swims get
     whats the longest day in my plan
     how many long rides before the race
+    whats the most time ill be on my feet in training
 
 - ask: When is my next test?
   then: nextTest

@@ -224,6 +224,7 @@
 
 - ask: What would it take to reach my target?
   then: whatItTakes
+  unless: what (?:\w+ )?pace, minutes miles, per (?:km|miles)
   like: |
     what would it take to run 3:45
     what do i need to do to break 4 hours
@@ -534,6 +535,8 @@
     whats the slowest pace that still breaks 4:15
     how fast do i have to run for sub 3:30
     what pace is a 1:50 half
+    what minute miles do i need to hit my goal
+    what pace do i need on the day for my target
 
 - ask: What is 5:00/km in miles?
   then: convert

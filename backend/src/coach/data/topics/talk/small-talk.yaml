@@ -152,9 +152,12 @@
     dont touch anything
     on second thoughts ill keep it
     forget i asked
+    im not changing my goal
+    forget it, the trip is off
 
 - ask: What about Friday?
   then: again
+  unless: what (?:have|am|do) i
   like: |
     and tomorrow?
     what about thursday
@@ -395,6 +398,8 @@
     this is rubbish
     you dont understand me
     cruel coach
+    that wasnt helpful
+    not a useful answer
 
 - ask: Sorry, wrong chat
   say: >-
