@@ -52,3 +52,9 @@ test('a strength session goes by effort, in its row as on its page', async () =>
   await phone.tap(name)
   await phone.sees(/min\W+Effort \d–\d of 10$/)
 })
+
+test('a day without training says so first, and then what is next', async () => {
+  await openApp(await server.onboard())
+  await phone.tap('Day off')
+  await phone.sees(/^Rest today\. Next · /)
+})

@@ -1,7 +1,7 @@
 import { preparationAfter } from '@coach/engine/advice'
 import type { Payload } from '@coach/engine/records'
 import type { ReactElement } from 'react'
-import { Notice } from '../../../components'
+import { bulleted, Notice } from '../../../components'
 import { useAthleteOrNull, useClock } from '../../../store/hooks'
 
 interface Props<Type extends 'onboarded' | 'goalStarted'> {
@@ -28,7 +28,7 @@ export function Shortfall<Type extends 'onboarded' | 'goalStarted'>({
       title="This plan can’t fully prepare you"
       action={onMend && { title: `Change my ${answer}`, onPress: () => onMend(answer) }}
     >
-      {preparation.shortfall}
+      {bulleted(preparation.shortfall.split(/(?<=\.) /))}
     </Notice>
   )
 }

@@ -1,3 +1,4 @@
+import { doneMinutes } from '@coach/engine/planning'
 import type { Day } from '@coach/engine/records'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
@@ -14,7 +15,8 @@ export function SessionHero({ day }: { day: Day }): ReactElement | null {
   const session = featuredSession(state.sessions, day, today)
   if (!session) return null
   const isDone = session.status === 'done'
-  const lead = isDone ? 'Done' : session.date !== day && 'Next up'
+  const next = day === today && doneMinutes(state, [today]) === 0 ? 'Rest today. Next' : 'Next up'
+  const lead = isDone ? 'Done' : session.date !== day && next
   return (
     <HeroCard
       sport={session.sport}
