@@ -1,4 +1,5 @@
 import { addDays } from '../calendar'
+import { isSame } from '../records'
 import type { Day } from '../records'
 
 export const nearestFive = (minutes: number): number => Math.round(minutes / 5) * 5
@@ -35,3 +36,8 @@ export function inWeek<Item extends { date: Day }>(items: readonly Item[], weekS
 
 export const durationOf = (items: readonly { durationMin: number }[]): number =>
   sumOf(items, ({ durationMin }) => durationMin)
+
+/** Keeps a record's identity when deriving it again gave the same. */
+export function keptIfSame<Item extends { id: string }>(before: Item[], derived: Item): Item {
+  return before.find((old) => old.id === derived.id && isSame(old, derived)) ?? derived
+}

@@ -67,6 +67,32 @@ test('a half-distance triathlete on 9 hours reaches all three demands', () => {
   ).toEqual([])
 })
 
+test.each([
+  [12, 1150],
+  [13, 1500],
+])(
+  'a full-distance triathlete on %d hours gets the runs that carry the long one, and no walks',
+  (weeklyHours, timeSec) => {
+    const availability = { tue: 120, wed: 120, thu: 120, fri: 120, sat: 390, sun: 210 }
+    const weeks = seasonOf({
+      profile: { sport: 'tri', weeklyHours, availability, ftpW: 210, cssSecPer100m: 95 },
+      goal: race('full_ironman', 26),
+      recentResult: { distanceM: 5000, timeSec },
+    })
+    expect([shortSports(weeks), allOf(weeks).filter(({ template }) => template.role === 'walk')]).toEqual([
+      [],
+      [],
+    ])
+  },
+)
+
+test('the cap holds for a triathlete who does only half of what is asked', () => {
+  const does = doing(0.5)
+  const options = { profile: { sport: 'tri', weeklyHours: 4 }, goal: race('sprint', 18) }
+  const weeks = seasonOf(options, ({ isOptional }) => !isOptional && does())
+  expect(limitFaults(weeks).filter((fault) => fault.startsWith('over'))).toEqual([])
+})
+
 test('a runner who skips only strength keeps the season', () => {
   const weeks = seasonOf({}, ({ sport }) => sport !== 'strength')
   expect([longestOf(allOf(weeks), 'run'), lateWeeks(weeks).at(-1).normalMinutes]).toEqual([195, 360])

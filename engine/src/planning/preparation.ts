@@ -45,38 +45,26 @@ export function preparationOf(
   const since = windowStart(
     goal.raceDate && isTapering(state, today) ? taperStartOf(goal.raceDate, goal.distance) : today,
   )
-  const logs = logsOf(
-    state,
-    trainingHistory(state, today, today),
-    windowStart(today),
-    addDays(mondayOf(today), 7),
-  ).filter(({ weekStart }) => weekStart >= since)
+  const history = trainingHistory(state, today, today)
+  const logs = logsOf(state, history, windowStart(today), addDays(mondayOf(today), 7)).filter(
+    ({ weekStart }) => weekStart >= since,
+  )
   const longest = ENDURANCE_SPORTS.flatMap((sport) => {
     const needed = demands[sport]
-    const done = lengthOf(
-      sport,
-      Math.round(Math.max(...logs.map((log) => log.longest[sport]?.minutes ?? 0))),
-      profile,
-    )
-    const coming = season.map(({ long, rungs, weekStart }) =>
+    if (!needed) return []
+    const doneMin = Math.round(Math.max(...logs.map((log) => log.longest[sport]?.minutes ?? 0)))
+    const coming = season.flatMap(({ long, rungs, weekStart }) =>
       sport === 'run' && rungs.run && !long.run
         ? { date: addDays(weekStart, 6), minutes: longestStretchMin(rungs.run, profile) }
-        : long[sport],
+        : (long[sport] ?? []),
     )
-    const next = bestOf(coming, (each) =>
-      each && each.date >= today && each.minutes > done.minutes ? each.minutes : -Infinity,
+    const next = bestOf(coming, ({ date, minutes }) =>
+      date >= today && minutes > doneMin ? minutes : -Infinity,
     )
-    const planned = next ? lengthOf(sport, next.minutes, profile) : done
-    return needed
-      ? {
-          sport,
-          needed,
-          done,
-          planned,
-          dueOn: next?.date ?? null,
-          isMet: planned.minutes >= needed.minutes * NEAR_ENOUGH,
-        }
-      : []
+    const done = lengthOf(sport, doneMin, profile)
+    const planned = lengthOf(sport, next?.minutes ?? doneMin, profile)
+    const isMet = planned.minutes >= needed.minutes * NEAR_ENOUGH
+    return { sport, needed, done, planned, dueOn: next?.date ?? null, isMet }
   })
   const short = longest.filter(({ isMet }) => !isMet)
   const isUnderHours = Math.min(capacity, profile.weeklyHours * 60) < demands.leastHours * 60

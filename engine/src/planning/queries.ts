@@ -39,8 +39,6 @@ export function weekWarnings(state: OnboardedState, date: Day): string[] {
         entryOf(session, state.profile, row.weekStart),
       )
   }
-  // The share of the long run says nothing of a week that began late.
-  board.isFilled = state.goal.startedOn <= row.weekStart
   board.size ||= Infinity
   return violations(board)
 }

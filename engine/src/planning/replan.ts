@@ -1,7 +1,7 @@
 import { addDays, mondayOf, windowStart } from '../calendar'
 import { isFinished, isOffered, isSame, putRecords, sortRecords } from '../records'
-import type { Day, OnboardedState, PlannedSession, PlanWeek } from '../records'
-import { inWeek } from './amounts'
+import type { Day, Goal, OnboardedState, PlannedSession, PlanWeek } from '../records'
+import { durationOf, inWeek, keptIfSame } from './amounts'
 import { withinWindow } from './history'
 import { raceMinutes } from './races'
 import { reasonOf } from './reason'
@@ -80,19 +80,12 @@ function cleared(state: OnboardedState, today: Day): OnboardedState {
     const { isRace, origin, date } = session
     if (isFinished(session)) return session
     if (isRace && origin === 'coach' && date >= startedOn && date !== raceDate) return []
-    if (session.isPinned)
-      return isSame(session, redescribed(session, state.profile))
-        ? session
-        : redescribed(session, state.profile)
+    if (session.isPinned) return keptIfSame([session], redescribed(session, state.profile))
     return date < addDays(monday, 14) || isKept(session, today) ? session : []
   })
   const status = raceDate !== null && addDays(raceDate, 7) < monday ? 'done' : 'active'
-  return {
-    ...state,
-    weeks,
-    sessions,
-    goal: state.goal.status === status ? state.goal : { ...state.goal, status },
-  }
+  const goal: Goal = state.goal.status === status ? state.goal : { ...state.goal, status }
+  return { ...state, weeks, sessions, goal }
 }
 
 /** Only this week's open sessions, within the state's window: enough for a trial of other settings to read the table. */
@@ -107,17 +100,14 @@ export function replanThisWeek(state: OnboardedState, today: Day): OnboardedStat
  */
 export function replan(state: OnboardedState, today: Day, isDraftOnly = false): OnboardedState {
   const [first, all] = [windowStart(today), cleared(state, today)]
-  let next = withinWindow(all, today)
-  if (!isDraftOnly) next = planOne(next, seasonOf(next, today, 2), today)
+  let next = isDraftOnly ? withinWindow(all, today) : replanThisWeek(all, today)
   const season = seasonOf(next, today)
   next = totalWeeks(planOne(next, season.slice(1), today))
-  const weeks = [...next.weeks, ...season.slice(2).map((row) => outlineOf(next, row, today))]
-  const before = new Map(state.weeks.map((week) => [week.id, week]))
-  const keptIfSame = (week: PlanWeek): PlanWeek =>
-    (isSame(before.get(week.id), week) && before.get(week.id)) || week
+  const outline = season.slice(2).map((row) => outlineOf(next, row, today))
+  const weeks = [...next.weeks, ...outline].map((week) => keptIfSame(state.weeks, week))
   const planned = {
     ...all,
-    weeks: [...all.weeks.filter(({ weekStart }) => weekStart < first), ...weeks.map(keptIfSame)],
+    weeks: [...all.weeks.filter(({ weekStart }) => weekStart < first), ...weeks],
     sessions: [...all.sessions.filter(({ date }) => date < first), ...next.sessions],
   }
   // A session that has just given way is kept from now on, so the rest is planned around it once more.
@@ -127,15 +117,11 @@ export function replan(state: OnboardedState, today: Day, isDraftOnly = false): 
 
 /** A week's totals are the sums of its sessions. */
 export function totalWeeks(state: OnboardedState): OnboardedState {
-  const totals = new Map<string, { plannedMinutes: number; optionalMinutes: number }>()
-  for (const { id, isOutline } of state.weeks)
-    if (!isOutline) totals.set(id, { plannedMinutes: 0, optionalMinutes: 0 })
-  for (const session of state.sessions) {
-    const total = isOffered(session) && totals.get(session.weekId)
-    if (total) total[session.isOptional ? 'optionalMinutes' : 'plannedMinutes'] += session.durationMin
-  }
   const weeks = state.weeks.map((week) => {
-    const { plannedMinutes, optionalMinutes } = totals.get(week.id) ?? week
+    if (week.isOutline) return week
+    const offered = state.sessions.filter((each) => each.weekId === week.id && isOffered(each))
+    const optionalMinutes = durationOf(offered.filter(({ isOptional }) => isOptional))
+    const plannedMinutes = durationOf(offered) - optionalMinutes
     const isRight = week.plannedMinutes === plannedMinutes && week.optionalMinutes === optionalMinutes
     return isRight ? week : { ...week, plannedMinutes, optionalMinutes }
   })

@@ -49,16 +49,8 @@ export function newSession(
   described: Described,
   fields: Pick<PlannedSession, 'id' | 'date' | 'why'> & Partial<PlannedSession>,
 ): PlannedSession {
-  const session: PlannedSession = {
-    id: fields.id,
-    date: fields.date,
-    why: fields.why,
-    templateId: described.templateId,
-    sport: described.sport,
-    name: described.name,
-    zone: described.zone,
-    durationMin: described.durationMin,
-    distanceM: described.distanceM,
+  return {
+    ...described,
     weekId: weekIdOf(userId, fields.date),
     prescribed: { templateId: described.templateId, durationMin: described.durationMin },
     isOptional: false,
@@ -73,6 +65,6 @@ export function newSession(
     pushedToWatch: false,
     pushedSteps: null,
     steps: null,
+    ...fields,
   }
-  return Object.assign(session, fields)
 }

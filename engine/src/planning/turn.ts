@@ -19,20 +19,16 @@ function remember(state: OnboardedState, today: Day): OnboardedState {
   const history = trainingHistory(state, today, today)
   const levels = levelsBefore(state, history, levelsUntil, levelsUntil)
   const pastWeeks = worthKeeping(logsOf(state, history, from, levelsUntil))
-  const timesPlanned = new Memory(state, levelsUntil).toRecord()
+  const timesPlanned = Object.fromEntries(new Memory(state, levelsUntil).counts)
   return { ...state, progress: { ...state.progress, levelsUntil, levels, pastWeeks, timesPlanned } }
 }
 
 /** The last day with training, or the eve of the plan. */
 function lastTrained({ activities, progress, goal }: OnboardedState): Day {
-  const days = [
-    activities.findLast(({ isFlagged }) => !isFlagged)?.date,
-    ...progress.pastWeeks.map((log) => log.lastDay),
-  ]
-  return days.reduce<Day>(
-    (last, day) => (day && day > last ? day : last),
-    addDays(progress.startedOn ?? goal.startedOn, -1),
-  )
+  const eve = addDays(progress.startedOn ?? goal.startedOn, -1)
+  const remembered = progress.pastWeeks.findLast(({ lastDay }) => lastDay)?.lastDay
+  const last = activities.findLast(({ isFlagged }) => !isFlagged)?.date ?? remembered ?? eve
+  return last > eve ? last : eve
 }
 
 /** The recalculation for each Monday that has come since the last, and for each day on which a lay-off reached a restart. */

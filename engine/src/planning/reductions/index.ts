@@ -1,15 +1,9 @@
 import { checkinOn, isEasedForCycle, returnStart, withReturnStages } from '../../athlete'
 import { isFinished, sortRecords } from '../../records'
-import type {
-  DailyCheckin,
-  Day,
-  HealthEpisode,
-  OnboardedState,
-  PlannedSession,
-  Reduction,
-} from '../../records'
+import type { Day, HealthEpisode, OnboardedState, PlannedSession, Reduction } from '../../records'
+import { keptIfSame } from '../amounts'
 import { sharesAfterReturn, shortenedAfterReturn } from './afterReturn'
-import { isUnreduced, keptIfSame, removed, redescribed, restored } from './outcome'
+import { isUnreduced, removed, redescribed, restored } from './outcome'
 import { returnDays, returning, returnSession } from './returning'
 import type { ReturnDay } from './returning'
 import { scaled, scaleOf } from './scales'
@@ -17,16 +11,6 @@ import { travelling } from './travel'
 
 export { redescribed, reshaped, restored } from './outcome'
 export { TRAVEL_DAY_MIN } from './travel'
-
-interface Facts {
-  isOff: boolean
-  pausedBy: HealthEpisode | undefined
-  returnDay: ReturnDay | undefined
-  /** The share of its minutes that a day after a return keeps. */
-  share: number
-  isTravel: boolean
-  checkin: DailyCheckin | undefined
-}
 
 function pauseOf({ kind, end }: HealthEpisode): Reduction {
   const note = end === null ? `Paused while you are ${kind}.` : 'Paused until your return to training begins.'
@@ -70,14 +54,20 @@ export function reductionsOn(state: OnboardedState, date: Day): Pick<PlannedSess
   return chosenDespite.length > 0 ? { chosenDespite } : {}
 }
 
-/** A day's unfinished sessions, or null when they already stand as prescribed. The first fact that applies wins. */
+/**
+ * A day's unfinished sessions, or null when they already stand as prescribed. The first fact that applies wins. `share`
+ * is the part of its minutes that a day after a return keeps.
+ */
 function derive(
   state: OnboardedState,
   date: Day,
   all: PlannedSession[],
-  facts: Facts,
+  returnDay?: ReturnDay,
+  share = 1,
 ): PlannedSession[] | null {
-  const { isOff, pausedBy, returnDay, share, isTravel, checkin } = facts
+  const isOff = state.daysOff.some((day) => day.date === date)
+  const isTravel = state.travelDays.some((day) => day.date === date)
+  const pausedBy = state.episodes.find((each) => each.start <= date && date < (returnStart(each) ?? '9'))
   const unfinished = all.filter((session) => !isFinished(session))
   // A return's own session is made afresh from the facts, so it goes when they no longer call for it.
   const open = unfinished.filter(({ origin }) => origin !== 'return')
@@ -90,14 +80,10 @@ function derive(
     return sessions.map((session) => removed(session, { cause: 'dayOff', note: 'Removed for your day off.' }))
   }
   if (pausedBy)
-    return open.map((session) => ({
-      ...restored(session),
-      status: 'paused',
-      reduction: pauseOf(pausedBy),
-    }))
+    return open.map((session) => ({ ...restored(session), status: 'paused', reduction: pauseOf(pausedBy) }))
   if (returnDay) return returnDaySessions(state, all, open, returnDay, isTravel)
 
-  const scale = unfinished.length > 0 ? scaleOf(checkin, isEasedForCycle(state.profile, date)) : null
+  const scale = scaleOf(checkinOn(state, date), isEasedForCycle(state.profile, date))
   const isPlain = !scale && !isTravel && share === 1
   if (isPlain && open.length === unfinished.length && open.every(isUnreduced)) return null
   let sessions = open.map(restored)
@@ -120,28 +106,14 @@ export function applyReductions(unstaged: OnboardedState, today: Day): Onboarded
   const state = withReturnStages(unstaged, today)
   const returns = returnDays(state, today)
   const shares = sharesAfterReturn(state, returns)
-  const pauses = state.episodes.map((episode) => ({ episode, until: returnStart(episode) }))
-  const checkins = new Map(state.checkins.map((checkin) => [checkin.date, checkin]))
 
   const byDay = new Map<Day, PlannedSession[]>([...returns.keys()].map((date) => [date, []]))
-  for (const session of state.sessions) {
-    const sameDay = byDay.get(session.date)
-    if (sameDay) sameDay.push(session)
-    else byDay.set(session.date, [session])
-  }
+  for (const each of state.sessions) byDay.set(each.date, [...(byDay.get(each.date) ?? []), each])
 
   let hasChanged = false
   for (const [date, all] of byDay) {
     if (all.length > 0 && all.every(isFinished)) continue
-    const derived = derive(state, date, all, {
-      isOff: state.daysOff.some((day) => day.date === date),
-      pausedBy: pauses.find(({ episode, until }) => episode.start <= date && (until === null || date < until))
-        ?.episode,
-      returnDay: returns.get(date),
-      share: shares.get(date) ?? 1,
-      isTravel: state.travelDays.some((day) => day.date === date),
-      checkin: checkins.get(date),
-    })
+    const derived = derive(state, date, all, returns.get(date), shares.get(date))
     if (!derived) continue
     const next = [
       ...all.filter(isFinished),

@@ -1,5 +1,4 @@
 import { templateOf } from '../../library'
-import { isSame } from '../../records'
 import type { PlannedSession, Profile, Reduction, SessionTemplate } from '../../records'
 import { describe } from '../sessions'
 
@@ -20,14 +19,8 @@ export function restored(session: PlannedSession): PlannedSession {
   return { ...whole, intensityScale: 1, status: 'planned', reduction: null }
 }
 
-export function isUnreduced({
-  reduction,
-  status,
-  intensityScale,
-  templateId,
-  durationMin,
-  prescribed,
-}: PlannedSession): boolean {
+export function isUnreduced(session: PlannedSession): boolean {
+  const { reduction, status, intensityScale, templateId, durationMin, prescribed } = session
   const isAsPrescribed = templateId === prescribed.templateId && durationMin === prescribed.durationMin
   return isAsPrescribed && reduction === null && status === 'planned' && intensityScale === 1
 }
@@ -55,12 +48,6 @@ export function redescribed(session: PlannedSession, profile: Profile): PlannedS
   const isAsChosen =
     distanceM !== undefined && templateId === template.id && durationMin === session.durationMin
   return { ...session, ...described, ...(isAsChosen && { distanceM }) }
-}
-
-/** Keeps a record's identity when deriving it again gave the same. */
-export function keptIfSame(before: PlannedSession[], derived: PlannedSession): PlannedSession {
-  const old = before.find(({ id }) => id === derived.id)
-  return old && isSame(old, derived) ? old : derived
 }
 
 /** Of several sessions, the one that a short day keeps: the first by `rank`, then the athlete's own, then the longest. */

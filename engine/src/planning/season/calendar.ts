@@ -68,8 +68,8 @@ export function calendarFrom(
   // A race on Monday to Wednesday leaves no room in its own week, so the taper ends a week sooner.
   const weeks = raceWeek - taper.length + (raceDate && weekdayIndex(raceDate) <= 2 ? 0 : 1)
   const starts = { base: 0, build: Math.round(weeks * ENDS.base), peak: Math.round(weeks * ENDS.build) }
-  const ripples = ripplesOf(state)
   const tuneUps = state.sessions.filter((session) => isTuneUp(session) && session.status !== 'skipped')
+  const ripples = ripplesOf(state, tuneUps)
 
   const rows: SeasonWeek[] = []
   const end = raceDate ? Math.max(first + 2, raceWeek + 2) : first + OFFSEASON.weeksShown
@@ -90,12 +90,9 @@ export function calendarFrom(
     }
     blockIndex = isNormalWeek(row) ? row.blockIndex + 1 : 0
     row.isOpening = basisOf(state, row.weekStart) <= athlete.startedOn
-    row.days = daysAround(
-      row.isOpening ? usualDays(profile, athlete.firstDay) : athlete.days,
-      ripples,
-      row.weekStart,
-    )
-    if (tuneUps.length > 0) row.tuneUps = inWeek(tuneUps, row.weekStart)
+    const usual = row.isOpening ? usualDays(profile, athlete.firstDay) : athlete.days
+    row.days = daysAround(usual, ripples, row.weekStart)
+    row.tuneUps = inWeek(tuneUps, row.weekStart)
     rows.push(row)
   }
   setWaves(athlete, rows)

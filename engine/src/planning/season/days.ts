@@ -1,7 +1,7 @@
 import { daysBetween, weekdayOf } from '../../calendar'
 import { RECOVERY_DAYS, runMetres } from '../../race'
-import { isTriathlon, isTuneUp, raceDistanceOf, SHORTEST_TRAINING_DAY_MIN, WEEKDAYS } from '../../records'
-import type { Day, FixedSession, OnboardedState, Profile, Weekday } from '../../records'
+import { isTriathlon, raceDistanceOf, SHORTEST_TRAINING_DAY_MIN, WEEKDAYS } from '../../records'
+import type { Day, FixedSession, OnboardedState, PlannedSession, Profile, Weekday } from '../../records'
 import { bestOf, downToFive, durationOf, sumOf } from '../amounts'
 
 /** What one day of a week allows. */
@@ -56,7 +56,7 @@ export function usualDays(profile: Profile, except?: number): PlanDay[] {
 export const capacityOf = (days: PlanDay[]): number => sumOf(days, (day) => day.free + durationOf(day.fixed))
 
 /** The days around a race, before and after it, that are `short` and `easy`, and those of `rest` after it. */
-export interface Ripple {
+interface Ripple {
   date: Day
   short: [before: number, after: number]
   easy: [before: number, after: number]
@@ -68,7 +68,7 @@ const METRES_AN_EASY_DAY = 3000
 const MOST_MIN = { eve: 30, tuneUp: 60, easyDay: 90 }
 
 /** The goal, the goal before it, the tune-ups, and any race since the goal began that was entered as a result. */
-export function ripplesOf(state: OnboardedState): Ripple[] {
+export function ripplesOf(state: OnboardedState, tuneUps: PlannedSession[]): Ripple[] {
   const { goal, progress, profile } = state
   const ripples: Ripple[] = []
   for (const race of [goal.raceDate && { date: goal.raceDate, distance: goal.distance }, progress.lastRace]) {
@@ -78,7 +78,7 @@ export function ripplesOf(state: OnboardedState): Ripple[] {
     ripples.push({ date: race.date, short: [6, 7], easy: [3, beforeIntensity], rest, shortMin })
   }
   const easyDays = (metres: number): number => Math.min(14, Math.ceil(metres / METRES_AN_EASY_DAY - 0.1))
-  for (const race of state.sessions.filter((session) => isTuneUp(session) && session.status !== 'skipped')) {
+  for (const race of tuneUps) {
     const distance = raceDistanceOf(state, race)
     const days = isTriathlon(distance)
       ? RECOVERY_DAYS[distance].beforeIntensity

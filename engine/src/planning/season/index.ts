@@ -8,7 +8,7 @@ import { levelsBefore } from '../levels'
 import { Athlete } from './athlete'
 import { basisOf, calendarFrom } from './calendar'
 import { ENDURANCE_SPORTS } from './demands'
-import { daysAway, emptyLog, isTriathlonRace, logsOf } from './logs'
+import { daysAway, emptyLog, isTriathlonRace, logsOf, plannedPart } from './logs'
 import { setReach } from './long'
 import { isNormalWeek } from './row'
 import type { SeasonWeek } from './row'
@@ -24,14 +24,9 @@ export type { SeasonWeek }
 
 /** The log of a week to come, if it is done in full. */
 function expectedLog({ state, profile }: Athlete, row: SeasonWeek, away: Day[]): WeekLog {
-  const log = emptyLog(state, row.weekStart, row)
   const date = addDays(row.weekStart, 6)
-  Object.assign(log, {
-    trainedMin: row.minutes,
-    runMin: row.sports.run,
-    firstDay: row.weekStart,
-    lastDay: date,
-  })
+  const trained = { trainedMin: row.minutes, runMin: row.sports.run, firstDay: row.weekStart, lastDay: date }
+  const log = Object.assign(emptyLog(state, row.weekStart, row), trained)
   for (const sport of ENDURANCE_SPORTS) {
     const long = row.long[sport]
     if (long && (sport === 'swim' || !away.includes(long.date))) log.longest[sport] = long
@@ -45,27 +40,18 @@ function expectedLog({ state, profile }: Athlete, row: SeasonWeek, away: Day[]):
 
 /** This week's log. Its open sessions follow the row, so that the table holds for settings that are not planned yet. */
 function presentLog({ state, today }: Athlete, row: SeasonWeek, lived: WeekLog, history: Trained[]): WeekLog {
-  const { trainedMin, creditMin, runMin, firstDay, lastDay, longest } = lived
-  const log = {
-    ...emptyLog(state, row.weekStart, row),
-    trainedMin,
-    creditMin,
-    runMin,
-    firstDay,
-    lastDay,
-    longest,
-  }
+  const log = { ...lived, ...plannedPart(state, row.weekStart, row) }
   // A pause is taken to end today, so its days still to come are no lay-off.
   if (state.episodes.some(({ end }) => end === null))
-    Object.assign(log, { firstDay: firstDay ?? today, lastDay: addDays(row.weekStart, 6) })
+    Object.assign(log, { firstDay: log.firstDay ?? today, lastDay: addDays(row.weekStart, 6) })
   const growth = row.normalMinutes / lived.fullMin - 1
   for (const { isDone, session, sport, date, minutes } of history) {
     if (isDone || session?.isPinned || session?.reduction) continue
     log.trainedMin += minutes * growth
     if (sport === 'run') log.runMin += minutes * growth
     const long = sport === 'run' || sport === 'bike' ? row.long[sport] : undefined
-    if (long?.date === date && long.minutes > (longest[sport as 'run']?.minutes ?? 0))
-      longest[sport as 'run'] = long
+    if (long?.date === date && long.minutes > (log.longest[sport as 'run']?.minutes ?? 0))
+      log.longest[sport as 'run'] = long
   }
   return log
 }

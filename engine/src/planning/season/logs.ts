@@ -27,30 +27,29 @@ export const daysAway = ({ daysOff, travelDays }: OnboardedState): Day[] => [
 
 /** A week that was small for a reason says nothing of what the athlete can do. Disruption that goes on does. */
 function isUndisturbed(state: OnboardedState, weekStart: Day): boolean {
-  if (state.episodes.length > 0 && isIllIn(state, weekStart, addDays(weekStart, 7))) return false
+  if (isIllIn(state, weekStart, addDays(weekStart, 7))) return false
   if (state.daysOff.length + state.travelDays.length < 2) return true
   const isBroken = (monday: Day): boolean =>
     daysAway(state).filter((day) => mondayOf(day) === monday).length >= 2
   return !isBroken(weekStart) || isBroken(addDays(weekStart, -7))
 }
 
-/** The part of a log that comes from the plan, with nothing trained yet. */
-export function emptyLog(state: OnboardedState, weekStart: Day, week?: PlanWeek | SeasonWeek): WeekLog {
+type PlannedPart = Pick<WeekLog, 'isNormal' | 'isReference' | 'restartShare' | 'fullMin' | 'runLimitMin'>
+
+export function plannedPart(state: OnboardedState, monday: Day, week?: PlanWeek | SeasonWeek): PlannedPart {
   const isNormal = week !== undefined && isNormalWeek(week)
   return {
-    weekStart,
     isNormal,
-    isReference: isNormal && !week.isPartial && isUndisturbed(state, weekStart),
+    isReference: isNormal && !week.isPartial && isUndisturbed(state, monday),
     restartShare: week?.restartShare ?? 1,
     fullMin: week?.normalMinutes ?? 0,
     runLimitMin: week?.runLimitMinutes ?? null,
-    trainedMin: 0,
-    creditMin: 0,
-    runMin: 0,
-    firstDay: null,
-    lastDay: null,
-    longest: {},
   }
+}
+
+export function emptyLog(state: OnboardedState, weekStart: Day, week?: PlanWeek | SeasonWeek): WeekLog {
+  const nothing = { trainedMin: 0, creditMin: 0, runMin: 0, firstDay: null, lastDay: null, longest: {} }
+  return { weekStart, ...plannedPart(state, weekStart, week), ...nothing }
 }
 
 /** It is filed under running, and its minutes are those of three sports. */
@@ -100,14 +99,10 @@ function creditOf(sessions: PlannedSession[], trainedMin: number): number {
 /** A log for each week from `from` until before `until`, after those that the state remembers. */
 export function logsOf(state: OnboardedState, history: Trained[], from: Day, until: Day): WeekLog[] {
   const logs: WeekLog[] = []
-  for (let monday = from; monday < until; monday = addDays(monday, 7))
-    logs.push(
-      emptyLog(
-        state,
-        monday,
-        state.weeks.find((week) => week.weekStart === monday && !week.isOutline),
-      ),
-    )
+  for (let monday = from; monday < until; monday = addDays(monday, 7)) {
+    const week = state.weeks.find(({ weekStart, isOutline }) => weekStart === monday && !isOutline)
+    logs.push(emptyLog(state, monday, week))
+  }
   for (const trained of history) {
     const log = logs[Math.floor(daysBetween(from, trained.date) / 7)]
     if (log) addTrained(state, log, trained)

@@ -39,7 +39,7 @@ function longestIn(logs: WeekLog[], sport: EnduranceSport, since = ''): number {
 export function setReach(athlete: Athlete, row: SeasonWeek, logs: WeekLog[], layOff: LayOff): void {
   const { state, profile, startedOn } = athlete
   const { weekStart } = row
-  const isEasingBack = state.episodes.length > 0 && isIllIn(state, weekStart, weekStart)
+  const isEasingBack = isIllIn(state, weekStart, weekStart)
   const since = addDays(weekStart, 6 - LOOK_BACK_DAYS)
   for (const sport of ENDURANCE_SPORTS) {
     const { growth, least, afterBreak } = RULES[sport]
@@ -52,12 +52,8 @@ export function setReach(athlete: Athlete, row: SeasonWeek, logs: WeekLog[], lay
     else if (isFresh) most = Math.max(most, athlete.assumed[sport])
     else if (proven === 0) most = Math.min(afterBreak, first)
     if (sport === 'run' && row.rungs.run) most = Math.max(most, row.rungs.run.durationMin * growth)
-    most =
-      sport === 'swim'
-        ? Math.floor(most)
-        : sport === 'run' && most > proven
-          ? nearestFive(most)
-          : downToFive(most)
+    const toFive = sport === 'run' && most > proven ? nearestFive : downToFive
+    most = sport === 'swim' ? Math.floor(most) : toFive(most)
     row.proven[sport] = layOff ? Math.min(proven, most) : proven
     row.longest[sport] = Math.min(athlete.caps[sport], Math.max(least, most))
   }

@@ -42,10 +42,8 @@ function shareOut(
     row.rungs.run || (row.isBig && !row.rungs.swim) ? ENDURANCE_SPORTS : (['swim', 'bike', 'run'] as const)
   const giveUpTo = (sport: EnduranceSport, total: number): void => {
     const left = minutes - sports.run - sports.bike - sports.swim
-    sports[sport] += Math.max(
-      0,
-      Math.min(left, Math.min(Math.ceil(total - 1e-6), most[sport]) - sports[sport]),
-    )
+    const wanted = Math.min(Math.ceil(total - 1e-6), most[sport])
+    sports[sport] += Math.max(0, Math.min(left, wanted - sports[sport]))
   }
   const leastSwimming = row.rungs.swim ? needs.swim : row.leastSwims * SHORT_SWIM_MIN
   for (const sport of order)
@@ -84,9 +82,7 @@ export function setSplit(athlete: Athlete, row: SeasonWeek, logs: WeekLog[]): vo
   const { days, rungs, sports, phase } = row
   const raced = durationOf(row.tuneUps)
   const fixed = { run: 0, bike: 0, swim: 0, other: 0 }
-  for (const { sport, durationMin } of profile.fixedSessions.length > 0
-    ? days.flatMap((day) => day.fixed)
-    : [])
+  for (const { sport, durationMin } of days.flatMap((day) => day.fixed))
     fixed[shares[sport as EnduranceSport] ? (sport as EnduranceSport) : 'other'] += durationMin
   row.leastSwims = !isTri ? 0 : profile.weeklyHours >= 4 || startsAsLearner(state, 'swim') ? 2 : 1
   const strengths = strengthSessionsOf(athlete, row)

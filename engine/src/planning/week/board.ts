@@ -14,8 +14,6 @@ export class Board {
   neighbours: Entry[] = []
   /** The most minutes in all. */
   size: number
-  /** Every session has its place, so that shares of the week can be judged. */
-  isFilled = false
   readonly profile: Profile
   readonly mostHardDays: number
   readonly allowsZone5: boolean
@@ -32,7 +30,7 @@ export class Board {
   }
 }
 
-const isTaxing = ({ isHard, job, sport }: Entry): boolean => isHard || job === 'long' || sport === 'strength'
+const isTaxing = ({ isKey, sport }: Entry): boolean => isKey || sport === 'strength'
 
 /** The rest of the week as one session meets it, added up once for all limits. */
 export class Others {
@@ -50,7 +48,12 @@ export class Others {
   /** The hard, long and strength sessions of its day and the days beside it, if it is one itself. */
   near: Entry[] = []
 
-  constructor({ entries, neighbours }: Board, entry: Entry) {
+  /** Shares of the week can be judged only once it `isFilled`, with every session in its place. */
+  constructor(
+    { entries, neighbours }: Board,
+    entry: Entry,
+    readonly isFilled: boolean,
+  ) {
     const { day } = entry
     let days = 1 << day
     let hardDays = days

@@ -6,7 +6,7 @@ import { factsOf } from './entry'
 import type { Entry } from './entry'
 import { ON_HILLS } from './intensity'
 import { roomFor } from './limits'
-import { heldBy, longRun } from './long'
+import { heldBy, LONG } from './long'
 import { daysFor, grow, place, shrink } from './place'
 import { builtIn, EASY } from './week'
 import type { Week } from './week'
@@ -109,15 +109,9 @@ function fillSport(week: Week, sport: EnduranceSport, minutes: number): void {
   for (const isUsual of [true, false]) {
     const ceiling = Math.min(ceilingOf(week, sport), isUsual ? length : Infinity)
     const canAdd = (): boolean => !row.rungs[sport] && (!isUsual || week.of(sport).length < most)
+    const least = isUsual || (sport === 'bike' && minutes < Infinity) ? worthwhile : SHORTEST_SESSION_MIN
     do grow(week, flexible(week, sport), week.unfilled - rest, ceiling)
-    while (
-      week.unfilled - rest >=
-        (isUsual || (sport === 'bike' && minutes < Infinity && week.of(sport).length > 2)
-          ? worthwhile
-          : SHORTEST_SESSION_MIN) &&
-      canAdd() &&
-      addEasy(week, sport)
-    )
+    while (week.unfilled - rest >= least && canAdd() && addEasy(week, sport))
   }
 }
 
@@ -158,15 +152,18 @@ export function topUp(week: Week, isOpen: (entry: Entry) => boolean): Entry[] {
   return added
 }
 
-/** Shortens a long run that the other runs have left over its share of the week. */
+/** The long run, if the other runs leave it over its share of the week, and the minutes that they allow it. */
+export function overlongRun(week: Week): [Entry, room: number] | undefined {
+  const long = week.entries.find(({ isLongRun, isChosen }) => isLongRun && !isChosen)
+  const room = long ? roomFor(week, long, true) : 0
+  return long && room > 0 && room < long.minutes ? [long, room] : undefined
+}
+
 export function holdLongRun(week: Week): void {
-  const long = week.of('run').find(({ job, isChosen }) => job === 'long' && !isChosen)
-  week.isFilled = true
-  const room = long ? roomFor(week, long) : 0
-  week.isFilled = false
-  if (!long?.template || room <= 0 || room >= long.minutes) return
+  const [long, room = 0] = overlongRun(week) ?? []
+  if (!long?.template) return
   const stillFits = factsOf(long.template, week.profile).least <= room
-  long.use(stillFits ? long.template : longRun(week, room), room).most = room
+  long.use(stillFits ? long.template : LONG.run(week, room), room).most = room
 }
 
 /** Gives one easy session in each sport some skill work, and each other swim the repeats that fit its minutes. */
@@ -196,7 +193,10 @@ export function fillWeek(week: Week): void {
     grow(week, [entry], (5 - (entry.minutes % 5)) % 5)
   // In a tight week a few minutes of the long swim keep the long run within its share.
   shrink(week.of('swim'), Math.min(3, week.left('run') - week.unfilled))
-  for (const sport of sports) fillSport(week, sport, week.left(sport))
+  for (const sport of sports) {
+    fillSport(week, sport, week.left(sport))
+    if (sport === 'run' && overlongRun(week) && !row.rungs.run) addEasy(week, 'run')
+  }
   for (const sport of week.unfilled < EASY_MIN.bike.worthwhile ? sports : [])
     grow(week, flexible(week, sport), week.unfilled, ceilingOf(week, sport))
   for (const sport of [...sports].sort()) if (week.unfilled > 0) fillSport(week, sport, Infinity)

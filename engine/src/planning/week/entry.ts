@@ -4,6 +4,7 @@ import type { Paces } from '../../library'
 import { isTuneUp } from '../../records'
 import type { Day, PlannedSession, SessionTemplate, Sport } from '../../records'
 import { minutesRange } from '../../workout'
+import { sumOf } from '../amounts'
 import { SHORTEST_SESSION_MIN } from '../season'
 
 /** All that the planner asks of a template, in one look-up. */
@@ -47,6 +48,9 @@ export class Entry {
   isChosen = false
   /** The ride that a brick's run follows. */
   after: Entry | undefined = undefined
+  /** A fresh session's id, and the day that it had to leave, if any, with the reason. */
+  id = ''
+  moved: { movedFrom: Day; why?: string } | undefined = undefined
 
   /** `wish` is the minutes that it is expected to take, while the week is being laid out. */
   constructor(
@@ -57,6 +61,14 @@ export class Entry {
 
   get rank(): number {
     return JOBS.indexOf(this.job)
+  }
+
+  get isKey(): boolean {
+    return this.isHard || this.job === 'long'
+  }
+
+  get isLongRun(): boolean {
+    return this.isRun && this.job === 'long'
   }
 
   /** Takes a template, at the least minutes that keep all of its work or else at `minutes`. */
@@ -103,8 +115,4 @@ export function entryOf(session: PlannedSession, paces: Paces, weekStart: Day): 
   return entry
 }
 
-export function minutesOf(entries: Entry[]): number {
-  let sum = 0
-  for (let at = 0; at < entries.length; at++) sum += (entries[at] as Entry).minutes
-  return sum
-}
+export const minutesOf = (entries: Entry[]): number => sumOf(entries, ({ minutes }) => minutes)

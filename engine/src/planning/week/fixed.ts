@@ -1,4 +1,4 @@
-import { addDays, daysBetween, weekdayIndex } from '../../calendar'
+import { daysBetween, weekdayIndex } from '../../calendar'
 import { FIXED_FAMILY } from '../../records'
 import type { FixedSession, SessionTemplate, SingleStep, Zone } from '../../records'
 import { entryOf, standing } from './entry'
@@ -31,15 +31,13 @@ function templateFor({ sport, durationMin, name }: FixedSession, isHard: boolean
   ]
   return {
     ...(isGym ? EASY.run : EASY[sport]),
-    ...{
-      id: `${FIXED_FAMILY}-${sport}-${zone}`,
-      family: FIXED_FAMILY,
-      familyName: name,
-      name,
-      sport,
-      zone,
-      durationMin,
-    },
+    id: `${FIXED_FAMILY}-${sport}-${zone}`,
+    family: FIXED_FAMILY,
+    familyName: name,
+    name,
+    sport,
+    zone,
+    durationMin,
     role: isGym ? sport : isHard ? 'quality' : 'easy',
     steps: isHard && !isGym ? hard : [step('work', zone, name, durationMin)],
     purpose: 'Your own weekly session. The rest of the week is planned around it.',
@@ -71,8 +69,8 @@ export function placeFixed(week: Week, isLongRunNextMonday: boolean): void {
       if (each.sport !== 'strength' || (allowsLong && row.phase !== 'race'))
         entries.push(entryFor(week, each, index, allowsHard && allowsLong && !row.isEasy))
 
-  for (const template of week.memory.sundays.get(addDays(row.weekStart, -1)) ?? [])
-    neighbours.push(standing(template, profile, -1, 0))
+  for (const { date, template } of week.memory.onSundays)
+    if (date === week.dateOf(-1)) neighbours.push(standing(template, profile, -1, 0))
   for (const each of profile.fixedSessions)
     if (each.weekday === 'mon') neighbours.push(entryFor(week, each, 7, true))
   // A first part week and the next are laid out alike, so neither depends on the Sunday before it.

@@ -1,4 +1,3 @@
-import { addDays } from '../../calendar'
 import { isEndurance } from '../../workout'
 import type { Day, PlannedSession, SessionTemplate } from '../../records'
 import { isUnwellOn } from '../history'
@@ -28,13 +27,11 @@ export function nameOf({ day, job, sport, isHard, isRun }: Entry): string {
 export function eased({ profile, row }: Week, session: PlannedSession, others: Entry[]): PlannedSession {
   const { origin, swappedFrom, prescribed, why, isPinned } = session
   const entry = entryOf(session, profile, row.weekStart)
-  const longRun = others.find((each) => each.job === 'long' && each.isRun && each.day === entry.day)
+  const longRun = others.find((each) => each.isLongRun && each.day === entry.day)
   const isSecondRun = longRun && entry.isRun && entry.job !== 'long'
-  const greater = isSecondRun
-    ? longRun
-    : others.find(
-        (each) => each.rank < entry.rank && (each.job === 'long' || !entry.isHard) && clashOf(entry, each),
-      )
+  const isSpoilt = (each: Entry): boolean =>
+    each.rank < entry.rank && (each.job === 'long' || !entry.isHard) && !!clashOf(entry, each)
+  const greater = isSecondRun ? longRun : others.find(isSpoilt)
   if (!greater || origin !== 'coach' || swappedFrom || prescribed.own) return session
   const template = isSecondRun ? MOBILITY : easier(entry)
   const durationMin = Math.min(prescribed.durationMin, factsOf(template, profile).most)
@@ -60,24 +57,16 @@ function hasLostTime({ state }: Week, day: Day): boolean {
  * athlete has not cleared, or is shortened, eased or left out, in that order. Gives what became of it, if anything.
  */
 export function giveWay(week: Week, entry: Entry, kept: PlannedSession[], today: Day): string | undefined {
-  const dateOf = (day: number): Day => addDays(week.row.weekStart, day)
   const { day, minutes, after } = entry
+  const date = week.dateOf(day)
   if (after && week.entries.includes(after)) entry.day = after.day
   const room = entry.isChosen ? Infinity : roomFor(week, entry)
-  if (room < minutes * WORTH_STAYING && !after && !hasLostTime(week, dateOf(day))) {
-    const isKey = entry.isHard || entry.job === 'long'
-    const isReplaced = !isKey && kept.some(({ origin, date }) => origin === 'athlete' && date === dateOf(day))
-    const isOpen = (date: Day): boolean =>
-      date > today && !hasLostTime(week, date) && kept.every((each) => each.movedFrom !== date)
-    if (
-      !isReplaced &&
-      place(
-        week,
-        entry,
-        daysFor(week, entry).filter((each) => isOpen(dateOf(each))),
-      )
-    )
-      return `moved to ${dayName(entry.day)}`
+  const isReplaced = !entry.isKey && kept.some((each) => each.origin === 'athlete' && each.date === date)
+  if (room < minutes * WORTH_STAYING && !after && !isReplaced && !hasLostTime(week, date)) {
+    const isOpen = (to: Day): boolean =>
+      to > today && !hasLostTime(week, to) && kept.every((each) => each.movedFrom !== to)
+    const days = daysFor(week, entry).filter((each) => isOpen(week.dateOf(each)))
+    if (place(week, entry, days)) return `moved to ${dayName(entry.day)}`
     entry.day = day
   }
   if (room >= entry.least) {
@@ -85,7 +74,7 @@ export function giveWay(week: Week, entry: Entry, kept: PlannedSession[], today:
     week.entries.push(entry)
     return room < minutes ? `is ${minutes - room} min shorter` : undefined
   }
-  if (!entry.isHard && entry.job !== 'long') return 'was left out'
+  if (!entry.isKey) return 'was left out'
   Object.assign(entry, { job: 'easy' }).use(easier(entry))
   if (!place(week, entry, [day])) return 'was left out'
   entry.minutes = Math.max(entry.least, Math.min(minutes, roomFor(week, entry), LONGEST_STAND_IN_MIN))

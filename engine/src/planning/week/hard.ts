@@ -10,17 +10,17 @@ import type { Entry, Job } from './entry'
 import { isGoalPaceDue, LAST_RESORT, rehearsalFor, rehearsalsWanted, suitsLong, UNUSUAL } from './goalPace'
 import type { Rehearsal } from './goalPace'
 import { pickForShares } from './intensity'
-import type { Slot } from './intensity'
+import type { Option, Slot } from './intensity'
 import { roomFor } from './limits'
 import { daysFor, place } from './place'
-import { lightest, MOST_TIMES } from './quality'
+import { lightest, MOST_TIMES, risingOptions } from './quality'
 import { EASY } from './week'
 import type { Week } from './week'
 
 const USUAL_MIN = { run: 60, bike: 75, swim: 45 }
 /** Easy time may lengthen a hard session by this much. */
 const PADDING_MIN = 30
-const DOUBLE_DAYS_FROM_MIN = 720
+const STEADY_MIN = 50
 const TESTS = { clearOfRaceDays: 13, againAfterWeeks: 8 }
 
 /** Someone who is new to training does nothing hard in any sport while on run-walk. */
@@ -42,12 +42,11 @@ function reservedFrom(week: Week, sport: EnduranceSport): number {
 function standIn(week: Week, job: Job, sport: EnduranceSport): { entry: Entry; room: number } {
   const entry = Object.assign(week.entry(job, EASY[sport], USUAL_MIN[sport]), { isHard: true })
   if (sport !== 'swim') entry.minutes = entry.least = 25
-  // Only a swim, or in a very large week a ride, shares its day with a hard session.
-  const mayShare = sport === 'swim' || (week.row.minutes >= DOUBLE_DAYS_FROM_MIN && week.isNormal)
-  const keys = week.entries.filter((each) => each.job === 'long' || (each.isHard && !mayShare))
-  const days = daysFor(week, entry).filter((day) =>
-    keys.every((key) => key.day !== day || (key.sport === 'swim' && sport !== 'swim')),
+  // Only a swim shares its day with a hard session.
+  const keys = week.entries.filter((each) =>
+    sport === 'swim' ? each.job === 'long' : each.isKey && each.sport !== 'swim',
   )
+  const days = daysFor(week, entry).filter((day) => keys.every((key) => key.day !== day))
   const room = place(week, entry, days) ? roomFor(week, week.entries.pop() as Entry) : 0
   // The first run test sets every pace, and may crowd out the rest.
   const isUrgent = job === 'test' && sport === 'run' && week.profile.thresholdPaceSecPerKm === null
@@ -71,13 +70,14 @@ export function testFor(week: Week, sport: EnduranceSport, room: number): Sessio
   const family = week
     .families(sport, 'test')
     .find(([first]) => testProtocolOf(first) && !memory.last(first.family))
-  const threshold = { run: profile.thresholdPaceSecPerKm, bike: profile.ftpW, swim: profile.cssSecPer100m }[
-    sport
-  ]
+  const thresholds = { run: profile.thresholdPaceSecPerKm, bike: profile.ftpW, swim: profile.cssSecPer100m }
   const isItsWeek = row.phase === 'build' && row.blockIndex === (sport === 'run' ? 0 : 1) && !row.isNovice
   const isLate =
     weeksBetween(state.progress.startedOn ?? row.weekStart, row.weekStart) >= TESTS.againAfterWeeks
-  if (threshold !== null && !(isItsWeek && isLate && family?.every((each) => memory.times(each) === 0)))
+  if (
+    thresholds[sport] !== null &&
+    !(isItsWeek && isLate && family?.every((each) => memory.times(each) === 0))
+  )
     return undefined
   return family?.find((each) => memory.times(each) < MOST_TIMES && week.levelIn([each], room))
 }
@@ -148,68 +148,54 @@ export function placeHard(week: Week): void {
   const isLastWeek = row.phase === 'race' || (row.phase === 'taper' && !row.days[5]?.allowsLong)
   const most =
     row.isNovice || isLastWeek || (!isTri && (row.isDeload || isSmall)) ? 1 : row.isDeload ? 2 : Infinity
-  turns.forEach((sport, at) => {
+  const turnsHad = { run: 0, bike: 0, swim: 0 }
+  for (const sport of turns) {
     const hard = week.entries.filter(
       ({ isHard, job, minutes }) => (isHard && minutes > 0) || (isLastWeek && job === 'goalPace'),
     )
-    const hasHadTurn =
-      hard.filter((each) => each.sport === sport).length >=
-      turns.slice(0, at + 1).filter((each) => each === sport).length
-    if (hasHadTurn || hard.length >= most || !mayBeHard(week, sport) || week.left(sport) < 25) return
+    const isTaken = hard.filter((each) => each.sport === sport).length >= ++turnsHad[sport]
+    if (isTaken || hard.length >= most || !mayBeHard(week, sport) || week.left(sport) < 25) continue
     const { entry, room } = standIn(week, 'quality', sport)
     if (room >= entry.minutes) week.entries.push(entry)
-  })
+  }
 }
 
-/** An easy day that is clear of its sport's key days can take a steady finish. */
-function steadySlots(week: Week): Slot[] {
-  const keys = week.entries.filter(({ isHard, job }) => isHard || job === 'long')
+/** In each sport, an easy session that is clear of the key days and so can take a steady finish. */
+function steadyEntries(week: Week): Entry[] {
+  const { row } = week
+  if (!week.isNormal || row.isNovice || row.isPartial) return []
+  const keys = week.entries.filter(({ isKey }) => isKey)
   const isClear = ({ day, sport, job, isChosen }: Entry): boolean => {
+    if (job !== 'easy' || isChosen || !row.days[day]?.allowsHard) return false
     const beside = keys.filter((key) => key.sport === sport && Math.abs(key.day - day) === 1)
-    const isEveOfLongRun = beside.some((key) => key.job === 'long' && key.isRun && key.day > day)
-    return (
-      job === 'easy' &&
-      !isChosen &&
-      week.row.days[day]?.allowsHard === true &&
-      beside.length < 2 &&
-      !isEveOfLongRun &&
-      keys.every((key) => key.day !== day)
-    )
+    const isEveOfLongRun = beside.some((key) => key.isLongRun && key.day > day)
+    return beside.length < 2 && !isEveOfLongRun && keys.every((key) => key.day !== day)
   }
-  const sports =
-    week.row.isNovice || week.row.isPartial ? [] : ENDURANCE_SPORTS.filter((sport) => mayBeHard(week, sport))
-  const entries = sports.flatMap((sport) => week.of(sport).findLast(isClear) ?? [])
-  return entries.map((entry) => ({
-    entry,
-    room: Math.min(roomFor(week, entry), 50),
-    isSteady: true,
-    easyCost: 0,
-  }))
+  return ENDURANCE_SPORTS.flatMap(
+    (sport) => (mayBeHard(week, sport) && week.of(sport).findLast(isClear)) || [],
+  )
 }
 
 /** Gives the days that were held for quality their templates. One that gets none becomes easy. */
 export function chooseQuality(week: Week): void {
   const held = week.entries.filter(({ job, isChosen }) => job === 'quality' && !isChosen)
   const hasKey = week.entries.some((entry) => entry.isHard && !held.includes(entry))
-  const slots = held.map((entry, at): Slot => {
+  const bySport: Partial<Record<EnduranceSport, Option[]>> = {}
+  const slots = [...held, ...steadyEntries(week)].map((entry, at): Slot => {
     const sport = entry.sport as EnduranceSport
     const ofSport = held.filter((other) => other.sport === sport)
+    const options = (bySport[sport] ??= week.isNormal ? risingOptions(week, sport, ofSport.length) : [])
+    const free = roomFor(week, entry)
+    if (!entry.isHard)
+      return { entry, options, room: Math.min(free, STEADY_MIN), isSteady: true, easyCost: 0 }
     const longest = Math.max(week.row.long[sport]?.minutes ?? Infinity, { run: 45, bike: 90, swim: 0 }[sport])
-    const room = Math.min(
-      roomFor(week, entry),
-      longest,
-      entry.minutes + Math.max(0, week.left(sport) - 10) / ofSport.length,
-    )
+    const part = entry.minutes + Math.floor(Math.max(0, week.left(sport) - 10) / ofSport.length)
     // A week needs one hard session, and does well with one in each sport, or with two among four runs.
     const isWanted = week.isTri ? ofSport[0] === entry : week.of('run').length >= 4
-    return {
-      entry,
-      room: Math.floor(room),
-      isSteady: false,
-      easyCost: at === 0 && !hasKey ? 40 : isWanted ? 9 : 0,
-    }
+    const easyCost = at === 0 && !hasKey ? 40 : isWanted ? 9 : 0
+    return { entry, options, room: Math.min(free, longest, part), isSteady: false, easyCost }
   })
-  if (week.isNormal) pickForShares(week, (slots.push(...steadySlots(week)), slots))
+  if (week.isNormal) pickForShares(week, slots)
   for (const { entry, room, picked } of slots) {
     const left = Math.min(room, roomFor(week, entry))
     const template = week.isNormal

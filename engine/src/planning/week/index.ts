@@ -1,6 +1,6 @@
-import { addDays, mondayOf, weekdayIndex } from '../../calendar'
+import { mondayOf, weekdayIndex } from '../../calendar'
 import { FIXED_FAMILY } from '../../records'
-import type { Day, OnboardedState, PlannedSession } from '../../records'
+import type { Day, OnboardedState, PlannedSession, SessionTemplate } from '../../records'
 import { bestOf } from '../amounts'
 import { goalRace } from '../races'
 import { Athlete } from '../season'
@@ -57,7 +57,29 @@ function layOut(week: Week): void {
 const orderOf = (entry: Entry): number =>
   entry.after ? orderOf(entry.after) + 0.5 : entry.day * 100 + entry.rank
 
-export interface PlannedWeek {
+/** Gives each session the first slot of its day that is not `taken`. */
+function giveIds(week: Week, entries: Entry[], taken: Set<string>): void {
+  for (const entry of entries) {
+    for (let slot = 1; !entry.id || taken.has(entry.id); slot++)
+      entry.id = sessionIdOf(week.state.user.id, week.dateOf(entry.day), `${slot}`)
+    taken.add(entry.id)
+  }
+}
+
+function sessionOf(week: Week, entry: Entry, template: SessionTemplate): PlannedSession {
+  const { id, day, minutes, isOptional, moved } = entry
+  const ride = entry.after ?? entry
+  const isBrick =
+    week.entries.includes(ride) && week.entries.some((run) => run.after === ride && run.day === ride.day)
+  const fields = { id, date: week.dateOf(day), why: whyOf(week, entry, template), isOptional }
+  const session = newSession(week.state.user.id, describe(template, minutes, week.profile), fields)
+  if (isBrick) session.brickId = ride.id
+  if (template.family === FIXED_FAMILY) session.prescribed.own = template
+  // One that had to move is pinned, so that it stays where the athlete has seen it go.
+  return moved ? { ...session, ...moved, isPinned: true, gaveWay: true } : session
+}
+
+interface PlannedWeek {
   /** The coach's open sessions, and those of the kept ones that have changed. */
   sessions: PlannedSession[]
   notes: string[]
@@ -75,68 +97,24 @@ export function planWeek(
   today: Day,
 ): PlannedWeek {
   const week = new Week(state, row, past)
-  const { user, goal, profile } = state
   placeFixed(week, next?.long.run !== undefined && weekdayIndex(next.long.run.date) === 0)
   if (row.minutes > 0) layOut(week)
-  const [offeredMin, askedMin] = [week.entries, week.entries.filter((each) => !each.isOptional)].map(
-    minutesOf,
-  ) as [number, number]
+  const offeredMin = minutesOf(week.entries)
+  const askedMin = minutesOf(week.entries.filter(({ isOptional }) => !isOptional))
 
-  const ordered = week.entries.filter(({ template }) => template).sort((a, b) => orderOf(a) - orderOf(b))
-  const dates = new Map(ordered.map((entry) => [entry, addDays(row.weekStart, entry.day)]))
-  const idOf = (entry: Entry, slot: number): string =>
-    sessionIdOf(user.id, dates.get(entry) ?? today, `${slot}`)
-  const ids = new Map(
-    ordered.map((entry, at) => [
-      entry,
-      idOf(entry, at + 1 - ordered.findIndex(({ day }) => day === entry.day)),
-    ]),
-  )
-  const { changed, outcomes, notes } = fitBesideKept(week, ids, kept, today)
+  const fresh = week.entries.filter(({ template }) => template).sort((a, b) => orderOf(a) - orderOf(b))
+  giveIds(week, fresh, new Set())
+  const { changed, notes } = fitBesideKept(week, fresh, kept, today)
   const keptIds = new Set(kept.map(({ id }) => id))
-  for (const entry of week.entries.filter((each) => keptIds.has(ids.get(each) ?? '')))
-    for (
-      let slot = 1, taken = new Set(ids.values());
-      taken.has(ids.get(entry) ?? '') || keptIds.has(ids.get(entry) ?? '');
-      slot++
-    )
-      ids.set(entry, idOf(entry, slot))
+  const clashing = week.entries.filter(({ id }) => keptIds.has(id))
+  giveIds(week, clashing, new Set([...keptIds, ...fresh.map(({ id }) => id)]))
 
-  const sessions = week.entries.flatMap((entry) => {
-    const { template, minutes, isOptional } = entry
-    const [id, date] = [ids.get(entry), addDays(row.weekStart, entry.day)]
-    if (!template || !id) return []
-    const ride = week.entries.find(
-      (run) => run.after?.day === run.day && (run === entry || run.after === entry),
-    )?.after
-    const brickId = (ride && week.entries.includes(ride) && ids.get(ride)) || null
-    const session = newSession(user.id, describe(template, minutes, profile), {
-      id,
-      date,
-      why: whyOf(week, entry, template),
-      brickId,
-      isOptional,
-    })
-    if (template.family === FIXED_FAMILY) session.prescribed.own = template
-    // One that had to move is pinned, so that it stays where the athlete has seen it go.
-    if (date === dates.get(entry)) return session
-    return {
-      ...session,
-      why: outcomes.get(entry) ?? session.why,
-      movedFrom: dates.get(entry),
-      isPinned: true,
-      gaveWay: true as const,
-    }
-  })
+  const sessions = week.entries.flatMap((entry) =>
+    entry.template ? sessionOf(week, entry, entry.template) : [],
+  )
+  const { raceDate } = state.goal
   const race =
-    goal.raceDate &&
-    goal.raceDate >= today &&
-    mondayOf(goal.raceDate) === row.weekStart &&
-    goalRace(state, goal.raceDate)
-  return {
-    sessions: [...changed, ...sessions, ...(race && !keptIds.has(race.id) ? [race] : [])],
-    notes,
-    offeredMin,
-    askedMin,
-  }
+    raceDate && raceDate >= today && mondayOf(raceDate) === row.weekStart && goalRace(state, raceDate)
+  if (race && !keptIds.has(race.id)) sessions.push(race)
+  return { sessions: [...changed, ...sessions], notes, offeredMin, askedMin }
 }

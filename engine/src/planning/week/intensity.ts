@@ -1,12 +1,9 @@
 import type { OnboardedState, SessionTemplate } from '../../records'
 import { isEndurance } from '../../workout'
-import { sumOf } from '../amounts'
 import { isLongCourse } from '../season'
 import type { SeasonWeek } from '../season'
 import { factsOf } from './entry'
 import type { Entry } from './entry'
-import { risingOptions } from './quality'
-import type { Option } from './quality'
 import type { Week } from './week'
 
 /** Percent of a normal week's main-set minutes in zones 3 and 4, and in zone 5. The rest is easy. */
@@ -39,6 +36,20 @@ function strayCost(own: number, exempt: number, share: number, lean: number): nu
   return (over > 0 ? 12 + 4 * over : 0) + (under > 0 ? 3 + 1.6 * under : 0) + drift
 }
 
+function likenessCost(a: SessionTemplate, b: SessionTemplate): number {
+  if (a.sport !== b.sport) return 0
+  if (a.family === b.family || (ON_HILLS.test(a.family) && ON_HILLS.test(b.family))) return Infinity
+  return a.zone === b.zone ? COSTS.sameZone : 0
+}
+
+export interface Option {
+  template: SessionTemplate
+  facts: ReturnType<typeof factsOf>
+  cost: number
+  /** The level after a new family's first, which its day should hold too. */
+  next?: SessionTemplate
+}
+
 /** A session that may take quality work. One that `isSteady` takes none that makes a hard day. */
 export interface Slot {
   entry: Entry
@@ -46,6 +57,7 @@ export interface Slot {
   isSteady: boolean
   /** What leaving it easy costs. */
   easyCost: number
+  options: Option[]
   picked?: Option
 }
 
@@ -69,61 +81,40 @@ export function pickForShares(week: Week, slots: Slot[]): void {
   const lean = row.isOpening
     ? -3
     : (6 * row.blockIndex) / (row.phase === 'offseason' ? 1 : profile.deloadEvery - 2) - 3
-  const bySport = new Map<string, Option[]>()
-  const isAlike = (a: SessionTemplate, b: SessionTemplate): boolean =>
-    a.family === b.family || (ON_HILLS.test(a.family) && ON_HILLS.test(b.family))
 
-  for (const isFirstRound of slots.length > 1 ? [true, false] : [false]) {
-    slots.forEach((slot, at) => {
-      const { sport } = slot.entry
-      const hardDays = slots.filter(({ entry, isSteady }) => entry.sport === sport && !isSteady).length
-      const options = bySport.get(sport) ?? risingOptions(week, sport, hardDays, shares)
-      bySport.set(sport, options)
-      const others = slots.flatMap((other) => (other !== slot && other.picked) || [])
-      // In the first round, the slots still to come are taken to bring their part of the shares.
-      const toCome = isFirstRound ? slots.slice(at + 1).filter(({ easyCost }) => easyCost > 0).length : 0
-      const main = mainSec - toCome * 900 - sumOf(others, ({ facts }) => facts.frameSec)
-      let mid = sumOf(others, ({ facts }) => facts.midSec)
-      let high = sumOf(others, ({ facts }) => facts.highSec)
-      mid += (Math.max(0, (shares.mid * main) / 100 - mid - exemptMid) * toCome) / (toCome + 1)
-      high += (Math.max(0, (shares.high * main) / 100 - high - exemptHigh) * toCome) / (toCome + 1)
-      const costWith = (midSec: number, highSec: number, frameSec: number): number => {
-        const point = Math.max(1, main - frameSec) / 100
-        return (
-          strayCost((mid + midSec) / point, exemptMid / point, shares.mid, 0) +
-          strayCost((high + highSec) / point, exemptHigh / point, shares.high, 0) +
-          strayCost(
-            (mid + high + midSec + highSec) / point,
-            (exemptMid + exemptHigh) / point,
-            shares.mid + shares.high,
-            lean,
-          )
-        )
-      }
-      const ofSport = others.filter(({ template }) => template.sport === sport)
-      // A ride that shares its day with a hard run stays under threshold.
-      const isSecond =
-        sport === 'bike' &&
-        week.entries.some(({ day, isHard, isRun }) => isHard && isRun && day === slot.entry.day)
-      let least = slot.easyCost + costWith(0, 0, 0)
-      slot.picked = undefined
-      for (const option of options) {
-        const { template, facts } = option
-        if (option.cost >= least || facts.whole > slot.room || (slot.isSteady && facts.isHard)) continue
-        if (isSecond && template.zone > 3) continue
-        let cost =
-          option.cost +
-          (option.nextMin > slot.room ? COSTS.noNextLevel : 0) +
-          (slot.isSteady || facts.isHard ? 0 : COSTS.notHard)
-        for (const other of ofSport)
-          cost += isAlike(other.template, template)
-            ? Infinity
-            : other.template.zone === template.zone
-              ? COSTS.sameZone
-              : 0
-        if (cost < least) cost += costWith(facts.midSec, facts.highSec, facts.frameSec)
-        if (cost < least) [least, slot.picked] = [cost, option]
-      }
-    })
+  const costOf = (picks: Option[], toCome: number, next?: Option): number => {
+    let [main, mid, high] = [mainSec - toCome * 900, 0, 0]
+    for (const { facts } of picks) {
+      main -= facts.frameSec
+      mid += facts.midSec
+      high += facts.highSec
+    }
+    mid += (Math.max(0, (shares.mid * main) / 100 - mid - exemptMid) * toCome) / (toCome + 1)
+    high += (Math.max(0, (shares.high * main) / 100 - high - exemptHigh) * toCome) / (toCome + 1)
+    mid += next?.facts.midSec ?? 0
+    high += next?.facts.highSec ?? 0
+    const point = Math.max(1, main - (next?.facts.frameSec ?? 0)) / 100
+    return (
+      strayCost(mid / point, exemptMid / point, shares.mid, 0) +
+      strayCost(high / point, exemptHigh / point, shares.high, 0) +
+      strayCost((mid + high) / point, (exemptMid + exemptHigh) / point, shares.mid + shares.high, lean)
+    )
+  }
+
+  // Each slot picks twice. The first time, those still to come are taken to bring their part of the shares.
+  for (const [turn, slot] of (slots.length > 1 ? [...slots, ...slots] : slots).entries()) {
+    const toCome = slots.slice(turn + 1).filter(({ easyCost }) => easyCost > 0).length
+    slot.picked = undefined
+    const others = slots.flatMap(({ picked }) => picked ?? [])
+    let least = slot.easyCost + costOf(others, toCome)
+    for (const option of slot.options) {
+      const { template, facts } = option
+      if (option.cost >= least || facts.whole > slot.room || (slot.isSteady && facts.isHard)) continue
+      let cost = option.cost + (slot.isSteady || facts.isHard ? 0 : COSTS.notHard)
+      if (option.next && factsOf(option.next, profile).whole > slot.room) cost += COSTS.noNextLevel
+      for (const other of others) cost += likenessCost(other.template, template)
+      if (cost < least) cost += costOf(others, toCome, option)
+      if (cost < least) [least, slot.picked] = [cost, option]
+    }
   }
 }

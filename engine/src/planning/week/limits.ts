@@ -21,21 +21,20 @@ interface Limit {
 }
 
 const isHardRun = ({ isHard, isRun }: Entry): boolean => isHard && isRun
-const isLongRun = ({ job, isRun }: Entry): boolean => job === 'long' && isRun
 
 /** What is wrong with two sessions on the same day or on days in a row, if anything. */
 export function clashOf(a: Entry, b: Entry): string | undefined {
   if (a.day > b.day) return clashOf(b, a)
   const days = (): string => (a.day === b.day ? dayName(a.day) : `${dayName(a.day)} and ${dayName(b.day)}`)
   if (b.day - a.day > 1) return undefined
-  if ((isHardRun(a) && isLongRun(b)) || (isLongRun(a) && isHardRun(b)))
+  if ((isHardRun(a) && b.isLongRun) || (a.isLongRun && isHardRun(b)))
     return `A hard run sits beside the long run (${days()}).`
   if (a.sport === 'strength' && b.sport === 'strength')
     return `Strength sessions are less than 48 hours apart (${days()}).`
   if (a.day === b.day) return undefined
   if (a.isHard && b.isHard && a.sport !== 'swim' && b.sport !== 'swim')
     return `${days()} are hard days in a row.`
-  const isBeforeKeyRun = a.sport === 'strength' && (isHardRun(b) || isLongRun(b))
+  const isBeforeKeyRun = a.sport === 'strength' && (isHardRun(b) || b.isLongRun)
   return isBeforeKeyRun ? `Strength on ${dayName(a.day)} comes the day before a hard or long run.` : undefined
 }
 
@@ -76,8 +75,7 @@ const LIMITS: Limit[] = [
       `${dayName(day)} should be easy, ${row.days[day]?.allowsHard ? 'while you ease back in' : 'so close to a race'}.`,
   },
   {
-    room: (entry, { near }) =>
-      near.length > 0 && near.some((other) => clashOf(entry, other)) ? 0 : Infinity,
+    room: (entry, { near }) => (near.some((other) => clashOf(entry, other)) ? 0 : Infinity),
     says: (entry, { near }) => near.flatMap((other) => clashOf(entry, other) ?? [])[0] ?? '',
   },
   {
@@ -106,7 +104,7 @@ const LIMITS: Limit[] = [
   },
   {
     room: (entry, others, board) =>
-      board.isFilled && others.runs > 0 && isLongRun(entry)
+      others.isFilled && others.runs > 0 && entry.isLongRun
         ? Math.floor(others.runMinutes / (1 / longRunShare(others, board) - 1) + 1e-6)
         : Infinity,
     says: (_, others, board) =>
@@ -136,8 +134,8 @@ const LIMITS: Limit[] = [
 ]
 
 /** The most minutes that every limit leaves a session on its day, whether or not it is on the board yet. */
-export function roomFor(board: Board, entry: Entry): number {
-  const others = new Others(board, entry)
+export function roomFor(board: Board, entry: Entry, isFilled = false): number {
+  const others = new Others(board, entry, isFilled)
   let room = Infinity
   for (let at = 0; at < LIMITS.length && room > 0; at++) {
     const left = (LIMITS[at] as Limit).room(entry, others, board)
@@ -150,7 +148,8 @@ export function roomFor(board: Board, entry: Entry): number {
 export function violations(board: Board): string[] {
   const sentences = new Set<string>()
   for (const entry of board.entries.filter(({ job }) => job !== 'race')) {
-    const others = new Others(board, entry)
+    // The share of the long run says nothing of a week that began late.
+    const others = new Others(board, entry, board.state.goal.startedOn <= board.row.weekStart)
     for (const { room, says } of LIMITS) {
       const most = room(entry, others, board)
       if (entry.minutes > most) sentences.add(says(entry, others, board, most))

@@ -23,7 +23,7 @@ export function heldBy(week: Week, family: string, minutes: number): SessionTemp
 }
 
 /** A learner's long run keeps its walk breaks, ever further apart, until the last level or the next goal. */
-export function longRun({ row, memory, profile }: Week, minutes: number): SessionTemplate {
+function longRun({ row, memory, profile }: Week, minutes: number): SessionTemplate {
   const [levels, last] = [FAMILIES.get(WALK_BREAKS) ?? [], memory.last(WALK_BREAKS)]
   const isLearning =
     row.rungs.run ?? (last && last !== levels.at(-1) && memory.times(last) && !memory.last('run-long'))
@@ -43,7 +43,7 @@ function longSwim(week: Week, minutes: number): SessionTemplate {
   return isUnbroken ? builtIn('swim-continuous-1') : (heldBy(week, 'swim-aerobic', minutes) ?? EASY.swim)
 }
 
-const LONG = { run: longRun, swim: longSwim, bike: () => builtIn('bike-long-1') }
+export const LONG = { run: longRun, swim: longSwim, bike: (): SessionTemplate => builtIn('bike-long-1') }
 
 /** The row's long session, on its day where the limits allow. */
 export function placeLong(week: Week, sport: EnduranceSport): void {

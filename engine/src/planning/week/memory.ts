@@ -8,11 +8,9 @@ const weekNumber = (day: Day): number => weeksBetween('1970-01-05', day)
 
 /** What the season has held before the week of `now`. */
 export class Memory {
-  private readonly counts: Map<string, number>
+  readonly counts: Map<string, number>
   private readonly latest = new Map<string, { week: number; template: SessionTemplate }>()
-  /** The templates of each Sunday. */
-  readonly sundays = new Map<Day, SessionTemplate[]>()
-
+  onSundays: { date: Day; template: SessionTemplate }[] = []
   private week = 0
 
   constructor(
@@ -37,7 +35,7 @@ export class Memory {
     if (isCounted) this.counts.set(template.id, this.times(template) + 1)
     this.latest.set(template.family, met)
     if (template.raceDistance) this.latest.set(template.sport, met)
-    if (weekdayIndex(date) === 6) this.sundays.set(date, [...(this.sundays.get(date) ?? []), template])
+    if (weekdayIndex(date) === 6) this.onSundays.push({ date, template })
   }
 
   times({ id }: SessionTemplate): number {
@@ -52,9 +50,5 @@ export class Memory {
   weeksSince(key: string): number {
     const met = this.latest.get(key)
     return Math.min(WEEKS_REMEMBERED + 1, met ? this.week - met.week : Infinity)
-  }
-
-  toRecord(): Record<string, number> {
-    return Object.fromEntries(this.counts)
   }
 }

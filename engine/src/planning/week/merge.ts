@@ -1,4 +1,4 @@
-import { addDays, daysBetween, mondayOf } from '../../calendar'
+import { daysBetween, mondayOf } from '../../calendar'
 import { templateOf } from '../../library'
 import { isFinished } from '../../records'
 import type { Day, PlannedSession } from '../../records'
@@ -17,21 +17,14 @@ export function isKept(session: PlannedSession, today: Day): boolean {
   return session.date < today || isFinished(session) || session.isPinned || session.origin !== 'coach'
 }
 
-export interface Merged {
+interface Merged {
   /** The kept sessions that have been eased or made optional. */
   changed: PlannedSession[]
-  /** What became of each of the coach's sessions that gave way. */
-  outcomes: Map<Entry, string>
   notes: string[]
 }
 
 /** Leaves on the board the freshly planned sessions that still have a place beside the kept ones, most important first. */
-export function fitBesideKept(
-  week: Week,
-  ids: Map<Entry, string>,
-  allKept: PlannedSession[],
-  today: Day,
-): Merged {
+export function fitBesideKept(week: Week, planned: Entry[], allKept: PlannedSession[], today: Day): Merged {
   const { profile, row } = week
   const { weekStart } = row
   const kept = allKept.filter(({ origin, isRace }) => origin !== 'return' && !isRace)
@@ -43,22 +36,20 @@ export function fitBesideKept(
   )
   const firstPlanned = (each: PlannedSession): PlannedSession['prescribed'] =>
     each.firstSwappedFrom ?? each.swappedFrom ?? each.prescribed
-  const merged: Merged = { changed: [], outcomes: new Map(), notes: [] }
+  const merged: Merged = { changed: [], notes: [] }
 
   // Each kept session of the coach's stands for the fresh one of its day and sport.
-  const fresh = new Set(ids.keys())
+  const fresh = new Set(planned)
   const matches = new Map<PlannedSession, Entry | undefined>()
   for (const session of coachs) {
-    const [day, sport] = [
-      daysBetween(weekStart, session.movedFrom ?? session.date),
-      templateOf(firstPlanned(session))?.sport,
-    ]
+    const day = daysBetween(weekStart, session.movedFrom ?? session.date)
+    const sport = templateOf(firstPlanned(session))?.sport
     const alike = [...fresh].filter((entry) => entry.day === day && entry.sport === sport)
-    const match = alike.find((entry) => ids.get(entry) === session.id) ?? alike[0]
+    const match = alike.find((entry) => entry.id === session.id) ?? alike[0]
     matches.set(session, match)
     if (match) fresh.delete(match)
   }
-  const wanted = [...fresh].filter(({ day }) => addDays(weekStart, day) >= today)
+  const wanted = [...fresh].filter(({ day }) => week.dateOf(day) >= today)
   if (coachs.length === 0 && near.every(({ date, isPinned }) => date < weekStart && !isPinned)) {
     week.entries = wanted
     return merged
@@ -88,11 +79,14 @@ export function fitBesideKept(
   // Missed sessions still count against the week, so their minutes are never made up.
   week.size = row.minutes - durationOf(coachs.map(firstPlanned)) + minutesOf(week.entries) - minutesOf(races)
   for (const entry of wanted.sort((a, b) => +b.isChosen - +a.isChosen || a.rank - b.rank)) {
-    const name = nameOf(entry)
+    const [name, day] = [nameOf(entry), entry.day]
     const outcome = giveWay(week, entry, kept, today)
-    if (!outcome || !near.some(({ isPinned }) => isPinned)) continue
-    merged.outcomes.set(entry, `${name} ${outcome}, to fit around your own changes.`)
-    merged.notes.push(merged.outcomes.get(entry) ?? '')
+    const why =
+      outcome &&
+      near.some(({ isPinned }) => isPinned) &&
+      `${name} ${outcome}, to fit around your own changes.`
+    if (why) merged.notes.push(why)
+    if (entry.day !== day) entry.moved = { movedFrom: week.dateOf(day), ...(why && { why }) }
   }
 
   const placed = wanted.filter((entry) => week.entries.includes(entry))
@@ -104,12 +98,8 @@ export function fitBesideKept(
   )
   const open = new Set([...placed, ...counted.flatMap(({ isOpen, entry }) => (isOpen ? entry : []))])
   week.size = minutesOf(week.entries)
-  applyCap(
-    week,
-    row.capMinutes - durationOf(missed),
-    [...races, ...placed, ...counted.map(({ entry }) => entry)],
-    (each) => open.has(each),
-  )
+  const all = [...races, ...placed, ...counted.map(({ entry }) => entry)]
+  applyCap(week, row.capMinutes - durationOf(missed), all, (each) => open.has(each))
   week.entries = placed
   for (const { stored, session, entry } of standing)
     if (entry.isOptional !== stored.isOptional || session.gaveWay !== stored.gaveWay)

@@ -1,9 +1,10 @@
 import { isEndurance } from '../../workout'
 import { ENDURANCE_SPORTS } from '../season'
 import type { EnduranceSport } from '../season'
-import { ceilingOf, flexible, holdLongRun, SHORTEST_EASY_MIN, topUp } from './easy'
+import { ceilingOf, flexible, holdLongRun, overlongRun, SHORTEST_EASY_MIN, topUp } from './easy'
 import { factsOf, minutesOf } from './entry'
 import type { Entry } from './entry'
+import { LONG } from './long'
 import { grow, shrink, spareOf } from './place'
 import { EASY } from './week'
 import type { Week } from './week'
@@ -23,9 +24,27 @@ function inOrder(entries: Entry[]): Entry[] {
   return entries.sort((a, b) => turn(a) - turn(b) || b.rank - a.rank || a.minutes - b.minutes)
 }
 
-function makePlain(entry: Entry): void {
-  entry.job = 'easy'
-  entry.use(EASY[entry.sport as EnduranceSport], entry.minutes)
+const leastOf = ({ profile }: Week, { template, isChosen, least }: Entry): number =>
+  template && !isChosen ? Math.min(least, factsOf(template, profile).least) : least
+
+const canBePlain = ({ row }: Week, { sport, job, isChosen }: Entry): boolean =>
+  !isChosen && !['race', 'offBike', 'filler'].includes(job) && isEndurance(sport) && !row.rungs[sport]
+
+function makePlain(week: Week, entry: Entry): void {
+  const sport = entry.sport as EnduranceSport
+  if (entry.job !== 'long') entry.job = 'easy'
+  const minutes = Math.min(entry.minutes, week.row.longest[sport])
+  entry.use(entry.job === 'long' ? LONG[sport](week, minutes) : EASY[sport], minutes)
+}
+
+/** The last resort: frees the `needed` minutes by dropping efforts, or else all work. */
+function squeeze(week: Week, entries: Entry[], needed: () => number): void {
+  for (const entry of inOrder(entries)) {
+    if (needed() <= 0) return
+    if (canBePlain(week, entry) && entry.minutes - leastOf(week, entry) < needed()) makePlain(week, entry)
+    entry.least = leastOf(week, entry)
+    shrink([entry], needed())
+  }
 }
 
 /** A runner whose plan has shrunk leaves optional sessions out. One more run stays asked, so that the long one is never alone. */
@@ -60,16 +79,13 @@ export function applyCap(week: Week, cap: number, counted: Entry[], isOpen: (ent
   const staying = secondRun(week, ordered)
   for (const entry of ordered) {
     const isOwnSport = entry.job !== 'filler' && week.row.sports[entry.sport as 'run'] > 0
-    if (
-      over() <= 0 ||
-      (isOwnSport && week.of(entry.sport).every((other) => other === entry || other.isOptional))
-    )
-      continue
+    const isLast = week.of(entry.sport).every((other) => other === entry || other.isOptional)
+    if (over() <= 0 || (isOwnSport && isLast)) continue
     // A sport's last easy session stays where shortening the others makes room for it.
     const easy = week.of(entry.sport).filter(({ job, isOptional }) => job === 'easy' && !isOptional)
     if (easy.length === 1 && easy[0] === entry && spareOf(open()) >= over()) break
     if (entry === staying) {
-      makePlain(entry)
+      makePlain(week, entry)
       continue
     }
     entry.isOptional = true
@@ -77,32 +93,31 @@ export function applyCap(week: Week, cap: number, counted: Entry[], isOpen: (ent
   }
   // Minutes pass from the optional sessions to the others, unless the last one to go was only just too much.
   if (-over() <= (flagged[0]?.minutes ?? 0) / 2) shrink(week.entries.filter(isSpare), -over())
+  // The runs that carry the long one get theirs back.
+  const spareRuns = week.of('run').filter(isSpare)
+  for (let left = week.unfilled; left > 0 && overlongRun(week); left--) grow(week, spareRuns, 1)
   growAsked()
-  const leastOf = ({ template, isChosen, least }: Entry): number =>
-    template && !isChosen ? Math.min(least, factsOf(template, week.profile).least) : least
   for (const entry of flagged) {
-    const { sport, job, isHard, isChosen } = entry
-    const most = spareOf(open()) - over()
     if (-over() <= SLACK_MIN) break
+    for (const easy of open())
+      if (easy.template === EASY.run) easy.least = Math.min(easy.least, SHORTEST_EASY_MIN)
+    const most = spareOf(open()) - over()
+    if (canBePlain(week, entry) && most < SHORTEST_EASY_MIN) continue
     // Skill or steady work that is too long for what is left becomes plain easy time.
-    const canBePlain =
-      !isHard && !isChosen && job !== 'offBike' && isEndurance(sport) && !week.row.rungs[sport]
-    if (canBePlain && most >= SHORTEST_EASY_MIN && leastOf(entry) > most) makePlain(entry)
-    if (leastOf(entry) > most || (canBePlain && most < SHORTEST_EASY_MIN)) continue
+    if (canBePlain(week, entry) && !entry.isHard && leastOf(week, entry) > most) makePlain(week, entry)
+    if (leastOf(week, entry) > most) continue
     Object.assign(entry, { isOptional: false, least: Math.min(entry.least, most) })
     shrink(open(), over())
   }
   shrink(open(), over())
   shrink(asked().filter(isOpen), over())
-  if (over() > 0) for (const entry of asked().filter(isOpen)) entry.least = leastOf(entry)
-  shrink(asked().filter(isOpen), over())
+  squeeze(week, asked().filter(isOpen), over)
   growAsked()
-  for (let before = 0; -over() > SLACK_MIN && over() !== before; growAsked()) {
-    const spare = week.entries.filter(isSpare)
-    for (const entry of spare) entry.least = leastOf(entry)
-    before = over()
-    shrink(spare, SLACK_MIN + 1 - week.unfilled)
-  }
+  const canGrow = ({ job, minutes, sport }: Entry): boolean =>
+    job === 'easy' && minutes < ceilingOf(week, sport as EnduranceSport)
+  if (week.unfilled === 0 && open().some(canGrow))
+    squeeze(week, week.entries.filter(isSpare), () => -over() - SLACK_MIN - week.unfilled)
+  growAsked()
   for (const entry of topUp(week, isSpare)) entry.isOptional = true
   holdLongRun(week)
   growAsked()

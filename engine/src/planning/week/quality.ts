@@ -2,6 +2,8 @@ import type { SessionTemplate, Sport } from '../../records'
 import { bestOf, clamp } from '../amounts'
 import { isLongCourse } from '../season'
 import { factsOf } from './entry'
+import { intensityOf } from './intensity'
+import type { Option } from './intensity'
 import type { Family, Week } from './week'
 
 /** No quality session comes more often than this in a season. */
@@ -10,24 +12,12 @@ export const MOST_TIMES = 2
 const STEP_COSTS = [13, 2.5, 0]
 /** By the number of the sport's families that the block already has, beyond one for each of its hard days. */
 const NEW_FAMILY_COSTS = [3, 12, 33]
-const COSTS = { favourite: -2, express: 6, metLately: 1, levelDown: 0.7, hardRide: 4 }
-
-export interface Option {
-  template: SessionTemplate
-  facts: ReturnType<typeof factsOf>
-  cost: number
-  /** The minutes that the level after a new family's first will need. */
-  nextMin: number
-}
+const COSTS = { favourite: -2, staple: -1.5, express: 6, metLately: 1, levelDown: 0.7, hardRide: 4 }
 
 /** A block keeps to its families and steps them up. A new one starts at or just under the athlete's level. */
-export function risingOptions(
-  week: Week,
-  sport: Sport,
-  hardDays: number,
-  shares: { mid: number; high: number },
-): Option[] {
+export function risingOptions(week: Week, sport: Sport, hardDays: number): Option[] {
   const { memory, profile, row } = week
+  const shares = intensityOf(week.state, row)
   const families = [...week.families(sport, 'quality'), ...week.families(sport, 'express')]
   const inBlock = families.map((family) =>
     memory.weeksSince(family[0].family) <= row.blockIndex ? memory.last(family[0].family) : undefined,
@@ -47,22 +37,19 @@ export function risingOptions(
       (profile.favourites.includes(id) ? COSTS.favourite : 0) + (role === 'express' ? COSTS.express : 0)
     // The bike brings most of a triathlete's zones 3 and 4.
     if (!last && zone === 5 && sport === 'bike' && shares.high <= 7) cost += COSTS.hardRide
+    // Threshold is the staple of a triathlete's swimming.
+    if (id.startsWith('swim-css')) cost += COSTS.staple
     cost += last ? (weeks - 1) / 2 : weeks < 7 ? COSTS.metLately : 0
     for (const template of family.slice(Math.max(0, top - 3), top)) {
       const times = memory.times(template)
       if (times >= MOST_TIMES || !week.isUsable(template)) continue
       const facts = factsOf(template, profile)
-      const next = last ? undefined : family[template.level]
       const step = last
         ? (STEP_COSTS[Math.max(0, template.level - last.level + 1)] ?? 0)
         : (NEW_FAMILY_COSTS[!facts.isHard || kept < hardDays ? 0 : Math.min(2, kept)] ?? 0) +
           (top - template.level) * COSTS.levelDown
-      options.push({
-        template,
-        facts,
-        cost: cost + step + times,
-        nextMin: next ? factsOf(next, profile).whole : 0,
-      })
+      const next = last ? undefined : family[template.level]
+      options.push({ template, facts, cost: cost + step + times, next })
     }
   })
   return options

@@ -32,17 +32,14 @@ export const EASY = {
 export interface Past {
   levels: Levels
   memory: Memory
-  /** The families of each sport and role that suit the athlete, as far as they have been asked for. */
-  families: Map<string, Family[]>
 }
 
 export function pastBefore(state: OnboardedState, weekStart: Day, today: Day): Past {
   const basis = basisOf(state, weekStart)
   const levels = levelsBefore(state, trainingHistory(state, today, basis), basis, addDays(weekStart, 7))
   const memory = new Memory(state, basis)
-  const sunday = addDays(weekStart, -1)
-  if (basis !== weekStart) memory.sundays.set(sunday, new Memory(state, weekStart).sundays.get(sunday) ?? [])
-  return { levels, memory, families: new Map() }
+  if (basis !== weekStart) memory.onSundays = new Memory(state, weekStart).onSundays
+  return { levels, memory }
 }
 
 const BY_ROLE = new Map<string, Family[]>()
@@ -77,6 +74,10 @@ export class Week extends Board {
     return this.size - minutesOf(this.entries)
   }
 
+  dateOf(day: number): Day {
+    return addDays(this.row.weekStart, day)
+  }
+
   /** A sport's training, without races and fillers, and what is left of its minutes. */
   of(sport: Sport): Entry[] {
     return this.entries.filter((each) => each.sport === sport && each.job !== 'race' && each.job !== 'filler')
@@ -96,11 +97,9 @@ export class Week extends Board {
 
   /** Some families are planned only for those who made them favourites. */
   families(sport: Sport, role: Role): Family[] {
-    const { families } = this.past
     const suits = ({ 0: { distances, byChoice, family } }: Family): boolean =>
       distances.includes(this.state.goal.distance) && (!byChoice || this.profile.favourites.includes(family))
-    const key = sport + role
-    return families.get(key) ?? families.set(key, (BY_ROLE.get(key) ?? []).filter(suits)).get(key) ?? []
+    return BY_ROLE.get(sport + role)?.filter(suits) ?? []
   }
 
   isUsable(template: SessionTemplate): boolean {
