@@ -126,6 +126,9 @@
     why is garmin's race predictor so different
     my watch has me at 1:45, why dont you
     is the garmin marathon prediction realistic
+    my coros reckons 3:40 but you have me slower, which is right
+    strava predicts 1:45 and you say slower
+    my watch says 3:55, you say more, who do i believe
 
 - ask: Am I on track?
   then: onTrack
