@@ -49,8 +49,16 @@ export function newSession(
   described: Described,
   fields: Pick<PlannedSession, 'id' | 'date' | 'why'> & Partial<PlannedSession>,
 ): PlannedSession {
-  return {
-    ...described,
+  const session: PlannedSession = {
+    id: fields.id,
+    date: fields.date,
+    why: fields.why,
+    templateId: described.templateId,
+    sport: described.sport,
+    name: described.name,
+    zone: described.zone,
+    durationMin: described.durationMin,
+    distanceM: described.distanceM,
     weekId: weekIdOf(userId, fields.date),
     prescribed: { templateId: described.templateId, durationMin: described.durationMin },
     isOptional: false,
@@ -65,6 +73,6 @@ export function newSession(
     pushedToWatch: false,
     pushedSteps: null,
     steps: null,
-    ...fields,
   }
+  return Object.assign(session, fields)
 }
