@@ -133,7 +133,9 @@ function factsOf(state: OnboardedState, activity: Activity): string {
 export function analyse(state: OnboardedState, activity: Activity): Analysis {
   const { session, whole } = workoutOf(state, activity)
   const text = factsOf(state, activity)
-  return { activityId: activity.id, date: activity.date, text, ...feedback(state, whole, session) }
+  const analysis = { activityId: activity.id, date: activity.date, text, ...feedback(state, whole, session) }
+  const isHeld = lapsVerdict(state, session)?.isHeld
+  return isHeld === undefined ? analysis : { ...analysis, isHeld }
 }
 
 /** The analyses with their facts in the athlete's present units. What was made of them stands, and names no unit. */

@@ -97,5 +97,7 @@ export const analysisSchema = z.object({
   text: z.string(),
   worked: z.string(),
   change: z.string(),
+  /** Whether the laps show the efforts done as asked. Absent where they can't tell. */
+  isHeld: z.boolean().optional(),
 })
 export type Analysis = z.infer<typeof analysisSchema>

@@ -113,9 +113,6 @@ function compare(state: OnboardedState, session: PlannedSession, parts: Activity
   }))
 }
 
-/** The planner asks about every session in the window, each time that it plans. */
-const compared = new WeakMap<PlannedSession, { parts: Activity[]; efforts: DoneEffort[] | null }>()
-
 /** Each effort of a done session beside its laps. Null where there are no laps, or they don't fit the steps. */
 export function effortsDone(state: OnboardedState, session: PlannedSession): DoneEffort[] | null {
   if (session.status !== 'done' || session.isRace || !isEndurance(session.sport)) return null
@@ -124,10 +121,5 @@ export function effortsDone(state: OnboardedState, session: PlannedSession): Don
     ({ source, sport, isFlagged }) => source === 'import' && sport === session.sport && !isFlagged,
   )
   if (!isRecorded || templateOf(session)?.role === 'test') return null
-  const known = compared.get(session)
-  if (known?.parts.length === parts.length && known.parts.every((part, at) => part === parts[at]))
-    return known.efforts
-  const efforts = compare(state, session, parts)
-  compared.set(session, { parts, efforts })
-  return efforts
+  return compare(state, session, parts)
 }

@@ -1,6 +1,5 @@
 import { isSame } from '../../records'
 import type { OnboardedState, PlannedSession, Sport } from '../../records'
-import { effortsDone } from './efforts'
 import type { DoneEffort } from './efforts'
 
 type Done = Required<DoneEffort>
@@ -84,6 +83,6 @@ export function verdictOf(efforts: DoneEffort[], sport: Sport): LapsVerdict {
 
 /** Whether the laps show a session's efforts done as asked, by which its level moves. Undefined where they can't tell. */
 export function heldEfforts(state: OnboardedState, session: PlannedSession): boolean | undefined {
-  const efforts = effortsDone(state, session)
-  return efforts ? verdictOf(efforts, session.sport).isHeld : undefined
+  const part = state.activities.find(({ matchedSessionId }) => matchedSessionId === session.id)
+  return state.analyses.find(({ activityId }) => activityId === part?.id)?.isHeld
 }
