@@ -37,7 +37,7 @@ export function HeroCard({ sport, eyebrow, title, detail, action, children }: Pr
           </Caption>
           <View style={styles.words}>
             <Title tone="light" numberOfLines={isNarrow ? 4 : 3}>
-              {keepSetsTogether(title)}
+              {isNarrow ? title : keepSetsTogether(title)}
             </Title>
             {detail ? (
               <Body tone="light">

@@ -7,7 +7,6 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { colors, space, TOUCH_SIZE, ZONE_COLORS } from '../theme'
 import { Icon } from './Icon'
-import { keepSetsTogether } from './keepSetsTogether'
 import { Grow, Row } from './Layout'
 import { Tappable } from './Tappable'
 import { Body, Caption } from './Text'
@@ -22,12 +21,12 @@ interface Props {
 export function StepRow({ step, sport, display }: Props): ReactElement {
   const [isOpen, setOpen] = useState(false)
   const exercise = step.exercise ? EXERCISES[step.exercise] : undefined
+  const isNarrow = useIsNarrow()
   const target = [formatStepTarget(step, sport, display), formatStepHeartRate(step)]
     .filter(Boolean)
-    .join(' · ')
+    .join(isNarrow ? '\n' : ' · ')
   const zone = isEndurance(sport) && !step.goalPace ? `Z${step.zone} · ` : ''
   const amount = formatStepAmount(step, sport, display)
-  const isNarrow = useIsNarrow()
   const isBreak = step.kind === 'rest' || step.kind === 'recovery'
 
   const content = (
@@ -46,7 +45,7 @@ export function StepRow({ step, sport, display }: Props): ReactElement {
             {isNarrow ? amount.replace(' (', '\n(') : amount}
           </Body>
         </Row>
-        {target !== '' && <Caption>{keepSetsTogether(`${zone}${target}`)}</Caption>}
+        {target !== '' && <Caption>{`${zone}${target}`}</Caption>}
         {exercise && (
           <Row gap={2}>
             <Caption bold tone="green">

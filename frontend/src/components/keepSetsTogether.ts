@@ -1,4 +1,4 @@
-const AMOUNT = String.raw`(?:\d+ h )?\d[\d-]*(?: (?:h|min|s|m|km|mi|yd|bpm|sets)\b)?`
+const AMOUNT = String.raw`(?:\d+ h )?\d[\d-]*(?: (?:h|min|s|m|km|mi|yd|sets)\b)?`
 const SET = new RegExp(String.raw`(?:\d+ × )?\([^)]*\)|${AMOUNT}(?: [×+] ${AMOUNT})*`, 'g')
 /** The most characters that a row holds on the narrowest phone. */
 const LONGEST_SET = 18

@@ -23,21 +23,23 @@ export function EffortsDone({ session }: { session: PlannedSession }): ReactElem
             {at + 1}
           </Body>
           <Grow>
-            <Body bold={Boolean(done)} tone={done ? 'plain' : 'muted'} style={styles.figures}>
-              {done ? formatDone({ step, done }, sport, profile) : 'No lap for this one'}
-            </Body>
+            <Row wrap spread style={styles.head}>
+              <Body bold={Boolean(done)} tone={done ? 'plain' : 'muted'} style={styles.figures}>
+                {done ? formatDone({ step, done }, sport, profile) : 'No lap for this one'}
+              </Body>
+              {done?.verdict && (
+                <Tag
+                  kind={done.verdict === 'within' ? 'success' : 'warning'}
+                  label={capitalised(verdictWord(done.verdict, sport))}
+                />
+              )}
+            </Row>
             <Caption>
               {[formatShortAmount(step, sport, profile), step.target && formatTarget(step.target, profile)]
                 .filter(Boolean)
                 .join(' · ')}
             </Caption>
           </Grow>
-          {done?.verdict && (
-            <Tag
-              kind={done.verdict === 'within' ? 'success' : 'warning'}
-              label={capitalised(verdictWord(done.verdict, sport))}
-            />
-          )}
         </Row>
       ))}
     </Card>
@@ -46,5 +48,6 @@ export function EffortsDone({ session }: { session: PlannedSession }): ReactElem
 
 const styles = StyleSheet.create({
   number: { minWidth: 20, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  head: { rowGap: 0 },
   figures: { fontVariant: ['tabular-nums'] },
 })
