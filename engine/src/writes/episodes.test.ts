@@ -226,3 +226,14 @@ it('a finished return stays finished when its stored words become a red flag', (
   athlete.write('episodeCleared', { episodeId: episodes[0].id })
   expect(athlete.state.episodes).toEqual(episodes)
 })
+
+it('weekdays added after a return bring no missed sessions into it', () => {
+  const athlete = onboardedAthlete({ profile: { availability: { tue: 90, thu: 90, sun: 200 } } })
+  athlete.write('episodeEnded', { episodeId: athlete.write('episodeStarted', { kind: 'sick' }) })
+  for (let count = 0; count < 14; count++) {
+    athlete.write('checkedIn', { date: athlete.today, feeling: 'ok' })
+    athlete.train(1)
+  }
+  athlete.write('profileChanged', { availability: { mon: 60, tue: 90, wed: 60, thu: 90, sun: 200 } })
+  expect(athlete.state.consistency).toBe(100)
+})

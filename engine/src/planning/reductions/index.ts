@@ -107,7 +107,9 @@ export function applyReductions(unstaged: OnboardedState, today: Day): Onboarded
   const returns = returnDays(state, today)
   const shares = sharesAfterReturn(state, returns)
 
-  const byDay = new Map<Day, PlannedSession[]>([...returns.keys()].map((date) => [date, []]))
+  // A day that passed without a session gains none afterwards, as when the athlete adds weekdays.
+  const unseen = [...returns.keys()].filter((date) => date >= (state.asOf ?? today))
+  const byDay = new Map<Day, PlannedSession[]>(unseen.map((date) => [date, []]))
   for (const each of state.sessions) byDay.set(each.date, [...(byDay.get(each.date) ?? []), each])
 
   let hasChanged = false
