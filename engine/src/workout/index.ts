@@ -1,4 +1,3 @@
-export { isEndurance } from '../records'
 export { isAquaJog, isContinuous } from './anatomy'
 export * from './distance'
 export * from './fit'

@@ -1,7 +1,8 @@
 import { effortTarget, ZONE_NAMES } from '@coach/engine/library'
+import { isEndurance } from '@coach/engine/records'
 import type { PlannedSession, Sport, Zone } from '@coach/engine/records'
 import { formatDistance, formatSwimDistance } from '@coach/engine/units'
-import { formatTarget, isEndurance } from '@coach/engine/workout'
+import { formatTarget } from '@coach/engine/workout'
 import type { Display } from '@coach/engine/workout'
 
 export const WHY_OPTIONAL =

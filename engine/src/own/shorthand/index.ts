@@ -1,6 +1,5 @@
-import { LONGEST_SHORTHAND } from '../../records'
+import { isEndurance, LONGEST_SHORTHAND } from '../../records'
 import type { Step } from '../../records'
-import { isEndurance } from '../../workout'
 import { sizeFault } from '../limits'
 import { hasUse } from './clauses'
 import { clausesOf } from './cut'

@@ -1,4 +1,4 @@
-import { isEndurance } from '../../workout'
+import { isEndurance } from '../../records'
 import { hasUse } from './clauses'
 import type { Context } from './context'
 import { intensityOf, isBlock, isEasyBeside, leavesOf, secondsOf } from './sets/items'

@@ -1,6 +1,6 @@
 import { ZONE_NAMES } from '../../library'
+import { isEndurance } from '../../records'
 import type { SingleStep, Step, Zone } from '../../records'
-import { isEndurance } from '../../workout'
 import { KIND_LABELS } from '../labels'
 import { hasUse } from './clauses'
 import { Unread } from './context'

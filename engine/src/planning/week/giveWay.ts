@@ -1,4 +1,4 @@
-import { isEndurance } from '../../workout'
+import { isEndurance } from '../../records'
 import type { Day, PlannedSession, SessionTemplate } from '../../records'
 import { isUnwellOn } from '../history'
 import { daysAway } from '../season/logs'

@@ -1,5 +1,5 @@
+import { isEndurance } from '../../records'
 import type { OnboardedState, SessionTemplate } from '../../records'
-import { isEndurance } from '../../workout'
 import { isLongCourse } from '../season'
 import type { SeasonWeek } from '../season'
 import { factsOf } from './entry'

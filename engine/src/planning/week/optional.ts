@@ -1,4 +1,4 @@
-import { isEndurance } from '../../workout'
+import { isEndurance } from '../../records'
 import { ENDURANCE_SPORTS } from '../season'
 import type { EnduranceSport } from '../season'
 import { ceilingOf, flexible, holdLongRun, overlongRun, SHORTEST_EASY_MIN, topUp } from './easy'

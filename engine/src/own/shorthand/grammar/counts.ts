@@ -1,4 +1,4 @@
-import { isEndurance } from '../../../workout'
+import { isEndurance } from '../../../records'
 import { Unread } from '../context'
 import type { Token } from '../tokens'
 import { amount, length, said, seconds } from './amounts'

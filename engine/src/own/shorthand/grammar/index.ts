@@ -1,4 +1,4 @@
-import { isEndurance } from '../../../workout'
+import { isEndurance } from '../../../records'
 import { across, Unread } from '../context'
 import { ofRace } from '../figures'
 import { AMOUNT_RULES } from './amounts'

@@ -1,4 +1,4 @@
-import { isEndurance } from '../../../workout'
+import { isEndurance } from '../../../records'
 import { hasBody, isBreak, isCounted, isPlain } from '../clauses'
 import type { Clause } from '../clauses'
 import { across, Unread, USE_BRACKETS } from '../context'

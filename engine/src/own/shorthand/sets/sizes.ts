@@ -1,5 +1,5 @@
+import { isEndurance } from '../../../records'
 import { METRES_PER_YARD } from '../../../units'
-import { isEndurance } from '../../../workout'
 import { isPlain } from '../clauses'
 import type { Clause } from '../clauses'
 import { lapMetres, Unread } from '../context'

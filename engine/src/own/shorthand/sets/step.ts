@@ -1,4 +1,4 @@
-import { isEndurance } from '../../../workout'
+import { isEndurance } from '../../../records'
 import { hasUse, isBreak, isCounted, isPlain, isTime } from '../clauses'
 import type { Clause } from '../clauses'
 import { across, Unread } from '../context'
