@@ -27,8 +27,6 @@ export interface Factor {
   /** Positive where it costs time. */
   sec: number
   text: string
-  /** Whether the figure comes from real runners' results. Otherwise it is a published rule or judgement. */
-  isFromRunners: boolean
 }
 
 const DOING: Record<EnduranceSport, string> = { swim: 'swimming', bike: 'riding', run: 'running' }
@@ -125,6 +123,6 @@ export function factorsOf(buildUp: BuildUp, likely: Likely): Factor[] {
     .filter(({ sec }) => sec !== 0)
     .map(({ kind, sec }) => {
       const [cause, text] = words[kind](sec)
-      return { kind, cause, sec, text, isFromRunners: kind === 'volume' && !isTri }
+      return { kind, cause, sec, text }
     })
 }

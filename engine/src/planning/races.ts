@@ -1,19 +1,9 @@
 import { daysBetween } from '../calendar'
-import { DISTANCE_WORDS, forecastFor, runMetres } from '../race'
+import { DISTANCE_WORDS, forecastFor, RACE_ZONES, runMetres } from '../race'
 import { DISTANCE_NAMES, isTriathlon, RACE_TEMPLATE_ID } from '../records'
-import type { Day, Distance, OnboardedState, PlannedSession, Zone } from '../records'
+import type { Day, Distance, OnboardedState, PlannedSession } from '../records'
 import { newSession, sessionIdOf } from './sessions'
 
-const RACE_ZONES: Record<Distance, Zone> = {
-  '5k': 5,
-  '10k': 4,
-  half: 4,
-  marathon: 3,
-  sprint: 4,
-  olympic: 4,
-  half_ironman: 3,
-  full_ironman: 2,
-}
 const CLOSE_TO_GOAL_DAYS = 21
 
 export const raceMinutes = (state: OnboardedState, distance: Distance): number =>

@@ -1,6 +1,6 @@
 import { addDays, mondayOf } from '../calendar'
 import { isTriathlon } from '../records'
-import type { Day, Distance, Goal, RunDistance, TriDistance } from '../records'
+import type { Day, Distance, Goal, RunDistance, TriDistance, Zone } from '../records'
 import type { SecondsRange } from '../units'
 
 export const RUN_METRES: Record<RunDistance, number> = {
@@ -114,4 +114,16 @@ export function taperStartOf(raceDate: Day, distance: Distance): Day {
 /** Race day and the six days before it. */
 export function isRaceWeek({ raceDate }: Goal, day: Day): boolean {
   return raceDate !== null && day <= raceDate && addDays(day, 7) > raceDate
+}
+
+/** The zone in which each race is mostly spent. */
+export const RACE_ZONES: Record<Distance, Zone> = {
+  '5k': 5,
+  '10k': 4,
+  half: 4,
+  marathon: 3,
+  sprint: 4,
+  olympic: 4,
+  half_ironman: 3,
+  full_ironman: 2,
 }

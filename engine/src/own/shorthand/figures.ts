@@ -1,6 +1,6 @@
 import { BIKE_ZONES, DEFAULT_PACES, RUN_ZONES, SWIM_ZONES, ZONE_RPE, ZONES } from '../../library'
 import type { Band } from '../../library'
-import { riegel, RUN_METRES } from '../../race'
+import { RACE_ZONES, riegel, RUN_METRES } from '../../race'
 import { isTriathlon } from '../../records'
 import type { Distance, RunDistance, Sport, Target, Zone } from '../../records'
 import type { Context } from './context'
@@ -88,17 +88,6 @@ export function ofRace(metres: number, context: Context): Intensity {
   const isGoal = Math.abs(metres / RUN_METRES[context.race as RunDistance] - 1) < 0.01
   const how = isGoal ? { goalPace: true as const } : { percent: around([percent, percent], 1.5) }
   return { exactness: EXACTNESS.name, zone, ...how }
-}
-
-const RACE_ZONES: Record<Distance, Zone> = {
-  '5k': 5,
-  '10k': 4,
-  half: 4,
-  marathon: 3,
-  sprint: 4,
-  olympic: 4,
-  half_ironman: 3,
-  full_ironman: 2,
 }
 
 /** The zone of "race pace". A runner's goal says nothing of a ride or a swim. */

@@ -10,7 +10,6 @@ import { scaled, scaleOf } from './scales'
 import { travelling } from './travel'
 
 export { redescribed, reshaped, restored } from './outcome'
-export { TRAVEL_DAY_MIN } from './travel'
 
 function pauseOf({ kind, end }: HealthEpisode): Reduction {
   const note = end === null ? `Paused while you are ${kind}.` : 'Paused until your return to training begins.'

@@ -5,7 +5,7 @@ import { minutesRange } from '../../workout'
 import { mainSession, removed, replaced } from './outcome'
 import { closestTemplate, easyFamilies } from './standIns'
 
-export const TRAVEL_DAY_MIN = 30
+const TRAVEL_DAY_MIN = 30
 
 function travelFamilies(template: SessionTemplate, session: PlannedSession): string[] {
   if (template.sport === 'run') return easyFamilies(template)

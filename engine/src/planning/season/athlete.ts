@@ -1,14 +1,15 @@
 import { mondayOf, sevenDaysFrom, weekdayIndex } from '../../calendar'
 import { MIDDLING_PACES } from '../../library'
 import { isNovice } from '../../race'
-import type { Day, OnboardedState, Profile } from '../../records'
+import { ENDURANCE_SPORTS } from '../../records'
+import type { Day, EnduranceSport, OnboardedState, Profile } from '../../records'
 import { clamp, downToFive, durationOf, upToFive } from '../amounts'
 import { startsAsLearner } from '../experience'
 import { availableMinutes, capacityOf, longDayOf, usualDays } from './days'
 import type { PlanDay } from './days'
-import { capsOf, demandsOf, easySpeed, ENDURANCE_SPORTS, FOUR_RUNS_FROM_MIN } from './demands'
+import { capsOf, demandsOf, easySpeed, FOUR_RUNS_FROM_MIN } from './demands'
 import { GREATEST_LONG_RUN_SHARE, isLongCourse, usualLongRunShare } from './demands'
-import type { BySport, Demands, EnduranceSport } from './demands'
+import type { BySport, Demands } from './demands'
 
 export const LEAST_STRENGTH_MIN = 20
 const SMALLEST_FIRST_WEEK = 120

@@ -1,11 +1,9 @@
 import { DEFAULT_PACES, middle, RUN_ZONES, SWIM_ZONES } from '../../library'
 import type { Paces } from '../../library'
-import type { Distance, OnboardedState } from '../../records'
+import type { Distance, EnduranceSport, OnboardedState } from '../../records'
 import { METRES_PER_YARD } from '../../units'
 import { downToFive } from '../amounts'
 
-export const ENDURANCE_SPORTS = ['run', 'bike', 'swim'] as const
-export type EnduranceSport = (typeof ENDURANCE_SPORTS)[number]
 export type BySport = Record<EnduranceSport, number>
 
 type Span = [demanded: number, most: number]

@@ -1,6 +1,6 @@
-import type { Day, Phase, PlannedSession, SessionTemplate, WeekLog } from '../../records'
+import type { Day, EnduranceSport, Phase, PlannedSession, SessionTemplate, WeekLog } from '../../records'
 import type { PlanDay } from './days'
-import type { BySport, EnduranceSport, Length } from './demands'
+import type { BySport, Length } from './demands'
 
 /** A row of the season's table: everything about a week but its sessions. It is filled in from the top down. */
 export class SeasonWeek {

@@ -1,9 +1,8 @@
 import fc from 'fast-check'
 import { addDays, mondayOf, sevenDaysFrom, weekdayIndex } from '../../calendar'
-import { measureSteps, measureTemplate, templateOf } from '../../library'
+import { measureTemplate, templateOf } from '../../library'
 import { DISTANCES, isTriathlon, PLAN_MODES, WEEKDAYS } from '../../records'
 import { MONDAY, onboardedAthlete } from '../../testing'
-import { sessionSteps } from '../../workout'
 import { inWeek, sumOf } from '../amounts'
 
 export const minutesOf = (sessions) => sumOf(sessions, ({ durationMin }) => durationMin)
@@ -49,22 +48,6 @@ export function live(athlete, count = Infinity, does = (_) => true) {
 }
 
 export const seasonOf = (options, does?) => live(onboardedAthlete(options), Infinity, does)
-
-/** Percent of the main-set minutes that the athlete sees, in zones 3 and 4 and in zone 5. */
-export function sharesOf({ state, sessions }, counts = (_) => true) {
-  const measured = sessions
-    .filter(({ sport }) => sport !== 'strength' && sport !== 'mobility')
-    .map((session) => ({
-      session,
-      ...measureSteps(sessionSteps(state, session), session.sport, state.profile),
-    }))
-  const point = sumOf(measured, ({ totalSec, frameSec }) => totalSec - frameSec) / 100
-  const counted = measured.filter(({ session }) => counts(session))
-  return {
-    mid: sumOf(counted, ({ midSec }) => midSec) / point,
-    high: sumOf(counted, ({ highSec }) => highSec) / point,
-  }
-}
 
 /** The least hours, and weeks for someone who already trains, with which every demand should be reached. */
 const ENOUGH = {

@@ -1,7 +1,8 @@
+import { ENDURANCE_SPORTS } from '../../records'
+import type { EnduranceSport } from '../../records'
 import { clamp } from '../amounts'
 import { WALK_BREAKS } from '../experience'
-import { ENDURANCE_SPORTS, FOUR_RUNS_FROM_MIN, SHORTEST_SESSION_MIN } from '../season'
-import type { EnduranceSport } from '../season'
+import { FOUR_RUNS_FROM_MIN, SHORTEST_SESSION_MIN } from '../season'
 import { factsOf } from './entry'
 import type { Entry } from './entry'
 import { ON_HILLS } from './intensity'
@@ -51,7 +52,7 @@ export function addEasy(week: Week, sport: EnduranceSport, days?: number[]): Ent
   return entry
 }
 
-export function addGym(week: Week, sport: 'strength' | 'mobility', minutes: number): Entry | undefined {
+function addGym(week: Week, sport: 'strength' | 'mobility', minutes: number): Entry | undefined {
   for (const room of [minutes, Math.min(minutes, sport === 'strength' ? 17 : 8)]) {
     const template = week.nextInTurn(sport, sport, room)
     const entry = template && place(week, week.entry(sport, template, minutes))

@@ -1,6 +1,5 @@
-import { isEndurance } from '../../records'
-import { ENDURANCE_SPORTS } from '../season'
-import type { EnduranceSport } from '../season'
+import { ENDURANCE_SPORTS, isEndurance } from '../../records'
+import type { EnduranceSport } from '../../records'
 import { ceilingOf, flexible, holdLongRun, overlongRun, SHORTEST_EASY_MIN, topUp } from './easy'
 import { factsOf, minutesOf } from './entry'
 import type { Entry } from './entry'

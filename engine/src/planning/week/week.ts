@@ -3,6 +3,7 @@ import { FAMILIES, findTemplate } from '../../library'
 import { equipmentOf } from '../../records'
 import type {
   Day,
+  EnduranceSport,
   Equipment,
   OnboardedState,
   Role,
@@ -14,7 +15,7 @@ import { trainingHistory } from '../history'
 import { levelOf, levelsBefore } from '../levels'
 import type { Levels } from '../levels'
 import { basisOf, isNormalWeek } from '../season'
-import type { EnduranceSport, SeasonWeek } from '../season'
+import type { SeasonWeek } from '../season'
 import { Board } from './board'
 import { Entry, factsOf, minutesOf } from './entry'
 import type { Job } from './entry'
