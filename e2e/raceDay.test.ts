@@ -9,6 +9,7 @@ test('a race is marked done with its finish time, which Race Control shows at on
   await world.setClock(raceDate)
   const app = await world.open(athlete, '/today')
   await app.sees('Target 3:45:00')
+  await app.sees(/^Forecast 4 h · 42.2/)
   await app.button('Open session').click()
   await app.button('Mark done').click()
   await app.field('Finish time').fill('3:52:41')

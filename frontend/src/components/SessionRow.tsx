@@ -42,6 +42,7 @@ export function SessionRow({ session, onPress, right }: Props): ReactElement {
   const isMissed = session.status === 'planned' && session.date < today
   const status = STATUS_TAGS[isQuiet ? 'optional' : isMissed ? 'missed' : session.status]
   const isOff = !isOffered(session) || session.status === 'skipped'
+  const length = `${session.isRace ? 'Forecast ' : ''}${formatMinutes(session.durationMin)}`
   const distance = distanceWords(session, state.profile)
   const isReduced = session.status === 'planned' && session.intensityScale < 1
   const doneSec = session.status === 'done' && secondsDone(state, session)
@@ -63,7 +64,7 @@ export function SessionRow({ session, onPress, right }: Props): ReactElement {
         ]}
       >
         <Row wrap style={styles.facts}>
-          <Caption>{[formatMinutes(session.durationMin), distance].filter(Boolean).join(' · ')}</Caption>
+          <Caption>{[length, distance].filter(Boolean).join(' · ')}</Caption>
           {!isOff && !session.isRace && <ZoneTag zone={session.zone} sport={session.sport} />}
           {session.isRace && <Tag kind="warning" label={isTuneUp(session) ? 'Tune-up race' : 'Race'} />}
           {session.brickId !== null && <Tag label="Brick" />}
