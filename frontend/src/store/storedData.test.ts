@@ -49,7 +49,7 @@ describe.each(readdirSync(FIXTURES))('the device data of %s', (file) => {
   })
 
   it.each([
-    ['of a later release', (text) => text.replace('\\"version\\":1', '\\"version\\":99')],
+    ['of a later release', (text) => text.replace(/(?<=\\"version\\":)\d+/, '99')],
     ['of another shape', (text) => text.replaceAll('sessions', 'workouts')],
     ['that is cut off', (text) => text.slice(0, 500)],
   ])('drops a cache %s, and keeps the sign-in and the queue', async (_, damage) => {
