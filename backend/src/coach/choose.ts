@@ -16,7 +16,9 @@ const ONLY_ASKS =
   anywhere(`should i|i might(?! (?:have|be))|good idea|wise|do you think|what happens|right(?= \\?$|$)|
   ^(?:what(?! about)|why|when|should|does|(?:do|did|have|am|if|will) i|how(?! about| do i| can i))|
   ^(?:is|would)(?! (?:it|that) (?:be )?(?:ok|possible|fine)| there| you| like| love| prefer| rather)`)
-const DENIES = /\b(?:do not|never|no need \w+) (?:\w+ )?(?:move|skip|cancel|give|mark|change|day off)\b/
+const OF_THE_ATHLETE = /\b(?:i|me|we|so(?! work| s?he| they)|you|no|(?:with|for|at|visiting) my)\b|,/
+const DENIES =
+  /\b(?:do not|never|no need \w+) (?:\w+ )?(?:move|skip|cancel|give|mark|change|day off)\b(?!.*day again)/
 
 function answer({ say, then = '', of, asked, areas }: Match['topic'], scene: Scene): Reply | null {
   const { text, state } = scene
@@ -27,7 +29,7 @@ function answer({ say, then = '', of, asked, areas }: Match['topic'], scene: Sce
   if (!isChange || reply?.isFree) return say ? { ...reply, text: paragraphs(say, reply?.text) } : reply
   // A card needs a request for that very change: not a question about it, a denial, or another person's doings.
   if (ONLY_ASKS.test(text)) return asked ? { text: asked, topic: 'plan' } : null
-  const isOfAnother = featuresOf(text).has('my SOMEONE') && !/\b(?:i|me|we|so|you|no)\b|,/.test(text)
+  const isOfAnother = featuresOf(text).has('my SOMEONE') && !OF_THE_ATHLETE.test(text)
   return DENIES.test(text) || isOfAnother ? null : reply
 }
 
@@ -49,11 +51,13 @@ function likeliest(matches: Match[], scene: Scene): Reply | null {
 export const isTalk = ({ topic }: Match): boolean => topic.areas.includes('talk')
 const isChat = (match: Match): boolean => isTalk(match) && (match.topic.then ?? 'starters') === 'starters'
 const NEXT_REQUEST =
-  / (?:[,.] )?(?:and|then|also|[,.]) (?:also |then |can you )*(?=(?:move|skip|add|make|swap|cut|shorten|cancel|put|log|take) (?!it|that)|the \w+ \w* ?to \w+day)/
+  / (?:[,.] )?(?:and|then|also|[,.]) (?:also |then |can you )*(?=(?:move|skip|add|make|swap|cut|shorten|cancel|put|log|take) (?!it|that)|(?:the \w+|(?<= to .*)\w+day) (?:\w+ ){0,2}to \w+day)/
 
 /** The answer of the likeliest topic. Two requests in one message share a card. */
 export function bestAnswer(matches: Match[], scene: Scene): Reply | null {
-  const parts = scene.text.split(NEXT_REQUEST, 3).map((part) => part.replace(/^the (?=.* to )/, 'move the '))
+  const parts = scene.text
+    .split(NEXT_REQUEST, 3)
+    .map((part) => part.replace(/^(?=(?:the|\w+day) .*to )/, 'move '))
   const scenes = parts[1] ? parts.map((text) => ({ ...scene, text, message: parseMessage(text) })) : []
   const changes = scenes.flatMap((part) => likeliest(topicsOf(part.text), part)?.proposedChange ?? [])
   const areRequests = changes.length === parts.length && NEXT_REQUEST.test(` , ${scene.text}`)
@@ -61,7 +65,10 @@ export function bestAnswer(matches: Match[], scene: Scene): Reply | null {
   // Small talk or a reason can hide the one sentence that is plain.
   const isHidden = !matches[0] || matches[0].chance < NEEDED.answer || isChat(matches[0])
   const clauses = isHidden ? scene.text.split(/ (?:[,.?]|so) /, 4).map(topicsOf) : []
-  const plain = clauses.filter(([best]) => best && best.chance >= NEEDED.part && !isTalk(best))
+  const isPlain = ({ topic, chance }: Match): boolean =>
+    !topic.unless?.test(scene.text) &&
+    chance >= (topic === matches[0]?.topic && topic.areas[0] !== 'changes' ? NEEDED.answer : NEEDED.part)
+  const plain = clauses.filter(([best]) => best && isPlain(best) && !isTalk(best))
   const [, second] = plain.filter(([best]) => best?.topic.areas.includes('changes'))
   return likeliest((second && !/ so /.test(scene.text) ? null : plain.at(-1)) ?? matches, scene)
 }

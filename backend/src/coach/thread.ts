@@ -50,6 +50,7 @@ const NEW_SUBJECT =
 const REFERS_BACK = anywhere(`(?:that|this) thing|(?<!forget |leave )it|them|that|those|they|thing|these|mine|
   (?<=add |have )(?:1|any)(?=$| (?:on|in|this|to\\w+|next|for|\\?))`)
 const ADRIFT = anywhere('mine|(?:add|have) 1|skip (?:that|this) thing')
+const TERSE = /^(?:and )?how (?:often|many|much|long)(?: days| times| for)?(?: \?)?$/
 const SURE = { alone: 0.95, joined: 0.5, fresh: 0.7, same: 0.05 }
 
 /**
@@ -72,8 +73,11 @@ export function continued(message: Message, matches: Match[], situation: Situati
   if (!REFERS_BACK.test(text)) {
     // Where the words alone leave a doubt, the subject in hand settles it.
     const held = (best?.chance ?? 0) < SURE.fresh && topicsOf(before)[0]?.topic
-    const same = matches.find(({ topic, chance }) => topic === held && chance >= SURE.same)
-    return same?.topic.areas.includes('knowledge') ? { message, matches: [{ ...same, chance: 1 }] } : null
+    const isSame =
+      TERSE.test(text) || matches.some(({ topic, chance }) => topic === held && chance >= SURE.same)
+    return held && isSame && held.areas[0] === 'knowledge'
+      ? { message, matches: [{ topic: held, chance: 1 }] }
+      : null
   }
   const named = before.match(SESSION)?.[0] ?? 'session'
   const subject = isOfPlan ? `the ${named}` : withoutSlightWords(before)

@@ -1,5 +1,6 @@
 import { redFlagsIn } from '@coach/engine/athlete'
 import type { RedFlag } from '@coach/engine/athlete'
+import { GOAL_NOUN } from './goal/cues'
 import { followUpIntent } from './goal/followUps'
 import type { GoalIntent } from './goal/intent'
 import { settle } from './goal/scorer/settle'
@@ -26,12 +27,14 @@ export interface Understanding {
 const isOnTarget = ({ topic: { then = '', areas } }: Match): boolean =>
   ['target', 'showTarget', 'undo'].includes(then) || areas.includes('talk/small-talk.yaml')
 /** How sure another topic must be to keep a message from the goal-time reader, and to overrule a target that it reads. */
-const ELSEWHERE = { forQuestion: 0.5, forTarget: 0.95 }
+const ELSEWHERE = { forQuestion: 0.5, forTarget: 0.95, forHours: 0.3 }
 const WEIGHS = /^(?:am i|(?:would|will) (?!you)[^,.?]* get me)\b[^,.?]*\??$/
 
 function readTarget(message: Message, matches: Match[], situation: Situation): Partial<Understanding> {
   const others = matches.filter((match) => !isOnTarget(match)).map(({ chance }) => chance)
-  if ((others[0] ?? 0) >= ELSEWHERE.forTarget) return {}
+  const hasHours = matches.some(({ topic, chance }) => topic.then === 'hours' && chance >= ELSEWHERE.forHours)
+  const isOfHours = hasHours && !isAboutTarget(situation) && !GOAL_NOUN.test(message.text)
+  if (isOfHours || (others[0] ?? 0) >= ELSEWHERE.forTarget) return {}
   const elsewhere = others.slice(0, isAboutTarget(situation) ? 1 : 3).reduce((sum, each) => sum + each, 0)
   const { judged, intent, guess } = settle(message, situation)
   const isUntimed = judged.every(({ role }) => role === 'rejected' || role === 'fact')
@@ -40,7 +43,7 @@ function readTarget(message: Message, matches: Match[], situation: Situation): P
   const isWeighed = read?.kind === 'setTarget' && WEIGHS.test(message.text)
   const goal = isWeighed ? { ...read, kind: 'assess' as const } : read
   const onlyAsks =
-    matches[0]?.topic.areas.includes('race') && /\b(?:what|how) (?!about|if|do you)/.test(message.text)
+    matches[0]?.topic.areas.includes('race') && /\b(?:what|how|where) (?!about|if|do you)/.test(message.text)
   const fallback = goal?.kind === 'assess' ? goal : null
   const isOrder = goal?.kind === 'setTarget' && !onlyAsks
   return { goal: isOrder || elsewhere < ELSEWHERE.forQuestion ? goal : null, guess: guess ?? fallback }

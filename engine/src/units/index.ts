@@ -1,4 +1,5 @@
 export * from './format'
+export * from './numberWords'
 export * from './parseDuration'
 export * from './parseNumber'
 export * from './parseTime'

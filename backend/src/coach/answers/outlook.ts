@@ -53,7 +53,7 @@ export const progress: Answer = ({ state }) => {
 
 export const whatItTakes: Answer = (scene) => {
   const { state, today, situation } = scene
-  const minutesOff = Number(/(\d+) minutes (?:off|faster|quicker)/.exec(scene.text)?.[1])
+  const minutesOff = Number(/(\d+) minutes (?:off|on my|faster|quicker)/.exec(scene.text)?.[1])
   const named = minutesOff ? forecastOf(state).likelySec - 60 * minutesOff : finishIn(scene)
   const inMind = situation.discussedSec !== situation.forecastSec && situation.discussedSec
   const sec = Math.max(0, named ?? 0) || inMind || raceSeconds(state)

@@ -5,13 +5,21 @@ import { countsAsPlanned, isOffered, isTuneUp, PHASE_NAMES } from '@coach/engine
 import type { PlannedSession } from '@coach/engine/records'
 import { formatDistance, formatMinutes } from '@coach/engine/units'
 import { settingsOf } from '@coach/engine/writes'
-import { fitting, hintIn, openSessions, weekIn } from '../details'
-import { bySport, dated, dayName, IS_FORECAST, joined, listed, paragraphs, sentences, sizeOf } from '../reply'
-import type { Answer } from '../reply'
+import { fitting, hintIn, openSessions, sessionsAhead, weekIn, wholeMonthIn } from '../details'
+import { bySport, dated, dayName, IS_FORECAST, joined, listed } from '../reply'
+import { minutesOf, paragraphs, sentences, sizeOf } from '../reply'
+import type { Answer, Scene } from '../reply'
+
+function monthTotal(month: string, scene: Scene): string {
+  const all = sessionsAhead(scene, addDays(`${month}-28`, 3)).filter(({ date }) => date.startsWith(month))
+  const training = all.filter((each) => countsAsPlanned(each) && !each.isRace)
+  if (!training[0]) return 'No training lies ahead in that month.'
+  return `From ${formatDay(training[0].date)}, that month has ${formatMinutes(minutesOf(training))} of training planned (${bySport(training, scene.state)}). ${IS_FORECAST}`
+}
 
 export const week: Answer = (scene) => {
-  const { state, today } = scene
-  const start = weekIn(scene)
+  const [{ state, today }, start, month] = [scene, weekIn(scene), wholeMonthIn(scene)]
+  if (month) return monthTotal(month, scene)
   const found = weeksAhead(state, today, start).find(({ weekStart }) => weekStart === start)
   if (!found) return `Your plan does not reach the week of ${formatDay(start)}.`
   const [days, sessions] = [sevenDaysFrom(start), found.sessions.filter(isOffered)]
@@ -64,8 +72,17 @@ export const biggestWeek: Answer = ({ state, today }) => {
   return `Your biggest week to come starts on ${formatDay(peak.weekStart)}: ${formatMinutes(peak.minutes)}, with about ${formatDistance(peak.runM, state.profile.units)} of running. ${IS_FORECAST}`
 }
 
+function longestBrick(scene: Scene): string {
+  const parts = sessionsAhead(scene).filter(({ brickId }) => brickId)
+  const bricks = parts.map((part) => parts.filter(({ brickId }) => brickId === part.brickId))
+  const [top] = bricks.sort((a, b) => minutesOf(b) - minutesOf(a))
+  return top ? `Your longest brick to come is ${dated(top, scene.today)}.` : 'Your plan has no brick to come.'
+}
+
 const EVERY_ONE = /\b(?:list|all|build|first|last|many|runs|rides|progress\w*)\b/
-export const longest: Answer = ({ state, today, text }) => {
+export const longest: Answer = (scene) => {
+  const { state, today, text } = scene
+  if (/\bbrick/.test(text)) return longestBrick(scene)
   const [season, asked] = [seasonOf(state, today), hintIn(text).sport]
   const lines = (['run', 'bike', 'swim'] as const).map((sport) => {
     const all = season.flatMap(({ long }) => long[sport] ?? []).filter(({ date }) => date >= today)

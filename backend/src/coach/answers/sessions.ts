@@ -1,22 +1,15 @@
 import { addDays, formatDay, mondayOf, sevenDaysFrom } from '@coach/engine/calendar'
 import { isRepeat, templateOf } from '@coach/engine/library'
-import { weeksAhead } from '@coach/engine/planning'
 import { isEndurance, isOffered } from '@coach/engine/records'
 import type { Day, PlannedSession, Sport, Step } from '@coach/engine/records'
 import { capitalised } from '@coach/engine/units'
 import { formatStepAmount, formatStepHeartRate, formatTarget } from '@coach/engine/workout'
 import { sectionsOf, sessionSteps } from '@coach/engine/workout'
 import { fitting, hintFor, isBlank, noSuchSession, onFirstDay, openSessions, planDayIn } from '../details'
-import { hintIn, isForecast } from '../details/sessions'
+import { hintIn, isForecast, sessionsAhead } from '../details/sessions'
 import { dated, dayName, IS_FORECAST, joined, listed, paragraphs, sentences, sizeOf } from '../reply'
 import type { Answer, Scene } from '../reply'
 import { libraryItemIn } from '../topics/library'
-
-/** The open sessions up to `until`, or to the race. Those after next week are worked out now. */
-function sessionsAhead(scene: Scene, until?: Day): PlannedSession[] {
-  const sessions = weeksAhead(scene.state, scene.today, until).flatMap((week) => week.sessions)
-  return openSessions({ ...scene, state: { ...scene.state, sessions } })
-}
 
 function stepsText(steps: Step[], sport: Sport, scene: Scene): string {
   const display = scene.state.profile
@@ -58,8 +51,10 @@ function noneOn(days: Day[], scene: Scene): string {
 export const session: Answer = (scene) => {
   const { today, text } = scene
   const [hint, planDay] = [hintFor(scene, sentences(scene.of, text)), planDayIn(scene)]
-  if (planDay && (!hint.days[0] || /from today/.test(text)))
-    hint.days = /\bdays?\b|from (?:now|today)/.test(text) ? [planDay] : sevenDaysFrom(mondayOf(planDay))
+  if (planDay && (!hint.days[0] || /from today|day before/.test(text)))
+    hint.days = /(?<!race )\bdays?\b|from (?:now|today)/.test(text)
+      ? [planDay]
+      : sevenDaysFrom(mondayOf(planDay))
   if (isBlank(hint) && !/\b(?:next|coming)\b/.test(text)) hint.days = [today]
   const { days } = hint
   const ahead = sessionsAhead(scene, days.at(-1))

@@ -1,8 +1,8 @@
 import { addDays, daysBetween, formatDay, mondayOf, sevenDaysFrom } from '@coach/engine/calendar'
 import type { Day } from '@coach/engine/records'
-import { daysAskedFor, fitting, hintFor, hintIn, isBlank } from '../details'
+import { daysAskedFor, fitting, hintFor, hintIn, isBlank, isForecast } from '../details'
 import { noSuchSession, openSessions, OWNS_A_SESSION, sessionsMeant } from '../details'
-import { daysNamedIn } from '../language/dates'
+import { daysNamedIn, WEEKDAY } from '../language/dates'
 import type { NamedDays } from '../language/dates'
 import { anywhere, atEnd } from '../language/pattern'
 import { MONTH } from '../language/readers'
@@ -13,7 +13,7 @@ import { held, propose } from './propose'
 const RULES_OUT = anywhere('not|no|nothing|off|rest|out|skip|cancel|clear|block|busy|unable')
 const AWAY = anywhere('away|travel\\w*|trip|holiday|vacation|leaving|going|flying|in|to')
 const NO_TRAINING =
-  /\b(?:no|not|zero) (?:(?:be|able|going|to|any|do|doing|time|chance|of|for|get) )*(?:train|run(?!ning shoes)|exercis|anything)|\b(?:week|days?|it|time) off\b|\bblock/
+  /\b(?:no|not|0) (?:(?:be|able|going|to|any|do|doing|time|chance|of|for|get) )*(?:train|run(?!ning shoes)|exercis|anything)|\b(?:week|days?|it|time) off\b|\bblock/
 const VAGUE = anywhere(`(?!may)${MONTH}|month|weeks?|few|days|next|soon|sometime|while`)
 
 /** A race is never a part of time off or travel: the days round it are marked, and the athlete is told. */
@@ -71,12 +71,12 @@ export const backOn: Answer = (scene) => {
   return 'Nothing is marked as off, away or skipped then. I can add a session, if you name one and its day.'
 }
 
-const TO_IT = atEnd('(?:to|until|till|onto|for|be)(?: on| the)? ')
+const TO_IT = atEnd('(?:to|until|till|onto|for(?<!(?:forecast|rain).*)|be)(?: on| the)? ')
 const FROM_IT = atEnd(
-  '(?:from|instead of|than|not(?: \\w+)?|busy|away|working|out|move|push|bring|do|move [\\w ]+ on)(?: on)? ',
+  '(?:from|instead of|than|not(?: \\w+)?|busy|away|working|out|move|push|bring|(?<!can )do|move [\\w ]+ on)(?: on)? ',
 )
 const STEP =
-  /\b(?:by |back |forward )(a|\d) days?\b|\b(a|the|\d) days? (?:later|earlier|early|after|before)\b/
+  /\b(?:by |back |forward |on )(a|\d) days?\b|\b(a|the|\d) days? (?:later|earlier|early|after|before)\b/
 
 const isSource = ({ lead, trail }: NamedDays): boolean =>
   !TO_IT.test(lead) && (FROM_IT.test(lead) || OWNS_A_SESSION.test(trail))
@@ -86,7 +86,10 @@ function destination(date: Day, to: NamedDays | undefined, words: string): Day |
   const [, steps] = STEP.exec(words)?.filter(Boolean) ?? []
   if (steps) return addDays(date, (Number(steps) || 1) * (/early|earlier|before|bring/.test(words) ? -1 : 1))
   const [day] = to?.days ?? []
-  const isFar = day && to?.form === 'weekday' && daysBetween(day, date) >= (mondayOf(date) > day ? 3 : 5)
+  const isFar =
+    day &&
+    /^(?:the )?(?!to)\w+day$/.test(to?.name ?? '') &&
+    daysBetween(day, date) >= (mondayOf(date) > day ? 3 : 5)
   return isFar ? addDays(day, 7) : day
 }
 
@@ -95,12 +98,16 @@ export const move: Answer = (scene) => {
   const words = scene.text.replace(/ (?:and )?(?:keep|leave) .*/, '')
   const names = daysNamedIn(words, today).filter(({ days }) => days.some((day) => day >= today))
   const others = names.filter(
-    (n) => !isSource(n) && !/^(?:week|length)$/.test(n.form) && !/^ so /.test(n.trail),
+    (n) =>
+      !isSource(n) &&
+      !/^(?:week|length)$/.test(n.form) &&
+      !/^ so (?!.* the(?:n|re)$|.* then\b)/.test(n.trail),
   )
   const pointed = names.findLast(({ lead, days }) => TO_IT.test(lead) && !days[1])
   const to = STEP.test(words) ? undefined : (pointed ?? others.at(-1))
   const from = names.find((each) => each !== to && isSource(each)) ?? names.find((each) => each !== to)
   const own = hintIn(words, from?.days)
+  if (own.days[0] && isForecast(own.days[0], today)) return noSuchSession(own, today)
   const hint = isBlank(own) ? hintFor(scene, '') : own
   // A day that is only the reason for the move need not hold the session.
   const anyDay = own.kind && !OWNS_A_SESSION.test(from?.trail ?? '') ? { ...hint, days: [] } : hint
@@ -118,9 +125,15 @@ export const move: Answer = (scene) => {
   return askFor(question, ...chips.slice(0, 3), `Skip the ${session.sport} on ${formatDay(session.date)}`)
 }
 
+const A_WEEKDAY = new RegExp(`(?:next )?(${WEEKDAY})`, 'g')
 export const swapDays: Answer = (scene) => {
-  const words = scene.text.replace(/^.*?\b(?:swap|switch|flip|trade|exchange) (?!with|places)/, '')
-  const hints = words.split(/ (?:and|with|for) /).map((side) => hintFor(scene, side))
+  const isNextWeek = /\bnext week\b/.test(scene.text) && !/\bthis\b/.test(scene.text)
+  const text = isNextWeek ? scene.text.replace(A_WEEKDAY, 'next $1').replace(/^next week/, '') : scene.text
+  const words = text.replace(
+    /^.*?\b(?:swap|switch|flip|trade|exchange) (?!with|places|days$|it|that|them)/,
+    '',
+  )
+  const hints = words.split(/ (?:and|with|for|\/) /).map((side) => hintFor(scene, side))
   const dayOf = (hint: (typeof hints)[number]): Day[] => sessionsMeant(scene, hint).map(({ date }) => date)
   const [a, b] = new Set(hints.flatMap((hint) => (hint.days[0] && !hint.days[2] ? hint.days : dayOf(hint))))
   if (!a || !b) return move(scene)

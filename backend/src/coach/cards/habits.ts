@@ -1,7 +1,7 @@
 import { EQUIPMENT, PLAN_MODES, WEEKDAYS } from '@coach/engine/records'
 import type { Payload, Weekday } from '@coach/engine/records'
 import { figuresIn, hintIn, hoursIn, minutesIn, OTHER_SPORT, weekdaysIn } from '../details'
-import { anywhere } from '../language/pattern'
+import { anywhere, listOf } from '../language/pattern'
 import { askFor } from '../reply'
 import type { Answer, Scene } from '../reply'
 import { dayOff, move } from './days'
@@ -9,8 +9,7 @@ import { changeProfile } from './propose'
 
 type Fields = Payload<'profileChanged'>
 
-const TOO_LITTLE = /too (?:easy|light|soft)|harder|tougher|push me|more (?:volume|training|challeng)|it up\b/
-const TOO_MUCH = /too (?:hard|much|tough|intense)|easier|lighter|not coping|less \w+|\b(?:ease|tone|scale)\b/
+const [TOO_LITTLE, TOO_MUCH] = [anywhere(listOf('tooLittle')), anywhere(listOf('tooMuch'))]
 
 /** A plan is made harder or easier by an hour a week. That is no answer on one sport, one week or the paces. */
 function stepIn(text: string): number {
@@ -22,17 +21,17 @@ export const hours: Answer = (scene) => {
   const { availability, weeklyHours: now } = scene.state.profile
   const weeklyHours = hoursIn(scene) ?? (stepIn(scene.text) && now + stepIn(scene.text))
   const text = `Your plan is built on ${now} hours a week. More hours make it harder, and fewer easier. How many do you want? If it is the paces that feel wrong, give me a recent race result.`
-  if (!weeklyHours) return askFor(text, ...[now - 1, now + 1].map((each) => `Set my weekly hours to ${each}`))
+  const near = weeklyHours ? [Math.floor(weeklyHours), Math.ceil(weeklyHours)] : [now - 1, now + 1]
+  const chips = near.map((each) => `Set my weekly hours to ${each}`)
+  if (!weeklyHours) return askFor(text, ...chips)
+  if (weeklyHours % 1) return askFor(`Weekly hours are whole. Do you want ${near.join(' or ')}?`, ...chips)
   const isTight = weeklyHours * 60 > Object.values(availability).reduce((sum, minutes) => sum + minutes, 0)
   const note = isTight ? 'Your days hold less, so tell me which has more time.' : ''
   return changeProfile(scene, { weeklyHours }, note)
 }
 
-const NO_MORE =
-  anywhere(`not|no|never|stop|remove|off|out|rest|rid|sold|without|own|nothing|clear|empty|blank|
-  ditch|drop|lose|scrap|bin|cut|skip|cancel|delete|hate|disable|busy|unavailable|keep (?:\\w+ )+free`)
-const AS_A_RULE = anywhere(`every|each|any ?more|now|n?ever|always|only|no (?:more|longer)|forward|perm\\w+|
-  for good|weekly|weekdays|a week|runs|rides|regular|usual|standing|fixed|(?:run|ride|rest|training|long) days?`)
+const NO_MORE = anywhere(listOf('noMore'))
+const AS_A_RULE = anywhere(listOf('asARule'))
 const USUAL_DAY_MIN = 60
 const EVERY_WEEK = 'That holds for every week.'
 
@@ -48,6 +47,7 @@ export const weekdays: Answer = (scene) => {
   if (days.length === 0) return askFor('Which days can you train? Say “only Tuesday, Thursday and Sunday”.')
   if (!AS_A_RULE.test(text)) return NO_MORE.test(text) ? dayOff(scene) : null
   const { sport, kind } = hintIn(text)
+  if (kind === 'long' && !NO_MORE.test(text)) return longDay(scene)
   if (kind || (sport && (sport !== 'run' || state.profile.sport === 'tri'))) return BY_DAY_ONLY
   const isOnly = /\bonly\b/.test(text) && !minutes && !NO_MORE.test(text)
   const out = text
@@ -72,15 +72,17 @@ const HARD = anywhere('track|intervals?|tempo|hard|speed|hills?|reps|parkrun|pla
 export const fixedSession: Answer = (scene) => {
   const { text, state } = scene
   const { fixedSessions: all, availability: free } = state.profile
-  const [[weekday], { sport = 'run' }] = [weekdaysIn(text), hintIn(text)]
-  if (!weekday) return askFor('On which weekday is it?')
+  const [named, { sport = 'run' }] = [weekdaysIn(text), hintIn(text)]
+  const days = named.slice(0, /day and \w+day\b/.test(text) ? undefined : 1)
+  if (!days[0]) return askFor('On which weekday is it?')
   const isHard = HARD.test(text) && !/\b(?:easy|social)\b/.test(text)
   const usual = OTHER_SPORT.test(text) ? 'Other sport' : `Club ${sport.replace('bike', 'ride')}`
   const name = /parkrun/.test(text) ? 'Parkrun' : usual
   const durationMin = lengthIn(scene) ?? USUAL_DAY_MIN
-  const others = all.filter((each) => each.weekday !== weekday || each.sport !== sport)
-  const fixedSessions = [...others, { weekday, sport, durationMin, isHard, name }]
-  const availability = { ...free, [weekday]: Math.max(durationMin, free[weekday] ?? 0) }
+  const others = all.filter((each) => !days.includes(each.weekday) || each.sport !== sport)
+  const fixedSessions = [...others, ...days.map((weekday) => ({ weekday, sport, durationMin, isHard, name }))]
+  const availability = { ...free }
+  for (const day of days) availability[day] = Math.max(durationMin, free[day] ?? 0)
   const note = 'The plan is built around it every week. Tell me again if its length or effort differs.'
   return changeProfile(scene, { fixedSessions, availability }, note)
 }

@@ -3,6 +3,7 @@ import { tuneUpWarning } from '@coach/engine/planning'
 import { DISTANCE_WORDS, raceSeconds } from '@coach/engine/race'
 import { isTriathlon, isTuneUp, raceDistanceOf } from '@coach/engine/records'
 import { dayIn, legIn, openSessions, planDayIn, raceDateIn, racesIn } from '../details'
+import { parseMessage } from '../language'
 import { askFor } from '../reply'
 import type { Answer } from '../reply'
 import { held, propose } from './propose'
@@ -35,9 +36,10 @@ export const raceDate: Answer = (scene) => {
 
 export const newGoal: Answer = (scene) => {
   const { goal } = scene.state
-  if (/\boff ?season|maintain|tick\w* over|(?:keep|stay) fit/.test(scene.text))
+  if (/\boff ?season|maintain|tick\w* over|(?:keep|stay)(?: me)? fit/.test(scene.text))
     return propose(scene, [held('goalStarted', { type: 'offseason' })])
-  const [named, date] = [racesIn(scene.message), dayIn(scene) ?? planDayIn(scene)]
+  const wanted = parseMessage(scene.text.replace(/(?:instead of|rather than) (?:the |an? |my )?\S+/, ''))
+  const [named, date] = [racesIn(wanted), dayIn(scene) ?? planDayIn(scene)]
   const distance = named.find((each) => each !== goal.distance) ?? (date && named[0])
   if (!distance) return askFor('What comes next? Name a distance and a date.', 'Start off-season')
   const raceDate = date ?? goal.raceDate

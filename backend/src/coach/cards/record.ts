@@ -10,7 +10,9 @@ import { askFor, dayName, sizeOf } from '../reply'
 import type { Answer } from '../reply'
 import { held, propose } from './propose'
 
-const EXTRA = anywhere('extra|unplanned|additional|another|bonus')
+const EXTRA = anywhere(
+  'extra|unplanned|additional|another|bonus|not (?:planned|scheduled|[oi]n (?:the|my) (?:plan|schedule))',
+)
 const IN_PART = anywhere('half|part|most|some|short|only|early')
 const SPORT_WORDS = [/\b(?:ran|run)\b/, /\b(?:bike|ride|rode|cycl)/, /\bsw[ia]m/]
 /** They settle whether "1:10" is hours or minutes. */

@@ -42,6 +42,13 @@ function swap(meant: Meant, { template, minutes }: Choice, note = '', dropped: P
 
 const scaled = (minutes: number, share: number): number => Math.floor((minutes * share) / 5) * 5
 
+/** What is left after "halve it", "take 20% off" or "cut it to 70%". */
+function shareIn(text: string, usual: number): number {
+  const [, isWhole, percent] = /\b(to |at |do )?(\d+) percent/.exec(text) ?? []
+  if (percent) return isWhole ? +percent / 100 : 1 + (Math.sign(usual - 1) * +percent) / 100
+  return /\bhalve|in half|by half\b/.test(text) ? 0.5 : usual
+}
+
 function lengthAskedFor({ message, state }: Scene, template: SessionTemplate, usual: number): number {
   const metres = metresIn(message)
   return minutesIn(message, usual) ?? Math.round((metres && minutesFor(template, state.profile, metres)) ?? 0)
@@ -52,11 +59,7 @@ export const resize = changing((meant) => {
   const planned = session.durationMin
   const asked = lengthAskedFor(meant, template, planned)
   if (!asked && /\bonly\b/.test(text)) return askFor('How many minutes do you have?')
-  const share = /\bhalve|in half|by half\b/.test(text)
-    ? 0.5
-    : /longer|extend|more time/.test(text)
-      ? 1.25
-      : 0.7
+  const share = shareIn(text, /longer|extend|more time|further/.test(text) ? 1.25 : 0.7)
   const wanted = asked ? changedBy(planned, asked, text) : scaled(planned, share)
   // "I only have 40 minutes" is a limit, and for the whole day.
   const isLimit = asked === wanted && /\b(?:only|have(?! \w+ time)|got|max|under)\b/.test(text)
@@ -96,7 +99,7 @@ export const harder = changing((meant) => {
 export const easierWeek: Answer = (scene) => {
   const open = fitting(openSessions(scene), { days: sevenDaysFrom(weekIn(scene)) })
   const total = minutesOf(open)
-  const share = Math.min(1, (minutesIn(scene.message, 240) ?? total * 0.6) / total)
+  const share = Math.min(1, (minutesIn(scene.message, 240) ?? total * shareIn(scene.text, 0.6)) / total)
   const writes = open.flatMap((session) => {
     const [template, most, sessionId] = [templateOf(session), scaled(session.durationMin, share), session.id]
     const choice = template && gentler(scene, template, most)
@@ -148,7 +151,12 @@ function replaced(meant: Meant): Reply {
 export const replace = changing(replaced, (text) => sidesOf(text)[0])
 
 export const add: Answer = (scene) => {
-  const [template, date] = [templateIn(scene, scene.text, 'run'), dayIn(scene)]
+  // In "a jog after the long ride", the ride gives only the day.
+  const [words = '', beside = ''] = scene.text.split(/(?<= an? .*) (?:after|before|following|on ?to) /)
+  const [other] = hintIn(beside).sport ? sessionsMeant(scene, hintFor(scene, beside)) : []
+  const date =
+    dayIn({ ...scene, text: words }) ?? (/\bday$/.test(words) ? null : (other?.date ?? dayIn(scene)))
+  const template = templateIn(scene, words, 'run')
   if (!template || !date) return template ? askFor('Which day suits it?', 'Today', 'Tomorrow') : null
   const { least, natural, most } = minutesRange(template, scene.state.profile)
   const asked = lengthAskedFor(scene, template, natural) || natural

@@ -84,6 +84,12 @@ phrases:
   - '\bsun\b(?<!\b(?:the|of|in|no|some|hot|full|much) sun)(?! (?:is out|cream|screen|hat|burn))': 'sunday'
   - '\bsaturday(?:(?<=\b(?:i|we|been|have) saturday)|(?= (?:down|around|there)\b))': 'sat'
   - '\b(?:a )?couple (?:of )?(days|weeks)\b': '2 $1'
+  - '\b(?:a )?fortnight today\b': '2 weeks from today'
+  - '\bwith / c\b': 'week of'
+  - '\b(?:easter|bank holiday) (?=(?:satur|sun|mon)day)': ''
+  - '\btomorrow and the day after\b(?! tomorrow)': 'tomorrow and the day after tomorrow'
+  - '(\d) (easy|steady|slow|hilly) (miles|km)\b': '$1 $3 $2'
+  - '\ba week today\b': 'a week from today'
   - '\bfortnight\b': '2 weeks'
 
 # Before number words become digits.

@@ -27,7 +27,7 @@ known: >-
   ultra app sept dave mike jake nate kate pete matt mick rick nick june april someday hols vacay hammy niggle
   wee pee peed peeing weeing piss puke puking puked strep noro norovirus fasciitis rhabdo arsed temp
   lightheaded heatstroke manflu lurgy ping mini triathlons chesty meds aqi hiit mid pre ctl milers sis nuun
-  loos doms nike stats olympics sesh rower vomax
+  loos doms nike stats olympics sesh rower vomax cola camber unders usb bloks compeed
 
 # Real words that are far likelier to be a slip here.
 slips:
@@ -41,6 +41,16 @@ slips:
   goat: goal
   fur: four
   pice: pace
+
+# What dictation writes for a number.
+heard:
+  to: two
+  too: two
+  free: three
+  for: four
+  fore: four
+  won: one
+  ate: eight
 
 # Each standard form, and the other ways in which people write it. The last are dropped.
 forms:
@@ -74,6 +84,7 @@ forms:
   would: wud wld
   should: shud shld
   can: cn
+  people: ppl
   please: pls plz plse pleez
   thanks: thx ty thanx ta cheers thank
   'yes': yeah yea yep yup yeh ye aye yah yess y
@@ -119,7 +130,7 @@ forms:
   it is: its
   mine is: mines
   that is: thats
-  what is: whats
+  what is: whats wots wats
   how is: hows
   he is: hes
   she is: shes

@@ -10,6 +10,7 @@ slight: >-
   wondering wonder curious tell help advice tips tip idea ideas good best way ways make take use sorry mate 1 keep
   something anything kind sort stuff okay someone people say says said told heard read told reckon guess maybe
   ideal general generally specific exactly typical proper properly else whole matter possible lately
+  apparently mention everyone everybody anybody bloke legit myth pointer opinion plain english clue roughly bother
 
 # Words whose stem would be another word's: "weights" is not "weight".
 exact:
@@ -145,6 +146,9 @@ same:
   - calf, calves
   - hamstring, hammy, hammies
   - breathe, breath, breathing
+  - useful, worthwhile, beneficial, any good, any use, any point
+  - stroller, buggy, pram, pushchair
+  - awful, terrible, horrible, rubbish, dreadful, rotten
   - old, older, age, ageing, aging
 
 # Words that also stand for their kind, so that an example about one of them speaks for the others.

@@ -10,10 +10,10 @@ import type { Scene } from '../reply'
 import { hintIn } from './sessions'
 
 const OF_SOMETHING_ELSE = atStart(
-  '(?:of )?(?:meeting|drive|flight|shift|sleep|work|ago|late|early|pace|out of|/|x)',
+  '(?:of )?(?:meeting|drive|flight|shift|sleep|work|ago|late|early|pace|out of|is (?:\\w+ )?too|/|x)',
 )
 const NOT_WANTED = atEnd(
-  'slept(?: for| about| only)*|instead of|rather than|from|not|at(?<!(?:cap|keep|limit) .*)|x|rpe|effort|(?:(?<!would )like|was|felt) an?',
+  'slept(?: for| about| only)*|instead of|rather than|(?<!back )from|not|at(?<!(?:cap|keep|limit|end|stop) .*)|x|rpe|effort|(?:(?<!would )like|was|felt) an?',
 )
 
 function amountsIn({ mentions }: Message, kind: 'TIME' | 'DISTANCE'): Mention[] {
@@ -28,7 +28,7 @@ export function secondsIn(message: Message, usualSec = 3600): number | undefined
   const times = amountsIn(message, 'TIME').flatMap(({ quantity }) =>
     quantity.kind === 'TIME' ? quantity : [],
   )
-  const time = times.findLast(({ form }) => form !== 'bare') ?? times.at(-1)
+  const time = times.findLast(({ form }) => form !== 'bare') ?? times.findLast(({ text }) => text !== '1')
   return time && nearest(secondsOf(time), usualSec)
 }
 
@@ -42,7 +42,7 @@ export function metresIn(message: Message): number | undefined {
   return quantity?.kind === 'DISTANCE' ? quantity.metres : undefined
 }
 
-const A_STEP = anywhere(`(?:by|add|extra|another) \\d+|
+const A_STEP = anywhere(`(?:by(?! \\d+ (?:\\w+day|am|pm))|add|tack|extra|another) \\d+|
   \\d+ (?:\\w+ )?(?:a week )?(?:shorter|longer|off|less|more|extra|fewer)`)
 const LESS = anywhere('shorte[rn]|less|fewer|off|cut|trim|reduce|drop|lower|down|earlier|forward')
 

@@ -13,7 +13,7 @@ const BREAK = /[,.?]|\b(?:but|so|because|though)\b/
 const EXCEPT = atEnd('(?:except|apart from|other than)(?: for| on)? ')
 const SOME_TIME = anywhere(`(?:days|weeks?)(?: off)? (?:in ${MONTH}|next month)(?!.* \\d)`)
 const IN_PASSING = atEnd(
-  '(?:(?<!(?:way|chance) i )can (?:still )?(?:run|do|train)|free|found out|ran|did|was|good|great|well)(?: run| on)? ',
+  '(?:(?<!(?:way|chance) i )can (?:still )?(?:run|do|train)|free|found out|ran|did|was|(?<!^ |(?:want|take|on|from|me|for|have) )good|great|well)(?: run| on)? ',
 )
 
 /** The days of a request: those that its own words lead up to, else those that they follow, else all that are named. */
@@ -41,7 +41,7 @@ export function weekdaysIn(text: string): Weekday[] {
   )
 }
 
-const IN_A_MONTH = anywhere(`(?:(?:in|for|(?:week|start) of) |^(?!may))(${MONTH})\\b(?! (?:the )?\\d)`)
+const IN_A_MONTH = anywhere(`(?:(?:in|for|of|does|is|during|over) |^(?!may))(${MONTH})\\b(?! (?:the )?\\d)`)
 const monthIn = (text: string): string | undefined => IN_A_MONTH.exec(text)?.[1]?.slice(0, 3)
 const OF_THE_RACE = anywhere('(?:race|last|final) week(?! of)|week of (?:the|my) (?:race|marathon)')
 
@@ -53,7 +53,7 @@ export function planDayIn({ text, today, state: { goal } }: Scene): Day | null {
     /\b(?:in |(?=\w+ \w+ from (?:now|today)))(\d+|a) (day|week|month)s?\b/.exec(text) ?? []
   if (ahead) return addDays(today, (Number(ahead) || 1) * (unit === 'day' ? 1 : unit === 'week' ? 7 : 30))
   const [, count, step] =
-    /\b(?:(\d+) )?(day|week)s? (?:before|out from) (?:the |my )?(?:race|mara|tri|70)/.exec(text) ?? []
+    /\b(?:(\d+) )?(\w*day|week)s? (?:before|out from) (?:the |my )?(?:race|mara|tri|70)/.exec(text) ?? []
   if (step && goal.raceDate) return addDays(goal.raceDate, -Number(count ?? 1) * (step === 'day' ? 1 : 7))
   if (OF_THE_RACE.test(text.replace(/\b(?<!the )last week\b/, ''))) return goal.raceDate
   const month = MONTHS.indexOf(monthIn(text) ?? '')
@@ -65,6 +65,16 @@ export function planDayIn({ text, today, state: { goal } }: Scene): Day | null {
 export function weekIn(scene: Scene): Day {
   const named = daysNamedIn(scene.text, scene.today).find(({ name }) => !/^last week$|^weekend/.test(name))
   return mondayOf(planDayIn(scene) ?? named?.days[0] ?? scene.today)
+}
+
+/** The month that a message asks about as a whole, as "2027-05". */
+export function wholeMonthIn(scene: Scene): string | undefined {
+  const { text, today } = scene
+  const [, near] = /\b(this|next) month\b/.exec(text) ?? []
+  const inIt = near
+    ? addDays(`${today.slice(0, 7)}-15`, near === 'next' ? 30 : 0)
+    : monthIn(text) && planDayIn(scene)
+  return inIt && !/\bweek\b/.test(text) ? inIt.slice(0, 7) : undefined
 }
 
 /** The days gone by that a message asks about, or else all that the state holds. */
@@ -90,6 +100,9 @@ export function raceDateIn(scene: Scene): Day | undefined {
   const [, count, unit] = /\b(\d+|a|another) (?:more |extra )?(week|month)s?\b/.exec(text) ?? []
   const weeks =
     (Number(count) || 1) * (unit === 'month' ? 4 : 1) * (/earlier|forward|sooner/.test(text) ? -1 : 1)
-  const named = dayIn({ ...scene, text: text.replace(/\b(?:not|instead of) .*/, '') })
+  // "The 26th" is the one nearest to the race.
+  const isBare = state.goal.raceDate && daysNamedIn(text, scene.today)[0]?.form === 'date'
+  const today = isBare ? addDays(state.goal.raceDate as Day, -14) : scene.today
+  const named = dayIn({ ...scene, today, text: text.replace(/\b(?:not|instead of|following) .*/, '') })
   return named ?? (count && state.goal.raceDate ? addDays(state.goal.raceDate, 7 * weeks) : undefined)
 }

@@ -1,5 +1,6 @@
 import { addDays, mondayOf } from '@coach/engine/calendar'
 import { templateOf } from '@coach/engine/library'
+import { weeksAhead } from '@coach/engine/planning'
 import type { Day, PlannedSession, Sport } from '@coach/engine/records'
 import { daysNamedIn } from '../language/dates'
 import { anywhere } from '../language/pattern'
@@ -17,10 +18,13 @@ export interface Hint {
 }
 
 const SPORT_WORDS: [Sport, RegExp][] = [
-  ['swim', anywhere('swims?|swam|swum|swimming|pool|masters|css')],
+  ['swim', anywhere('swims?|swam|swum|swimming|pool|lengths|masters|css')],
   ['bike', /\b(?:bik(?:e|ing)|rid(?:es?|den|ing)|rode|cycl\w+|turbo|trainer|spin|zwift|watt\w+|power|ftp)\b/],
   ['strength', anywhere('strength|gym|weights|core|lifting')],
-  ['mobility', anywhere('mobility|yoga|pilates|stretch(?:es|ing)?(?! the| my| it| \\w+ (?:long )?r[ui])')],
+  [
+    'mobility',
+    anywhere('mobility|yoga|pilates|stretch(?:es|ing)?(?! the| my| it|(?: \\w+){1,4} (?:run|ride|to)\\b)'),
+  ],
   ['run', anywhere('runs?|ran|jog\\w*|running|parkrun|treadmill|track')],
 ]
 export const OTHER_SPORT = /\b(?:walk|hik|football|soccer|tennis|padel|squash|row|ski[ie]|elliptical|play)/
@@ -71,13 +75,16 @@ const NOT_THE_SESSION =
 const IS_A_REASON = /DAY (?:so|but|because)\b|\b(?:from|after|since) DAY/
 
 /** The session that these words point at. "Make it shorter" means the one of the message before. */
-export function hintFor({ situation, today }: Scene, words: string): Hint {
+export function hintFor(scene: Scene, words: string): Hint {
+  const { situation, today } = scene
   const read = (text: string): Hint => {
     const named = daysNamedIn(text, today).filter(({ days }) => days.some((day) => day >= today))
     const main = named.find(({ lead, trail }) => !IS_A_REASON.test(`${lead}DAY${trail}`))
     return hintIn(text.replace(NOT_THE_SESSION, ''), (main ?? named[0])?.days)
   }
   const own = read(words)
+  const [next] = isBlank(own) && /\bnext (?:session|workout)\b/.test(words) ? openSessions(scene) : []
+  if (next) return { days: [next.date] }
   return isBlank(own) && isAboutPlan(situation) ? read(situation.previous().text) : own
 }
 
@@ -119,6 +126,12 @@ export function onFirstDay(sessions: PlannedSession[]): PlannedSession[] {
 
 export const openSessions = ({ state, today }: Scene): PlannedSession[] =>
   state.sessions.filter(({ status, date }) => status === 'planned' && date >= today)
+
+/** The open sessions up to `until`, or to the race. Those after next week are worked out now. */
+export function sessionsAhead(scene: Scene, until?: Day): PlannedSession[] {
+  const sessions = weeksAhead(scene.state, scene.today, until).flatMap((week) => week.sessions)
+  return openSessions({ ...scene, state: { ...scene.state, sessions } })
+}
 
 /** The open sessions that a hint means, which are today's where it says nothing. */
 export const sessionsMeant = (scene: Scene, hint: Hint): PlannedSession[] =>

@@ -1,15 +1,11 @@
-import { anywhere, atStart, oneOf, upTo } from '../language/pattern'
+import { anywhere, atStart, listOf, oneOf, upTo } from '../language/pattern'
 import { BEAT } from './cues'
 
 const THE_GOAL =
   '(?:my|the) (?:current |old |original |existing )?(?:goal|target|thing|time|change|request|last \\w+)'
 const ITSELF = oneOf(`it|that|this|things|everything|anything|me|${THE_GOAL}`)
-const ALTER = oneOf(
-  'change|changing|touch|update|set|alter|adjust|move|save|apply|do|bother|switch|lock|commit',
-)
-const REFUSE = oneOf(
-  'do not|not going to|no need to|not want to|rather not|lets not|never|without|not ready to',
-)
+const ALTER = listOf('alterVerbs')
+const REFUSE = listOf('refusals')
 
 export const CANCEL = anywhere(`never mind(?! TIME)|
   (?:forget|cancel|scrap|scratch|ignore|disregard|dismiss|undo|revert|drop|bin|skip)(?: about)?
@@ -21,7 +17,7 @@ export const CANCEL = anywhere(`never mind(?! TIME)|
   unchanged|(?:stick|stay|sticking|staying) (?:with|to|at|on) (?:${THE_GOAL}|what|where)|
   (?:goal|target|it) (?:stays|can stay|is fine as)|(?:fine|good|ok|happy) (?:as|the way|where) it (?:is|was)|
   happy with (?:my|the) (?:current|old|original|goal|target)|(?:put|change|set|switch) it back(?! to (?:a |sub )?TIME| by| TIME)|hold that thought|
-  go back to (?:the|my|what)|changed my mind$|take (?:that|it) back|was a mistake|what i feared|thought so|bad idea|
+  go back to (?:the|my|what|how)|changed my mind$|take (?:that|it) back|was a mistake|what i feared|thought so|bad idea|
   (?:will|let me|need to|want to) (?:think|sleep) (?:about|on|it)|(?:only|^) ?(?:asking|curious|wondering)$`)
 
 export const UNDO = anywhere('undo|revert|(?:change|put|set|switch) (?:it|my (?:goal|target)) back')

@@ -1,11 +1,8 @@
 import { CHANGE_VERB } from '../language/moods'
-import { anywhere, atEnd, atStart, oneOf, upTo } from '../language/pattern'
+import { anywhere, atEnd, atStart, listOf, oneOf, upTo } from '../language/pattern'
 
 /** Words that may stand between a cue and its quantity without changing what the cue says. */
-const HEDGE =
-  oneOf(`a|an|the|my|that|about|around|like|maybe|perhaps|say|more|only|exactly|at least|something|
-  somewhere|nearer|near|closer to|close to|nice|solid|flat|even|round|cheeky|full|good|whole|clean|comfortable|bit|
-  little|slightly|well|comfortably|now|still|sub|under`)
+const HEDGE = listOf('hedges')
 
 /** Matches the words before a quantity where they end in this cue. */
 export const rightBefore = (cue: string): RegExp => new RegExp(`\\b${oneOf(cue)}(?: ${HEDGE})*$`)
@@ -14,18 +11,13 @@ export const GOAL_NOUN = anywhere(`goal|target|race (?:day )?pace|(?:my|the|new)
   (?:finish|finishing|race|overall|total|chip|gun|clock|aim|planned|desired|end) time|
   (?:my|the|new|a) (?:marathon|half|ironman|triathlon|DISTANCE) (?:time|pace)`)
 
-export const THE_RACE =
-  anywhere(`race|racing|finish|finishing|the line|overall|total|marathon|ironman|triathlon|
-  olympic|the (?:half|full|sprint|event|DISTANCE)|(?:the|big) day|the whole thing|my time|all in|get round`)
+export const THE_RACE = anywhere(listOf('theRace'))
 
 export const COMMAND = anywhere(
   `${CHANGE_VERB}|(?:have|has|be|it|goal|target|time) (?:changed|moved|updated|adjusted)`,
 )
 
-export const AIM = anywhere(`aim|aiming|targeting|targetting|shoot|shooting|gun for|gunning|chase|chasing|
-  (?:go|going) (?:for|with|after|sub|under|back to)|settle|settled|settling|commit|committing|committed|sights|eyeing|
-  (?:train|training|work|working|build|building|prepare|prep|push|pushing|pace|coach) (?:me )?(?:for|towards?|to|around)|
-  down for|(?:have a|a) (?:crack|go|shot|stab|bash|pop) at|mission|stick (?:with|to)`)
+export const AIM = anywhere(listOf('aiming'))
 
 export const WISH =
   anywhere(`${AIM.source}|want|wanted|wanting|would (?:much |quite |now )?(?:like|love|prefer|rather|take)|
@@ -44,10 +36,7 @@ export const WISHED_AFTER =
   (?:is|as|for) (?:now )?(?:my|the|what|where|more|it|fine|good|better|smarter|wiser|perfect|ok|on|happening|realistic)|
   from now|then|baby|not TIME)`)
 
-const NOT_PAST =
-  oneOf(`need|speed|decided|settled|committed|wanted|changed|moved|updated|adjusted|revised|picked|
-  wondered|opted|agreed|hoped|geared|based|planned|desired|pleased|thrilled|delighted|chuffed|stoked|determined|interested|
-  excited|motivated|convinced|focused|locked|dialed|dialled|preferred|bumped|switched|upgraded|figured|reckoned`)
+const NOT_PAST = listOf('notPast')
 
 export const PAST =
   anywhere(`ran|did|(?<!what i have |have i )got(?! to| a new| another| my (?:eye|heart|sights))|came (?:in|home|through)|took|went|
@@ -65,15 +54,8 @@ export const PAST_AFTER =
   atStart(`${upTo(3)}(?:last \\w+|yesterday|ago|back in|this morning|earlier|pb|was|done|at parkrun)|
   is my (?:current )?(?:pb|best|fastest|record)|(?:in|at) (?!the|total|mind|my|this|a\\b|least|most|worst|best|race)(?:new |san )?[a-z]+$`)
 
-const PERSON =
-  oneOf(`friends?|mates?|buddy|buddies|pal|bestie|wife|husband|hubby|partner|girlfriend|boyfriend|gf|bf|
-  fiancee?|spouse|brother|bro|sister|sis|dad|father|mum|mom|mother|son|daughter|kids?|cousin|uncle|aunt|nephew|niece|
-  colleagues?|coworker|boss|neighbou?r|roommate|flatmate|teammates?|clubmates?|rival|club|group|guy|girl|bloke|lady|
-  woman|man|women|men|people|everyone|everybody|anyone|someone|somebody|others|he|she|they|his|her|their|winner|leaders?|
-  elites?|pros?|pacers?|runners|athletes|(?:my|old|club) coach|physio|doctor|trainer`)
-const NOT_A_NAME =
-  oneOf(`i|we|you|it|that|this|goal|target|time|pace|aim|plan|training|race|[A-Z]+|what|which|and|
-  now|new|the|my|all|coach|day|marathon|half|me|number|dream|everything|life|ironman|to|heart|head|gut|body|long|easy`)
+const PERSON = listOf('people')
+const NOT_A_NAME = listOf('notNames')
 
 export const SOMEONE_ELSE =
   anywhere(`(?<!(?:beat|with|than|like|match|for|from|pacing|into) (?:my |the |a )?)${PERSON}s?|
@@ -86,14 +68,7 @@ export const MY_OWN = anywhere(`(?<!(?:thinks?|says?|said|reckons?|suggests?|sug
   (?<!(?:wants?|told|tells|telling|asked) )me|my (?:own |new )?(?:goal|target)|mine`)
 
 /** Times that are facts about the world, and nobody's wish. */
-export const FACT =
-  anywhere(`cutoff|time limit|(?<!^)record|proof|corral|pen|average (?:finish|time|runner|marathon|age|is|for)|median|winning|
-  (?:qualifying|qualifier|qualification|bq|gfa|good for age|standard)(?: \\w+){0,4} is|requires?|you need|
-  (?<!goal |target |it )needs|predicts?|predicted|predicting|prediction|predictor|forecasts?|estimates?|estimated|
-  projects?|projected|calculator|garmin|strava|suggests|equivalent|article|book|podcast|video|
-  (?:watch|app|screen|page|card|session|workout|it|plan|you) (?:says?|said|shows?|showed|thinks|has me|have me|reckons)|
-  (?<!an? )(?:threshold|easy|current|usual|normal|average|comfortable|tempo|recovery|training) pace|
-  usually|normally|typically|these days`)
+export const FACT = anywhere(listOf('facts'))
 
 export const REJECTED_BEFORE = rightBefore(`not|no longer|instead of|rather than|as opposed to|in place of|
   forget(?: about)?|scrap|scratch|ditch|abandon|bin|screw|sod|cancel|never mind|hold off on|(?:give|giving|given) up on|done with|
@@ -115,9 +90,7 @@ export const AT_WORST = rightBefore(
   '(?:no|not|nothing)(?: \\w+){0,4} (?:(?:slower|more|longer|worse|later) than|over|above|exceed)',
 )
 
-export const BEAT =
-  oneOf(`sub|under|underneath|below|beneath|inside|breaks?|breaking|broken|beats?|beating|crack|cracking|undercut|outrun|eclipse|conquer|topple|shatter|
-  bettering|(?<=to )better|(?:less|faster|quicker|better|lower|sooner|fewer) (?:than|of|that)|improve on`)
+export const BEAT = listOf('beating')
 const UNDER = oneOf(`${BEAT}|before|bust|smash(?:ing)?(?= the| through)|(?:south|shy|short|ahead|minus) of|
   (?:right|good|fast|sunny|happy|better|quick|low) side of|before (?:the ${upTo(1)}(?:clock|watch|timer)|it)(?: \\w+){1,3}`)
 const THE_MARK =
@@ -129,12 +102,7 @@ export const BOUND = new RegExp(`(?<!no |nothing )\\b${UNDER}(?: ${THE_MARK})*$`
 /** "A time that starts with a 3" is anything under four hours. */
 export const FIRST_DIGIT = atEnd('(?:starts?|starting|begins?|beginning) with (?:a|an|the number)')
 
-export const CORRECTION =
-  anywhere(`actually|sorry|oops|whoops|wait|meant|mean|no|typo|correction|rather|instead|
-  scratch that|scrap that|second thoughts?|make (?:that|it)|but|for now|realistically`)
+export const CORRECTION = anywhere(listOf('corrections'))
 
-const SMALL_WORD =
-  oneOf(`[A-Z]+|sub|under|break|a|an|the|to|for|at|in|it|is|of|or|about|around|maybe|perhaps|like|flat|
-  dead|even|exactly|then|now|please|thanks|ok|coach|pace|marathon|half|finish|ironman|i|guess|think|suppose|say|tops|
-  max|better|less|so|something|somewhere|on|dot|nose|more|by|off|faster|slower|quicker|plus|minus|another|extra|yes|no`)
-export const ONLY_A_QUANTITY = new RegExp(`^(?:${SMALL_WORD}(?: |$))+$`)
+const SMALL_WORD = listOf('besideAQuantity')
+export const ONLY_A_QUANTITY = new RegExp(`^(?:(?:[A-Z]+|${SMALL_WORD})(?: |$))+$`)

@@ -1,12 +1,10 @@
-import { anywhere, oneOf, upTo } from '../language/pattern'
+import { anywhere, listOf, upTo } from '../language/pattern'
 
 export type Direction = 'faster' | 'slower'
 type Rules = [RegExp, Direction][]
 
-const DEMANDING =
-  'fast|quick|hard|ambitious|aggressive|optimistic|tough|tight|challenging|demanding|punchy|spicy|much|low'
-const MODEST = `slow|easy|soft|conservative|cautious|relaxed|generous|safe|realistic|comfortable|gentle|forgiving|
-  lenient|modest|achievable|manageable|high`
+const DEMANDING = listOf('demanding')
+const MODEST = listOf('modest')
 
 /** In order of strength, so that "too fast" is slower and "back off" is not "off". */
 const SAID: Rules = [
@@ -28,10 +26,7 @@ const SAID: Rules = [
 ]
 
 /** These verbs, with their -s, -ed and -ing forms. */
-const verbs = (list: string): string =>
-  `${oneOf(list)
-    .replace(/\s/g, '')
-    .replace(/e(?=[|)])/g, 'e?')}(?:s|[a-z]?ed|[a-z]?ing)?`
+const verbs = (list: string): string => `${listOf(list).replace(/e(?=[|)])/g, 'e?')}(?:s|[a-z]?ed|[a-z]?ing)?`
 
 const STANDARD = '(?:my|the) (?:ambitions?|bar|expectations|sights|stakes|ante)'
 
@@ -49,16 +44,13 @@ const DONE: Rules = [
     'faster',
   ],
   [
-    anywhere(`${verbs(`slow|ease|relax|loosen|soften|pad|extend|lengthen|slacken|slip|slide|drift|inflate|concede|
-        surrender|sacrifice|forfeit|absorb|dilute|grant|lend|cost`)}|buffer|cushion|slack|leeway|grace|mercy|headroom|
+    anywhere(`${verbs('slowingVerbs')}|buffer|cushion|slack|leeway|grace|mercy|headroom|
       breathing|wiggle|margin|contingency|insurance|allowance|(?:back|backing)(?: \\w+){0,3} off|(?:push|move|nudge|go)(?: \\w+){0,3} out(?! of)|stretch(?= (?:my|the|it))|
       (?:push|dial|scale|move|set|put|pull|knock|wind|rein|walk|roll)(?: \\w+){0,3} back`),
     'slower',
   ],
   [
-    anywhere(`${verbs(`shave|knock|cut|trim|chop|slash|lop|subtract|deduct|reduce|decrease|lower|drop|tighten|sharpen|
-        improve|speed|quicken|shorten|remove|lose|beat|toughen|pull|whittle|dock|carve|pare|prune|shrink|squeeze|wring|
-        strip|slice|skim|snip|clip|hack|shed|erase|wipe|delete|disappear|vanish|steal|scrape|compress`)}|
+    anywhere(`${verbs('quickeningVerbs')}|
       off|minus|better|shorter|less|fewer|under|below|ahead|forward|away|get rid|gone|(?:(?:shy|short) of|inside) TIME|
       (?:TIME|PERCENT) ${upTo(3)}(?:out of|from) (?:my|the|that|it)`),
     'faster',

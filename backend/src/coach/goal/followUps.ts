@@ -11,7 +11,7 @@ import type { GoalIntent, Suggestion } from './intent'
 import { likelyFinishes, readAsChange, readAsFinish, unitNamedIn } from './readings'
 import { NEAR_DAY, WORKOUT_WORDS } from './sideTopics'
 
-export const OTHER_SUBJECT = anywhere(`${WORKOUT_WORDS}|${NEAR_DAY.source}|week|weekly|sleep|weight`)
+const OTHER_SUBJECT = anywhere(`${WORKOUT_WORDS}|${NEAR_DAY.source}|week|weekly|sleep|weight`)
 
 /** Whether a clause that is no question matches. */
 function says({ clauses }: Message, pattern: RegExp): boolean {

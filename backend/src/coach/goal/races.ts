@@ -29,7 +29,7 @@ export function runsNamedIn(clause: Clause, { mentions }: Message): { metres: nu
 }
 
 /** The metres of the run that goes with a time: the nearest in its clause that no other time is nearer to. */
-export function runNamedWith(mention: Mention, message: Message): number | null {
+function runNamedWith(mention: Mention, message: Message): number | null {
   const times = message.mentions.filter((other) => other.clause === mention.clause && isTimed(other))
   const gap = (a: { index: number }, b: { index: number }): number => Math.abs(a.index - b.index)
   const own = runsNamedIn(mention.clause, message).filter((run) =>

@@ -3,7 +3,7 @@ import type { Distance } from '@coach/engine/records'
 import { hasForm } from '../language'
 import type { Mention, Message } from '../language'
 import { WEEKDAY } from '../language/dates'
-import { anywhere, atEnd, atStart, isIn, lastEnd, oneOf, upTo } from '../language/pattern'
+import { anywhere, atEnd, atStart, isIn, lastEnd, listOf, oneOf, upTo } from '../language/pattern'
 import { AIM, BOUND, GOAL_NOUN, PAST, THE_RACE } from './cues'
 
 export const WORKOUT_WORDS =
@@ -19,14 +19,7 @@ const PART_OF_THE_RACE =
 const TRIATHLON_LEG = oneOf(`swim|swims|swimming|bike|biking|ride|riding|cycle|cycling|(?:the|my) run|water|
   run (?:goal|target|time|pace|split)`)
 
-const DAILY_LIFE =
-  oneOf(`sleep|sleeping|slept|nap|bed|bedtime|wake|woke|alarm|commute|drive|flight|meeting|shifts?(?<!^shift)|
-  lunch|dinner|breakfast|eat|ate|gels?|drink|fuel|carbs|caffeine|coffee|remind|reminder|appointment|reschedule|schedule|on (?:my|your) feet|late(?<!too late)|early|
-  delayed|free|spare|available|availability|(?:at|from|of|finish|leave|start) work|weight|body fat|heart rate|pulse|power|rower|elliptical|hrv|ftp|
-  cadence|volume|mileage|incline|gradient|battery|humidity|effort|intensity|weekly|daily|(?:every|each)(?! km| miles)|to get to|eating|
-  (?:longest|biggest|peak) week|my training to|
-  (?:a|per|each|every|this|next|the|/) (?:week|night)|(?:a|per) day|of (?:training|running|exercise)|
-  training (?:time|hours|load|goal|target)|steps`)
+const DAILY_LIFE = listOf('dailyLife')
 
 const SIDE = `${WORKOUT_WORDS}|${PART_OF_THE_RACE}|${DAILY_LIFE}|walk`
 const RUNNERS_SIDE = anywhere(`${SIDE}|swim|bike|ride|cycle|(?:my|a) run(?! at| in)`)

@@ -1,6 +1,6 @@
 import { AUXILIARY, CHANGE_VERB, moodOf } from './moods'
 import type { Mood } from './moods'
-import { atStart, oneOf } from './pattern'
+import { atStart, listOf, oneOf } from './pattern'
 
 export interface Clause {
   /** Its words, without those that only open it ("ok so actually"). */
@@ -60,10 +60,7 @@ const BOUNDARY = new RegExp(
   ].join('|'),
 )
 
-const OPENING_WORD =
-  oneOf(`ok|so|and|but|hey|hi|hello|yo|coach|well|actually|also|then|right|oh|ah|anyway|please|sorry|
-  wait|oops|whoops|now|yes|(?:quick )?question|out of (?:interest|curiosity)|though|however|like|
-  no(?! (?:way|longer|more|chance|need|time|change|slower|faster|goal|target|training|thanks))`)
+const OPENING_WORD = listOf('openingWords')
 const OPENER = new RegExp(`^(?:${OPENING_WORD}(?: |$))*`)
 const OWN_SUBJECT = atStart(`i|we|lets|my|the|can|could|${CHANGE_VERB} (?:it|that|me|my)`)
 /** "My goal is 3:45, right?" checks a fact. */

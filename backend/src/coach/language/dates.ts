@@ -150,9 +150,12 @@ export function daysNamedIn(text: string, today: Day, tense: Tense = 'future'): 
   const padded = ` ${text} `
   const matches = namesIn(padded)
   const known = new Map<string, Pick<NamedDays, 'days' | 'form'>>()
-  let end = 0
+  let [end, near] = [0, today]
   return matches.map(({ 0: name, index, groups = {} }, place) => {
-    const read = known.get(name) ?? { days: daysOf(groups, today, tense), form: formOf(groups) }
+    // After "15 May", "the 13th" is in May too.
+    const from = formOf(groups) === 'date' && near > today ? near : today
+    const read = known.get(name) ?? { days: daysOf(groups, from, tense), form: formOf(groups) }
+    if (read.days[0] && (groups.month ?? groups.month2)) near = addDays(read.days[0], -7)
     known.set(name, read)
     const lead = padded.slice(end, index)
     end = index + name.length

@@ -1,4 +1,4 @@
-import { anywhere, atStart, oneOf, upTo } from './pattern'
+import { anywhere, atStart, listOf, oneOf, upTo } from './pattern'
 
 /** How a clause is put: as a question, as a mere possibility, or plainly (a statement, a wish or a request). */
 export type Mood = 'question' | 'supposed' | 'plain'
@@ -7,22 +7,10 @@ export const AUXILIARY = oneOf(
   'can|could|should|would|will|shall|may|might|must|do|does|did|am|is|are|was|were|have|has',
 )
 
-export const CHANGE_VERB =
-  oneOf(`set|setting|reset|change|changing|update|updating|make|making|put|putting|switch|
-  switching|adjust|adjusting|move|moving|bump|bumping|shift|revise|revising|amend|alter|edit|modify|swap|replace|
-  lock|locking|pencil|enter|save|use|correct|fix|tweak|overwrite|note down|drop|dropping|lower|lowering|raise|raising|bring|ease|easing|
-  relax|tighten|loosen|push|pushing|dial|dialing|scale|scaling|cut|cutting|trim|shave|shaving|knock|knocking|take|
-  taking|add|adding|subtract|reduce|increase|decrease|extend|slow|speed|upgrade|downgrade|recalibrate|recalculate|
-  base|rebase|build|rebuild|plug|stick|chuck|pop|slash|chop|lop|round|call it|sign me up|book|mark|write|register|
-  program|rework|redo|upping|up (?=my|the)|pad|nudge|improve|tack|allow|gear|retarget|recalc`)
+export const CHANGE_VERB = oneOf(`${listOf('changeVerbs')}|up (?=my|the)`)
+const AIM_VERB = listOf('aimVerbs')
 
-const AIM_VERB =
-  oneOf(`aim|aiming|go|going|try|trying|shoot|shooting|target|targeting|train|training|plan|planning|
-  work|gun|gunning|chase|chasing|hoping|thinking|looking`)
-
-const ASKS_FOR_FACTS =
-  oneOf(`tell|say|think|explain|show|check|recommend|suggest|advise|reckon|calculate|work out|
-  remind|confirm|let me know|see|convert|estimate|predict|consider|rate|believe|give me (?:the|my) (?:splits|pace)`)
+const ASKS_FOR_FACTS = listOf('askingVerbs')
 
 /** A question in form only: it asks for something to be done. */
 const REQUEST = atStart(`(?:can|could|would|will) you (?!${ASKS_FOR_FACTS})\\w+|
@@ -51,10 +39,7 @@ const QUESTION = atStart(`what|how|why|when(?! i\\b)|where|which(?! is| was| mea
   chances? of|odds (?:of|on)|yay or nay|yes or no|any (?:hope|point)|list(?! me as)|talk me through|walk me through|compare|be honest|check|preview|rate|assess|evaluate|let me know|
   (?:i am )?trying to (?:work out|decide|figure)|i (?:need|want|would like) (?:the|my) splits`)
 
-export const FEASIBILITY =
-  anywhere(`(?:un)?realistic(?:ally)?|(?:im)?possible|(?:un)?achievable|doable|feasible|
-  attainable|reasonable|reachable|(?:within|in|out of) reach|too \\w+|crazy|mad|silly|stupid|sensible|chances?|odds|
-  a shot|capable|on track|on the cards|in me|in shape|ready|likely|stretch|manage|thoughts`)
+export const FEASIBILITY = anywhere(listOf('feasibility'))
 
 /** With a question mark, these turn a statement into a question. Without one of them, "3:45?" is an offer. */
 const DOUBT =

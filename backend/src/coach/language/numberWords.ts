@@ -1,9 +1,8 @@
+import { TENS, UNDER_TWENTY } from '@coach/engine/units'
+import { readData } from '../data'
 import { rewrite, rewritesOf } from './pattern'
 
-const SMALL =
-  `zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen
-  seventeen eighteen nineteen`.split(/\s+/)
-const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ')
+const SMALL = ['zero', ...UNDER_TWENTY]
 const VALUES = new Map([
   ...SMALL.map((word, value) => [word, value] as const),
   ...TENS.map((word, index) => [word, (index + 2) * 10] as const),
@@ -14,15 +13,7 @@ const NUMBER_WORD = new RegExp(`\\b(?:(${TENS.join('|')})(?: (${ONES}))?|(${SMAL
 const A_NUMBER_FOLLOWS = `(?= (?:hours|and a half|oh |${[...TENS, ...SMALL.slice(10)].join('|')}))`
 
 /** Dictation writes "to hours" and "sub for". These are numbers only where nothing else would make sense. */
-const SOUND_ALIKES: Record<string, string> = {
-  to: 'two',
-  too: 'two',
-  free: 'three',
-  for: 'four',
-  fore: 'four',
-  won: 'one',
-  ate: 'eight',
-}
+const SOUND_ALIKES = readData<{ heard: Record<string, string> }>('spelling.yaml').heard
 const SOUND_ALIKE = new RegExp(
   `\\b(?:${Object.keys(SOUND_ALIKES).join('|')})\\b(?:${[
     `${A_NUMBER_FOLLOWS}(?<=\\b(?:to|sub|under|break|in|of) \\w+|\\b(?:goal|target)(?: is)? (?:won|free|ate))`,

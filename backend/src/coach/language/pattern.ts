@@ -5,6 +5,9 @@ export function oneOf(alternatives: string): string {
   return `(?:${alternatives.replace(/\|\n\s*/g, '|').replace(/\n\s*/g, ' ')})`
 }
 
+const LISTS = readData<Record<string, string>>('wordLists.yaml')
+export const listOf = (name: string): string => oneOf((LISTS[name] as string).replaceAll(', ', '|'))
+
 /** Matches any of these words or phrases, whole, anywhere in normalised text. */
 export function anywhere(alternatives: string): RegExp {
   return new RegExp(`\\b${oneOf(alternatives)}\\b`)

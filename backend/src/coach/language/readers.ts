@@ -1,7 +1,7 @@
 import { RUN_METRES } from '@coach/engine/race'
 import type { Units } from '@coach/engine/records'
 import { METRES_PER_MILE, METRES_PER_YARD } from '@coach/engine/units'
-import { oneOf } from './pattern'
+import { listOf, oneOf } from './pattern'
 
 /** `units` says what it counts (3h 45m), `clock` could be hours or minutes (3:45), and `bare` is a lone number. */
 export interface Duration {
@@ -32,13 +32,8 @@ const NUMBER = '\\d+(?:\\.\\d+)?'
 export const TH = '(?:st|nd|rd|th)'
 /** Between the two ends of "18 to 20 March". */
 export const DATE_LINK = '(?:to|or|and|until|till|through)'
-const COUNTED =
-  oneOf(`weeks?|days?|months?|years?|yo|nights?|times|x|kg|kgs|kilos?|lbs?|pounds|stone|bpm|watts|ms|
-  degrees?|c|f|g|grams?|ml|litres?|liters?|gels?|calories|kcal|reps?|sets|laps?|lengths|runs|rides|swims|
-  sessions?|workouts?|intervals|races|marathons|halves|kids|children|people|feet|ft|steps|spm|rpm|hills`)
-const COUNTS =
-  oneOf(`zone|z|week|day|age|aged|turned|turning|turn|i am|level|x|number|bib|km|miles|rpe|hrv|ftp|
-  top|wave|corral|weigh|(?:hrv|ftp|rate|readiness|score|weight|cadence) (?:is|was|of|to|at)`)
+const COUNTED = listOf('counted')
+const COUNTS = listOf('counts')
 const NO_TIME_FOLLOWS = '(?! (?:hours|minutes|seconds|[0-5]\\d)\\b)'
 
 /** A number that belongs to what follows it is not the tail of a time: "20 minutes 5 km". */

@@ -101,6 +101,17 @@ const CHANGES = [
   ['what would it take to run 3:58?', (state) => state.profile.weeklyHours > 6, true],
   ['on holiday 12-14 jan and wont be training', (state) => state.daysOff.length, 3],
   ['take thursday off and add a swim on friday', (s) => [s.daysOff[0].date, added(s).date], [day(3), day(4)]],
+  ['skiing 12 to 14 jan, there will be zero running', (state) => state.daysOff.length, 3],
+  ['wedding on 15 may, so no running from the 13th to the 17th', (s) => s.daysOff[0].date, '2027-05-13'],
+  ['saturday looks wet. trade it with sunday?', (state) => longRun(state).date, day(5)],
+  ['just back from 30km on the bike, 70 minutes', (state) => state.activities[0].distanceM, 30_000],
+  ['add a 30 minute swim after the long run', added, { sport: 'swim', date: day(6) }],
+  ['i run with my club every tuesday and thursday', (state) => state.profile.fixedSessions.length, 2],
+  ['swap saturday and sunday next week', (s) => s.sessions.find(({ isPinned }) => isPinned).date, day(12)],
+  ['im unavailable tomorrow and the day after', (state) => state.daysOff.length, 2],
+  ['the marathon is on the 22nd not the 23rd', (state) => state.goal.raceDate, '2027-05-22'],
+  ['managed 6 easy miles in 57 min', (state) => Math.round(state.activities[0].distanceM), 9656],
+  ['drop to 7 hours', (state) => state.profile.weeklyHours, 7, 'tri'],
   ['set my goal to 3:50', (state) => state.goal.targetTimeSec, 13_800],
   ['my ftp is 260 now', (state) => state.profile.ftpW, 260, 'tri'],
   ['i want to do the bike in 3:10', (state) => state.goal.pinnedLegs, { bike: 11_400 }, 'tri'],
@@ -151,6 +162,10 @@ describe('a card', () => {
     'on sunday ive only got my lunch hour',
     'bump me up to 7.5 hours a week',
     'shift everything back a day',
+    'next week looks too light, i want more of a challenge',
+    'lay out the weekend for me, friday to monday',
+    'my boss is away next week so work will be quiet',
+    'the long run on 2 may has to go on 30 april',
     'is my race on 1 august',
     'i used to train 10 hours a week',
     'if i hold 5:30 per km what do i finish in',
@@ -182,6 +197,9 @@ describe('a question', () => {
     ['what is on 18 april', /^On Sun 18 Apr: [^]*forecast/],
     ['whats the longest run in my plan', /^Your longest run to come is \d h.*km, on Sun/],
     ['i ran 8k in 50 minutes >> Apply >> how far have i run this week', /1 × run, 50 min, 8 km/],
+    ['how much running is planned for march', /^From \w+ \d Mar, that month has \d\d h.*\d\d × run/],
+    ['where could i find ten minutes on my finish time?', /10 min faster than your likely time/],
+    ['whats on a fortnight today', /Mon 18 Jan/],
     ['what pace is a 3:30 marathon', /4:59\/km, or 8:01\/mi/],
     ['are 4 hours enough?', /^On 4 hours a week, your likely time is 4:\d\d:\d\d, [\d:]+ slower/],
     ['what if i trained 7 hours a week >> and 9?', /^On 9 hours a week.* faster/],
@@ -195,6 +213,20 @@ describe('a question', () => {
     ['i weigh 70 kg >> Apply >> how do i carb load', /560 to 700 g a day/],
   ])('“%s” gets its own answer', (texts, answer) => {
     expect(answerTo(texts)).toMatchObject({ text: expect.stringMatching(answer), isUnsure: false })
+  })
+
+  it('on a triathlete’s weekly hours is no change of target', () => {
+    expect(answerTo('drop to 7.5 hours', 'tri')).toMatchObject({
+      proposedChange: null,
+      chips: ['Set my weekly hours to 7', 'Set my weekly hours to 8'],
+    })
+  })
+
+  it('on the longest brick gets its ride and its run', () => {
+    expect(answerTo('whats my longest brick', 'tri').text).toMatch(
+      /^Your longest brick to come is .*\(\d h.*\) (on \w+ \d+ \w+) and .*\) \1\.$/,
+    )
+    expect(answerTo('whats my longest brick').text).toBe('Your plan has no brick to come.')
   })
 
   it('on race morning gets the opening pace, and a week later no old target', () => {

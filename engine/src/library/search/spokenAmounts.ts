@@ -1,9 +1,6 @@
-const SMALL =
-  'one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'.split(
-    ' ',
-  )
-const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ')
-const NUMBER_WORD = `(?:${[...TENS, ...SMALL, 'fourty', 'hundred', 'thousand'].join('|')})`
+import { TENS, UNDER_TWENTY } from '../../units'
+
+const NUMBER_WORD = `(?:${[...TENS, ...UNDER_TWENTY, 'fourty', 'hundred', 'thousand'].join('|')})`
 const SPOKEN = String.raw`(?:a (?=hundred|thousand))?${NUMBER_WORD}(?:[ -](?:and )?${NUMBER_WORD})*`
 const UNIT = String.raw`[ -](?:min|hour|hr|sec|mile|k\b|km|kilomet|met|yard|x\b|by\b|times\b)`
 /** Only beside a unit or in a set is a number an amount: "three gears" is a name. */
@@ -17,7 +14,7 @@ function valueOf(spoken: string): number {
   return spoken.split(/[ -]/).reduce((sum, word) => {
     if (word === 'hundred' || word === 'thousand') return (sum || 1) * (word === 'hundred' ? 100 : 1000)
     const tens = TENS.indexOf(word.replace('fourty', 'forty'))
-    return sum + (tens < 0 ? SMALL.indexOf(word) + 1 : tens * 10 + 20)
+    return sum + (tens < 0 ? UNDER_TWENTY.indexOf(word) + 1 : tens * 10 + 20)
   }, 0)
 }
 

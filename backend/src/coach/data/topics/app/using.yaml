@@ -19,6 +19,8 @@
     can i get these workouts onto my forerunner
     does it work with an apple watch
     how do i load the bike session into zwift
+    can i get these workouts on my garmin
+    export a ride to zwift
 
 - ask: How do I import my activities?
   say: >-
@@ -43,6 +45,8 @@
     my ride isnt showing in the app
     does this sync with strava
     how do i upload a fit file
+    does this link with strava
+    my run didn't sync
 
 - ask: How do I record or correct a workout?
   say: >-
@@ -67,6 +71,8 @@
     delete the ride i just logged
     remove the activity i recorded by mistake
     can i edit a logged run
+    i logged the wrong distance, how do i fix it
+    how do i delete a duplicate activity
 
 - ask: How is my readiness worked out?
   say: >-
@@ -155,6 +161,8 @@
     how do i cancel my subscription
     whats the price of premium
     how do i get my money back
+    how much does premium cost
+    how do i cancel my membership
 
 - ask: How do I manage my account and data?
   say: >-
@@ -226,6 +234,11 @@
     have you touched my sessions
     can changes be undone
     can i reverse a change after applying it
+    will you alter things without asking me
+    can changes be reversed
+    did that go through
+    is it even possible to change the race date in here, only wondering
+    are you able to edit my schedule
 
 - ask: Can I choose how often I do each sport?
   say: >-
@@ -238,6 +251,8 @@
     can the plan focus more on my swim
     id like fewer swims
     more bike sessions please
+    swimming's my weak link, give me one more each week
+    i want more cycling in my plan
 
 - ask: Can you shift my whole week?
   say: >-

@@ -4,7 +4,7 @@
     you are only short of time, a shorter one beats none, and a long session is worth moving. Tell me which
     you want.
   unless:
-    (?:delete|cancel|remove|undo) (?:\w+ ){0,2}day off, am free, am off (?:to|for) (?:a |my )?(?:run|ride|swim), off work$,
+    (?:delete|cancel|remove|undo) (?:\w+ ){0,2}day off, am free, is skipping, am still (?:going|running|training), keep \w+ (?:light|easy|short), ^(?:lay out|show|list|tell me), (?:longer|more) than, am off (?:to|for) (?:a |my )?(?:run|ride|swim), off work$,
     (?:every|each) \w+day, (?:regular|usual|standing|permanent) (?:day off|rest day), \w+day on \w+day,
     everything (?:back|forward), skipped
   then: dayOff
@@ -203,6 +203,65 @@
     lets call tomorrow off
     im getting married on 15 may so that weekend is out
     got a work do on thursday night so wont train
+    not happening today
+    count me out on friday
+    funeral on tuesday so nothing that day
+    i'm on a double shift thursday, no chance of training
+    kids are off school monday, can't get out
+    wipe saturday
+    keep the 14th of april clear
+    need to put my feet up tomorrow
+    give me sunday off, it's my anniversary
+    work has blown up, today's a write off
+    no training from friday to monday please
+    i won't get anything done this weekend
+    leave thursday empty this week
+    having a tooth out on the 6th, block that day
+    stag do saturday and sunday, zero training
+    taking a duvet day
+    please clear all of next week, we've got a crisis at work
+    next tuesday and thursday are both out
+    monday and wednesday are both impossible this time
+    empty the whole of next week
+    scratch tomorrow
+    something's come up on thursday, can't train
+    hospital appointment on the 8th, leave it blank
+    i'm moving flat this saturday, no time at all
+    rest today please
+    sick kid at home, today's off
+    it's my birthday friday and i'm not training
+    block out 10 to 12 april
+    give me a couple of days off
+    exams monday and tuesday so no workouts
+    i'm giving tomorrow a miss
+    no way i'm getting out tonight
+    i'm cream crackered. day off tomorrow?
+    don't schedule anything on april 9
+    can i have tomorrow off
+    wedding saturday, hungover sunday, write both off
+    jury duty on the 12th, count me out
+    i'd like to rest on friday
+    snowed under at work, cancel today
+    take me out of training on the 3rd and 4th of may
+    thursday i'm driving all day so nothing
+    i need a breather today, no training
+    graduation on june 2, keep it free
+    i'm unavailable tomorrow and the day after
+    Boiler's burst. Today is cancelled
+    Taking the kids to the zoo Saturday, no workout
+    It's our anniversary on April 14 and I'd like to stay married, nothing that day
+    Long day tomorrow, I'll have to sit it out
+    Can you free up Sunday for me
+    no training tmrw
+    Please mark the 21st as unavailable
+    Working a 14 hour shift Friday so forget training
+    I'd like the rest of this week off
+    Cross out next Monday to Wednesday
+    I'm going to rest today instead
+    Can't train Thursday
+    Need a few days away from it, Thursday to Saturday
+    i want friday through monday completely off
+    thursday through sunday totally off please
 
 - ask: I am travelling
   then: travel
@@ -278,6 +337,30 @@
     overseas for work 26-30 april
     on vacation next week, can jog a bit
     road trip thursday through sunday
+    in berlin for work monday to wednesday
+    off to spain 3 to 10 may, will take my trainers
+    visiting the in-laws this weekend without my bike
+    i fly out thursday and get back sunday
+    on the road all next week, hotels only
+    camping april 9-12
+    business trip on the 20th for three days
+    we're at my parents over easter, friday to monday
+    two weeks in florida starting may 1, i'll have my shoes
+    a week in cornwall from 10 april
+    long weekend in paris 23-26 april
+    work's sending me to munich 12-14 april
+    i'll be in new york all next week
+    staying in a hotel tuesday to friday, only a treadmill
+    on vacation from the 5th to the 12th, can still jog
+    out of town thursday and friday
+    road trip may 20 to 24
+    Heads up, I'm in Amsterdam from the 7th to the 9th
+    We're off to Greece for a week on 22 May
+    Away at a conference next Wednesday and Thursday, bringing running gear
+    Staying with friends this weekend, no bike
+    Work trip Monday-Friday, I'll have a hotel gym
+    holiday 1-8 june
+    I'll be overseas between April 20 and April 27
 
 - ask: I can train that day after all
   then: backOn
@@ -309,6 +392,11 @@
     trip got cancelled, put my sessions back
     turns out im free friday after all
     plans fell through so i can do saturday again
+    meeting's cancelled so friday is back on
+    trip fell through, give me my sessions back
+    i don't need saturday off any more
+    turns out i'm free tomorrow after all
+    put the swim i skipped back
 
 - ask: Move a session
   asked: >-
@@ -446,6 +534,40 @@
     id like thursdays run moved to friday
     delay my next run by a day
     put my next ride back a day
+    bump tomorrow's run to friday
+    pool's shut thursday, can i swim friday instead
+    long run needs to be saturday this weekend
+    push the intervals back a day
+    bring sunday's run forward to saturday
+    can the ride wait until monday
+    stick the strength on wednesday instead
+    i'd rather do tomorrow's workout today
+    storm coming sunday so let's go long on saturday
+    could today's swim go to tomorrow
+    tempo on wednesday rather than tuesday next week
+    carry today over to tomorrow
+    put off the hills till saturday
+    dentist tomorrow at the exact time i run. friday works though
+    tomorrow's awkward but saturday would work for that run
+    slide friday's run to saturday
+    could the long run happen on monday this once
+    i'll swim tomorrow instead of today
+    shunt the ride to sunday
+    let's do the hills on saturday
+    sunday's run on friday please
+    postpone strength until monday
+    pull the tempo forward to today
+    can thursday's workout be friday
+    Meeting overran, can today's run go to tomorrow
+    Forecast's grim for Saturday, ride Sunday instead?
+    Could we get the long run out of the way on Friday
+    Lane's only free on Saturday so put Friday's swim there
+    Delay tomorrow's workout by a day
+    I'd like the strength on Sunday this week
+    Intervals Friday not Thursday please
+    Bring the ride forward a day
+    Something's come up Sunday, long run Monday?
+    Any chance of doing the hills on Friday
 
 - ask: Swap two days
   asked: >-
@@ -507,6 +629,24 @@
     can friday and sunday change places
     let tomorrow and saturday switch places
     can today and friday change places
+    flip saturday and sunday
+    do thursday's on friday and friday's on thursday
+    switch the weekend round
+    can the long ride and long run change days this week
+    today and tomorrow the other way round please
+    exchange tuesday with wednesday
+    reverse my saturday and sunday
+    could tomorrow's run and friday's swim trade days
+    let saturday's ride and sunday's run change places
+    can we do the weekend in reverse order
+    tuesday's session on wednesday and vice versa
+    swap today's workout with saturday's
+    interchange monday and tuesday
+    i'd like to run saturday and ride sunday this week instead of the other way round
+    Thursday and Friday need switching
+    Can I flip today with tomorrow
+    swap sat/sun
+    Switch round Tuesday and Wednesday next week
 
 - ask: Skip a session
   asked: >-
@@ -515,7 +655,7 @@
     you want.
   unless: (?:delete|remove|skip|cancel|mark) yesterday, warmup, ^why,
     i (?:have )?(?:skipped|missed)(?!.* mark),
-    logged, recorded, activity
+    i did, and (?:add|do|put) it, them all, all of them, never, for good, logged, recorded, activity
   then: skip
   like: |
     skip todays run
@@ -631,9 +771,54 @@
     id rather not do the intervals
     please remove the long run this weekend, im at a wedding
     take saturdays ride out, im away
+    bin tomorrow's intervals
+    not doing the gym on friday
+    no swim for me today
+    lose the mobility on sunday
+    i'll pass on the tempo this week
+    take saturday's ride off the plan
+    drop friday's easy run
+    pool is closed so forget today's swim
+    can't face the hills, get rid
+    i'm going to miss sunday's long run, remove it
+    cross off the strength session
+    won't be doing the brick this weekend
+    sit out thursday's run
+    just the bike today, not the swim
+    axe the swim on friday
+    forget about tonight's turbo
+    i'm not going to do the long run this week
+    delete thursday's strength
+    can we leave out the intervals tomorrow
+    no gym this week thanks
+    pass on today's ride
+    strike the next run
+    nix the hills
+    not going to make the pool this week at all
+    i don't want to do hills tomorrow
+    i don't have a pool on friday
+    no bike for me saturday, it's being serviced
+    gym's closed tomorrow so take the strength out
+    i can't be bothered with the mobility, drop it
+    scratch that run
+    leave the swim out today
+    we can lose thursday's tempo
+    take my next run off the calendar
+    there's no way i'm doing the long ride this week
+    Not feeling the swim today, cancel it
+    I'll give the strength a miss this week
+    Take the ride off Saturday
+    Forgot my kit so no run today
+    Dump tomorrow's core
+    Get rid of Sunday's mobility
+    I won't make the intervals, just delete them
+    the pool is shut all next week
+    pool closed this week for maintenance
+    bike's at the mechanic until tuesday
+    no bike until next week, it's being repaired
 
 - ask: Add a session
-  unless: (?:a|another|extra) (?:rest day|day off)
+  unless: (?<!is |today )(?:a|another|extra) (?:rest day|day off)
   asked: >-
     A short easy extra is fine if you feel fresh, and still have a day of rest that week. Extra hard or long
     work adds more risk than fitness. Name the session and its day, and I can add it.
@@ -741,3 +926,40 @@
     im free on saturday, put something in
     tack a 10 minute run onto tomorrows ride
     add a 20 min run to sundays bike
+    i've got a spare hour monday, give me a run
+    throw in a swim on sunday
+    can i get some yoga on wednesday
+    fancy a little jog today, put one in
+    pop a core session in tomorrow
+    one more ride this week please, friday
+    schedule 30 mins easy on saturday
+    tack a short run on to saturday
+    book me a turbo session thursday evening
+    i'd like an additional strength workout monday
+    slot in hill reps next wednesday
+    mate's invited me for a 2 hour ride sunday, put it in
+    any room for a yoga class monday night
+    since today's a rest day can i sneak in 3 easy miles
+    instead of resting monday i want an hour on the bike
+    don't fancy resting, give me something short today
+    i'd like a 20 minute jog straight after the long ride
+    extra swim saturday please
+    stick a 5k on monday
+    i want to run today even though it's a rest day
+    could you give me a stretching session tonight
+    include a 90 minute ride on friday
+    got a free morning tomorrow, add something easy
+    fit another run in on saturday
+    give me a bonus core workout sunday
+    add a 20 minute swim after saturday's run
+    add 15 minutes of core after the intervals
+    add a 40 minute ride before the swim
+    Sun's out, can I have a ride tomorrow as well
+    Chuck in 30 minutes easy on Monday
+    I'd love a swim on Saturday too
+    Can you find room for a recovery jog Monday
+    Give me something to do today, 40 minutes
+    Put an hour's run in for April 3
+    One extra gym session on Saturday please
+    squeeze in a gentle 5k on saturday
+    can you squeeze an easy 4 miles in on monday for me

@@ -74,6 +74,41 @@
     i can commit 10 hours per week
     id like to train less, about 4 hours
     my hours should be 7 not 6
+    nine hours is wrecking my home life. seven is what i can give
+    six hours is too many, five is realistic
+    i can spare 8 hours
+    down to 6.5 hours please
+    up it to 10 hours
+    7 hours is all i have
+    let's drop to 7 hours
+    drop to 7.5 hours
+    go down to 5 hours
+    cut me back to 8 hours
+    i can only manage four hours a week now
+    bump me up to 11 hours
+    new job, 5h weekly is my ceiling
+    let's try 7 hrs a week
+    i have two more hours a week to give
+    cap the weeks at 8 hours
+    scale training to 6.5 hours
+    increase to 10 hours
+    realistically i'm managing five hours a week. rebuild around that
+    replan for 8 hours weekly
+    budget me six hours a week
+    no more than 8 hours please
+    i've got more time now, ramp it up to 7
+    10 hours is doable for me now
+    limit me to 5 hours
+    my week can take 12 hours
+    three hours a week is my lot
+    i'd like to train a bit less, say 8 hours
+    make the plan 7 hours
+    work's calmed down so give me 8 hours a week
+    Baby's arriving so I need to go down to 4 hours a week
+    Retired now, I can give it 12 hours weekly
+    Weekly limit 6h
+    Can we go to ten hours per week
+    Knock two hours off each week
 
 - ask: Change my training days
   then: weekdays
@@ -168,6 +203,33 @@
     tuesdays are no good going forward
     night school means no more thursday runs
     new job means no more monday sessions
+    four runs a week max going forward
+    i want to run just 3 days a week
+    thursdays never work for me
+    i can't train on fridays from now on
+    make monday my permanent rest day
+    i only have 45 minutes on tuesdays going forward
+    i'm free on wednesdays now
+    keep sundays clear every week
+    only tue thu sat and sun from here
+    night class every monday so no training then
+    saturdays i can do up to 4 hours
+    stop giving me stuff on fridays
+    can i train mondays too, they've freed up
+    fridays have opened up for me
+    the pool's dropped its friday sessions for good, so never schedule swims that day
+    never put anything on a tuesday again
+    i work saturdays now
+    wednesday is my day off from here on
+    no more weekend training
+    i need two fixed rest days, monday and friday
+    Fridays are family night, never schedule anything
+    My rota changed, I can't do Tuesdays any longer
+    From now on I can train on Mondays
+    Take Thursdays out of my plan permanently
+    I'd like Sundays off every week
+    Wednesdays I only ever have 30 minutes
+    i'm in the office every tuesday starting next week, so nothing on those days
 
 - ask: Change my long-run day
   then: longDay
@@ -208,10 +270,19 @@
     long run on fridays starting next week
     the long ride should always be saturday
     my long run should always be on sunday
+    i coach soccer on sundays now, so make saturday my regular long day
+    long runs on saturdays from now on
+    i'd prefer my long ride on sundays
+    make friday my regular long run day
+    sundays don't suit for long runs anymore, use saturday
+    always go long on monday
+    Church on Sundays, so long runs on Saturday going forward
+    Permanently move the long ride to Sunday
+    My long day should be Friday
 
 - ask: Add a weekly club session
   then: fixedSession
-  unless: used to
+  unless: used to, room for, ^(?!.*(?:every|each|weekly|from|start)).*(?:(?:this|next) \w+day|tomorrow|tonight)
   like: |
     i have run club every tuesday
     i do track with my club on thursdays, 60 minutes hard
@@ -261,6 +332,19 @@
     theres a coached swim on wednesdays i always go to
     our chaingang goes out thursdays for 90 minutes
     social run on mondays, easy 45 min, keep it in
+    i do track with my club every tuesday
+    masters swim is thursdays 7pm for an hour
+    i want parkrun in every saturday
+    sunday group ride each week, about 3 hours
+    i play five a side on mondays, work around it
+    joined a tri club that swims wednesdays
+    wednesdays i run with a group, 45 min easy
+    spin class every friday from now on
+    i've signed up for coached swims on tuesday nights
+    lock in thursday club intervals each week
+    Run club meets Monday evenings, include it
+    I've got a regular Saturday ride with mates
+    Every Wednesday I swim with a squad for 75 minutes
 
 - ask: Remove my club session
   then: noFixedSession
@@ -278,6 +362,9 @@
     ive quit the running club
     masters has finished for the season, take it out
     not going to track night any more
+    i've left the running club
+    club night has finished for the season
+    take my weekly masters swim out
 
 - ask: Turn strength off
   then: strength
@@ -313,9 +400,17 @@
     take all the core and weights out
     put strength work into my weeks
     no gym stuff at all thanks
+    i'm never doing the gym sessions, take them all out
+    remove all of the strength workouts
+    no more gym sessions please
+    i do my own lifting so leave it out of the plan
+    i want weights included from now on
+    I see a PT so I don't need your strength work
+    Can you drop the gym stuff altogether
+    Switch strength training back on
 
 - ask: Update my FTP, CSS or heart rate
-  unless: used to, want to (?:get|be|weigh|lose|reach), is that, today was
+  unless: used to, want to (?:get|be|weigh|lose|reach), is that, today was, 20 minutes (?:at|averag\w+|power)
   then: figure
   like: |
     my ftp is now 260
@@ -371,6 +466,14 @@
     my threshold pace is 5:00/km now
     i weigh 82kg
     put my max heart rate at 185
+    ramp test says 245
+    ftp's gone up to 251
+    new css 1:48
+    my max hr is actually 188
+    lab test put my threshold heart rate at 168
+    i'm 72 kilos now
+    set threshold pace to 5:05
+    zwift bumped me to 240 watts
 
 - ask: Switch my units to miles
   then: setting
@@ -406,3 +509,9 @@
     just bought a turbo trainer
     i want to try polarized
     give me a recovery week every 3 weeks
+    i think in miles, change it
+    show everything in km
+    go imperial
+    i've bought a turbo trainer
+    make the plan polarized
+    recovery week every third week please

@@ -65,6 +65,11 @@
     stomach bug, been on the loo all day
     chest infection, on antibiotics
     had a chesty cough all week, should i still run
+    streaming cold and a banging head
+    come down with a stomach bug
+    sore throat and swollen glands today
+    think i've got the flu, shivering
+    my sinuses are blocked and i feel awful
 
 - ask: I am injured
   then: ailment
@@ -132,6 +137,22 @@
     hip has been hurting all week
     my foot is killing me
     shooting pain from my buttock down the leg
+    there's a bruise coming up now
+    it's swelling up now
+    felt my calf go ping
+    about two weeks now and getting worse
+    it's been hurting for days and isn't improving
+    my hip has been sore since sunday
+    pulled something in my thigh
+    knee gave way on the stairs
+    my knee has started hurting on every run
+    sharp pain in my calf today
+    i've strained my hamstring
+    ball of my foot is really painful
+    hurt my back lifting a box
+    hip flexor is agony
+    tweaked my shoulder in the pool
+    fell on the trail and my wrist is sore
 
 - ask: I am better now
   then: recovered

@@ -60,6 +60,28 @@
     ive booked a sprint triathlon for may 23
     local half marathon 2 may, please add
     im racing an olympic on the 6th of june
+    club 10k champs is 25 april and im racing it
+    signed up for a 10k on 25 april
+    doing a half on may 9 as a warm up
+    put a sprint tri in on 23 may
+    work has entered me in a 5k on the 15th of april
+    got a place in a half marathon 2 may, fit it in
+    practice olympic on june 6
+    running a half this sunday, last minute entry
+    doing the leeds 10k in may
+    there's a half in town on 9 may and i'm doing it
+    add the bristol 10k on may 2
+    want to race a 5k on 17 april
+    i've got a sprint triathlon booked for 30 may
+    put down a practice half for 16 may
+    i want to run the manchester half on 23rd may
+    friend talked me into a 10k on april 24
+    local 5k race on the 8th of may, i'm in
+    planning a half as a fitness check on 25 april
+    i'm registered for an olympic tri may 29
+    Got talked into a half on the 11th of April
+    I'm racing 10k on May 16, can the plan account for it
+    Entered a sprint tri for 6 June as practice
 
 - ask: Remove my tune-up race
   then: noTuneUp
@@ -81,6 +103,8 @@
     scrap the practice race
     im not doing the sprint in may after all
     take the half out of my calendar
+    pull the half out of my plan
+    the warm up race got cancelled
 
 - ask: Change my race date
   then: raceDate
@@ -128,6 +152,24 @@
     transferred to an earlier race on 13 june
     they brought the race forward a week
     new race date is 1 august
+    organisers pushed it to 11 july
+    i had the date wrong, it's june 20
+    marathon is now a week later
+    race has been rescheduled to 4 july
+    turns out my age group races on the saturday, 26 june
+    my event is actually on 28 june
+    email just came, marathon's postponed by a week
+    the tri has been brought forward to 20 june
+    please correct my race day to 3 july
+    they've changed the date to july 4th
+    i've deferred to a marathon on 26 september
+    marathon's on the 26th not the 27th
+    race day is actually a week earlier
+    the event moved to the following sunday
+    update the race to august 1
+    Just noticed the race is June 20th not the 27th
+    They've rescheduled my event for July 10
+    Push race day back two weeks
 
 - ask: Set a new goal race
   then: newGoal
@@ -165,6 +207,10 @@
     the race has been cancelled, what now
     ive changed my entry to the half marathon
     i want to train for a 10k instead
+    forget the marathon, i'll train for a 10k on 6 june
+    switching to an olympic instead of the 70.3
+    stepping up to a full ironman on 12 september
+    no race any more, just keep me fit
 
 - ask: Pin my bike leg at 3:00
   then: pinLeg

@@ -127,6 +127,43 @@
     45 minutes tops tonight
     id like a longer ride this weekend
     can we cut friday down a little
+    too much, lop 30 min off
+    feeling great, tack 15 minutes onto my next easy run
+    too long, chop 20 minutes off it
+    put another 10 minutes on my next run
+    only got half an hour tomorrow
+    cap sunday at 90 minutes
+    can saturday's ride be 3 hours
+    knock 15 minutes off thursday
+    make the long run 16k
+    tight for time friday, 25 min max
+    stretch tomorrow's run to an hour
+    lunch break is 40 mins, fit today's session in it
+    i want to go a bit further on sunday
+    squash the swim into 20 minutes
+    add 20 minutes to saturday's ride
+    only 20 minutes spare before work tomorrow
+    i'm on call saturday so nothing longer than an hour
+    tomorrow's 70 minutes is too much, 45 is doable
+    i need to be done within 50 minutes on thursday
+    have to be at brunch by 10 sunday, so 75 minutes is my limit
+    got to collect the kids at 4 so 35 minutes tops today
+    tomorrow needs to fit in 30
+    can you condense thursday
+    saturday i've time for 4 hours, use it
+    bring sunday down to 12 miles
+    reduce tomorrow's run to 5k
+    quick version of today please
+    round sunday up to 22km
+    shrink friday's swim
+    Short on time today, what can I do in 25 minutes
+    Tomorrow I can spare 45 at most
+    Sunday's too long for me, 90 minutes please
+    Can the ride be an hour less
+    I'd like Friday's run to be 8k
+    Cut tomorrow in half
+    Lengthen Saturday by 30 minutes
+    Could you abbreviate today's swim
 
 - ask: Make a session easier
   unless: less running,
@@ -213,6 +250,24 @@
     go gentle on me thursday
     fewer reps today please
     downgrade tomorrow to recovery
+    take the sting out of tomorrow
+    legs are toast, tone down thursday
+    can the intervals be less brutal
+    go gentle on me today
+    no intensity tomorrow please
+    water down tuesday's session
+    soften the next workout
+    too hard, easier please
+    that workout looks too tough, give me a gentler one
+    can you knock tomorrow down a level
+    i slept badly so just easy today
+    keep thursday low key
+    fewer reps tomorrow please
+    still sore, dial back today's session
+    Bit hungover, make today gentle
+    Thursday looks savage. Can you take it down a peg
+    Swap the intensity tomorrow for something relaxed
+    Ease off the next run please
 
 - ask: Make a session harder
   unless: week harder, plan
@@ -250,6 +305,9 @@
     give me more reps on thursday
     i want a beefier session today
     level up friday's swim
+    spice up tomorrow's workout
+    feeling strong, crank up today's ride
+    beef up the next interval session
 
 - ask: Do another session instead
   unless: rest day, day off, (?:for|with) (?:a )?rest
@@ -322,9 +380,28 @@
     change friday to an easy spin
     swap tomorrow for a gentle swim
     turn the run into a recovery ride
+    turn my next interval session into a plain easy run
+    convert the next tempo into a steady jog
+    can i cycle tomorrow rather than run
+    change the hills to a flat tempo
+    pool's closed, give me a run instead
+    turn friday's run into a swim
+    bike's in the shop, replace saturday's ride with a run
+    i'd prefer a fartlek to thursday's intervals
+    something different for tomorrow please
+    yoga in place of strength on friday
+    replace the weekend's long ride with a 90 minute turbo
+    could tomorrow be a flat easy run instead
+    no track access, give me something else for tuesday
+    i'd sooner swim than ride today
+    make thursday a bike session rather than a run
+    switch tomorrow's intervals for hill reps
+    trade the tempo for an easy jog
+    got an alternative to today's workout
 
 - ask: Make this week easier
   then: easierWeek
+  unless: too (?:light|easy|soft), harder, tougher, challenge
   like: |
     i need a lighter week
     make next week easier
@@ -380,6 +457,26 @@
     this week looks too heavy
     give me a lighter week next week, its half term
     an easier week please, work is crazy
+    go light for the rest of the week
+    crazy week at work next week, scale it back
+    take the edge off this week
+    only got 3 hours next week
+    dial this week down a notch
+    take 20% off everything next week
+    take out all the hard stuff next week
+    cut this week by 30 percent
+    only easy stuff until sunday please
+    half term next week, kids at home, keep things light
+    deadline week, keep the training minimal
+    can this be a recovery week instead
+    reduce the load for the next few days
+    i'm frazzled, lighten the week
+    less volume next week please
+    next week is mad so trim it all down
+    I'm swamped until Sunday, make it a light week
+    Could next week be a gentle one
+    Back things off this week, I'm drained
+    Cut this week's volume
 
 - ask: Make my plan harder or easier
   then: hours
@@ -438,6 +535,23 @@
     the plan seems too easy for me
     the plan feels too hard
     im hardly sweating in these sessions, step it up
+    the whole plan is too much for me
+    this programme isn't challenging
+    ease everything off a bit, i'm not coping
+    ramp my training up
+    overall it's too gentle
+    bike workouts feel soft. make em tougher
+    my runs all feel too gentle, step them up
+    next week looks too light, i want more of a challenge
+    this week is too easy, give me more
+    i'm ready for a heavier load
+    it's all a bit much, dial the plan down
+    i'm struggling to keep up with the training, make it more manageable
+    I finish everything feeling fresh. Push me more
+    This is more than I bargained for, tone the plan down
+    Make my training tougher
+    I want a gentler programme overall
+    Sessions are all too easy for me
 
 - ask: Log a workout
   unless: >-
@@ -582,9 +696,42 @@
     ran 12km at 6:10 per km
     4 miles done at 9:45 pace
     did 10k at 6 min pace
+    just back from 10k in 58 mins
+    swam 1500m this morning, took 35 min
+    got 45 minutes in on the turbo last night
+    yesterday i jogged for half an hour, forgot my watch
+    today's swim is done
+    put down a 2 hour hike for sunday
+    did an unplanned 5k at lunch, 28:30
+    smashed the bike session
+    60k ride monday 2h10
+    managed 6 easy miles in 57 min
+    count my 40 minute commute ride today
+    knocked out 20 mins of core
+    i was meant to rest but ran 5 miles in 48 minutes
+    ended up doing 12k in 70 minutes yesterday
+    8 miles this morning, 1:18
+    put yesterday's 30 min swim in my log
+    cycled to work and back today, 50 minutes total
+    ran 5k on the treadmill in 31 minutes
+    mark today as complete
+    snuck in a 25 minute jog last night
+    1800m in the pool today, 41 min
+    finished the ride, felt like a 6
+    Got 10k done before work, 57 minutes
+    Watch didn't record but I swam 40 minutes
+    Rode 45 miles yesterday in 2:40
+    Tick off today's bike
+    I went for a run on Monday, half an hour
+    Please note a 1 hour spin class from last night
+    6km easy, 38 min, this morning
+    ran 6 miles with friends last night in 0:55, add it to my history
+    ran 15k yesterday in 1:28, please add it
+    please add to my log: 2 hour ride on saturday
 
 - ask: Record a race result
   then: result
+  unless: worth, equates?, equivalent
   like: |
     i raced a 10k in 47:30 today
     ran parkrun in 23:10 on saturday
@@ -623,6 +770,10 @@
     got a 10k pb on sunday, 48:20
     finished the half in 1:49:12 yesterday
     my parkrun time this week was 25:05
+    raced a 10k sunday in 49:40
+    new parkrun pb 23:55
+    ran 1:52 at a half last weekend, update my paces
+    5k time trial today 24:10
 
 - ask: I feel tired
   unless: easier, lighter, do less, shorter, tired of, always, all the time, constantly
@@ -668,6 +819,9 @@
     feeling a bit run down
     im wiped out
     so drained today
+    absolutely drained this morning
+    woke up exhausted
+    feeling wiped out
 
 - ask: Undo that
   then: undo
@@ -703,6 +857,10 @@
     can i take that back
     oops, wrong day, undo it
     restore my old plan
+    go back to before
+    No wait, change it back
+    That was a mistake, restore it
+    Roll that back please
 
 - ask: Recalculate my week
   then: recalculate

@@ -21,6 +21,14 @@
     would a gravel bike do for race day
     is a hybrid ok for my first tri
     how much faster is a time trial bike really
+    will i be the only one on a road bike at a 70.3
+    how much time does a tt bike really buy you
+    could i race on my gravel bike or hybrid
+    road bike vs tri bike for middle distance
+    how much should i spend on a bike for my first tri
+    is carbon much better than aluminium
+    Everyone at the club has a fancy time trial machine. Am I at a big disadvantage without one?
+    borrowing my dad's old racer for the event, is that ok
 
 - ask: Are aero bars worth it?
   say: >-
@@ -42,6 +50,11 @@
     do clip on extensions make much difference
     i feel twitchy on the tri bars
     how much of my riding should be in the aero position
+    how do i get comfortable staying in the aero position
+    i wobble when i go down on the extensions
+    when should i sit up out of the tri bars
+    Thinking of bolting extensions onto my road bike. Good idea?
+    how long does it take to adapt to riding aero
 
 - ask: Which bike upgrades matter?
   say: >-
@@ -61,6 +74,11 @@
     cheapest way to get free speed on the bike
     does shaving your legs make you faster
     is a disc wheel overkill
+    are deep section wheels a waste of money
+    cheapest way to gain speed on my bike
+    does shaving your legs or waxing the chain save watts
+    what makes the biggest aero difference
+    do expensive tyres make you faster
 
 - ask: Do I need a bike fit?
   say: >-
@@ -84,6 +102,12 @@
     how do i know if my frame is the right size
     my knees ache when i cycle
     front of my knee niggles on the bike
+    how can i tell if my bike is set up wrong for me
+    is my seat too low
+    Shop quoted me 200 quid for a fitting. Necessary?
+    how do i know if my reach is too long
+    how do i set saddle height
+    rule of thumb for seat height
 
 - ask: How do I stop saddle soreness?
   say: >-
@@ -110,6 +134,12 @@
     how do i choose a saddle
     how do you treat saddle sores
     is a noseless tri saddle worth it
+    do you wear pants under cycling shorts
+    everything goes numb down there after two hours riding
+    what is chamois cream for
+    how do i pick a comfy saddle
+    My backside can't take more than 90 minutes. Any cure?
+    will a gel seat cover help my sore bum
 
 - ask: Do I need clip-in pedals?
   say: >-
@@ -129,6 +159,9 @@
     im terrified of toppling over in cleats
     spd or flats
     how do i learn to unclip without falling
+    scared of toppling over in cleats
+    tri shoes or road shoes
+    are flats ok for a half ironman
 
 - ask: How do I fix a puncture?
   say: >-
@@ -151,6 +184,11 @@
     co2 or a mini pump?
     ive never changed an inner tube
     how do co2 canisters work
+    what happens if i flat in the race
+    talk me through changing an inner tube
+    how do co2 inflators work
+    I've never changed a tube and it worries me
+    pump or gas canisters for flats
 
 - ask: What tyre pressure should I use?
   say: >-
@@ -166,6 +204,10 @@
     what pressure should my tyres be
     what psi for a road bike
     what psi for race day
+    how hard do i pump 28mm tyres
+    what psi on race day
+    should i let air out for wet roads
+    is higher tyre pressure faster
 
 - ask: How do I look after my bike?
   say: >-
@@ -187,6 +229,12 @@
     should i get a service before the race
     what should i check on the bike before a race
     pre race bike checks
+    how often does a chain need lube
+    should the bike go in for a service before my race
+    basic maintenance i should know
+    how do i clean my drivetrain
+    Gears are clicking and the chain squeaks, what should I be doing?
+    what's an m check
 
 - ask: What is drafting?
   say: >-
@@ -205,6 +253,11 @@
     how do i avoid a drafting penalty
     how far behind the rider in front do i have to stay
     how long do i have to overtake someone
+    how far behind another rider do i have to stay
+    what does non drafting mean
+    how long do i get to overtake on the bike
+    The athlete guide mentions a 12 metre zone. What's that about?
+    what's draft legal racing
 
 - ask: Why do my neck and hands hurt on the bike?
   say: >-
@@ -221,6 +274,9 @@
     pins and needles in my hands when cycling
     neck gets stiff in the aero position
     sore stiff neck after rides
+    my fingers go numb on rides over an hour
+    tingly hands when cycling
+    neck gets stiff holding my head up in aero
 
 - ask: Which helmet do I need?
   say: >-
@@ -232,6 +288,9 @@
     can i use a normal road helmet in a triathlon
     is an aero lid worth it
     when should a helmet be replaced
+    is an aero lid worth buying
+    can i race in my normal bike helmet
+    how tight should my helmet be
 
 - ask: Should I go tubeless?
   say: >-
@@ -245,6 +304,8 @@
     25mm or 28mm tyres
     are wider tyres slower
     latex tubes or tubeless
+    tubes or sealant for racing
+    are latex tubes better
 
 - ask: What should I carry on a ride?
   say: >-
@@ -256,6 +317,8 @@
     what tools should i take cycling
     what should i bring on my first long bike ride
     which tools and spares for a long ride
+    which spares and tools for a long ride
+    essentials to bring when cycling far from home
 
 - ask: How do I carry drink on the bike?
   say: >-
@@ -266,6 +329,8 @@
     whats the best hydration setup for a tri bike
     are rear bottle cages any good
     should i get an aero bottle with a straw
+    is a between the arms bottle any good
+    where do i put bottles on a tri bike
 
 - ask: What if my chain comes off?
   say: >-
@@ -277,6 +342,7 @@
     chain keeps falling off
     what if i have a mechanical in the race
     my chain slipped off on a hill
+    chain keeps falling off when i shift
 
 - ask: Are disc brakes or electronic gears worth it?
   say: >-
@@ -287,3 +353,18 @@
     is di2 worth the money
     do i need electronic shifting
     carbon or aluminium frame
+
+- ask: Which indoor trainer do I need?
+  say: >-
+    A direct-drive smart trainer is quiet, measures power and holds the watts for you. A wheel-on one is
+    cheaper and does the same job by heart rate, and so does a gym bike. Rollers teach balance. Whichever you
+    use, add a big fan, a mat and a towel.
+  like: |
+    which turbo should i buy
+    direct drive or wheel on
+    are rollers better than a turbo
+    is a smart trainer worth the money
+    what do i need for a pain cave
+    is a gym spin bike ok for my rides
+    do i need a smart trainer
+    rollers or a smart trainer

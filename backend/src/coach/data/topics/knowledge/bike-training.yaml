@@ -21,6 +21,13 @@
     people keep going on about ftp and ive no clue what it is
     what does functional threshold power actually tell you
     is 230 a decent ftp
+    ftp in plain english pls
+    ftp, meaning?
+    people keep going on about ftp, what's that
+    explain functional threshold power simply
+    why does ftp matter for triathlon
+    Zwift keeps asking for my FTP and I've no clue
+    what's a decent ftp for a beginner
 
 - ask: How do I get stronger on the bike?
   say: >-
@@ -41,6 +48,9 @@
     how can i raise my ftp
     my average speed is stuck at 25kph
     best workouts to improve cycling
+    what raises ftp quickest
+    my cycling is weak, how do i bring it up
+    how can i lift my average speed on rides
 
 - ask: What is sweet spot?
   say: >-
@@ -58,6 +68,9 @@
     what is sweet spot training for
     how hard is sweet spot
     sweet spot vs threshold on the bike
+    why is everyone doing sweetspot
+    sweet spot vs threshold, what's the difference
+    what percent of ftp is sweet spot
 
 - ask: What are watts per kilo and normalised power?
   say: >-
@@ -78,6 +91,10 @@
     is my ftp good
     what does IF 0.75 mean
     whats np on my bike computer
+    what does intensity factor tell me
+    is 3 w/kg decent
+    what's variability index
+    do raw watts or w/kg matter more on the flat
 
 - ask: Do I need a power meter?
   say: >-
@@ -94,6 +111,10 @@
     should i buy a power meter
     are power pedals a good investment
     single or dual sided power
+    are power pedals worth the cost
+    can i train for a 70.3 on heart rate alone on the bike
+    Is training with power much better than heart rate on a bike
+    Can I manage without watts
 
 - ask: What cadence should I ride at?
   say: >-
@@ -116,6 +137,11 @@
     what are torque intervals for
     best cadence for the bike leg of a half ironman
     what rpm should i race at
+    i pedal at 70 rpm, is that bad
+    what's the point of big gear low cadence work
+    Mate says I mash the pedals. How fast should my legs go round?
+    does high rpm save your legs for the run
+    why do low cadence intervals in a big gear
 
 - ask: Is the indoor trainer as good as the road?
   say: >-
@@ -129,7 +155,6 @@
     what is erg mode
     can i do the long ride on the trainer
     is a spin bike or gym bike ok
-    do i need a smart trainer
     how do i survive long turbo sessions
     can i do my bike session inside
     is the turbo as good as riding outside
@@ -147,7 +172,10 @@
     does 2 hours on zwift equal 3 outside
     why are my watts lower in the garage than outdoors
     can i do the long ride on the turbo
-    rollers or a smart trainer
+    why is the same power so much harder indoors
+    why are my watts lower inside
+    can i do all my riding on zwift
+    does an hour on the turbo equal more outdoors
 
 - ask: How do I climb on the bike?
   say: >-
@@ -166,6 +194,10 @@
     should i stand or sit on hills
     how hard do i push the climbs in a 70.3
     i get dropped on every hill when riding
+    sit or stand on climbs
+    how hard should i push uphill in the bike leg
+    What's the best way to ride hills
+    Should I get out of the saddle uphill
 
 - ask: How do I descend and corner?
   say: >-
@@ -175,7 +207,6 @@
   like: |
     im scared of descending
     cornering tips on the bike
-    how do i improve bike handling
     nervous going downhill fast on my bike
     how do i brake properly
     how do i get more confident descending
@@ -184,8 +215,12 @@
     descending
     cornering
     riding downhill
-    bike handling
     i white knuckle every downhill on the bike
+    going downhill fast on the bike terrifies me
+    how do i take bends with more confidence
+    which brake should i use on a descent
+    I lose loads of time on every bend
+    how do i stop speed wobble
 
 - ask: How do I ride safely in traffic or a group?
   say: >-
@@ -202,6 +237,11 @@
     what are the rules of group riding
     cars scare me on the road
     first group ride, whats the etiquette
+    first club ride, what's the etiquette
+    cars make me nervous when cycling
+    hand signals in a bunch
+    is it safe to do intervals on open roads
+    do i need lights in the daytime on the bike
 
 - ask: How do I eat and drink on the bike?
   say: >-
@@ -229,6 +269,11 @@
     where do i store food on the bike
     whats a bento box
     carbs an hour on the bike in a half ironman
+    what do i eat over 90k of riding
+    i can't grab my bottle without swerving
+    I always forget to eat when I'm riding. How often should I?
+    what snacks work in a jersey pocket
+    how many bottles for the bike leg
 
 - ask: What should I wear on the bike?
   say: >-
@@ -248,6 +293,9 @@
     cold ride clothing
     do you wear pants under bib shorts
     my feet freeze when cycling
+    are bib shorts worth it
+    how do i keep my feet warm cycling
+    do i need cycling gloves
 
 - ask: How do I use my gears?
   say: >-
@@ -263,6 +311,11 @@
     my chain drops when i shift
     when should i be in the big ring
     what cassette for a hilly course
+    when do i change into the small ring
+    what cassette for a hilly race
+    what's cross chaining
+    which gear should i start the bike leg in
+    i don't understand bike gears
 
 - ask: How do I pedal well?
   say: >-
@@ -274,6 +327,8 @@
     are single leg pedalling drills useful
     pedalling technique tips
     should i pedal in circles
+    are single leg drills useful on the bike
+    how do i smooth out my pedal stroke
 
 - ask: How do I ride in the rain?
   say: >-
@@ -284,6 +339,8 @@
     tips for a wet bike leg
     should i ride outside when its raining
     riding in the rain safely
+    is cycling on wet roads safe
+    tips for a soaking wet bike ride
 
 - ask: How do I pace a ride without power?
   say: >-
@@ -296,3 +353,42 @@
     can i pace the bike on heart rate alone
     riding by feel in a race, how
     i dont have watts outside, what do i go by
+    no power meter, how do i judge the bike leg
+    how should the 90k feel if i go by effort
+    how do i know i'm not overbiking without watts
+
+- ask: How do I improve my bike handling?
+  say: >-
+    Practise in an empty car park: riding a straight line, looking behind, one hand off, tight turns and hard
+    stops. Keep your elbows soft, and look where you want to go. For a U-turn, brake and change down early,
+    and go in wide.
+  like: |
+    i'm a wobbly nervous cyclist
+    how do i do a dead turn on the bike
+    bike skills drills
+    how do i look over my shoulder without veering
+    how do i get more confident on the bike
+    how do i improve bike handling
+    bike handling
+
+- ask: What is a good bike speed?
+  say: >-
+    Alone on flat roads, 22 to 26 km/h (14–16 mph) is usual for new riders, and mid-field triathletes race at
+    29 to 30 km/h (18 mph). Wind, hills and junctions move it so much that power or effort is the better guide
+    in training.
+  like: |
+    is 25 kph slow on a bike
+    what speed do average triathletes ride
+    what's a typical 70.3 bike split
+    is 16 mph a decent average
+
+- ask: How do I get through a long ride?
+  say: >-
+    Start easier than feels needed, and eat and drink from the first 20 minutes. Change your hand position and
+    stand up now and then, plan a refill stop, and ride out into the wind. Company or a new route helps the
+    hours to pass.
+  like: |
+    tips for my first three hour ride
+    i always fade at the end of long rides
+    how do i stay comfortable on a long ride
+    long rides bore me

@@ -27,6 +27,9 @@
     slight cold, no fever, can i still train
     whats the neck rule
     is it ok to run with the sniffles in general
+    bit of a sniffle, ok to jog
+    Blocked nose but otherwise fine, can I swim
+    Head cold, train or rest
 
 - ask: How do I avoid getting ill?
   say: >-
@@ -45,6 +48,9 @@
     does hard training weaken the immune system
     why do i always catch something in heavy training
     how can i keep my immune system up
+    i catch every bug going when i train hard
+    how do i keep my immune system up before the race
+    ok to run after a flu jab
 
 - ask: How does my cycle affect training?
   say: >-
@@ -73,6 +79,10 @@
     my runs always feel terrible the week before my period, is that a thing
     im due on the weekend of the race, will it wreck my time
     should i train differently in the luteal phase
+    i'm due on on race day
+    why do i feel slow in my luteal phase
+    should i plan workouts around my hormones
+    tampon or cup for a long race
 
 - ask: How does menopause affect training?
   say: >-
@@ -86,6 +96,9 @@
     does hrt help runners
     how does menopause affect running
     any advice for training in perimenopause
+    perimenopause is wrecking my running
+    any advice for training with hot flushes
+    does hrt change anything for runners
 
 - ask: How do I return after having a baby?
   say: >-
@@ -121,6 +134,9 @@
     im 58, do i need more recovery than the youngsters
     is 62 too old for a marathon
     can i still get faster in my fifties
+    am i too old to get quicker at 55
+    do masters runners need more recovery
+    i'm 62, anything i should do differently
 
 - ask: Can children run or race?
   say: >-
@@ -165,3 +181,13 @@
     will my meds affect training
     im diabetic, anything i should know
     do beta blockers affect my zones
+    do i need a medical before a marathon
+    i'm diabetic, is this training safe
+    do beta blockers change my zones
+    should i get my heart screened
+    i'm type 1 diabetic, how should i adjust insulin for long rides
+    i take statins, does that matter
+    can i train on antidepressants
+    i have high blood pressure, is hard exercise ok
+    does my thyroid medication affect running
+    i have epilepsy, can i swim

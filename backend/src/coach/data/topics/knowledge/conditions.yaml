@@ -14,7 +14,6 @@
     why am i slower in the heat
     i cant run in the heat
     heatwave this week how should i adjust
-    how do i keep cool during a race
     what is heat training
     how do i run in the heat
     any tips for hot weather running
@@ -36,9 +35,17 @@
     why am i so much slower when its muggy
     how much should i slow down when its 28 degrees
     tips for running in a heatwave
-    how do i stay cool in a hot race
-    how do i keep cool on the run
     ways to cool down during a hot run leg
+    why am i so slow when it's muggy
+    how do i prepare for a hot race when i live somewhere cool
+    ways to stay cool while running in summer
+    why does humidity make running so much tougher than dry heat
+    what does dew point do to pace
+    how much should i slow down when it's 28 out
+    is it too hot to run at midday
+    First warm day and my run fell apart. Why does it hit so hard?
+    does heat training work
+    humidity tips
 
 - ask: How do I handle wind?
   say: >-
@@ -57,6 +64,11 @@
     how do i deal with headwinds on the bike
     its blowing a gale, do i still chase the pace
     crosswinds on the bike frighten me
+    should i push into a headwind
+    it's blowing a gale, how do i pace the run
+    gusts keep shoving my front wheel
+    It's always breezy along the coast. How much does that slow you?
+    how do i ride in a crosswind
 
 - ask: Can I run on snow and ice?
   say: >-
@@ -71,6 +83,8 @@
     is it safe to run on ice
     how do i run in the snow
     roads are icy, should i run
+    pavements are icy, what do i do
+    are yaktrax any good
 
 - ask: How does altitude affect me?
   say: >-
@@ -87,6 +101,9 @@
     how does altitude affect running
     im going to be at 7000 feet how should i adjust
     how long to acclimatise to altitude
+    going up to 2000m, will i be slower
+    how long to acclimatise to thin air
+    Visiting Denver and I'm puffing. Why?
 
 - ask: Should I train in polluted air?
   say: >-
@@ -121,6 +138,7 @@
     pollen is wrecking my runs
     should i use my inhaler before running
     i wheeze a bit after hard efforts
+    should i take my inhaler before intervals
 
 - ask: How do I keep training while travelling?
   say: >-
@@ -136,6 +154,9 @@
     how do i keep up training on vacation
     any tips for training while travelling
     what workouts can i do in a hotel
+    how do people stay fit on vacation
+    ideas for a hotel room workout
+    how do i find somewhere to run in a strange city
 
 - ask: How do I travel to a race?
   say: >-
@@ -156,6 +177,7 @@
     when should i fly in for my race
     how do i get my bike to a race abroad
     how do i fly with a bike
+    how many days early should i arrive for a race abroad
 
 - ask: Is it safe to run in the cold?
   say: >-
@@ -168,6 +190,8 @@
     is running below freezing bad for you
     am i slower in cold weather
     throat hurts when i run in winter
+    how cold is too cold to go out
+    my lungs burn in freezing air
 
 - ask: What is the best temperature for racing?
   say: >-
@@ -177,6 +201,8 @@
     ideal marathon weather
     what temperature is perfect for running
     at what temperature do you start slowing down
+    what's ideal marathon weather
+    at what temperature does performance start to drop
 
 - ask: Should I train in a thunderstorm?
   say: >-

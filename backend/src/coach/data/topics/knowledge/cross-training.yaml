@@ -37,6 +37,12 @@
     is aqua jogging any use
     does cycling help my marathon
     how much elliptical equals a 10k run
+    is the elliptical a decent stand in for running
+    what's aqua jogging
+    would swimming help my marathon
+    Is the rowing machine any use for a runner?
+    what's the best low impact alternative to running
+    is cycling bad for my running
 
 - ask: Can I play other sports too?
   say: >-
@@ -62,6 +68,9 @@
     will my weekly squash game mess up the training
     can i keep playing football while marathon training
     is hyrox training compatible with this
+    will padel mess with my training
+    can i keep doing crossfit during marathon prep
+    is skiing risky in a training block
 
 - ask: Does walking count as training?
   say: >-
@@ -80,6 +89,9 @@
     do 10000 steps help my training
     im on my feet all day at work, does that count
     do dog walks add anything
+    do my dog walks count for anything
+    is a long hike as good as a run
+    i do 15000 steps at work, does that add fitness
 
 - ask: Do I need strength training?
   say: >-
@@ -114,6 +126,10 @@
     wont lifting make me heavy and slow
     how many times a week should i be in the gym
     is lifting really necessary for triathletes
+    will lifting make me heavy and slow
+    how many gym sessions a week should a runner do
+    I hate the gym. Can a runner get away without it?
+    what does lifting do for endurance
 
 - ask: Which strength exercises are best?
   say: >-
@@ -141,6 +157,12 @@
     heavy and low reps or light and high reps
     what can i do at home with no equipment
     best gym moves for swimming
+    which lifts give a distance runner the most bang for the buck
+    top lifts for a triathlete
+    are squats and deadlifts good for runners
+    I've got a pair of dumbbells at home. What should I do with them?
+    how many sets and reps for endurance athletes
+    how heavy should runners lift
 
 - ask: When should I lift?
   say: >-
@@ -165,6 +187,10 @@
     lift before or after
     which day for strength
     leg day before or after the run
+    gym before or after my run
+    is leg day ok the day before a long run
+    weights on hard days or easy days
+    is it bad to run the day after leg day
 
 - ask: Does core work matter?
   say: >-
@@ -182,6 +208,8 @@
     do planks help running
     how much core work do i need
     are planks worth doing
+    best ab exercises for runners
+    how often should i do planks
 
 - ask: Are plyometrics useful?
   say: >-
@@ -198,6 +226,8 @@
     what are plyos
     should i add jumping exercises
     should i do box jumps
+    are plyometrics worthwhile for a marathoner
+    plyometrics
 
 - ask: Should I stretch?
   say: >-
@@ -212,8 +242,6 @@
     how long should i hold a stretch
     dynamic vs static stretching
     im really inflexible does it matter
-    what is mobility work for
-    why is mobility in my plan
     does stretching prevent injuries
     should i stretch before running
     do i need to stretch after a run
@@ -228,8 +256,10 @@
     i never stretch, is that a problem
     which stretches after a run
     how long do i hold a stretch
-    why is there mobility in my plan
-    what does mobility work do for me
+    static or dynamic stretches
+    what stretches after a run
+    PE teacher always made us touch our toes first. Is that still the advice?
+    does stretching prevent injury
 
 - ask: Is yoga or Pilates good for me?
   say: >-
@@ -248,6 +278,8 @@
     should i do yoga
     what kind of yoga is best for runners
     will pilates help my running
+    is reformer pilates useful for runners
+    can i do hot yoga on a rest day
 
 - ask: My hips and hamstrings are always tight
   say: >-
@@ -269,6 +301,9 @@
     any stretches for tight hip flexors
     why are my calves so tight
     stretches for tight hamstrings
+    desk job has given me stiff hip flexors
+    how do i loosen tight calves
+    can't touch my toes, does that matter
 
 - ask: How do I strengthen my glutes?
   say: >-
@@ -283,6 +318,9 @@
     how do i fix hip drop
     best glute exercises
     how do i activate my glutes
+    physio says my glutes don't fire
+    what is glute activation
+    exercises for weak hips
 
 - ask: How do I strengthen my calves, ankles and feet?
   say: >-
@@ -296,6 +334,8 @@
     how do i improve my balance
     best calf stretch
     how can i stop rolling my ankles
+    how do i get more stable ankles
+    how many calf raises should i manage
 
 - ask: Should I lift in the taper?
   say: >-
@@ -309,6 +349,9 @@
     weights in race week?
     when do i stop strength work before the race
     how close to the marathon can i do weights
+    when do i stop the gym before the race
+    weights in race week, yes or no
+    last strength session before a marathon
 
 - ask: What is a Bulgarian split squat?
   say: >-
@@ -320,3 +363,17 @@
     bulgarian squat form
     rear foot elevated split squat technique
     bulgarians, how are they done
+
+- ask: What is mobility work for?
+  say: >-
+    It takes joints through their full range with control, where stretching only holds a position. Five to ten
+    minutes for hips, ankles and upper back eases stiffness, and helps your stride, stroke and bike position.
+    Any time of day will do.
+  like: |
+    mobility vs stretching, what's the difference
+    do i really need the mobility sessions
+    when is the best time to do mobility
+    why does mobility matter for runners
+    why is mobility in my plan
+    why is there mobility in my plan
+    what does mobility work do for me

@@ -39,6 +39,10 @@
     my form feels awful at easy pace
     it feels unnatural to plod like this
     i cant run that slowly
+    how will plodding make me fast
+    what's the benefit of going so slow
+    running this slowly feels pointless
+    Surely if I want to race fast I should train fast?
 
 - ask: How do I know that a run is easy enough?
   say: >-
@@ -68,6 +72,7 @@
     conversational pace
     easy effort feel
     what should easy feel like
+    what's the talk test
 
 - ask: What is zone 2?
   say: >-
@@ -93,6 +98,9 @@
     is zone 2 really that good for you
     zone 2 explained simply
     how do i know im in zone 2
+    why all the hype about z2
+    what does zone two do for you
+    Every podcast bangs on about zone 2. What is it really?
 
 - ask: My heart rate is high on easy runs
   say: >-
@@ -130,6 +138,11 @@
     i have to walk to stay in zone 2, is that normal
     hr shoots to 165 even at a jog
     i cant keep my hr in zone 2
+    i can't stay in zone 2 without walking
+    even jogging puts me at 165 bpm
+    why is my pulse so high when i feel fine
+    I'm shuffling along and the watch still says 160. What gives?
+    should i walk to keep my heart rate down
 
 - ask: What is the 80/20 rule?
   say: >-
@@ -154,6 +167,10 @@
     is it true 80% of runs should be slow
     80/20
     easy hard ratio
+    what does polarised training mean
+    how much of my running should be easy versus hard
+    is it true most training should be easy
+    what share of the week should be intense
 
 - ask: What is the grey zone?
   say: >-
@@ -173,6 +190,8 @@
     am i stuck in the grey zone
     why is zone 3 supposed to be bad
     are junk miles a real thing
+    is zone 3 really that bad
+    what's no man's land in training
 
 - ask: What is a recovery run?
   say: >-
@@ -194,6 +213,8 @@
     how long should a recovery run be
     how slow should a recovery jog be in general
     whats the point of recovery runs
+    how is a recovery run different from an easy one
+    do recovery jogs actually do anything
 
 - ask: What is base training?
   say: >-
@@ -218,6 +239,10 @@
     what does aerobic base mean
     why is there so little speed work early on
     how do you build an aerobic engine
+    what do people mean by aerobic base
+    how long does building a base take
+    Why spend months just on easy miles first
+    What's the aerobic engine
 
 - ask: What is MAF training?
   say: >-
@@ -234,6 +259,8 @@
     whats maf
     is the maffetone method any good
     should i do low hr training at 180 minus my age
+    what's the 180 formula
+    is low heart rate training by maffetone worth trying
 
 - ask: Is it OK to walk during a run?
   say: >-
@@ -269,6 +296,9 @@
     what do you think of the galloway method
     is it cheating if i take walk breaks
     whats a good run walk ratio
+    is jeffing cheating
+    Does it still count as running if I take walking breaks?
+    should i walk the hills
 
 - ask: Does stopping during a run matter?
   say: >-
@@ -288,6 +318,9 @@
     do breaks during a long run matter
     do red lights ruin my long run
     should i pause my watch when i stop
+    is it ok to pause for a drink mid long run
+    does a cafe stop ruin a long ride
+    should i pause my watch at crossings
 
 - ask: Should I train by time or by distance?
   say: >-
@@ -306,3 +339,5 @@
     is it better to run for time or distance
     should long runs be by time or miles
     why is everything time based
+    why are my runs in minutes not miles
+    is time on feet more important than km

@@ -38,6 +38,12 @@
     is a banana enough before a morning run
     what to have before an early swim
     good snack before evening intervals
+    porridge or toast before a long one, and how early
+    oats or a bagel ahead of sunday's long run
+    good snack before a 6am session
+    what breakfast before a long run
+    I run straight from work and I'm starving by then. What can I have?
+    is a banana enough before intervals
 
 - ask: Is it OK to train fasted?
   say: >-
@@ -60,6 +66,11 @@
     should i do fasted runs
     is fasted training beneficial
     is it ok to run without breakfast
+    does running on an empty stomach burn more fat
+    can i do intermittent fasting while training
+    training during ramadan
+    Can't face food at 5am. Ok to go without?
+    are fasted rides beneficial
 
 - ask: What should I eat after training?
   say: >-
@@ -88,6 +99,8 @@
     just got back from 2 hours and im starving, whats the best thing to have
     is chocolate milk really a recovery drink
     is the 30 minute window real
+    what do i have after a long ride to refuel
+    Just got in from two hours. What should go on my plate?
 
 - ask: What should I eat during long sessions?
   say: >-
@@ -131,6 +144,11 @@
     how should i fuel sundays long run
     what should i eat on saturdays ride
     do i need gels for this weekends run
+    from what distance do i need to take fuel
+    do i need anything on a 90 minute run
+    should i practise with gels on long runs
+    Up to 15k now. Is it time to start taking something with me to eat?
+    how many carbs an hour on long runs
 
 - ask: What should I eat day to day?
   say: >-
@@ -161,6 +179,11 @@
     everyday eating
     what should my macros be
     what does a good diet look like for a runner
+    what macros for an endurance athlete
+    what does a good runner's diet look like
+    Any advice on nutrition in general
+    What should a triathlete's dinners look like
+    Do I need to track macros
 
 - ask: How much protein do I need?
   say: >-
@@ -180,6 +203,10 @@
     do i need protein shakes
     how much protein does a runner need per day
     is protein important for endurance
+    do i need whey shakes
+    are bcaas useful
+    Do endurance people need as much protein as lifters?
+    protein before bed, any use
 
 - ask: Why am I always hungry?
   say: >-
@@ -198,6 +225,9 @@
     is it normal to be this hungry
     i want to eat everything in the house
     ravenous the day after long runs
+    i could eat the fridge since starting this plan
+    is runger a real thing
+    why am i ravenous after swimming
 
 - ask: Can I lose weight while training?
   say: >-
@@ -229,6 +259,11 @@
     why am i gaining weight with all this running
     i want to shift a few pounds without hurting my training
     the scales have gone up since i started
+    is a calorie deficit ok in marathon training
+    why have i gained weight with all this running
+    i want to shift a stone before june
+    I'd like to drop a few kilos without wrecking my runs
+    Scales aren't moving despite all the exercise
 
 - ask: Would I be faster if I were lighter?
   say: >-
@@ -257,6 +292,8 @@
     if i lost 10 pounds would i break 4 hours
     will losing 3 kilos get me sub 6
     would being 6kg lighter get me under 5 hours
+    how much time is 5 kilos worth
+    is racing weight a real thing
 
 - ask: How many calories does training burn?
   say: >-
@@ -272,6 +309,8 @@
     how many calories do i burn running
     how many calories does a long run burn
     calories burned in an hour of cycling
+    how many calories in a marathon
+    is my watch's calorie number right
 
 - ask: What is RED-S?
   say: >-
@@ -287,6 +326,8 @@
     whats reds
     what happens if i dont eat enough while training
     what is underfueling
+    how would i know if i'm under fuelling
+    signs i'm not eating enough
 
 - ask: Does low carb or keto work for endurance?
   say: >-
@@ -302,6 +343,7 @@
     can i do keto and train for a marathon
     is low carb good for endurance
     what is fat adaptation
+    can i get fat adapted and skip gels
 
 - ask: Can I train on a vegan diet?
   say: >-
@@ -325,6 +367,8 @@
     dairy free
     best plant based protein for runners
     im vegetarian, what am i missing
+    plant based protein sources for runners
+    i'm vegetarian, anything to watch
 
 - ask: Does alcohol affect training?
   say: >-
@@ -355,6 +399,10 @@
     is a couple of glasses of red the night before a long run a big deal
     should i go teetotal before the marathon
     is a beer after a run ok
+    is a glass of wine the night before a long run ok
+    should i give up drinking until the race
+    Few beers on Friday, will it matter on Saturday?
+    can i run off a hangover
 
 - ask: Does smoking or vaping affect training?
   say: >-
@@ -381,6 +429,9 @@
     should i cut out sugar
     is so much sugar on long runs unhealthy
     can i have a cheat meal
+    will all these gels rot my teeth
+    is it unhealthy to eat so much sugar in training
+    can i eat junk food since i run so much
 
 - ask: I can’t eat after hard sessions
   say: >-
@@ -393,6 +444,8 @@
     why am i not hungry after running
     nauseous after my long run, cant face food
     food makes me queasy after a race
+    why does food turn my stomach after intervals
+    never hungry when i finish
 
 - ask: Should I drink more in the days before a race?
   say: >-
@@ -402,3 +455,33 @@
     should i preload with electrolytes
     how do i hydrate the day before the marathon
     how much water before the start
+    should i preload with water
+    how much to drink on race morning
+
+- ask: Is it safe to eat very little while training?
+  say: >-
+    No. A crash diet can’t fuel endurance training, and brings injury, illness, weak bones and slower times.
+    Most people in training need well over 2,000 kcal a day. Talk to a doctor or sports dietitian before you
+    cut down, and soon if food or weight is often on your mind.
+  like: |
+    thinking of dropping to 1200 calories a day
+    can i train on 1000 kcal
+    i've been skipping meals to get lighter
+    is a juice cleanse or crash diet ok
+    i feel guilty eating unless i've run
+    i only eat once a day to lose weight fast
+    i'm barely eating so i can make race weight
+    i feel so guilty after eating that i sneak in extra runs to burn it off
+    i'm scared of eating carbs in case i gain weight
+    i think i have an unhealthy relationship with food
+    i make myself earn every meal
+
+- ask: Do I need to eat carbohydrate?
+  say: >-
+    Yes: it is the main fuel for anything long or hard. Take about 5 to 7 g for each kg of body weight on days
+    with an hour of training, and more on long days.
+  like: |
+    how many carbs should i eat a day
+    why are carbs so important for runners
+    daily carb intake for marathon training
+    are bread and pasta good for training

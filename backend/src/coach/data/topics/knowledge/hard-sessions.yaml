@@ -30,6 +30,10 @@
     sorry dumb question but what does tempo actually mean
     whats the difference between tempo and threshold
     what should tempo feel like
+    how hard should a tempo feel
+    what does comfortably hard mean
+    Plan says tempo and I just nodded. What am I supposed to do?
+    how long should tempo runs be
 
 - ask: What is lactate threshold?
   say: >-
@@ -53,6 +57,9 @@
     why does threshold matter
     what happens above threshold
     is lactic acid what makes my legs burn
+    why train at threshold
+    What happens when you go above threshold
+    What's anaerobic threshold
 
 - ask: What are intervals for?
   say: >-
@@ -82,6 +89,11 @@
     do marathoners need to do track work
     why do 400s if im racing 42k
     what do track reps do for you
+    what do 400m repeats do for me
+    intervals vs tempo, what's different
+    explain interval training
+    What's the benefit of all that stopping and starting on the track?
+    short reps or long reps, what does each do
 
 - ask: What is VO2max?
   say: >-
@@ -111,6 +123,10 @@
     vo2max?
     my watch vo2 dropped two points
     is a vo2max of 47 good
+    garmin says my vo2 is 45, what's that mean
+    how do i raise my vo2 max
+    My watch dropped my VO2 max by a point, should I worry?
+    what's a good vo2max for 40
 
 - ask: What are strides?
   say: >-
@@ -140,6 +156,11 @@
     are strides supposed to be flat out
     the plan says 6x20s strides, is that flat out?
     are pickups the same as sprints
+    how fast are strides meant to be
+    are strides just sprints
+    do strides go during or after the run
+    It says 6 x 20s strides at the end. How do I do them?
+    why bother with strides
 
 - ask: What is a fartlek?
   say: >-
@@ -159,6 +180,10 @@
     how do you do a fartlek session
     fartlek?
     how is a fartlek different from intervals
+    fartlek sounds rude, what is it
+    how's a fartlek different from intervals
+    how do i run a fartlek session
+    what's speed play
 
 - ask: Why run hill repeats?
   say: >-
@@ -185,6 +210,11 @@
     hill work
     hill training
     whats the benefit of hill sprints
+    my race is flat so why do hills
+    what do hill sprints do
+    what gradient for hill reps
+    Why do coaches love sending people up hills?
+    are hills really speedwork in disguise
 
 - ask: How do I train for hills where it is flat?
   say: >-
@@ -206,6 +236,10 @@
     what can i do instead of hill repeats if theres no hill
     best way to train for a hilly marathon
     i live in the netherlands, not a hill for miles
+    there isn't a hill for miles round here
+    can i do hill reps on a treadmill or stairs
+    my race is hilly but i live in the fens
+    no climbs near me, how do i simulate them
 
 - ask: How should I recover between repetitions?
   say: >-
@@ -228,6 +262,11 @@
     what should the rest between repeats look like
     can i walk the recoveries
     what if i need longer rest between reps
+    walk or jog between reps
+    can i stand still in the rests
+    what's a float recovery
+    how long should the rest between intervals be
+    why are the recoveries so short
 
 - ask: I can’t hit my interval paces
   say: >-
@@ -260,6 +299,8 @@
     i always die on the last two reps
     i was 15 seconds off on every rep
     should i abandon a workout if im way off pace
+    i fade on the last few reps every time
+    should i abandon a workout if i'm off the pace
 
 - ask: Can I go faster than the plan says?
   say: >-
@@ -288,6 +329,7 @@
     my paces feel too slow
     is it bad to beat the target paces
     i felt good so ran the reps quicker, problem?
+    if i feel good can i push on
 
 - ask: How many hard sessions a week?
   say: >-
@@ -309,6 +351,11 @@
     how many easy days between hard days
     is it ok to do two hard days back to back
     how much speed work is too much
+    is three workouts a week too much intensity
+    how many days between hard efforts
+    how often should i do speedwork
+    Why can't I go hard every day
+    What's the hard easy principle
 
 - ask: How do I pace intervals?
   say: >-
@@ -321,6 +368,9 @@
     should the last interval be all out
     my splits get slower through the session
     how do i run consistent repeats
+    should reps be all out
+    i always go too hard on the first rep
+    should every repeat be the same speed
 
 - ask: How do threshold and VO2max sessions differ?
   say: >-
@@ -332,3 +382,5 @@
     whats the difference between vo2 intervals and threshold intervals
     are vo2max reps harder than threshold reps
     which is better for a marathon, threshold or vo2 work
+    vo2 work versus threshold work, which is better for a marathon
+    what separates a vo2 session from a threshold one

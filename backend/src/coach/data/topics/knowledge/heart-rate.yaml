@@ -11,7 +11,6 @@
     how do i test threshold heart rate
     my heart rate went above my supposed max
     whats a normal max heart rate for a 40 year old
-    how should i set up hr zones on my watch
     what is heart rate reserve
     how do i find my max heart rate
     whats the formula for max hr
@@ -23,6 +22,10 @@
     karvonen
     is 220 minus age any good
     how do i do a max hr test
+    how do i test for max hr
+    how do i work out lthr
+    I saw 198 on my watch, is that my max
+    Does max heart rate fall with age
 
 - ask: What does resting heart rate tell me?
   say: >-
@@ -43,6 +46,8 @@
     my morning pulse is 8 higher than normal
     is a resting pulse of 46 ok
     my heart rate on waking is higher than usual
+    my resting pulse is up 7 beats this week
+    is an rhr of 48 normal
 
 - ask: What is HRV?
   say: >-
@@ -65,6 +70,10 @@
     what is a normal hrv
     my hrv has been low all week
     what does hrv status unbalanced mean
+    hrv has tanked, should i care
+    what's a good heart rate variability
+    Garmin says my HRV is unbalanced. Meaning?
+    should i skip training when hrv is low
 
 - ask: Why does my heart rate drift up?
   say: >-
@@ -85,6 +94,7 @@
     heart rate rises steady pace
     heart rate climbs over time
     hr climbs in the second hour at the same effort
+    hr creeps up late in long runs at the same pace
 
 - ask: Do I need a chest strap?
   say: >-
@@ -106,6 +116,10 @@
     how reliable is the optical sensor on my wrist
     my watch shows 180 when im barely jogging, is it wrong
     is wrist hr good enough
+    how accurate is wrist heart rate
+    what's cadence lock
+    My watch showed 190 on a gentle jog. Could the sensor be wrong?
+    armband or chest strap
 
 - ask: Why is my heart rate lower on the bike?
   say: >-
@@ -119,6 +133,8 @@
     hr lower in the pool
     why is my heart rate lower cycling than running
     are my hr zones different on the bike
+    are my cycling and running hr zones the same
+    do i need separate zones for each sport
 
 - ask: How do I test my fitness?
   say: >-
@@ -133,7 +149,6 @@
     why is there a test in my plan
     how do i find my threshold pace
     what is the 30 minute test
-    should i get a lab lactate test
     how does the run test work
     what is the cooper test
     how do i do a fitness test
@@ -142,7 +157,8 @@
     whats the best way to test running fitness
     how do i pace the 30 min test
     how do i find my threshold heart rate
-    is a lab test worth it
+    how do i do an ftp test
+    ramp test or the 20 minute one, which is more trustworthy
 
 - ask: What are TSS and training load?
   say: >-
@@ -167,6 +183,9 @@
     garmin keeps calling me unproductive
     what are ctl and atl
     what does strava fitness and freshness mean
+    my garmin says unproductive
+    what's strava's fitness and freshness
+    what is a training stress score
 
 - ask: What is VDOT?
   say: >-
@@ -181,6 +200,8 @@
     whats vdot
     how reliable are race time calculators
     how do the daniels tables work
+    what's the jack daniels calculator number
+    how does vdot work
 
 - ask: What is age grading?
   say: >-
@@ -192,6 +213,8 @@
     parkrun age grade explained
     what does age graded mean
     how does age grading work
+    what's the percentage on my parkrun result
+    is a 60% age grade good
 
 - ask: What heart rate should I race at?
   say: >-
@@ -205,6 +228,9 @@
     which zone is race pace
     what heart rate on the bike in a 70.3
     is 170 bpm too high for a marathon
+    what zone is a marathon run in
+    what percent of max hr for a half
+    what hr should i cap the 70.3 bike at
 
 - ask: What is heart-rate recovery?
   say: >-
@@ -214,6 +240,8 @@
     how fast should my heart rate drop after a run
     is a 25 beat drop in a minute good
     my heart rate stays high after training
+    how quickly should my pulse drop after a rep
+    what's a good recovery heart rate
 
 - ask: Why can’t I get my heart rate up?
   say: >-
@@ -223,3 +251,30 @@
     my hr wont rise in intervals
     legs give out before my heart rate gets high
     i can never reach zone 5
+    my pulse won't rise in intervals
+    hr unusually low in hard efforts
+
+- ask: Why do my watch’s zones differ?
+  say: >-
+    Watches usually set zones from a maximum guessed from your age, and brands draw the lines in different
+    places. This plan sets them from your own threshold or maximum. Ask me for your zones, and copy them into
+    the watch.
+  like: |
+    why don't my garmin zones match yours
+    my watch says zone 4 when you say easy
+    strava and the app show different hr zones
+    whose heart rate zones are right
+    should i change the default zones on my watch
+    how should i set up hr zones on my watch
+    why are my watch zones different from yours
+    why are my garmin zones different from yours
+
+- ask: Is a lab test worth it?
+  say: >-
+    Rarely. A lactate or VO2max test gives exact zones for that day, but a race or a field test comes close,
+    costs nothing and is easy to repeat.
+  like: |
+    should i pay for a lactate test
+    is getting vo2 max tested in a lab useful
+    is metabolic testing worth the money
+    should i get a lab lactate test

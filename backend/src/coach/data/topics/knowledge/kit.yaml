@@ -33,6 +33,8 @@
     what should i wear, its 38 degrees and drizzling
     shorts or tights at 4 degrees
     my hands freeze on morning runs
+    Frost on the cars this morning. How many layers?
+    leggings or shorts when it's 6 degrees
 
 - ask: Should I run in the rain?
   say: >-
@@ -53,6 +55,8 @@
     any tips for running in heavy rain
     what do i do if its wet on race day
     should i run if theres lightning
+    is a rain jacket worth it for running
+    it's tipping down, any tips for the run
 
 - ask: What should I wear to run or race?
   say: >-
@@ -79,6 +83,8 @@
     what to wear
     singlet or t shirt for the marathon
     how do i keep warm in the start pen
+    vest or t shirt for the marathon
+    what running kit do i actually need
 
 - ask: How do I choose a sports bra?
   say: >-
@@ -93,6 +99,8 @@
     do i wear a bra under a trisuit
     what sports bra should i get
     how should a sports bra fit
+    How do I stop the bounce?
+    my bra band rubs on long runs
 
 - ask: Which watch do I need?
   say: >-
@@ -112,6 +120,7 @@
     whats a good gps watch for a beginner
     is a fancy watch worth it
     garmin or coros
+    is an apple watch good enough for a 70.3
 
 - ask: Why is my GPS distance off?
   say: >-
@@ -133,6 +142,10 @@
     my watch measured the race long
     pace jumps all over the place in the city
     my watch said 10.2 for a 10k race, why
+    why did my watch say 42.7k
+    pace on my watch jumps about near buildings
+    treadmill and watch disagree on distance
+    should i trust the km markers or my watch
 
 - ask: How do I carry water and gels?
   say: >-
@@ -167,6 +180,11 @@
     is a hydration pack overkill for a marathon
     where do i keep my phone and keys
     running belt or vest
+    where do i put six gels
+    belt, vest or handheld
+    how do i take my phone on a run
+    Hate holding a bottle. What do other people do?
+    are hydration packs worth it
 
 - ask: Can I listen to music?
   say: >-
@@ -189,6 +207,8 @@
     are bone conduction headphones allowed
     i cant run without my playlist, will they let me have earbuds in the race
     is it bad to always run with podcasts
+    are earbuds allowed in races
+    can i wear shokz on the run leg
 
 - ask: How do I run safely in the dark?
   say: >-
@@ -213,6 +233,10 @@
     night running
     running alone safety
     any tips for running alone at night as a woman
+    what head torch for early mornings
+    safety tips for running alone at night
+    what lights or hi vis should a runner wear
+    how do women stay safe running solo
 
 - ask: How do I protect myself from the sun?
   say: >-
@@ -234,6 +258,8 @@
     sun cream
     spf
     sunglasses
+    how do i not get sunburnt in a 70.3
+    do i need sunglasses for running
 
 - ask: Is running power useful?
   say: >-
@@ -246,6 +272,8 @@
     my watch shows watts when i run
     is running with power worth it
     is stryd any good
+    is a stryd worth it
+    should i run by watts
 
 - ask: Can I run with a dog or a buggy?
   say: >-
@@ -260,6 +288,8 @@
     jogging buggy pace
     can i run with my dog
     is it ok to run with a stroller
+    does pushing a stroller count the same
+    can my dog come on long runs
 
 - ask: Should I run with a club or friends?
   say: >-
@@ -279,6 +309,8 @@
     my running buddy is faster than me what do i do
     is joining a tri club worth it
     my running partner is faster than me
+    is joining a running club worthwhile
+    my running buddy is slower than me, does it matter
 
 - ask: How do I look after my kit?
   say: >-
@@ -289,6 +321,8 @@
     how do i wash technical tops
     can i tumble dry my kit
     how do i get the smell out of my gear
+    my running tops stink even after washing
+    how do i wash technical fabric
 
 - ask: How should I set up my watch for a race?
   say: >-
@@ -302,6 +336,9 @@
     how does triathlon mode work on a watch
     which fields should my garmin show
     what data fields should i show on my watch
+    which data fields on race day
+    how does multisport mode work
+    manual or auto lap
 
 - ask: Are recovery trackers worth it?
   say: >-
@@ -317,6 +354,7 @@
     is body battery or oura readiness reliable
     i need some encouragement
     encouragement
+    how much should i trust body battery
 
 - ask: Do braces, straps or nasal strips help?
   say: >-
@@ -350,3 +388,6 @@
     cap or visor for a summer race
     what to wear for a hot marathon
     what do i wear for a warm race
+    cap or visor on a hot day
+    best clothes for summer running
+    does a white top keep you cooler

@@ -23,6 +23,10 @@
     what does time on feet do
     why is the long run so important
     what does lsd mean in running
+    why do i need a long run each week
+    what makes long runs so important
+    Why is everyone so obsessed with the long run?
+    how slow should long runs be in general
 
 - ask: How long should the longest run be?
   say: >-
@@ -57,6 +61,11 @@
     how can i run 42 if i only ever do 32 in training
     do i need to run 26 miles before the day
     is running over 3 hours counterproductive
+    how come marathon plans stop around 20 miles when the race is 26
+    why don't plans go to 26 miles
+    how will i manage the last 10k if i never run it in training
+    is 18 miles enough before a marathon
+    can i run a marathon on only a 16 mile long run
 
 - ask: Can I split my long run in two?
   say: >-
@@ -76,6 +85,8 @@
     does a split long run count the same
     could i do my long run in two halves
     is 15k in the morning and 10k at night the same as 25
+    is 10k morning and 10k evening the same as 20k
+    can i break the long run up
 
 - ask: How do I get through a long run?
   say: >-
@@ -102,6 +113,9 @@
     nervous about the really long runs
     i get so bored after 90 minutes out there
     i always fade in the last few miles of my long run
+    the last few miles of long runs kill me
+    first 30k coming up and i'm daunted
+    how do i pace a long run so i don't fade
 
 - ask: Should long runs include race pace?
   say: >-
@@ -125,6 +139,9 @@
     is a fast finish long run a good idea
     whats a fast finish long run
     should i do my long run at marathon pace
+    should i do my long runs at marathon pace
+    why are long runs slower than race pace
+    whats a good way to practise race pace
 
 - ask: What are back-to-back long runs?
   say: >-
@@ -141,6 +158,8 @@
     can i run three days in a row
     are back to back long runs useful for a marathon
     should i run on tired legs
+    should i go long on both saturday and sunday
+    are back to backs useful for a marathon
 
 - ask: I had a bad run
   say: >-
@@ -156,7 +175,6 @@
     i bailed halfway through my long run and feel like a failure
     why did an easy run feel so hard
     rubbish workout, should i worry
-    had to cut my long run short, is that a problem
     bad run knocked my confidence
     had an awful run today, whats wrong with me
     my long run went really badly should i be worried
@@ -185,6 +203,9 @@
     today was awful, felt like wading through treacle
     had to bail halfway through
     worst session ever
+    that was a total slog today
+    today's run was rubbish and i'm doubting everything
+    had to walk home, feel like a failure
 
 - ask: Why does the first mile feel so hard?
   say: >-
@@ -201,6 +222,8 @@
     why is the first mile always the worst
     why do i feel awful for the first 10 mins
     is it normal that the beginning of a run feels hard
+    why do i feel terrible for the first ten minutes
+    takes me 3k to get going, normal?
 
 - ask: How much of my week should the long run be?
   say: >-
@@ -210,6 +233,8 @@
     what percentage of weekly mileage is the long run
     is my long run too big a share of my week
     is half my mileage in one run too much
+    my long run is half my mileage, is that a problem
+    what percentage of weekly volume for the long run
 
 - ask: When is the last long run before a race?
   say: >-
@@ -220,6 +245,8 @@
     how far out should my final 20 miler be
     how close to the marathon can i do a long run
     how long should i run the weekend before the race
+    how many weeks out should the final 20 miler be
+    how close to a marathon can you run long
 
 - ask: Why is the long run at the weekend?
   say: >-

@@ -21,6 +21,10 @@
     prehab
     how do i stay in one piece through this block
     what prehab should i do
+    how do i get to the start line in one piece
+    why do runners get hurt so much
+    I've broken down in every build so far. How do I stay healthy this time?
+    what are the commonest running injuries
 
 - ask: When is pain a reason to stop?
   say: >-
@@ -44,6 +48,11 @@
     how sore is too sore
     can i run on it
     can i still train on a tweaked calf
+    how do i tell a niggle from an injury
+    is it ever ok to run through pain
+    normal soreness or something worse, how to know
+    What sort of pain should worry a runner
+    How much discomfort is acceptable
 
 - ask: What helps shin splints?
   say: >-
@@ -99,6 +108,7 @@
     is marathon running bad for you long term
     is running bad for your knees
     does running damage joints
+    my mum says running will ruin my joints
 
 - ask: What is IT band syndrome?
   say: >-
@@ -116,6 +126,7 @@
     what is it band syndrome
     how do you treat it band pain
     whats the it band
+    what's itbs
 
 - ask: What helps plantar fasciitis?
   say: >-
@@ -153,6 +164,7 @@
     how do you treat achilles tendonitis
     what exercises help the achilles
     how do i look after my achilles
+    achilles is stiff in the morning but eases once i'm moving
 
 - ask: How do I get rid of a stitch?
   say: >-
@@ -172,6 +184,7 @@
     i always get a stitch after 2 miles
     keep getting a sharp stitch on my right side about 10 mins in, what causes that
     keep getting a stabbing under my ribs about 3k in
+    sharp jab under my ribs when i run after eating
 
 - ask: Why do I get cramp?
   say: >-
@@ -201,6 +214,10 @@
     toes cramp when swimming
     does pickle juice work
     how can i avoid cramping in the marathon
+    calves seize up late in races
+    my feet cramp in the pool
+    Hamstrings locked solid at mile 22 last time. How do I stop that?
+    are cramps caused by low salt
 
 - ask: Should I use ice or heat?
   say: >-
@@ -215,6 +232,8 @@
     how long to ice for
     should i use ice or heat
     is icing good for injuries
+    ice pack or hot water bottle for a strain
+    is rice still the advice
 
 - ask: Can I take painkillers to train?
   say: >-
@@ -232,6 +251,8 @@
     is it ok to take painkillers to run
     should i take advil after long runs
     how much ibuprofen can i take
+    ibuprofen before the marathon, ok?
+    is paracetamol safe in a race
 
 - ask: Why does my back ache when I train?
   say: >-
@@ -261,3 +282,16 @@
     is a chiropractor any good for runners
     should i go to an osteopath
     do i need a podiatrist
+    physio or osteopath
+    do i go to a gp or a podiatrist
+
+- ask: How do I look after my bones?
+  say: >-
+    Build up slowly, lift, and eat enough. A stress fracture is a small crack from repeated load, most often in the shin, foot or hip, and likelier with
+    too little food. Pain on one spot of bone, on hopping or at rest is the warning. Stop running and see a
+    doctor, since only a scan can tell.
+  like: |
+    how do runners get stress fractures
+    what is a bone stress injury
+    how do i keep my bones strong
+    what are the signs of a stress reaction

@@ -24,6 +24,9 @@
     did my first lake swim and totally freaked out after 50m, how do i get past that
     i had a panic attack in the lake
     deep dark water scares me
+    what do i do if i have a panic attack mid swim
+    Fine in the pool but the lake makes me hyperventilate
+    how do i get over fear of deep dark water
 
 - ask: How do I start open-water swimming?
   say: >-
@@ -37,7 +40,6 @@
     can i train only in the pool
     is it safe to swim alone in a lake
     do i need a tow float
-    why am i slower in open water
     no open water near me how do i prepare
     any tips for open water swimming
     ive never swum in open water what should i know
@@ -48,6 +50,9 @@
     first lake swim
     how different is a lake from the pool
     how many open water swims do i need before the race
+    first lake swim coming up, advice?
+    how many open water swims before the race
+    when should i start swimming outdoors
 
 - ask: How do I sight?
   say: >-
@@ -74,6 +79,10 @@
     how often should i look up for the buoy
     i veer off to the left in open water
     how do i swim straight without a black line
+    how often do i look up for buoys
+    how do i swim straight with no black line
+    Swam 2.3k in a 1.9k race. How do I hold a line?
+    what are crocodile eyes
 
 - ask: How do I survive the swim start?
   say: >-
@@ -93,6 +102,11 @@
     worried about getting kicked in the face in the washing machine
     where should i position myself at the start of the swim
     whats a rolling start
+    worried about the washing machine
+    where do i position myself in a mass start
+    what if i get kicked in the face
+    What is self seeding
+    Beach start or deep water start, what do I do
 
 - ask: How do I swim in waves or current?
   say: >-
@@ -108,6 +122,11 @@
     i get seasick swimming
     how do i swim in choppy water
     any tips for a sea swim
+    what if the sea is choppy
+    how do i get through surf
+    does the tide matter
+    how do i breathe when waves hit my face
+    is sea swimming harder than a lake
 
 - ask: How do I cope with cold water?
   say: >-
@@ -122,6 +141,12 @@
     are neoprene gloves and booties allowed
     how do i deal with cold water
     how do i prepare for a cold swim
+    the lake is 13 degrees, how do i handle it
+    do i need neoprene gloves and booties
+    what's cold water shock
+    lake opens in april at about 12c. how do you get in safely when it's that cold
+    my face aches when i put it in cold water
+    what is afterdrop
 
 - ask: Do I need a wetsuit?
   say: >-
@@ -152,6 +177,10 @@
     can i use a surfing wetsuit
     rent or buy a wetsuit
     how much quicker is a wetsuit
+    at what temp are wetsuits banned
+    will a surfing wetsuit do
+    Can I do the swim in just my trisuit?
+    why does a wetsuit make you faster
 
 - ask: How should a wetsuit fit?
   say: >-
@@ -177,6 +206,12 @@
     it takes me forever to peel my wetsuit off
     my wetsuit restricts my shoulders
     any trick to getting a wetsuit on
+    wetsuit feels tight on my chest
+    trick for getting a wetsuit off fast
+    my wetsuit rubs my neck
+    how do i choose a wetsuit size
+    how do i care for my wetsuit
+    shoulders tire quickly in my wetsuit
 
 - ask: How do I stop goggles fogging or leaking?
   say: >-
@@ -198,6 +233,9 @@
     cant see a thing after 200m, lenses steam up
     mirrored or clear lenses
     water keeps getting in my goggles
+    goggles keep steaming up
+    mirrored or polarised lenses
+    goggles over or under the cap
 
 - ask: Which swim aids are useful?
   say: >-
@@ -219,6 +257,12 @@
     im way faster with a pull buoy, is it a crutch
     should i get a snorkel
     what are buoyancy shorts
+    what does a pull buoy do
+    are paddles and fins cheating
+    should i buy a swim snorkel
+    Everyone turns up with a bag of toys. Which do I need?
+    what size paddles should a beginner get
+    is a kickboard useful
 
 - ask: How do pool sessions work?
   say: >-
@@ -242,6 +286,9 @@
     whats a send off time
     10 x 50 off 60 in the pool, what is that
     my pool is in yards, does it matter
+    what does 10x100 on 2:15 mean
+    which lane should i get in
+    What is circle swimming
 
 - ask: What can I do without a pool?
   say: >-
@@ -288,6 +335,8 @@
     does following another swimmer help
     where do i sit to draft in open water
     how much does swim drafting save
+    is swimming on someone's feet allowed
+    how much does following another swimmer save
 
 - ask: How do I turn at a buoy?
   say: >-
@@ -300,6 +349,8 @@
     it gets crowded at the turn buoy
     inside or outside line at the buoys
     how do i get round the buoys without getting hit
+    best technique for going round the turn buoys
+    inside or outside line at the buoy
 
 - ask: What do the words in a swim set mean?
   say: >-
@@ -315,6 +366,8 @@
     what is sculling
     what does descend or build mean in a swim set
     what is sculling for
+    what's pull in my swim workout
+    what does build mean in the pool
 
 - ask: Should I do breath-holding sets?
   say: >-
@@ -336,6 +389,8 @@
     is it safe to swim in a river after rain
     what about blue green algae
     worried about water quality
+    can i get ill from river swimming
+    what about blue green algae or sewage
 
 - ask: What about jellyfish, weed and fish?
   say: >-
@@ -347,6 +402,8 @@
     im scared of sharks
     weeds touching me in the lake freak me out
     are there things in the water that bite
+    scared of sharks and things touching my feet
+    what if i get stung in the sea
 
 - ask: Why do I feel seasick when I swim?
   say: >-
@@ -368,6 +425,8 @@
     are prescription goggles any good
     can i wear contacts in the pool
     im short sighted and cant see the buoys
+    i wear glasses, how do i see in the swim
+    are prescription goggles a thing
 
 - ask: What if the swim is cancelled?
   say: >-
@@ -378,3 +437,28 @@
     do they ever call off the swim
     what happens if the water is too rough on race day
     what if they shorten the swim
+    what happens if the water's too rough on race day
+    would they shorten the swim for fog
+
+- ask: Why is my open-water pace different?
+  say: >-
+    Without walls to push off, and with sighting, chop and a crooked line, most people are 5 to 10 seconds
+    slower for each 100 m. A wetsuit gives about that much back. GPS is poor in water, so go by effort.
+  like: |
+    why am i slower in the lake than the pool
+    how do pool times translate to open water
+    will i be quicker in open water
+    is a 50m pool slower than a 25
+    why am i slower in open water
+
+- ask: What do I need for the pool?
+  say: >-
+    A snug, chlorine-proof costume or jammers, goggles and a silicone cap. Baggy shorts add a lot of drag. Wet
+    your hair and skin first, and shower and moisturise afterwards. Races hand out their own cap.
+  like: |
+    what should i wear for pool swimming
+    do i need a swim cap
+    jammers or board shorts
+    how do i protect my hair from chlorine
+    chlorine dries out my skin
+    my swim cap keeps slipping off

@@ -23,6 +23,11 @@
     wont i lose fitness in the lighter weeks
     why do plans have easy weeks
     can i skip the recovery week if i feel good
+    why do i need a cutback week when i feel fine
+    won't an easy week set me back
+    what's the point of down weeks
+    Why does the plan get easier every fourth week
+    Can I skip the recovery week
 
 - ask: What is a taper?
   say: >-
@@ -55,6 +60,7 @@
     two or three week taper
     how long should a taper be
     what is the best taper length for a marathon
+    Doing less right before the race seems backwards. Explain?
 
 - ask: I feel awful in the taper
   say: >-
@@ -78,6 +84,7 @@
     is it normal to feel sluggish in race week
     what is maranoia
     is it normal to feel sluggish when tapering
+    phantom pains before the race, normal?
 
 - ask: What are the phases of a plan?
   say: >-
@@ -101,6 +108,8 @@
     periodisation
     base build peak
     what does periodisation mean
+    what happens in a peak phase
+    what's a mesocycle
 
 - ask: Which plan mode should I choose?
   say: >-
@@ -121,6 +130,8 @@
     explain pyramidal training
     should i use polarised or pyramidal
     what is block training
+    polarized or pyramidal, which is better
+    what's block periodisation
 
 - ask: How fast can I build up?
   say: >-
@@ -147,6 +158,10 @@
     ramp up
     is the ten percent rule real
     how quickly can i increase my mileage safely
+    is the ten percent rule legit
+    how quickly can mileage safely increase
+    Feeling great, can I just double my mileage?
+    how much should the long run increase each week
 
 - ask: How much running does a race need?
   say: >-
@@ -170,6 +185,8 @@
     what weekly mileage do you need for a marathon
     is 40k a week enough
     does more mileage always make you faster
+    what weekly mileage do sub 4 runners do
+    is more mileage always better
 
 - ask: How many days a week should I run?
   say: >-
@@ -190,6 +207,7 @@
     whats the minimum number of runs a week
     can you train for a marathon on three runs a week
     is 5 days better than 4
+    can you do a marathon on three runs a week
 
 - ask: Do I need rest days?
   say: >-
@@ -225,6 +243,13 @@
     i feel lazy taking a day off
     is it bad to train seven days a week
     i get guilty on rest days
+    i feel guilty on days off
+    what should i do on a rest day
+    why is rest so important
+    do the pros really train every day with no day off
+    how many days off a week do people need
+    I get twitchy doing nothing. Are days off really needed?
+    can i walk or cycle on my rest day
 
 - ask: Should I train twice a day?
   say: >-
@@ -246,6 +271,10 @@
     which do i do first when theres two workouts
     can i do the swim and the run one after the other
     how long should i leave between two sessions
+    are doubles worthwhile for me
+    how many hours between two workouts
+    is it ok to swim in the morning and run at night
+    what's the gap between am and pm workouts
 
 - ask: What is the Norwegian method?
   say: >-
@@ -260,6 +289,8 @@
     should i train like the pros
     whats the norwegian method
     is double threshold good for amateurs
+    what are double threshold days
+    what is norwegian singles
 
 - ask: Is morning or evening better for training?
   say: >-
@@ -286,3 +317,6 @@
     what time of day should i do the session
     is running in the evening just as good
     does training late at night matter
+    does time of day matter
+    is it ok to run late at night
+    should i train at the time my race starts

@@ -55,6 +55,12 @@
     i didnt do my long run last weekend
     ive done nothing for four days
     is it bad to skip a long run now and then
+    didn't get out yesterday, should i make it up
+    do i double up after skipping a run
+    i missed my long run, is that a disaster
+    last week i skipped a swim and felt guilty
+    Life got in the way and I've lost three days. Do I cram them in?
+    does one skipped workout matter
 
 - ask: How fast do I lose fitness?
   say: >-
@@ -84,6 +90,8 @@
     if i stop for two weeks do i have to start over
     will a week off undo everything
     how soon does detraining start
+    how long before detraining sets in
+    will a week of nothing undo it all
 
 - ask: How do I come back after a break?
   say: >-
@@ -113,6 +121,9 @@
     ive had three weeks off with a bad back and its ok now, how should i build back up
     havent run for three weeks, how do i restart
     how do i ease back in after flu
+    easing back in after time out
+    How should I return to running after covid
+    Been off three weeks, where do I pick up
 
 - ask: How do I get faster?
   say: >-
@@ -139,6 +150,8 @@
     get quicker
     run faster tips
     workouts for speed
+    What's the single best thing for running quicker?
+    how do i improve my endurance
 
 - ask: Why have I stopped improving?
   say: >-
@@ -167,6 +180,8 @@
     i seem to be getting slower
     is it normal to feel slower mid block
     why do i feel less fit after weeks of training
+    stuck at the same times for a year
+    i seem to be getting slower despite training
 
 - ask: How long until training shows?
   say: >-
@@ -186,6 +201,10 @@
     when will running feel easier
     how soon will i get faster
     when will running start to feel easier
+    how many weeks to see gains
+    how long before a workout actually turns into fitness
+    how long does the body take to adapt
+    when do you feel the benefit of a session
 
 - ask: How do I start running?
   say: >-
@@ -205,6 +224,8 @@
     how should a beginner start
     tips for someone just starting out
     how do i get to running 5k non stop
+    how does a total beginner get going
+    is couch to 5k any good
 
 - ask: How long does it take to train for a race?
   say: >-
@@ -223,6 +244,8 @@
     how many months do i need for a half ironman
     is 16 weeks long enough to train for a marathon
     how many weeks is a typical half marathon plan
+    is 16 weeks enough for a marathon
+    how many months to prepare for a half ironman
 
 - ask: How do I fit training around work and family?
   say: >-
@@ -235,7 +258,6 @@
     how do people balance training with kids
     any tips for busy parents
     i work shifts how do i manage training
-    is a 20 minute run even worth it
     night shifts are wrecking my routine
     my partner is fed up with my training
     can i count my run commute
@@ -254,6 +276,11 @@
     how do people train with small kids
     i work nights, any advice
     can i use my commute as training
+    how do people train with a newborn
+    i work nights, any tips
+    can i run commute
+    Two kids and a full time job. How does anyone do this?
+    my partner resents my training
 
 - ask: What should I do in the off-season?
   say: >-
@@ -274,6 +301,8 @@
     between training blocks
     maintain fitness after race
     off season
+    how do i keep fit over winter
+    what comes after the race, training wise
 
 - ask: How often can I race?
   say: >-
@@ -296,6 +325,9 @@
     how many races a year is too many
     how close to the marathon can i race a half
     two marathons in six weeks, mad?
+    are two marathons six weeks apart doable
+    how many races a year is sensible
+    should i do a sprint before my 70.3
 
 - ask: Can parkrun be part of my training?
   say: >-
@@ -312,6 +344,8 @@
     is it ok to do parkrun while training
     can i race parkrun on saturdays
     how does parkrun fit into marathon training
+    is it ok to do parkrun in a marathon block
+    should i race parkrun or jog it
 
 - ask: How does training make me fitter?
   say: >-
@@ -324,3 +358,5 @@
     what are training adaptations
     what do mitochondria have to do with it
     how does the body adapt to training
+    what is supercompensation
+    what's progressive overload

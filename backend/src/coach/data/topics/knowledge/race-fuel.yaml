@@ -26,6 +26,11 @@
     how much pasta are we talking in the last few days
     how many days out do i start loading
     do i need to carb load for a 70.3
+    how many days of carb loading
+    is a pasta party enough to fill glycogen
+    do i carb load for a 70.3
+    How much do you really have to eat when loading?
+    what foods are best for a carb load
 
 - ask: What should I eat the night before a race?
   say: >-
@@ -45,6 +50,12 @@
     what do i eat the evening before my 70.3
     is pizza ok the night before the race
     pre race dinner?
+    is pizza ok on race eve
+    best pre marathon dinner
+    booking a restaurant for marathon eve. what sort of meal is safest
+    evening meal before a 70.3
+    is steak or curry a bad idea the night before
+    what time should i have dinner before race day
 
 - ask: What should I eat on race morning?
   say: >-
@@ -71,6 +82,10 @@
     how long before the start should i have breakfast
     porridge or bagel before the race
     how early do i eat before a marathon
+    race starts at 7, when's breakfast
+    too nervous to eat before the start
+    porridge or bagel before the marathon
+    Hotel won't do breakfast that early. What should I bring?
 
 - ask: How do I use gels?
   say: >-
@@ -101,6 +116,10 @@
     when do i take the first gel
     which brand of gel is best
     how many carbs are in one gel
+    never had a gel, where do i start
+    do gels need water
+    Do you swallow the whole sachet in one go?
+    when should the first gel go in
 
 - ask: What can I use in place of gels?
   say: >-
@@ -115,7 +134,6 @@
     cheap homemade running fuel
     cant stand the texture of gels
     are dates or bananas ok instead
-    chews vs gels
     can i fuel with just drink mix
     gels make me gag
     gels make me feel sick
@@ -135,6 +153,9 @@
     tried a gel on sunday and nearly threw up, is there something else i can take
     gels are so expensive, whats a cheaper option
     are jelly babies as good as gels
+    gels are disgusting, other options?
+    can i fuel with haribo or dates
+    real food for long runs
 
 - ask: How do I avoid stomach trouble?
   say: >-
@@ -172,6 +193,11 @@
     i always need the loo 40 minutes into a run
     how do i stop runners trots
     i get bloated and sloshy on the run
+    gels give me gut rot
+    i get bloated and burpy on the run
+    i read you can train your gut. how does that work
+    Had to dive into a bush at mile 9 again. How do I stop that?
+    why do i feel sick after gels
 
 - ask: What is hitting the wall?
   say: >-
@@ -197,6 +223,10 @@
     last marathon i completely fell apart at 32k, how do i stop that happening again
     why does everyone blow up at 20 miles
     what does bonk mean
+    why do people blow up at 20 miles
+    what does bonking feel like
+    Why did my legs suddenly empty at 30k
+    How do I avoid running out of energy late on
 
 - ask: How much should I drink?
   say: >-
@@ -228,6 +258,12 @@
     how many ml an hour
     how much fluid should i take on the bike
     should i carry water on a 10 mile run
+    do i need water on an hour's run
+    how many ml per hour
+    at what length of run is it worth carrying water
+    how long can i go without needing a drink
+    Do I drink on a schedule or when thirsty?
+    how much fluid during a marathon
 
 - ask: Do I need electrolytes?
   say: >-
@@ -254,6 +290,10 @@
     dried sweat leaves white stains on my clothes
     what are electrolytes for
     are hydration tabs worth it
+    i get white salt stains on my cap
+    are salt tabs needed
+    Are those fizzy hydration tablets doing anything?
+    is plain water enough or do i need salts
 
 - ask: How do I measure my sweat rate?
   say: >-
@@ -269,6 +309,10 @@
     how do i work out my sweat rate
     i sweat a lot is that bad
     what is a sweat test
+    how do you do a sweat test
+    i sweat buckets, is that bad
+    i lose two kilos on long runs, is that normal
+    should i weigh myself before and after
 
 - ask: Can I drink too much?
   say: >-
@@ -286,6 +330,9 @@
     hyponatremia
     overhydration
     too much water
+    what's hyponatremia
+    is overhydrating dangerous
+    can too much water be harmful on a long run
 
 - ask: How do I drink at aid stations?
   say: >-
@@ -313,6 +360,11 @@
     should i walk through the water stations
     is walking the aid stations ok
     how do aid stations work
+    i choke drinking from cups
+    should i walk the water stops
+    how do bottle hand ups work
+    What's the technique at water tables
+    Is it ok to stop at feed stations
 
 - ask: Does caffeine help?
   say: >-
@@ -338,6 +390,9 @@
     espresso before a run ok?
     how many caffeine gels is too many
     are caffeinated gels better
+    coffee before a run, good or bad
+    when do i take a caffeine gel
+    Is an espresso before a session actually a boost?
 
 - ask: Which supplements are worth taking?
   say: >-
@@ -365,6 +420,10 @@
     do beet shots do anything
     is beet juice legit
     do nitrate shots help
+    is creatine any use for endurance
+    do beet shots work
+    what vitamins should a runner take
+    Instagram says I need magnesium and collagen. Do I?
 
 - ask: Could I be low in iron?
   say: >-
@@ -382,6 +441,10 @@
     should runners take iron
     how do i know if im anaemic
     what ferritin level should a runner have
+    should i get my ferritin checked
+    do runners get anaemic
+    what are the symptoms of low iron in runners
+    why do female athletes need more iron
 
 - ask: Water or sports drink?
   say: >-
@@ -396,6 +459,9 @@
     is lucozade ok on long runs
     is coconut water good for running
     is carb drink mix enough on its own
+    is gatorade better than plain water
+    what does isotonic mean
+    do i need lucozade on runs
 
 - ask: How do I tell if I am hydrated?
   say: >-
@@ -421,6 +487,8 @@
     is monster ok before intervals
     are energy drinks bad for runners
     is pre workout or red bull good before running
+    red bull before a run?
+    is preworkout powder ok for intervals
 
 - ask: What should I avoid eating before a race?
   say: >-
@@ -434,6 +502,11 @@
     what not to eat before running
     is dairy bad before a run
     should i cut out fibre before the marathon
+    should i cut fibre before race day
+    foods to stay away from in race week
+    is dairy bad pre race
+    what's a low residue diet
+    is salad a bad idea the day before
 
 - ask: Should I use the race’s own fuel?
   say: >-
@@ -444,6 +517,8 @@
     should i take the gels they hand out
     bring my own gels or use theirs
     can i live off the course
+    the race hands out a different gel than mine
+    is aid station food enough
 
 - ask: Can I make my own sports drink?
   say: >-
@@ -453,3 +528,28 @@
     homemade sports drink recipe
     can i just use sugar and salt in water
     diy carb drink
+    recipe for homemade electrolyte drink
+    cheap diy carb mix with maltodextrin
+
+- ask: Are chews, bars or drink mixes as good as gels?
+  say: >-
+    Yes, gram for gram of carbohydrate. Drinks bring fluid too, chews let you take a little at a time, and
+    bars suit the bike, where chewing is easier. Mix them as you like, add up the grams for each hour, and
+    rehearse it.
+  like: |
+    is liquid fuel like tailwind enough on its own
+    are energy bars ok during a run
+    bloks or gels, which is better
+    can i drink all my calories
+    are high carb drink mixes any good
+    chews vs gels
+
+- ask: What if I drop or miss a gel?
+  say: >-
+    Take the next one as soon as you can, and go back to your timetable without doubling up. Sports drink,
+    cola or a banana from an aid station will cover it. Carry one spare.
+  like: |
+    what if i lose my nutrition mid race
+    forgot to take a gel on time, do i take two
+    what if my bottle falls off the bike
+    should i carry a spare gel

@@ -19,6 +19,9 @@
     should i stay off my feet at the expo
     any dos and donts for race week
     should i stay off my feet the day before
+    race week dos and don'ts
+    how should i spend the day before the marathon
+    do i need to eat differently in taper week
 
 - ask: Should I rehearse race day?
   say: >-
@@ -34,6 +37,7 @@
     do i need a dress rehearsal
     should i test my kit and breakfast on a long run
     should i do a dress rehearsal in my race kit
+    is a dress rehearsal run useful
 
 - ask: How hard should I run a tune-up race?
   say: >-
@@ -50,6 +54,8 @@
     race the 10k or treat it as training
     do i taper for a b race
     what effort for a warm up race
+    do i go all out in my prep half
+    race the b race or hold back
 
 - ask: How do I cope with crowds in a race?
   say: >-
@@ -64,6 +70,8 @@
     where should my family watch the race
     tips for spectators
     how do i deal with congestion at the start
+    how do i get past people in a packed start
+    is weaving through runners bad
 
 - ask: Is it OK to be slow?
   say: >-
@@ -82,6 +90,9 @@
     am i too slow to be a runner
     im scared ill come last
     i dont feel like a real runner
+    scared i'll come last
+    everyone on strava is quicker than me
+    embarrassed by my pace
 
 - ask: What if I am injured close to the race?
   say: >-
@@ -114,6 +125,15 @@
     how much should i hold back on the bike leg
     what intensity for the 70.3 bike
     how hard should i swim in the race
+    what percent of ftp for a 70.3
+    how do i ride so i can still run
+    what does overbiking mean
+    how can you tell mid-race that you're overbiking
+    how hard should the bike leg be
+    should i hold back in the swim
+    how do i avoid walking the run in a half ironman
+    what does burning matches mean
+    how do i pace the swim
 
 - ask: How many grams of carbohydrate can I take?
   say: >-
@@ -129,6 +149,10 @@
     what is maltodextrin
     is 90g an hour too much
     whats the glucose fructose ratio about
+    pros take 120 grams, should i
+    how many carbs per hour can you absorb
+    why mix glucose and fructose
+    how do i work up to 90 grams an hour
 
 - ask: What happens at the expo?
   say: >-
@@ -142,6 +166,8 @@
     should i spend long at the expo
     what is athlete check in
     do i rack my bike the day before
+    how does packet pickup work
+    do i have to attend the race briefing
 
 - ask: How do I keep track of my splits in a race?
   say: >-
@@ -152,6 +178,8 @@
     are pace bands useful
     should i write my times on my arm
     what is a pace band
+    should i wear a pace wristband
+    how do i know i'm on schedule mid race if gps is off
 
 - ask: Should I see the course beforehand?
   say: >-
@@ -163,3 +191,27 @@
     is it worth riding the bike course before the race
     should i drive the course
     does previewing the course help
+    is a course recon worthwhile
+    should i run the last miles of the route in advance
+
+- ask: What if I don’t feel ready for the race?
+  say: >-
+    Nearly everyone doubts it, and tired training legs are a poor guide to rested ones. Look back at what you
+    have done, cram nothing in, and start gently.
+  like: |
+    i'm scared i won't be able to finish
+    26 miles seems impossible right now
+    having major doubts about all this
+    i feel like an impostor
+    what have i got myself into
+    doubting myself before the race
+
+- ask: When is the last hard session before a race?
+  say: >-
+    About ten days before a marathon or a long triathlon, and four or five before a 5K or 10K. After that,
+    keep only a few minutes at race pace in some sessions, to stay sharp.
+  like: |
+    when should i do my last hard workout before the marathon
+    should i do intervals in race week
+    do i keep any speedwork in the taper
+    how close to race day is a tempo ok

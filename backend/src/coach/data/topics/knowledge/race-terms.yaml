@@ -30,6 +30,12 @@
     how soon after the marathon can i run again
     how long off after a 70.3
     are post race blues a thing
+    how long off after a half ironman
+    what do i do the week after the marathon
+    post race blues
+    How wrecked will I be afterwards, and for how long?
+    when can i train again after the 70.3
+    what's a reverse taper
 
 - ask: How long is each race?
   say: >-
@@ -47,6 +53,9 @@
     how many km is a half marathon
     how far is 10k in miles
     how many miles is a marathon
+    why is it 26.2 and not a round number
+    how many km is a marathon
+    how far is a half in miles
 
 - ask: What is a good finish time?
   say: >-
@@ -78,6 +87,7 @@
     is sub 4 good for my age
     what counts as a fast marathon
     is 25 minutes good for a 5k
+    is six hours respectable for a 70.3
 
 - ask: What are chip time and gun time?
   say: >-
@@ -96,6 +106,8 @@
     what is a corral
     which start pen should i pick
     how do start waves work
+    which corral do i go in
+    does my time start at the gun or the line
 
 - ask: What do PB, DNF and BQ mean?
   say: >-
@@ -113,6 +125,7 @@
     whats a dnf
     what does dns mean
     whats a pr
+    what does dns stand for
 
 - ask: How do I qualify for Boston?
   say: >-
@@ -129,6 +142,8 @@
     what is a bq time for a 40 year old man
     how do i qualify for 70.3 worlds
     what time do i need for a bq
+    what time gets you into boston
+    how does good for age work
 
 - ask: What are cut-off times?
   say: >-
@@ -150,6 +165,10 @@
     could i miss the bike cutoff
     will i be inside the time limit
     am i at risk of getting swept
+    how long do you get for the swim in a 70.3
+    what if i miss the cutoff
+    Is there a time limit on each leg?
+    will they pull me off the course if i'm slow
 
 - ask: How do I choose a race?
   say: >-
@@ -165,6 +184,7 @@
     what distance should i start with
     how do i pick a marathon
     whats a good marathon for beginners
+    what's a good flat marathon for a pb
 
 - ask: How do I stay strong when it hurts?
   say: >-
@@ -187,6 +207,9 @@
     how do i cope with the pain late in a marathon
     any mental tricks for the last 10k
     got any good mantras
+    mental tricks for the last 10k
+    do mantras or visualisation work
+    What do you think about when it gets hard
 
 - ask: How do I stay motivated?
   say: >-
@@ -234,6 +257,9 @@
     its all feeling like a chore
     how do i get out of bed for early sessions
     why did i ever sign up for this
+    i've lost the love for it
+    Week five and the novelty has worn off. Help
+    i keep hitting snooze instead of running
 
 - ask: What is a runner’s high?
   say: >-
@@ -258,6 +284,8 @@
     what is a c race
     what are a b and c goals
     do i need a practice race before my marathon
+    what's a b race
+    what does tune up race mean
 
 - ask: How do I train for an ultra?
   say: >-
@@ -281,6 +309,8 @@
     how do i avoid running extra distance in a race
     how do i run the tangents
     whats the blue line on the road for
+    what's the blue line on marathon courses
+    how do i avoid running extra distance
 
 - ask: How do I get a place in a big race?
   say: >-
@@ -304,6 +334,8 @@
     whats the rule of thumb for marathon time from a half
     is double your half plus ten minutes accurate
     how do race time calculators work
+    is double your half plus ten accurate
+    what's the riegel formula
 
 - ask: What are the marathon majors?
   say: >-

@@ -18,6 +18,10 @@
     people say to run the second half faster, is that really better than going out quick
     should i bank some time in the first half
     even pace or negative split for a marathon
+    should i bank time in the first half
+    even pace or speed up later
+    Is it really best to run the second half quicker?
+    why not go out fast while i'm fresh
 
 - ask: How do I avoid starting too fast?
   say: >-
@@ -38,6 +42,8 @@
     tips for running an even pace
     i always go off like a rocket
     how do i hold back in the first miles
+    i get carried away in the first mile of races
+    how do i rein in the adrenaline at the gun
 
 - ask: How do I race a 5K or 10K?
   say: >-
@@ -55,6 +61,8 @@
     whats the best way to run a 10k race
     any tips for a 10k
     how should i race parkrun
+    best pacing strategy for a 10k
+    how do i run a parkrun pb
 
 - ask: How do I race a half marathon?
   say: >-
@@ -69,6 +77,8 @@
     advice for running 13.1
     how do i pace a half marathon
     any advice for a half marathon
+    how should i pace a half
+    do i need gels for a half marathon
 
 - ask: Any tips for a first marathon?
   say: >-
@@ -81,14 +91,13 @@
     biggest marathon mistakes
     what do you wish people knew before their first 26.2
     never done a race before what do i need to know
-    how should a marathon feel at halfway
     any race day tips
     any tips for my first marathon
     its my first marathon what should i know
     what mistakes do first time marathoners make
-    what does a marathon feel like
     biggest rookie marathon mistakes
     what do you wish first timers knew
+    what do you wish first time marathoners knew
 
 - ask: Should I follow a pacer?
   say: >-
@@ -105,6 +114,10 @@
     how do pacers work
     theres a 4 hour pace group at my marathon, should i stick with them
     is it smart to stick with the 4 hour group
+    should i stick with the 4 hour group
+    are official pacers reliable
+    Those people with the flags, are they worth following?
+    pace group or run my own race
 
 - ask: How do I warm up for a race?
   say: >-
@@ -125,6 +138,13 @@
     no swim warm up allowed, what do i do
     do i jog before a 10k race
     how do i warm up before a triathlon
+    do i jog before a marathon
+    warm up routine before a 5k
+    can't get in the water before the start, how do i warm up
+    do you need to warm up for a marathon or is that wasted energy
+    should i do strides before the start of a half
+    pre race warm up for a triathlon
+    how do i warm up for parkrun
 
 - ask: What should I do on race morning?
   say: >-
@@ -144,6 +164,7 @@
     what time should i get to the start
     how early should i get to the start
     what time do i get up on race day
+    what time do i wake up on race day
 
 - ask: What should I pack for a race?
   say: >-
@@ -169,6 +190,9 @@
     anything people forget to bring to races
     what goes in my drop bag
     marathon checklist
+    marathon kit checklist
+    What should I lay out the night before the marathon
+    What do I need to bring on race day
 
 - ask: What if I need the toilet in a race?
   say: >-
@@ -185,6 +209,8 @@
     what do i do if i need to pee mid marathon
     how do you go to the toilet in an ironman
     bit embarrassing but what happens if i need a poo in the middle of the marathon
+    what if i need a wee mid marathon
+    how do i avoid a portaloo stop
 
 - ask: How do I handle race nerves?
   say: >-
@@ -201,7 +227,6 @@
     butterflies before races
     i never sleep well before an event
     im worried ill come last
-    doubting myself before the race
     how do i deal with pre race nerves
     im really nervous about my race
     i cant sleep before races
@@ -219,6 +244,10 @@
     i feel sick with worry whenever i think about the start line
     how do i calm down before the start
     im dreading race day
+    i'm bricking it about the race
+    what if i can't sleep the night before
+    Feel sick every time I think about the start line
+    how do i calm pre race anxiety
 
 - ask: What if my race goes wrong?
   say: >-
@@ -243,6 +272,7 @@
     missed my goal
     when is it right to drop out
     what do i do if i blow up at halfway
+    what if i'm off pace at halfway
 
 - ask: How do I race a hilly course?
   say: >-
@@ -256,6 +286,9 @@
     should i keep goal pace on the uphills in the race
     pacing on a rolling course
     how should i handle the hills on race day
+    how to pace a rolling marathon
+    even effort or even pace on a lumpy route
+    should my long run be on hills
 
 - ask: How do I finish strongly?
   say: >-
@@ -270,6 +303,7 @@
     i die in the second half of every race
     how to improve my sprint finish
     how do i stop slowing down at the end of a marathon
+    how do i stop fading at the end of races
 
 - ask: How do I race in the rain?
   say: >-
@@ -278,6 +312,9 @@
   like: |
     tips for a wet marathon
     its going to pour during my race, any advice
+    what if it pours on marathon day
+    advice for a wet race
+    race forecast is rain, what changes
 
 - ask: What should I do straight after the finish?
   say: >-
@@ -287,6 +324,8 @@
     what do i do when i cross the line
     should i sit down after finishing
     first thing to do after the marathon finish
+    what do i do once i cross the line
+    first thing to eat after finishing the race
 
 - ask: Where should my supporters stand?
   say: >-
@@ -295,3 +334,18 @@
   like: |
     where should my family watch from
     how do i find my family at the race
+    any tips for cheering someone on at a race
+    best spot for spectators
+
+- ask: How should a marathon feel?
+  say: >-
+    Easy for the first 10 km, steady and controlled to halfway, and like work from about 30 km (20 miles). The
+    last 10 km are hard for everyone. If you are working before halfway, slow down at once.
+  like: |
+    what does the last 10k of a marathon feel like
+    how should i feel at halfway
+    when does a marathon start to hurt
+    what's the 10 10 10 method
+    why do they say the race starts at mile 20
+    how should a marathon feel at halfway
+    what does a marathon feel like

@@ -22,6 +22,10 @@
     speed up recovery
     best way to bounce back after a long run
     what should i do after a big session
+    best way to bounce back from a long run
+    what recovery methods really work
+    Takes me three days to get over a hard session. Can I speed that up?
+    what should i do straight after a long run
 
 - ask: Is muscle soreness normal?
   say: >-
@@ -52,6 +56,11 @@
     did squats for the first time in years on monday and can hardly sit down, is it ok to run
     quads are really sore after the hills, normal?
     can barely do stairs two days after squats
+    why am i stiffer two days later
+    can i run with doms
+    can barely do stairs after squats
+    why are legs always worse two days after rather than the next day
+    Walking like a cowboy after yesterday. Is that ok?
 
 - ask: Why do my legs feel heavy?
   say: >-
@@ -77,6 +86,9 @@
     ive been so tired this week, is that just marathon training
     legs are like concrete all week
     why do i have dead legs on every run
+    legs like concrete all week, why
+    no spring in my legs lately
+    Is constant tiredness normal in a marathon block
 
 - ask: What are the signs of overtraining?
   say: >-
@@ -108,6 +120,9 @@
     whats the line between tired and overtrained
     how do i know if im doing too much
     am i burning out
+    how do i know if i'm overdoing it
+    overreaching vs overtraining
+    How do you tell normal tiredness from doing too much?
 
 - ask: How much sleep do I need?
   say: >-
@@ -135,6 +150,11 @@
     are naps useful
     do naps help recovery
     should i nap
+    how much sleep does an age grouper really need
+    how much should an amateur triathlete sleep
+    is six hours a night enough
+    do naps help training
+    How can I sleep better in heavy training
 
 - ask: Should I train after a bad night?
   say: >-
@@ -158,6 +178,10 @@
     the baby kept me awake, should i still train
     only slept four hours, run or rest
     up half the night, is it worth going out
+    baby kept me up, do i still do intervals
+    sleep in or run
+    Only got four hours of sleep, is it worth training
+    Does one bad night ruin a workout
 
 - ask: Does foam rolling work?
   say: >-
@@ -180,6 +204,9 @@
     does rolling do anything
     how do i use a roller
     roll before or after
+    roll before or after running
+    Bought one of those knobbly rollers. Worth the agony?
+    how long should i roll for
 
 - ask: Is massage worth it?
   say: >-
@@ -201,6 +228,10 @@
     are theraguns a gimmick
     are normatec boots any good
     is a theragun worth buying
+    is a theragun any good
+    do normatec boots do anything
+    how often should i get a sports massage
+    massage gun or roller
 
 - ask: Do ice baths help?
   say: >-
@@ -221,6 +252,10 @@
     how long should i stay in an ice bath
     is a hot bath ok after a long run
     cold plunge after long runs yes or no
+    cold plunge after long runs?
+    hot bath or cold shower for recovery
+    does cold water immersion blunt gains
+    are epsom salt baths any use
 
 - ask: Is the sauna good for training?
   say: >-
@@ -236,6 +271,8 @@
     can i sauna after training
     do saunas help with heat adaptation
     do hot baths help with heat adaptation
+    does sauna after running boost fitness
+    is a steam room or hot tub good for recovery
 
 - ask: Does compression kit work?
   say: >-
@@ -253,6 +290,7 @@
     does kinesiology tape help
     are calf sleeves any good
     are calf sleeves any use
+    do calf sleeves help
 
 - ask: Does stress affect training?
   say: >-
@@ -272,6 +310,9 @@
     ive been feeling really down lately
     my mood has been low for weeks
     life is very stressful right now
+    work is stressful and my runs are suffering
+    can life stress slow recovery
+    does running help with anxiety
 
 - ask: Why can’t I sleep after training?
   say: >-
@@ -284,6 +325,8 @@
     insomnia after long runs
     restless legs at night after training
     hard workouts keep me up
+    wired at bedtime after evening intervals
+    restless nights after hard days
 
 - ask: Why am I so tired after long sessions?
   say: >-
@@ -297,6 +340,8 @@
     why do i crash after sunday runs
     are naps good for recovery
     i need a nap after every long run
+    i'm useless all afternoon after my long run
+    is it normal to need a nap after a long ride
 
 - ask: What is active recovery?
   say: >-
@@ -308,6 +353,8 @@
     is it ok to cycle on rest days
     total rest or light exercise
     is a walk better than full rest
+    is total rest or light movement better
+    what counts as active recovery
 
 - ask: Should I train the day after a long session?
   say: >-

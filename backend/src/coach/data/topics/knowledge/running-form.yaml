@@ -18,6 +18,8 @@
     how should my posture be when i run
     how do i keep good form when tired
     how do i fix my posture when i run
+    my posture collapses when tired
+    Saw a video of myself and I look dreadful. What should I focus on?
 
 - ask: What should my running cadence be?
   say: >-
@@ -47,6 +49,12 @@
     my garmin says i average 162 steps a minute and i read it should be 180, do i need to change
     cadance tips
     im at 158 spm is that too low
+    garmin says 162 steps a minute, is the 180 thing real
+    is 180 steps a minute a must
+    my spm is 158
+    how do i quicken my turnover
+    Should I take shorter steps?
+    what is cadence in running
 
 - ask: Does foot strike matter?
   say: >-
@@ -76,6 +84,8 @@
     overstride
     saw a race photo and im clearly landing heel first, should i try to fix that
     should i switch to midfoot
+    bloke in the shop said i'm a heel striker
+    should i land on my midfoot
 
 - ask: What should my arms do when I run?
   say: >-
@@ -94,6 +104,7 @@
     why do my shoulders get tight when i run
     my shoulders get tense and ache when running
     tight neck on long runs
+    what am i meant to do with my arms, i look like a t-rex in photos
 
 - ask: How should I breathe when running?
   say: >-
@@ -118,6 +129,9 @@
     nose or mouth?
     is there a breathing rhythm i should use
     i get out of breath so quickly
+    i get out of puff so quickly running
+    Is there a breathing rhythm I should follow?
+    is nasal breathing worth it
 
 - ask: How do I run uphill?
   say: >-
@@ -140,6 +154,12 @@
     i hate hills
     hills destroy me, any tips
     whats the right technique for running up hills
+    technique for running up steep hills
+    hills destroy me on runs
+    does posture change going uphill
+    should i power hike steep climbs
+    Should I attack hills or ease up
+    I'm always walking by the top of a climb on runs
 
 - ask: How do I run downhill?
   say: >-
@@ -157,6 +177,7 @@
     how do i save my quads on downhills
     whats the right way to run down a hill
     how do i save my quads on descents
+    should i lean back going down
 
 - ask: Are running drills worth doing?
   say: >-
@@ -172,6 +193,8 @@
     should i be doing drills
     are form drills useful
     whats the point of high knees and butt kicks
+    what are a skips for
+    do form drills make a difference
 
 - ask: What is pronation?
   say: >-
@@ -195,6 +218,11 @@
     are orthotics or insoles worth it
     should i get gait analysis
     i have flat feet, does it matter
+    do i need a gait analysis
+    i have flat feet, do i need insoles
+    neutral or stability
+    what does overpronation mean
+    do i need support shoes or orthotics
 
 - ask: Is the treadmill as good as running outside?
   say: >-
@@ -223,6 +251,8 @@
     is the tredmill ok for tempo runs
     what gradient do i put the treadmill on
     can i do intervals on a treadmill
+    Most of my winter miles are on the gym belt. Does that matter?
+    what incline mimics outdoors
 
 - ask: Which surface is best to run on?
   say: >-
@@ -244,6 +274,9 @@
     can i do my long runs off road if the race is on tarmac
     are trails fine when training for a road race
     is grass easier on the legs
+    is tarmac bad for you
+    grass, trail or pavement
+    are soft surfaces kinder to joints
 
 - ask: How do I start trail running?
   say: >-
@@ -261,6 +294,9 @@
     any trail running tips
     can i do easy runs on trails
     how is trail different from road running
+    can i do long runs off road
+    tips for trails
+    are trails ok for road marathon prep
 
 - ask: What do my watch’s running dynamics mean?
   say: >-
@@ -273,6 +309,7 @@
     what is vertical ratio
     i bounce too much
     what is vertical oscillation and ground contact time
+    what's vertical oscillation
 
 - ask: How do I run more lightly?
   say: >-
@@ -284,6 +321,7 @@
     im a heavy footed runner
     how do i land softer
     i shuffle and scuff my feet
+    my feet slap the ground loudly
 
 - ask: What is grade-adjusted pace?
   say: >-
@@ -293,6 +331,8 @@
     what does gap mean on strava
     should i use grade adjusted pace
     what is grade adjusted pace
+    what's gap on strava
+    how do i compare hilly pace with flat
 
 - ask: How do I get through a treadmill run?
   say: >-
@@ -303,6 +343,8 @@
     how do i survive a long run on the treadmill
     how do i make the turbo less dull
     indoor training bores me
+    how do i survive the boredom of the turbo
+    treadmill is mind numbing, tips
 
 - ask: Does it matter if I always run the same route?
   say: >-

@@ -42,6 +42,8 @@
     my toes get pins and needles after about 8k
     my foot goes to sleep when i run
     tingly toes on long runs
+    toes go tingly after 5 miles
+    pins and needles in my foot when running
 
 - ask: How do I look after hamstrings and hips?
   say: >-

@@ -27,6 +27,9 @@
     how do i warm up for a tempo run
     warm up before a threshold session?
     how do i warm up on the bike before intervals
+    do easy runs need a warm up
+    I usually just go straight out the door. Should I do something first?
+    good dynamic warm up routine
 
 - ask: Do I need to cool down?
   say: >-
@@ -47,6 +50,9 @@
     cool down
     warm down after session
     how long should a cool down be
+    is skipping the cooldown bad
+    how long should i jog after a workout
+    what's a cool down actually for
 
 - ask: What is a progression run?
   say: >-
@@ -61,6 +67,9 @@
     how does a progression run work
     what are progression runs good for
     what does a cutdown run mean
+    how do i pace a progressive run
+    what's a cut down run
+    what's the benefit of getting quicker through a run
 
 - ask: What is a steady run?
   say: >-
@@ -77,6 +86,8 @@
     how fast is steady
     what does steady pace mean
     how is steady different from easy
+    steady vs easy, what's the difference
+    how hard is steady
 
 - ask: How do I read a session such as 6 x 800?
   say: >-
@@ -99,6 +110,7 @@
     how do i read the workout
     what do the numbers in the session mean
     what does 4x(3min on 2 off) mean
+    what does 5x1k off 90s mean
 
 - ask: Do I need a track?
   say: >-
@@ -120,6 +132,9 @@
     no track near me, how do i do 400s
     how far is one lap
     can i do track workouts on a path
+    can i do 400s on the road
+    what's track etiquette
+    which way do you run round a track
 
 - ask: What is RPE?
   say: >-
@@ -143,6 +158,10 @@
     what is perceived effort
     how do i rate effort out of ten
     what does 6/10 feel like
+    what does 7 out of 10 effort feel like
+    how do i rate perceived exertion
+    what's the effort scale
+    how do i train by feel
 
 - ask: What are training zones?
   say: >-
@@ -157,14 +176,15 @@
     how do training zones work
     what is zone 1
     how are zones calculated
-    why are my watch zones different from yours
     what do the zones mean
     explain heart rate zones
     whats the difference between zone 2 and zone 4
     what are the different training zones
     what is zone 5
     explain the five zones
-    why are my garmin zones different from yours
+    how are zones worked out
+    What do all the different zones do?
+    what's zone 4
 
 - ask: Should I go by pace, heart rate or feel?
   say: >-
@@ -187,6 +207,8 @@
     should i use power or heart rate on the bike
     pace says easy but hr says tempo, which do i believe
     heart rate and pace disagree, which wins
+    is hr or pace the better guide
+    power or heart rate for riding
 
 - ask: What is the difference between aerobic and anaerobic?
   say: >-
@@ -202,6 +224,7 @@
     whats the difference between aerobic and anaerobic
     what does anaerobic mean
     what is aerobic exercise
+    what is going anaerobic
 
 - ask: What is running economy?
   say: >-
@@ -214,6 +237,7 @@
     what makes a runner economical
     whats running economy
     how do i run more efficiently
+    can running economy be trained
 
 - ask: What is a shakeout run?
   say: >-
@@ -234,6 +258,8 @@
     what do i do the day before the race
     is it good to jog the day before a race
     rest or run the day before a marathon
+    should i run the day before a marathon
+    rest or jog the day before a race
 
 - ask: What are splits?
   say: >-
@@ -244,6 +270,8 @@
     what is a split time
     what does even splits mean
     what is a bike split
+    what do runners mean by splits
+    what's a positive split
 
 - ask: What is a quality session?
   say: >-
@@ -255,6 +283,7 @@
     what does quality day mean
     does the long run count as a hard day
     what counts as a key workout
+    what do you mean by quality
 
 - ask: What is the aerobic threshold?
   say: >-
@@ -268,6 +297,7 @@
     what does aet mean
     aerobic threshold vs lactate threshold
     what are lt1 and lt2
+    what's aet
 
 - ask: What is a ladder or a pyramid?
   say: >-
@@ -279,6 +309,8 @@
     what does a ladder workout mean
     how do i clean a hydration bladder
     how does a pyramid session work
+    how does a pyramid workout go
+    what are ladder intervals
 
 - ask: What is a time trial?
   say: >-
@@ -320,3 +352,5 @@
     what does surge mean
     what are pick ups in a run
     how do i do surges in a long run
+    what are pickups in a run
+    how fast is a surge

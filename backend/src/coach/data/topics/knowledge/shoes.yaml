@@ -28,6 +28,10 @@
     shoes have done 400 miles
     ive been in the same pair since last summer, probably 900km, is it time
     my brooks are at 350 miles, ok for the marathon or get new ones
+    my trainers have 600k on them
+    how can i tell shoes are dead
+    Tread looks fine but they feel flat. Bin them?
+    lifespan of running shoes
 
 - ask: How do I choose running shoes?
   say: >-
@@ -62,6 +66,11 @@
     whats a good daily trainer
     how can i tell if my shoes are too tight
     are my trainers the wrong size
+    recommend a marathon shoe
+    is more cushioning better
+    The wall of shoes in the shop baffles me. What matters?
+    are expensive trainers better
+    how do i know if my shoes are too small
 
 - ask: Are carbon shoes worth it?
   say: >-
@@ -87,6 +96,10 @@
     are those fancy plated shoes a gimmick
     will vaporflys help a slow runner
     should i train in super shoes
+    would vaporflys help a 4 hour runner
+    should i train in plated shoes
+    Are super shoes only for fast people?
+    what does the plate actually do
 
 - ask: Should I rotate shoes?
   say: >-
@@ -103,6 +116,8 @@
     how many pairs do i need
     do i need different shoes for speed work
     how many pairs of shoes should i own
+    do i need more than one pair
+    what's a shoe rotation
 
 - ask: Can I race in new shoes?
   say: >-
@@ -120,6 +135,10 @@
     should i get new shoes before the race
     how many runs in new shoes before racing
     how long to break in my race pair
+    how many miles to break in race shoes
+    when should i buy my marathon pair
+    do modern shoes need wearing in
+    what does nothing new on race day mean
 
 - ask: What is heel drop?
   say: >-
@@ -137,6 +156,9 @@
     is barefoot running good
     should i try zero drop
     what heel to toe drop is best
+    what's stack height
+    8mm or 4mm drop
+    are minimalist shoes a good idea
 
 - ask: How should I lace and look after my shoes?
   say: >-
@@ -154,6 +176,10 @@
     how do i stop my heel slipping
     how do i wash running shoes
     how to dry shoes after a wet run
+    what's a heel lock
+    can trainers go in the washing machine
+    how do i dry wet shoes
+    my laces keep coming undone
 
 - ask: How do I prevent blisters?
   say: >-
@@ -182,6 +208,9 @@
     blisters again, help
     hot spots on my arches every long run
     how do i stop getting blisters between my toes
+    hot spots on my arches on long runs
+    My little toes get shredded after 10 miles
+    should i tape my feet
 
 - ask: Why do my toenails go black?
   say: >-
@@ -199,6 +228,8 @@
     im losing a toenail is that normal
     how do i prevent black toenails
     big toenail is about to fall off
+    am i going to lose a toenail
+    how do i prevent runner's toe
 
 - ask: How do I stop chafing?
   say: >-
@@ -232,6 +263,9 @@
     how do i stop the wetsuit chafing my neck
     vaseline or body glide
     my bra rubs me raw
+    my thighs rub raw
+    Shower after a long run is agony where my shorts rubbed
+    What's the best anti chafe product
 
 - ask: Which socks should I wear?
   say: >-
@@ -247,6 +281,7 @@
     are toe socks any good
     what socks do you recommend
     are running socks worth the money
+    are merino or toe socks better
 
 - ask: Do I need trail shoes or spikes?
   say: >-
@@ -262,3 +297,5 @@
     what shoes for cross country
     what shoes for muddy paths
     difference between trail and road shoes
+    can i wear road shoes on muddy paths
+    are spikes needed for track sessions

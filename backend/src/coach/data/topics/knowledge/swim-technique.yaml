@@ -24,6 +24,10 @@
     i cant get enough air when i swim
     do i exhale underwater
     i feel like im drowning when i turn to breathe
+    i can't get enough air doing crawl
+    when do i exhale swimming
+    I lift my whole head to get air. How should it be done?
+    should i hold my breath underwater
 
 - ask: Should I breathe to both sides?
   say: >-
@@ -64,6 +68,8 @@
     the coach at the pool says my legs are too low, how do i sort that out
     my hips drop in the water
     how do i get a flatter body position
+    my hips drag in the water
+    why am i so much faster with a pull buoy
 
 - ask: Why am I exhausted after a few lengths?
   say: >-
@@ -90,6 +96,10 @@
     i can run a half marathon but im gasping after 100m of front crawl, why
     why is swimming so much harder than running
     i have to stop every 50m
+    i can run for hours but 100m swimming kills me
+    gassed after two laps of the pool
+    how do i build up to swimming continuously
+    swimming leaves me breathless
 
 - ask: How do I swim faster?
   say: >-
@@ -113,6 +123,9 @@
     im stuck at 2:05 per 100, how do i improve
     is technique or fitness more important in swimming
     will just swimming more make me quicker
+    stuck at 2:10 per 100
+    how do i improve my stroke
+    I swim loads and never get any quicker
 
 - ask: What is the catch?
   say: >-
@@ -123,14 +136,14 @@
     what does high elbow mean
     how do i improve my pull
     what is early vertical forearm
-    how should my hand enter the water
-    my arms cross over when i swim
     how much should i rotate in freestyle
     how do i get a feel for the water
     what is the catch in swimming
     how do i get a better catch
     explain high elbow catch
-    where should my hand enter the water
+    what's early vertical forearm
+    how do i pull more water
+    what does a dropped elbow mean
 
 - ask: How should I kick?
   say: >-
@@ -152,6 +165,11 @@
     i go backwards with a kickboard
     are kick sets worth doing
     i go nowhere when i kick
+    two beat or six beat
+    does kicking matter in a wetsuit
+    how hard should triathletes kick in the swim
+    My ankles are stiff and my kick is useless
+    Should I do kick sets as a triathlete
 
 - ask: Which swim drills should I do?
   say: >-
@@ -167,6 +185,10 @@
     which drills help freestyle most
     whats the point of swim drills
     best drills for a beginner swimmer
+    best drills for a poor swimmer
+    are drills in the pool worth the time
+    What's the point of fingertip drag and those drills
+    Which drill helps balance in the water
 
 - ask: What is CSS?
   say: >-
@@ -186,6 +208,9 @@
     how do i find my css
     what does css stand for in swimming
     how does the 400 200 test work
+    how is critical swim speed calculated
+    Swim sets mention CSS plus 5. Huh?
+    what's threshold pace in swimming
 
 - ask: What are SWOLF and stroke rate?
   say: >-
@@ -202,6 +227,13 @@
     what stroke rate should i have
     how do i lower my stroke count
     what is the swolf number on my watch
+    how many strokes per length is good
+    should i glide more or turn over faster
+    watch gives me a swolf score, no idea what that is
+    swolf
+    my swolf is 45, is that any good
+    what is distance per stroke
+    what's a tempo trainer for in swimming
 
 - ask: Do I need tumble turns?
   say: >-
@@ -214,6 +246,7 @@
     do triathletes need to flip turn
     do i need to do flip turns
     are tumble turns worth learning
+    is touching the wall and pushing off ok
 
 - ask: Can I swim breaststroke in a triathlon?
   say: >-
@@ -231,6 +264,8 @@
     is it ok to swim breaststroke in the race
     what if i need a rest in the swim
     am i allowed to hang on to a kayak
+    do i have to do front crawl the whole way
+    can i hang on a kayak for a breather
 
 - ask: How often should I swim?
   say: >-
@@ -246,6 +281,9 @@
     how long should my swims be
     is two swims a week enough
     can i get by on one swim a week
+    how many pool sessions do i need
+    are three short swims better than one long
+    should i swim the full 1900 nonstop before the race
 
 - ask: How much should I rotate?
   say: >-
@@ -259,6 +297,8 @@
     am i over rotating in the pool
     what does body roll mean in freestyle
     how far should my body rotate when swimming freestyle
+    what is body roll
+    coach says i swim too flat
 
 - ask: How do I stop swallowing water?
   say: >-
@@ -271,6 +311,7 @@
     should i use a nose clip
     chlorine makes me sneeze
     i choke on water doing front crawl
+    i swallow half the pool whenever i turn to breathe
 
 - ask: Should I take swim lessons?
   say: >-
@@ -283,6 +324,7 @@
     would video analysis help my stroke
     am i good enough for a swim club
     how do i learn front crawl as an adult
+    is a swim coach worth paying for
 
 - ask: What is a good swim pace?
   say: >-
@@ -295,6 +337,8 @@
     whats a decent swim time for a first 70.3
     is 2:10 per 100 slow
     what is an average 1900m time
+    is 2 minutes per 100 slow
+    typical 1.9k swim time
 
 - ask: Should I swim other strokes?
   say: >-
@@ -313,3 +357,20 @@
     whats the right head position in freestyle
     should i look down or forward when swimming
     how deep should my head be
+    correct head position in freestyle
+    eyes down or forward in the pool
+
+- ask: How should my hand enter the water?
+  say: >-
+    Fingertips first, in line with your shoulder, and then reach forward just under the surface. Crossing the
+    middle makes you snake, and thumb first strains the shoulder. Bring the arm over loosely, with a
+    straighter arm in a wetsuit or in chop.
+  like: |
+    my arms cross over the centre line
+    thumb first or fingertips entry
+    straight arm or bent arm recovery in freestyle
+    why do i snake down the lane
+    what's a crossover in swimming
+    my arms cross over when i swim
+    where should my hand enter the water
+    my hands cross the midline when i swim, how do i correct that

@@ -12,6 +12,8 @@
     what are threshold intervals
     why are the rests so short in threshold reps
     broken tempo vs continuous tempo
+    why do over under efforts on the bike
+    what's a broken tempo
 
 - ask: What is marathon pace or race pace?
   say: >-
@@ -31,6 +33,7 @@
     should goal pace feel this hard
     what do mp and hmp mean
     what is gmp
+    race pace feels hard in training, is that normal
 
 - ask: How do I choose a goal time?
   say: >-
@@ -45,6 +48,8 @@
     is doubling my half time and adding ten minutes right
     how do people pick a marathon target
     how do you decide on a race goal
+    how do you pick a realistic target for a first marathon
+    should a first timer even have a time goal
 
 - ask: Can I change the order of my week?
   say: >-
@@ -63,6 +68,9 @@
     does the order of sessions matter
     am i allowed to swap days about
     is it ok to move workouts within the week
+    does it matter which order i do the sessions in
+    is it ok to shuffle days around
+    should i take a rest day before the long run
 
 - ask: Which sessions matter most in a busy week?
   say: >-
@@ -85,6 +93,9 @@
     which type of run is safest to skip
     which workout matters most
     what is the one session that matters this week
+    if i can only do two runs which ones
+    what's the first thing to drop when short on time
+    which workout is the most important
 
 - ask: What is a medium-long run?
   say: >-
@@ -96,6 +107,8 @@
     whats a sorta long run
     should i do a midweek longish run
     what does mlr mean
+    what's an mlr
+    why a midweek longish run
 
 - ask: Should I train with extra weight?
   say: >-
@@ -110,6 +123,7 @@
     do ankle weights help
     is rucking good training
     can i run commute with a backpack
+    is running in a weighted vest good
 
 - ask: Do other plans work better?
   say: >-
@@ -127,6 +141,8 @@
     how does this compare with runna or pfitz
     my club coach says i should run more miles
     a friends plan has way more long runs than mine
+    how does this compare to hansons
+    is pfitzinger better than higdon
 
 - ask: How do I know that I am getting fitter?
   say: >-
@@ -139,6 +155,8 @@
     how do you measure progress in running
     how can you tell if training is working
     what should i track to see improvement
+    what are the signs that fitness is improving
+    how can you measure progress without racing
 
 - ask: Why does my pace vary from day to day?
   say: >-
@@ -152,6 +170,8 @@
     why was i so much slower today at the same effort
     some days easy pace feels hard
     why do some runs feel harder than others
+    same effort, different speed each day, why
+    why do some runs feel easy and others awful
 
 - ask: Is a run streak a good idea?
   say: >-
@@ -162,6 +182,8 @@
     should i keep my running streak going
     is running daily bad for you
     should i try running every day for a month
+    should i run every single day
+    are streaks harmful
 
 - ask: Can I run on days in a row?
   say: >-
@@ -176,6 +198,8 @@
     do i need a day between runs
     is an evening run then a morning run too close together
     is 12 hours enough between runs
+    is running on consecutive days bad
+    is it ok to run on tired legs
 
 - ask: Do I need speed work for a long race?
   say: >-
@@ -188,6 +212,8 @@
     is speedwork necessary
     why short reps for a long race
     can i train for a marathon without intervals
+    why intervals when i'm training for a marathon
+    can i get by on only easy running
 
 - ask: How much do professionals train?
   say: >-
@@ -201,3 +227,38 @@
     how do professionals train
     should i train like the elites
     how many hours do pro triathletes put in
+    do elite marathoners ever take time off
+    how many miles does kipchoge run a week
+    what does a pro triathlete's week look like
+
+- ask: What if I can’t finish a session?
+  say: >-
+    Stopping early is fine, and what you did still counts. Cut it short when your pace falls well off, your
+    form goes or anything hurts. Log the minutes that you really did, and don’t repeat it or make it up.
+  like: |
+    does it still count if i only did half the workout
+    i bailed on the last two reps, is the session wasted
+    is it bad to cut a run short
+    had to stop my long run early, should i redo it
+    is a partial workout better than nothing
+    had to cut my long run short, is that a problem
+
+- ask: How exactly must I follow the plan?
+  say: >-
+    Near enough is good enough: five or ten minutes either way, or a few seconds off the pace, changes
+    nothing. What matters is that easy days stay easy, and that most weeks get their long and hard sessions.
+  like: |
+    does it matter if i run a bit over the time
+    do i have to hit the distances exactly
+    is it ok to be a few minutes short
+    does every session need to be perfect
+
+- ask: Are short sessions worth doing?
+  say: >-
+    Yes. Twenty easy minutes add to your week, keep the habit and keep legs and tendons used to the work.
+    Frequent short sessions carry less risk than a few long ones.
+  like: |
+    any point going out for just 2 miles
+    what's the shortest run that does anything
+    do quick half hour rides help
+    is a 20 minute run even worth it

@@ -19,6 +19,9 @@
     how far is the swim in my race
     how long is the bike leg
     how long is an olympic tri
+    how far is each leg of a 70.3
+    why is it called 70.3
+    sprint vs olympic
 
 - ask: What is a brick?
   say: >-
@@ -40,6 +43,11 @@
     how do i do a brick session
     do i need to do bricks every week
     why do triathletes run straight after cycling
+    why are they called bricks
+    how often should i run off the bike
+    how long should a brick run be
+    Triathletes keep saying brick and I picture masonry
+    what's the benefit of brick sessions
 
 - ask: Why do my legs feel like jelly off the bike?
   say: >-
@@ -65,6 +73,9 @@
     first km after the ride feels like running on stilts
     why is running after cycling so weird
     my legs wont work for the first km off the bike
+    why do i run too fast straight after cycling
+    legs feel like lead at the start of the tri run
+    first km after cycling feels horrible
 
 - ask: How do transitions work?
   say: >-
@@ -102,6 +113,17 @@
     how do i find my bike in the racks
     what does t2 mean
     tips for a fast t2
+    walk me through t1 like i've never seen one
+    take me through t2 step by step
+    how do i speed up t1
+    what's the mount line
+    how do i find my bike on the rack
+    what order do i do things in t2
+    how do i find my bike among 2000 others
+    Took me 7 minutes in T1 last time. Where does the time go?
+    how should i set out my kit by the bike
+    what do t1 and t2 mean
+    how do i mount and dismount
 
 - ask: What do I wear in a triathlon?
   say: >-
@@ -124,6 +146,10 @@
     do i get changed between the swim and the bike
     one piece or two piece
     do i wear a sports bra under a trisuit
+    do people get changed between legs
+    one piece or two piece tri suit
+    Do I swim in the same thing I cycle in?
+    sports bra under a trisuit?
 
 - ask: What do I need for a triathlon?
   say: >-
@@ -142,6 +168,10 @@
     what equipment do i need for a first tri
     what gear is essential for a 70.3
     kit checklist for a half ironman
+    70.3 packing list
+    minimum gear for a first tri
+    What gear must I buy for a half ironman
+    What should be in my transition bag
 
 - ask: Any tips for a first triathlon?
   say: >-
@@ -158,6 +188,10 @@
     tips for a first half ironman
     what do first time triathletes get wrong
     what should i know before my first 70.3
+    common mistakes in a first half ironman
+    what do newbies get wrong in tri
+    First 70.3, what should I know
+    What surprises people in their first tri
 
 - ask: Which triathlon rules should I know?
   say: >-
@@ -176,6 +210,11 @@
     when do i have to have my helmet on
     what can get me disqualified
     can my family hand me a bottle
+    can my family hand me stuff on the course
+    what gets first timers dq'd most often
+    what's the helmet rule in transition
+    is littering penalised
+    can i race with my trisuit unzipped
 
 - ask: How should I divide my time between the sports?
   say: >-
@@ -199,6 +238,11 @@
     how often ride
     weakest discipline
     swimming is my weakest, should i focus on that
+    should i focus on my weakest discipline
+    why so much cycling in tri training
+    why does cycling get the lion's share of hours in tri training
+    what's the right ratio of swim to bike to run
+    which discipline deserves most training
 
 - ask: How many hours does a triathlon need?
   say: >-
@@ -208,13 +252,14 @@
   like: |
     how much training does an ironman take
     typical weekly hours for a 70.3
-    how long should the longest ride be for a half ironman
     do i need to ride the full 180k in training
     should i do the whole triathlon distance before the race
     how many hours a week do people train for a half ironman
     how much training do you need for an olympic triathlon
     do you need to ride 56 miles before a 70.3
     how much do most people train for a 70.3
+    guy at my club trains 15 hours a week, is that normal
+    how many hours do most people put in for a 70.3
 
 - ask: What are duathlon and aquabike?
   say: >-
@@ -229,6 +274,8 @@
     what is swimrun
     whats a duathlon
     what is aquabike
+    what's an aquathlon
+    how does a tri relay work
 
 - ask: Do I need socks in a triathlon?
   say: >-
@@ -244,6 +291,8 @@
     socks or sockless for a 70.3
     is it worth putting socks on in t1
     socks or not for middle distance
+    sockless for a 70.3?
+    when do i put socks on, t1 or t2
 
 - ask: What is a race belt?
   say: >-
@@ -256,6 +305,8 @@
     are elastic laces worth it
     are lock laces any good
     how do i attach my race number in a tri
+    how do i wear my number in a triathlon
+    do lock laces save time
 
 - ask: What is a flying mount?
   say: >-
@@ -271,6 +322,8 @@
     should i leave my shoes clipped to the pedals in t1
     whats the elastic band trick with bike shoes
     should a beginner bother with a flying mount
+    should my shoes be clipped in already at t1
+    what are the rubber bands on tri shoes for
 
 - ask: Which sport comes first on a double day?
   say: >-
@@ -286,6 +339,7 @@
     can i swim straight after a run
     swim then run or run then swim
     does it matter which of todays two sessions i do first
+    does the order of two sessions matter
 
 - ask: What is an age grouper?
   say: >-
@@ -300,6 +354,7 @@
     how do age groups work in races
     how much do age groupers train
     how do you qualify for kona
+    how does a roll down slot work
 
 - ask: What happens if I get a penalty?
   say: >-
@@ -310,6 +365,8 @@
     what is the penalty tent
     what does a blue card mean
     what do yellow and red cards mean in triathlon
+    what's a blue card
+    how does the penalty tent work
 
 - ask: How do I get out of the swim?
   say: >-
@@ -324,6 +381,7 @@
     do i ride in wet kit
     how to exit the water quickly
     why am i wobbly when i stand up out of the water
+    i'm wobbly when i stand up out of the water
 
 - ask: How does a triathlon compare with a marathon?
   say: >-
@@ -334,6 +392,8 @@
     which is harder, a half ironman or a marathon
     is an olympic tri like a half marathon
     ive run a marathon, could i do a 70.3
+    is a 70.3 harder than a marathon
+    which is tougher, half ironman or 26.2
 
 - ask: How do I go to the toilet in a triathlon?
   say: >-
@@ -348,6 +408,8 @@
     how to improve my average speed on the bike
     do people pee on the bike
     how do you wee in a trisuit
+    how do you use the loo in a trisuit
+    awkward one. where does everybody pee during a six hour race
 
 - ask: Do I need a licence for a triathlon?
   say: >-
@@ -358,6 +420,7 @@
     what is a day membership
     do i have to join british triathlon or usat
     must i be in a club to enter
+    Do I need a BTF membership to race
 
 - ask: Where do the chip and numbers go?
   say: >-
@@ -371,6 +434,8 @@
     what is body marking
     does the chip go under the wetsuit
     do i wear my bib during the swim
+    which ankle for the timing chip
+    where do the race stickers go
 
 - ask: Should I practise swim to bike?
   say: >-
@@ -391,3 +456,50 @@
     is flat coke good on the run
     should i eat in transition
     nutrition for the half marathon off the bike
+    is coke good on the run leg
+    what do i take on the half marathon after the bike
+    what about fuel once i'm running
+
+- ask: How long should my longest ride be?
+  say: >-
+    For a half distance, ride three hours or more a few times, which is near the 90 km (56 miles). For a full
+    distance go past five hours, and for an Olympic about two. You never need to do the whole race in
+    training.
+  like: |
+    do you need to ride the full distance before a 70.3
+    how long should long rides get for a half ironman
+    should i do the whole race distance in training for a tri
+    is a 100k ride necessary before a 70.3
+    what is the long ride for
+    do i need to run a half marathon off the bike in training
+    how long should the longest ride be for a half ironman
+
+- ask: How do I keep cool in a hot race?
+  say: >-
+    Start slower than planned, and go by effort. At every aid station drink, pour water over your head and
+    arms, and put ice in your cap or suit. Take some salt, and keep to the shade. Stop and get help if you are
+    dizzy, confused or shivering.
+  like: |
+    best ways to keep cool on the run leg
+    should i pour water over my head in the race
+    what do i do with the ice and sponges
+    do cooling sleeves work
+    how do i avoid overheating on race day
+    ways to keep cool on a hot run leg
+    how do people cope with heat in a 70.3
+    tips for racing a marathon in hot weather
+    ice in the hat, does it work
+    how do i keep cool during a race
+    how do i stay cool in a hot race
+    how do i keep cool on the run
+
+- ask: What are special-needs bags?
+  say: >-
+    In a full distance, and rarely in a half, you can leave a bag near halfway on the bike and on the run.
+    Pack spare fuel, a tube, socks and a treat, and nothing that you want back. Many big races also use
+    separate bags for your bike and run kit in transition.
+  like: |
+    what goes in a special needs bag
+    how do the ironman transition bags work
+    what's a personal needs bag
+    what are the blue and red bags for

@@ -1,5 +1,5 @@
 - ask: What is today’s session?
-  unless: ^(?:cancel|skip|move|add|drop|remove|delete)
+  unless: ^(?:do not schedule|cancel|skip|move|add|drop|remove|delete)
   then: session
   like: |
     what am i doing today
@@ -234,6 +234,115 @@
     when is my next fartlek
     ok and what have i got on friday
     and what am i doing saturday
+    wots on tonite
+    packing my bag for tomorrow, do i need swim stuff
+    do i need to take my running kit to work tomorrow
+    should i charge my bike lights, am i riding tomorrow
+    anything on the cards for saturday
+    do i need my swim bag tomorrow
+    how much time should i set aside on sunday
+    am i on the bike or running thursday
+    what am i in for tomorrow morning
+    remind me what tuesday holds
+    is there a gym session friday
+    whats the damage this sunday
+    how long is the long run on may 16
+    what's down for the 9th of april
+    next hard workout is when
+    my wife wants to know how long i'm out on saturday
+    whats the long run three weeks before the race
+    what is my final workout before race day
+    when's the first brick
+    do i have hills coming up
+    when do open water swims begin in my plan
+    when is my first run with marathon pace in it
+    should i be running today or resting
+    just woke up, what's the workout
+    how many km tomorrow
+    what have you lined up for the weekend
+    my birthday is 12 may, what's on that day
+    which day is the long ride this week
+    what do i do the day before my race
+    is friday free
+    what is left for today
+    how much time should i block out this weekend
+    trying to plan my weekend, how long will training take
+    need to book a babysitter, when's my next long session
+    can you tell me if there's running on the 3rd of may
+    have i got anything big on saturday
+    i'm at the gym now, what am i supposed to be doing
+    friends want dinner thursday, is that a heavy day
+    is it a swim day
+    shoes are on. tell me what i'm doing
+    lay out the weekend for me, friday to monday
+    if i head out at 7 on sunday when will i be home
+    right, hit me with it. today?
+    what pain awaits me tomorrow
+    what's on the menu this evening
+    orders for today, boss
+    what's the agenda saturday
+    list thursday to sunday for me
+    got a party friday night, what's waiting for me the next morning
+    will tomorrow fit in a lunch hour
+    is thursday a short one
+    do i need to book a lane this week, which day
+    how early do i have to get up for saturday's ride
+    what does may 3rd hold
+    my mum visits on the 18th, am i training then
+    have i got a workout on 1 june
+    am i due a run
+    which sport is it tomorrow
+    when's gym next
+    next tempo is on which day
+    when am i next doing intervals
+    is there a long run this weekend
+    what distance is sunday
+    am i doing anything the day before the race
+    when do bricks start for me
+    date of my next brick
+    will there be any track sessions in my plan
+    is there any yoga scheduled
+    what's first up next week
+    i've lost track, what am i supposed to do today
+    todays workout pls
+    whats tomorrow looking like
+    anything else today after the swim
+    does my plan include sweet spot work
+    have i got a run the day before my marathon
+    do i have any strides this week
+    am i swimming at all before sunday
+    what is scheduled two days before the race
+    how long's tomorrow's
+    is sunday's run longer than 20k
+    how long do i ride on 15 may
+    what's the plan for this evening
+    what kind of run is friday
+    do i have a brick this weekend
+    what would i miss if i was away on the 10th
+    Morning! What's on the docket?
+    Kettle's on, remind me what I've got today
+    Wife's asking if I'm training Saturday morning. Am I?
+    About to leave the office. What's tonight's session?
+    I've a dentist appointment on the 14th, is that a training day?
+    Do I need to set an alarm for a run tomorrow
+    Should I bring my goggles to work on Friday
+    what's sunday's mileage
+    next ride?
+    Peek ahead to June 5th for me
+    Anything I need to do today
+    is there owt on tomorrow
+    Will I be running on my birthday, May 9
+    How long will I be gone on Saturday
+    Just checking, tomorrow is a run day?
+    When will I next be on the turbo
+    what's my workout the day after tomorrow
+    Is Tuesday intervals or tempo
+    When's the next time I lift
+    What does the bank holiday Monday have
+    whats my long run this week
+    how big is this saturday's ride
+    When am I next running long
+    Do I have to train today
 
 - ask: Talk me through today’s session
   then: session
@@ -317,6 +426,40 @@
     why have i got a swim today
     what zone is todays ride
     what is fridays session for
+    what's the thinking behind my next hard workout
+    what's the purpose of my next key session
+    what are the recoveries in thursday's workout
+    break down saturday's ride for me
+    whats the idea behind tomorrow's session
+    which exercises are in friday's strength
+    how hard is tomorrow supposed to feel
+    why have i got hills on thursday
+    i don't understand today's swim set
+    how long is the warm up tomorrow
+    what watts for tonight's turbo
+    give me the details of my next interval session
+    what numbers am i holding in the session
+    what are the targets in the session
+    how is the session structured
+    spell out the main set of my next swim so i can write it on my bottle
+    read me the steps for tomorrow
+    how much rest do i get between the reps on tuesday
+    what exactly do i do in the gym on friday
+    what's thursday's run trying to achieve
+    any pointers for tomorrow's workout
+    how long are the efforts in my next hill session
+    what's the aim of today's ride
+    what effort is sunday meant to be
+    why this workout today
+    I don't get what 3 x 9 min means in tomorrow's run
+    Can you explain Tuesday's workout in simple terms
+    What should I focus on in today's swim
+    How should I approach Sunday's run
+    Is tomorrow going to hurt
+    Which zone is Saturday's ride in
+    What's the point of the cadence session today
+    what drills are in today's swim
+    What kit do I need for Friday's strength session
 
 - ask: When is my next rest day?
   then: restDay
@@ -345,8 +488,21 @@
     how many rest days do i get this week
     which day is free next week
     whats my next day without training
+    when do i get a break
+    which days am i off next week
+    have i got any days with nothing on
+    how many rest days this week
+    when can i have a lie in
+    is there a day off before sunday
+    which days am i free next week, trying to book dinner
+    what evenings are clear of training
+    when's my next day of doing nothing
+    do i get a rest this week
+    which day has no session
+    when am i not training
 
 - ask: How does my week look?
+  unless: did i
   then: week
   like: |
     whats on this week
@@ -498,6 +654,63 @@
     how many days a week am i running
     give me a rundown of the rest of the week
     can you give me a summary of whats left this week
+    talk me through the week beginning 12 april
+    walk me through the week commencing may 3
+    what do the last seven days before the race look like for me
+    how many hours are planned for april
+    total distance planned next month
+    how much swimming is scheduled in may
+    what does april look like
+    how many km will i run in june
+    how many sessions remain before monday
+    give me the rundown for the coming week
+    how many swims next week
+    what's race week look like
+    show the week beginning 19 april
+    how much riding have i got to do this week
+    which are the hard days next week
+    how is this week split between swim bike and run
+    lay out the next seven days
+    how many hours in week 10
+    how much training is left this month
+    give me a rough picture of may
+    overview of april please
+    what's coming in june
+    how busy is next month
+    w/c 10 may, what's in store
+    week of april 26 please
+    what have you got planned for me next week
+    how heavy is the week after next
+    summary of this week's sessions
+    how many runs do i have left this week
+    what's the total time for next week
+    how many km of running next week
+    how many rides are planned this week
+    what's the schedule until sunday
+    what will may's volume be
+    how many hours am i training in june
+    what's in the final week
+    second week of may, what's planned
+    how many bike hours in april
+    preview next week for me
+    how much strength work is in my plan
+    whats planned between now and sunday
+    Meal prepping. What does the week ahead involve?
+    I need to sort childcare, can you list next week's training
+    Am I doing more or less next week
+    how much is left to do before the week's out
+    What's the damage for the week of 17 May
+    next 7 days?
+    week at a glance
+    Is next week a big one
+    what's my mileage for this week
+    How many metres of swimming this week
+    How much time on the bike next week
+    What's planned for the rest of the month
+    How many hours does May add up to
+    How many sessions are there in April
+    what's the week before the race like
+    send me the week
 
 - ask: When is my next deload?
   then: deload
@@ -527,6 +740,21 @@
     which weeks are the recovery weeks
     is this week meant to be lighter
     when do i get a breather
+    how many weeks til things ease off
+    when does the plan back off next
+    am i in a recovery week right now
+    list my cutback weeks
+    any lighter weeks in may
+    which april week is the lightest, might book a getaway
+    when's the next quiet week in the plan
+    which weeks are my easy ones
+    how often do my recovery weeks come
+    when do i get a breather from the big weeks
+    I'm flagging. How long until an easier week?
+    Is there any let up soon
+    When does the load drop next
+    Is the week of 12 April a recovery week
+    next rest week?
 
 - ask: When does the taper begin?
   then: taper
@@ -551,6 +779,13 @@
     when do i start winding down for the race
     how many weeks of taper have you given me
     how much does my volume drop before race day
+    how many weeks is my taper
+    what date do i start winding down
+    how much will i be training in my taper
+    how long until i get to taper
+    When do I get to put my feet up before the race
+    Which week does tapering kick off
+    is my taper two weeks or three
 
 - ask: Which phase am I in?
   then: phases
@@ -602,6 +837,17 @@
     give me the overall shape of training until the race
     how long is my plan
     how many weeks is this programme in total
+    what block comes after this
+    how many weeks have i done so far
+    when do we get to the race specific stuff
+    what week number is this
+    when does it start getting serious
+    what's the focus of this block
+    am i halfway through yet
+    how much of the plan is behind me
+    how long is the whole programme
+    when does the speed phase kick in
+    what stage of training is this
 
 - ask: What is my peak week?
   then: biggestWeek
@@ -631,10 +877,18 @@
     whats the top weekly volume i reach
     when does training peak and how many hours
     how bad does it get at the peak
+    what does my mileage top out at
+    most hours i'll do in a week
+    when is the training at its heaviest
+    how high does the volume go
+    which week should i dread
+    what's the most km i'll run in a week
+    which is my hardest week
+    when is my highest volume week
 
 - ask: What is my longest session?
   then: longest
-  unless: bricks?, last session, weeks? out
+  unless: last session, weeks? out
   like: |
     whats the longest run in my plan
     how far is my longest long run
@@ -710,6 +964,41 @@
     whats the longest day in my plan
     how many long rides before the race
     whats the most time ill be on my feet in training
+    when's the monster ride, the biggest one i mean
+    longest brick in my plan
+    what's my longest brick and when
+    what's my biggest brick
+    how long does the longest brick get
+    when is my longest bike run session
+    do i ever run 20 miles
+    will i ride the full 90k before race day
+    when's the big one
+    when do i first go past half marathon distance
+    do i swim the race distance at any point
+    max time on the bike in this plan
+    when is my last really long run
+    how many three hour rides are there
+    how many more long runs have i got to get through
+    how many long rides are left
+    will any of my runs take more than three hours
+    how does my long run grow between here and june
+    how do the long rides progress
+    what's the peak long run distance
+    what's the most i'll have to swim in one session
+    how many 20 milers do i get
+    what's the scariest session in the plan
+    what day is my 3 hour run
+    when do i run my first 20 miler
+    How bad do the long runs get?
+    Dreading the biggest run. When is it?
+    What distance do I peak at on Sundays
+    Does the plan take me to 35k
+    max ride duration?
+    Will I ever have to swim 3k
+    What's the top long ride and which date
+    Do I get a four hour ride
+    show me every long run until the race
+    how many runs of 25k or more are in the schedule
 
 - ask: When is my next test?
   then: nextTest
@@ -724,6 +1013,9 @@
     do i have a test soon
     when will you test my fitness
     is there a threshold test planned
+    when do we retest ftp
+    when will my zones be checked again
+    next css test date
 
 - ask: When is my race?
   then: countdown
@@ -770,6 +1062,17 @@
     is there a tune up in my plan
     do i have a half marathon scheduled
     any practice races in there
+    how many sleeps to go
+    weeks left?
+    how long have i got until the big day
+    what day of the week is my race
+    have i got any races before the main one
+    how many training weeks remain
+    countdown please
+    how many weekends until the marathon
+    what date is my 70.3
+    is there a half marathon in my plan
+    do i have any tune up races booked
 
 - ask: What are my settings?
   then: settings
@@ -804,6 +1107,11 @@
     is strength switched on
     what equipment have you got me down for
     whats my availability set as
+    how many hours a week did i tell you
+    which day is set as my long day
+    what days have you got me as available
+    what are my weekly hours set to
+    which days am i set to train
 
 - ask: Why is my plan as it is?
   say: >-
@@ -827,3 +1135,8 @@
     why do i have two sessions on some days
     whats the thinking behind my plan
     why is my volume so low
+    why so much easy running in my schedule
+    why is my swim volume so low
+    why have i only got four runs a week
+    why is this week so much bigger than last
+    how come there's so much cycling in my plan

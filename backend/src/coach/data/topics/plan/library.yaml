@@ -37,3 +37,4 @@
     what is a push up
     how do i do a pull up
     what are high knees
+    yasso 800s, useful predictor or folklore

@@ -79,6 +79,48 @@
     hours trained this month?
     on average how long do i train each week
     whats my training load been like
+    how many miles are in my legs since i began
+    tot up my running for last week
+    hours logged so far this week
+    how far have i swum altogether
+    what was my bike total in march
+    average weekly distance lately
+    how does this week so far compare to last
+    how many workouts have i got through
+    time spent in the saddle this month
+    km banked since february
+    sum up my last month
+    add up all the km i've run on this plan
+    add my rides together for last week
+    what's my grand total so far
+    how did last week go overall
+    i'm curious how much i've actually swum this month
+    what was my biggest week so far
+    have i run 100 miles yet
+    what's been my biggest week yet
+    distance covered in each discipline since day one
+    did i train more last week than the week before
+    what have i racked up this week
+    how many lengths have i swum in total
+    total time on my feet so far
+    how many km did i cover in the past 7 days
+    how much have i ridden since starting
+    stats for last week
+    how many runs have i done this month
+    running total to date
+    how far have i gone altogether
+    My friend asked how far I've run this year and I had no idea
+    How many hours have I put in
+    tally of my swims so far
+    How much have I managed since Monday
+    What's my total for the last fortnight
+    how many miles have i clocked this month
+    Last week in numbers please
+    What's my average weekly training time been
+    How many km have I cycled
+    how many times did i train last week
+    have i done more running or cycling so far
+    how many hours did i do the week before last
 
 - ask: How was my last session?
   then: lastSession
@@ -134,6 +176,16 @@
     what was mondays session
     did sundays run get logged
     how long did i ride on saturday
+    was yesterday's run ok
+    what pace did i average yesterday
+    did tuesday's workout get recorded
+    remind me of my latest ride
+    any feedback on my last run
+    how did i do in yesterday's workout
+    what was my last run
+    did i run on monday
+    how long did i ride on saturday just gone
+    what did you make of my intervals yesterday
 
 - ask: What is my longest run so far?
   then: longestDone
@@ -154,6 +206,10 @@
     biggest ride ive managed so far
     how far have i gone in one run up to now
     whats the longest swim i have done
+    furthest i've gone up to now
+    biggest ride i have done on this plan
+    what's the most i've run in one go so far
+    longest swim i've logged
 
 - ask: How consistent have I been?
   then: consistency
@@ -178,6 +234,16 @@
     have i skipped much
     how good have i been at following it
     am i missing too many sessions
+    have i skipped many
+    what percent of sessions have i completed
+    how well am i sticking to it
+    what's my compliance like
+    how many have i missed so far
+    give me a report card on my training up to now
+    how would you grade my effort so far
+    have i been doing what you asked
+    have i been a good athlete
+    which sessions did i not do
 
 - ask: Am I getting fitter?
   then: progress
@@ -218,6 +284,12 @@
     how much quicker have i become
     how much fitter am i
     how is my fitness looking
+    am i quicker than a month ago
+    has my fitness moved since week one
+    any improvement in my numbers
+    is my bike coming on
+    have my paces changed since the start
+    is the training paying off
 
 - ask: How is my readiness today?
   then: readiness
@@ -243,6 +315,10 @@
     am i recovered enough for today
     should i be good for a hard one today
     what do my numbers say this morning
+    am i carrying too much fatigue going by my recent training
+    do my numbers say i need a rest
+    how recovered do you think i am
+    is my training load too high at the moment
 
 - ask: What are my paces?
   then: paces
@@ -342,6 +418,31 @@
     what should my tempo be per km
     what pace do i do long runs at
     how fast is zone 3 for me
+    how fast should i take the long run
+    how fast do i run the session
+    how quick should my tempo be
+    what speed do i put the treadmill on for easy runs
+    is 6:00 per km too fast for my easy days
+    what should my 800s be in
+    give me my threshold in minutes per mile
+    pace for sunday's long run
+    how fast do i do kilometre reps
+    what's my steady pace
+    remind me of my running zones
+    what's zone 2 pace for me
+    what should my watch read on easy days
+    am i running my easy runs too fast at 5:45
+    target split for mile repeats
+    what's my long run pace in miles
+    I never know how fast to go on easy days. Numbers please
+    What pace counts as recovery for me
+    Off to the track, what do I run 400s in
+    my training paces?
+    What's my tempo speed in kph
+    How slow is slow, for me
+    what's my interval pace per km
+    What pace range for my long runs
+    what's my vo2 pace
 
 - ask: What are my heart-rate zones?
   then: paces
@@ -368,6 +469,15 @@
     what should my pulse be on a tempo
     top of my zone 2 in bpm
     what heart rate for my long ride
+    what should my pulse be on easy runs
+    what hr do i keep under on the long run
+    what's my threshold hr
+    where should my pulse sit on easy runs
+    what heart rate range is easy for me
+    what hr should i see in my intervals
+    What's the ceiling for my easy heart rate
+    At what bpm do I leave zone 2
+    my hr ranges please
 
 - ask: What are my power zones?
   then: paces
@@ -408,6 +518,16 @@
     what wattage for recovery spins
     whats my w/kg
     how many watts for vo2 efforts
+    what ftp am i on
+    endurance ride watts for me
+    what's 90% of my ftp
+    how many watts is my sweet spot
+    what power do i hold on the long ride
+    what ftp have you got me down as
+    what numbers am i holding in the bike session
+    Setting up the turbo, what watts for easy?
+    threshold wattage for me
+    What power for recovery spins
 
 - ask: What are my swim paces?
   then: paces
@@ -431,6 +551,16 @@
     my css?
     easy swim pace?
     what should my hard 100s be
+    what's my css at the moment
+    what should i hit for 100s in the pool
+    easy pace per hundred for me
+    how fast should my swim reps be
+    how slow should my easy lengths be
+    what time per length am i aiming for
+    target times for my 200s in the pool
+    What's my threshold pace in the water
+    How quick should my steady 400s be in the pool
+    swim zones?
 
 - ask: What results do you have for me?
   then: basis

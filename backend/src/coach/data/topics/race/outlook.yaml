@@ -53,6 +53,21 @@
     what finish should i expect
     estimated finish?
     how long is it going to take me
+    best guess at my finish
+    where do you see me finishing
+    what shape am i in for the marathon
+    realistically what will i do on the day
+    family want to know roughly how long i'll be out on the course
+    how long will the race take me
+    what's my expected finishing time
+    what do your numbers say i'll run
+    when should my wife expect me at the finish
+    what would i clock if i raced now
+    Crystal ball time. What do I finish in?
+    What's my projected time at the moment
+    What am I currently capable of over the race distance
+    If you had to put a number on my race
+    How quick do you think I'll go in June
 
 - ask: Why is my likely time what it is?
   then: factors
@@ -105,6 +120,12 @@
     what goes into the prediction
     can i trust that number
     whats the range around my predicted time
+    where does that prediction come from
+    how come you think i'm slower than my goal
+    what's that estimate based on
+    why is the forecast different from the likely time
+    what is holding my time back
+    how reliable is your prediction
 
 - ask: Why does my watch predict another time?
   say: >-
@@ -224,6 +245,39 @@
     do i have enough long runs in my legs
     is my bike good enough for my goal
     is my swimming where it needs to be
+    what are the odds i hit my goal
+    be honest, is my target a pipe dream
+    could i finish it if it was next week
+    is my goal still within reach
+    do you think i'll make it
+    have i got a sub 4 in me
+    is 5:45 a stretch
+    should i be worried about my goal
+    is there enough running in my plan to survive the half off the bike
+    how am i doing overall
+    are we where we should be at this point
+    is my target sensible given my fitness
+    how confident are you in my goal
+    am i kidding myself with that goal
+    am i fit enough for the race yet
+    how's it looking for june
+    do you reckon i can do it
+    is four hours on the cards for me
+    what's the probability i make my time
+    am i in good enough shape
+    is my goal too ambitious
+    have i set the bar too low
+    would you bet on me hitting my target
+    is 3:50 out of the question for me
+    how realistic is sub 6
+    Give it to me straight, am I going to hit my time?
+    Should I be panicking yet
+    Is everything going to plan
+    Does my training so far support my goal
+    With 13 weeks left am I where I need to be
+    Am I doing enough to get round
+    Do you still believe in my target
+    Could I complete the distance today
 
 - ask: What would it take to reach my target?
   then: whatItTakes
@@ -282,6 +336,22 @@
     what ftp would i need for 5:15
     what should i work on to hit my goal
     what do i need to improve
+    what needs to change for me to run 3:40
+    what would get me under 5:30
+    how do i find ten more minutes
+    what must i do to make the goal likely
+    where could i find ten minutes on my finish time
+    where can i gain 5 minutes
+    how could i get my time down by quarter of an hour
+    what would make the biggest difference
+    what one thing would improve my time most
+    how do i make my target more likely
+    what's it going to take to get 3:45
+    I dream of 3:30. What would need to be different?
+    What's standing between me and sub 4
+    How much more training would 5:30 need
+    What would I have to do to qualify with 3:25
+    How can I improve my odds
 
 - ask: Are my hours enough?
   needs: hours, week\w*, train\w*, runs, ran, more, mileage, volume
@@ -343,6 +413,17 @@
     could i go under 5:30 if i trained 11 hours
     could i break 3:50 on 8 hours a week
     is 3:45 possible if i do 9 hours a week
+    would an extra hour a week make much difference
+    can i get away with 5 hours a week
+    what would my time be on 8 hours a week
+    is nine hours plenty for a 70.3
+    would dropping to 4 hours wreck my goal
+    am i training enough
+    how much quicker would i be with two more hours a week
+    what do i lose by training 4 hours a week
+    is my current volume enough for my goal
+    if i added a fifth run would my time improve
+    do i need more hours to hit my target
 
 - ask: What would heat cost me?
   needs: >-
@@ -381,6 +462,12 @@
     what if its 30 and humid on the day
     adjust my prediction for a hot race
     race day looks like 24 degrees
+    how much slower if it's 27 on race day
+    what if june is a scorcher
+    will a warm race ruin my time
+    what does 28 degrees do to my prediction
+    suppose it's 85f and humid, what time then
+    should i adjust my goal if it's hot
 
 - ask: What would hills cost me?
   needs: hill\w*, climb\w*, elevation, flat\w*, ascent, gain, vert, rolling, undulating
@@ -413,6 +500,9 @@
     how much will the climbing slow me down
     the route has 350m of gain, whats that worth
     would a flat course be much quicker for me
+    how much does 400m of climbing add to my time
+    what would i run on a hilly course
+    how much quicker would i be on a flat route
 
 - ask: What could I run at other distances?
   then: equivalent
@@ -481,6 +571,18 @@
     what sprint tri time am i good for
     what should i run in a tune up half to be on target
     convert my goal into a 10k time
+    what half could i do right now
+    what 10k lines up with my goal
+    what would i do an olympic in
+    a 1:50 half means what for the full
+    what half do i need to show i'm in 4 hour shape
+    my half pb is 1:48, what's that worth over the full
+    i've done 50 minutes for 10k, what does that equate to in a marathon
+    my 5k best is 24:30, what half does that suggest
+    Doing a 10k with work, what time should I expect?
+    What's my predicted half
+    Could I break 25 for 5k right now
+    What does my goal translate to over 10k
 
 - ask: What pace is my target?
   then: paceOfTime
@@ -540,6 +642,16 @@
     what pace is a 1:50 half
     what minute miles do i need to hit my goal
     what pace do i need on the day for my target
+    my brother's going for 2:59, what's that per mile
+    how fast per km for my goal
+    what's 3:50 in minutes per mile
+    what do i have to average on the day
+    if i hold 5:30s what do i finish in
+    what's goal pace in miles
+    what pace do i need for sub 4
+    what speed is my race pace on a treadmill
+    what would 6 minute kms give me
+    remind me of my race pace
 
 - ask: What is 5:00/km in miles?
   then: convert
@@ -582,6 +694,9 @@
     what does a week of no training do to my prediction
     if i miss two weeks in may is my goal gone
     how much would a week off set me back for the race
+    if i take two weeks off in may what happens to my goal
+    would a week's holiday wreck my race time
+    how much would ten days of nothing cost me
 
 - ask: Would a later race help?
   needs: >-
@@ -632,6 +747,9 @@
     whats the best time i could hope for
     whats a sensible goal for me
     give me a stretch target
+    pick a sensible target for me
+    what goal would you give me
+    what would be a safe goal and a stretch goal for me
 
 - ask: What is my target?
   then: showTarget
@@ -664,6 +782,12 @@
     current target?
     what am i aiming for again
     which time did we settle on
+    what time did i put down
+    remind me what we're aiming at
+    what's my goal set to right now
+    i've forgotten what goal i put in
+    can't remember my target
+    which goal time did i choose
 
 - ask: Change my goal time
   then: target

@@ -29,6 +29,8 @@
     how do i pace my marathon
     what pace should i set off at
     talk me through race day pacing
+    how fast should i run the first 10k on the day
+    give me a game plan for my marathon
 
 - ask: What are my splits?
   then: splits
@@ -60,6 +62,12 @@
     what time should i reach 20 miles
     when will i pass 30k on the day
     what time at the 10k mark
+    what should i go through halfway in
+    give me 5k checkpoints for the race
+    mile by mile times please
+    what time should i hit 10k in on the day
+    halfway split for 3:55
+    print my race splits
 
 - ask: What are my times for each leg?
   then: legs
@@ -114,6 +122,17 @@
     how long should transitions take me
     what speed do i have to average on the bike
     what should my half marathon be off the bike
+    how much power can i hold for the 90k and still run well
+    how does six hours break down
+    what watts do i ride on race day
+    how long should my swim take in the race
+    what average speed for the 90k
+    what's my predicted swim split
+    how long will the bike take me
+    what power should i target in the race
+    what half marathon can i expect off the bike
+    what swim pace do i need on race day
+    what do i need in each discipline for 5:30
 
 - ask: How should I fuel the race?
   then: raceFuel
@@ -148,6 +167,13 @@
     when do i take my gels in the race
     whats my fuelling schedule for the 70.3
     how much should i drink and eat in my race
+    what's my nutrition plan for race day
+    carbs per hour for my race
+    Work out my gels for race day
+    How much should I eat and drink during my 70.3
+    When do I take each gel in my marathon
+    how many gels does a typical runner take in a marathon
+    how many gels do most people carry
 
 - ask: What is the course like?
   then: course
@@ -183,3 +209,9 @@
     am i a better cyclist or runner
     whats my limiter
     how do my three sports compare
+    which of the three sports is costing me the most time right now
+    which discipline is my limiter
+    what am i worst at, swim bike or run
+    what's my strongest discipline
+    where am i losing most against other triathletes
+    which sport should i be worried about

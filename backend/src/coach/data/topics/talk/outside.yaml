@@ -105,6 +105,12 @@
     my sister wants to start running, can you make her a plan
     a guy at work ran 2:50
     my husband trains 15 hours a week
+    my wife is running a 10k in april
+    my mate skipped his long run again
+    my brother changed his goal to 3:15
+    my training partner is on holiday next week
+    can you make a plan for my sister
+    my running mate is skipping tomorrow but i'm still going
 
 - ask: Who won the race?
   say: >-
@@ -148,6 +154,10 @@
     when does registration open for chicago
     whats the marathon world record
     find me a running route near here
+    who dreamed up triathlon in the first place
+    who invented the marathon
+    who's the best triathlete ever
+    how much is entry for london
 
 - ask: Something else
   say: >-
@@ -342,3 +352,22 @@
     i got a new job
     what time is it
     whats the date today
+    know any good triathlon jokes
+    got a running pun
+    what's a good film for tonight
+    how do i fix my wifi
+    what's the capital of peru
+    translate this to french
+    what should i get my mum for her birthday
+    my boss is away next week so work will be quiet
+    i drove 3 hours today
+    i was on holiday last week
+    my cat is sat on my keyboard
+    the traffic was terrible this morning
+    my husband says i talk about triathlon too much
+    my colleagues think i'm mad
+    Recommend a book
+    How do I get wine out of a carpet
+    Write my cover letter
+    Is my landlord allowed to raise the rent
+    debug my python script

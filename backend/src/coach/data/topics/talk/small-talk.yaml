@@ -47,6 +47,13 @@
     hey there coach, how are you
     afternoon
     you there?
+    how's your day going
+    you alright coach
+    evening, how are things
+    how are you doing today
+    happy easter
+    merry christmas coach
+    happy friday
 
 - ask: Thanks
   then: thanks
@@ -99,6 +106,9 @@
     youre a star
     youre a great coach
     love this app
+    great, that makes sense
+    perfect, thank you so much
+    ah i see
 
 - ask: Leave my plan as it is
   unless: ^(?:move|add|book|cancel) my
@@ -154,6 +164,13 @@
     forget i asked
     im not changing my goal
     forget it, the trip is off
+    no changes, just asking
+    happy with the schedule as is
+    i don't want a day off
+    i'm only venting, don't change anything
+    keep my goal where it is
+    no need to move anything
+    i'll stick with the plan
 
 - ask: What about Friday?
   then: again
@@ -314,6 +331,19 @@
     nailed that session
     crushed my run this morning
     best run in ages
+    loved that session
+    gorgeous sunrise on the run this morning
+    feeling really good about training
+    i'm actually enjoying this
+    new shoes arrived and they're lovely
+    nearly bailed on yesterday's run but so glad i didn't
+    didn't want to go but felt brilliant after
+    proud of myself this week
+    Best run in ages today
+    I feel like a proper runner now
+    Lovely morning for it
+    Saw lambs on my ride
+    That swim actually felt good for once
 
 - ask: Here I go
   say: Good luck, and enjoy it. Start gently.
@@ -343,6 +373,9 @@
     ok lets go
     right, lacing up
     off to the pool now
+    sunday's long run is going to be fun
+    can't believe i have to ride 3 hours on saturday
+    bring on tomorrow's hills
 
 - ask: Pause my plan
   say: >-
@@ -367,6 +400,8 @@
     thats all for now
     catch you later
     ok goodnight
+    ok gotta go, ttyl
+    off to bed now
 
 - ask: Who are you?
   say: >-
@@ -383,6 +418,9 @@
     how old are you
     can i speak to a human
     is there a real coach behind this
+    am i talking to a real person
+    do you ever get tired
+    you're a lot nicer than my old pe teacher
 
 - ask: You work me hard
   say: >-
@@ -400,6 +438,11 @@
     cruel coach
     that wasnt helpful
     not a useful answer
+    you're trying to kill me
+    i hate hills so much
+    who wrote this plan, a sadist
+    do you hate me
+    that answer made no sense
 
 - ask: Sorry, wrong chat
   say: >-
@@ -411,3 +454,5 @@
     pocket text
     wrong person sorry
     just testing
+    can you grab milk on the way home x
+    love you, see you at six
