@@ -80,7 +80,10 @@ export function continued(message: Message, matches: Match[], situation: Situati
       : null
   }
   const named = before.match(SESSION)?.[0] ?? 'session'
-  const subject = isOfPlan ? `the ${named}` : withoutSlightWords(before)
+  const [day, other] = situation.offer ? [] : daysNamedIn(before, situation.today)
+  const subject = isOfPlan
+    ? `${day?.days.length === 1 && !other ? day.name : 'the'} ${named}`
+    : withoutSlightWords(before)
   const joined = read(text.replace(REFERS_BACK, (word) => (word === 'mine' ? `my ${subject}` : subject)))
   const mayChange =
     isOfPlan ||

@@ -28,7 +28,7 @@ const isOnTarget = ({ topic: { then = '', areas } }: Match): boolean =>
   ['target', 'showTarget', 'undo'].includes(then) || areas.includes('talk/small-talk.yaml')
 /** How sure another topic must be to keep a message from the goal-time reader, and to overrule a target that it reads. */
 const ELSEWHERE = { forQuestion: 0.5, forTarget: 0.95, forHours: 0.3 }
-const WEIGHS = /^(?:am i|(?:would|will) (?!you)[^,.?]* get me)\b[^,.?]*\??$/
+const WEIGHS = /^(?:am i|(?:what|which) (?:splits?|paces?)|(?:would|will) (?!you)[^,.?]* get me)\b[^,.?]*\??$/
 
 function readTarget(message: Message, matches: Match[], situation: Situation): Partial<Understanding> {
   const others = matches.filter((match) => !isOnTarget(match)).map(({ chance }) => chance)

@@ -27,6 +27,7 @@ function effortIn(text: string, zone = 2): number {
 /** Finishes the day's session of that kind, or else records a workout that was not planned. */
 export const log: Answer = (scene) => {
   const { state, today, text, message } = scene
+  if (/\b(?:month|year)s? ago|\blast (?:month|year)/.test(text) && !dayIn(scene, 'past')) return null
   const date = dayIn(scene, 'past') ?? today
   const open = state.sessions.filter(({ status, isRace }) => status === 'planned' && !isRace)
   const asPlanned = fitting(open, { days: [date] }).map(({ id, durationMin, zone }) =>

@@ -62,7 +62,7 @@ export const resize = changing((meant) => {
   const share = shareIn(text, /longer|extend|more time|further/.test(text) ? 1.25 : 0.7)
   const wanted = asked ? changedBy(planned, asked, text) : scaled(planned, share)
   // "I only have 40 minutes" is a limit, and for the whole day.
-  const isLimit = asked === wanted && /\b(?:only|have(?! \w+ time)|got|max|under)\b/.test(text)
+  const isLimit = asked === wanted && /\b(?:only|have(?! \w+ time)|got|max|under|squeeze|fit)\b/.test(text)
   const left = wanted - (isLimit ? minutesOf(others) : 0)
   if (left === planned || (isLimit && left > planned))
     return `That works as planned: you have ${dated([session, ...others], meant.today)}.`

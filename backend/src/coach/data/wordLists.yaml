@@ -151,3 +151,16 @@ aiming: >-
   (?:train, training, work, working, build, building, prepare, prep, push, pushing, pace, coach) (?:me
   )?(?:for, towards?, to, around), down for, (?:have a, a) (?:crack, go, shot, stab, bash, pop) at, mission,
   stick (?:with, to)
+
+afterAnOuting: >-
+  run, runs, easy, steady, hard, shorter, long, ago, before, after, away, early, late, left, to (?:train, run,
+  spare), of, into, out from
+
+partsOfTheRace: >-
+  (?<!PACE , race )splits?, halfway, half way, transitions?, leg, go out(?! by), start out, aid stations?,
+  (?:first, second, last, back, opening, final, closing) (?:half(?! marathon)(?<!my first half),
+  DISTANCE(?<!my first DISTANCE), km, miles, few)
+
+triathlonLegs: >-
+  swim, swims, swimming, bike, biking, ride, riding, cycle, cycling, (?:the, my) run, water, run (?:goal,
+  target, time, pace, split)

@@ -51,7 +51,7 @@ export function changedBy(present: number, amount: number, text: string): number
   return A_STEP.test(text) ? present + (LESS.test(text) ? -amount : amount) : amount
 }
 
-const ASKED_UNIT = /\b(?:in|per|minutes|into|to|many|my|the) (?:km|miles)\b|\/ (?:km|miles)\b/g
+const ASKED_UNIT = /\b(?:in|per|minutes|into|to|many|my|the|total) (?:km|miles)\b|\/ (?:km|miles)\b/g
 
 export const unitsIn = ({ text, state }: Scene): Units =>
   unitNamedIn(text.match(ASKED_UNIT)?.at(-1) ?? '') ?? state.profile.units
@@ -78,7 +78,7 @@ export function racesIn(message: Message): Distance[] {
 }
 
 const HOURS =
-  /\b([\d.]+) hours\b(?! (?:marathon|any|is too))|(?:\b(?:to|do|it|try|be)|,) (\d+)\b(?![:.]| (?:km|miles|days))/g
+  /\b([\d.]+) hours\b(?! (?:marathon|any|is too))|(?:\b(?:to|do|it|try|be)|,) (\d+(?:\.5)?)\b(?![:.]| (?:km|miles|days))/g
 
 export function hoursIn({ text, state: { profile } }: Scene): number | undefined {
   const isWanted = ({ index = 0 }): boolean => !/(?:sub|under|break|from|not) $/.test(text.slice(0, index))

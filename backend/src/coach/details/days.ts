@@ -54,8 +54,8 @@ export function planDayIn({ text, today, state: { goal } }: Scene): Day | null {
   if (ahead) return addDays(today, (Number(ahead) || 1) * (unit === 'day' ? 1 : unit === 'week' ? 7 : 30))
   const [, count, step] =
     /\b(?:(\d+) )?(\w*day|week)s? (?:before|out from) (?:the |my )?(?:race|mara|tri|70)/.exec(text) ?? []
-  if (step && goal.raceDate) return addDays(goal.raceDate, -Number(count ?? 1) * (step === 'day' ? 1 : 7))
   if (OF_THE_RACE.test(text.replace(/\b(?<!the )last week\b/, ''))) return goal.raceDate
+  if (step && goal.raceDate) return addDays(goal.raceDate, -Number(count ?? 1) * (step === 'day' ? 1 : 7))
   const month = MONTHS.indexOf(monthIn(text) ?? '')
   const year = Number(today.slice(0, 4)) + Number(month + 1 < Number(today.slice(5, 7)))
   return month < 0 ? null : `${year}-${String(month + 1).padStart(2, '0')}-04`

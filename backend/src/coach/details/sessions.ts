@@ -19,7 +19,7 @@ export interface Hint {
 
 const SPORT_WORDS: [Sport, RegExp][] = [
   ['swim', anywhere('swims?|swam|swum|swimming|pool|lengths|masters|css')],
-  ['bike', /\b(?:bik(?:e|ing)|rid(?:es?|den|ing)|rode|cycl\w+|turbo|trainer|spin|zwift|watt\w+|power|ftp)\b/],
+  ['bike', /\b(?:bik\w+|rid(?:es?|den|ing)|rode|cycl\w+|turbo|trainer|spin|zwift|watt\w+|power|ftp)\b/],
   ['strength', anywhere('strength|gym|weights|core|lifting')],
   [
     'mobility',

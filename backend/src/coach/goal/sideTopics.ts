@@ -13,11 +13,8 @@ export const WORKOUT_WORDS =
   (?:easy|long|recovery) (?:pace|days?)|runs|rides|jog|jogging|brick|turbo|treadmill|gym|strength|yoga|mobility|
   stretch(?= for)|stretching|plank|drills?|the track|spin|threshold|zone|rest(?! of)|recovery|recoveries|laps?|pool`)
 
-const PART_OF_THE_RACE =
-  oneOf(`(?<!PACE |race )splits?|halfway|half way|transitions?|leg|go out(?! by)|start out|aid stations?|
-  (?:first|second|last|back|opening|final|closing) (?:half(?! marathon)(?<!my first half)|DISTANCE(?<!my first DISTANCE)|km|miles|few)`)
-const TRIATHLON_LEG = oneOf(`swim|swims|swimming|bike|biking|ride|riding|cycle|cycling|(?:the|my) run|water|
-  run (?:goal|target|time|pace|split)`)
+const PART_OF_THE_RACE = listOf('partsOfTheRace')
+const TRIATHLON_LEG = listOf('triathlonLegs')
 
 const DAILY_LIFE = listOf('dailyLife')
 
@@ -46,9 +43,7 @@ const NEW_REQUEST = anywhere(`TIME|PACE|update|adjust|change|including|off the b
 const OUTING_BEFORE =
   atEnd(`(?:run|running|ride|exercise|go out|be out|(?:only|can) train) for(?: about| only)?|
   (?:have|got)(?: only| about| got)*(?<!(?:can|could|lets|will) (?:i |we )?have)|only(?: \\w+){0,2}|train|training|trained|work|working`)
-const OUTING_AFTER = atStart(
-  'run|runs|easy|steady|hard|shorter|long|ago|before|after|away|early|late|left|to (?:train|run|spare)|of|into|out from',
-)
+const OUTING_AFTER = atStart(listOf('afterAnOuting'))
 
 const STARTS_AFTER = atStart('start|wave|gun|alarm|kick ?off|in the morning|at night|sharp')
 const STARTS_BEFORE = atEnd(

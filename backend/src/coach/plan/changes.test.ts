@@ -111,6 +111,7 @@ const CHANGES = [
   ['im unavailable tomorrow and the day after', (state) => state.daysOff.length, 2],
   ['the marathon is on the 22nd not the 23rd', (state) => state.goal.raceDate, '2027-05-22'],
   ['managed 6 easy miles in 57 min', (state) => Math.round(state.activities[0].distanceM), 9656],
+  ['how long is the run on sunday >> make it an hour', (state) => longRun(state).durationMin, 60],
   ['drop to 7 hours', (state) => state.profile.weeklyHours, 7, 'tri'],
   ['set my goal to 3:50', (state) => state.goal.targetTimeSec, 13_800],
   ['my ftp is 260 now', (state) => state.profile.ftpW, 260, 'tri'],
@@ -130,6 +131,12 @@ describe('a card', () => {
     const both = 'friday off >> Apply >> switch to miles >> Apply >> undo that >> Apply'
     expect(after(both).state).toMatchObject({ profile: { units: 'metric' }, daysOff: [{ date: day(4) }] })
     expect(after(`${both} >> undo >> Apply`).state.daysOff).toEqual([])
+  })
+
+  it('for a bike in the shop takes out only rides', () => {
+    const { sessions, daysOff } = after('bikes in the shop until sunday >> Apply', 'tri').state
+    const skipped = sessions.filter(({ status }) => status === 'skipped').map(({ sport }) => sport)
+    expect([new Set(skipped), daysOff]).toEqual([new Set(['bike']), []])
   })
 
   it('never takes a race out with the days round it', () => {
@@ -162,6 +169,8 @@ describe('a card', () => {
     'on sunday ive only got my lunch hour',
     'bump me up to 7.5 hours a week',
     'shift everything back a day',
+    'what splits would add up to a 3:45 finish for me?',
+    'i ran a 19 minute 5k back in high school, twenty years ago',
     'next week looks too light, i want more of a challenge',
     'lay out the weekend for me, friday to monday',
     'my boss is away next week so work will be quiet',

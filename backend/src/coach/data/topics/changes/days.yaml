@@ -4,7 +4,7 @@
     you are only short of time, a shorter one beats none, and a long session is worth moving. Tell me which
     you want.
   unless:
-    (?:delete|cancel|remove|undo) (?:\w+ ){0,2}day off, am free, is skipping, am still (?:going|running|training), keep \w+ (?:light|easy|short), ^(?:lay out|show|list|tell me), (?:longer|more) than, am off (?:to|for) (?:a |my )?(?:run|ride|swim), off work$,
+    (?:delete|cancel|remove|undo) (?:\w+ ){0,2}day off, am free, bikes? (?:\w+ ){0,3}(?:shop|mechanic|repair\w*|serviced?|broken), is skipping, am still (?:going|running|training), keep \w+ (?:light|easy|short), ^(?:lay out|show|list|tell me), (?:longer|more) than, am off (?:to|for) (?:a |my )?(?:run|ride|swim), off work$,
     (?:every|each) \w+day, (?:regular|usual|standing|permanent) (?:day off|rest day), \w+day on \w+day,
     everything (?:back|forward), skipped
   then: dayOff
@@ -816,6 +816,9 @@
     pool closed this week for maintenance
     bike's at the mechanic until tuesday
     no bike until next week, it's being repaired
+    bike's in the shop until friday
+    my bike is in the shop till sunday
+    i'd like to give the gym a miss next week
 
 - ask: Add a session
   unless: (?<!is |today )(?:a|another|extra) (?:rest day|day off)

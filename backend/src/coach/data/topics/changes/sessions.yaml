@@ -164,6 +164,8 @@
     Cut tomorrow in half
     Lengthen Saturday by 30 minutes
     Could you abbreviate today's swim
+    halve this weekend's ride
+    halve the swim
 
 - ask: Make a session easier
   unless: less running,
@@ -268,6 +270,7 @@
     Thursday looks savage. Can you take it down a peg
     Swap the intensity tomorrow for something relaxed
     Ease off the next run please
+    no speedwork tomorrow, just a plod
 
 - ask: Make a session harder
   unless: week harder, plan

@@ -79,6 +79,7 @@
     does shaving your legs or waxing the chain save watts
     what makes the biggest aero difference
     do expensive tyres make you faster
+    aero helmet or clip on bars first
 
 - ask: Do I need a bike fit?
   say: >-
@@ -258,6 +259,7 @@
     how long do i get to overtake on the bike
     The athlete guide mentions a 12 metre zone. What's that about?
     what's draft legal racing
+    how close can i ride to the person in front without a penalty
 
 - ask: Why do my neck and hands hurt on the bike?
   say: >-

@@ -21,7 +21,6 @@
     people keep going on about ftp and ive no clue what it is
     what does functional threshold power actually tell you
     is 230 a decent ftp
-    ftp in plain english pls
     ftp, meaning?
     people keep going on about ftp, what's that
     explain functional threshold power simply
@@ -274,6 +273,7 @@
     I always forget to eat when I'm riding. How often should I?
     what snacks work in a jersey pocket
     how many bottles for the bike leg
+    how much should i eat during the bike leg
 
 - ask: What should I wear on the bike?
   say: >-

@@ -260,6 +260,7 @@
     what stretches after a run
     PE teacher always made us touch our toes first. Is that still the advice?
     does stretching prevent injury
+    is stretching better beforehand or afterwards
 
 - ask: Is yoga or Pilates good for me?
   say: >-

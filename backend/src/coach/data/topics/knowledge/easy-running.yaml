@@ -299,6 +299,7 @@
     is jeffing cheating
     Does it still count as running if I take walking breaks?
     should i walk the hills
+    someone swears by jeffing, what is it
 
 - ask: Does stopping during a run matter?
   say: >-

@@ -44,6 +44,7 @@
     what breakfast before a long run
     I run straight from work and I'm starving by then. What can I have?
     is a banana enough before intervals
+    what should i have for tea the night before a long run
 
 - ask: Is it OK to train fasted?
   say: >-
@@ -101,6 +102,7 @@
     is the 30 minute window real
     what do i have after a long ride to refuel
     Just got in from two hours. What should go on my plate?
+    best thing to eat when i get in from a long run
 
 - ask: What should I eat during long sessions?
   say: >-
@@ -369,6 +371,7 @@
     im vegetarian, what am i missing
     plant based protein sources for runners
     i'm vegetarian, anything to watch
+    i went vegan, anything to keep an eye on
 
 - ask: Does alcohol affect training?
   say: >-
@@ -475,6 +478,8 @@
     i'm scared of eating carbs in case i gain weight
     i think i have an unhealthy relationship with food
     i make myself earn every meal
+    i've been on 1300 cals a day and i'm exhausted
+    eating 1000 calories a day to reach race weight
 
 - ask: Do I need to eat carbohydrate?
   say: >-

@@ -127,6 +127,7 @@
     how do i raise my vo2 max
     My watch dropped my VO2 max by a point, should I worry?
     what's a good vo2max for 40
+    could you explain vo2 max simply
 
 - ask: What are strides?
   say: >-

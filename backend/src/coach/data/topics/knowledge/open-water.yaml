@@ -324,6 +324,7 @@
     how do i avoid swimmers shoulder
     water stuck in my ear
     shoulder clicks on every stroke
+    my shoulder pinches when i reach forward in crawl
 
 - ask: How do I draft in the swim?
   say: >-

@@ -250,6 +250,7 @@
     how many days off a week do people need
     I get twitchy doing nothing. Are days off really needed?
     can i walk or cycle on my rest day
+    why do so many athletes take mondays off
 
 - ask: Should I train twice a day?
   say: >-

@@ -227,6 +227,7 @@
     what does bonking feel like
     Why did my legs suddenly empty at 30k
     How do I avoid running out of energy late on
+    what happens at mile 20
 
 - ask: How much should I drink?
   say: >-

@@ -170,6 +170,7 @@
     how hard should triathletes kick in the swim
     My ankles are stiff and my kick is useless
     Should I do kick sets as a triathlete
+    how hard should i kick in a long swim
 
 - ask: Which swim drills should I do?
   say: >-
@@ -211,6 +212,7 @@
     how is critical swim speed calculated
     Swim sets mention CSS plus 5. Huh?
     what's threshold pace in swimming
+    my swim sets keep mentioning css, what is that
 
 - ask: What are SWOLF and stroke rate?
   say: >-

@@ -343,6 +343,7 @@
     how big is this saturday's ride
     When am I next running long
     Do I have to train today
+    don't change anything, i only want to know if sunday is a hard one
 
 - ask: Talk me through today’s session
   then: session
@@ -711,6 +712,7 @@
     How many sessions are there in April
     what's the week before the race like
     send me the week
+    how do my hours get divided between the sports
 
 - ask: When is my next deload?
   then: deload
@@ -999,6 +1001,7 @@
     Do I get a four hour ride
     show me every long run until the race
     how many runs of 25k or more are in the schedule
+    what date is the last big run before i wind down
 
 - ask: When is my next test?
   then: nextTest

@@ -478,6 +478,7 @@
     What's the ceiling for my easy heart rate
     At what bpm do I leave zone 2
     my hr ranges please
+    can i see my running heart rate zones
 
 - ask: What are my power zones?
   then: paces

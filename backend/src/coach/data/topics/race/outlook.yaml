@@ -278,6 +278,7 @@
     Am I doing enough to get round
     Do you still believe in my target
     Could I complete the distance today
+    if the race was this weekend could i get round
 
 - ask: What would it take to reach my target?
   then: whatItTakes
@@ -868,6 +869,9 @@
     is 15 minutes faster too big a jump
     whats the likelihood of breaking 3:50
     odds of going sub 4?
+    i want that too
+    i want that time too
+    i want that as well
 
 - ask: What if my FTP were 260?
   needs: ftp, watts, css, threshold, sw[ia]m, power

@@ -133,6 +133,8 @@
     what half marathon can i expect off the bike
     what swim pace do i need on race day
     what do i need in each discipline for 5:30
+    what splits would add up to a 5:45 finish
+    how long will i be in the water on race day
 
 - ask: How should I fuel the race?
   then: raceFuel
@@ -174,6 +176,7 @@
     When do I take each gel in my marathon
     how many gels does a typical runner take in a marathon
     how many gels do most people carry
+    how many gels should i pack for the 26.2
 
 - ask: What is the course like?
   then: course
