@@ -33,7 +33,8 @@ export const SPORTS = ['swim', 'bike', 'run', 'strength', 'mobility'] as const
 export const sportSchema = z.enum(SPORTS, { error: `Choose a sport: ${SPORTS.join(', ')}.` })
 export type Sport = z.infer<typeof sportSchema>
 
-export const ENDURANCE_SPORTS = ['swim', 'bike', 'run'] as const
+/** In the order in which the planner gives them time and days. */
+export const ENDURANCE_SPORTS = ['run', 'bike', 'swim'] as const
 export type EnduranceSport = (typeof ENDURANCE_SPORTS)[number]
 
 export function isEndurance(sport: string): sport is EnduranceSport {
