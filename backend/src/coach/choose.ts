@@ -19,6 +19,9 @@ const ONLY_ASKS =
 const OF_THE_ATHLETE = /\b(?:i|me|we|so(?! work| s?he| they)|you|no|(?:with|for|at|visiting) my)\b|,/
 const DENIES =
   /\b(?:do not|never|no need \w+) (?:\w+ )?(?:move|skip|cancel|give|mark|change|day off)\b(?!.*day again)/
+/** "Easter Monday" is not the coming Monday, and the coach has no calendar of holidays that move. */
+const UNDATED_HOLIDAY = anywhere(`(?<!a )good friday(?! \\d)|(?:over|at|for) easter(?!.* \\d)|
+  (?<!this |next )(?:easter|bank holiday|thanksgiving) (?:\\w+day|week|weekend)(?! \\d)`)
 
 function answer({ say, then = '', of, asked, areas }: Match['topic'], scene: Scene): Reply | null {
   const { text, state } = scene
@@ -50,11 +53,19 @@ function likeliest(matches: Match[], scene: Scene): Reply | null {
 
 export const isTalk = ({ topic }: Match): boolean => topic.areas.includes('talk')
 const isChat = (match: Match): boolean => isTalk(match) && (match.topic.then ?? 'starters') === 'starters'
+const needsADay = ({ topic, chance }: Match): boolean =>
+  chance >= NEEDED.lead && ['plan', 'changes'].includes(topic.areas[0] ?? '')
 const NEXT_REQUEST =
   / (?:[,.] )?(?:and|then|also|[,.]) (?:also |then |can you )*(?=(?:move|skip|add|make|swap|cut|shorten|cancel|put|log|take) (?!it|that)|(?:the \w+|(?<= to .*)\w+day) (?:\w+ ){0,2}to \w+day)/
 
 /** The answer of the likeliest topic. Two requests in one message share a card. */
 export function bestAnswer(matches: Match[], scene: Scene): Reply | null {
+  const isUnwell = matches[0]?.topic.areas.includes('changes/health.yaml')
+  if (!isUnwell && matches.some(needsADay) && UNDATED_HOLIDAY.test(scene.text))
+    return {
+      text: 'I don’t know when that holiday falls. Say it again with the date in its place.',
+      isUnsure: true,
+    }
   const parts = scene.text
     .split(NEXT_REQUEST, 3)
     .map((part) => part.replace(/^(?=(?:the|\w+day) .*to )/, 'move '))

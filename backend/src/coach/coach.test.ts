@@ -1,4 +1,4 @@
-import { addDays } from '@coach/engine/calendar'
+import { addDays, formatDay } from '@coach/engine/calendar'
 import { assessTarget, suggestTargets } from '@coach/engine/race'
 import { DISTANCES } from '@coach/engine/records'
 import { MONDAY, onboardedAthlete } from '@coach/engine/testing'
@@ -238,6 +238,27 @@ describe('questions', () => {
   it('declines what is outside its topics, and lists what it can do', () => {
     expect(say(marathoner(), 'who wrote Middlemarch')).toMatchObject({ isUnsure: true, proposedChange: null })
     expect(say(marathoner(), 'what can you do?').text).toMatch(/days off[^]*goal time/)
+  })
+
+  it.each([0, 59, 123, 208, 333])('makes a card of each dated chip, %i days into the year', (offset) => {
+    const planned = onboardedAthlete({
+      today: day(offset),
+      profile: { sport: 'tri' },
+      goal: { distance: 'olympic' },
+    })
+    const open = planned.state.sessions.filter(({ date }) => date >= planned.today)
+    expect(open.length).toBeGreaterThan(4)
+    for (const { sport, date } of open) {
+      const before = planned.state
+      const { chips } = say(planned, `I need to move the ${sport} from ${formatDay(date)}`)
+      const asked = planned.state
+      expect(chips.at(-1)).toBe(`Skip the ${sport} on ${formatDay(date)}`)
+      for (const chip of chips) {
+        planned.state = asked
+        expect(say(planned, chip).proposedChange, chip).not.toBeNull()
+      }
+      planned.state = before
+    }
   })
 
   it('understands every chip that it offers', () => {

@@ -86,7 +86,6 @@ phrases:
   - '\b(?:a )?couple (?:of )?(days|weeks)\b': '2 $1'
   - '\b(?:a )?fortnight today\b': '2 weeks from today'
   - '\bwith / c\b': 'week of'
-  - '\b(?:easter|bank holiday) (?=(?:satur|sun|mon)day)': ''
   - '\btomorrow and the day after\b(?! tomorrow)': 'tomorrow and the day after tomorrow'
   - '(\d) (easy|steady|slow|hilly) (miles|km)\b': '$1 $3 $2'
   - '\ba week today\b': 'a week from today'

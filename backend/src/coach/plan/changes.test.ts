@@ -253,3 +253,23 @@ describe('a question', () => {
       expect(say(athlete, text).text).toMatch(/^Your race is over: you finished in 4:05:00, 5:00 over/)
   })
 })
+
+it.each([
+  'i want easter monday off',
+  'move the long run to easter saturday',
+  'skip bank holiday monday',
+  'im away easter weekend',
+  'whats on easter sunday',
+  'good friday off please',
+  'i want easter monday off, 29 march',
+])('takes no holiday for the coming weekday: %s', (text) =>
+  expect(answerTo(text)).toMatchObject({
+    proposedChange: null,
+    text: expect.stringContaining('with the date'),
+  }),
+)
+
+it.each(['i got flu over easter and still have a fever', 'my knee has hurt since easter sunday'])(
+  'offers a pause whichever holiday is named: %s',
+  (text) => expect(answerTo(text).proposedChange?.type).toBe('episode'),
+)

@@ -408,6 +408,12 @@
   then: move
   like: |
     move the long run to saturday
+    move the run from tue 9 feb to thu 11 feb
+    move the swim from mon 5 jul to fri 9 jul
+    move the bike from sat 18 sep to sun 19 sep
+    move the strength from thu 4 nov to tue 2 nov
+    move the mobility from fri 14 may to sat 15 may
+    shift my ride from the 12th to the 14th
     push todays run to tomorrow
     can i do sundays long run on saturday instead
     shift the intervals to wednesday
