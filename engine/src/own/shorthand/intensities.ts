@@ -14,6 +14,8 @@ export interface Intensity extends Partial<
   isStill?: true
   /** Its length as a share of the effort's, for a break that states none: "jog back", "equal recovery". */
   share?: number
+  /** Such a break is a time even after a distance: "equal time", "full recovery". */
+  isTimed?: true
   /** The race whose pace it is, in metres. */
   raceM?: number
 }
@@ -69,8 +71,12 @@ const ENDURANCE: Table = {
   'progression|progressive|negative split|neg split': manner(),
   'build|builds|building|build up|build ups|ramp|ramp up': manner({ use: 'preparation' }),
   'drill|drills|technique': manner({ ...PREPARES, zone: 2 }),
-  'equal|same|equal time|same time|equal distance|same distance': manner({ ...BREAK, share: 1 }),
-  'half time|half distance|half the time|half the distance': manner({ ...BREAK, share: 0.5 }),
+  'equal|same|equal distance|same distance': manner({ ...BREAK, share: 1 }),
+  'equal time|same time': manner({ ...BREAK, share: 1, isTimed: true }),
+  'half distance|half the distance': manner({ ...BREAK, share: 0.5 }),
+  'half time|half the time': manner({ ...BREAK, share: 0.5, isTimed: true }),
+  'full recovery|full recoveries|full rec|complete recovery': manner({ ...BREAK, isTimed: true }),
+  'full rest|complete rest': manner({ ...BREAK, isStill: true, isTimed: true }),
 }
 
 const ON_LAND: Table = {

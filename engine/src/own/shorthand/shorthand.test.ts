@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest'
-import { isRepeat, MIDDLING_PACES } from '../../library'
+import { isRepeat, MIDDLING_PACES, stepSeconds } from '../../library'
 import { readShorthand } from '.'
 import { effortsOf, EXAMPLES, read } from './testing/examples'
 
@@ -88,6 +88,27 @@ describe('breaks, warm-ups and cool-downs', () => {
     ['bike', '6 x 3 mins @ 300W, 3 mins @ 100W', '6x(work 180s z5, recovery 180s z1)'],
     ['bike', '1 hr Z2 with 5 x 1 min max', 'warmup 600s z2, 5x(work 60s z5, recovery 540s z2)'],
     ['swim', '8 x 100 @ CSS on 2:10', '8x(work 100m z4, rest 15s z1)'],
+    ['swim', '8 x 100 hold 1:35, go on 1:55', '8x(work 100m z5, rest 20s z1)'],
+    ['swim', '14x100m off 2min, aim for 1:40', '14x(work 100m z5, rest 20s z1)'],
+    [
+      'run',
+      '3 min, 2 min, 1 min @ 10k pace, 90s jog',
+      'work 180s z4, recovery 90s z1, work 120s z4, recovery 90s z1, work 60s z4, recovery 90s z1',
+    ],
+    [
+      'run',
+      '9 min steady, 6 min tempo, 3 min hard, 4 min easy',
+      'work 540s z3, work 360s z4, work 180s z4, cooldown 240s z2',
+    ],
+    [
+      'swim',
+      '2 x (300, 200, 100) @ CSS, 30s rest',
+      '2x(work 300m z4, rest 30s z1, work 200m z4, rest 30s z1, work 100m z4, rest 30s z1)',
+    ],
+    ['run', '8 x 10 sec hill sprints, full recovery', '8x(work 10s z5, recovery 180s z1)'],
+    ['run', '6 x 150 fast, full recovery, 4 min', '6x(work 150m z4, recovery 240s z1)'],
+    ['run', '6 x 60m sprints, full recovery (2 min)', '6x(work 60m z5, recovery 120s z1)'],
+    ['run', 'Track 19:00. 8 x 400 at 10k pace (100m jog)', '8x(work 400m z4, recovery 100m z1)'],
     ['swim', '8 x 100 @ CSS off 20s', '8x(work 100m z4, rest 20s z1)'],
     [
       'strength',
@@ -95,6 +116,11 @@ describe('breaks, warm-ups and cool-downs', () => {
       '3x(work 10 z3, rest 60s z1), 3x(work 45s z3, rest 60s z1)',
     ],
   ])('%s: %s', (sport, text, steps) => expect(outline(read(sport, text).steps)).toBe(steps))
+
+  it('times an “equal time” recovery after a distance', () => {
+    const [effort, recovery] = read('run', '3 x 1600 tempo, equal time recovery').steps[0].steps
+    expect(recovery.sec).toBeCloseTo(stepSeconds(effort, 'run', MIDDLING_PACES), -1)
+  })
 })
 
 describe('intensity', () => {
@@ -103,6 +129,8 @@ describe('intensity', () => {
     ['run', '6 x 800 @ 800m pace', { zone: 5, percent: [116, 119] }],
     ['run', '3 x 5k @ MP', { zone: 3, goalPace: true }],
     ['run', '5 x 1k @ 8:00/mile', { target: { type: 'pace', low: 295, high: 301 } }],
+    ['run', 'Mile repeats x4 at 8:00 pace', { target: { type: 'pace', low: 295, high: 301 } }],
+    ['run', '4 x 1 mile at 4:45 pace', { target: { type: 'pace', low: 282, high: 288 } }],
     ['run', '8 x 400 in 96s', { target: { type: 'pace', low: 237, high: 243 } }],
     ['run', '6 x 800', { zone: 4, byEffort: true, label: 'Effort' }],
     ['run', '6 x 800 @ 3:30', { byEffort: true, label: '@ 3:30' }],
@@ -142,6 +170,7 @@ describe('what can’t be read', () => {
     ['run', '6 x 800, and meet us 10 minutes early', 'meet us 10 minutes early', 'doesn’t read as a step'],
     ['bike', '3 x 10 min as 2 min hard, 1 min steady', '3 x 10 min as 2 min hard, 1 min steady', 'add up'],
     ['bike', '90 min Z2, then 15 min run', 'run', 'another sport'],
+    ['bike', '4 x at 105%, 3 min easy', '4 x at 105%', 'no length to repeat'],
     ['swim', '10 x 2 laps', '10 x 2 laps', 'needs a unit'],
     ['strength', '3 x 10', '3 x 10', 'names no exercise'],
   ])('%s: %s', (sport, text, part, reason) => {

@@ -64,12 +64,21 @@ function match(atoms: Atom[], tokens: Token[], start: number): { found: Token[];
 /** Reads tokens from left to right, by the first rule of the grammar that fits. */
 export function termsOf(tokens: Token[], context: Context): Term[] {
   const terms: Term[] = []
-  const seen = { hasAmount: false, hasLength: false, hasSet: false, isInSet: false, hasWarmUp: false }
+  const seen = {
+    writtenUnitM: 0,
+    hasAmount: false,
+    hasLength: false,
+    hasSet: false,
+    isInSet: false,
+    hasWarmUp: false,
+  }
   const add = (body: TermBody, span: Span): void => {
     terms.push(Object.assign({ from: span.from, to: span.to }, body))
     if (body.type === 'count') seen.hasSet = true
     if (body.type === 'count' || body.type === 'link') seen.isInSet = body.type === 'count'
     if (body.type === 'amount') seen.hasLength = true
+    if (body.type === 'amount' && body.amount.unit === 'metres' && body.amount.scale >= 1000)
+      seen.writtenUnitM = body.amount.scale
     if (body.type === 'section' && body.section === 'warmup') seen.hasWarmUp = true
     if (body.type === 'amount' || body.type === 'link') seen.hasAmount = body.type === 'amount'
   }

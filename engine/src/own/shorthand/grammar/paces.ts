@@ -1,3 +1,4 @@
+import { MIDDLING_PACES } from '../../../library'
 import type { Sport } from '../../../records'
 import { METRES_PER_MILE, unitMetres } from '../../../units'
 import { poolMetres } from '../../../workout'
@@ -27,6 +28,14 @@ function metresOf(count: Token | undefined, unit: Token | undefined, { context }
   if (unit?.unit === 'laps') return 400
   if (unit?.unit === 'm' && !count) return METRES_PER_MILE
   return (count?.upper ?? count?.value ?? 1) * (unit?.value ?? 1)
+}
+
+/** A bare "7:00 pace" is per the athlete's unit or per the text's, whichever is nearer to how they run. */
+function paceUnitOf({ value = 0 }: Token, { context: { profile }, writtenUnitM }: Scan): number {
+  const own = unitMetres(profile.units)
+  const usual = profile.thresholdPaceSecPerKm ?? MIDDLING_PACES.thresholdPaceSecPerKm
+  const gap = (metres: number): number => Math.abs(Math.log((value * 1000) / metres / usual))
+  return writtenUnitM && gap(writtenUnitM) < gap(own) ? writtenUnitM : own
 }
 
 /** "5k pace" is an intensity, but "5 x 1k efforts" and "2 mile effort" are lengths. */
@@ -108,14 +117,12 @@ export const PACE_RULES = rules([
   ],
   [
     'clock pace',
-    ([time], scan) => {
-      const { sport, profile } = scan.context
-      return pace(
+    ([time], scan) =>
+      pace(
         time!,
-        sport === 'swim' ? metresOf(undefined, undefined, scan) : unitMetres(profile.units),
+        scan.context.sport === 'swim' ? metresOf(undefined, undefined, scan) : paceUnitOf(time!, scan),
         scan,
-      )
-    },
+      ),
   ],
   ["'+'|dash num 's'|'sec'|'secs'? slash|per num|unit unit?", offset],
   ["'+'|dash num 's'|'sec'|'secs'|'seconds'?", offset],

@@ -51,6 +51,8 @@ export interface Scan {
   hasAmount: boolean
   /** Whether any length has come before. */
   hasLength: boolean
+  /** The kilometre or mile that lengths were last written in, or 0. */
+  writtenUnitM: number
   /** Whether a count has come before. */
   hasSet: boolean
   /** Whether the step being read has a count. */

@@ -1,14 +1,24 @@
+import { isPlain } from '../clauses'
 import type { Clause } from '../clauses'
 import type { Context } from '../context'
+import type { Intensity } from '../intensities'
 import { copyOf, isBlock, isEasy, leavesOf, secondsOf } from './items'
 import type { Item, Leaf } from './items'
 
 /** No cool-down is this short, and no recovery after a short effort longer. */
 const USUAL_RECOVERY_SEC = 330
+const FULL_RECOVERY_SEC = 180
 
 const isRestful = (item: Item | undefined): boolean =>
   item !== undefined && !isBlock(item) && (item.isBreak || (!item.leadsSet && isEasy(item)))
 const endsInBreak = (items: Item[]): boolean => isRestful(items.at(-1)) && items.length > 1
+
+/** Bare lengths in a row, as in "1k, 2k, 1k at 10k pace". With no break between them they would be one effort. */
+const areRungs = (items: Item[]): boolean =>
+  items.length > 2 &&
+  items.every(
+    (item, at) => !isBlock(item) && !item.isBreak && (isPlain(item.clause) || at === items.length - 1),
+  )
 
 /** The efforts that a remark at the end speaks of: the last repeat, or the last run of single efforts. */
 export function lastEfforts(items: Item[], about?: Clause): Leaf[] {
@@ -77,8 +87,9 @@ export function addBreak(items: Item[], rest: Leaf, isLast: boolean): void {
   const isUnbroken = !isBlock(last) && !items.some((item) => !isBlock(item) && item.isBreak)
   const isLadder =
     isUnbroken && efforts.length > 1 && efforts.slice(1).every(({ clause }) => clause.lines === 0)
-  if (between === 'reps' || rest.clause.isAboutAll || (isLadder && lines === 0 && isLast)) {
-    const lacking = lackingBreak(items)
+  const lacking = lackingBreak(items)
+  const hasRungs = isLadder || areRungs(lacking ?? [])
+  if (between === 'reps' || rest.clause.isAboutAll || (hasRungs && lines === 0 && isLast)) {
     if (isBlock(last) && !lacking) return void items.push(rest)
     afterEach(items, efforts, () => copyOf(rest))
     return shareBack(items, rest)
@@ -93,19 +104,39 @@ export function isRecoveryOf(items: Item[], easy: Leaf, context: Context): boole
   const { link, lines, section } = easy.clause
   const home = lackingBreak(items)
   if (link === 'with' && !section && items.length > 0) return true
-  if (!home || section || lines > 0 || link === 'then' || link === 'plus' || link === 'stop') return false
+  if (section || lines > 0 || link === 'then' || link === 'plus' || link === 'stop') return false
+  if (!home)
+    return (
+      context.sport !== 'swim' &&
+      areRungs(lastEfforts(items)) &&
+      !isRestful(items.at(-1)) &&
+      secondsOf(easy, context) < 5 * 60
+    )
   const workSec = home.reduce((sum, item) => sum + secondsOf(item, context), 0)
   if (context.sport === 'swim' && easy.size.measure === 'm')
     return link !== 'comma' && secondsOf(easy, context) <= 1.5 * workSec
   return link !== 'comma' || secondsOf(easy, context) <= Math.max(0.6 * workSec, USUAL_RECOVERY_SEC)
 }
 
-/** "walk back" and "equal recovery" take their length from the effort. */
-export function addSharedBreak(items: Item[], clause: Clause, share: number): void {
-  afterEach(items, lastEfforts(items, clause), ({ size }) => ({
+/** "walk back" and "equal recovery" take their length from the effort, and "full recovery" has its own. */
+export function addUnsizedBreak(
+  items: Item[],
+  clause: Clause,
+  { share, isTimed }: Intensity,
+  context: Context,
+): void {
+  const sizeAfter = (effort: Leaf): Leaf['size'] => {
+    const { measure, value } = effort.size
+    if (!share) return { measure: 'sec', value: FULL_RECOVERY_SEC }
+    if (measure !== 'm') return { ...effort.size, value: Math.round(value * share) }
+    return isTimed
+      ? { measure: 'sec', value: Math.ceil((secondsOf(effort, context) * share) / 5) * 5 }
+      : { ...effort.size, value: Math.round(value * Math.min(1, share)) }
+  }
+  afterEach(items, lastEfforts(items, clause), (effort) => ({
     clause,
     words: clause.words,
     isBreak: true,
-    size: { ...size, value: Math.round(size.value * (size.measure === 'm' ? Math.min(1, share) : share)) },
+    size: sizeAfter(effort),
   }))
 }

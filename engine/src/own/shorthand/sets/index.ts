@@ -1,9 +1,9 @@
 import { isEndurance } from '../../../records'
-import { hasBody, isBreak, isCounted, isPlain } from '../clauses'
+import { hasBody, isBreak, isCounted, isPlain, isTime } from '../clauses'
 import type { Clause } from '../clauses'
 import { Unread } from '../context'
 import type { Context } from '../context'
-import { addSharedBreak, lastEfforts } from './breaks'
+import { addUnsizedBreak, lastEfforts } from './breaks'
 import { readPart } from './included'
 import { intensityOf, isEasy, leavesOf } from './items'
 import type { Item } from './items'
@@ -19,13 +19,14 @@ function readBrackets(level: Level, reading: Reading): void {
   const { items } = level
   const clause = level.clauses[level.at]!
   const group = clause.group!
-  const isBeside = items.length > 0 && clause.lines === 0 && ['none', 'with'].includes(clause.link)
+  const isBeside =
+    items.length > 0 && clause.lines === 0 && (['none', 'with'].includes(clause.link) || isBreak(clause))
   if (isBeside && !clause.section && clause.countsAfter.length === 0 && !group.some(isCounted)) {
     // "4 x 4 x 200 (30s/3min)" gives the break between repetitions, then that between sets.
     if (group.length === 2 && (group.every(isPlain) || group.every(isEasy))) group[1]!.between = 'sets'
     group.at(-1)!.between ??= clause.between
     readLevel({ clauses: group, at: 0, items, count: level.count, isAside: true }, reading)
-    return describe(lastEfforts(items), clause.words)
+    return isBreak(clause) && clause.link === 'comma' ? undefined : describe(lastEfforts(items), clause.words)
   }
   const inner = reading.itemsOf(group, timesDone(clause, level))
   describe(
@@ -36,11 +37,19 @@ function readBrackets(level: Level, reading: Reading): void {
 }
 
 /** Words with no length: a heading, a break such as "walk back", or more about the efforts before them. */
-function readWords({ clauses, at, items }: Level): void {
+function readWords({ clauses, at, items }: Level, { context }: Reading): void {
   const clause = clauses[at]!
   const next = clauses[at + 1]
-  const share = clause.words.find(({ intensity }) => intensity?.share)?.intensity?.share
-  if (share) return addSharedBreak(items, clause, share)
+  const unsized = clause.words.find(({ intensity }) => intensity?.share ?? intensity?.isTimed)?.intensity
+  // In "full recovery, 4 min" the length follows.
+  const isSizedNext =
+    !unsized?.share &&
+    next?.lines === 0 &&
+    !isCounted(next) &&
+    !next.section &&
+    isTime(next) &&
+    (isPlain(next) || isBreak(next))
+  if (unsized && !isSizedNext) return addUnsizedBreak(items, clause, unsized, context)
   const isHeading =
     next !== undefined && (next.link === 'colon' || (clause.lines > 0 && !isBreak(next) && !next.section))
   const isRestful = isBreak(clause) || (isEasy(clause) && clause.link !== 'none' && !clause.isAboutAll)
@@ -80,7 +89,7 @@ function readClause(level: Level, reading: Reading): void {
   }
   if (clause.group) readBrackets(level, reading)
   else if (clause.amount) readStep(level, reading)
-  else readWords(level)
+  else readWords(level, reading)
   repeatBack(level, clause, clause.countsAfter, reading)
 }
 

@@ -23,6 +23,8 @@ export interface Leaf extends Placed {
   leadsSet?: boolean
   /** It is what is left of a longer step around its efforts, and so easy unless it says otherwise. */
   isFiller?: boolean
+  /** It is the rest that the effort before it leaves of this many seconds. */
+  sendOffSec?: number
 }
 
 export interface Block extends Placed {

@@ -2,8 +2,9 @@ import { hasBody, isBreak, isCounted } from '../clauses'
 import type { Clause } from '../clauses'
 import { Unread } from '../context'
 import type { Count } from '../grammar'
+import { EXACTNESS } from '../intensities'
 import { lastEfforts } from './breaks'
-import { isBlock, isEasy } from './items'
+import { intensityOf, isBlock, isEasy } from './items'
 import type { Block, Item } from './items'
 import { describe } from './level'
 import type { Level, Reading } from './level'
@@ -24,7 +25,8 @@ export function opensRepeat({ clauses, at, items }: Level): boolean {
   const clause = clauses[at]!
   const next = clauses[at + 1]
   if (!next || !(hasBody(next) || isCounted(next)) || next.lead || next.section || isBreak(next)) return false
-  if (next.link === 'with' && isEasy(next)) return false
+  const isHard = intensityOf(clause.words)?.exactness === EXACTNESS.figure && !isEasy(clause)
+  if ((next.link === 'with' || isHard) && isEasy(next)) return false
   if (items.length > 0 && isEasy(next) && next.lines === 0 && ['comma', 'stop'].includes(next.link))
     return false
   const isHeading =

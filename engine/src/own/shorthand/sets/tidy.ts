@@ -129,9 +129,10 @@ function withBothEnds(clauses: Clause[]): Clause[] {
   ]
 }
 
-/** The time in "meet at the track 6:45" is a time of day. */
-const isTimeOfDay = (clause: Clause): boolean =>
-  clause.isNews === true &&
+/** The time in "meet at the track 6:45", or in an opening "Track 19:00.", is a time of day. */
+const isTimeOfDay = (clause: Clause, [first, second]: Clause[]): boolean =>
+  (clause.isNews ??
+    (clause === first && isPlain(clause) && clause.words.length > 0 && second?.link === 'stop')) &&
   !isCounted(clause) &&
   clause.amount?.unit === 'clock' &&
   clause.amount.value >= 5 * 60 &&
@@ -152,7 +153,7 @@ const isSmallTalk = (clause: Clause, next: Clause | undefined): boolean =>
 export function tidied(written: Clause[]): Clause[] {
   const steps = withoutTotals(
     withoutFrameBrackets(
-      written.filter((clause, at) => !isTimeOfDay(clause) && !isSmallTalk(clause, written[at + 1])),
+      written.filter((clause, at) => !isTimeOfDay(clause, written) && !isSmallTalk(clause, written[at + 1])),
     ),
   )
   return withWarmUpFirst(withBothEnds(withListedBreaks(withRemarks(withTargetTimes(steps)))))

@@ -54,6 +54,16 @@ function isSendOff({ size }: Leaf, { lead }: Clause, sec: number, { sport }: Con
   return sec >= size.value * (QUICKEST[sport] ?? 0) * (lead === 'off' ? OFF_MARGIN : 1)
 }
 
+/** What an effort leaves of a send-off, at its typed pace or else at the athlete's own. */
+function restLeft(effort: Leaf, sendOffSec: number, context: Context): number {
+  const { measure, value } = effort.size
+  const target = measure === 'm' ? intensityOf(effort.words)?.target : undefined
+  const lengths = target?.type === 'swimPace' ? poolMetres(value, context.profile.pool) / 100 : value / 1000
+  const isPaced = target?.type === 'swimPace' || target?.type === 'pace'
+  const sec = isPaced ? ((target.low + target.high) / 2) * lengths : secondsOf(effort, context)
+  return Math.max(LEAST_REST_SEC, Math.round((sendOffSec - sec) / 5) * 5)
+}
+
 /** A time after "on", "off", "every", "at" or "in": a target, a rest, or a send-off whose rest is what the effort leaves. */
 export function addTiming(items: Item[], clause: Clause, context: Context): void {
   const sec = secondsIn(clause)
@@ -70,6 +80,7 @@ export function addTiming(items: Item[], clause: Clause, context: Context): void
       last.isBreak && last.size.measure === 'm' ? [] : isBlock(items.at(-1)!) ? efforts : efforts.slice(-1)
     for (const effort of timed)
       effort.words.push({ ...said, intensity: targetOf(effort, clause, sec, context) })
+    if (last.sendOffSec) last.size.value = restLeft(efforts.at(-1)!, last.sendOffSec, context)
     return
   }
   const rest = (value: number, intensity: Intensity): Leaf => ({
@@ -81,10 +92,7 @@ export function addTiming(items: Item[], clause: Clause, context: Context): void
   if (isSendOff(efforts[0], clause, sec, context))
     return afterEach(items, efforts, (effort) => {
       effort.words.push(said)
-      return rest(
-        Math.max(LEAST_REST_SEC, Math.round((sec - secondsOf(effort, context)) / 5) * 5),
-        STILL_BREAK,
-      )
+      return { ...rest(restLeft(effort, sec, context), STILL_BREAK), sendOffSec: sec }
     })
   if (clause.lead === 'every' || sec < 1)
     throw new Unread(
