@@ -51,6 +51,7 @@ const REFERS_BACK = anywhere(`(?:that|this) thing|(?<!forget |leave )it|them|tha
   (?<=add |have )(?:1|any)(?=$| (?:on|in|this|to\\w+|next|for|\\?))`)
 const ADRIFT = anywhere('mine|(?:add|have) 1|skip (?:that|this) thing')
 const TERSE = /^(?:and )?how (?:often|many|much|long)(?: days| times| for)?(?: \?)?$/
+const NEW_FIGURE = /^(?:change|set|make|move|update) \w+ (?:to )?\d|\bit is (?:now )?\d/
 const SURE = { alone: 0.95, joined: 0.5, fresh: 0.7, same: 0.05 }
 
 /**
@@ -86,9 +87,7 @@ export function continued(message: Message, matches: Match[], situation: Situati
     : withoutSlightWords(before)
   const joined = read(text.replace(REFERS_BACK, (word) => (word === 'mine' ? `my ${subject}` : subject)))
   const mayChange =
-    isOfPlan ||
-    /\badd 1\b/.test(text) ||
-    (/ftp|css|hours|race$/.test(subject) && /^(?:change|set|make|move|update) \w+ (?:to )?\d/.test(text))
+    isOfPlan || /\badd 1\b/.test(text) || (/ftp|css|hours|race$/.test(subject) && NEW_FIGURE.test(text))
   const isAdrift = ADRIFT.test(text) || (mayChange && best?.topic.then === 'target')
   const [own, [nearest]] = [isAdrift ? 0 : (best?.chance ?? 0), joined.matches]
   const isBetter = nearest && own < SURE.alone && nearest.chance >= Math.max(own, SURE.joined)

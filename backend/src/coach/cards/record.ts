@@ -6,7 +6,7 @@ import { dayIn, fitting, hintIn, isBlank, metresIn, onFirstDay, paceIn, runsIn, 
 import { OTHER_SPORT, OWNS_A_SESSION } from '../details/sessions'
 import { daysNamedIn } from '../language/dates'
 import { anywhere } from '../language/pattern'
-import { askFor, dayName, sizeOf } from '../reply'
+import { askFor, dated, dayName, sizeOf } from '../reply'
 import type { Answer } from '../reply'
 import { held, propose } from './propose'
 
@@ -57,6 +57,16 @@ export const log: Answer = (scene) => {
   const what = session ? `mark ${session.name} done` : `log an extra ${noun}`
   const lead = `I can ${what} ${dayName(date, today)}: ${sizeOf({ sport, ...figures }, state)}, at an effort of ${rpe} out of 10.`
   return propose(scene, [write], lead, doubtsAbout(state, write.type, write.payload, scene).join(' '))
+}
+
+/** Takes back the latest finished session that the words fit. */
+export const reopen: Answer = (scene) => {
+  const day = dayIn(scene, 'past')
+  const done = scene.state.sessions.filter(({ status }) => status === 'done')
+  const session = fitting(done, hintIn(scene.text, day ? [day] : [])).at(-1)
+  if (!session) return 'I have no such session marked as done.'
+  const lead = `I can mark ${dated([session], scene.today)} as not done.`
+  return propose(scene, [held('sessionReopened', { sessionId: session.id })], lead)
 }
 
 const A_RACE = /\b(?:rac[ei]|pb|parkrun|result|trial|all out|half|mara|time is|tune up|paces|forecast|zones)/

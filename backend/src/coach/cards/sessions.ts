@@ -90,8 +90,9 @@ export const easier = changing((meant) => {
 export const harder = changing((meant) => {
   const { session, template, state } = meant
   const next = FAMILIES.get(template.family)?.find(({ level }) => level === template.level + 1)
-  if (!next || session.zone <= 2)
-    return `I have no harder level of ${session.name}, and easy days pay for the hard ones. I can make it longer, or swap it for a session that you name.`
+  const isGentle = session.zone <= 2 && session.sport !== 'strength'
+  if (!next || isGentle)
+    return `${session.name} ${isGentle ? 'is meant to be gentle' : 'has no harder level'}. I can make it longer, or swap it for a session that you name.`
   const minutes = Math.max(session.durationMin, minutesRange(next, state.profile).natural)
   return swap(meant, { template: next, minutes }, 'That is one level harder.')
 })

@@ -53,4 +53,5 @@ export const CLEAR =
   anywhere(`(?<!not |never )(?:clear|remove|delete|erase|wipe|unset|get rid of|take away|scrap|ditch|drop)
     (?:my|the|any) (?:race |time |current )?(?:goal|target|finish)(?: time)?(?: altogether| completely| entirely| please| for now)?$|
   (?:not|no longer) (?:want|need) (?:a|any|to have a) (?:time )?(?:goal|target)|
+  ^i (?:only )?want to (?:finish|get round)(?: it| the race)?$|
   ^no (?:more )?(?:time )?(?:goal|target)|without a (?:time )?(?:goal|target)`)

@@ -273,3 +273,26 @@ it.each(['i got flu over easter and still have a fever', 'my knee has hurt since
   'offers a pause whichever holiday is named: %s',
   (text) => expect(answerTo(text).proposedChange?.type).toBe('episode'),
 )
+
+it('takes back a session that was marked done by mistake', () => {
+  const statuses = (athlete) => athlete.state.sessions.map(({ status }) => status)
+  const marked = 'done todays run >> Apply'
+  expect(statuses(after(marked))).toContain('done')
+  const athlete = after(`${marked} >> i didnt actually do that run, ticked it by accident >> Apply`)
+  expect(statuses(athlete)).toEqual(statuses(planned.run))
+  expect(athlete.state.activities).toEqual([])
+})
+
+it('offers no day off to one who moves indoors', () => {
+  const answer = answerTo('snowing here so ill have to do today on the treadmill')
+  expect(answer).toMatchObject({ proposedChange: null, text: expect.stringContaining('treadmill') })
+})
+
+it('offers to drop the target for one who only wants to finish', () => {
+  const answer = answerTo('forget the time, i just want to finish')
+  expect(answer.proposedChange).toEqual({ type: 'targetTime', targetTimeSec: null })
+})
+
+it('corrects the figure that it has just given', () => {
+  expect(after('whats my ftp >> thats out of date, its 250 >> Apply', 'tri').state.profile.ftpW).toBe(250)
+})

@@ -34,6 +34,13 @@ describe('the table of topics', () => {
     expect(twice).toEqual([])
   })
 
+  it('opens no answer with a yes or a no, which another wording of the question would turn round', () => {
+    const verdicts = allTopics().filter(
+      ({ say = '', areas }) => !areas.includes('talk') && /^(?:[^.]*, )?(?:yes|no)[.,:]/i.test(say),
+    )
+    expect(verdicts.map(({ ask }) => ask)).toEqual([])
+  })
+
   it('answers the chip of each topic of knowledge with that topic', () => {
     const knowledge = allTopics().filter(({ say, areas }) => say && !areas.includes('talk'))
     expect(knowledge.length).toBeGreaterThan(300)

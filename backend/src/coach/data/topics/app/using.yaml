@@ -182,8 +182,8 @@
 
 - ask: Does the app work offline?
   say: >-
-    Yes. Your plan, check-ins, Mark done and changes all work without a network, and sync when it returns.
-    Chat, imports and Send to watch need the server. Reminders for sessions and check-ins are set in Settings.
+    Your plan, check-ins, Mark done and changes all work without a network, and sync when it returns. Chat,
+    imports and Send to watch need the server. Reminders for sessions and check-ins are set in Settings.
   like: |
     can i use this with no signal
     will it work in airplane mode

@@ -6,7 +6,7 @@
   unless:
     (?:delete|cancel|remove|undo) (?:\w+ ){0,2}day off, am free, bikes? (?:\w+ ){0,3}(?:shop|mechanic|repair\w*|serviced?|broken), is skipping, am still (?:going|running|training), keep \w+ (?:light|easy|short), ^(?:lay out|show|list|tell me), (?:longer|more) than, am off (?:to|for) (?:a |my )?(?:run|ride|swim), off work$,
     (?:every|each) \w+day, (?:regular|usual|standing|permanent) (?:day off|rest day), \w+day on \w+day,
-    everything (?:back|forward), skipped
+    everything (?:back|forward), skipped, (?<!not )do (?:\w+ ){1,3}on (?:the|a|my) (?:treadmill|turbo|trainer)
   then: dayOff
   like: |
     i cant train tomorrow

@@ -414,6 +414,7 @@
   then: figure
   like: |
     my ftp is now 260
+    the ftp you have is out of date, it is 245
     set ftp to 215
     new ftp 250 watts
     did a ramp test and got 238

@@ -732,6 +732,22 @@
     ran 15k yesterday in 1:28, please add it
     please add to my log: 2 hour ride on saturday
 
+- ask: Mark a session as not done
+  then: reopen
+  needs: accident\w*, mistake\w*, untick, unmark, reopen, not done, (?:tick|mark|logg)ed
+  like: |
+    i marked yesterdays run done by mistake
+    ticked off the swim by accident
+    i accidentally marked today as done
+    untick saturdays long run
+    unmark the strength session
+    mark tuesdays ride as not done
+    i never did the tempo, i just ticked it by mistake
+    i didnt really do mondays session, marked it by accident
+    reopen todays session
+    i hit done by accident
+    logged fridays run by mistake, i did not run
+    the long ride is marked done but i didnt do it
 - ask: Record a race result
   then: result
   unless: worth, equates?, equivalent

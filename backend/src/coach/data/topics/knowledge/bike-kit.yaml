@@ -1,7 +1,8 @@
 - ask: Do I need a triathlon bike?
   say: >-
-    No. A road bike is fine for any distance, and any safe bike will do for a first sprint. A good fit and
-    clip-on aero bars give most of the gain of a TT bike, which is about 1 to 2 km/h on a flat course.
+    You don’t need a triathlon bike. A road bike is fine for any distance, and any safe bike will do for a
+    first sprint. A good fit and clip-on aero bars give most of the gain of a TT bike, which is about 1 to 2
+    km/h on a flat course.
   like: |
     road bike or tt bike
     is a tri bike worth it
@@ -32,8 +33,8 @@
 
 - ask: Are aero bars worth it?
   say: >-
-    Yes: clip-on aero bars are the cheapest real speed, about 1 to 2 km/h. Have the position fitted, and build
-    up from five-minute spells on quiet roads or the trainer. Come off them for bends, descents, traffic and
+    Clip-on aero bars are the cheapest real speed, about 1 to 2 km/h. Have the position fitted, and build up
+    from five-minute spells on quiet roads or the trainer. Come off them for bends, descents, traffic and
     groups.
   like: |
     should i get clip ons
@@ -83,9 +84,9 @@
 
 - ask: Do I need a bike fit?
   say: >-
-    It is worth it for long races, aero bars, or any ache or numbness. As a start, set the saddle so that your
-    knee is slightly bent at the bottom of the stroke. Pain at the front of the knee often means too low, and
-    numb hands too much weight on the bars. Change a few millimetres at a time.
+    A bike fit is worth it for long races, aero bars, or any ache or numbness. As a start, set the saddle so
+    that your knee is slightly bent at the bottom of the stroke. Pain at the front of the knee often means too
+    low, and numb hands too much weight on the bars. Change a few millimetres at a time.
   like: |
     how high should my saddle be
     is a professional bike fit worth the money
@@ -144,9 +145,9 @@
 
 - ask: Do I need clip-in pedals?
   say: >-
-    No, but clipless pedals hold your feet securely and help a little. Set the release tension low, practise
-    on a trainer or grass, and unclip early before each stop. Flat pedals and running shoes are fine for a
-    first race, and quick in transition. Triathlon shoes only go on faster than road shoes.
+    Clipless pedals are optional, but they hold your feet securely and help a little. Set the release tension
+    low, practise on a trainer or grass, and unclip early before each stop. Flat pedals and running shoes are
+    fine for a first race, and quick in transition. Triathlon shoes only go on faster than road shoes.
   like: |
     should i go clipless
     im scared of falling with cleats

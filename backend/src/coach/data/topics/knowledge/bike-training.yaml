@@ -97,8 +97,8 @@
 
 - ask: Do I need a power meter?
   say: >-
-    No. It is the best tool for pacing a long race and for intervals, but heart rate and feel work well. A
-    smart trainer measures power indoors. Without an FTP, your rides here go by effort.
+    A power meter is the best tool for pacing a long race and for intervals, but heart rate and feel work
+    well. A smart trainer measures power indoors. Without an FTP, your rides here go by effort.
   like: |
     is a power meter worth it
     how do i train on the bike without power
@@ -144,9 +144,9 @@
 
 - ask: Is the indoor trainer as good as the road?
   say: >-
-    For fitness, yes, and an hour on it is worth a little more, since you never coast. Use a big fan and drink
-    more. Power is often 5 to 10% lower indoors. ERG mode holds the watts for you. Ride outside now and then
-    for handling, above all before a race.
+    The indoor trainer builds the same fitness as the road, and an hour on it is worth a little more, since
+    you never coast. Use a big fan and drink more. Power is often 5 to 10% lower indoors. ERG mode holds the
+    watts for you. Ride outside now and then for handling, above all before a race.
   like: |
     can i do all my rides on zwift
     turbo vs outdoors
@@ -248,6 +248,8 @@
     little every 15 to 20 minutes. Carry it in bottles and a top-tube bag, with wrappers opened. Practise
     reaching for a bottle on a quiet road, with your eyes ahead.
   like: |
+    how many carbs per hour should i take on the bike
+    grams of carbs an hour on the bike leg
     i wobble when i reach for my bottle
     how do i carry nutrition on the bike
     solids or liquids on the bike leg

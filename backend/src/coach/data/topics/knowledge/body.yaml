@@ -140,8 +140,8 @@
 
 - ask: Can children run or race?
   say: >-
-    Yes, for fun and at their own pace: about 2 km suits young children and a 5K most from about eight. Races
-    set their own age limits, usually 18 for a marathon. This plan is made for adults.
+    Children can run and race, for fun and at their own pace: about 2 km suits young children and a 5K most
+    from about eight. Races set their own age limits, usually 18 for a marathon. This plan is made for adults.
   like: |
     can my 10 year old run a 5k with me
     is running safe for kids
@@ -163,8 +163,8 @@
 
 - ask: Should I see a doctor before training?
   say: >-
-    Yes, if you have a heart, lung or kidney condition, diabetes or high blood pressure, take regular
-    medicine, have had symptoms on exertion, or a relative died suddenly when young. I can’t advise on
+    See a doctor first if you have a heart, lung or kidney condition, diabetes or high blood pressure, take
+    regular medicine, have had symptoms on exertion, or a relative died suddenly when young. I can’t advise on
     conditions or medicines, so ask your doctor what is right for you.
   like: |
     do i need a medical check up before a marathon

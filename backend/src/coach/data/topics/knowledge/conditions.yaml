@@ -121,9 +121,9 @@
 
 - ask: Can I train with hay fever or asthma?
   say: >-
-    Usually, yes. Warm up gradually, cover your mouth in cold air, avoid high pollen, and shower afterwards.
-    Carry your inhaler if you have one. Wheezing or coughing with exercise deserves a doctor’s check, and ask
-    a doctor or pharmacist about any medicine.
+    You can usually train with hay fever or asthma. Warm up gradually, cover your mouth in cold air, avoid
+    high pollen, and shower afterwards. Carry your inhaler if you have one. Wheezing or coughing with exercise
+    deserves a doctor’s check, and ask a doctor or pharmacist about any medicine.
   like: |
     pollen is making my runs miserable
     running with allergies tips
@@ -181,9 +181,9 @@
 
 - ask: Is it safe to run in the cold?
   say: >-
-    Yes, down to about −15 °C (5 °F) with the right layers. Cold air doesn’t harm the lungs, though dry air
-    can make them burn, and a scarf over the mouth helps. Warm up longer, cover hands and ears, and go indoors
-    for ice or severe wind chill.
+    Running is safe down to about −15 °C (5 °F) with the right layers. Cold air doesn’t harm the lungs, though
+    dry air can make them burn, and a scarf over the mouth helps. Warm up longer, cover hands and ears, and go
+    indoors for ice or severe wind chill.
   like: |
     how cold is too cold to run
     my lungs burn in cold air
@@ -206,8 +206,8 @@
 
 - ask: Should I train in a thunderstorm?
   say: >-
-    No. If you can hear thunder, stay out of the water and off open ground, and wait 30 minutes after the last
-    of it. Go indoors, or move the session.
+    Don’t train outside in a thunderstorm. If you can hear thunder, stay out of the water and off open ground,
+    and wait 30 minutes after the last of it. Go indoors, or move the session.
   like: |
     is it safe to run in lightning
     theres a storm outside, should i go

@@ -1,6 +1,6 @@
 - ask: Does cross-training help?
   say: >-
-    Yes. Cycling, swimming, the elliptical, rowing and aqua jogging build the same heart and lungs with little
+    Cycling, swimming, the elliptical, rowing and aqua jogging build the same heart and lungs with little
     impact. Match the minutes and the effort of the run that they replace, or ride about half as long again.
     Keep the long run and key sessions as runs where you can.
   like: |
@@ -46,9 +46,9 @@
 
 - ask: Can I play other sports too?
   say: >-
-    Yes, but count them. Football, tennis, squash, CrossFit or a hard class is a hard day, so keep it away
-    from your long run and intervals. Hiking and skiing count as easy endurance. Drop the risky ones in the
-    last three weeks. A weekly one can be fixed in your plan.
+    Other sports are fine, but count them. Football, tennis, squash, CrossFit or a hard class is a hard day,
+    so keep it away from your long run and intervals. Hiking and skiing count as easy endurance. Drop the
+    risky ones in the last three weeks. A weekly one can be fixed in your plan.
   like: |
     i play football once a week does that count
     can i keep doing crossfit
@@ -95,9 +95,9 @@
 
 - ask: Do I need strength training?
   say: >-
-    It is worth it: one or two sessions of 20 to 40 minutes a week improve economy and make you more robust,
-    and they won’t make you bulky. Squats, lunges, deadlifts, calf raises and planks cover it. Bodyweight at
-    home is a good start.
+    Strength training helps: one or two sessions of 20 to 40 minutes a week improve economy and make you more
+    robust, and they won’t make you bulky. Squats, lunges, deadlifts, calf raises and planks cover it.
+    Bodyweight at home is a good start.
   like: |
     should runners lift weights
     is the gym necessary
@@ -213,9 +213,9 @@
 
 - ask: Are plyometrics useful?
   say: >-
-    Yes, in small doses: hops, skips and jumps make the tendons springier and improve economy. Start with 30
-    to 50 landings once or twice a week, when fresh, and only after some weeks of strength work. Leave them
-    out if a tendon or shin is sore.
+    Plyometrics help in small doses: hops, skips and jumps make the tendons springier and improve economy.
+    Start with 30 to 50 landings once or twice a week, when fresh, and only after some weeks of strength work.
+    Leave them out if a tendon or shin is sore.
   like: |
     should i do plyos
     is skipping rope good for runners
@@ -264,9 +264,9 @@
 
 - ask: Is yoga or Pilates good for me?
   say: >-
-    Yes, as an extra. Gentle yoga suits rest days and eases stiffness, and Pilates builds trunk and hip
-    strength. Either can replace a mobility session. A hot or power class is real work, so keep it away from
-    key days.
+    Yoga and Pilates are good extras. Gentle yoga suits rest days and eases stiffness, and Pilates builds
+    trunk and hip strength. Either can replace a mobility session. A hot or power class is real work, so keep
+    it away from key days.
   like: |
     is yoga good for runners
     can pilates replace strength

@@ -264,9 +264,9 @@
 
 - ask: Is it OK to walk during a run?
   say: >-
-    Yes. Walk breaks keep the effort easy, spare the legs and cost little time. Take them early and on a
-    schedule, such as one minute in every five or ten, and not only once you are spent. Many people run whole
-    marathons that way, which is known as run-walk or Jeffing.
+    Walking is fine. Walk breaks keep the effort easy, spare the legs and cost little time. Take them early
+    and on a schedule, such as one minute in every five or ten, and not only once you are spent. Many people
+    run whole marathons that way, which is known as run-walk or Jeffing.
   like: |
     is it cheating to take walk breaks
     can i walk on my long runs
@@ -303,8 +303,8 @@
 
 - ask: Does stopping during a run matter?
   say: >-
-    No. A minute or two for traffic lights, a drink or a toilet takes nothing from the training. Keep stops
-    short in tempo runs, and do some long runs with few of them, since the race clock won’t pause.
+    A minute or two for traffic lights, a drink or a toilet takes nothing from the training. Keep stops short
+    in tempo runs, and do some long runs with few of them, since the race clock won’t pause.
   like: |
     does it matter if i stop at traffic lights
     is it bad to pause my watch

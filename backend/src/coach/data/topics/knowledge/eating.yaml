@@ -48,10 +48,10 @@
 
 - ask: Is it OK to train fasted?
   say: >-
-    For an easy session of up to an hour, yes, if you feel fine. Eat before anything long or hard, since you
-    train better and recover faster with fuel. Skipping breakfast burns no more body fat over the day, and
-    doing it often risks under-fuelling. With a daily fast, as in Ramadan, train easily just before a meal,
-    and keep hard work for after one.
+    An easy session of up to an hour can be done fasted, if you feel fine. Eat before anything long or hard,
+    since you train better and recover faster with fuel. Skipping breakfast burns no more body fat over the
+    day, and doing it often risks under-fuelling. With a daily fast, as in Ramadan, train easily just before a
+    meal, and keep hard work for after one.
   like: |
     should i skip breakfast before a run
     is running on an empty stomach bad
@@ -269,9 +269,10 @@
 
 - ask: Would I be faster if I were lighter?
   say: >-
-    Perhaps a little: if it is spare fat, each kg (2 lb) is worth very roughly 1 to 2 seconds a km, or about a
-    minute in a marathon. Losing weight in hard training often costs more than that through under-fuelling,
-    injury and illness, so your forecast doesn’t count on it. Steady training is the surer gain.
+    Weight matters a little: if it is spare fat, each kg (2 lb) is worth very roughly 1 to 2 seconds a km, or
+    about a minute in a marathon. Losing weight in hard training often costs more than that through
+    under-fuelling, injury and illness, so your forecast doesn’t count on it. Steady training is the surer
+    gain.
   like: |
     how much faster would i be if i lost 10 pounds
     does weight affect running speed
@@ -349,9 +350,9 @@
 
 - ask: Can I train on a vegan diet?
   say: >-
-    Yes. Eat enough overall, and get protein from beans, lentils, tofu and soy at each meal. Take vitamin B12,
-    and keep an eye on iron, calcium, vitamin D and omega-3. Cut the fibre before races. Gluten-free athletes
-    can fuel on rice, potatoes and corn.
+    You can train well on a vegan or vegetarian diet. Eat enough overall, and get protein from beans, lentils,
+    tofu and soy at each meal. Take vitamin B12, and keep an eye on iron, calcium, vitamin D and omega-3. Cut
+    the fibre before races. Gluten-free athletes can fuel on rice, potatoes and corn.
   like: |
     im vegetarian what should i watch out for
     plant based protein for runners
@@ -375,7 +376,7 @@
 
 - ask: Does alcohol affect training?
   say: >-
-    Yes: it spoils sleep, recovery and hydration. A drink now and then does little harm, but avoid it before
+    Alcohol spoils sleep, recovery and hydration. A drink now and then does little harm, but avoid it before
     key sessions and in the last days before a race, and eat and drink water first afterwards. With a
     hangover, go short and easy or rest.
   like: |
@@ -409,8 +410,8 @@
 
 - ask: Does smoking or vaping affect training?
   say: >-
-    Yes. Smoking cuts the oxygen that your blood carries and slows healing, and vaping irritates the airways
-    and raises heart rate. Breathing improves within weeks of stopping. A doctor or pharmacist can help you to
+    Smoking cuts the oxygen that your blood carries and slows healing, and vaping irritates the airways and
+    raises heart rate. Breathing improves within weeks of stopping. A doctor or pharmacist can help you to
     quit.
   like: |
     i vape does it hurt my running
@@ -463,9 +464,9 @@
 
 - ask: Is it safe to eat very little while training?
   say: >-
-    No. A crash diet can’t fuel endurance training, and brings injury, illness, weak bones and slower times.
-    Most people in training need well over 2,000 kcal a day. Talk to a doctor or sports dietitian before you
-    cut down, and soon if food or weight is often on your mind.
+    A crash diet can’t fuel endurance training, and brings injury, illness, weak bones and slower times. Most
+    people in training need well over 2,000 kcal a day. Talk to a doctor or sports dietitian before you cut
+    down, and soon if food or weight is often on your mind.
   like: |
     thinking of dropping to 1200 calories a day
     can i train on 1000 kcal
@@ -483,8 +484,8 @@
 
 - ask: Do I need to eat carbohydrate?
   say: >-
-    Yes: it is the main fuel for anything long or hard. Take about 5 to 7 g for each kg of body weight on days
-    with an hour of training, and more on long days.
+    Carbohydrate is the main fuel for anything long or hard. Take about 5 to 7 g for each kg of body weight on
+    days with an hour of training, and more on long days.
   like: |
     how many carbs should i eat a day
     why are carbs so important for runners

@@ -271,8 +271,8 @@
 
 - ask: Is a lab test worth it?
   say: >-
-    Rarely. A lactate or VO2max test gives exact zones for that day, but a race or a field test comes close,
-    costs nothing and is easy to repeat.
+    A lab test is rarely needed. A lactate or VO2max test gives exact zones for that day, but a race or a
+    field test comes close, costs nothing and is easy to repeat.
   like: |
     should i pay for a lactate test
     is getting vo2 max tested in a lab useful

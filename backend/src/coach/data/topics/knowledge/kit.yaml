@@ -38,9 +38,8 @@
 
 - ask: Should I run in the rain?
   say: >-
-    Yes, rain does no harm. Wear a cap, snug synthetic layers and, if it is cold too, a light jacket and
-    gloves. Use balm against chafing, be visible, and get dry soon afterwards. With thunder and lightning,
-    stay in.
+    Rain does no harm. Wear a cap, snug synthetic layers and, if it is cold too, a light jacket and gloves.
+    Use balm against chafing, be visible, and get dry soon afterwards. With thunder and lightning, stay in.
   like: |
     what to wear when its raining
     its pouring, do i still go out
@@ -188,8 +187,8 @@
 
 - ask: Can I listen to music?
   say: >-
-    In training, yes: keep it low or use open-ear headphones near traffic, and none on a bike. Many running
-    races allow only bone-conduction ones, so check the rules. In a triathlon, headphones are banned
+    Music is fine in training: keep it low or use open-ear headphones near traffic, and none on a bike. Many
+    running races allow only bone-conduction ones, so check the rules. In a triathlon, headphones are banned
     throughout and can get you disqualified.
   like: |
     are headphones allowed in races
@@ -277,9 +276,9 @@
 
 - ask: Can I run with a dog or a buggy?
   say: >-
-    Yes, for easy runs, going by effort. A running buggy costs about 20 to 40 seconds a km, and needs a wrist
-    strap and a baby of at least six months. A dog should be full-grown, built up gradually, and left at home
-    in the heat.
+    A dog or a buggy suits easy runs, going by effort. A running buggy costs about 20 to 40 seconds a km, and
+    needs a wrist strap and a baby of at least six months. A dog should be full-grown, built up gradually, and
+    left at home in the heat.
   like: |
     running with a stroller tips
     can i take my dog on runs

@@ -69,9 +69,9 @@
 
 - ask: Can I split my long run in two?
   say: >-
-    Now and then, yes: two runs in a day give most of the fitness, and beat skipping it. But the point of a
-    long run is time on tired legs, so keep the longest ones whole. If you split one, do about two thirds
-    first. Moving it to a freer day is often better.
+    You can split it now and then: two runs in a day give most of the fitness, and beat skipping it. But the
+    point of a long run is time on tired legs, so keep the longest ones whole. If you split one, do about two
+    thirds first. Moving it to a freer day is often better.
   like: |
     can i do half the long run in the morning and half in the evening
     is splitting the long run ok

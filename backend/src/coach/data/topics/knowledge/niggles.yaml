@@ -98,7 +98,7 @@
 
 - ask: Is running bad for my knees?
   say: >-
-    No. Recreational runners have no more arthritis than people who don’t run, and probably less, since joints
+    Recreational runners have no more arthritis than people who don’t run, and probably less, since joints
     adapt to load that builds gradually. With a joint condition or an old injury, ask a doctor or
     physiotherapist what suits you.
   like: |

@@ -372,9 +372,9 @@
 
 - ask: Should I do breath-holding sets?
   say: >-
-    No. Hypoxic sets, with a breath only every five or more strokes, bring no fitness, and long breath-holds
-    can make you black out. Breathe as often as you need. Breathing every three now and then is enough to
-    learn calm.
+    Don’t do breath-holding sets. Hypoxic sets, with a breath only every five or more strokes, bring no
+    fitness, and long breath-holds can make you black out. Breathe as often as you need. Breathing every three
+    now and then is enough to learn calm.
   like: |
     what is hypoxic training in the pool
     should i swim lengths underwater

@@ -211,9 +211,9 @@
 
 - ask: Do I need rest days?
   say: >-
-    Yes, at least one a week: training is the stimulus, and you get fitter while you recover. Walking, gentle
-    mobility or an easy spin are fine on it. Running every day suits only people who have built up to it over
-    years, with some days very short.
+    Take at least one rest day a week: training is the stimulus, and you get fitter while you recover.
+    Walking, gentle mobility or an easy spin are fine on it. Running every day suits only people who have
+    built up to it over years, with some days very short.
   like: |
     how many rest days a week do you need
     i feel guilty on rest days

@@ -331,9 +331,9 @@
 
 - ask: Can parkrun be part of my training?
   say: >-
-    Yes. Run it easily, or as the end of a long run, whenever you like. Run hard, it is that week’s hard
-    session, and once a month is plenty. An all-out time is a good test, so tell me the result and your paces
-    follow.
+    Parkrun fits into training well. Run it easily, or as the end of a long run, whenever you like. Run hard,
+    it is that week’s hard session, and once a month is plenty. An all-out time is a good test, so tell me the
+    result and your paces follow.
   like: |
     can i do parkrun every saturday
     does parkrun count as a workout

@@ -268,9 +268,9 @@
 
 - ask: Do I need electrolytes?
   say: >-
-    Not under about 90 minutes. For longer or hot sessions take 300 to 600 mg of sodium an hour, and up to 800
-    or more if sweat leaves white marks on your kit. Sports drink, electrolyte tablets, salt capsules and
-    salty food all work.
+    You need no electrolytes under about 90 minutes. For longer or hot sessions take 300 to 600 mg of sodium
+    an hour, and up to 800 or more if sweat leaves white marks on your kit. Sports drink, electrolyte tablets,
+    salt capsules and salty food all work.
   like: |
     should i take salt tablets
     how much sodium per hour
@@ -317,9 +317,9 @@
 
 - ask: Can I drink too much?
   say: >-
-    Yes. Drinking more than you sweat dilutes the blood’s sodium (hyponatraemia), which can kill. Slower
-    finishers of long races are most at risk. Drink to thirst, and never gain weight in a race. Headache,
-    vomiting, puffiness or confusion after long exercise needs emergency help.
+    Drinking more than you sweat dilutes the blood’s sodium (hyponatraemia), which can kill. Slower finishers
+    of long races are most at risk. Drink to thirst, and never gain weight in a race. Headache, vomiting,
+    puffiness or confusion after long exercise needs emergency help.
   like: |
     what is hyponatremia
     is overhydration a thing
@@ -397,9 +397,10 @@
 
 - ask: Which supplements are worth taking?
   say: >-
-    Few. Caffeine works, and beetroot juice and bicarbonate help some people a little. Creatine helps strength
-    more than endurance, and adds a kilo of water. Vitamin D in winter is reasonable. Magnesium, collagen and
-    the rest have weak evidence. Food comes first, and ask a doctor or pharmacist before you start one.
+    Few supplements do much. Caffeine works, and beetroot juice and bicarbonate help some people a little.
+    Creatine helps strength more than endurance, and adds a kilo of water. Vitamin D in winter is reasonable.
+    Magnesium, collagen and the rest have weak evidence. Food comes first, and ask a doctor or pharmacist
+    before you start one.
   like: |
     should i take creatine
     does beetroot juice work
@@ -511,8 +512,9 @@
 
 - ask: Should I use the race’s own fuel?
   say: >-
-    Only if you have trained with that very brand, so look it up early. It saves carrying, but stations can
-    run out or lie further apart than you need. Many carry their own gels and take only water.
+    Use the race’s own fuel only if you have trained with that very brand, so look it up early. It saves
+    carrying, but stations can run out or lie further apart than you need. Many carry their own gels and take
+    only water.
   like: |
     can i rely on the on course nutrition
     should i take the gels they hand out
@@ -523,8 +525,8 @@
 
 - ask: Can I make my own sports drink?
   say: >-
-    Yes. Stir 60 g of sugar and a quarter to half a teaspoon of salt into a litre of water, with a little
-    juice for taste. That gives 30 g of carbohydrate in 500 ml. Try it in training first.
+    Stir 60 g of sugar and a quarter to half a teaspoon of salt into a litre of water, with a little juice for
+    taste. That gives 30 g of carbohydrate in 500 ml. Try it in training first.
   like: |
     homemade sports drink recipe
     can i just use sugar and salt in water
@@ -534,9 +536,9 @@
 
 - ask: Are chews, bars or drink mixes as good as gels?
   say: >-
-    Yes, gram for gram of carbohydrate. Drinks bring fluid too, chews let you take a little at a time, and
-    bars suit the bike, where chewing is easier. Mix them as you like, add up the grams for each hour, and
-    rehearse it.
+    Chews, bars and drink mixes are as good as gels, gram for gram of carbohydrate. Drinks bring fluid too,
+    chews let you take a little at a time, and bars suit the bike, where chewing is easier. Mix them as you
+    like, add up the grams for each hour, and rehearse it.
   like: |
     is liquid fuel like tailwind enough on its own
     are energy bars ok during a run

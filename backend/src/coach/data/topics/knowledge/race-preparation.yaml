@@ -25,8 +25,8 @@
 
 - ask: Should I rehearse race day?
   say: >-
-    Yes. Three to five weeks out, do one long session as a dress rehearsal: the same dinner, breakfast, start
-    time, kit and fuel, with some of it at race pace. Whatever goes wrong then won’t on the day.
+    Three to five weeks out, do one long session as a dress rehearsal: the same dinner, breakfast, start time,
+    kit and fuel, with some of it at race pace. Whatever goes wrong then won’t on the day.
   like: |
     what is a race simulation
     should i do a dress rehearsal
@@ -75,9 +75,9 @@
 
 - ask: Is it OK to be slow?
   say: >-
-    Yes. Effort and time build fitness, whatever the pace, and most races have walkers at the back and cheer
-    them loudest. Other people’s paces online show their best days. Compare yourself only with last month’s
-    you.
+    Slow is fine. Effort and time build fitness, whatever the pace, and most races have walkers at the back
+    and cheer them loudest. Other people’s paces online show their best days. Compare yourself only with last
+    month’s you.
   like: |
     im so slow its embarrassing
     everyone on strava is faster than me
@@ -183,9 +183,9 @@
 
 - ask: Should I see the course beforehand?
   say: >-
-    Yes, if you can. Learn the climbs, sharp bends, aid stations and the last few kilometres. Ride or run
-    parts of it weeks ahead, and in race week only drive it or study the map. In a triathlon, walk from the
-    swim exit to your rack.
+    See the course beforehand if you can. Learn the climbs, sharp bends, aid stations and the last few
+    kilometres. Ride or run parts of it weeks ahead, and in race week only drive it or study the map. In a
+    triathlon, walk from the swim exit to your rack.
   like: |
     should i recce the route
     is it worth riding the bike course before the race

@@ -29,9 +29,9 @@
 
 - ask: Is muscle soreness normal?
   say: >-
-    Yes. Delayed soreness (DOMS) is a dull ache in both legs that peaks a day or two after new or hard work,
-    and fades within four. Easy movement helps, and an easy run is fine, but put off hard sessions. Pain that
-    is sharp, on one side or makes you limp is different: stop and have it seen.
+    Some soreness is normal. Delayed soreness (DOMS) is a dull ache in both legs that peaks a day or two after
+    new or hard work, and fades within four. Easy movement helps, and an easy run is fine, but put off hard
+    sessions. Pain that is sharp, on one side or makes you limp is different: stop and have it seen.
   like: |
     what is doms
     can i run with sore legs
@@ -294,8 +294,8 @@
 
 - ask: Does stress affect training?
   say: >-
-    Yes. Your body adds up stress from work, home and training, so you recover more slowly in a hard spell.
-    Easy sessions often help your mood, so keep those and trim the hard ones. Check in honestly and the day
+    Your body adds up stress from work, home and training, so you recover more slowly in a hard spell. Easy
+    sessions often help your mood, so keep those and trim the hard ones. Check in honestly and the day
     adjusts. If low mood or worry lasts, talk to a doctor.
   like: |
     work is really stressful and my runs are suffering

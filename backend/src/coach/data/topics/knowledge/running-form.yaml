@@ -58,9 +58,9 @@
 
 - ask: Does foot strike matter?
   say: >-
-    Not much. Most runners land on the heel, and no foot strike is safer or faster: changing to the forefoot
-    only moves the load to the calf and Achilles. What matters is to avoid overstriding, so land close under
-    your hips with a slightly quicker step.
+    Foot strike matters little. Most runners land on the heel, and no foot strike is safer or faster: changing
+    to the forefoot only moves the load to the calf and Achilles. What matters is to avoid overstriding, so
+    land close under your hips with a slightly quicker step.
   like: |
     should i land on my forefoot
     is heel striking a problem
@@ -226,10 +226,13 @@
 
 - ask: Is the treadmill as good as running outside?
   say: >-
-    Nearly: the fitness is the same, and any session can be done on it. Set about 1% incline, use a fan, and
-    go by effort, since its speed and your watch may both be off. Do some long runs outside before a road
-    race.
+    The treadmill builds the same fitness as the road, and any session can be done on it. Set about 1%
+    incline, use a fan, and go by effort, since its speed and your watch may both be off. Do some long runs
+    outside before a road race.
   like: |
+    its icy so ill have to run on the treadmill today
+    pouring down so im doing tomorrow on the treadmill
+    i have to do today indoors on the treadmill
     can i do my runs on a treadmill
     should i set the treadmill to 1 percent
     why does the treadmill feel harder
@@ -348,8 +351,8 @@
 
 - ask: Does it matter if I always run the same route?
   say: >-
-    Not for fitness, and it makes progress easy to see. Change direction now and then, so that a camber
-    doesn’t always load one side, and add hills if your race has them.
+    One route builds as much fitness as many, and it makes progress easy to see. Change direction now and
+    then, so that a camber doesn’t always load one side, and add hills if your race has them.
   like: |
     is it bad to run the same loop every time
     should i vary my routes

@@ -62,9 +62,9 @@
 
 - ask: Is endurance training good for my health?
   say: >-
-    For nearly everyone, yes: it lowers the risk of heart disease, diabetes and depression, and strengthens
-    bones. Most of that comes from a few hours a week. With enough food and some strength work, you keep your
-    muscle too.
+    Endurance training is good for nearly everyone: it lowers the risk of heart disease, diabetes and
+    depression, and strengthens bones. Most of that comes from a few hours a week. With enough food and some
+    strength work, you keep your muscle too.
   like: |
     is running healthy
     will running make me lose muscle
@@ -75,8 +75,8 @@
 
 - ask: Should I change my routine before a race?
   say: >-
-    Not for performance. Keep to your normal routine, get to bed in good time, and trim your toenails a few
-    days ahead. Leave new tattoos, pedicures and anything else that must heal until afterwards.
+    Keep to your normal routine, get to bed in good time, and trim your toenails a few days ahead. Leave new
+    tattoos, pedicures and anything else that must heal until afterwards.
   like: |
     does sex before a race affect performance
     should i cut my toenails before the marathon

@@ -114,9 +114,9 @@
 
 - ask: Do I need a track?
   say: >-
-    No. Any flat, unbroken path will do, with your watch or with time in place of distance: 400 m is about two
-    minutes for many runners. On a track, one lap of lane 1 is 400 m and four laps are about a mile. Run
-    anticlockwise, and leave the inside lane to faster runners when you jog.
+    You don’t need a track. Any flat, unbroken path will do, with your watch or with time in place of
+    distance: 400 m is about two minutes for many runners. On a track, one lap of lane 1 is 400 m and four
+    laps are about a mile. Run anticlockwise, and leave the inside lane to faster runners when you jog.
   like: |
     i dont have access to a track
     can i do intervals on the road

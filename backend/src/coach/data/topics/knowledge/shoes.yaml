@@ -121,8 +121,9 @@
 
 - ask: Can I race in new shoes?
   say: >-
-    Not straight from the box. Run 30 to 80 km (20–50 miles) in them first, with one long run and some race
-    pace, starting three or four weeks before. The rule for shoes, kit and food is nothing new on race day.
+    Don’t race in shoes straight from the box. Run 30 to 80 km (20–50 miles) in them first, with one long run
+    and some race pace, starting three or four weeks before. The rule for shoes, kit and food is nothing new
+    on race day.
   like: |
     how long to break in new shoes
     when should i buy shoes for the marathon
@@ -273,6 +274,8 @@
     blisters. Thickness is a matter of taste. Toe socks help if your toes rub each other. Race in a pair that
     you have worn on a long run.
   like: |
+    best socks for the marathon
+    what socks are good for race day
     best socks for running
     do i need special running socks
     are merino socks worth it

@@ -239,8 +239,8 @@
 
 - ask: Do I need tumble turns?
   say: >-
-    No. There are no walls in open water, and a quick touch turn is fine. Tumble or flip turns keep your
-    rhythm in the pool, so learn them if you enjoy it.
+    You don’t need tumble turns. There are no walls in open water, and a quick touch turn is fine. Tumble or
+    flip turns keep your rhythm in the pool, so learn them if you enjoy it.
   like: |
     should i learn flip turns
     are open turns ok
@@ -252,7 +252,7 @@
 
 - ask: Can I swim breaststroke in a triathlon?
   say: >-
-    Yes, any stroke is allowed, though some races restrict backstroke, as it can look like a call for help.
+    Any stroke is allowed, though some races restrict backstroke, as it can look like a call for help.
     Breaststroke is slower and tires the legs, so start at the side or back. You may also rest on a kayak or
     buoy, as long as it doesn’t move you forward.
   like: |
@@ -317,7 +317,7 @@
 
 - ask: Should I take swim lessons?
   say: >-
-    If swimming is your weakest sport, yes: a few lessons or a video of your stroke gain more than months of
+    If swimming is your weakest sport, a few lessons or a video of your stroke gain more than months of
     lengths. A masters group adds feedback and company, and most have a slow lane. Tell me its weekday and I
     plan around it.
   like: |

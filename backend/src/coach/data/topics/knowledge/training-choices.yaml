@@ -53,8 +53,9 @@
 
 - ask: Can I change the order of my week?
   say: >-
-    Yes. Keep an easy day or a rest between hard days, and between a hard run and the long run, and any order
-    works. Drag a session on Week, or tell me what to move, and I warn you if it breaks a limit.
+    The order is yours to change. Keep an easy day or a rest between hard days, and between a hard run and the
+    long run, and any order works. Drag a session on Week, or tell me what to move, and I warn you if it
+    breaks a limit.
   like: |
     does it matter which day i do each run
     can i rearrange the sessions in a week
@@ -112,7 +113,7 @@
 
 - ask: Should I train with extra weight?
   say: >-
-    No. Weighted vests and ankle weights change your stride and add impact for little gain. Hills and strength
+    Weighted vests and ankle weights change your stride and add impact for little gain. Hills and strength
     work do that job better. Do practise with the pack or belt that you will race in.
   like: |
     should i run with a weighted vest
@@ -187,8 +188,8 @@
 
 - ask: Can I run on days in a row?
   say: >-
-    Yes, as long as no two of them are hard. An easy run on tired legs, the day after a hard or long one, is
-    normal training. New runners do best with a day between runs for the first months.
+    You can run on days in a row, as long as no two of them are hard. An easy run on tired legs, the day after
+    a hard or long one, is normal training. New runners do best with a day between runs for the first months.
   like: |
     is it ok to run two days in a row
     is three consecutive days of running too much
@@ -255,8 +256,8 @@
 
 - ask: Are short sessions worth doing?
   say: >-
-    Yes. Twenty easy minutes add to your week, keep the habit and keep legs and tendons used to the work.
-    Frequent short sessions carry less risk than a few long ones.
+    Short sessions count. Twenty easy minutes add to your week, keep the habit and keep legs and tendons used
+    to the work. Frequent short sessions carry less risk than a few long ones.
   like: |
     any point going out for just 2 miles
     what's the shortest run that does anything

@@ -131,6 +131,8 @@
     can run in. Add a race belt for your number: on the back for the bike and the front for the run. Socks are
     optional in short races and wise in long ones.
   like: |
+    what goes under my wetsuit
+    do people wear anything under the wetsuit
     do i need a trisuit
     do i change clothes between swim and bike
     what goes under the wetsuit
@@ -439,8 +441,8 @@
 
 - ask: Should I practise swim to bike?
   say: >-
-    A few times, yes: standing up and running after a swim can leave you unsteady, so rehearse it with the
-    wetsuit. Run-to-bike, or reverse, bricks matter only for duathlons. Bike-to-run is the one to do
+    Practise it a few times: standing up and running after a swim can leave you unsteady, so rehearse it with
+    the wetsuit. Run-to-bike, or reverse, bricks matter only for duathlons. Bike-to-run is the one to do
     regularly.
   like: |
     what is a reverse brick

@@ -2,6 +2,8 @@
   unless: ^(?:do not schedule|cancel|skip|move|add|drop|remove|delete)
   then: session
   like: |
+    how long is the long run this weekend
+    how far is this weekends long ride
     what am i doing today
     whats on tomorrow
     today?

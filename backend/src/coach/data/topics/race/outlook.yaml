@@ -933,6 +933,9 @@
     mph) costs roughly 1 to 3% on a loop, since a headwind takes more than a tailwind gives back. Hold the
     effort and let the pace go.
   like: |
+    how much slower will i be if race day is windy
+    how much time do i lose in a strong wind
+    if it is very windy on the day how much slower will i run
     how much does wind slow a marathon time
     would a headwind change my forecast
     will rain affect my finish time

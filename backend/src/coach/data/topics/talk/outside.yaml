@@ -5,6 +5,8 @@
   then: decline
   like: |
     whats the weather tomorrow
+    how cold is it out there now
+    how warm is it outside right now
     is it going to rain on sunday
     will it be windy this weekend
     how hot is it outside
