@@ -88,8 +88,21 @@ it('loads with nothing in the console, and no breach of its content policy', asy
     app.page.on('console', (message) => notes.push(message.text()))
     await app.page.goto('/', { waitUntil: 'networkidle' })
     await app.button(button).waitFor()
+    // Chromium checks a page's forms a moment after they appear.
+    await app.page.waitForTimeout(1500)
     expect(notes).toEqual([])
   }
+})
+
+it('holds the password in a form, which Enter does not send to the page’s address', async () => {
+  const { page } = await world.open(null)
+  await page.locator('form input[type=password]').fill('not-for-the-address')
+  const email = page.getByLabel('Email')
+  await email.fill('runner@example.com')
+  await page.evaluate(() => addEventListener('submit', () => (document.title = 'submitted')))
+  await email.press('Enter')
+  expect(await page.title()).not.toBe('submitted')
+  expect(await email.inputValue()).toBe('runner@example.com')
 })
 
 it('gives each day of the strip 44 px on the smallest phone', async () => {

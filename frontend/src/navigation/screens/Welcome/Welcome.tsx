@@ -84,49 +84,51 @@ export function Welcome(): ReactElement {
           {ending}
         </Body>
       )}
-      <Field
-        dark
-        label="Email"
-        keypad="email"
-        value={email}
-        onChangeText={thenClear(setEmail)}
-        error={errorOf('email')}
-      />
-      <Field
-        dark
-        label="Password"
-        value={password}
-        onChangeText={thenClear(setPassword)}
-        error={errorOf('password')}
-        hint={isNew ? 'At least 8 characters.' : undefined}
-        secureTextEntry={!showsPassword}
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoComplete={isNew ? 'new-password' : 'current-password'}
-        returnKeyType="go"
-        onSubmitEditing={submit}
-        accessory={
-          <IconButton
-            icon={showsPassword ? 'eye-off-outline' : 'eye-outline'}
-            label={showsPassword ? 'Hide characters' : 'Show characters'}
-            color={colors.mutedOnDark}
-            onPress={() => setShowsPassword(!showsPassword)}
-          />
-        }
-      />
-      {isNew && signUpCode !== undefined && (
+      <Stack role="form" gap={space.lg}>
         <Field
           dark
-          label="Sign-up code"
-          value={signUpCode}
-          onChangeText={thenClear(setSignUpCode)}
-          error={errorOf('signUpCode')}
+          label="Email"
+          keypad="email"
+          value={email}
+          onChangeText={thenClear(setEmail)}
+          error={errorOf('email')}
+        />
+        <Field
+          dark
+          label="Password"
+          value={password}
+          onChangeText={thenClear(setPassword)}
+          error={errorOf('password')}
+          hint={isNew ? 'At least 8 characters.' : undefined}
+          secureTextEntry={!showsPassword}
           autoCapitalize="none"
           autoCorrect={false}
+          autoComplete={isNew ? 'new-password' : 'current-password'}
           returnKeyType="go"
           onSubmitEditing={submit}
+          accessory={
+            <IconButton
+              icon={showsPassword ? 'eye-off-outline' : 'eye-outline'}
+              label={showsPassword ? 'Hide characters' : 'Show characters'}
+              color={colors.mutedOnDark}
+              onPress={() => setShowsPassword(!showsPassword)}
+            />
+          }
         />
-      )}
+        {isNew && signUpCode !== undefined && (
+          <Field
+            dark
+            label="Sign-up code"
+            value={signUpCode}
+            onChangeText={thenClear(setSignUpCode)}
+            error={errorOf('signUpCode')}
+            autoCapitalize="none"
+            autoCorrect={false}
+            returnKeyType="go"
+            onSubmitEditing={submit}
+          />
+        )}
+      </Stack>
       <Disclaimer
         isAccepted={isAccepted}
         isInvalid={problem === NOT_ACCEPTED}
