@@ -41,5 +41,18 @@ export default typescript.config(
     plugins: { 'react-hooks': reactHooks },
     rules: Object.fromEntries(Object.keys(reactHooks.rules).map((rule) => [`react-hooks/${rule}`, 'error'])),
   },
+  {
+    files: ['frontend/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXElement[openingElement.name.name!=/^(Text|Figure|Title|Heading|Body|Caption)$/] > JSXExpressionContainer > Literal[value=/^ +$/]',
+          message: 'A phone takes no string outside a text, not even a space.',
+        },
+      ],
+    },
+  },
   { files: ['frontend/*.js', '**/*.cjs'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
 )

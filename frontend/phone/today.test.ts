@@ -22,6 +22,8 @@ test('a return from sickness says what moves it on, also to someone who never ch
   await phone.tap('OK')
   await phone.sees('stage 2 of 4')
   await phone.sees('From Mon 11 Jan, a Great or OK check-in starts stage 3.')
+  await phone.tap('Return to training')
+  await phone.sees('Stage 2 (now)')
 })
 
 test('the strip shows another day', async () => {

@@ -30,7 +30,6 @@ export function StageList({ minutes, step, starts = [] }: Props): ReactElement {
             <Icon name={icon} size={28} color={stage <= step ? colors.green : colors.border} />
             <Grow>
               <Row wrap spread style={styles.head}>
-                {' '}
                 <Body bold={stage === step}>
                   Stage {stage}
                   {stage === step && ' (now)'}
