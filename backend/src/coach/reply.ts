@@ -1,4 +1,5 @@
 import { addDays, formatDay, WEEKDAY_NAMES, weekdayOf } from '@coach/engine/calendar'
+import { durationOf } from '@coach/engine/planning'
 import { SPORTS } from '@coach/engine/records'
 import type { ChatMessage, Clock, Day, OnboardedState, PlannedSession } from '@coach/engine/records'
 import { formatDistance, formatMinutes, formatSwimDistance } from '@coach/engine/units'
@@ -51,8 +52,6 @@ export function dated(sessions: PlannedSession[], today: Day): string {
 
 export type Work = { sport: string; durationMin: number; distanceM?: number | null }
 
-export const minutesOf = (all: Work[]): number => all.reduce((sum, each) => sum + each.durationMin, 0)
-
 /** "1 h 15 min, 12 km" */
 export function sizeOf({ sport, durationMin, distanceM }: Work, { profile }: OnboardedState): string {
   if (!distanceM) return formatMinutes(durationMin)
@@ -65,7 +64,7 @@ export function bySport(all: Work[], state: OnboardedState): string {
   const lines = [...SPORTS, 'other'].map((sport) => {
     const some = all.filter((each) => each.sport === sport)
     const distanceM = some.reduce((sum, each) => sum + (each.distanceM ?? 0), 0)
-    const size = sizeOf({ sport, distanceM, durationMin: minutesOf(some) }, state)
+    const size = sizeOf({ sport, distanceM, durationMin: durationOf(some) }, state)
     return some.length > 0 && `${some.length} × ${sport}, ${size}`
   })
   return joined('; ', ...lines)

@@ -40,9 +40,9 @@ function amended(earlier: string, fragment: string, { today }: Situation): strin
 }
 
 const read = (text: string): Read => ({ message: parseMessage(text), matches: topicsOf(text) })
-const isFragment = (text: string): boolean =>
+const isFragment = (text: string, [best]: Match[] = topicsOf(text)): boolean =>
   /^(?:(?:and|or|actually|what about) [\d:]+|\w+day|what pace)(?: \?)?$/.test(text) ||
-  topicsOf(text)[0]?.topic.then === 'again'
+  best?.topic.then === 'again'
 
 const LONGEST_ANSWER_WORDS = 6
 const NEW_SUBJECT =
@@ -65,9 +65,15 @@ export function continued(message: Message, matches: Match[], situation: Situati
   if (situation.topic === 'planQuestion' && isShort && !NEW_SUBJECT.test(text))
     return { ...read(`${before} for ${text}`), matches: topicsOf(before) }
   const isOfPlan = isAboutPlan(situation) && !GOAL_NOUN.test(text) && !/\d:\d|sub|faster|slower/.test(text)
-  if (isFragment(text) || (isOfPlan && situation.offer && /\bmake (?:it|that) (?:\d|\w+day)/.test(text))) {
+  if (
+    isFragment(text, matches) ||
+    (isOfPlan && situation.offer && /\bmake (?:it|that) (?:\d|\w+day)/.test(text))
+  ) {
     const texts = situation.earlier().map((each) => each.text)
-    const start = Math.max(0, texts.map(isFragment).lastIndexOf(false))
+    const start = Math.max(
+      0,
+      texts.findLastIndex((each) => !isFragment(each)),
+    )
     return read([...texts.slice(start), text].reduce((all, each) => amended(all, each, situation)))
   }
   if (isAboutTarget(situation)) return null

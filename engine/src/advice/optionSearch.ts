@@ -1,5 +1,5 @@
 import { assessTarget, forecastOf, isHarder, isWithinReach, verdictLimits } from '../race'
-import { Refusal } from '../records'
+import { orRefusal, Refusal } from '../records'
 import type { Day, OnboardedState, Verdict } from '../records'
 import { LEVERS } from './levers'
 import type { Lever, Step } from './levers'
@@ -118,12 +118,7 @@ export class OptionSearch {
 
   /** An option as its writes really leave it, so that it brings what it promised. */
   proven(option: RaceOption): RaceOption[] {
-    try {
-      const real = this.judged(option, afterChange(this.state, option, this.today))
-      return this.helps(real) ? [real] : []
-    } catch (error) {
-      if (error instanceof Refusal) return []
-      throw error
-    }
+    const real = orRefusal(() => this.judged(option, afterChange(this.state, option, this.today)))
+    return real instanceof Refusal || !this.helps(real) ? [] : [real]
   }
 }

@@ -1,31 +1,11 @@
 import { formatDay } from '../calendar'
 import { availableMinutes, preparationOf, weekWarnings } from '../planning'
 import type { Preparation } from '../planning'
-import { isFinished, Refusal } from '../records'
-import type { AthleteState, Clock, OnboardedState, Payload, PlannedSession, WriteType } from '../records'
-import { applyWrite } from '../writes'
+import { isFinished } from '../records'
+import type { AthleteState, Clock, OnboardedState, Payload, PlannedSession } from '../records'
+import { stateAfter, TRIAL_ID } from '../writes'
 
-const TRIAL_ID = 'trial'
 const FIGURES = / ?\d+( h\b| min\b)?/g
-
-/** The state that a write would leave, or null if it would be refused. */
-function tried<Type extends WriteType>(
-  state: AthleteState,
-  clock: Clock,
-  type: Type,
-  payload: Payload<Type>,
-): OnboardedState | null {
-  try {
-    return applyWrite(
-      state,
-      { id: TRIAL_ID, at: clock.now, day: clock.today, type, payload },
-      clock,
-    ) as OnboardedState
-  } catch (error) {
-    if (error instanceof Refusal) return null
-    throw error
-  }
-}
 
 /** What the day itself will do to a session, or would have done had the athlete not chosen it. */
 function dayWarnings({ reduction, chosenDespite = [], date }: PlannedSession): string[] {
@@ -67,7 +47,7 @@ export function limitsBrokenBy<Type extends 'sessionAdded' | 'sessionSwapped' | 
   payload: Payload<Type>,
 ): string[] {
   const given: Payload<'sessionAdded' | 'sessionSwapped' | 'sessionMoved'> = payload
-  const after = tried(state, clock, type, payload)
+  const after = stateAfter(state, clock, type, payload) as OnboardedState | null
   const session = after?.sessions.find(({ id }) => id === ('sessionId' in given ? given.sessionId : TRIAL_ID))
   return after && session ? newWarnings(state, after, session) : []
 }
@@ -79,7 +59,7 @@ export function preparationAfter<Type extends 'onboarded' | 'goalStarted'>(
   type: Type,
   payload: Payload<Type>,
 ): Preparation | null {
-  const after = tried(state, clock, type, payload)
+  const after = stateAfter(state, clock, type, payload) as OnboardedState | null
   return after && preparationOf(after, clock.today)
 }
 

@@ -1,7 +1,7 @@
 import { addDays, mondayOf, weekdayIndex, windowStart } from '../calendar'
 import type { SeasonWeek } from '../planning'
 import { easySpeed } from '../planning'
-import { isEndurance, isSame } from '../records'
+import { isEndurance, isSame, totalMinutes } from '../records'
 import type { Activity, Day, LogWeek, OnboardedState, PlannedSession, PlanWeek, WeekAsked } from '../records'
 import { sharesOf } from './asked'
 import { sampleOf } from './samples'
@@ -110,7 +110,7 @@ export function withLogbook(
     }
     return old && isSame(old, week) ? old : week
   })
-  const freeMin = Object.values(profile.availability).reduce((sum, minutes) => sum + minutes, 0)
+  const freeMin = totalMinutes(profile.availability)
   const setupMin = logbook.setupMin ?? Math.min(60 * profile.weeklyHours, freeMin)
   return isSame(weeks, logbook.weeks) && setupMin === logbook.setupMin
     ? state

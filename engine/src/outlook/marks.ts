@@ -1,3 +1,4 @@
+import { THRESHOLD_FIELDS } from '../library'
 import {
   effortsThatCount,
   forecastFor,
@@ -23,7 +24,6 @@ export interface Mark {
   sec: number
 }
 
-export const THRESHOLD_FIELDS = { swim: 'cssSecPer100m', bike: 'ftpW', run: 'thresholdPaceSecPerKm' } as const
 /** Besides the result's, the trends of this many of the fastest efforts are followed. */
 const TRENDS_FOLLOWED = 3
 

@@ -1,5 +1,5 @@
 import { addDays } from '../calendar'
-import { DEFAULT_PACES } from '../library'
+import { DEFAULT_PACES, THRESHOLD_FIELDS } from '../library'
 import {
   effortsThatCount,
   gainSince,
@@ -14,7 +14,7 @@ import {
 import { profileFieldsSchema } from '../records'
 import type { Activity, EnduranceSport, OnboardedState, Performance, ProfileFields } from '../records'
 import { formatPace, formatPercent, formatSwimPace } from '../units'
-import { THRESHOLD_FIELDS, thresholdsSet } from './marks'
+import { thresholdsSet } from './marks'
 
 /** A new threshold for a sport, which one tap sets. Nothing changes until then. */
 export interface PaceOffer {

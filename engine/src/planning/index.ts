@@ -1,5 +1,6 @@
 export { isNovice } from '../race'
 export * from './ahead'
+export { durationOf } from './amounts'
 export * from './changes'
 export { isUnwellOn, withinWindow } from './history'
 export * from './preparation'

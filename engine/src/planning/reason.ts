@@ -1,7 +1,7 @@
 import { formatDate, mondayOf } from '../calendar'
 import { isOffered } from '../records'
 import type { Day, OnboardedState, PlannedSession, PlanWeek, Reduction } from '../records'
-import { formatMinutes } from '../units'
+import { formatMinutes, listOf } from '../units'
 import { inWeek } from './amounts'
 import { RESTARTS, restDayOf } from './season'
 import type { SeasonWeek } from './season'
@@ -90,7 +90,7 @@ export function weekReason(state: Pick<OnboardedState, 'sessions'>, week: PlanWe
         : origin === 'athlete' || swappedFrom
           ? ['your own changes']
           : []
-  const causes = [...new Set(sessions.flatMap(causeOf))].join(', ').replace(/, (?!.*, )/, ' and ')
+  const causes = listOf([...new Set(sessions.flatMap(causeOf))])
   const hasOptional = sessions.some((each) => each.isOptional && isOffered(each))
   const reason = hasOptional ? week.reason : week.reason.replace(REST_IS_OPTIONAL, '')
   return causes ? `${reason} Adjusted since for ${causes}.` : reason

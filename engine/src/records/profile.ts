@@ -30,6 +30,10 @@ const availabilitySchema = z
   )
 export type Availability = z.infer<typeof availabilitySchema>
 
+export function totalMinutes(availability: Availability): number {
+  return WEEKDAYS.reduce((sum, day) => sum + (availability[day] ?? 0), 0)
+}
+
 const weekdaySchema = z.enum(WEEKDAYS, { error: `Choose a weekday: ${WEEKDAYS.join(', ')}.` })
 
 const MOST_FIXED_SESSIONS = 10

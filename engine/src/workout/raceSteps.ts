@@ -1,4 +1,4 @@
-import { effortTarget } from '../library'
+import { effortTarget, THRESHOLD_FIELDS } from '../library'
 import { isSportLeg, LEG_NAMES, paceOf, raceLegs } from '../race'
 import type { SportLeg } from '../race'
 import { DISTANCE_NAMES, isTriathlon } from '../records'
@@ -25,14 +25,13 @@ export function raceSteps(state: OnboardedState, session: PlannedSession): Step[
   const byEffort: SingleStep = { kind: 'work', zone, label: session.name, target: effortTarget(zone) }
   const length = session.distanceM ? { m: session.distanceM } : { sec: session.durationMin * 60 }
   if (goal.raceDate !== session.date) return [{ ...byEffort, ...length }]
-  const thresholds = { swim: profile.cssSecPer100m, bike: profile.ftpW, run: profile.thresholdPaceSecPerKm }
 
   return raceLegs(state).legs.map((plan): SingleStep => {
     const { leg, timeSec, distanceM, watts } = plan
     if (!isSportLeg(leg))
       return { kind: 'rest', zone: 1, label: 'Transition', sec: timeSec, target: effortTarget(1) }
     // A forecast from unknown fitness is no pace to race by, and watts mean nothing without an FTP.
-    const hasPace = thresholds[leg] !== null || (goal.targetTimeSec !== null && leg !== 'bike')
+    const hasPace = profile[THRESHOLD_FIELDS[leg]] !== null || (goal.targetTimeSec !== null && leg !== 'bike')
     const step = {
       ...byEffort,
       goalPace: true as const,

@@ -114,6 +114,21 @@ export function tryWrites(state: AthleteState, writes: Write[], clock: Clock): A
   return settle(tried, clock)
 }
 
+export const TRIAL_ID = 'trial'
+
+/** The state that a write made now would leave, or null if it would be refused. */
+export function stateAfter<Type extends WriteType>(
+  state: AthleteState,
+  clock: Clock,
+  type: Type,
+  payload: Write<Type>['payload'],
+): AthleteState | null {
+  const after = orRefusal(() =>
+    applyWrite(state, { id: TRIAL_ID, at: clock.now, day: clock.today, type, payload }, clock),
+  )
+  return after instanceof Refusal ? null : after
+}
+
 /** What `applyWrite` would refuse this write with, or null. It is much cheaper than applying it. */
 export function refusalOf<Type extends WriteType>(
   state: AthleteState,

@@ -1,9 +1,9 @@
 import { ACTIVITY_NAMES, isNotableMove } from '../athlete'
 import { formatDay } from '../calendar'
-import { isOnboarded, isSame, orRefusal, Refusal } from '../records'
+import { isOnboarded, isSame } from '../records'
 import type { Activity, AthleteState, Clock, Payload, WriteType } from '../records'
 import { formatMinutes, formatTime } from '../units'
-import { applyWrite } from './apply'
+import { stateAfter } from './apply'
 import { isRoughlyAsLong } from './duplicates'
 
 /** Over this, a workout that no session asked for is more often a slip of the thumb than a long day. */
@@ -78,10 +78,8 @@ export function doubtsAbout<Type extends WriteType>(
   clock: Clock,
 ): string[] {
   if (!isOnboarded(state)) return []
-  const after = orRefusal(() =>
-    applyWrite(state, { id: 'trial', at: clock.now, day: clock.today, type, payload }, clock),
-  )
-  if (after instanceof Refusal) return []
+  const after = stateAfter(state, clock, type, payload)
+  if (!after) return []
   const changed = after.activities.filter((activity) => !state.activities.includes(activity))
   const doubts = changed.flatMap((activity) => onActivity(state, after, activity, clock.today))
   return [...doubts, onForecast(state, after)].filter((doubt) => doubt !== null)

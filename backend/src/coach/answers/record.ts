@@ -1,10 +1,11 @@
 import { ACTIVITY_NAMES, checkinChange, checkinOn, readinessBand } from '@coach/engine/athlete'
 import { formatDay } from '@coach/engine/calendar'
+import { durationOf } from '@coach/engine/planning'
 import { countsAsPlanned } from '@coach/engine/records'
 import type { Activity, Day, PlannedSession } from '@coach/engine/records'
 import { capitalised, formatMinutes, formatPace } from '@coach/engine/units'
 import { dayIn, fitting, hintIn, periodIn } from '../details'
-import { bySport, dated, dayName, joined, minutesOf, paragraphs, sentences, sizeOf } from '../reply'
+import { bySport, dated, dayName, joined, paragraphs, sentences, sizeOf } from '../reply'
 import type { Answer, Scene, Work } from '../reply'
 
 const sessionOf = ({ matchedSessionId }: Activity, { state }: Scene): PlannedSession | undefined =>
@@ -36,8 +37,8 @@ export const totals: Answer = (scene) => {
   if (!done[0]) return `You have no training on record from ${formatDay(first)} to ${formatDay(last)}.`
   const work = done.map((each) => workOf(each, scene))
   return sentences(
-    `From ${formatDay(first)} to ${formatDay(last)} you trained ${formatMinutes(minutesOf(work))} (${bySport(work, scene.state)}).`,
-    days.length > 13 && `That is ${formatMinutes((minutesOf(work) * 7) / days.length)} a week.`,
+    `From ${formatDay(first)} to ${formatDay(last)} you trained ${formatMinutes(durationOf(work))} (${bySport(work, scene.state)}).`,
+    days.length > 13 && `That is ${formatMinutes((durationOf(work) * 7) / days.length)} a week.`,
     againstPlan(days, scene),
     done.some(({ distanceM }) => !distanceM) && 'Distances that you did not record are estimates.',
   )

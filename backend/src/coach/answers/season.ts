@@ -1,5 +1,5 @@
 import { addDays, daysBetween, formatDay, sevenDaysFrom, weeksBetween } from '@coach/engine/calendar'
-import { doneMinutes, seasonOf, weekReason, weeksAhead } from '@coach/engine/planning'
+import { doneMinutes, durationOf, seasonOf, weekReason, weeksAhead } from '@coach/engine/planning'
 import { DISTANCE_WORDS } from '@coach/engine/race'
 import { countsAsPlanned, isOffered, isTuneUp, PHASE_NAMES } from '@coach/engine/records'
 import type { PlannedSession } from '@coach/engine/records'
@@ -7,14 +7,14 @@ import { formatDistance, formatMinutes } from '@coach/engine/units'
 import { settingsOf } from '@coach/engine/writes'
 import { fitting, hintIn, openSessions, sessionsAhead, weekIn, wholeMonthIn } from '../details'
 import { bySport, dated, dayName, IS_FORECAST, joined, listed } from '../reply'
-import { minutesOf, paragraphs, sentences, sizeOf } from '../reply'
+import { paragraphs, sentences, sizeOf } from '../reply'
 import type { Answer, Scene } from '../reply'
 
 function monthTotal(month: string, scene: Scene): string {
   const all = sessionsAhead(scene, addDays(`${month}-28`, 3)).filter(({ date }) => date.startsWith(month))
   const training = all.filter((each) => countsAsPlanned(each) && !each.isRace)
   if (!training[0]) return 'No training lies ahead in that month.'
-  return `From ${formatDay(training[0].date)}, that month has ${formatMinutes(minutesOf(training))} of training planned (${bySport(training, scene.state)}). ${IS_FORECAST}`
+  return `From ${formatDay(training[0].date)}, that month has ${formatMinutes(durationOf(training))} of training planned (${bySport(training, scene.state)}). ${IS_FORECAST}`
 }
 
 export const week: Answer = (scene) => {
@@ -75,7 +75,7 @@ export const biggestWeek: Answer = ({ state, today }) => {
 function longestBrick(scene: Scene): string {
   const parts = sessionsAhead(scene).filter(({ brickId }) => brickId)
   const bricks = parts.map((part) => parts.filter(({ brickId }) => brickId === part.brickId))
-  const [top] = bricks.sort((a, b) => minutesOf(b) - minutesOf(a))
+  const [top] = bricks.sort((a, b) => durationOf(b) - durationOf(a))
   return top ? `Your longest brick to come is ${dated(top, scene.today)}.` : 'Your plan has no brick to come.'
 }
 

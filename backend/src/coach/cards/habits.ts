@@ -1,4 +1,4 @@
-import { EQUIPMENT, PLAN_MODES, WEEKDAYS } from '@coach/engine/records'
+import { EQUIPMENT, PLAN_MODES, totalMinutes, WEEKDAYS } from '@coach/engine/records'
 import type { Payload, Weekday } from '@coach/engine/records'
 import { figuresIn, hintIn, hoursIn, minutesIn, OTHER_SPORT, weekdaysIn } from '../details'
 import { anywhere, listOf } from '../language/pattern'
@@ -25,7 +25,7 @@ export const hours: Answer = (scene) => {
   const chips = near.map((each) => `Set my weekly hours to ${each}`)
   if (!weeklyHours) return askFor(text, ...chips)
   if (weeklyHours % 1) return askFor(`Weekly hours are whole. Do you want ${near.join(' or ')}?`, ...chips)
-  const isTight = weeklyHours * 60 > Object.values(availability).reduce((sum, minutes) => sum + minutes, 0)
+  const isTight = weeklyHours * 60 > totalMinutes(availability)
   const note = isTight ? 'Your days hold less, so tell me which has more time.' : ''
   return changeProfile(scene, { weeklyHours }, note)
 }

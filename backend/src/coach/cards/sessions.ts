@@ -2,13 +2,13 @@ import { fitOffer, similarSessions } from '@coach/engine/advice'
 import type { Alternative } from '@coach/engine/advice'
 import { sevenDaysFrom } from '@coach/engine/calendar'
 import { FAMILIES, searchTemplates, templateOf } from '@coach/engine/library'
-import { suitedTemplates } from '@coach/engine/planning'
+import { durationOf, suitedTemplates } from '@coach/engine/planning'
 import type { PlannedSession, SessionTemplate, Sport } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
 import { distanceAt, minutesFor, minutesRange } from '@coach/engine/workout'
 import { changedBy, dayIn, fitting, hintFor, hintIn, metresIn, minutesIn } from '../details'
 import { noSuchSession, openSessions, sessionsMeant, weekIn } from '../details'
-import { askFor, dated, minutesOf, sizeOf } from '../reply'
+import { askFor, dated, sizeOf } from '../reply'
 import type { Answer, Reply, Scene } from '../reply'
 import { libraryItemIn } from '../topics/library'
 import { held, propose } from './propose'
@@ -63,7 +63,7 @@ export const resize = changing((meant) => {
   const wanted = asked ? changedBy(planned, asked, text) : scaled(planned, share)
   // "I only have 40 minutes" is a limit, and for the whole day.
   const isLimit = asked === wanted && /\b(?:only|have(?! \w+ time)|got|max|under|squeeze|fit)\b/.test(text)
-  const left = wanted - (isLimit ? minutesOf(others) : 0)
+  const left = wanted - (isLimit ? durationOf(others) : 0)
   if (left === planned || (isLimit && left > planned))
     return `That works as planned: you have ${dated([session, ...others], meant.today)}.`
   const dropped = isLimit && left < planned * 0.75 ? others : []
@@ -99,7 +99,7 @@ export const harder = changing((meant) => {
 
 export const easierWeek: Answer = (scene) => {
   const open = fitting(openSessions(scene), { days: sevenDaysFrom(weekIn(scene)) })
-  const total = minutesOf(open)
+  const total = durationOf(open)
   const share = Math.min(1, (minutesIn(scene.message, 240) ?? total * shareIn(scene.text, 0.6)) / total)
   const writes = open.flatMap((session) => {
     const [template, most, sessionId] = [templateOf(session), scaled(session.durationMin, share), session.id]

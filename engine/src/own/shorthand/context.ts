@@ -1,5 +1,6 @@
 import type { Paces } from '../../library'
 import type { Distance, Sport, Units } from '../../records'
+import { poolLength } from '../../units'
 
 /** Whose session is being read. */
 export interface Context {
@@ -11,7 +12,7 @@ export interface Context {
 
 /** A length of the athlete's pool, or a lap of a track. */
 export const lapMetres = ({ sport, profile }: Context): number =>
-  sport !== 'swim' ? 400 : profile.pool === '50m' ? 50 : 25
+  sport === 'swim' ? poolLength(profile.pool) : 400
 
 /** A part of the text, as offsets. */
 export interface Span {

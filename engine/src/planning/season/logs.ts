@@ -1,6 +1,6 @@
 import { returnSchedule } from '../../athlete'
 import { addDays, daysBetween, mondayOf } from '../../calendar'
-import { isFinished, isTriathlon } from '../../records'
+import { isEndurance, isFinished, isTriathlon } from '../../records'
 import type { Day, HealthEpisode, OnboardedState, PlannedSession, PlanWeek, WeekLog } from '../../records'
 import { inWeek } from '../amounts'
 import { longestStretchMin, WALK_BREAKS, WALKED_ROLES } from '../experience'
@@ -73,7 +73,7 @@ function addTrained(state: OnboardedState, log: WeekLog, trained: Trained): void
   log.trainedMin += minutes
   if (log.firstDay === null || date < log.firstDay) log.firstDay = date
   if (log.lastDay === null || date > log.lastDay) log.lastDay = date
-  if (sport !== 'run' && sport !== 'bike' && sport !== 'swim') return
+  if (!isEndurance(sport)) return
   if (trained.session && isTriathlonRace(trained.session)) return
   if (sport === 'run' && template?.role !== 'walk') log.runMin += minutes
   const length = countedLength(state, trained)

@@ -1,4 +1,5 @@
 import { daysBetween, weeksBetween } from '../../calendar'
+import { THRESHOLD_FIELDS } from '../../library'
 import { ENDURANCE_SPORTS } from '../../records'
 import type { EnduranceSport, SessionTemplate } from '../../records'
 import { testProtocolOf } from '../../workout'
@@ -70,12 +71,11 @@ export function testFor(week: Week, sport: EnduranceSport, room: number): Sessio
   const family = week
     .families(sport, 'test')
     .find(([first]) => testProtocolOf(first) && !memory.last(first.family))
-  const thresholds = { run: profile.thresholdPaceSecPerKm, bike: profile.ftpW, swim: profile.cssSecPer100m }
   const isItsWeek = row.phase === 'build' && row.blockIndex === (sport === 'run' ? 0 : 1) && !row.isNovice
   const isLate =
     weeksBetween(state.progress.startedOn ?? row.weekStart, row.weekStart) >= TESTS.againAfterWeeks
   if (
-    thresholds[sport] !== null &&
+    profile[THRESHOLD_FIELDS[sport]] !== null &&
     !(isItsWeek && isLate && family?.every((each) => memory.times(each) === 0))
   )
     return undefined

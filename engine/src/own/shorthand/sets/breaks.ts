@@ -94,7 +94,7 @@ export function addBreak(items: Item[], rest: Leaf, isLast: boolean): void {
     afterEach(items, efforts, () => copyOf(rest))
     return shareBack(items, rest)
   }
-  const home = link === 'then' || link === 'plus' || lines > 1 ? undefined : lackingBreak(items)
+  const home = link === 'then' || link === 'plus' || lines > 1 ? undefined : lacking
   ;(home ?? items).push({ ...rest, stage: last.stage })
   if (home) shareBack(items, rest)
 }

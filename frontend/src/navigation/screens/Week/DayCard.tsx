@@ -1,5 +1,5 @@
 import { formatDay } from '@coach/engine/calendar'
-import { availableMinutes, doneMinutes } from '@coach/engine/planning'
+import { availableMinutes, doneMinutes, durationOf } from '@coach/engine/planning'
 import { countsAsPlanned } from '@coach/engine/records'
 import type { Day, PlannedSession } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
@@ -13,7 +13,6 @@ import { ExtraActivities } from './ExtraActivities'
 import { MovableSession } from './MovableSession'
 import type { DayDrag } from './useDayDrag'
 import { useDayMarks } from './useDayMarks'
-import { minutesOf } from './weekFacts'
 
 interface Props {
   day: Day
@@ -32,7 +31,7 @@ export function DayCard({ day, sessions, drag, isClosed, onOptions, onMove, onRe
   const today = useToday()
   const marks = useDayMarks()
   const { dragged, over, setDayView } = drag
-  const [planned, done] = [minutesOf(sessions.filter(countsAsPlanned)), doneMinutes(state, [day])]
+  const [planned, done] = [durationOf(sessions.filter(countsAsPlanned)), doneMinutes(state, [day])]
   const isSource = dragged?.date === day
   const restText = availableMinutes(state.profile, day) === 0 ? 'No training' : 'Rest'
   const plannedText = planned > 0 ? formatMinutes(planned) : sessions.length === 0 && restText

@@ -1,5 +1,5 @@
 import { addDays, formatDate, mondayOf } from '@coach/engine/calendar'
-import { doneMinutes, weekReason } from '@coach/engine/planning'
+import { doneMinutes, durationOf, weekReason } from '@coach/engine/planning'
 import { countsAsPlanned, isOffered, PHASE_NAMES } from '@coach/engine/records'
 import type { Day, PlannedSession, PlanWeek } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
@@ -21,7 +21,7 @@ import {
 } from '../../../components'
 import { useAthlete, useToday } from '../../../store/hooks'
 import { space } from '../../../theme'
-import { distanceLine, minutesOf, waveName, weekName } from './weekFacts'
+import { distanceLine, waveName, weekName } from './weekFacts'
 
 interface Props {
   first: Day
@@ -37,8 +37,8 @@ export function WeekSummary({ first, days, week, sessions, onShow }: Props): Rea
   const monday = mondayOf(first)
   const earlier = state.weeks.filter(({ weekStart }) => weekStart < monday).at(-1)
   const later = state.weeks.find(({ weekStart }) => weekStart > monday)
-  const planned = minutesOf(sessions.filter(countsAsPlanned))
-  const optional = minutesOf(sessions.filter(isOffered)) - planned
+  const planned = durationOf(sessions.filter(countsAsPlanned))
+  const optional = durationOf(sessions.filter(isOffered)) - planned
   const distance = distanceLine(sessions, state.profile)
   const done = doneMinutes(state, days)
   const isOffSeason = week?.phase === 'offseason'

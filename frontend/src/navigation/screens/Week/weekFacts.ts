@@ -5,10 +5,6 @@ import type { Day, OnboardedState, Phase, PlannedSession, PlanWeek, Profile } fr
 import { formatMinutes } from '@coach/engine/units'
 import { distanceWords } from '../../../components/sessionWords'
 
-export function minutesOf(sessions: PlannedSession[]): number {
-  return sessions.reduce((sum, { durationMin }) => sum + durationMin, 0)
-}
-
 /** "About 42 km on foot and 3,000 m of swimming" */
 export function distanceLine(sessions: PlannedSession[], profile: Profile): string | null {
   const parts = (['run', 'swim'] as const).flatMap((sport) => {

@@ -1,5 +1,5 @@
 import { WEEKDAY_NAMES } from '@coach/engine/calendar'
-import { WEEKDAYS } from '@coach/engine/records'
+import { totalMinutes, WEEKDAYS } from '@coach/engine/records'
 import type { Weekday } from '@coach/engine/records'
 import { formatMinutes } from '@coach/engine/units'
 import type { ReactElement, ReactNode } from 'react'
@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native'
 import { Body, Checkbox, Grow, Labelled, Notice, Row, Select, Stack, Stepper } from '../../../../components'
 import { TightText } from '../../../../components/TightText'
 import { space } from '../../../../theme'
-import { minuteOptions, suggestedMinutes, totalMinutes, withHours } from './availability'
+import { minuteOptions, suggestedMinutes, withHours } from './availability'
 import type { WeeklyTime } from './availability'
 
 interface Props extends WeeklyTime {

@@ -1,7 +1,8 @@
 import { preparationOf } from '@coach/engine/planning'
+import { totalMinutes } from '@coach/engine/records'
 import { onboardedAthlete } from '@coach/engine/testing'
 import { expect, it } from 'vitest'
-import { minuteOptions, suggestedTime, totalMinutes, withHours } from './availability'
+import { minuteOptions, suggestedTime, withHours } from './availability'
 
 it('suggests days that hold the hours even without the longest of them', () => {
   for (let hours = 3; hours <= 20; hours++) {

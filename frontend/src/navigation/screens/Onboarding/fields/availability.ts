@@ -36,7 +36,3 @@ export function withHours({ weeklyHours, availability }: WeeklyTime, hours: numb
   const isUntouched = days.every((day) => availability[day] === suggestedMinutes(weeklyHours, day))
   return isUntouched ? suggestedTime(hours, days) : { weeklyHours: hours, availability }
 }
-
-export function totalMinutes(availability: Availability): number {
-  return WEEKDAYS.reduce((sum, day) => sum + (availability[day] ?? 0), 0)
-}
